@@ -1,0 +1,34 @@
+/** Field limits, read by the app's forms and the server's route schemas alike. */
+export const LIMITS = {
+  name: {max: 100},
+  email: {max: 254},
+  note: {max: 1000},
+  reason: {max: 500},
+  lat: {min: -90, max: 90},
+  lng: {min: -180, max: 180},
+  radiusM: {min: 50, max: 2000},
+  siteIds: {max: 200},
+  breaks: {max: 50},
+  overtimeDailyHours: {min: 0, max: 24},
+  overtimeWeeklyHours: {min: 0, max: 168},
+  paidBreakMaxMin: {min: 0, max: 60},
+  photoBytes: {max: 204800},
+  acceptIds: {max: 500},
+  rangeDays: {max: 3660},
+};
+
+export const LANGUAGES = ['en', 'es'];
+export const ROLES = ['employee', 'manager'];
+export const REMINDER_LEADS_MIN = [15, 30, 60];
+export const CODE_LENGTH = 6;
+
+/** The kinds of record that `/sync` carries. */
+export const SYNCED_KINDS = [
+  'orgs',
+  'users',
+  'sites',
+  'shifts',
+  'entries',
+  'corrections',
+  'sickDays',
+];
