@@ -5,6 +5,7 @@ const reactHooks = require('eslint-plugin-react-hooks');
 const globals = require('globals');
 const {readdirSync} = require('node:fs');
 const aliases = require('./aliases');
+const missingOnHermes = require('./tools/missingOnHermes');
 
 const DEVICE_LIBRARIES = [
   '@bam.tech/react-native-image-resizer',
@@ -133,6 +134,11 @@ module.exports = [
     files: SHIPPED,
     ignores: TESTS,
     rules: {'import/no-restricted-paths': ['error', {zones: ZONES}]},
+  },
+  {
+    files: [...APP, 'rules/**'],
+    ignores: TESTS,
+    rules: {'no-restricted-properties': ['error', ...missingOnHermes]},
   },
   {
     files: APP,
