@@ -1,0 +1,27 @@
+import {StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import ErrorBoundary from '@components/feedback/ErrorBoundary';
+import ToastHost from '@components/feedback/ToastHost';
+import RootNavigator from '@navigations/RootNavigator';
+import RuntimeProvider from '@providers/RuntimeProvider';
+
+/** The whole app. Everything native comes in through `device`. */
+export default function App({device, apiUrl}) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <ErrorBoundary>
+          <RuntimeProvider device={device} apiUrl={apiUrl}>
+            <RootNavigator />
+            <ToastHost />
+          </RuntimeProvider>
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: {flex: 1},
+});

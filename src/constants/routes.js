@@ -1,0 +1,38 @@
+export const ROUTES = {
+  SIGN_IN: 'SignIn',
+  ENTER_CODE: 'EnterCode',
+  CREATE_ORGANISATION: 'CreateOrganisation',
+
+  TABS: 'Tabs',
+  HOME: 'Home',
+  SCHEDULE: 'Schedule',
+  TIMESHEET: 'Timesheet',
+  DASHBOARD: 'Dashboard',
+  TEAM_TIMESHEETS: 'TeamTimesheets',
+  SCHEDULE_BUILDER: 'ScheduleBuilder',
+  TEAM: 'Team',
+  SETTINGS: 'Settings',
+
+  FACE_ENROLMENT: 'FaceEnrolment',
+  CLOCK_IN: 'ClockIn',
+  WAITING_PUNCHES: 'WaitingPunches',
+
+  ENTRY_DETAIL: 'EntryDetail',
+  ENTRY_FORM: 'EntryForm',
+  CORRECTION_REQUEST: 'CorrectionRequest',
+  SICK_DAY_REQUEST: 'SickDayRequest',
+  PERSON_TIMESHEET: 'PersonTimesheet',
+  EXPORT: 'Export',
+  ORGANISATION_SETTINGS: 'OrganisationSettings',
+
+  PERSON_FORM: 'PersonForm',
+  SITE_FORM: 'SiteForm',
+  SHIFT_FORM: 'ShiftForm',
+
+  PROFILE: 'Profile',
+  PASSKEYS: 'Passkeys',
+
+  PRIVACY: 'Privacy',
+  DELETION_RECEIPT: 'DeletionReceipt',
+  DELETION_REGISTER: 'DeletionRegister',
+};

@@ -1,0 +1,32 @@
+import {datesIn} from '@punchwell/rules/calendar';
+
+export const selectSession = state => state.session;
+export const selectUserId = state => state.session.userId;
+export const selectLanguage = state => state.preferences.language;
+
+/** One kind of record, by id. */
+export const selectRecords = (state, kind) => state.records[kind];
+export const selectUsers = state => state.records.users;
+export const selectSites = state => state.records.sites;
+
+export const selectMe = state => state.records.users[state.session.userId];
+export const selectOrg = state => state.records.orgs[selectMe(state)?.orgId];
+export const selectIsManager = state => selectMe(state)?.role === 'manager';
+
+export const selectHasSynced = state =>
+  state.records.synced && selectOrg(state) !== undefined;
+
+export const selectOffline = ({connection}) =>
+  !connection.online || !connection.reachable;
+
+/** Whether the phone holds all of these dates, for one person or (no `userId`) everyone. */
+export function selectHoldsRange({records}, {from, to, userId}) {
+  const ranges = records.ranges.filter(
+    range => !range.userId || range.userId === userId,
+  );
+  return datesIn({from, to}).every(
+    date =>
+      date >= records.completeFrom ||
+      ranges.some(range => range.from <= date && date <= range.to),
+  );
+}

@@ -1,0 +1,22 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+const slice = createSlice({
+  name: 'connection',
+  initialState: {
+    // What the phone says about its network.
+    online: true,
+    // Whether our last request got through.
+    reachable: true,
+    foreground: true,
+    syncing: false,
+    syncError: null,
+  },
+  reducers: {
+    connectionChanged(state, {payload}) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const {connectionChanged} = slice.actions;
+export default slice.reducer;

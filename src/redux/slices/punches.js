@@ -1,0 +1,27 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {signedOut} from './session';
+
+/** Being sent live. The screen shows its effect only once the server has answered. */
+export const SENDING = 'sending';
+/** Timed out or met a server fault, and waits for the person to choose. */
+export const FAILED = 'failed';
+/** In the queue, and already part of the hours that the phone shows. */
+export const WAITING = 'waiting';
+
+/** "Ask my manager to add this time", which travels with the punches. */
+export const ASK_MANAGER = 'ask_manager';
+
+// A copy of what the punch service holds on disk for the signed-in person.
+const initialState = {items: [], notes: {}, draining: false};
+
+const slice = createSlice({
+  name: 'punches',
+  initialState,
+  reducers: {
+    punchesChanged: (state, {payload}) => ({...state, ...payload}),
+  },
+  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+});
+
+export const {punchesChanged} = slice.actions;
+export default slice.reducer;

@@ -1,0 +1,26 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {serverApi} from './serverApi';
+import connection from './slices/connection';
+import preferences from './slices/preferences';
+import punches from './slices/punches';
+import records from './slices/records';
+import session from './slices/session';
+
+export const createStore = ({api, device}) =>
+  configureStore({
+    reducer: {
+      connection,
+      preferences,
+      punches,
+      records,
+      session,
+      [serverApi.reducerPath]: serverApi.reducer,
+    },
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument: {api, device}},
+        // Both walk every record after every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(serverApi.middleware),
+  });

@@ -1,0 +1,131 @@
+import {addDays, toInstant} from '@punchwell/rules/calendar';
+import {SYNCED_KINDS} from '@punchwell/rules/limits';
+import {recordsRestored} from '@redux/slices/records';
+import {watch} from '@redux/watch';
+import {dateOf, withoutOldRows} from './recordAge';
+
+const FORMAT_VERSION = 1;
+const PREFIX = 'records/';
+const POSITION_KEY = `${PREFIX}position`;
+const SAVE_DELAY_MS = 500;
+const TEAM_HISTORY_DAYS = 70;
+
+// Android can't read back a value over about 1 MB, so rows are stored in small
+// buckets: by date where they have one, else by the first digit of their id.
+const keyOf = (kind, row) => `${PREFIX}${kind}/${dateOf(row) ?? row.id[0]}`;
+
+/** The new contents of each bucket of one kind in which a row came, went or changed. */
+function changedBuckets(kind, before, after) {
+  const buckets = new Map();
+  for (const [rows, others] of [
+    [before, after],
+    [after, before],
+  ]) {
+    Object.values(rows)
+      .filter(row => others[row.id] !== row)
+      .forEach(row => buckets.set(keyOf(kind, row), []));
+  }
+  Object.values(after).forEach(row => buckets.get(keyOf(kind, row))?.push(row));
+  return [...buckets];
+}
+
+const byId = rows => Object.fromEntries(rows.map(row => [row.id, row]));
+
+/** Keeps the synced records on the phone, so that the app opens with no connection. */
+export function createRecordCache({store, device: {storage, clock}}) {
+  let onDisk = {};
+  let owner = null;
+  let writing = Promise.resolve();
+  let timer = null;
+
+  const storedKeys = async () =>
+    (await storage.getAllKeys()).filter(key => key.startsWith(PREFIX));
+
+  const inTurn = task => (writing = writing.then(task, task));
+
+  async function write() {
+    const {records} = store.getState();
+    const userId = owner;
+    if (!userId || records === onDisk) {
+      return;
+    }
+    const buckets = SYNCED_KINDS.filter(
+      kind => records[kind] !== onDisk[kind],
+    ).flatMap(kind => changedBuckets(kind, onDisk[kind] ?? {}, records[kind]));
+    await Promise.all(
+      buckets.map(([key, rows]) =>
+        rows.length
+          ? storage.setItem(key, JSON.stringify(rows))
+          : storage.removeItem(key),
+      ),
+    );
+    // The cursor goes last: after a crash, an older one only fetches some rows again.
+    const {cursor, synced, completeFrom, ranges} = records;
+    const position = {cursor, synced, completeFrom, ranges};
+    await storage.setItem(
+      POSITION_KEY,
+      JSON.stringify({version: FORMAT_VERSION, userId, position}),
+    );
+    onDisk = records;
+  }
+
+  async function clear() {
+    await storage.removeItem(POSITION_KEY);
+    await storage.removeMany(await storedKeys());
+    onDisk = {};
+  }
+
+  async function restore(userId) {
+    const {[POSITION_KEY]: head, ...buckets} = await storage.getMany(
+      await storedKeys(),
+    );
+    const stored = JSON.parse(head ?? '{}');
+    if (stored.version !== FORMAT_VERSION || stored.userId !== userId) {
+      return clear();
+    }
+    const rows = Object.fromEntries(SYNCED_KINDS.map(kind => [kind, []]));
+    for (const [key, text] of Object.entries(buckets)) {
+      rows[key.split('/')[1]].push(...JSON.parse(text));
+    }
+    onDisk = Object.fromEntries(
+      SYNCED_KINDS.map(kind => [kind, byId(rows[kind])]),
+    );
+    const held = {position: stored.position, rows};
+    const today = toInstant(clock.now()).slice(0, 10);
+    store.dispatch(
+      recordsRestored(
+        onDisk.users[userId]?.role === 'manager'
+          ? withoutOldRows(held, addDays(today, -TEAM_HISTORY_DAYS))
+          : held,
+      ),
+    );
+  }
+
+  /** Resolves once the records as they are now have reached the disk. */
+  function flush() {
+    clearTimeout(timer);
+    timer = null;
+    return inTurn(write);
+  }
+
+  // The server holds all of this, so a failed write waits for the next change.
+  const saveSoon = () => {
+    if (owner) {
+      timer ??= setTimeout(() => flush().catch(() => {}), SAVE_DELAY_MS);
+    }
+  };
+  watch(store, state => state.records, saveSoon);
+
+  return {
+    flush,
+    async start(userId) {
+      await inTurn(() => restore(userId).catch(clear));
+      owner = userId;
+    },
+    stop() {
+      owner = null;
+      return flush();
+    },
+    signOut: () => inTurn(clear),
+  };
+}

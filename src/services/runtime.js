@@ -1,0 +1,60 @@
+import {createApi} from '@api/client';
+import {selectLanguage, selectOffline} from '@redux/selectors';
+import {serverApi} from '@redux/serverApi';
+import {connectionChanged} from '@redux/slices/connection';
+import {createStore} from '@redux/store';
+import {watch} from '@redux/watch';
+import {followLanguage} from './language';
+import {createPunchService} from './punches';
+import {createRecordCache} from './recordCache';
+import {createSession} from './session';
+import {createSync} from './sync';
+
+// In the order they start: what is stored loads before anything is fetched.
+const SERVICES = {
+  session: createSession,
+  cache: createRecordCache,
+  punches: createPunchService,
+  sync: createSync,
+};
+
+/** Everything that runs behind the screens. `ready` resolves once what is stored has loaded. */
+export function createRuntime({device, apiUrl}) {
+  const services = {};
+  const report = change => store.dispatch(connectionChanged(change));
+  const api = createApi({
+    baseUrl: apiUrl,
+    fetch: device.network.fetch,
+    getToken: () => services.session.token(),
+    getLanguage: () => selectLanguage(store.getState()),
+    onReachable: reachable => report({reachable}),
+    onTokenRefused: code => services.session.refused(code),
+  });
+  const store = createStore({api, device});
+  for (const [name, create] of Object.entries(SERVICES)) {
+    services[name] = create({store, api, device, services});
+  }
+
+  const {onOffline, onOnline} = serverApi.internalActions;
+  const cleanups = [
+    device.network.subscribe(online => report({online})),
+    device.appState.subscribe(foreground => report({foreground})),
+    watch(store, selectOffline, offline =>
+      store.dispatch(offline ? onOffline() : onOnline()),
+    ),
+  ];
+
+  return {
+    store,
+    services,
+    device,
+    ready: followLanguage({store, device}).then(services.session.resume),
+
+    /** Ends all timers and connections, and keeps what is stored. */
+    async close() {
+      cleanups.forEach(cleanup => cleanup());
+      await this.ready.finally(services.session.suspend);
+      store.dispatch(serverApi.util.resetApiState());
+    },
+  };
+}

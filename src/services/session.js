@@ -1,0 +1,125 @@
+import {selectWaitingPunches} from '@redux/punchSelectors';
+import {selectSession, selectUserId} from '@redux/selectors';
+import {serverApi} from '@redux/serverApi';
+import {sessionEnded, signedIn, signedOut} from '@redux/slices/session';
+import {watch} from '@redux/watch';
+
+// These people can't sign in again, so the phone stays in their session until
+// its unsent punches have been delivered or shown to them.
+const FINAL_ENDINGS = ['account_deactivated', 'account_deleted'];
+
+const selectMayLeave = state =>
+  state.session.ended !== null && selectWaitingPunches(state).length === 0;
+
+/**
+ * Who is signed in. Each other service may have any of four hooks, called in order:
+ * `start(userId)`, `stop()`, then `signOut(userId)` to drop what it cached, and
+ * `forget(userId)` to drop everything else once the account is deleted.
+ */
+export function createSession({store, api, device, services}) {
+  let token = null;
+  let turn = Promise.resolve();
+
+  const inTurn = task => (turn = turn.then(task, task));
+  const others = () => Object.values(services).filter(each => each !== session);
+
+  async function begin(credentials, fresh) {
+    token = credentials.token;
+    store.dispatch(signedIn({userId: credentials.userId, fresh}));
+    for (const service of others()) {
+      await service.start?.(credentials.userId);
+    }
+  }
+
+  // One service's failure must not keep the others from cleaning up.
+  const tellAll = (hook, userId) =>
+    Promise.allSettled(others().map(async each => each[hook]?.(userId)));
+
+  async function finish({notice, deleted, revoke}) {
+    const userId = selectUserId(store.getState());
+    if (!userId) {
+      return;
+    }
+    await tellAll('stop');
+    if (revoke) {
+      api.request({method: 'POST', path: '/auth/sign-out'}).catch(() => {});
+    }
+    token = null;
+    await tellAll('signOut', userId);
+    if (deleted) {
+      await tellAll('forget', userId);
+    }
+    await Promise.allSettled([
+      device.keychain.clear(),
+      device.photos.clearCache(),
+      device.share.clear(),
+      device.push.unregister(),
+    ]);
+    store.dispatch(signedOut(notice));
+    store.dispatch(serverApi.util.resetApiState());
+  }
+
+  const finishFor = code =>
+    finish({notice: code, deleted: code === 'account_deleted'});
+
+  const session = {
+    token: () => token,
+
+    /** Carries on the session in the keychain. One that can't be read asks for a new sign-in. */
+    resume: () =>
+      inTurn(async () => {
+        const credentials = await device.keychain.read().catch(() => null);
+        if (credentials) {
+          await begin(credentials, false);
+        }
+      }),
+
+    signIn: answer =>
+      inTurn(async () => {
+        await finish({revoke: true});
+        const credentials = {userId: answer.user.id, token: answer.token};
+        await device.keychain.write(credentials);
+        await begin(credentials, true);
+      }),
+
+    /** Waiting punches stay on the phone for this person's next sign-in. */
+    signOut: () => inTurn(() => finish({revoke: true})),
+
+    /** Leaves nothing of a deleted account on the phone. */
+    forgetAccount: () => inTurn(() => finishFor('account_deleted')),
+
+    /** The server has refused the token, for the reason in `code`. */
+    refused(code) {
+      const refusedToken = token;
+      return inTurn(async () => {
+        if (!token || token !== refusedToken) {
+          return;
+        }
+        if (FINAL_ENDINGS.includes(code)) {
+          store.dispatch(sessionEnded(code));
+        } else {
+          await finishFor(code);
+        }
+      });
+    },
+
+    /** Leaves a session that the server has ended. */
+    leave: () =>
+      inTurn(() => {
+        const {ended} = selectSession(store.getState());
+        return ended && finishFor(ended);
+      }),
+
+    /** Stops all work and keeps what is stored, as when the app closes. */
+    suspend: () =>
+      inTurn(async () => {
+        if (token) {
+          await tellAll('stop');
+          token = null;
+        }
+      }),
+  };
+
+  watch(store, selectMayLeave, mayLeave => mayLeave && session.leave());
+  return session;
+}

@@ -1,0 +1,85 @@
+import {connectionChanged} from '@redux/slices/connection';
+import {pageSynced, recordsReceived} from '@redux/slices/records';
+import {watch} from '@redux/watch';
+
+const RETRY_MS = 10000;
+
+const selectAwake = ({connection}) =>
+  connection.online && connection.foreground;
+
+/** Keeps the phone's records level with the server's, by socket while the app is open. */
+export function createSync({store, api}) {
+  let request = null;
+  let running = null;
+  let following = null;
+  let cleanups = [];
+
+  async function pull(send) {
+    store.dispatch(connectionChanged({syncing: true}));
+    let syncError = null;
+    try {
+      let page;
+      do {
+        const since = store.getState().records.cursor;
+        page = await send({path: '/sync', params: {since}});
+        store.dispatch(pageSynced(page));
+      } while (page.more);
+    } catch (error) {
+      syncError = send === request ? error : null;
+    }
+    store.dispatch(connectionChanged({syncing: false, syncError}));
+  }
+
+  /** Resolves after a sync that began after this call. A failure is left in `connection.syncError`. */
+  async function now() {
+    if (running) {
+      following ??= running.then(() => {
+        following = null;
+        return now();
+      });
+      await following;
+    } else if (request) {
+      running = pull(request).finally(() => (running = null));
+      await running;
+    }
+  }
+
+  function follow() {
+    if (selectAwake(store.getState())) {
+      api.socket.open();
+      now();
+    } else {
+      api.socket.close();
+    }
+  }
+
+  function recover() {
+    const {syncError, reachable} = store.getState().connection;
+    if (syncError || !reachable || !api.socket.isOpen()) {
+      follow();
+    }
+  }
+
+  return {
+    now,
+    start() {
+      request = api.pinRequest();
+      const timer = setInterval(recover, RETRY_MS);
+      cleanups = [
+        () => clearInterval(timer),
+        watch(store, selectAwake, follow),
+        api.socket.on('connect', now),
+        api.socket.on('records:changed', now),
+        api.socket.on('entry:changed', entry =>
+          store.dispatch(recordsReceived({entries: [entry]})),
+        ),
+      ];
+      follow();
+    },
+    stop() {
+      request = null;
+      cleanups.splice(0).forEach(cleanup => cleanup());
+      api.socket.close();
+    },
+  };
+}
