@@ -1,0 +1,15 @@
+import {API_URL, GOOGLE_MAPS_API_KEY} from '@env';
+import {AppRegistry} from 'react-native';
+import App from './App';
+import {name} from './app.json';
+import {createDevice} from './src/device';
+import {checkApiUrl} from './src/device/apiUrl';
+
+const apiUrl = checkApiUrl(API_URL, {release: !__DEV__});
+const device = createDevice({hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY)});
+
+function Root() {
+  return <App device={device} apiUrl={apiUrl} />;
+}
+
+AppRegistry.registerComponent(name, () => Root);

@@ -1,0 +1,19 @@
+const ADDRESS = /^(https?):\/\/([^\s/?#@]+(?:\/[^\s?#]*)?)$/i;
+
+/**
+ * The server's address without a trailing slash. Throws if it is missing or
+ * malformed, or if a release build would send anything to it unencrypted.
+ */
+export function checkApiUrl(value, {release}) {
+  const match = ADDRESS.exec(value?.trim() ?? '');
+  if (!match) {
+    throw new Error(
+      "Set API_URL in .env to the server's address, such as https://clock.example.com.",
+    );
+  }
+  const scheme = match[1].toLowerCase();
+  if (release && scheme !== 'https') {
+    throw new Error('A release build needs an API_URL that starts with https://.');
+  }
+  return `${scheme}://${match[2].replace(/\/+$/, '')}`;
+}

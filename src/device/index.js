@@ -1,0 +1,44 @@
+import {Platform} from 'react-native';
+import {BarChart} from 'react-native-gifted-charts';
+import {appState} from './appState';
+import Camera from './Camera';
+import {clock} from './clock';
+import DatePicker from './DatePicker';
+import {info} from './info';
+import {keychain} from './keychain';
+import {locale} from './locale';
+import {location} from './location';
+import {network} from './network';
+import {passkeys} from './passkeys';
+import {permissions} from './permissions';
+import {photos} from './photos';
+import {push} from './push';
+import {reminders} from './reminders';
+import {share} from './share';
+import SiteMap from './SiteMap';
+import {storage} from './storage';
+
+/** Everything native that the app uses. The rest of the app gets it from `useDevice()`. */
+export function createDevice({hasGoogleMapsKey}) {
+  return {
+    appState,
+    clock,
+    info,
+    keychain,
+    locale,
+    location,
+    network,
+    passkeys,
+    permissions,
+    photos,
+    push,
+    reminders,
+    share,
+    storage,
+    BarChart,
+    Camera,
+    DatePicker,
+    // Android's only map is Google's, which is blank without a key.
+    Map: Platform.OS === 'android' && !hasGoogleMapsKey ? null : SiteMap,
+  };
+}

@@ -1,0 +1,46 @@
+import {
+  ACCESSIBLE,
+  STORAGE_TYPE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
+import {storage} from './storage';
+
+const ITEM = {service: 'app.punchwell.session'};
+
+// An iOS keychain item outlives the app, and storage doesn't. Without this
+// marker, whoever installed the app next would be signed in as the last person.
+const MARKER = 'device.keychainWritten';
+
+/** The signed-in person's token. It never leaves this phone or this install. */
+export const keychain = {
+  async read() {
+    // Only a marker known to be absent proves a reinstall; a failed read doesn't.
+    const marker = await storage.getItem(MARKER).catch(() => 'unknown');
+    try {
+      if (marker === null) {
+        await resetGenericPassword(ITEM);
+        return null;
+      }
+      const item = await getGenericPassword(ITEM);
+      return item ? {userId: item.username, token: item.password} : null;
+    } catch {
+      // Android can lose the key that decrypts the item. Signing in replaces it.
+      return null;
+    }
+  },
+
+  async write({userId, token}) {
+    await setGenericPassword(userId, token, {
+      ...ITEM,
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+    await storage.setItem(MARKER, '1');
+  },
+
+  async clear() {
+    await resetGenericPassword(ITEM);
+  },
+};

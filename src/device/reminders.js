@@ -1,0 +1,106 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  TriggerType,
+} from '@notifee/react-native';
+import {Platform} from 'react-native';
+import {storage} from './storage';
+
+const CHANNEL_ID = 'shift-reminders';
+const ASKED = 'device.notificationsAsked';
+
+// iOS drops what exceeds 64, and some Android phones fire only about 26.
+const MAX_REMINDERS = 25;
+// Notifee throws on a time that has passed by the moment it checks.
+const MARGIN_MS = 1000;
+
+// A tap just opens the app, but Notifee wants a handler to wake.
+notifee.onBackgroundEvent(async () => {});
+
+async function permissionFrom(authorization) {
+  if (authorization === AuthorizationStatus.NOT_DETERMINED) return 'unasked';
+  if (authorization !== AuthorizationStatus.DENIED) return 'granted';
+  // Android says "denied" before it has ever asked.
+  const unasked = Platform.OS === 'android' && !(await storage.getItem(ASKED));
+  return unasked ? 'unasked' : 'denied';
+}
+
+async function status() {
+  const settings = await notifee.getNotificationSettings();
+  return {
+    notifications: await permissionFrom(settings.authorizationStatus),
+    exactAlarms: settings.android.alarm !== AndroidNotificationSetting.DISABLED,
+  };
+}
+
+async function schedule({id, at, title, body}, exactAlarms) {
+  // One that is about to fire is left as it was scheduled before.
+  if (at <= Date.now() + MARGIN_MS) return;
+  // Without the permission Android drops an exact alarm silently. Late is better.
+  const type = exactAlarms
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  await notifee.createTriggerNotification(
+    {
+      id,
+      title,
+      body,
+      android: {
+        channelId: CHANNEL_ID,
+        smallIcon: 'ic_notification',
+        pressAction: {id: 'default'},
+      },
+      ios: {sound: 'default'},
+    },
+    {type: TriggerType.TIMESTAMP, timestamp: at, alarmManager: {type}},
+  );
+}
+
+async function replaceAll(all, {channelName}) {
+  const wanted = all
+    .filter(({at}) => at > Date.now())
+    .sort((a, b) => a.at - b.at)
+    .slice(0, MAX_REMINDERS);
+
+  for (const id of await notifee.getTriggerNotificationIds()) {
+    if (!wanted.some(reminder => reminder.id === id)) {
+      await notifee.cancelTriggerNotification(id);
+    }
+  }
+
+  await notifee.createChannel({
+    id: CHANNEL_ID,
+    name: channelName,
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  // Each is set again, since a force-stop kills alarms but leaves their ids listed.
+  const {exactAlarms} = await status();
+  const errors = [];
+  for (const reminder of wanted) {
+    await schedule(reminder, exactAlarms).catch(error => errors.push(error));
+  }
+  if (errors.length > 0) throw errors[0];
+}
+
+// A sync that is still scheduling must not undo the cancelling at sign-out.
+let lastChange = Promise.resolve();
+function inTurn(change) {
+  const result = lastChange.then(change);
+  lastChange = result.catch(() => {});
+  return result;
+}
+
+/** Local notifications. `replaceAll` leaves exactly the nearest future ones scheduled. */
+export const reminders = {
+  status,
+  async request() {
+    await notifee.requestPermission();
+    await storage.setItem(ASKED, '1');
+    return status();
+  },
+  replaceAll: (all, options) => inTurn(() => replaceAll(all, options)),
+  cancelAll: () => inTurn(() => notifee.cancelAllNotifications()),
+};
