@@ -1,0 +1,106 @@
+import {MINUTE_MS, msBetween} from './calendar.js';
+
+export const CLOCK_IN = 'clock_in';
+export const BREAK_START = 'break_start';
+export const BREAK_END = 'break_end';
+export const CLOCK_OUT = 'clock_out';
+
+/** A phone's clock may be this far off before it is doubted. */
+export const SKEW_LIMIT_MS = 2 * MINUTE_MS;
+const LATE_AFTER_MS = 15 * MINUTE_MS;
+
+// For each state, why a punch is refused. A punch that isn't listed is allowed.
+const REFUSED = {
+  closed: {
+    [BREAK_START]: 'shift_ended',
+    [BREAK_END]: 'shift_ended',
+    [CLOCK_OUT]: 'shift_ended',
+  },
+  open: {[CLOCK_IN]: 'already_clocked_in', [BREAK_END]: 'not_on_break'},
+  onBreak: {
+    [CLOCK_IN]: 'already_clocked_in',
+    [BREAK_START]: 'already_on_break',
+  },
+};
+
+/** The code that refuses this kind of punch on an entry (or with none), or null if it is allowed. */
+export const wrongState = (entry, kind) =>
+  REFUSED[entry?.state ?? 'closed'][kind] ?? null;
+
+function lastPunchAt({clockIn, breaks}) {
+  const last = breaks[breaks.length - 1];
+  return last?.end ?? last?.start ?? clockIn;
+}
+
+export const earlier = (a, b) => (a < b ? a : b);
+const later = (a, b) => (a > b ? a : b);
+
+/** The time that a punch takes: never in the future, nor before its entry's previous punch. */
+export function clampTime(entry, at, now) {
+  const past = earlier(at, now);
+  return entry ? later(past, lastPunchAt(entry)) : past;
+}
+
+const endBreaks = (breaks, at) =>
+  breaks.map(each => (each.end ? each : {...each, end: at}));
+
+/** What an allowed punch changes in an entry. */
+export function punchChanges(entry, kind, at) {
+  switch (kind) {
+    case CLOCK_IN:
+      return {state: 'open', clockIn: at, clockOut: null, breaks: []};
+    case BREAK_START:
+      return {
+        state: 'onBreak',
+        breaks: [...entry.breaks, {start: at, end: null}],
+      };
+    case BREAK_END:
+      return {state: 'open', breaks: endBreaks(entry.breaks, at)};
+    default:
+      return {
+        state: 'closed',
+        clockOut: at,
+        breaks: endBreaks(entry.breaks, at),
+      };
+  }
+}
+
+/** The flags for a queued punch that arrives at `now` and is recorded at `recordedAt`. */
+export function timeFlags({at, sentAt, clockChanged}, recordedAt, now) {
+  const skewed = Math.abs(msBetween(sentAt, now)) > SKEW_LIMIT_MS;
+  return [
+    (skewed || clockChanged || recordedAt !== at) && 'clock_skew',
+    msBetween(at, now) > LATE_AFTER_MS && 'sent_late',
+  ].filter(Boolean);
+}
+
+/** A closed entry as it stood at `at`, had nobody closed it. */
+export function reopenedAt(entry, at) {
+  const breaks = entry.breaks
+    .filter(({start}) => start < at)
+    .map(each =>
+      each.end > at || each.end === entry.clockOut
+        ? {...each, end: null}
+        : each,
+    );
+  const state = breaks.some(({end}) => !end) ? 'onBreak' : 'open';
+  return {...entry, clockOut: null, breaks, state};
+}
+
+/**
+ * A closed entry's `{clockOut, breaks}` as told by the punches that came for it
+ * afterwards. Until their clock-out comes, it lasts at least to the latest of them.
+ */
+export function retell(entry, punches) {
+  let told = reopenedAt(entry, punches[0].at);
+  for (const {kind, at} of punches) {
+    if (told.clockOut) {
+      told = reopenedAt(told, at);
+    }
+    if (!wrongState(told, kind)) {
+      told = {...told, ...punchChanges(told, kind, clampTime(told, at, at))};
+    }
+  }
+  const clockOut = told.clockOut ?? later(entry.clockOut, lastPunchAt(told));
+  return {clockOut, breaks: endBreaks(told.breaks, clockOut)};
+}

@@ -1,0 +1,70 @@
+import {datesIn} from './calendar.js';
+import {addsUp, byClockIn} from './overtime.js';
+import {rulesOn} from './payRules.js';
+import {workedSum} from './workedTime.js';
+
+/** Minutes as decimal hours with two places. Add minutes first, and convert the total once. */
+export const decimalHours = minutes => (minutes / 60).toFixed(2);
+
+/** What closed, counted entries and approved sick days add up to. */
+export function totalsOf(org, entries, sickDays = []) {
+  const totals = {
+    entries: 0,
+    workedMin: 0,
+    regularMin: 0,
+    overtimeMin: 0,
+    breakMin: 0,
+    paidBreakMin: 0,
+    sickDays: sickDays.filter(({status}) => status === 'approved').length,
+  };
+  for (const entry of entries.filter(addsUp)) {
+    const sum = workedSum(entry, rulesOn(org, entry.workDate));
+    totals.entries += 1;
+    totals.workedMin += entry.workedMin;
+    totals.regularMin += entry.workedMin - entry.overtimeMin;
+    totals.overtimeMin += entry.overtimeMin;
+    totals.breakMin += sum.unpaidBreakMin + sum.paidBreakMin;
+    totals.paidBreakMin += sum.paidBreakMin;
+  }
+  return totals;
+}
+
+/** One person's `{date, entries, sickDay, totals}` for every date of a range. */
+export const daysOf = (org, range, entries, sickDays = []) =>
+  datesIn(range).map(date => {
+    const worked = entries.filter(entry => entry.workDate === date);
+    const sick = sickDays.filter(
+      day => day.date === date && day.status !== 'withdrawn',
+    );
+    return {
+      date,
+      entries: worked.sort(byClockIn),
+      sickDay: sick[0] ?? null,
+      totals: totalsOf(org, worked, sick),
+    };
+  });
+
+/** A Map from each `keyOf(row)` to its rows, in the order given. */
+export function groupBy(rows, keyOf) {
+  const groups = new Map();
+  for (const row of rows) {
+    const key = keyOf(row);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(row);
+  }
+  return groups;
+}
+
+export const groupByPerson = rows => groupBy(rows, row => row.userId);
+
+/** Totals by user id, for everyone who has an entry or a sick day among those given. */
+export function totalsByPerson(org, entries, sickDays = []) {
+  const worked = groupByPerson(entries);
+  const sick = groupByPerson(sickDays);
+  return Object.fromEntries(
+    [...new Set([...worked.keys(), ...sick.keys()])].map(userId => [
+      userId,
+      totalsOf(org, worked.get(userId) ?? [], sick.get(userId)),
+    ]),
+  );
+}

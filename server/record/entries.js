@@ -1,0 +1,43 @@
+import {wallClock} from '@punchwell/rules/calendar';
+import {rulesOn} from '@punchwell/rules/payRules';
+import {Refusal} from '@punchwell/rules/refusal';
+
+/** The `where` for dates from `from` to `to`, both included. */
+export const within = ({from, to}) => ({gte: from, lte: to});
+
+/** The alternatives of a `where` for a person's counted entries that share time with these times. */
+export function overlapping({userId, clockIn, clockOut}) {
+  const begun = {
+    userId,
+    standing: 'counted',
+    ...(clockOut && {clockIn: {lt: clockOut}}),
+  };
+  return [
+    {...begun, clockOut: null},
+    {...begun, clockOut: {gt: clockIn}},
+  ];
+}
+
+/** The earliest other counted entry that `entry` overlaps, or null. */
+export async function findCollision(tx, entry) {
+  const found = await tx.list('entries', overlapping(entry), {
+    orderBy: ['clockOut'],
+    limit: 2,
+  });
+  return found.find(({id}) => id !== entry.id) ?? null;
+}
+
+/** The entry that a person is clocked in on, or null. */
+export const openEntryOf = async (tx, userId) =>
+  (await tx.get('entries', {userId, standing: 'counted', clockOut: null})) ??
+  null;
+
+/** The refusal that points to the entry in the way. */
+export function overlapRefusal(org, other) {
+  const shown = wallClock(other.clockIn, rulesOn(org, other.workDate).timeZone);
+  return new Refusal('entry_overlap', {
+    entryId: other.id,
+    date: shown.slice(0, 10),
+    time: shown.slice(11, 16),
+  });
+}

@@ -1,0 +1,149 @@
+import {randomUUID} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
+import {auditChanges} from '@punchwell/rules/audit';
+import {
+  orderProblem,
+  overlaps,
+  plainBreaks,
+  refuseProblem,
+  withBreakEnded,
+} from '@punchwell/rules/entryChecks';
+import {withTimeFlags} from '@punchwell/rules/flags';
+import {byClockIn} from '@punchwell/rules/overtime';
+import {overtimeSpan, workDateOf} from '@punchwell/rules/payRules';
+import {stateOf} from '@punchwell/rules/workedTime';
+import {auditRows, insertAll} from './audit.js';
+import {overlapRefusal, overlapping, within} from './entries.js';
+import {flagsAfter} from './entryFlags.js';
+import {hoursIn, recomputed} from './hours.js';
+import {entryPayChanges} from './payChanges.js';
+
+const EDITS = ['edit', 'correction'];
+const REVIEWS = [...EDITS, 'accept'];
+
+/** An entry before its first punch. */
+export const blankEntry = () => ({
+  id: randomUUID(),
+  userId: null,
+  siteId: null,
+  clientId: null,
+  clockIn: null,
+  clockOut: null,
+  breaks: [],
+  state: 'open',
+  standing: 'counted',
+  flags: [],
+  openFlags: [],
+  inReview: false,
+  inLat: null,
+  inLng: null,
+  inDistanceM: null,
+  inOnSite: null,
+  outLat: null,
+  outLng: null,
+  outDistanceM: null,
+  outOnSite: null,
+  faceScore: null,
+  faceResult: null,
+  workDate: null,
+  workedMin: 0,
+  overtimeMin: 0,
+  dailyOvertimeMin: 0,
+  editedBy: null,
+  version: 0,
+});
+
+function withChanges(org, before, changes) {
+  const entry = withBreakEnded({...before, ...changes});
+  refuseProblem(orderProblem(entry));
+  const ids = new Map(before.breaks.map(({start, id}) => [start, id]));
+  const breaks = plainBreaks(entry.breaks).map(rest => {
+    const id = ids.get(rest.start) ?? randomUUID();
+    ids.delete(rest.start);
+    return {id, entryId: entry.id, ...rest};
+  });
+  return {
+    ...entry,
+    breaks,
+    state: stateOf(entry),
+    workDate: workDateOf(org, entry.clockIn),
+  };
+}
+
+/**
+ * The person's other counted entries in the weeks that the entry leaves and joins.
+ * Refuses if the entry would overlap one, in those weeks or any other.
+ */
+async function neighboursOf(w, org, before, entry) {
+  const isCounted = entry.standing === 'counted';
+  const dates = new Set([before.workDate ?? entry.workDate, entry.workDate]);
+  const found = await w.tx.list('entries', [
+    ...[...dates].map(date => ({
+      userId: entry.userId,
+      standing: 'counted',
+      workDate: within(overtimeSpan(org, date)),
+    })),
+    ...(isCounted ? overlapping(entry) : []),
+  ]);
+  const others = found.filter(({id}) => id !== entry.id).sort(byClockIn);
+  const inTheWay = isCounted && others.find(other => overlaps(other, entry));
+  if (inTheWay) throw overlapRefusal(org, inTheWay);
+  return others;
+}
+
+async function landsOnSickDay(w, before, {userId, workDate, standing}) {
+  const wasThere = before.workDate === workDate && before.standing === standing;
+  if (standing !== 'counted' || wasThere) return false;
+  const where = {userId, date: workDate, status: 'approved'};
+  return (await w.tx.count('sickDays', where)) > 0;
+}
+
+/**
+ * The one way an entry is written. Checks its times, derives its state and flags, recomputes
+ * every week that it touches, audits the change, and answers with the saved row.
+ *
+ * `stored` is the row as read in this write, or null for a new entry. `raise` lists flags to
+ * put up for review. `cause` is `punch`, `edit`, `correction`, `accept`, `sick_day`,
+ * `deactivation` or `deletion`. `user`, the entry's owner as read in this write, saves a query.
+ */
+export async function saveEntry(w, stored, changes, options) {
+  const {actorId, cause = 'punch', reason, raise = []} = options;
+  const org = await w.org();
+  const before = stored ? withTimeFlags(stored, w.now) : blankEntry();
+  const entry = withChanges(org, before, changes);
+  const others = await neighboursOf(w, org, before, entry);
+
+  const onSickDay = await landsOnSickDay(w, before, entry);
+  const flags = flagsAfter(before, entry, {
+    raise: onSickDay ? [...raise, 'conflict'] : raise,
+    isReview: REVIEWS.includes(cause),
+    now: w.now,
+  });
+  Object.assign(entry, flags);
+  if (isDeepStrictEqual(entry, {...before})) return stored;
+  if (EDITS.includes(cause)) entry.editedBy = actorId;
+  // A position that arrives after its clock-out mustn't make a manager's open form stale.
+  if (auditChanges(before, entry, cause).length > 0) entry.version += 1;
+
+  const user = options.user ?? (await w.tx.get('users', {id: entry.userId}));
+  const ledger = [];
+  for (const change of recomputed(org, user, [...others, entry])) {
+    const hours = hoursIn(change.after);
+    if (change.before === entry) {
+      Object.assign(entry, hours);
+    } else {
+      const other = await w.update('entries', change.before.id, hours);
+      ledger.push(...entryPayChanges(w, change.before, other));
+    }
+  }
+
+  const {id, orgId, revision, ...columns} = entry;
+  const saved = stored
+    ? await w.update('entries', id, columns)
+    : await w.insert('entries', entry);
+  ledger.push(...entryPayChanges(w, before, saved));
+  const audit = auditRows(w, before, saved, {actorId, cause, reason});
+  await insertAll(w.tx, 'auditLog', audit);
+  await insertAll(w.tx, 'payChanges', ledger);
+  return saved;
+}
