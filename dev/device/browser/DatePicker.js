@@ -1,0 +1,22 @@
+/** The browser's own date or time input, whose values are wall-clock strings already. */
+export default function DatePicker({
+  mode,
+  value,
+  onChange,
+  locale,
+  dark,
+  label,
+}) {
+  return (
+    <input
+      className="date-picker"
+      type={mode}
+      lang={locale}
+      aria-label={label}
+      value={value}
+      // A phone's wheels can't be emptied.
+      onChange={({target}) => target.value && onChange(target.value)}
+      style={{colorScheme: dark ? 'dark' : 'light'}}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+const exported = [];
+
+/** The share sheet becomes a download. */
+export const share = {
+  async file({name, type, text}) {
+    const href = URL.createObjectURL(new Blob([text], {type}));
+    exported.push(href);
+    Object.assign(document.createElement('a'), {href, download: name}).click();
+    return true;
+  },
+  async clear() {
+    exported.splice(0).forEach(href => URL.revokeObjectURL(href));
+  },
+};

@@ -1,0 +1,54 @@
+import {openFolder} from './disk.js';
+
+const MAX_SCHEDULED = 25;
+const TICK_MS = 500;
+
+/** Local notifications. They outlast a restart, and fire when the phone's clock reaches them. */
+export function createReminders({controls, disk, clock, onNotification}) {
+  const folder = openFolder(disk, 'reminders');
+  const scheduled = () => folder.read('scheduled') ?? [];
+  const delivered = () => folder.read('delivered') ?? [];
+
+  function fireDue() {
+    const now = clock.now();
+    const due = scheduled().filter(({at}) => at <= now);
+    if (due.length === 0) {
+      return;
+    }
+    folder.write('scheduled', scheduled().slice(due.length));
+    if (controls.get().notifications === 'granted') {
+      folder.write('delivered', [...delivered(), ...due]);
+      due.forEach(reminder => onNotification(reminder));
+    }
+  }
+  const timer = setInterval(fireDue, TICK_MS);
+
+  async function status() {
+    const {notifications, exactAlarms} = controls.get();
+    return {notifications, exactAlarms};
+  }
+
+  return {
+    status,
+    async request() {
+      if (controls.get().notifications === 'unasked') {
+        controls.set({notifications: 'granted'});
+      }
+      return status();
+    },
+    async replaceAll(reminders) {
+      fireDue();
+      const nearest = reminders
+        .filter(({at}) => at > clock.now())
+        .sort((a, b) => a.at - b.at)
+        .slice(0, MAX_SCHEDULED);
+      folder.write('scheduled', nearest);
+    },
+    cancelAll: async () => folder.remove('scheduled'),
+
+    // For tests.
+    scheduled,
+    delivered,
+    stop: () => clearInterval(timer),
+  };
+}

@@ -1,0 +1,27 @@
+import {openFolder} from './disk.js';
+
+/** Stands in for async-storage. */
+export function createStorage(disk) {
+  const {read, write, remove, keys} = openFolder(disk, 'storage');
+  return {
+    getItem: async key => read(key),
+    setItem: async (key, value) => write(key, value),
+    removeItem: async key => remove(key),
+    getMany: async list =>
+      Object.fromEntries(list.map(key => [key, read(key)])),
+    setMany: async items =>
+      Object.entries(items).forEach(([key, value]) => write(key, value)),
+    removeMany: async list => list.forEach(remove),
+    getAllKeys: async () => keys(),
+  };
+}
+
+/** Stands in for the platform's keychain. */
+export function createKeychain(disk) {
+  const folder = openFolder(disk, 'keychain');
+  return {
+    read: async () => folder.read('session'),
+    write: async ({userId, token}) => folder.write('session', {userId, token}),
+    clear: async () => folder.remove('session'),
+  };
+}

@@ -1,0 +1,77 @@
+import {fileURLToPath} from 'node:url';
+import proxy from '@fastify/http-proxy';
+import serveFiles from '@fastify/static';
+import Fastify from 'fastify';
+import {sitesOf} from '../device/sites.js';
+import {samplePhoto} from '../face/samples.js';
+import {codeIn} from './codeIn.js';
+import fontRoutes from './fonts.js';
+
+const PAGE = fileURLToPath(new URL('page', import.meta.url));
+const LOOPBACK = ['localhost', '127.0.0.1'];
+
+const showBuildError = ({message}) =>
+  `Object.assign(document.getElementById('root'), ${JSON.stringify({
+    className: 'build-error',
+    textContent: message,
+  })});`;
+
+/**
+ * Serves the preview at `/`, the app alone at `/app`, and the API at every
+ * other path, so that the browser sees one origin.
+ *
+ * @param {object} parts
+ * @param {() => Promise<string>} parts.bundle the app's code
+ * @param {() => {url, store, latestMail}} parts.api asked anew each time: the
+ *   API needs this server's address to start, and a reset replaces it
+ * @param {Array<{name, email, label}>} parts.logins
+ * @param {() => Promise<void>} parts.reset
+ */
+export async function startPreview({port = 0, bundle, api, logins, reset}) {
+  const app = Fastify({forceCloseConnections: true});
+
+  // Sign-in codes are served here, so another site mustn't reach in by pointing its name at loopback.
+  app.addHook('onRequest', async (request, reply) => {
+    if (!LOOPBACK.includes(request.hostname)) {
+      return reply.code(403).send('Open the preview at localhost.');
+    }
+  });
+
+  app.register(serveFiles, {root: PAGE, prefix: '/preview/'});
+  app.register(fontRoutes, {prefix: '/preview/fonts'});
+  app.get('/', (request, reply) => reply.sendFile('index.html'));
+  app.get('/app', (request, reply) => reply.sendFile('app.html'));
+
+  app.get('/preview/bundle.js', async (request, reply) => {
+    reply.type('text/javascript').header('cache-control', 'no-store');
+    return bundle().catch(showBuildError);
+  });
+  app.get('/preview/faces/:name', async ({params}, reply) =>
+    reply.type('image/jpeg').send(await samplePhoto(params.name)),
+  );
+  app.get('/preview/sites', ({query}) => sitesOf(api().store, query.userId));
+  app.get('/preview/logins', async () => logins);
+  app.get('/preview/mail', async () => {
+    const mail = api().latestMail;
+    const {to, subject, text} = mail ?? {};
+    return mail ? {to, subject, text, code: codeIn(mail)} : null;
+  });
+  app.delete('/preview/data', async (request, reply) => {
+    await reset();
+    return reply.code(204).send();
+  });
+
+  app.register(proxy, {
+    upstream: '',
+    routes: ['/*'],
+    websocket: true,
+    // A retry would hide a failure from the app.
+    retryMethods: [],
+    replyOptions: {getUpstream: () => api().url},
+  });
+
+  await app.listen({host: '127.0.0.1', port});
+  // Passkeys need a host name, and take no IP address.
+  const url = `http://localhost:${app.server.address().port}`;
+  return {url, close: () => app.close()};
+}
