@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+import moment from 'moment-timezone';
+import {addDays, datesIn} from '../calendar.js';
+import {withHours} from '../overtime.js';
+import {overtimeSpan, weekAfter, weekOf, workDateOf} from '../payRules.js';
+import {changeRules} from '../ruleChanges.js';
+import {daysOf, groupBy, totalsOf} from '../totals.js';
+import {payRules, shifts, withShuffle} from './support/arbitraries.js';
+import {HOURLY, entryOf, orgWith, sum} from './support/hours.js';
+
+const holds = (...args) =>
+  fc.assert(fc.property(...args), {seed: 778104, numRuns: 200});
+
+const orgs = payRules.map(orgWith);
+const entryLists = shifts(1, 40).map(list => list.map(each => entryOf(each)));
+const ruleChanges = fc.array(fc.tuple(payRules, fc.nat(28)), {maxLength: 4});
+
+/** The organisation after each change, made from the week so many days after the first entry. */
+const afterChanges = (org, changes, [{clockIn}]) =>
+  changes.reduce((present, [values, offset]) => {
+    const date = addDays(workDateOf(org, clockIn), offset);
+    return changeRules(present, values, weekOf(present, date).from);
+  }, org);
+
+const excess = (entries, limitHours) =>
+  limitHours ? Math.max(0, sum(entries, 'workedMin') - limitHours * 60) : 0;
+
+test('a week’s overtime is the greater of its daily excess and its weekly excess', () => {
+  holds(orgs, entryLists, (org, entries) => {
+    const local = ({clockIn}) => moment.tz(clockIn, org.timeZone);
+    const dayKey = each => local(each).format('YYYY-MM-DD');
+    const weekKey = each => {
+      const start = local(each);
+      while (start.day() !== org.weekStartDay) start.subtract(1, 'day');
+      return start.format('YYYY-MM-DD');
+    };
+    const weeks = groupBy(withHours(org, HOURLY, entries), weekKey);
+    for (const week of weeks.values()) {
+      const daily = [...groupBy(week, dayKey).values()]
+        .map(date => excess(date, org.overtimeDailyHours))
+        .reduce((a, b) => a + b);
+      const weekly = excess(week, org.overtimeWeeklyHours);
+      assert.equal(sum(week, 'overtimeMin'), Math.max(daily, weekly));
+    }
+  });
+});
+
+test('the order in which entries are given makes no difference', () => {
+  holds(orgs, withShuffle(entryLists), (org, [entries, shuffled]) => {
+    assert.deepEqual(
+      withHours(org, HOURLY, shuffled),
+      withHours(org, HOURLY, entries),
+    );
+  });
+});
+
+test('the days of a range add up to its total', () => {
+  holds(orgs, entryLists, (org, given) => {
+    const entries = withHours(org, HOURLY, given);
+    const range = {from: entries[0].workDate, to: entries.at(-1).workDate};
+    const days = daysOf(org, range, entries).map(({totals}) => totals);
+    const total = totalsOf(org, entries);
+    for (const field of Object.keys(total)) {
+      assert.equal(sum(days, field), total[field]);
+    }
+    assert.equal(total.regularMin + total.overtimeMin, total.workedMin);
+  });
+});
+
+test('a change of rules leaves every earlier week as it was', () => {
+  const change = fc.tuple(payRules, fc.nat(28));
+  holds(orgs, entryLists, ruleChanges, change, (first, list, past, next) => {
+    const org = afterChanges(first, past, list);
+    const date = addDays(workDateOf(org, list[0].clockIn), next[1]);
+    const {from} = weekOf(org, date);
+    const earlier = rules =>
+      withHours(rules, HOURLY, list).filter(each => each.workDate < from);
+    assert.deepEqual(earlier(changeRules(org, next[0], from)), earlier(org));
+  });
+});
+
+test('after any changes of rules, each date is in exactly one week', () => {
+  holds(orgs, entryLists, ruleChanges, (first, entries, changes) => {
+    const org = afterChanges(first, changes, entries);
+    let week = weekOf(org, addDays(workDateOf(org, entries[0].clockIn), -7));
+    for (let i = 0; i < 8; i += 1) {
+      datesIn(week).forEach(date => assert.deepEqual(weekOf(org, date), week));
+      assert.equal(weekAfter(org, week).from, addDays(week.to, 1));
+      week = weekAfter(org, week);
+    }
+  });
+});
+
+test('recomputing one span gives what recomputing the whole history would', () => {
+  holds(orgs, entryLists, ruleChanges, (first, entries, changes) => {
+    const org = afterChanges(first, changes, entries);
+    const spans = groupBy(
+      withHours(org, HOURLY, entries),
+      ({workDate}) => overtimeSpan(org, workDate).from,
+    );
+    for (const span of spans.values()) {
+      assert.deepEqual(withHours(org, HOURLY, span), span);
+    }
+  });
+});
