@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Punchwell</string>
+    <string name="app_name" translatable="false">Punchwell</string>
 </resources>
