@@ -2,7 +2,7 @@ const EARTH_RADIUS_M = 6371000;
 const MAX_ALLOWANCE_M = 100;
 
 /** A fix that is less accurate than this decides nothing. */
-export const WORST_ACCURACY_M = 200;
+export const MAX_ACCURACY_M = 200;
 
 const radians = degrees => (degrees * Math.PI) / 180;
 const haversine = degrees => Math.sin(radians(degrees) / 2) ** 2;
@@ -39,7 +39,7 @@ function refusalFor(fix, closest) {
   if (!closest) {
     return {code: 'no_site', details: {}};
   }
-  if (fix.accuracyM > WORST_ACCURACY_M) {
+  if (fix.accuracyM > MAX_ACCURACY_M) {
     return {code: 'weak_fix', details: {accuracy: spell(fix.accuracyM)}};
   }
   const details = {
@@ -60,7 +60,7 @@ export function checkSites(fix, sites) {
   const allowanceM = Math.min(fix.accuracyM, MAX_ALLOWANCE_M);
   const passing = measured.filter(
     ({beyondEdgeM}) =>
-      fix.accuracyM <= WORST_ACCURACY_M && beyondEdgeM <= allowanceM,
+      fix.accuracyM <= MAX_ACCURACY_M && beyondEdgeM <= allowanceM,
   );
   const passed = passing.length > 0;
   const best = least(passing, 'metres') ?? least(measured, 'beyondEdgeM');
@@ -74,7 +74,7 @@ export function checkSites(fix, sites) {
 
 /** Whether a clock-out was at one of the sites, or null when the fix is too weak to tell. */
 export function isOnSite(fix, sites) {
-  if (fix.accuracyM <= WORST_ACCURACY_M) {
+  if (fix.accuracyM <= MAX_ACCURACY_M) {
     return checkSites(fix, sites).passed;
   }
   const mayBeThere = measure(fix, sites).some(

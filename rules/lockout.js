@@ -24,10 +24,9 @@ export function lockout(failures, now) {
 export const isLocked = (lockedUntil, now) =>
   Boolean(lockedUntil) && now < lockedUntil;
 
-export const lockRefusal = (lockedUntil, now) =>
-  new Refusal('face_locked', {
-    lockedUntil,
-    minutes: Math.ceil(
-      Math.min(msBetween(now, lockedUntil), LOCK_MS) / MINUTE_MS,
-    ),
-  });
+/** `remainingMs` lets a phone whose clock is wrong count down all the same. */
+export function lockRefusal(lockedUntil, now) {
+  const remainingMs = Math.min(msBetween(now, lockedUntil), LOCK_MS);
+  const minutes = Math.ceil(remainingMs / MINUTE_MS);
+  return new Refusal('face_locked', {lockedUntil, remainingMs, minutes});
+}

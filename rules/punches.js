@@ -1,4 +1,6 @@
-import {MINUTE_MS, msBetween} from './calendar.js';
+import {MINUTE_MS, addMs, msBetween} from './calendar.js';
+import {overlaps} from './entryChecks.js';
+import {LIMITS} from './limits.js';
 
 export const CLOCK_IN = 'clock_in';
 export const BREAK_START = 'break_start';
@@ -24,10 +26,16 @@ const REFUSED = {
 };
 
 /** The code that refuses this kind of punch on an entry (or with none), or null if it is allowed. */
-export const wrongState = (entry, kind) =>
-  REFUSED[entry?.state ?? 'closed'][kind] ?? null;
+export function wrongState(entry, kind) {
+  const code = REFUSED[entry?.state ?? 'closed'][kind];
+  if (code) return code;
+  const isFull =
+    kind === BREAK_START && entry.breaks.length >= LIMITS.breaks.max;
+  return isFull ? 'too_many_breaks' : null;
+}
 
-function lastPunchAt({clockIn, breaks}) {
+/** The time of an open entry's latest punch. */
+export function lastPunchAt({clockIn, breaks}) {
   const last = breaks[breaks.length - 1];
   return last?.end ?? last?.start ?? clockIn;
 }
@@ -39,6 +47,22 @@ const later = (a, b) => (a > b ? a : b);
 export function clampTime(entry, at, now) {
   const past = earlier(at, now);
   return entry ? later(past, lastPunchAt(entry)) : past;
+}
+
+/**
+ * The `{clockIn, standing}` of a shift begun at `at`, among the person's counted entries.
+ * Phone and server clocks differ a little, so a start just inside the previous shift moves
+ * to its end. Any other collision is held.
+ */
+export function placeShift(at, counted) {
+  const justEnded = counted
+    .filter(
+      ({clockOut}) => clockOut && msBetween(at, clockOut) <= SKEW_LIMIT_MS,
+    )
+    .map(({clockOut}) => clockOut);
+  const clockIn = justEnded.reduce(later, at);
+  const collides = counted.some(other => overlaps(other, {clockIn}));
+  return {clockIn, standing: collides ? 'held' : 'counted'};
 }
 
 const endBreaks = (breaks, at) =>
@@ -66,7 +90,7 @@ export function punchChanges(entry, kind, at) {
 }
 
 /** The flags for a queued punch that arrives at `now` and is recorded at `recordedAt`. */
-export function timeFlags({at, sentAt, clockChanged}, recordedAt, now) {
+export function queuedFlags({at, sentAt, clockChanged}, recordedAt, now) {
   const skewed = Math.abs(msBetween(sentAt, now)) > SKEW_LIMIT_MS;
   return [
     (skewed || clockChanged || recordedAt !== at) && 'clock_skew',
@@ -74,8 +98,17 @@ export function timeFlags({at, sentAt, clockChanged}, recordedAt, now) {
   ].filter(Boolean);
 }
 
+/**
+ * Whether a punch may have been tapped by `instant` (which may be null), going by the phone's
+ * clock or by that clock set right.
+ */
+export function tappedBy(instant, {at, sentAt}, now) {
+  const corrected = addMs(at, msBetween(sentAt, now));
+  return Boolean(instant) && earlier(at, corrected) <= instant;
+}
+
 /** A closed entry as it stood at `at`, had nobody closed it. */
-export function reopenedAt(entry, at) {
+function reopenedAt(entry, at) {
   const breaks = entry.breaks
     .filter(({start}) => start < at)
     .map(each =>

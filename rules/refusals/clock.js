@@ -50,6 +50,11 @@ export default {
     en: 'This phone couldn’t save the punch. Free up some storage and try again.',
     es: 'Este teléfono no pudo guardar la marcación. Libera espacio e inténtalo de nuevo.',
   },
+  punch_undecided: {
+    status: 0,
+    en: 'Your last punch didn’t go through. Save it or discard it first.',
+    es: 'Tu última marcación no se envió. Guárdala o descártala primero.',
+  },
   photo_too_large: {
     status: 413,
     en: 'The photo is larger than 200 KB. Take it again.',
@@ -139,6 +144,11 @@ export default {
     status: 409,
     en: 'You are not on a break.',
     es: 'No estás en un descanso.',
+  },
+  too_many_breaks: {
+    status: 409,
+    en: 'This shift has as many breaks as one can hold. Clock out instead, and clock in when you are back.',
+    es: 'Este turno ya no admite más descansos. Marca la salida y vuelve a marcar la entrada al regresar.',
   },
   shift_ended: {
     status: 409,

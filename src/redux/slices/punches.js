@@ -7,6 +7,10 @@ export const SENDING = 'sending';
 export const FAILED = 'failed';
 /** In the queue, and already part of the hours that the phone shows. */
 export const WAITING = 'waiting';
+/** Turned down from the queue. It stays on the list, and holds nothing up. */
+export const REFUSED = 'refused';
+/** On the server. It is kept only while its selfie or position has yet to follow. */
+export const SENT = 'sent';
 
 /** "Ask my manager to add this time", which travels with the punches. */
 export const ASK_MANAGER = 'ask_manager';

@@ -1,0 +1,89 @@
+import {msBetween, toInstant} from '@punchwell/rules/calendar';
+import {assignedSites} from '@punchwell/rules/geofence';
+import {LOCK_MS} from '@punchwell/rules/lockout';
+import {byClockIn} from '@punchwell/rules/overtime';
+import {SKEW_LIMIT_MS} from '@punchwell/rules/punches';
+import {createSelector} from '@reduxjs/toolkit';
+import {withQueuedPunches} from './queuedEntries';
+import {selectMe, selectOrg, selectSites, selectUserId} from './selectors';
+import {ASK_MANAGER, FAILED, REFUSED, SENDING, WAITING} from './slices/punches';
+
+const selectItems = state => state.punches.items;
+
+const firstWith = status => state =>
+  selectItems(state).find(item => item.status === status) ?? null;
+
+/** The punch that is being sent live, or null. */
+export const selectSendingPunch = firstWith(SENDING);
+
+/** The punch that failed and waits for "Save and send later", another try or discarding, or null. */
+export const selectFailedPunch = firstWith(FAILED);
+
+/** Whether the queue is being sent right now. */
+export const selectDraining = state => state.punches.draining;
+
+/** All that only this phone is known to hold, oldest first: queued, failed and refused. */
+export const selectWaitingPunches = createSelector([selectItems], items =>
+  items.filter(({status}) => [WAITING, FAILED, REFUSED].includes(status)),
+);
+
+/** My entries as the server last told them. */
+export const selectMySyncedEntries = createSelector(
+  [state => state.records.entries, selectUserId],
+  (entries, userId) =>
+    Object.values(entries)
+      .filter(entry => entry.userId === userId)
+      .sort(byClockIn),
+);
+
+/**
+ * My entries in clock-in order, with queued punches applied and their hours worked out. One that
+ * the queue changes has `waiting`; one that the server has never seen also has `onPhoneOnly`.
+ */
+export const selectMyEntries = createSelector(
+  [selectOrg, selectMe, selectMySyncedEntries, selectItems],
+  (org, me, synced, items) => {
+    const queued = items.filter(
+      ({status, kind}) => status === WAITING && kind !== ASK_MANAGER,
+    );
+    return org && queued.length > 0
+      ? withQueuedPunches(org, me, synced, queued).sort(byClockIn)
+      : synced;
+  },
+);
+
+/** The entry that I am clocked in on, or null. A queued shift can be ended even if it will be held. */
+export const selectCurrentEntry = createSelector([selectMyEntries], entries => {
+  const open = entries.filter(entry => !entry.clockOut);
+  return (
+    open.find(entry => entry.onPhoneOnly) ??
+    open.find(entry => entry.standing === 'counted') ??
+    null
+  );
+});
+
+/** The sites where I may clock in. */
+export const selectMySites = createSelector(
+  [selectMe, selectSites],
+  (me, sites) => (me ? assignedSites(me, Object.values(sites)) : []),
+);
+
+/** Whether I must enrol before I can clock in. */
+export function selectNeedsEnrolment(state) {
+  const me = selectMe(state);
+  return Boolean(me?.faceCheck && !me.enrolledAt);
+}
+
+/** When I first tried for the clock-in that hasn't worked yet, or null. */
+export const selectFirstTryAt = state =>
+  state.punches.notes.tries?.firstAt ?? null;
+
+/** When the face lock ends by this phone's clock, or null if there is none at `now`. */
+export function selectLockedUntil(state, now) {
+  const {lock} = state.punches.notes;
+  const synced = selectMe(state)?.lockedUntil;
+  const until = lock && !(synced > lock.serverUntil) ? lock.until : synced;
+  const leftMs = until ? msBetween(toInstant(now), until) : 0;
+  // More than a whole lock to go means that this clock is wrong, and the server decides.
+  return leftMs > 0 && leftMs <= LOCK_MS + SKEW_LIMIT_MS ? until : null;
+}

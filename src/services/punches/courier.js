@@ -1,0 +1,109 @@
+import {
+  BREAK_END,
+  BREAK_START,
+  CLOCK_IN,
+  CLOCK_OUT,
+} from '@punchwell/rules/punches';
+import {ASK_MANAGER, SENT} from '@redux/slices/punches';
+import {recordsReceived} from '@redux/slices/records';
+
+// Nobody is waiting on a queued selfie, and one bar of signal needs the time.
+const QUEUED_UPLOAD_MS = 60000;
+
+const breakCall = action => item => ({
+  path: `/entries/${item.entryId}/break`,
+  body: {action},
+});
+
+const CALLS = {
+  [CLOCK_IN]: ({fix, siteId}) => ({path: '/entries', body: {...fix, siteId}}),
+  [BREAK_START]: breakCall('start'),
+  [BREAK_END]: breakCall('end'),
+  [CLOCK_OUT]: ({entryId, fix}) => ({
+    path: `/entries/${entryId}/clock-out`,
+    body: fix,
+  }),
+};
+
+function callFor(item, queued) {
+  const {kind, clientId, at, clockChanged, note, siteId} = item;
+  if (kind === ASK_MANAGER) {
+    return {
+      path: '/corrections',
+      body: {clientId, note, siteId, proposedIn: at, ...queued},
+    };
+  }
+  const {path, body} = CALLS[kind](item);
+  return {
+    path,
+    body: {clientId, ...body, ...(queued && {...queued, at, clockChanged})},
+  };
+}
+
+/** A multipart body with these fields and a photo. */
+export async function photoForm(device, fields, photo) {
+  const form = new FormData();
+  Object.entries(fields).forEach(([name, value]) =>
+    form.append(name, String(value)),
+  );
+  form.append('photo', await device.photos.uploadPart(photo));
+  return form;
+}
+
+/** Carries one punch or selfie to the server, live or queued, as the person who tapped it. */
+export function createCourier({store, device, services, request, outbox, now}) {
+  const delivered = new Set();
+  const stamp = queued => (queued ? {queued, sentAt: now()} : null);
+
+  /** Answers with the face check's result, or null if the photo is lost or unreadable. */
+  async function sendSelfie({clientId, at}, {queued}) {
+    const fields = {clientId, ...(queued && {at, ...stamp(queued)})};
+    const form = await outbox
+      .findSelfie(clientId)
+      .then(photo => photo && photoForm(device, fields, photo))
+      .catch(() => null);
+    const timeoutMs = queued ? QUEUED_UPLOAD_MS : undefined;
+    const result =
+      form &&
+      (await request({method: 'POST', path: '/selfie', form, timeoutMs}));
+    await outbox.update(clientId, {selfie: false});
+    return result;
+  }
+
+  /** Stores what the server answered. The punch leaves the disk only once that is on it. */
+  async function sendPunch(item, {queued}) {
+    const {clientId, kind} = item;
+    const record = await request({
+      method: 'POST',
+      ...callFor(item, stamp(queued)),
+    });
+    // A Wi-Fi portal or proxy can answer 200 for a request that it never passed on.
+    if (!record?.id) throw new Error('The answer holds no record');
+    delivered.add(clientId);
+    store.dispatch(
+      recordsReceived({
+        [kind === ASK_MANAGER ? 'corrections' : 'entries']: [record],
+      }),
+    );
+    await services.cache.flush().catch(() => {});
+
+    const latest = outbox.find(clientId);
+    const hasMore = latest?.selfie || (latest?.fix && !item.fix);
+    await (hasMore
+      ? outbox.update(clientId, {status: SENT, faults: 0})
+      : outbox.remove(clientId));
+  }
+
+  /** Gives a clock-out the position that came after it. Says whether that needs a send of its own. */
+  async function attachPosition(item, fix) {
+    if (outbox.find(item.clientId)) {
+      await outbox.update(item.clientId, {fix});
+      return false;
+    }
+    if (!delivered.has(item.clientId)) return false;
+    await outbox.add({...item, fix, status: SENT});
+    return true;
+  }
+
+  return {sendSelfie, sendPunch, attachPosition};
+}

@@ -1,0 +1,118 @@
+import {toInstant} from '@punchwell/rules/calendar';
+import {BREAK_END, BREAK_START, CLOCK_OUT} from '@punchwell/rules/punches';
+import {Refusal} from '@punchwell/rules/refusal';
+import {selectWaitingPunches} from '@redux/punchSelectors';
+import {FAILED, REFUSED, WAITING} from '@redux/slices/punches';
+import {createClockIn} from './clockIn';
+import {createClockWatch} from './clockWatch';
+import {createCourier} from './courier';
+import {openDisk} from './disk';
+import {allowCamera, enrol} from './enrolment';
+import {openOutbox} from './outbox';
+import {createQueue} from './queue';
+import {createTaps} from './taps';
+import {followCircumstances} from './triggers';
+
+/** The parts that work for one sign-in. Each is handed those made before it. */
+async function assemble(runtime, userId) {
+  const parts = {
+    ...runtime,
+    request: runtime.api.pinRequest(),
+    now: () => toInstant(runtime.device.clock.now()),
+    outbox: await openOutbox(runtime, userId),
+  };
+  parts.clockWatch = createClockWatch(parts);
+  parts.courier = createCourier(parts);
+  parts.queue = createQueue(parts);
+  parts.taps = createTaps(parts);
+  parts.steps = createClockIn(parts);
+  parts.unfollow = followCircumstances(parts);
+  return parts;
+}
+
+const updateEach = (outbox, isWanted, changes) =>
+  Promise.all(
+    outbox
+      .items()
+      .filter(isWanted)
+      .map(({clientId}) => outbox.update(clientId, changes)),
+  );
+
+async function sendNow({store, outbox, queue}) {
+  await updateEach(outbox, item => item.status === REFUSED, {
+    status: WAITING,
+    error: null,
+  });
+  await queue.send();
+  return {left: selectWaitingPunches(store.getState()).length};
+}
+
+/** Clocking in and out, online or not. docs/offline.md describes how a punch travels. */
+export function createPunchService(runtime) {
+  let current = null;
+
+  const signedIn =
+    action =>
+    async (...input) => {
+      if (!current) throw new Refusal('signed_out');
+      return action(current, ...input);
+    };
+
+  return {
+    checkSite: signedIn(({steps}) => steps.checkSite()),
+    allowCamera: () => allowCamera(runtime.device),
+    clockIn: signedIn(({steps}, attempt, photo) =>
+      steps.clockIn(attempt, photo),
+    ),
+    startBreak: signedIn(({taps}) => taps.tap(BREAK_START)),
+    endBreak: signedIn(({taps}) => taps.tap(BREAK_END)),
+    clockOut: signedIn(({taps}) => taps.tap(CLOCK_OUT)),
+    askManager: signedIn(({steps}, request) => steps.askManager(request)),
+    enrol: signedIn(enrol),
+
+    tryAgain: signedIn(({taps}) => taps.tryAgain()),
+    saveForLater: signedIn(({taps}) => taps.saveForLater()),
+
+    /** Drops a punch that failed or was refused. A queued one can't be dropped. */
+    discard: signedIn(async ({outbox}, clientId) => {
+      if ([FAILED, REFUSED].includes(outbox.find(clientId)?.status)) {
+        await outbox.remove(clientId);
+      }
+    }),
+
+    /** Answers `{left}`, the number of punches that are still only on this phone. */
+    sendNow: signedIn(sendNow),
+
+    /** The same, with a failed punch saved first: for when the account is about to go. */
+    sendEverything: signedIn(async parts => {
+      await parts.taps.saveForLater();
+      return sendNow(parts);
+    }),
+
+    eraseSelfies: signedIn(async ({outbox, device}) => {
+      await updateEach(outbox, item => item.selfie, {selfie: false});
+      await device.photos.clearCache();
+    }),
+
+    erasePositions: signedIn(async ({outbox}) => {
+      outbox.note({
+        locationErasures: (outbox.notes().locationErasures ?? 0) + 1,
+      });
+      await updateEach(outbox, item => item.fix, {fix: null, distanceM: null});
+    }),
+
+    async start(userId) {
+      current = await assemble(runtime, userId);
+    },
+
+    async stop() {
+      const parts = current;
+      current = null;
+      parts?.unfollow();
+      parts?.queue.stop();
+      await parts?.outbox.close();
+    },
+
+    forget: userId => openDisk(runtime.device, userId).wipe(),
+  };
+}

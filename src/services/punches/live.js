@@ -1,0 +1,52 @@
+import {addMs} from '@punchwell/rules/calendar';
+import {LOCK_MS, lockRefusal} from '@punchwell/rules/lockout';
+import {Refusal} from '@punchwell/rules/refusal';
+import {FAILED, SENT, WAITING} from '@redux/slices/punches';
+import {isRefusal, isUnreached, plainError} from './errors';
+
+/**
+ * Makes the function that sends a stored punch while the person waits. It answers with the
+ * status that the punch ends in, or rejects with the refusal, which leaves nothing behind.
+ */
+export function createLiveSender({services, outbox, courier, now}) {
+  async function noteLock(serverUntil, remainingMs) {
+    const until = addMs(now(), remainingMs);
+    await outbox.note({lock: {serverUntil, until}});
+    return lockRefusal(until, now());
+  }
+
+  async function checkFace(item) {
+    const result = await courier.sendSelfie(item, {queued: false});
+    if (!result) throw new Refusal('photo_unreadable');
+    const {faceResult, attemptsLeft, lockedUntil} = result;
+    if (lockedUntil) throw await noteLock(lockedUntil, LOCK_MS);
+    if (faceResult === 'fail')
+      throw new Refusal('face_no_match', {attemptsLeft});
+  }
+
+  async function learnFrom(refusal) {
+    if (refusal instanceof Refusal) return refusal;
+    // The phone thought that this would pass, so its records may be behind.
+    services.sync.now();
+    const {lockedUntil, remainingMs} = refusal.details;
+    return lockedUntil ? noteLock(lockedUntil, remainingMs) : refusal;
+  }
+
+  return async function sendLive(clientId) {
+    try {
+      if (outbox.find(clientId).selfie) await checkFace(outbox.find(clientId));
+      await courier.sendPunch(outbox.find(clientId), {queued: false});
+      return SENT;
+    } catch (error) {
+      if (error instanceof Refusal || isRefusal(error)) {
+        await outbox.remove(clientId);
+        throw await learnFrom(error);
+      }
+      const changes = isUnreached(error)
+        ? {status: WAITING}
+        : {status: FAILED, error: plainError(error)};
+      await outbox.update(clientId, changes);
+      return changes.status;
+    }
+  };
+}

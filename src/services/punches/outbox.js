@@ -1,0 +1,93 @@
+import {Refusal} from '@punchwell/rules/refusal';
+import {REFUSED, SENDING, WAITING, punchesChanged} from '@redux/slices/punches';
+import {openDisk} from './disk';
+
+// One that was cut off may or may not have arrived, and its clientId makes a repeat harmless.
+const resumed = item =>
+  [SENDING, REFUSED].includes(item.status) ? {...item, status: WAITING} : item;
+
+/**
+ * A person's unsent punches, and a few notes about their clocking, kept on disk and shown in the
+ * store. Once closed it changes neither, so a late answer can't reach the next person.
+ */
+export async function openOutbox({store, device}, userId) {
+  const disk = openDisk(device, userId);
+  const stored = await disk.load().catch(() => ({items: [], notes: {}}));
+  let held = {items: stored.items.map(resumed), notes: stored.notes};
+  let isOpen = true;
+  let writing = Promise.resolve();
+
+  function show(changes) {
+    if (!isOpen) return;
+    held = {...held, ...changes};
+    store.dispatch(punchesChanged(changes));
+  }
+
+  function inTurn(write) {
+    if (!isOpen) return Promise.reject(new Refusal('signed_out'));
+    const done = writing.then(write);
+    writing = done.catch(() => {});
+    return done;
+  }
+
+  // If this write fails, the disk keeps an earlier state of the punch, which is safe to send again.
+  function change(changes, write) {
+    const written = inTurn(write).catch(() => {});
+    show(changes);
+    return written;
+  }
+
+  const find = clientId => held.items.find(item => item.clientId === clientId);
+
+  show(held);
+  return {
+    isOpen: () => isOpen,
+    items: () => held.items,
+    notes: () => held.notes,
+    find,
+    keepSelfie: (clientId, photo) =>
+      inTurn(() => disk.keepSelfie(clientId, photo)),
+    findSelfie: disk.findSelfie,
+    showDraining: draining => show({draining}),
+
+    /** Rejects unless the punch has reached the disk. */
+    add: fields =>
+      inTurn(async () => {
+        const last = held.items[held.items.length - 1]?.order ?? 0;
+        const item = {...fields, order: Math.max(last + 1, device.clock.now())};
+        await disk.writeItem(item);
+        show({items: [...held.items, item]});
+      }),
+
+    async update(clientId, changes) {
+      const before = find(clientId);
+      if (!before) return;
+      const item = {...before, ...changes};
+      const items = held.items.map(each => (each === before ? item : each));
+      await change({items}, async () => {
+        if (before.selfie && !item.selfie)
+          await disk.removeSelfie(clientId).catch(() => {});
+        await disk.writeItem(item);
+      });
+    },
+
+    remove(clientId) {
+      const items = held.items.filter(item => item.clientId !== clientId);
+      return change({items}, async () => {
+        await disk.removeItem(clientId);
+        await disk.removeSelfie(clientId);
+      });
+    },
+
+    note(changes) {
+      const notes = {...held.notes, ...changes};
+      return change({notes}, () => disk.writeNotes(notes));
+    },
+
+    close() {
+      show({draining: false});
+      isOpen = false;
+      return writing;
+    },
+  };
+}

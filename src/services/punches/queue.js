@@ -1,0 +1,143 @@
+import {REFUSED, SENT, WAITING} from '@redux/slices/punches';
+import {isRefusal, plainError} from './errors';
+
+const FIRST_RETRY_MS = 2000;
+const LONGEST_RETRY_MS = 120000;
+
+// After this many faults a punch goes ahead of its selfie, other shifts go ahead of a punch,
+// and a selfie or position that was left behind is given up. A punch is never given up.
+const SELFIE_FAULTS = 2;
+const PUNCH_FAULTS = 6;
+const LEFTOVER_FAULTS = 10;
+
+/** Doubles with each failure, and is spread out so that a whole crew doesn't come back at once. */
+const backoffMs = failures =>
+  Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) *
+  (0.5 + Math.random() / 2);
+
+const shiftOf = item => item.entryId ?? item.clientId;
+
+/** Sends what waits in the outbox, in order, until it has all gone. */
+export function createQueue({store, outbox, courier}) {
+  let running = null;
+  let following = null;
+  let failures = 0;
+  let timer = null;
+
+  const connection = () => store.getState().connection;
+
+  async function count(item, name) {
+    const total = (item[name] ?? 0) + 1;
+    await outbox.update(item.clientId, {[name]: total});
+    return total;
+  }
+
+  /** Rejects while the photo is worth waiting for. */
+  async function sendSelfieFirst(item) {
+    // An unreadable file fails as a dead network does, so only tries on a live one count.
+    const wasReachable = connection().reachable;
+    try {
+      await courier.sendSelfie(item, {queued: true});
+    } catch (error) {
+      if (isRefusal(error))
+        return outbox.update(item.clientId, {selfie: false});
+      if (
+        !wasReachable ||
+        (await count(item, 'selfieFaults')) < SELFIE_FAULTS
+      ) {
+        throw error;
+      }
+    }
+  }
+
+  /** Says whether the rest of its shift may follow. Rejects if the whole queue should wait. */
+  async function sendWaiting(item) {
+    const {clientId} = item;
+    if (item.selfie) await sendSelfieFirst(item);
+    try {
+      await courier.sendPunch(outbox.find(clientId), {queued: true});
+    } catch (error) {
+      if (!isRefusal(error)) {
+        const isStuck =
+          error.status >= 500 && (await count(item, 'faults')) >= PUNCH_FAULTS;
+        if (isStuck) return false;
+        throw error;
+      }
+      await outbox.update(clientId, {
+        status: REFUSED,
+        error: plainError(error),
+      });
+    }
+    return true;
+  }
+
+  async function sendLeftover(item) {
+    const wasReachable = connection().reachable;
+    const send = item.selfie ? courier.sendSelfie : courier.sendPunch;
+    try {
+      await send(item, {queued: true});
+    } catch (error) {
+      const isHopeless =
+        isRefusal(error) ||
+        (wasReachable && (await count(item, 'faults')) >= LEFTOVER_FAULTS);
+      if (!isHopeless) throw error;
+    }
+    await outbox.remove(item.clientId);
+    return true;
+  }
+
+  function nextItem(stuckShifts = []) {
+    const items = outbox
+      .items()
+      .filter(item => !stuckShifts.includes(shiftOf(item)));
+    return (
+      items.find(({status}) => status === WAITING) ??
+      items.find(({status}) => status === SENT)
+    );
+  }
+
+  async function sendInOrder() {
+    const stuckShifts = [];
+    let item;
+    while (outbox.isOpen() && (item = nextItem(stuckShifts))) {
+      const send = item.status === SENT ? sendLeftover : sendWaiting;
+      if (!(await send(item))) stuckShifts.push(shiftOf(item));
+    }
+  }
+
+  async function run() {
+    clearTimeout(timer);
+    outbox.showDraining(true);
+    // Whatever went wrong, the punch is still in the outbox for the next round.
+    await sendInOrder().catch(() => {});
+    outbox.showDraining(false);
+    if (!nextItem()) {
+      failures = 0;
+    } else if (outbox.isOpen()) {
+      timer = setTimeout(wake, backoffMs(failures++));
+    }
+  }
+
+  /** Resolves after a round that began after this call, whether or not it emptied the queue. */
+  async function send() {
+    if (running) {
+      following ??= running.then(() => {
+        following = null;
+        return send();
+      });
+      await following;
+    } else if (outbox.isOpen() && nextItem()) {
+      running = Promise.resolve()
+        .then(run)
+        .finally(() => (running = null));
+      await running;
+    }
+  }
+
+  /** Starts a round, unless one is under way or the phone has no network. */
+  function wake() {
+    if (!running && connection().online) send();
+  }
+
+  return {send, wake, stop: () => clearTimeout(timer)};
+}

@@ -1,0 +1,129 @@
+import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
+import {CLOCK_IN, CLOCK_OUT, wrongState} from '@punchwell/rules/punches';
+import {Refusal} from '@punchwell/rules/refusal';
+import {
+  selectCurrentEntry,
+  selectFailedPunch,
+  selectMyEntries,
+} from '@redux/punchSelectors';
+import {isPunchOf} from '@redux/queuedEntries';
+import {selectOffline} from '@redux/selectors';
+import {SENDING, SENT, WAITING} from '@redux/slices/punches';
+import uuid from 'react-native-uuid';
+import {createLiveSender} from './live';
+import {freshFix} from './position';
+
+/** A live punch takes the server's time, so an older one is queued, to keep its own. */
+const LIVE_RETRY_MS = MINUTE_MS;
+
+/** The one path of every punch: onto the disk, then live or into the queue. */
+export function createTaps(parts) {
+  const {store, device, outbox, courier, queue, clockWatch, now} = parts;
+  const sendLive = createLiveSender(parts);
+  const underWay = new Map();
+  let turn = Promise.resolve();
+
+  const failedPunch = () => selectFailedPunch(store.getState());
+  const isRecent = ({at}) => Math.abs(msBetween(at, now())) <= LIVE_RETRY_MS;
+  const mustQueue = () =>
+    selectOffline(store.getState()) ||
+    outbox.items().some(({status}) => status === WAITING);
+
+  /** One at a time. A second tap on the same button is the first one again. */
+  function inTurn(button, task) {
+    if (!underWay.has(button)) {
+      const done = turn.then(task).finally(() => underWay.delete(button));
+      underWay.set(button, done);
+      turn = done.catch(() => {});
+    }
+    return underWay.get(button);
+  }
+
+  /** Refuses a punch that can't be made now. Answers with the entry that it is for. */
+  function checkAllowed(kind) {
+    if (failedPunch()) throw new Refusal('punch_undecided');
+    const entry = selectCurrentEntry(store.getState());
+    const code = wrongState(entry, kind);
+    if (code) throw new Refusal(code);
+    return entry;
+  }
+
+  async function write(fields, photo) {
+    const clientId = uuid.v4();
+    const status = fields.status ?? (mustQueue() ? WAITING : SENDING);
+    const item = {
+      ...fields,
+      clientId,
+      status,
+      clockChanged: clockWatch.check(),
+    };
+    try {
+      if (photo) {
+        await outbox.keepSelfie(clientId, photo).catch(error => {
+          if (status === SENDING) throw error;
+        });
+      }
+      await outbox.add({...item, selfie: Boolean(photo)});
+    } catch {
+      await outbox.remove(clientId);
+      throw new Refusal('punch_not_saved');
+    }
+    return item;
+  }
+
+  async function dispatch(item) {
+    const status =
+      item.status === SENDING ? await sendLive(item.clientId) : WAITING;
+    if (status === SENT) clockWatch.reset();
+    queue.wake();
+    const entries = selectMyEntries(store.getState());
+    const stored = outbox.find(item.clientId);
+    return {
+      status: stored?.status === WAITING ? WAITING : status,
+      clientId: item.clientId,
+      entry: entries.find(entry => isPunchOf(entry, item)) ?? null,
+      error: stored?.error ?? null,
+    };
+  }
+
+  async function resume(failed, status) {
+    await outbox.update(failed.clientId, {status, error: null});
+    return dispatch({...failed, status});
+  }
+
+  const tryAgain = failed =>
+    resume(failed, isRecent(failed) && !mustQueue() ? SENDING : WAITING);
+
+  async function attachPosition(item) {
+    const erasures = outbox.notes().locationErasures;
+    const fix = await freshFix(device);
+    if (erasures !== outbox.notes().locationErasures) return;
+    if (await courier.attachPosition(item, fix)) queue.wake();
+  }
+
+  const withFailed = (button, choose) => () =>
+    inTurn(button, () => (failedPunch() ? choose(failedPunch()) : null));
+
+  return {
+    checkAllowed,
+    write,
+
+    /** Answers `{status, clientId, entry, error}`, or rejects with a refusal. */
+    tap(kind, {photo, ...fields} = {}) {
+      const at = now();
+      return inTurn(kind, async () => {
+        const failed = failedPunch();
+        if (failed?.kind === kind && isRecent(failed)) return tryAgain(failed);
+        const entry = checkAllowed(kind);
+        const entryId =
+          kind === CLOCK_IN ? undefined : (entry.clientId ?? entry.id);
+        const item = await write({kind, at, entryId, ...fields}, photo);
+        if (kind === CLOCK_OUT) attachPosition(item).catch(() => {});
+        return dispatch(item);
+      });
+    },
+
+    tryAgain: withFailed('tryAgain', tryAgain),
+    saveForLater: withFailed('save', failed => resume(failed, WAITING)),
+  };
+}
