@@ -1,0 +1,38 @@
+import CountBadge from '@components/badges/CountBadge';
+import Icon from '@components/icons/Icon';
+import makeStyles from '@hooks/makeStyles';
+import Touchable from './Touchable';
+
+export default function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  size,
+  badge,
+  disabled,
+  style,
+}) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, disabled && styles.disabled, style]}>
+      <Icon name={icon} color={color} size={size} />
+      <CountBadge count={badge} style={styles.badge} />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({
+  button: {
+    width: space.touch,
+    height: space.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: {opacity: 0.3},
+  badge: {position: 'absolute', top: space.xs, right: space.xs},
+}));

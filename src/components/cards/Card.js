@@ -1,0 +1,34 @@
+import {View} from 'react-native';
+import Touchable from '@components/buttons/Touchable';
+import SectionTitle from '@components/text/SectionTitle';
+import makeStyles from '@hooks/makeStyles';
+
+export default function Card({
+  title,
+  detail,
+  action,
+  style,
+  children,
+  ...props
+}) {
+  const styles = useStyles();
+  const Surface = props.onPress ? Touchable : View;
+  return (
+    <Surface style={[styles.card, style]} {...props}>
+      {title ? (
+        <SectionTitle title={title} detail={detail} action={action} />
+      ) : null}
+      {children}
+    </Surface>
+  );
+}
+
+const useStyles = makeStyles(({colors, space, radius, shadow}) => ({
+  card: {
+    ...shadow,
+    gap: space.sm,
+    padding: space.card,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,67 @@
+import {View} from 'react-native';
+import Touchable from '@components/buttons/Touchable';
+import Icon from '@components/icons/Icon';
+import IconDisc from '@components/icons/IconDisc';
+import Text from '@components/text/Text';
+import makeStyles from '@hooks/makeStyles';
+
+/** A row of a settings card or a list: icon, label over detail, value, chevron. */
+export default function ListRow({
+  icon,
+  tone,
+  left,
+  label,
+  detail,
+  value,
+  right,
+  danger,
+  chevron = !danger,
+  style,
+  children,
+  ...props
+}) {
+  const styles = useStyles();
+  const Surface = props.onPress ? Touchable : View;
+  return (
+    <Surface style={[styles.row, style]} {...props}>
+      {left}
+      {icon && tone ? <IconDisc icon={icon} tone={tone} /> : null}
+      {icon && !tone ? (
+        <Icon name={icon} color={danger ? 'error' : 'brandText'} />
+      ) : null}
+      <View style={styles.texts}>
+        <Text variant="value" color={danger ? 'error' : 'text'}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color="secondary">
+            {detail}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {value == null ? null : (
+        <Text variant="note" color="secondary" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {right}
+      {props.onPress && chevron ? (
+        <Icon name="chevron-right" color="placeholder" style={styles.chevron} />
+      ) : null}
+    </Surface>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 54,
+    paddingVertical: 10,
+  },
+  texts: {flex: 1},
+  value: {maxWidth: '45%', textAlign: 'right'},
+  chevron: {marginLeft: -space.sm, marginRight: -space.xs},
+}));

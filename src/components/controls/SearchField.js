@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import IconButton from '@components/buttons/IconButton';
+import Input from '@components/inputs/Input';
+
+export default function SearchField({value, onChange, label}) {
+  const {t} = useTranslation();
+  const name = label ?? t('common.search');
+  return (
+    <Input
+      role="searchbox"
+      aria-label={name}
+      placeholder={name}
+      icon="magnify"
+      value={value}
+      onChangeText={onChange}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      right={
+        value ? (
+          <IconButton
+            icon="close-circle"
+            size={20}
+            color="placeholder"
+            label={t('common.clearSearch')}
+            onPress={() => onChange('')}
+          />
+        ) : null
+      }
+    />
+  );
+}

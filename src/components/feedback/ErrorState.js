@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+import {errorText} from '@utils/errorText';
+import EmptyState from './EmptyState';
+
+export default function ErrorState({error, onRetry, title, text, compact}) {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      compact={compact}
+      picture={error?.code === 'offline' ? 'offline' : 'error'}
+      title={title ?? t('common.loadFailed')}
+      text={text ?? errorText(error)}
+      action={onRetry && {label: t('common.tryAgain'), onPress: onRetry}}
+    />
+  );
+}

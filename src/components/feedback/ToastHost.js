@@ -1,0 +1,49 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import IconDisc from '@components/icons/IconDisc';
+import Text from '@components/text/Text';
+import makeStyles from '@hooks/makeStyles';
+import useTheme from '@hooks/useTheme';
+
+function Message({icon, tone, text1, isVisible}) {
+  const styles = useStyles();
+  return isVisible ? (
+    <View role="status" style={styles.toast}>
+      <IconDisc icon={icon} tone={tone} size={28} />
+      <Text variant="note" color="plain" style={styles.text}>
+        {text1}
+      </Text>
+    </View>
+  ) : null;
+}
+
+const KINDS = {
+  success: toast => <Message icon="check" tone="green" {...toast} />,
+  info: toast => <Message icon="information-variant" tone="blue" {...toast} />,
+  error: toast => <Message icon="exclamation-thick" tone="coral" {...toast} />,
+};
+
+export default function ToastHost() {
+  const {top} = useSafeAreaInsets();
+  const {space} = useTheme();
+  return <Toast config={KINDS} topOffset={top + space.xs} swipeable={false} />;
+}
+
+const useStyles = makeStyles(({colors, space, radius, shadow}) => ({
+  toast: {
+    ...shadow,
+    // It lies over the header, whose buttons must keep working.
+    pointerEvents: 'none',
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    borderRadius: radius.control,
+    backgroundColor: colors.text,
+  },
+  text: {flex: 1},
+}));

@@ -1,0 +1,37 @@
+import {Pressable, StyleSheet, Switch} from 'react-native';
+import ListRow from '@components/cards/ListRow';
+import Row from '@components/layout/Row';
+import useFormField from '@hooks/useFormField';
+import useTheme from '@hooks/useTheme';
+import Field from './Field';
+
+/** The whole row takes a tap. Screen readers meet the switch itself. */
+export default function SwitchField({label, hint, disabled, ...binding}) {
+  const {colors} = useTheme();
+  const {value, error, setValue} = useFormField(binding);
+  return (
+    <Field error={error}>
+      <Row gap="md">
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={disabled ? undefined : () => setValue(!value)}
+          style={styles.label}>
+          <ListRow label={label} detail={hint} />
+        </Pressable>
+        <Switch
+          aria-label={label}
+          value={Boolean(value)}
+          disabled={disabled}
+          onValueChange={setValue}
+          trackColor={{false: colors.border, true: colors.brand}}
+          ios_backgroundColor={colors.border}
+          thumbColor={colors.white}
+          activeThumbColor={colors.white}
+        />
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({label: {flex: 1}});

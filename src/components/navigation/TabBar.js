@@ -1,0 +1,78 @@
+import {useTranslation} from 'react-i18next';
+import {View, useWindowDimensions} from 'react-native';
+import CountBadge from '@components/badges/CountBadge';
+import Touchable from '@components/buttons/Touchable';
+import Icon from '@components/icons/Icon';
+import Text from '@components/text/Text';
+import makeStyles from '@hooks/makeStyles';
+
+// Each tab may give up this much of an even share to a neighbour with a longer label.
+const SLACK = 6;
+
+export default function TabBar({state, descriptors, navigation, insets}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const minWidth = useWindowDimensions().width / state.routes.length - SLACK;
+
+  function open(route, selected) {
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    if (!selected && !event.defaultPrevented) {
+      navigation.navigate(route.name, route.params);
+    }
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {state.routes.map((route, index) => {
+        const {title, tabBarIconName, tabBarBadge} =
+          descriptors[route.key].options;
+        const selected = index === state.index;
+        const color = selected ? 'brandText' : 'secondary';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={selected}
+            aria-label={
+              tabBarBadge
+                ? t('common.withWaiting', {label: title, number: tabBarBadge})
+                : title
+            }
+            onPress={() => open(route, selected)}
+            style={[styles.tab, {minWidth}]}>
+            <View style={[styles.icon, selected && styles.selected]}>
+              <Icon name={tabBarIconName} color={color} />
+              <CountBadge count={tabBarBadge} style={styles.badge} />
+            </View>
+            <Text
+              variant="small"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}>
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, washes, radius}) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: 2,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.plain,
+  },
+  tab: {flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingVertical: 6},
+  icon: {width: 52, height: 30, alignItems: 'center', justifyContent: 'center'},
+  selected: {borderRadius: radius.round, backgroundColor: washes.blue},
+  badge: {position: 'absolute', top: -3, right: 0},
+}));

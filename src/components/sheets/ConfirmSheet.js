@@ -1,0 +1,69 @@
+import {View} from 'react-native';
+import IconDisc from '@components/icons/IconDisc';
+import Text from '@components/text/Text';
+import makeStyles from '@hooks/makeStyles';
+import useAction from '@hooks/useAction';
+import Sheet from './Sheet';
+import SheetActions from './SheetActions';
+
+function Confirmation({
+  onClose,
+  onConfirm,
+  icon = 'help',
+  tone,
+  title,
+  text,
+  children,
+  ...actions
+}) {
+  const styles = useStyles();
+  const {run, busy, error} = useAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      label={title}
+      locked={busy}
+      footer={
+        <SheetActions
+          {...actions}
+          busy={busy}
+          error={error}
+          onCancel={onClose}
+          onConfirm={run}
+        />
+      }>
+      <View style={styles.icon}>
+        <IconDisc
+          icon={icon}
+          tone={tone ?? (actions.danger ? 'coral' : 'blue')}
+          size={56}
+        />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="title" role="heading" aria-level={2} center>
+          {title}
+        </Text>
+        {text ? (
+          <Text color="secondary" center>
+            {text}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </Sheet>
+  );
+}
+
+/** Says what will happen. It closes once `onConfirm` resolves, and shows what that throws. */
+export default function ConfirmSheet({visible, ...props}) {
+  return visible ? <Confirmation {...props} /> : null;
+}
+
+const useStyles = makeStyles(({space}) => ({
+  icon: {alignItems: 'center'},
+  texts: {gap: space.xs},
+}));

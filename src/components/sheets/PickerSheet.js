@@ -1,0 +1,53 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '@components/buttons/Button';
+import ButtonRow from '@components/buttons/ButtonRow';
+import useTheme from '@hooks/useTheme';
+import {useDevice} from '@providers/RuntimeProvider';
+import Sheet from './Sheet';
+
+function Wheels({onClose, title, mode, value, shortcut, onPick}) {
+  const {t, i18n} = useTranslation();
+  const {DatePicker} = useDevice();
+  const {dark} = useTheme();
+  const [draft, setDraft] = useState(value);
+
+  function pick(picked) {
+    onClose();
+    onPick(picked);
+  }
+
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      title={title}
+      scroll={false}
+      footer={
+        <ButtonRow>
+          {shortcut ? (
+            <Button
+              kind="secondary"
+              label={shortcut.label}
+              onPress={() => pick(shortcut.value)}
+            />
+          ) : null}
+          <Button label={t('common.done')} onPress={() => pick(draft)} />
+        </ButtonRow>
+      }>
+      <DatePicker
+        mode={mode}
+        value={draft}
+        onChange={setDraft}
+        locale={i18n.language}
+        dark={dark}
+        label={mode === 'date' ? t('common.pickDate') : t('common.pickTime')}
+      />
+    </Sheet>
+  );
+}
+
+/** The phone's date or time wheels. Nothing changes until Done. */
+export default function PickerSheet({visible, ...props}) {
+  return visible ? <Wheels {...props} /> : null;
+}

@@ -1,0 +1,72 @@
+import {LIMITS} from '@punchwell/rules/limits';
+import {FormikProvider} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {object} from 'yup';
+import TextField from '@components/inputs/TextField';
+import Text from '@components/text/Text';
+import useForm from '@hooks/useForm';
+import {optionalText, reasonText} from '@utils/schemas';
+import Sheet from './Sheet';
+import SheetActions from './SheetActions';
+
+const REQUIRED = object({reason: reasonText()});
+const OPTIONAL = object({reason: optionalText(LIMITS.reason)});
+
+function ReasonForm({
+  onClose,
+  onConfirm,
+  title,
+  text,
+  label,
+  placeholder,
+  hint,
+  optional,
+  children,
+  ...actions
+}) {
+  const {t} = useTranslation();
+  const form = useForm({
+    initialValues: {reason: ''},
+    schema: optional ? OPTIONAL : REQUIRED,
+    async onSubmit({reason}) {
+      await onConfirm(reason);
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      title={title}
+      locked={form.dirty || form.isSubmitting}
+      footer={
+        <SheetActions
+          {...actions}
+          busy={form.isSubmitting}
+          error={form.problem}
+          onCancel={onClose}
+          onConfirm={form.submit}
+        />
+      }>
+      {text ? <Text color="secondary">{text}</Text> : null}
+      {children}
+      <FormikProvider value={form}>
+        <TextField
+          name="reason"
+          multiline
+          label={
+            label ??
+            (optional ? t('common.reasonOptional') : t('common.reason'))
+          }
+          placeholder={placeholder}
+          hint={hint}
+        />
+      </FormikProvider>
+    </Sheet>
+  );
+}
+
+/** A decision that takes a reason. It closes once `onConfirm(reason)` resolves. */
+export default function ReasonSheet({visible, ...props}) {
+  return visible ? <ReasonForm {...props} /> : null;
+}

@@ -1,0 +1,149 @@
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Animated, Easing, Keyboard, ScrollView, View} from 'react-native';
+import BottomSheet from 'react-native-raw-bottom-sheet';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import IconButton from '@components/buttons/IconButton';
+import Text from '@components/text/Text';
+import makeStyles from '@hooks/makeStyles';
+
+const HANDLE_HEIGHT = 25;
+const GAP_ABOVE = 24;
+const RISE = 240;
+
+function useRise() {
+  const [top] = useState(() => new Animated.Value(RISE));
+  useEffect(() => {
+    const rise = Animated.timing(top, {
+      toValue: 0,
+      duration: 200,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: false,
+    });
+    rise.start();
+    return () => rise.stop();
+  }, [top]);
+  return top;
+}
+
+function OpenSheet({
+  onClose,
+  title,
+  label = title,
+  footer,
+  locked,
+  scroll = true,
+  tall,
+  children,
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef(null);
+  const top = useRise();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheet.current.open();
+  }, []);
+
+  // The library animates to a fixed height. Ours follows its content, so it is moved instead.
+  return (
+    <BottomSheet
+      ref={sheet}
+      openDuration={0}
+      closeDuration={0}
+      onClose={onClose}
+      draggable={!locked}
+      closeOnPressMask={!locked}
+      closeOnPressBack={!locked}
+      customModalProps={{
+        'aria-label': label,
+        statusBarTranslucent: true,
+        navigationBarTranslucent: true,
+      }}
+      customAvoidingViewProps={{
+        behavior: 'padding',
+        keyboardVerticalOffset: -insets.bottom,
+      }}
+      customStyles={{
+        wrapper: [styles.scrim, {paddingTop: insets.top + GAP_ABOVE}],
+        container: [
+          styles.sheet,
+          tall && styles.tall,
+          locked && styles.noHandle,
+          {top, paddingBottom: insets.bottom},
+        ],
+        draggableIcon: styles.handle,
+      }}>
+      {title ? (
+        <View style={styles.header}>
+          <Text
+            variant="title"
+            role="heading"
+            aria-level={2}
+            style={styles.title}>
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            color="secondary"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+      ) : null}
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.body}>
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </BottomSheet>
+  );
+}
+
+/** The one bottom sheet. While it is `locked`, a stray tap, drag or back press won't close it. */
+export default function Sheet({visible, ...props}) {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+const useStyles = makeStyles(({colors, space, radius}) => ({
+  scrim: {backgroundColor: colors.scrim},
+  sheet: {
+    height: 'auto',
+    flexShrink: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  tall: {height: '100%'},
+  noHandle: {paddingTop: HANDLE_HEIGHT},
+  handle: {backgroundColor: colors.divider},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -space.sm,
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+  },
+  title: {flex: 1},
+  body: {
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.lg,
+  },
+  footer: {
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.lg,
+  },
+}));

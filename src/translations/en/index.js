@@ -1,0 +1,19 @@
+import auth from './auth.json';
+import clock from './clock.json';
+import common from './common.json';
+import privacy from './privacy.json';
+import schedule from './schedule.json';
+import settings from './settings.json';
+import team from './team.json';
+import timesheets from './timesheets.json';
+
+export default {
+  auth,
+  clock,
+  common,
+  privacy,
+  schedule,
+  settings,
+  team,
+  timesheets,
+};

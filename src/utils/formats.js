@@ -1,0 +1,132 @@
+import {SECOND_MS, daysBetween, wallClock} from '@punchwell/rules/calendar';
+import moment from 'moment';
+import 'moment/locale/es';
+import i18n from '@translations/i18n';
+
+// Loading a locale also makes it the default for everyone who uses moment.
+moment.locale('en');
+
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+const NEAR_DAYS = {
+  '-1': 'common.yesterday',
+  0: 'common.today',
+  1: 'common.tomorrow',
+};
+
+const twoDigits = number => String(number).padStart(2, '0');
+const capitalise = text => text[0].toUpperCase() + text.slice(1);
+
+function dateFormats({t, language, dateOf}) {
+  /** A list shows the same few dates on many rows, so each is worded once. */
+  function format(pattern) {
+    const known = new Map();
+    return when => {
+      const date = dateOf(when);
+      if (!known.has(date)) {
+        const text = moment.utc(date).locale(language).format(pattern);
+        known.set(date, capitalise(text.replace(/\./g, '')));
+      }
+      return known.get(date);
+    };
+  }
+
+  const date = format('D MMM YYYY');
+  const day = format('ddd D MMM');
+  const dayMonth = format('D MMM');
+
+  return {
+    date,
+    day,
+    dayMonth,
+    fullDate: format('ddd D MMM YYYY'),
+    longDay: format(t('common.formats.longDay')),
+    weekday: format('ddd'),
+    weekdayName: index =>
+      capitalise(moment.localeData(language).weekdays()[index]),
+    relativeDay(when, today) {
+      const key = NEAR_DAYS[daysBetween(today, dateOf(when))];
+      return key ? t(key) : day(when);
+    },
+    dateRange(from, to) {
+      const share = length => from.slice(0, length) === to.slice(0, length);
+      if (from === to) {
+        return date(to);
+      }
+      if (share('YYYY-MM'.length)) {
+        return `${Number(from.slice(-2))} – ${date(to)}`;
+      }
+      return `${share('YYYY'.length) ? dayMonth(from) : date(from)} – ${date(to)}`;
+    },
+  };
+}
+
+function amountFormats(t) {
+  const decimalMark = t('common.formats.decimalMark');
+  const number = (value, maxDecimals = 2) =>
+    String(Number(value.toFixed(maxDecimals))).replace('.', decimalMark);
+
+  return {
+    number,
+    duration(minutes) {
+      const whole = Math.trunc(Math.abs(minutes));
+      const [h, min] = [Math.floor(whole / 60), whole % 60];
+      const parts = [h > 0 && `${h} h`, (min > 0 || h === 0) && `${min} min`];
+      return (minutes <= -1 ? '−' : '') + parts.filter(Boolean).join(' ');
+    },
+    timer(ms) {
+      const seconds = Math.max(0, Math.floor(ms / SECOND_MS));
+      const minutes = Math.floor(seconds / 60);
+      return `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}:${twoDigits(seconds % 60)}`;
+    },
+    distance: metres =>
+      Math.round(metres) < 1000
+        ? `${Math.round(metres)} m`
+        : `${number(metres / 1000, 1)} km`,
+  };
+}
+
+/** How times, dates, amounts and names are written. A date format also takes an instant. */
+export function createFormats({language, timeZone, uses24Hour}) {
+  const t = i18n.getFixedT(language);
+  const halves = [t('common.formats.am'), t('common.formats.pm')];
+
+  const dateOf = when =>
+    when.length === DATE_LENGTH
+      ? when
+      : wallClock(when, timeZone).slice(0, DATE_LENGTH);
+  const timeOf = instant => wallClock(instant, timeZone).slice(11, 16);
+
+  function clockTime(hoursMinutes) {
+    const [hour, minute] = hoursMinutes.split(':');
+    return uses24Hour
+      ? hoursMinutes
+      : `${hour % 12 || 12}:${minute} ${halves[Math.floor(hour / 12)]}`;
+  }
+
+  const time = instant => clockTime(timeOf(instant));
+  const dates = dateFormats({t, language, dateOf});
+
+  return {
+    ...dates,
+    ...amountFormats(t),
+    language,
+    timeZone,
+    uses24Hour,
+    dateOf,
+    timeOf,
+    clockTime,
+    time,
+    dateTime: instant => `${dates.date(instant)}, ${time(instant)}`,
+    timeRange(start, end) {
+      if (!end) {
+        return `${time(start)} – ${t('common.formats.now')}`;
+      }
+      const days = daysBetween(dateOf(start), dateOf(end));
+      return `${time(start)} – ${time(end)}${days > 0 ? ` (+${days})` : ''}`;
+    },
+    name: user =>
+      user?.erasedAt
+        ? t('common.formerEmployee', {number: user.formerNumber})
+        : (user?.name ?? t('common.someone')),
+  };
+}

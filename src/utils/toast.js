@@ -1,0 +1,19 @@
+import Toast from 'react-native-toast-message';
+import {announce} from './announce';
+import {errorText} from './errorText';
+
+const MIN_MS = 3000;
+const MS_PER_CHARACTER = 70;
+
+function show(type, text) {
+  const visibilityTime = Math.max(MIN_MS, text.length * MS_PER_CHARACTER);
+  Toast.show({type, text1: text, visibilityTime});
+  announce(text);
+}
+
+export const toast = {
+  success: text => show('success', text),
+  info: text => show('info', text),
+  error: error =>
+    show('error', typeof error === 'string' ? error : errorText(error)),
+};
