@@ -25,7 +25,7 @@ const SAMPLES = {
   group: () => demoPicture('sample3.jpg').resize({width: 960}),
   empty: () => sharp({create: {...SELFIE, channels: 3, background: '#b8c0c8'}}),
   dark: () => SAMPLES.A2().linear(0.1, 0),
-  blurred: () => SAMPLES.A2().blur(9),
+  blurred: () => SAMPLES.A2().blur(12),
 };
 
 /** A JPEG cut from the demo pictures of `@vladmandic/face-api`, so that the repository holds no faces. */
@@ -33,5 +33,5 @@ export async function samplePhoto(name) {
   if (!Object.hasOwn(SAMPLES, name)) {
     throw new Error(`There is no sample photo called ${name}`);
   }
-  return SAMPLES[name]().jpeg().toBuffer();
+  return SAMPLES[name]().jpeg({quality: 85}).toBuffer();
 }

@@ -1,3 +1,5 @@
+import fastq from 'fastq';
+import {busyError, failedError} from './errors.js';
 import {createProcessPool} from './processPool.js';
 import {isCloserToAnother, score} from './scoring.js';
 
@@ -20,21 +22,51 @@ export function createFaceMatcher({
   timeoutMs = TIMEOUT_MS,
   log,
 } = {}) {
-  const pool = createProcessPool({processes, maxQueue, timeoutMs, log});
-  const started = pool.start();
+  const pool = createProcessPool({processes, timeoutMs, log});
+  const queue = fastq.promise(run, processes);
   let hasStarted = false;
-  started.then(
-    () => (hasStarted = true),
-    error => log?.error({err: error}, 'The face matcher did not start'),
-  );
+  let isClosed = false;
+
+  const started = pool.start().then(pids => {
+    hasStarted = true;
+    log?.info({pids}, 'The face matcher is ready');
+  });
+  started.catch(error => {
+    if (!isClosed) {
+      log?.error({err: error}, 'The face matcher did not start');
+    }
+  });
+
+  async function run({jpeg, enrolling}) {
+    try {
+      return await pool.analyse(jpeg, {enrolling});
+    } catch (error) {
+      log?.error({err: error}, 'A face check failed');
+      throw failedError(error);
+    }
+  }
 
   return {
     ready: () => started,
-    isReady: () => hasStarted,
-    analyse: (jpeg, {enrolling = false} = {}) =>
-      pool.analyse(jpeg, {enrolling}),
+    isReady: () => hasStarted && !isClosed,
+
+    async analyse(jpeg, {enrolling = false} = {}) {
+      if (isClosed) {
+        throw failedError(new Error('The face matcher is closed'));
+      }
+      if (queue.running() + queue.length() >= processes + maxQueue) {
+        throw busyError();
+      }
+      return queue.push({jpeg, enrolling});
+    },
+
     score,
     isCloserToAnother,
-    close: pool.close,
+
+    async close() {
+      isClosed = true;
+      await queue.drained();
+      pool.stop();
+    },
   };
 }

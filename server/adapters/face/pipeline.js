@@ -36,10 +36,14 @@ export async function loadPipeline() {
       return {problem};
     }
 
-    const faceres = await describeByFaceres(photo, mesh.landmarks);
+    // sharp encodes on a thread of its own, so a spare core makes it free.
+    const [kept, faceres] = await Promise.all([
+      encodeJpeg(photo),
+      describeByFaceres(photo, mesh.landmarks),
+    ]);
     return {
       template: packTemplate({dlib: dlib.vector, faceres: faceres.vector}),
-      photo: await encodeJpeg(photo),
+      photo: kept,
     };
   };
 }

@@ -1,75 +1,49 @@
+import {setMaxListeners} from 'node:events';
 import {fileURLToPath} from 'node:url';
 import workerpool from 'workerpool';
-import {busyError, failedError} from './errors.js';
 
 const WORKER = fileURLToPath(new URL('worker.js', import.meta.url));
-const CLOSE_TIMEOUT_MS = 3000;
-
-// workerpool learns that an idle process has died only when it hands it the next task.
-const NEVER_STARTED = 'Worker is terminated';
 
 /**
  * Runs the pipeline in child processes. Threads won't do: stopping one that is
  * inside onnxruntime aborts the whole server.
+ *
+ * Give it no more than `processes` photos at once: workerpool's own queue stalls
+ * when a process dies.
  */
-export function createProcessPool({processes, maxQueue, timeoutMs, log}) {
+export function createProcessPool({processes, timeoutMs, log}) {
+  const stopping = new AbortController();
+  setMaxListeners(Infinity, stopping.signal);
   const pool = workerpool.pool(WORKER, {
     workerType: 'process',
-    minWorkers: processes,
     maxWorkers: processes,
     forkOpts: {
       serialization: 'advanced',
+      signal: stopping.signal,
+      killSignal: 'SIGKILL',
       // The server's own settings, keys included, stay out of the process that parses uploads.
       env: {ORT_DISABLE_TELEMETRY: '1'},
     },
   });
-  let isClosed = false;
 
-  async function run(jpeg, options) {
-    if (isClosed) {
-      throw failedError(new Error('The face matcher is closed'));
-    }
-    let pid;
+  // A dead process is replaced only once a photo has been handed to it, and all may be dead.
+  async function analyse(jpeg, options, retries = processes) {
     try {
-      return await pool
-        .exec('analyse', [jpeg, options], {on: started => ({pid} = started)})
-        .timeout(timeoutMs);
+      return await pool.exec('analyse', [jpeg, options]).timeout(timeoutMs);
     } catch (error) {
-      if (error.message === NEVER_STARTED) {
-        return run(jpeg, options);
+      if (retries === 0 || !(error instanceof workerpool.TerminateError)) {
+        throw error;
       }
-      if (pid && error instanceof workerpool.Promise.TimeoutError) {
-        process.kill(pid, 'SIGKILL');
-      }
-      log?.error({err: error}, 'A face check failed');
-      throw failedError(error);
+      log?.warn({err: error}, 'A face process died');
+      return analyse(jpeg, options, retries - 1);
     }
   }
 
   return {
-    /** Resolves once every process has loaded its models: each one holds a task until then. */
-    async start() {
-      const pids = await Promise.all(
-        Array.from({length: processes}, () => pool.exec('pid')),
-      );
-      log?.info({pids}, 'The face matcher is ready');
-    },
-
-    async analyse(jpeg, options) {
-      const {idleWorkers, pendingTasks} = pool.stats();
-      if (pendingTasks >= maxQueue + idleWorkers) {
-        throw busyError();
-      }
-      return run(jpeg, options);
-    },
-
-    async close() {
-      isClosed = true;
-      try {
-        await pool.terminate(false, CLOSE_TIMEOUT_MS);
-      } catch (error) {
-        log?.warn({err: error}, 'A face process did not report its exit');
-      }
-    },
+    /** Resolves to the processes' ids once all have loaded their models. */
+    start: () =>
+      Promise.all(Array.from({length: processes}, () => pool.exec('pid'))),
+    analyse,
+    stop: () => stopping.abort(),
   };
 }

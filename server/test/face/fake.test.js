@@ -1,0 +1,58 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {PASS_SCORE} from '@punchwell/rules/lockout';
+import {createFakeMatcher, fakePhoto} from '../../../dev/face/fakeMatcher.js';
+import {samplePhoto} from '../../../dev/face/samples.js';
+import {sharedMatcher} from './support.js';
+
+const FAKE_RESULTS = {
+  A1: {},
+  A2: {score: 0.97},
+  C: {score: 0.11},
+  dark: {problem: 'too_dark'},
+};
+const real = sharedMatcher();
+const fake = createFakeMatcher();
+
+test('the fake matcher has the methods of the real one', () => {
+  assert.deepEqual(Object.keys(fake).sort(), Object.keys(real).sort());
+});
+
+for (const [kind, matcher, photoOf] of [
+  ['real', real, samplePhoto],
+  ['fake', fake, name => fakePhoto(FAKE_RESULTS[name])],
+]) {
+  test(`the ${kind} matcher answers in the agreed shapes`, async () => {
+    const analyse = async name => matcher.analyse(await photoOf(name));
+    assert.equal(await matcher.ready(), undefined);
+    assert.equal(matcher.isReady(), true);
+
+    const [reference, own, other] = await Promise.all(
+      ['A1', 'A2', 'C'].map(analyse),
+    );
+    assert.deepEqual(Object.keys(own), ['template', 'photo']);
+    assert.ok(Object.values(own).every(Buffer.isBuffer));
+    assert.ok(matcher.score(own.template, reference.template) >= PASS_SCORE);
+    assert.ok(matcher.score(other.template, reference.template) < PASS_SCORE);
+    assert.equal(
+      matcher.isCloserToAnother(own.template, reference.template, [
+        other.template,
+      ]),
+      false,
+    );
+
+    assert.deepEqual(await analyse('dark'), {problem: 'too_dark'});
+    for (const bytes of [Buffer.alloc(0), own.photo.subarray(0, 20)]) {
+      assert.deepEqual(await matcher.analyse(bytes), {problem: 'unreadable'});
+    }
+  });
+}
+
+test('the fake matcher acts out a full queue and a look-alike', async () => {
+  await assert.rejects(fake.analyse(fakePhoto({busy: true})), {
+    code: 'FACE_BUSY',
+  });
+  const {template} = await fake.analyse(fakePhoto({lookalike: true}));
+  assert.equal(fake.isCloserToAnother(template, template, [template]), true);
+  assert.equal(fake.isCloserToAnother(template, template, []), false);
+});
