@@ -3,6 +3,7 @@ export const ROUTES = {
   ENTER_CODE: 'EnterCode',
   CREATE_ORGANISATION: 'CreateOrganisation',
 
+  FIRST_SYNC: 'FirstSync',
   TABS: 'Tabs',
   HOME: 'Home',
   SCHEDULE: 'Schedule',
@@ -16,6 +17,7 @@ export const ROUTES = {
   FACE_ENROLMENT: 'FaceEnrolment',
   CLOCK_IN: 'ClockIn',
   WAITING_PUNCHES: 'WaitingPunches',
+  SESSION_ENDED: 'SessionEnded',
 
   ENTRY_DETAIL: 'EntryDetail',
   ENTRY_FORM: 'EntryForm',

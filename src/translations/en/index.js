@@ -3,6 +3,7 @@ import clock from './clock.json';
 import common from './common.json';
 import privacy from './privacy.json';
 import schedule from './schedule.json';
+import session from './session.json';
 import settings from './settings.json';
 import team from './team.json';
 import timesheets from './timesheets.json';
@@ -13,6 +14,7 @@ export default {
   common,
   privacy,
   schedule,
+  session,
   settings,
   team,
   timesheets,

@@ -1,0 +1,71 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo} from 'react';
+import {StatusBar} from 'react-native';
+import {useSelector} from 'react-redux';
+import {ROUTES} from '@constants/routes';
+import useTheme from '@hooks/useTheme';
+import {selectNeedsEnrolment} from '@redux/punchSelectors';
+import {selectSession} from '@redux/selectors';
+import {SCREENS} from './screens';
+import {STACKS, selectStackName} from './stacks';
+import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+const COMPONENTS = {...SCREENS, [ROUTES.TABS]: Tabs};
+
+// Someone who is clocking in shouldn't wait for a screen to slide.
+const OPTIONS = {[ROUTES.CLOCK_IN]: {animation: 'none'}};
+
+const ENROLMENT_OVER_HOME = {
+  routes: [{name: ROUTES.TABS}, {name: ROUTES.FACE_ENROLMENT}],
+};
+
+const selectOpensOnEnrolment = state =>
+  selectStackName(state) === 'employee' &&
+  selectSession(state).fresh &&
+  selectNeedsEnrolment(state);
+
+const navigationTheme = ({dark, colors}) => ({
+  ...DefaultTheme,
+  dark,
+  colors: {
+    primary: colors.brandText,
+    background: colors.page,
+    card: colors.card,
+    text: colors.text,
+    border: colors.divider,
+    notification: colors.danger,
+  },
+});
+
+/** Picks the stack from who is signed in. */
+export default function RootNavigator() {
+  const theme = useTheme();
+  const stack = useSelector(selectStackName);
+  const opensOnEnrolment = useSelector(selectOpensOnEnrolment);
+
+  return (
+    // A new key drops the history, so no screen outlives the stack that it was opened in.
+    <NavigationContainer
+      key={stack}
+      theme={useMemo(() => navigationTheme(theme), [theme])}
+      documentTitle={{enabled: false}}
+      initialState={opensOnEnrolment ? ENROLMENT_OVER_HOME : undefined}>
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {STACKS[stack]
+          .filter(name => COMPONENTS[name])
+          .map(name => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={COMPONENTS[name]}
+              options={OPTIONS[name]}
+            />
+          ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
