@@ -24,7 +24,14 @@ function timeLocale(locale) {
 }
 
 /** Inline wheels for a `YYYY-MM-DD` date or an `HH:mm` time, with no zone. */
-export default function DatePicker({mode, value, onChange, locale, dark, label}) {
+export default function DatePicker({
+  mode,
+  value,
+  onChange,
+  locale,
+  dark,
+  label,
+}) {
   const {toDate, toValue} = MODES[mode];
   return (
     <WheelPicker

@@ -13,7 +13,9 @@ export function checkApiUrl(value, {release}) {
   }
   const scheme = match[1].toLowerCase();
   if (release && scheme !== 'https') {
-    throw new Error('A release build needs an API_URL that starts with https://.');
+    throw new Error(
+      'A release build needs an API_URL that starts with https://.',
+    );
   }
   return `${scheme}://${match[2].replace(/\/+$/, '')}`;
 }

@@ -41,7 +41,8 @@ async function androidLocation(ask) {
 
 const KINDS = {
   camera,
-  location: ask => (Platform.OS === 'ios' ? iosLocation(ask) : androidLocation(ask)),
+  location: ask =>
+    Platform.OS === 'ios' ? iosLocation(ask) : androidLocation(ask),
 };
 
 /** `check` and `request` answer granted, denied, blocked, approximate or unavailable. */

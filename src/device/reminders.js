@@ -35,6 +35,12 @@ async function status() {
   };
 }
 
+// On Android, Notifee reads these texts as HTML.
+const asText = text =>
+  Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;')
+    : text;
+
 async function schedule({id, at, title, body}, exactAlarms) {
   // One that is about to fire is left as it was scheduled before.
   if (at <= Date.now() + MARGIN_MS) return;
@@ -45,8 +51,8 @@ async function schedule({id, at, title, body}, exactAlarms) {
   await notifee.createTriggerNotification(
     {
       id,
-      title,
-      body,
+      title: asText(title),
+      body: asText(body),
       android: {
         channelId: CHANNEL_ID,
         smallIcon: 'ic_notification',

@@ -28,10 +28,20 @@ function inTime(making) {
 
 // No rotation and no metadata: the resizer turns the pixels upright by itself.
 const resize = ({uri}, {side, quality}) =>
-  ImageResizer.createResizedImage(uri, side, side, 'JPEG', quality, 0, null, false, {
-    mode: 'contain',
-    onlyScaleDown: true,
-  });
+  ImageResizer.createResizedImage(
+    uri,
+    side,
+    side,
+    'JPEG',
+    quality,
+    0,
+    null,
+    false,
+    {
+      mode: 'contain',
+      onlyScaleDown: true,
+    },
+  );
 
 async function shrink(original) {
   for (const size of SIZES) {
