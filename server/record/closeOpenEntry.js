@@ -1,8 +1,5 @@
+import {clampTime} from '@punchwell/rules/punches';
 import {saveEntry} from './saveEntry.js';
-
-/** The entry's latest punch, which another server's clock may have put just after our now. */
-const lastPunchAt = ({clockIn, breaks}) =>
-  breaks.at(-1)?.end ?? breaks.at(-1)?.start ?? clockIn;
 
 /**
  * Clocks a person out now, held entries included, because of a `deactivation` or `deletion`
@@ -16,7 +13,8 @@ export async function closeOpenEntry(w, userId, {actorId, cause}) {
   });
   const closed = [];
   for (const entry of open) {
-    const clockOut = [w.now, lastPunchAt(entry)].sort().pop();
+    // Another server's clock may have put the latest punch just after our now.
+    const clockOut = clampTime(entry, w.now, w.now);
     const options = {actorId, cause, raise: ['conflict']};
     closed.push(await saveEntry(w, entry, {clockOut}, options));
   }

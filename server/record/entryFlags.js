@@ -19,7 +19,7 @@ const HAS_JUST_ENDED = {
  * The flag columns of an entry after a change. A review settles the flags that the manager
  * could see; one that the change itself brings about waits for the next review.
  */
-export function flagsAfter(before, after, {raise, isReview, now}) {
+export function flagsAfter(before, after, {raise, lower, isReview, now}) {
   const holding = timeFlags(after, now);
   const raised = [
     ...raise,
@@ -31,7 +31,7 @@ export function flagsAfter(before, after, {raise, isReview, now}) {
     ),
   ];
   const stillTrue = flag =>
-    !TIME_FLAGS.includes(flag) || holding.includes(flag);
+    TIME_FLAGS.includes(flag) ? holding.includes(flag) : !lower.includes(flag);
   const unseen = isReview ? [] : before.openFlags.filter(stillTrue);
   const openFlags = after.standing === 'void' ? [] : mergeFlags(unseen, raised);
   return {

@@ -103,11 +103,12 @@ async function landsOnSickDay(w, before, {userId, workDate, standing}) {
  * every week that it touches, audits the change, and answers with the saved row.
  *
  * `stored` is the row as read in this write, or null for a new entry. `raise` lists flags to
- * put up for review. `cause` is `punch`, `edit`, `correction`, `accept`, `sick_day`,
- * `deactivation` or `deletion`. `user`, the entry's owner as read in this write, saves a query.
+ * put up for review, and `lower` those that have turned out untrue. `cause` is `punch`, `edit`,
+ * `correction`, `accept`, `sick_day`, `deactivation` or `deletion`. `user`, the entry's owner as
+ * read in this write, saves a query.
  */
 export async function saveEntry(w, stored, changes, options) {
-  const {actorId, cause = 'punch', reason, raise = []} = options;
+  const {actorId, cause = 'punch', reason, raise = [], lower = []} = options;
   const org = await w.org();
   const before = stored ? withTimeFlags(stored, w.now) : blankEntry();
   const entry = withChanges(org, before, changes);
@@ -116,6 +117,7 @@ export async function saveEntry(w, stored, changes, options) {
   const onSickDay = await landsOnSickDay(w, before, entry);
   const flags = flagsAfter(before, entry, {
     raise: onSickDay ? [...raise, 'conflict'] : raise,
+    lower,
     isReview: REVIEWS.includes(cause),
     now: w.now,
   });
