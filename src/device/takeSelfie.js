@@ -7,8 +7,8 @@ const STEP_TIMEOUT_MS = 5000;
 
 // The resizer has no target size, so these are tried in turn.
 const SIZES = [
-  {side: 720, quality: 80},
-  {side: 720, quality: 60},
+  {side: 640, quality: 80},
+  {side: 640, quality: 60},
   {side: 560, quality: 60},
   {side: 480, quality: 50},
 ];

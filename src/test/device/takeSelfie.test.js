@@ -34,8 +34,8 @@ test('a selfie is an upright JPEG without metadata, and the original is gone', a
   expect(resize.mock.calls).toEqual([
     [
       expect.any(String),
-      720,
-      720,
+      640,
+      640,
       'JPEG',
       80,
       'contain',
