@@ -1,1 +1,22 @@
-export default {};
+export default {
+  last_manager: {
+    status: 409,
+    en: 'The organisation needs an active manager. Make someone else a manager first.',
+    es: 'La organización necesita un gerente activo. Primero nombra gerente a otra persona.',
+  },
+  person_erased: {
+    status: 409,
+    en: 'This person’s account was deleted, so it can’t be changed.',
+    es: 'La cuenta de esta persona fue eliminada y no se puede modificar.',
+  },
+  site_unknown: {
+    status: 404,
+    en: 'That work site does not exist.',
+    es: 'Ese lugar de trabajo no existe.',
+  },
+  site_retired: {
+    status: 409,
+    en: '{{site}} is retired. Restore it or choose another site.',
+    es: '{{site}} está retirado. Restáuralo o elige otro lugar de trabajo.',
+  },
+};

@@ -1,0 +1,38 @@
+import {buildServer} from '../../server/app.js';
+import {DEFAULT_SETTINGS} from '../../server/settings.js';
+import {createFakeMatcher} from '../face/fakeMatcher.js';
+import {createCapturedMailer} from './mailers.js';
+import {createMemoryFiles} from './memoryFiles.js';
+import {createMemoryStore} from './memoryStore.js';
+import {createTestClock} from './testClock.js';
+
+export const DEV_SETTINGS = {
+  ...DEFAULT_SETTINGS,
+  PUBLIC_URL: 'http://localhost',
+  DATA_KEY: 'de'.repeat(32),
+  IOS_APP_ID: 'DEVELOPERS.app.punchwell',
+  // A stopped clock never reaches the next minute.
+  REQUESTS_PER_MINUTE: 1_000_000,
+  LOG_LEVEL: 'error',
+};
+
+/** The real server, with a stand-in for each part that isn't given. */
+export function buildWithStandIns({
+  settings,
+  clock = createTestClock(),
+  store = createMemoryStore(),
+  mailer = createCapturedMailer(),
+  faceMatcher = createFakeMatcher(),
+  files = createMemoryFiles(clock),
+  ...parts
+} = {}) {
+  return buildServer({
+    settings: {...DEV_SETTINGS, ...settings},
+    clock,
+    store,
+    mailer,
+    faceMatcher,
+    files,
+    ...parts,
+  });
+}

@@ -1,0 +1,72 @@
+import {createHash, randomBytes, randomUUID} from 'node:crypto';
+import {DAY_MS, addMs} from '@punchwell/rules/calendar';
+import {Refusal} from '@punchwell/rules/refusal';
+
+/** A session ends after this long without use. */
+export const SESSION_LIFE_MS = 90 * DAY_MS;
+
+const hashOf = token => createHash('sha256').update(token).digest('base64url');
+
+function endCodeOf(session, user, now) {
+  if (!session) return 'signed_out';
+  if (!user || user.erasedAt) return 'account_deleted';
+  if (session.expiresAt <= now) return 'signed_out';
+  return session.endCode ?? (user.active ? null : 'account_deactivated');
+}
+
+/** Starts a session and gives its token, of which only a hash is kept. */
+export async function startSession(tx, userId, now) {
+  const token = randomBytes(32).toString('base64url');
+  await tx.insert('sessions', {
+    id: randomUUID(),
+    userId,
+    tokenHash: hashOf(token),
+    endCode: null,
+    createdAt: now,
+    expiresAt: addMs(now, SESSION_LIFE_MS),
+  });
+  return token;
+}
+
+/** The `{user, session}` behind a token. Refuses with the reason why there is none. */
+export async function authenticate({store, clock}, token, options = {}) {
+  if (typeof token !== 'string') throw new Refusal('signed_out');
+  const session = await store.get('sessions', {tokenHash: hashOf(token)});
+  const user = session && (await store.get('users', {id: session.userId}));
+  const now = clock.now();
+  const code = endCodeOf(session, user, now);
+  if (code === 'account_deactivated' && options.allowDeactivated) {
+    return {user, session};
+  }
+  if (code) throw new Refusal(code);
+
+  const expiresAt = addMs(now, SESSION_LIFE_MS);
+  if (session.expiresAt < addMs(expiresAt, -DAY_MS)) {
+    await store.update('sessions', {id: session.id}, {expiresAt});
+  }
+  return {user, session};
+}
+
+/** For each session id, `{user, endCode}`. The code is null while the session lasts. */
+export async function standingOf({store, clock}, ids) {
+  const byId = rows => new Map(rows.map(row => [row.id, row]));
+  const found = await store.list('sessions', {id: ids});
+  const sessions = byId(found);
+  const users = byId(
+    await store.list('users', {id: found.map(({userId}) => userId)}),
+  );
+  return ids.map(id => {
+    const session = sessions.get(id);
+    const user = users.get(session?.userId);
+    return {user, endCode: endCodeOf(session, user, clock.now())};
+  });
+}
+
+/**
+ * Ends a person's sessions for good, with the refusal that their phones will get.
+ * Their sockets go when the write that changes their user row commits.
+ */
+export async function endSessions(tx, userId, endCode) {
+  await tx.update('sessions', {userId, endCode: null}, {endCode});
+  await tx.remove('deviceTokens', {userId});
+}

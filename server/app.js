@@ -1,0 +1,69 @@
+import {guardRoutes} from './access/guard.js';
+import {createCipher} from './adapters/cipher.js';
+import {createEvents} from './events/events.js';
+import authRoutes from './features/auth/routes.js';
+import clockRoutes from './features/clock/routes.js';
+import liveRoutes from './features/live/routes.js';
+import orgRoutes from './features/org/routes.js';
+import privacyRoutes from './features/privacy/routes.js';
+import scheduleRoutes from './features/schedule/routes.js';
+import syncRoutes from './features/sync/routes.js';
+import teamRoutes from './features/team/routes.js';
+import timesheetsRoutes from './features/timesheets/routes.js';
+import {createHttp} from './http/createHttp.js';
+import healthRoutes from './http/health.js';
+import {secureTest} from './http/https.js';
+import {createJobs} from './jobs.js';
+import {createLog} from './log.js';
+import {createWrite} from './write.js';
+
+const FEATURES = [
+  authRoutes,
+  orgRoutes,
+  teamRoutes,
+  clockRoutes,
+  timesheetsRoutes,
+  scheduleRoutes,
+  liveRoutes,
+  syncRoutes,
+  privacyRoutes,
+  healthRoutes,
+];
+
+/** The whole server, not yet listening. Whoever hands a part in also closes it. */
+export function buildServer({
+  settings,
+  store,
+  mailer,
+  faceMatcher,
+  files,
+  socketAdapter,
+  clock,
+  tls,
+  log = createLog(settings.LOG_LEVEL),
+}) {
+  const isSecure = secureTest(settings);
+  const app = createHttp({settings, tls, log, isSecure});
+
+  const ctx = {settings, store, mailer, faceMatcher, files, clock, log};
+  ctx.cipher = createCipher(settings.DATA_KEY);
+  ctx.jobs = createJobs(log);
+  ctx.events = createEvents(ctx, {
+    httpServer: app.server,
+    socketAdapter,
+    isSecure,
+  });
+  ctx.write = createWrite(ctx);
+  app.decorate('ctx', ctx);
+
+  guardRoutes(app, ctx);
+  FEATURES.forEach(feature => app.register(feature, {ctx}));
+
+  app.addHook('onReady', ctx.jobs.start);
+  app.addHook('preClose', async () => ctx.events.dropConnections());
+  app.addHook('onClose', async () => {
+    await ctx.jobs.stop();
+    await ctx.events.close();
+  });
+  return app;
+}

@@ -1,0 +1,107 @@
+import {Refusal} from '@punchwell/rules/refusal';
+import {Server} from 'socket.io';
+import {authenticate, standingOf} from '../access/sessions.js';
+
+const RECHECK_MS = 15_000;
+
+const personRoom = userId => `person:${userId}`;
+const managersRoom = orgId => `managers:${orgId}`;
+const orgRoom = orgId => `org:${orgId}`;
+
+function seat(socket, {user, endCode}) {
+  if (!socket.connected) return;
+  if (endCode) {
+    socket.emit('session:ended', {code: endCode});
+    socket.disconnect(true);
+    return;
+  }
+  socket.join([personRoom(user.id), orgRoom(user.orgId)]);
+  socket[user.role === 'manager' ? 'join' : 'leave'](managersRoom(user.orgId));
+}
+
+/** Live updates. Phones only listen: everything that they say goes through routes. */
+export function createEvents(ctx, {httpServer, socketAdapter, isSecure}) {
+  const io = new Server(httpServer, {
+    adapter: socketAdapter,
+    serveClient: false,
+    maxHttpBufferSize: 1024,
+    allowRequest: (request, decide) => decide(null, isSecure(request)),
+  });
+  const dropListeners = [];
+  let lastCheck = Promise.resolve();
+
+  const localSockets = () => [...io.sockets.sockets.values()];
+
+  // One at a time, so that an older reading never undoes a newer one.
+  function check(sockets) {
+    if (sockets.length === 0) return undefined;
+    const reseat = async () => {
+      const ids = sockets.map(({data}) => data.sessionId);
+      const standings = await standingOf(ctx, ids);
+      sockets.forEach((socket, i) => seat(socket, standings[i]));
+    };
+    lastCheck = lastCheck.then(reseat, reseat);
+    return lastCheck;
+  }
+
+  const checkPeople = userIds =>
+    check(localSockets().filter(({data}) => userIds.includes(data.userId)));
+
+  io.use(async (socket, next) => {
+    try {
+      const {token} = socket.handshake.auth;
+      const {user, session} = await authenticate(ctx, token);
+      const {id: userId, orgId, role} = user;
+      socket.data = {userId, orgId, role, sessionId: session.id};
+      next();
+    } catch (err) {
+      const code = err instanceof Refusal ? err.code : 'server_error';
+      if (code === 'server_error') ctx.log.error({err}, 'A socket failed');
+      next(Object.assign(new Error(code), {data: {code}}));
+    }
+  });
+
+  io.on('connection', socket => {
+    const {role, ...who} = socket.data;
+    seat(socket, {user: {id: who.userId, orgId: who.orgId, role}});
+    // Access may have ended between the handshake and now.
+    ctx.jobs.background('check sockets', () => check([socket]));
+    socket.on('disconnect', () =>
+      dropListeners.forEach(listener =>
+        ctx.jobs.background('socket dropped', () => listener(who)),
+      ),
+    );
+  });
+
+  io.on('recheck', userIds =>
+    ctx.jobs.background('check sockets', () => checkPeople(userIds)),
+  );
+
+  // Catches expiry, and word from another server that was lost on its way.
+  ctx.jobs.every('check sockets', RECHECK_MS, () => check(localSockets()));
+
+  return {
+    /** To the organisation's managers and the person (or people) concerned. */
+    emit({orgId, userId}, ...event) {
+      const people = [userId].flat().map(personRoom);
+      io.to([managersRoom(orgId), ...people]).emit(...event);
+    },
+
+    emitToAll: (orgId, ...event) => void io.to(orgRoom(orgId)).emit(...event),
+
+    /** Brings these people's sockets, on every server, in line with their sessions and roles. */
+    async recheck(userIds) {
+      if (userIds.length === 0) return;
+      if (socketAdapter) io.serverSideEmit('recheck', userIds);
+      await checkPeople(userIds);
+    },
+
+    /** Calls `listener({userId, orgId, sessionId})` whenever a socket of this server closes. */
+    onSocketDrop: listener => void dropListeners.push(listener),
+
+    /** Cuts every connection in a way that makes phones reconnect by themselves. */
+    dropConnections: () => void io.engine.close(),
+
+    close: () => io.sockets.adapter.close(),
+  };
+}

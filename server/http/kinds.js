@@ -1,0 +1,45 @@
+import {findTimeZone, toInstant} from '@punchwell/rules/calendar';
+import {CODE_LENGTH} from '@punchwell/rules/limits';
+
+// Each kind turns input, as people type it, into its one stored form, or gives null.
+
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const DATE = /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const TIME = /^T([01]\d|2[0-3]):\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/;
+const CODE = new RegExp(`^\\d{${CODE_LENGTH}}$`);
+const CONTROL = /(?![\t\n\r])\p{Cc}/u;
+// No character that would let one address be read as several, or as a mail header.
+const WORD = '[^\\s@.,;:<>()[\\]"\\\\]+';
+const EMAIL = new RegExp(`^${WORD}(\\.${WORD})*@${WORD}(\\.${WORD})+$`);
+
+const ifLike = (pattern, value) => (pattern.test(value) ? value : null);
+
+const text = typed =>
+  CONTROL.test(typed) ? null : typed.toWellFormed().normalize().trim();
+
+// An address copied from a contact card often brings invisible direction marks along.
+const email = typed =>
+  ifLike(EMAIL, text(typed.replace(/\p{Cf}/gu, ''))?.toLowerCase());
+
+function date(typed) {
+  const day = ifLike(DATE, typed.trim());
+  // Date rolls 30 February over into March.
+  return day && toInstant(day).startsWith(day) ? day : null;
+}
+
+function instant(typed) {
+  const time = typed.trim().toUpperCase();
+  const isShaped = date(time.slice(0, 10)) && TIME.test(time.slice(10));
+  return isShaped ? new Date(time).toJSON() : null;
+}
+
+export const KINDS = {
+  text,
+  line: typed => text(typed)?.replace(/\s+/g, ' ') ?? null,
+  email,
+  id: typed => ifLike(UUID, typed.trim().toLowerCase()),
+  code: typed => ifLike(CODE, typed.normalize('NFKC').replace(/[\s-]/g, '')),
+  date,
+  instant,
+  zone: findTimeZone,
+};

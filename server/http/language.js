@@ -1,0 +1,16 @@
+import {LANGUAGES} from '@punchwell/rules/limits';
+
+/** The language of ours that an Accept-Language header prefers, or English. */
+export function languageOf(header = '') {
+  const wanted = header.split(',').map(part => ({
+    language: part
+      .trim()
+      .toLowerCase()
+      .split(/[-_; ]/)[0],
+    weight: Number(part.match(/q=([\d.]+)/)?.[1] ?? 1),
+  }));
+  const [best] = wanted
+    .filter(({language, weight}) => LANGUAGES.includes(language) && weight > 0)
+    .sort((a, b) => b.weight - a.weight);
+  return best?.language ?? 'en';
+}

@@ -1,0 +1,68 @@
+import {LIMITS} from '@punchwell/rules/limits';
+
+// The parts that route schemas are made of. A `kind` is cleaned before it is checked (kinds.js).
+
+export const id = {type: 'string', kind: 'id'};
+export const instant = {type: 'string', kind: 'instant'};
+export const date = {type: 'string', kind: 'date'};
+export const timeZone = {type: 'string', kind: 'zone'};
+export const code = {type: 'string', kind: 'code'};
+export const boolean = {type: 'boolean'};
+
+export const email = {
+  type: 'string',
+  kind: 'email',
+  maxLength: LIMITS.email.max,
+};
+
+/** An uploaded file, which reaches the route as a Buffer. */
+export const file = {upload: true};
+
+/** Trimmed text, which may be empty or run over several lines. */
+export const text = ({min = 0, max}) => ({
+  type: 'string',
+  kind: 'text',
+  minLength: min,
+  maxLength: max,
+});
+
+/** One line of trimmed text that isn't empty, such as a name. */
+export const line = ({min = 1, max}) => ({...text({min, max}), kind: 'line'});
+
+export const number = ({min, max} = {}) => ({
+  type: 'number',
+  minimum: min,
+  maximum: max,
+});
+
+const INT_MAX = 2 ** 31 - 1;
+
+export const integer = ({min = 0, max = INT_MAX} = {}) => ({
+  ...number({min, max}),
+  type: 'integer',
+});
+
+export const oneOf = values => ({type: typeof values[0], enum: values});
+
+export const list = (items, {min, max}) => ({
+  type: 'array',
+  items,
+  minItems: min,
+  maxItems: max,
+});
+
+export const nullable = part => ({
+  ...part,
+  nullable: true,
+  ...(part.enum && {enum: [...part.enum, null]}),
+});
+
+/** Fields that aren't named are dropped before the route sees them. */
+export const object = (required, optional) => ({
+  type: 'object',
+  properties: {...required, ...optional},
+  required: Object.keys(required),
+  additionalProperties: false,
+});
+
+export const idParams = object({id});

@@ -1,0 +1,91 @@
+import {Refusal} from '@punchwell/rules/refusal';
+import Ajv from 'ajv';
+import {KINDS} from './kinds.js';
+
+const KEYWORDS = [
+  {
+    keyword: 'kind',
+    modifying: true,
+    validate(kind, value, schema, {parentData, parentDataProperty}) {
+      if (typeof value !== 'string') return true;
+      const clean = KINDS[kind](value);
+      if (clean !== null) parentData[parentDataProperty] = clean;
+      return clean !== null;
+    },
+  },
+  {keyword: 'upload', schema: false, validate: ArrayBuffer.isView},
+];
+
+const createAjv = coerceTypes =>
+  new Ajv({
+    coerceTypes,
+    keywords: KEYWORDS,
+    removeAdditional: true,
+    useDefaults: true,
+    strictTypes: false,
+    verbose: true,
+  });
+
+/**
+ * Addresses and forms can only carry text, which is converted. JSON is taken as it is:
+ * converting would read a null latitude as 0, and a null `active` as false.
+ */
+export function createValidatorCompiler() {
+  const [exact, converting] = [createAjv(false), createAjv(true)];
+  return ({schema, httpPart}) => {
+    const isForm = Object.values(schema.properties ?? {}).some(
+      part => part.upload,
+    );
+    const ajv = httpPart === 'body' && !isForm ? exact : converting;
+    return ajv.compile(schema);
+  };
+}
+
+const CODES = {
+  required: 'field_required',
+  minLength: 'field_required',
+  minItems: 'field_required',
+  maxLength: 'field_too_long',
+  maxItems: 'field_too_many',
+  minimum: 'field_too_small',
+  maximum: 'field_too_large',
+  enum: 'field_not_allowed',
+  upload: 'field_not_file',
+};
+
+const CODES_BY_KIND = {
+  text: 'field_not_text',
+  line: 'field_not_text',
+  string: 'field_not_text',
+  number: 'field_not_number',
+  integer: 'field_not_whole',
+  boolean: 'field_not_boolean',
+  date: 'field_not_date',
+  instant: 'field_not_instant',
+  email: 'email_invalid',
+  code: 'code_invalid',
+  zone: 'time_zone_unknown',
+};
+
+function codeOf({keyword, data, parentSchema}) {
+  if (keyword !== 'kind' && keyword !== 'type') return CODES[keyword];
+  const isBlank = data === null || data === '';
+  return isBlank
+    ? 'field_required'
+    : CODES_BY_KIND[parentSchema.kind ?? parentSchema.type];
+}
+
+/** The refusal for input that fails its schema, naming the field and the cause. */
+export function refusalOfInput([error], part) {
+  if (part === 'params') return new Refusal('not_found');
+  const {missingProperty, limit, allowedValues} = error.params;
+  const field = [...error.instancePath.split('/'), missingProperty]
+    .filter(Boolean)
+    .join('.');
+  if (!field) return new Refusal('body_unreadable');
+  return new Refusal(codeOf(error) ?? 'field_invalid', {
+    field,
+    limit,
+    allowed: allowedValues?.join(', '),
+  });
+}

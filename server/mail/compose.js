@@ -1,0 +1,36 @@
+import Handlebars from 'handlebars';
+
+// Mail clients ignore style sheets, so every style is inline.
+const renderHtml = Handlebars.compile(`<!doctype html>
+<html lang="{{language}}">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <title>{{subject}}</title>
+</head>
+<body style="margin:0;padding:24px 12px;background:#F1F2F3;color:#2E2929;font:16px/1.5 Nunito,'Segoe UI',Helvetica,Arial,sans-serif">
+  <div style="max-width:480px;margin:0 auto;padding:28px;background:#FFFFFF;border-radius:19px">
+    <p style="margin:0 0 20px;color:#006EC2;font-size:18px;font-weight:700">Punchwell</p>
+    <h1 style="margin:0 0 12px;font-size:22px;line-height:1.3">{{heading}}</h1>
+    {{#if code}}
+    <p style="margin:16px 0;padding:14px;background:#F1F2F3;border-radius:11px;text-align:center;font-size:30px;font-weight:700;letter-spacing:6px">{{code}}</p>
+    {{/if}}
+    {{#each paragraphs}}
+    <p style="margin:0 0 12px;white-space:pre-line">{{this}}</p>
+    {{/each}}
+    {{#if footnote}}
+    <p style="margin:20px 0 0;color:#5E5E5E;font-size:13px">{{footnote}}</p>
+    {{/if}}
+  </div>
+</body>
+</html>`);
+
+/** A mail's `{subject, text, html}`, from plain texts. */
+export function composeMail(content) {
+  const {subject, heading = subject, code, paragraphs, footnote} = content;
+  return {
+    subject,
+    text: [heading, code, ...paragraphs, footnote].filter(Boolean).join('\n\n'),
+    html: renderHtml({...content, heading}),
+  };
+}

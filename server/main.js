@@ -1,0 +1,67 @@
+import closeWithGrace from 'close-with-grace';
+import {createFaceMatcher} from './adapters/face/matcher.js';
+import {createFiles} from './adapters/files.js';
+import {createMailer} from './adapters/mail.js';
+import {buildServer} from './app.js';
+import {createPostgresRelay} from './events/postgresRelay.js';
+import {createLog} from './log.js';
+import {SettingsError, loadSettings, readTls} from './settings.js';
+import {createPostgresStore} from './store/postgresStore.js';
+
+const SHUTDOWN_MS = 20_000;
+
+const blame = problem => error => {
+  throw new SettingsError([`${problem}: ${error.message || error.code}`]);
+};
+
+async function checkWritable(files) {
+  const probe = `probe-${process.pid}`;
+  await files.write(probe, '');
+  await files.remove(probe);
+}
+
+async function start() {
+  const settings = loadSettings();
+  const log = createLog(settings.LOG_LEVEL);
+  const {DATABASE_URL: url, DATABASE_CONNECTIONS: connections} = settings;
+
+  const files = createFiles(settings.FILES_DIR);
+  await checkWritable(files).catch(blame('FILES_DIR cannot be written to'));
+  const store = createPostgresStore({url, connections, log});
+  await store.ping().catch(blame('DATABASE_URL cannot be connected to'));
+  await store.migrate();
+
+  const mailer = createMailer(settings);
+  const relay = createPostgresRelay({url, log});
+  const processes = settings.FACE_PROCESSES;
+  const faceMatcher = createFaceMatcher({processes, log});
+  const app = buildServer({
+    settings,
+    store,
+    mailer,
+    faceMatcher,
+    files,
+    socketAdapter: relay.adapter,
+    clock: {now: () => new Date().toISOString()},
+    tls: settings.TLS_CERT_FILE ? readTls(settings) : undefined,
+    log,
+  });
+
+  await Promise.all([app.ready(), faceMatcher.ready()]);
+  closeWithGrace({delay: SHUTDOWN_MS, logger: false}, async ({err, signal}) => {
+    log[err ? 'error' : 'info'](err ? {err} : {signal}, 'Shutting down');
+    await app.close();
+    const parts = [faceMatcher, mailer, relay, store];
+    await Promise.all(parts.map(part => part.close()));
+  });
+  await app
+    .listen({host: settings.HOST, port: settings.PORT})
+    .catch(blame('HOST and PORT cannot be listened on'));
+}
+
+try {
+  await start();
+} catch (error) {
+  console.error(error instanceof SettingsError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,25 @@
+import pg from 'pg';
+
+const {builtins, getTypeParser} = pg.types;
+const parseTime = getTypeParser(builtins.TIMESTAMPTZ);
+
+const PARSERS = {
+  [builtins.TIMESTAMPTZ]: text => parseTime(text).toISOString(),
+  [builtins.DATE]: text => text,
+  [builtins.INT8]: Number,
+  [builtins.NUMERIC]: Number,
+};
+
+/** What every connection to PostgreSQL is opened with. */
+export const connectionOptions = url => ({
+  connectionString: url,
+  application_name: 'punchwell',
+  connectionTimeoutMillis: 8000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // A server that vanishes in mid-write mustn't keep its organisation locked.
+  idle_in_transaction_session_timeout: 30_000,
+  types: {
+    getTypeParser: (oid, format) => PARSERS[oid] ?? getTypeParser(oid, format),
+  },
+});

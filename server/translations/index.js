@@ -1,0 +1,42 @@
+import {refusalTexts} from '@punchwell/rules/refusal';
+import {createInstance} from 'i18next';
+import enAuth from './en/auth.js';
+import enPrivacy from './en/privacy.js';
+import enTeam from './en/team.js';
+import enTimesheets from './en/timesheets.js';
+import esAuth from './es/auth.js';
+import esPrivacy from './es/privacy.js';
+import esTeam from './es/team.js';
+import esTimesheets from './es/timesheets.js';
+
+export const TEXTS = {
+  en: {
+    auth: enAuth,
+    privacy: enPrivacy,
+    team: enTeam,
+    timesheets: enTimesheets,
+    refusals: refusalTexts('en'),
+  },
+  es: {
+    auth: esAuth,
+    privacy: esPrivacy,
+    team: esTeam,
+    timesheets: esTimesheets,
+    refusals: refusalTexts('es'),
+  },
+};
+
+const i18n = createInstance();
+i18n.init({
+  resources: {en: {translation: TEXTS.en}, es: {translation: TEXTS.es}},
+  fallbackLng: 'en',
+  initAsync: false,
+  // Texts are plain. Whatever puts one into HTML escapes it there.
+  interpolation: {escapeValue: false},
+});
+
+/** i18next's `t` for one language, as in `t('auth.key', {name})`. */
+export const translator = language => i18n.getFixedT(language);
+
+export const refusalText = ({code, details}, language) =>
+  translator(language)(`refusals.${code}`, {replace: details});
