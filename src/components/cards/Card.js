@@ -7,6 +7,7 @@ export default function Card({
   title,
   detail,
   action,
+  outlined,
   style,
   children,
   ...props
@@ -14,7 +15,9 @@ export default function Card({
   const styles = useStyles();
   const Surface = props.onPress ? Touchable : View;
   return (
-    <Surface style={[styles.card, style]} {...props}>
+    <Surface
+      style={[styles.card, outlined ? styles.outlined : styles.raised, style]}
+      {...props}>
       {title ? (
         <SectionTitle title={title} detail={detail} action={action} />
       ) : null}
@@ -25,10 +28,11 @@ export default function Card({
 
 const useStyles = makeStyles(({colors, space, radius, shadow}) => ({
   card: {
-    ...shadow,
     gap: space.sm,
     padding: space.card,
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  raised: shadow,
+  outlined: {borderWidth: 1, borderColor: colors.divider},
 }));

@@ -1,0 +1,143 @@
+import {FormikProvider} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {object} from 'yup';
+import Button from '@components/buttons/Button';
+import ErrorNotice from '@components/feedback/ErrorNotice';
+import Notice from '@components/feedback/Notice';
+import Logo from '@components/icons/Logo';
+import EmailField from '@components/inputs/EmailField';
+import Divider from '@components/layout/Divider';
+import Row from '@components/layout/Row';
+import Screen from '@components/layout/Screen';
+import Text from '@components/text/Text';
+import {ROUTES} from '@constants/routes';
+import makeStyles from '@hooks/makeStyles';
+import useAuthOptions from '@hooks/useAuthOptions';
+import useForm from '@hooks/useForm';
+import {useRequestCodeMutation} from '@redux/endpoints/auth';
+import {selectSession} from '@redux/selectors';
+import {errorText} from '@utils/errorText';
+import {emailAddress} from '@utils/schemas';
+import AuthIntro from './AuthIntro';
+import LanguageButton from './LanguageButton';
+import usePasskeySignIn from './usePasskeySignIn';
+
+const schema = object({email: emailAddress()});
+
+export default function SignInScreen({navigation}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {notice} = useSelector(selectSession);
+  const options = useAuthOptions();
+  const passkey = usePasskeySignIn();
+  const [requestCode] = useRequestCodeMutation();
+
+  const form = useForm({
+    initialValues: {email: ''},
+    schema,
+    async onSubmit({email}) {
+      passkey.clearError();
+      await requestCode({email}).unwrap();
+      navigation.navigate(ROUTES.ENTER_CODE, {email});
+    },
+  });
+
+  function signInByPasskey() {
+    form.setErrors({});
+    form.setStatus(undefined);
+    passkey.run();
+  }
+
+  const failure = [
+    {error: form.problem, onRetry: form.submit},
+    {error: passkey.error},
+    {error: options.error, onRetry: options.retry},
+  ].find(({error}) => error);
+
+  return (
+    <Screen plain offlineText={null} contentStyle={styles.page}>
+      <LanguageButton style={styles.language} />
+      <View style={styles.middle}>
+        <AuthIntro
+          picture={<Logo />}
+          title={t('auth.signIn.title')}
+          text={t('auth.signIn.text')}
+        />
+        {notice ? (
+          <Notice role="status" text={errorText({code: notice})} />
+        ) : null}
+        <FormikProvider value={form}>
+          <EmailField
+            name="email"
+            label={t('auth.email')}
+            placeholder={t('auth.emailExample')}
+            icon="email-outline"
+            autoComplete="email"
+            enterKeyHint="send"
+            onSubmitEditing={form.submit}
+          />
+        </FormikProvider>
+        <ErrorNotice {...failure} />
+        <Button
+          label={t('auth.signIn.sendCode')}
+          busy={form.isSubmitting}
+          onPress={form.submit}
+        />
+        {options.passkeys ? (
+          <>
+            <Row gap="md">
+              <Divider style={styles.rule} />
+              <Text variant="caption" color="secondary">
+                {t('auth.signIn.or')}
+              </Text>
+              <Divider style={styles.rule} />
+            </Row>
+            <Button
+              kind="secondary"
+              icon="fingerprint"
+              label={t('auth.signIn.passkey')}
+              busy={passkey.busy}
+              onPress={signInByPasskey}
+            />
+          </>
+        ) : null}
+      </View>
+      {options.createOrg ? (
+        <View style={styles.create}>
+          <Text variant="note" color="secondary" center>
+            {t('auth.signIn.manageTeam')}
+          </Text>
+          <Button
+            kind="link"
+            label={t('auth.create.title')}
+            onPress={() =>
+              navigation.navigate(ROUTES.CREATE_ORGANISATION, {
+                email: form.values.email,
+              })
+            }
+          />
+        </View>
+      ) : null}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({
+  page: {gap: 0, paddingVertical: space.xs},
+  language: {alignSelf: 'flex-end', marginRight: -space.sm},
+  middle: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.md,
+    paddingBottom: space.lg,
+  },
+  rule: {flex: 1},
+  create: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

@@ -1,0 +1,68 @@
+import {LIMITS} from '@punchwell/rules/limits';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {object} from 'yup';
+import Card from '@components/cards/Card';
+import DetailRow from '@components/cards/DetailRow';
+import FormScreen from '@components/forms/FormScreen';
+import TextField from '@components/inputs/TextField';
+import Text from '@components/text/Text';
+import {useUpdateMeMutation} from '@redux/endpoints/account';
+import {selectMe, selectOrg, selectSites} from '@redux/selectors';
+import {requiredText} from '@utils/schemas';
+import {toast} from '@utils/toast';
+
+const schema = object({name: requiredText(LIMITS.name)});
+
+export default function ProfileScreen() {
+  const {t} = useTranslation();
+  const me = useSelector(selectMe);
+  const org = useSelector(selectOrg);
+  const sites = useSelector(selectSites);
+  const [updateMe] = useUpdateMeMutation();
+
+  if (!org) {
+    return null;
+  }
+
+  const siteNames = me.siteIds
+    .map(id => sites[id])
+    .filter(site => site && !site.retired)
+    .map(site => site.name);
+
+  async function save(changes) {
+    await updateMe(changes).unwrap();
+    toast.success(t('settings.profile.saved'));
+  }
+
+  return (
+    <FormScreen
+      title={t('settings.profile.title')}
+      initialValues={{name: me.name}}
+      schema={schema}
+      onSubmit={save}>
+      <TextField
+        name="name"
+        label={t('settings.profile.name')}
+        hint={t('settings.profile.nameHint')}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <Card outlined>
+        <DetailRow label={t('settings.profile.email')} value={me.email} />
+        <DetailRow label={t('settings.organisation')} value={org.name} />
+        <DetailRow
+          label={t('settings.profile.role')}
+          value={t(`settings.roles.${me.role}`)}
+        />
+        <DetailRow
+          label={t('settings.profile.sites')}
+          value={siteNames.join(', ') || t('settings.profile.noSites')}
+        />
+      </Card>
+      <Text variant="caption" color="secondary">
+        {t(`settings.profile.whoChanges.${me.role}`)}
+      </Text>
+    </FormScreen>
+  );
+}

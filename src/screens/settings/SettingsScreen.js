@@ -1,0 +1,91 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import ListRow from '@components/cards/ListRow';
+import RowGroup from '@components/cards/RowGroup';
+import Screen from '@components/layout/Screen';
+import {ROUTES} from '@constants/routes';
+import useAuthOptions from '@hooks/useAuthOptions';
+import {selectIsManager, selectMe} from '@redux/selectors';
+import AboutApp from './AboutApp';
+import LanguageRow from './LanguageRow';
+import ProfileCard from './ProfileCard';
+import ReminderNotice from './ReminderNotice';
+import ReminderRow from './ReminderRow';
+import SignOutRow from './SignOutRow';
+
+export default function SettingsScreen({navigation}) {
+  const {t} = useTranslation();
+  const me = useSelector(selectMe);
+  const isManager = useSelector(selectIsManager);
+  const {passkeys} = useAuthOptions();
+  const open = route => () => navigation.navigate(route);
+
+  if (!me) {
+    return null;
+  }
+
+  return (
+    <Screen title={t('common.tabs.settings')}>
+      <ProfileCard me={me} onPress={open(ROUTES.PROFILE)} />
+
+      {isManager && me.hourly ? (
+        <RowGroup title={t('settings.myHours')}>
+          <ListRow
+            icon="clock-outline"
+            label={t('settings.myClock')}
+            onPress={open(ROUTES.HOME)}
+          />
+          <ListRow
+            icon="chart-box-outline"
+            label={t('settings.myTimesheet')}
+            onPress={open(ROUTES.TIMESHEET)}
+          />
+        </RowGroup>
+      ) : null}
+
+      {isManager ? (
+        <RowGroup title={t('settings.organisation')}>
+          <ListRow
+            icon="office-building-outline"
+            label={t('settings.organisationSettings')}
+            aria-label={t('settings.organisationSettings')}
+            detail={t('settings.organisationDetail')}
+            onPress={open(ROUTES.ORGANISATION_SETTINGS)}
+          />
+          <ListRow
+            icon="clipboard-text-outline"
+            label={t('settings.deletionRegister')}
+            onPress={open(ROUTES.DELETION_REGISTER)}
+          />
+        </RowGroup>
+      ) : null}
+
+      <RowGroup title={t('settings.preferences')}>
+        <LanguageRow />
+        <ReminderRow leadMin={me.reminderLeadMin} />
+      </RowGroup>
+      <ReminderNotice />
+
+      <RowGroup title={t('settings.account')}>
+        {passkeys ? (
+          <ListRow
+            icon="fingerprint"
+            label={t('settings.passkeys.title')}
+            onPress={open(ROUTES.PASSKEYS)}
+          />
+        ) : null}
+        <ListRow
+          icon="shield-lock-outline"
+          label={t('settings.privacy')}
+          onPress={open(ROUTES.PRIVACY)}
+        />
+      </RowGroup>
+
+      <RowGroup>
+        <SignOutRow />
+      </RowGroup>
+
+      <AboutApp />
+    </Screen>
+  );
+}
