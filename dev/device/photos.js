@@ -1,3 +1,4 @@
+import {deviceError} from './deviceError.js';
 import {openFolder} from './disk.js';
 
 const TYPE = 'image/jpeg';
@@ -56,9 +57,12 @@ export function createPhotos({disk, network}) {
     uploadPart: async photo =>
       new File([decode(read(photo))], 'photo.jpg', {type: TYPE}),
     async fromServer(url, headers) {
-      const response = await network.fetch(url, {headers});
+      const response = await network.fetch(url, {headers}).catch(() => {
+        throw deviceError('offline');
+      });
       if (!response.ok) {
-        throw new Error(`The server answered ${response.status}.`);
+        const refusal = await response.json().catch(() => null);
+        throw deviceError(refusal?.code ?? 'server_error');
       }
       const bytes = new Uint8Array(await response.arrayBuffer());
       return {uri: `data:${TYPE};base64,${encode(bytes)}`};

@@ -1,7 +1,6 @@
 import {openFolder} from './disk.js';
 
 const MAX_SCHEDULED = 25;
-const TICK_MS = 500;
 
 /** Local notifications. They outlast a restart, and fire when the phone's clock reaches them. */
 export function createReminders({controls, disk, clock, onNotification}) {
@@ -21,7 +20,6 @@ export function createReminders({controls, disk, clock, onNotification}) {
       due.forEach(reminder => onNotification(reminder));
     }
   }
-  const timer = setInterval(fireDue, TICK_MS);
 
   async function status() {
     const {notifications, exactAlarms} = controls.get();
@@ -44,11 +42,20 @@ export function createReminders({controls, disk, clock, onNotification}) {
         .slice(0, MAX_SCHEDULED);
       folder.write('scheduled', nearest);
     },
-    cancelAll: async () => folder.remove('scheduled'),
+    async cancelAll() {
+      fireDue();
+      folder.remove('scheduled');
+    },
 
-    // For tests.
-    scheduled,
-    delivered,
-    stop: () => clearInterval(timer),
+    // For the preview and for tests.
+    fireDue,
+    scheduled() {
+      fireDue();
+      return scheduled();
+    },
+    delivered() {
+      fireDue();
+      return delivered();
+    },
   };
 }

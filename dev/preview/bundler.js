@@ -1,15 +1,15 @@
-import {stripVTControlCharacters} from 'node:util';
 import Metro from 'metro';
+import {fetchBundle} from './fetchBundle.js';
 import config from './metro.config.cjs';
 
-const BUNDLE = '/dev/preview/entry.bundle?platform=web';
+const ENTRY = 'dev/preview/entry';
 
 /**
- * Starts Metro on a free loopback port. `build()` gives the app's present code
- * or rejects with Metro's message. Any number may run at once: they share only
- * Metro's cache.
+ * Starts Metro on a free loopback port, and gives the bundle's address. A `dev`
+ * bundle keeps React's warnings and follows changes to the files. Any other is a
+ * production build, left unminified so that its stack traces can be read.
  */
-export async function startBundler({watch = false, onProgress} = {}) {
+export async function startBundler({dev = false, onProgress} = {}) {
   const reporter = {
     update({type, transformedFileCount, totalFileCount}) {
       if (type === 'bundle_transform_progressed') {
@@ -19,19 +19,13 @@ export async function startBundler({watch = false, onProgress} = {}) {
   };
   const {httpServer} = await Metro.runServer(
     Metro.mergeConfig(config, {reporter, server: {port: 0}}),
-    {host: '127.0.0.1', watch},
+    {host: '127.0.0.1', watch: dev},
   );
-  const url = `http://127.0.0.1:${httpServer.address().port}${BUNDLE}`;
+  const query = new URLSearchParams({platform: 'web', dev, minify: false});
+  const url = `http://127.0.0.1:${httpServer.address().port}/${ENTRY}.bundle?${query}`;
 
   return {
-    async build() {
-      const response = await fetch(url);
-      if (!response.ok) {
-        const {message} = await response.json();
-        throw new Error(stripVTControlCharacters(message));
-      }
-      return response.text();
-    },
+    url,
     close() {
       httpServer.close();
       httpServer.closeAllConnections();
@@ -39,11 +33,11 @@ export async function startBundler({watch = false, onProgress} = {}) {
   };
 }
 
-/** The app's code, built once. */
-export async function buildBundle(options) {
-  const bundler = await startBundler(options);
+/** A production build of the app's code. */
+export async function buildBundle({onProgress} = {}) {
+  const bundler = await startBundler({onProgress});
   try {
-    return await bundler.build();
+    return await fetchBundle(bundler.url);
   } finally {
     bundler.close();
   }

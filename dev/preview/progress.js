@@ -1,4 +1,4 @@
-const FILES_PER_LINE = 250;
+const FILES_PER_LINE = 500;
 
 /** Shows how far a build is: on one line in a terminal, else a line now and then. */
 export function createProgress() {

@@ -4,7 +4,7 @@ import serveFiles from '@fastify/static';
 import Fastify from 'fastify';
 import {sitesOf} from '../device/sites.js';
 import {samplePhoto} from '../face/samples.js';
-import {codeIn} from './codeIn.js';
+import {codeIn} from '../world/mailbox.js';
 import fontRoutes from './fonts.js';
 
 const PAGE = fileURLToPath(new URL('page', import.meta.url));
@@ -22,12 +22,20 @@ const showBuildError = ({message}) =>
  *
  * @param {object} parts
  * @param {() => Promise<string>} parts.bundle the app's code
- * @param {() => {url, store, latestMail}} parts.api asked anew each time: the
- *   API needs this server's address to start, and a reset replaces it
- * @param {Array<{name, email, label}>} parts.logins
+ * @param {() => number} [parts.version] changes when that code does
+ * @param {() => {url, ctx, mail}} parts.api asked anew each time: the API
+ *   needs this server's address to start, and a reset replaces it
+ * @param {() => Promise<Array<{name, email, label}>>} parts.logins
  * @param {() => Promise<void>} parts.reset
  */
-export async function startPreview({port = 0, bundle, api, logins, reset}) {
+export async function startPreview({
+  port = 0,
+  bundle,
+  version,
+  api,
+  logins,
+  reset,
+}) {
   const app = Fastify({forceCloseConnections: true});
 
   // Sign-in codes are served here, so another site mustn't reach in by pointing its name at loopback.
@@ -49,12 +57,17 @@ export async function startPreview({port = 0, bundle, api, logins, reset}) {
   app.get('/preview/faces/:name', async ({params}, reply) =>
     reply.type('image/jpeg').send(await samplePhoto(params.name)),
   );
-  app.get('/preview/sites', ({query}) => sitesOf(api().store, query.userId));
-  app.get('/preview/logins', async () => logins);
-  app.get('/preview/mail', async () => {
-    const mail = api().latestMail;
-    const {to, subject, text} = mail ?? {};
-    return mail ? {to, subject, text, code: codeIn(mail)} : null;
+  app.get('/preview/sites', ({query}) =>
+    sitesOf(api().ctx.store, query.userId),
+  );
+  app.get('/preview/state', async () => {
+    const sent = api().mail;
+    const {to, subject, text} = sent.at(-1) ?? {};
+    return {
+      version: version?.(),
+      logins: await logins(),
+      mail: to && {id: sent.length, to, subject, text, code: codeIn({subject})},
+    };
   });
   app.delete('/preview/data', async (request, reply) => {
     await reset();

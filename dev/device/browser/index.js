@@ -7,6 +7,8 @@ import DatePicker from './DatePicker.js';
 import {passkeys} from './passkeys.js';
 import {share} from './share.js';
 
+const REMINDER_TICK_MS = 500;
+
 const timeFormat = () =>
   new Intl.DateTimeFormat(navigator.language, {
     hour: 'numeric',
@@ -35,6 +37,8 @@ export function createBrowserPhone() {
         body: 'A phone would open its settings now. Here, use the panel.',
       }),
   });
+
+  setInterval(common.reminders.fireDue, REMINDER_TICK_MS);
 
   const device = {
     ...common,

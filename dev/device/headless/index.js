@@ -1,6 +1,5 @@
 import {useImperativeHandle} from 'react';
 import {TextInput, View} from 'react-native';
-import {BarChart} from 'react-native-gifted-charts';
 import {fakePhoto} from '../../face/fakeMatcher.js';
 import {createCommonParts} from '../common.js';
 import {openControls} from '../controls.js';
@@ -31,6 +30,12 @@ function createCamera({controls, photos}) {
 
 function DatePicker({value, onChange, label}) {
   return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+}
+
+// The real chart, loaded only by the few tests that draw it.
+function BarChart(props) {
+  const charts = require('react-native-gifted-charts');
+  return <charts.BarChart {...props} />;
 }
 
 /** A phone for Jest, with lists of the files it shared and the settings pages it opened. */
@@ -80,5 +85,5 @@ export function createHeadlessPhone({
     DatePicker,
     BarChart,
   };
-  return {device, controls, shared, openedSettings};
+  return {device, controls, disk, shared, openedSettings};
 }

@@ -46,7 +46,9 @@ textarea {
   border: 1px solid #8888b3;
   border-radius: 11px;
   background: none;
-  font: 20px Poppins-Medium, sans-serif;
+  font:
+    20px Poppins-Medium,
+    sans-serif;
 }
 
 .notification {
@@ -59,7 +61,9 @@ textarea {
   background: #23262d url(icon.svg) 12px center / 38px no-repeat;
   box-shadow: 0 8px 24px #0006;
   color: #fff;
-  font: 14px/1.35 system-ui, sans-serif;
+  font:
+    14px/1.35 system-ui,
+    sans-serif;
   cursor: pointer;
   animation: drop 0.25s ease-out;
 }

@@ -2,7 +2,9 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Punchwell</title>
     <link rel="icon" href="/preview/icon.svg" />
     <link rel="stylesheet" href="/preview/fonts/all.css" />

@@ -21,26 +21,34 @@
 }
 
 body {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: center;
-  gap: 24px 56px;
-  min-height: 100vh;
+  display: grid;
+  grid-template:
+    'phone .' 1fr
+    'phone header' auto
+    'phone panel' auto
+    'phone .' 1fr / auto minmax(0, 500px);
+  place-content: center;
+  column-gap: clamp(20px, 4vw, 56px);
+  min-height: 100dvh;
   padding: 16px;
   background: var(--page);
   color: var(--text);
-  font: 14px/1.35 Nunito-Regular, sans-serif;
+  font:
+    14px/1.35 Nunito-Regular,
+    sans-serif;
 }
 
 .phone {
   position: relative;
-  flex: none;
+  grid-area: phone;
+  align-self: center;
   overflow: hidden;
   padding: 22px 10px;
   border-radius: 38px;
   background: #14161a;
-  box-shadow: 0 0 0 2px #4b515b, 0 24px 60px #0004;
+  box-shadow:
+    0 0 0 2px #4b515b,
+    0 24px 60px #0004;
 }
 
 /* As tall as the window allows, between a small phone and a large one. */
@@ -61,14 +69,17 @@ body {
   background: #14161ad9;
   backdrop-filter: blur(3px);
   color: #fff;
-  font: 15px Poppins-Medium, sans-serif;
+  font:
+    15px Poppins-Medium,
+    sans-serif;
 }
 
 aside {
   display: grid;
+  grid-area: panel;
   grid-template-columns: minmax(0, 1fr);
+  align-content: start;
   gap: 12px;
-  width: min(500px, 100%);
 }
 
 section,
@@ -88,8 +99,24 @@ footer {
   padding: 0 16px;
 }
 
+header {
+  grid-area: header;
+  margin-bottom: 12px;
+}
+
+footer {
+  flex-wrap: wrap;
+  row-gap: 4px;
+}
+
+#drawer {
+  display: none;
+}
+
 h1 {
-  font: 18px/1.3 Poppins-SemiBold, sans-serif;
+  font:
+    18px/1.3 Poppins-SemiBold,
+    sans-serif;
 }
 
 h2,
@@ -99,12 +126,74 @@ legend {
   justify-content: space-between;
   gap: 12px;
   width: 100%;
-  font: 14px Poppins-SemiBold, sans-serif;
+  font:
+    14px Poppins-SemiBold,
+    sans-serif;
 }
 
+header p,
 aside p,
 small {
   color: var(--muted);
-  font: 13px/1.35 Nunito-Regular, sans-serif;
+  font:
+    13px/1.35 Nunito-Regular,
+    sans-serif;
   overflow-wrap: anywhere;
+}
+
+/* In a narrow window the app fills the page, and the panel opens over it. */
+@media (width < 780px) {
+  body {
+    grid-template: 'header' auto 'phone' minmax(0, 1fr) / minmax(0, 1fr);
+    height: 100dvh;
+    padding: 0;
+  }
+
+  header {
+    gap: 12px;
+    margin: 8px 0;
+  }
+
+  h1 {
+    font-size: 15px;
+  }
+
+  #drawer {
+    display: block;
+    flex: none;
+    min-width: 72px;
+    height: 44px;
+    margin-left: auto;
+    border-color: var(--brand);
+    background: var(--brand);
+    color: #fff;
+  }
+
+  .phone {
+    align-self: stretch;
+    justify-self: center;
+    width: min(430px, 100%);
+    padding: 0;
+    border-radius: 0;
+    box-shadow: 0 0 0 1px var(--line);
+  }
+
+  #app {
+    width: 100%;
+    height: 100%;
+    border-radius: 0;
+  }
+
+  aside {
+    display: none;
+    z-index: 1;
+    grid-area: phone;
+    overflow: auto;
+    padding: 0 12px 16px;
+    background: var(--page);
+  }
+
+  body:has(#drawer[aria-expanded='true']) aside {
+    display: grid;
+  }
 }

@@ -5,7 +5,9 @@ select {
   border-radius: 11px;
   background: var(--card);
   color: inherit;
-  font: 13px Nunito-SemiBold, sans-serif;
+  font:
+    13px Nunito-SemiBold,
+    sans-serif;
 }
 
 button,
@@ -41,12 +43,16 @@ fieldset label:has(:focus-visible) {
 }
 
 #logins strong {
-  font: 13px Poppins-Medium, sans-serif;
+  font:
+    13px Poppins-Medium,
+    sans-serif;
 }
 
 #logins span {
   color: var(--muted);
-  font: 12px Nunito-Regular, sans-serif;
+  font:
+    12px Nunito-Regular,
+    sans-serif;
 }
 
 #mail {
@@ -65,7 +71,9 @@ fieldset label:has(:focus-visible) {
   border-color: var(--link);
   background: var(--wash);
   color: var(--link);
-  font: 20px Poppins-Bold, sans-serif;
+  font:
+    20px Poppins-Bold,
+    sans-serif;
   letter-spacing: 4px;
 }
 
@@ -100,7 +108,9 @@ fieldset label,
   padding: 6px 10px;
   border: 1px solid var(--line);
   border-radius: 11px;
-  font: 13px Nunito-SemiBold, sans-serif;
+  font:
+    13px Nunito-SemiBold,
+    sans-serif;
 }
 
 fieldset label {
@@ -140,7 +150,8 @@ fieldset label:has(:checked) {
   border: 0;
   border-radius: 12px;
   appearance: none;
-  background: #8a97a9 radial-gradient(circle, #fff 8.5px, #0000 9.5px) left / 24px no-repeat;
+  background: #8a97a9 radial-gradient(circle, #fff 8.5px, #0000 9.5px) left /
+    24px no-repeat;
   transition: background 0.15s;
 }
 
@@ -150,17 +161,20 @@ fieldset label:has(:checked) {
 }
 
 footer a,
-#reset {
+footer button,
+footer button:hover {
   padding: 4px 0;
+  border: 0;
+  background: none;
   color: var(--link);
-  font: 14px Nunito-SemiBold, sans-serif;
+  font:
+    14px Nunito-SemiBold,
+    sans-serif;
   text-decoration: underline;
   text-underline-offset: 3px;
 }
 
 #reset {
   margin-left: auto;
-  border: 0;
-  background: none;
   color: var(--danger);
 }

@@ -1,6 +1,55 @@
 import {connectControls} from './controls.js';
-import {byId} from './dom.js';
-import {showLogins, showMail} from './signIn.js';
+import {byId, getJson, poll, setDrawer, whenChanged} from './dom.js';
+import {enterCode, restartApp, signIn} from './signIn.js';
+
+let starting;
+
+async function signInAs({name, email}) {
+  const hint = byId('hint');
+  setDrawer(false);
+  hint.textContent = `Signing in as ${name}…`;
+  byId('logins').inert = true;
+  try {
+    await starting;
+    await signIn(email);
+    hint.textContent = 'Click one to switch';
+  } catch {
+    hint.textContent = 'That didn’t work. The phone says why.';
+  }
+  byId('logins').inert = false;
+}
+
+function loginButton(login) {
+  const button = byId('login').content.firstElementChild.cloneNode(true);
+  button.querySelector('strong').textContent = login.name;
+  button.querySelector('span').textContent = login.label;
+  button.title = login.email;
+  button.onclick = () => signInAs(login);
+  return button;
+}
+
+const showLogins = whenChanged(logins => {
+  byId('logins').replaceChildren(...logins.map(loginButton));
+  byId('no-logins').hidden = logins.length > 0;
+});
+
+const showMail = whenChanged(mail => {
+  byId('no-mail').hidden = Boolean(mail);
+  byId('mail').hidden = !mail;
+  byId('mail-to').textContent = mail && `to ${mail.to}`;
+  byId('mail-subject').textContent = mail?.subject;
+  byId('mail-text').textContent = mail?.text;
+  Object.assign(byId('code'), {
+    hidden: !mail?.code,
+    textContent: mail?.code,
+    onclick() {
+      setDrawer(false);
+      enterCode(mail.code);
+    },
+  });
+});
+
+const runVersion = whenChanged(() => (starting = restartApp()));
 
 async function reset({target: button}) {
   const question =
@@ -10,20 +59,34 @@ async function reset({target: button}) {
   }
   const {textContent} = button;
   Object.assign(button, {disabled: true, textContent: 'Resetting…'});
-  const response = await fetch('/preview/data', {method: 'DELETE'});
-  if (response.ok) {
+  try {
+    const response = await fetch('/preview/data', {method: 'DELETE'});
+    if (!response.ok) {
+      throw await response.json();
+    }
     // The app goes first, so that it can't write to the phone's disk again.
     byId('app').remove();
     sessionStorage.clear();
     location.reload();
-  } else {
-    alert((await response.json()).message);
+  } catch ({message}) {
+    alert(message);
     Object.assign(button, {disabled: false, textContent});
   }
 }
 
 byId('reset').onclick = reset;
+byId('restart').onclick = () => {
+  setDrawer(false);
+  restartApp();
+};
+byId('drawer').onclick = ({target}) =>
+  setDrawer(target.ariaExpanded !== 'true');
+setDrawer(!sessionStorage['keychain/session']);
+
 connectControls(byId('app'));
-byId('app').src = '/app';
-showLogins();
-showMail();
+poll(async () => {
+  const {version, logins, mail} = await getJson('/preview/state');
+  runVersion(version);
+  showLogins(logins);
+  showMail(mail);
+});

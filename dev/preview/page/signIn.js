@@ -1,53 +1,59 @@
-import {byId, getJson, poll} from './dom.js';
+import {byId, getJson} from './dom.js';
 
-const EMAIL_FIELD = 'input[type=email], input[inputmode=email]';
-const CODE_FIELD = 'input[autocomplete=one-time-code], input[maxlength="6"]';
+const EMAIL_FIELD = 'input[inputmode=email]';
+const CODE_FIELD = 'input[autocomplete=one-time-code]';
+const WAIT_MS = 12_000;
 
-/** Types `text` into the app's field if it is on screen, and else copies it. */
-async function fillOrCopy(selector, text) {
-  const {document: app} = byId('app').contentWindow;
-  const field = [...app.querySelectorAll(selector)].findLast(input =>
+const app = () => byId('app').contentWindow;
+const find = selector =>
+  [...app().document.querySelectorAll(selector)].findLast(input =>
     input.checkVisibility(),
   );
-  if (field) {
-    field.focus();
-    // React doesn't notice a value that is assigned on the element itself.
-    Reflect.set(HTMLInputElement.prototype, 'value', text, field);
-    field.dispatchEvent(new Event('input', {bubbles: true}));
-  } else {
-    await navigator.clipboard.writeText(text);
-  }
-  byId('hint').textContent = `${field ? 'Filled in' : 'Copied'} ${text}`;
-}
+const pause = () => new Promise(resolve => setTimeout(resolve, 100));
 
-export async function showLogins() {
-  for (const {name, email, label} of await getJson('/preview/logins')) {
-    const button = byId('login').content.firstElementChild.cloneNode(true);
-    button.querySelector('strong').textContent = name;
-    button.querySelector('span').textContent = label;
-    button.title = email;
-    button.onclick = () => fillOrCopy(EMAIL_FIELD, email);
-    byId('logins').append(button);
-  }
-}
-
-export function showMail() {
-  let shown = 'null';
-  poll(async () => {
-    const mail = await getJson('/preview/mail');
-    if (JSON.stringify(mail) === shown) {
-      return;
+async function waitFor(selector) {
+  const deadline = Date.now() + WAIT_MS;
+  while (!find(selector)) {
+    if (Date.now() > deadline) {
+      throw new Error(`The app didn't show ${selector}.`);
     }
-    shown = JSON.stringify(mail);
-    byId('no-mail').hidden = Boolean(mail);
-    byId('mail').hidden = !mail;
-    byId('mail-to').textContent = mail && `to ${mail.to}`;
-    byId('mail-subject').textContent = mail?.subject;
-    byId('mail-text').textContent = mail?.text;
-    Object.assign(byId('code'), {
-      hidden: !mail?.code,
-      textContent: mail?.code,
-      onclick: () => fillOrCopy(CODE_FIELD, mail.code),
-    });
+    await pause();
+  }
+  return find(selector);
+}
+
+function type(field, text) {
+  field.focus();
+  // React doesn't notice a value that is assigned on the element itself.
+  Reflect.set(HTMLInputElement.prototype, 'value', text, field);
+  field.dispatchEvent(new Event('input', {bubbles: true}));
+}
+
+export const restartApp = () =>
+  new Promise(resolve => {
+    byId('app').addEventListener('load', resolve, {once: true});
+    app().location.replace('/app');
   });
+
+/** Signs in through the app's own screens: types the address, then the code that is mailed to it. */
+export async function signIn(email) {
+  const {device, controls} = app().phone;
+  controls.set({offline: false, background: false});
+  await device.keychain.clear();
+  await restartApp();
+
+  const field = await waitFor(EMAIL_FIELD);
+  type(field, email);
+  await pause();
+  field.dispatchEvent(
+    new KeyboardEvent('keydown', {key: 'Enter', bubbles: true}),
+  );
+  const codeField = await waitFor(CODE_FIELD);
+  type(codeField, (await getJson('/preview/state')).mail.code);
+}
+
+/** Types a code into the app if it is asking for one, and else copies it. */
+export async function enterCode(code) {
+  const field = find(CODE_FIELD);
+  await (field ? type(field, code) : navigator.clipboard.writeText(code));
 }

@@ -1,0 +1,105 @@
+import {randomUUID} from 'node:crypto';
+import {createApiClient} from './apiClient.js';
+
+export const TIME_ZONE = 'America/Chicago';
+
+const SITE = {name: 'Riverside', lat: 41.8827, lng: -87.6233, radiusM: 100};
+
+/**
+ * Sets up organisations and their records through the API, as users would.
+ * `photos.reference()` and `photos.selfie()` give two photos that match.
+ */
+export function createBuilders(world, photos) {
+  let addresses = 0;
+  const newAddress = role => `${role}${++addresses}@example.com`;
+
+  async function verify(email) {
+    const {token, user} = await createApiClient(world.url).post(
+      '/auth/code/verify',
+      {email, code: await world.codeFor(email)},
+    );
+    return {...user, token, api: createApiClient(world.url, token)};
+  }
+
+  async function signIn(email) {
+    await createApiClient(world.url).post('/auth/code/request', {email});
+    return verify(email);
+  }
+
+  function formWith(fields, jpeg) {
+    const form = new FormData();
+    Object.entries(fields).forEach(([name, value]) => form.set(name, value));
+    form.set('photo', new Blob([jpeg], {type: 'image/jpeg'}), 'photo.jpg');
+    return form;
+  }
+
+  async function createOrg({email = newAddress('manager'), ...fields} = {}) {
+    await createApiClient(world.url).post('/orgs', {
+      name: 'Juniper Kitchen',
+      managerName: 'Maya Okafor',
+      timeZone: TIME_ZONE,
+      email,
+      ...fields,
+    });
+    return verify(email);
+  }
+
+  const addSite = (manager, fields) =>
+    manager.api.post('/sites', {...SITE, ...fields});
+
+  async function addPerson(manager, {enrolled = true, ...fields} = {}) {
+    const {email, faceCheck} = await manager.api.post('/people', {
+      name: 'Sam Rivera',
+      email: newAddress('employee'),
+      siteIds: [],
+      ...fields,
+    });
+    const person = await signIn(email);
+    if (enrolled && faceCheck) {
+      const form = formWith({consentVersion: 1}, await photos.reference());
+      await person.api.put('/me/face', form);
+    }
+    return person;
+  }
+
+  async function createTeam(fields = {}) {
+    const manager = await createOrg(fields.org);
+    const site = await addSite(manager, fields.site);
+    const employee = await addPerson(manager, {
+      siteIds: [site.id],
+      ...fields.employee,
+    });
+    return {manager, site, employee};
+  }
+
+  async function clockIn({api, faceCheck, siteIds}) {
+    const clientId = randomUUID();
+    if (faceCheck) {
+      await api.post('/selfie', formWith({clientId}, await photos.selfie()));
+    }
+    const {lat, lng} = await world.store.get('sites', {id: siteIds[0]});
+    return api.post('/entries', {clientId, lat, lng, accuracyM: 10});
+  }
+
+  const clockOut = ({api}, entry) =>
+    api.post(`/entries/${entry.id}/clock-out`, {clientId: randomUUID()});
+
+  const addEntry = (manager, person, fields) =>
+    manager.api.post(`/people/${person.id}/entries`, {
+      siteId: person.siteIds[0],
+      breaks: [],
+      reason: 'Forgot to clock in',
+      ...fields,
+    });
+
+  return {
+    signIn,
+    createOrg,
+    addSite,
+    addPerson,
+    createTeam,
+    clockIn,
+    clockOut,
+    addEntry,
+  };
+}

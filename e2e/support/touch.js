@@ -1,0 +1,36 @@
+const ROLES = [
+  'button',
+  'tab',
+  'link',
+  'radio',
+  'switch',
+  'checkbox',
+  'menuitem',
+];
+
+/** Finds and works things as a person does: by what they say. */
+export function createTouch(page) {
+  // An open sheet covers the screen behind it.
+  const front = page.locator('#root, [aria-modal=true]').last();
+
+  const control = name =>
+    ROLES.map(role => front.getByRole(role, {name, exact: true}))
+      .reduce((any, each) => any.or(each))
+      .first();
+  const text = words => page.getByText(words).filter({visible: true}).first();
+  const field = label =>
+    front
+      .getByLabel(label)
+      .and(page.locator('input:visible, textarea:visible'))
+      .first();
+
+  return {
+    control,
+    text,
+    field,
+    tap: name => control(name).tap(),
+    fill: (label, value) => field(label).fill(value),
+    see: words => text(words).waitFor(),
+    gone: words => text(words).waitFor({state: 'detached'}),
+  };
+}

@@ -1,0 +1,19 @@
+// These ship their code as ES modules, JSX or Flow.
+const UNCOMPILED = [
+  '@?react-native',
+  '@react-navigation',
+  'gifted-charts-core',
+  'immer',
+  'react-redux',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src'],
+  testMatch: ['<rootDir>/src/test/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/src/test/support/setup.js'],
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+  testTimeout: 60_000,
+};

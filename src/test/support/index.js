@@ -1,0 +1,29 @@
+import {configure, fireEvent, render} from '@testing-library/react-native';
+import App from '../../../App';
+import {eventually, setUpWorld as setUpWithoutScreens} from './world';
+
+export {eventually, useFakeTimers} from './world';
+
+configure({asyncUtilTimeout: 15_000});
+
+const SCREEN = {
+  frame: {x: 0, y: 0, width: 375, height: 812},
+  insets: {top: 47, right: 0, bottom: 34, left: 0},
+};
+
+/** Adds `renderApp`, which shows the whole app on a new phone. */
+export function setUpWorld() {
+  const world = setUpWithoutScreens();
+
+  world.renderApp = options =>
+    world.startPhone(options, async ({device}) => {
+      const view = render(<App device={device} apiUrl={world.url} />);
+      // Nothing is drawn until the platform has reported the safe area.
+      fireEvent(view.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
+        nativeEvent: SCREEN,
+      });
+      await eventually(() => view.getAllByText(/./));
+      return {close: async () => view.unmount()};
+    });
+  return world;
+}

@@ -1,0 +1,15 @@
+import {format} from 'node:util';
+
+const errors = [];
+
+beforeEach(() => {
+  // Answers come from a real server at their own pace, never inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  console.error = (...parts) => errors.push(format(...parts));
+});
+
+afterEach(() => {
+  if (errors.length > 0) {
+    throw new Error(`The test logged an error:\n${errors.splice(0)[0]}`);
+  }
+});
