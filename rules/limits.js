@@ -13,6 +13,7 @@ export const LIMITS = {
   overtimeWeeklyHours: {min: 0, max: 168},
   paidBreakMaxMin: {min: 0, max: 60},
   photoBytes: {max: 204800},
+  clientId: {max: 100},
   acceptIds: {max: 500},
   rangeDays: {max: 3660},
 };

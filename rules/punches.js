@@ -41,7 +41,7 @@ export function lastPunchAt({clockIn, breaks}) {
 }
 
 export const earlier = (a, b) => (a < b ? a : b);
-const later = (a, b) => (a > b ? a : b);
+export const later = (a, b) => (a > b ? a : b);
 
 /** The time that a punch takes: never in the future, nor before its entry's previous punch. */
 export function clampTime(entry, at, now) {
@@ -90,7 +90,12 @@ export function punchChanges(entry, kind, at) {
 }
 
 /** The flags for a queued punch that arrives at `now` and is recorded at `recordedAt`. */
-export function queuedFlags({at, sentAt, clockChanged}, recordedAt, now) {
+export function queuedFlags(
+  {queued, at, sentAt, clockChanged},
+  recordedAt,
+  now,
+) {
+  if (!queued) return [];
   const skewed = Math.abs(msBetween(sentAt, now)) > SKEW_LIMIT_MS;
   return [
     (skewed || clockChanged || recordedAt !== at) && 'clock_skew',

@@ -1,1 +1,68 @@
-export default async function clockRoutes() {}
+import {BREAK_END, BREAK_START, CLOCK_OUT} from '@punchwell/rules/punches';
+import {id, object, oneOf} from '../../http/schemas.js';
+import {clockIn} from './clockIn.js';
+import faceRoutes from './faceRoutes.js';
+import {clientId, position, punchBody} from './schemas.js';
+import {punchShift} from './shift.js';
+
+const tags = ['Clock'];
+const config = {allowDeactivated: true};
+// An entry's id, or the clientId of its clock-in.
+const params = object({id: clientId});
+
+const BREAKS = {start: BREAK_START, end: BREAK_END};
+
+export default async function clockRoutes(app, {ctx}) {
+  app.register(faceRoutes, {ctx});
+
+  const punch = ({user, params, body}, kind) =>
+    punchShift(ctx, user, {entryName: params.id, kind, body});
+
+  app.post(
+    '/entries',
+    {
+      config,
+      schema: {
+        summary:
+          'Clocks in. Live, it needs a position on site and a selfie that passed',
+        tags,
+        body: punchBody({
+          optional: {...position, siteId: id},
+          live: ['lat', 'lng', 'accuracyM'],
+        }),
+      },
+    },
+    async ({user, body}, reply) => {
+      const {entry, isRepeat} = await clockIn(ctx, user, body);
+      return reply.code(isRepeat ? 200 : 201).send(entry);
+    },
+  );
+
+  app.post(
+    '/entries/:id/break',
+    {
+      config,
+      schema: {
+        summary: 'Starts or ends a break',
+        tags,
+        params,
+        body: punchBody({required: {action: oneOf(Object.keys(BREAKS))}}),
+      },
+    },
+    request => punch(request, BREAKS[request.body.action]),
+  );
+
+  app.post(
+    '/entries/:id/clock-out',
+    {
+      config,
+      schema: {
+        summary: 'Clocks out. A repeat may add the position',
+        tags,
+        params,
+        body: punchBody({optional: position}),
+      },
+    },
+    request => punch(request, CLOCK_OUT),
+  );
+}

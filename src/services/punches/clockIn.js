@@ -82,14 +82,14 @@ export function createClockIn({store, device, outbox, queue, taps, now}) {
     }
   }
 
-  async function askManager({note, at, siteId}) {
-    if (!note.trim()) throw new Refusal('note_required', {field: 'note'});
+  async function askManager({note = '', refusal, at, siteId} = {}) {
     const {tries} = outbox.notes();
     const {clientId} = await taps.write({
       kind: ASK_MANAGER,
       status: WAITING,
       at: at ?? tries?.firstAt ?? now(),
       siteId: siteId ?? tries?.siteId ?? selectMySites(store.getState())[0]?.id,
+      refusal,
       note: note.trim().slice(0, LIMITS.note.max),
     });
     await (selectOffline(store.getState()) ? queue.wake() : queue.send());

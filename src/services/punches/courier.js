@@ -26,11 +26,11 @@ const CALLS = {
 };
 
 function callFor(item, queued) {
-  const {kind, clientId, at, clockChanged, note, siteId} = item;
+  const {kind, clientId, at, clockChanged, note, refusal, siteId} = item;
   if (kind === ASK_MANAGER) {
     return {
       path: '/corrections',
-      body: {clientId, note, siteId, proposedIn: at, ...queued},
+      body: {clientId, note, refusal, siteId, proposedIn: at, ...queued},
     };
   }
   const {path, body} = CALLS[kind](item);

@@ -1,0 +1,13 @@
+import {Refusal} from '@punchwell/rules/refusal';
+
+/** A photo's `{photo, template}`, with its metadata gone. Refuses one that needs retaking. */
+export async function analysePhoto(ctx, jpeg, options) {
+  const found = await ctx.faceMatcher.analyse(jpeg, options).catch(error => {
+    if (error.code === 'FACE_BUSY') throw new Refusal('face_busy');
+    ctx.log.error({err: error}, 'A face check did not finish');
+    throw new Refusal('face_unavailable');
+  });
+  if (found.problem)
+    throw new Refusal(`photo_${found.problem}`, {field: 'photo'});
+  return found;
+}

@@ -1,0 +1,22 @@
+/**
+ * Removes a person's reference, template and selfies from the database, and withdraws their
+ * consent. The caller removes the files in `photoNames` once the write has committed.
+ */
+export async function eraseFaceRows(w, userId) {
+  // The reference goes first: a selfie that is being stored holds its lock, so that selfie is
+  // in place before the next statement looks, and any later one finds no consent.
+  const references = await w.tx.remove('faces', {userId});
+  const selfies = await w.tx.remove('selfies', {userId});
+  await w.update('users', userId, {
+    enrolledAt: null,
+    reenrolledAt: null,
+    faceErasedAt: w.now,
+  });
+  return {
+    references: references.length,
+    selfies: selfies.length,
+    photoNames: [...references, ...selfies]
+      .map(row => row.photoName)
+      .filter(Boolean),
+  };
+}

@@ -1,0 +1,63 @@
+// Long enough to carry a change of shift, and short enough that no erased template lingers.
+const LIFE_MS = 60_000;
+
+/**
+ * The templates of the organisations that are clocking in right now, decrypted once. Each look
+ * asks only which people have changed since the last, so it costs one indexed query however
+ * large the team, and is never behind what another server has written.
+ */
+export function createGallery({store, cipher}) {
+  const byOrg = new Map();
+
+  function galleryOf(orgId) {
+    if (!byOrg.has(orgId)) {
+      byOrg.set(orgId, {
+        revision: -1,
+        faces: new Map(),
+        turn: Promise.resolve(),
+      });
+      setTimeout(() => byOrg.delete(orgId), LIFE_MS).unref();
+    }
+    return byOrg.get(orgId);
+  }
+
+  async function catchUp(gallery, orgId) {
+    const changed = await store.list('users', {
+      orgId,
+      revision: {gt: gallery.revision},
+    });
+    const enrolled = changed.filter(user => user.active && user.enrolledAt);
+    const userId = enrolled.map(user => user.id);
+    const rows = userId.length > 0 ? await store.list('faces', {userId}) : [];
+    const sitesOf = new Map(enrolled.map(user => [user.id, user.siteIds]));
+
+    changed.forEach(user => gallery.faces.delete(user.id));
+    for (const row of rows) {
+      const template = cipher.decrypt(row.template);
+      gallery.faces.set(row.userId, {
+        template,
+        siteIds: sitesOf.get(row.userId),
+      });
+    }
+    gallery.revision = changed.reduce(
+      (most, user) => Math.max(most, user.revision),
+      gallery.revision,
+    );
+  }
+
+  return {
+    /** The templates of the other active people who share a site with this one. */
+    async coworkersOf({id, orgId, siteIds}) {
+      const gallery = galleryOf(orgId);
+      const step = () => catchUp(gallery, orgId);
+      await (gallery.turn = gallery.turn.then(step, step));
+      const sites = new Set(siteIds);
+      return [...gallery.faces]
+        .filter(
+          ([userId, face]) =>
+            userId !== id && face.siteIds.some(site => sites.has(site)),
+        )
+        .map(([, face]) => face.template);
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import {msBetween} from '@punchwell/rules/calendar';
+import {PASS_LIFE_MS, isLocked, lockRefusal} from '@punchwell/rules/lockout';
+import {tappedBy} from '@punchwell/rules/punches';
+import {Refusal} from '@punchwell/rules/refusal';
+
+// A verdict is the `{changes, raise}` that the face check brings to an entry.
+
+const EXEMPT = {changes: {faceResult: 'exempt'}, raise: []};
+const MISSING = {changes: {faceResult: 'fail'}, raise: ['face_missing']};
+
+/** The verdict of a checked selfie on a shift that began at `clockIn`. */
+export async function verdictOf(w, user, selfie, clockIn) {
+  const {faceScore, faceResult, lookalike, queued} = selfie;
+  // The phone keeps the lock offline too, so this one went around it.
+  const duringLock = queued && isLocked(user.lockedUntil, clockIn);
+  if (user.reenrolledAt && user.reenrolledAt <= clockIn) {
+    await w.update('users', user.id, {reenrolledAt: null});
+  }
+  return {
+    changes: {faceScore, faceResult},
+    raise: [
+      (faceResult === 'fail' || duringLock) && 'face_failed',
+      lookalike && 'face_lookalike',
+      user.reenrolledAt && 'face_reenrolled',
+    ].filter(Boolean),
+  };
+}
+
+function checkLivePass(user, selfie, now) {
+  if (isLocked(user.lockedUntil, now)) throw lockRefusal(user.lockedUntil, now);
+  if (!user.enrolledAt) throw new Refusal('face_not_enrolled');
+  // A queued selfie spends no try, so it can't stand in for a live one.
+  const isGood =
+    selfie?.faceResult === 'pass' &&
+    !selfie.queued &&
+    msBetween(selfie.checkedAt, now) <= PASS_LIFE_MS;
+  if (!isGood) throw new Refusal('face_check_needed');
+}
+
+/** The verdict on a clock-in. Refuses a live one that has no fresh pass of its own. */
+export async function judgeFace({w, user, tap}, clockIn) {
+  if (!user.faceCheck) return EXEMPT;
+  const key = {userId: user.id, clientId: tap.clientId};
+  const selfie = await w.tx.get('selfies', key);
+  if (!tap.queued) checkLivePass(user, selfie, w.now);
+  if (!selfie) return MISSING;
+
+  if (tap.queued && tappedBy(user.faceErasedAt, tap, w.now)) {
+    await w.tx.remove('selfies', {...key, photoName: null});
+    return verdictOf(w, user, {...selfie, faceScore: null}, clockIn);
+  }
+  return verdictOf(w, user, selfie, clockIn);
+}

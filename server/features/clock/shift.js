@@ -1,0 +1,105 @@
+import {
+  CLOCK_OUT,
+  clampTime,
+  earlier,
+  punchChanges,
+  queuedFlags,
+  wrongState,
+} from '@punchwell/rules/punches';
+import {Refusal} from '@punchwell/rules/refusal';
+import {KINDS} from '../../http/kinds.js';
+import {saveEntry} from '../../record/saveEntry.js';
+import {punchClosedEntry} from './closedMeanwhile.js';
+import {countsOnceClosed} from './held.js';
+import {placeClockOut} from './places.js';
+import {NOT_APPLIED, PROPOSED, outcomeFor, takePunch} from './punchLog.js';
+
+const save = ({w, user}, entry, changes, flags) =>
+  saveEntry(w, entry, changes, {actorId: user.id, user, ...flags});
+
+/** A held entry for queued punches whose clock-in never came, so that a manager sees them. */
+function holdOrphans(punch, clientId) {
+  const {w, user, tap} = punch;
+  return save(punch, null, {
+    userId: user.id,
+    clientId,
+    siteId: user.siteIds[0] ?? null,
+    clockIn: earlier(tap.at, w.now),
+    standing: 'held',
+  });
+}
+
+/** The person's entry with this id, or whose clock-in had this `clientId`. */
+async function entryFor(punch, name) {
+  const {w, user, tap} = punch;
+  const found = await w.tx.list('entries', [
+    {userId: user.id, clientId: name},
+    {id: [KINDS.id(name)].filter(Boolean)},
+  ]);
+  const own = found.find(entry => entry.userId === user.id);
+  if (own) return own;
+  if (found.length > 0 || !tap.queued) throw new Refusal('not_found');
+  return holdOrphans(punch, name);
+}
+
+async function punchOpenEntry(punch, entry) {
+  const {w, tap, kind} = punch;
+  const recordedAt = clampTime(entry, tap.at, w.now);
+  const changes = punchChanges(entry, kind, recordedAt);
+  const flags = {raise: queuedFlags(tap, recordedAt, w.now)};
+  if (kind === CLOCK_OUT) {
+    const place = await placeClockOut(punch, entry);
+    Object.assign(changes, place.changes);
+    flags.raise.push(...place.raise);
+    if (entry.standing === 'void') {
+      // It was voided while the person worked on, unaware, so the manager should look again.
+      changes.standing = 'held';
+    } else if (
+      entry.standing === 'held' &&
+      (await countsOnceClosed(w, {...entry, ...changes}))
+    ) {
+      changes.standing = 'counted';
+      flags.lower = ['conflict'];
+    }
+  }
+  const saved = await save(punch, entry, changes, flags);
+  return {entry: saved, outcome: outcomeFor(saved), recordedAt};
+}
+
+async function applyPunch(punch, entry) {
+  const {w, tap, kind} = punch;
+  const code = wrongState(entry, kind);
+  if (!tap.queued && (code || entry.standing === 'void')) {
+    throw new Refusal(code ?? 'shift_ended');
+  }
+  if (entry.clockOut) return punchClosedEntry(punch, entry);
+  if (!code) return punchOpenEntry(punch, entry);
+  return {
+    entry: await save(punch, entry, {}, {raise: ['conflict']}),
+    outcome: NOT_APPLIED,
+    recordedAt: earlier(tap.at, w.now),
+  };
+}
+
+/** A clock-out doesn't wait for its position, so a repeat of it may bring one. */
+async function addPosition(punch, entry, logged) {
+  const isPlaced = entry.outLat !== null || entry.outOnSite !== null;
+  if (punch.kind !== CLOCK_OUT || logged.outcome === PROPOSED || isPlaced)
+    return entry;
+  // The position dates from the first sending, and an erasure may have come since.
+  const {now} = punch.w;
+  const tap = {queued: true, at: logged.recordedAt, sentAt: now};
+  const {changes, raise} = await placeClockOut({...punch, tap}, entry);
+  return save(punch, entry, changes, {raise});
+}
+
+/** Starts or ends a break, or clocks out. Answers with the entry. */
+export async function punchShift(ctx, caller, {entryName, kind, body}) {
+  const {entry} = await takePunch(ctx, caller, {
+    kind,
+    body,
+    first: async punch => applyPunch(punch, await entryFor(punch, entryName)),
+    again: addPosition,
+  });
+  return entry;
+}

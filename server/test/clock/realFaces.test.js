@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import sharp from 'sharp';
+import {samplePhoto} from '../../../dev/face/samples.js';
+import {createFaceMatcher} from '../../adapters/face/matcher.js';
+import {ok, refused, useTestServer} from '../support/index.js';
+import {clockIn, enrol, selfie} from './support.js';
+
+const faceMatcher = createFaceMatcher({processes: 1});
+const server = useTestServer({faceMatcher});
+after(() => faceMatcher.close());
+
+async function enrolled(photo) {
+  await faceMatcher.ready();
+  const {employee} = await server.createTeam();
+  await ok(enrol(employee, photo ?? (await samplePhoto('A1'))));
+  return employee;
+}
+
+test('another photo of the same person clocks in, and someone who looks like her doesn’t', async () => {
+  const person = await enrolled();
+  await refused(
+    clockIn(person, {photo: await samplePhoto('B')}),
+    'face_check_needed',
+  );
+  const entry = await ok(clockIn(person, {photo: await samplePhoto('A2')}));
+  assert.ok(entry.faceScore > 0.9);
+});
+
+test('a bad upload gets a clear refusal, spends no try, and leaves the server working', async () => {
+  const person = await enrolled();
+  const good = await samplePhoto('A2');
+  const paddedTo = bytes => Buffer.concat([good], bytes);
+  const uploads = [
+    [paddedTo(204_801), 'photo_too_large'],
+    [paddedTo(3_000_000), 'photo_too_large'],
+    [Buffer.alloc(0), 'photo_unreadable'],
+    [good.subarray(0, good.length / 2), 'photo_unreadable'],
+    [await sharp(good).resize(200).png().toBuffer(), 'photo_unreadable'],
+    [Buffer.from('not a photo'), 'photo_unreadable'],
+    [await samplePhoto('empty'), 'photo_no_face'],
+    [await samplePhoto('group'), 'photo_several_faces'],
+    [await samplePhoto('dark'), 'photo_too_dark'],
+    [await samplePhoto('blurred'), 'photo_blurred'],
+  ];
+  for (const [photo, code] of uploads) {
+    await refused(selfie(person, photo), code);
+    await refused(enrol(person, photo), code);
+  }
+  const {faceResult, attemptsLeft} = await ok(
+    selfie(person, paddedTo(204_800)),
+  );
+  assert.deepEqual([faceResult, attemptsLeft], ['pass', 3]);
+});
+
+test('the stored reference has lost its metadata', async () => {
+  const tagged = await sharp(await samplePhoto('A1'))
+    .withExif({IFD0: {ImageDescription: 'taken at home'}})
+    .toBuffer();
+  const stored = await ok((await enrolled(tagged)).get('/me/face'));
+  assert.deepEqual(
+    [tagged.includes('taken at home'), stored.includes('taken at home')],
+    [true, false],
+  );
+  assert.equal((await sharp(stored).metadata()).format, 'jpeg');
+});
