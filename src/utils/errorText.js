@@ -6,8 +6,5 @@ export function errorText(error) {
   const wordedByServer = status && message && message !== code;
   return wordedByServer
     ? message
-    : i18n.t(
-        [`refusals.${code}`, `common.errors.${code}`, 'common.errors.unknown'],
-        {...details},
-      );
+    : i18n.t([`refusals.${code}`, 'common.unknownError'], {...details});
 }
