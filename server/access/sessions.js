@@ -47,6 +47,17 @@ export async function authenticate({store, clock}, token, options = {}) {
   return {user, session};
 }
 
+/**
+ * The caller as they are now, locked until `tx` ends. For changes that must not slip in
+ * behind a deactivation or an erasure that committed since the request arrived.
+ */
+export async function lockCaller({clock}, tx, {id, userId}) {
+  const user = await tx.lock('users', {id: userId});
+  const code = endCodeOf(await tx.get('sessions', {id}), user, clock.now());
+  if (code) throw new Refusal(code);
+  return user;
+}
+
 /** For each session id, `{user, endCode}`. The code is null while the session lasts. */
 export async function standingOf({store, clock}, ids) {
   const byId = rows => new Map(rows.map(row => [row.id, row]));

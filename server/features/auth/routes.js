@@ -1,1 +1,113 @@
-export default async function authRoutes() {}
+import {HOUR_MS} from '@punchwell/rules/calendar';
+import {LIMITS} from '@punchwell/rules/limits';
+import {
+  code,
+  email,
+  line,
+  object,
+  oneOf,
+  timeZone,
+} from '../../http/schemas.js';
+import passkeyRoutes from './passkeyRoutes.js';
+import profileRoutes from './profileRoutes.js';
+import {PLATFORMS, passkeysWorkOn} from './relyingParty.js';
+import {
+  removeExpired,
+  requestCode,
+  requestOrg,
+  signOut,
+  verifyCode,
+} from './signIn.js';
+
+const tags = ['Signing in'];
+const config = {access: 'public'};
+
+export default async function authRoutes(app, {ctx}) {
+  app.register(profileRoutes, {ctx});
+  app.register(passkeyRoutes, {ctx});
+  ctx.jobs.every('remove expired access', HOUR_MS, () => removeExpired(ctx));
+
+  app.get(
+    '/auth/options',
+    {
+      config,
+      schema: {
+        summary: 'Says which ways in this server offers',
+        description: 'Answers `{passkeys, createOrg}`.',
+        tags,
+        querystring: object({}, {platform: oneOf(PLATFORMS)}),
+      },
+    },
+    async ({query}) => ({
+      passkeys: passkeysWorkOn(ctx.settings, query.platform),
+      createOrg: ctx.settings.ALLOW_NEW_ORGS,
+    }),
+  );
+
+  app.post(
+    '/orgs',
+    {
+      config,
+      schema: {
+        summary: 'Mails a code that creates an organisation',
+        description:
+          'Answers 202. The organisation and its manager exist once the code is verified.',
+        tags,
+        body: object({
+          name: line(LIMITS.name),
+          managerName: line(LIMITS.name),
+          email,
+          timeZone,
+        }),
+      },
+    },
+    async ({body, language, ip}, reply) => {
+      await requestOrg(ctx, body, {language, ip});
+      return reply.code(202).send({email: body.email});
+    },
+  );
+
+  app.post(
+    '/auth/code/request',
+    {
+      config,
+      schema: {
+        summary: 'Mails a sign-in code',
+        description:
+          'Answers 202; 404 for an unknown address, and 403 for a deactivated account.',
+        tags,
+        body: object({email}),
+      },
+    },
+    async ({body, language}, reply) => {
+      await requestCode(ctx, body.email, language);
+      return reply.code(202).send({email: body.email});
+    },
+  );
+
+  app.post(
+    '/auth/code/verify',
+    {
+      config,
+      schema: {
+        summary: 'Signs in with a mailed code',
+        description: 'Answers `{token, user}`.',
+        tags,
+        body: object({email, code}),
+      },
+    },
+    ({body}) => verifyCode(ctx, body),
+  );
+
+  app.post(
+    '/auth/sign-out',
+    {
+      config: {allowDeactivated: true},
+      schema: {summary: 'Ends this session', tags},
+    },
+    async ({session}, reply) => {
+      await signOut(ctx, session);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,1 +1,117 @@
-export default async function teamRoutes() {}
+import {LIMITS, ROLES} from '@punchwell/rules/limits';
+import {
+  boolean,
+  email,
+  id,
+  idParams,
+  integer,
+  line,
+  list,
+  number,
+  object,
+  oneOf,
+} from '../../http/schemas.js';
+import {addPerson, changePerson, listPeople} from './people.js';
+import {addSite, changeSite, listSites} from './sites.js';
+
+const tags = ['People and sites'];
+const config = {access: 'manager'};
+
+const PERSON = {
+  name: line(LIMITS.name),
+  email,
+  siteIds: list(id, LIMITS.siteIds),
+};
+
+const PERSON_OPTIONS = {
+  role: oneOf(ROLES),
+  hourly: boolean,
+  faceCheck: boolean,
+  active: boolean,
+};
+
+const SITE = {
+  name: line(LIMITS.name),
+  lat: number(LIMITS.lat),
+  lng: number(LIMITS.lng),
+  radiusM: integer(LIMITS.radiusM),
+};
+
+export default async function teamRoutes(app, {ctx}) {
+  app.get(
+    '/people',
+    {
+      config,
+      schema: {
+        summary: 'Lists everyone, deactivated people included',
+        description: 'Answers `{users}`.',
+        tags,
+      },
+    },
+    async ({user}) => ({users: await listPeople(ctx, user)}),
+  );
+
+  app.post(
+    '/people',
+    {
+      config,
+      schema: {
+        summary: 'Issues an account and mails an invitation',
+        tags,
+        body: object(PERSON, PERSON_OPTIONS),
+      },
+    },
+    async (request, reply) =>
+      reply.code(201).send(await addPerson(ctx, request, request.body)),
+  );
+
+  app.patch(
+    '/people/:id',
+    {
+      config,
+      schema: {
+        summary: 'Changes, deactivates or reactivates a person',
+        description:
+          'Deactivating clocks them out. That, or a new address, signs them out everywhere. Once they have hours, a change to `hourly` applies from next week.',
+        tags,
+        params: idParams,
+        body: object({}, {...PERSON, ...PERSON_OPTIONS}),
+      },
+    },
+    request => changePerson(ctx, request, request.params.id, request.body),
+  );
+
+  app.get(
+    '/sites',
+    {
+      schema: {
+        summary: 'Lists the work sites, retired ones included',
+        description: 'Answers `{sites}`.',
+        tags,
+      },
+    },
+    async ({user}) => ({sites: await listSites(ctx, user)}),
+  );
+
+  app.post(
+    '/sites',
+    {config, schema: {summary: 'Adds a work site', tags, body: object(SITE)}},
+    async ({user, body}, reply) =>
+      reply.code(201).send(await addSite(ctx, user, body)),
+  );
+
+  app.patch(
+    '/sites/:id',
+    {
+      config,
+      schema: {
+        summary: 'Changes, retires or restores a work site',
+        description: 'Nobody can clock in at a retired site. Its hours stay.',
+        tags,
+        params: idParams,
+        body: object({}, {...SITE, retired: boolean}),
+      },
+    },
+    ({user, params, body}) => changeSite(ctx, user, params.id, body),
+  );
+}

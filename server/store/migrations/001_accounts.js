@@ -104,7 +104,7 @@ export const up = db =>
     create index on passkeys ("userId");
 
     create table challenges (
-      challenge text primary key,
+      "challengeHash" text primary key,
       "userId" uuid references users on delete cascade,
       "expiresAt" timestamptz not null
     );

@@ -1,1 +1,15 @@
-export default {};
+export default {
+  invitation: {
+    subject: 'Your Punchwell account is ready',
+    heading: 'Welcome, {{name}}',
+    what: '{{org}} has given you an account on Punchwell, where you clock in and see your hours and schedule.',
+    next: 'Open the Punchwell app and sign in with {{email}}. There is no password: we email you a code. If you don’t have the app yet, ask your manager for it.',
+  },
+  addressChanged: {
+    subject: 'Your Punchwell address was changed',
+    heading: 'Your sign-in address was changed',
+    what: 'A manager at {{org}} has moved your Punchwell account to another email address. {{email}} no longer signs in to it.',
+    next: 'If you didn’t expect this, talk to your manager.',
+  },
+  privacy: 'What Punchwell keeps, and who can see it: {{url}}/privacy',
+};

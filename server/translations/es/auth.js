@@ -1,1 +1,14 @@
-export default {};
+export default {
+  subject: '{{code}} es tu código de Punchwell',
+  signIn: {
+    heading: 'Tu código para iniciar sesión',
+    body: 'Escribe este código en Punchwell para iniciar sesión.',
+  },
+  newOrg: {
+    heading: 'Confirma tu correo',
+    body: 'Escribe este código en Punchwell para crear {{org}}, contigo como gerente.',
+  },
+  expiry:
+    'Sirve una sola vez, durante {{minutes}} minutos. No lo compartas con nadie.',
+  notYou: 'Si no pediste un código, puedes ignorar este correo.',
+};

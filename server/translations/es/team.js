@@ -1,1 +1,15 @@
-export default {};
+export default {
+  invitation: {
+    subject: 'Tu cuenta de Punchwell está lista',
+    heading: 'Te damos la bienvenida, {{name}}',
+    what: '{{org}} te dio una cuenta en Punchwell, donde marcas tu entrada y ves tus horas y tu horario.',
+    next: 'Abre la app Punchwell e inicia sesión con {{email}}. No hay contraseña: te enviamos un código por correo. Si aún no tienes la app, pídesela a tu gerente.',
+  },
+  addressChanged: {
+    subject: 'Tu correo de Punchwell cambió',
+    heading: 'Cambió el correo con el que inicias sesión',
+    what: 'Un gerente de {{org}} pasó tu cuenta de Punchwell a otro correo. {{email}} ya no sirve para iniciar sesión.',
+    next: 'Si no lo esperabas, habla con tu gerente.',
+  },
+  privacy: 'Qué guarda Punchwell y quién puede verlo: {{url}}/privacy',
+};

@@ -1,0 +1,20 @@
+import {presentUser} from '../../access/present.js';
+import {lockCaller} from '../../access/sessions.js';
+
+export const changeProfile = (ctx, {user, session}, changes) =>
+  ctx.write(user.orgId, async w => {
+    await lockCaller(ctx, w.tx, session);
+    return presentUser(await w.update('users', user.id, changes));
+  });
+
+export const removeDeviceToken = (tx, session) =>
+  tx.remove('deviceTokens', {sessionId: session.id});
+
+/** A session has one token, and a token one owner: whoever signed in on that phone last. */
+export const saveDeviceToken = (ctx, session, {token, platform}) =>
+  ctx.store.transaction(async tx => {
+    const {id: userId} = await lockCaller(ctx, tx, session);
+    await removeDeviceToken(tx, session);
+    const row = {token, platform, userId, sessionId: session.id};
+    await tx.upsert('deviceTokens', row, ['token']);
+  });

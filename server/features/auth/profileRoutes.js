@@ -1,0 +1,59 @@
+import {LANGUAGES, LIMITS, REMINDER_LEADS_MIN} from '@punchwell/rules/limits';
+import {presentUser} from '../../access/present.js';
+import {line, object, oneOf} from '../../http/schemas.js';
+import {changeProfile, removeDeviceToken, saveDeviceToken} from './profile.js';
+import {PLATFORMS} from './relyingParty.js';
+
+const tags = ['Profile'];
+const deviceToken = {type: 'string', pattern: '^[!-~]+$', maxLength: 1024};
+
+export default async function profileRoutes(app, {ctx}) {
+  app.get(
+    '/me',
+    {schema: {summary: 'Gives the signed-in person', tags}},
+    async ({user}) => presentUser(user),
+  );
+
+  app.patch(
+    '/me',
+    {
+      schema: {
+        summary: 'Changes their name, reminder lead or language',
+        tags,
+        body: object(
+          {},
+          {
+            name: line(LIMITS.name),
+            reminderLeadMin: oneOf(REMINDER_LEADS_MIN),
+            locale: oneOf(LANGUAGES),
+          },
+        ),
+      },
+    },
+    request => changeProfile(ctx, request, request.body),
+  );
+
+  app.put(
+    '/me/device-token',
+    {
+      schema: {
+        summary: 'Keeps this phone’s push token until the session ends',
+        tags,
+        body: object({token: deviceToken, platform: oneOf(PLATFORMS)}),
+      },
+    },
+    async ({session, body}, reply) => {
+      await saveDeviceToken(ctx, session, body);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/me/device-token',
+    {schema: {summary: 'Forgets this phone’s push token', tags}},
+    async ({session}, reply) => {
+      await removeDeviceToken(ctx.store, session);
+      return reply.code(204).send();
+    },
+  );
+}

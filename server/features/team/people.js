@@ -1,0 +1,101 @@
+import {Refusal} from '@punchwell/rules/refusal';
+import {
+  insertUser,
+  orEmailTaken,
+  refuseTakenEmail,
+} from '../../access/accounts.js';
+import {revokeCredentials} from '../../access/credentials.js';
+import {presentUser} from '../../access/present.js';
+import {endSessions, lockCaller} from '../../access/sessions.js';
+import {closeOpenEntry} from '../../record/closeOpenEntry.js';
+import {hourlyChange} from '../../record/hourly.js';
+import {mailAfterCommit} from './mails.js';
+import {assignable} from './sites.js';
+
+const isActiveManager = ({active, role}) => active && role === 'manager';
+
+/** A write of one person, by someone who is still a manager when its turn comes. */
+function writePerson(ctx, {user, session}, work) {
+  const writing = ctx.write(user.orgId, async w => {
+    const manager = await lockCaller(ctx, w.tx, session);
+    if (!isActiveManager(manager)) throw new Refusal('managers_only');
+    return presentUser(await work(w, manager), manager);
+  });
+  return orEmailTaken(ctx.store, writing);
+}
+
+export async function listPeople({store}, manager) {
+  const where = {orgId: manager.orgId};
+  const users = await store.list('users', where, {orderBy: ['name', 'id']});
+  return users.map(user => presentUser(user, manager));
+}
+
+export const addPerson = (ctx, caller, fields) =>
+  writePerson(ctx, caller, async (w, {locale}) => {
+    const siteIds = await assignable(w, fields.siteIds);
+    const person = await insertUser(w, {...fields, siteIds, locale});
+    if (person.active) mailAfterCommit(ctx, w, 'invitation', person);
+    return person;
+  });
+
+async function refuseLastManager(w) {
+  const managers = {orgId: w.orgId, role: 'manager', active: true};
+  if ((await w.tx.count('users', managers)) === 1) {
+    throw new Refusal('last_manager');
+  }
+}
+
+/** The columns to store for what a manager asked. */
+async function checkedChanges(w, before, asked) {
+  const after = {...before, ...asked};
+  const changes = {...asked};
+  if (isActiveManager(before) && !isActiveManager(after)) {
+    await refuseLastManager(w);
+  }
+  if (after.email !== before.email) await refuseTakenEmail(w.tx, after.email);
+  if (asked.siteIds) {
+    changes.siteIds = await assignable(w, asked.siteIds, before.siteIds);
+  }
+  if (after.hourly !== before.hourly) {
+    Object.assign(changes, await hourlyChange(w, before, after.hourly));
+  }
+  if (after.active !== before.active) {
+    changes.deactivatedAt = after.active ? null : w.now;
+  }
+  return changes;
+}
+
+async function deactivate({events}, w, userId, actorId) {
+  await closeOpenEntry(w, userId, {actorId, cause: 'deactivation'});
+  await endSessions(w.tx, userId, 'account_deactivated');
+  const [shared] = await w.tx.remove('livePositions', {userId});
+  if (shared) {
+    w.afterCommit(() =>
+      events.emit(shared, 'position:changed', {userId, position: null}),
+    );
+  }
+}
+
+export const changePerson = (ctx, caller, id, asked) =>
+  writePerson(ctx, caller, async (w, manager) => {
+    const before = await w.tx.get('users', {id, orgId: w.orgId});
+    if (!before) throw new Refusal('not_found');
+    if (before.erasedAt) throw new Refusal('person_erased');
+    const changes = await checkedChanges(w, before, asked);
+    const person = await w.update('users', id, changes);
+
+    if (person.email !== before.email) {
+      await revokeCredentials(ctx, w.tx, before, 'email_changed');
+      // Whoever holds the new address can now see this person's photo, so they are told.
+      mailAfterCommit(ctx, w, 'addressChanged', before);
+      if (person.active) mailAfterCommit(ctx, w, 'invitation', person);
+    }
+    if (before.active && !person.active) {
+      await deactivate(ctx, w, id, manager.id);
+    }
+    if (!before.active && person.active) {
+      const stale = {userId: id, endCode: 'account_deactivated'};
+      await w.tx.remove('sessions', stale);
+    }
+    return person;
+  });

@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {
+  newEmail,
+  ok,
+  refused,
+  startTestServer,
+  useTestServer,
+} from '../support/index.js';
+
+const server = useTestServer();
+
+const ORG = {name: 'Tienda Sol', managerName: 'Ana', timeZone: 'America/Lima'};
+
+const ask = (fields, headers) =>
+  server.anonymous.post('/orgs', {...ORG, ...fields}, headers);
+
+const verify = async (email, on = server) =>
+  on.anonymous.post('/auth/code/verify', {
+    email,
+    code: await server.codeFor(email),
+  });
+
+test('acceptance 1: a new organisation adds a site and an employee, who can sign in', async () => {
+  const email = newEmail();
+  assert.equal((await ask({email})).status, 202);
+  const manager = server.client((await ok(verify(email))).token);
+  const site = await ok(
+    manager.post('/sites', {name: 'Centro', lat: -12, lng: -77, radiusM: 100}),
+  );
+  const fields = {name: 'Luis', email: newEmail(), siteIds: [site.id]};
+  const added = await ok(manager.post('/people', fields));
+
+  await ok(server.anonymous.post('/auth/code/request', {email: fields.email}));
+  const {user} = await ok(verify(fields.email));
+  assert.deepEqual([user.id, user.role], [added.id, 'employee']);
+});
+
+test('nothing exists until the code is verified', async () => {
+  const email = newEmail();
+  const typed = {name: '  La   Única ', timeZone: ' america/mexico city'};
+  await ok(ask({...typed, email}, {'accept-language': 'es'}));
+  assert.match((await server.mailTo(email)).subject, /es tu código/);
+  assert.equal(await server.store.count('orgs', {name: 'La Única'}), 0);
+  assert.equal(await server.store.count('users', {email}), 0);
+
+  const {user} = await ok(verify(email));
+  const org = await server.store.get('orgs', {id: user.orgId});
+  assert.deepEqual([user.role, user.locale], ['manager', 'es']);
+  assert.deepEqual(
+    [org.name, org.timeZone, org.overtimeDailyHours, org.overtimeWeeklyHours],
+    ['La Única', 'America/Mexico_City', 8, 40],
+  );
+});
+
+test('an unverified request doesn’t claim the address', async () => {
+  const email = newEmail();
+  await ok(ask({email, name: 'Squatters'}));
+  const {manager} = await server.createTeam();
+  await ok(manager.post('/people', {name: 'Luis', email, siteIds: []}));
+
+  await refused(verify(email), 'email_taken');
+  await refused(ask({email}), 'email_taken');
+  assert.equal(await server.store.count('orgs', {name: 'Squatters'}), 0);
+});
+
+test('a name stays text in the mail', async () => {
+  const email = newEmail();
+  const name = '<b>$t(auth.notYou) {{code}}</b> & Co';
+  await ok(ask({email, name}));
+  const {text, html} = await server.mailTo(email);
+  assert.ok(text.includes(name));
+  assert.ok(html.includes('&lt;b&gt;$t(auth.notYou) {{code}}&lt;/b&gt; &amp;'));
+});
+
+test('an operator can close Create Organisation, also to codes already sent', async t => {
+  const email = newEmail();
+  await ok(ask({email}));
+  const closed = await startTestServer({
+    databaseUrl: server.databaseUrl,
+    settings: {ALLOW_NEW_ORGS: false},
+  });
+  t.after(closed.close);
+
+  const options = await ok(closed.anonymous.get('/auth/options'));
+  assert.equal(options.createOrg, false);
+  const again = closed.anonymous.post('/orgs', {...ORG, email});
+  await refused(again, 'new_orgs_closed');
+  await refused(verify(email, closed), 'new_orgs_closed');
+});

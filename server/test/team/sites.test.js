@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {ok, refused, useTestServer} from '../support/index.js';
+
+const server = useTestServer();
+
+const SITE = {name: 'Depot', lat: -33.8688197, lng: 151.2092955, radiusM: 50};
+
+test('a site is stored exactly, and a change reaches every phone in the organisation', async () => {
+  const {manager, employee, site: first} = await server.createTeam();
+  const site = await ok(manager.post('/sites', SITE));
+  assert.deepEqual(site, {...site, ...SITE, retired: false});
+
+  const live = await employee.connect();
+  const wider = await ok(manager.patch(`/sites/${site.id}`, {radiusM: 2000}));
+  assert.deepEqual(wider, {
+    ...site,
+    radiusM: 2000,
+    revision: site.revision + 1,
+  });
+  await live.waitFor('records:changed');
+  assert.deepEqual(await ok(employee.get('/sites')), {sites: [wider, first]});
+});
+
+test('bad input names its field and its cause', async () => {
+  const {manager} = await server.createTeam();
+  const cases = [
+    [{radiusM: 49}, '“radiusM” must be 50 or more.'],
+    [{radiusM: 2001}, '“radiusM” must be 2000 or less.'],
+    [{radiusM: 75.5}, '“radiusM” must be a whole number.'],
+    [{lat: null}, '“lat” is required.'],
+    [{lat: undefined}, '“lat” is required.'],
+    [{lat: '40,5'}, '“lat” must be a number, such as 12.5.'],
+    [{lng: -180.1}, '“lng” must be -180 or more.'],
+    [{name: ' \n '}, '“name” is required.'],
+    [{name: 'a\0b'}, '“name” must be text, without control characters.'],
+    [{name: 'x'.repeat(101)}, '“name” can have 100 characters at most.'],
+  ];
+  for (const [fields, message] of cases) {
+    const {status, body} = await manager.post('/sites', {...SITE, ...fields});
+    assert.deepEqual(
+      [status, body.message, body.details.field],
+      [422, message, Object.keys(fields)[0]],
+    );
+  }
+  await refused(manager.patch('/sites/not-an-id', SITE), 'not_found');
+});
