@@ -9,7 +9,7 @@ import Picture from '@components/feedback/Picture';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import useAction from '@hooks/useAction';
-import {useDevice, useServices} from '@providers/RuntimeProvider';
+import {useDevice} from '@providers/RuntimeProvider';
 import {
   useCreateOrganisationMutation,
   useRequestCodeMutation,
@@ -19,6 +19,7 @@ import {toast} from '@utils/toast';
 import AuthIntro from './AuthIntro';
 import CodeCells from './CodeCells';
 import ResendLink from './ResendLink';
+import useSignIn from './useSignIn';
 
 // On a shorter screen the picture would push the cells under the keyboard.
 const MIN_HEIGHT_FOR_PICTURE = 700;
@@ -32,7 +33,7 @@ export default function EnterCodeScreen({route}) {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
   const {clock} = useDevice();
-  const {session} = useServices();
+  const signIn = useSignIn();
   const [verifyCode] = useVerifyCodeMutation();
   const [requestCode] = useRequestCodeMutation();
   const [createOrganisation] = useCreateOrganisationMutation();
@@ -45,7 +46,7 @@ export default function EnterCodeScreen({route}) {
       setCode(isRefusal(error) ? '' : typed);
       throw error;
     }
-    await session.signIn(data);
+    await signIn(data);
   });
 
   const resend = useAction(async () => {

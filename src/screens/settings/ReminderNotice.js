@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
 import {useDevice} from '@providers/RuntimeProvider';
 import {toast} from '@utils/toast';
@@ -9,16 +8,19 @@ import {toast} from '@utils/toast';
 /** Says when the phone's settings keep reminders from arriving, and leads to the fix. */
 export default function ReminderNotice() {
   const {t} = useTranslation();
-  const {reminders, permissions} = useDevice();
-  const foreground = useSelector(state => state.connection.foreground);
-  const inView = useIsFocused() && foreground;
+  const {appState, reminders, permissions} = useDevice();
+  const focused = useIsFocused();
   const [status, setStatus] = useState({});
 
-  useEffect(() => {
-    if (inView) {
-      reminders.status().then(setStatus);
-    }
-  }, [inView, reminders]);
+  useEffect(
+    () =>
+      appState.subscribe(foreground => {
+        if (focused && foreground) {
+          reminders.status().then(setStatus);
+        }
+      }),
+    [appState, focused, reminders],
+  );
 
   const open = page => ({
     label: t('common.openSettings'),

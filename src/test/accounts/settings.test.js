@@ -1,0 +1,89 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {eventually, setUpWorld} from '../support';
+import {fill, press, see} from './steps';
+
+const world = setUpWorld();
+
+async function openSettings(options) {
+  const {employee} = await world.createTeam();
+  const phone = await world.renderApp({as: employee, ...options});
+  await press('Settings', 'tab');
+  return {phone, profile: () => employee.api.get('/me')};
+}
+
+const gone = text =>
+  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+
+test('a new name is saved, and shows on the way back', async () => {
+  const {profile} = await openSettings();
+  await press('Profile: Sam Rivera');
+  await fill('Name', ' Samuel Rivera ');
+  await press('Save');
+  await see('Samuel Rivera');
+  expect(await profile()).toMatchObject({name: 'Samuel Rivera'});
+});
+
+test('the lead time is saved, and a failure shows inside its sheet', async () => {
+  const {phone, profile} = await openSettings();
+  await press(/^Shift reminder/);
+  fireEvent(
+    screen.getByLabelText('How long before each shift?'),
+    'valueChange',
+    60,
+  );
+  await phone.goOffline();
+  await press('Save');
+  await see(/^No connection/);
+
+  await phone.goOnline();
+  await press('Save');
+  await see('60 minutes before');
+  expect(await profile()).toMatchObject({reminderLeadMin: 60});
+});
+
+test('the language changes at once, and is saved for mail', async () => {
+  const {profile} = await openSettings();
+  await press(/^Language/);
+  await press('Español', 'radio');
+  await see('Cerrar sesión');
+  await eventually(async () =>
+    expect(await profile()).toMatchObject({locale: 'es'}),
+  );
+});
+
+test('notices lead to the settings that hold reminders back, and go once those are fixed', async () => {
+  const {phone} = await openSettings({
+    controls: {notifications: 'denied', exactAlarms: false},
+  });
+  async function fixInPhoneSettings(change) {
+    await press('Open phone settings');
+    await phone.set({background: true, ...change});
+    await phone.set({background: false});
+  }
+
+  await see(/^Notifications are off/);
+  await fixInPhoneSettings({notifications: 'granted'});
+  await see(/^Reminders may arrive late/);
+  await fixInPhoneSettings({exactAlarms: true});
+  await gone('Open phone settings');
+  expect(phone.openedSettings).toEqual(['notifications', 'alarms']);
+});
+
+test('an employee sees what support asks for, and none of the rows for managers', async () => {
+  await openSettings();
+  await see('Punchwell 1.0.0 (1) Preview phone · Android 16');
+  expect(screen.queryByText('Organisation settings')).toBeNull();
+  expect(screen.queryByText('My clock')).toBeNull();
+});
+
+test('a manager has their own clock only while they are paid hourly', async () => {
+  const manager = await world.createOrg();
+  await manager.api.patch(`/people/${manager.id}`, {hourly: true});
+  await world.renderApp({as: manager});
+  await press('Settings', 'tab');
+  await see('My clock');
+
+  await manager.api.patch(`/people/${manager.id}`, {hourly: false});
+  await gone('My clock');
+  await see('Organisation settings');
+});

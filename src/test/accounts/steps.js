@@ -1,0 +1,10 @@
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+
+export const press = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, {name}));
+
+export const fill = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const see = async text =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
