@@ -25,6 +25,7 @@ export const LIGHT = {
   colors: {
     ...BOTH,
     brandText: '#006EC2',
+    stop: '#14304F',
     page: '#F1F2F3',
     plain: '#FFFFFF',
     card: '#FFFFFF',
@@ -54,6 +55,7 @@ export const DARK = {
   colors: {
     ...BOTH,
     brandText: '#0084E8',
+    stop: '#34557D',
     page: '#040B11',
     plain: '#040B11',
     card: '#0D1B2A',

@@ -1,6 +1,7 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {serverApi} from './serverApi';
 import connection from './slices/connection';
+import liveLocation from './slices/liveLocation';
 import preferences from './slices/preferences';
 import punches from './slices/punches';
 import records from './slices/records';
@@ -10,6 +11,7 @@ export const createStore = ({api, device}) =>
   configureStore({
     reducer: {
       connection,
+      liveLocation,
       preferences,
       punches,
       records,
