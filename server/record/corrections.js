@@ -13,9 +13,12 @@ export const undecided = w => ({
   createdAt: w.now,
 });
 
+export const withdraw = (w, table, {id}) =>
+  w.update(table, id, {status: 'withdrawn', decidedAt: w.now});
+
 /** The entry's one pending request, or null. */
-export const pendingCorrection = async (tx, entryId) =>
-  (await tx.get('corrections', {entryId, status: 'pending'})) ?? null;
+export const pendingCorrection = (tx, entryId) =>
+  tx.get('corrections', {entryId, status: 'pending'});
 
 /** Stores a new pending request. */
 export const insertCorrection = (w, fields) =>
@@ -23,6 +26,8 @@ export const insertCorrection = (w, fields) =>
     entryId: null,
     siteId: null,
     clientId: null,
+    refusal: null,
+    note: '',
     proposedIn: null,
     proposedOut: null,
     proposedBreaks: null,
@@ -35,21 +40,23 @@ export const insertCorrection = (w, fields) =>
  * `breaks`) into it. Keeps only what differs from the entry, and never refuses. Answers with
  * the request, or null if there is nothing to ask.
  */
-export async function proposeCorrection(w, entry, times, options = {}) {
-  const {note = '', clientId = null, source = 'punches'} = options;
+export async function proposeCorrection(w, entry, times) {
   const pending = await pendingCorrection(w.tx, entry.id);
   const wanted = {...proposedTimes(entry, pending), ...times};
   const proposal = proposalFor(entry, wanted);
-  if (proposesNothing(proposal)) return pending;
+  if (proposesNothing(proposal)) {
+    if (pending?.source !== 'punches') return pending;
+    // The punches differed only while some of them were still on their way.
+    await withdraw(w, 'corrections', pending);
+    return null;
+  }
   if (pending) return w.update('corrections', pending.id, proposal);
   return insertCorrection(w, {
     kind: 'change',
-    source,
+    source: 'punches',
     userId: entry.userId,
     entryId: entry.id,
     workDate: entry.workDate,
-    clientId,
-    note,
     ...proposal,
   });
 }

@@ -28,9 +28,8 @@ export async function findCollision(tx, entry) {
 }
 
 /** The entry that a person is clocked in on, or null. */
-export const openEntryOf = async (tx, userId) =>
-  (await tx.get('entries', {userId, standing: 'counted', clockOut: null})) ??
-  null;
+export const openEntryOf = (tx, userId) =>
+  tx.get('entries', {userId, standing: 'counted', clockOut: null});
 
 /** The refusal that points to the entry in the way. */
 export function overlapRefusal(org, other) {

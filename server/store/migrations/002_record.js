@@ -43,7 +43,7 @@ export const up = db =>
       where standing = 'counted' and "clockOut" is null;
     create index on entries ("orgId", revision);
     create index on entries ("userId", revision);
-    create index on entries ("orgId", "workDate", id);
+    create index on entries ("orgId", "workDate", "clockIn");
     create index on entries ("userId", "workDate");
     create index on entries ("userId", "clockOut");
     create index entries_unsettled on entries ("orgId")
@@ -124,7 +124,6 @@ export const up = db =>
       "userId" uuid,
       "from" date not null,
       "to" date not null,
-      layout text not null,
       revision bigint not null,
       "createdBy" uuid not null,
       "createdAt" timestamptz not null

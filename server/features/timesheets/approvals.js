@@ -1,0 +1,70 @@
+import {
+  needsClockOut,
+  proposedTimes,
+  shiftToExtend,
+} from '@punchwell/rules/corrections';
+import {Refusal} from '@punchwell/rules/refusal';
+import {overlapping} from '../../record/entries.js';
+import {translator} from '../../translations/index.js';
+import {saveTyped} from './edits.js';
+import {checkPending, decision} from './requests.js';
+import {find} from './scope.js';
+
+/** The shift that a missed clock-in belongs to, or null if it should open one. */
+async function shiftOfClockIn(w, request) {
+  const since = await w.tx.list(
+    'entries',
+    overlapping({userId: request.userId, clockIn: request.proposedIn}),
+    {orderBy: ['clockIn'], limit: 1},
+  );
+  if (needsClockOut(request, since, w.now)) {
+    throw new Refusal('clock_out_required', {field: 'clockOut'});
+  }
+  return shiftToExtend(request, since);
+}
+
+/** Makes the audited edit that a request asks for, and gives the entry. */
+async function carryOut(w, manager, request, answer) {
+  const save = (entry, changes) =>
+    saveTyped(w, entry, changes, {
+      actorId: manager.id,
+      cause: 'correction',
+      // Never the person's note: that goes with their account, while audit rows stay.
+      reason:
+        answer.reason ||
+        translator(manager.locale)('timesheets.requestApproved'),
+    });
+
+  if (request.entryId) {
+    const entry = await w.tx.get('entries', {id: request.entryId});
+    return save(entry, {...proposedTimes(entry, request), standing: 'counted'});
+  }
+
+  const times = proposedTimes(null, request);
+  const clockOut = times.clockOut ?? answer.clockOut ?? null;
+  const shift = !clockOut && (await shiftOfClockIn(w, request));
+  if (shift) {
+    const {clockIn} = times;
+    return clockIn < shift.clockIn ? save(shift, {clockIn}) : shift;
+  }
+  const siteId = answer.siteId ?? request.siteId;
+  return save(null, {...times, clockOut, siteId, userId: request.userId});
+}
+
+export const decideCorrection = (ctx, manager, id, answer) =>
+  ctx.write(manager.orgId, async w => {
+    const request = await find(w.tx, 'corrections', {id, orgId: w.orgId});
+    checkPending(request);
+    // Late punches may have been merged into it since the manager read it.
+    if (answer.revision < request.revision) {
+      throw new Refusal('request_changed');
+    }
+    const entryId =
+      answer.status === 'approved'
+        ? (await carryOut(w, manager, request, answer)).id
+        : request.entryId;
+    return w.update('corrections', id, {
+      ...decision(w, manager, answer),
+      entryId,
+    });
+  });

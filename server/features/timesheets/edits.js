@@ -1,0 +1,69 @@
+import {proposalFor, proposesNothing} from '@punchwell/rules/corrections';
+import {refuseProblem, timesProblem} from '@punchwell/rules/entryChecks';
+import {Refusal} from '@punchwell/rules/refusal';
+import {requireReason} from '../../record/audit.js';
+import {blankEntry, saveEntry} from '../../record/saveEntry.js';
+import {checkSite, find} from './scope.js';
+
+function checkVersion(entry, version = entry.version) {
+  if (version !== entry.version) {
+    throw new Refusal('entry_changed', {entryId: entry.id});
+  }
+}
+
+/** `saveEntry` for values that a person typed, which are held to more than punches are. */
+export async function saveTyped(w, stored, changes, options) {
+  const before = stored ?? blankEntry();
+  const after = {...before, ...changes};
+  if (!proposesNothing(proposalFor(before, after))) {
+    refuseProblem(timesProblem(after, w.now));
+  }
+  await checkSite(w, changes.siteId);
+
+  const user = await find(w.tx, 'users', {id: after.userId, orgId: w.orgId});
+  // Someone who has left could never clock out.
+  if (!user.active && !after.clockOut && after.standing !== 'void') {
+    throw new Refusal('clock_out_required', {field: 'clockOut'});
+  }
+  return saveEntry(w, stored, changes, {...options, user});
+}
+
+/** Changes, closes, voids or restores an entry. */
+export const editEntry = (ctx, manager, id, {reason, version, ...changes}) =>
+  ctx.write(manager.orgId, async w => {
+    const entry = await find(w.tx, 'entries', {id, orgId: w.orgId});
+    requireReason(reason);
+    checkVersion(entry, version);
+    const options = {actorId: manager.id, cause: 'edit', reason};
+    return saveTyped(w, entry, changes, options);
+  });
+
+export function addEntry(ctx, manager, userId, {reason, ...fields}) {
+  requireReason(reason);
+  const options = {actorId: manager.id, cause: 'edit', reason};
+  return ctx.write(manager.orgId, w =>
+    saveTyped(w, null, {...fields, userId}, options),
+  );
+}
+
+/**
+ * Takes entries off the review list, all or none. Accepting a held entry makes it count, so
+ * that is refused for as long as it overlaps another.
+ */
+export const acceptEntries = (ctx, manager, {ids, versions = [], reason}) =>
+  ctx.write(manager.orgId, async w => {
+    const options = {
+      actorId: manager.id,
+      cause: 'accept',
+      reason: reason || null,
+    };
+    for (const id of new Set(ids)) {
+      const entry = await find(w.tx, 'entries', {id, orgId: w.orgId});
+      checkVersion(entry, versions[ids.indexOf(id)]);
+      const changes = entry.standing === 'held' ? {standing: 'counted'} : {};
+      await saveEntry(w, entry, changes, options);
+    }
+    // Read afresh, since counting one entry can move another's overtime.
+    const orderBy = ['clockIn'];
+    return {entries: await w.tx.list('entries', {id: ids}, {orderBy})};
+  });

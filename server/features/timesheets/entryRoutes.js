@@ -1,0 +1,106 @@
+import {LIMITS} from '@punchwell/rules/limits';
+import {
+  id,
+  idParams,
+  instant,
+  integer,
+  list,
+  nullable,
+  object,
+  oneOf,
+} from '../../http/schemas.js';
+import {acceptEntries, addEntry, editEntry} from './edits.js';
+import {describeEntry, listEntries} from './reading.js';
+import {breaks, pageQuery, reason} from './schemas.js';
+
+const tags = ['Timesheets'];
+const config = {access: 'manager'};
+const clockOut = nullable(instant);
+
+export default async function entryRoutes(app, {ctx}) {
+  app.get(
+    '/entries',
+    {
+      schema: {
+        summary: 'Lists the entries of a range of work dates, a page at a time',
+        tags,
+        querystring: pageQuery,
+      },
+    },
+    ({user, query}) => listEntries(ctx, user, query),
+  );
+
+  app.get(
+    '/entries/:id',
+    {
+      schema: {
+        summary: 'Gives an entry with its audit rows and requests',
+        tags,
+        params: idParams,
+      },
+    },
+    ({user, params}) => describeEntry(ctx, user, params.id),
+  );
+
+  app.patch(
+    '/entries/:id',
+    {
+      config,
+      schema: {
+        summary: 'Edits, closes, voids or restores an entry. Needs a reason',
+        tags,
+        params: idParams,
+        body: object(
+          {},
+          {
+            reason,
+            clockIn: instant,
+            clockOut,
+            breaks,
+            siteId: id,
+            standing: oneOf(['counted', 'void']),
+            version: integer(),
+          },
+        ),
+      },
+    },
+    ({user, params, body}) => editEntry(ctx, user, params.id, body),
+  );
+
+  app.post(
+    '/people/:id/entries',
+    {
+      config,
+      schema: {
+        summary: 'Adds a missed shift, open if it has no end. Needs a reason',
+        tags,
+        params: idParams,
+        body: object(
+          {siteId: id, clockIn: instant},
+          {reason, clockOut, breaks},
+        ),
+      },
+    },
+    ({user, params, body}, reply) => {
+      reply.code(201);
+      return addEntry(ctx, user, params.id, body);
+    },
+  );
+
+  app.post(
+    '/entries/accept',
+    {
+      config,
+      schema: {
+        summary:
+          'Takes flagged entries off the review list. `versions` are those seen, in the order of `ids`',
+        tags,
+        body: object(
+          {ids: list(id, {min: 1, ...LIMITS.acceptIds})},
+          {versions: list(integer(), LIMITS.acceptIds), reason},
+        ),
+      },
+    },
+    ({user, body}) => acceptEntries(ctx, user, body),
+  );
+}

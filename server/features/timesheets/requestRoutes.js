@@ -1,0 +1,146 @@
+import {LIMITS} from '@punchwell/rules/limits';
+import {
+  boolean,
+  date,
+  id,
+  idParams,
+  instant,
+  line,
+  nullable,
+  object,
+  oneOf,
+} from '../../http/schemas.js';
+import {decideCorrection} from './approvals.js';
+import {askForCorrection} from './corrections.js';
+import {listPage} from './reading.js';
+import {withdrawRequest} from './requests.js';
+import {breaks, note, pageQuery, reason, revision} from './schemas.js';
+import {askForSickDay, cancelSickDay, decideSickDay} from './sickDays.js';
+
+const tags = ['Requests'];
+const config = {access: 'manager'};
+const status = oneOf(['approved', 'rejected']);
+
+const REQUESTS = [
+  {path: '/corrections', table: 'corrections', name: 'correction request'},
+  {path: '/sick-days', table: 'sickDays', name: 'sick day'},
+];
+
+export default async function requestRoutes(app, {ctx}) {
+  for (const {path, table, name} of REQUESTS) {
+    app.get(
+      path,
+      {
+        schema: {
+          summary: `Lists the ${name}s of a range of dates, a page at a time`,
+          tags,
+          querystring: pageQuery,
+        },
+      },
+      ({user, query}) => listPage(ctx, user, table, query),
+    );
+
+    app.post(
+      `${path}/:id/withdraw`,
+      {
+        schema: {
+          summary: `Withdraws the caller’s own pending ${name}`,
+          tags,
+          params: idParams,
+        },
+      },
+      ({user, params}) => withdrawRequest(ctx, user, table, params.id),
+    );
+  }
+
+  app.post(
+    '/corrections',
+    {
+      config: {allowDeactivated: true},
+      schema: {
+        summary:
+          'Asks for a change to an entry, a missed shift or, with no end, a missed clock-in. Needs a note unless queued',
+        tags,
+        body: object(
+          {},
+          {
+            note,
+            entryId: nullable(id),
+            siteId: nullable(id),
+            proposedIn: nullable(instant),
+            proposedOut: nullable(instant),
+            proposedBreaks: nullable(breaks),
+            clientId: line(LIMITS.clientId),
+            queued: boolean,
+            refusal: nullable(line(LIMITS.name)),
+          },
+        ),
+      },
+    },
+    async ({user, body}, reply) => {
+      const {correction, isRepeat} = await askForCorrection(ctx, user, body);
+      return reply.code(isRepeat ? 200 : 201).send(correction);
+    },
+  );
+
+  app.patch(
+    '/corrections/:id',
+    {
+      config,
+      schema: {
+        summary:
+          'Decides a correction request. `clockOut` ends a missed clock-in as a shift of its own',
+        tags,
+        params: idParams,
+        body: object(
+          {status},
+          {reason, revision, clockOut: instant, siteId: id},
+        ),
+      },
+    },
+    ({user, params, body}) => decideCorrection(ctx, user, params.id, body),
+  );
+
+  app.post(
+    '/sick-days',
+    {
+      schema: {
+        summary: 'Asks for a sick day',
+        tags,
+        body: object({date}, {note}),
+      },
+    },
+    ({user, body}, reply) => {
+      reply.code(201);
+      return askForSickDay(ctx, user, body);
+    },
+  );
+
+  app.patch(
+    '/sick-days/:id',
+    {
+      config,
+      schema: {
+        summary: 'Decides a sick day',
+        tags,
+        params: idParams,
+        body: object({status}, {reason}),
+      },
+    },
+    ({user, params, body}) => decideSickDay(ctx, user, params.id, body),
+  );
+
+  app.post(
+    '/sick-days/:id/cancel',
+    {
+      config,
+      schema: {
+        summary: 'Takes back the approval of a sick day. Needs a reason',
+        tags,
+        params: idParams,
+        body: object({}, {reason}),
+      },
+    },
+    ({user, params, body}) => cancelSickDay(ctx, user, params.id, body),
+  );
+}

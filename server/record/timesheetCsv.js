@@ -1,0 +1,110 @@
+import {daysBetween} from '@punchwell/rules/calendar';
+import {groupByPerson} from '@punchwell/rules/totals';
+import {stringify} from 'csv-stringify/sync';
+import {translator} from '../translations/index.js';
+import {LAYOUTS} from './csvLayouts.js';
+import {within} from './entries.js';
+
+const PERSON_DAYS_PER_READ = 3000;
+
+const ENTRY_COLUMNS = [
+  'id',
+  'userId',
+  'siteId',
+  'workDate',
+  'clockIn',
+  'clockOut',
+  'breaks',
+  'standing',
+  'inReview',
+  'workedMin',
+  'overtimeMin',
+  'editedBy',
+];
+
+const FOR_SPREADSHEETS = {
+  record_delimiter: 'windows',
+  escape_formulas: true,
+  // Excel also splits at a lone line feed and, in much of Europe, at a semicolon.
+  quoted_match: /[;\t\r\n]/,
+};
+
+/** By entry id, the reason for its latest edit. */
+async function editReasonsOf(db, entries) {
+  const entryId = entries.filter(entry => entry.editedBy).map(({id}) => id);
+  const audit = await db.list(
+    'auditLog',
+    {entryId, cause: ['edit', 'correction']},
+    {columns: ['entryId', 'reason'], orderBy: ['version']},
+  );
+  return new Map(audit.map(row => [row.entryId, row.reason]));
+}
+
+async function readHours(db, people, range) {
+  const userId = people.map(({id}) => id);
+  const entries = await db.list(
+    'entries',
+    {userId, workDate: within(range), standing: ['counted', 'held']},
+    {columns: ENTRY_COLUMNS, orderBy: ['clockIn']},
+  );
+  const sickDays = await db.list('sickDays', {
+    userId,
+    date: within(range),
+    status: 'approved',
+  });
+  return {
+    entries: groupByPerson(entries),
+    sickDays: groupByPerson(sickDays),
+    editReasons: await editReasonsOf(db, entries),
+  };
+}
+
+async function peopleByName(db, {org, userId, language}) {
+  const people = await db.list('users', {
+    orgId: org.id,
+    ...(userId && {id: userId}),
+  });
+  const t = translator(language);
+  const {compare} = new Intl.Collator(language, {numeric: true});
+  return people
+    .map(({id, name, formerNumber: number}) => ({
+      id,
+      name: number ? t('timesheets.formerEmployee', {number}) : name,
+    }))
+    .sort((a, b) => compare(a.name, b.name) || compare(a.id, b.id));
+}
+
+/**
+ * A range's hours as pieces of CSV text, for everyone who has any, or for `userId`. It reads a
+ * few people at a time, so its memory doesn't grow with the team.
+ */
+export async function* timesheetCsv(db, request) {
+  const {org, from, to, layout, language} = request;
+  const texts = translator(language)('timesheets', {returnObjects: true});
+  const {columns, rowsOf} = LAYOUTS[layout];
+  const headings = ['id', 'name', ...columns].map(key => texts.columns[key]);
+  // Without the byte order mark, Excel garbles accents.
+  yield stringify([headings], {...FOR_SPREADSHEETS, bom: true});
+
+  const sites = await db.list('sites', {orgId: org.id});
+  const siteNames = new Map(sites.map(({id, name}) => [id, name]));
+  const sheet = {org, from, to, siteNames, statuses: texts.statuses};
+  const waiting = await peopleByName(db, request);
+  const perRead = Math.ceil(PERSON_DAYS_PER_READ / (daysBetween(from, to) + 1));
+
+  while (waiting.length > 0) {
+    const people = waiting.splice(0, perRead);
+    const {editReasons, ...hours} = await readHours(db, people, request);
+    const lines = people.flatMap(({id, name}) => {
+      const entries = hours.entries.get(id) ?? [];
+      const sickDays = hours.sickDays.get(id) ?? [];
+      if (entries.length + sickDays.length === 0) return [];
+      return rowsOf({entries, sickDays}, {...sheet, editReasons}).map(row => [
+        id,
+        name,
+        ...columns.map(key => row[key]),
+      ]);
+    });
+    yield stringify(lines, FOR_SPREADSHEETS);
+  }
+}

@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {auditSteps} from '@punchwell/rules/audit';
+import {ok, refused} from '../support/index.js';
+import {WEEK, at, csvRows, day, newTeam, useServer} from './support.js';
+
+const server = useServer();
+const MONTH = {from: day(-7), to: day(27)};
+const reason = 'Set up wrongly';
+
+test('until there is an entry, new rules simply replace the old', async () => {
+  const {manager, add} = await newTeam(server);
+  const org = await ok(
+    manager.patch('/org', {
+      name: ' Café  Sol ',
+      timeZone: 'america/new york',
+      overtimeDailyHours: 7.5,
+    }),
+  );
+  assert.deepEqual(
+    [org.name, org.timeZone, org.pastRules],
+    ['Café Sol', 'America/New_York', []],
+  );
+  assert.equal((await add(day(0), '09:00-17:00')).overtimeMin, 30);
+});
+
+test('a change starts next week, and earlier weeks keep their rules even when edited', async () => {
+  const {manager, add, edit, overtime} = await newTeam(server);
+  const old = await add(day(0), '08:00-18:00');
+  const change = {overtimeDailyHours: 0};
+  assert.deepEqual(await ok(manager.post('/org/preview', change)), {
+    from: day(21),
+    people: [],
+  });
+  await ok(manager.patch('/org', change));
+
+  server.clock.set(at(day(22), '12:00'));
+  await ok(edit(old, {clockOut: at(day(0), '19:00')}));
+  await add(day(20), '08:00-18:00');
+  await add(day(21), '08:00-18:00');
+  assert.deepEqual(await overtime(MONTH), [180, 120, 0]);
+});
+
+test('an earlier week needs a reason, and changes what its preview said', async () => {
+  const {manager, employee, add, read, overtime} = await newTeam(server);
+  await add(day(-1), '09:00-17:15 11:00-11:15');
+  const entry = await add(day(0), '09:00-17:15 11:00-11:15');
+  await add(day(1), '09:00-17:00');
+  await csvRows(manager, WEEK);
+  const change = {paidBreakMaxMin: 20, fromWeek: day(3)};
+
+  assert.deepEqual(await ok(manager.post('/org/preview', change)), {
+    from: day(0),
+    people: [{userId: employee.id, entries: 1, workedMin: 15, overtimeMin: 15}],
+  });
+  await refused(manager.patch('/org', change), 'reason_required');
+  assert.deepEqual(await overtime(MONTH), [0, 0, 0]);
+
+  await ok(manager.patch('/org', {...change, reason}));
+  assert.deepEqual(await overtime(MONTH), [0, 15, 0]);
+  const step = auditSteps((await read(entry)).audit).at(-1);
+  assert.deepEqual(
+    [step.cause, step.reason, step.changes.workedMin],
+    ['rules', reason, {from: 480, to: 495}],
+  );
+  assert.equal((await ok(manager.get('/exports'))).exports[0].unpaid, 1);
+});
+
+test('mending the time zone moves entries to their right dates', async () => {
+  const {manager, add, list} = await newTeam(server);
+  await add(day(0), '00:30-06:30');
+  await add(day(0), '12:00-18:00');
+  await ok(
+    manager.patch('/org', {
+      timeZone: 'America/Los_Angeles',
+      fromWeek: day(0),
+      reason,
+    }),
+  );
+
+  assert.deepEqual(
+    (await list(MONTH)).map(entry => [entry.workDate, entry.overtimeMin]),
+    [
+      [day(-1), 0],
+      [day(0), 0],
+    ],
+  );
+});
+
+test('across a moved week start, an edit in the old week reaches the new one', async () => {
+  const {manager, add, edit, list, overtime} = await newTeam(server);
+  for (const i of [3, 4, 5, 6, 7, 8]) await add(day(i), '09:00-17:00');
+  await ok(manager.patch('/org', {weekStartDay: 4, fromWeek: day(7), reason}));
+  assert.deepEqual(await overtime(MONTH), [0, 0, 0, 0, 0, 480]);
+
+  await ok(edit((await list())[0], {clockOut: at(day(3), '10:00')}));
+  assert.deepEqual(await overtime(MONTH), [0, 0, 0, 0, 0, 60]);
+});
+
+test('someone wrongly set up as not hourly can be given their overtime', async () => {
+  const {manager, add, addPerson, read} = await newTeam(server);
+  const person = await addPerson({hourly: false});
+  const entry = await add(day(0), '08:00-18:00', person);
+  const path = `/people/${person.id}/hourly`;
+
+  await ok(manager.put(path, {hourly: true}));
+  assert.equal((await read(entry)).overtimeMin, 0);
+  const change = {hourly: true, fromWeek: day(0), reason};
+  const {people} = await ok(manager.post(`${path}/preview`, change));
+  await ok(manager.put(path, change));
+  assert.deepEqual(
+    [people[0].overtimeMin, (await read(entry)).overtimeMin],
+    [120, 120],
+  );
+});
+
+test('bad rules are refused with their cause, and change nothing', async () => {
+  const {manager} = await newTeam(server);
+  const before = await ok(manager.get('/org'));
+  for (const [body, code] of [
+    [{timeZone: 'Central'}, 'time_zone_unknown'],
+    [{weekStartDay: 7}, 'field_too_large'],
+    [{overtimeDailyHours: -1}, 'field_too_small'],
+    [{overtimeWeeklyHours: '37,5'}, 'field_not_number'],
+    [{name: '  '}, 'field_required'],
+    [{paidBreakMaxMin: 20, fromWeek: day(28)}, 'week_too_late'],
+  ]) {
+    await refused(manager.patch('/org', body), code);
+  }
+  assert.deepEqual(await ok(manager.get('/org')), before);
+});

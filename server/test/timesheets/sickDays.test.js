@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {ok, refused} from '../support/index.js';
+import {WEEK, csvRows, day, newTeam, times, useServer} from './support.js';
+
+const server = useServer();
+
+async function setUp() {
+  const team = await newTeam(server);
+  return {
+    ...team,
+    ask: (date, note) => team.employee.post('/sick-days', {date, note}),
+    decide: ({id}, status = 'approved') =>
+      team.manager.patch(`/sick-days/${id}`, {status}),
+  };
+}
+
+test('acceptance 10: an approved sick day shows on the timesheet, with no minutes', async () => {
+  const {ask, decide, employee, manager} = await setUp();
+  const asked = await ok(ask(day(2), 'Fever'));
+  assert.equal(asked.status, 'pending');
+  await ok(decide(asked));
+
+  const {sickDays} = await ok(employee.get('/sick-days', WEEK));
+  assert.deepEqual(
+    sickDays.map(each => [each.date, each.status, each.decidedBy]),
+    [[day(2), 'approved', manager.id]],
+  );
+  const [row] = await csvRows(manager, {...WEEK, layout: 'totals'});
+  assert.deepEqual([row['Sick days'], row['Worked minutes']], ['1', '0']);
+  await refused(decide(asked, 'rejected'), 'already_decided');
+});
+
+test('a date can be asked for once, and again after a no or a withdrawal', async () => {
+  const {ask, decide, employee} = await setUp();
+  const asked = await ok(ask(day(2)));
+  await refused(ask(day(2)), 'sick_day_exists');
+
+  await ok(decide(asked, 'rejected'));
+  const again = await ok(ask(day(2), 'I have a note now'));
+  assert.deepEqual([again.status, again.decidedBy], ['pending', null]);
+
+  await ok(employee.post(`/sick-days/${again.id}/withdraw`));
+  await refused(decide(again), 'request_withdrawn');
+  await ok(decide(await ok(ask(day(2)))));
+  await refused(ask(day(2)), 'sick_day_exists');
+  await refused(ask('2062-04-13'), 'date_too_far');
+});
+
+test('a date with a closed entry is neither requested nor approved', async () => {
+  const {ask, decide, add, edit} = await setUp();
+  await add(day(0), '22:00-06:00');
+  await refused(ask(day(0)), 'sick_day_worked');
+
+  const asked = await ok(ask(day(1)));
+  const entry = await add(day(1), '12:00-13:00');
+  await refused(decide(asked), 'sick_day_worked');
+  await ok(edit(entry, {standing: 'void'}));
+  await ok(decide(asked));
+});
+
+test('work on an approved sick day counts and is flagged, whichever came first', async () => {
+  const {ask, decide, punch, read} = await setUp();
+  await ok(decide(await ok(ask(day(15)))));
+  const worked = await punch(null, times(day(15), '09:00-11:00'));
+  assert.deepEqual([worked.workedMin, worked.openFlags], [120, ['conflict']]);
+
+  const open = await punch(null, times(day(16), '09:00-'));
+  await ok(decide(await ok(ask(day(16)))));
+  assert.deepEqual((await read(open)).openFlags, ['conflict']);
+});
+
+test('an approval can be taken back with a reason, and payroll is told', async () => {
+  const {ask, decide, manager} = await setUp();
+  const asked = await ok(ask(day(2)));
+  const cancel = reason =>
+    manager.post(`/sick-days/${asked.id}/cancel`, {reason});
+  await refused(cancel('Wrong date'), 'sick_day_not_approved');
+  await ok(decide(asked));
+  await csvRows(manager, WEEK);
+
+  await refused(cancel(''), 'reason_required');
+  assert.equal((await ok(cancel('Wrong date'))).status, 'rejected');
+  const {exports} = await ok(manager.get('/exports'));
+  const {changes} = await ok(manager.get(`/exports/${exports[0].id}`));
+  assert.deepEqual(
+    changes.map(each => [each.workDate, each.sickDays]),
+    [[day(2), -1]],
+  );
+});
