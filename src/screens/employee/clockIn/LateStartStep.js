@@ -1,0 +1,40 @@
+import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
+import {useTranslation} from 'react-i18next';
+import Button from '@components/buttons/Button';
+import Verdict from '@components/feedback/Verdict';
+import Screen from '@components/layout/Screen';
+import useFormats from '@hooks/useFormats';
+import AskManagerButton from './AskManagerButton';
+
+/** The shift has started, but later than the first try: offers to ask for the difference. */
+export default function LateStartStep({outcome: {entry, firstTryAt}, onClose}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  return (
+    <Screen
+      plain
+      title={t('clock.flowTitle')}
+      offlineText={null}
+      footer={
+        <>
+          <Button label={t('common.done')} onPress={onClose} />
+          <AskManagerButton
+            kind="secondary"
+            at={firstTryAt}
+            siteId={entry.siteId}
+            onAsked={onClose}
+          />
+        </>
+      }>
+      <Verdict
+        icon="check"
+        tone="green"
+        title={t('clock.done.clock_in', {time: f.time(entry.clockIn)})}
+        text={t('clock.ask.lateStart', {
+          time: f.time(firstTryAt),
+          lost: f.duration(msBetween(firstTryAt, entry.clockIn) / MINUTE_MS),
+        })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import {msBetween} from '@punchwell/rules/calendar';
+import {useTranslation} from 'react-i18next';
+import Verdict from '@components/feedback/Verdict';
+import Timer from '@components/text/Timer';
+import useFormats from '@hooks/useFormats';
+import {errorText} from '@utils/errorText';
+import {lookOf} from './refusalLooks';
+
+export default function RefusalMessage({refusal, lockedUntil}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const {icon, tone, name} = lookOf(refusal);
+  const look = {icon, tone, title: t(`clock.refused.${name}`)};
+
+  if (name === 'interrupted') {
+    return <Verdict {...look} text={t('clock.selfie.interrupted')} />;
+  }
+  if (name !== 'face_locked') {
+    return <Verdict {...look} text={errorText(refusal)} />;
+  }
+  return lockedUntil ? (
+    <Verdict {...look} text={t('clock.lock.text', {time: f.time(lockedUntil)})}>
+      <Timer countdown msAt={now => msBetween(now, lockedUntil)} />
+    </Verdict>
+  ) : (
+    <Verdict
+      icon="lock-open-variant-outline"
+      tone="green"
+      title={t('clock.lock.overTitle')}
+      text={t('clock.lock.overText')}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Button from '@components/buttons/Button';
+import ButtonRow from '@components/buttons/ButtonRow';
+import ErrorNotice from '@components/feedback/ErrorNotice';
+import Verdict from '@components/feedback/Verdict';
+import Screen from '@components/layout/Screen';
+import useAction from '@hooks/useAction';
+import {useDevice, useServices} from '@providers/RuntimeProvider';
+import {toast} from '@utils/toast';
+import ConsentText from './ConsentText';
+import PhotoRing from './PhotoRing';
+
+/** Sends `photo` on request, and deletes it when the step is left, however that happens. */
+function useEnrol(photo, onRetake) {
+  const {photos} = useDevice();
+  const {punches} = useServices();
+  const upload = useRef(null);
+  const [enrolled, setEnrolled] = useState(false);
+
+  useEffect(
+    () => () =>
+      void Promise.allSettled([upload.current]).then(() =>
+        photos.remove(photo),
+      ),
+    [photo, photos],
+  );
+
+  const action = useAction(async () => {
+    try {
+      upload.current = punches.enrol(photo);
+      await upload.current;
+      setEnrolled(true);
+    } catch (error) {
+      if (!error.code?.startsWith('photo_')) throw error;
+      onRetake(error);
+    }
+  });
+  return {...action, enrolled};
+}
+
+export default function ConsentStep({title, photo, onRetake, onClose}) {
+  const {t} = useTranslation();
+  const {run, busy, error, enrolled} = useEnrol(photo, onRetake);
+
+  function decline() {
+    toast.info(t('clock.consent.declined'));
+    onClose();
+  }
+
+  const choice = (
+    <>
+      <ErrorNotice error={error} />
+      <ButtonRow>
+        <Button
+          kind="secondary"
+          label={t('clock.consent.decline')}
+          disabled={busy}
+          onPress={decline}
+        />
+        <Button label={t('clock.consent.agree')} busy={busy} onPress={run} />
+      </ButtonRow>
+    </>
+  );
+  const done = <Button label={t('common.continue')} onPress={onClose} />;
+
+  return (
+    <Screen
+      plain
+      title={title}
+      offlineText={enrolled ? null : t('common.form.offline')}
+      contentStyle={enrolled && styles.centred}
+      footer={enrolled ? done : choice}>
+      <PhotoRing photo={photo} verified={enrolled} />
+      {enrolled ? (
+        <Verdict
+          title={t('clock.enrol.doneTitle')}
+          text={t('clock.enrol.doneText')}
+          style={styles.verdict}
+        />
+      ) : (
+        <>
+          <Button
+            kind="link"
+            icon="camera-retake-outline"
+            label={t('clock.enrol.retake')}
+            disabled={busy}
+            onPress={onRetake}
+            style={styles.retake}
+          />
+          <ConsentText />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: {justifyContent: 'center'},
+  verdict: {flexGrow: 0},
+  retake: {alignSelf: 'center', marginVertical: -10},
+});

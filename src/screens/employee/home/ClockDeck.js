@@ -1,0 +1,81 @@
+import {
+  BREAK_END,
+  BREAK_START,
+  CLOCK_IN,
+  CLOCK_OUT,
+} from '@punchwell/rules/punches';
+import {useTranslation} from 'react-i18next';
+import {View, useWindowDimensions} from 'react-native';
+import makeStyles from '@hooks/makeStyles';
+import useAnnouncement from '@hooks/useAnnouncement';
+import useClockInLock from '../clockIn/useClockInLock';
+import ClockButton from './ClockButton';
+import ClockStatus from './ClockStatus';
+import SideButton from './SideButton';
+import usePunch from './usePunch';
+
+const BUTTONS = {
+  closed: {main: CLOCK_IN},
+  open: {main: CLOCK_OUT, side: BREAK_START},
+  onBreak: {main: BREAK_END, side: CLOCK_OUT},
+};
+
+const SHORT_SCREEN = 700;
+const buttonSize = height => Math.min(Math.round(height * 0.235), 216);
+
+/** The state, the running timer and the buttons. They wait while a failed punch is `undecided`. */
+export default function ClockDeck({entry, undecided}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {height} = useWindowDimensions();
+  const lockedUntil = useClockInLock();
+  const state = entry?.state ?? 'closed';
+  const {punch, underWay, locating, settling, succeeded} = usePunch(state);
+  const {main, side} = BUTTONS[state];
+  const compact = height < SHORT_SCREEN;
+  useAnnouncement(locating && t('clock.busy.locating'));
+
+  const button = kind => ({
+    kind,
+    label: t(`clock.action.${kind}`),
+    busy: underWay === kind,
+    disabled: undecided || settling || underWay !== null,
+    onPress: () => punch(kind),
+  });
+
+  return (
+    <View style={[styles.deck, compact && styles.compact]}>
+      <ClockStatus entry={entry} lockedUntil={lockedUntil} compact={compact} />
+      <View style={[styles.buttons, undecided && styles.dimmed]}>
+        <View style={styles.side} />
+        <ClockButton
+          {...button(main)}
+          size={buttonSize(height)}
+          locked={Boolean(lockedUntil)}
+          succeeded={succeeded}
+          busyLabel={
+            locating ? t('clock.busy.locating') : t('clock.busy.sending')
+          }
+        />
+        <View style={styles.side}>
+          {side ? <SideButton {...button(side)} /> : null}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, space, radius}) => ({
+  deck: {
+    gap: space.md,
+    paddingVertical: space.gutter,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: `0px -4px 14px ${colors.shadow}`,
+  },
+  compact: {gap: space.xs, paddingVertical: 10},
+  buttons: {flexDirection: 'row', alignItems: 'flex-end'},
+  dimmed: {opacity: 0.4},
+  side: {flex: 1, paddingRight: space.xs},
+}));

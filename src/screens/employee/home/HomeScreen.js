@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import Screen from '@components/layout/Screen';
+import ScreenBody from '@components/layout/ScreenBody';
+import useFormats from '@hooks/useFormats';
+import useNow from '@hooks/useNow';
+import {useServices} from '@providers/RuntimeProvider';
+import {selectCurrentEntry, selectFailedPunch} from '@redux/punchSelectors';
+import {selectMe} from '@redux/selectors';
+import ClockDeck from './ClockDeck';
+import FailedPunchCard from './FailedPunchCard';
+import Guidance from './Guidance';
+import News from './News';
+import Shifts from './Shifts';
+import Totals from './Totals';
+import WaitingStrip from './WaitingStrip';
+
+function partOfDay(time) {
+  if (time < '04:00' || time >= '18:00') return 'evening';
+  return time < '12:00' ? 'morning' : 'afternoon';
+}
+
+/** The day so far scrolls. The clock is pinned under it, so the thumb always finds the button. */
+export default function HomeScreen() {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const now = useNow();
+  const {sync} = useServices();
+  const me = useSelector(selectMe);
+  const entry = useSelector(selectCurrentEntry);
+  const failed = useSelector(selectFailedPunch);
+  const [name] = f.name(me).split(' ');
+
+  return (
+    <Screen
+      title={t(`clock.greeting.${partOfDay(f.timeOf(now))}`, {name})}
+      subtitle={f.longDay(now)}
+      offlineText={null}
+      scroll={false}
+      contentStyle={styles.edgeToEdge}>
+      <WaitingStrip />
+      {/* Each punch scrolls back to the top, where anything that it needs is said. */}
+      <ScreenBody key={failed?.clientId ?? entry?.state} onRefresh={sync.now}>
+        {failed ? <FailedPunchCard punch={failed} /> : null}
+        <Guidance entry={entry} now={now} />
+        <News now={now} />
+        <Totals entry={entry} />
+        <Shifts now={now} />
+      </ScreenBody>
+      <ClockDeck entry={entry} undecided={Boolean(failed)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: {gap: 0, paddingHorizontal: 0, paddingVertical: 0},
+});

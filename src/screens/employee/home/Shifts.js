@@ -1,0 +1,56 @@
+import {addsUp} from '@punchwell/rules/overtime';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import ListRow from '@components/cards/ListRow';
+import RowGroup from '@components/cards/RowGroup';
+import {ROUTES} from '@constants/routes';
+import useFormats from '@hooks/useFormats';
+import {selectMyEntries} from '@redux/punchSelectors';
+import {selectNextShift} from '@redux/scheduleSelectors';
+import {selectIsManager, selectSites} from '@redux/selectors';
+
+const line = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** The next scheduled shift, and the last one worked. */
+export default function Shifts({now}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const {navigate} = useNavigation();
+  const sites = useSelector(selectSites);
+  const hasScheduleTab = !useSelector(selectIsManager);
+  const next = useSelector(state => selectNextShift(state, now));
+  const last = useSelector(selectMyEntries).filter(addsUp).pop();
+  const dayOf = when => f.relativeDay(when, f.dateOf(now));
+
+  const scheduled = next && {
+    label:
+      next.start <= now
+        ? t('clock.shifts.now')
+        : line(t('clock.shifts.next'), dayOf(next.start)),
+    detail: line(f.timeRange(next.start, next.end), sites[next.siteId]?.name),
+    onPress: hasScheduleTab ? () => navigate(ROUTES.SCHEDULE) : undefined,
+  };
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="calendar-clock-outline"
+        label={t('clock.shifts.next')}
+        detail={t('clock.shifts.none')}
+        {...scheduled}
+      />
+      {last ? (
+        <ListRow
+          icon="history"
+          label={line(t('clock.shifts.last'), dayOf(last.workDate))}
+          detail={line(
+            f.timeRange(last.clockIn, last.clockOut),
+            f.duration(last.workedMin),
+          )}
+          onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: last.id})}
+        />
+      ) : null}
+    </RowGroup>
+  );
+}

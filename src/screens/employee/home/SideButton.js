@@ -1,0 +1,45 @@
+import {ActivityIndicator, View} from 'react-native';
+import Touchable from '@components/buttons/Touchable';
+import Icon from '@components/icons/Icon';
+import Text from '@components/text/Text';
+import makeStyles from '@hooks/makeStyles';
+import useTheme from '@hooks/useTheme';
+import {PUNCH_LOOKS} from './punchLooks';
+
+/** The smaller punch, beside the clock button. */
+export default function SideButton({kind, label, busy, ...props}) {
+  const {colors, tones, washes} = useTheme();
+  const styles = useStyles();
+  const {icon, tone} = PUNCH_LOOKS[kind];
+  const paint = {borderColor: tones[tone], backgroundColor: washes[tone]};
+  return (
+    <Touchable
+      {...props}
+      aria-label={label}
+      aria-busy={busy}
+      style={styles.button}>
+      <View style={[styles.disc, paint]}>
+        {busy ? (
+          <ActivityIndicator aria-hidden color={colors.text} />
+        ) : (
+          <Icon name={icon} size={26} />
+        )}
+      </View>
+      <Text variant="chip" center maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({space, radius}) => ({
+  button: {alignItems: 'center', gap: space.xs},
+  disc: {
+    width: 58,
+    height: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: radius.round,
+  },
+}));

@@ -1,0 +1,55 @@
+import {MINUTE_MS, SECOND_MS} from '@punchwell/rules/calendar';
+import {weekOf, workDateOf} from '@punchwell/rules/payRules';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import Chip from '@components/badges/Chip';
+import Card from '@components/cards/Card';
+import Pairs from '@components/cards/Pairs';
+import useFormats from '@hooks/useFormats';
+import useNow from '@hooks/useNow';
+import {selectEntriesAround} from '@redux/homeSelectors';
+import {selectMe, selectOrg} from '@redux/selectors';
+import {runningTotals} from './runningTotals';
+
+/** Hours so far. A shift that runs past midnight keeps showing the day that it counts toward. */
+export default function Totals({entry}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const now = useNow(entry ? SECOND_MS : MINUTE_MS);
+  const org = useSelector(selectOrg);
+  const me = useSelector(selectMe);
+  const today = workDateOf(org, now);
+  const date = entry?.workDate ?? today;
+  const entries = useSelector(state => selectEntriesAround(state, date));
+  const {day, week} = runningTotals({org, me, entries, date, now});
+
+  const dayLabel =
+    date < today
+      ? t('clock.totals.since', {day: f.dayMonth(date)})
+      : t('common.today');
+  const weekLabel =
+    weekOf(org, date).to < today
+      ? t('clock.totals.lastWeek')
+      : t('clock.totals.week');
+
+  return (
+    <Card>
+      <Pairs
+        variant="section"
+        items={[
+          {label: dayLabel, value: f.duration(day.workedMin)},
+          {label: t('clock.totals.breaks'), value: f.duration(day.breakMin)},
+          {label: weekLabel, value: f.duration(week.workedMin)},
+        ]}
+      />
+      {week.overtimeMin > 0 ? (
+        <Chip
+          tone="violet"
+          label={t('clock.totals.overtime', {
+            duration: f.duration(week.overtimeMin),
+          })}
+        />
+      ) : null}
+    </Card>
+  );
+}
