@@ -41,7 +41,6 @@ export function createFaceMatcher({
     try {
       return await pool.analyse(jpeg, {enrolling});
     } catch (error) {
-      log?.error({err: error}, 'A face check failed');
       throw failedError(error);
     }
   }

@@ -4,6 +4,15 @@ import workerpool from 'workerpool';
 
 const WORKER = fileURLToPath(new URL('worker.js', import.meta.url));
 
+// The server's own settings, keys included, stay out of the process that parses uploads.
+const ENVIRONMENT = {
+  ORT_DISABLE_TELEMETRY: '1',
+  // Without these two, glibc keeps about 80 MB that loading the models has freed.
+  // The threshold lies just above a decoded selfie, whose memory is better reused.
+  MALLOC_MMAP_THRESHOLD_: '1000000',
+  MALLOC_ARENA_MAX: '1',
+};
+
 /**
  * Runs the pipeline in child processes. Threads won't do: stopping one that is
  * inside onnxruntime aborts the whole server.
@@ -21,8 +30,7 @@ export function createProcessPool({processes, timeoutMs, log}) {
       serialization: 'advanced',
       signal: stopping.signal,
       killSignal: 'SIGKILL',
-      // The server's own settings, keys included, stay out of the process that parses uploads.
-      env: {ORT_DISABLE_TELEMETRY: '1'},
+      env: ENVIRONMENT,
     },
   });
 
