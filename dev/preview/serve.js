@@ -1,5 +1,7 @@
 // The server's process under `npm run dev`. dev/main.js starts a new one whenever its code changes.
 import {join} from 'node:path';
+import {seedDemo} from '../demo/index.js';
+import {LOGINS} from '../demo/logins.js';
 import {createConsoleMailer} from '../server/mailers.js';
 import {fetchBundle} from './fetchBundle.js';
 import {startStack} from './stack.js';
@@ -18,7 +20,8 @@ const startOn = wanted =>
   startStack({
     ...settings,
     port: wanted,
-    demo: true,
+    seed: seedDemo,
+    testLogins: LOGINS,
     mailer: createConsoleMailer(),
     bundle: () => fetchBundle(bundleUrl),
     version: () => version,

@@ -1,21 +1,20 @@
 import {rm} from 'node:fs/promises';
 import {createFaceMatcher} from '../../server/adapters/face/matcher.js';
-import {seedDemo} from '../demo/index.js';
-import {LOGINS} from '../demo/logins.js';
 import {dropDatabase} from '../server/database.js';
 import {startPostgresServer} from '../server/postgresServer.js';
 import {startPreview} from './server.js';
 
 /**
  * The real server, on PostgreSQL with the real face matcher, behind the preview's
- * pages. With `demo`, an empty database gets the demo team.
+ * pages. `seed(ctx)` fills an empty database, and adds the people in `testLogins`.
  */
 export async function startStack({
   databaseUrl,
   filesDir,
   clock,
   mailer,
-  demo,
+  seed,
+  testLogins = [],
   ...page
 }) {
   let api;
@@ -23,9 +22,11 @@ export async function startStack({
 
   async function logins() {
     const users = await api.ctx.store.list('users', {
-      email: LOGINS.map(({email}) => email),
+      email: testLogins.map(({email}) => email),
     });
-    return LOGINS.filter(({email}) => users.some(user => user.email === email));
+    return testLogins.filter(({email}) =>
+      users.some(user => user.email === email),
+    );
   }
 
   async function startApi() {
@@ -37,9 +38,7 @@ export async function startStack({
       mailer,
     });
     await faceMatcher.ready();
-    if (demo) {
-      await seedDemo(api.ctx);
-    }
+    await seed?.(api.ctx);
   }
 
   async function reset() {

@@ -1,6 +1,7 @@
 import {mkdir} from 'node:fs/promises';
 import {join} from 'node:path';
 import sharp from 'sharp';
+import {seedDemo} from '../../dev/demo/index.js';
 import {LOGINS} from '../../dev/demo/logins.js';
 import {waitUntilStill} from './display.js';
 import {createBrowserWorld} from './world.js';
@@ -39,7 +40,7 @@ async function saveSideBySide(pictures, path) {
  * `folder`. docs/development.md has an example.
  */
 export async function withDemo(folder, script) {
-  const world = createBrowserWorld({demo: true});
+  const world = createBrowserWorld({seed: seedDemo});
 
   async function shoot({language = 'en', ...options}, steps) {
     try {

@@ -22,7 +22,7 @@ async function loadBundle() {
 }
 
 /** The real server on a throw-away database, and phones in Chromium. Nothing runs until `start()`. */
-export function createBrowserWorld({demo = false, time = START} = {}) {
+export function createBrowserWorld({seed, time = START} = {}) {
   const clock = createTestClock();
   const cleanups = [];
   const phones = [];
@@ -71,7 +71,7 @@ export function createBrowserWorld({demo = false, time = START} = {}) {
         databaseUrl: database.url,
         filesDir,
         clock,
-        demo,
+        seed,
         bundle: async () => code,
       });
       cleanups.push(stack.close);

@@ -20,6 +20,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, icons keep their size when text is enlarged. */
+[style*='MaterialDesignIcons'] {
+  text-size-adjust: 100%;
+}
+
 #root.build-error {
   box-sizing: border-box;
   padding: 20px;

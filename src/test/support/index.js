@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {configure, fireEvent, render} from '@testing-library/react-native';
 import App from '../../../App';
 import {eventually, setUpWorld as setUpWithoutScreens} from './world';
@@ -23,7 +24,13 @@ export function setUpWorld() {
         nativeEvent: SCREEN,
       });
       await eventually(() => view.getAllByText(/./));
-      return {close: async () => view.unmount()};
+      return {
+        async close() {
+          view.unmount();
+          // The services finish writing to the phone's disk just after.
+          await nextTurn();
+        },
+      };
     });
   return world;
 }
