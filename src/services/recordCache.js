@@ -122,10 +122,7 @@ export function createRecordCache({store, device: {storage, clock}}) {
       await inTurn(() => restore(userId).catch(clear));
       owner = userId;
     },
-    stop() {
-      owner = null;
-      return flush();
-    },
+    stop: () => flush().finally(() => (owner = null)),
     signOut: () => inTurn(clear),
   };
 }

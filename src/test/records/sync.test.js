@@ -1,0 +1,119 @@
+import {selectHoldsRange, selectMe, selectOffline} from '@redux/selectors';
+import {recordsReceived} from '@redux/slices/records';
+import {eventually, setUpWorld} from '../support/world';
+
+const world = setUpWorld();
+
+const rowsOf = (phone, kind) =>
+  Object.values(phone.store.getState().records[kind]);
+
+const shiftOn = date => ({
+  clockIn: `${date}T14:00:00Z`,
+  clockOut: `${date}T22:00:00Z`,
+});
+
+test('a change reaches an open phone by itself', async () => {
+  const {manager, site, employee} = await world.createTeam();
+  const phone = await world.startRuntime({as: employee});
+
+  await manager.api.patch(`/sites/${site.id}`, {radiusM: 250});
+
+  await eventually(() => expect(rowsOf(phone, 'sites')[0].radiusM).toBe(250));
+});
+
+test('a phone catches up on what it missed while offline', async () => {
+  const {manager, employee} = await world.createTeam();
+  const phone = await world.startRuntime({as: employee});
+  await phone.goOffline();
+  await world.addEntry(manager, employee, shiftOn('2027-06-07'));
+  expect(selectOffline(phone.store.getState())).toBe(true);
+  expect(rowsOf(phone, 'entries')).toEqual([]);
+
+  await phone.goOnline();
+
+  await eventually(() => expect(rowsOf(phone, 'entries')).toHaveLength(1));
+});
+
+test('an older copy of a record never replaces a newer one', async () => {
+  const {manager, site} = await world.createTeam();
+  await manager.api.patch(`/sites/${site.id}`, {name: 'Harbour'});
+  const phone = await world.startRuntime({as: manager});
+
+  phone.store.dispatch(recordsReceived({sites: [site]}));
+
+  expect(rowsOf(phone, 'sites')[0].name).toBe('Harbour');
+});
+
+test('the records are there after a restart with no connection', async () => {
+  const {manager, employee} = await world.createTeam();
+  await world.addEntry(manager, employee, shiftOn('2027-06-07'));
+  const phone = await world.startRuntime({as: employee});
+  await phone.goOffline();
+  const {records} = phone.store.getState();
+
+  await phone.restart();
+
+  expect(phone.store.getState().records).toEqual(records);
+});
+
+test('an entry that moves to another date is stored once', async () => {
+  const {manager, employee} = await world.createTeam();
+  const entry = await world.addEntry(manager, employee, shiftOn('2027-06-07'));
+  const phone = await world.startRuntime({as: employee});
+  await phone.services.cache.flush();
+
+  const moved = {...shiftOn('2027-06-08'), reason: 'Wrong day'};
+  await manager.api.patch(`/entries/${entry.id}`, moved);
+  await phone.services.sync.now();
+  await phone.services.cache.flush();
+
+  const keys = await phone.device.storage.getAllKeys();
+  expect(keys.filter(key => key.startsWith('records/entries/'))).toEqual([
+    'records/entries/2027-06-08',
+  ]);
+});
+
+test('a damaged copy on the phone is replaced from the server', async () => {
+  const {manager, employee} = await world.createTeam();
+  await world.addEntry(manager, employee, shiftOn('2027-06-07'));
+  const phone = await world.startRuntime({as: employee});
+  await phone.services.cache.flush();
+  await phone.device.storage.setItem('records/entries/2027-06-07', '[{"id');
+
+  await phone.restart();
+
+  await eventually(() => expect(rowsOf(phone, 'entries')).toHaveLength(1));
+});
+
+test("a manager's phone lets go of old settled entries, and keeps an open one", async () => {
+  const {manager, employee} = await world.createTeam();
+  await world.addEntry(manager, employee, shiftOn('2027-06-07'));
+  const open = await world.clockIn(employee);
+  const phone = await world.startRuntime({as: manager});
+  await phone.goOffline();
+
+  await world.advance({days: 80});
+  await phone.restart();
+
+  const thatDay = {from: '2027-06-07', to: '2027-06-07'};
+  expect(rowsOf(phone, 'entries').map(({id}) => id)).toEqual([open.id]);
+  expect(selectHoldsRange(phone.store.getState(), thatDay)).toBe(false);
+});
+
+test("a demoted manager's phone drops the team's records", async () => {
+  const {manager, employee} = await world.createTeam();
+  const deputy = await world.addPerson(manager, {role: 'manager'});
+  await world.addEntry(manager, employee, shiftOn('2027-06-07'));
+  const phone = await world.startRuntime({as: deputy});
+  await phone.services.cache.flush();
+  expect(JSON.stringify(phone.disk)).toContain(employee.email);
+
+  await manager.api.patch(`/people/${deputy.id}`, {role: 'employee'});
+
+  await eventually(() =>
+    expect(selectMe(phone.store.getState()).role).toBe('employee'),
+  );
+  await phone.services.cache.flush();
+  expect(rowsOf(phone, 'entries')).toEqual([]);
+  expect(JSON.stringify(phone.disk)).not.toContain(employee.email);
+});
