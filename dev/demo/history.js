@@ -1,0 +1,80 @@
+import {addDays} from '@punchwell/rules/calendar';
+import {weekAfter, weekOf, workDateOf} from '@punchwell/rules/payRules';
+import {foundOrg, insertUser} from '../../server/access/accounts.js';
+import {query} from '../server/database.js';
+import {auditOf, entryRows} from './entryRows.js';
+import {MANAGER_NAME, ORG, SITES, STAFF} from './roster.js';
+import {createRandom, plannedShifts, punched} from './rota.js';
+
+const AUDITED_DAYS = 14;
+const NAMES = Object.values(STAFF).map(({name}) => name.split(' '));
+
+function nameOf(i) {
+  const pick = power =>
+    NAMES[Math.floor(i / NAMES.length ** power) % NAMES.length];
+  return `${pick(0)[0]} ${pick(2)[0][0]}. ${pick(1)[1]}`;
+}
+
+const rotaOf = i => ({
+  weekdays: [0, 1, 2, 3, 4].map(day => (day + i) % 7),
+  start: ['06:00', '09:00', '13:00'][i % 3],
+  hours: [8.5, 7, 8.5, 10, 6 + (i % 4)],
+});
+
+async function hireCrew(w, size, emailOf) {
+  const site = await w.insert('sites', {...SITES.loop, retired: false});
+  const users = [];
+  for (let i = 0; i < size; i += 1) {
+    const fields = {name: nameOf(i), email: emailOf(i), siteIds: [site.id]};
+    users.push(await insertUser(w, fields));
+  }
+  return {site, users};
+}
+
+/**
+ * Adds an organisation whose `people` each worked five shifts a week for the last `days`, and are
+ * all clocked out. Only the last weeks have audit rows. Needs PostgreSQL, which it fills in bulk.
+ * Gives `{org, manager, site, users}`.
+ */
+export async function seedHistory(ctx, {people, days}) {
+  const sql = (...statement) => query(ctx.settings.DATABASE_URL, ...statement);
+  const load = (table, rows) =>
+    sql(
+      `insert into "${table}" select * from json_populate_recordset(null::"${table}", $1)`,
+      [JSON.stringify(rows)],
+    );
+
+  const number = (await ctx.store.count('orgs', {})) + 1;
+  const emailOf = who => `crew${number}.${who}@example.com`;
+  const {org, manager} = await foundOrg(ctx, ORG, {
+    name: MANAGER_NAME,
+    email: emailOf('manager'),
+  });
+  const {site, users} = await ctx.write(org.id, w =>
+    hireCrew(w, people, emailOf),
+  );
+
+  const now = ctx.clock.now();
+  const today = workDateOf(org, now);
+  const yesterday = addDays(today, -1);
+  const random = createRandom();
+  let week = weekOf(org, addDays(today, -days));
+  for (; week.from < today; week = weekAfter(org, week)) {
+    const range = {...week, ...(week.to > yesterday && {to: yesterday})};
+    const revision = await ctx.write(org.id, w => w.revision);
+    const entries = users.flatMap((user, i) =>
+      entryRows(
+        plannedShifts(rotaOf(i), range, org.timeZone).map(shift =>
+          punched(shift, now, random),
+        ),
+        {org, user, site, revision, now, random},
+      ),
+    );
+    await load('entries', entries);
+    if (week.to >= addDays(today, -AUDITED_DAYS)) {
+      await load('auditLog', entries.flatMap(auditOf));
+    }
+  }
+  await sql('analyze entries, "auditLog", users');
+  return {org, manager, site, users};
+}

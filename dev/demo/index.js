@@ -1,0 +1,137 @@
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  addDays,
+  addMs,
+  toInstant,
+} from '@punchwell/rules/calendar';
+import {weekOf, workDateOf} from '@punchwell/rules/payRules';
+import {foundOrg, insertUser} from '../../server/access/accounts.js';
+import {saveReference} from '../../server/faces/references.js';
+import {insertAll} from '../../server/record/audit.js';
+import {createWrite} from '../../server/write.js';
+import {fakePhoto} from '../face/fakeMatcher.js';
+import {samplePhoto} from '../face/samples.js';
+import {auditOf, entryRows} from './entryRows.js';
+import {emailOf} from './logins.js';
+import {AT_WORK_MIN, MANAGER_NAME, ORG, SITES, STAFF} from './roster.js';
+import {
+  createRandom,
+  plannedShifts,
+  punched,
+  roundTime,
+  shiftFrom,
+} from './rota.js';
+import {MISHAPS, tellStories} from './stories.js';
+
+export {LOGINS as DEMO_LOGINS} from './logins.js';
+
+const DAYS_BACK = 35;
+
+/** A shift placed around the present, so that the demo is lively at any hour. */
+function shiftAroundNow(key, now) {
+  if (key === 'employee')
+    return shiftFrom(roundTime(addMs(now, HOUR_MS), 30), 7.5);
+  const minutes = AT_WORK_MIN[key];
+  return minutes && shiftFrom(roundTime(addMs(now, -minutes * MINUTE_MS)), 8.5);
+}
+
+/** A person's shifts, from some weeks back to the end of next week. */
+function scheduleOf(key, org, now) {
+  const week = weekOf(org, workDateOf(org, now));
+  const range = {from: addDays(week.from, -DAYS_BACK), to: addDays(week.to, 7)};
+  const usual = plannedShifts(STAFF[key].rota, range, org.timeZone);
+  if (key === 'newcomer') return usual.filter(({start}) => start > now);
+
+  const present = shiftAroundNow(key, now);
+  if (!present) return usual;
+  const dateOf = ({start}) => workDateOf(org, start);
+  const others = usual.filter(shift => dateOf(shift) !== dateOf(present));
+  return [
+    ...others.filter(({end}) => end < addMs(present.start, -8 * HOUR_MS)),
+    present,
+    ...others.filter(({start}) => start > addMs(present.end, 8 * HOUR_MS)),
+  ];
+}
+
+async function hire(w, key, {sites, now, random}) {
+  const {name, rota, sites: siteKeys} = STAFF[key];
+  const org = await w.org();
+  const site = sites[siteKeys[0]];
+  const user = await insertUser(w, {
+    name,
+    email: emailOf(name),
+    siteIds: siteKeys.map(each => sites[each].id),
+  });
+
+  const schedule = scheduleOf(key, org, now);
+  const thisWeek = weekOf(org, workDateOf(org, now));
+  for (const shift of schedule) {
+    if (workDateOf(org, shift.end) < thisWeek.from) continue;
+    await w.insert('shifts', {
+      ...shift,
+      userId: user.id,
+      siteId: site.id,
+      note: rota.note,
+    });
+  }
+
+  const past = schedule
+    .filter(({start}) => start <= now)
+    .map(shift => punched(shift, now, random))
+    .map((shift, i, {length}) => ({
+      ...shift,
+      ...MISHAPS[key]?.[length - i]?.(shift),
+    }));
+  const entries = entryRows(
+    past.filter(shift => !shift.missed),
+    {org, user, site, revision: w.revision, now, random},
+  );
+  await insertAll(w.tx, 'entries', entries);
+  await insertAll(w.tx, 'auditLog', entries.flatMap(auditOf));
+  return {user, entries, missed: past.filter(shift => shift.missed)};
+}
+
+async function hireStaff(w, now) {
+  const sites = {};
+  for (const [key, site] of Object.entries(SITES)) {
+    sites[key] = await w.insert('sites', {...site, retired: false});
+  }
+  const staff = {};
+  const random = createRandom();
+  for (const key of Object.keys(STAFF)) {
+    staff[key] = await hire(w, key, {sites, now, random});
+  }
+  return staff;
+}
+
+async function enrol(ctx, user) {
+  const analyse = photo => ctx.faceMatcher.analyse(photo, {enrolling: true});
+  const face = await analyse(await samplePhoto('A1'));
+  // The fake matcher reads only photos of its own kind.
+  await saveReference(
+    ctx,
+    user,
+    face.problem ? await analyse(fakePhoto()) : face,
+  );
+}
+
+/** Fills an empty database with a diner's team and its hours up to now. Says whether it did. */
+export async function seedDemo(ctx) {
+  if (await ctx.store.get('orgs', {})) return false;
+  const now = ctx.clock.now();
+  const at = instant => {
+    const then = {...ctx, clock: {now: () => instant}};
+    return {...then, write: createWrite(then)};
+  };
+
+  const opening = at(toInstant(addDays(now, -DAYS_BACK - 9)));
+  const {org, manager} = await foundOrg(opening, ORG, {
+    name: MANAGER_NAME,
+    email: emailOf(MANAGER_NAME),
+  });
+  const staff = await opening.write(org.id, w => hireStaff(w, now));
+  await enrol(opening, staff.employee.user);
+  await tellStories({at, now, org, manager, staff});
+  return true;
+}
