@@ -127,7 +127,7 @@
     </aside>
 
     <template id="login">
-      <button><strong></strong> <span></span></button>
+      <button><strong></strong> <span></span> <small></small></button>
     </template>
   </body>
 </html>

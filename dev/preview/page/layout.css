@@ -189,7 +189,7 @@ small {
     z-index: 1;
     grid-area: phone;
     overflow: auto;
-    padding: 0 12px 16px;
+    padding: 12px;
     background: var(--page);
   }
 

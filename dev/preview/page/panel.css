@@ -31,13 +31,14 @@ fieldset label:has(:focus-visible) {
 
 #logins {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
   gap: 6px;
 }
 
 #logins button {
   display: grid;
-  align-content: start;
+  grid-template-columns: 96px 1fr auto;
+  align-items: baseline;
+  gap: 0 10px;
   padding: 8px 12px;
   text-align: left;
 }
@@ -53,6 +54,30 @@ fieldset label:has(:focus-visible) {
   font:
     12px Nunito-Regular,
     sans-serif;
+}
+
+#logins small {
+  color: var(--link);
+}
+
+@media (width < 940px) {
+  #logins button {
+    grid-auto-flow: dense;
+    grid-template-columns: 1fr auto;
+  }
+
+  #logins span {
+    grid-column: span 2;
+  }
+}
+
+#mail,
+#no-mail {
+  min-height: 40px;
+}
+
+#no-mail {
+  align-content: center;
 }
 
 #mail {
@@ -138,7 +163,7 @@ fieldset label:has(:checked) {
 .switches,
 .switches label {
   display: flex;
-  flex: 1;
+  flex: auto;
   align-items: center;
   gap: 10px;
   font-family: Nunito-SemiBold, sans-serif;

@@ -23,7 +23,7 @@ function loginButton(login) {
   const button = byId('login').content.firstElementChild.cloneNode(true);
   button.querySelector('strong').textContent = login.name;
   button.querySelector('span').textContent = login.label;
-  button.title = login.email;
+  button.querySelector('small').textContent = login.email;
   button.onclick = () => signInAs(login);
   return button;
 }
