@@ -35,7 +35,13 @@ export default function WeekStepper({
         onPress={() => onChange(addDays(from, -1))}
       />
       <Touchable
-        aria-label={`${range}. ${t('common.week.jump')}`}
+        aria-label={[
+          range,
+          current && t('common.week.current'),
+          t('common.week.jump'),
+        ]
+          .filter(Boolean)
+          .join('. ')}
         onPress={() => setJumping(true)}
         style={styles.middle}>
         <Text variant="strong" center>

@@ -1,19 +1,34 @@
+import {wallClock} from '@punchwell/rules/calendar';
 import moment from 'moment-timezone';
 import {useState} from 'react';
 import useFormField from '@hooks/useFormField';
+import useFormats from '@hooks/useFormats';
+import useNow from '@hooks/useNow';
 import SelectField from './SelectField';
 
-/** The zones that countries use today, which leaves out the old aliases, with `first` on top. */
+// A component, so that only the zones on screen have their rules unpacked.
+function ZoneDetail({zone, region}) {
+  const {clockTime} = useFormats();
+  const time = clockTime(wallClock(useNow(), zone).slice(11, 16));
+  return [...region, time].join(' · ');
+}
+
+/** The zones in use today, without their old aliases: `first`, its country's others, then the rest. */
 function zoneOptions(first) {
-  const inUse = moment.tz
+  const byCountry = moment.tz
     .countries()
-    .flatMap(country => moment.tz.zonesForCountry(country));
-  return [...new Set([first, ...inUse.sort(), 'UTC'])]
-    .filter(Boolean)
-    .map(zone => {
-      const [city, ...region] = zone.replace(/_/g, ' ').split('/').reverse();
-      return {value: zone, label: city, detail: region.join(', ')};
-    });
+    .map(country => moment.tz.zonesForCountry(country));
+  const near = byCountry.find(zones => zones.includes(first)) ?? [];
+  const zones = new Set([first, ...near, ...byCountry.flat().sort(), 'UTC']);
+  return [...zones].filter(Boolean).map(zone => {
+    const [city, ...region] = zone.replace(/_/g, ' ').split('/').reverse();
+    return {
+      value: zone,
+      label: city,
+      keywords: zone,
+      detail: <ZoneDetail zone={zone} region={region} />,
+    };
+  });
 }
 
 export default function TimeZoneField({name, onChange, ...props}) {

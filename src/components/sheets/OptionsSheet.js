@@ -72,7 +72,7 @@ function Options({
         data={search(
           options,
           query,
-          ({label, detail}) => `${label} ${detail ?? ''}`,
+          ({label, detail = '', keywords = detail}) => `${label} ${keywords}`,
         )}
         keyExtractor={option => String(option.value)}
         renderItem={renderOption}

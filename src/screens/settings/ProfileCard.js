@@ -12,9 +12,7 @@ export default function ProfileCard({me, onPress}) {
   const {t} = useTranslation();
   const org = useSelector(selectOrg);
   return (
-    <Card
-      onPress={onPress}
-      aria-label={`${t('settings.profile.title')}: ${me.name}`}>
+    <Card onPress={onPress} accessibilityHint={t('settings.profile.title')}>
       <Row gap="md">
         <Avatar user={me} size={56} />
         <View style={styles.texts}>

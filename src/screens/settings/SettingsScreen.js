@@ -48,8 +48,6 @@ export default function SettingsScreen({navigation}) {
           <ListRow
             icon="office-building-outline"
             label={t('settings.organisationSettings')}
-            aria-label={t('settings.organisationSettings')}
-            detail={t('settings.organisationDetail')}
             onPress={open(ROUTES.ORGANISATION_SETTINGS)}
           />
           <ListRow
