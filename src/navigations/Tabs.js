@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import TabBar from '@components/navigation/TabBar';
 import {ROUTES} from '@constants/routes';
+import useNow from '@hooks/useNow';
+import {selectReviewCount} from '@redux/reviewSelectors';
 import {selectIsManager} from '@redux/selectors';
 import {SCREENS} from './screens';
 
@@ -42,6 +44,9 @@ const renderTabBar = props => <TabBar {...props} />;
 export default function Tabs() {
   const {t} = useTranslation();
   const tabs = useSelector(selectIsManager) ? MANAGER_TABS : EMPLOYEE_TABS;
+  const now = useNow();
+  const toReview = useSelector(state => selectReviewCount(state, now));
+  const badges = {[ROUTES.TEAM_TIMESHEETS]: toReview};
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
@@ -52,7 +57,11 @@ export default function Tabs() {
             key={name}
             name={name}
             component={SCREENS[name]}
-            options={{title: t(`common.tabs.${label}`), tabBarIconName: icon}}
+            options={{
+              title: t(`common.tabs.${label}`),
+              tabBarIconName: icon,
+              tabBarBadge: badges[name],
+            }}
           />
         ))}
     </Tab.Navigator>

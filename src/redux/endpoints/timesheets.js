@@ -1,0 +1,111 @@
+import {serverApi} from '../serverApi';
+
+// A year for a large team, or rules restated over one, on a slow connection.
+const LONG_TIMEOUT_MS = 120000;
+
+export const {
+  useEntryStoryQuery,
+  useEditEntryMutation,
+  useAddEntryMutation,
+  useAcceptEntriesMutation,
+  useAskCorrectionMutation,
+  useDecideCorrectionMutation,
+  useWithdrawCorrectionMutation,
+  useAskSickDayMutation,
+  useDecideSickDayMutation,
+  useWithdrawSickDayMutation,
+  useCancelSickDayMutation,
+  useOutstandingQuery,
+  useDownloadCsvMutation,
+  usePastExportsQuery,
+  usePastExportQuery,
+  useSettleExportMutation,
+  useRulesStartQuery,
+  usePreviewRulesMutation,
+  useSaveOrgMutation,
+} = serverApi.enhanceEndpoints({addTagTypes: ['exports']}).injectEndpoints({
+  endpoints(build) {
+    const write = (stores, method, pathOf, options) =>
+      build.mutation({
+        query: ({id, ...body}) => ({
+          method,
+          path: pathOf(id),
+          body,
+          ...options,
+        }),
+        extraOptions: {stores},
+      });
+    const slow = {timeoutMs: LONG_TIMEOUT_MS};
+    const preview = body => ({
+      method: 'POST',
+      path: '/org/preview',
+      body,
+      ...slow,
+    });
+
+    return {
+      // `revision` isn't sent: a new one makes the history load again.
+      entryStory: build.query({query: ({id}) => ({path: `/entries/${id}`})}),
+      editEntry: write('entries', 'PATCH', id => `/entries/${id}`),
+      addEntry: write('entries', 'POST', id => `/people/${id}/entries`),
+      acceptEntries: write('entries', 'POST', () => '/entries/accept', slow),
+
+      askCorrection: write('corrections', 'POST', () => '/corrections'),
+      decideCorrection: write(
+        'corrections',
+        'PATCH',
+        id => `/corrections/${id}`,
+      ),
+      withdrawCorrection: write(
+        'corrections',
+        'POST',
+        id => `/corrections/${id}/withdraw`,
+      ),
+
+      askSickDay: write('sickDays', 'POST', () => '/sick-days'),
+      decideSickDay: write('sickDays', 'PATCH', id => `/sick-days/${id}`),
+      withdrawSickDay: write(
+        'sickDays',
+        'POST',
+        id => `/sick-days/${id}/withdraw`,
+      ),
+      cancelSickDay: write('sickDays', 'POST', id => `/sick-days/${id}/cancel`),
+
+      outstanding: build.query({
+        query: params => ({path: '/timesheets/outstanding', params}),
+      }),
+      downloadCsv: build.mutation({
+        query: params => ({
+          path: '/timesheets.csv',
+          params,
+          text: true,
+          ...slow,
+        }),
+        // Reading an answer as text may drop the byte order mark that Excel needs.
+        transformResponse: text => text.replace(/^\ufeff?/, '\ufeff'),
+        invalidatesTags: ['exports'],
+      }),
+      pastExports: build.query({
+        query: () => ({path: '/exports'}),
+        transformResponse: ({exports}) => exports,
+        providesTags: ['exports'],
+      }),
+      pastExport: build.query({
+        query: id => ({path: `/exports/${id}`}),
+        providesTags: ['exports'],
+      }),
+      settleExport: build.mutation({
+        query: ({id, asOf}) => ({
+          method: 'POST',
+          path: `/exports/${id}/settle`,
+          body: {asOf},
+        }),
+        invalidatesTags: ['exports'],
+      }),
+
+      rulesStart: build.query({query: () => preview({})}),
+      previewRules: build.mutation({query: preview}),
+      saveOrg: write('orgs', 'PATCH', () => '/org', slow),
+    };
+  },
+});

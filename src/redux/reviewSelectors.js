@@ -1,0 +1,71 @@
+import {needsClockOut} from '@punchwell/rules/corrections';
+import {FLAGS, withTimeFlags} from '@punchwell/rules/flags';
+import {byClockIn} from '@punchwell/rules/overtime';
+import {createSelector} from '@reduxjs/toolkit';
+import {
+  entryOfRequest,
+  isPending,
+  isSickDay,
+  selectEntryList,
+  selectRequestList,
+} from './timesheetSelectors';
+
+/** Whether a manager has yet to settle an entry that has passed through `withTimeFlags`. */
+export const awaitsReview = entry =>
+  entry.openFlags.length > 0 || entry.standing === 'held';
+
+const gravity = entry => FLAGS.indexOf(entry.openFlags[0]);
+
+function requestItem(request, entries, now) {
+  const stored = entryOfRequest(request, entries);
+  const entry = stored && withTimeFlags(stored, now);
+  return {
+    id: request.id,
+    edition: [request.id, request.revision, entry?.openFlags].join(),
+    group: isSickDay(request) ? 'sickDays' : 'corrections',
+    userId: request.userId,
+    workDate: request.workDate,
+    request,
+    entry,
+    acceptable: !(
+      request.kind === 'clock_in' && needsClockOut(request, entries, now)
+    ),
+  };
+}
+
+function entryItem(entry) {
+  const isHeld = entry.standing === 'held';
+  const isForgotten = !entry.clockOut && entry.openFlags.includes('over_16h');
+  return {
+    id: entry.id,
+    edition: [entry.id, entry.version, entry.openFlags].join(),
+    group: entry.openFlags[0] === 'sent_late' && !isHeld ? 'late' : 'flagged',
+    userId: entry.userId,
+    workDate: entry.workDate,
+    entry,
+    acceptable: !isHeld && !isForgotten,
+  };
+}
+
+/**
+ * All that waits for a manager at `now`. An entry that a request is about is listed once, with
+ * the request. `edition` changes whenever the item does, and `acceptable` says that it can be
+ * accepted along with others, with no further question.
+ */
+export const selectReviewItems = createSelector(
+  [selectEntryList, selectRequestList, (state, now) => now],
+  (entries, requests, now) => {
+    const asked = requests
+      .filter(isPending)
+      .map(request => requestItem(request, entries, now));
+    const covered = new Set(asked.map(({entry}) => entry?.id));
+    const flagged = entries
+      .map(entry => withTimeFlags(entry, now))
+      .filter(entry => awaitsReview(entry) && !covered.has(entry.id))
+      .sort((a, b) => gravity(a) - gravity(b) || byClockIn(a, b));
+    return [...asked, ...flagged.map(entryItem)];
+  },
+);
+
+export const selectReviewCount = (state, now) =>
+  selectReviewItems(state, now).length;

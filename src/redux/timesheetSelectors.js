@@ -1,0 +1,81 @@
+import {shiftToExtend} from '@punchwell/rules/corrections';
+import {overlaps} from '@punchwell/rules/entryChecks';
+import {workDateOf} from '@punchwell/rules/payRules';
+import {groupByPerson} from '@punchwell/rules/totals';
+import {createSelector} from '@reduxjs/toolkit';
+import {selectMyEntries} from './punchSelectors';
+import {selectOrg, selectUserId} from './selectors';
+
+export const SICK_DAY = 'sick_day';
+
+const NONE = [];
+
+const listOf = kind =>
+  createSelector([state => state.records[kind]], Object.values);
+
+export const selectEntryList = listOf('entries');
+
+/** Corrections and sick days alike, oldest date first. Each has a `kind` and a `workDate`. */
+export const selectRequestList = createSelector(
+  [listOf('corrections'), listOf('sickDays')],
+  (corrections, sickDays) => {
+    const place = ({workDate, createdAt, id}) => workDate + createdAt + id;
+    return [
+      ...corrections,
+      ...sickDays.map(day => ({...day, kind: SICK_DAY, workDate: day.date})),
+    ].sort((a, b) => (place(a) < place(b) ? -1 : 1));
+  },
+);
+
+export const isSickDay = ({kind}) => kind === SICK_DAY;
+
+export const isPending = ({status}) => status === 'pending';
+
+export const datedWithin =
+  ({from, to}) =>
+  ({workDate}) =>
+    from <= workDate && workDate <= to;
+
+function perPerson(selectList) {
+  const selectGroups = createSelector([selectList], groupByPerson);
+  return (state, userId) => selectGroups(state).get(userId) ?? NONE;
+}
+
+const selectSyncedEntriesOf = perPerson(selectEntryList);
+const selectShiftsOf = perPerson(listOf('shifts'));
+
+export const selectRequestsOf = perPerson(selectRequestList);
+
+/** A person's entries. My own include the punches that wait on this phone. */
+export const selectEntriesOf = (state, userId) =>
+  userId === selectUserId(state)
+    ? selectMyEntries(state)
+    : selectSyncedEntriesOf(state, userId);
+
+/** Until the server has seen an entry, its id is its clock-in's `clientId`. */
+export const selectEntry = (state, id) =>
+  selectMyEntries(state).find(
+    entry => entry.id === id || (id && entry.clientId === id),
+  ) ?? state.records.entries[id];
+
+/** The entry that approving a request would change, if there is one. */
+export const entryOfRequest = (request, entries) =>
+  request.kind === 'clock_in' && isPending(request)
+    ? shiftToExtend(request, entries)
+    : request.entryId && entries.find(({id}) => id === request.entryId);
+
+/** The counted entry that keeps a held one from counting. */
+export const selectEntryInTheWay = (state, entry) =>
+  entry.standing === 'held'
+    ? selectEntriesOf(state, entry.userId).find(
+        other => other.standing === 'counted' && overlaps(other, entry),
+      )
+    : undefined;
+
+/** The shift that a person was scheduled for on a date, unless there were none or several. */
+export function selectScheduledShift(state, userId, date) {
+  const shifts = selectShiftsOf(state, userId).filter(
+    ({start}) => workDateOf(selectOrg(state), start) === date,
+  );
+  return shifts.length === 1 ? shifts[0] : undefined;
+}
