@@ -36,7 +36,8 @@ export const createLog = (level, destination) =>
       hooks: {
         // Fastify and pino both fall back on an error's message as the line's text.
         logMethod([fields, text, ...rest], write) {
-          const isOwn = !fields?.err || (text && text !== fields.err.message);
+          const error = fields instanceof Error ? fields : fields?.err;
+          const isOwn = !error || (text && text !== error.message);
           write.call(this, fields, isOwn ? text : 'Unexpected error', ...rest);
         },
       },

@@ -30,6 +30,11 @@ export function createEvents(ctx, {httpServer, socketAdapter, isSecure}) {
   const dropListeners = [];
   let lastCheck = Promise.resolve();
 
+  const upgraded = new Set();
+  httpServer.on('upgrade', (request, connection) => {
+    upgraded.add(connection.once('close', () => upgraded.delete(connection)));
+  });
+
   const localSockets = () => [...io.sockets.sockets.values()];
 
   // One at a time, so that an older reading never undoes a newer one.
@@ -100,7 +105,11 @@ export function createEvents(ctx, {httpServer, socketAdapter, isSecure}) {
     onSocketDrop: listener => void dropListeners.push(listener),
 
     /** Cuts every connection in a way that makes phones reconnect by themselves. */
-    dropConnections: () => void io.engine.close(),
+    dropConnections() {
+      io.engine.close();
+      // A suspended phone would never answer the closing handshake.
+      upgraded.forEach(connection => connection.destroy());
+    },
 
     close: () => io.sockets.adapter.close(),
   };

@@ -1,0 +1,124 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {after, before} from 'node:test';
+import {fileURLToPath} from 'node:url';
+import {createTestDatabase, query} from '../../../dev/server/database.js';
+import {waitForCode} from '../../../dev/world/mailbox.js';
+import {ok} from '../support/assertions.js';
+import {newEmail} from '../support/builders.js';
+import {createClient} from '../support/client.js';
+import {startSmtp} from './smtp.js';
+
+const MAIN = fileURLToPath(new URL('../../main.js', import.meta.url));
+
+export const VIA_PROXY = {'x-forwarded-proto': 'https'};
+
+function launch(cwd, env) {
+  const child = spawn(process.execPath, [MAIN], {cwd, env});
+  const server = {
+    output: '',
+    exited: once(child, 'close').then(([code]) => code),
+    stop(signal) {
+      child.kill(signal);
+      return server.exited;
+    },
+  };
+  const listening = new Promise(resolve => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', chunk => {
+        server.output += chunk;
+        server.url ??= server.output.match(/listening at ([^"]+)"/)?.[1];
+        if (server.url) resolve();
+      });
+    }
+  });
+  return Object.assign(server, {
+    settled: Promise.race([listening, server.exited]),
+  });
+}
+
+/** What an operator provides (a database, SMTP and a folder), to run the production entry on. */
+export function useDeployment() {
+  const launched = [];
+  let database;
+
+  const deployment = {
+    sql: (sql, values) => query(database.url, sql, values),
+
+    /** Resolves once the process listens, at `url`, or has given up. */
+    async run(settings) {
+      const server = launch(deployment.folder, {
+        ...deployment.env,
+        ...settings,
+      });
+      launched.push(server);
+      await server.settled;
+      return server;
+    },
+
+    async start(settings) {
+      const server = await deployment.run(settings);
+      if (!server.url) throw new Error(server.output);
+      return server;
+    },
+  };
+
+  before(async () => {
+    database = await createTestDatabase();
+    const folder = await mkdtemp(join(tmpdir(), 'punchwell-'));
+    const smtp = await startSmtp();
+    const env = {
+      DATABASE_URL: database.url,
+      SMTP_URL: smtp.url,
+      MAIL_FROM: 'Punchwell <clock@example.com>',
+      PUBLIC_URL: 'https://clock.example.com',
+      DATA_KEY: 'ab'.repeat(32),
+      FILES_DIR: join(folder, 'files'),
+      HOST: '127.0.0.1',
+      PORT: 0,
+      TRUST_PROXY: '127.0.0.1',
+      FACE_PROCESSES: 1,
+      DATABASE_CONNECTIONS: 4,
+    };
+    Object.assign(deployment, {folder, smtp, env});
+  });
+
+  after(async () => {
+    await Promise.all(launched.map(server => server.stop('SIGKILL')));
+    await deployment.smtp.stop();
+    await rm(deployment.folder, {recursive: true});
+    await database.drop();
+  });
+  return deployment;
+}
+
+/** An organisation made through the API and the mailbox, as its people would. */
+export async function signUpTeam({smtp}, url) {
+  const anonymous = createClient(url, null, VIA_PROXY);
+
+  async function verify(email) {
+    const code = await waitForCode(smtp.received, email);
+    const answer = await ok(anonymous.post('/auth/code/verify', {email, code}));
+    return {...answer.user, ...createClient(url, answer.token, VIA_PROXY)};
+  }
+
+  const founder = {managerName: 'Maya Okafor', email: newEmail()};
+  const org = {name: 'Juniper Kitchen', timeZone: 'UTC'};
+  await ok(anonymous.post('/orgs', {...org, ...founder}));
+  const manager = await verify(founder.email);
+  const place = {name: 'Main Street', lat: 40, lng: -75, radiusM: 100};
+  const site = await ok(manager.post('/sites', place));
+
+  async function addPerson(fields) {
+    const email = newEmail();
+    const person = {name: 'Sam Rivera', email, siteIds: [site.id], ...fields};
+    await ok(manager.post('/people', person));
+    await ok(anonymous.post('/auth/code/request', {email}));
+    return verify(email);
+  }
+
+  return {anonymous, manager, site, addPerson};
+}

@@ -1,0 +1,149 @@
+import assert from 'node:assert/strict';
+import {after, before, describe, test} from 'node:test';
+import {createTestDatabase, query} from '../../../dev/server/database.js';
+import {createMemoryStore} from '../../../dev/server/memoryStore.js';
+import {createLog} from '../../log.js';
+import {createPostgresStore} from '../../store/postgresStore.js';
+
+async function openPostgres() {
+  const {url, drop} = await createTestDatabase();
+  await query(
+    url,
+    `create table things (id text primary key, n bigint, at timestamptz, day date, data jsonb, bytes bytea);
+     alter database ${new URL(url).pathname.slice(1)} set timezone = 'Europe/Berlin'`,
+  );
+  const log = createLog('silent');
+  const store = createPostgresStore({url, connections: 4, log});
+  await Promise.all([store.migrate(), store.migrate()]);
+  return {...store, close: () => store.close().then(drop)};
+}
+
+const BLANK = {n: null, at: null, day: null, data: null, bytes: null};
+const THINGS = [
+  {...BLANK, id: 'a', n: 2, day: '2027-03-01'},
+  {...BLANK, id: 'b', n: 1, day: '2027-03-02'},
+  {...BLANK, id: 'c', day: '2027-03-02'},
+];
+
+const STORES = {PostgreSQL: openPostgres, 'in-memory': createMemoryStore};
+
+for (const [name, open] of Object.entries(STORES)) {
+  describe(`the ${name} store`, () => {
+    let store;
+    before(async () => (store = await open()));
+    after(() => store.close());
+
+    const check = (title, body) =>
+      test(title, async () => {
+        await store.remove('things', {});
+        await store.insert('things', THINGS);
+        await body();
+      });
+
+    const ids = async (where, options = {orderBy: ['id']}) =>
+      (await store.list('things', where, options)).map(({id}) => id).join('');
+
+    check('gives back each type as it was given', async () => {
+      const row = {
+        id: "'; ? :x",
+        n: 2 ** 40,
+        at: '2027-03-27T23:30:00.123Z',
+        day: '2027-03-28',
+        data: [{start: 'x', end: null}],
+        bytes: Buffer.from([0, 255]),
+      };
+      assert.deepEqual(await store.insert('things', row), row);
+      assert.deepEqual(await store.get('things', {id: row.id}), row);
+      assert.equal(await store.get('things', {id: 'none'}), null);
+      assert.deepEqual(await store.insert('things', []), []);
+    });
+
+    check('filters', async () => {
+      const cases = [
+        [{}, 'abc'],
+        [[], ''],
+        [{n: null}, 'c'],
+        [{n: {not: null}}, 'ab'],
+        [{n: {not: 1}}, 'ac'],
+        [{n: {not: [1, 2]}}, 'c'],
+        [{n: {lt: 2}}, 'b'],
+        [{id: ['a', 'c']}, 'ac'],
+        [{id: []}, ''],
+        [{day: {gt: '2027-03-01', lte: '2027-03-02'}, n: {gte: 1}}, 'b'],
+        [[{id: 'a', n: 1}, {n: null}], 'c'],
+        [[{id: 'a'}, {}], 'abc'],
+      ];
+      for (const [where, expected] of cases) {
+        assert.equal(await ids(where), expected, JSON.stringify(where));
+        assert.equal(await store.count('things', where), expected.length);
+      }
+      await assert.rejects(store.remove('things', {id: undefined}));
+    });
+
+    check('orders, pages and picks columns', async () => {
+      assert.equal(await ids({}, {orderBy: ['n']}), 'bac');
+      assert.equal(await ids({}, {orderBy: ['-day', 'id']}), 'bca');
+      const page = {orderBy: ['id'], offset: 1, limit: 1, columns: ['n']};
+      assert.deepEqual(await store.list('things', {}, page), [{n: 1}]);
+    });
+
+    check('answers a change with the rows that it touched', async () => {
+      const [a, b] = THINGS;
+      const changes = {data: [], n: undefined};
+      assert.deepEqual(await store.update('things', {id: 'a'}, changes), [
+        {...a, data: []},
+      ]);
+      assert.deepEqual(await store.increment('things', {n: 1}, 'n', -1), [
+        {...b, n: 0},
+      ]);
+      assert.deepEqual(await store.upsert('things', {id: 'b', n: 1}), b);
+      assert.deepEqual(await store.remove('things', {id: 'b'}), [b]);
+      assert.deepEqual(await store.upsert('things', b), b);
+    });
+
+    check(
+      'hides a transaction until it commits, and undoes one that fails',
+      async () => {
+        const failure = new Error('Undone');
+        const failing = store.transaction(async tx => {
+          await tx.remove('things', {id: 'a'});
+          assert.equal(await tx.count('things'), 2);
+          assert.equal(await ids(), 'abc');
+          throw failure;
+        });
+        await assert.rejects(failing, failure);
+        assert.equal(await ids(), 'abc');
+      },
+    );
+
+    check('lets those who lock a row take turns', async () => {
+      const addOne = async tx => {
+        const {n} = await tx.lock('things', {id: 'a'});
+        await tx.update('things', {id: 'a'}, {n: n + 1});
+      };
+      await Promise.all(
+        Array.from({length: 8}, () => store.transaction(addOne)),
+      );
+      assert.equal(await ids({n: 10}), 'a');
+    });
+
+    check('keeps a snapshot still', () =>
+      store.snapshot(async tx => {
+        assert.equal(await tx.count('things'), 3);
+        await store.remove('things', {});
+        assert.equal(await tx.count('things'), 3);
+      }),
+    );
+
+    check('counts hits within a window', async () => {
+      const at = minute => `2027-03-01T09:0${minute}:00.000Z`;
+      const counts = [];
+      for (const minute of [0, 1, 2]) {
+        const hit = {key: 'k', now: at(minute), resetAt: at(minute + 2)};
+        const {hits, resetAt} = await store.countHit(hit);
+        counts.push(`${hits} until ${resetAt[15]}`);
+      }
+      assert.deepEqual(counts, ['1 until 2', '2 until 2', '1 until 4']);
+    });
+  });
+}
