@@ -114,15 +114,15 @@ export function tappedBy(instant, {at, sentAt}, now) {
 
 /** A closed entry as it stood at `at`, had nobody closed it. */
 function reopenedAt(entry, at) {
-  const breaks = entry.breaks
-    .filter(({start}) => start < at)
-    .map(each =>
-      each.end > at || each.end === entry.clockOut
-        ? {...each, end: null}
-        : each,
-    );
-  const state = breaks.some(({end}) => !end) ? 'onBreak' : 'open';
-  return {...entry, clockOut: null, breaks, state};
+  const begun = entry.breaks.filter(({start}) => start < at);
+  const last = begun[begun.length - 1];
+  const wasOnBreak = last && (last.end > at || last.end === entry.clockOut);
+  return {
+    ...entry,
+    clockOut: null,
+    state: wasOnBreak ? 'onBreak' : 'open',
+    breaks: wasOnBreak ? [...begun.slice(0, -1), {...last, end: null}] : begun,
+  };
 }
 
 /**

@@ -81,7 +81,8 @@ export const selectFirstTryAt = state =>
 /** When the face lock ends by this phone's clock, or null if there is none at `now`. */
 export function selectLockedUntil(state, now) {
   const {lock} = state.punches.notes;
-  const synced = selectMe(state)?.lockedUntil;
+  const {faceCheck, lockedUntil: synced} = selectMe(state) ?? {};
+  if (!faceCheck) return null;
   const until = lock && !(synced > lock.serverUntil) ? lock.until : synced;
   const leftMs = until ? msBetween(toInstant(now), until) : 0;
   // More than a whole lock to go means that this clock is wrong, and the server decides.

@@ -37,8 +37,7 @@ export function createClockIn({store, device, outbox, queue, taps, now}) {
   function checkPerson() {
     const state = store.getState();
     const lockedUntil = selectLockedUntil(state, now());
-    if (lockedUntil && selectMe(state).faceCheck)
-      throw lockRefusal(lockedUntil, now());
+    if (lockedUntil) throw lockRefusal(lockedUntil, now());
     if (selectNeedsEnrolment(state)) throw new Refusal('face_not_enrolled');
     if (selectMySites(state).length === 0) throw new Refusal('no_site');
   }
@@ -92,7 +91,9 @@ export function createClockIn({store, device, outbox, queue, taps, now}) {
       refusal,
       note: note.trim().slice(0, LIMITS.note.max),
     });
-    await (selectOffline(store.getState()) ? queue.wake() : queue.send());
+    const isQuick =
+      !selectOffline(store.getState()) && outbox.items().length === 1;
+    await (isQuick ? queue.send() : queue.wake());
 
     const {status = SENT, error} = outbox.find(clientId) ?? {};
     if (status === REFUSED) {

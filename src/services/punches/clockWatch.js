@@ -11,9 +11,7 @@ export function createClockWatch({device: {clock}, outbox}) {
       const bootedAt = Math.round(clock.now() - clock.uptime());
       if (outbox.notes().bootedAt - bootedAt > SKEW_LIMIT_MS) {
         // It may have been running ahead when these were tapped.
-        for (const {clientId} of outbox.items()) {
-          outbox.update(clientId, {clockChanged: true});
-        }
+        outbox.updateEach(() => true, {clockChanged: true});
         outbox.note({clockChanged: true});
       }
       outbox.note({bootedAt});

@@ -55,6 +55,14 @@ export function createCourier({store, device, services, request, outbox, now}) {
   const delivered = new Set();
   const stamp = queued => (queued ? {queued, sentAt: now()} : null);
 
+  // A Wi-Fi portal or proxy can answer 200 for a request that it never passed on.
+  async function post(call, expectedField) {
+    const answer = await request({method: 'POST', ...call});
+    if (!answer?.[expectedField])
+      throw new Error('The answer is not the server’s');
+    return answer;
+  }
+
   /** Answers with the face check's result, or null if the photo is lost or unreadable. */
   async function sendSelfie({clientId, at}, {queued}) {
     const fields = {clientId, ...(queued && {at, ...stamp(queued)})};
@@ -64,8 +72,7 @@ export function createCourier({store, device, services, request, outbox, now}) {
       .catch(() => null);
     const timeoutMs = queued ? QUEUED_UPLOAD_MS : undefined;
     const result =
-      form &&
-      (await request({method: 'POST', path: '/selfie', form, timeoutMs}));
+      form && (await post({path: '/selfie', form, timeoutMs}, 'faceResult'));
     await outbox.update(clientId, {selfie: false});
     return result;
   }
@@ -73,12 +80,7 @@ export function createCourier({store, device, services, request, outbox, now}) {
   /** Stores what the server answered. The punch leaves the disk only once that is on it. */
   async function sendPunch(item, {queued}) {
     const {clientId, kind} = item;
-    const record = await request({
-      method: 'POST',
-      ...callFor(item, stamp(queued)),
-    });
-    // A Wi-Fi portal or proxy can answer 200 for a request that it never passed on.
-    if (!record?.id) throw new Error('The answer holds no record');
+    const record = await post(callFor(item, stamp(queued)), 'id');
     delivered.add(clientId);
     store.dispatch(
       recordsReceived({

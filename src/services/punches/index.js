@@ -30,16 +30,8 @@ async function assemble(runtime, userId) {
   return parts;
 }
 
-const updateEach = (outbox, isWanted, changes) =>
-  Promise.all(
-    outbox
-      .items()
-      .filter(isWanted)
-      .map(({clientId}) => outbox.update(clientId, changes)),
-  );
-
 async function sendNow({store, outbox, queue}) {
-  await updateEach(outbox, item => item.status === REFUSED, {
+  await outbox.updateEach(item => item.status === REFUSED, {
     status: WAITING,
     error: null,
   });
@@ -90,7 +82,7 @@ export function createPunchService(runtime) {
     }),
 
     eraseSelfies: signedIn(async ({outbox, device}) => {
-      await updateEach(outbox, item => item.selfie, {selfie: false});
+      await outbox.updateEach(item => item.selfie, {selfie: false});
       await device.photos.clearCache();
     }),
 
@@ -98,7 +90,7 @@ export function createPunchService(runtime) {
       outbox.note({
         locationErasures: (outbox.notes().locationErasures ?? 0) + 1,
       });
-      await updateEach(outbox, item => item.fix, {fix: null, distanceM: null});
+      await outbox.updateEach(item => item.fix, {fix: null, distanceM: null});
     }),
 
     async start(userId) {

@@ -39,6 +39,18 @@ export async function openOutbox({store, device}, userId) {
 
   const find = clientId => held.items.find(item => item.clientId === clientId);
 
+  async function update(clientId, changes) {
+    const before = find(clientId);
+    if (!before) return;
+    const item = {...before, ...changes};
+    const items = held.items.map(each => (each === before ? item : each));
+    await change({items}, async () => {
+      if (before.selfie && !item.selfie)
+        await disk.removeSelfie(clientId).catch(() => {});
+      await disk.writeItem(item);
+    });
+  }
+
   show(held);
   return {
     isOpen: () => isOpen,
@@ -59,17 +71,11 @@ export async function openOutbox({store, device}, userId) {
         show({items: [...held.items, item]});
       }),
 
-    async update(clientId, changes) {
-      const before = find(clientId);
-      if (!before) return;
-      const item = {...before, ...changes};
-      const items = held.items.map(each => (each === before ? item : each));
-      await change({items}, async () => {
-        if (before.selfie && !item.selfie)
-          await disk.removeSelfie(clientId).catch(() => {});
-        await disk.writeItem(item);
-      });
-    },
+    update,
+    updateEach: (isWanted, changes) =>
+      Promise.all(
+        held.items.filter(isWanted).map(item => update(item.clientId, changes)),
+      ),
 
     remove(clientId) {
       const items = held.items.filter(item => item.clientId !== clientId);

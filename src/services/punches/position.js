@@ -1,7 +1,8 @@
 import {REFUSALS, Refusal} from '@punchwell/rules/refusal';
 
 const FIX_TIMEOUT_MS = 12000;
-const MAX_AGE_MS = 30000;
+// Earlier is a remembered position. Later, the app was put away and may have woken anywhere.
+const FRESH_WITHIN_MS = 30000;
 
 const PERMISSION_REFUSALS = {
   approximate: 'location_approximate',
@@ -16,7 +17,7 @@ export async function allowLocation(device) {
   }
 }
 
-/** Where the phone is now, as `{lat, lng, accuracyM, mocked}`. Never a remembered position. */
+/** Where the phone is now, as `{lat, lng, accuracyM, mocked}`. */
 export async function freshFix(device) {
   const askedAt = device.clock.now();
   const {lat, lng, accuracyM, mocked, at} = await device.location
@@ -24,6 +25,7 @@ export async function freshFix(device) {
     .catch(({code}) => {
       throw new Refusal(code in REFUSALS ? code : 'location_timeout');
     });
-  if (askedAt - at > MAX_AGE_MS) throw new Refusal('location_timeout');
+  if (Math.abs(at - askedAt) > FRESH_WITHIN_MS)
+    throw new Refusal('location_timeout');
   return {lat, lng, accuracyM, mocked};
 }

@@ -50,6 +50,15 @@ export function createQueue({store, outbox, courier}) {
     }
   }
 
+  /** A clock-in takes the rest of its shift with it, so that they can be sent together later. */
+  function setAside({clientId}, error) {
+    const isAffected = item => [item.clientId, item.entryId].includes(clientId);
+    return outbox.updateEach(isAffected, {
+      status: REFUSED,
+      error: plainError(error),
+    });
+  }
+
   /** Says whether the rest of its shift may follow. Rejects if the whole queue should wait. */
   async function sendWaiting(item) {
     const {clientId} = item;
@@ -63,10 +72,7 @@ export function createQueue({store, outbox, courier}) {
         if (isStuck) return false;
         throw error;
       }
-      await outbox.update(clientId, {
-        status: REFUSED,
-        error: plainError(error),
-      });
+      await setAside(item, error);
     }
     return true;
   }

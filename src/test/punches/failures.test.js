@@ -1,0 +1,118 @@
+import {selectFailedPunch} from '@redux/punchSelectors';
+import {eventually, setUpWorld, useFakeTimers} from '../support/world';
+import {
+  afterArriving,
+  refusedWith,
+  serverFault,
+  startShiftPhone,
+} from './support';
+
+const world = setUpWorld();
+
+async function failedClockOut() {
+  const started = await startShiftPhone(world);
+  const {phone} = started;
+  await phone.clockIn();
+  await world.advance({hours: 4});
+  phone.fail('/clock-out', serverFault);
+  expect(await phone.punches().clockOut()).toMatchObject({
+    status: 'failed',
+    error: {code: 'server_error'},
+  });
+  phone.intercept(null);
+  return {...started, failed: phone.select(selectFailedPunch)};
+}
+
+test('a server fault keeps the state, and "Save and send later" keeps the time across a restart', async () => {
+  const {phone, rows, failed} = await failedClockOut();
+  await world.advance({minutes: 10});
+  await phone.restart();
+  expect(phone.state()).toBe('open');
+  await refusedWith(phone.punches().startBreak(), 'punch_undecided');
+  await refusedWith(phone.punches().clockOut(), 'punch_undecided');
+
+  await phone.punches().saveForLater();
+  expect(phone.state()).toBe('out');
+  await phone.emptied();
+  expect(await rows('entries')).toMatchObject([{clockOut: failed.at}]);
+});
+
+test.each([
+  [5, false],
+  [3600, true],
+])(
+  'trying again after %i seconds is the same punch (queued: %s)',
+  async (seconds, queued) => {
+    const {phone, rows, failed} = await failedClockOut();
+    await world.advance({seconds});
+    await phone.punches().tryAgain();
+    await phone.emptied();
+    expect(await rows('punches')).toMatchObject([
+      {},
+      {clientId: failed.clientId, queued},
+    ]);
+    expect(await rows('entries')).toMatchObject([{workedMin: 240}]);
+  },
+);
+
+test('a discarded punch is never sent', async () => {
+  const {phone, rows, failed} = await failedClockOut();
+  await phone.punches().discard(failed.clientId);
+  await phone.restart();
+  await phone.punches().sendNow();
+  expect([phone.state(), await phone.stored()]).toEqual(['open', []]);
+  expect(await rows('punches')).toHaveLength(1);
+});
+
+test('a request that timed out but did arrive settles by itself, and is not doubled', async () => {
+  useFakeTimers();
+  const {phone, rows} = await startShiftPhone(world);
+  const hang = ({signal}) =>
+    new Promise((resolve, reject) => {
+      phone.intercept(null);
+      signal.addEventListener('abort', reject);
+      jest.advanceTimersByTime(10000);
+    });
+  phone.fail('/entries', afterArriving(hang));
+  expect(await phone.clockIn()).toMatchObject({
+    status: expect.stringMatching(/failed|waiting/),
+  });
+  await phone.emptied();
+  expect(phone.state()).toBe('open');
+  expect(await rows('punches')).toMatchObject([{queued: false}]);
+});
+
+test('ten seconds without an answer is a failure, and the selfie is kept for later', async () => {
+  useFakeTimers();
+  const {phone, rows} = await startShiftPhone(world);
+  phone.fail(
+    '/selfie',
+    ({signal}) =>
+      new Promise((resolve, reject) =>
+        signal.addEventListener('abort', reject),
+      ),
+  );
+  const tap = phone.clockIn();
+  await eventually(() => expect(phone.requests).toContain('POST /selfie'));
+  await jest.advanceTimersByTimeAsync(10000);
+  expect(await tap).toMatchObject({status: 'failed', error: {code: 'timeout'}});
+  expect(phone.state()).toBe('out');
+
+  phone.intercept(null);
+  const {entry} = await phone.punches().saveForLater();
+  await phone.emptied();
+  expect(await rows('entries')).toMatchObject([
+    {clockIn: entry.clockIn, faceResult: 'pass'},
+  ]);
+});
+
+test('a punch that can’t be saved is refused, and not sent', async () => {
+  const {phone, rows} = await startShiftPhone(world);
+  const full = jest
+    .spyOn(phone.device.storage, 'setItem')
+    .mockRejectedValue(new Error('Disk full'));
+  await refusedWith(phone.clockIn(), 'punch_not_saved');
+  expect([await phone.stored(), await rows('punches')]).toEqual([[], []]);
+  full.mockRestore();
+  expect((await phone.clockIn()).status).toBe('sent');
+});

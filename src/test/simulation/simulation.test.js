@@ -1,0 +1,159 @@
+import {HOUR_MS, MINUTE_MS} from '@punchwell/rules/calendar';
+import {selectMyEntries} from '@redux/punchSelectors';
+import {createChance} from './chance';
+import {createSimulatedManager} from './manager';
+import {createSimulatedPhone} from './phone';
+import {startServerProcess} from './server';
+
+const PUNCHES = Number(process.env.SIMULATION_PUNCHES ?? 250);
+const SEED = Number(process.env.SIMULATION_SEED ?? 1);
+
+// Nobody else touches the first three's hours, so those must be exactly what they tapped.
+const UNDISTURBED = 3;
+const CLOCK_ERRORS_BY_PERSON = [
+  [0],
+  [0],
+  [0],
+  [0],
+  [-HOUR_MS],
+  [10 * MINUTE_MS],
+  [0, 0],
+  [0, -40000],
+];
+
+const figures = {};
+const phones = [];
+let server;
+let people;
+
+const allTaps = () => phones.flatMap(phone => phone.taps());
+const punchTaps = () => allTaps().filter(tap => tap.kind !== 'ask_manager');
+const sorted = (rows, describe) => rows.map(describe).sort();
+const tally = name => (figures[name] = (figures[name] ?? 0) + 1);
+const entriesOf = ({id}) =>
+  server.ask('list', 'entries', {userId: id}, {orderBy: ['clockIn']});
+
+async function simulate() {
+  let now = Date.parse('2027-03-01T12:00:00Z');
+  let isKind = true;
+  const chance = createChance(SEED);
+  server = startServerProcess();
+  await server.ask('setTime', now);
+  const crew = await server.ask('createCrew', CLOCK_ERRORS_BY_PERSON.length);
+  const world = {
+    ...crew,
+    server,
+    chance,
+    tally,
+    now: () => now,
+    isKind: () => isKind,
+  };
+  people = crew.people;
+  for (const [i, person] of people.entries()) {
+    for (const clockErrorMs of CLOCK_ERRORS_BY_PERSON[i]) {
+      phones.push(await createSimulatedPhone(world, {person, clockErrorMs}));
+    }
+  }
+  const manager = createSimulatedManager(world, people.slice(UNDISTURBED));
+
+  isKind = false;
+  while (punchTaps().length < PUNCHES) {
+    await Promise.all([...phones, manager].map(actor => actor.takeTurn()));
+    await Promise.all(phones.map(phone => phone.settle()));
+    const next = now + chance.between(5 * MINUTE_MS, 3 * HOUR_MS);
+    await server.ask('setTime', next);
+    now = next;
+  }
+
+  isKind = true;
+  for (const phone of phones) await phone.sendEverything();
+  for (const phone of phones) await phone.sync();
+}
+
+beforeAll(simulate, 120000 + PUNCHES * 200);
+
+afterAll(async () => {
+  await Promise.all(phones.map(phone => phone.close()));
+  await server.close();
+  if (process.env.SIMULATION_PUNCHES) {
+    process.stdout.write(
+      `${sorted(Object.entries(figures), pair => pair.join(': ')).join('\n')}\n`,
+    );
+  }
+});
+
+describe(`${PUNCHES} punches through faults, crashes and edits, with seed ${SEED}`, () => {
+  test('every tap is in the punches table exactly once, a queued one with its phone’s time', async () => {
+    const rows = await server.ask('list', 'punches', {});
+    const nameOf = ({userId, clientId, kind}) =>
+      `${userId} ${clientId} ${kind}`;
+    expect(sorted(rows, nameOf)).toEqual(sorted(punchTaps(), nameOf));
+
+    const tappedAt = new Map(punchTaps().map(tap => [tap.clientId, tap.at]));
+    const queued = rows.filter(row => row.queued);
+    expect(
+      queued.filter(row => row.tappedAt !== tappedAt.get(row.clientId)),
+    ).toEqual([]);
+    for (const row of rows) {
+      [row.queued ? 'queued' : 'live', row.outcome, 'in all'].forEach(name =>
+        tally(`punches ${name}`),
+      );
+    }
+    expect(
+      Math.min(queued.length, rows.length - queued.length, figures.crashes),
+    ).toBeGreaterThan(0);
+  });
+
+  test('every "Ask my manager" is one request', async () => {
+    const requests = await server.ask('list', 'corrections', {
+      clientId: {not: null},
+    });
+    const asked = allTaps().filter(tap => tap.kind === 'ask_manager');
+    const nameOf = ({clientId}) => clientId;
+    expect(sorted(requests, nameOf)).toEqual(sorted(asked, nameOf));
+  });
+
+  test('undisturbed people’s entries all count, and hold exactly the times that they tapped', async () => {
+    for (const person of people.slice(0, UNDISTURBED)) {
+      const entries = await entriesOf(person);
+      const times = entries.flatMap(({clockIn, breaks, clockOut}) => [
+        clockIn,
+        ...breaks.flatMap(({start, end}) => [start, end]),
+        clockOut,
+      ]);
+      const taps = punchTaps().filter(tap => tap.userId === person.id);
+      expect([...new Set(times)].filter(Boolean)).toEqual(
+        taps.map(tap => tap.at),
+      );
+      expect(entries.filter(entry => entry.standing !== 'counted')).toEqual([]);
+    }
+  });
+
+  test('every held entry is in the review list', async () => {
+    expect(
+      await server.ask('list', 'entries', {standing: 'held', inReview: false}),
+    ).toEqual([]);
+  });
+
+  test('each phone agrees with the server, and has nothing left to send', async () => {
+    for (const {person, select, device} of phones) {
+      const from = select(state => state.records.completeFrom) ?? '';
+      const byId = entries =>
+        Object.fromEntries(
+          entries
+            .filter(each => each.workDate >= from)
+            .map(each => [each.id, each]),
+        );
+      expect(byId(select(selectMyEntries))).toEqual(
+        byId(await entriesOf(person)),
+      );
+      expect(select(state => state.punches.items)).toEqual([]);
+      expect(await device.photos.names()).toEqual([]);
+    }
+  });
+
+  test('the server itself never failed', async () => {
+    expect(await server.ask('errors')).toEqual([]);
+    expect(figures['real server faults']).toBeUndefined();
+  });
+});
