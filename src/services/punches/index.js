@@ -13,6 +13,8 @@ import {createQueue} from './queue';
 import {createTaps} from './taps';
 import {followCircumstances} from './triggers';
 
+const NOTICES_REMEMBERED = 50;
+
 /** The parts that work for one sign-in. Each is handed those made before it. */
 async function assemble(runtime, userId) {
   const parts = {
@@ -91,6 +93,14 @@ export function createPunchService(runtime) {
         locationErasures: (outbox.notes().locationErasures ?? 0) + 1,
       });
       await outbox.updateEach(item => item.fix, {fix: null, distanceM: null});
+    }),
+
+    /** Remembers, across restarts, that the person has closed a notice about their punches. */
+    dismissNotice: signedIn(({outbox}, key) => {
+      const {dismissed = []} = outbox.notes();
+      return outbox.note({
+        dismissed: [...dismissed, key].slice(-NOTICES_REMEMBERED),
+      });
     }),
 
     async start(userId) {
