@@ -10,7 +10,7 @@ const SAME_SHIFT_MS = 4 * HOUR_MS;
 function withLaterPunches({proposedBreaks, createdAt}, punched) {
   const isProposed = rest => proposedBreaks.some(b => b.start === rest.start);
   const later = punched.filter(b => b.start >= createdAt && !isProposed(b));
-  const running = punched.filter(rest => !later.includes(rest)).pop();
+  const running = punched.find(b => !later.includes(b) && b.end >= createdAt);
   return [
     ...proposedBreaks.map(rest => ({...rest, end: rest.end ?? running?.end})),
     ...later,

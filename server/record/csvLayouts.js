@@ -3,88 +3,74 @@ import {addsUp} from '@punchwell/rules/overtime';
 import {rulesOn} from '@punchwell/rules/payRules';
 import {decimalHours, totalsOf} from '@punchwell/rules/totals';
 
-// A layout turns one person's `{entries, sickDays}` into rows, keyed by column.
+// A layout turns one person's entries and sick days into lines, and each column reads a line.
 
-const FIGURES = [
-  'workedMin',
-  'regularMin',
-  'overtimeMin',
-  'breakMin',
-  'paidBreakMin',
-  'workedHours',
-  'regularHours',
-  'overtimeHours',
-  'breakHours',
-];
+const count = field => line => line.totals?.[field];
+const hours = field => line => line.totals && decimalHours(line.totals[field]);
 
-const figures = totals => ({
-  ...totals,
-  workedHours: decimalHours(totals.workedMin),
-  regularHours: decimalHours(totals.regularMin),
-  overtimeHours: decimalHours(totals.overtimeMin),
-  breakHours: decimalHours(totals.breakMin),
-});
+const FIGURES = {
+  workedMin: count('workedMin'),
+  regularMin: count('regularMin'),
+  overtimeMin: count('overtimeMin'),
+  breakMin: count('breakMin'),
+  paidBreakMin: count('paidBreakMin'),
+  workedHours: hours('workedMin'),
+  regularHours: hours('regularMin'),
+  overtimeHours: hours('overtimeMin'),
+  breakHours: hours('breakMin'),
+};
+
+const localTime =
+  field =>
+  ({entry, timeZone}) =>
+    entry?.[field] && wallClock(entry[field], timeZone).replace('T', ' ');
 
 function statusOf(entry) {
+  if (!entry) return 'sick';
   if (entry.standing === 'held') return 'held';
   if (!entry.clockOut) return 'open';
   return entry.inReview ? 'flagged' : 'counted';
 }
 
-function entryRow(entry, {org, siteNames, editReasons, statuses}) {
-  const {timeZone} = rulesOn(org, entry.workDate);
-  const local = at => at && wallClock(at, timeZone).replace('T', ' ');
-  return {
-    date: entry.workDate,
-    site: siteNames.get(entry.siteId),
-    clockIn: local(entry.clockIn),
-    clockOut: local(entry.clockOut),
-    timeZone,
-    status: statuses[statusOf(entry)],
-    editReason: editReasons.get(entry.id),
-    entryId: entry.id,
-    ...(addsUp(entry) && figures(totalsOf(org, [entry]))),
-  };
-}
+const entryLine = (org, entry) => ({
+  date: entry.workDate,
+  entry,
+  timeZone: rulesOn(org, entry.workDate).timeZone,
+  totals: addsUp(entry) ? totalsOf(org, [entry]) : null,
+});
 
 export const LAYOUTS = {
   entries: {
-    columns: [
-      'date',
-      'site',
-      'clockIn',
-      'clockOut',
-      ...FIGURES,
-      'status',
-      'editReason',
-      'timeZone',
-      'entryId',
-    ],
-    rowsOf: ({entries, sickDays}, sheet) =>
+    linesOf: (org, entries, sickDays) =>
       [
-        ...entries.map(entry => entryRow(entry, sheet)),
-        ...sickDays.map(({date}) => ({date, status: sheet.statuses.sick})),
+        ...entries.map(entry => entryLine(org, entry)),
+        ...sickDays.map(({date}) => ({date})),
       ].sort((a, b) => (a.date > b.date) - (a.date < b.date)),
+    columns: {
+      date: line => line.date,
+      site: ({entry}, sheet) => sheet.siteNames.get(entry?.siteId),
+      clockIn: localTime('clockIn'),
+      clockOut: localTime('clockOut'),
+      ...FIGURES,
+      status: ({entry}, sheet) => sheet.statuses[statusOf(entry)],
+      editReason: ({entry}, sheet) => sheet.editReasons.get(entry?.id),
+      timeZone: line => line.timeZone,
+      entryId: ({entry}) => entry?.id,
+    },
   },
 
   totals: {
-    columns: [
-      'from',
-      'to',
+    linesOf: (org, entries, sickDays) => [
+      {entries, totals: totalsOf(org, entries, sickDays)},
+    ],
+    columns: {
+      from: (line, sheet) => sheet.from,
+      to: (line, sheet) => sheet.to,
       ...FIGURES,
-      'sickDays',
-      'entries',
-      'open',
-      'inReview',
-    ],
-    rowsOf: ({entries, sickDays}, {org, from, to}) => [
-      {
-        from,
-        to,
-        ...figures(totalsOf(org, entries, sickDays)),
-        open: entries.filter(entry => !entry.clockOut).length,
-        inReview: entries.filter(entry => entry.inReview).length,
-      },
-    ],
+      sickDays: count('sickDays'),
+      entries: count('entries'),
+      open: ({entries}) => entries.filter(entry => !entry.clockOut).length,
+      inReview: ({entries}) => entries.filter(entry => entry.inReview).length,
+    },
   },
 };

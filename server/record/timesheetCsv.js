@@ -5,7 +5,7 @@ import {translator} from '../translations/index.js';
 import {LAYOUTS} from './csvLayouts.js';
 import {within} from './entries.js';
 
-const PERSON_DAYS_PER_READ = 3000;
+const PERSON_DAYS_PER_READ = 1500;
 
 const ENTRY_COLUMNS = [
   'id',
@@ -81,30 +81,31 @@ async function peopleByName(db, {org, userId, language}) {
 export async function* timesheetCsv(db, request) {
   const {org, from, to, layout, language} = request;
   const texts = translator(language)('timesheets', {returnObjects: true});
-  const {columns, rowsOf} = LAYOUTS[layout];
-  const headings = ['id', 'name', ...columns].map(key => texts.columns[key]);
+  const {columns, linesOf} = LAYOUTS[layout];
+  const headings = ['id', 'name', ...Object.keys(columns)].map(
+    key => texts.columns[key],
+  );
   // Without the byte order mark, Excel garbles accents.
   yield stringify([headings], {...FOR_SPREADSHEETS, bom: true});
 
   const sites = await db.list('sites', {orgId: org.id});
   const siteNames = new Map(sites.map(({id, name}) => [id, name]));
-  const sheet = {org, from, to, siteNames, statuses: texts.statuses};
+  const cells = Object.values(columns);
   const waiting = await peopleByName(db, request);
   const perRead = Math.ceil(PERSON_DAYS_PER_READ / (daysBetween(from, to) + 1));
 
   while (waiting.length > 0) {
     const people = waiting.splice(0, perRead);
     const {editReasons, ...hours} = await readHours(db, people, request);
-    const lines = people.flatMap(({id, name}) => {
+    const sheet = {from, to, siteNames, editReasons, statuses: texts.statuses};
+    for (const {id, name} of people) {
       const entries = hours.entries.get(id) ?? [];
       const sickDays = hours.sickDays.get(id) ?? [];
-      if (entries.length + sickDays.length === 0) return [];
-      return rowsOf({entries, sickDays}, {...sheet, editReasons}).map(row => [
-        id,
-        name,
-        ...columns.map(key => row[key]),
-      ]);
-    });
-    yield stringify(lines, FOR_SPREADSHEETS);
+      if (entries.length + sickDays.length === 0) continue;
+      const rows = linesOf(org, entries, sickDays).map(line =>
+        [id, name].concat(cells.map(cellOf => cellOf(line, sheet))),
+      );
+      yield stringify(rows, FOR_SPREADSHEETS);
+    }
   }
 }

@@ -1,25 +1,9 @@
-import {workDateOf} from '@punchwell/rules/payRules';
+import {covers, replaces} from '@punchwell/rules/exports';
 import {Refusal} from '@punchwell/rules/refusal';
 import {groupBy} from '@punchwell/rules/totals';
 import {within} from '../../record/entries.js';
 
 const RECENT_EXPORTS = 20;
-
-const hasPerson = (made, {userId}) => !made.userId || made.userId === userId;
-
-const covers = (made, row) =>
-  hasPerson(made, row) && made.from <= row.workDate && row.workDate <= made.to;
-
-/**
- * Whether payroll would use `later` in place of `made`: the same dates again, or the whole of a
- * period that was still running. A year's file for the accountant replaces no finished period.
- */
-function replaces(org, later, made) {
-  const isRedo = later.from === made.from && later.to === made.to;
-  const wasEarly = workDateOf(org, made.createdAt) < made.to;
-  const contains = later.from <= made.from && made.to <= later.to;
-  return hasPerson(later, made) && (isRedo || (wasEarly && contains));
-}
 
 /** An organisation's exports, oldest first, each with the id of the one that replaced it. */
 async function exportsOf(db, org) {
