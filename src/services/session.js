@@ -85,8 +85,15 @@ export function createSession({store, api, device, services}) {
     /** Waiting punches stay on the phone for this person's next sign-in. */
     signOut: () => inTurn(() => finish({revoke: true})),
 
-    /** Leaves nothing of a deleted account on the phone. */
-    forgetAccount: () => inTurn(() => finishFor('account_deleted')),
+    /**
+     * Leaves nothing of a deleted account on the phone. The request that deletes it runs in
+     * here, because the socket announces the session's end before the answer arrives.
+     */
+    forgetAccount: erase =>
+      inTurn(async () => {
+        await erase?.();
+        await finishFor('account_deleted');
+      }),
 
     /** The server has refused the token, for the reason in `code`. */
     refused(code) {
