@@ -13,6 +13,8 @@ const NEAR_DAYS = {
   1: 'common.tomorrow',
 };
 
+/** Joined by a space at which a line never breaks. */
+const withUnit = (amount, unit) => `${amount}\u00a0${unit}`;
 const twoDigits = number => String(number).padStart(2, '0');
 const capitalise = text => text[0].toUpperCase() + text.slice(1);
 
@@ -70,7 +72,10 @@ function amountFormats(t) {
     duration(minutes) {
       const whole = Math.trunc(Math.abs(minutes));
       const [h, min] = [Math.floor(whole / 60), whole % 60];
-      const parts = [h > 0 && `${h} h`, (min > 0 || h === 0) && `${min} min`];
+      const parts = [
+        h > 0 && withUnit(h, 'h'),
+        (min > 0 || h === 0) && withUnit(min, 'min'),
+      ];
       return (minutes <= -1 ? '−' : '') + parts.filter(Boolean).join(' ');
     },
     timer(ms) {
@@ -80,8 +85,8 @@ function amountFormats(t) {
     },
     distance: metres =>
       Math.round(metres) < 1000
-        ? `${Math.round(metres)} m`
-        : `${number(metres / 1000, 1)} km`,
+        ? withUnit(Math.round(metres), 'm')
+        : withUnit(number(metres / 1000, 1), 'km'),
   };
 }
 
@@ -100,7 +105,7 @@ export function createFormats({language, timeZone, uses24Hour}) {
     const [hour, minute] = hoursMinutes.split(':');
     return uses24Hour
       ? hoursMinutes
-      : `${hour % 12 || 12}:${minute} ${halves[Math.floor(hour / 12)]}`;
+      : withUnit(`${hour % 12 || 12}:${minute}`, halves[Math.floor(hour / 12)]);
   }
 
   const time = instant => clockTime(timeOf(instant));

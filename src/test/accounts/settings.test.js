@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {eventually, setUpWorld} from '../support';
-import {fill, press, see} from './steps';
+import {fill, press, see} from '../kit/steps';
 
 const world = setUpWorld();
 
@@ -16,7 +16,7 @@ const gone = text =>
 
 test('a new name is saved, and shows on the way back', async () => {
   const {profile} = await openSettings();
-  await press('Profile: Sam Rivera');
+  await press(/Sam Rivera/);
   await fill('Name', ' Samuel Rivera ');
   await press('Save');
   await see('Samuel Rivera');
@@ -67,6 +67,20 @@ test('notices lead to the settings that hold reminders back, and go once those a
   await fixInPhoneSettings({exactAlarms: true});
   await gone('Open phone settings');
   expect(phone.openedSettings).toEqual(['notifications', 'alarms']);
+});
+
+test('signing out warns of a punch that has not been sent', async () => {
+  const {employee} = await world.createTeam();
+  await world.clockIn(employee);
+  const phone = await world.renderApp({as: employee});
+  await phone.goOffline();
+  await press('Clock Out');
+  await press('Settings', 'tab');
+  await press('Sign out');
+  await see(/^1 punch hasn’t been sent yet/);
+
+  await press('Yes, sign out');
+  await see('Sign in to Punchwell');
 });
 
 test('an employee sees what support asks for, and none of the rows for managers', async () => {

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {eventually, setUpWorld} from '../support';
-import {fill, press, see} from './steps';
+import {fill, press, see} from '../kit/steps';
 
 const world = setUpWorld();
 

@@ -5,6 +5,8 @@ const timeZone = 'America/Chicago';
 const en = createFormats({language: 'en', timeZone, uses24Hour: false});
 const es = createFormats({language: 'es', timeZone, uses24Hour: true});
 
+const plain = text => text.replace(/\s/g, ' ');
+
 const NINE_AM = '2027-01-08T15:05:59.000Z';
 const TEN_PM = '2027-01-09T04:00:00.000Z';
 
@@ -61,7 +63,7 @@ test.each([
     'Exempleado 2',
   ],
 ])('%s%j is "%s"', (format, args, english, spanish) => {
-  expect([en[format](...args), es[format](...args)]).toEqual([
+  expect([en[format](...args), es[format](...args)].map(plain)).toEqual([
     english,
     spanish,
   ]);
@@ -75,7 +77,17 @@ test.each([
   [-65, '−1 h 5 min'],
   [-0.5, '0 min'],
 ])('%d minutes are "%s"', (minutes, text) => {
-  expect(en.duration(minutes)).toBe(text);
+  expect(plain(en.duration(minutes))).toBe(text);
+});
+
+test('a line never breaks between a figure and its unit', () => {
+  const line = [en.time(NINE_AM), en.duration(450), en.distance(80)].join(' ');
+  expect(line.split(' ').map(plain)).toEqual([
+    '9:05 AM',
+    '7 h',
+    '30 min',
+    '80 m',
+  ]);
 });
 
 test('a timer counts whole seconds, past a day and never below zero', () => {

@@ -1,7 +1,7 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 export const press = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, {name}));
+  userEvent.press(await screen.findByRole(role, {name, disabled: false}));
 
 export const fill = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
