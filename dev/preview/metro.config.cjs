@@ -1,8 +1,11 @@
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
+const ROOT = path.join(__dirname, '../..');
+
 /** The app's bundle for a browser: `react-native` is react-native-web, and nothing else is swapped. */
-module.exports = mergeConfig(getDefaultConfig(path.join(__dirname, '../..')), {
+module.exports = mergeConfig(getDefaultConfig(ROOT), {
+  watchFolders: [ROOT],
   resolver: {
     platforms: ['web'],
     resolveRequest: (context, name, platform) =>

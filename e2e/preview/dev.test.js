@@ -109,7 +109,8 @@ test('npm run dev takes a newcomer from no database to clocked in', async t => {
 
   await t.test('a second tab is a second phone', async () => {
     const second = await openTab('manager');
-    await second.app.getByRole('tab', {name: /Dashboard/}).waitFor();
+    await second.app.getByRole('tab', {name: /Settings/}).click();
+    await second.app.getByText(login('manager').email).waitFor();
     await second.page.close();
     await page.reload();
     await button('Clock Out').waitFor();
