@@ -1,0 +1,163 @@
+import {RETENTION_DAYS as DAYS, STATEMENT_DAYS} from '../privacy.js';
+
+const MAILS_WAIT = `Mail that can’t be sent waits, encrypted, for ${DAYS.unsentMail} days at most.`;
+
+/** What Punchwell promises about personal data, in the same words in the app, the web pages and mail. */
+export default {
+  held: 'What is held about you',
+  who: 'Who can see it',
+  kept: 'How long it is kept',
+  kinds: {
+    profile: {
+      title: 'Profile',
+      who: 'You and managers',
+      kept: 'Until your account is deleted',
+    },
+    reference: {
+      title: 'Reference photo',
+      who: 'Only you',
+      kept: `Until you erase it, or ${DAYS.faceAfterDeactivation} days after deactivation`,
+    },
+    selfies: {
+      title: 'Clock-in selfies',
+      who: 'Only you',
+      kept: `${DAYS.selfies} days`,
+    },
+    scores: {
+      title: 'Face check scores',
+      who: 'You and managers',
+      kept: 'As long as your face data',
+    },
+    location: {
+      title: 'Location',
+      who: 'You and managers',
+      kept: 'Until you erase it',
+    },
+    hours: {
+      title: 'Hours and schedule',
+      who: 'You and managers',
+      kept: 'Kept for payroll; without your name once your account is deleted',
+    },
+    notes: {
+      title: 'Notes',
+      who: 'You and managers',
+      kept: 'Until your account is deleted',
+    },
+    signIn: {
+      title: 'Sign-ins and passkeys',
+      who: 'Only you',
+      kept: 'Until you sign out or remove them',
+    },
+  },
+  counts: {
+    none: 'None',
+    profile: 'Name, email, role and sites',
+    references: '1 photo, with face measurements',
+    selfies_one: '1 selfie',
+    selfies_other: '{{count}} selfies',
+    faceScores_one: '1 score',
+    faceScores_other: '{{count}} scores',
+    positions_one: '1 position',
+    positions_other: '{{count}} positions',
+    entries_one: '1 entry',
+    entries_other: '{{count}} entries',
+    sickDays_one: '1 sick day',
+    sickDays_other: '{{count}} sick days',
+    corrections_one: '1 correction request',
+    corrections_other: '{{count}} correction requests',
+    shifts_one: '1 shift',
+    shifts_other: '{{count}} shifts',
+    notes_one: '1 note',
+    notes_other: '{{count}} notes',
+    sessions_one: '1 sign-in',
+    sessions_other: '{{count}} sign-ins',
+    passkeys_one: '1 passkey',
+    passkeys_other: '{{count}} passkeys',
+  },
+  download: {
+    action: 'Download my data',
+    detail: 'One JSON file with everything, photos included',
+  },
+  erase: 'Request deletion',
+  goes: 'What goes',
+  stays: 'What stays',
+  follows: 'What happens next',
+  final: 'It happens at once and can’t be undone.',
+  understood: 'I understand this can’t be undone',
+  erasures: {
+    face: {
+      name: 'Face data',
+      action: 'Erase face data',
+      detail: 'Reference photo, selfies and scores',
+      title: 'Erase your face data?',
+      confirm: 'Erase',
+      goes: 'Your reference photo and face measurements, every selfie and every score. Your consent is withdrawn.',
+      stays: 'Your hours, and whether each face check passed.',
+      follows:
+        'To clock in again, take a new reference photo or ask your manager to turn your face check off. Managers can see that you made this request.',
+      done: 'Your face data is erased',
+    },
+    location: {
+      name: 'Location history',
+      action: 'Erase location history',
+      detail: 'Where you clocked in and out',
+      title: 'Erase your location history?',
+      confirm: 'Erase',
+      goes: 'The coordinates and distance of every clock-in and clock-out, and your live position.',
+      stays: 'Your hours, each entry’s site, and whether you were on site.',
+      follows:
+        'Location is still checked and recorded from now on, and shared while you’re clocked in with the app open. Managers can see that you made this request.',
+      done: 'Your location history is erased',
+    },
+    account: {
+      name: 'Whole account',
+      action: 'Delete account',
+      detail: 'Everything but the hours kept for payroll',
+      title: 'Delete your account?',
+      confirm: 'Delete',
+      goes: 'Your name, email, face data, locations, notes, future shifts and passkeys.',
+      stays:
+        'Your hours, past shifts, sick dates and requests, for payroll, under “Former employee” and a number.',
+      follows: `You’re clocked out, and signed out on every phone. You get a receipt with your hours by email. So that you’re paid, managers get one email with your name, that number and your last ${STATEMENT_DAYS} days’ hours. ${MAILS_WAIT}`,
+      done: 'Your account is deleted',
+    },
+    organisation: {
+      title: 'Delete your account and {{org}}?',
+      confirm: 'Delete both',
+      goes: 'Your account and the whole organisation: its sites, schedule and every timesheet, former employees’ too.',
+      stays: 'No records. Files that you have already exported aren’t touched.',
+      follows: `You’re signed out on every phone, and get a receipt with your own hours by email. ${MAILS_WAIT}`,
+      done: 'Your account and organisation are deleted',
+    },
+    person: {
+      title: 'Erase {{name}}?',
+      confirm: 'Erase',
+      goes: 'Their name, email, face data, locations, notes, future shifts and passkeys.',
+      stays:
+        'Their hours, past shifts, sick dates and requests, for payroll, under “Former employee” and a number.',
+      follows: `They can’t be reactivated, and get a receipt with their hours by email. Managers get one email with their name, that number and their last ${STATEMENT_DAYS} days’ hours. ${MAILS_WAIT}`,
+    },
+  },
+  receipt: {
+    title: 'Receipt',
+    reference: 'Reference',
+    requested: 'Requested',
+    completed: 'Completed',
+    erased: 'What was erased',
+    mailed: 'A copy of this receipt goes to your email.',
+    pendingTitle: 'Your request is recorded',
+    pending:
+      'Erasing hasn’t finished yet. It carries on by itself, and you’ll get an email when it’s done.',
+    former: 'Your hours stay for payroll under “Former employee {{number}}”.',
+    counts: {
+      profile: 'Profile, with name and email',
+      references: 'Reference photo and measurements',
+      selfies: 'Selfies',
+      faceScores: 'Face check scores',
+      positions: 'Positions',
+      notes: 'Notes',
+      futureShifts: 'Future shifts',
+      passkeys: 'Passkeys',
+    },
+  },
+};

@@ -1,0 +1,132 @@
+import {addDays} from '@punchwell/rules/calendar';
+import {workDateOf} from '@punchwell/rules/payRules';
+import {STATEMENT_DAYS, referenceOf} from '@punchwell/rules/privacy';
+import {totalsOf} from '@punchwell/rules/totals';
+import {composeMail} from '../../mail/compose.js';
+import {within} from '../../record/entries.js';
+import {timesheetCsv} from '../../record/timesheetCsv.js';
+import {translator} from '../../translations/index.js';
+import {dateText, describeReceipt} from './wording.js';
+
+const ALL_TIME = {from: '1900-01-01', to: '2999-12-31'};
+
+const duration = min => `${Math.floor(min / 60)} h ${min % 60} min`;
+
+const lines = rows =>
+  rows.map(({label, value}) => `${label}: ${value}`).join('\n');
+
+/** A person's hours in a range as `{summary, attachments}`, or null if they have none. */
+async function readHours(w, userId, range, language) {
+  const org = await w.org();
+  const dated = within(range);
+  const standing = ['counted', 'held'];
+  const entries = await w.tx.list('entries', {
+    userId,
+    workDate: dated,
+    standing,
+  });
+  const sickDays = await w.tx.list('sickDays', {userId, date: dated});
+  const totals = totalsOf(org, entries, sickDays);
+  if (entries.length + totals.sickDays === 0) return null;
+
+  const t = translator(language);
+  const sheet = {org, userId, ...range, layout: 'entries', language};
+  let content = '';
+  for await (const piece of timesheetCsv(w.tx, sheet)) content += piece;
+  const contentType = 'text/csv; charset=utf-8';
+  return {
+    summary: t('privacy.mail.totals', {
+      worked: duration(totals.workedMin),
+      overtime: duration(totals.overtimeMin),
+      sickDays: totals.sickDays,
+    }),
+    attachments: [{filename: t('privacy.mail.file'), contentType, content}],
+  };
+}
+
+async function prepareReceipt({settings}, w, person, request) {
+  const {scope, source, mailLanguage: language} = request;
+  const t = translator(language);
+  const org = await w.org();
+  const hours =
+    scope === 'account'
+      ? await readHours(w, person.id, ALL_TIME, language)
+      : null;
+
+  return erased => {
+    const {title, facts, counts, former} = describeReceipt(
+      erased,
+      org,
+      language,
+    );
+    const paragraphs = [
+      t(`privacy.mail.asked.${source}`, {org: org.name}),
+      lines(facts),
+      `${t('privacy.receipt.erased')}\n${lines(counts).replace(/^/gm, '• ')}`,
+      scope === 'account' ? former : t(`privacy.erasures.${scope}.follows`),
+      hours && `${t('privacy.mail.ownHours')}\n${hours.summary}`,
+    ];
+    return {
+      to: person.email,
+      attachments: hours?.attachments,
+      ...composeMail({
+        language,
+        subject: t('privacy.mail.subject', {reference: referenceOf(erased)}),
+        heading: title,
+        paragraphs: paragraphs.filter(Boolean),
+        footnote: t('team.privacy', {url: settings.PUBLIC_URL}),
+      }),
+    };
+  };
+}
+
+async function countUnsettled(tx, userId) {
+  const pending = {userId, status: 'pending'};
+  return (
+    (await tx.count('entries', {userId, inReview: true})) +
+    (await tx.count('corrections', pending)) +
+    (await tx.count('sickDays', pending))
+  );
+}
+
+async function prepareStatement(w, {id, name}, {email, locale: language}) {
+  const t = translator(language);
+  const to = workDateOf(await w.org(), w.now);
+  const from = addDays(to, 1 - STATEMENT_DAYS);
+  const hours = await readHours(w, id, {from, to}, language);
+  const count = await countUnsettled(w.tx, id);
+  const period = {from: dateText(from, language), to: dateText(to, language)};
+
+  return erased => ({
+    to: email,
+    attachments: hours?.attachments,
+    ...composeMail({
+      language,
+      subject: t('privacy.statement.subject', {name}),
+      paragraphs: [
+        t('privacy.statement.what', {name, number: erased.formerNumber}),
+        hours
+          ? `${t('privacy.statement.hours', period)}\n${hours.summary}`
+          : t('privacy.statement.noHours', period),
+        count > 0 && t('privacy.statement.unsettled', {count}),
+      ].filter(Boolean),
+      footnote: t('privacy.statement.once', {reference: referenceOf(erased)}),
+    }),
+  });
+}
+
+/**
+ * Reads what a request's mails need while it is still there: the person's receipt and, when they
+ * leave, each manager's statement. Answers with a function from the erased request to the mails.
+ */
+export async function prepareClosingMails(ctx, w, person, request) {
+  if (!request.mailLanguage) return () => [];
+  const drafts = [await prepareReceipt(ctx, w, person, request)];
+  if (request.scope === 'account') {
+    const where = {orgId: w.orgId, role: 'manager', active: true};
+    for (const manager of await w.tx.list('users', where)) {
+      drafts.push(await prepareStatement(w, person, manager));
+    }
+  }
+  return erased => drafts.map(draft => draft(erased));
+}

@@ -1,0 +1,83 @@
+import {Readable} from 'node:stream';
+import {HOUR_MS} from '@punchwell/rules/calendar';
+import {Refusal} from '@punchwell/rules/refusal';
+import {spend} from '../../access/limits.js';
+import {presentOrg} from '../../access/present.js';
+import {readPhoto} from '../../faces/photos.js';
+import {listOwnRequests} from './register.js';
+
+const COPIES = {name: 'copies', max: 30, windowMs: HOUR_MS};
+
+/** How each table of a person's records is read. Secrets that sign someone in are left out. */
+const RECORDS = {
+  entries: {orderBy: ['clockIn']},
+  punches: {orderBy: ['revision']},
+  auditLog: {orderBy: ['at', 'version']},
+  payChanges: {orderBy: ['revision']},
+  corrections: {orderBy: ['createdAt']},
+  sickDays: {orderBy: ['date']},
+  shifts: {orderBy: ['start']},
+  livePositions: {},
+  deviceTokens: {},
+  passkeys: {
+    columns: ['id', 'name', 'credentialId', 'createdAt', 'lastUsedAt'],
+  },
+  sessions: {columns: ['id', 'createdAt', 'expiresAt', 'endCode']},
+};
+
+async function readRows(db, {id: userId, orgId}) {
+  const user = await db.get('users', {id: userId, erasedAt: null});
+  if (!user) throw new Refusal('account_deleted');
+  const rows = {
+    user,
+    organisation: presentOrg(await db.get('orgs', {id: orgId})),
+    sites: await db.list('sites', {orgId}, {columns: ['id', 'name']}),
+  };
+  for (const [table, options] of Object.entries(RECORDS)) {
+    rows[table] = await db.list(table, {userId}, options);
+  }
+  return {
+    ...rows,
+    exports: await db.list('exports', [
+      {orgId, userId},
+      {orgId, createdBy: userId},
+    ]),
+    deletionRequests: await listOwnRequests(db, userId),
+    faces: await db.list('faces', {userId}),
+    selfies: await db.list('selfies', {userId}, {orderBy: ['checkedAt']}),
+  };
+}
+
+async function unsealed(ctx, {photoName, template, ...row}) {
+  const photo = photoName && (await readPhoto(ctx, photoName));
+  return {
+    ...row,
+    photoJpegBase64: photo?.toString('base64') ?? null,
+    templateBase64: template && ctx.cipher.decrypt(template).toString('base64'),
+  };
+}
+
+// One photo is in memory at a time, however many there are.
+async function* asJson(ctx, {faces, selfies, ...rest}) {
+  yield JSON.stringify(rest).slice(0, -1);
+  for (const [table, rows] of Object.entries({faces, selfies})) {
+    yield `,"${table}":[`;
+    for (const [index, row] of rows.entries()) {
+      yield (index > 0 ? ',' : '') + JSON.stringify(await unsealed(ctx, row));
+    }
+    yield ']';
+  }
+  yield '}';
+}
+
+/** Answers with everything that is held about a person, as one JSON file. */
+export async function sendCopy(ctx, user, reply) {
+  await spend(ctx, COPIES, user.id);
+  const exportedAt = ctx.clock.now();
+  const rows = await ctx.store.snapshot(db => readRows(db, user));
+  const copy = {formatVersion: 1, exportedAt, ...rows};
+  return reply
+    .type('application/json; charset=utf-8')
+    .header('content-disposition', 'attachment; filename="punchwell-data.json"')
+    .send(Readable.from(asJson(ctx, copy), {objectMode: false}));
+}

@@ -1,0 +1,82 @@
+import {DAY_MS, addMs} from '@punchwell/rules/calendar';
+import {revokeCredentials} from '../../../access/credentials.js';
+import {endSessions} from '../../../access/sessions.js';
+import {closeOpenEntry} from '../../../record/closeOpenEntry.js';
+import {translator} from '../../../translations/index.js';
+import {eraseFace} from './face.js';
+import {eraseLocation} from './location.js';
+import {eraseTexts} from './texts.js';
+
+// A phone left in a drawer must still learn that it has an account to forget.
+const ENDED_SESSION_LIFE_MS = 730 * DAY_MS;
+
+/** Ends a person's access, as of `at`. */
+export async function shutOut(w, {id, deactivatedAt}, at) {
+  const changes = {active: false, deactivatedAt: deactivatedAt ?? at};
+  await w.update('users', id, changes);
+  await endSessions(w.tx, id, 'account_deleted');
+}
+
+/** Settles a leaver's hours as of their request, however much later it is carried out. */
+export const closeAccount = (w, {id}, {requestedAt, requestedBy}) =>
+  closeOpenEntry({...w, now: requestedAt}, id, {
+    actorId: requestedBy,
+    cause: 'deletion',
+  });
+
+async function removeShiftsAfter(w, userId, at) {
+  const shifts = await w.tx.list('shifts', {userId, end: {gt: at}});
+  for (const {id} of shifts) await w.remove('shifts', id);
+  return shifts.length;
+}
+
+async function eraseCredentials(ctx, w, person) {
+  const own = {userId: person.id};
+  const passkeys = await w.tx.count('passkeys', own);
+  await revokeCredentials(ctx, w.tx, person, 'account_deleted');
+  await w.tx.update('sessions', own, {
+    userId: null,
+    expiresAt: addMs(w.now, ENDED_SESSION_LIFE_MS),
+  });
+  return passkeys;
+}
+
+/** A request that is carried out again after a restore brings the number that it gave before. */
+async function numberFor(w, {formerNumber}) {
+  const [last] = await w.tx.list(
+    'users',
+    {orgId: w.orgId, formerNumber: {not: null}},
+    {orderBy: ['-formerNumber'], limit: 1},
+  );
+  return Math.max(formerNumber ?? 0, (last?.formerNumber ?? 0) + 1);
+}
+
+/** Leaves a numbered stub for the person's hours to belong to, with only what overtime depends on. */
+export async function eraseAccount(ctx, w, person, request) {
+  const face = await eraseFace(ctx, w, person);
+  const location = await eraseLocation(ctx, w, person);
+  const counts = {
+    profile: 1,
+    ...face.counts,
+    ...location.counts,
+    notes: await eraseTexts(w, person),
+    futureShifts: await removeShiftsAfter(w, person.id, request.requestedAt),
+    passkeys: await eraseCredentials(ctx, w, person),
+  };
+  const number = await numberFor(w, request);
+  await w.update('users', person.id, {
+    name: translator('en')('timesheets.formerEmployee', {number}),
+    formerNumber: number,
+    erasedAt: w.now,
+    email: null,
+    active: false,
+    role: 'employee',
+    siteIds: [],
+    faceCheck: true,
+    everEnrolled: false,
+    lockedUntil: null,
+    reminderLeadMin: 30,
+    locale: 'en',
+  });
+  return {counts, formerNumber: number, photoNames: face.photoNames};
+}

@@ -1,0 +1,56 @@
+import {KINDS} from '../../http/kinds.js';
+
+// One small file for each erasure, outside the database, so that restoring a backup can't undo it.
+// It holds only ids and times, and isn't encrypted, so that it outlasts a lost key.
+
+export const LEDGER_FOLDER = 'erasures';
+
+const FIELDS = [
+  'id',
+  'orgId',
+  'userId',
+  'scope',
+  'withOrg',
+  'source',
+  'requestedBy',
+  'requestedAt',
+  'formerNumber',
+  'managerIds',
+];
+
+const nameOf = id => `${LEDGER_FOLDER}/${id}`;
+
+export async function addToLedger({store, files}, request) {
+  const where = {orgId: request.orgId, role: 'manager', active: true};
+  const managerIds = (await store.list('users', where)).map(({id}) => id);
+  const line = JSON.stringify({...request, managerIds}, FIELDS);
+  await files.write(nameOf(request.id), line);
+}
+
+async function readLine(files, id) {
+  try {
+    return JSON.parse(await files.read(nameOf(id)));
+  } catch (cause) {
+    const problem = `${nameOf(id)} in FILES_DIR is damaged. Put back a good copy.`;
+    throw new Error(problem, {cause});
+  }
+}
+
+/** The erasures that the database has no record of, oldest first. */
+export async function listForgotten({store, files}) {
+  // A write that a crash cut short leaves a file under some other name.
+  const ids = (await files.list(LEDGER_FOLDER))
+    .map(({name}) => KINDS.id(name.slice(nameOf('').length)))
+    .filter(Boolean);
+  const rows = await store.list('deletionRequests', {}, {columns: ['id']});
+  const known = new Set(rows.map(({id}) => id));
+  const lines = [];
+  for (const id of ids.filter(each => !known.has(each))) {
+    lines.push(await readLine(files, id));
+  }
+  return lines.sort(
+    (a, b) =>
+      a.requestedAt.localeCompare(b.requestedAt) ||
+      a.formerNumber - b.formerNumber,
+  );
+}

@@ -1,0 +1,105 @@
+import {removePhotos} from '../../faces/photos.js';
+import {prepareClosingMails} from './closingMails.js';
+import {closeAccount, eraseAccount} from './erasing/account.js';
+import {eraseFace} from './erasing/face.js';
+import {eraseLocation} from './erasing/location.js';
+import {addToLedger} from './ledger.js';
+import {holdMails, releaseMails, sendDueMails} from './outbox.js';
+
+// A request is recorded, then its rows are erased in one transaction, then its files. Each step
+// can be repeated, by any server, so whichever finds a request pending simply carries on.
+
+const TABLE = 'deletionRequests';
+
+const ERASERS = {
+  face: eraseFace,
+  location: eraseLocation,
+  account: eraseAccount,
+};
+
+/** A request with no `mailLanguage` is carried out without any mail. */
+export const insertRequest = (tx, fields) =>
+  tx.insert(TABLE, {
+    requestedBy: null,
+    mailLanguage: null,
+    formerNumber: null,
+    ...fields,
+    status: 'pending',
+    rowsErasedAt: null,
+    completedAt: null,
+    counts: null,
+    photoNames: [],
+  });
+
+async function eraseRowsOnce(ctx, w, id) {
+  const request = await w.tx.get(TABLE, {id});
+  if (request.rowsErasedAt) return request;
+
+  const {userId, scope, withOrg} = request;
+  const person = await w.tx.get('users', {id: userId});
+  if (scope === 'account') await closeAccount(w, person, request);
+  const mailsFor = await prepareClosingMails(ctx, w, person, request);
+  const outcome = await ERASERS[scope](ctx, w, person, request);
+
+  const done = {rowsErasedAt: w.now, mailLanguage: null};
+  const [erased] = await w.tx.update(TABLE, {id}, {...outcome, ...done});
+  await holdMails(ctx, w, id, mailsFor(erased));
+  if (scope === 'account') {
+    // Any narrower request of theirs has nothing left to erase.
+    await w.tx.update(TABLE, {userId, rowsErasedAt: null}, done);
+  }
+  if (withOrg) await w.tx.remove('orgs', {id: w.orgId});
+  return erased;
+}
+
+/** Runs a write, unless another server has just removed the whole organisation. */
+export const writeUnlessGone = (ctx, orgId, work) =>
+  ctx.write(orgId, work).catch(async error => {
+    if (await ctx.store.get('orgs', {id: orgId})) throw error;
+    return null;
+  });
+
+/** The request once its rows are gone, or null if that took the organisation, on another server. */
+export const eraseRows = async (ctx, request) =>
+  request.rowsErasedAt
+    ? request
+    : writeUnlessGone(ctx, request.orgId, w =>
+        eraseRowsOnce(ctx, w, request.id),
+      );
+
+async function complete(ctx, request) {
+  const {id, orgId} = request;
+  await removePhotos(ctx, request.photoNames);
+  await addToLedger(ctx, request);
+
+  const completedAt = ctx.clock.now();
+  const done = {status: 'completed', completedAt, photoNames: []};
+  await ctx.store.transaction(async tx => {
+    await tx.update(TABLE, {id, status: 'pending'}, done);
+    await releaseMails(tx, id, completedAt);
+    if (!(await tx.get('orgs', {id: orgId}))) {
+      await tx.remove(TABLE, {orgId, status: 'completed'});
+    }
+  });
+  ctx.jobs.background('send closing mails', () => sendDueMails(ctx));
+  return {...request, ...done};
+}
+
+/** Takes a recorded request as far as it will go. What fails is logged and left pending. */
+export async function carryOut(ctx, recorded) {
+  let erased;
+  try {
+    erased = await eraseRows(ctx, recorded);
+    if (erased) return await complete(ctx, erased);
+  } catch (err) {
+    ctx.log.error({err, request: recorded.id}, 'An erasure is still pending');
+  }
+  return erased ?? recorded;
+}
+
+export const listPending = ({store}) =>
+  store.list(TABLE, {status: 'pending'}, {orderBy: ['requestedAt']});
+
+export async function resumeRequests(ctx) {
+  for (const request of await listPending(ctx)) await carryOut(ctx, request);
+}

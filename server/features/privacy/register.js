@@ -1,0 +1,35 @@
+const NEWEST_FIRST = {orderBy: ['-requestedAt', 'id']};
+
+const REGISTER_FIELDS = [
+  'id',
+  'userId',
+  'scope',
+  'source',
+  'requestedBy',
+  'status',
+  'requestedAt',
+  'completedAt',
+];
+
+const RECEIPT_FIELDS = [
+  ...REGISTER_FIELDS,
+  'withOrg',
+  'formerNumber',
+  'counts',
+];
+
+/** A request as the person whom it is about may see it. */
+export const receiptOf = request =>
+  Object.fromEntries(RECEIPT_FIELDS.map(field => [field, request[field]]));
+
+/** A request as managers may see it: that it was made, and nothing of what it erased. */
+export const registerLineOf = request =>
+  Object.fromEntries(REGISTER_FIELDS.map(field => [field, request[field]]));
+
+export const listOwnRequests = async (db, userId) =>
+  (await db.list('deletionRequests', {userId}, NEWEST_FIRST)).map(receiptOf);
+
+export const listRegister = async (db, orgId) =>
+  (await db.list('deletionRequests', {orgId}, NEWEST_FIRST)).map(
+    registerLineOf,
+  );

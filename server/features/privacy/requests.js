@@ -1,0 +1,79 @@
+import {randomUUID} from 'node:crypto';
+import {DAY_MS} from '@punchwell/rules/calendar';
+import {departureOf} from '@punchwell/rules/privacy';
+import {Refusal} from '@punchwell/rules/refusal';
+import {spend} from '../../access/limits.js';
+import {lockCaller} from '../../access/sessions.js';
+import {shutOut} from './erasing/account.js';
+import {carryOut, insertRequest} from './progress.js';
+
+// Each one sends a mail. Deleting the account is never limited.
+const PARTIAL_ERASURES = {name: 'erasures', max: 20, windowMs: DAY_MS};
+
+/** Whether the organisation goes with this account. Refuses if the account can't go at all. */
+export async function takesOrgAlong(db, person, {keepOrganisation}) {
+  const everyone = await db.list('users', {orgId: person.orgId});
+  const departure = departureOf(person, everyone);
+  if (departure === 'lastManager') throw new Refusal('last_manager');
+  if (departure === 'organisation' && keepOrganisation) {
+    throw new Refusal('organisation_would_go');
+  }
+  return departure === 'organisation';
+}
+
+/**
+ * Puts a request on record, after which it is certain to be carried out. Someone who is leaving
+ * is shut out in the same write, so two managers can't each count on the other staying.
+ */
+export async function recordRequest(w, person, asked) {
+  const {keepOrganisation, ...fields} = asked;
+  const same = {userId: person.id, scope: asked.scope, rowsErasedAt: null};
+  const underWay = await w.tx.get('deletionRequests', same);
+  if (underWay) return underWay;
+
+  const isLeaving = asked.scope === 'account';
+  const withOrg =
+    isLeaving && (await takesOrgAlong(w.tx, person, {keepOrganisation}));
+  if (isLeaving) await shutOut(w, person, w.now);
+  return insertRequest(w.tx, {
+    id: randomUUID(),
+    orgId: w.orgId,
+    userId: person.id,
+    requestedAt: w.now,
+    withOrg,
+    ...fields,
+  });
+}
+
+/** A person's own request. `identify(tx)` gives their row as it is once the write has its turn. */
+export async function eraseOwn(ctx, {id, orgId}, asked, identify) {
+  if (asked.scope !== 'account') await spend(ctx, PARTIAL_ERASURES, id);
+  const request = await ctx.write(orgId, async w =>
+    recordRequest(w, await identify(w.tx), {...asked, requestedBy: id}),
+  );
+  return carryOut(ctx, request);
+}
+
+export const eraseFromApp = (ctx, {user, session, language}, asked) =>
+  eraseOwn(ctx, user, {...asked, source: 'app', mailLanguage: language}, tx =>
+    lockCaller(ctx, tx, session),
+  );
+
+/** A manager deletes the account of someone who can no longer sign in. */
+export async function eraseDeactivated(ctx, {user, session}, id) {
+  const request = await ctx.write(user.orgId, async w => {
+    const manager = await lockCaller(ctx, w.tx, session);
+    if (manager.role !== 'manager') throw new Refusal('managers_only');
+    const person = await w.tx.get('users', {id, orgId: w.orgId});
+    if (!person) throw new Refusal('not_found');
+    if (person.erasedAt) throw new Refusal('person_erased');
+    if (person.active) throw new Refusal('person_active');
+    return recordRequest(w, person, {
+      scope: 'account',
+      source: 'manager',
+      requestedBy: manager.id,
+      mailLanguage: person.locale,
+    });
+  });
+  return carryOut(ctx, request);
+}

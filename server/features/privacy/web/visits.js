@@ -1,0 +1,61 @@
+import {Buffer} from 'node:buffer';
+import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
+import {Refusal} from '@punchwell/rules/refusal';
+import {CODE_LIFE_MIN, redeemCode, sendCode} from '../../../access/codes.js';
+import {composeMail} from '../../../mail/compose.js';
+import {translator} from '../../../translations/index.js';
+
+// A visitor proves their address with a code, and gets a sealed ticket that the page's forms pass
+// along. Neither is a session, and no other route takes them.
+
+const purpose = 'data_request';
+
+export const VISIT_MIN = 30;
+
+function codeMail(code, language) {
+  const t = translator(language);
+  return composeMail({
+    language,
+    code,
+    subject: t('privacy.code.subject', {code}),
+    heading: t('privacy.code.heading'),
+    paragraphs: [
+      t('privacy.code.body'),
+      t('auth.expiry', {minutes: CODE_LIFE_MIN}),
+    ],
+    footnote: t('auth.notYou'),
+  });
+}
+
+/** Mails a code, if the address is someone's. */
+export async function invite(ctx, email, language) {
+  if (!(await ctx.store.get('users', {email}))) return;
+  const compose = code => codeMail(code, language);
+  await sendCode(ctx, {email, purpose, compose});
+}
+
+export async function issueTicket(ctx, {email, code}) {
+  await redeemCode(ctx, {email, purpose, code});
+  const person = await ctx.store.get('users', {email});
+  if (!person) throw new Refusal('code_expired');
+  const until = addMs(ctx.clock.now(), VISIT_MIN * MINUTE_MS);
+  const visit = JSON.stringify({purpose, id: person.id, email, until});
+  return ctx.cipher.encrypt(visit).toString('base64url');
+}
+
+function unseal({cipher}, ticket) {
+  try {
+    return JSON.parse(cipher.decrypt(Buffer.from(ticket, 'base64url')));
+  } catch {
+    return {};
+  }
+}
+
+/** The person behind a ticket, for as long as it lasts and the address is still theirs. */
+export async function visitorOf(ctx, ticket, db = ctx.store) {
+  const {id, email, until, ...visit} = unseal(ctx, ticket);
+  const isGood = visit.purpose === purpose && until > ctx.clock.now();
+  const person = isGood && (await db.get('users', {id, email}));
+  if (!person) throw new Refusal('visit_expired');
+  return person;
+}

@@ -1,0 +1,33 @@
+import {LANGUAGES} from '@punchwell/rules/limits';
+import Handlebars from 'handlebars';
+import {translator} from '../translations/index.js';
+import * as deleteMyData from './deleteMyData.js';
+import {PARTIALS} from './layout.js';
+import {notice} from './notice.js';
+
+const templates = Handlebars.create();
+
+templates.registerPartial(PARTIALS);
+templates.registerHelper({
+  /** `{{t 'kinds' kind 'title' name=name}}` is the text `privacy.kinds.<kind>.title`. */
+  t(...parts) {
+    const {hash, data} = parts.pop();
+    return translator(data.root.language)(`privacy.${parts.join('.')}`, hash);
+  },
+  link: (path, {data}) => `${path}?lang=${data.root.language}`,
+});
+
+const PAGES = Object.fromEntries(
+  Object.entries({...deleteMyData, notice}).map(([name, source]) => [
+    name,
+    templates.compile(source.trim()),
+  ]),
+);
+
+/** A public page as HTML. None of them uses a script or a cookie. */
+export function renderPage(name, language, values) {
+  const otherLanguages = LANGUAGES.filter(code => code !== language).map(
+    code => ({code, name: translator(code)('privacy.web.language')}),
+  );
+  return PAGES[name]({...values, language, otherLanguages});
+}
