@@ -37,6 +37,7 @@ export function buildServer({
   mailer,
   faceMatcher,
   files,
+  fonts,
   socketAdapter,
   clock,
   tls,
@@ -45,7 +46,7 @@ export function buildServer({
   const isSecure = secureTest(settings);
   const app = createHttp({settings, tls, log, isSecure});
 
-  const ctx = {settings, store, mailer, faceMatcher, files, clock, log};
+  const ctx = {settings, store, mailer, faceMatcher, files, fonts, clock, log};
   ctx.cipher = createCipher(settings.DATA_KEY);
   ctx.jobs = createJobs(log);
   ctx.events = createEvents(ctx, {

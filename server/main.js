@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import closeWithGrace from 'close-with-grace';
 import {createFaceMatcher} from './adapters/face/matcher.js';
 import {createFiles} from './adapters/files.js';
@@ -5,6 +6,7 @@ import {createMailer} from './adapters/mail.js';
 import {buildServer} from './app.js';
 import {createPostgresRelay} from './events/postgresRelay.js';
 import {createLog} from './log.js';
+import {fonts} from './pages/fonts.js';
 import {SettingsError, loadSettings, readTls} from './settings.js';
 import {createPostgresStore} from './store/postgresStore.js';
 
@@ -15,7 +17,7 @@ const blame = problem => error => {
 };
 
 async function checkWritable(files) {
-  const probe = `probe-${process.pid}`;
+  const probe = `probe-${randomUUID()}`;
   await files.write(probe, '');
   await files.remove(probe);
 }
@@ -41,6 +43,7 @@ async function start() {
     mailer,
     faceMatcher,
     files,
+    fonts,
     socketAdapter: relay.adapter,
     clock: {now: () => new Date().toISOString()},
     tls: settings.TLS_CERT_FILE ? readTls(settings) : undefined,

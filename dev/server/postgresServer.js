@@ -1,6 +1,7 @@
 import {createFiles} from '../../server/adapters/files.js';
 import {createPostgresRelay} from '../../server/events/postgresRelay.js';
 import {createLog} from '../../server/log.js';
+import {fonts} from '../../server/pages/fonts.js';
 import {createPostgresStore} from '../../server/store/postgresStore.js';
 import {databaseUrl as defaultUrl, ensureDatabase} from './database.js';
 import {startMemoryServer} from './memoryServer.js';
@@ -27,6 +28,7 @@ export async function startPostgresServer({
     await store.migrate();
     const server = await startMemoryServer({
       files: FILES_DIR && createFiles(FILES_DIR),
+      fonts,
       socketAdapter: relay?.adapter,
       ...parts,
       settings,

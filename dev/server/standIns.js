@@ -11,6 +11,7 @@ export const DEV_SETTINGS = {
   PUBLIC_URL: 'http://localhost',
   DATA_KEY: 'de'.repeat(32),
   IOS_APP_ID: 'DEVELOPERS.app.punchwell',
+  ANDROID_CERT_SHA256: Array(32).fill('DE').join(':'),
   // A stopped clock never reaches the next minute.
   REQUESTS_PER_MINUTE: 1_000_000,
   LOG_LEVEL: 'error',
@@ -24,6 +25,7 @@ export function buildWithStandIns({
   mailer = createCapturedMailer(),
   faceMatcher = createFakeMatcher(),
   files = createMemoryFiles(clock),
+  fonts = createMemoryFiles(clock),
   ...parts
 } = {}) {
   return buildServer({
@@ -33,6 +35,7 @@ export function buildWithStandIns({
     mailer,
     faceMatcher,
     files,
+    fonts,
     ...parts,
   });
 }

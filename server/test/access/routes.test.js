@@ -18,12 +18,13 @@ const ROUTES = await listRoutes();
 const server = useTestServer();
 
 test('every route has an access case, and only the intended ones are public', () => {
-  const withAccess = ([name, isPublic]) => (isPublic ? `${name} public` : name);
-  const listed = pairs => pairs.map(withAccess).sort();
-  assert.deepEqual(
-    listed(Object.entries(CASES).map(([name, each]) => [name, each.public])),
-    listed(ROUTES.map(({name, access}) => [name, access === 'public'])),
-  );
+  const hasCase = ({name, access}) =>
+    name in CASES && Boolean(CASES[name].public) === (access === 'public');
+  const namesOf = routes => routes.map(({name}) => name);
+  assert.deepEqual(namesOf(ROUTES.filter(route => !hasCase(route))), []);
+
+  const isStale = name => !namesOf(ROUTES).includes(name);
+  assert.deepEqual(Object.keys(CASES).filter(isStale), []);
 });
 
 let ownedRowsSql;

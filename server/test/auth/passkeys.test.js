@@ -107,7 +107,8 @@ test('passkeys are offered only on the platforms that are set up', async t => {
     t.after(() => app.close());
     return (await app.inject({url: '/auth/options', query})).json().passkeys;
   }
-  assert.equal(await offered({}, {platform: 'ios'}), true);
-  assert.equal(await offered({}, {platform: 'android'}), false);
-  assert.equal(await offered({IOS_APP_ID: ''}, {}), false);
+  const iosOnly = {ANDROID_CERT_SHA256: undefined};
+  assert.equal(await offered(iosOnly, {platform: 'ios'}), true);
+  assert.equal(await offered(iosOnly, {platform: 'android'}), false);
+  assert.equal(await offered({...iosOnly, IOS_APP_ID: ''}, {}), false);
 });
