@@ -25,6 +25,7 @@ export const ROUTES = {
   SICK_DAY_REQUEST: 'SickDayRequest',
   PERSON_TIMESHEET: 'PersonTimesheet',
   EXPORT: 'Export',
+  PAST_EXPORT: 'PastExport',
   ORGANISATION_SETTINGS: 'OrganisationSettings',
 
   PERSON_FORM: 'PersonForm',
