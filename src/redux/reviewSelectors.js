@@ -10,9 +10,9 @@ import {
   selectRequestList,
 } from './timesheetSelectors';
 
-/** Whether a manager has yet to settle an entry that has passed through `withTimeFlags`. */
-export const awaitsReview = entry =>
-  entry.openFlags.length > 0 || entry.standing === 'held';
+/** Whether an entry has run for so long that it needs closing rather than accepting. */
+export const isForgotten = entry =>
+  !entry.clockOut && entry.openFlags.includes('over_16h');
 
 const gravity = entry => FLAGS.indexOf(entry.openFlags[0]);
 
@@ -35,15 +35,14 @@ function requestItem(request, entries, now) {
 
 function entryItem(entry) {
   const isHeld = entry.standing === 'held';
-  const isForgotten = !entry.clockOut && entry.openFlags.includes('over_16h');
   return {
     id: entry.id,
     edition: [entry.id, entry.version, entry.openFlags].join(),
-    group: entry.openFlags[0] === 'sent_late' && !isHeld ? 'late' : 'flagged',
+    group: entry.openFlags[0] === 'sent_late' ? 'late' : 'flagged',
     userId: entry.userId,
     workDate: entry.workDate,
     entry,
-    acceptable: !isHeld && !isForgotten,
+    acceptable: !isHeld && !isForgotten(entry),
   };
 }
 
@@ -61,7 +60,7 @@ export const selectReviewItems = createSelector(
     const covered = new Set(asked.map(({entry}) => entry?.id));
     const flagged = entries
       .map(entry => withTimeFlags(entry, now))
-      .filter(entry => awaitsReview(entry) && !covered.has(entry.id))
+      .filter(entry => entry.inReview && !covered.has(entry.id))
       .sort((a, b) => gravity(a) - gravity(b) || byClockIn(a, b));
     return [...asked, ...flagged.map(entryItem)];
   },

@@ -31,6 +31,9 @@ export const isSickDay = ({kind}) => kind === SICK_DAY;
 
 export const isPending = ({status}) => status === 'pending';
 
+export const isRunning = entry =>
+  entry.standing === 'counted' && !entry.clockOut;
+
 export const datedWithin =
   ({from, to}) =>
   ({workDate}) =>

@@ -1,0 +1,53 @@
+import {clockChangeMin} from '@punchwell/rules/localTime';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {selectRequestsOf} from '@redux/timesheetSelectors';
+import Chips from '../Chips';
+import useFormatsOn from '../useFormatsOn';
+
+/** Whatever sets an entry apart from an ordinary finished shift. */
+export default function EntryChips({entry, inReviewList}) {
+  const {t} = useTranslation();
+  const f = useFormatsOn(entry.workDate);
+  const asked = useSelector(
+    state =>
+      selectRequestsOf(state, entry.userId).findLast(
+        ({entryId}) => entryId === entry.id,
+      )?.status,
+  );
+  const {clockIn, clockOut, standing, overtimeMin} = entry;
+  const isCounted = standing === 'counted';
+  const chip = (name, tone) => ({tone, label: t(`timesheets.chips.${name}`)});
+
+  return (
+    <Chips
+      chips={[
+        standing === 'void' && chip('void', 'slate'),
+        standing === 'held' && chip('held', 'yellow'),
+        isCounted && entry.state === 'open' && chip('open', 'blue'),
+        isCounted && entry.state === 'onBreak' && chip('onBreak', 'orange'),
+        overtimeMin > 0 && {
+          tone: 'violet',
+          label: t('timesheets.amounts.overtime', {
+            length: f.duration(overtimeMin),
+          }),
+        },
+        entry.waiting && chip('unsent', 'yellow'),
+        ...(inReviewList
+          ? []
+          : [
+              entry.faceResult === 'fail' && chip('faceFailed', 'coral'),
+              isCounted &&
+                entry.openFlags.length > 0 &&
+                chip('inReview', 'yellow'),
+            ]),
+        asked === 'pending' && chip('asked', 'yellow'),
+        asked === 'rejected' && chip('refused', 'coral'),
+        entry.editedBy && isCounted && chip('edited', 'slate'),
+        clockOut &&
+          clockChangeMin(clockIn, clockOut, f.timeZone) &&
+          chip('clockChange', 'slate'),
+      ]}
+    />
+  );
+}

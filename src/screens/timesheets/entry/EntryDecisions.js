@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {ROUTES} from '@constants/routes';
+import useAction from '@hooks/useAction';
+import {useAcceptEntriesMutation} from '@redux/endpoints/timesheets';
+import {isForgotten} from '@redux/reviewSelectors';
+import {selectEntryInTheWay} from '@redux/timesheetSelectors';
+import {toast} from '@utils/toast';
+import Decisions from '../Decisions';
+import useSave from '../useSave';
+import StandingSheet from './StandingSheet';
+
+/** What a manager most likely wants to do with the entry, the likeliest last. */
+function choicesFor(entry, isBlocked) {
+  if (entry.standing === 'void') {
+    return ['restore'];
+  }
+  if (entry.standing === 'held') {
+    return ['void', isBlocked ? 'edit' : 'count'];
+  }
+  const change = entry.clockOut ? 'edit' : 'close';
+  if (entry.openFlags.length === 0) {
+    return [change];
+  }
+  return isForgotten(entry) ? ['accept', change] : [change, 'accept'];
+}
+
+export default function EntryDecisions({entry, resting}) {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const save = useSave();
+  const [acceptEntries] = useAcceptEntriesMutation();
+  const inTheWay = useSelector(state => selectEntryInTheWay(state, entry));
+  const [seen, setSeen] = useState(null);
+
+  const accepting = useAction(async () => {
+    await save(acceptEntries({ids: [entry.id], versions: [entry.version]}));
+    toast.success(t('timesheets.review.accepted', {count: 1}));
+  });
+
+  const accept = {busy: accepting.busy, onPress: accepting.run};
+  const edit = {
+    onPress: () => navigate(ROUTES.ENTRY_FORM, {entryId: entry.id}),
+  };
+  const restore = {onPress: () => setSeen(entry)};
+  const buttons = {
+    accept,
+    count: accept,
+    edit,
+    close: edit,
+    restore,
+    void: {...restore, kind: 'dangerOutline'},
+  };
+
+  return (
+    <>
+      <Decisions
+        resting={resting}
+        error={accepting.error}
+        buttons={choicesFor(entry, inTheWay).map(name => ({
+          label: t(`timesheets.actions.${name}`),
+          ...buttons[name],
+        }))}
+      />
+      {seen ? (
+        <StandingSheet entry={seen} onClose={() => setSeen(null)} />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,141 @@
+import {withTimeFlags} from '@punchwell/rules/flags';
+import {rulesOn} from '@punchwell/rules/payRules';
+import {workedSum} from '@punchwell/rules/workedTime';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import Button from '@components/buttons/Button';
+import ListRow from '@components/cards/ListRow';
+import RowGroup from '@components/cards/RowGroup';
+import ErrorState from '@components/feedback/ErrorState';
+import LoadingState from '@components/feedback/LoadingState';
+import Notice from '@components/feedback/Notice';
+import Screen from '@components/layout/Screen';
+import {ROUTES} from '@constants/routes';
+import useNow from '@hooks/useNow';
+import {useServices} from '@providers/RuntimeProvider';
+import {selectIsManager, selectOrg} from '@redux/selectors';
+import {isPending} from '@redux/timesheetSelectors';
+import RequestActions from '../requests/RequestActions';
+import RequestDetails from '../requests/RequestDetails';
+import {requestTitle} from '../requests/requestLooks';
+import ChecksCard from './ChecksCard';
+import EntryDecisions from './EntryDecisions';
+import EntrySummary from './EntrySummary';
+import FlagNotices from './FlagNotices';
+import HistoryCard from './HistoryCard';
+import Section from './Section';
+import StandingSheet from './StandingSheet';
+import SumCard from './SumCard';
+import TimesCard from './TimesCard';
+import useEntryStory from './useEntryStory';
+
+function Requests({requests}) {
+  const {t} = useTranslation();
+  return requests.map(request => (
+    <Section key={request.id} title={requestTitle(t, request)}>
+      <RequestDetails withStatus request={request} />
+      <RequestActions request={request} />
+    </Section>
+  ));
+}
+
+function VoidRow({entry}) {
+  const {t} = useTranslation();
+  const [seen, setSeen] = useState(null);
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          danger
+          icon="cancel"
+          label={t('timesheets.void.row')}
+          onPress={() => setSeen(entry)}
+        />
+      </RowGroup>
+      {seen ? (
+        <StandingSheet entry={seen} onClose={() => setSeen(null)} />
+      ) : null}
+    </>
+  );
+}
+
+function Details({entry, requests, story, now}) {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {sync} = useServices();
+  const isManager = useSelector(selectIsManager);
+  const rules = rulesOn(useSelector(selectOrg), entry.workDate);
+  const sum = workedSum(entry, rules, now);
+  const pending = requests.filter(isPending);
+
+  const footer = isManager ? (
+    <EntryDecisions entry={entry} />
+  ) : (
+    pending.length === 0 && (
+      <Button
+        label={t('timesheets.ask.correction')}
+        onPress={() => navigate(ROUTES.CORRECTION_REQUEST, {entryId: entry.id})}
+      />
+    )
+  );
+
+  return (
+    <Screen
+      title={t('timesheets.entry.title')}
+      onRefresh={sync.now}
+      footer={!entry.waiting && footer}>
+      <EntrySummary entry={entry} sum={sum} />
+      {entry.waiting ? (
+        <Notice
+          tone="yellow"
+          icon="cloud-upload-outline"
+          text={t('timesheets.entry.unsent')}
+          action={{
+            label: t('timesheets.entry.seeUnsent'),
+            onPress: () => navigate(ROUTES.WAITING_PUNCHES),
+          }}
+        />
+      ) : null}
+      <FlagNotices entry={entry} />
+      {!isManager && entry.inReview && entry.standing === 'counted' ? (
+        <Notice text={t('timesheets.entry.stillCounts')} />
+      ) : null}
+      <Requests requests={pending} />
+      <TimesCard entry={entry} rules={rules} now={now} />
+      <SumCard entry={entry} rules={rules} sum={sum} />
+      <ChecksCard entry={entry} />
+      <Requests requests={requests.filter(request => !isPending(request))} />
+      {entry.onPhoneOnly ? null : (
+        <HistoryCard workDate={entry.workDate} story={story} />
+      )}
+      {isManager && entry.standing === 'counted' && !entry.waiting ? (
+        <VoidRow entry={entry} />
+      ) : null}
+    </Screen>
+  );
+}
+
+export default function EntryDetailScreen({route}) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const {entry, requests, story} = useEntryStory(route.params.entryId);
+
+  return entry ? (
+    <Details
+      entry={withTimeFlags(entry, now)}
+      requests={requests}
+      story={story}
+      now={now}
+    />
+  ) : (
+    <Screen title={t('timesheets.entry.title')}>
+      {story.error ? (
+        <ErrorState error={story.error} onRetry={story.refetch} />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}

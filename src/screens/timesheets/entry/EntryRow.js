@@ -1,0 +1,37 @@
+import {addsUp} from '@punchwell/rules/overtime';
+import {totalsOf} from '@punchwell/rules/totals';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import ListRow from '@components/cards/ListRow';
+import {ROUTES} from '@constants/routes';
+import {selectOrg, selectSites} from '@redux/selectors';
+import useFormatsOn from '../useFormatsOn';
+import {joinFacts} from '../wording';
+import EntryChips from './EntryChips';
+
+export default function EntryRow({entry, withHours, inReviewList, style}) {
+  const {t} = useTranslation();
+  const f = useFormatsOn(entry.workDate);
+  const {navigate} = useNavigation();
+  const org = useSelector(selectOrg);
+  const site = useSelector(state => selectSites(state)[entry.siteId]);
+  const {workedMin, breakMin} = totalsOf(org, [entry]);
+
+  return (
+    <ListRow
+      label={f.timeRange(entry.clockIn, entry.clockOut)}
+      detail={joinFacts(
+        withHours &&
+          addsUp(entry) &&
+          t('timesheets.amounts.worked', {length: f.duration(workedMin)}),
+        breakMin &&
+          t('timesheets.amounts.break', {length: f.duration(breakMin)}),
+        site?.name,
+      )}
+      style={style}
+      onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: entry.id})}>
+      <EntryChips entry={entry} inReviewList={inReviewList} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,68 @@
+import {addsUp} from '@punchwell/rules/overtime';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import Avatar from '@components/badges/Avatar';
+import Card from '@components/cards/Card';
+import Divider from '@components/layout/Divider';
+import Row from '@components/layout/Row';
+import Text from '@components/text/Text';
+import makeStyles from '@hooks/makeStyles';
+import {selectIsManager, selectUsers} from '@redux/selectors';
+import useFormatsOn from '../useFormatsOn';
+import EntryChips from './EntryChips';
+
+export default function EntrySummary({entry, sum}) {
+  const {t} = useTranslation();
+  const f = useFormatsOn(entry.workDate);
+  const styles = useStyles();
+  const isManager = useSelector(selectIsManager);
+  const person = useSelector(state => selectUsers(state)[entry.userId]);
+  const isCounted = entry.standing === 'counted';
+
+  return (
+    <Card>
+      {isManager ? (
+        <>
+          <Row gap="md">
+            <Avatar user={person} />
+            <Text variant="section" style={styles.name}>
+              {f.name(person)}
+            </Text>
+          </Row>
+          <Divider />
+        </>
+      ) : null}
+      <View>
+        <Text variant="note" color="secondary">
+          {f.fullDate(entry.workDate)}
+        </Text>
+        <Row wrap style={styles.figure}>
+          <Text
+            variant="figure"
+            color={isCounted ? 'text' : 'secondary'}
+            style={!isCounted && styles.struck}>
+            {f.duration(sum.workedMin)}
+          </Text>
+          {addsUp(entry) ? null : (
+            <Text variant="note" color="secondary">
+              {isCounted
+                ? t('timesheets.entry.soFar')
+                : t('timesheets.entry.notCounted')}
+            </Text>
+          )}
+        </Row>
+        <Text variant="value">
+          {f.timeRange(entry.clockIn, entry.clockOut)}
+        </Text>
+        <EntryChips entry={entry} />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  name: {flex: 1},
+  figure: {alignItems: 'baseline', rowGap: 0},
+  struck: {textDecorationLine: 'line-through'},
+}));

@@ -1,0 +1,91 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import Notice from '@components/feedback/Notice';
+import {ROUTES} from '@constants/routes';
+import {
+  isSickDay,
+  selectEntryInTheWay,
+  selectRequestsOf,
+} from '@redux/timesheetSelectors';
+import useFormatsOn from '../useFormatsOn';
+
+const LOOKS = {
+  conflict: {icon: 'call-merge'},
+  face_failed: {icon: 'account-question-outline', tone: 'coral'},
+  face_missing: {icon: 'camera-off-outline', tone: 'coral'},
+  face_lookalike: {icon: 'account-multiple-outline'},
+  face_reenrolled: {icon: 'account-sync-outline'},
+  mock_location: {icon: 'map-marker-question-outline', tone: 'coral'},
+  outside_site: {icon: 'map-marker-off-outline'},
+  over_16h: {icon: 'timer-alert-outline'},
+  long_break: {icon: 'coffee-outline'},
+  clock_skew: {icon: 'clock-alert-outline'},
+  sent_late: {icon: 'cloud-clock-outline'},
+};
+
+const selectOnSickDay = (state, {userId, workDate}) =>
+  selectRequestsOf(state, userId).some(
+    day => isSickDay(day) && day.date === workDate && day.status === 'approved',
+  );
+
+/** A conflict has several causes, and the entry's circumstances tell which. */
+function ConflictNotice({entry, ...look}) {
+  const {t} = useTranslation();
+  const f = useFormatsOn(entry.workDate);
+  const {push} = useNavigation();
+  const other = useSelector(state => selectEntryInTheWay(state, entry));
+  const onSickDay = useSelector(state => selectOnSickDay(state, entry));
+  const [cause] = [
+    other && 'overlap',
+    entry.standing === 'held' && 'held',
+    onSickDay && 'sick',
+    'conflict',
+  ].filter(Boolean);
+
+  return (
+    <Notice
+      {...look}
+      title={t(`timesheets.flags.${cause}.title`)}
+      text={t(`timesheets.flags.${cause}.text`, {
+        times: other && f.timeRange(other.clockIn, other.clockOut),
+      })}
+      action={
+        other && {
+          label: t('timesheets.entry.seeOther'),
+          onPress: () => push(ROUTES.ENTRY_DETAIL, {entryId: other.id}),
+        }
+      }
+    />
+  );
+}
+
+/** The flags that wait for a manager, in plain words. */
+export default function FlagNotices({entry}) {
+  const {t} = useTranslation();
+  const f = useFormatsOn(entry.workDate);
+
+  const awayAt = end =>
+    entry[`${end}OnSite`] === false &&
+    entry[`${end}DistanceM`] != null &&
+    t(`timesheets.flags.outside_site.${end}`, {
+      distance: f.distance(entry[`${end}DistanceM`]),
+    });
+  const details = {
+    outside_site: ['in', 'out'].map(awayAt).filter(Boolean).join(' '),
+  };
+
+  return entry.openFlags.map(flag =>
+    flag === 'conflict' ? (
+      <ConflictNotice key={flag} tone="yellow" {...LOOKS[flag]} entry={entry} />
+    ) : (
+      <Notice
+        key={flag}
+        tone="yellow"
+        {...LOOKS[flag]}
+        title={t(`timesheets.flags.${flag}.title`)}
+        text={details[flag] || t(`timesheets.flags.${flag}.text`)}
+      />
+    ),
+  );
+}

@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+import ReasonSheet from '@components/sheets/ReasonSheet';
+import {useEditEntryMutation} from '@redux/endpoints/timesheets';
+import {toast} from '@utils/toast';
+import useFormatsOn from '../useFormatsOn';
+import useSave from '../useSave';
+
+/** Voids an entry, or restores a void one. `entry` is as the manager saw it on opening this. */
+export default function StandingSheet({entry, onClose}) {
+  const {t} = useTranslation();
+  const f = useFormatsOn(entry.workDate);
+  const save = useSave();
+  const [editEntry] = useEditEntryMutation();
+  const {id, version} = entry;
+  const [action, standing] =
+    entry.standing === 'void' ? ['restore', 'counted'] : ['void', 'void'];
+
+  return (
+    <ReasonSheet
+      visible
+      onClose={onClose}
+      danger={action === 'void'}
+      title={t(`timesheets.${action}.title`)}
+      text={t(`timesheets.${action}.text`, {
+        day: f.day(entry.workDate),
+        times: f.timeRange(entry.clockIn, entry.clockOut),
+      })}
+      confirmLabel={t(`timesheets.${action}.confirm`)}
+      onConfirm={async reason => {
+        await save(editEntry({id, version, standing, reason}));
+        toast.success(t(`timesheets.${action}.done`));
+      }}
+    />
+  );
+}

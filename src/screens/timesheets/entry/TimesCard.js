@@ -1,0 +1,82 @@
+import {MINUTE_MS} from '@punchwell/rules/calendar';
+import {clockChangeMin} from '@punchwell/rules/localTime';
+import {breakLengthMs, isPaidBreak} from '@punchwell/rules/workedTime';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import ListRow from '@components/cards/ListRow';
+import RowGroup from '@components/cards/RowGroup';
+import {selectScheduledShift} from '@redux/timesheetSelectors';
+import useFormatsOn from '../useFormatsOn';
+import {joinFacts} from '../wording';
+
+/** Every punch, to the second, since that is what worked time is reckoned from. */
+export default function TimesCard({entry, rules, now}) {
+  const {t} = useTranslation();
+  const {userId, workDate, clockIn, clockOut} = entry;
+  const f = useFormatsOn(workDate);
+  const shift = useSelector(state =>
+    selectScheduledShift(state, userId, workDate),
+  );
+  const changeMin = clockChangeMin(clockIn, clockOut ?? now, f.timeZone);
+  const otherDay = instant => f.dateOf(instant) !== workDate && f.day(instant);
+
+  return (
+    <RowGroup title={t('timesheets.entry.times')}>
+      <ListRow
+        icon="login"
+        tone="blue"
+        label={f.exactTime(clockIn)}
+        detail={joinFacts(t('timesheets.clockIn'), otherDay(clockIn))}
+      />
+      {entry.breaks.map((rest, index) => (
+        <ListRow
+          key={index}
+          icon="coffee-outline"
+          tone="orange"
+          label={`${f.exactTime(rest.start)} – ${rest.end ? f.exactTime(rest.end) : t('common.formats.now')}`}
+          detail={joinFacts(
+            isPaidBreak(rest, rules, now)
+              ? t('timesheets.entry.paidBreak')
+              : t('timesheets.entry.unpaidBreak'),
+            f.duration(Math.round(breakLengthMs(rest, now) / MINUTE_MS)),
+          )}
+        />
+      ))}
+      {clockOut ? (
+        <ListRow
+          icon="logout"
+          tone="slate"
+          label={f.exactTime(clockOut)}
+          detail={joinFacts(t('timesheets.clockOut'), otherDay(clockOut))}
+        />
+      ) : (
+        <ListRow
+          icon="dots-horizontal"
+          tone="slate"
+          label={t('timesheets.entry.noClockOut')}
+        />
+      )}
+      {changeMin === 0 ? null : (
+        <ListRow
+          icon="sun-clock-outline"
+          tone="yellow"
+          label={t(
+            `timesheets.entry.${changeMin > 0 ? 'clocksForward' : 'clocksBack'}`,
+            {
+              length: f.duration(Math.abs(changeMin)),
+            },
+          )}
+          detail={t('timesheets.entry.clocksText')}
+        />
+      )}
+      {shift ? (
+        <ListRow
+          icon="calendar-blank-outline"
+          tone="slate"
+          label={f.timeRange(shift.start, shift.end)}
+          detail={t('timesheets.entry.scheduled')}
+        />
+      ) : null}
+    </RowGroup>
+  );
+}

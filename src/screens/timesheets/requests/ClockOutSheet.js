@@ -1,0 +1,57 @@
+import {proposedTimes} from '@punchwell/rules/corrections';
+import {FormikProvider} from 'formik';
+import {useTranslation} from 'react-i18next';
+import Sheet from '@components/sheets/Sheet';
+import SheetActions from '@components/sheets/SheetActions';
+import Text from '@components/text/Text';
+import useForm from '@hooks/useForm';
+import TimesEditor from '../times/TimesEditor';
+import useTimes from '../times/useTimes';
+import useFormatsOn from '../useFormatsOn';
+
+/** Asks when a shift ended, to approve a missed clock-in that no punch followed. */
+export default function ClockOutSheet({request, onClose, onConfirm}) {
+  const {t} = useTranslation();
+  const {userId, workDate, proposedIn} = request;
+  const f = useFormatsOn(workDate);
+  const times = useTimes({
+    userId,
+    entry: {...proposedTimes(null, request), workDate},
+    mayStayOpen: () => false,
+  });
+  const form = useForm({
+    initialValues: times.initialValues,
+    schema: times.schemaWith({}),
+    async onSubmit(values) {
+      await onConfirm(times.read(values).times.clockOut);
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      title={t('timesheets.request.endTitle')}
+      locked={form.isSubmitting}
+      footer={
+        <SheetActions
+          busy={form.isSubmitting}
+          error={form.problem}
+          confirmLabel={t('timesheets.request.endConfirm')}
+          onCancel={onClose}
+          onConfirm={form.submit}
+        />
+      }>
+      <Text color="secondary">
+        {t('timesheets.request.endText', {
+          day: f.day(workDate),
+          time: f.time(proposedIn),
+        })}
+      </Text>
+      <FormikProvider value={form}>
+        <TimesEditor endOnly times={times} />
+      </FormikProvider>
+    </Sheet>
+  );
+}

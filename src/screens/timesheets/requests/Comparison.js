@@ -1,0 +1,116 @@
+import {sameBreaks} from '@punchwell/rules/entryChecks';
+import {rulesOn} from '@punchwell/rules/payRules';
+import {workedMinutes} from '@punchwell/rules/workedTime';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import Text from '@components/text/Text';
+import makeStyles from '@hooks/makeStyles';
+import {selectOrg} from '@redux/selectors';
+import useFormatsOn from '../useFormatsOn';
+import {signedDuration} from '../wording';
+
+function Line({label, recorded, proposed, changed, note}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const none = t('timesheets.none');
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('timesheets.compare.spoken', {
+        label,
+        recorded: recorded || none,
+        proposed: proposed || none,
+      })}
+      style={[styles.line, styles.ruled]}>
+      <Text variant="caption" color="secondary" style={styles.label}>
+        {label}
+      </Text>
+      <View style={styles.cell}>
+        <Text variant="label" color="secondary">
+          {recorded || '—'}
+        </Text>
+      </View>
+      <View style={[styles.cell, changed && styles.changed]}>
+        <Text
+          variant="label"
+          color={changed ? 'text' : 'secondary'}
+          style={changed && styles.bold}>
+          {proposed || '—'}
+        </Text>
+        {note ? <Text variant="caption">{note}</Text> : null}
+      </View>
+    </View>
+  );
+}
+
+/** An entry's times, if there is an entry, beside those that a request would give it. */
+export default function Comparison({entry, proposed, workDate}) {
+  const {t} = useTranslation();
+  const f = useFormatsOn(workDate);
+  const styles = useStyles();
+  const rules = rulesOn(useSelector(selectOrg), workDate);
+
+  const timeLine = field => ({
+    label: t(`timesheets.${field}`),
+    recorded: entry?.[field] && f.punchTime(entry[field]),
+    proposed: proposed[field] && f.punchTime(proposed[field]),
+    changed: proposed[field] !== (entry?.[field] ?? null),
+  });
+  const listed = breaks =>
+    breaks.map(({start, end}) => f.timeRange(start, end)).join('\n');
+  const breaks = entry?.breaks ?? [];
+  const workedMin = proposed.clockOut && workedMinutes(proposed, rules);
+  const gainMin = workedMin - (entry?.workedMin ?? 0);
+
+  return (
+    <View style={styles.table}>
+      <View aria-hidden style={[styles.line, styles.head]}>
+        <View style={styles.label} />
+        {['recorded', 'proposed'].map(side => (
+          <View key={side} style={styles.cell}>
+            <Text variant="caption" color="secondary">
+              {t(`timesheets.compare.${side}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Line {...timeLine('clockIn')} />
+      <Line {...timeLine('clockOut')} />
+      {breaks.length + proposed.breaks.length > 0 ? (
+        <Line
+          label={t('timesheets.breaks')}
+          recorded={listed(breaks)}
+          proposed={listed(proposed.breaks)}
+          changed={!sameBreaks(breaks, proposed.breaks)}
+        />
+      ) : null}
+      {proposed.clockOut ? (
+        <Line
+          label={t('timesheets.worked')}
+          recorded={entry?.clockOut && f.duration(entry.workedMin)}
+          proposed={f.duration(workedMin)}
+          changed={gainMin !== 0}
+          note={entry?.clockOut && gainMin !== 0 && signedDuration(f, gainMin)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, washes, fonts, space, radius}) => ({
+  table: {
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
+  line: {flexDirection: 'row'},
+  head: {backgroundColor: colors.inset},
+  ruled: {borderTopWidth: 1, borderTopColor: colors.divider},
+  label: {width: '30%', paddingLeft: space.sm, paddingVertical: 6},
+  cell: {width: '35%', paddingLeft: 6, paddingVertical: 6},
+  changed: {backgroundColor: washes.blue},
+  bold: {fontFamily: fonts.semiBold},
+}));

@@ -1,0 +1,82 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import Button from '@components/buttons/Button';
+import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import ReasonSheet from '@components/sheets/ReasonSheet';
+import {
+  useCancelSickDayMutation,
+  useWithdrawCorrectionMutation,
+  useWithdrawSickDayMutation,
+} from '@redux/endpoints/timesheets';
+import {selectIsManager, selectUserId} from '@redux/selectors';
+import {isPending, isSickDay} from '@redux/timesheetSelectors';
+import {toast} from '@utils/toast';
+import useSave from '../useSave';
+import RequestDecisions from './RequestDecisions';
+
+/** A button that takes something back, after asking in `Question`. */
+function TakeBack({name, Question, send, onDone}) {
+  const {t} = useTranslation();
+  const save = useSave();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        kind="dangerOutline"
+        label={t(`timesheets.${name}.button`)}
+        onPress={() => setAsking(true)}
+      />
+      <Question
+        visible={asking}
+        onClose={() => setAsking(false)}
+        danger
+        icon="undo-variant"
+        title={t(`timesheets.${name}.title`)}
+        text={t(`timesheets.${name}.text`)}
+        cancelLabel={t(`timesheets.${name}.keep`)}
+        confirmLabel={t(`timesheets.${name}.confirm`)}
+        onConfirm={async reason => {
+          await save(send(reason));
+          toast.success(t(`timesheets.${name}.done`));
+          onDone?.();
+        }}
+      />
+    </>
+  );
+}
+
+/** Whatever the signed-in person may do about a request. */
+export default function RequestActions({request, onDone}) {
+  const isManager = useSelector(selectIsManager);
+  const isMine = useSelector(selectUserId) === request.userId;
+  const [withdrawCorrection] = useWithdrawCorrectionMutation();
+  const [withdrawSickDay] = useWithdrawSickDayMutation();
+  const [cancelSickDay] = useCancelSickDayMutation();
+  const withdraw = isSickDay(request) ? withdrawSickDay : withdrawCorrection;
+  const {id, status} = request;
+
+  return (
+    <>
+      {isManager && isPending(request) ? (
+        <RequestDecisions request={request} onDone={onDone} />
+      ) : null}
+      {isMine && isPending(request) ? (
+        <TakeBack
+          name="withdraw"
+          Question={ConfirmSheet}
+          send={() => withdraw({id})}
+          onDone={onDone}
+        />
+      ) : null}
+      {isManager && isSickDay(request) && status === 'approved' ? (
+        <TakeBack
+          name="cancelSick"
+          Question={ReasonSheet}
+          send={reason => cancelSickDay({id, reason})}
+          onDone={onDone}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import {proposedTimes} from '@punchwell/rules/corrections';
+import {withBreakEnded} from '@punchwell/rules/entryChecks';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import Chip from '@components/badges/Chip';
+import DetailRow from '@components/cards/DetailRow';
+import Divider from '@components/layout/Divider';
+import Row from '@components/layout/Row';
+import Text from '@components/text/Text';
+import {selectUsers} from '@redux/selectors';
+import {
+  entryOfRequest,
+  isPending,
+  isSickDay,
+  selectEntriesOf,
+} from '@redux/timesheetSelectors';
+import Quote from '../Quote';
+import useFormatsOn from '../useFormatsOn';
+import {joinFacts} from '../wording';
+import Comparison from './Comparison';
+import {statusChip} from './requestLooks';
+
+// What stopped a clock-in, by how its refusal's code begins.
+const OBSTACLES = {
+  outside: 'away',
+  location: 'position',
+  weak: 'position',
+  face: 'face',
+  photo: 'camera',
+  camera: 'camera',
+  no: 'noSite',
+};
+
+function Proposal({request}) {
+  const entries = useSelector(state => selectEntriesOf(state, request.userId));
+  const entry = entryOfRequest(request, entries);
+  // A missed clock-in only ever moves a shift's start back.
+  const isMoot =
+    request.kind === 'clock_in' && entry?.clockIn <= request.proposedIn;
+  return (
+    <Comparison
+      entry={entry}
+      proposed={withBreakEnded(proposedTimes(entry, isMoot ? null : request))}
+      workDate={request.workDate}
+    />
+  );
+}
+
+/** The entry may have changed since, so a settled request shows only what it asked for. */
+function Asked({request: {workDate, proposedIn, proposedOut, proposedBreaks}}) {
+  const {t} = useTranslation();
+  const f = useFormatsOn(workDate);
+  const asked = {
+    clockIn: proposedIn && f.punchTime(proposedIn),
+    clockOut: proposedOut && f.punchTime(proposedOut),
+    breaks:
+      proposedBreaks &&
+      (proposedBreaks
+        .map(({start, end}) => f.timeRange(start, end))
+        .join('\n') ||
+        t('timesheets.none')),
+  };
+  return Object.entries(asked)
+    .filter(([, value]) => value)
+    .map(([field, value]) => (
+      <DetailRow key={field} label={t(`timesheets.${field}`)} value={value} />
+    ));
+}
+
+function Status({request}) {
+  const {t} = useTranslation();
+  const f = useFormatsOn(request.workDate);
+  const decider = useSelector(state => selectUsers(state)[request.decidedBy]);
+  return (
+    <>
+      <Row wrap>
+        <Chip {...statusChip(t, request)} />
+        <Text variant="caption" color="secondary">
+          {request.decidedAt
+            ? joinFacts(
+                decider ? f.name(decider) : request.decidedByName,
+                f.dateTime(request.decidedAt),
+              )
+            : t('timesheets.request.sent', {
+                when: f.dateTime(request.createdAt),
+              })}
+        </Text>
+      </Row>
+      <Quote text={request.reason} />
+    </>
+  );
+}
+
+/** What a request asks for and why, and `withStatus`, what became of it. */
+export default function RequestDetails({request, withStatus}) {
+  const {t} = useTranslation();
+  const Times = isPending(request) ? Proposal : Asked;
+  const origin =
+    request.source === 'punches'
+      ? 'punches'
+      : OBSTACLES[request.refusal?.split('_')[0]];
+  return (
+    <>
+      {origin ? (
+        <Text variant="note" color="secondary">
+          {t(`timesheets.request.origins.${origin}`)}
+        </Text>
+      ) : null}
+      {isSickDay(request) ? null : <Times request={request} />}
+      <Quote text={request.note} />
+      {withStatus ? (
+        <>
+          <Divider />
+          <Status request={request} />
+        </>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import {useTranslation} from 'react-i18next';
+import Button from '@components/buttons/Button';
+import Field from '@components/inputs/Field';
+import TimeField from '@components/inputs/TimeField';
+import Row from '@components/layout/Row';
+import Text from '@components/text/Text';
+import makeStyles from '@hooks/makeStyles';
+import useFormField from '@hooks/useFormField';
+import useFormats from '@hooks/useFormats';
+import {joinFacts} from '../wording';
+import TurnChoice from './TurnChoice';
+
+const ENDS = ['start', 'end'];
+
+export default function BreakField({
+  index,
+  points,
+  clockIn,
+  onChange,
+  onRemove,
+}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const styles = useStyles();
+  const {value, error} = useFormField({name: `breaks.${index}`});
+  const number = index + 1;
+  const change = (end, typed) => onChange({...value, [end]: typed});
+
+  return (
+    <Field error={error}>
+      <Row spread>
+        <Text variant="label" style={styles.half}>
+          {joinFacts(
+            t('timesheets.times.break', {number}),
+            points.start.date !== clockIn.date && f.day(points.start.date),
+          )}
+        </Text>
+        <Button
+          kind="dangerLink"
+          label={t('common.remove')}
+          aria-label={t('timesheets.times.removeBreak', {number})}
+          onPress={onRemove}
+          style={styles.remove}
+        />
+      </Row>
+      <Row style={styles.row}>
+        {ENDS.map(end => (
+          <TimeField
+            key={end}
+            spokenLabel={t(`timesheets.times.${end}OfBreak`, {number})}
+            placeholder={t(`timesheets.times.${end}`)}
+            startAt={value.start.time || clockIn.time || undefined}
+            invalid={Boolean(error)}
+            value={value[end].time}
+            onChange={time => change(end, {...value[end], time, turn: null})}
+            style={styles.half}
+          />
+        ))}
+      </Row>
+      {ENDS.map(end => (
+        <TurnChoice
+          key={end}
+          typed={value[end]}
+          point={points[end]}
+          onChange={typed => change(end, typed)}
+        />
+      ))}
+    </Field>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({
+  row: {alignItems: 'flex-start'},
+  half: {flex: 1},
+  remove: {marginTop: -space.md, marginBottom: -6, marginRight: -space.sm},
+}));

@@ -1,0 +1,147 @@
+import {addDays, daysBetween} from '@punchwell/rules/calendar';
+import {LIMITS} from '@punchwell/rules/limits';
+import {useFormikContext} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import Button from '@components/buttons/Button';
+import makeStyles from '@hooks/makeStyles';
+import {selectScheduledShift} from '@redux/timesheetSelectors';
+import useFormatsOn from '../useFormatsOn';
+import BreakField from './BreakField';
+import PunchField from './PunchField';
+import {blankTime, typedTime} from './typedTimes';
+import WorkedPreview from './WorkedPreview';
+
+function Shortcut(props) {
+  const styles = useStyles();
+  return <Button kind="link" style={styles.shortcut} {...props} />;
+}
+
+/** Clock-in, clock-out and breaks, inside a form that was set up with `useTimes`. */
+export default function TimesEditor({times, endOnly}) {
+  const {t} = useTranslation();
+  const form = useFormikContext();
+  const {clockIn, clockOut, breaks} = form.values;
+  const meaning = times.read(form.values);
+  const {points, workDate, canBeOpen} = meaning;
+  const f = useFormatsOn(workDate);
+  const shift = useSelector(state =>
+    selectScheduledShift(state, times.userId, workDate),
+  );
+
+  // The times are judged together, so a change to one withdraws the complaint about any.
+  function change(values) {
+    form.setValues(before => ({...before, ...values}));
+    Object.keys(points).forEach(name => form.setFieldError(name, undefined));
+    form.setStatus(undefined);
+  }
+
+  function changeClockIn(typed) {
+    const days = clockOut.recorded ? 0 : daysBetween(clockIn.date, typed.date);
+    change({
+      clockIn: typed,
+      clockOut: {...clockOut, date: addDays(clockOut.date, days)},
+    });
+  }
+
+  function fillFromSchedule() {
+    const planned = instant => ({
+      ...typedTime(instant, f.timeZone),
+      recorded: null,
+    });
+    change({
+      clockIn: clockIn.time ? clockIn : planned(shift.start),
+      clockOut: planned(shift.end),
+    });
+  }
+
+  const mayBeOvernight =
+    clockOut.time &&
+    clockOut.date === clockIn.date &&
+    clockOut.time < clockIn.time;
+
+  return (
+    <>
+      {endOnly ? null : (
+        <PunchField
+          name="clockIn"
+          point={points.clockIn}
+          onChange={changeClockIn}
+        />
+      )}
+      <PunchField
+        name="clockOut"
+        point={points.clockOut}
+        clearable={canBeOpen}
+        startAt="17:00"
+        hint={canBeOpen && !clockOut.time && t('timesheets.times.openHint')}
+        onChange={typed => change({clockOut: typed})}
+      />
+      {mayBeOvernight ? (
+        <Shortcut
+          icon="weather-night"
+          label={t('timesheets.times.nextDay')}
+          onPress={() =>
+            change({
+              clockOut: {
+                ...clockOut,
+                date: addDays(clockIn.date, 1),
+                turn: null,
+              },
+            })
+          }
+        />
+      ) : null}
+      {shift && !clockOut.time && shift.end <= meaning.now ? (
+        <Shortcut
+          icon="calendar-check-outline"
+          label={
+            clockIn.time
+              ? t('timesheets.times.scheduledEnd', {
+                  time: f.punchTime(shift.end),
+                })
+              : t('timesheets.times.scheduled', {
+                  times: f.timeRange(shift.start, shift.end),
+                })
+          }
+          onPress={fillFromSchedule}
+        />
+      ) : null}
+      {breaks.map((rest, index) => (
+        <BreakField
+          key={index}
+          index={index}
+          points={points.breaks[index]}
+          clockIn={clockIn}
+          onChange={next =>
+            change({breaks: breaks.map(each => (each === rest ? next : each))})
+          }
+          onRemove={() =>
+            change({breaks: breaks.filter(each => each !== rest)})
+          }
+        />
+      ))}
+      {endOnly || breaks.length >= LIMITS.breaks.max ? null : (
+        <Shortcut
+          icon="plus"
+          label={t('timesheets.times.addBreak')}
+          onPress={() =>
+            change({
+              breaks: [...breaks, {start: blankTime(), end: blankTime()}],
+            })
+          }
+        />
+      )}
+      <WorkedPreview {...meaning} recordedMin={times.recordedMin} />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({
+  shortcut: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginVertical: -space.sm,
+    marginLeft: -space.sm,
+  },
+}));

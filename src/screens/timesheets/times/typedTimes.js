@@ -1,0 +1,124 @@
+import {addDays, localDate, wallClock} from '@punchwell/rules/calendar';
+import {timesProblem} from '@punchwell/rules/entryChecks';
+import {instantsAt} from '@punchwell/rules/localTime';
+
+// A form holds each time as `{date, time, turn, recorded}`. `turn` says which of the two is meant
+// in the hour that a clock change repeats. `recorded` is the punch itself: while the form shows
+// its minute, it is kept to the second. A break's `date` isn't typed, but follows from the shift.
+
+const minuteOf = instant => instant?.slice(0, 16);
+
+export const blankTime = date => ({date, time: '', turn: null, recorded: null});
+
+export function typedTime(instant, zone) {
+  const [date, time] = minuteOf(wallClock(instant, zone)).split('T');
+  const turn = instantsAt(date, time, zone).findLastIndex(at => at <= instant);
+  return {date, time, turn, recorded: instant};
+}
+
+/** The form values for an entry's times, or for none yet on `date`. */
+export function typedTimes(entry, date, zone) {
+  const typed = instant =>
+    instant ? typedTime(instant, zone) : blankTime(date);
+  return {
+    clockIn: typed(entry?.clockIn),
+    clockOut: typed(entry?.clockOut),
+    breaks: (entry?.breaks ?? []).map(({start, end}) => ({
+      start: typed(start),
+      end: typed(end),
+      running: !end,
+    })),
+  };
+}
+
+/** `{date, at, repeated, code}`: the instant that a typed time means, or why it means none. */
+function locate({time, turn, recorded}, date, zone) {
+  if (!time) {
+    return {date, at: null};
+  }
+  const instants = instantsAt(date, time, zone);
+  const repeated = instants.length > 1;
+  const at = instants[repeated ? turn : 0];
+  if (!at) {
+    return {
+      date,
+      at: null,
+      repeated,
+      code: repeated ? 'time_repeated' : 'time_skipped',
+    };
+  }
+  return {
+    date,
+    repeated,
+    at: minuteOf(at) === minuteOf(recorded) ? recorded : at,
+  };
+}
+
+/** Locates one end of a break on the date that puts it between `from` and `until`, if any does. */
+function locateWithin(typed, from, until, zone) {
+  const fits = at =>
+    minuteOf(from.at) <= minuteOf(at) && minuteOf(at) <= minuteOf(until);
+  const date = [
+    typed.recorded && localDate(typed.recorded, zone),
+    from.date,
+    addDays(from.date, 1),
+  ].find(
+    each => each && typed.time && instantsAt(each, typed.time, zone).some(fits),
+  );
+  const point = locate(typed, date ?? from.date, zone);
+  if (!fits(point.at)) {
+    return point;
+  }
+  // Seconds that the form doesn't show mustn't put a break outside its shift.
+  return {...point, at: [from.at, point.at, until].sort()[1]};
+}
+
+function problemOf(points, typed, times, {now, mayStayOpen}) {
+  const unfinished = [
+    {
+      field: 'clockIn',
+      code: points.clockIn.code ?? (!times.clockIn && 'clock_in_required'),
+    },
+    {
+      field: 'clockOut',
+      code:
+        points.clockOut.code ??
+        (!times.clockOut && !mayStayOpen(times, now) && 'clock_out_required'),
+    },
+    ...points.breaks.map(({start, end}, index) => {
+      const isWhole = start.at && (end.at || typed.breaks[index].running);
+      return {
+        field: 'breaks',
+        index,
+        code: start.code ?? end.code ?? (!isWhole && 'break_incomplete'),
+      };
+    }),
+  ];
+  return unfinished.find(({code}) => code) ?? timesProblem(times, now);
+}
+
+/**
+ * What form values mean: `times` as the API takes them, `points` (each time as `locate` finds
+ * it), and the first `problem` with them, as `timesProblem` gives one.
+ */
+export function readTimes(typed, {zone, now, mayStayOpen}) {
+  const clockIn = locate(typed.clockIn, typed.clockIn.date, zone);
+  const clockOut = locate(typed.clockOut, typed.clockOut.date, zone);
+  const until = clockOut.at ?? now;
+  const breaks = typed.breaks.map(rest => {
+    const start = locateWithin(rest.start, clockIn, until, zone);
+    return {start, end: locateWithin(rest.end, start, until, zone)};
+  });
+
+  const points = {clockIn, clockOut, breaks};
+  const times = {
+    clockIn: clockIn.at,
+    clockOut: clockOut.at,
+    breaks: breaks.map(({start, end}) => ({start: start.at, end: end.at})),
+  };
+  return {
+    points,
+    times,
+    problem: problemOf(points, typed, times, {now, mayStayOpen}),
+  };
+}

@@ -1,0 +1,58 @@
+import {toInstant} from '@punchwell/rules/calendar';
+import {rulesOn} from '@punchwell/rules/payRules';
+import {useSelector} from 'react-redux';
+import {object} from 'yup';
+import useToday from '@hooks/useToday';
+import {useDevice} from '@providers/RuntimeProvider';
+import {selectOrg} from '@redux/selectors';
+import {message} from '@utils/schemas';
+import {readTimes, typedTimes} from './typedTimes';
+
+/**
+ * What a form needs in order to hold a `TimesEditor`, for `entry` or for new times on `date`.
+ * `mayStayOpen(times, now)` says whether the clock-out can be left empty.
+ */
+export default function useTimes({entry, userId, date, mayStayOpen}) {
+  const org = useSelector(selectOrg);
+  const {clock} = useDevice();
+  const today = useToday();
+  const firstDate = entry?.workDate ?? (date < today ? date : today);
+
+  function read(values) {
+    const workDate = entry?.workDate ?? values.clockIn.date;
+    const rules = rulesOn(org, workDate);
+    const now = toInstant(clock.now());
+    const meaning = readTimes(values, {zone: rules.timeZone, now, mayStayOpen});
+    return {
+      ...meaning,
+      workDate,
+      rules,
+      now,
+      canBeOpen: mayStayOpen(meaning.times, now),
+    };
+  }
+
+  function check(values, {createError}) {
+    const {code, field, index} = read(values).problem ?? {};
+    return (
+      !code ||
+      createError({
+        path: index === undefined ? field : `${field}.${index}`,
+        message: message([`refusals.${code}`, `timesheets.times.${code}`]),
+      })
+    );
+  }
+
+  return {
+    userId,
+    recordedMin:
+      entry?.clockOut && entry.standing === 'counted' ? entry.workedMin : null,
+    initialValues: typedTimes(
+      entry,
+      firstDate,
+      rulesOn(org, firstDate).timeZone,
+    ),
+    schemaWith: shape => object(shape).test(check),
+    read,
+  };
+}

@@ -1,0 +1,104 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import RowGroup from '@components/cards/RowGroup';
+import WeekStepper from '@components/controls/WeekStepper';
+import EmptyState from '@components/feedback/EmptyState';
+import Screen from '@components/layout/Screen';
+import {ROUTES} from '@constants/routes';
+import {useServices} from '@providers/RuntimeProvider';
+import {isRunning} from '@redux/timesheetSelectors';
+import RequestRow from '../requests/RequestRow';
+import RequestSheet from '../requests/RequestSheet';
+import TotalsCard from '../TotalsCard';
+import WeekNotHere from '../WeekNotHere';
+import DayCard from './DayCard';
+import HoursChart from './HoursChart';
+import usePersonWeek from './usePersonWeek';
+
+/** A person's hours, week by week. `renderButtons` gets a date in the week that is shown. */
+export default function WeekScreen({
+  userId,
+  startDate,
+  emptyText,
+  renderButtons,
+  ...screen
+}) {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {sync} = useServices();
+  const [date, setDate] = useState(startDate);
+  const [requestId, setRequestId] = useState(null);
+  const {week, today, range, entries, days, ...sheet} = usePersonWeek(
+    userId,
+    date,
+  );
+
+  const isHere = !range.loading && !range.error;
+  const isCurrent = week.from <= today && today <= week.to;
+  const busyDays = days.filter(
+    day => day.entries.length + day.requests.length > 0,
+  );
+
+  const summary =
+    busyDays.length > 0 ? (
+      <TotalsCard
+        label={t('timesheets.worked')}
+        totals={sheet.totals}
+        chart={<HoursChart days={days} today={today} />}
+        notes={[
+          entries.some(isRunning) && t('timesheets.week.running'),
+          entries.some(entry => entry.waiting) && t('timesheets.week.queued'),
+        ]}
+      />
+    ) : (
+      <EmptyState title={t('timesheets.week.empty')} text={emptyText} />
+    );
+
+  return (
+    <Screen
+      {...screen}
+      actions={[
+        {
+          icon: 'tray-arrow-up',
+          label: t('timesheets.export.title'),
+          onPress: () => navigate(ROUTES.EXPORT, {...week, userId}),
+        },
+      ]}
+      top={<WeekStepper {...week} max={sheet.lastDate} onChange={setDate} />}
+      onRefresh={sync.now}>
+      {isHere ? (
+        <>
+          {summary}
+          {renderButtons(isCurrent ? today : week.from)}
+          {busyDays.map(day => (
+            <DayCard
+              key={day.date}
+              day={day}
+              isToday={day.date === today}
+              onOpenRequest={setRequestId}
+            />
+          ))}
+        </>
+      ) : (
+        <WeekNotHere {...range} />
+      )}
+      {isCurrent && sheet.requestsElsewhere.length > 0 ? (
+        <RowGroup title={t('timesheets.week.elsewhere')}>
+          {sheet.requestsElsewhere.map(request => (
+            <RequestRow
+              key={request.id}
+              dated
+              request={request}
+              onPress={() => setRequestId(request.id)}
+            />
+          ))}
+        </RowGroup>
+      ) : null}
+      <RequestSheet
+        request={sheet.requests.find(({id}) => id === requestId)}
+        onClose={() => setRequestId(null)}
+      />
+    </Screen>
+  );
+}

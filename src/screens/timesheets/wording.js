@@ -1,0 +1,29 @@
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+
+export const signedDuration = (f, minutes) =>
+  (minutes > 0 ? '+' : '') + f.duration(minutes);
+
+/** What a change does to pay, such as "+30 min regular · −30 min overtime". */
+export const payChangeText = (t, f, {workedMin, overtimeMin, sickDays}) =>
+  joinFacts(
+    workedMin !== overtimeMin &&
+      t('timesheets.amounts.regular', {
+        length: signedDuration(f, workedMin - overtimeMin),
+      }),
+    overtimeMin &&
+      t('timesheets.amounts.overtime', {
+        length: signedDuration(f, overtimeMin),
+      }),
+    sickDays &&
+      (sickDays > 0 ? '+' : '−') +
+        t('timesheets.amounts.sickDays', {count: Math.abs(sickDays)}),
+  );
+
+/** What several changes to pay come to. */
+export const netChange = changes =>
+  Object.fromEntries(
+    ['workedMin', 'overtimeMin', 'sickDays'].map(field => [
+      field,
+      changes.reduce((sum, change) => sum + change[field], 0),
+    ]),
+  );
