@@ -1,0 +1,134 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import Button from '@components/buttons/Button';
+import Card from '@components/cards/Card';
+import ErrorNotice from '@components/feedback/ErrorNotice';
+import Notice from '@components/feedback/Notice';
+import SegmentedField from '@components/inputs/SegmentedField';
+import SelectField from '@components/inputs/SelectField';
+import Screen from '@components/layout/Screen';
+import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import {ROUTES} from '@constants/routes';
+import makeStyles from '@hooks/makeStyles';
+import useAction from '@hooks/useAction';
+import useToday from '@hooks/useToday';
+import {selectIsManager, selectOrg} from '@redux/selectors';
+import {errorText} from '@utils/errorText';
+import usePeople from '../usePeople';
+import Cautions from './Cautions';
+import PastExports from './PastExports';
+import {periodsAround} from './periods';
+import RangeFields from './RangeFields';
+import UnpaidNotices from './UnpaidNotices';
+import useExport from './useExport';
+
+const LAYOUTS = ['totals', 'entries'];
+
+function AllClear({count}) {
+  const {t} = useTranslation();
+  return count > 0 ? (
+    <Notice tone="green" text={t('timesheets.export.ready', {count})} />
+  ) : (
+    <Notice text={t('timesheets.export.nothing')} />
+  );
+}
+
+export default function ExportScreen({navigation, route}) {
+  const {from, to, userId: firstUserId = null} = route.params ?? {};
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const isManager = useSelector(selectIsManager);
+  const periods = periodsAround(useSelector(selectOrg), useToday());
+  const {options} = usePeople();
+  const [range, setRange] = useState(from ? {from, to} : periods.lastWeek);
+  const [userId, setUserId] = useState(firstUserId);
+  const [layout, setLayout] = useState(
+    isManager && !firstUserId ? 'totals' : 'entries',
+  );
+  const [asking, setAsking] = useState(false);
+
+  const {outstanding, past, cautions, needsCaution, share} = useExport(
+    {...range, userId},
+    layout,
+  );
+  const exporting = useAction(async () =>
+    (await needsCaution()) ? setAsking(true) : share(),
+  );
+
+  const {currentData: counts, error, isFetching} = outstanding;
+  const rangeError = !isFetching && error?.details?.field && errorText(error);
+  const canReview =
+    isManager && counts?.flagged + counts?.corrections + counts?.sickDays > 0;
+  const review = () =>
+    navigation.navigate(
+      ROUTES.TABS,
+      {screen: ROUTES.TEAM_TIMESHEETS, params: {view: 'review', userId}},
+      {pop: true},
+    );
+
+  return (
+    <Screen
+      title={t('timesheets.export.title')}
+      offlineText={t('common.form.offline')}
+      footer={
+        <>
+          <ErrorNotice error={exporting.error} />
+          <Button
+            icon="tray-arrow-up"
+            label={t('timesheets.export.share')}
+            busy={exporting.busy}
+            disabled={Boolean(rangeError)}
+            onPress={exporting.run}
+          />
+        </>
+      }>
+      {isManager ? <UnpaidNotices /> : null}
+      <Card style={styles.fields}>
+        <RangeFields
+          periods={periods}
+          range={range}
+          error={rangeError}
+          onChange={setRange}
+        />
+        {isManager ? (
+          <SelectField
+            label={t('timesheets.export.people')}
+            options={[
+              {value: null, label: t('timesheets.everyone')},
+              ...options,
+            ]}
+            value={userId}
+            onChange={setUserId}
+          />
+        ) : null}
+        <SegmentedField
+          label={t('timesheets.export.layout')}
+          hint={t(`timesheets.export.layouts.${layout}.hint`)}
+          options={LAYOUTS.map(value => ({
+            value,
+            label: t(`timesheets.export.layouts.${value}.name`),
+          }))}
+          value={layout}
+          onChange={setLayout}
+        />
+      </Card>
+      {counts && cautions.unsettled.length === 0 ? (
+        <AllClear count={counts.entries} />
+      ) : null}
+      <Cautions {...cautions} onReview={canReview && review} />
+      {isManager ? <PastExports query={past} /> : null}
+      <ConfirmSheet
+        visible={asking}
+        onClose={() => setAsking(false)}
+        icon="tray-arrow-up"
+        title={t('timesheets.export.confirmTitle')}
+        confirmLabel={t('timesheets.export.confirm')}
+        onConfirm={share}>
+        <Cautions {...cautions} />
+      </ConfirmSheet>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({fields: {gap: space.md}}));

@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import useFormats from '@hooks/useFormats';
+import {useDevice} from '@providers/RuntimeProvider';
+import {
+  useDownloadCsvMutation,
+  useOutstandingQuery,
+  usePastExportsQuery,
+} from '@redux/endpoints/timesheets';
+import {selectMyEntries} from '@redux/punchSelectors';
+import {selectIsManager, selectOrg, selectUsers} from '@redux/selectors';
+import {datedWithin} from '@redux/timesheetSelectors';
+import {toast} from '@utils/toast';
+import {repeatsIn, unsettledIn} from './cautionWording';
+
+/** What there is to say about exporting `wanted`, `{from, to, userId}`, and the means to do it. */
+export default function useExport(wanted, layout) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const device = useDevice();
+  const org = useSelector(selectOrg);
+  const isManager = useSelector(selectIsManager);
+  const person = useSelector(state => selectUsers(state)[wanted.userId]);
+  const unsent = useSelector(selectMyEntries)
+    .filter(datedWithin(wanted))
+    .filter(entry => entry.waiting && (!person || person.id === entry.userId));
+  const outstanding = useOutstandingQuery(wanted);
+  const past = usePastExportsQuery(undefined, {skip: !isManager});
+  const [download, {reset}] = useDownloadCsvMutation();
+
+  const cautionsFor = (counts, earlier = []) => ({
+    unsettled: counts ? unsettledIn(t, counts, unsent.length) : [],
+    repeats: counts ? repeatsIn(t, f, {org, wanted, earlier}) : [],
+  });
+
+  return {
+    outstanding,
+    past,
+    cautions: cautionsFor(outstanding.currentData, past.data),
+
+    /** Asks the server again, since the screen may have been open for a while. */
+    async needsCaution() {
+      const answers = await Promise.all(
+        [outstanding, ...(isManager ? [past] : [])].map(query =>
+          query.refetch().unwrap(),
+        ),
+      );
+      return Object.values(cautionsFor(...answers)).flat().length > 0;
+    },
+
+    async share() {
+      const text = await download({...wanted, layout})
+        .unwrap()
+        .finally(reset);
+      const kind = t(`timesheets.export.layouts.${layout}.file`);
+      const name = [
+        person ? f.name(person) : org.name,
+        kind,
+        wanted.from,
+        wanted.to,
+      ].join('_');
+      if (
+        await device.share.file({name: `${name}.csv`, type: 'text/csv', text})
+      ) {
+        toast.success(t('timesheets.export.done'));
+      }
+    },
+  };
+}
