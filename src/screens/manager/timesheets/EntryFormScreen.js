@@ -1,0 +1,136 @@
+import {isLongEntry} from '@punchwell/rules/flags';
+import {Refusal} from '@punchwell/rules/refusal';
+import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import Notice from '@components/feedback/Notice';
+import FormScreen from '@components/forms/FormScreen';
+import SwitchField from '@components/inputs/SwitchField';
+import useFormats from '@hooks/useFormats';
+import {
+  useAddEntryMutation,
+  useEditEntryMutation,
+} from '@redux/endpoints/timesheets';
+import {selectUsers} from '@redux/selectors';
+import {
+  isPending,
+  selectEntry,
+  selectRequestsOf,
+} from '@redux/timesheetSelectors';
+import SiteField, {useUsualSiteId} from '@screens/timesheets/times/SiteField';
+import TimesEditor from '@screens/timesheets/times/TimesEditor';
+import useTimes from '@screens/timesheets/times/useTimes';
+import useSave from '@screens/timesheets/useSave';
+import {joinFacts} from '@screens/timesheets/wording';
+import {reasonText} from '@utils/schemas';
+import {toast} from '@utils/toast';
+import ReasonField from './ReasonField';
+
+function purposeOf(entry) {
+  if (!entry) {
+    return 'add';
+  }
+  return entry.clockOut ? 'edit' : 'close';
+}
+
+function EntryForm({entry, userId, date, reason: firstReason, onReload}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const save = useSave();
+  const [addEntry] = useAddEntryMutation();
+  const [editEntry] = useEditEntryMutation();
+  const person = useSelector(state => selectUsers(state)[userId]);
+  const isAskedAbout = useSelector(state =>
+    selectRequestsOf(state, userId).some(
+      request => entry && request.entryId === entry.id && isPending(request),
+    ),
+  );
+  const usualSiteId = useUsualSiteId(userId);
+  const purpose = purposeOf(entry);
+  const isHeld = entry?.standing === 'held';
+  const times = useTimes({
+    entry,
+    userId,
+    date,
+    // An entry left open clocks its owner in, which makes sense only for a shift under way.
+    mayStayOpen: ({clockIn}, now) =>
+      purpose === 'close' || Boolean(clockIn && !isLongEntry({clockIn}, now)),
+  });
+
+  async function submit({reason, siteId, counts, ...typed}) {
+    const body = {...times.read(typed).times, reason, ...(siteId && {siteId})};
+    const saved = await save(
+      entry
+        ? editEntry({
+            ...body,
+            id: entry.id,
+            version: entry.version,
+            ...(counts && {standing: 'counted'}),
+          })
+        : addEntry({...body, id: userId}),
+    );
+    if (saved.version === entry?.version) {
+      throw new Refusal('nothing_changed');
+    }
+    toast.success(t('timesheets.form.saved'));
+  }
+
+  return (
+    <FormScreen
+      title={t(`timesheets.form.${purpose}`)}
+      subtitle={joinFacts(f.name(person), entry && f.day(entry.workDate))}
+      initialValues={{
+        ...times.initialValues,
+        siteId: entry ? entry.siteId : usualSiteId,
+        counts: isHeld,
+        reason: firstReason,
+      }}
+      schema={times.schemaWith({reason: reasonText()})}
+      onSubmit={submit}>
+      {form => (
+        <>
+          {onReload && !form.isSubmitting ? (
+            <Notice
+              tone="yellow"
+              text={t('timesheets.form.stale')}
+              action={{
+                label: t('timesheets.form.reload'),
+                onPress: () => onReload(form.values.reason),
+              }}
+            />
+          ) : null}
+          {isAskedAbout ? <Notice text={t('timesheets.form.asked')} /> : null}
+          <TimesEditor times={times} />
+          <SiteField />
+          {isHeld ? (
+            <SwitchField
+              name="counts"
+              label={t('timesheets.form.counts')}
+              hint={t('timesheets.form.countsHint')}
+            />
+          ) : null}
+          <ReasonField purpose={purpose} />
+        </>
+      )}
+    </FormScreen>
+  );
+}
+
+/** Adds an entry, or edits one as it was when the manager opened it, so that nobody's change is overwritten unseen. */
+export default function EntryFormScreen({route}) {
+  const {entryId, userId, date} = route.params;
+  const latest = useSelector(state => selectEntry(state, entryId));
+  const [draft, setDraft] = useState({entry: latest, reason: ''});
+  const isStale = useIsFocused() && latest?.version !== draft.entry?.version;
+
+  return (
+    <EntryForm
+      key={draft.entry?.version}
+      {...draft}
+      userId={draft.entry?.userId ?? userId}
+      date={date}
+      onReload={isStale && (reason => setDraft({entry: latest, reason}))}
+    />
+  );
+}

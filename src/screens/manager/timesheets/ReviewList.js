@@ -1,0 +1,138 @@
+import {groupBy} from '@punchwell/rules/totals';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Button from '@components/buttons/Button';
+import ButtonRow from '@components/buttons/ButtonRow';
+import EmptyState from '@components/feedback/EmptyState';
+import ErrorNotice from '@components/feedback/ErrorNotice';
+import Screen from '@components/layout/Screen';
+import SectionTitle from '@components/text/SectionTitle';
+import Text from '@components/text/Text';
+import {ROUTES} from '@constants/routes';
+import makeStyles from '@hooks/makeStyles';
+import ReviewCard from './ReviewCard';
+import useSelection from './useSelection';
+
+const GROUPS = ['corrections', 'sickDays', 'flagged', 'late'];
+const REST_MS = 500;
+
+/** True for a moment after the cards have moved, so that a second tap can't decide the next one. */
+function useResting(count) {
+  const [settled, setSettled] = useState(count);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(count), REST_MS);
+    return () => clearTimeout(timer);
+  }, [count]);
+  return settled !== count;
+}
+
+function GroupTitle({group, items, selection}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const choosable = items.filter(item => item.acceptable);
+  const allTicked = choosable.every(selection.isTicked);
+  const title = t(`timesheets.review.groups.${group}`);
+  const label = allTicked
+    ? t('timesheets.review.selectNone')
+    : t('timesheets.review.selectAll');
+
+  return (
+    <View style={styles.title}>
+      <SectionTitle
+        title={`${title} (${items.length})`}
+        action={
+          choosable.length > 1 && {
+            label,
+            'aria-label': `${label}: ${title}`,
+            onPress: () => selection.tick(choosable, !allTicked),
+          }
+        }
+      />
+      {group === 'late' ? (
+        <Text variant="caption" color="secondary">
+          {t('timesheets.review.lateText')}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export default function ReviewList({frame, items}) {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const selection = useSelection(items);
+  const {count, accepting} = selection;
+  const resting = useResting(items.length) || accepting.busy;
+  const groups = groupBy(items, item => item.group);
+
+  const footer = (
+    <>
+      <ErrorNotice error={accepting.error} />
+      <ButtonRow>
+        <Button
+          kind="secondary"
+          label={t('common.cancel')}
+          disabled={accepting.busy}
+          onPress={() => {
+            selection.tick(items, false);
+            accepting.clearError();
+          }}
+        />
+        <Button
+          label={t('timesheets.review.acceptSome', {number: count})}
+          busy={accepting.busy}
+          disabled={count === 0}
+          onPress={accepting.run}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen
+      {...frame}
+      footer={(count > 0 || accepting.error) && footer}
+      list={{
+        sections: GROUPS.filter(key => groups.has(key)).map(key => ({
+          key,
+          data: groups.get(key),
+        })),
+        initialNumToRender: 6,
+        windowSize: 9,
+        renderSectionHeader: ({section}) => (
+          <GroupTitle
+            group={section.key}
+            items={section.data}
+            selection={selection}
+          />
+        ),
+        renderItem: ({item}) => (
+          <ReviewCard
+            item={item}
+            resting={resting}
+            refusal={selection.refusalOf(item)}
+            ticked={selection.isTicked(item)}
+            onTick={on => selection.tick([item], on)}
+          />
+        ),
+        ListEmptyComponent: (
+          <EmptyState
+            picture="done"
+            title={t('timesheets.review.empty')}
+            text={t('timesheets.review.emptyText')}
+            action={{
+              label: t('timesheets.review.export'),
+              onPress: () => navigate(ROUTES.EXPORT),
+            }}
+          />
+        ),
+      }}
+    />
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({
+  title: {gap: space.xs, paddingTop: space.xs},
+}));

@@ -1,0 +1,117 @@
+import {groupByPerson, totalsByPerson, totalsOf} from '@punchwell/rules/totals';
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import WeekStepper from '@components/controls/WeekStepper';
+import EmptyState from '@components/feedback/EmptyState';
+import Screen from '@components/layout/Screen';
+import {ROUTES} from '@constants/routes';
+import useRecordRange from '@hooks/useRecordRange';
+import {selectOrg} from '@redux/selectors';
+import {
+  datedWithin,
+  isRunning,
+  isSickDay,
+  selectEntryList,
+  selectRequestList,
+} from '@redux/timesheetSelectors';
+import UnpaidNotices from '@screens/timesheets/export/UnpaidNotices';
+import TotalsCard from '@screens/timesheets/TotalsCard';
+import WeekNotHere from '@screens/timesheets/WeekNotHere';
+import PersonTotals from './PersonTotals';
+
+function useTeamWeek({from, to}, userId) {
+  const org = useSelector(selectOrg);
+  const allEntries = useSelector(selectEntryList);
+  const requests = useSelector(selectRequestList);
+  return useMemo(() => {
+    const inWeek = datedWithin({from, to});
+    const isShown = row => inWeek(row) && (!userId || row.userId === userId);
+    const entries = allEntries.filter(isShown);
+    const sickDays = requests.filter(isSickDay).filter(isShown);
+    return {
+      totals: totalsOf(org, entries, sickDays),
+      byPerson: totalsByPerson(org, entries, sickDays),
+      clockedIn: groupByPerson(entries.filter(isRunning)),
+      lastAsked: requests.at(-1)?.workDate,
+    };
+  }, [org, allEntries, requests, from, to, userId]);
+}
+
+const isExpectedToWork = ({active, role, hourly}) =>
+  active && (role === 'employee' || hourly);
+
+export default function TeamHours({
+  frame,
+  week,
+  today,
+  onWeek,
+  people,
+  userId,
+  items,
+}) {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const range = useRecordRange({...week, userId: userId ?? undefined});
+  const {totals, byPerson, clockedIn, lastAsked} = useTeamWeek(week, userId);
+  const toReview = groupByPerson(items.filter(datedWithin(week)));
+  const isHere = !range.loading && !range.error;
+
+  const listed = userId
+    ? people.filter(({id}) => id === userId)
+    : [
+        ...people.filter(({id}) => byPerson[id]),
+        ...people.filter(
+          person => !byPerson[person.id] && isExpectedToWork(person),
+        ),
+      ];
+
+  const noTeam = (
+    <EmptyState
+      picture="people"
+      title={t('timesheets.team.empty')}
+      text={t('timesheets.team.emptyText')}
+      action={{
+        label: t('timesheets.team.addPerson'),
+        onPress: () => navigate(ROUTES.PERSON_FORM),
+      }}
+    />
+  );
+
+  return (
+    <Screen
+      {...frame}
+      list={{
+        data: isHere ? listed : [],
+        windowSize: 7,
+        renderItem: ({item: person}) => (
+          <PersonTotals
+            {...byPerson[person.id]}
+            person={person}
+            date={week.from}
+            isClockedIn={clockedIn.has(person.id)}
+            toReview={toReview.get(person.id)?.length}
+          />
+        ),
+        ListEmptyComponent: isHere ? noTeam : <WeekNotHere {...range} />,
+      }}>
+      <WeekStepper
+        {...week}
+        max={lastAsked > today ? lastAsked : today}
+        onChange={onWeek}
+      />
+      <UnpaidNotices />
+      {isHere && listed.length > 0 ? (
+        <TotalsCard
+          label={userId ? t('timesheets.worked') : t('timesheets.team.total')}
+          totals={totals}
+          notes={[
+            clockedIn.size > 0 &&
+              t('timesheets.team.running', {count: clockedIn.size}),
+          ]}
+        />
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import {weekOf, workDateOf} from '@punchwell/rules/payRules';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import Segmented from '@components/controls/Segmented';
+import FilterSheet from '@components/sheets/FilterSheet';
+import {ROUTES} from '@constants/routes';
+import useFormats from '@hooks/useFormats';
+import useNow from '@hooks/useNow';
+import {useServices} from '@providers/RuntimeProvider';
+import {selectReviewItems} from '@redux/reviewSelectors';
+import {selectOrg, selectUsers} from '@redux/selectors';
+import usePeople from '@screens/timesheets/usePeople';
+import Pill from './Pill';
+import ReviewList from './ReviewList';
+import TeamHours from './TeamHours';
+
+export default function TeamTimesheetsScreen({navigation, route}) {
+  const {view = 'hours', userId = null} = route.params ?? {};
+  const {t} = useTranslation();
+  const f = useFormats();
+  const {sync} = useServices();
+  const now = useNow();
+  const org = useSelector(selectOrg);
+  const person = useSelector(state => selectUsers(state)[userId]);
+  const {people, options} = usePeople();
+  const [date, setDate] = useState(null);
+  const [filtering, setFiltering] = useState(false);
+
+  const today = workDateOf(org, now);
+  const week = weekOf(org, date ?? today);
+  const items = useSelector(state => selectReviewItems(state, now)).filter(
+    item => !userId || item.userId === userId,
+  );
+
+  const frame = {
+    title: t('common.tabs.timesheets'),
+    onRefresh: sync.now,
+    actions: [
+      {
+        icon: person ? 'account-filter' : 'account-filter-outline',
+        label: t('timesheets.team.filter'),
+        onPress: () => setFiltering(true),
+      },
+      {
+        icon: 'tray-arrow-up',
+        label: t('timesheets.export.title'),
+        onPress: () =>
+          navigation.navigate(ROUTES.EXPORT, {
+            userId,
+            ...(view === 'hours' && week),
+          }),
+      },
+    ],
+    top: (
+      <>
+        <Segmented
+          label={t('common.tabs.timesheets')}
+          options={[
+            {value: 'hours', label: t('timesheets.team.hours')},
+            {
+              value: 'review',
+              label: t('timesheets.team.review'),
+              badge: items.length,
+            },
+          ]}
+          value={view}
+          onChange={next => navigation.setParams({view: next})}
+        />
+        {person ? (
+          <Pill
+            icon="close"
+            label={f.name(person)}
+            aria-label={t('timesheets.team.clearFilter', {
+              name: f.name(person),
+            })}
+            onPress={() => navigation.setParams({userId: null})}
+          />
+        ) : null}
+      </>
+    ),
+  };
+
+  return (
+    <>
+      {view === 'review' ? (
+        <ReviewList frame={frame} items={items} />
+      ) : (
+        <TeamHours
+          frame={frame}
+          week={week}
+          today={today}
+          onWeek={setDate}
+          people={people}
+          userId={userId}
+          items={items}
+        />
+      )}
+      <FilterSheet
+        visible={filtering}
+        onClose={() => setFiltering(false)}
+        title={t('timesheets.team.filter')}
+        allLabel={t('timesheets.everyone')}
+        options={options}
+        value={userId}
+        onSelect={id => navigation.setParams({userId: id})}
+      />
+    </>
+  );
+}

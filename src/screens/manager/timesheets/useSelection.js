@@ -1,0 +1,75 @@
+import {LIMITS} from '@punchwell/rules/limits';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import useAction from '@hooks/useAction';
+import {useAcceptEntriesMutation} from '@redux/endpoints/timesheets';
+import useDecide from '@screens/timesheets/requests/useDecide';
+import useSave from '@screens/timesheets/useSave';
+import {toast} from '@utils/toast';
+
+const isRefusal = ({status}) => status >= 400 && status < 500;
+
+/** Ticks review items and accepts them together. An item that changes loses its tick. */
+export default function useSelection(items) {
+  const {t} = useTranslation();
+  const save = useSave();
+  const decide = useDecide();
+  const [acceptEntries] = useAcceptEntriesMutation();
+  const [ticks, setTicks] = useState({});
+  const [refusals, setRefusals] = useState({});
+
+  const isTicked = item => item.acceptable && Boolean(ticks[item.edition]);
+  const ticked = items.filter(isTicked);
+  const tick = (some, on) =>
+    setTicks(before => ({
+      ...before,
+      ...Object.fromEntries(some.map(({edition}) => [edition, on])),
+    }));
+
+  /** A request that is refused keeps the reason on its card, and doesn't hold up the others. */
+  async function approve(item) {
+    try {
+      await decide(item.request, {status: 'approved'});
+      return true;
+    } catch (error) {
+      if (!isRefusal(error)) {
+        throw error;
+      }
+      setRefusals(before => ({...before, [item.edition]: error}));
+      tick([item], false);
+      return false;
+    }
+  }
+
+  const accepting = useAction(async () => {
+    const entries = ticked
+      .filter(item => !item.request)
+      .map(item => item.entry);
+    while (entries.length > 0) {
+      const batch = entries.splice(0, LIMITS.acceptIds.max);
+      await save(
+        acceptEntries({
+          ids: batch.map(({id}) => id),
+          versions: batch.map(({version}) => version),
+        }),
+      );
+    }
+    let refused = 0;
+    for (const item of ticked.filter(each => each.request)) {
+      refused += (await approve(item)) ? 0 : 1;
+    }
+    if (refused > 0) {
+      toast.error(t('timesheets.review.refused', {count: refused}));
+    } else {
+      toast.success(t('timesheets.review.accepted', {count: ticked.length}));
+    }
+  });
+
+  return {
+    count: ticked.length,
+    isTicked,
+    tick,
+    accepting,
+    refusalOf: item => refusals[item.edition],
+  };
+}

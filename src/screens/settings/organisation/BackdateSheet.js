@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import Avatar from '@components/badges/Avatar';
+import DetailRow from '@components/cards/DetailRow';
+import ListRow from '@components/cards/ListRow';
+import Notice from '@components/feedback/Notice';
+import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import useFormats from '@hooks/useFormats';
+import {selectOrg, selectUsers} from '@redux/selectors';
+import {netChange, payChangeText} from '@screens/timesheets/wording';
+import {ruleChanges} from './ruleWording';
+
+/** Shows what `rules` would do to hours already recorded, before anything is changed. */
+export default function BackdateSheet({
+  rules,
+  preview: {from, people},
+  ...sheet
+}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const org = useSelector(selectOrg);
+  const users = useSelector(selectUsers);
+  const replaced = [...org.pastRules.filter(({until}) => until >= from), org];
+
+  return (
+    <ConfirmSheet
+      visible
+      {...sheet}
+      icon="calculator-variant-outline"
+      tone="yellow"
+      title={t('timesheets.org.previewTitle', {date: f.date(from)})}
+      confirmLabel={t('timesheets.org.recalculate')}>
+      <View>
+        {ruleChanges(t, f, replaced, rules).map(change => (
+          <DetailRow key={change.label} {...change} />
+        ))}
+      </View>
+      {people.length > 0 ? (
+        <Notice
+          tone="yellow"
+          title={t('timesheets.org.affected', {count: people.length})}
+          text={payChangeText(t, f, netChange(people))}
+        />
+      ) : (
+        <Notice tone="green" text={t('timesheets.org.unaffected')} />
+      )}
+      <View>
+        {people.map(effect => (
+          <ListRow
+            key={effect.userId}
+            left={<Avatar user={users[effect.userId]} />}
+            label={f.name(users[effect.userId])}
+            detail={
+              payChangeText(t, f, effect) || t('timesheets.org.sameTotal')
+            }
+          />
+        ))}
+      </View>
+    </ConfirmSheet>
+  );
+}

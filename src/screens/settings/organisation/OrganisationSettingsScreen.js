@@ -1,0 +1,120 @@
+import {LIMITS} from '@punchwell/rules/limits';
+import {
+  nextWeekStart,
+  pickRules,
+  rulesOn,
+  workDateOf,
+} from '@punchwell/rules/payRules';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {object, string} from 'yup';
+import Notice from '@components/feedback/Notice';
+import FormScreen from '@components/forms/FormScreen';
+import TextField from '@components/inputs/TextField';
+import Text from '@components/text/Text';
+import useFormats from '@hooks/useFormats';
+import useNow from '@hooks/useNow';
+import {
+  usePreviewRulesMutation,
+  useRulesStartQuery,
+  useSaveOrgMutation,
+} from '@redux/endpoints/timesheets';
+import {selectOrg} from '@redux/selectors';
+import {selectEntryList} from '@redux/timesheetSelectors';
+import useSave from '@screens/timesheets/useSave';
+import {numberIn, reasonText, requiredText} from '@utils/schemas';
+import {toast} from '@utils/toast';
+import BackdateSheet from './BackdateSheet';
+import RuleFields from './RuleFields';
+import {ruleChanges} from './ruleWording';
+import StartFields from './StartFields';
+
+const schema = object({
+  name: requiredText(LIMITS.name),
+  overtimeDailyHours: numberIn(LIMITS.overtimeDailyHours),
+  overtimeWeeklyHours: numberIn(LIMITS.overtimeWeeklyHours),
+  paidBreakMaxMin: numberIn(LIMITS.paidBreakMaxMin, {integer: true}),
+  reason: string().when('backdated', {is: true, then: reasonText}),
+});
+
+export default function OrganisationSettingsScreen({navigation}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const now = useNow();
+  const org = useSelector(selectOrg);
+  const save = useSave();
+  const [saveOrg] = useSaveOrgMutation();
+  const [previewRules] = usePreviewRulesMutation();
+  const holdsHours = useSelector(state => selectEntryList(state).length > 0);
+  const start = useRulesStartQuery(undefined, {skip: holdsHours});
+  const [proposal, setProposal] = useState(null);
+  const [saved, setSaved] = useState(false);
+
+  const today = workDateOf(org, now);
+  const nextWeek = nextWeekStart(org, now);
+  const coming = ruleChanges(t, f, [rulesOn(org, today)], org);
+
+  useEffect(() => {
+    if (saved) {
+      navigation.goBack();
+    }
+  }, [saved, navigation]);
+
+  async function apply(body) {
+    await save(saveOrg(body));
+    toast.success(t('timesheets.org.saved'));
+    setSaved(true);
+  }
+
+  async function submit({name, backdated, fromWeek, reason, ...values}) {
+    const body = {name, ...pickRules(values)};
+    if (!backdated) {
+      return apply(body);
+    }
+    const rules = {...body, fromWeek, reason};
+    setProposal({rules, preview: await previewRules(rules).unwrap()});
+  }
+
+  return (
+    <FormScreen
+      title={t('settings.organisationSettings')}
+      initialValues={{
+        name: org.name,
+        ...pickRules(org),
+        backdated: false,
+        fromWeek: today,
+        reason: '',
+      }}
+      schema={schema}
+      guard={!saved}
+      onSubmit={submit}
+      onSaved={() => {}}>
+      {coming.length > 0 ? (
+        <Notice
+          icon="calendar-arrow-right"
+          title={t('timesheets.org.coming', {date: f.date(nextWeek)})}>
+          {coming.map(({label, value}) => (
+            <Text key={label} variant="note">
+              {label}: {value}
+            </Text>
+          ))}
+        </Notice>
+      ) : null}
+      <TextField name="name" label={t('timesheets.org.name')} />
+      <RuleFields />
+      {holdsHours || start.data?.from ? (
+        <StartFields org={org} nextWeek={nextWeek} />
+      ) : (
+        start.data && <Notice text={t('timesheets.org.atOnce')} />
+      )}
+      {proposal ? (
+        <BackdateSheet
+          {...proposal}
+          onClose={() => setProposal(null)}
+          onConfirm={() => apply(proposal.rules)}
+        />
+      ) : null}
+    </FormScreen>
+  );
+}
