@@ -32,11 +32,11 @@ export default function StatTile({
       style={[styles.tile, selected && styles.selected]}
       {...control}>
       <IconDisc icon={icon} tone={tone} size={32} />
-      <View>
-        <Text variant={variant}>{value}</Text>
+      <View style={styles.texts}>
         <Text variant="caption" color="secondary">
           {label}
         </Text>
+        <Text variant={variant}>{value}</Text>
       </View>
     </Card>
   );
@@ -50,5 +50,6 @@ const useStyles = makeStyles(({colors}) => ({
     borderWidth: 2,
     borderColor: colors.clear,
   },
+  texts: {flexGrow: 1, justifyContent: 'space-between'},
   selected: {borderColor: colors.brandText},
 }));

@@ -46,7 +46,6 @@ export default function TabBar({state, descriptors, navigation, insets}) {
             style={[styles.tab, {minWidth}]}>
             <View style={[styles.icon, selected && styles.selected]}>
               <Icon name={tabBarIconName} color={color} />
-              <CountBadge count={tabBarBadge} style={styles.badge} />
             </View>
             <Text
               variant="small"
@@ -56,6 +55,7 @@ export default function TabBar({state, descriptors, navigation, insets}) {
               maxFontSizeMultiplier={1.2}>
               {title}
             </Text>
+            <CountBadge count={tabBarBadge} style={styles.badge} />
           </Touchable>
         );
       })}
@@ -74,5 +74,5 @@ const useStyles = makeStyles(({colors, washes, radius}) => ({
   tab: {flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingVertical: 6},
   icon: {width: 52, height: 30, alignItems: 'center', justifyContent: 'center'},
   selected: {borderRadius: radius.round, backgroundColor: washes.blue},
-  badge: {position: 'absolute', top: -3, right: 0},
+  badge: {position: 'absolute', top: 3, left: '50%', marginLeft: 6},
 }));
