@@ -18,7 +18,12 @@ const SIGNED_IN = [
 
 /** The routes that each kind of visitor can reach. A stack opens on its first. */
 export const STACKS = {
-  signedOut: [ROUTES.SIGN_IN, ROUTES.ENTER_CODE, ROUTES.CREATE_ORGANISATION],
+  signedOut: [
+    ROUTES.SIGN_IN,
+    ROUTES.ENTER_CODE,
+    ROUTES.CREATE_ORGANISATION,
+    ROUTES.DELETION_RECEIPT,
+  ],
   firstSync: [ROUTES.FIRST_SYNC],
   ended: [ROUTES.SESSION_ENDED],
   employee: SIGNED_IN,

@@ -3,6 +3,7 @@ import {serverApi} from './serverApi';
 import connection from './slices/connection';
 import liveLocation from './slices/liveLocation';
 import preferences from './slices/preferences';
+import privacy from './slices/privacy';
 import punches from './slices/punches';
 import records from './slices/records';
 import session from './slices/session';
@@ -13,6 +14,7 @@ export const createStore = ({api, device}) =>
       connection,
       liveLocation,
       preferences,
+      privacy,
       punches,
       records,
       session,

@@ -5,6 +5,7 @@ import {connectionChanged} from '@redux/slices/connection';
 import {createStore} from '@redux/store';
 import {watch} from '@redux/watch';
 import {followLanguage} from './language';
+import {createPrivacy} from './privacy';
 import {createPunchService} from './punches';
 import {createRecordCache} from './recordCache';
 import {createSession} from './session';
@@ -16,6 +17,7 @@ const SERVICES = {
   cache: createRecordCache,
   punches: createPunchService,
   sync: createSync,
+  privacy: createPrivacy,
 };
 
 /** Everything that runs behind the screens. `ready` resolves once what is stored has loaded. */

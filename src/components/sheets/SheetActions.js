@@ -6,6 +6,7 @@ import ErrorNotice from '@components/feedback/ErrorNotice';
 /** Cancel beside a sheet's action. Its error shows here, since a toast would lie under the sheet. */
 export default function SheetActions({
   error,
+  condition,
   busy,
   danger,
   disabled,
@@ -18,6 +19,7 @@ export default function SheetActions({
   return (
     <>
       <ErrorNotice error={error} />
+      {condition}
       <ButtonRow>
         <Button
           kind="secondary"

@@ -18,6 +18,8 @@ import useAuthOptions from '@hooks/useAuthOptions';
 import useForm from '@hooks/useForm';
 import {useRequestCodeMutation} from '@redux/endpoints/auth';
 import {selectSession} from '@redux/selectors';
+import {selectAccountReceipt} from '@redux/slices/privacy';
+import DeletedNotice from '@screens/settings/privacy/DeletedNotice';
 import {errorText} from '@utils/errorText';
 import {emailAddress} from '@utils/schemas';
 import AuthIntro from './AuthIntro';
@@ -30,6 +32,7 @@ export default function SignInScreen({navigation}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {notice} = useSelector(selectSession);
+  const receipt = useSelector(selectAccountReceipt);
   const options = useAuthOptions();
   const passkey = usePasskeySignIn();
   const [requestCode] = useRequestCodeMutation();
@@ -65,7 +68,8 @@ export default function SignInScreen({navigation}) {
           title={t('auth.signIn.title')}
           text={t('auth.signIn.text')}
         />
-        {notice ? (
+        {receipt ? <DeletedNotice receipt={receipt} /> : null}
+        {notice && !receipt ? (
           <Notice role="status" text={errorText({code: notice})} />
         ) : null}
         <FormikProvider value={form}>

@@ -8,6 +8,7 @@ import useAuthOptions from '@hooks/useAuthOptions';
 import {selectIsManager, selectMe} from '@redux/selectors';
 import AboutApp from './AboutApp';
 import LanguageRow from './LanguageRow';
+import DeleteAccountRow from './privacy/DeleteAccountRow';
 import ProfileCard from './ProfileCard';
 import ReminderNotice from './ReminderNotice';
 import ReminderRow from './ReminderRow';
@@ -81,6 +82,7 @@ export default function SettingsScreen({navigation}) {
 
       <RowGroup>
         <SignOutRow />
+        <DeleteAccountRow />
       </RowGroup>
 
       <AboutApp />

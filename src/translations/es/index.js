@@ -1,3 +1,4 @@
+import promises from '@punchwell/rules/promises/es';
 import auth from './auth.json';
 import clock from './clock.json';
 import common from './common.json';
@@ -12,7 +13,7 @@ export default {
   auth,
   clock,
   common,
-  privacy,
+  privacy: {...promises, ...privacy},
   schedule,
   session,
   settings,

@@ -1,0 +1,19 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {signedIn} from './session';
+
+// In memory only, since a deleted account leaves nothing on the phone.
+const initialState = {accountReceipt: null};
+
+const slice = createSlice({
+  name: 'privacy',
+  initialState,
+  reducers: {
+    accountDeleted: (state, {payload}) => ({accountReceipt: payload}),
+  },
+  extraReducers: builder => builder.addCase(signedIn, () => initialState),
+});
+
+export const selectAccountReceipt = state => state.privacy.accountReceipt;
+
+export const {accountDeleted} = slice.actions;
+export default slice.reducer;

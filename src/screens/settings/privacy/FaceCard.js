@@ -1,0 +1,95 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Image, View} from 'react-native';
+import Button from '@components/buttons/Button';
+import Card from '@components/cards/Card';
+import Icon from '@components/icons/Icon';
+import Row from '@components/layout/Row';
+import Text from '@components/text/Text';
+import {ROUTES} from '@constants/routes';
+import makeStyles from '@hooks/makeStyles';
+import useFormats from '@hooks/useFormats';
+import {useReferencePhotoQuery} from '@redux/endpoints/privacy';
+
+const SIZE = 72;
+
+/** A person's reference photo and their consent to it. */
+export default function FaceCard({me: {enrolledAt, faceCheck}, consent}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {currentData: photo, error} = useReferencePhotoQuery(enrolledAt, {
+    skip: !enrolledAt,
+  });
+  const unenrolled = faceCheck ? 'missing' : 'exempt';
+  const state = enrolledAt ? 'enrolled' : unenrolled;
+  const why = error?.code === 'not_found' ? 'hidden' : 'notLoaded';
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="lg">
+        <View style={[styles.ring, enrolledAt && styles.enrolled]}>
+          {enrolledAt && photo ? (
+            <Image
+              source={photo}
+              accessible
+              aria-label={t('privacy.face.enrolled.title')}
+              style={styles.photo}
+            />
+          ) : (
+            <View style={styles.photo}>
+              <Icon name="face-recognition" size={32} color="secondary" />
+            </View>
+          )}
+        </View>
+        <View style={styles.texts}>
+          <Text variant="section" role="heading" aria-level={2}>
+            {t(`privacy.face.${state}.title`)}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {t(`privacy.face.${state}.text`, {
+              time: enrolledAt && f.dateTime(enrolledAt),
+            })}
+            {enrolledAt && consent
+              ? ` ${t('privacy.face.version', consent)}`
+              : ''}
+          </Text>
+        </View>
+      </Row>
+      {enrolledAt && error && !photo ? (
+        <Text variant="caption" color="secondary">
+          {t(`privacy.face.${why}`)}
+        </Text>
+      ) : null}
+      {state === 'exempt' ? null : (
+        <Button
+          kind="secondary"
+          icon="camera-outline"
+          label={t(`privacy.face.${state}.action`)}
+          onPress={() => navigation.navigate(ROUTES.FACE_ENROLMENT)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({colors, tones, space, radius}) => ({
+  card: {gap: space.md},
+  ring: {
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: radius.round,
+    borderColor: colors.divider,
+  },
+  enrolled: {borderColor: tones.green},
+  photo: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZE,
+    height: SIZE,
+    borderRadius: SIZE / 2,
+    backgroundColor: colors.inset,
+  },
+  texts: {flex: 1},
+}));

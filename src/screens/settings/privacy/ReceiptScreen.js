@@ -1,0 +1,74 @@
+import {RECEIPT_COUNTS, referenceOf} from '@punchwell/rules/privacy';
+import {useTranslation} from 'react-i18next';
+import Button from '@components/buttons/Button';
+import Card from '@components/cards/Card';
+import DetailRow from '@components/cards/DetailRow';
+import Verdict from '@components/feedback/Verdict';
+import Screen from '@components/layout/Screen';
+import Text from '@components/text/Text';
+import makeStyles from '@hooks/makeStyles';
+import useFormats from '@hooks/useFormats';
+import {verdictOf} from './looks';
+
+export default function ReceiptScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const styles = useStyles();
+  const {receipt, isNew} = route.params;
+  const {scope, requestedAt, completedAt, counts, withOrg} = receipt;
+  const number = !withOrg && receipt.formerNumber;
+
+  return (
+    <Screen
+      title={t('privacy.receipt.title')}
+      offlineText={null}
+      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
+      <Verdict {...verdictOf(t, receipt)} style={styles.verdict} />
+      <Card>
+        <DetailRow
+          label={t('privacy.receipt.reference')}
+          value={referenceOf(receipt)}
+        />
+        <DetailRow
+          label={t('privacy.receipt.requested')}
+          value={f.dateTime(requestedAt)}
+        />
+        {completedAt ? (
+          <DetailRow
+            label={t('privacy.receipt.completed')}
+            value={f.dateTime(completedAt)}
+          />
+        ) : null}
+      </Card>
+      {completedAt && counts ? (
+        <Card title={t('privacy.receipt.erased')}>
+          {RECEIPT_COUNTS[scope].map(name => (
+            <DetailRow
+              key={name}
+              label={t(`privacy.receipt.counts.${name}`)}
+              value={f.number(counts[name])}
+            />
+          ))}
+        </Card>
+      ) : null}
+      <Card title={t('privacy.stays')}>
+        <Text variant="note" color="secondary">
+          {number
+            ? t('privacy.receipt.former', {number})
+            : t(`privacy.erasures.${withOrg ? 'organisation' : scope}.stays`)}
+        </Text>
+      </Card>
+      {isNew ? (
+        <Card title={t('privacy.follows')}>
+          <Text variant="note" color="secondary">
+            {t(`privacy.erasures.${scope}.follows`)}
+          </Text>
+        </Card>
+      ) : null}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({
+  verdict: {flexGrow: 0, paddingBottom: space.xs},
+}));
