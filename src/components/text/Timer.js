@@ -8,7 +8,7 @@ import Text from './Text';
 export default function Timer({msAt, countdown, size = 44, color}) {
   const f = useFormats();
   const ms = Math.max(0, msAt(useNow(SECOND_MS)));
-  const text = countdown ? f.timer(ms).replace(/^0:/, '') : f.timer(ms);
+  const text = countdown ? f.timer(ms).replace(/^0:0?/, '') : f.timer(ms);
   const minutes = (countdown ? Math.ceil : Math.floor)(ms / MINUTE_MS);
   const type = {fontSize: size, lineHeight: Math.round(size * 1.25)};
 
@@ -29,8 +29,16 @@ export default function Timer({msAt, countdown, size = 44, color}) {
           {sign}
         </Text>
       ))}
+      {countdown ? (
+        <Text variant="strong" color="secondary" style={styles.unit}>
+          min
+        </Text>
+      ) : null}
     </View>
   );
 }
 
-const styles = StyleSheet.create({row: {flexDirection: 'row'}});
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'baseline'},
+  unit: {marginLeft: 4},
+});

@@ -1,17 +1,16 @@
-import {HOUR_MS, msBetween, toInstant} from '@punchwell/rules/calendar';
+import {toInstant} from '@punchwell/rules/calendar';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
-import ReasonSheet from '@components/sheets/ReasonSheet';
 import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
-import {useDevice, useServices} from '@providers/RuntimeProvider';
+import {useDevice} from '@providers/RuntimeProvider';
 import {selectAskedClockIn} from '@redux/homeSelectors';
-import {WAITING} from '@redux/slices/punches';
-import {toast} from '@utils/toast';
+import AskManagerSheet from './AskManagerSheet';
+import {isSameArrival} from './steps';
 
-/** Asks for a shift to start at `at`, or now. A request made just before it already covers that. */
+/** Asks for a shift to start at `at`, or now, unless a request already covers that. */
 export default function AskManagerButton({
   at,
   siteId,
@@ -22,23 +21,13 @@ export default function AskManagerButton({
   const {t} = useTranslation();
   const f = useFormats();
   const {clock} = useDevice();
-  const {punches} = useServices();
   const asked = useSelector(selectAskedClockIn);
-  const [wanted, setWanted] = useState(null);
+  const [request, setRequest] = useState(null);
   const start = () => at ?? toInstant(clock.now());
-
-  async function ask(note) {
-    const request = {at: wanted, siteId, refusal, note};
-    const {status} = await punches.askManager(request);
-    toast.success(
-      status === WAITING ? t('clock.ask.saved') : t('clock.ask.sent'),
-    );
-    await onAsked?.();
-  }
 
   return (
     <>
-      {asked && msBetween(asked, start()) < HOUR_MS ? (
+      {isSameArrival(asked, start()) ? (
         <Text variant="note" color="secondary" center>
           {t('clock.ask.already', {time: f.time(asked)})}
         </Text>
@@ -46,19 +35,13 @@ export default function AskManagerButton({
         <Button
           {...button}
           label={t('clock.ask.button')}
-          onPress={() => setWanted(start())}
+          onPress={() => setRequest({at: start(), siteId, refusal})}
         />
       )}
-      <ReasonSheet
-        optional
-        visible={wanted !== null}
-        title={t('clock.ask.title')}
-        text={wanted && t('clock.ask.text', {time: f.time(wanted)})}
-        label={t('clock.ask.note')}
-        placeholder={t('clock.ask.placeholder')}
-        confirmLabel={t('clock.ask.send')}
-        onConfirm={ask}
-        onClose={() => setWanted(null)}
+      <AskManagerSheet
+        request={request}
+        onAsked={onAsked}
+        onClose={() => setRequest(null)}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
 import {useTranslation} from 'react-i18next';
 import Button from '@components/buttons/Button';
 import Verdict from '@components/feedback/Verdict';
@@ -29,10 +28,10 @@ export default function LateStartStep({outcome: {entry, firstTryAt}, onClose}) {
       <Verdict
         icon="check"
         tone="green"
-        title={t('clock.done.clock_in', {time: f.time(entry.clockIn)})}
+        title={t('clock.ask.lateTitle')}
         text={t('clock.ask.lateStart', {
-          time: f.time(firstTryAt),
-          lost: f.duration(msBetween(firstTryAt, entry.clockIn) / MINUTE_MS),
+          time: f.time(entry.clockIn),
+          tried: f.time(firstTryAt),
         })}
       />
     </Screen>

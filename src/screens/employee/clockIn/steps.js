@@ -1,4 +1,4 @@
-import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
+import {HOUR_MS, MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
 import {FAILED} from '@redux/slices/punches';
 
 // A clock-in is always at one of three steps: `{attempt}` needs its selfie, `{refusal}` was
@@ -37,6 +37,10 @@ export async function firstStep(punches) {
 export const startedLate = ({firstTryAt, entry}) =>
   Boolean(firstTryAt && entry) &&
   msBetween(firstTryAt, entry.clockIn) >= WORTH_ASKING_MS;
+
+/** Whether an `earlier` try or request, if there is one, was for the same shift as one at `at`. */
+export const isSameArrival = (earlier, at) =>
+  Boolean(earlier) && msBetween(earlier, at) < HOUR_MS;
 
 /** Whether a step leaves nothing more to show. */
 export const isLastStep = ({outcome}) =>

@@ -1,11 +1,13 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Button from '@components/buttons/Button';
 import ButtonRow from '@components/buttons/ButtonRow';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import Verdict from '@components/feedback/Verdict';
+import Row from '@components/layout/Row';
 import Screen from '@components/layout/Screen';
+import Text from '@components/text/Text';
 import useAction from '@hooks/useAction';
 import {useDevice, useServices} from '@providers/RuntimeProvider';
 import {toast} from '@utils/toast';
@@ -72,7 +74,24 @@ export default function ConsentStep({title, photo, onRetake, onClose}) {
       offlineText={enrolled ? null : t('common.form.offline')}
       contentStyle={enrolled && styles.centred}
       footer={enrolled ? done : choice}>
-      <PhotoRing photo={photo} verified={enrolled} />
+      <Row gap="lg" style={styles.centred}>
+        <PhotoRing photo={photo} verified={enrolled} />
+        {enrolled ? null : (
+          <View style={styles.caption}>
+            <Text variant="note" color="secondary">
+              {t('clock.consent.staysHere')}
+            </Text>
+            <Button
+              kind="link"
+              icon="camera-retake-outline"
+              label={t('clock.enrol.retake')}
+              disabled={busy}
+              onPress={onRetake}
+              style={styles.retake}
+            />
+          </View>
+        )}
+      </Row>
       {enrolled ? (
         <Verdict
           title={t('clock.enrol.doneTitle')}
@@ -80,17 +99,7 @@ export default function ConsentStep({title, photo, onRetake, onClose}) {
           style={styles.verdict}
         />
       ) : (
-        <>
-          <Button
-            kind="link"
-            icon="camera-retake-outline"
-            label={t('clock.enrol.retake')}
-            disabled={busy}
-            onPress={onRetake}
-            style={styles.retake}
-          />
-          <ConsentText />
-        </>
+        <ConsentText />
       )}
     </Screen>
   );
@@ -99,5 +108,6 @@ export default function ConsentStep({title, photo, onRetake, onClose}) {
 const styles = StyleSheet.create({
   centred: {justifyContent: 'center'},
   verdict: {flexGrow: 0},
-  retake: {alignSelf: 'center', marginVertical: -10},
+  caption: {flex: 1},
+  retake: {alignSelf: 'flex-start', marginLeft: -8, marginBottom: -12},
 });

@@ -5,8 +5,8 @@ import PopIn from '@components/feedback/PopIn';
 import IconDisc from '@components/icons/IconDisc';
 import makeStyles from '@hooks/makeStyles';
 
-const SIZE = 104;
-const GROWTH = 1.6;
+const SIZE = 92;
+const GROWTH = 1.8;
 
 /**
  * The photo just taken, which gains a green ring and a tick once `verified`. By then its file is
@@ -28,7 +28,7 @@ export default function PhotoRing({photo, verified}) {
       />
       {verified ? (
         <PopIn style={styles.tick}>
-          <IconDisc icon="check-bold" tone="green" size={28} />
+          <IconDisc icon="check-bold" tone="green" size={24} />
         </PopIn>
       ) : null}
     </Animated.View>
@@ -44,7 +44,7 @@ const useStyles = makeStyles(({colors, tones, radius}) => ({
     borderRadius: radius.round,
     borderColor: colors.divider,
   },
-  verified: {marginTop: 36, marginBottom: 64, borderColor: tones.green},
+  verified: {marginTop: 42, marginBottom: 72, borderColor: tones.green},
   photo: {
     width: SIZE,
     height: SIZE,
@@ -55,7 +55,7 @@ const useStyles = makeStyles(({colors, tones, radius}) => ({
   },
   tick: {
     position: 'absolute',
-    bottom: -17,
+    bottom: -15,
     padding: 2,
     borderRadius: radius.round,
     backgroundColor: colors.plain,

@@ -27,12 +27,13 @@ const buttonSize = height => Math.min(Math.round(height * 0.235), 216);
 export default function ClockDeck({entry, undecided}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {height} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
   const lockedUntil = useClockInLock();
   const state = entry?.state ?? 'closed';
   const {punch, underWay, locating, settling, succeeded} = usePunch(state);
   const {main, side} = BUTTONS[state];
-  const compact = height < SHORT_SCREEN;
+  // Large text needs the room above the clock as much as a short screen does.
+  const compact = height / Math.max(1, fontScale) < SHORT_SCREEN;
   useAnnouncement(locating && t('clock.busy.locating'));
 
   const button = kind => ({

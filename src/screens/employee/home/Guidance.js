@@ -1,46 +1,11 @@
-import {HOUR_MS, addMs, msBetween} from '@punchwell/rules/calendar';
 import {isLongEntry} from '@punchwell/rules/flags';
-import {LOCK_MS} from '@punchwell/rules/lockout';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import Card from '@components/cards/Card';
 import Notice from '@components/feedback/Notice';
-import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
-import {selectAskedClockIn} from '@redux/homeSelectors';
-import {
-  selectFirstTryAt,
-  selectMySites,
-  selectNeedsEnrolment,
-} from '@redux/punchSelectors';
-import AskManagerButton from '../clockIn/AskManagerButton';
-import useClockInLock from '../clockIn/useClockInLock';
-
-function LockCard() {
-  const {t} = useTranslation();
-  const f = useFormats();
-  const lockedUntil = useClockInLock();
-  const firstTryAt = useSelector(selectFirstTryAt);
-  if (!lockedUntil) return null;
-
-  // If the tries were made on another phone, what this one remembers is an older shift's.
-  const lockedAt = addMs(lockedUntil, -LOCK_MS);
-  const triedHere = firstTryAt && msBetween(firstTryAt, lockedAt) < HOUR_MS;
-  return (
-    <Card>
-      <Text variant="note" center>
-        {t('clock.lock.text', {time: f.time(lockedUntil)})}
-      </Text>
-      <AskManagerButton
-        kind="secondary"
-        refusal="face_locked"
-        at={triedHere ? firstTryAt : lockedAt}
-      />
-    </Card>
-  );
-}
+import {selectMySites, selectNeedsEnrolment} from '@redux/punchSelectors';
 
 /** Whatever stands between the person and a right punch just now. */
 export default function Guidance({entry, now}) {
@@ -49,17 +14,14 @@ export default function Guidance({entry, now}) {
   const {navigate} = useNavigation();
   const needsEnrolment = useSelector(selectNeedsEnrolment);
   const hasSite = useSelector(selectMySites).length > 0;
-  const asked = useSelector(selectAskedClockIn);
-  const when = at => `${f.relativeDay(at, f.dateOf(now))}, ${f.time(at)}`;
 
   return (
     <>
-      <LockCard />
       {entry && isLongEntry(entry, now) ? (
         <Notice
           tone="yellow"
           title={t('clock.forgot.title')}
-          text={t('clock.forgot.text', {day: f.day(entry.clockIn)})}
+          text={t('clock.forgot.text', {day: f.dayMonth(entry.clockIn)})}
         />
       ) : null}
       {needsEnrolment ? (
@@ -80,14 +42,6 @@ export default function Guidance({entry, now}) {
           text={t('refusals.no_site')}
         />
       )}
-      {asked ? (
-        <Notice
-          tone="yellow"
-          icon="account-clock-outline"
-          title={t('clock.ask.pendingTitle')}
-          text={t('clock.ask.pendingText', {when: when(asked)})}
-        />
-      ) : null}
     </>
   );
 }

@@ -8,9 +8,11 @@ import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectCurrentEntry, selectFailedPunch} from '@redux/punchSelectors';
 import {selectMe} from '@redux/selectors';
+import AskedNotice from './AskedNotice';
 import ClockDeck from './ClockDeck';
 import FailedPunchCard from './FailedPunchCard';
 import Guidance from './Guidance';
+import LockNotice from './LockNotice';
 import News from './News';
 import Shifts from './Shifts';
 import Totals from './Totals';
@@ -43,10 +45,12 @@ export default function HomeScreen() {
       {/* Each punch scrolls back to the top, where anything that it needs is said. */}
       <ScreenBody key={failed?.clientId ?? entry?.state} onRefresh={sync.now}>
         {failed ? <FailedPunchCard punch={failed} /> : null}
+        <LockNotice />
         <Guidance entry={entry} now={now} />
         <News now={now} />
+        <AskedNotice now={now} />
         <Totals entry={entry} />
-        <Shifts now={now} />
+        <Shifts entry={entry} now={now} />
       </ScreenBody>
       <ClockDeck entry={entry} undecided={Boolean(failed)} />
     </Screen>

@@ -12,8 +12,8 @@ import {selectIsManager, selectSites} from '@redux/selectors';
 
 const line = (...parts) => parts.filter(Boolean).join(' · ');
 
-/** The next scheduled shift, and the last one worked. */
-export default function Shifts({now}) {
+/** The next scheduled shift, and the one being worked or worked last. */
+export default function Shifts({entry, now}) {
   const {t} = useTranslation();
   const f = useFormats();
   const {navigate} = useNavigation();
@@ -21,6 +21,7 @@ export default function Shifts({now}) {
   const hasScheduleTab = !useSelector(selectIsManager);
   const next = useSelector(state => selectNextShift(state, now));
   const last = useSelector(selectMyEntries).filter(addsUp).pop();
+  const worked = entry ?? last;
   const dayOf = when => f.relativeDay(when, f.dateOf(now));
 
   const scheduled = next && {
@@ -40,15 +41,18 @@ export default function Shifts({now}) {
         detail={t('clock.shifts.none')}
         {...scheduled}
       />
-      {last ? (
+      {worked ? (
         <ListRow
           icon="history"
-          label={line(t('clock.shifts.last'), dayOf(last.workDate))}
-          detail={line(
-            f.timeRange(last.clockIn, last.clockOut),
-            f.duration(last.workedMin),
+          label={line(
+            entry ? t('clock.shifts.current') : t('clock.shifts.last'),
+            dayOf(worked.workDate),
           )}
-          onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: last.id})}
+          detail={line(
+            f.timeRange(worked.clockIn, worked.clockOut),
+            entry ? sites[entry.siteId]?.name : f.duration(last.workedMin),
+          )}
+          onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: worked.id})}
         />
       ) : null}
     </RowGroup>

@@ -1,15 +1,34 @@
 import {MINUTE_MS, SECOND_MS} from '@punchwell/rules/calendar';
 import {weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import Chip from '@components/badges/Chip';
 import Card from '@components/cards/Card';
-import Pairs from '@components/cards/Pairs';
+import Row from '@components/layout/Row';
+import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import {selectEntriesAround} from '@redux/homeSelectors';
 import {selectMe, selectOrg} from '@redux/selectors';
 import {runningTotals} from './runningTotals';
+
+const NARROW_SCREEN = 375;
+
+function Total({label, minutes}) {
+  const f = useFormats();
+  const {width} = useWindowDimensions();
+  return (
+    <View accessible style={styles.total}>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      <Text variant={width < NARROW_SCREEN ? 'strong' : 'section'}>
+        {f.duration(minutes)}
+      </Text>
+    </View>
+  );
+}
 
 /** Hours so far. A shift that runs past midnight keeps showing the day that it counts toward. */
 export default function Totals({entry}) {
@@ -34,14 +53,11 @@ export default function Totals({entry}) {
 
   return (
     <Card>
-      <Pairs
-        variant="section"
-        items={[
-          {label: dayLabel, value: f.duration(day.workedMin)},
-          {label: t('clock.totals.breaks'), value: f.duration(day.breakMin)},
-          {label: weekLabel, value: f.duration(week.workedMin)},
-        ]}
-      />
+      <Row wrap>
+        <Total label={dayLabel} minutes={day.workedMin} />
+        <Total label={t('clock.totals.breaks')} minutes={day.breakMin} />
+        <Total label={weekLabel} minutes={week.workedMin} />
+      </Row>
       {week.overtimeMin > 0 ? (
         <Chip
           tone="violet"
@@ -53,3 +69,5 @@ export default function Totals({entry}) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({total: {flexGrow: 1}});

@@ -38,6 +38,8 @@ export default function SessionEndedScreen() {
         </>
       }>
       <Verdict
+        icon="account-off-outline"
+        tone="slate"
         title={t(`clock.ended.${why}.title`)}
         text={canSend ? t('clock.ended.canSend') : t('clock.ended.writeDown')}
         style={styles.verdict}
@@ -57,4 +59,4 @@ export default function SessionEndedScreen() {
   );
 }
 
-const styles = StyleSheet.create({verdict: {flexGrow: 0}});
+const styles = StyleSheet.create({verdict: {flexGrow: 0, marginBottom: 8}});

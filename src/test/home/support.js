@@ -1,0 +1,69 @@
+import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+import {press as tap} from '../kit/steps';
+import {eventually} from '../support';
+
+export {tap};
+
+export const ASK = 'Ask my manager to add this time';
+
+/** 9 June 2027, the day of every test, at a time in Chicago. */
+export const at = (time, day = '09') =>
+  new Date(`2027-06-${day}T${time}:00-05:00`).toISOString();
+
+export const see = async text => (await screen.findAllByText(text))[0];
+
+export const gone = text =>
+  eventually(() => expect(screen.queryAllByText(text).length).toBe(0));
+
+/** Waits until a screen reader has been given these words. */
+export const hear = words =>
+  eventually(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining(words),
+    ),
+  );
+
+/** Lets time pass with the app in the background, as it does in a pocket. */
+export async function later(world, phone, time) {
+  await phone.set({background: true});
+  await jest.advanceTimersByTimeAsync(50);
+  await world.advance(time);
+  await phone.set({background: false});
+}
+
+/** Taps a button that opens the camera, and runs its countdown out. */
+export async function takeSelfie(name = 'Clock In') {
+  await tap(name);
+  await see('Look at the camera');
+  await jest.advanceTimersByTimeAsync(2500);
+}
+
+/** Taps a clock button once the last change of state has settled. */
+export async function punch(name) {
+  await screen.findByRole('button', {name});
+  await jest.advanceTimersByTimeAsync(1000);
+  await tap(name);
+}
+
+export const failWith500 = (phone, pattern) =>
+  phone.intercept(({method, path}, send) =>
+    method !== 'GET' && pattern.test(path)
+      ? new Response('', {status: 500})
+      : send(),
+  );
+
+/** Holds back requests to a path until the function that it gives is called. */
+export function holdBack(phone, heldPath) {
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  phone.intercept(({path}, send) =>
+    path === heldPath ? released.then(send) : send(),
+  );
+  return release;
+}
+
+export const photosOn = async ({device: {photos}}) => [
+  ...photos.cached(),
+  ...(await photos.names()),
+];
