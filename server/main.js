@@ -22,6 +22,11 @@ async function checkWritable(files) {
   await files.remove(probe);
 }
 
+async function checkDataKey({store, cipher}) {
+  const [face] = await store.list('faces', {}, {limit: 1});
+  if (face) cipher.decrypt(face.template);
+}
+
 async function start() {
   const settings = loadSettings();
   const log = createLog(settings.LOG_LEVEL);
@@ -50,6 +55,9 @@ async function start() {
     log,
   });
 
+  await checkDataKey(app.ctx).catch(
+    blame('DATA_KEY is not the key that the face data was stored with'),
+  );
   await Promise.all([app.ready(), faceMatcher.ready()]);
   closeWithGrace({delay: SHUTDOWN_MS, logger: false}, async ({err, signal}) => {
     log[err ? 'error' : 'info'](err ? {err} : {signal}, 'Shutting down');

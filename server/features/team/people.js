@@ -7,6 +7,8 @@ import {
 import {revokeCredentials} from '../../access/credentials.js';
 import {presentUser} from '../../access/present.js';
 import {endSessions, lockCaller} from '../../access/sessions.js';
+import {eraseFaceRows} from '../../faces/erasure.js';
+import {removePhotos} from '../../faces/photos.js';
 import {closeOpenEntry} from '../../record/closeOpenEntry.js';
 import {hourlyChange} from '../../record/hourly.js';
 import {mailAfterCommit} from './mails.js';
@@ -52,7 +54,10 @@ async function checkedChanges(w, before, asked) {
   if (isActiveManager(before) && !isActiveManager(after)) {
     await refuseLastManager(w);
   }
-  if (after.email !== before.email) await refuseTakenEmail(w.tx, after.email);
+  if (after.email !== before.email) {
+    await refuseTakenEmail(w.tx, after.email);
+    changes.emailChangedAt = w.now;
+  }
   if (asked.siteIds) {
     changes.siteIds = await assignable(w, asked.siteIds, before.siteIds);
   }
@@ -76,20 +81,25 @@ async function deactivate({events}, w, userId, actorId) {
   }
 }
 
+async function leaveAddress(ctx, w, person) {
+  await revokeCredentials(ctx, w.tx, person, 'email_changed');
+  // The new address may be the manager's own, and no manager may see a photo.
+  const {photoNames} = await eraseFaceRows(w, person.id);
+  w.afterCommit(() => removePhotos(ctx, photoNames));
+  mailAfterCommit(ctx, w, 'addressChanged', person);
+}
+
 export const changePerson = (ctx, caller, id, asked) =>
   writePerson(ctx, caller, async (w, manager) => {
     const before = await w.tx.get('users', {id, orgId: w.orgId});
     if (!before) throw new Refusal('not_found');
     if (before.erasedAt) throw new Refusal('person_erased');
     const changes = await checkedChanges(w, before, asked);
+    const moves = asked.email && asked.email !== before.email;
+    if (moves) await leaveAddress(ctx, w, before);
     const person = await w.update('users', id, changes);
 
-    if (person.email !== before.email) {
-      await revokeCredentials(ctx, w.tx, before, 'email_changed');
-      // Whoever holds the new address can now see this person's photo, so they are told.
-      mailAfterCommit(ctx, w, 'addressChanged', before);
-      if (person.active) mailAfterCommit(ctx, w, 'invitation', person);
-    }
+    if (moves && person.active) mailAfterCommit(ctx, w, 'invitation', person);
     if (before.active && !person.active) {
       await deactivate(ctx, w, id, manager.id);
     }

@@ -8,9 +8,11 @@ import {join} from 'node:path';
 import {test} from 'node:test';
 import {promisify} from 'node:util';
 import pg from 'pg';
+import {samplePhoto} from '../../../dev/face/samples.js';
 import {eventually} from '../../../dev/world/eventually.js';
 import {secureTest} from '../../http/https.js';
 import {loadSettings} from '../../settings.js';
+import {enrol} from '../clock/support.js';
 import {ok, refused} from '../support/assertions.js';
 import {createClient} from '../support/client.js';
 import {VIA_PROXY, signUpTeam, useDeployment} from './deployment.js';
@@ -87,6 +89,17 @@ test('with a certificate it migrates, serves TLS and nothing else', async () => 
   await assert.rejects(fetch(`${server.url.replace('https', 'http')}/health`));
   assert.deepEqual(await deployment.sql('select * from orgs'), []);
   assert.equal(await server.stop('SIGTERM'), 0);
+});
+
+test('it won’t start with a key that can’t open the stored faces', async () => {
+  const server = await deployment.start();
+  const {addPerson} = await signUpTeam(deployment, server.url);
+  await ok(enrol(await addPerson(), await samplePhoto('A1')));
+  await server.stop('SIGTERM');
+
+  const again = await deployment.run({DATA_KEY: 'cd'.repeat(32)});
+  assert.match(again.output, /DATA_KEY is not the key/);
+  assert.equal(await again.exited, 1);
 });
 
 test('only the trusted proxy can vouch for TLS', () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {clockIn, enrol} from '../clock/support.js';
 import {addEntry} from '../support/entries.js';
 import {
   eventually,
@@ -84,6 +85,20 @@ test('a new address ends access, and both addresses are told', async () => {
   assert.ok(!notice.text.includes(email));
   await server.mailTo(email, /account is ready/);
   await ok(post('/auth/code/request', {email}));
+});
+
+test('moving an account to another address shows nobody its photos', async () => {
+  const {manager, employee} = await server.createTeam();
+  const filesBefore = await server.files.list();
+  await ok(enrol(employee));
+  await ok(clockIn(employee));
+
+  const moved = await change(manager, employee, {email: newEmail()});
+
+  const holder = await server.signIn(moved);
+  assert.equal(moved.enrolledAt, null);
+  assert.equal((await holder.get('/me/face')).status, 404);
+  assert.deepEqual(await server.files.list(), filesBefore);
 });
 
 test('an entry is announced to its owner and today’s managers, and to nobody else', async () => {

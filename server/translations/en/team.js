@@ -8,7 +8,7 @@ export default {
   addressChanged: {
     subject: 'Your Punchwell address was changed',
     heading: 'Your sign-in address was changed',
-    what: 'A manager at {{org}} has moved your Punchwell account to another email address. {{email}} no longer signs in to it.',
+    what: 'A manager at {{org}} has moved your Punchwell account to another email address. {{email}} no longer signs in to it. Any face photos have been erased, so that nobody else can see them.',
     next: 'If you didn’t expect this, talk to your manager.',
   },
   privacy: 'What Punchwell keeps, and who can see it: {{url}}/privacy',

@@ -8,7 +8,7 @@ export default {
   addressChanged: {
     subject: 'Tu correo de Punchwell cambió',
     heading: 'Cambió el correo con el que inicias sesión',
-    what: 'Un gerente de {{org}} pasó tu cuenta de Punchwell a otro correo. {{email}} ya no sirve para iniciar sesión.',
+    what: 'Un gerente de {{org}} pasó tu cuenta de Punchwell a otro correo. {{email}} ya no sirve para iniciar sesión. Tus fotos del rostro se borraron para que nadie más pueda verlas.',
     next: 'Si no lo esperabas, habla con tu gerente.',
   },
   privacy: 'Qué guarda Punchwell y quién puede verlo: {{url}}/privacy',
