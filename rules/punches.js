@@ -9,7 +9,8 @@ export const CLOCK_OUT = 'clock_out';
 
 /** A phone's clock may be this far off before it is doubted. */
 export const SKEW_LIMIT_MS = 2 * MINUTE_MS;
-const LATE_AFTER_MS = 15 * MINUTE_MS;
+/** After this, only the phone vouches for a punch's time. */
+export const LATE_AFTER_MS = 15 * MINUTE_MS;
 
 // For each state, why a punch is refused. A punch that isn't listed is allowed.
 const REFUSED = {

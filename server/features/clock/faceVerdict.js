@@ -1,6 +1,11 @@
 import {msBetween} from '@punchwell/rules/calendar';
-import {PASS_LIFE_MS, isLocked, lockRefusal} from '@punchwell/rules/lockout';
-import {tappedBy} from '@punchwell/rules/punches';
+import {
+  LOCK_MS,
+  PASS_LIFE_MS,
+  isLocked,
+  lockRefusal,
+} from '@punchwell/rules/lockout';
+import {LATE_AFTER_MS, tappedBy} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
 
 // A verdict is the `{changes, raise}` that the face check brings to an entry.
@@ -8,11 +13,15 @@ import {Refusal} from '@punchwell/rules/refusal';
 const EXEMPT = {changes: {faceResult: 'exempt'}, raise: []};
 const MISSING = {changes: {faceResult: 'fail'}, raise: ['face_missing']};
 
+// The phone keeps the lock offline too. A time from well before the lock is flagged as late instead.
+const evadesLock = ({lockedUntil}, clockIn) =>
+  isLocked(lockedUntil, clockIn) &&
+  msBetween(clockIn, lockedUntil) <= LOCK_MS + LATE_AFTER_MS;
+
 /** The verdict of a checked selfie on a shift that began at `clockIn`. */
 export async function verdictOf(w, user, selfie, clockIn) {
   const {faceScore, faceResult, lookalike, queued} = selfie;
-  // The phone keeps the lock offline too, so this one went around it.
-  const duringLock = queued && isLocked(user.lockedUntil, clockIn);
+  const duringLock = queued && evadesLock(user, clockIn);
   if (user.reenrolledAt && user.reenrolledAt <= clockIn) {
     await w.update('users', user.id, {reenrolledAt: null});
   }

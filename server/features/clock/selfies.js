@@ -29,6 +29,8 @@ function checkMayMatch(user, face, tap, now) {
     throw new Refusal('face_erased');
   if (face?.consentVersion !== CONSENT_VERSION)
     throw new Refusal('face_not_enrolled');
+  // `user` was read before the upload, and an erasure and a new enrolment fit into a slow one.
+  if (face.consentAt > user.enrolledAt) throw new Refusal('face_erased');
 }
 
 /** Makes the face check of a clock-in: one result for each person and `clientId`. */

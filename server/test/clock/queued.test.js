@@ -128,7 +128,10 @@ for (const [score, faceResult, flags] of [
 test('queueing is no way around the lock', async () => {
   const {employee, deliver} = await createCrew(server);
   for (let i = 0; i < 3; i += 1) await ok(selfie(employee, {score: 0.1}));
-  assert.deepEqual((await deliver('in', '09:00')).flags, ['face_failed']);
+  const earlier = await deliver('in', '06:00');
+  assert.deepEqual(earlier.flags, ['sent_late']);
+  await deliver('out', '07:00', {entry: earlier.id});
+  assert.deepEqual((await deliver('in', '08:46')).flags, ['face_failed']);
 });
 
 const SITE_CHANGES = {

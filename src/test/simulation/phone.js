@@ -6,6 +6,16 @@ import {fakePhoto} from '../../../dev/face/fakeMatcher';
 import {mortal} from './mortal';
 import {createFaultyNetwork} from './network';
 
+// For a wrong face, or a state that a manager or a second phone has changed.
+const FAIR_REFUSALS = [
+  'face_no_match',
+  'face_locked',
+  'already_clocked_in',
+  'already_on_break',
+  'not_on_break',
+  'shift_ended',
+];
+
 const BUTTONS = {
   closed: [...Array(15).fill('clock_in'), 'ask_manager'],
   open: ['break_start', 'break_start', 'clock_out', 'clock_out', 'clock_out'],
@@ -86,7 +96,7 @@ export async function createSimulatedPhone(world, {person, clockErrorMs = 0}) {
       if (outcome) expect(outcome.clientId).toBe(tap.clientId);
       if (outcome?.status === 'failed') tally('shown as failed');
     } catch (error) {
-      if (!error.code) throw error;
+      if (!FAIR_REFUSALS.includes(error.code)) throw error;
       tally(`refused live: ${error.code}`);
       tap.shownRefused = true;
     }
@@ -110,6 +120,7 @@ export async function createSimulatedPhone(world, {person, clockErrorMs = 0}) {
   await device.keychain.write({userId: person.id, token: person.token});
   await restart();
   await app.services.sync.now();
+  await app.services.cache.flush();
 
   return {
     person,
