@@ -1,12 +1,18 @@
 /**
- * Removes a person's reference, template and selfies from the database, and withdraws their
- * consent. The caller removes the files in `photoNames` once the write has committed.
+ * Removes a person's reference, template, selfies and scores from the database, and withdraws
+ * their consent. The caller removes the files in `photoNames` once the write has committed.
  */
 export async function eraseFaceRows(w, userId) {
   // The reference goes first: a selfie that is being stored holds its lock, so that selfie is
   // in place before the next statement looks, and any later one finds no consent.
   const references = await w.tx.remove('faces', {userId});
   const selfies = await w.tx.remove('selfies', {userId});
+  // With a new revision, each entry replaces its copy on every phone, however old it is.
+  const scored = await w.tx.update(
+    'entries',
+    {userId, faceScore: {not: null}},
+    {faceScore: null, revision: w.revision},
+  );
   await w.update('users', userId, {
     enrolledAt: null,
     reenrolledAt: null,
@@ -15,6 +21,7 @@ export async function eraseFaceRows(w, userId) {
   return {
     references: references.length,
     selfies: selfies.length,
+    faceScores: scored.length,
     photoNames: [...references, ...selfies]
       .map(row => row.photoName)
       .filter(Boolean),

@@ -27,7 +27,7 @@ export default async function faceRoutes(app, {ctx}) {
     '/me/face',
     {schema: {summary: 'Your own reference photo, as a JPEG', tags}},
     async ({user}, reply) => {
-      const photo = await readReference(ctx, user);
+      const photo = await readReference(ctx, user.id);
       if (!photo) throw new Refusal('not_found');
       return reply.type('image/jpeg').send(photo);
     },

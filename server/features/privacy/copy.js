@@ -63,7 +63,8 @@ async function* asJson(ctx, {faces, selfies, ...rest}) {
   for (const [table, rows] of Object.entries({faces, selfies})) {
     yield `,"${table}":[`;
     for (const [index, row] of rows.entries()) {
-      yield (index > 0 ? ',' : '') + JSON.stringify(await unsealed(ctx, row));
+      const item = JSON.stringify(await unsealed(ctx, row));
+      yield index > 0 ? `,${item}` : item;
     }
     yield ']';
   }

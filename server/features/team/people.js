@@ -54,10 +54,7 @@ async function checkedChanges(w, before, asked) {
   if (isActiveManager(before) && !isActiveManager(after)) {
     await refuseLastManager(w);
   }
-  if (after.email !== before.email) {
-    await refuseTakenEmail(w.tx, after.email);
-    changes.emailChangedAt = w.now;
-  }
+  if (after.email !== before.email) await refuseTakenEmail(w.tx, after.email);
   if (asked.siteIds) {
     changes.siteIds = await assignable(w, asked.siteIds, before.siteIds);
   }

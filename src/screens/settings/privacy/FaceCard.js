@@ -24,7 +24,6 @@ export default function FaceCard({me: {enrolledAt, faceCheck}, consent}) {
   });
   const unenrolled = faceCheck ? 'missing' : 'exempt';
   const state = enrolledAt ? 'enrolled' : unenrolled;
-  const why = error?.code === 'not_found' ? 'hidden' : 'notLoaded';
 
   return (
     <Card style={styles.card}>
@@ -59,7 +58,7 @@ export default function FaceCard({me: {enrolledAt, faceCheck}, consent}) {
       </Row>
       {enrolledAt && error && !photo ? (
         <Text variant="caption" color="secondary">
-          {t(`privacy.face.${why}`)}
+          {t('privacy.face.notLoaded')}
         </Text>
       ) : null}
       {state === 'exempt' ? null : (
