@@ -18,7 +18,7 @@ async function takeRevision(tx, orgId, clock) {
   return {org, now};
 }
 
-function createWriter(tx, {org, now}, {changes, callbacks}) {
+function createWriter(tx, {org, now}, {changes, callbacks, events}) {
   const {id: orgId, lastRevision: revision} = org;
 
   function note(table, row) {
@@ -30,13 +30,24 @@ function createWriter(tx, {org, now}, {changes, callbacks}) {
 
   const own = (table, id) => (table === 'orgs' ? {id: orgId} : {id, orgId});
 
+  /** Takes a row off its owner's phone, because it is gone or is now someone else's. */
+  async function withdraw(table, row) {
+    const {id} = row;
+    const userId = ownerOf(table, row);
+    const deletion = {id, orgId, userId, kind: table, revision, at: now};
+    await tx.insert('syncDeletions', deletion);
+    changes.set(deletion, {table: 'syncDeletions', row: deletion});
+  }
+
   return {
     orgId,
     now,
     revision,
     tx,
+    withdraw,
     org: async () => org,
     afterCommit: callback => void callbacks.push(callback),
+    emit: (...event) => void callbacks.push(() => events.emit(...event)),
 
     async insert(table, fields) {
       const row = {id: randomUUID(), ...fields, orgId, revision};
@@ -53,9 +64,7 @@ function createWriter(tx, {org, now}, {changes, callbacks}) {
 
     async remove(table, id) {
       const row = note(table, (await tx.remove(table, own(table, id)))[0]);
-      const userId = ownerOf(table, row);
-      const deletion = {id, orgId, userId, kind: table, revision, at: now};
-      await tx.insert('syncDeletions', deletion);
+      await withdraw(table, row);
       return row;
     },
   };
@@ -68,7 +77,7 @@ function createWriter(tx, {org, now}, {changes, callbacks}) {
  */
 export const createWrite = ({store, clock, events, log}) =>
   async function write(orgId, work, {before} = {}) {
-    const done = {changes: new Map(), callbacks: []};
+    const done = {changes: new Map(), callbacks: [], events};
     const result = await store.transaction(async tx => {
       await before?.(tx);
       return work(createWriter(tx, await takeRevision(tx, orgId, clock), done));

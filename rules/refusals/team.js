@@ -9,6 +9,11 @@ export default {
     en: 'This person’s account was deleted, so it can’t be changed.',
     es: 'La cuenta de esta persona fue eliminada y no se puede modificar.',
   },
+  not_clocked_in: {
+    status: 409,
+    en: 'Your location is shared only while you are clocked in.',
+    es: 'Tu ubicación solo se comparte mientras tienes la entrada marcada.',
+  },
   site_unknown: {
     status: 404,
     en: 'That work site does not exist.',

@@ -16,10 +16,13 @@ import {auditRows, insertAll} from './audit.js';
 import {overlapRefusal, overlapping, within} from './entries.js';
 import {flagsAfter} from './entryFlags.js';
 import {hoursIn, recomputed} from './hours.js';
+import {dropPosition} from './livePosition.js';
 import {entryPayChanges} from './payChanges.js';
 
 const EDITS = ['edit', 'correction'];
 const REVIEWS = [...EDITS, 'accept'];
+
+const isOnTheClock = entry => entry?.standing === 'counted' && !entry.clockOut;
 
 /** An entry before its first punch. */
 export const blankEntry = () => ({
@@ -147,5 +150,8 @@ export async function saveEntry(w, stored, changes, options) {
   const audit = auditRows(w, before, saved, {actorId, cause, reason});
   await insertAll(w.tx, 'auditLog', audit);
   await insertAll(w.tx, 'payChanges', ledger);
+  if (isOnTheClock(stored) && !isOnTheClock(saved)) {
+    await dropPosition(w, saved.userId);
+  }
   return saved;
 }

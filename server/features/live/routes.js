@@ -1,1 +1,62 @@
-export default async function liveRoutes() {}
+import {LIMITS} from '@punchwell/rules/limits';
+import {number, object} from '../../http/schemas.js';
+import {
+  listPositions,
+  sharePosition,
+  withdrawPositions,
+  withdrawStale,
+} from './positions.js';
+
+const SWEEP_MS = 10_000;
+
+const tags = ['Live location'];
+
+export default async function liveRoutes(app, {ctx}) {
+  ctx.jobs.every('withdraw stale positions', SWEEP_MS, () =>
+    withdrawStale(ctx),
+  );
+  // By session, so that closing the app on a second phone leaves the first one's position.
+  ctx.events.onSocketDrop(({userId, sessionId}) =>
+    withdrawPositions(ctx, {userId, sessionId}),
+  );
+
+  app.put(
+    '/live-position',
+    {
+      schema: {
+        summary: 'Shows the managers where you are, while you are clocked in',
+        description:
+          'Only the latest position is kept. It goes when the entry closes, when this session’s socket drops, or after 2.5 minutes.',
+        tags,
+        body: object({
+          lat: number(LIMITS.lat),
+          lng: number(LIMITS.lng),
+          accuracyM: number({min: 0}),
+        }),
+      },
+    },
+    ({session, body}) => sharePosition(ctx, session, body),
+  );
+
+  app.delete(
+    '/live-position',
+    {schema: {summary: 'Withdraws your position', tags}},
+    async ({user}, reply) => {
+      await withdrawPositions(ctx, {userId: user.id});
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/live-positions',
+    {
+      config: {access: 'manager'},
+      schema: {
+        summary: 'Lists the positions that are being shared',
+        description: 'Answers `{positions}`.',
+        tags,
+      },
+    },
+    async ({user}) => ({positions: await listPositions(ctx, user)}),
+  );
+}

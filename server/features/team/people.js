@@ -67,15 +67,9 @@ async function checkedChanges(w, before, asked) {
   return changes;
 }
 
-async function deactivate({events}, w, userId, actorId) {
+async function deactivate(w, userId, actorId) {
   await closeOpenEntry(w, userId, {actorId, cause: 'deactivation'});
   await endSessions(w.tx, userId, 'account_deactivated');
-  const [shared] = await w.tx.remove('livePositions', {userId});
-  if (shared) {
-    w.afterCommit(() =>
-      events.emit(shared, 'position:changed', {userId, position: null}),
-    );
-  }
 }
 
 async function leaveAddress(ctx, w, person) {
@@ -98,7 +92,7 @@ export const changePerson = (ctx, caller, id, asked) =>
 
     if (moves && person.active) mailAfterCommit(ctx, w, 'invitation', person);
     if (before.active && !person.active) {
-      await deactivate(ctx, w, id, manager.id);
+      await deactivate(w, id, manager.id);
     }
     if (!before.active && person.active) {
       const stale = {userId: id, endCode: 'account_deactivated'};
