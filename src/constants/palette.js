@@ -16,6 +16,7 @@ const BOTH = {
   onTone: '#2E2929',
   chartRegular: '#2EA875',
   chartOvertime: '#9786EE',
+  siteArea: '#579DFF2E',
   white: '#FFFFFF',
   black: '#000000',
   clear: 'transparent',

@@ -6,6 +6,7 @@ import {createStore} from '@redux/store';
 import {watch} from '@redux/watch';
 import {followLanguage} from './language';
 import {createPrivacy} from './privacy';
+import {createLiveLocation} from './liveLocation';
 import {createPunchService} from './punches';
 import {createRecordCache} from './recordCache';
 import {createSession} from './session';
@@ -17,6 +18,7 @@ const SERVICES = {
   cache: createRecordCache,
   punches: createPunchService,
   sync: createSync,
+  liveLocation: createLiveLocation,
   privacy: createPrivacy,
 };
 

@@ -1,0 +1,109 @@
+import {msBetween} from '@punchwell/rules/calendar';
+import {isLongBreak, isLongEntry} from '@punchwell/rules/flags';
+import {workDateOf} from '@punchwell/rules/payRules';
+import {createSelector} from '@reduxjs/toolkit';
+import {selectOrg, selectUsers} from './selectors';
+import {selectOpenSites, selectTeam} from './teamSelectors';
+
+export const WORKING = 'working';
+export const ON_BREAK = 'onBreak';
+export const ABSENT = 'absent';
+
+/** Each person's latest counted entry, by their id. */
+const selectLatestEntries = createSelector(
+  [state => state.records.entries],
+  entries => {
+    const latest = new Map();
+    for (const entry of Object.values(entries)) {
+      const known = latest.get(entry.userId);
+      const isLater =
+        !known || !entry.clockOut || entry.clockIn > known.clockIn;
+      if (entry.standing === 'counted' && isLater) {
+        latest.set(entry.userId, entry);
+      }
+    }
+    return latest;
+  },
+);
+
+function concernOf(entry, now) {
+  if (isLongEntry(entry, now)) return 'longEntry';
+  if (entry.breaks.some(rest => !rest.end && isLongBreak(rest, now))) {
+    return 'longBreak';
+  }
+  return entry.inReview ? 'flagged' : null;
+}
+
+const isForgotten = ({concern}) => concern === 'longEntry';
+
+const onTheClock = (latest, now) =>
+  [...latest.values()]
+    .filter(entry => !entry.clockOut)
+    .map(entry => ({
+      status: entry.state === 'onBreak' ? ON_BREAK : WORKING,
+      userId: entry.userId,
+      siteId: entry.siteId,
+      entryId: entry.id,
+      since: entry.clockIn,
+      breakSince: entry.breaks.find(rest => !rest.end)?.start,
+      concern: concernOf(entry, now),
+    }))
+    .sort(
+      (a, b) => isForgotten(b) - isForgotten(a) || msBetween(a.since, b.since),
+    );
+
+function notIn({latest, shifts, sickDays, users, org}, now) {
+  const sickness = new Map(
+    Object.values(sickDays).map(day => [day.userId + day.date, day.status]),
+  );
+  const sicknessOn = ({userId, start}) =>
+    sickness.get(userId + workDateOf(org, start));
+  const cameFor = ({userId, start}) =>
+    latest.has(userId) && (latest.get(userId).clockOut ?? now) >= start;
+
+  return Object.values(shifts)
+    .filter(shift => shift.start <= now && now < shift.end)
+    .filter(shift => users[shift.userId]?.active && !cameFor(shift))
+    .filter(shift => sicknessOn(shift) !== 'approved')
+    .map(shift => ({
+      status: ABSENT,
+      userId: shift.userId,
+      siteId: shift.siteId,
+      since: shift.start,
+      concern: sicknessOn(shift) === 'pending' ? 'sick' : null,
+    }))
+    .sort((a, b) => msBetween(b.since, a.since));
+}
+
+/**
+ * Who is on the clock at `now`, forgotten entries first and then the latest arrivals,
+ * followed by those whose shift has begun without them.
+ */
+export const selectAttendance = createSelector(
+  [
+    selectLatestEntries,
+    state => state.records.shifts,
+    state => state.records.sickDays,
+    selectUsers,
+    selectOrg,
+    (state, now) => now,
+  ],
+  (latest, shifts, sickDays, users, org, now) => [
+    ...onTheClock(latest, now),
+    ...notIn({latest, shifts, sickDays, users, org}, now),
+  ],
+);
+
+/** Which set-up steps are done, or null once all are or the first hours are in. */
+export const selectSetUp = createSelector(
+  [selectOpenSites, selectTeam, selectOrg, selectLatestEntries],
+  (sites, team, org, latest) => {
+    const done = {
+      site: sites.length > 0,
+      person: team.length > 1,
+      // An organisation keeps its first revision until its settings are saved.
+      rules: org.revision > 1,
+    };
+    return latest.size > 0 || Object.values(done).every(Boolean) ? null : done;
+  },
+);

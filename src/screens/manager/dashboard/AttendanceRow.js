@@ -1,0 +1,117 @@
+import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
+import {distanceM, isOnSite} from '@punchwell/rules/geofence';
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import Avatar from '@components/badges/Avatar';
+import Chip from '@components/badges/Chip';
+import Card from '@components/cards/Card';
+import Row from '@components/layout/Row';
+import Text from '@components/text/Text';
+import Ticker from '@components/text/Ticker';
+import {ROUTES} from '@constants/routes';
+import useFormats from '@hooks/useFormats';
+import useNow from '@hooks/useNow';
+import {selectLivePosition} from '@redux/endpoints/live';
+import {selectSites, selectUsers} from '@redux/selectors';
+import {CONCERN_LOOKS, STATUS_LOOKS} from './statusLooks';
+
+const TICK_MS = 5000;
+
+const minutesSince = (start, now) =>
+  Math.max(0, msBetween(start, now)) / MINUTE_MS;
+
+function BreakChip({since, ...look}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const length = f.duration(minutesSince(since, useNow(TICK_MS)));
+  return <Chip {...look} label={t('team.dashboard.breakFor', {length})} />;
+}
+
+function OffSiteChip({userId, site}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const position = useSelector(state => selectLivePosition(state, userId));
+  if (!position || isOnSite(position, [site]) !== false) return null;
+  const distance = f.distance(distanceM(position, site));
+  return (
+    <Chip
+      tone="yellow"
+      icon="map-marker-alert-outline"
+      label={t('team.dashboard.offSite', {distance})}
+    />
+  );
+}
+
+function AttendanceRow({
+  status,
+  userId,
+  siteId,
+  entryId,
+  since,
+  breakSince,
+  concern,
+}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const navigation = useNavigation();
+  const user = useSelector(state => selectUsers(state)[userId]);
+  const site = useSelector(state => selectSites(state)[siteId]);
+  const look = STATUS_LOOKS[status];
+
+  const day = concern === 'longEntry' ? `${f.dayMonth(since)}, ` : '';
+  const when = t(entryId ? 'team.dashboard.in' : 'team.dashboard.due', {
+    time: day + f.time(since),
+  });
+  const open = () =>
+    entryId
+      ? navigation.navigate(ROUTES.ENTRY_DETAIL, {entryId})
+      : navigation.navigate(ROUTES.PERSON_TIMESHEET, {userId});
+
+  return (
+    <Card onPress={open} style={styles.card}>
+      <Avatar user={user} />
+      <View style={styles.texts}>
+        <Row wrap spread style={styles.heading}>
+          <Text variant="value" style={styles.name}>
+            {f.name(user)}
+          </Text>
+          {entryId ? (
+            <Ticker variant="strong" stepMs={TICK_MS}>
+              {now => f.duration(minutesSince(since, now))}
+            </Ticker>
+          ) : null}
+        </Row>
+        <Text variant="caption" color="secondary">
+          {[when, site?.name].filter(Boolean).join(' · ')}
+        </Text>
+        <Row wrap gap="xs" style={styles.chips}>
+          {breakSince ? (
+            <BreakChip {...look} since={breakSince} />
+          ) : (
+            <Chip {...look} label={t(`team.status.${status}`)} />
+          )}
+          {concern ? (
+            <Chip
+              {...CONCERN_LOOKS[concern]}
+              label={t(`team.concern.${concern}`)}
+            />
+          ) : null}
+          {entryId && site ? <OffSiteChip userId={userId} site={site} /> : null}
+        </Row>
+      </View>
+    </Card>
+  );
+}
+
+export default memo(AttendanceRow);
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', gap: 12, paddingVertical: 12},
+  texts: {flex: 1},
+  heading: {rowGap: 0},
+  name: {flexShrink: 1},
+  chips: {marginTop: 6},
+});

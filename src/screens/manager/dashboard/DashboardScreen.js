@@ -1,0 +1,72 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import Button from '@components/buttons/Button';
+import Screen from '@components/layout/Screen';
+import makeStyles from '@hooks/makeStyles';
+import useGreeting from '@hooks/useGreeting';
+import useNow from '@hooks/useNow';
+import {useServices} from '@providers/RuntimeProvider';
+import {selectSetUp} from '@redux/dashboardSelectors';
+import AttendanceHeading from './AttendanceHeading';
+import AttendanceRow from './AttendanceRow';
+import LiveMap from './LiveMap';
+import SetUpCard from './SetUpCard';
+import StatStrip from './StatStrip';
+import useAttendance from './useAttendance';
+import WaitingCard from './WaitingCard';
+
+const renderItem = ({item}) => <AttendanceRow {...item} />;
+const keyExtractor = ({userId}) => userId;
+
+export default function DashboardScreen() {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {sync} = useServices();
+  const now = useNow();
+  const frame = {...useGreeting(now), onRefresh: sync.now};
+  const setUp = useSelector(selectSetUp);
+  const attendance = useAttendance(now);
+  const {rows, total, site, atSite, showAll} = attendance;
+
+  if (setUp && !(setUp.site && setUp.person)) {
+    return (
+      <Screen {...frame}>
+        <SetUpCard done={setUp} />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <View style={styles.close}>
+      {rows.length < total ? (
+        <Button
+          kind="link"
+          label={t('team.dashboard.showAll', {total})}
+          onPress={showAll}
+        />
+      ) : null}
+      <WaitingCard now={now} />
+    </View>
+  );
+
+  return (
+    <Screen
+      {...frame}
+      offlineText={t('team.dashboard.offline')}
+      contentStyle={styles.close}
+      list={{
+        data: rows,
+        renderItem,
+        keyExtractor,
+        ListFooterComponent: footer,
+      }}>
+      {setUp ? <SetUpCard done={setUp} /> : null}
+      <StatStrip {...attendance} />
+      <LiveMap site={site} rows={atSite} onSitePress={attendance.setSiteId} />
+      <AttendanceHeading {...attendance} />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({close: {gap: space.sm}}));

@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+import Segmented from '@components/controls/Segmented';
+import Screen from '@components/layout/Screen';
+import makeStyles from '@hooks/makeStyles';
+import {useServices} from '@providers/RuntimeProvider';
+import usePeopleView from './people/usePeopleView';
+import useSitesView from './sites/useSitesView';
+
+export default function TeamScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {sync} = useServices();
+  const views = {people: usePeopleView(), sites: useSitesView()};
+  const chosen = route.params?.view ?? 'people';
+  const {add, search, heading, list} = views[chosen];
+
+  return (
+    <Screen
+      // Each list opens at its top.
+      key={chosen}
+      title={t('common.tabs.team')}
+      actions={[add]}
+      onRefresh={sync.now}
+      contentStyle={styles.rows}
+      list={list}
+      top={
+        <>
+          <Segmented
+            label={t('common.tabs.team')}
+            value={chosen}
+            onChange={view => navigation.setParams({view})}
+            options={Object.keys(views).map(value => ({
+              value,
+              label: t(`team.${value}.title`),
+            }))}
+          />
+          {search}
+        </>
+      }>
+      {heading}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({rows: {gap: space.sm}}));

@@ -1,0 +1,73 @@
+import {ROLES} from '@punchwell/rules/limits';
+import {useFormikContext} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import EmailField from '@components/inputs/EmailField';
+import SegmentedField from '@components/inputs/SegmentedField';
+import SwitchField from '@components/inputs/SwitchField';
+import TextField from '@components/inputs/TextField';
+import Divider from '@components/layout/Divider';
+import useFormats from '@hooks/useFormats';
+import {selectUserId} from '@redux/selectors';
+import HourlyField from './HourlyField';
+import SitesField from './SitesField';
+
+function emailHint(user, {email}, isMe) {
+  if (!user) return 'invited';
+  if (email.trim().toLowerCase() === user.email) return 'same';
+  return isMe ? 'ownChanged' : 'changed';
+}
+
+function faceHint(user, {faceCheck}) {
+  if (!faceCheck) return 'off';
+  return user?.enrolledAt ? 'enrolled' : 'on';
+}
+
+/** A person's fields. Each hint says what the present choice will do. */
+export default function PersonFields({user}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const {values} = useFormikContext();
+  const isMe = useSelector(selectUserId) === user?.id;
+  const stepsDown = isMe && values.role !== 'manager';
+
+  return (
+    <>
+      <TextField
+        name="name"
+        label={t('team.person.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <EmailField
+        name="email"
+        label={t('team.person.email')}
+        hint={t(`team.person.emailHint.${emailHint(user, values, isMe)}`)}
+        autoComplete="off"
+      />
+      <SitesField />
+      <SegmentedField
+        name="role"
+        label={t('team.person.role')}
+        hint={t(`team.person.roleHint.${stepsDown ? 'own' : values.role}`)}
+        options={ROLES.map(value => ({
+          value,
+          label: t(`team.standing.${value}`),
+        }))}
+      />
+      <View>
+        <HourlyField user={user} />
+        <Divider />
+        <SwitchField
+          name="faceCheck"
+          label={t('team.person.faceCheck')}
+          hint={t(`team.person.faceHint.${faceHint(user, values)}`, {
+            date: user?.enrolledAt && f.date(user.enrolledAt),
+          })}
+        />
+      </View>
+    </>
+  );
+}

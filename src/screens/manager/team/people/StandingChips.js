@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import Chip from '@components/badges/Chip';
+import Row from '@components/layout/Row';
+import {selectSites} from '@redux/selectors';
+import {STANDINGS} from './standings';
+
+export default function StandingChips({user}) {
+  const {t} = useTranslation();
+  const sites = useSelector(selectSites);
+  const held = Object.entries(STANDINGS).filter(([, {holds}]) =>
+    holds(user, sites),
+  );
+  return held.length === 0 ? null : (
+    <Row wrap gap="xs" style={styles.chips}>
+      {held.map(([name, {look}]) => (
+        <Chip key={name} {...look} label={t(`team.standing.${name}`)} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({chips: {marginTop: 6}});

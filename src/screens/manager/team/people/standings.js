@@ -1,0 +1,24 @@
+/** What a manager should know about someone, each with its test and its chip's look. */
+export const STANDINGS = {
+  notEnrolled: {
+    look: {tone: 'yellow', icon: 'face-recognition'},
+    holds: user => usesClock(user) && user.faceCheck && !user.enrolledAt,
+  },
+  noSite: {
+    look: {tone: 'coral', icon: 'map-marker-off-outline'},
+    holds: (user, sites) =>
+      usesClock(user) && openSitesOf(user, sites).length === 0,
+  },
+  manager: {
+    look: {tone: 'slate'},
+    holds: user => user.active && user.role === 'manager',
+  },
+  deactivated: {look: {tone: 'slate'}, holds: user => !user.active},
+};
+
+// A salaried manager has no clock, so lacks nothing.
+const usesClock = ({active, role, hourly}) =>
+  active && (role === 'employee' || hourly);
+
+export const openSitesOf = (user, sitesById) =>
+  user.siteIds.map(id => sitesById[id]).filter(site => site && !site.retired);

@@ -1,0 +1,96 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import SearchField from '@components/controls/SearchField';
+import EmptyState from '@components/feedback/EmptyState';
+import {ROUTES} from '@constants/routes';
+import {selectSites} from '@redux/selectors';
+import {selectTeam} from '@redux/teamSelectors';
+import {search} from '@utils/search';
+import FilterPills from './FilterPills';
+import PersonRow from './PersonRow';
+import {STANDINGS, openSitesOf} from './standings';
+
+const renderItem = ({item}) => <PersonRow user={item} />;
+
+/** Everyone, then each standing that someone has. */
+const groupsOf = (team, sites) => [
+  {value: 'all', people: team},
+  ...Object.entries(STANDINGS)
+    .map(([value, {holds}]) => ({
+      value,
+      people: team.filter(user => holds(user, sites)),
+    }))
+    .filter(({people}) => people.length > 0),
+];
+
+/** The People half of the Team tab. */
+export default function usePeopleView() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const team = useSelector(selectTeam);
+  const sites = useSelector(selectSites);
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState('all');
+
+  const add = {
+    icon: 'account-plus-outline',
+    label: t('team.people.add'),
+    onPress: () => navigation.navigate(ROUTES.PERSON_FORM),
+  };
+  if (team.length === 1) {
+    const invitation = (
+      <EmptyState
+        picture="people"
+        title={t('team.people.empty.title')}
+        text={t('team.people.empty.text')}
+        action={add}
+      />
+    );
+    return {
+      add,
+      list: {data: team, renderItem, ListFooterComponent: invitation},
+    };
+  }
+
+  const groups = groupsOf(team, sites);
+  const group = groups.find(({value}) => value === filter) ?? groups[0];
+  const textOf = user =>
+    [user, ...openSitesOf(user, sites)]
+      .map(({name}) => name)
+      .concat(user.email)
+      .join(' ');
+
+  return {
+    add,
+    search: (
+      <SearchField
+        label={t('team.people.search')}
+        value={query}
+        onChange={setQuery}
+      />
+    ),
+    heading: (
+      <FilterPills
+        value={group.value}
+        onChange={setFilter}
+        options={groups.map(({value, people}) => ({
+          value,
+          label: `${t(`team.people.filters.${value}`)} · ${people.length}`,
+        }))}
+      />
+    ),
+    list: {
+      data: search(group.people, query, textOf),
+      renderItem,
+      ListEmptyComponent: (
+        <EmptyState
+          picture="search"
+          title={t('common.noMatches')}
+          text={t('team.people.noMatches')}
+        />
+      ),
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import {LIMITS} from '@punchwell/rules/limits';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import FormScreen from '@components/forms/FormScreen';
+import NumberField from '@components/inputs/NumberField';
+import TextField from '@components/inputs/TextField';
+import {useSaveSiteMutation} from '@redux/endpoints/team';
+import {selectSites} from '@redux/selectors';
+import {toast} from '@utils/toast';
+import {changedFields} from '../changedFields';
+import UndoNotice from '../UndoNotice';
+import PlaceFields from './PlaceFields';
+import RetireButton from './RetireButton';
+import {SITE_SCHEMA, fieldsOf, valuesOf} from './siteValues';
+
+export default function SiteFormScreen({route}) {
+  const {t} = useTranslation();
+  const site = useSelector(state => selectSites(state)[route.params?.siteId]);
+  const [initial] = useState(() => valuesOf(site));
+  const [saveSite] = useSaveSiteMutation();
+
+  async function save(values) {
+    const fields = fieldsOf(site ? changedFields(initial, values) : values);
+    const {name} = await saveSite({id: site?.id, ...fields}).unwrap();
+    toast.success(t(site ? 'team.saved' : 'team.site.added', {name}));
+  }
+
+  return (
+    <FormScreen
+      title={site ? t('team.site.edit') : t('team.sites.add')}
+      initialValues={initial}
+      schema={SITE_SCHEMA}
+      onSubmit={save}>
+      {site?.retired ? (
+        <UndoNotice
+          text={t('team.restore.text')}
+          label={t('team.restore.action')}
+          done={t('team.restore.done', {name: site.name})}
+          onUndo={() => saveSite({id: site.id, retired: false}).unwrap()}
+        />
+      ) : null}
+      <TextField
+        name="name"
+        label={t('team.site.name')}
+        autoCapitalize="words"
+      />
+      <PlaceFields />
+      <NumberField
+        name="radiusM"
+        integer
+        unit="m"
+        label={t('team.site.radius')}
+        hint={t('team.site.radiusHint', LIMITS.radiusM)}
+      />
+      {site && !site.retired ? <RetireButton site={site} /> : null}
+    </FormScreen>
+  );
+}
