@@ -16,6 +16,7 @@ export const LIMITS = {
   clientId: {max: 100},
   acceptIds: {max: 500},
   rangeDays: {max: 3660},
+  shiftHours: {max: 72},
 };
 
 export const LANGUAGES = ['en', 'es'];

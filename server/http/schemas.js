@@ -66,3 +66,8 @@ export const object = (required, optional) => ({
 });
 
 export const idParams = object({id});
+
+export const rangeQuery = more =>
+  object({from: date, to: date}, {userId: id, ...more});
+
+export const pageQuery = rangeQuery({page: line({max: 100})});

@@ -1,1 +1,66 @@
-export default async function scheduleRoutes() {}
+import {LIMITS} from '@punchwell/rules/limits';
+import {
+  id,
+  idParams,
+  instant,
+  object,
+  pageQuery,
+  text,
+} from '../../http/schemas.js';
+import {addShift, changeShift, listShifts, removeShift} from './shifts.js';
+
+const tags = ['Schedule'];
+const config = {access: 'manager'};
+const fields = {userId: id, siteId: id, start: instant, end: instant};
+const note = text(LIMITS.note);
+
+export default async function scheduleRoutes(app, {ctx}) {
+  app.get(
+    '/shifts',
+    {
+      schema: {
+        summary:
+          'Lists the shifts that start in a range of dates, a page at a time',
+        tags,
+        querystring: pageQuery,
+      },
+    },
+    ({user, query}) => listShifts(ctx, user, query),
+  );
+
+  app.post(
+    '/shifts',
+    {
+      config,
+      schema: {
+        summary: 'Schedules a shift',
+        tags,
+        body: object(fields, {note}),
+      },
+    },
+    ({user, body}, reply) => {
+      reply.code(201);
+      return addShift(ctx, user, body);
+    },
+  );
+
+  app.patch(
+    '/shifts/:id',
+    {
+      config,
+      schema: {
+        summary: 'Changes a shift, or hands it to someone else',
+        tags,
+        params: idParams,
+        body: object({}, {...fields, note}),
+      },
+    },
+    ({user, params, body}) => changeShift(ctx, user, params.id, body),
+  );
+
+  app.delete(
+    '/shifts/:id',
+    {config, schema: {summary: 'Deletes a shift', tags, params: idParams}},
+    ({user, params}) => removeShift(ctx, user, params.id),
+  );
+}

@@ -80,6 +80,15 @@ async function disputedEntries(tx, {entries, corrections}) {
   return id.length > 0 ? tx.list('entries', {id}) : [];
 }
 
+/** A shift that changed hands is deleted only for those who no longer see it. */
+async function deletionsFor(tx, user, deletions) {
+  const id = deletions.filter(({kind}) => kind === 'shifts').map(row => row.id);
+  if (id.length === 0) return deletions;
+  const where = allOf([{id}], visibleTo(user, 'shifts'));
+  const kept = new Set((await tx.list('shifts', where)).map(row => row.id));
+  return deletions.filter(row => !kept.has(row.id));
+}
+
 const byKind = rowsOf =>
   Object.fromEntries(SYNCED_KINDS.map(kind => [kind, rowsOf(kind)]));
 
@@ -97,8 +106,9 @@ export async function readPage(tx, user, round) {
     users: rows.users.map(person => presentUser(person, user)),
     entries: [...rows.entries, ...(await disputedEntries(tx, rows))],
   };
+  const deletions = await deletionsFor(tx, user, rows.syncDeletions);
   const deleted = byKind(kind =>
-    rows.syncDeletions.filter(row => row.kind === kind).map(({id}) => id),
+    deletions.filter(row => row.kind === kind).map(({id}) => id),
   );
   return {changes, deleted, after};
 }

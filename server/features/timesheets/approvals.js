@@ -4,11 +4,11 @@ import {
   shiftToExtend,
 } from '@punchwell/rules/corrections';
 import {Refusal} from '@punchwell/rules/refusal';
+import {find} from '../../access/scope.js';
 import {overlapping} from '../../record/entries.js';
 import {translator} from '../../translations/index.js';
 import {saveTyped} from './edits.js';
 import {checkPending, decision} from './requests.js';
-import {find} from './scope.js';
 
 /** The shift that a missed clock-in belongs to, or null if it should open one. */
 async function shiftOfClockIn(w, request) {

@@ -3,11 +3,11 @@ import {refuseProblem, timesProblem} from '@punchwell/rules/entryChecks';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {clampTime} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
+import {checkSite, find} from '../../access/scope.js';
 import {insertCorrection, pendingCorrection} from '../../record/corrections.js';
 import {findCollision, overlapRefusal} from '../../record/entries.js';
 import {blankEntry} from '../../record/saveEntry.js';
 import {writeOwn} from './requests.js';
-import {checkSite, find} from './scope.js';
 
 /** What the request would change in `entry`. Refuses now whatever approving it would be refused for. */
 async function checkedProposal(w, entry, body) {

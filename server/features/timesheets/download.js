@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {PassThrough} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
+import {isManager, scopeOf} from '../../access/scope.js';
 import {timesheetCsv} from '../../record/timesheetCsv.js';
-import {isManager, scopeOf} from './scope.js';
 
 /** Both layouts of the same figures are one export. */
 async function remember({store, clock}, {id, orgId}, contents) {

@@ -1,9 +1,9 @@
 import {proposalFor, proposesNothing} from '@punchwell/rules/corrections';
 import {refuseProblem, timesProblem} from '@punchwell/rules/entryChecks';
 import {Refusal} from '@punchwell/rules/refusal';
+import {checkSite, find} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
 import {blankEntry, saveEntry} from '../../record/saveEntry.js';
-import {checkSite, find} from './scope.js';
 
 function checkVersion(entry, version = entry.version) {
   if (version !== entry.version) {

@@ -8,10 +8,11 @@ import {
   nullable,
   object,
   oneOf,
+  pageQuery,
 } from '../../http/schemas.js';
 import {acceptEntries, addEntry, editEntry} from './edits.js';
 import {describeEntry, listEntries} from './reading.js';
-import {breaks, pageQuery, reason} from './schemas.js';
+import {breaks, reason} from './schemas.js';
 
 const tags = ['Timesheets'];
 const config = {access: 'manager'};

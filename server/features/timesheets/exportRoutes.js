@@ -1,9 +1,9 @@
-import {idParams, object, oneOf} from '../../http/schemas.js';
+import {idParams, object, oneOf, rangeQuery} from '../../http/schemas.js';
 import {LAYOUTS} from '../../record/csvLayouts.js';
 import {downloadCsv} from './download.js';
 import {describeExport, listExports, settleChanges} from './pastExports.js';
 import {outstandingIn} from './reading.js';
-import {rangeQuery, revision} from './schemas.js';
+import {revision} from './schemas.js';
 
 const tags = ['Export'];
 const config = {access: 'manager'};

@@ -1,47 +1,8 @@
 import {byAuditOrder} from '@punchwell/rules/audit';
 import {withTimeFlags} from '@punchwell/rules/flags';
-import {Refusal} from '@punchwell/rules/refusal';
-import {KINDS} from '../../http/kinds.js';
+import {listPage} from '../../access/lists.js';
+import {find, scopeOf, visibleTo} from '../../access/scope.js';
 import {within} from '../../record/entries.js';
-import {find, scopeOf, visibleTo} from './scope.js';
-
-export const PAGE_SIZE = 1000;
-
-const ORDERS = {
-  entries: ['workDate', 'clockIn', 'id'],
-  corrections: ['workDate', 'createdAt', 'id'],
-  sickDays: ['date', 'createdAt', 'id'],
-};
-
-// A page is named by the row before it, so a punch that arrives between two pages repeats nothing.
-function rowsAfter(page, [day, time]) {
-  const parts = page.split('_');
-  const [date, instant, id] = [KINDS.date, KINDS.instant, KINDS.id].map(
-    (read, i) => read(parts[i] ?? ''),
-  );
-  if (!date || !instant || !id) {
-    throw new Refusal('field_invalid', {field: 'page'});
-  }
-  return [
-    {[day]: {gt: date}},
-    {[day]: {is: date}, [time]: {gt: instant}},
-    {[day]: {is: date}, [time]: instant, id: {gt: id}},
-  ];
-}
-
-/** One page of a range's entries, corrections or sick days, earliest first: `{[table], next}`. */
-export async function listPage({store}, caller, table, query) {
-  const whose = await scopeOf(store, caller, query);
-  const orderBy = ORDERS[table];
-  const [day] = orderBy;
-  const where = (query.page ? rowsAfter(query.page, orderBy) : [{}]).map(
-    after => ({...whose, ...after, [day]: {...within(query), ...after[day]}}),
-  );
-  const found = await store.list(table, where, {orderBy, limit: PAGE_SIZE + 1});
-  const rows = found.slice(0, PAGE_SIZE);
-  const nextPage = () => orderBy.map(column => rows.at(-1)[column]).join('_');
-  return {[table]: rows, next: found.length > PAGE_SIZE ? nextPage() : null};
-}
 
 export async function listEntries(ctx, caller, query) {
   const {entries, next} = await listPage(ctx, caller, 'entries', query);

@@ -1,4 +1,5 @@
 import {LIMITS} from '@punchwell/rules/limits';
+import {listPage} from '../../access/lists.js';
 import {
   boolean,
   date,
@@ -9,12 +10,12 @@ import {
   nullable,
   object,
   oneOf,
+  pageQuery,
 } from '../../http/schemas.js';
 import {decideCorrection} from './approvals.js';
 import {askForCorrection} from './corrections.js';
-import {listPage} from './reading.js';
 import {withdrawRequest} from './requests.js';
-import {breaks, note, pageQuery, reason, revision} from './schemas.js';
+import {breaks, note, reason, revision} from './schemas.js';
 import {askForSickDay, cancelSickDay, decideSickDay} from './sickDays.js';
 
 const tags = ['Requests'];

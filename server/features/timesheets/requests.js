@@ -1,6 +1,6 @@
 import {Refusal} from '@punchwell/rules/refusal';
+import {find} from '../../access/scope.js';
 import {withdraw} from '../../record/corrections.js';
-import {find} from './scope.js';
 
 // What corrections and sick days have in common.
 

@@ -1,14 +1,5 @@
 import {LIMITS} from '@punchwell/rules/limits';
-import {
-  date,
-  id,
-  instant,
-  line,
-  list,
-  nullable,
-  object,
-  text,
-} from '../../http/schemas.js';
+import {instant, list, nullable, object, text} from '../../http/schemas.js';
 
 export const reason = text(LIMITS.reason);
 export const note = text(LIMITS.note);
@@ -18,8 +9,3 @@ export const breaks = list(
   object({start: instant}, {end: nullable(instant)}),
   LIMITS.breaks,
 );
-
-export const rangeQuery = more =>
-  object({from: date, to: date}, {userId: id, ...more});
-
-export const pageQuery = rangeQuery({page: line({max: 100})});

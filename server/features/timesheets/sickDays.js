@@ -1,13 +1,13 @@
 import {daysBetween} from '@punchwell/rules/calendar';
 import {LIMITS} from '@punchwell/rules/limits';
 import {Refusal} from '@punchwell/rules/refusal';
+import {find} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
 import {undecided} from '../../record/corrections.js';
 import {openEntryOf} from '../../record/entries.js';
 import {payChange} from '../../record/payChanges.js';
 import {saveEntry} from '../../record/saveEntry.js';
 import {checkPending, decision, writeOwn} from './requests.js';
-import {find} from './scope.js';
 
 const refuse = code => new Refusal(code, {field: 'date'});
 

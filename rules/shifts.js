@@ -1,0 +1,27 @@
+import moment from 'moment-timezone';
+import {HOUR_MS, addDays, daysBetween, msBetween} from './calendar.js';
+import {LIMITS} from './limits.js';
+import {rulesOn} from './payRules.js';
+
+/** The instant at which a work date begins. The day before runs out in its own zone. */
+export const startOfWorkDate = (org, date) =>
+  moment.tz(date, rulesOn(org, addDays(date, -1)).timeZone).toISOString();
+
+/** The starts `{gte, lt}` of a range's shifts. Like an entry, a shift belongs to the day it starts. */
+export const startsWithin = (org, {from, to}) => ({
+  gte: startOfWorkDate(org, from),
+  lt: startOfWorkDate(org, addDays(to, 1)),
+});
+
+/** What is wrong with a shift's times, as a refusal's `code` and its details, or null. */
+export function shiftProblem({start, end}, now) {
+  const {max} = LIMITS.shiftHours;
+  if (Math.abs(daysBetween(now, start)) > LIMITS.rangeDays.max) {
+    return {code: 'date_too_far', field: 'start'};
+  }
+  if (end <= start) return {code: 'shift_ends_before_start', field: 'end'};
+  if (msBetween(start, end) > max * HOUR_MS) {
+    return {code: 'shift_too_long', field: 'end', max};
+  }
+  return null;
+}

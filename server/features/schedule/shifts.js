@@ -1,0 +1,72 @@
+import {wallClock} from '@punchwell/rules/calendar';
+import {rulesOn, workDateOf} from '@punchwell/rules/payRules';
+import {Refusal} from '@punchwell/rules/refusal';
+import {shiftProblem, startsWithin} from '@punchwell/rules/shifts';
+import {listPage} from '../../access/lists.js';
+import {find} from '../../access/scope.js';
+
+export async function listShifts(ctx, caller, query) {
+  const org = await find(ctx.store, 'orgs', {id: caller.orgId});
+  return listPage(ctx, caller, 'shifts', query, startsWithin(org, query));
+}
+
+async function checkPerson(w, userId) {
+  const person = await find(w.tx, 'users', {id: userId, orgId: w.orgId});
+  const details = {field: 'userId', name: person.name};
+  if (person.erasedAt) throw new Refusal('person_erased', details);
+  if (!person.active) throw new Refusal('shift_person_inactive', details);
+  return person;
+}
+
+async function checkSite(w, siteId) {
+  const site = await w.tx.get('sites', {id: siteId, orgId: w.orgId});
+  if (!site) throw new Refusal('site_unknown', {field: 'siteId'});
+  if (site.retired) {
+    throw new Refusal('site_retired', {field: 'siteId', site: site.name});
+  }
+}
+
+async function checkFree(w, person, {id = null, start, end}) {
+  const [other] = await w.tx.list(
+    'shifts',
+    {userId: person.id, start: {lt: end}, end: {gt: start}, id: {not: id}},
+    {orderBy: ['start'], limit: 1},
+  );
+  if (!other) return;
+  const org = await w.org();
+  const date = workDateOf(org, other.start);
+  const timeOf = at => wallClock(at, rulesOn(org, date).timeZone).slice(11, 16);
+  throw new Refusal('shift_overlap', {
+    shiftId: other.id,
+    name: person.name,
+    date,
+    time: timeOf(other.start),
+    endTime: timeOf(other.end),
+  });
+}
+
+async function checkShift(w, shift) {
+  const person = await checkPerson(w, shift.userId);
+  await checkSite(w, shift.siteId);
+  const {code, ...details} = shiftProblem(shift, w.now) ?? {};
+  if (code) throw new Refusal(code, details);
+  await checkFree(w, person, shift);
+}
+
+export const addShift = (ctx, {orgId}, fields) =>
+  ctx.write(orgId, async w => {
+    await checkShift(w, fields);
+    return w.insert('shifts', {note: '', ...fields});
+  });
+
+export const changeShift = (ctx, {orgId}, id, changes) =>
+  ctx.write(orgId, async w => {
+    const before = await find(w.tx, 'shifts', {id, orgId});
+    const after = {...before, ...changes};
+    await checkShift(w, after);
+    if (after.userId !== before.userId) await w.withdraw('shifts', before);
+    return w.update('shifts', id, changes);
+  });
+
+export const removeShift = (ctx, {orgId}, id) =>
+  ctx.write(orgId, w => w.remove('shifts', id));
