@@ -1,10 +1,17 @@
 import moment from 'moment-timezone';
-import {HOUR_MS, addDays, daysBetween, msBetween} from './calendar.js';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  addDays,
+  daysBetween,
+  msBetween,
+} from './calendar.js';
 import {LIMITS} from './limits.js';
-import {rulesOn} from './payRules.js';
+import {rulesOn, workDateOf} from './payRules.js';
+import {groupBy} from './totals.js';
 
 /** The instant at which a work date begins. The day before runs out in its own zone. */
-export const startOfWorkDate = (org, date) =>
+const startOfWorkDate = (org, date) =>
   moment.tz(date, rulesOn(org, addDays(date, -1)).timeZone).toISOString();
 
 /** The starts `{gte, lt}` of a range's shifts. Like an entry, a shift belongs to the day it starts. */
@@ -12,6 +19,17 @@ export const startsWithin = (org, {from, to}) => ({
   gte: startOfWorkDate(org, from),
   lt: startOfWorkDate(org, addDays(to, 1)),
 });
+
+export const shiftsByDate = (org, shifts) =>
+  groupBy(shifts, ({start}) => workDateOf(org, start));
+
+/** The zone that a shift's times are shown in: the organisation's on the day that it starts. */
+export const zoneOfShift = (org, {start}) =>
+  rulesOn(org, workDateOf(org, start)).timeZone;
+
+export const scheduledMinutes = shifts =>
+  shifts.reduce((ms, {start, end}) => ms + msBetween(start, end), 0) /
+  MINUTE_MS;
 
 /** What is wrong with a shift's times, as a refusal's `code` and its details, or null. */
 export function shiftProblem({start, end}, now) {

@@ -30,6 +30,7 @@ export const ROUTES = {
 
   PERSON_FORM: 'PersonForm',
   SITE_FORM: 'SiteForm',
+  PERSON_SCHEDULE: 'PersonSchedule',
   SHIFT_FORM: 'ShiftForm',
 
   PROFILE: 'Profile',

@@ -1,15 +1,26 @@
 import {msBetween} from '@punchwell/rules/calendar';
+import {groupByPerson} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectUserId} from './selectors';
 
-/** My scheduled shifts, earliest first. */
-export const selectMyShifts = createSelector(
-  [state => state.records.shifts, selectUserId],
-  (shifts, userId) =>
-    Object.values(shifts)
-      .filter(shift => shift.userId === userId)
-      .sort((a, b) => msBetween(b.start, a.start)),
+export const selectShift = (state, id) => state.records.shifts[id];
+
+/** Everyone's shifts, in no order. */
+export const selectShiftList = createSelector(
+  [state => state.records.shifts],
+  Object.values,
 );
+
+const selectShiftsByPerson = createSelector([selectShiftList], groupByPerson);
+
+/** A person's scheduled shifts, earliest first. */
+export const selectShiftsOf = createSelector(
+  [(state, userId) => selectShiftsByPerson(state).get(userId)],
+  (shifts = []) => [...shifts].sort((a, b) => msBetween(b.start, a.start)),
+);
+
+export const selectMyShifts = state =>
+  selectShiftsOf(state, selectUserId(state));
 
 /** My shift that is under way at `now`, or else the next one, or null. */
 export const selectNextShift = (state, now) =>

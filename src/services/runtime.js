@@ -9,6 +9,7 @@ import {createPrivacy} from './privacy';
 import {createLiveLocation} from './liveLocation';
 import {createPunchService} from './punches';
 import {createRecordCache} from './recordCache';
+import {createReminders} from './reminders';
 import {createSession} from './session';
 import {createSync} from './sync';
 
@@ -18,6 +19,7 @@ const SERVICES = {
   cache: createRecordCache,
   punches: createPunchService,
   sync: createSync,
+  reminders: createReminders,
   liveLocation: createLiveLocation,
   privacy: createPrivacy,
 };

@@ -2,6 +2,8 @@ import {Refusal} from '@punchwell/rules/refusal';
 import useFormats from '@hooks/useFormats';
 import {useServices} from '@providers/RuntimeProvider';
 
+const OVERLAPS = ['entry_overlap', 'shift_overlap'];
+
 /**
  * Awaits a change to the record, then syncs: a change can move other entries' overtime, and a
  * refusal may mean that this phone is behind.
@@ -12,15 +14,17 @@ export default function useSave() {
 
   const readable = ({code, details}) =>
     new Refusal(code, {
+      ...details,
       date: f.dayMonth(details.date),
       time: f.clockTime(details.time),
+      endTime: details.endTime && f.clockTime(details.endTime),
     });
 
   return async mutation => {
     try {
       return await mutation.unwrap();
     } catch (error) {
-      throw error.code === 'entry_overlap' ? readable(error) : error;
+      throw OVERLAPS.includes(error.code) ? readable(error) : error;
     } finally {
       sync.now();
     }

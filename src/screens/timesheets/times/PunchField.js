@@ -7,9 +7,10 @@ import Row from '@components/layout/Row';
 import useFormField from '@hooks/useFormField';
 import TurnChoice from './TurnChoice';
 
-/** The date and time of a clock-in or clock-out. */
+/** The date and time of a clock-in or clock-out, or of whatever `labels` name. */
 export default function PunchField({
   name,
+  labels,
   point,
   hint,
   onChange,
@@ -20,18 +21,21 @@ export default function PunchField({
   const change = parts => onChange({...value, ...parts, turn: null});
 
   return (
-    <Field label={t(`timesheets.${name}`)} hint={hint} error={error}>
+    <Field
+      label={labels?.field ?? t(`timesheets.${name}`)}
+      hint={hint}
+      error={error}>
       <Row style={styles.row}>
         <DateField
           short
-          spokenLabel={t(`timesheets.times.${name}Date`)}
+          spokenLabel={labels?.date ?? t(`timesheets.times.${name}Date`)}
           value={value.date}
           onChange={date => change({date})}
           style={styles.half}
         />
         <TimeField
           {...timeField}
-          spokenLabel={t(`timesheets.times.${name}Time`)}
+          spokenLabel={labels?.time ?? t(`timesheets.times.${name}Time`)}
           placeholder={t('timesheets.times.time')}
           invalid={Boolean(error)}
           value={value.time}

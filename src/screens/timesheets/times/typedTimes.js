@@ -32,7 +32,7 @@ export function typedTimes(entry, date, zone) {
 }
 
 /** `{date, at, repeated, code}`: the instant that a typed time means, or why it means none. */
-function locate({time, turn, recorded}, date, zone) {
+export function locate({time, turn, recorded}, date, zone) {
   if (!time) {
     return {date, at: null};
   }

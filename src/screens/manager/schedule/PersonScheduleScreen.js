@@ -1,0 +1,70 @@
+import {shiftsByDate} from '@punchwell/rules/shifts';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import WeekStepper from '@components/controls/WeekStepper';
+import Screen from '@components/layout/Screen';
+import Text from '@components/text/Text';
+import {ROUTES} from '@constants/routes';
+import useFormats from '@hooks/useFormats';
+import useNow from '@hooks/useNow';
+import {useServices} from '@providers/RuntimeProvider';
+import {selectOrg, selectUsers} from '@redux/selectors';
+import ShiftDay from '@screens/schedule/ShiftDay';
+import WeekNotHere from '@screens/timesheets/WeekNotHere';
+import HoursGrid from './HoursGrid';
+import useScheduleWeek from './useScheduleWeek';
+
+export default function PersonScheduleScreen({navigation: {navigate}, route}) {
+  const {userId} = route.params;
+  const {t} = useTranslation();
+  const f = useFormats();
+  const {sync} = useServices();
+  const now = useNow();
+  const org = useSelector(selectOrg);
+  const person = useSelector(selectUsers)[userId];
+  const {week, goTo, range, isHere, likelyDate, shifts, summary} =
+    useScheduleWeek(route.params);
+
+  const add = date => navigate(ROUTES.SHIFT_FORM, {userId, date});
+  const edit = ({id}) => navigate(ROUTES.SHIFT_FORM, {shiftId: id});
+  const addAction = {
+    icon: 'plus',
+    label: t('schedule.add'),
+    onPress: () => add(likelyDate),
+  };
+
+  return (
+    <Screen
+      title={f.name(person)}
+      subtitle={summary}
+      actions={person.active ? [addAction] : []}
+      top={<WeekStepper from={week.from} onChange={goTo} />}
+      onRefresh={sync.now}>
+      {isHere ? (
+        <>
+          <HoursGrid
+            person={person}
+            week={week}
+            onAdd={person.active ? add : undefined}
+          />
+          {[...shiftsByDate(org, shifts)].map(([date, ofDay]) => (
+            <ShiftDay
+              key={date}
+              date={date}
+              shifts={ofDay}
+              now={now}
+              onPress={edit}
+            />
+          ))}
+          {shifts.length === 0 && person.active ? (
+            <Text color="secondary" center>
+              {t('schedule.tapToAdd')}
+            </Text>
+          ) : null}
+        </>
+      ) : (
+        <WeekNotHere {...range} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import {workDateOf} from '@punchwell/rules/payRules';
+import {useNavigation} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+import Touchable from '@components/buttons/Touchable';
+import {ROUTES} from '@constants/routes';
+import makeStyles from '@hooks/makeStyles';
+import {selectOrg, selectSites} from '@redux/selectors';
+import useFormatsOn from '@screens/timesheets/useFormatsOn';
+import GridText from './GridText';
+import {shortTime} from './shortTime';
+
+const BOTH_ENDS = ['start', 'end'];
+
+/** A shift in a grid, which opens its form. A part of an overnight one shows only its own `ends`. */
+export default function ShiftBlock({shift, person, ends = BOTH_ENDS, style}) {
+  const {navigate} = useNavigation();
+  const styles = useStyles();
+  const date = workDateOf(useSelector(selectOrg), shift.start);
+  const site = useSelector(selectSites)[shift.siteId];
+  const f = useFormatsOn(date);
+  const timeAt = end => shortTime(f, f.timeOf(shift[end]));
+
+  return (
+    <Touchable
+      aria-label={[
+        f.name(person),
+        f.longDay(date),
+        BOTH_ENDS.map(timeAt).join(' – '),
+        site?.name,
+      ].join(', ')}
+      onPress={() => navigate(ROUTES.SHIFT_FORM, {shiftId: shift.id})}
+      style={[styles.block, style]}>
+      {ends.map(end => (
+        <GridText key={end} color="onBrand">
+          {timeAt(end)}
+        </GridText>
+      ))}
+    </Touchable>
+  );
+}
+
+export const BLOCK = {minHeight: 44, borderRadius: 8};
+
+const useStyles = makeStyles(({colors}) => ({
+  block: {...BLOCK, justifyContent: 'center', backgroundColor: colors.brand},
+}));

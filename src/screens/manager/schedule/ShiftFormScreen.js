@@ -1,0 +1,128 @@
+import {LIMITS} from '@punchwell/rules/limits';
+import {workDateOf} from '@punchwell/rules/payRules';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector, useStore} from 'react-redux';
+import {object} from 'yup';
+import Notice from '@components/feedback/Notice';
+import FormScreen from '@components/forms/FormScreen';
+import TextField from '@components/inputs/TextField';
+import useNow from '@hooks/useNow';
+import {useSaveShiftMutation} from '@redux/endpoints/schedule';
+import {selectShift, selectShiftsOf} from '@redux/scheduleSelectors';
+import {selectOrg, selectSites, selectUsers} from '@redux/selectors';
+import useSave from '@screens/timesheets/useSave';
+import {message, optionalText, requiredChoice} from '@utils/schemas';
+import {toast} from '@utils/toast';
+import DeleteShiftSheet from './DeleteShiftSheet';
+import ShiftPlace, {siteFor} from './ShiftPlace';
+import ShiftTimes from './ShiftTimes';
+import {movedTo, nineToFive, readShift, typedTimesOf} from './typedShift';
+
+/** The `shift` to edit, if any, and the form's first values. A new one repeats the person's last. */
+function draftOf(state, {shiftId, userId = null, date}) {
+  const org = selectOrg(state);
+  const shift = selectShift(state, shiftId);
+  if (shift) {
+    const {siteId, note} = shift;
+    const times = typedTimesOf(shift, org);
+    return {shift, values: {userId: shift.userId, siteId, note, ...times}};
+  }
+  const last = selectShiftsOf(state, userId).findLast(
+    ({start}) => workDateOf(org, start) < date,
+  );
+  const person = selectUsers(state)[userId];
+  const siteId = siteFor(person, selectSites(state), last?.siteId);
+  const times = last
+    ? movedTo(typedTimesOf(last, org), date)
+    : nineToFive(date);
+  return {values: {userId, siteId, note: '', ...times}};
+}
+
+/** Only what was edited is sent, so that another manager's change to the rest stays. */
+const changesTo = (shift, fields) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => value !== shift[name]),
+  );
+
+export default function ShiftFormScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const store = useStore();
+  const now = useNow();
+  const org = useSelector(selectOrg);
+  const save = useSave();
+  const [saveShift] = useSaveShiftMutation();
+  const [{shift, values}] = useState(() =>
+    draftOf(store.getState(), {date: workDateOf(org, now), ...route.params}),
+  );
+  const exists = useSelector(state => Boolean(selectShift(state, shift?.id)));
+  const [confirming, setConfirming] = useState(false);
+  const [deleted, setDeleted] = useState(false);
+
+  useEffect(() => {
+    if (deleted) {
+      navigation.goBack();
+    }
+  }, [deleted, navigation]);
+
+  const schema = object({
+    userId: requiredChoice(),
+    siteId: requiredChoice(),
+    note: optionalText(LIMITS.note),
+  }).test((typed, {createError}) => {
+    const {code, field, max} = readShift(typed, org, now).problem ?? {};
+    return (
+      !code ||
+      createError({path: field, message: message(`refusals.${code}`, {max})})
+    );
+  });
+
+  async function submit(typed) {
+    const fields = {...typed, ...readShift(typed, org, now).times};
+    await save(
+      saveShift(exists ? {id: shift.id, ...changesTo(shift, fields)} : fields),
+    );
+    toast.success(t('schedule.form.saved'));
+  }
+
+  const deleteAction = {
+    icon: 'trash-can-outline',
+    label: t('schedule.delete.action'),
+    onPress: () => setConfirming(true),
+  };
+
+  return (
+    <>
+      <FormScreen
+        title={shift ? t('schedule.form.edit') : t('schedule.form.add')}
+        actions={exists ? [deleteAction] : []}
+        initialValues={values}
+        schema={schema}
+        guard={!deleted}
+        onSubmit={submit}>
+        {form => (
+          <>
+            {shift && !exists && !confirming && !deleted ? (
+              <Notice tone="yellow" text={t('schedule.form.gone')} />
+            ) : null}
+            <ShiftPlace isNew={!shift} />
+            <ShiftTimes meaning={readShift(form.values, org, now)} />
+            <TextField
+              name="note"
+              multiline
+              label={t('schedule.form.note')}
+              placeholder={t('schedule.form.noteExample')}
+            />
+          </>
+        )}
+      </FormScreen>
+      {confirming ? (
+        <DeleteShiftSheet
+          shift={shift}
+          onClose={() => setConfirming(false)}
+          onDeleted={() => setDeleted(true)}
+        />
+      ) : null}
+    </>
+  );
+}

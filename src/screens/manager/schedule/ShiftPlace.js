@@ -1,0 +1,69 @@
+import {assignedSites} from '@punchwell/rules/geofence';
+import {useFormikContext} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import Notice from '@components/feedback/Notice';
+import SelectField from '@components/inputs/SelectField';
+import {selectSites, selectUsers} from '@redux/selectors';
+import usePeople from '@screens/timesheets/usePeople';
+
+/** `siteId` if the person can clock in there, or else one of their own sites, or the only one there is. */
+export function siteFor(person, sitesById, siteId) {
+  const open = Object.values(sitesById).filter(({retired}) => !retired);
+  const own = person ? assignedSites(person, open) : [];
+  const site =
+    (own.length > 0 ? own : open).find(({id}) => id === siteId) ??
+    own[0] ??
+    (open.length === 1 ? open[0] : null);
+  return site?.id ?? null;
+}
+
+/** The form's `userId` and `siteId`. */
+export default function ShiftPlace({isNew}) {
+  const {t} = useTranslation();
+  const {values, initialValues, setFieldValue, setFieldError} =
+    useFormikContext();
+  const users = useSelector(selectUsers);
+  const sites = useSelector(selectSites);
+  const [person, site] = [users[values.userId], sites[values.siteId]];
+
+  const people = usePeople().options.filter(
+    ({value}) => users[value].active || value === initialValues.userId,
+  );
+  const places = Object.values(sites)
+    .filter(({id, retired}) => !retired || id === initialValues.siteId)
+    .map(({id, name}) => ({value: id, label: name}))
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+  function suggestSite(userId) {
+    setFieldValue('siteId', siteFor(users[userId], sites, values.siteId));
+    setFieldError('siteId', undefined);
+  }
+
+  return (
+    <>
+      <SelectField
+        name="userId"
+        label={t('schedule.form.person')}
+        options={people}
+        // A shift that is handed to someone else still needs working where it is.
+        onChange={isNew ? suggestSite : undefined}
+      />
+      <SelectField
+        name="siteId"
+        label={t('schedule.form.site')}
+        options={places}
+        emptyText={t('schedule.noSite')}
+      />
+      {person?.active && site && !person.siteIds.includes(site.id) ? (
+        <Notice
+          tone="yellow"
+          text={t('schedule.form.notAssigned', {
+            name: person.name,
+            site: site.name,
+          })}
+        />
+      ) : null}
+    </>
+  );
+}

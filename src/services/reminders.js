@@ -1,0 +1,109 @@
+import {MINUTE_MS} from '@punchwell/rules/calendar';
+import {zoneOfShift} from '@punchwell/rules/shifts';
+import {selectMyShifts} from '@redux/scheduleSelectors';
+import {
+  selectHasSynced,
+  selectLanguage,
+  selectMe,
+  selectOrg,
+  selectSites,
+} from '@redux/selectors';
+import {watch} from '@redux/watch';
+import i18n from '@translations/i18n';
+import {createFormats} from '@utils/formats';
+
+const selectForeground = state => state.connection.foreground;
+const selectSyncing = state => state.connection.syncing;
+const selectEnded = state => state.session.ended;
+const selectLeadMin = state => selectMe(state)?.reminderLeadMin;
+
+function remindersOf(state, {clock, locale}, t) {
+  const org = selectOrg(state);
+  const dueAt = ({start}) =>
+    Date.parse(start) - selectLeadMin(state) * MINUTE_MS;
+
+  function reminderFor(shift) {
+    const f = createFormats({
+      language: selectLanguage(state),
+      timeZone: zoneOfShift(org, shift),
+      uses24Hour: locale.uses24Hour(),
+    });
+    const time = f.time(shift.start);
+    return {
+      id: shift.id,
+      at: dueAt(shift),
+      // Spanish counts the hour: "a la 1", "a las 2".
+      title: t('schedule.reminder.title', {time, count: parseInt(time, 10)}),
+      body: t('schedule.reminder.body', {
+        site: selectSites(state)[shift.siteId]?.name,
+        times: f.timeRange(shift.start, shift.end),
+      }),
+    };
+  }
+
+  return selectMyShifts(state)
+    .filter(shift => dueAt(shift) > clock.now())
+    .map(reminderFor);
+}
+
+/** Keeps a local notification scheduled ahead of each of the person's shifts. */
+export function createReminders({store, device}) {
+  let handedOver = null;
+  let hasAsked = false;
+  let cleanups = [];
+
+  /** Asks once there is something to be reminded of, and never on top of enrolment's own prompts. */
+  async function askPermission(state) {
+    const {faceCheck, enrolledAt} = selectMe(state);
+    if (hasAsked || !selectForeground(state) || (faceCheck && !enrolledAt)) {
+      return;
+    }
+    hasAsked = true;
+    if ((await device.reminders.status()).notifications === 'unasked') {
+      await device.reminders.request();
+      scheduleAfresh();
+    }
+  }
+
+  function schedule() {
+    const state = store.getState();
+    if (cleanups.length === 0 || !selectHasSynced(state)) {
+      return;
+    }
+    const t = i18n.getFixedT(selectLanguage(state));
+    const wanted = selectEnded(state) ? [] : remindersOf(state, device, t);
+    const channelName = t('schedule.reminder.channel');
+    const summary = JSON.stringify([wanted, channelName]);
+    // What fails is tried again after the next sync.
+    if (summary !== handedOver) {
+      handedOver = summary;
+      device.reminders
+        .replaceAll(wanted, {channelName})
+        .catch(() => (handedOver = null));
+    }
+    if (wanted.length > 0) {
+      askPermission(state).catch(() => (hasAsked = false));
+    }
+  }
+
+  /** While the app is away, the phone can lose alarms, or change its zone or its permissions. */
+  function scheduleAfresh() {
+    handedOver = null;
+    schedule();
+  }
+
+  return {
+    start() {
+      cleanups = [
+        watch(store, selectForeground, isBack => isBack && scheduleAfresh()),
+        watch(store, selectSyncing, syncing => syncing || schedule()),
+        ...[selectMyShifts, selectLeadMin, selectLanguage, selectEnded].map(
+          selector => watch(store, selector, schedule),
+        ),
+      ];
+      scheduleAfresh();
+    },
+    stop: () => cleanups.splice(0).forEach(cleanup => cleanup()),
+    signOut: () => device.reminders.cancelAll(),
+  };
+}
