@@ -90,3 +90,21 @@ test('a denied camera is explained, and opens once it is allowed in the settings
   await tap('Take photo');
   await see(/The camera didn’t take the photo/);
 });
+
+test('an enrolled person replaces their photo, told that the manager will see that', async () => {
+  const {employee} = await world.createTeam();
+  const face = () => world.store.get('faces', {userId: employee.id});
+  const before = await face();
+  await world.renderApp({as: employee});
+  await tap('Settings', 'tab');
+  await tap(/Privacy and data/);
+  await tap('Retake photo');
+  await see('New face photo');
+  await tap('Take photo');
+  await see(/that your photo was replaced/);
+  await tap('I agree');
+  await tap('Continue');
+
+  await see('Retake photo');
+  expect((await face()).photoName).not.toBe(before.photoName);
+});

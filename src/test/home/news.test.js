@@ -19,7 +19,10 @@ test('a forgotten shift asks for the real end, until a correction is sent', asyn
   await tap('Clock Out');
   await see('When did you really leave?');
   await see('Your shift of 9 Jun ran for 24 h 5 min.');
-  await screen.findByRole('button', {name: 'Send the real time'});
+  await tap('Send the real time');
+  await see('Ask for a correction');
+  await tap('Back');
+  await see('When did you really leave?');
 
   await employee.api.post('/corrections', {
     entryId: entry.id,
@@ -90,6 +93,8 @@ test('a queued shift that collided is said to wait for the manager', async () =>
   await phone.goOnline();
   await see('A shift is waiting for your manager');
   await see('Clocked out');
+  await tap('See the shift');
+  await gone('A shift is waiting for your manager');
 });
 
 test('a rejected request is told with the manager’s reason', async () => {

@@ -6,12 +6,15 @@ import useFormats from '@hooks/useFormats';
 import {errorText} from '@utils/errorText';
 import {lookOf} from './refusalLooks';
 
-export default function RefusalMessage({refusal, lockedUntil}) {
+export default function RefusalMessage({refusal, failed, lockedUntil}) {
   const {t} = useTranslation();
   const f = useFormats();
   const {icon, tone, name} = lookOf(refusal);
   const look = {icon, tone, title: t(`clock.refused.${name}`)};
 
+  if (failed) {
+    return <Verdict {...look} text={t('clock.failed.offer')} />;
+  }
   if (name === 'interrupted') {
     return <Verdict {...look} text={t('clock.selfie.interrupted')} />;
   }

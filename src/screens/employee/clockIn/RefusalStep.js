@@ -104,7 +104,12 @@ export default function RefusalStep({
         </>
       }>
       {/* The same answer to a new try is shown and spoken afresh. */}
-      <RefusalMessage key={tries} refusal={refusal} lockedUntil={lockedUntil} />
+      <RefusalMessage
+        key={tries}
+        refusal={refusal}
+        failed={Boolean(failedId)}
+        lockedUntil={lockedUntil}
+      />
     </Screen>
   );
 }

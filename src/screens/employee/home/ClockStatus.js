@@ -96,7 +96,9 @@ export default function ClockStatus({entry, lockedUntil, compact}) {
             color="secondary"
             maxFontSizeMultiplier={1.3}
             style={styles.wraps}>
-            {t('clock.status.sharing')}
+            {compact
+              ? t('clock.status.sharingShort')
+              : t('clock.status.sharing')}
           </Text>
         </Row>
       ) : null}

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import Screen from '@components/layout/Screen';
 import ScreenBody from '@components/layout/ScreenBody';
@@ -18,6 +18,9 @@ import Shifts from './Shifts';
 import Totals from './Totals';
 import WaitingStrip from './WaitingStrip';
 
+// With large text on a small phone, the greeting gives its room to the clock.
+const CRAMPED_HEIGHT = 450;
+
 function partOfDay(time) {
   if (time < '04:00' || time >= '18:00') return 'evening';
   return time < '12:00' ? 'morning' : 'afternoon';
@@ -32,16 +35,19 @@ export default function HomeScreen() {
   const me = useSelector(selectMe);
   const entry = useSelector(selectCurrentEntry);
   const failed = useSelector(selectFailedPunch);
+  const {height, fontScale} = useWindowDimensions();
+  const cramped = height / fontScale < CRAMPED_HEIGHT;
   const [name] = f.name(me).split(' ');
+  const greeting = t(`clock.greeting.${partOfDay(f.timeOf(now))}`, {name});
 
   return (
     <Screen
-      title={t(`clock.greeting.${partOfDay(f.timeOf(now))}`, {name})}
-      subtitle={f.longDay(now)}
+      title={cramped ? t('common.tabs.home') : greeting}
+      subtitle={cramped ? null : f.longDay(now)}
       offlineText={null}
       scroll={false}
       contentStyle={styles.edgeToEdge}>
-      <WaitingStrip />
+      <WaitingStrip brief={cramped} />
       {/* Each punch scrolls back to the top, where anything that it needs is said. */}
       <ScreenBody key={failed?.clientId ?? entry?.state} onRefresh={sync.now}>
         {failed ? <FailedPunchCard punch={failed} /> : null}

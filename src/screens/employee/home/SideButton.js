@@ -25,7 +25,11 @@ export default function SideButton({kind, label, busy, ...props}) {
           <Icon name={icon} size={26} />
         )}
       </View>
-      <Text variant="chip" center maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="chip"
+        center
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -34,6 +38,7 @@ export default function SideButton({kind, label, busy, ...props}) {
 
 const useStyles = makeStyles(({space, radius}) => ({
   button: {alignItems: 'center', gap: space.xs},
+  label: {maxWidth: 80},
   disc: {
     width: 58,
     height: 58,

@@ -16,13 +16,19 @@ const selectCount = state =>
   selectWaitingPunches(state).filter(({status}) => status !== FAILED).length;
 
 /** The offline strip, which counts the waiting punches and leads to their list. */
-export default function WaitingStrip() {
+export default function WaitingStrip({brief}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const offline = useSelector(selectOffline);
   const count = useSelector(selectCount);
-  if (count === 0) return <OfflineStrip text={t('clock.strip.offline')} />;
+  if (count === 0) {
+    return (
+      <OfflineStrip
+        text={brief ? t('clock.strip.brief') : t('clock.strip.offline')}
+      />
+    );
+  }
 
   const text = offline
     ? t('clock.strip.offlineWaiting', {count})
@@ -37,7 +43,11 @@ export default function WaitingStrip() {
         size={18}
         color="onTone"
       />
-      <Text variant="note" color="onTone" style={styles.text}>
+      <Text
+        variant="note"
+        color="onTone"
+        maxFontSizeMultiplier={1.4}
+        style={styles.text}>
         {text}
       </Text>
       <Icon name="chevron-right" color="onTone" />

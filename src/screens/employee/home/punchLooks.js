@@ -10,6 +10,6 @@ export const PUNCH_LOOKS = {
   [CLOCK_IN]: {icon: 'login', tone: 'blue'},
   [BREAK_START]: {icon: 'coffee-outline', tone: 'orange'},
   [BREAK_END]: {icon: 'play-outline', tone: 'orange'},
-  [CLOCK_OUT]: {icon: 'logout-variant', tone: 'slate'},
+  [CLOCK_OUT]: {icon: 'logout', tone: 'slate'},
   [ASK_MANAGER]: {icon: 'account-clock-outline', tone: 'yellow'},
 };
