@@ -1,14 +1,24 @@
+import {toInstant} from '@punchwell/rules/calendar';
+import {rulesOn, workDateOf} from '@punchwell/rules/payRules';
 import {createSelector} from '@reduxjs/toolkit';
 import {useSelector} from 'react-redux';
 import {useDevice} from '@providers/RuntimeProvider';
 import {selectLanguage, selectOrg} from '@redux/selectors';
 import {createFormats} from '@utils/formats';
 
+/** A new zone may apply only from next week, so this is the one in force today. */
+function selectZone(state, {clock}) {
+  const org = selectOrg(state);
+  return org?.pastRules.length
+    ? rulesOn(org, workDateOf(org, toInstant(clock.now()))).timeZone
+    : org?.timeZone;
+}
+
 const selectFormats = createSelector(
   [
-    (state, locale) => locale,
+    (state, device) => device.locale,
     selectLanguage,
-    state => selectOrg(state)?.timeZone,
+    selectZone,
     // The phone's settings may have changed while the app was away.
     state => state.connection.foreground,
   ],
@@ -22,6 +32,6 @@ const selectFormats = createSelector(
 
 /** One shared set of formats, in the organisation's zone and the phone's 12- or 24-hour form. */
 export default function useFormats() {
-  const {locale} = useDevice();
-  return useSelector(state => selectFormats(state, locale));
+  const device = useDevice();
+  return useSelector(state => selectFormats(state, device));
 }

@@ -19,6 +19,8 @@ import SwitchField from '@components/inputs/SwitchField';
 import TimeField from '@components/inputs/TimeField';
 import ReasonSheet from '@components/sheets/ReasonSheet';
 import Text from '@components/text/Text';
+import useFormats from '@hooks/useFormats';
+import useNow from '@hooks/useNow';
 import RuntimeProvider from '@providers/RuntimeProvider';
 import {numberIn} from '@utils/schemas';
 import {setUpWorld} from '../support/world';
@@ -31,8 +33,8 @@ const METRICS = {
   insets: {top: 47, right: 0, bottom: 34, left: 0},
 };
 
-async function show(part) {
-  const {device} = await world.startRuntime();
+async function show(part, options) {
+  const {device} = await world.startRuntime(options);
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
       <RuntimeProvider device={device} apiUrl={world.url}>
@@ -172,6 +174,22 @@ test('the week stepper steps and jumps, but not past its last date', async () =>
     '2027-06-09',
   ]);
   expect(screen.getByRole('button', {name: 'Next week'})).toBeDisabled();
+});
+
+test.each([
+  [0, '9:00 AM in America/Chicago'],
+  [7, '4:00 PM in Europe/Madrid'],
+])('%d days after a change of zone, it is %s', async (days, text) => {
+  const {manager, employee} = await world.createTeam();
+  await world.clockIn(employee);
+  await manager.api.patch('/org', {timeZone: 'Europe/Madrid'});
+  await world.advance({days});
+  function Now() {
+    const {time, timeZone} = useFormats();
+    return <Text>{`${time(useNow())} in ${timeZone}`}</Text>;
+  }
+  await show(<Now />, {as: manager});
+  await see(text);
 });
 
 test('after a crash the app can start again, with no provider around it', async () => {
