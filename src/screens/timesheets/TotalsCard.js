@@ -1,4 +1,3 @@
-import {decimalHours} from '@punchwell/rules/totals';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Card from '@components/cards/Card';
@@ -7,6 +6,7 @@ import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
+import {decimalText} from './wording';
 
 function Part({label, value, dot}) {
   const styles = useStyles();
@@ -33,10 +33,6 @@ export default function TotalsCard({label, totals, chart, notes = []}) {
   const f = useFormats();
   const styles = useStyles();
   const worked = f.duration(totals.workedMin);
-  const decimal = decimalHours(totals.workedMin).replace(
-    '.',
-    t('common.formats.decimalMark'),
-  );
 
   return (
     <Card>
@@ -48,7 +44,7 @@ export default function TotalsCard({label, totals, chart, notes = []}) {
           <Text variant="figure">{worked}</Text>
         </View>
         <Text variant="note" color="secondary" style={styles.decimal}>
-          {t('timesheets.amounts.decimal', {hours: decimal})}
+          {decimalText(t, totals.workedMin)}
         </Text>
       </Row>
       {chart}

@@ -1,7 +1,22 @@
+import {MINUTE_MS, SECOND_MS} from '@punchwell/rules/calendar';
+import {decimalHours} from '@punchwell/rules/totals';
+
 export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 
 export const signedDuration = (f, minutes) =>
   (minutes > 0 ? '+' : '') + f.duration(minutes);
+
+/** A length to the second. */
+export function exactDuration(f, ms) {
+  const seconds = Math.floor((ms % MINUTE_MS) / SECOND_MS);
+  return f.duration(ms / MINUTE_MS) + (seconds > 0 ? ` ${seconds}\u00a0s` : '');
+}
+
+/** Minutes as a payslip writes them, such as "7.50 hours". */
+export const decimalText = (t, minutes) =>
+  t('timesheets.amounts.decimal', {
+    hours: decimalHours(minutes).replace('.', t('common.formats.decimalMark')),
+  });
 
 /** What a change does to pay, such as "+30 min regular · −30 min overtime". */
 export const payChangeText = (t, f, {workedMin, overtimeMin, sickDays}) =>

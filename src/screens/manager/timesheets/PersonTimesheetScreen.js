@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import Button from '@components/buttons/Button';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import {selectUsers} from '@redux/selectors';
@@ -17,14 +16,13 @@ export default function PersonTimesheetScreen({navigation, route}) {
       startDate={startDate}
       title={f.name(person)}
       emptyText={t('timesheets.week.emptyTheirs')}
-      renderButtons={date => (
-        <Button
-          kind="secondary"
-          icon="plus"
-          label={t('timesheets.form.add')}
-          onPress={() => navigation.navigate(ROUTES.ENTRY_FORM, {userId, date})}
-        />
-      )}
+      additions={[
+        {
+          icon: 'clock-plus-outline',
+          label: t('timesheets.form.add'),
+          open: date => navigation.navigate(ROUTES.ENTRY_FORM, {userId, date}),
+        },
+      ]}
     />
   );
 }

@@ -14,7 +14,7 @@ import useFormats from '@hooks/useFormats';
 import {selectSites, selectUsers} from '@redux/selectors';
 import EntryDecisions from '@screens/timesheets/entry/EntryDecisions';
 import EntryRow from '@screens/timesheets/entry/EntryRow';
-import FlagNotices from '@screens/timesheets/entry/FlagNotices';
+import FlagNotices, {FlagChips} from '@screens/timesheets/entry/FlagNotices';
 import RequestDecisions from '@screens/timesheets/requests/RequestDecisions';
 import RequestDetails from '@screens/timesheets/requests/RequestDetails';
 import {requestTitle} from '@screens/timesheets/requests/requestLooks';
@@ -28,7 +28,7 @@ function Asked({item: {request, entry, userId, workDate}, refusal, resting}) {
     <>
       <RequestDetails request={request} />
       {/* Approving settles the entry's flags too. */}
-      {entry ? <FlagNotices entry={entry} /> : null}
+      {entry ? <FlagChips entry={entry} /> : null}
       <ErrorNotice error={refusal} />
       <RequestDecisions request={request} resting={resting} />
       <Button

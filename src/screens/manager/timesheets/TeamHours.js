@@ -16,10 +16,10 @@ import {
   selectEntryList,
   selectRequestList,
 } from '@redux/timesheetSelectors';
-import UnpaidNotices from '@screens/timesheets/export/UnpaidNotices';
 import TotalsCard from '@screens/timesheets/TotalsCard';
 import WeekNotHere from '@screens/timesheets/WeekNotHere';
 import PersonTotals from './PersonTotals';
+import UnpaidNotices from './UnpaidNotices';
 
 function useTeamWeek({from, to}, userId) {
   const org = useSelector(selectOrg);
@@ -101,7 +101,6 @@ export default function TeamHours({
         max={lastAsked > today ? lastAsked : today}
         onChange={onWeek}
       />
-      <UnpaidNotices />
       {isHere && listed.length > 0 ? (
         <TotalsCard
           label={userId ? t('timesheets.worked') : t('timesheets.team.total')}
@@ -112,6 +111,7 @@ export default function TeamHours({
           ]}
         />
       ) : null}
+      <UnpaidNotices />
     </Screen>
   );
 }

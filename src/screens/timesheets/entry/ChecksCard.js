@@ -67,7 +67,7 @@ export default function ChecksCard({entry}) {
           entry.faceScore != null &&
             // Rounded down, so that a near miss doesn't read as the pass mark.
             t('timesheets.checks.score', {
-              score: f.number(Math.floor(entry.faceScore * 100 + 1e-6)),
+              score: f.number(Math.floor(entry.faceScore * 100 + 1e-6) / 100),
             }),
         )}
       />

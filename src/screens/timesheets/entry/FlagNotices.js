@@ -8,6 +8,7 @@ import {
   selectEntryInTheWay,
   selectRequestsOf,
 } from '@redux/timesheetSelectors';
+import Chips from '../Chips';
 import useFormatsOn from '../useFormatsOn';
 
 const LOOKS = {
@@ -58,6 +59,17 @@ function ConflictNotice({entry, ...look}) {
       }
     />
   );
+}
+
+/** The flags that wait for a manager, by name alone. */
+export function FlagChips({entry}) {
+  const {t} = useTranslation();
+  const chipOf = flag => ({
+    tone: 'yellow',
+    ...LOOKS[flag],
+    label: t(`timesheets.flags.${flag}.title`),
+  });
+  return <Chips chips={entry.openFlags.map(chipOf)} />;
 }
 
 /** The flags that wait for a manager, in plain words. */

@@ -9,7 +9,6 @@ import useTheme from '@hooks/useTheme';
 import {selectSites} from '@redux/selectors';
 import Quote from '../Quote';
 import useFormatsOn from '../useFormatsOn';
-import {joinFacts} from '../wording';
 import {describeStep} from './historyWording';
 
 function Change({label, from, to}) {
@@ -50,12 +49,11 @@ export default function HistoryStep({step, workDate, isLast}) {
   const {tones} = useTheme();
   const styles = useStyles();
   const sites = useSelector(selectSites);
-  const {title, tone, isPunch, changes, notes} = describeStep(step, {
+  const {title, byline, tone, changes, notes} = describeStep(step, {
     t,
     f,
     sites,
   });
-  const when = f.dateTime(step.at);
 
   return (
     <View style={styles.step}>
@@ -66,11 +64,11 @@ export default function HistoryStep({step, workDate, isLast}) {
       <View style={[styles.body, !isLast && styles.followed]}>
         <View>
           <Text variant="value">{title}</Text>
-          <Text variant="caption" color="secondary">
-            {isPunch
-              ? t('timesheets.history.received', {when})
-              : joinFacts(step.actorName, when)}
-          </Text>
+          {byline ? (
+            <Text variant="caption" color="secondary">
+              {byline}
+            </Text>
+          ) : null}
         </View>
         {changes.map(change => (
           <Change key={change.label} {...change} />

@@ -1,4 +1,3 @@
-import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {clockChangeMin} from '@punchwell/rules/localTime';
 import {breakLengthMs, isPaidBreak} from '@punchwell/rules/workedTime';
 import {useTranslation} from 'react-i18next';
@@ -7,7 +6,7 @@ import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import {selectScheduledShift} from '@redux/timesheetSelectors';
 import useFormatsOn from '../useFormatsOn';
-import {joinFacts} from '../wording';
+import {exactDuration, joinFacts} from '../wording';
 
 /** Every punch, to the second, since that is what worked time is reckoned from. */
 export default function TimesCard({entry, rules, now}) {
@@ -38,7 +37,7 @@ export default function TimesCard({entry, rules, now}) {
             isPaidBreak(rest, rules, now)
               ? t('timesheets.entry.paidBreak')
               : t('timesheets.entry.unpaidBreak'),
-            f.duration(Math.round(breakLengthMs(rest, now) / MINUTE_MS)),
+            exactDuration(f, breakLengthMs(rest, now)),
           )}
         />
       ))}

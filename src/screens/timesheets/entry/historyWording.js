@@ -1,3 +1,6 @@
+import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
+import {joinFacts} from '../wording';
+
 const PUNCH_TONES = {
   clockedIn: 'blue',
   breakStarted: 'orange',
@@ -21,7 +24,7 @@ function nameOf({version, cause, changes}) {
   return changes.standing?.to === 'void' ? 'voided' : cause;
 }
 
-/** One save from `auditSteps` as `{title, tone, isPunch, changes: [{label, from, to}], notes}`. */
+/** One save from `auditSteps` as `{title, byline, tone, changes: [{label, from, to}], notes}`. */
 export function describeStep(step, {t, f, sites}) {
   const none = t('timesheets.none');
   const time = instant => (instant ? f.exactTime(instant) : none);
@@ -47,8 +50,12 @@ export function describeStep(step, {t, f, sites}) {
 
   const isPunch = step.cause === 'punch';
   const punch = isPunch && punchOf(fields);
+  const when = f.dateTime(step.at);
+  const cameLater = !punch || msBetween(punch.at, step.at) > MINUTE_MS;
   return {
-    isPunch,
+    byline: isPunch
+      ? cameLater && t('timesheets.history.received', {when})
+      : joinFacts(step.actorName, when),
     title: punch
       ? t(`timesheets.history.${punch.name}`, {time: f.punchTime(punch.at)})
       : t(`timesheets.history.causes.${nameOf(step)}`),

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
-import Card from '@components/cards/Card';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import Notice from '@components/feedback/Notice';
 import SegmentedField from '@components/inputs/SegmentedField';
@@ -20,7 +19,6 @@ import Cautions from './Cautions';
 import PastExports from './PastExports';
 import {periodsAround} from './periods';
 import RangeFields from './RangeFields';
-import UnpaidNotices from './UnpaidNotices';
 import useExport from './useExport';
 
 const LAYOUTS = ['totals', 'entries'];
@@ -69,6 +67,8 @@ export default function ExportScreen({navigation, route}) {
 
   return (
     <Screen
+      plain
+      contentStyle={styles.fields}
       title={t('timesheets.export.title')}
       offlineText={t('common.form.offline')}
       footer={
@@ -83,36 +83,30 @@ export default function ExportScreen({navigation, route}) {
           />
         </>
       }>
-      {isManager ? <UnpaidNotices /> : null}
-      <Card style={styles.fields}>
-        <RangeFields
-          periods={periods}
-          range={range}
-          error={rangeError}
-          onChange={setRange}
+      <RangeFields
+        periods={periods}
+        range={range}
+        error={rangeError}
+        onChange={setRange}
+      />
+      {isManager ? (
+        <SelectField
+          label={t('timesheets.export.people')}
+          options={[{value: null, label: t('timesheets.everyone')}, ...options]}
+          value={userId}
+          onChange={setUserId}
         />
-        {isManager ? (
-          <SelectField
-            label={t('timesheets.export.people')}
-            options={[
-              {value: null, label: t('timesheets.everyone')},
-              ...options,
-            ]}
-            value={userId}
-            onChange={setUserId}
-          />
-        ) : null}
-        <SegmentedField
-          label={t('timesheets.export.layout')}
-          hint={t(`timesheets.export.layouts.${layout}.hint`)}
-          options={LAYOUTS.map(value => ({
-            value,
-            label: t(`timesheets.export.layouts.${value}.name`),
-          }))}
-          value={layout}
-          onChange={setLayout}
-        />
-      </Card>
+      ) : null}
+      <SegmentedField
+        label={t('timesheets.export.layout')}
+        hint={t(`timesheets.export.layouts.${layout}.hint`)}
+        options={LAYOUTS.map(value => ({
+          value,
+          label: t(`timesheets.export.layouts.${value}.name`),
+        }))}
+        value={layout}
+        onChange={setLayout}
+      />
       {counts && cautions.unsettled.length === 0 ? (
         <AllClear count={counts.entries} />
       ) : null}
@@ -131,4 +125,4 @@ export default function ExportScreen({navigation, route}) {
   );
 }
 
-const useStyles = makeStyles(({space}) => ({fields: {gap: space.md}}));
+const useStyles = makeStyles(({space}) => ({fields: {gap: space.lg}}));

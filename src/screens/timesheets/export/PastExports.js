@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import Card from '@components/cards/Card';
 import ListRow from '@components/cards/ListRow';
-import RowGroup from '@components/cards/RowGroup';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
@@ -22,11 +22,11 @@ export default function PastExports({query: {data = [], error, refetch}}) {
     );
   }
   return (
-    <RowGroup title={t('timesheets.past.title')}>
+    <Card outlined title={t('timesheets.past.title')}>
       {data.map(({id, from, to, userId, createdAt, replacedBy, unpaid}) => (
         <ListRow
           key={id}
-          icon="file-delimited-outline"
+          icon="file-table-outline"
           label={f.dateRange(from, to)}
           detail={joinFacts(
             userId ? f.name(users[userId]) : t('timesheets.everyone'),
@@ -44,6 +44,6 @@ export default function PastExports({query: {data = [], error, refetch}}) {
           />
         </ListRow>
       ))}
-    </RowGroup>
+    </Card>
   );
 }

@@ -1,15 +1,40 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Avatar from '@components/badges/Avatar';
+import DetailRow from '@components/cards/DetailRow';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
-import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import {selectUsers} from '@redux/selectors';
 import Chips from '../Chips';
-import {netChange, payChangeText} from '../wording';
+import {decimalText, netChange, payChangeText} from '../wording';
+
+function Owed({workedMin, overtimeMin, sickDays}) {
+  const {t} = useTranslation();
+  const amounts = {
+    regular: workedMin - overtimeMin,
+    overtime: overtimeMin,
+    sickDays,
+  };
+  return Object.entries(amounts)
+    .filter(([, amount]) => amount !== 0)
+    .map(([name, amount]) => (
+      <DetailRow
+        key={name}
+        strong
+        label={t(`timesheets.past.owed.${name}`)}
+        value={
+          (amount > 0 ? '+' : '−') +
+          (name === 'sickDays'
+            ? Math.abs(amount)
+            : decimalText(t, Math.abs(amount)))
+        }
+      />
+    ));
+}
 
 /** How one person's days differ from an export, and with `isOwed`, what is left to pay. */
 export default function PersonChanges({changes, isOwed}) {
@@ -18,9 +43,7 @@ export default function PersonChanges({changes, isOwed}) {
   const {push} = useNavigation();
   const [{userId}] = changes;
   const person = useSelector(state => selectUsers(state)[userId]);
-  const owed =
-    isOwed &&
-    payChangeText(t, f, netChange(changes.filter(({settledAt}) => !settledAt)));
+  const unpaid = changes.filter(({settledAt}) => isOwed && !settledAt);
 
   const open = ({entryIds, workDate}) =>
     entryIds.length === 1
@@ -29,13 +52,10 @@ export default function PersonChanges({changes, isOwed}) {
 
   return (
     <RowGroup>
-      <ListRow left={<Avatar user={person} />} label={f.name(person)}>
-        {owed ? (
-          <Text variant="strong">
-            {t('timesheets.past.toPay', {amounts: owed})}
-          </Text>
-        ) : null}
-      </ListRow>
+      <View style={styles.head}>
+        <ListRow left={<Avatar user={person} />} label={f.name(person)} />
+        <Owed {...netChange(unpaid)} />
+      </View>
       {changes.map(change => (
         <ListRow
           key={change.workDate + change.settledAt}
@@ -62,3 +82,5 @@ export default function PersonChanges({changes, isOwed}) {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({head: {paddingBottom: 6}});

@@ -72,5 +72,5 @@ export default function BreakField({
 const useStyles = makeStyles(({space}) => ({
   row: {alignItems: 'flex-start'},
   half: {flex: 1},
-  remove: {marginTop: -space.md, marginBottom: -6, marginRight: -space.sm},
+  remove: {marginVertical: -space.sm, marginRight: -space.sm},
 }));

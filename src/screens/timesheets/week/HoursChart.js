@@ -39,7 +39,7 @@ export default function HoursChart({days, today}) {
     LEAST_TOP_MIN,
     ...days.map(({totals}) => totals.workedMin),
   );
-  const spacing = width / days.length - BAR_WIDTH;
+  const spacing = Math.max(0, width / days.length - BAR_WIDTH);
   const spoken = days.map(
     ({date, totals}) => `${f.weekday(date)} ${f.duration(totals.workedMin)}`,
   );
@@ -50,7 +50,7 @@ export default function HoursChart({days, today}) {
       role="img"
       aria-label={t('timesheets.week.chart', {days: spoken.join(', ')})}
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
-      <View style={styles.bars}>
+      <View style={[styles.bars, {paddingLeft: spacing / 2}]}>
         {width > 0 ? (
           <BarChart
             stackData={days.map(({totals}) => ({
@@ -62,7 +62,7 @@ export default function HoursChart({days, today}) {
             noOfSections={1}
             barWidth={BAR_WIDTH}
             spacing={spacing}
-            initialSpacing={spacing / 2}
+            initialSpacing={0}
             endSpacing={0}
             stackBorderRadius={BAR_WIDTH / 2}
             yAxisLabelWidth={0}
@@ -85,7 +85,7 @@ export default function HoursChart({days, today}) {
               {f.weekday(date)}
             </Text>
             <Text variant="chip" maxFontSizeMultiplier={1.15}>
-              {totals.workedMin > 0 ? hoursAndMinutes(totals.workedMin) : '–'}
+              {totals.workedMin > 0 ? hoursAndMinutes(totals.workedMin) : ''}
             </Text>
           </View>
         ))}

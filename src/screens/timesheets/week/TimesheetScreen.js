@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import Button from '@components/buttons/Button';
-import ButtonRow from '@components/buttons/ButtonRow';
 import {ROUTES} from '@constants/routes';
 import {selectUserId} from '@redux/selectors';
+import {REQUEST_ICONS} from '../requests/requestLooks';
 import WeekScreen from './WeekScreen';
 
 export default function TimesheetScreen({navigation: {navigate}}) {
@@ -13,22 +12,18 @@ export default function TimesheetScreen({navigation: {navigate}}) {
       userId={useSelector(selectUserId)}
       title={t('common.tabs.timesheet')}
       emptyText={t('timesheets.week.emptyMine')}
-      renderButtons={date => (
-        <ButtonRow>
-          <Button
-            kind="secondary"
-            icon="plus"
-            label={t('timesheets.kinds.missed_shift')}
-            onPress={() => navigate(ROUTES.CORRECTION_REQUEST, {date})}
-          />
-          <Button
-            kind="secondary"
-            icon="plus"
-            label={t('timesheets.kinds.sick_day')}
-            onPress={() => navigate(ROUTES.SICK_DAY_REQUEST, {date})}
-          />
-        </ButtonRow>
-      )}
+      additions={[
+        {
+          icon: REQUEST_ICONS.missed_shift,
+          label: t('timesheets.ask.missedShift'),
+          open: date => navigate(ROUTES.CORRECTION_REQUEST, {date}),
+        },
+        {
+          icon: REQUEST_ICONS.sick_day,
+          label: t('timesheets.ask.sickDay'),
+          open: date => navigate(ROUTES.SICK_DAY_REQUEST, {date}),
+        },
+      ]}
     />
   );
 }

@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import WeekStepper from '@components/controls/WeekStepper';
 import EmptyState from '@components/feedback/EmptyState';
 import Screen from '@components/layout/Screen';
+import OptionsSheet from '@components/sheets/OptionsSheet';
 import {ROUTES} from '@constants/routes';
 import {useServices} from '@providers/RuntimeProvider';
 import {isRunning} from '@redux/timesheetSelectors';
@@ -16,18 +18,19 @@ import DayCard from './DayCard';
 import HoursChart from './HoursChart';
 import usePersonWeek from './usePersonWeek';
 
-/** A person's hours, week by week. `renderButtons` gets a date in the week that is shown. */
+/** A person's hours, week by week. Each of `additions` is opened with a date in the week shown. */
 export default function WeekScreen({
   userId,
   startDate,
   emptyText,
-  renderButtons,
+  additions,
   ...screen
 }) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {sync} = useServices();
   const [date, setDate] = useState(startDate);
+  const [choosing, setChoosing] = useState(false);
   const [requestId, setRequestId] = useState(null);
   const {week, today, range, entries, days, ...sheet} = usePersonWeek(
     userId,
@@ -39,6 +42,8 @@ export default function WeekScreen({
   const busyDays = days.filter(
     day => day.entries.length + day.requests.length > 0,
   );
+
+  const add = index => additions[index].open(isCurrent ? today : week.from);
 
   const summary =
     busyDays.length > 0 ? (
@@ -60,6 +65,11 @@ export default function WeekScreen({
       {...screen}
       actions={[
         {
+          icon: 'plus',
+          label: t('common.add'),
+          onPress: () => (additions.length > 1 ? setChoosing(true) : add(0)),
+        },
+        {
           icon: 'tray-arrow-up',
           label: t('timesheets.export.title'),
           onPress: () => navigate(ROUTES.EXPORT, {...week, userId}),
@@ -70,7 +80,6 @@ export default function WeekScreen({
       {isHere ? (
         <>
           {summary}
-          {renderButtons(isCurrent ? today : week.from)}
           {busyDays.map(day => (
             <DayCard
               key={day.date}
@@ -79,6 +88,11 @@ export default function WeekScreen({
               onOpenRequest={setRequestId}
             />
           ))}
+          <RowGroup>
+            {additions.map(({open, ...row}, index) => (
+              <ListRow key={row.label} {...row} onPress={() => add(index)} />
+            ))}
+          </RowGroup>
         </>
       ) : (
         <WeekNotHere {...range} />
@@ -95,6 +109,13 @@ export default function WeekScreen({
           ))}
         </RowGroup>
       ) : null}
+      <OptionsSheet
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+        title={t('timesheets.ask.title')}
+        options={additions.map(({open, ...row}, value) => ({...row, value}))}
+        onSelect={add}
+      />
       <RequestSheet
         request={sheet.requests.find(({id}) => id === requestId)}
         onClose={() => setRequestId(null)}
