@@ -50,6 +50,6 @@ const useStyles = makeStyles(({colors}) => ({
     borderWidth: 2,
     borderColor: colors.clear,
   },
-  texts: {flexGrow: 1, justifyContent: 'space-between'},
+  texts: {flexGrow: 1, justifyContent: 'space-between', marginRight: -8},
   selected: {borderColor: colors.brandText},
 }));

@@ -63,6 +63,7 @@ const useStyles = makeStyles(({space, radius}) => ({
     alignItems: 'center',
     gap: space.xs,
     minHeight: space.touch,
+    paddingVertical: space.md,
     marginTop: -space.sm,
     marginBottom: -space.md,
   },

@@ -12,6 +12,7 @@ export default function SheetField({
   label,
   hint,
   error,
+  invalid = Boolean(error),
   text,
   placeholder,
   icon,
@@ -35,7 +36,7 @@ export default function SheetField({
           box.box,
           styles.box,
           open && box.focused,
-          error ? box.invalid : null,
+          invalid && box.invalid,
           disabled && box.disabled,
         ]}>
         <Text

@@ -6,13 +6,13 @@ import Icon from '@components/icons/Icon';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 
-// Each tab may give up this much of an even share to a neighbour with a longer label.
-const SLACK = 6;
+// With less room than this each, tabs are as wide as their labels need and no longer even.
+const EVEN_FROM = 78;
 
 export default function TabBar({state, descriptors, navigation, insets}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const minWidth = useWindowDimensions().width / state.routes.length - SLACK;
+  const even = useWindowDimensions().width / state.routes.length >= EVEN_FROM;
 
   function open(route, selected) {
     const event = navigation.emit({
@@ -37,13 +37,15 @@ export default function TabBar({state, descriptors, navigation, insets}) {
             key={route.key}
             role="tab"
             aria-selected={selected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
             aria-label={
               tabBarBadge
                 ? t('common.withWaiting', {label: title, number: tabBarBadge})
                 : title
             }
             onPress={() => open(route, selected)}
-            style={[styles.tab, {minWidth}]}>
+            style={[styles.tab, even && styles.even]}>
             <View style={[styles.icon, selected && styles.selected]}>
               <Icon name={tabBarIconName} color={color} />
             </View>
@@ -72,7 +74,8 @@ const useStyles = makeStyles(({colors, washes, radius}) => ({
     backgroundColor: colors.plain,
   },
   tab: {flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingVertical: 6},
-  icon: {width: 52, height: 30, alignItems: 'center', justifyContent: 'center'},
+  even: {flexBasis: 0},
+  icon: {width: 48, height: 30, alignItems: 'center', justifyContent: 'center'},
   selected: {borderRadius: radius.round, backgroundColor: washes.blue},
   badge: {position: 'absolute', top: 3, left: '50%', marginLeft: 6},
 }));

@@ -27,5 +27,5 @@ export default function SectionTitle({title, detail, action, style}) {
 const useStyles = makeStyles(({space}) => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
   title: {flex: 1},
-  action: {marginVertical: -space.md, marginRight: -space.sm, maxWidth: '55%'},
+  action: {marginVertical: -space.md, marginRight: -space.sm, maxWidth: '70%'},
 }));

@@ -100,7 +100,7 @@ export default function SignInScreen({navigation}) {
             </Row>
             <Button
               kind="secondary"
-              icon="fingerprint"
+              icon="account-key-outline"
               label={t('auth.signIn.passkey')}
               busy={passkey.busy}
               onPress={signInByPasskey}

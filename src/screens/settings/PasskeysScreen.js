@@ -41,7 +41,7 @@ function PasskeyList({passkeys, onRemove}) {
         {passkeys.map(({id, name, createdAt, lastUsedAt}) => (
           <ListRow
             key={id}
-            icon="fingerprint"
+            icon="account-key-outline"
             tone="blue"
             label={name}
             detail={

@@ -68,7 +68,7 @@ export default function SettingsScreen({navigation}) {
       <RowGroup title={t('settings.account')}>
         {passkeys ? (
           <ListRow
-            icon="fingerprint"
+            icon="account-key-outline"
             label={t('settings.passkeys.title')}
             onPress={open(ROUTES.PASSKEYS)}
           />
