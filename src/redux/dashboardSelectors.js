@@ -9,6 +9,9 @@ export const WORKING = 'working';
 export const ON_BREAK = 'onBreak';
 export const ABSENT = 'absent';
 
+const outlasts = (entry, other) =>
+  other.clockOut && (!entry.clockOut || entry.clockOut > other.clockOut);
+
 /** Each person's latest counted entry, by their id. */
 const selectLatestEntries = createSelector(
   [state => state.records.entries],
@@ -16,9 +19,7 @@ const selectLatestEntries = createSelector(
     const latest = new Map();
     for (const entry of Object.values(entries)) {
       const known = latest.get(entry.userId);
-      const isLater =
-        !known || !entry.clockOut || entry.clockIn > known.clockIn;
-      if (entry.standing === 'counted' && isLater) {
+      if (entry.standing === 'counted' && (!known || outlasts(entry, known))) {
         latest.set(entry.userId, entry);
       }
     }

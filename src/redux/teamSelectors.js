@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {selectSites, selectUsers} from './selectors';
 
-const collator = new Intl.Collator();
+const collator = new Intl.Collator(undefined, {numeric: true});
 const byName = (a, b) => collator.compare(a.name, b.name);
 
 /** Everyone who has an account, by name, with the deactivated last. */

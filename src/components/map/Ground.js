@@ -4,6 +4,8 @@ import useTheme from '@hooks/useTheme';
 
 // Its tip is at the origin.
 const PIN = 'M0 0C-3-6-10-11-10-18a10 10 0 1 1 20 0C10-11 3-6 0 0Z';
+// A site too small to draw to scale gets a halo with no edge.
+const HALO = 18;
 
 function gridPath({width, height, stepM, lengthOf}) {
   const step = lengthOf(stepM);
@@ -34,9 +36,9 @@ export default function Ground({view, sites, from}) {
             key={id}
             cx={x}
             cy={y}
-            r={view.lengthOf(radiusM)}
+            r={Math.max(view.lengthOf(radiusM), HALO)}
             fill={colors.siteArea}
-            stroke={ink}
+            stroke={view.lengthOf(radiusM) < HALO ? 'none' : ink}
             strokeWidth={1.5}
           />
         ))}

@@ -1,19 +1,21 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Avatar from '@components/badges/Avatar';
+import Icon from '@components/icons/Icon';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import {clustersOf} from './projection';
 
-const SIZE = 34;
-const RING = 3;
+const SLOT = 64;
+const AVATAR = 28;
+const APART = 32;
 
 /** Each person as their initials in a ring of their state's colour. A crowd is drawn as its number. */
 export default function PeopleMarks({view, people}) {
   const {t} = useTranslation();
   const styles = useStyles();
 
-  return clustersOf(people, view, SIZE - 2 * RING).map(({x, y, members}) => {
+  return clustersOf(people, view, APART).map(({x, y, members}) => {
     const [{id, name, color}] = members;
     const count = members.length;
     return (
@@ -22,34 +24,45 @@ export default function PeopleMarks({view, people}) {
         accessible
         role="img"
         aria-label={t('team.map.people', {name, count})}
-        style={[
-          styles.mark,
-          {left: x - SIZE / 2, top: y - SIZE / 2},
-          count === 1 && {borderColor: color},
-        ]}>
+        style={[styles.slot, {left: x - SLOT / 2, top: y - SLOT / 2}]}>
         {count === 1 ? (
-          <Avatar user={{name}} size={SIZE - 2 * RING} />
+          <View style={[styles.ring, {backgroundColor: color}]}>
+            <Avatar user={{name}} size={AVATAR} />
+          </View>
         ) : (
-          <Text variant="chip" color="onBrand" allowFontScaling={false}>
-            {count}
-          </Text>
+          <View style={styles.crowd}>
+            <Icon name="account-multiple" size={14} color="white" />
+            <Text variant="chip" color="white" allowFontScaling={false}>
+              {count}
+            </Text>
+          </View>
         )}
       </View>
     );
   });
 }
 
-const useStyles = makeStyles(({colors, tones, radius}) => ({
-  mark: {
+const useStyles = makeStyles(({colors, radius}) => ({
+  slot: {
     position: 'absolute',
-    width: SIZE,
-    height: SIZE,
+    width: SLOT,
+    height: SLOT,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.round,
-    borderWidth: RING,
-    borderColor: tones.blue,
-    backgroundColor: colors.brand,
     pointerEvents: 'none',
+  },
+  ring: {padding: 3, borderRadius: radius.round},
+  crowd: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    // Leaves the head of a site's pin in sight.
+    marginTop: 12,
+    paddingHorizontal: 7,
+    paddingVertical: 1,
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderColor: colors.white,
+    backgroundColor: colors.stop,
   },
 }));

@@ -1,31 +1,49 @@
-import {StyleSheet} from 'react-native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import makeStyles from '@hooks/makeStyles';
 import useTheme from '@hooks/useTheme';
 import {useDevice} from '@providers/RuntimeProvider';
-import MapFrame from './MapFrame';
+import {selectOffline} from '@redux/selectors';
 import Plot from './Plot';
 
 /**
- * `sites` and `people` on the phone's street map, or on our own plot where there is none or
- * `streets` is off. `empty` takes the place of a plot that would have nothing on it.
+ * `sites` and `people` on the phone's street map, or on our own plot when there is no such map
+ * or no tiles for it. `empty` takes the place of a plot that would have nothing on it.
  */
-export default function PlaceMap({streets = true, empty, style, ...props}) {
+export default function PlaceMap({empty, onFail, ...props}) {
+  const {t} = useTranslation();
   const {Map: StreetMap} = useDevice();
   const {colors, dark} = useTheme();
+  const styles = useStyles();
+  const offline = useSelector(selectOffline);
+  const [tilesFailed, setTilesFailed] = useState(false);
   const hasPlaces = props.sites.length > 0 || props.people?.length > 0;
   const plot = hasPlaces ? <Plot {...props} /> : empty;
 
   return (
-    <MapFrame style={style}>
-      {StreetMap && streets ? (
+    <View role="group" aria-label={t('team.map.label')} style={styles.frame}>
+      {StreetMap && !offline && !tilesFailed ? (
         <StreetMap
           {...props}
           dark={dark}
           colors={{stroke: colors.brandText, fill: colors.siteArea}}
+          onFail={onFail ?? (() => setTilesFailed(true))}
           style={StyleSheet.absoluteFill}
         />
       ) : (
         plot
       )}
-    </MapFrame>
+    </View>
   );
 }
+
+const useStyles = makeStyles(({washes, radius}) => ({
+  frame: {
+    minHeight: 220,
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    backgroundColor: washes.blue,
+  },
+}));

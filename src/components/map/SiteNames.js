@@ -7,7 +7,7 @@ const WIDTH = 124;
 const HEIGHT = 22;
 // A name's touch target reaches up over its pin.
 const ABOVE = 28;
-const LEAST_BELOW = 19;
+const LEAST_BELOW = 20;
 
 /** Where each name goes: on its circle's lower edge, unless another name is already there. */
 function placeNames(sites, view) {

@@ -1,7 +1,7 @@
 const METRES_PER_DEGREE = 111195;
 const MIN_REACH_M = 50;
 // Room for a pin above the places, a name under them, and the scale.
-const MARGIN = {x: 56, y: 44};
+const MARGIN = {x: 56, y: 48};
 const LONGEST_STEP = 72;
 
 /** Degrees east, the short way round. */

@@ -74,7 +74,7 @@ function AttendanceRow({
     <Card onPress={open} style={styles.card}>
       <Avatar user={user} />
       <View style={styles.texts}>
-        <Row wrap spread style={styles.heading}>
+        <Row wrap spread gap="xs">
           <Text variant="value" style={styles.name}>
             {f.name(user)}
           </Text>
@@ -111,7 +111,6 @@ export default memo(AttendanceRow);
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', gap: 12, paddingVertical: 12},
   texts: {flex: 1},
-  heading: {rowGap: 0},
   name: {flexShrink: 1},
   chips: {marginTop: 6},
 });

@@ -63,7 +63,13 @@ export default function DashboardScreen() {
       }}>
       {setUp ? <SetUpCard done={setUp} /> : null}
       <StatStrip {...attendance} />
-      <LiveMap site={site} rows={atSite} onSitePress={attendance.setSiteId} />
+      <LiveMap
+        // A chosen tile's people belong right under it.
+        hidden={attendance.status !== null}
+        site={site}
+        rows={atSite}
+        onSitePress={attendance.setSiteId}
+      />
       <AttendanceHeading {...attendance} />
     </Screen>
   );

@@ -20,7 +20,7 @@ const selectIsLive = state =>
   state.connection.foreground && !selectOffline(state);
 
 /** Sites, and the people among `rows` who are sharing where they are. Without it, the list stands alone. */
-export default function LiveMap({site, rows, onSitePress}) {
+export default function LiveMap({site, rows, hidden, onSitePress}) {
   const {t} = useTranslation();
   const {tones} = useTheme();
   const styles = useStyles();
@@ -43,7 +43,7 @@ export default function LiveMap({site, rows, onSitePress}) {
       color: tones[STATUS_LOOKS[status].tone],
     }));
 
-  if (offline || sites.length + people.length === 0) return null;
+  if (hidden || offline || sites.length + people.length === 0) return null;
   if (tilesFailed || isError) {
     const retry = () => (tilesFailed ? setTilesFailed(false) : refetch());
     return (

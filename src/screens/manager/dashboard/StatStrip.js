@@ -21,7 +21,7 @@ export default function StatStrip({
   const [choosing, setChoosing] = useState(false);
   const chooseSite = {
     icon: 'filter-variant',
-    label: site?.name ?? t('team.dashboard.allSites'),
+    label: site?.name ?? t('team.dashboard.anySite'),
     onPress: () => setChoosing(true),
   };
 

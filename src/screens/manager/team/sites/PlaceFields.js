@@ -1,8 +1,6 @@
 import {useFormikContext} from 'formik';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 import Picture from '@components/feedback/Picture';
 import Field from '@components/inputs/Field';
 import TextField from '@components/inputs/TextField';
@@ -10,7 +8,6 @@ import PlaceMap from '@components/map/PlaceMap';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
-import {selectOffline} from '@redux/selectors';
 import {formatCoordinates} from './coordinates';
 import MyLocationButton from './MyLocationButton';
 import {draftOf} from './siteValues';
@@ -20,8 +17,6 @@ export default function PlaceFields() {
   const {t} = useTranslation();
   const f = useFormats();
   const styles = useStyles();
-  const offline = useSelector(selectOffline);
-  const [tilesFailed, setTilesFailed] = useState(false);
   const form = useFormikContext();
   const draft = draftOf(form.values);
 
@@ -46,9 +41,7 @@ export default function PlaceFields() {
         hint={draft && t('team.site.tapToMove')}>
         <PlaceMap
           sites={draft ? [draft] : []}
-          streets={!offline && !tilesFailed}
           onPick={place}
-          onFail={() => setTilesFailed(true)}
           empty={
             <View style={styles.empty}>
               <Picture name="site" width={110} />

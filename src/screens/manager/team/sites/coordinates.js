@@ -22,6 +22,7 @@ const ANGLE = new RegExp(
   `^(?:${MARK} )?([-+])?${PART}(°)?(?: ${PART}'?(?: ${PART}"?)?)?(?: ${MARK})?$`,
 );
 
+const COMPASS_WORD = /\b(NORT[HE]|SOUTH|SUR|EAST|WEST|O?ESTE)\b/g;
 const LATITUDE_MARKS = ['LAT', 'N', 'S'];
 // O is for "oeste".
 const NEGATIVE_MARKS = ['S', 'W', 'O'];
@@ -47,9 +48,11 @@ function wordsOf(typed) {
     .replace(/[″”“]|''/g, '"')
     .replace(/\bLAT[A-Z]*/g, 'LAT')
     .replace(/\b(LON|LNG)[A-Z]*/g, 'LON')
+    .replace(COMPASS_WORD, word => word[0])
+    .replace(/\.$/, '')
     .replace(/\s*([°'"])/g, '$1 ')
     .replace(/[A-Z]+/g, ' $& ')
-    .replace(/[,;/]/g, ' , ')
+    .replace(/[,;/·]/g, ' , ')
     .split(/[\s:=()[\]\u200e\u202a-\u202c]+/)
     .filter(Boolean);
 }
@@ -88,9 +91,9 @@ function readPair(words, cut) {
   if (!first || !second || (first.axis && first.axis === second.axis)) {
     return null;
   }
-  if (first.parts !== second.parts && !(first.hasUnit && second.hasUnit)) {
-    return null;
-  }
+  // Two angles are written alike: "40° 42" is only one.
+  const isAlike = first.hasUnit ? second.hasUnit : first.parts === second.parts;
+  if (!isAlike) return null;
   return first.axis === 'lng' || second.axis === 'lat'
     ? {lat: second.degrees, lng: first.degrees}
     : {lat: first.degrees, lng: second.degrees};

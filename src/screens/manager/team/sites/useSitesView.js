@@ -8,6 +8,7 @@ import {ROUTES} from '@constants/routes';
 import {selectSiteList} from '@redux/teamSelectors';
 import {search} from '@utils/search';
 import SiteRow from './SiteRow';
+import SitesMap from './SitesMap';
 
 const SEARCH_ABOVE = 8;
 
@@ -41,6 +42,7 @@ export default function useSitesView() {
     search: sites.length > SEARCH_ABOVE && (
       <SearchField value={query} onChange={setQuery} />
     ),
+    heading: query ? null : <SitesMap />,
     list: {
       data: search(sites, query, ({name}) => name),
       renderItem,

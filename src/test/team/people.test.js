@@ -1,0 +1,136 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {setUpWorld} from '../support';
+import {fill, gone, press, see} from './support';
+
+const world = setUpWorld();
+
+const stored = where => world.store.get('users', where);
+const flip = async (name, on) =>
+  fireEvent(await screen.findByRole('switch', {name}), 'valueChange', on);
+
+async function openPeople({manager}) {
+  const phone = await world.renderApp({as: manager});
+  await press('Team', 'tab');
+  return phone;
+}
+
+test('"Save and add another" keeps the site and switches, and a taken address loses nothing', async () => {
+  const team = await world.createTeam();
+  await openPeople(team);
+  await press('Add a person');
+  await fill('Full name', '  Ana Duarte ');
+  await fill('Email', ' Ana@Example.com');
+  await flip('Face check', false);
+  await press('Manager', 'radio');
+  await press('Save and add another');
+  await see('Ana Duarte can now sign in as ana@example.com');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('');
+
+  await fill('Full name', 'Bo Chen');
+  await fill('Email', 'ANA@example.com');
+  await press('Save');
+  expect(await screen.findByText(/already/)).toHaveProp('role', 'alert');
+  await fill('Email', 'bo@example.com');
+  await press('Save');
+  await see('All · 4');
+
+  const alike = {siteIds: [team.site.id], hourly: true, faceCheck: false};
+  expect(await stored({email: 'ana@example.com'})).toMatchObject({
+    ...alike,
+    name: 'Ana Duarte',
+    role: 'manager',
+  });
+  expect(await stored({name: 'Bo Chen'})).toMatchObject({
+    ...alike,
+    role: 'employee',
+  });
+});
+
+test('people are found by name or site, and by what they lack', async () => {
+  const team = await world.createTeam();
+  await world.addPerson(team.manager, {name: 'Tomás Ibáñez', enrolled: false});
+  await openPeople(team);
+
+  await fill('Search people', ' IBANEZ ');
+  await gone('Sam Rivera');
+  await see('Face not enrolled');
+  await see('No site');
+  await fill('Search people', 'riverside');
+  await see('Sam Rivera');
+  await fill('Search people', 'zzz');
+  await see('No matches');
+
+  await press('Clear search');
+  await press('Not enrolled · 1', 'radio');
+  await see('Tomás Ibáñez');
+  await gone('Sam Rivera');
+});
+
+test('an edit warns about a new address, and leaves another manager’s change alone', async () => {
+  const team = await world.createTeam();
+  const {id} = team.employee;
+  await openPeople(team);
+  await press(/Sam Rivera/);
+  await fill('Email', 'sam.new@example.com');
+  await see(/signs them out and erases their face data/);
+  await team.manager.api.patch(`/people/${id}`, {name: 'Sam Rivera-Lee'});
+  await press('Save');
+
+  await see('Changes saved');
+  expect(await stored({id})).toMatchObject({
+    name: 'Sam Rivera-Lee',
+    email: 'sam.new@example.com',
+  });
+});
+
+test('deactivating says what follows, and can be undone', async () => {
+  const team = await world.createTeam();
+  const entry = await world.clockIn(team.employee);
+  await openPeople(team);
+  await press(/Sam Rivera/);
+  await press('Deactivate account');
+  await see(/That entry ends now/);
+  await press('Deactivate');
+
+  await press('Deactivated · 1', 'radio');
+  expect((await world.store.get('entries', {id: entry.id})).state).toBe(
+    'closed',
+  );
+  await press(/Sam Rivera.*Deactivated/);
+  await press('Reactivate');
+  await see('Deactivate account');
+  expect((await stored({id: team.employee.id})).active).toBe(true);
+});
+
+test('the last manager can’t step down, and is told why', async () => {
+  await openPeople(await world.createTeam());
+  await press(/Maya Okafor/);
+  await press('Employee', 'radio');
+  await gone('Deactivate account');
+  await press('Save');
+  await see(/needs an active manager/);
+});
+
+test('a change of hourly starts next week, and can be backdated after a preview', async () => {
+  const team = await world.createTeam({employee: {hourly: false}});
+  const {id} = await world.addEntry(team.manager, team.employee, {
+    clockIn: '2027-06-07T13:00:00Z',
+    clockOut: '2027-06-07T23:00:00Z',
+  });
+  const overtime = async () =>
+    (await world.store.get('entries', {id})).overtimeMin;
+  await openPeople(team);
+  await press(/Sam Rivera/);
+  await flip('Paid by the hour', true);
+  await press('Save');
+
+  await press(/Sam Rivera/);
+  await see(/This applies from 14 Jun 2027/);
+  await press('Apply to earlier weeks');
+  await see('Their overtime goes up by 2 h.');
+  expect(await overtime()).toBe(0);
+  await fill('Reason', 'Set up as salaried by mistake');
+  await press('Apply');
+  await gone(/This applies from/);
+  expect(await overtime()).toBe(120);
+});

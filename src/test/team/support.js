@@ -1,0 +1,12 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {View} from 'react-native';
+
+export {fill, press, see} from '../kit/steps';
+
+export const gone = text =>
+  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+
+/** Stands where the phone's street map would, holding the props that it was given. */
+export const StreetMap = props => <View testID="streets" given={props} />;
+
+export const streetMap = () => screen.getByTestId('streets').props.given;
