@@ -23,6 +23,7 @@ test('a shift runs from one tap to one tap, and each result is spoken', async ()
   await hear('Look at the camera');
   await hear('Clocked in at 9:00');
   await see('9:00 AM – now · Riverside');
+  await see(/Location is being shared/);
 
   await later(world, phone, {hours: 3});
   await timerReads('3 h');
@@ -38,6 +39,7 @@ test('a shift runs from one tap to one tap, and each result is spoken', async ()
   await punch('Clock Out');
   await see('Clocked out at 12:20 PM · 3 h worked');
   await see('9:00 AM – 12:20 PM · 3 h');
+  await gone(/Location is being shared/);
 });
 
 test('someone exempt from the face check clocks in with no camera, and a double tap is one punch', async () => {

@@ -2,25 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
-import Icon from '@components/icons/Icon';
+import ConsentPoints from '@components/text/ConsentPoints';
 import Text from '@components/text/Text';
-import makeStyles from '@hooks/makeStyles';
 import useAnnouncement from '@hooks/useAnnouncement';
-import {selectMe, selectOrg} from '@redux/selectors';
-
-// People agree to a version of these texts: a change of meaning needs a new CONSENT_VERSION.
-const POINTS = {
-  kept: 'face-recognition',
-  seen: 'shield-lock-outline',
-  compared: 'account-multiple-outline',
-  erased: 'delete-clock-outline',
-  choice: 'hand-back-left-outline',
-};
+import {selectMe} from '@redux/selectors';
 
 export default function ConsentText() {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const org = useSelector(selectOrg);
   const {enrolledAt, everEnrolled} = useSelector(selectMe);
   useAnnouncement(t('clock.consent.title'));
 
@@ -35,22 +23,7 @@ export default function ConsentText() {
       {enrolledAt || everEnrolled ? (
         <Notice text={t('clock.consent.again')} />
       ) : null}
-      {Object.entries(POINTS).map(([point, icon]) => (
-        <View key={point} style={styles.point}>
-          <Icon name={icon} size={22} color="brandText" />
-          <View style={styles.texts}>
-            <Text variant="strong">{t(`clock.consent.${point}.title`)}</Text>
-            <Text variant="note" color="secondary">
-              {t(`clock.consent.${point}.text`, {org: org.name})}
-            </Text>
-          </View>
-        </View>
-      ))}
+      <ConsentPoints />
     </>
   );
 }
-
-const useStyles = makeStyles(({space}) => ({
-  point: {flexDirection: 'row', gap: space.md},
-  texts: {flex: 1},
-}));

@@ -3,11 +3,10 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import Screen from '@components/layout/Screen';
 import ScreenBody from '@components/layout/ScreenBody';
-import useFormats from '@hooks/useFormats';
+import useGreeting from '@hooks/useGreeting';
 import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectCurrentEntry, selectFailedPunch} from '@redux/punchSelectors';
-import {selectMe} from '@redux/selectors';
 import AskedNotice from './AskedNotice';
 import ClockDeck from './ClockDeck';
 import FailedPunchCard from './FailedPunchCard';
@@ -21,29 +20,20 @@ import WaitingStrip from './WaitingStrip';
 // With large text on a small phone, the greeting gives its room to the clock.
 const CRAMPED_HEIGHT = 450;
 
-function partOfDay(time) {
-  if (time < '04:00' || time >= '18:00') return 'evening';
-  return time < '12:00' ? 'morning' : 'afternoon';
-}
-
 /** The day so far scrolls. The clock is pinned under it, so the thumb always finds the button. */
 export default function HomeScreen() {
   const {t} = useTranslation();
-  const f = useFormats();
   const now = useNow();
   const {sync} = useServices();
-  const me = useSelector(selectMe);
   const entry = useSelector(selectCurrentEntry);
   const failed = useSelector(selectFailedPunch);
   const {height, fontScale} = useWindowDimensions();
   const cramped = height / fontScale < CRAMPED_HEIGHT;
-  const [name] = f.name(me).split(' ');
-  const greeting = t(`clock.greeting.${partOfDay(f.timeOf(now))}`, {name});
+  const greeting = useGreeting(now);
 
   return (
     <Screen
-      title={cramped ? t('common.tabs.home') : greeting}
-      subtitle={cramped ? null : f.longDay(now)}
+      {...(cramped ? {title: t('common.tabs.home')} : greeting)}
       offlineText={null}
       scroll={false}
       contentStyle={styles.edgeToEdge}>
