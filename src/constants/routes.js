@@ -22,6 +22,7 @@ export const ROUTES = {
   ENTRY_DETAIL: 'EntryDetail',
   ENTRY_FORM: 'EntryForm',
   CORRECTION_REQUEST: 'CorrectionRequest',
+  REQUEST_DETAIL: 'RequestDetail',
   SICK_DAY_REQUEST: 'SickDayRequest',
   PERSON_TIMESHEET: 'PersonTimesheet',
   EXPORT: 'Export',

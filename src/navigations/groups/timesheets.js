@@ -7,6 +7,7 @@ import EntryDetailScreen from '@screens/timesheets/entry/EntryDetailScreen';
 import ExportScreen from '@screens/timesheets/export/ExportScreen';
 import PastExportScreen from '@screens/timesheets/export/PastExportScreen';
 import CorrectionRequestScreen from '@screens/timesheets/requests/CorrectionRequestScreen';
+import RequestDetailScreen from '@screens/timesheets/requests/RequestDetailScreen';
 import SickDayRequestScreen from '@screens/timesheets/requests/SickDayRequestScreen';
 import TimesheetScreen from '@screens/timesheets/week/TimesheetScreen';
 
@@ -14,6 +15,7 @@ export default {
   [ROUTES.TIMESHEET]: TimesheetScreen,
   [ROUTES.ENTRY_DETAIL]: EntryDetailScreen,
   [ROUTES.CORRECTION_REQUEST]: CorrectionRequestScreen,
+  [ROUTES.REQUEST_DETAIL]: RequestDetailScreen,
   [ROUTES.SICK_DAY_REQUEST]: SickDayRequestScreen,
   [ROUTES.TEAM_TIMESHEETS]: TeamTimesheetsScreen,
   [ROUTES.PERSON_TIMESHEET]: PersonTimesheetScreen,

@@ -1,3 +1,4 @@
+import {weekOf} from '@punchwell/rules/payRules';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -12,15 +13,12 @@ import {netChange, payChangeText} from '@screens/timesheets/wording';
 import {ruleChanges} from './ruleWording';
 
 /** Shows what `rules` would do to hours already recorded, before anything is changed. */
-export default function BackdateSheet({
-  rules,
-  preview: {from, people},
-  ...sheet
-}) {
+export default function BackdateSheet({rules, people, ...sheet}) {
   const {t} = useTranslation();
   const f = useFormats();
   const org = useSelector(selectOrg);
   const users = useSelector(selectUsers);
+  const {from} = weekOf(org, rules.fromWeek);
   const replaced = [...org.pastRules.filter(({until}) => until >= from), org];
 
   return (

@@ -51,6 +51,7 @@ export default function OrganisationSettingsScreen({navigation}) {
   const [proposal, setProposal] = useState(null);
   const [saved, setSaved] = useState(false);
 
+  const hasHours = holdsHours || Boolean(start.data?.from);
   const today = workDateOf(org, now);
   const nextWeek = nextWeekStart(org, now);
   const coming = ruleChanges(t, f, [rulesOn(org, today)], org);
@@ -63,7 +64,13 @@ export default function OrganisationSettingsScreen({navigation}) {
 
   async function apply(body) {
     await save(saveOrg(body));
-    toast.success(t('timesheets.org.saved'));
+    const startsLater =
+      hasHours && !body.fromWeek && ruleChanges(t, f, [org], body).length > 0;
+    toast.success(
+      startsLater
+        ? t('timesheets.org.savedFrom', {date: f.date(nextWeek)})
+        : t('timesheets.org.saved'),
+    );
     setSaved(true);
   }
 
@@ -73,7 +80,8 @@ export default function OrganisationSettingsScreen({navigation}) {
       return apply(body);
     }
     const rules = {...body, fromWeek, reason};
-    setProposal({rules, preview: await previewRules(rules).unwrap()});
+    const {people} = await previewRules(rules).unwrap();
+    setProposal({rules, people});
   }
 
   return (
@@ -103,7 +111,7 @@ export default function OrganisationSettingsScreen({navigation}) {
       ) : null}
       <TextField name="name" label={t('timesheets.org.name')} />
       <RuleFields />
-      {holdsHours || start.data?.from ? (
+      {hasHours ? (
         <StartFields org={org} nextWeek={nextWeek} />
       ) : (
         start.data && <Notice text={t('timesheets.org.atOnce')} />

@@ -11,13 +11,15 @@ import useFormats from '@hooks/useFormats';
 export default function StartFields({org, nextWeek}) {
   const {t} = useTranslation();
   const f = useFormats();
-  const {backdated, fromWeek} = useFormikContext().values;
+  const {values, setErrors} = useFormikContext();
+  const {backdated, fromWeek} = values;
 
   return (
     <>
       <SectionTitle title={t('timesheets.org.start')} />
       <SegmentedField
         name="backdated"
+        onChange={() => setErrors({})}
         label={t('timesheets.org.applyFrom')}
         hint={
           backdated

@@ -16,7 +16,7 @@ import useSave from '../useSave';
 import RequestDecisions from './RequestDecisions';
 
 /** A button that takes something back, after asking in `Question`. */
-function TakeBack({name, Question, send, onDone}) {
+function TakeBack({name, Question, send}) {
   const {t} = useTranslation();
   const save = useSave();
   const [asking, setAsking] = useState(false);
@@ -39,7 +39,6 @@ function TakeBack({name, Question, send, onDone}) {
         onConfirm={async reason => {
           await save(send(reason));
           toast.success(t(`timesheets.${name}.done`));
-          onDone?.();
         }}
       />
     </>
@@ -47,7 +46,7 @@ function TakeBack({name, Question, send, onDone}) {
 }
 
 /** Whatever the signed-in person may do about a request. */
-export default function RequestActions({request, onDone}) {
+export default function RequestActions({request}) {
   const isManager = useSelector(selectIsManager);
   const isMine = useSelector(selectUserId) === request.userId;
   const [withdrawCorrection] = useWithdrawCorrectionMutation();
@@ -59,14 +58,13 @@ export default function RequestActions({request, onDone}) {
   return (
     <>
       {isManager && isPending(request) ? (
-        <RequestDecisions request={request} onDone={onDone} />
+        <RequestDecisions request={request} />
       ) : null}
       {isMine && isPending(request) ? (
         <TakeBack
           name="withdraw"
           Question={ConfirmSheet}
           send={() => withdraw({id})}
-          onDone={onDone}
         />
       ) : null}
       {isManager && isSickDay(request) && status === 'approved' ? (
@@ -74,7 +72,6 @@ export default function RequestActions({request, onDone}) {
           name="cancelSick"
           Question={ReasonSheet}
           send={reason => cancelSickDay({id, reason})}
-          onDone={onDone}
         />
       ) : null}
     </>

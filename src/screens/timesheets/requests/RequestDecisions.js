@@ -14,7 +14,7 @@ import useDecide from './useDecide';
 // After these the request leaves the screen, and an error shown beside it would go too.
 const SETTLED_ALREADY = ['already_decided', 'request_withdrawn'];
 
-export default function RequestDecisions({request, resting, onDone}) {
+export default function RequestDecisions({request, resting}) {
   const {t} = useTranslation();
   const decide = useDecide();
   const now = useNow();
@@ -35,7 +35,6 @@ export default function RequestDecisions({request, resting, onDone}) {
       }
       toast.error(error);
     }
-    onDone?.();
   }
 
   const approving = useAction(() => answer('approved'));

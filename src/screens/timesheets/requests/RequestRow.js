@@ -1,12 +1,15 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import ListRow from '@components/cards/ListRow';
+import {ROUTES} from '@constants/routes';
 import Chips from '../Chips';
 import useFormatsOn from '../useFormatsOn';
 import {joinFacts} from '../wording';
 import {REQUEST_ICONS, requestTitle, statusChip} from './requestLooks';
 
-export default function RequestRow({request, dated, onPress}) {
+export default function RequestRow({request, dated}) {
   const {t} = useTranslation();
+  const {navigate} = useNavigation();
   const {kind, workDate, proposedIn, proposedOut} = request;
   const f = useFormatsOn(workDate);
   return (
@@ -18,7 +21,7 @@ export default function RequestRow({request, dated, onPress}) {
         kind === 'missed_shift' && f.timeRange(proposedIn, proposedOut),
         kind === 'clock_in' && f.time(proposedIn),
       )}
-      onPress={onPress}>
+      onPress={() => navigate(ROUTES.REQUEST_DETAIL, {requestId: request.id})}>
       <Chips chips={[statusChip(t, request)]} />
     </ListRow>
   );

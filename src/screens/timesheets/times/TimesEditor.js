@@ -55,6 +55,8 @@ export default function TimesEditor({times, endOnly}) {
     });
   }
 
+  const isOtherYear =
+    clockIn.date.slice(0, 4) !== f.dateOf(meaning.now).slice(0, 4);
   const mayBeOvernight =
     clockOut.time &&
     clockOut.date === clockIn.date &&
@@ -66,6 +68,7 @@ export default function TimesEditor({times, endOnly}) {
         <PunchField
           name="clockIn"
           point={points.clockIn}
+          hint={isOtherYear && f.fullDate(clockIn.date)}
           onChange={changeClockIn}
         />
       )}

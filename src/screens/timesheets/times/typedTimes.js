@@ -1,4 +1,9 @@
-import {addDays, localDate, wallClock} from '@punchwell/rules/calendar';
+import {
+  addDays,
+  localDate,
+  msBetween,
+  wallClock,
+} from '@punchwell/rules/calendar';
 import {timesProblem} from '@punchwell/rules/entryChecks';
 import {instantsAt} from '@punchwell/rules/localTime';
 
@@ -54,6 +59,18 @@ export function locate({time, turn, recorded}, date, zone) {
   };
 }
 
+/** For a time that fits nowhere, the date that was most likely meant, so that its fault is named rightly. */
+function nearestDate({time}, from, until, zone) {
+  if (!from.at || !time) {
+    return from.date;
+  }
+  const next = addDays(from.date, 1);
+  const onWall = instant => `${wallClock(instant, zone)}Z`;
+  const tooEarlyMs = msBetween(`${from.date}T${time}:00Z`, onWall(from.at));
+  const tooLateMs = msBetween(onWall(until), `${next}T${time}:00Z`);
+  return tooLateMs < tooEarlyMs ? next : from.date;
+}
+
 /** Locates one end of a break on the date that puts it between `from` and `until`, if any does. */
 function locateWithin(typed, from, until, zone) {
   const fits = at =>
@@ -65,7 +82,11 @@ function locateWithin(typed, from, until, zone) {
   ].find(
     each => each && typed.time && instantsAt(each, typed.time, zone).some(fits),
   );
-  const point = locate(typed, date ?? from.date, zone);
+  const point = locate(
+    typed,
+    date ?? nearestDate(typed, from, until, zone),
+    zone,
+  );
   if (!fits(point.at)) {
     return point;
   }

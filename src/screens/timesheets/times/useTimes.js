@@ -38,7 +38,7 @@ export default function useTimes({entry, userId, date, mayStayOpen}) {
       !code ||
       createError({
         path: index === undefined ? field : `${field}.${index}`,
-        message: message([`refusals.${code}`, `timesheets.times.${code}`]),
+        message: message([`timesheets.times.${code}`, `refusals.${code}`]),
       })
     );
   }

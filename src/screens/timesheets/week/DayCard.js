@@ -8,7 +8,7 @@ import useFormats from '@hooks/useFormats';
 import EntryRow from '../entry/EntryRow';
 import RequestRow from '../requests/RequestRow';
 
-export default function DayCard({day, isToday, onOpenRequest}) {
+export default function DayCard({day, isToday}) {
   const {t} = useTranslation();
   const f = useFormats();
   const styles = useStyles();
@@ -33,11 +33,7 @@ export default function DayCard({day, isToday, onOpenRequest}) {
         />
       ))}
       {day.requests.map(request => (
-        <RequestRow
-          key={request.id}
-          request={request}
-          onPress={() => onOpenRequest(request.id)}
-        />
+        <RequestRow key={request.id} request={request} />
       ))}
     </RowGroup>
   );

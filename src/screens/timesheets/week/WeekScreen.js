@@ -11,7 +11,6 @@ import {ROUTES} from '@constants/routes';
 import {useServices} from '@providers/RuntimeProvider';
 import {isRunning} from '@redux/timesheetSelectors';
 import RequestRow from '../requests/RequestRow';
-import RequestSheet from '../requests/RequestSheet';
 import TotalsCard from '../TotalsCard';
 import WeekNotHere from '../WeekNotHere';
 import DayCard from './DayCard';
@@ -31,7 +30,6 @@ export default function WeekScreen({
   const {sync} = useServices();
   const [date, setDate] = useState(startDate);
   const [choosing, setChoosing] = useState(false);
-  const [requestId, setRequestId] = useState(null);
   const {week, today, range, entries, days, ...sheet} = usePersonWeek(
     userId,
     date,
@@ -81,12 +79,7 @@ export default function WeekScreen({
         <>
           {summary}
           {busyDays.map(day => (
-            <DayCard
-              key={day.date}
-              day={day}
-              isToday={day.date === today}
-              onOpenRequest={setRequestId}
-            />
+            <DayCard key={day.date} day={day} isToday={day.date === today} />
           ))}
           <RowGroup>
             {additions.map(({open, ...row}, index) => (
@@ -100,12 +93,7 @@ export default function WeekScreen({
       {isCurrent && sheet.requestsElsewhere.length > 0 ? (
         <RowGroup title={t('timesheets.week.elsewhere')}>
           {sheet.requestsElsewhere.map(request => (
-            <RequestRow
-              key={request.id}
-              dated
-              request={request}
-              onPress={() => setRequestId(request.id)}
-            />
+            <RequestRow key={request.id} dated request={request} />
           ))}
         </RowGroup>
       ) : null}
@@ -115,10 +103,6 @@ export default function WeekScreen({
         title={t('timesheets.ask.title')}
         options={additions.map(({open, ...row}, value) => ({...row, value}))}
         onSelect={add}
-      />
-      <RequestSheet
-        request={sheet.requests.find(({id}) => id === requestId)}
-        onClose={() => setRequestId(null)}
       />
     </Screen>
   );

@@ -40,7 +40,6 @@ export default function usePersonWeek(userId, date) {
     today,
     range,
     entries,
-    requests,
     totals: totalsOf(org, entries, sickDays),
     // A request about an entry is shown by that entry.
     days: daysOf(org, week, entries, sickDays).map(day => ({
