@@ -52,16 +52,22 @@ export function createReminders({store, device}) {
   let hasAsked = false;
   let cleanups = [];
 
+  /** Shows the phone's prompt, and gives the status after it. */
+  async function requestPermission() {
+    const status = await device.reminders.request();
+    scheduleAfresh();
+    return status;
+  }
+
   /** Asks once there is something to be reminded of, and never on top of enrolment's own prompts. */
-  async function askPermission(state) {
+  async function askIfDue(state) {
     const {faceCheck, enrolledAt} = selectMe(state);
     if (hasAsked || !selectForeground(state) || (faceCheck && !enrolledAt)) {
       return;
     }
     hasAsked = true;
     if ((await device.reminders.status()).notifications === 'unasked') {
-      await device.reminders.request();
-      scheduleAfresh();
+      await requestPermission();
     }
   }
 
@@ -82,7 +88,7 @@ export function createReminders({store, device}) {
         .catch(() => (handedOver = null));
     }
     if (wanted.length > 0) {
-      askPermission(state).catch(() => (hasAsked = false));
+      askIfDue(state).catch(() => (hasAsked = false));
     }
   }
 
@@ -93,6 +99,7 @@ export function createReminders({store, device}) {
   }
 
   return {
+    requestPermission,
     start() {
       cleanups = [
         watch(store, selectForeground, isBack => isBack && scheduleAfresh()),

@@ -1,8 +1,10 @@
 import {shiftsByDate} from '@punchwell/rules/shifts';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import EmptyState from '@components/feedback/EmptyState';
 import Screen from '@components/layout/Screen';
+import makeStyles from '@hooks/makeStyles';
 import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectMyShifts} from '@redux/scheduleSelectors';
@@ -13,6 +15,7 @@ import ShiftDay from './ShiftDay';
 export default function ScheduleScreen() {
   const {t} = useTranslation();
   const {sync} = useServices();
+  const styles = useStyles();
   const now = useNow();
   const org = useSelector(selectOrg);
   const upcoming = useSelector(selectMyShifts).filter(({end}) => end > now);
@@ -26,8 +29,11 @@ export default function ScheduleScreen() {
       list={{
         data: [...shiftsByDate(org, upcoming)],
         keyExtractor: ([date]) => date,
-        renderItem: ({item: [date, shifts]}) => (
-          <ShiftDay date={date} shifts={shifts} now={now} />
+        renderItem: ({item: [date, shifts], index}) => (
+          <View style={styles.item}>
+            {index === 0 ? <ReminderNotice /> : null}
+            <ShiftDay date={date} shifts={shifts} now={now} />
+          </View>
         ),
         ListEmptyComponent: (
           <EmptyState
@@ -36,8 +42,9 @@ export default function ScheduleScreen() {
             text={t('schedule.emptyText')}
           />
         ),
-      }}>
-      {count > 0 ? <ReminderNotice /> : null}
-    </Screen>
+      }}
+    />
   );
 }
+
+const useStyles = makeStyles(({space}) => ({item: {gap: space.md}}));

@@ -1,47 +1,56 @@
 import {daysBetween} from '@punchwell/rules/calendar';
 import {scheduledMinutes} from '@punchwell/rules/shifts';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Chip from '@components/badges/Chip';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
+import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
-import useToday from '@hooks/useToday';
 import {selectSites} from '@redux/selectors';
 import useFormatsOn from '@screens/timesheets/useFormatsOn';
 import {joinFacts} from '@screens/timesheets/wording';
+
+const UNDER_WAY = {tone: 'blue', text: 'schedule.now'};
+const BY_DAYS_AHEAD = [
+  {tone: 'blue', text: 'common.today'},
+  {tone: 'slate', text: 'common.tomorrow'},
+];
 
 /** One person's shifts that start on a date. */
 export default function ShiftDay({date, shifts, now, onPress}) {
   const {t} = useTranslation();
   const f = useFormatsOn(date);
-  const today = useToday();
   const sites = useSelector(selectSites);
-  const heading =
-    Math.abs(daysBetween(today, date)) <= 1
-      ? {title: f.relativeDay(date, today), detail: f.day(date)}
-      : {title: f.longDay(date)};
+  const chip = shifts.some(({start, end}) => start <= now && now < end)
+    ? UNDER_WAY
+    : BY_DAYS_AHEAD[daysBetween(f.dateOf(now), date)];
 
   return (
-    <RowGroup {...heading}>
+    <RowGroup>
+      <Row spread wrap style={styles.head}>
+        <Row>
+          <Text variant="strong" role="heading" aria-level={2}>
+            {f.day(date)}
+          </Text>
+          {chip ? <Chip tone={chip.tone} label={t(chip.text)} /> : null}
+        </Row>
+        <Text variant="note" color="secondary">
+          {f.duration(scheduledMinutes(shifts))}
+        </Text>
+      </Row>
       {shifts.map(shift => (
         <ListRow
           key={shift.id}
           icon={f.dateOf(shift.end) > date ? 'weather-night' : 'clock-outline'}
           label={`${f.punchTime(shift.start)} – ${f.punchTime(shift.end)}`}
-          detail={joinFacts(
-            sites[shift.siteId]?.name,
-            f.duration(scheduledMinutes([shift])),
-          )}
-          right={
-            shift.start <= now && now < shift.end ? (
-              <Chip tone="slate" label={t('schedule.now')} />
-            ) : null
-          }
-          onPress={onPress && (() => onPress(shift))}>
-          {shift.note ? <Text variant="note">{shift.note}</Text> : null}
-        </ListRow>
+          detail={joinFacts(sites[shift.siteId]?.name, shift.note)}
+          onPress={onPress && (() => onPress(shift))}
+        />
       ))}
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({head: {paddingVertical: 10, rowGap: 0}});

@@ -2,13 +2,14 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Notice from '@components/feedback/Notice';
-import {useDevice} from '@providers/RuntimeProvider';
+import {useDevice, useServices} from '@providers/RuntimeProvider';
 import {toast} from '@utils/toast';
 
 /** Says when the phone's settings keep reminders from arriving, and leads to the fix. */
 export default function ReminderNotice() {
   const {t} = useTranslation();
   const {appState, reminders, permissions} = useDevice();
+  const {requestPermission} = useServices().reminders;
   const focused = useIsFocused();
   const [status, setStatus] = useState({});
 
@@ -34,7 +35,7 @@ export default function ReminderNotice() {
         text={t('settings.reminder.unasked')}
         action={{
           label: t('settings.reminder.allow'),
-          onPress: () => reminders.request().then(setStatus, toast.error),
+          onPress: () => requestPermission().then(setStatus, toast.error),
         }}
       />
     );

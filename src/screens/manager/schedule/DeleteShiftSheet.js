@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import useNow from '@hooks/useNow';
 import {useDeleteShiftMutation} from '@redux/endpoints/schedule';
 import {selectOrg, selectUsers} from '@redux/selectors';
 import useFormatsOn from '@screens/timesheets/useFormatsOn';
@@ -15,6 +16,7 @@ export default function DeleteShiftSheet({shift, onClose, onDeleted}) {
   const f = useFormatsOn(date);
   const person = useSelector(selectUsers)[shift.userId];
   const [deleteShift] = useDeleteShiftMutation();
+  const isAhead = useNow() < shift.start;
   const when = joinFacts(f.day(date), f.timeRange(shift.start, shift.end));
 
   async function confirm() {
@@ -33,7 +35,9 @@ export default function DeleteShiftSheet({shift, onClose, onDeleted}) {
       confirmLabel={t('common.delete')}
       onConfirm={confirm}
       onClose={onClose}>
-      <Notice text={t('schedule.delete.notice')} />
+      {isAhead && person.active ? (
+        <Notice text={t('schedule.delete.notice')} />
+      ) : null}
     </ConfirmSheet>
   );
 }

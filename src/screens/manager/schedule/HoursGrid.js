@@ -90,7 +90,9 @@ export default function HoursGrid({person, week, onAdd}) {
 const useStyles = makeStyles(({colors, space}) => ({
   grid: {
     marginTop: -space.lg,
-    marginHorizontal: -space.gutter,
+    marginRight: -space.gutter,
+    // The calendar's column of hours is wider than they need, and the days want the room.
+    marginLeft: -space.gutter - space.md,
     backgroundColor: colors.card,
   },
   headings: {
@@ -106,7 +108,7 @@ const useStyles = makeStyles(({colors, space}) => ({
     left: 1,
     right: 0,
     justifyContent: 'space-between',
-    paddingVertical: 2,
+    paddingVertical: 1,
   },
   fromYesterday: {
     justifyContent: 'flex-end',

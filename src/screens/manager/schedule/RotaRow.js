@@ -14,7 +14,7 @@ import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import {selectShiftsOf} from '@redux/scheduleSelectors';
 import {selectOrg} from '@redux/selectors';
-import ShiftBlock, {BLOCK} from './ShiftBlock';
+import ShiftBlock, {CELL} from './ShiftBlock';
 
 /** One person's week in the team's grid. A free day offers to add a shift. */
 function RotaRow({person, week}) {
@@ -83,10 +83,5 @@ const useStyles = makeStyles(({colors, space}) => ({
   },
   days: {flexDirection: 'row', paddingHorizontal: space.xs},
   day: {flex: 1, gap: 2, paddingHorizontal: 1},
-  free: {
-    ...BLOCK,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.inset,
-  },
+  free: {...CELL, alignItems: 'center', borderColor: colors.divider},
 }));

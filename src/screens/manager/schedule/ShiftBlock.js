@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import Touchable from '@components/buttons/Touchable';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
+import useToday from '@hooks/useToday';
 import {selectOrg, selectSites} from '@redux/selectors';
 import useFormatsOn from '@screens/timesheets/useFormatsOn';
 import GridText from './GridText';
@@ -18,6 +19,7 @@ export default function ShiftBlock({shift, person, ends = BOTH_ENDS, style}) {
   const date = workDateOf(useSelector(selectOrg), shift.start);
   const site = useSelector(selectSites)[shift.siteId];
   const f = useFormatsOn(date);
+  const isToday = useToday() === date;
   const timeAt = end => shortTime(f, f.timeOf(shift[end]));
 
   return (
@@ -29,9 +31,9 @@ export default function ShiftBlock({shift, person, ends = BOTH_ENDS, style}) {
         site?.name,
       ].join(', ')}
       onPress={() => navigate(ROUTES.SHIFT_FORM, {shiftId: shift.id})}
-      style={[styles.block, style]}>
+      style={[styles.block, isToday && styles.today, style]}>
       {ends.map(end => (
-        <GridText key={end} color="onBrand">
+        <GridText key={end} color={isToday ? 'onBrand' : 'text'}>
           {timeAt(end)}
         </GridText>
       ))}
@@ -39,8 +41,15 @@ export default function ShiftBlock({shift, person, ends = BOTH_ENDS, style}) {
   );
 }
 
-export const BLOCK = {minHeight: 44, borderRadius: 8};
+export const CELL = {
+  flexGrow: 1,
+  justifyContent: 'center',
+  minHeight: 44,
+  borderWidth: 1,
+  borderRadius: 8,
+};
 
-const useStyles = makeStyles(({colors}) => ({
-  block: {...BLOCK, justifyContent: 'center', backgroundColor: colors.brand},
+const useStyles = makeStyles(({colors, tones, washes}) => ({
+  block: {...CELL, borderColor: tones.blue, backgroundColor: washes.blue},
+  today: {borderColor: colors.brand, backgroundColor: colors.brand},
 }));

@@ -1,0 +1,52 @@
+import {screen} from '@testing-library/react-native';
+import {setUpWorld} from '../support';
+import {at, createTeam, openSchedule, press, see} from './support';
+
+const world = setUpWorld();
+
+test('an empty schedule says so, and fills while it is open', async () => {
+  const {employee, schedule} = await createTeam(world);
+  await openSchedule(world, employee);
+  await see('No shifts scheduled.');
+
+  await schedule({note: 'Grill'});
+  await see('Riverside · Grill');
+  expect(screen.queryByText('No shifts scheduled.')).toBeNull();
+});
+
+test('shifts that aren’t over are listed by the day they start, offline too', async () => {
+  const {employee, schedule} = await createTeam(world);
+  await schedule({start: at(10, '22:00'), end: at(11, '06:00')});
+  await schedule({start: at(10, '11:00'), end: at(10, '13:30')});
+  await schedule({start: at(9, '08:00'), end: at(9, '12:00')});
+  await schedule({start: at(8, '09:00'), end: at(8, '17:00')});
+  const phone = await openSchedule(world, employee, {timeZone: 'Asia/Tokyo'});
+  await phone.goOffline();
+  await phone.restart();
+  await press('Schedule', 'tab');
+
+  await see('3 upcoming shifts');
+  const lines = screen
+    .getAllByText(/Jun$| – |^Now$|^Tomorrow$/)
+    .map(({props}) => props.children.replace(/\s/g, ' '));
+  expect(lines).toEqual([
+    'Wed 9 Jun',
+    'Now',
+    '8:00 AM – 12:00 PM',
+    'Thu 10 Jun',
+    'Tomorrow',
+    '11:00 AM – 1:30 PM',
+    '10:00 PM – 6:00 AM (+1)',
+  ]);
+});
+
+test('with notifications off, the schedule leads to the fix', async () => {
+  const {employee, schedule} = await createTeam(world);
+  await schedule();
+  const phone = await openSchedule(world, employee, {
+    controls: {notifications: 'denied'},
+  });
+  await see(/Notifications are off/);
+  await press('Open phone settings');
+  expect(phone.openedSettings).toEqual(['notifications']);
+});

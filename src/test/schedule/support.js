@@ -1,0 +1,10 @@
+import {press} from '../kit/steps';
+
+export {fill, goToDate, gone, pick, press, see} from '../timesheets/support';
+export {at, createTeam} from './team';
+
+export async function openSchedule(world, as, options) {
+  const phone = await world.renderApp({as, ...options});
+  await press('Schedule', 'tab');
+  return phone;
+}
