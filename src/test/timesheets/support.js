@@ -1,0 +1,75 @@
+import {randomUUID} from 'node:crypto';
+import {screen} from '@testing-library/react-native';
+import {fill, press} from '../kit/steps';
+import {eventually} from '../support';
+
+export {fill, press};
+
+/** A time in Chicago on a day of June 2027. Every test starts on Wednesday the 9th at 09:00. */
+export const at = (day, time) =>
+  new Date(
+    `2027-06-${String(day).padStart(2, '0')}T${time}-05:00`,
+  ).toISOString();
+
+export const shift = (day, from, to) => ({
+  clockIn: at(day, from),
+  clockOut: at(day, to),
+});
+
+export const see = text => screen.findAllByText(text);
+
+export const seeLabel = label => screen.findAllByLabelText(label);
+
+export const gone = text =>
+  eventually(() => expect(screen.queryAllByText(text).length).toBe(0));
+
+/** Sets a date or time field. */
+export async function pick(label, value) {
+  await press(new RegExp(`^${label}:`));
+  await fill(value.includes(':') ? 'Pick a time' : 'Pick a date', value);
+  await press('Done');
+}
+
+export async function goToDate(date) {
+  await press(/Go to a date/);
+  await fill('Pick a date', date);
+  await press('Done');
+}
+
+export async function openTimesheets(world, as, options) {
+  const phone = await world.renderApp({as, ...options});
+  await press(/^Timesheet/, 'tab');
+  return phone;
+}
+
+export async function openReview(world, manager) {
+  const phone = await openTimesheets(world, manager);
+  await press(/^Review/, 'radio');
+  return phone;
+}
+
+/** A team whose employee needs no selfie. */
+export const createTeam = (world, fields) =>
+  world.createTeam({employee: {faceCheck: false}, ...fields});
+
+/** Delivers a shift as a phone's queue would, long after it was punched. */
+export async function deliverShift(
+  world,
+  {employee, site},
+  {clockIn, clockOut},
+) {
+  const send = (path, time, more) =>
+    employee.api.post(path, {
+      clientId: randomUUID(),
+      queued: true,
+      at: time,
+      sentAt: world.now(),
+      ...more,
+    });
+  const entry = await send('/entries', clockIn, {
+    lat: site.lat,
+    lng: site.lng,
+    accuracyM: 10,
+  });
+  return clockOut ? send(`/entries/${entry.id}/clock-out`, clockOut) : entry;
+}
