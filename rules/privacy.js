@@ -7,9 +7,6 @@ export const RETENTION_DAYS = {
   unsentMail: 7,
 };
 
-/** How far back the managers' statement of a leaver's hours goes: two monthly payrolls. */
-export const STATEMENT_DAYS = 62;
-
 /** The kinds of data held about a person, each with the counts that describe it. */
 export const DATA_KINDS = {
   profile: ['profile'],

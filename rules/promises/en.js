@@ -1,4 +1,4 @@
-import {RETENTION_DAYS as DAYS, STATEMENT_DAYS} from '../privacy.js';
+import {RETENTION_DAYS as DAYS} from '../privacy.js';
 
 const MAILS_WAIT = `Mail that can’t be sent waits, encrypted, for ${DAYS.unsentMail} days at most.`;
 
@@ -76,7 +76,7 @@ export default {
   },
   download: {
     action: 'Download my data',
-    detail: 'One JSON file with everything, photos included',
+    detail: 'Everything, in one JSON file',
   },
   erase: 'Request deletion',
   goes: 'What goes',
@@ -117,8 +117,8 @@ export default {
       confirm: 'Delete',
       goes: 'Your name, email, face data, locations, notes, future shifts and passkeys.',
       stays:
-        'Your hours, past shifts, sick dates and requests, for payroll, under “Former employee” and a number.',
-      follows: `You’re clocked out, and signed out on every phone. You get a receipt with your hours by email. So that you’re paid, managers get one email with your name, that number and your last ${STATEMENT_DAYS} days’ hours. ${MAILS_WAIT}`,
+        'For payroll: your hours and their edit history, past shifts, sick dates and requests, under “Former employee” and a number.',
+      follows: `You’re clocked out and signed out on every phone. We email you your hours.\nSo that you’re paid, managers get one email with your name, that number and your recent hours.\n${MAILS_WAIT}`,
       done: 'Your account is deleted',
     },
     organisation: {
@@ -126,7 +126,7 @@ export default {
       confirm: 'Delete both',
       goes: 'Your account and the whole organisation: its sites, schedule and every timesheet, former employees’ too.',
       stays: 'No records. Files that you have already exported aren’t touched.',
-      follows: `You’re signed out on every phone, and get a receipt with your own hours by email. ${MAILS_WAIT}`,
+      follows: `You’re signed out on every phone. We email you your own hours.\n${MAILS_WAIT}`,
       done: 'Your account and organisation are deleted',
     },
     person: {
@@ -134,8 +134,8 @@ export default {
       confirm: 'Erase',
       goes: 'Their name, email, face data, locations, notes, future shifts and passkeys.',
       stays:
-        'Their hours, past shifts, sick dates and requests, for payroll, under “Former employee” and a number.',
-      follows: `They can’t be reactivated, and get a receipt with their hours by email. Managers get one email with their name, that number and their last ${STATEMENT_DAYS} days’ hours. ${MAILS_WAIT}`,
+        'For payroll: their hours and edit history, past shifts, sick dates and requests, under “Former employee” and a number.',
+      follows: `They can’t be reactivated. We email them their hours.\nManagers get one email with their name, that number and their recent hours.\n${MAILS_WAIT}`,
     },
   },
   receipt: {
@@ -145,13 +145,14 @@ export default {
     completed: 'Completed',
     erased: 'What was erased',
     mailed: 'A copy of this receipt goes to your email.',
+    automatic: `Erased automatically, ${DAYS.faceAfterDeactivation} days after your account was deactivated.`,
     pendingTitle: 'Your request is recorded',
     pending:
       'Erasing hasn’t finished yet. It carries on by itself, and you’ll get an email when it’s done.',
     former: 'Your hours stay for payroll under “Former employee {{number}}”.',
     counts: {
       profile: 'Profile, with name and email',
-      references: 'Reference photo and measurements',
+      references: 'Reference photo',
       selfies: 'Selfies',
       faceScores: 'Face check scores',
       positions: 'Positions',

@@ -1,4 +1,4 @@
-import {RETENTION_DAYS as DAYS, STATEMENT_DAYS} from '../privacy.js';
+import {RETENTION_DAYS as DAYS} from '../privacy.js';
 
 const MAILS_WAIT = `Si un correo no se puede enviar, espera cifrado ${DAYS.unsentMail} días como máximo.`;
 
@@ -75,14 +75,14 @@ export default {
   },
   download: {
     action: 'Descargar mis datos',
-    detail: 'Un archivo JSON con todo, incluidas las fotos',
+    detail: 'Todo, en un archivo JSON',
   },
   erase: 'Solicitar la eliminación',
   goes: 'Qué se borra',
   stays: 'Qué se conserva',
   follows: 'Qué pasa después',
   final: 'Es inmediato y no se puede deshacer.',
-  understood: 'Entiendo que no se puede deshacer',
+  understood: 'Entiendo que es definitivo',
   erasures: {
     face: {
       name: 'Datos faciales',
@@ -117,8 +117,8 @@ export default {
       confirm: 'Eliminar',
       goes: 'Tu nombre, correo, datos faciales, ubicaciones, notas, turnos futuros y llaves de acceso.',
       stays:
-        'Tus horas, turnos pasados, fechas de enfermedad y solicitudes, para la nómina, como “Exempleado” con un número.',
-      follows: `Se marca tu salida y se cierra tu sesión en todos los teléfonos. Recibes por correo un comprobante con tus horas. Para poder pagarte, los gerentes reciben un solo correo con tu nombre, ese número y tus horas de los últimos ${STATEMENT_DAYS} días. ${MAILS_WAIT}`,
+        'Para la nómina: tus horas y sus cambios, turnos pasados, fechas de enfermedad y solicitudes, como “Exempleado” con un número.',
+      follows: `Se marca tu salida y se cierra tu sesión en todos los teléfonos. Te enviamos tus horas por correo.\nPara poder pagarte, los gerentes reciben un solo correo con tu nombre, ese número y tus horas recientes.\n${MAILS_WAIT}`,
       done: 'Se eliminó tu cuenta',
     },
     organisation: {
@@ -126,7 +126,7 @@ export default {
       confirm: 'Eliminar todo',
       goes: 'Tu cuenta y toda la organización: lugares de trabajo, horario y todas las horas, también las de exempleados.',
       stays: 'Ningún registro. Los archivos que ya exportaste no se tocan.',
-      follows: `Se cierra tu sesión en todos los teléfonos y recibes por correo un comprobante con tus propias horas. ${MAILS_WAIT}`,
+      follows: `Se cierra tu sesión en todos los teléfonos. Te enviamos tus propias horas por correo.\n${MAILS_WAIT}`,
       done: 'Se eliminaron tu cuenta y tu organización',
     },
     person: {
@@ -134,8 +134,8 @@ export default {
       confirm: 'Borrar',
       goes: 'Su nombre, correo, datos faciales, ubicaciones, notas, turnos futuros y llaves de acceso.',
       stays:
-        'Sus horas, turnos pasados, fechas de enfermedad y solicitudes, para la nómina, como “Exempleado” con un número.',
-      follows: `No se podrá reactivar, y recibe por correo un comprobante con sus horas. Los gerentes reciben un solo correo con su nombre, ese número y sus horas de los últimos ${STATEMENT_DAYS} días. ${MAILS_WAIT}`,
+        'Para la nómina: sus horas y sus cambios, turnos pasados, fechas de enfermedad y solicitudes, como “Exempleado” con un número.',
+      follows: `No se podrá reactivar. Le enviamos sus horas por correo.\nLos gerentes reciben un solo correo con su nombre, ese número y sus horas recientes.\n${MAILS_WAIT}`,
     },
   },
   receipt: {
@@ -145,6 +145,7 @@ export default {
     completed: 'Completada',
     erased: 'Qué se borró',
     mailed: 'Se envía una copia de este comprobante a tu correo.',
+    automatic: `Se borraron automáticamente ${DAYS.faceAfterDeactivation} días después de desactivarse tu cuenta.`,
     pendingTitle: 'Tu solicitud quedó registrada',
     pending:
       'El borrado aún no termina. Continúa automáticamente y recibirás un correo cuando esté listo.',
@@ -152,7 +153,7 @@ export default {
       'Tus horas se conservan para la nómina como “Exempleado {{number}}”.',
     counts: {
       profile: 'Perfil, con nombre y correo',
-      references: 'Foto de referencia y medidas',
+      references: 'Foto de referencia',
       selfies: 'Selfies',
       faceScores: 'Puntajes faciales',
       positions: 'Posiciones',

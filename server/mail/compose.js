@@ -16,7 +16,19 @@ const renderHtml = Handlebars.compile(`<!doctype html>
     <p style="margin:16px 0;padding:14px;background:#F1F2F3;border-radius:11px;text-align:center;font-size:30px;font-weight:700;letter-spacing:6px">{{code}}</p>
     {{/if}}
     {{#each paragraphs}}
+    {{#if rows}}
+    <table style="width:100%;margin:0 0 16px;padding:8px 14px;background:#F1F2F3;border-radius:11px;font-size:14px">
+      {{#if title}}<caption style="padding-bottom:6px;text-align:left;font-size:16px;font-weight:700">{{title}}</caption>{{/if}}
+      {{#each rows}}
+      <tr>
+        <th scope="row" style="padding:2px 12px 2px 0;color:#5E5E5E;font-weight:400;text-align:left;vertical-align:top">{{label}}</th>
+        <td style="text-align:right">{{value}}</td>
+      </tr>
+      {{/each}}
+    </table>
+    {{else}}
     <p style="margin:0 0 12px;white-space:pre-line">{{this}}</p>
+    {{/if}}
     {{/each}}
     {{#if footnote}}
     <p style="margin:20px 0 0;color:#5E5E5E;font-size:13px">{{footnote}}</p>
@@ -25,12 +37,21 @@ const renderHtml = Handlebars.compile(`<!doctype html>
 </body>
 </html>`);
 
-/** A mail's `{subject, text, html}`, from plain texts. */
+function asText(paragraph) {
+  const {title, rows} = paragraph;
+  if (!rows) return paragraph;
+  const lines = rows.map(({label, value}) => `${label}: ${value}`);
+  return [title, ...lines].filter(Boolean).join('\n');
+}
+
+/** A mail's `{subject, text, html}`. A paragraph is plain text, or a table: `{title, rows: [{label, value}]}`. */
 export function composeMail(content) {
   const {subject, heading = subject, code, paragraphs, footnote} = content;
   return {
     subject,
-    text: [heading, code, ...paragraphs, footnote].filter(Boolean).join('\n\n'),
+    text: [heading, code, ...paragraphs.map(asText), footnote]
+      .filter(Boolean)
+      .join('\n\n'),
     html: renderHtml({...content, heading}),
   };
 }

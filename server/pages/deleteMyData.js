@@ -1,3 +1,5 @@
+import {disc} from './layout.js';
+
 const INVALID =
   '{{#if problem}}aria-invalid="true" aria-describedby="problem"{{/if}}';
 const PROBLEM =
@@ -73,21 +75,14 @@ export const confirmation = `
   {{> back label=(t 'web.cancel')}}
 {{/layout}}`;
 
-const disc = (kind, path) => `
-<div class="disc ${kind}">
-  <svg aria-hidden="true" width="36" height="36" viewBox="0 0 24 24">
-    <path d="${path}" fill="none" stroke="#2E2929" stroke-width="2.5" stroke-linecap="round" stroke-linejoin="round"/>
-  </svg>
-</div>`;
-
 export const receipt = `
 {{#> layout heading=(t 'receipt.title')}}
   {{#if isPending}}
-    ${disc('waiting', 'M12 5v7l5 3')}
+    ${disc('waiting')}
     <h1 class="centred">{{t 'receipt.pendingTitle'}}</h1>
     <p class="quiet centred">{{t 'receipt.pending'}}</p>
   {{else}}
-    ${disc('done', 'M5 12.5l4.5 4.5L19 7.5')}
+    ${disc('stays')}
     <h1 class="centred">{{title}}</h1>
     <p class="quiet centred">{{former}} {{t 'receipt.mailed'}}</p>
   {{/if}}

@@ -14,6 +14,7 @@ templates.registerHelper({
     const {hash, data} = parts.pop();
     return translator(data.root.language)(`privacy.${parts.join('.')}`, hash);
   },
+  paragraphs: text => text.split('\n'),
   link: (path, {data}) => `${path}?lang=${data.root.language}`,
 });
 

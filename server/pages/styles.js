@@ -38,7 +38,7 @@ header nav, main, footer { max-width: 40rem; margin: 0 auto; padding: 0 19px; }
 header nav { display: flex; align-items: center; gap: 10px; min-height: 56px; }
 header strong { flex: 1; font-size: 1.125rem; }
 header a, footer a { display: inline-flex; align-items: center; min-height: 48px; }
-main, .card, form, .points { display: flex; flex-direction: column; gap: 12px; }
+main, .card, form { display: flex; flex-direction: column; gap: 12px; }
 main { padding-block: 24px 12px; }
 main > h2 { margin-top: 12px; }
 footer { display: flex; flex-wrap: wrap; justify-content: center; column-gap: 24px; padding-bottom: 24px; font-size: .875rem; }
@@ -49,7 +49,10 @@ footer { display: flex; flex-wrap: wrap; justify-content: center; column-gap: 24
 .centred { text-align: center; }
 .problem { padding: 12px 15px; border-radius: 11px; background: var(--wash); }
 .error { color: var(--error); font-size: .875rem; }
-.disc { display: grid; place-items: center; align-self: center; width: 68px; height: 68px; border-radius: 50%; background: var(--green); }
+.disc { flex: none; width: 28px; height: 28px; border-radius: 50%; background: var(--blue); fill: none; stroke: #2E2929; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
+main > .disc { align-self: center; width: 68px; height: 68px; }
+.disc.goes { background: var(--coral); }
+.disc.stays { background: var(--green); }
 .disc.waiting { background: var(--yellow); }
 
 .rows div { display: flex; flex-wrap: wrap; column-gap: 12px; padding: 8px 0; }
@@ -57,12 +60,12 @@ footer { display: flex; flex-wrap: wrap; justify-content: center; column-gap: 24
 .rows { margin-block: -8px; }
 .rows dd { margin-left: auto; text-align: right; }
 .pairs { display: grid; grid-template-columns: 2fr 3fr; gap: 12px; padding-top: 12px; }
-.point { padding-left: 12px; border-left: 4px solid var(--blue); }
-.point.goes { border-color: var(--coral); }
-.point.stays { border-color: var(--green); }
+.point { display: flex; gap: 12px; }
+.point p + p { margin-top: 6px; }
 
 .field { display: grid; gap: 6px; }
 .field input { width: 100%; min-height: 50px; padding: 0 14px; border: 1px solid var(--border); border-radius: 11px; background: none; color: inherit; font: inherit; }
+.field input:focus-visible { outline-offset: -1px; }
 .field input[aria-invalid] { border-color: var(--error); }
 .field input.digits { font: 600 1.375rem var(--heading); letter-spacing: .3em; text-align: center; }
 .check { display: flex; align-items: center; gap: 12px; min-height: 48px; }

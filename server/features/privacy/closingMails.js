@@ -1,6 +1,6 @@
 import {addDays} from '@punchwell/rules/calendar';
 import {workDateOf} from '@punchwell/rules/payRules';
-import {STATEMENT_DAYS, referenceOf} from '@punchwell/rules/privacy';
+import {referenceOf} from '@punchwell/rules/privacy';
 import {totalsOf} from '@punchwell/rules/totals';
 import {composeMail} from '../../mail/compose.js';
 import {within} from '../../record/entries.js';
@@ -8,12 +8,12 @@ import {timesheetCsv} from '../../record/timesheetCsv.js';
 import {translator} from '../../translations/index.js';
 import {dateText, describeReceipt} from './wording.js';
 
+// Two monthly payrolls.
+const STATEMENT_DAYS = 62;
 const ALL_TIME = {from: '1900-01-01', to: '2999-12-31'};
 
-const duration = min => `${Math.floor(min / 60)} h ${min % 60} min`;
-
-const lines = rows =>
-  rows.map(({label, value}) => `${label}: ${value}`).join('\n');
+const duration = min =>
+  min < 60 ? `${min} min` : `${Math.floor(min / 60)} h ${min % 60} min`;
 
 /** A person's hours in a range as `{summary, attachments}`, or null if they have none. */
 async function readHours(w, userId, range, language) {
@@ -35,11 +35,16 @@ async function readHours(w, userId, range, language) {
   for await (const piece of timesheetCsv(w.tx, sheet)) content += piece;
   const contentType = 'text/csv; charset=utf-8';
   return {
-    summary: t('privacy.mail.totals', {
-      worked: duration(totals.workedMin),
-      overtime: duration(totals.overtimeMin),
-      sickDays: totals.sickDays,
-    }),
+    summary: {
+      rows: [
+        {label: t('privacy.mail.worked'), value: duration(totals.workedMin)},
+        {
+          label: t('privacy.mail.overtime'),
+          value: duration(totals.overtimeMin),
+        },
+        {label: t('privacy.mail.sickDays'), value: totals.sickDays},
+      ],
+    },
     attachments: [{filename: t('privacy.mail.file'), contentType, content}],
   };
 }
@@ -61,10 +66,11 @@ async function prepareReceipt({settings}, w, person, request) {
     );
     const paragraphs = [
       t(`privacy.mail.asked.${source}`, {org: org.name}),
-      lines(facts),
-      `${t('privacy.receipt.erased')}\n${lines(counts).replace(/^/gm, '• ')}`,
+      {rows: facts},
+      {title: t('privacy.receipt.erased'), rows: counts},
       scope === 'account' ? former : t(`privacy.erasures.${scope}.follows`),
-      hours && `${t('privacy.mail.ownHours')}\n${hours.summary}`,
+      hours && t('privacy.mail.ownHours'),
+      hours?.summary,
     ];
     return {
       to: person.email,
@@ -105,9 +111,8 @@ async function prepareStatement(w, {id, name}, {email, locale: language}) {
       subject: t('privacy.statement.subject', {name}),
       paragraphs: [
         t('privacy.statement.what', {name, number: erased.formerNumber}),
-        hours
-          ? `${t('privacy.statement.hours', period)}\n${hours.summary}`
-          : t('privacy.statement.noHours', period),
+        t(`privacy.statement.${hours ? 'hours' : 'noHours'}`, period),
+        hours?.summary,
         count > 0 && t('privacy.statement.unsettled', {count}),
       ].filter(Boolean),
       footnote: t('privacy.statement.once', {reference: referenceOf(erased)}),

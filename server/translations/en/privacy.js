@@ -16,8 +16,9 @@ export default {
     },
     ownHours:
       'All your hours are attached. Keep the file: it can’t be sent again.',
-    totals:
-      '• Worked: {{worked}}\n• Of which overtime: {{overtime}}\n• Approved sick days: {{sickDays}}',
+    worked: 'Worked',
+    overtime: 'Of which overtime',
+    sickDays: 'Approved sick days',
     file: 'hours.csv',
   },
   statement: {
@@ -82,6 +83,7 @@ export default {
         'Nothing is stored until you agree. If you don’t, ask your manager to turn your face check off.',
         'Photos and measurements are stored encrypted and compared on this server. Managers see scores and results, never photos.',
         'A selfie is also compared with co-workers enrolled at your sites, to flag look-alikes.',
+        'If a manager changes your email, your face data is erased, so that whoever holds the new address can’t see it.',
         'The check can be wrong. You can always ask a manager to add your time.',
       ],
     },

@@ -16,8 +16,9 @@ export default {
     },
     ownHours:
       'Adjuntamos todas tus horas. Guarda el archivo: no se puede volver a enviar.',
-    totals:
-      '• Tiempo trabajado: {{worked}}\n• De eso, horas extra: {{overtime}}\n• Días por enfermedad aprobados: {{sickDays}}',
+    worked: 'Tiempo trabajado',
+    overtime: 'De eso, horas extra',
+    sickDays: 'Días por enfermedad',
     file: 'horas.csv',
   },
   statement: {
@@ -82,6 +83,7 @@ export default {
         'No se guarda nada hasta que aceptes. Si no aceptas, pide a tu gerente que desactive tu verificación facial.',
         'Las fotos y las medidas se guardan cifradas y se comparan en este servidor. Los gerentes ven puntajes y resultados, nunca fotos.',
         'Cada selfie se compara también con los compañeros registrados en tus lugares de trabajo, para señalar parecidos.',
+        'Si un gerente cambia tu correo, tus datos faciales se borran para que quien tenga la nueva dirección no pueda verlos.',
         'La verificación puede equivocarse. Siempre puedes pedir a un gerente que agregue tu tiempo.',
       ],
     },

@@ -3,7 +3,7 @@ import {translator} from '../../../translations/index.js';
 import {summarise} from '../holdings.js';
 import {eraseOwn, takesOrgAlong} from '../requests.js';
 import {describeReceipt} from '../wording.js';
-import {VISIT_MIN, visitorOf} from './visits.js';
+import {VISIT_MIN, readTicket, visitorOf} from './visits.js';
 
 // Each step of /delete-my-data that needs a ticket answers with what its page shows.
 
@@ -37,18 +37,31 @@ export async function confirmation(ctx, {ticket, scope}) {
   return {ticket, scope};
 }
 
-export async function receipt(ctx, {ticket, scope}, language) {
-  const person = await visitorOf(ctx, ticket);
-  const org = await orgOf(ctx, person);
-  const request = await eraseOwn(
-    ctx,
-    person,
-    {scope, source: 'web', mailLanguage: language, ...KEEP_ORGANISATION},
-    tx => visitorOf(ctx, ticket, tx),
-  );
+async function erase(ctx, {ticket, scope}, language) {
+  const identify = db => visitorOf(ctx, ticket, db);
+  const asked = {scope, source: 'web', mailLanguage: language};
+  try {
+    const person = await identify(ctx.store);
+    return await eraseOwn(
+      ctx,
+      person,
+      {...asked, ...KEEP_ORGANISATION},
+      identify,
+    );
+  } catch (error) {
+    // A double click or a reload finds the account gone, and should still end on its receipt.
+    const own = {userId: readTicket(ctx, ticket).id, scope: 'account'};
+    const made = await ctx.store.get('deletionRequests', own);
+    if (!made) throw error;
+    return made;
+  }
+}
+
+export async function receipt(ctx, form, language) {
+  const request = await erase(ctx, form, language);
   return {
-    ...describeReceipt(request, org, language),
+    ...describeReceipt(request, await orgOf(ctx, request), language),
     isPending: request.status === 'pending',
-    ticket: scope === 'account' ? null : ticket,
+    ticket: request.scope === 'account' ? null : form.ticket,
   };
 }

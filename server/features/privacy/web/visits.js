@@ -51,11 +51,17 @@ function unseal({cipher}, ticket) {
   }
 }
 
-/** The person behind a ticket, for as long as it lasts and the address is still theirs. */
+/** The `{id, email}` that a ticket was issued to, for as long as it lasts. */
+export function readTicket(ctx, ticket) {
+  const {id, email, ...visit} = unseal(ctx, ticket);
+  const isGood = visit.purpose === purpose && visit.until > ctx.clock.now();
+  if (!isGood) throw new Refusal('visit_expired');
+  return {id, email};
+}
+
+/** The person behind a ticket, as long as the address is still theirs. */
 export async function visitorOf(ctx, ticket, db = ctx.store) {
-  const {id, email, until, ...visit} = unseal(ctx, ticket);
-  const isGood = visit.purpose === purpose && until > ctx.clock.now();
-  const person = isGood && (await db.get('users', {id, email}));
+  const person = await db.get('users', readTicket(ctx, ticket));
   if (!person) throw new Refusal('visit_expired');
   return person;
 }

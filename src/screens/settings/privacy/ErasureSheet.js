@@ -71,9 +71,15 @@ export default function ErasureSheet({
           <IconDisc {...look} size={28} />
           <View style={styles.texts}>
             <Text variant="strong">{t(`privacy.${point}`)}</Text>
-            <Text variant="note" color="secondary">
-              {say(point)}
-            </Text>
+            <View style={styles.paragraphs}>
+              {say(point)
+                .split('\n')
+                .map(paragraph => (
+                  <Text key={paragraph} variant="note" color="secondary">
+                    {paragraph}
+                  </Text>
+                ))}
+            </View>
           </View>
         </View>
       ))}
@@ -84,6 +90,7 @@ export default function ErasureSheet({
 const useStyles = makeStyles(({colors, space, radius}) => ({
   point: {flexDirection: 'row', gap: space.md},
   texts: {flex: 1, paddingTop: 3},
+  paragraphs: {gap: 6},
   tick: {
     minHeight: space.touch,
     paddingVertical: space.xs,

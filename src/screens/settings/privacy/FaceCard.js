@@ -14,7 +14,7 @@ import {useReferencePhotoQuery} from '@redux/endpoints/privacy';
 const SIZE = 72;
 
 /** A person's reference photo and their consent to it. */
-export default function FaceCard({me: {enrolledAt, faceCheck}, consent}) {
+export default function FaceCard({me: {enrolledAt, faceCheck}}) {
   const {t} = useTranslation();
   const f = useFormats();
   const styles = useStyles();
@@ -48,11 +48,8 @@ export default function FaceCard({me: {enrolledAt, faceCheck}, consent}) {
           </Text>
           <Text variant="caption" color="secondary">
             {t(`privacy.face.${state}.text`, {
-              time: enrolledAt && f.dateTime(enrolledAt),
+              date: enrolledAt && f.date(enrolledAt),
             })}
-            {enrolledAt && consent
-              ? ` ${t('privacy.face.version', consent)}`
-              : ''}
           </Text>
         </View>
       </Row>

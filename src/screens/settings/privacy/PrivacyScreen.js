@@ -15,13 +15,14 @@ import {useServices} from '@providers/RuntimeProvider';
 import {useMyDataQuery} from '@redux/endpoints/privacy';
 import {selectMe, selectOffline} from '@redux/selectors';
 import {toast} from '@utils/toast';
+import ConsentRow from './ConsentRow';
 import DeleteAccountRow from './DeleteAccountRow';
 import EraseRow from './EraseRow';
 import FaceCard from './FaceCard';
 import HeldData from './HeldData';
 import StatusChip from './StatusChip';
 
-function Documents() {
+function Documents({consent}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {privacy} = useServices();
@@ -41,6 +42,7 @@ function Documents() {
         }
         onPress={download.run}
       />
+      {consent ? <ConsentRow consent={consent} /> : null}
       <ListRow
         role="link"
         icon="text-box-outline"
@@ -75,8 +77,8 @@ export default function PrivacyScreen({navigation}) {
       offlineText={t('privacy.offline')}
       onRefresh={refetch}>
       <ErrorNotice error={!offline && error} onRetry={refetch} />
-      <FaceCard me={me} consent={data?.consent} />
-      <Documents />
+      <FaceCard me={me} />
+      <Documents consent={data?.consent} />
       <RowGroup title={t('privacy.erase')}>
         <EraseRow scope="face" />
         <EraseRow scope="location" />

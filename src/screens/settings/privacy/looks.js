@@ -5,13 +5,15 @@ export const SCOPE_ICONS = {
 };
 
 /** How a request stands, as `{icon, tone, title, text}`. */
-export function verdictOf(t, {status, scope, withOrg}) {
+export function verdictOf(t, {status, scope, source, withOrg}) {
   return status === 'completed'
     ? {
         icon: 'check-bold',
         tone: 'green',
         title: t(`privacy.erasures.${withOrg ? 'organisation' : scope}.done`),
-        text: t('privacy.receipt.mailed'),
+        text: t(
+          `privacy.receipt.${source === 'retention' ? 'automatic' : 'mailed'}`,
+        ),
       }
     : {
         icon: 'timer-sand',

@@ -1,0 +1,30 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import ListRow from '@components/cards/ListRow';
+import Sheet from '@components/sheets/Sheet';
+import ConsentPoints from '@components/text/ConsentPoints';
+import Text from '@components/text/Text';
+import useFormats from '@hooks/useFormats';
+
+/** Opens the words that a person agreed to when they enrolled. */
+export default function ConsentRow({consent: {version, at}}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const [open, setOpen] = useState(false);
+  const title = t('privacy.consent.title');
+  return (
+    <>
+      <ListRow
+        icon="file-check-outline"
+        label={title}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet visible={open} title={title} onClose={() => setOpen(false)}>
+        <Text variant="note" color="secondary">
+          {t('privacy.consent.given', {version, time: f.dateTime(at)})}
+        </Text>
+        <ConsentPoints />
+      </Sheet>
+    </>
+  );
+}
