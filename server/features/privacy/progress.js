@@ -1,6 +1,6 @@
 import {removePhotos} from '../../faces/photos.js';
 import {prepareClosingMails} from './closingMails.js';
-import {closeAccount, eraseAccount} from './erasing/account.js';
+import {eraseAccount} from './erasing/account.js';
 import {eraseFace} from './erasing/face.js';
 import {eraseLocation} from './erasing/location.js';
 import {addToLedger} from './ledger.js';
@@ -37,7 +37,6 @@ async function eraseRowsOnce(ctx, w, id) {
 
   const {userId, scope, withOrg} = request;
   const person = await w.tx.get('users', {id: userId});
-  if (scope === 'account') await closeAccount(w, person, request);
   const mailsFor = await prepareClosingMails(ctx, w, person, request);
   const outcome = await ERASERS[scope](ctx, w, person, request);
 

@@ -34,8 +34,7 @@ export async function recordRequest(w, person, asked) {
   const isLeaving = asked.scope === 'account';
   const withOrg =
     isLeaving && (await takesOrgAlong(w.tx, person, {keepOrganisation}));
-  if (isLeaving) await shutOut(w, person, w.now);
-  return insertRequest(w.tx, {
+  const request = await insertRequest(w.tx, {
     id: randomUUID(),
     orgId: w.orgId,
     userId: person.id,
@@ -43,6 +42,8 @@ export async function recordRequest(w, person, asked) {
     withOrg,
     ...fields,
   });
+  if (isLeaving) await shutOut(w, person, request);
+  return request;
 }
 
 /** A person's own request. `identify(tx)` gives their row as it is once the write has its turn. */

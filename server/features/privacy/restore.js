@@ -19,12 +19,12 @@ async function keepManaged({log}, w, managerIds) {
 }
 
 async function recordAgain(ctx, w, {managerIds, ...request}) {
-  const {id, userId, scope, withOrg, requestedAt} = request;
+  const {id, userId, scope, withOrg} = request;
   const recorded = await w.tx.get('deletionRequests', {id});
   const person = await w.tx.get('users', {id: userId, erasedAt: null});
   if (recorded || !person) return recorded;
   if (scope === 'account') {
-    await shutOut(w, person, requestedAt);
+    await shutOut(w, person, request);
     if (!withOrg) await keepManaged(ctx, w, managerIds);
   }
   ctx.log.warn({request: id}, 'Erasing again what a restore brought back');

@@ -32,7 +32,7 @@ test('acceptance 12: a deleted account can’t sign in, and its entries stay und
       references: 1,
       selfies: 3,
       faceScores: 2,
-      positions: 4,
+      positions: 3,
       notes: 5,
       futureShifts: 1,
       passkeys: 1,

@@ -88,8 +88,13 @@ for (const scope of ['face', 'location', 'account']) {
         () => selfie(employee, {tag}, {...queued, clientId: 'next'}),
         () => punch(employee, 'in', {...tap, clientId: 'next'}),
         () => employee.post('/sick-days', {date: '2027-03-09', note}),
-        ...(scope === 'account' ? [() => enrol(employee, {tag})] : []),
       ];
+      if (scope === 'account') {
+        calls.push(
+          () => enrol(employee, {tag}),
+          () => employee.put('/live-position', {...tap, accuracyM: 10}),
+        );
+      }
       calls.splice(round, 0, () => erase(employee, scope));
       const answers = await Promise.all(calls.map(call => call()));
 

@@ -82,6 +82,7 @@ test('a deactivated person downloads their data and deletes their account', asyn
   assert.deepEqual(await ok(manager.get('/deletion-requests')), {requests: []});
   await assertPage(submit('erase?lang=es', asked), 200, /Exempleado 1/);
   await server.mailTo(employee.email, /comprobante/);
+  await assertPage(submit('erase', asked), 200, /Former employee 1/);
   await assertPage(submit('download', {ticket}), 403, /has expired/);
 });
 

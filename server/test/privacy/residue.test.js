@@ -66,6 +66,16 @@ test('while mail is down, all that is left of an account is its encrypted closin
   assert.deepEqual(findTraces(await everywhere(phone), traces.account), {});
 });
 
+test('the entry that a deletion closes reaches phones under an earlier revision than its erasure', async t => {
+  const {employee, manager, open} = await createFullLife(server);
+  const live = await manager.connect();
+  t.after(live.close);
+  await ok(employee.delete('/me'));
+  const announced = await live.waitFor('entry:changed');
+  const erased = await server.store.get('entries', {id: open.id});
+  assert.ok(announced.revision < erased.revision);
+});
+
 test('only the payroll record and the register still point to a deleted person', async () => {
   const {employee} = await createFullLife(server);
   await ok(employee.delete('/me'));

@@ -87,13 +87,8 @@ async function workTwoShifts(server, {employee}, {face, location}) {
   server.clock.set(after(1));
   const open = await arrive();
   server.clock.set(after(1, 2));
-  await server.store.insert('livePositions', {
-    userId: employee.id,
-    orgId: employee.orgId,
-    ...place('in'),
-    lat: Number(location.liveLat),
-    updatedAt: server.clock.now(),
-  });
+  const here = {...place('in'), lat: Number(location.liveLat)};
+  await ok(employee.put('/live-position', here));
   return {closed, open};
 }
 

@@ -10,19 +10,19 @@ import {eraseTexts} from './texts.js';
 // A phone left in a drawer must still learn that it has an account to forget.
 const ENDED_SESSION_LIFE_MS = 730 * DAY_MS;
 
-/** Ends a person's access, as of `at`. */
-export async function shutOut(w, {id, deactivatedAt}, at) {
-  const changes = {active: false, deactivatedAt: deactivatedAt ?? at};
-  await w.update('users', id, changes);
-  await endSessions(w.tx, id, 'account_deleted');
-}
-
-/** Settles a leaver's hours as of their request, however much later it is carried out. */
-export const closeAccount = (w, {id}, {requestedAt, requestedBy}) =>
-  closeOpenEntry({...w, now: requestedAt}, id, {
+/**
+ * Ends a leaver's access and their open entry, as of their request. It belongs in an earlier write
+ * than the erasure: phones are sent the closed entry, and replace it only with a later revision.
+ */
+export async function shutOut(w, person, {requestedAt, requestedBy}) {
+  const deactivatedAt = person.deactivatedAt ?? requestedAt;
+  await w.update('users', person.id, {active: false, deactivatedAt});
+  await endSessions(w.tx, person.id, 'account_deleted');
+  await closeOpenEntry({...w, now: requestedAt}, person.id, {
     actorId: requestedBy,
     cause: 'deletion',
   });
+}
 
 async function removeShiftsAfter(w, userId, at) {
   const shifts = await w.tx.list('shifts', {userId, end: {gt: at}});

@@ -1,3 +1,4 @@
+import {dropPosition} from '../../../record/livePosition.js';
 import {countPositions} from '../holdings.js';
 
 const COLUMNS = [
@@ -12,7 +13,7 @@ const COLUMNS = [
 const CLEARED = Object.fromEntries(COLUMNS.map(column => [column, null]));
 
 /** Erases where a person was. Each entry keeps its site, and whether they were on it. */
-export async function eraseLocation({events}, w, {id: userId}) {
+export async function eraseLocation(ctx, w, {id: userId}) {
   await w.update('users', userId, {locationErasedAt: w.now});
   const positions = await countPositions(w.tx, userId);
   await w.tx.update(
@@ -20,11 +21,6 @@ export async function eraseLocation({events}, w, {id: userId}) {
     COLUMNS.map(column => ({userId, [column]: {not: null}})),
     {...CLEARED, revision: w.revision},
   );
-  const [live] = await w.tx.remove('livePositions', {userId});
-  if (live) {
-    w.afterCommit(() =>
-      events.emit(live, 'position:changed', {userId, position: null}),
-    );
-  }
+  await dropPosition(w, userId);
   return {counts: {positions}};
 }
