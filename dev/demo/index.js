@@ -105,15 +105,13 @@ async function hireStaff(w, now) {
   return staff;
 }
 
-async function enrol(ctx, user) {
+/** All share one sample face, so the preview's camera passes for any of them. */
+async function enrol(ctx, people) {
   const analyse = photo => ctx.faceMatcher.analyse(photo, {enrolling: true});
   const face = await analyse(await samplePhoto('A1'));
   // The fake matcher reads only photos of its own kind.
-  await saveReference(
-    ctx,
-    user,
-    face.problem ? await analyse(fakePhoto()) : face,
-  );
+  const reference = face.problem ? await analyse(fakePhoto()) : face;
+  for (const {user} of people) await saveReference(ctx, user, reference);
 }
 
 /** Fills an empty database with a diner's team and its hours up to now. Says whether it did. */
@@ -131,7 +129,8 @@ export async function seedDemo(ctx) {
     email: emailOf(MANAGER_NAME),
   });
   const staff = await opening.write(org.id, w => hireStaff(w, now));
-  await enrol(opening, staff.employee.user);
+  const {newcomer, ...regulars} = staff;
+  await enrol(opening, Object.values(regulars));
   await tellStories({at, now, org, manager, staff});
   return true;
 }

@@ -7,12 +7,15 @@ const world = setUpWorld();
 
 const entriesOf = ({id}) => world.store.list('entries', {userId: id});
 
-test('acceptance 2: one tap, 30 m from the site, opens a verified entry', async () => {
-  const {site, employee} = await world.createTeam();
+test('acceptance 2: one tap, 30 m from the site, opens a verified entry that the manager sees', async () => {
+  const {manager, site, employee} = await world.createTeam();
   const phone = await world.openPhone({as: employee});
+  const dashboard = await world.openPhone({as: manager});
+  await dashboard.see('Nobody is working right now');
 
   await phone.tap('Clock In');
   await phone.see('Clocked in at');
+  await dashboard.control(/Sam Rivera.*Clocked in/).waitFor({timeout: 5000});
 
   const [entry, ...others] = await entriesOf(employee);
   assert.deepEqual(others, []);
@@ -26,6 +29,7 @@ test('acceptance 2: one tap, 30 m from the site, opens a verified entry', async 
   await phone.see('Clocked out at');
   assert.equal((await entriesOf(employee))[0].state, 'closed');
   assert.equal(phone.taps, 2);
+  await dashboard.see('Nobody is working right now');
   await phone.checkAccessibility();
 });
 

@@ -33,7 +33,10 @@ test('acceptance 1: a new organisation adds a site and an employee, who can sign
   const omar = await world.store.get('users', {email: 'omar@example.com'});
   assert.ok(distanceM(site, {lat: 40.7125, lng: -74.005}) < 0.1);
   assert.deepEqual(omar.siteIds, [site.id]);
-  await world.mailTo(omar.email, /Harbour Bakery/);
+  assert.match(
+    (await world.mailTo(omar.email, /Punchwell/)).text,
+    /Harbour Bakery/,
+  );
 
   const phone = await world.openPhone();
   await phone.fill('Email', 'stranger@example.com');
@@ -41,6 +44,15 @@ test('acceptance 1: a new organisation adds a site and an employee, who can sign
   await phone.see('Ask your employer for an account.');
   await phone.signIn(omar.email);
   await phone.see('Take photo');
+});
+
+test('the checklist ends with the pay rules, even if they are saved as they were', async () => {
+  const {manager} = await world.createTeam();
+  const phone = await world.openPhone({as: manager});
+  await phone.tap('Check the pay rules');
+  await phone.tap('Save');
+  await phone.see('Nobody is working right now');
+  await phone.gone('Get set up');
 });
 
 test('a tap on the plot moves the pin by the distance that it says', async () => {

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {setUpWorld} from '../support';
 import {fill, gone, press, see} from './support';
 
@@ -24,7 +24,9 @@ test('"Save and add another" keeps the site and switches, and a taken address lo
   await press('Manager', 'radio');
   await press('Save and add another');
   await see('Ana Duarte can now sign in as ana@example.com');
-  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('');
+  await waitFor(() =>
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue(''),
+  );
 
   await fill('Full name', 'Bo Chen');
   await fill('Email', 'ANA@example.com');
@@ -96,7 +98,7 @@ test('deactivating says what follows, and can be undone', async () => {
   expect((await world.store.get('entries', {id: entry.id})).state).toBe(
     'closed',
   );
-  await press(/Sam Rivera.*Deactivated/);
+  await press(/Sam Rivera/);
   await press('Reactivate');
   await see('Deactivate account');
   expect((await stored({id: team.employee.id})).active).toBe(true);

@@ -1,3 +1,4 @@
+import {REFUSALS} from '@punchwell/rules/refusal';
 import {act, screen} from '@testing-library/react-native';
 import {setUpWorld} from '../support';
 import {StreetMap, fill, press, see, streetMap} from './support';
@@ -38,7 +39,7 @@ test('each fault in a site is named, and a failed save loses nothing', async () 
   await see('34.6037° south · 58.3816° west');
   phone.intercept(() => new Response('', {status: 500}));
   await press('Save');
-  await screen.findByRole('alert');
+  await see(REFUSALS.server_error.en);
   phone.intercept(null);
   await press('Save');
   await see('1 of 3');
@@ -89,7 +90,7 @@ test('retiring says who is left without a site, and can be undone', async () => 
   await see(/^1 person has no other site/);
   await press('Retire');
 
-  await press(/radius.*Retired/);
+  await press('Retired');
   expect((await siteOf(manager)).retired).toBe(true);
   await press('Restore site');
   await see('Retire site');

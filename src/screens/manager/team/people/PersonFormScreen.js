@@ -41,9 +41,9 @@ const valuesOf = ({name, email, siteIds, role, hourly, faceCheck}) => ({
 });
 
 /** A crew is usually alike, so the next person starts with the last one's sites and switches. */
-function startNext(saved, form) {
+function startNext(_, form) {
   form.resetForm({
-    values: {...valuesOf(saved), name: '', email: '', role: 'employee'},
+    values: {...form.values, name: '', email: '', role: 'employee'},
   });
   form.fields.get('name').current.focus();
 }
