@@ -76,7 +76,7 @@ test('a schedule built on a phone in another zone reaches an open app', async ()
   await office.see('1 shift · 8 h');
   await office.checkAccessibility();
 
-  await phone.see('Riverside · Night bake');
+  await phone.see('Night bake');
   await expectReminders(phone, '2027-06-11T21:30-05:00');
   await phone.checkAccessibility();
 

@@ -10,7 +10,6 @@ import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
 import {selectSites} from '@redux/selectors';
 import useFormatsOn from '@screens/timesheets/useFormatsOn';
-import {joinFacts} from '@screens/timesheets/wording';
 
 const UNDER_WAY = {tone: 'blue', text: 'schedule.now'};
 const BY_DAYS_AHEAD = [
@@ -45,9 +44,10 @@ export default function ShiftDay({date, shifts, now, onPress}) {
           key={shift.id}
           icon={f.dateOf(shift.end) > date ? 'weather-night' : 'clock-outline'}
           label={`${f.punchTime(shift.start)} – ${f.punchTime(shift.end)}`}
-          detail={joinFacts(sites[shift.siteId]?.name, shift.note)}
-          onPress={onPress && (() => onPress(shift))}
-        />
+          detail={sites[shift.siteId]?.name}
+          onPress={onPress && (() => onPress(shift))}>
+          {shift.note ? <Text variant="caption">{shift.note}</Text> : null}
+        </ListRow>
       ))}
     </RowGroup>
   );

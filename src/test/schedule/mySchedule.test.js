@@ -10,7 +10,8 @@ test('an empty schedule says so, and fills while it is open', async () => {
   await see('No shifts scheduled.');
 
   await schedule({note: 'Grill'});
-  await see('Riverside · Grill');
+  await see('Grill');
+  await see('Riverside');
   expect(screen.queryByText('No shifts scheduled.')).toBeNull();
 });
 

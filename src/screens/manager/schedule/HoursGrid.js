@@ -14,6 +14,7 @@ import ShiftBlock from './ShiftBlock';
 import {shortTime} from './shortTime';
 
 const HEIGHT = 360;
+const LINE_HEIGHT = 22;
 // The header's button adds a shift too, so screen readers are spared a hundred empty cells.
 const UNSPOKEN = {accessible: false, focusable: false, 'aria-hidden': true};
 
@@ -45,11 +46,12 @@ export default function HoursGrid({person, week, onAdd}) {
 
   function renderPart({shift, ends}, {style}) {
     const {top, height} = StyleSheet.flatten(style);
+    const fitsBoth = (parseFloat(height) / 100) * HEIGHT >= 2 * LINE_HEIGHT;
     return (
       <ShiftBlock
         shift={shift}
         person={person}
-        ends={ends}
+        ends={fitsBoth ? ends : ends.slice(0, 1)}
         style={[
           styles.part,
           {top, height},
@@ -108,18 +110,17 @@ const useStyles = makeStyles(({colors, space}) => ({
     left: 1,
     right: 0,
     justifyContent: 'space-between',
+    minHeight: LINE_HEIGHT,
     paddingVertical: 1,
   },
   fromYesterday: {
     justifyContent: 'flex-end',
-    minHeight: 22,
     borderTopLeftRadius: 0,
     borderTopRightRadius: 0,
   },
   intoTomorrow: {
     top: 'auto',
     bottom: 0,
-    minHeight: 22,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },

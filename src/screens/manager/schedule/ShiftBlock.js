@@ -42,7 +42,6 @@ export default function ShiftBlock({shift, person, ends = BOTH_ENDS, style}) {
 }
 
 export const CELL = {
-  flexGrow: 1,
   justifyContent: 'center',
   minHeight: 44,
   borderWidth: 1,

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
 import SelectField from '@components/inputs/SelectField';
 import {selectSites, selectUsers} from '@redux/selectors';
+import {selectSiteList} from '@redux/teamSelectors';
 import usePeople from '@screens/timesheets/usePeople';
 
 /** `siteId` if the person can clock in there, or else one of their own sites, or the only one there is. */
@@ -30,10 +31,9 @@ export default function ShiftPlace({isNew}) {
   const people = usePeople().options.filter(
     ({value}) => users[value].active || value === initialValues.userId,
   );
-  const places = Object.values(sites)
+  const places = useSelector(selectSiteList)
     .filter(({id, retired}) => !retired || id === initialValues.siteId)
-    .map(({id, name}) => ({value: id, label: name}))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .map(({id, name}) => ({value: id, label: name}));
 
   function suggestSite(userId) {
     setFieldValue('siteId', siteFor(users[userId], sites, values.siteId));
