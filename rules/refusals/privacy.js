@@ -21,7 +21,7 @@ export default {
   },
   punches_unsent: {
     status: 409,
-    en: 'Some punches couldn’t be sent, so nothing was deleted. If you go on, they are lost: give their times to your manager.',
-    es: 'Algunas marcaciones no se pudieron enviar, así que no se eliminó nada. Si continúas, se pierden: dale sus horas a tu gerente.',
+    en: 'Not every punch could be sent, so nothing was deleted.',
+    es: 'Hay marcaciones sin enviar. No se eliminó nada.',
   },
 };

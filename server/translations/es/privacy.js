@@ -67,7 +67,7 @@ export default {
         'La foto con la que te registras y las medidas de tu rostro, que son datos biométricos, con la fecha de tu consentimiento.',
       selfies: 'La foto que se toma en cada intento de marcar entrada.',
       scores:
-        'Cuánto se pareció la selfie de cada entrada a tu foto de referencia.',
+        'Cuánto se pareció la selfi de cada entrada a tu foto de referencia.',
       location:
         'Dónde estabas en cada entrada y salida, y a qué distancia del lugar de trabajo.',
       hours:
@@ -81,8 +81,8 @@ export default {
       title: 'Tu rostro',
       points: [
         'No se guarda nada hasta que aceptes. Si no aceptas, pide a tu gerente que desactive tu verificación facial.',
-        'Las fotos y las medidas se guardan cifradas y se comparan en este servidor. Los gerentes ven puntajes y resultados, nunca fotos.',
-        'Cada selfie se compara también con los compañeros registrados en tus lugares de trabajo, para señalar parecidos.',
+        'Las fotos y las medidas se guardan cifradas y se comparan en este servidor. Los gerentes ven puntuaciones y resultados, nunca fotos.',
+        'Cada selfi se compara también con los compañeros registrados en tus lugares de trabajo, para señalar parecidos.',
         'Si un gerente cambia tu correo, tus datos faciales se borran para que quien tenga la nueva dirección no pueda verlos.',
         'La verificación puede equivocarse. Siempre puedes pedir a un gerente que agregue tu tiempo.',
       ],

@@ -7,7 +7,7 @@ import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
 
 /** Opens the words that a person agreed to when they enrolled. */
-export default function ConsentRow({consent: {version, at}}) {
+export default function ConsentRow({consent}) {
   const {t} = useTranslation();
   const f = useFormats();
   const [open, setOpen] = useState(false);
@@ -20,9 +20,14 @@ export default function ConsentRow({consent: {version, at}}) {
         onPress={() => setOpen(true)}
       />
       <Sheet visible={open} title={title} onClose={() => setOpen(false)}>
-        <Text variant="note" color="secondary">
-          {t('privacy.consent.given', {version, time: f.dateTime(at)})}
-        </Text>
+        {consent ? (
+          <Text variant="note" color="secondary">
+            {t('privacy.consent.given', {
+              version: consent.version,
+              time: f.dateTime(consent.at),
+            })}
+          </Text>
+        ) : null}
         <ConsentPoints />
       </Sheet>
     </>

@@ -19,7 +19,10 @@ function UnsentPunches({punches, areStuck}) {
     return <Notice text={t('privacy.unsent.first', {count})} />;
   }
   return (
-    <Notice tone="yellow" title={t('privacy.unsent.stuck', {count})}>
+    <Notice
+      tone="yellow"
+      title={t('privacy.unsent.stuck', {count})}
+      text={t('privacy.unsent.tell')}>
       {punches.map(({clientId, kind, at}) => (
         <Text key={clientId} variant="note">
           {`${t(`clock.punch.${kind}`)}: ${f.day(at)}, ${f.time(at)}`}

@@ -22,7 +22,7 @@ import FaceCard from './FaceCard';
 import HeldData from './HeldData';
 import StatusChip from './StatusChip';
 
-function Documents({consent}) {
+function Documents({children}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {privacy} = useServices();
@@ -42,7 +42,7 @@ function Documents({consent}) {
         }
         onPress={download.run}
       />
-      {consent ? <ConsentRow consent={consent} /> : null}
+      {children}
       <ListRow
         role="link"
         icon="text-box-outline"
@@ -78,7 +78,9 @@ export default function PrivacyScreen({navigation}) {
       onRefresh={refetch}>
       <ErrorNotice error={!offline && error} onRetry={refetch} />
       <FaceCard me={me} />
-      <Documents consent={data?.consent} />
+      <Documents>
+        {me.enrolledAt ? <ConsentRow consent={data?.consent} /> : null}
+      </Documents>
       <RowGroup title={t('privacy.erase')}>
         <EraseRow scope="face" />
         <EraseRow scope="location" />
