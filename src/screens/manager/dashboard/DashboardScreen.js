@@ -1,8 +1,10 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import Screen from '@components/layout/Screen';
+import OptionsSheet from '@components/sheets/OptionsSheet';
 import makeStyles from '@hooks/makeStyles';
 import useGreeting from '@hooks/useGreeting';
 import useNow from '@hooks/useNow';
@@ -27,7 +29,8 @@ export default function DashboardScreen() {
   const frame = {...useGreeting(now), onRefresh: sync.now};
   const setUp = useSelector(selectSetUp);
   const attendance = useAttendance(now);
-  const {rows, total, site, atSite, showAll} = attendance;
+  const {rows, total, sites, site, setSiteId, atSite, showAll} = attendance;
+  const [choosingSite, setChoosingSite] = useState(false);
 
   if (setUp && !(setUp.site && setUp.person)) {
     return (
@@ -51,27 +54,41 @@ export default function DashboardScreen() {
   );
 
   return (
-    <Screen
-      {...frame}
-      offlineText={t('team.dashboard.offline')}
-      contentStyle={styles.close}
-      list={{
-        data: rows,
-        renderItem,
-        keyExtractor,
-        ListFooterComponent: footer,
-      }}>
-      {setUp ? <SetUpCard done={setUp} /> : null}
-      <StatStrip {...attendance} />
-      <LiveMap
-        // A chosen tile's people belong right under it.
-        hidden={attendance.status !== null}
-        site={site}
-        rows={atSite}
-        onSitePress={attendance.setSiteId}
+    <>
+      {' '}
+      <Screen
+        {...frame}
+        offlineText={t('team.dashboard.offline')}
+        contentStyle={styles.close}
+        list={{
+          data: rows,
+          renderItem,
+          keyExtractor,
+          ListFooterComponent: footer,
+        }}>
+        {setUp ? <SetUpCard done={setUp} /> : null}
+        <StatStrip {...attendance} onChooseSite={() => setChoosingSite(true)} />
+        <LiveMap
+          // A chosen tile's people belong right under it.
+          hidden={attendance.status !== null}
+          site={site}
+          rows={atSite}
+          onSitePress={setSiteId}
+        />
+        <AttendanceHeading {...attendance} />
+      </Screen>
+      <OptionsSheet
+        visible={choosingSite}
+        onClose={() => setChoosingSite(false)}
+        title={t('team.dashboard.chooseSite')}
+        options={sites.map(({id, name}) => ({
+          value: id,
+          label: name,
+          icon: 'map-marker-outline',
+        }))}
+        onSelect={setSiteId}
       />
-      <AttendanceHeading {...attendance} />
-    </Screen>
+    </>
   );
 }
 

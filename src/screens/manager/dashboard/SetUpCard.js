@@ -10,8 +10,18 @@ import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 
 const STEPS = [
-  {name: 'site', icon: 'map-marker-outline', route: ROUTES.SITE_FORM},
-  {name: 'person', icon: 'account-plus-outline', route: ROUTES.PERSON_FORM},
+  {
+    name: 'site',
+    icon: 'map-marker-outline',
+    route: ROUTES.SITE_FORM,
+    view: 'sites',
+  },
+  {
+    name: 'person',
+    icon: 'account-plus-outline',
+    route: ROUTES.PERSON_FORM,
+    view: 'people',
+  },
   {name: 'rules', icon: 'scale-balance', route: ROUTES.ORGANISATION_SETTINGS},
 ];
 
@@ -34,7 +44,7 @@ export default function SetUpCard({done}) {
       </Row>
       <Text color="secondary">{t('team.setUp.text')}</Text>
       <View>
-        {STEPS.map(({name, icon, route}) => (
+        {STEPS.map(({name, icon, route, view}) => (
           <ListRow
             key={name}
             icon={done[name] ? 'check' : icon}
@@ -43,7 +53,11 @@ export default function SetUpCard({done}) {
             detail={
               done[name] ? t('common.done') : t(`team.setUp.${name}.text`)
             }
-            onPress={() => navigation.navigate(route)}
+            onPress={() =>
+              done[name] && view
+                ? navigation.navigate(ROUTES.TEAM, {view})
+                : navigation.navigate(route)
+            }
           />
         ))}
       </View>

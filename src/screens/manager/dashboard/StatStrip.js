@@ -1,35 +1,36 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import StatTile from '@components/cards/StatTile';
 import Row from '@components/layout/Row';
-import FilterSheet from '@components/sheets/FilterSheet';
 import SectionTitle from '@components/text/SectionTitle';
-import {selectOpenSites} from '@redux/teamSelectors';
 import {STATUS_LOOKS} from './statusLooks';
 
 /** The head count, at one site or all. Each tile narrows the list to its people. */
 export default function StatStrip({
   atSite,
+  sites,
   site,
   setSiteId,
   status,
   setStatus,
+  onChooseSite,
 }) {
   const {t} = useTranslation();
-  const sites = useSelector(selectOpenSites);
-  const [choosing, setChoosing] = useState(false);
-  const chooseSite = {
+  const narrow = sites.length > 1 && {
     icon: 'filter-variant',
-    label: site?.name ?? t('team.dashboard.anySite'),
-    onPress: () => setChoosing(true),
+    label: t('team.dashboard.bySite'),
+    onPress: onChooseSite,
+  };
+  const widen = {
+    icon: 'filter-variant-remove',
+    label: t('team.dashboard.allSites'),
+    onPress: () => setSiteId(null),
   };
 
   return (
     <>
       <SectionTitle
-        title={t('team.dashboard.now')}
-        action={site || sites.length > 1 ? chooseSite : null}
+        title={site?.name ?? t('team.dashboard.now')}
+        action={site ? widen : narrow}
       />
       <Row>
         {Object.entries(STATUS_LOOKS).map(([each, look]) => (
@@ -43,15 +44,6 @@ export default function StatStrip({
           />
         ))}
       </Row>
-      <FilterSheet
-        visible={choosing}
-        onClose={() => setChoosing(false)}
-        title={t('team.dashboard.chooseSite')}
-        allLabel={t('team.dashboard.allSites')}
-        options={sites.map(({id, name}) => ({value: id, label: name}))}
-        value={site?.id ?? null}
-        onSelect={setSiteId}
-      />
     </>
   );
 }

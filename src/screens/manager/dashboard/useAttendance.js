@@ -29,6 +29,7 @@ export default function useAttendance(now) {
   );
 
   return {
+    sites,
     site,
     setSiteId,
     status,
