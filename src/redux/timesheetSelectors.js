@@ -4,6 +4,7 @@ import {workDateOf} from '@punchwell/rules/payRules';
 import {groupByPerson} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectMyEntries} from './punchSelectors';
+import {selectShiftsOf} from './scheduleSelectors';
 import {selectOrg, selectUserId} from './selectors';
 
 export const SICK_DAY = 'sick_day';
@@ -45,7 +46,6 @@ function perPerson(selectList) {
 }
 
 const selectSyncedEntriesOf = perPerson(selectEntryList);
-const selectShiftsOf = perPerson(listOf('shifts'));
 
 export const selectRequestsOf = perPerson(selectRequestList);
 

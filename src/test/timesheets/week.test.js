@@ -35,9 +35,9 @@ test('an old week of the team’s shows no total until it is loaded, and afterwa
   await seeLabel('Team total: 9 h');
 
   await phone.goOffline();
-  await phone.restart();
-  await press('Timesheets', 'tab');
-  await goToDate('2026-10-27');
+  await press('Next week');
+  await see('This week isn’t on your phone');
+  await press('Previous week');
   await seeLabel('Team total: 9 h');
 });
 
@@ -50,6 +50,8 @@ test('an employee finds a night from long ago offline, with its next day and its
   await see('No hours in this week');
 
   await phone.goOffline();
+  await phone.restart();
+  await press('Timesheet', 'tab');
   await goToDate('2026-10-31');
   await seeLabel('Worked: 9 h');
   await press(/10:00\sPM – 6:00\sAM\s\(\+1\)/);
@@ -144,4 +146,15 @@ test('a zone that starts next week leaves this week’s times as they were', asy
   await openTimesheets(world, employee);
   await press(/9:00\sAM – 5:00\sPM/);
   await seeLabel('Clock in: 9:00 AM');
+});
+
+test('a session that ends while an entry is open leads to Sign In', async () => {
+  const {manager, employee} = await createTeam(world);
+  await world.addEntry(manager, employee, shift(7, '09:00', '17:00'));
+  await openTimesheets(world, employee);
+  await press(/9:00\sAM – 5:00\sPM/);
+  await see('Added by a manager');
+
+  await manager.api.patch(`/people/${employee.id}`, {active: false});
+  await see('Sign in to Punchwell');
 });

@@ -22,7 +22,6 @@ import SiteField, {useUsualSiteId} from '@screens/timesheets/times/SiteField';
 import TimesEditor from '@screens/timesheets/times/TimesEditor';
 import useTimes from '@screens/timesheets/times/useTimes';
 import useSave from '@screens/timesheets/useSave';
-import {joinFacts} from '@screens/timesheets/wording';
 import {reasonText} from '@utils/schemas';
 import {toast} from '@utils/toast';
 import ReasonField from './ReasonField';
@@ -79,7 +78,7 @@ function EntryForm({entry, userId, date, reason: firstReason, onReload}) {
   return (
     <FormScreen
       title={t(`timesheets.form.${purpose}`)}
-      subtitle={joinFacts(f.name(person), entry && f.day(entry.workDate))}
+      subtitle={f.name(person)}
       initialValues={{
         ...times.initialValues,
         siteId: entry ? entry.siteId : usualSiteId,

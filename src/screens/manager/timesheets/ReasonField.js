@@ -2,7 +2,6 @@ import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import TextField from '@components/inputs/TextField';
-import Row from '@components/layout/Row';
 import Pill from './Pill';
 
 const USUAL_REASONS = {
@@ -33,14 +32,16 @@ export default function ReasonField({purpose}) {
         hint={t('timesheets.form.reasonHint')}
       />
       {values.reason.trim() ? null : (
-        <Row wrap style={styles.pills}>
+        <View style={styles.pills}>
           {reasons.map(reason => (
             <Pill key={reason} label={reason} onPress={() => choose(reason)} />
           ))}
-        </Row>
+        </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({pills: {rowGap: 0}});
+const styles = StyleSheet.create({
+  pills: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
+});

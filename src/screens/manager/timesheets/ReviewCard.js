@@ -28,7 +28,7 @@ function Asked({item: {request, entry, userId, workDate}, refusal, resting}) {
     <>
       <RequestDetails request={request} />
       {/* Approving settles the entry's flags too. */}
-      {entry ? <FlagChips entry={entry} /> : null}
+      {entry ? <FlagChips flags={entry.openFlags} /> : null}
       <ErrorNotice error={refusal} />
       <RequestDecisions request={request} resting={resting} />
       <Button
@@ -51,13 +51,15 @@ function Asked({item: {request, entry, userId, workDate}, refusal, resting}) {
 
 function Flagged({item: {entry, group}, resting}) {
   const styles = useStyles();
+  const [gravest, ...lesser] = entry.openFlags;
   return (
     <>
       <Divider />
       <EntryRow withHours inReviewList entry={entry} style={styles.tight} />
       {group === 'late' ? null : (
         <>
-          <FlagNotices entry={entry} />
+          <FlagNotices entry={entry} flags={[gravest]} />
+          <FlagChips flags={lesser} />
           <EntryDecisions entry={entry} resting={resting} />
         </>
       )}

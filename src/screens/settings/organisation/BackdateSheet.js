@@ -19,6 +19,8 @@ export default function BackdateSheet({rules, people, ...sheet}) {
   const org = useSelector(selectOrg);
   const users = useSelector(selectUsers);
   const {from} = weekOf(org, rules.fromWeek);
+  const nameOf = ({userId}) => f.name(users[userId]);
+  const byName = [...people].sort((a, b) => nameOf(a).localeCompare(nameOf(b)));
   const replaced = [...org.pastRules.filter(({until}) => until >= from), org];
 
   return (
@@ -44,11 +46,11 @@ export default function BackdateSheet({rules, people, ...sheet}) {
         <Notice tone="green" text={t('timesheets.org.unaffected')} />
       )}
       <View>
-        {people.map(effect => (
+        {byName.map(effect => (
           <ListRow
             key={effect.userId}
             left={<Avatar user={users[effect.userId]} />}
-            label={f.name(users[effect.userId])}
+            label={nameOf(effect)}
             detail={
               payChangeText(t, f, effect) || t('timesheets.org.sameTotal')
             }

@@ -61,19 +61,19 @@ function ConflictNotice({entry, ...look}) {
   );
 }
 
-/** The flags that wait for a manager, by name alone. */
-export function FlagChips({entry}) {
+/** Flags by name alone. */
+export function FlagChips({flags}) {
   const {t} = useTranslation();
   const chipOf = flag => ({
     tone: 'yellow',
     ...LOOKS[flag],
     label: t(`timesheets.flags.${flag}.title`),
   });
-  return <Chips chips={entry.openFlags.map(chipOf)} />;
+  return <Chips chips={flags.map(chipOf)} />;
 }
 
 /** The flags that wait for a manager, in plain words. */
-export default function FlagNotices({entry}) {
+export default function FlagNotices({entry, flags = entry.openFlags}) {
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
 
@@ -87,7 +87,7 @@ export default function FlagNotices({entry}) {
     outside_site: ['in', 'out'].map(awayAt).filter(Boolean).join(' '),
   };
 
-  return entry.openFlags.map(flag =>
+  return flags.map(flag =>
     flag === 'conflict' ? (
       <ConflictNotice key={flag} tone="yellow" {...LOOKS[flag]} entry={entry} />
     ) : (

@@ -37,7 +37,7 @@ function Line({label, recorded, proposed, changed, note}) {
           variant="label"
           color={changed ? 'text' : 'secondary'}
           style={changed && styles.bold}>
-          {proposed || '—'}
+          {proposed || (changed ? none : '—')}
         </Text>
         {note ? <Text variant="caption">{note}</Text> : null}
       </View>
@@ -110,7 +110,7 @@ const useStyles = makeStyles(({colors, washes, fonts, space, radius}) => ({
   head: {backgroundColor: colors.inset},
   ruled: {borderTopWidth: 1, borderTopColor: colors.divider},
   label: {width: '30%', paddingLeft: space.sm, paddingVertical: 6},
-  cell: {width: '35%', paddingLeft: 6, paddingVertical: 6},
+  cell: {width: '35%', paddingLeft: 6, paddingRight: 2, paddingVertical: 6},
   changed: {backgroundColor: washes.blue},
   bold: {fontFamily: fonts.semiBold},
 }));

@@ -32,17 +32,25 @@ const OBSTACLES = {
 };
 
 function Proposal({request}) {
+  const {t} = useTranslation();
   const entries = useSelector(state => selectEntriesOf(state, request.userId));
   const entry = entryOfRequest(request, entries);
   // A missed clock-in only ever moves a shift's start back.
   const isMoot =
     request.kind === 'clock_in' && entry?.clockIn <= request.proposedIn;
   return (
-    <Comparison
-      entry={entry}
-      proposed={withBreakEnded(proposedTimes(entry, isMoot ? null : request))}
-      workDate={request.workDate}
-    />
+    <>
+      {entry && entry.standing !== 'counted' ? (
+        <Text variant="note" color="secondary">
+          {t('timesheets.request.uncounted')}
+        </Text>
+      ) : null}
+      <Comparison
+        entry={entry}
+        proposed={withBreakEnded(proposedTimes(entry, isMoot ? null : request))}
+        workDate={request.workDate}
+      />
+    </>
   );
 }
 

@@ -1,8 +1,14 @@
+import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {isLongEntry} from '@punchwell/rules/flags';
 import {workedMinutes} from '@punchwell/rules/workedTime';
 import {useTranslation} from 'react-i18next';
 import Notice from '@components/feedback/Notice';
 import useFormats from '@hooks/useFormats';
+
+const hasSeconds = ({clockIn, clockOut, breaks}) =>
+  [clockIn, clockOut, ...breaks.flatMap(({start, end}) => [start, end])].some(
+    at => Date.parse(at) % MINUTE_MS > 0,
+  );
 
 /** What the typed times come to, so that a slip shows before it is sent. */
 export default function WorkedPreview({times, problem, rules, recordedMin}) {
@@ -20,6 +26,7 @@ export default function WorkedPreview({times, problem, rules, recordedMin}) {
       t(`timesheets.times.${gainMin > 0 ? 'more' : 'less'}`, {
         length: f.duration(Math.abs(gainMin)),
       }),
+    hasSeconds(times) && t('timesheets.times.seconds'),
     isLong && t('timesheets.times.long'),
   ];
   return (

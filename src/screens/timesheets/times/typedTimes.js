@@ -59,6 +59,16 @@ export function locate({time, turn, recorded}, date, zone) {
   };
 }
 
+/** A clock-in typed as the minute in which another entry ended starts where that one ends. */
+function locateClockIn(typed, others, zone) {
+  const point = locate(typed, typed.date, zone);
+  const isRetyped = point.at && point.at !== typed.recorded;
+  const before =
+    isRetyped &&
+    others.find(({clockOut}) => minuteOf(clockOut) === minuteOf(point.at));
+  return before ? {...point, at: before.clockOut} : point;
+}
+
 /** For a time that fits nowhere, the date that was most likely meant, so that its fault is named rightly. */
 function nearestDate({time}, from, until, zone) {
   if (!from.at || !time) {
@@ -120,10 +130,11 @@ function problemOf(points, typed, times, {now, mayStayOpen}) {
 
 /**
  * What form values mean: `times` as the API takes them, `points` (each time as `locate` finds
- * it), and the first `problem` with them, as `timesProblem` gives one.
+ * it), and the first `problem` with them, as `timesProblem` gives one. `others` are the
+ * person's other counted entries.
  */
-export function readTimes(typed, {zone, now, mayStayOpen}) {
-  const clockIn = locate(typed.clockIn, typed.clockIn.date, zone);
+export function readTimes(typed, {zone, now, mayStayOpen, others = []}) {
+  const clockIn = locateClockIn(typed.clockIn, others, zone);
   const clockOut = locate(typed.clockOut, typed.clockOut.date, zone);
   const until = clockOut.at ?? now;
   const breaks = typed.breaks.map(rest => {

@@ -1,10 +1,12 @@
 import {toInstant} from '@punchwell/rules/calendar';
+import {addsUp} from '@punchwell/rules/overtime';
 import {rulesOn} from '@punchwell/rules/payRules';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import useToday from '@hooks/useToday';
 import {useDevice} from '@providers/RuntimeProvider';
 import {selectOrg} from '@redux/selectors';
+import {selectEntriesOf} from '@redux/timesheetSelectors';
 import {message} from '@utils/schemas';
 import {readTimes, typedTimes} from './typedTimes';
 
@@ -16,13 +18,21 @@ export default function useTimes({entry, userId, date, mayStayOpen}) {
   const org = useSelector(selectOrg);
   const {clock} = useDevice();
   const today = useToday();
+  const others = useSelector(state => selectEntriesOf(state, userId)).filter(
+    other => addsUp(other) && other.id !== entry?.id,
+  );
   const firstDate = entry?.workDate ?? (date < today ? date : today);
 
   function read(values) {
     const workDate = entry?.workDate ?? values.clockIn.date;
     const rules = rulesOn(org, workDate);
     const now = toInstant(clock.now());
-    const meaning = readTimes(values, {zone: rules.timeZone, now, mayStayOpen});
+    const meaning = readTimes(values, {
+      zone: rules.timeZone,
+      now,
+      mayStayOpen,
+      others,
+    });
     return {
       ...meaning,
       workDate,
@@ -45,8 +55,7 @@ export default function useTimes({entry, userId, date, mayStayOpen}) {
 
   return {
     userId,
-    recordedMin:
-      entry?.clockOut && entry.standing === 'counted' ? entry.workedMin : null,
+    recordedMin: entry && addsUp(entry) ? entry.workedMin : null,
     initialValues: typedTimes(
       entry,
       firstDate,
