@@ -48,7 +48,9 @@ export default function WeekScreen({
       <TotalsCard
         label={t('timesheets.worked')}
         totals={sheet.totals}
-        chart={<HoursChart days={days} today={today} />}
+        chart={
+          sheet.totals.workedMin > 0 && <HoursChart days={days} today={today} />
+        }
         notes={[
           entries.some(isRunning) && t('timesheets.week.running'),
           entries.some(entry => entry.waiting) && t('timesheets.week.queued'),
