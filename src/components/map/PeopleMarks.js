@@ -8,14 +8,16 @@ import {clustersOf} from './projection';
 
 const SLOT = 64;
 const AVATAR = 28;
-const APART = 32;
+
+// Numbers of two digits or more need more room than initials.
+const roomFor = people => (people.length < 10 ? 32 : 56);
 
 /** Each person as their initials in a ring of their state's colour. A crowd is drawn as its number. */
 export default function PeopleMarks({view, people}) {
   const {t} = useTranslation();
   const styles = useStyles();
 
-  return clustersOf(people, view, APART).map(({x, y, members}) => {
+  return clustersOf(people, view, roomFor(people)).map(({x, y, members}) => {
     const [{id, name, color}] = members;
     const count = members.length;
     return (

@@ -1,6 +1,6 @@
-import {HOUR_MS, addMs} from '@punchwell/rules/calendar';
+import {HOUR_MS, addMs, msBetween} from '@punchwell/rules/calendar';
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {setUpWorld} from '../support';
+import {setUpWorld, useFakeTimers} from '../support';
 import {StreetMap, fill, gone, press, see, streetMap} from './support';
 
 const world = setUpWorld();
@@ -103,6 +103,24 @@ test('a long list folds, and can be searched or narrowed to a site', async () =>
   await press('Depot');
   await screen.findByRole('checkbox', {name: 'Clocked in: 1'});
   await gone('Cook 1');
+  await press('All sites');
+  await see('Cook 1');
+});
+
+test('elapsed time moves on without the screen being drawn again', async () => {
+  useFakeTimers();
+  const {manager, employee, work} = await createCrew();
+  await work(employee, 0, {clockIn: '2027-06-09T13:00:40Z'});
+  await world.renderApp({as: manager});
+  await see('59 min');
+  const drawn = text => screen.getByText(text).props;
+  const [heading, name] = ['Right now', 'Sam Rivera'].map(drawn);
+
+  const gapMs = msBetween(world.now(), '2027-06-09T14:00:46Z');
+  await act(() => jest.advanceTimersByTimeAsync(gapMs));
+  await see('1 h');
+  expect(drawn('Right now')).toBe(heading);
+  expect(drawn('Sam Rivera')).toBe(name);
 });
 
 test('the street map gets sites and people, and gives way to the list without tiles or a connection', async () => {
