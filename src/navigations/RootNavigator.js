@@ -55,16 +55,14 @@ export default function RootNavigator() {
       initialState={opensOnEnrolment ? ENROLMENT_OVER_HOME : undefined}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{headerShown: false}}>
-        {STACKS[stack]
-          .filter(name => COMPONENTS[name])
-          .map(name => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={COMPONENTS[name]}
-              options={OPTIONS[name]}
-            />
-          ))}
+        {STACKS[stack].map(name => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={COMPONENTS[name]}
+            options={OPTIONS[name]}
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

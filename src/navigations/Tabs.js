@@ -50,20 +50,18 @@ export default function Tabs() {
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-      {tabs
-        .filter(({name}) => SCREENS[name])
-        .map(({name, label, icon}) => (
-          <Tab.Screen
-            key={name}
-            name={name}
-            component={SCREENS[name]}
-            options={{
-              title: t(`common.tabs.${label}`),
-              tabBarIconName: icon,
-              tabBarBadge: badges[name],
-            }}
-          />
-        ))}
+      {tabs.map(({name, label, icon}) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={SCREENS[name]}
+          options={{
+            title: t(`common.tabs.${label}`),
+            tabBarIconName: icon,
+            tabBarBadge: badges[name],
+          }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }
