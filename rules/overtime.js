@@ -1,10 +1,5 @@
 import {msBetween} from './calendar.js';
-import {
-  isHourlyOn,
-  rulesOn,
-  weeklyLimitStart,
-  workDateOf,
-} from './payRules.js';
+import {isHourlyOn, rulesOn, weeklyLimitStart, workDateOf} from './payRules.js';
 import {workedMinutes} from './workedTime.js';
 
 /** The fields of an entry that `withHours` works out. */
