@@ -109,12 +109,16 @@ export function createRecordCache({store, device: {storage, clock}}) {
   }
 
   // The server holds all of this, so a failed write waits for the next change.
+  const save = () => flush().catch(() => {});
   const saveSoon = () => {
     if (owner) {
-      timer ??= setTimeout(() => flush().catch(() => {}), SAVE_DELAY_MS);
+      timer ??= setTimeout(save, SAVE_DELAY_MS);
     }
   };
   watch(store, state => state.records, saveSoon);
+  // Without a first sync nobody can clock in offline, and in the background no timer may fire.
+  watch(store, state => state.records.synced, save);
+  watch(store, state => state.connection.foreground, save);
 
   return {
     flush,

@@ -56,6 +56,18 @@ test('the records are there after a restart with no connection', async () => {
   expect(phone.store.getState().records).toEqual(records);
 });
 
+test('the records are saved as the app goes to the background', async () => {
+  const {manager, site, employee} = await world.createTeam();
+  const phone = await world.startRuntime({as: employee});
+  await manager.api.patch(`/sites/${site.id}`, {name: 'Harbour'});
+  await phone.services.sync.now();
+
+  await phone.set({background: true});
+  await new Promise(setImmediate);
+
+  expect(JSON.stringify(phone.disk)).toContain('Harbour');
+});
+
 test('an entry that moves to another date is stored once', async () => {
   const {manager, employee} = await world.createTeam();
   const entry = await world.addEntry(manager, employee, shiftOn('2027-06-07'));
