@@ -1,6 +1,7 @@
 const SIZES = {
   small: {width: 320, height: 568, top: 20, bottom: 0},
   medium: {width: 375, height: 812, top: 47, bottom: 34},
+  standard: {width: 390, height: 844, top: 47, bottom: 34},
   large: {width: 430, height: 932, top: 59, bottom: 34},
   // No real phone: shows a scrolling screen whole.
   tall: {width: 375, height: 1500, top: 47, bottom: 34},
@@ -18,12 +19,7 @@ export function createDisplay(page, devTools) {
       insets: {top, bottom},
     });
     await page.emulateMedia({colorScheme: theme});
-    await page.evaluate(
-      percent => {
-        document.documentElement.style.textSizeAdjust = percent;
-      },
-      `${textScale * 100}%`,
-    );
+    await page.evaluate(scale => window.setTextSize?.(scale), textScale);
   };
 }
 

@@ -6,6 +6,7 @@ import {createBrowserWorld} from './world.js';
 
 export {eventually} from '../../dev/world/eventually.js';
 export {checkAccessibility} from './accessibility.js';
+export {createScreenAudit} from './screenAudit.js';
 
 const FAILURES = join(import.meta.dirname, '../../build/e2e');
 

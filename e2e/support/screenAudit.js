@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import {ROUTES} from '../../src/constants/routes.js';
+
+const EMPLOYEE = [
+  ROUTES.SIGN_IN,
+  ROUTES.ENTER_CODE,
+  ROUTES.CREATE_ORGANISATION,
+  ROUTES.FIRST_SYNC,
+  ROUTES.SESSION_ENDED,
+  ROUTES.HOME,
+  ROUTES.SCHEDULE,
+  ROUTES.TIMESHEET,
+  ROUTES.SETTINGS,
+  ROUTES.FACE_ENROLMENT,
+  ROUTES.CLOCK_IN,
+  ROUTES.WAITING_PUNCHES,
+  ROUTES.ENTRY_DETAIL,
+  ROUTES.CORRECTION_REQUEST,
+  ROUTES.REQUEST_DETAIL,
+  ROUTES.SICK_DAY_REQUEST,
+  ROUTES.EXPORT,
+  ROUTES.PROFILE,
+  ROUTES.PASSKEYS,
+  ROUTES.PRIVACY,
+  ROUTES.DELETION_RECEIPT,
+];
+
+// A new route lands on the manager's side until it is listed above, so none goes unvisited.
+const SIDES = {
+  employee: EMPLOYEE,
+  manager: Object.values(ROUTES).filter(
+    route => route !== ROUTES.TABS && !EMPLOYEE.includes(route),
+  ),
+};
+
+/** Runs axe on one side's screens, and keeps track of those still to visit. */
+export function createScreenAudit(side) {
+  const unvisited = new Set(SIDES[side]);
+  return {
+    check(phone, route) {
+      unvisited.delete(route);
+      return phone.checkAccessibility();
+    },
+    assertComplete: () => assert.deepEqual([...unvisited], []),
+  };
+}
