@@ -20,8 +20,8 @@ function queryString(params = {}) {
 /** An error page from a proxy or a Wi-Fi portal is no refusal of ours, so it reads as a fault. */
 async function readRefusal(response) {
   const body = await response.json().catch(() => null);
-  return body?.code
-    ? {...failure(body.code, response.status), ...body}
+  return typeof body?.code === 'string' && body.details
+    ? {...body, status: response.status}
     : failure('server_error', Math.max(response.status, 500));
 }
 

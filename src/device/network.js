@@ -1,13 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
 import {appState} from './appState';
 import {changesOnly} from './changesOnly';
+import {fetch} from './fetch';
 
 // Left on, this probe calls a Google server every minute on iOS.
 NetInfo.configure({reachabilityShouldRun: () => false});
 
 /** HTTP, and whether the phone has any connection. Unknown counts as connected. */
 export const network = {
-  fetch: (url, init) => fetch(url, init),
+  fetch,
 
   subscribe(listener) {
     const report = changesOnly(listener);

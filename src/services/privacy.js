@@ -59,7 +59,8 @@ export function createPrivacy({store, api, device, services}) {
       );
     },
 
-    // A shared copy holds photos and positions, which may since have been erased from elsewhere.
-    start: () => device.share.clear().catch(() => {}),
+    // A shared copy may hold what has since been erased, and a crash can leave a photo behind.
+    start: () =>
+      Promise.allSettled([device.share.clear(), device.photos.clearCache()]),
   };
 }

@@ -1,8 +1,11 @@
-import {addMs} from '@punchwell/rules/calendar';
+import {SECOND_MS, addMs, msBetween} from '@punchwell/rules/calendar';
 import {LOCK_MS, lockRefusal} from '@punchwell/rules/lockout';
 import {Refusal} from '@punchwell/rules/refusal';
 import {FAILED, SENT, WAITING} from '@redux/slices/punches';
 import {isRefusal, isUnreached, plainError} from './errors';
+
+// Longer than a request may take, so the phone was asleep.
+const ASLEEP_MS = 20 * SECOND_MS;
 
 /**
  * Makes the function that sends a stored punch while the person waits. It answers with the
@@ -33,8 +36,14 @@ export function createLiveSender({services, outbox, courier, now}) {
   }
 
   return async function sendLive(clientId) {
+    const startedAt = now();
     try {
       if (outbox.find(clientId).selfie) await checkFace(outbox.find(clientId));
+      // Sent live, it would take the server's time on waking, or find its face check expired.
+      if (msBetween(startedAt, now()) > ASLEEP_MS) {
+        await outbox.update(clientId, {status: WAITING});
+        return WAITING;
+      }
       await courier.sendPunch(outbox.find(clientId), {queued: false});
       return SENT;
     } catch (error) {

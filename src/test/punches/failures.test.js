@@ -116,3 +116,41 @@ test('a punch that can’t be saved is refused, and not sent', async () => {
   full.mockRestore();
   expect((await phone.clockIn()).status).toBe('sent');
 });
+
+test.each([{minutes: 3}, {hours: 8}])(
+  'a clock-in keeps its time when the phone sleeps for %j during the face check',
+  async asleep => {
+    const {phone, rows} = await startShiftPhone(world);
+    phone.fail('/selfie', (call, send) =>
+      send().finally(() => world.advance(asleep)),
+    );
+    const attempt = await phone.punches().checkSite();
+
+    await phone.punches().clockIn(attempt, phone.photo());
+
+    await phone.emptied();
+    expect(await rows('entries')).toMatchObject([
+      {clockIn: attempt.at, faceResult: 'pass'},
+    ]);
+  },
+);
+
+test.each([401, 404])(
+  "a gateway's own %i in JSON neither drops a punch nor signs anyone out",
+  async status => {
+    const {phone} = await startShiftPhone(world);
+    await phone.clockIn();
+    phone.fail('/clock-out', () =>
+      Response.json({code: status, message: 'No such app'}, {status}),
+    );
+    await phone.punches().clockOut();
+    expect(phone.select(selectFailedPunch).error.code).toBe('server_error');
+  },
+);
+
+test('a photo that the app died holding is removed at the next start', async () => {
+  const {phone} = await startShiftPhone(world);
+  phone.photo();
+  await phone.restart();
+  await phone.emptied();
+});

@@ -1,0 +1,77 @@
+import {emitter, startPhone} from './support/startPhone';
+
+// Timers stand still, as Android's do in the background.
+beforeEach(() =>
+  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']}),
+);
+afterEach(() => jest.useRealTimers());
+
+function setUp() {
+  const native = {
+    ...emitter,
+    sendRequest: jest.fn((query, started) => started(1)),
+    abortRequest: jest.fn(),
+  };
+  const {DeviceEventEmitter: events} = startPhone('ios', {Networking: native});
+  global.XMLHttpRequest =
+    require('react-native/Libraries/Network/XMLHttpRequest').default;
+  const {request} = require('../../api/client').createApi({
+    baseUrl: 'https://clock.example.com',
+    fetch: require('../../device/fetch').fetch,
+    getToken: () => 'secret',
+    getLanguage: () => 'es',
+    onReachable() {},
+  });
+  const end = error => events.emit('didCompleteNetworkResponse', [1, error]);
+  function answer(status, text) {
+    events.emit('didReceiveNetworkResponse', [1, status, {}]);
+    if (text) events.emit('didReceiveNetworkData', [1, text]);
+    end(null);
+  }
+  return {native, request, answer, end};
+}
+
+test('an answer arrives although no timer runs', async () => {
+  const {native, request, answer} = setUp();
+  const sent = request({method: 'POST', path: '/entries', body: {lat: 1}});
+  answer(201, '{"site":"Peñón"}');
+  expect(await sent).toEqual({site: 'Peñón'});
+  expect(native.sendRequest.mock.calls[0][0]).toMatchObject({
+    method: 'POST',
+    url: 'https://clock.example.com/entries',
+    data: {string: '{"lat":1}'},
+    headers: {
+      authorization: 'Bearer secret',
+      'content-type': 'application/json',
+    },
+  });
+});
+
+test('an answer may be empty', async () => {
+  const {request, answer} = setUp();
+  const sent = request({method: 'DELETE', path: '/live-position'});
+  answer(204);
+  expect(await sent).toBeNull();
+});
+
+test('a refusal keeps its status and code', async () => {
+  const {request, answer} = setUp();
+  const sent = request({path: '/entries/1'});
+  answer(404, '{"code":"not_found","details":{}}');
+  await expect(sent).rejects.toMatchObject({status: 404, code: 'not_found'});
+});
+
+test('a broken connection is "offline"', async () => {
+  const {request, end} = setUp();
+  const sent = request({path: '/sync'});
+  end('The network connection was lost.');
+  await expect(sent).rejects.toMatchObject({code: 'offline'});
+});
+
+test('ten seconds of silence cancel the request', async () => {
+  const {native, request} = setUp();
+  const sent = request({path: '/sync'});
+  jest.advanceTimersByTime(10_000);
+  await expect(sent).rejects.toMatchObject({code: 'timeout'});
+  expect(native.abortRequest).toHaveBeenCalledWith(1);
+});
