@@ -9,8 +9,6 @@ export function createStorage(disk) {
     removeItem: async key => remove(key),
     getMany: async list =>
       Object.fromEntries(list.map(key => [key, read(key)])),
-    setMany: async items =>
-      Object.entries(items).forEach(([key, value]) => write(key, value)),
     removeMany: async list => list.forEach(remove),
     getAllKeys: async () => keys(),
   };

@@ -16,11 +16,22 @@ export function startPhone(os, nativeModules = {}) {
 /** What a native module needs in order to send events. */
 export const emitter = {addListener() {}, removeListeners() {}};
 
+function withinSqliteLimit(keys) {
+  if (keys.length > 999) throw new Error('too many SQL variables');
+  return keys;
+}
+
 /** Gives the adapters an empty AsyncStorage, or one that holds `items`. */
 export function mockStorage(items = new Map()) {
   const storage = {
     getItem: jest.fn(async key => items.get(key) ?? null),
     setItem: async (key, value) => void items.set(key, value),
+    getMany: async keys =>
+      Object.fromEntries(
+        withinSqliteLimit(keys).map(key => [key, items.get(key) ?? null]),
+      ),
+    removeMany: async keys =>
+      withinSqliteLimit(keys).forEach(key => items.delete(key)),
   };
   jest.doMock('@react-native-async-storage/async-storage', () => storage);
   return storage;
