@@ -31,8 +31,8 @@ function check(changes) {
 
 /**
  * The circumstances that the stand-ins report, kept on the phone's disk.
- * `position` may also be `{lat, lng, accuracyM, mocked}`, and `site` names the
- * site that a named position is measured from.
+ * `position` may also be `{lat, lng, accuracyM, mocked}`, or a list of those that arrive in turn.
+ * `site` names the site that a named position is measured from.
  */
 export function openControls(disk) {
   const folder = openFolder(disk, 'controls');

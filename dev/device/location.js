@@ -34,9 +34,16 @@ export function createLocation({controls, clock, findSites}) {
     return {lat: lat + northM / METRES_PER_DEGREE, lng, accuracyM};
   }
 
-  async function getFix() {
-    const place = await locate(controls.get());
-    return {accuracyM: 10, mocked: false, ...place, at: clock.now()};
+  async function getFix({isEnough = () => true} = {}) {
+    const fixes = [await locate(controls.get())]
+      .flat()
+      .map(place => ({
+        accuracyM: 10,
+        mocked: false,
+        ...place,
+        at: clock.now(),
+      }));
+    return fixes.find(isEnough) ?? fixes.at(-1);
   }
 
   function watch(onFix) {

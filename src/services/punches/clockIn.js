@@ -17,7 +17,7 @@ import {
   SENT,
   WAITING,
 } from '@redux/slices/punches';
-import {allowLocation, freshFix} from './position';
+import {allowLocation, fixForSites} from './position';
 
 /** After this long at the camera, the site is checked again. */
 const ATTEMPT_LIFE_MS = 2 * MINUTE_MS;
@@ -26,6 +26,7 @@ const SAME_SHIFT_MS = 30 * MINUTE_MS;
 
 /** The steps of clocking in, for the screens to call in turn. */
 export function createClockIn({store, device, outbox, queue, taps, now}) {
+  const mySites = () => selectMySites(store.getState());
   const isWithin = (at, limitMs) => Math.abs(msBetween(at, now())) <= limitMs;
 
   function noteTry(at) {
@@ -39,7 +40,7 @@ export function createClockIn({store, device, outbox, queue, taps, now}) {
     const lockedUntil = selectLockedUntil(state, now());
     if (lockedUntil) throw lockRefusal(lockedUntil, now());
     if (selectNeedsEnrolment(state)) throw new Refusal('face_not_enrolled');
-    if (selectMySites(state).length === 0) throw new Refusal('no_site');
+    if (mySites().length === 0) throw new Refusal('no_site');
   }
 
   async function checkSite() {
@@ -48,11 +49,8 @@ export function createClockIn({store, device, outbox, queue, taps, now}) {
     noteTry(at);
     checkPerson();
     await allowLocation(device);
-    const fix = await freshFix(device);
-    const {site, distanceM, refusal} = checkSites(
-      fix,
-      selectMySites(store.getState()),
-    );
+    const fix = await fixForSites(device, mySites());
+    const {site, distanceM, refusal} = checkSites(fix, mySites());
     outbox.note({tries: {...outbox.notes().tries, siteId: site?.id}});
     if (refusal) throw new Refusal(refusal.code, refusal.details);
     const needsSelfie = selectMe(store.getState()).faceCheck;
@@ -87,7 +85,7 @@ export function createClockIn({store, device, outbox, queue, taps, now}) {
       kind: ASK_MANAGER,
       status: WAITING,
       at: at ?? tries?.firstAt ?? now(),
-      siteId: siteId ?? tries?.siteId ?? selectMySites(store.getState())[0]?.id,
+      siteId: siteId ?? tries?.siteId ?? mySites()[0]?.id,
       refusal,
       note: note.trim().slice(0, LIMITS.note.max),
     });

@@ -1,8 +1,12 @@
+import {checkSites} from '@punchwell/rules/geofence';
 import {REFUSALS, Refusal} from '@punchwell/rules/refusal';
 
 const FIX_TIMEOUT_MS = 12000;
 // Earlier is a remembered position. Later, the app was put away and may have woken anywhere.
 const FRESH_WITHIN_MS = 30000;
+
+// A fix is within its accuracy only two times in three, and nearly always within this many times it.
+const SURE_ACCURACIES = 3;
 
 const PERMISSION_REFUSALS = {
   approximate: 'location_approximate',
@@ -17,11 +21,11 @@ export async function allowLocation(device) {
   }
 }
 
-/** Where the phone is now, as `{lat, lng, accuracyM, mocked}`. */
-export async function freshFix(device) {
+/** Where the phone is now, as `{lat, lng, accuracyM, mocked}`. It waits a while for one that `isEnough`. */
+export async function freshFix(device, isEnough) {
   const askedAt = device.clock.now();
   const {lat, lng, accuracyM, mocked, at} = await device.location
-    .getFix({timeoutMs: FIX_TIMEOUT_MS})
+    .getFix({timeoutMs: FIX_TIMEOUT_MS, isEnough})
     .catch(({code}) => {
       throw new Refusal(code in REFUSALS ? code : 'location_timeout');
     });
@@ -29,3 +33,14 @@ export async function freshFix(device) {
     throw new Refusal('location_timeout');
   return {lat, lng, accuracyM, mocked};
 }
+
+/** A fix to check against these sites. A phone's first is rough, so a near miss waits for a better one. */
+export const fixForSites = (device, sites) =>
+  freshFix(device, fix => {
+    const {passed, site, distanceM} = checkSites(fix, sites);
+    return (
+      passed ||
+      !site ||
+      distanceM > site.radiusM + SURE_ACCURACIES * fix.accuracyM
+    );
+  });

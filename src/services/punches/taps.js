@@ -5,13 +5,14 @@ import {
   selectCurrentEntry,
   selectFailedPunch,
   selectMyEntries,
+  selectMySites,
 } from '@redux/punchSelectors';
 import {isPunchOf} from '@redux/queuedEntries';
 import {selectOffline} from '@redux/selectors';
 import {SENDING, SENT, WAITING} from '@redux/slices/punches';
 import uuid from 'react-native-uuid';
 import {createLiveSender} from './live';
-import {freshFix} from './position';
+import {fixForSites} from './position';
 
 /** A live punch takes the server's time, so an older one is queued, to keep its own. */
 const LIVE_RETRY_MS = MINUTE_MS;
@@ -96,7 +97,7 @@ export function createTaps(parts) {
 
   async function attachPosition(item) {
     const erasures = outbox.notes().locationErasures;
-    const fix = await freshFix(device);
+    const fix = await fixForSites(device, selectMySites(store.getState()));
     if (erasures !== outbox.notes().locationErasures) return;
     if (await courier.attachPosition(item, fix)) queue.wake();
   }

@@ -41,9 +41,9 @@ function setUp(os, statuses) {
     fail: code =>
       events.emit('geolocationError', {code, message: 'No location'}),
     /** The fix, or the error, of a request during which `meanwhile` happens. */
-    async fixWhile(meanwhile) {
+    async fixWhile(meanwhile, isEnough) {
       const outcome = location
-        .getFix({timeoutMs: TIMEOUT_MS})
+        .getFix({timeoutMs: TIMEOUT_MS, isEnough})
         .catch(error => error);
       await pass(0);
       await meanwhile?.();
@@ -85,11 +85,22 @@ describe.each(['ios', 'android'])('on %s', os => {
     expect(fix.accuracyM).toBe(350);
   });
 
-  test('silence is a time-out', async () => {
+  test('a fix that is not enough waits for the next', async () => {
+    const {fixWhile, send} = setUp(os);
+    const fix = await fixWhile(
+      () => [150, 65, 12, 5].forEach(m => send(m)),
+      ({accuracyM}) => accuracyM < 20,
+    );
+    expect(fix.accuracyM).toBe(12);
+  });
+
+  test('silence is a time-out, and the search goes on for the next try', async () => {
     const {fixWhile, native} = setUp(os);
     expect((await fixWhile(() => pass(TIMEOUT_MS))).code).toBe(
       'location_timeout',
     );
+    expect(native.watching).toBe(true);
+    await pass(60_000);
     expect(native.watching).toBe(false);
   });
 

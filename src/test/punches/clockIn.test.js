@@ -180,3 +180,29 @@ test('enrolling lets someone clock in, and keeps the photo only until it is sent
   ]);
   expect((await phone.clockIn()).status).toBe('sent');
 });
+
+describe("a phone's rough first fix", () => {
+  const north = ({lat, lng}, metres, accuracyM) => ({
+    lat: lat + metres / 111195,
+    lng,
+    accuracyM,
+  });
+
+  test('neither refuses nor flags someone who is on site', async () => {
+    const {phone, site, rows} = await startShiftPhone(world);
+    await phone.set({position: [north(site, 260, 180), north(site, 90, 8)]});
+    await phone.clockIn();
+    await phone.punches().clockOut();
+    await eventually(async () =>
+      expect(await rows('entries')).toMatchObject([
+        {inDistanceM: 90, outDistanceM: 90, flags: []},
+      ]),
+    );
+  });
+
+  test('is answer enough when it is far away', async () => {
+    const {phone, site} = await startShiftPhone(world);
+    await phone.set({position: [north(site, 800, 180), north(site, 700, 8)]});
+    await refusedWith(phone.clockIn(), 'outside_site', {distanceM: 800});
+  });
+});

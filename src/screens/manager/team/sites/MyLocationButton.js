@@ -13,6 +13,9 @@ import {toast} from '@utils/toast';
 // Their own texts speak of clocking in.
 const NOT_ALLOWED = ['location_denied', 'location_approximate'];
 
+// A phone's first fix can be a block away, and everyone's clock-in is measured from this one.
+const isSharp = ({accuracyM}) => accuracyM <= 20;
+
 export default function MyLocationButton({onFound}) {
   const {t} = useTranslation();
   const f = useFormats();
@@ -20,7 +23,7 @@ export default function MyLocationButton({onFound}) {
 
   const {run, busy, error} = useAction(async () => {
     await allowLocation(device);
-    const fix = await freshFix(device);
+    const fix = await freshFix(device, isSharp);
     const accuracy = f.distance(fix.accuracyM);
     if (fix.accuracyM > MAX_ACCURACY_M) {
       throw new Refusal('weak_fix', {accuracy});
