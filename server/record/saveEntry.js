@@ -24,6 +24,13 @@ const REVIEWS = [...EDITS, 'accept'];
 
 const isOnTheClock = entry => entry?.standing === 'counted' && !entry.clockOut;
 
+const NO_PLACE_OUT = {
+  outLat: null,
+  outLng: null,
+  outDistanceM: null,
+  outOnSite: null,
+};
+
 /** An entry before its first punch. */
 export const blankEntry = () => ({
   id: randomUUID(),
@@ -42,10 +49,7 @@ export const blankEntry = () => ({
   inLng: null,
   inDistanceM: null,
   inOnSite: null,
-  outLat: null,
-  outLng: null,
-  outDistanceM: null,
-  outOnSite: null,
+  ...NO_PLACE_OUT,
   faceScore: null,
   faceResult: null,
   workDate: null,
@@ -67,6 +71,8 @@ function withChanges(org, before, changes) {
   });
   return {
     ...entry,
+    // A reopened entry's next clock-out has a position of its own.
+    ...(!entry.clockOut && NO_PLACE_OUT),
     breaks,
     state: stateOf(entry),
     workDate: workDateOf(org, entry.clockIn),

@@ -6,9 +6,8 @@ import {
   retell,
 } from '@punchwell/rules/punches';
 import {proposeCorrection} from '../../record/corrections.js';
-import {saveEntry} from '../../record/saveEntry.js';
-import {countsOnceClosed} from './held.js';
-import {CUT_SHORT, PROPOSED, outcomeFor} from './punchLog.js';
+import {fitsNow} from './held.js';
+import {CUT_SHORT, PROPOSED, outcomeFor, savePunched} from './punchLog.js';
 
 /** Whether the entry's end only stands in for a clock-out that its phone is about to deliver. */
 const awaitsItsPunches = (entry, logged) =>
@@ -19,12 +18,11 @@ const awaitsItsPunches = (entry, logged) =>
   !logged.some(({kind}) => kind === CLOCK_OUT);
 
 /** Takes a queued punch for a closed entry, by merging it into the entry's correction request. */
-export async function punchClosedEntry({w, user, tap, kind}, entry) {
+export async function punchClosedEntry(punch, entry) {
+  const {w, tap, kind} = punch;
   const recordedAt = earlier(tap.at, w.now);
   const save = (changes, lower) =>
-    saveEntry(w, entry, changes, {
-      actorId: user.id,
-      user,
+    savePunched(punch, entry, changes, {
       lower,
       raise: queuedFlags(tap, recordedAt, w.now),
     });
@@ -38,14 +36,14 @@ export async function punchClosedEntry({w, user, tap, kind}, entry) {
   if (awaitsItsPunches(entry, logged) && recordedAt <= entry.clockOut) {
     const times = retell(entry, [latest]);
     const saved =
-      kind === CLOCK_OUT && (await countsOnceClosed(w, {...entry, ...times}))
+      kind === CLOCK_OUT && (await fitsNow(w, {...entry, ...times}))
         ? await save({...times, standing: 'counted'}, ['conflict'])
         : await save(times);
     return {entry: saved, outcome: outcomeFor(saved), recordedAt};
   }
 
   const proposed = logged
-    .filter(({outcome}) => outcome === PROPOSED)
+    .filter(each => each.outcome === PROPOSED && each.kind !== CLOCK_IN)
     .map(each => ({kind: each.kind, at: each.recordedAt}));
   const request = await proposeCorrection(
     w,

@@ -1,4 +1,4 @@
-import {msBetween} from '@punchwell/rules/calendar';
+import {addMs, msBetween} from '@punchwell/rules/calendar';
 import {
   LOCK_MS,
   PASS_LIFE_MS,
@@ -46,13 +46,19 @@ function checkLivePass(user, selfie, now) {
   if (!isGood) throw new Refusal('face_check_needed');
 }
 
+// Queueing a clock-in mustn't let a pass from some earlier time vouch for it.
+const hadExpired = ({queued, faceResult, checkedAt}, tap, now) =>
+  !queued &&
+  faceResult === 'pass' &&
+  !tappedBy(addMs(checkedAt, PASS_LIFE_MS), tap, now);
+
 /** The verdict on a clock-in. Refuses a live one that has no fresh pass of its own. */
 export async function judgeFace({w, user, tap}, clockIn) {
   if (!user.faceCheck) return EXEMPT;
   const key = {userId: user.id, clientId: tap.clientId};
   const selfie = await w.tx.get('selfies', key);
   if (!tap.queued) checkLivePass(user, selfie, w.now);
-  if (!selfie) return MISSING;
+  if (!selfie || hadExpired(selfie, tap, w.now)) return MISSING;
 
   if (tap.queued && tappedBy(user.faceErasedAt, tap, w.now)) {
     await w.tx.remove('selfies', {...key, photoName: null});

@@ -1,10 +1,11 @@
 import {Refusal} from '@punchwell/rules/refusal';
+import {saveEntry} from '../../record/saveEntry.js';
 import {checkMayTap, tapOf} from './taps.js';
 
 /** It changed a counted entry. */
-export const APPLIED = 'applied';
+const APPLIED = 'applied';
 /** It went to an entry that counts nothing until a manager says so. */
-export const HELD = 'held';
+const HELD = 'held';
 /** A clock-in that came after the person's deactivation, where its entry ends. */
 export const CUT_SHORT = 'cut_short';
 /** Its entry was closed already, so it went into a correction request. */
@@ -14,6 +15,10 @@ export const NOT_APPLIED = 'not_applied';
 
 export const outcomeFor = entry =>
   entry.standing === 'counted' ? APPLIED : HELD;
+
+/** `saveEntry` as the person who punched. `flags` is `{raise, lower}`. */
+export const savePunched = ({w, user}, entry, changes, flags) =>
+  saveEntry(w, entry, changes, {actorId: user.id, user, ...flags});
 
 /**
  * Takes each punch exactly once. `first(punch)` does a new one's work, and answers with its

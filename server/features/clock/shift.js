@@ -8,26 +8,17 @@ import {
 } from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
 import {KINDS} from '../../http/kinds.js';
-import {saveEntry} from '../../record/saveEntry.js';
 import {punchClosedEntry} from './closedMeanwhile.js';
-import {countsOnceClosed} from './held.js';
+import {fitsNow} from './held.js';
+import {holdOrphans} from './orphans.js';
 import {placeClockOut} from './places.js';
-import {NOT_APPLIED, PROPOSED, outcomeFor, takePunch} from './punchLog.js';
-
-const save = ({w, user}, entry, changes, flags) =>
-  saveEntry(w, entry, changes, {actorId: user.id, user, ...flags});
-
-/** A held entry for queued punches whose clock-in never came, so that a manager sees them. */
-function holdOrphans(punch, clientId) {
-  const {w, user, tap} = punch;
-  return save(punch, null, {
-    userId: user.id,
-    clientId,
-    siteId: user.siteIds[0] ?? null,
-    clockIn: earlier(tap.at, w.now),
-    standing: 'held',
-  });
-}
+import {
+  NOT_APPLIED,
+  PROPOSED,
+  outcomeFor,
+  savePunched,
+  takePunch,
+} from './punchLog.js';
 
 /** The person's entry with this id, or whose clock-in had this `clientId`. */
 async function entryFor(punch, name) {
@@ -56,13 +47,13 @@ async function punchOpenEntry(punch, entry) {
       changes.standing = 'held';
     } else if (
       entry.standing === 'held' &&
-      (await countsOnceClosed(w, {...entry, ...changes}))
+      (await fitsNow(w, {...entry, ...changes}))
     ) {
       changes.standing = 'counted';
       flags.lower = ['conflict'];
     }
   }
-  const saved = await save(punch, entry, changes, flags);
+  const saved = await savePunched(punch, entry, changes, flags);
   return {entry: saved, outcome: outcomeFor(saved), recordedAt};
 }
 
@@ -75,7 +66,7 @@ async function applyPunch(punch, entry) {
   if (entry.clockOut) return punchClosedEntry(punch, entry);
   if (!code) return punchOpenEntry(punch, entry);
   return {
-    entry: await save(punch, entry, {}, {raise: ['conflict']}),
+    entry: await savePunched(punch, entry, {}, {raise: ['conflict']}),
     outcome: NOT_APPLIED,
     recordedAt: earlier(tap.at, w.now),
   };
@@ -90,7 +81,7 @@ async function addPosition(punch, entry, logged) {
   const {now} = punch.w;
   const tap = {queued: true, at: logged.recordedAt, sentAt: now};
   const {changes, raise} = await placeClockOut({...punch, tap}, entry);
-  return save(punch, entry, changes, {raise});
+  return savePunched(punch, entry, changes, {raise});
 }
 
 /** Starts or ends a break, or clocks out. Answers with the entry. */

@@ -3,6 +3,7 @@ import {
   proposedTimes,
   shiftToExtend,
 } from '@punchwell/rules/corrections';
+import {withBreakEnded} from '@punchwell/rules/entryChecks';
 import {Refusal} from '@punchwell/rules/refusal';
 import {find} from '../../access/scope.js';
 import {overlapping} from '../../record/entries.js';
@@ -45,7 +46,9 @@ async function carryOut(w, manager, request, answer) {
   const shift = !clockOut && (await shiftOfClockIn(w, request));
   if (shift) {
     const {clockIn} = times;
-    return clockIn < shift.clockIn ? save(shift, {clockIn}) : shift;
+    const {breaks: asked} = withBreakEnded({...times, clockOut: shift.clockIn});
+    const breaks = [...asked, ...shift.breaks];
+    return clockIn < shift.clockIn ? save(shift, {clockIn, breaks}) : shift;
   }
   const siteId = answer.siteId ?? request.siteId;
   return save(null, {...times, clockOut, siteId, userId: request.userId});

@@ -5,8 +5,8 @@ import {checkSite, find} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
 import {blankEntry, saveEntry} from '../../record/saveEntry.js';
 
-function checkVersion(entry, version = entry.version) {
-  if (version !== entry.version) {
+function checkVersion(entry, version) {
+  if ((version ?? entry.version) !== entry.version) {
     throw new Refusal('entry_changed', {entryId: entry.id});
   }
 }
@@ -61,7 +61,7 @@ export const acceptEntries = (ctx, manager, {ids, versions = [], reason}) =>
       const entry = await find(w.tx, 'entries', {id, orgId: w.orgId});
       checkVersion(entry, versions[ids.indexOf(id)]);
       const changes = entry.standing === 'held' ? {standing: 'counted'} : {};
-      await saveEntry(w, entry, changes, options);
+      await saveTyped(w, entry, changes, options);
     }
     // Read afresh, since counting one entry can move another's overtime.
     const orderBy = ['clockIn'];

@@ -169,3 +169,15 @@ test('a queued punch reaches no other organisation’s site or entry', async () 
   await deliver('out', '09:00', {entry: entry.clientId});
   assert.deepEqual(await theirs.rows('entries'), [entry]);
 });
+
+test('a live pass vouches for a clock-in that was tapped with it and sent later, and for no later tap', async () => {
+  const {employee, queued} = await createCrew(server);
+  for (const clientId of ['then', 'later']) {
+    await ok(selfie(employee, undefined, {clientId}));
+  }
+  server.clock.set(at('15:00'));
+  const send = (clientId, time) =>
+    ok(punch(employee, 'in', {clientId, ...queued(time)}));
+  assert.deepEqual((await send('later', '15:00')).flags, ['face_missing']);
+  assert.equal((await send('then', '09:00')).faceResult, 'pass');
+});

@@ -232,3 +232,13 @@ test('a deactivated person’s phone delivers only what was tapped before', asyn
   );
   await refused(ask({proposedIn: at(TODAY, '09:00')}), 'account_deactivated');
 });
+
+test('a missed clock-in brings its breaks to the shift that it extends', async () => {
+  const {add, read, manager, employee} = await newTeam(server);
+  const entry = await add(day(0), '13:00-17:00 15:00-15:10');
+  const {clockIn, breaks} = times(day(0), '09:00- 11:00-11:30');
+  const asked = {proposedIn: clockIn, proposedBreaks: breaks, note: 'Flat'};
+  const {id} = await ok(employee.post('/corrections', asked));
+  await ok(manager.patch(`/corrections/${id}`, {status: 'approved'}));
+  assert.equal((await read(entry)).workedMin, 440);
+});
