@@ -9,6 +9,7 @@ const INTRODUCTION = `# API
 Generated from the route schemas and the refusal table by \`npm run docs:api\`.
 
 - Bodies are JSON, or multipart where there is a file. Unknown fields are ignored, and text is trimmed.
+- An optional field may be left out, null or, in an address, empty. In a PATCH, null clears a note, and is refused where a value is needed.
 - A time is ISO 8601 with an offset, and comes back in UTC. A date is \`YYYY-MM-DD\`.
 - Send the token from signing in as \`Authorization: Bearer TOKEN\`.
 - A route that creates or changes a record answers with that record.

@@ -14,8 +14,12 @@ const ORDERS = {
   shifts: {start: instant, id},
 };
 
+// Programs that count pages start at 0 or 1, and then follow `next`.
+const FIRST_PAGE = [undefined, '0', '1'];
+
 // A page is named by the row before it, so a punch that arrives between two pages repeats nothing.
 function rowsAfter(page, order) {
+  if (FIRST_PAGE.includes(page)) return [{}];
   const parts = page.split('_');
   const level = {};
   return Object.entries(order).map(([column, read], i) => {
@@ -41,9 +45,11 @@ export async function listPage(
   const whose = await scopeOf(store, caller, query);
   const orderBy = Object.keys(ORDERS[table]);
   const [first] = orderBy;
-  const where = (query.page ? rowsAfter(query.page, ORDERS[table]) : [{}]).map(
-    after => ({...whose, ...after, [first]: {...span, ...after[first]}}),
-  );
+  const where = rowsAfter(query.page, ORDERS[table]).map(after => ({
+    ...whose,
+    ...after,
+    [first]: {...span, ...after[first]},
+  }));
   const found = await store.list(table, where, {orderBy, limit: PAGE_SIZE + 1});
   const rows = found.slice(0, PAGE_SIZE);
   const nextPage = () => orderBy.map(column => rows.at(-1)[column]).join('_');

@@ -26,18 +26,39 @@ const createAjv = coerceTypes =>
     verbose: true,
   });
 
+/** Takes out, at any depth, each field whose value only says that there is none. */
+function dropBlanks(schema, data, blank) {
+  if (Array.isArray(data) && schema.items) {
+    data.forEach(item => dropBlanks(schema.items, item, blank));
+  }
+  for (const [name, part] of Object.entries(schema.properties ?? {})) {
+    if (data?.[name] !== blank) dropBlanks(part, data?.[name], blank);
+    else if (!part.nullable) delete data[name];
+  }
+}
+
+/** In a change, null asks to clear a field. Only free text can be cleared, so the rest is refused. */
+function clearTexts({properties}, changes) {
+  for (const [name, {kind}] of Object.entries(properties)) {
+    if (kind === 'text' && changes[name] === null) changes[name] = '';
+  }
+}
+
 /**
  * Addresses and forms can only carry text, which is converted. JSON is taken as it is:
  * converting would read a null latitude as 0, and a null `active` as false.
  */
 export function createValidatorCompiler() {
   const [exact, converting] = [createAjv(false), createAjv(true)];
-  return ({schema, httpPart}) => {
-    const isForm = Object.values(schema.properties ?? {}).some(
-      part => part.upload,
-    );
-    const ajv = httpPart === 'body' && !isForm ? exact : converting;
-    return ajv.compile(schema);
+  return ({schema, method, httpPart}) => {
+    const isForm = Object.values(schema.properties).some(part => part.upload);
+    const isJson = httpPart === 'body' && !isForm;
+    const validate = (isJson ? exact : converting).compile(schema);
+    return data => {
+      if (isJson && method === 'PATCH') clearTexts(schema, data);
+      else dropBlanks(schema, data, isJson ? null : '');
+      return validate(data) || {error: validate.errors};
+    };
   };
 }
 

@@ -6,6 +6,7 @@ import {
   idParams,
   integer,
   line,
+  nullable,
   number,
   object,
   text,
@@ -20,7 +21,7 @@ import {
 
 const tags = ['Organisation'];
 const config = {access: 'manager'};
-const backdating = {fromWeek: date, reason: text(LIMITS.reason)};
+const backdating = {fromWeek: nullable(date), reason: text(LIMITS.reason)};
 
 const orgBody = object(
   {},

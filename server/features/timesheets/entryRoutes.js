@@ -60,7 +60,7 @@ export default async function entryRoutes(app, {ctx}) {
             breaks,
             siteId: id,
             standing: oneOf(['counted', 'void']),
-            version: integer(),
+            version: nullable(integer()),
           },
         ),
       },

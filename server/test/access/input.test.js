@@ -20,9 +20,12 @@ const fields = {
   at: nullable(instant),
   on: boolean,
   note: parts.text({max: 5}),
-  breaks: list(object({start: instant}), {max: 2}),
+  breaks: list(object({start: instant}, {on: boolean}), {max: 2}),
 };
-app.post('/echo', {schema: {body: object({}, fields)}}, async ({body}) => body);
+const input = object({}, fields);
+app.post('/echo', {schema: {body: input}}, async ({body}) => body);
+app.patch('/echo', {schema: {body: input}}, async ({body}) => body);
+app.get('/echo', {schema: {querystring: input}}, async ({query}) => query);
 app.post(
   '/upload',
   {schema: {body: object({photo: file}, {on: boolean})}},
@@ -63,7 +66,6 @@ test('input that could be misread is refused', async () => {
     [{at: 1800000000000}, 'field_not_instant'],
     [{date: '2027-02-29'}, 'field_not_date'],
     [{date: '03/04/2027'}, 'field_not_date'],
-    [{on: null}, 'field_required'],
     [{on: 'false'}, 'field_not_boolean'],
     [{email: 'a@example.com, b@example.com'}, 'email_invalid'],
     [{email: 'a@example.com\nBcc: b'}, 'email_invalid'],
@@ -75,6 +77,19 @@ test('input that could be misread is refused', async () => {
 
   const nested = await refused(echo({breaks: [{}]}), 'field_required');
   assert.equal(nested.details.field, 'breaks.0.start');
+});
+
+test('an optional field that is null, or empty in an address, counts as left out', async () => {
+  const start = '2027-03-28T14:00:00.000Z';
+  const blanks = {on: null, note: null, breaks: [{start, on: null}]};
+  assert.deepEqual(await ok(echo(blanks)), {breaks: [{start}]});
+  assert.deepEqual(await ok(client.get('/echo', {date: '', on: ''})), {});
+  await refused(echo({breaks: [{start: null}]}), 'field_required');
+});
+
+test('in a change, null clears a text and is refused for what must have a value', async () => {
+  assert.deepEqual(await ok(client.patch('/echo', {note: null})), {note: ''});
+  await refused(client.patch('/echo', {on: null}), 'field_required');
 });
 
 test('a broken or oversized body gets a refusal of the usual shape', async () => {

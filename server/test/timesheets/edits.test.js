@@ -214,7 +214,7 @@ test('pages neither repeat nor skip an entry, though one arrives between them', 
   await team.add(day(1), '11:00-12:00');
   await team.add(day(2), '09:00-10:00');
 
-  const first = await ok(team.manager.get('/entries', WEEK));
+  const first = await ok(team.manager.get('/entries', {...WEEK, page: 1}));
   await team.add(day(0), '09:00-10:00');
   const last = await ok(
     team.manager.get('/entries', {...WEEK, page: first.next}),
