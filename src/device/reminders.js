@@ -6,6 +6,7 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
+import {createTurns} from '@utils/turns';
 import {storage} from './storage';
 
 const CHANNEL_ID = 'shift-reminders';
@@ -92,12 +93,7 @@ async function replaceAll(all, {channelName}) {
 }
 
 // A sync that is still scheduling must not undo the cancelling at sign-out.
-let lastChange = Promise.resolve();
-function inTurn(change) {
-  const result = lastChange.then(change);
-  lastChange = result.catch(() => {});
-  return result;
-}
+const inTurn = createTurns();
 
 /** Local notifications. `replaceAll` leaves exactly the nearest future ones scheduled. */
 export const reminders = {

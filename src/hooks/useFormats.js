@@ -3,7 +3,7 @@ import {rulesOn, workDateOf} from '@punchwell/rules/payRules';
 import {createSelector} from '@reduxjs/toolkit';
 import {useSelector} from 'react-redux';
 import {useDevice} from '@providers/RuntimeProvider';
-import {selectLanguage, selectOrg} from '@redux/selectors';
+import {selectForeground, selectLanguage, selectOrg} from '@redux/selectors';
 import {createFormats} from '@utils/formats';
 
 /** A new zone may apply only from next week, so this is the one in force today. */
@@ -20,7 +20,7 @@ const selectFormats = createSelector(
     selectLanguage,
     selectZone,
     // The phone's settings may have changed while the app was away.
-    state => state.connection.foreground,
+    selectForeground,
   ],
   (locale, language, timeZone) =>
     createFormats({

@@ -16,6 +16,8 @@ export const selectIsManager = state => selectMe(state)?.role === 'manager';
 export const selectHasSynced = state =>
   state.records.synced && selectOrg(state) !== undefined;
 
+export const selectForeground = state => state.connection.foreground;
+
 export const selectOffline = ({connection}) =>
   !connection.online || !connection.reachable;
 

@@ -1,10 +1,11 @@
 import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {MAX_ACCURACY_M, distanceM} from '@punchwell/rules/geofence';
 import {selectCurrentEntry} from '@redux/punchSelectors';
-import {selectOffline} from '@redux/selectors';
+import {selectForeground, selectOffline} from '@redux/selectors';
 import {sharingChanged} from '@redux/slices/liveLocation';
 import {watch} from '@redux/watch';
-import {freshFix} from './punches/position';
+import {createTurns} from '@utils/turns';
+import {freshFix} from './position';
 
 const EVERY_MS = MINUTE_MS;
 const EVERY_M = 50;
@@ -13,7 +14,7 @@ function selectMayShare(state) {
   const entry = selectCurrentEntry(state);
   return (
     Boolean(entry && !entry.onPhoneOnly) &&
-    state.connection.foreground &&
+    selectForeground(state) &&
     !selectOffline(state) &&
     !state.session.ended
   );
@@ -58,7 +59,7 @@ function followPosition(device, report) {
 /** Sends a position, or withdraws it for null. One request at a time, so the newest word arrives last. */
 function createPublisher(store, request) {
   let newest = null;
-  let turn = Promise.resolve();
+  const inTurn = createTurns();
 
   function send(fix) {
     if (fix !== newest || selectOffline(store.getState())) return undefined;
@@ -72,7 +73,7 @@ function createPublisher(store, request) {
     if (fix === newest) return;
     newest = fix;
     store.dispatch(sharingChanged(fix !== null));
-    turn = turn.then(() => send(fix));
+    inTurn(() => send(fix));
   };
 }
 

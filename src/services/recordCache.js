@@ -1,14 +1,15 @@
-import {addDays, toInstant} from '@punchwell/rules/calendar';
+import {toInstant} from '@punchwell/rules/calendar';
 import {SYNCED_KINDS} from '@punchwell/rules/limits';
+import {selectForeground} from '@redux/selectors';
 import {recordsRestored} from '@redux/slices/records';
 import {watch} from '@redux/watch';
+import {createTurns} from '@utils/turns';
 import {dateOf, withoutOldRows} from './recordAge';
 
 const FORMAT_VERSION = 1;
 const PREFIX = 'records/';
 const POSITION_KEY = `${PREFIX}position`;
 const SAVE_DELAY_MS = 500;
-const TEAM_HISTORY_DAYS = 70;
 
 // Android can't read back a value over about 1 MB, so rows are stored in small
 // buckets: by date where they have one, else by the first digit of their id.
@@ -35,13 +36,12 @@ const byId = rows => Object.fromEntries(rows.map(row => [row.id, row]));
 export function createRecordCache({store, device: {storage, clock}}) {
   let onDisk = {};
   let owner = null;
-  let writing = Promise.resolve();
   let timer = null;
 
   const storedKeys = async () =>
     (await storage.getAllKeys()).filter(key => key.startsWith(PREFIX));
 
-  const inTurn = task => (writing = writing.then(task, task));
+  const inTurn = createTurns();
 
   async function write() {
     const {records} = store.getState();
@@ -95,7 +95,7 @@ export function createRecordCache({store, device: {storage, clock}}) {
     store.dispatch(
       recordsRestored(
         onDisk.users[userId]?.role === 'manager'
-          ? withoutOldRows(held, addDays(today, -TEAM_HISTORY_DAYS))
+          ? withoutOldRows(held, userId, today)
           : held,
       ),
     );
@@ -118,7 +118,7 @@ export function createRecordCache({store, device: {storage, clock}}) {
   watch(store, state => state.records, saveSoon);
   // Without a first sync nobody can clock in offline, and in the background no timer may fire.
   watch(store, state => state.records.synced, save);
-  watch(store, state => state.connection.foreground, save);
+  watch(store, selectForeground, save);
 
   return {
     flush,

@@ -2,6 +2,7 @@ import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {zoneOfShift} from '@punchwell/rules/shifts';
 import {selectMyShifts} from '@redux/scheduleSelectors';
 import {
+  selectForeground,
   selectHasSynced,
   selectLanguage,
   selectMe,
@@ -12,7 +13,6 @@ import {watch} from '@redux/watch';
 import i18n from '@translations/i18n';
 import {createFormats} from '@utils/formats';
 
-const selectForeground = state => state.connection.foreground;
 const selectSyncing = state => state.connection.syncing;
 const selectEnded = state => state.session.ended;
 const selectLeadMin = state => selectMe(state)?.reminderLeadMin;

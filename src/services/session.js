@@ -3,6 +3,7 @@ import {selectSession, selectUserId} from '@redux/selectors';
 import {serverApi} from '@redux/serverApi';
 import {sessionEnded, signedIn, signedOut} from '@redux/slices/session';
 import {watch} from '@redux/watch';
+import {createTurns} from '@utils/turns';
 
 // These people can't sign in again, so the phone stays in their session until
 // its unsent punches have been delivered or shown to them.
@@ -18,9 +19,8 @@ const selectMayLeave = state =>
  */
 export function createSession({store, api, device, services}) {
   let token = null;
-  let turn = Promise.resolve();
 
-  const inTurn = task => (turn = turn.then(task, task));
+  const inTurn = createTurns();
   const others = () => Object.values(services).filter(each => each !== session);
 
   async function begin(credentials, fresh) {

@@ -1,6 +1,7 @@
 import {connectionChanged} from '@redux/slices/connection';
 import {pageSynced, recordsReceived} from '@redux/slices/records';
 import {watch} from '@redux/watch';
+import {createRounds} from '@utils/turns';
 
 const RETRY_MS = 10000;
 
@@ -10,8 +11,6 @@ const selectAwake = ({connection}) =>
 /** Keeps the phone's records level with the server's, by socket while the app is open. */
 export function createSync({store, api}) {
   let request = null;
-  let running = null;
-  let following = null;
   let cleanups = [];
 
   async function pull(send) {
@@ -31,18 +30,7 @@ export function createSync({store, api}) {
   }
 
   /** Resolves after a sync that began after this call. A failure is left in `connection.syncError`. */
-  async function now() {
-    if (running) {
-      following ??= running.then(() => {
-        following = null;
-        return now();
-      });
-      await following;
-    } else if (request) {
-      running = pull(request).finally(() => (running = null));
-      await running;
-    }
-  }
+  const now = createRounds(async () => request && pull(request)).run;
 
   function follow() {
     if (selectAwake(store.getState())) {

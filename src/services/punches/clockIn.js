@@ -17,7 +17,7 @@ import {
   SENT,
   WAITING,
 } from '@redux/slices/punches';
-import {allowLocation, fixForSites} from './position';
+import {allowLocation, fixForSites} from '../position';
 
 /** After this long at the camera, the site is checked again. */
 const ATTEMPT_LIFE_MS = 2 * MINUTE_MS;

@@ -1,5 +1,6 @@
 import {Refusal} from '@punchwell/rules/refusal';
 import {REFUSED, SENDING, WAITING, punchesChanged} from '@redux/slices/punches';
+import {createTurns} from '@utils/turns';
 import {openDisk} from './disk';
 
 // One that was cut off may or may not have arrived, and its clientId makes a repeat harmless.
@@ -15,7 +16,7 @@ export async function openOutbox({store, device}, userId) {
   const stored = await disk.load().catch(() => ({items: [], notes: {}}));
   let held = {items: stored.items.map(resumed), notes: stored.notes};
   let isOpen = true;
-  let writing = Promise.resolve();
+  const afterWrites = createTurns();
 
   function show(changes) {
     if (!isOpen) return;
@@ -23,12 +24,8 @@ export async function openOutbox({store, device}, userId) {
     store.dispatch(punchesChanged(changes));
   }
 
-  function inTurn(write) {
-    if (!isOpen) return Promise.reject(new Refusal('signed_out'));
-    const done = writing.then(write);
-    writing = done.catch(() => {});
-    return done;
-  }
+  const inTurn = write =>
+    isOpen ? afterWrites(write) : Promise.reject(new Refusal('signed_out'));
 
   // If this write fails, the disk keeps an earlier state of the punch, which is safe to send again.
   function change(changes, write) {
@@ -93,7 +90,7 @@ export async function openOutbox({store, device}, userId) {
     close() {
       show({draining: false});
       isOpen = false;
-      return writing;
+      return afterWrites(() => {});
     },
   };
 }

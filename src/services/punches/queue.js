@@ -1,4 +1,5 @@
 import {REFUSED, SENT, WAITING} from '@redux/slices/punches';
+import {createRounds} from '@utils/turns';
 import {isRefusal, plainError} from './errors';
 
 const FIRST_RETRY_MS = 2000;
@@ -19,8 +20,6 @@ const shiftOf = item => item.entryId ?? item.clientId;
 
 /** Sends what waits in the outbox, in order, until it has all gone. */
 export function createQueue({store, outbox, courier}) {
-  let running = null;
-  let following = null;
   let failures = 0;
   let timer = null;
 
@@ -112,6 +111,7 @@ export function createQueue({store, outbox, courier}) {
   }
 
   async function run() {
+    if (!outbox.isOpen() || !nextItem()) return;
     clearTimeout(timer);
     outbox.showDraining(true);
     // Whatever went wrong, the punch is still in the outbox for the next round.
@@ -124,26 +124,13 @@ export function createQueue({store, outbox, courier}) {
     }
   }
 
-  /** Resolves after a round that began after this call, whether or not it emptied the queue. */
-  async function send() {
-    if (running) {
-      following ??= running.then(() => {
-        following = null;
-        return send();
-      });
-      await following;
-    } else if (outbox.isOpen() && nextItem()) {
-      running = Promise.resolve()
-        .then(run)
-        .finally(() => (running = null));
-      await running;
-    }
-  }
+  // Begun a moment later, since what a round shows in the store may wake the queue again.
+  const rounds = createRounds(() => Promise.resolve().then(run));
 
   /** Starts a round, unless one is under way or the phone has no network. */
   function wake() {
-    if (!running && connection().online) send();
+    if (!rounds.isRunning() && connection().online && nextItem()) rounds.run();
   }
 
-  return {send, wake, stop: () => clearTimeout(timer)};
+  return {send: rounds.run, wake, stop: () => clearTimeout(timer)};
 }

@@ -11,8 +11,9 @@ import {isPunchOf} from '@redux/queuedEntries';
 import {selectOffline} from '@redux/selectors';
 import {SENDING, SENT, WAITING} from '@redux/slices/punches';
 import uuid from 'react-native-uuid';
+import {createTurns} from '@utils/turns';
+import {fixForSites} from '../position';
 import {createLiveSender} from './live';
-import {fixForSites} from './position';
 
 /** A live punch takes the server's time, so an older one is queued, to keep its own. */
 const LIVE_RETRY_MS = MINUTE_MS;
@@ -22,7 +23,7 @@ export function createTaps(parts) {
   const {store, device, outbox, courier, queue, clockWatch, now} = parts;
   const sendLive = createLiveSender(parts);
   const underWay = new Map();
-  let turn = Promise.resolve();
+  const inTurn = createTurns();
 
   const failedPunch = () => selectFailedPunch(store.getState());
   const isRecent = ({at}) => Math.abs(msBetween(at, now())) <= LIVE_RETRY_MS;
@@ -31,11 +32,10 @@ export function createTaps(parts) {
     outbox.items().some(({status}) => status === WAITING);
 
   /** One at a time. A second tap on the same button is the first one again. */
-  function inTurn(button, task) {
+  function press(button, task) {
     if (!underWay.has(button)) {
-      const done = turn.then(task).finally(() => underWay.delete(button));
+      const done = inTurn(task).finally(() => underWay.delete(button));
       underWay.set(button, done);
-      turn = done.catch(() => {});
     }
     return underWay.get(button);
   }
@@ -103,7 +103,7 @@ export function createTaps(parts) {
   }
 
   const withFailed = (button, choose) => () =>
-    inTurn(button, () => (failedPunch() ? choose(failedPunch()) : null));
+    press(button, () => (failedPunch() ? choose(failedPunch()) : null));
 
   return {
     checkAllowed,
@@ -112,7 +112,7 @@ export function createTaps(parts) {
     /** Answers `{status, clientId, entry, error}`, or rejects with a refusal. */
     tap(kind, {photo, ...fields} = {}) {
       const at = now();
-      return inTurn(kind, async () => {
+      return press(kind, async () => {
         const failed = failedPunch();
         if (failed?.kind === kind && isRecent(failed)) return tryAgain(failed);
         const entry = checkAllowed(kind);

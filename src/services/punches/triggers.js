@@ -1,6 +1,7 @@
 import {CLOCK_IN, wrongState} from '@punchwell/rules/punches';
 import {selectFailedPunch, selectMySyncedEntries} from '@redux/punchSelectors';
 import {isPunchOf} from '@redux/queuedEntries';
+import {selectForeground} from '@redux/selectors';
 import {watch} from '@redux/watch';
 
 /**
@@ -26,13 +27,10 @@ export function followCircumstances({store, queue, taps, clockWatch}) {
     return watch(store, selector, isSo => isSo && act());
   };
   const cleanups = [
-    when(
-      ({connection}) => connection.foreground,
-      () => {
-        clockWatch.check();
-        queue.wake();
-      },
-    ),
+    when(selectForeground, () => {
+      clockWatch.check();
+      queue.wake();
+    }),
     when(({connection}) => connection.online, queue.wake),
     when(({connection}) => connection.reachable, queue.wake),
     when(selectFailureOvertaken, taps.saveForLater),

@@ -1,5 +1,5 @@
 import {selectHoldsRange, selectMe, selectOffline} from '@redux/selectors';
-import {recordsReceived} from '@redux/slices/records';
+import {rangeLoaded, recordsReceived} from '@redux/slices/records';
 import {eventually, setUpWorld} from '../support/world';
 
 const world = setUpWorld();
@@ -110,6 +110,39 @@ test("a manager's phone lets go of old settled entries, and keeps an open one", 
   const thatDay = {from: '2027-06-07', to: '2027-06-07'};
   expect(rowsOf(phone, 'entries').map(({id}) => id)).toEqual([open.id]);
   expect(selectHoldsRange(phone.store.getState(), thatDay)).toBe(false);
+});
+
+test("a manager's phone keeps their own hours, and an old week that they opened", async () => {
+  const {manager, site, employee} = await world.createTeam();
+  const own = await world.addEntry(manager, manager, {
+    ...shiftOn('2027-06-07'),
+    siteId: site.id,
+  });
+  const seen = await world.addEntry(manager, employee, shiftOn('2027-01-05'));
+  const phone = await world.startRuntime({as: manager});
+  const range = {from: '2027-01-04', to: '2027-01-10'};
+  phone.store.dispatch(rangeLoaded({range, rows: {entries: [seen]}}));
+  await phone.goOffline();
+
+  for (const days of [80, 30, 30]) {
+    await world.advance({days});
+    await phone.restart();
+  }
+
+  const holds = dates => selectHoldsRange(phone.store.getState(), dates);
+  const summer = {from: '2027-06-01', to: '2027-09-30'};
+  expect(
+    rowsOf(phone, 'entries')
+      .map(({id}) => id)
+      .sort(),
+  ).toEqual([own.id, seen.id].sort());
+  expect(holds(range)).toBe(true);
+  expect(holds({...summer, userId: manager.id})).toBe(true);
+  expect(holds({...summer, userId: employee.id})).toBe(false);
+  expect(
+    holds({from: '2027-03-01', to: '2027-03-07', userId: manager.id}),
+  ).toBe(false);
+  expect(phone.store.getState().records.ranges).toHaveLength(3);
 });
 
 test("a demoted manager's phone drops the team's records", async () => {

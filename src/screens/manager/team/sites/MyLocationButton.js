@@ -6,7 +6,7 @@ import Notice from '@components/feedback/Notice';
 import useAction from '@hooks/useAction';
 import useFormats from '@hooks/useFormats';
 import {useDevice} from '@providers/RuntimeProvider';
-import {allowLocation, freshFix} from '@services/punches/position';
+import {allowLocation, freshFix} from '@services/position';
 import {errorText} from '@utils/errorText';
 import {toast} from '@utils/toast';
 
