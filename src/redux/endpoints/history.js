@@ -1,5 +1,6 @@
+import {selectUserId} from '../selectors';
 import {serverApi} from '../serverApi';
-import {rangeLoaded} from '../slices/records';
+import {historyLoaded, rangeLoaded, recordsReceived} from '../slices/records';
 
 const DATED_LISTS = {
   entries: '/entries',
@@ -19,24 +20,48 @@ async function loadList(request, [kind, path], range) {
   return [kind, rows];
 }
 
-export const {useLoadRangeQuery} = serverApi.injectEndpoints({
-  endpoints: build => ({
-    loadRange: build.query({
-      keepUnusedDataFor: 0,
-      async queryFn(range, {dispatch, extra}) {
-        const request = extra.api.pinRequest();
-        try {
-          const lists = await Promise.all(
-            Object.entries(DATED_LISTS).map(list =>
-              loadList(request, list, range),
-            ),
-          );
-          dispatch(rangeLoaded({range, rows: Object.fromEntries(lists)}));
-          return {data: null};
-        } catch (error) {
-          return {error};
-        }
-      },
+async function keepStory(_, {dispatch, getState, queryFulfilled}) {
+  const story = await queryFulfilled.catch(() => null);
+  if (!story) return;
+  const {audit, requests, ...entry} = story.data;
+  dispatch(recordsReceived({entries: [entry], corrections: requests}));
+  // Only one's own is stored, and without names: somebody else's erasure couldn't reach them here.
+  if (entry.userId === selectUserId(getState())) {
+    const {id, revision} = entry;
+    dispatch(
+      historyLoaded({
+        id,
+        revision,
+        audit: audit.map(({actorName, ...row}) => row),
+      }),
+    );
+  }
+}
+
+export const {useEntryStoryQuery, useLoadRangeQuery} =
+  serverApi.injectEndpoints({
+    endpoints: build => ({
+      // Only `id` is sent. A change in any other argument loads the history again.
+      entryStory: build.query({
+        query: ({id}) => ({path: `/entries/${id}`}),
+        onQueryStarted: keepStory,
+      }),
+      loadRange: build.query({
+        keepUnusedDataFor: 0,
+        async queryFn(range, {dispatch, extra}) {
+          const request = extra.api.pinRequest();
+          try {
+            const lists = await Promise.all(
+              Object.entries(DATED_LISTS).map(list =>
+                loadList(request, list, range),
+              ),
+            );
+            dispatch(rangeLoaded({range, rows: Object.fromEntries(lists)}));
+            return {data: null};
+          } catch (error) {
+            return {error};
+          }
+        },
+      }),
     }),
-  }),
-});
+  });

@@ -1,11 +1,9 @@
 import {serverApi} from '../serverApi';
-import {recordsReceived} from '../slices/records';
 
 // A year for a large team, or rules restated over one, on a slow connection.
 const LONG_TIMEOUT_MS = 120000;
 
 export const {
-  useEntryStoryQuery,
   useEditEntryMutation,
   useAddEntryMutation,
   useAcceptEntriesMutation,
@@ -45,18 +43,6 @@ export const {
     });
 
     return {
-      // Only `id` is sent. A change in any other argument loads the history again.
-      entryStory: build.query({
-        query: ({id}) => ({path: `/entries/${id}`}),
-        onQueryStarted: (_, {dispatch, queryFulfilled}) =>
-          queryFulfilled.then(
-            ({data: {audit, requests, ...entry}}) =>
-              dispatch(
-                recordsReceived({entries: [entry], corrections: requests}),
-              ),
-            () => {},
-          ),
-      }),
       editEntry: write('entries', 'PATCH', id => `/entries/${id}`),
       addEntry: write('entries', 'POST', id => `/people/${id}/entries`),
       acceptEntries: write('entries', 'POST', () => '/entries/accept', slow),

@@ -10,6 +10,8 @@ export const recordsRemoved = createAction('records/removed');
 export const pageSynced = createAction('records/pageSynced');
 /** Everything in a range of older dates: `{range: {from, to, userId}, rows}`. */
 export const rangeLoaded = createAction('records/rangeLoaded');
+/** The history of an entry as it stood at `revision`: `{id, revision, audit}`. */
+export const historyLoaded = createAction('records/historyLoaded');
 /** What the phone had stored: `{position, rows}`. */
 export const recordsRestored = createAction('records/restored');
 
@@ -71,6 +73,15 @@ export default function records(state = initialState, {type, payload}) {
         ...withRows(state, payload.rows),
         ranges: [...state.ranges, payload.range],
       };
+    case historyLoaded.type: {
+      const entry = state.entries[payload.id];
+      return entry?.revision === payload.revision
+        ? {
+            ...state,
+            entries: {...state.entries, [entry.id]: {...entry, ...payload}},
+          }
+        : state;
+    }
     case recordsRestored.type:
       return withRows({...initialState, ...payload.position}, payload.rows);
     case signedOut.type:

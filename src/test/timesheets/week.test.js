@@ -158,3 +158,26 @@ test('a session that ends while an entry is open leads to Sign In', async () => 
   await manager.api.patch(`/people/${employee.id}`, {active: false});
   await see('Sign in to Punchwell');
 });
+
+test('the history of one’s own entry, once seen, opens offline after a restart', async () => {
+  const {manager, employee} = await createTeam(world);
+  const {id} = await world.addEntry(
+    manager,
+    employee,
+    shift(7, '09:00', '17:00'),
+  );
+  await manager.api.patch(`/entries/${id}`, {
+    clockOut: at(7, '16:00'),
+    reason: 'Left early',
+  });
+  const phone = await world.renderApp({as: employee});
+  await press(/^Last shift/);
+  await see(/Left early/);
+
+  await phone.goOffline();
+  await phone.restart();
+
+  await press(/^Last shift/);
+  await see(/Left early/);
+  expect(JSON.stringify(phone.disk)).not.toContain(manager.name);
+});

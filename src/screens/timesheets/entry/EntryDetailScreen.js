@@ -107,9 +107,7 @@ function Details({entry, requests, story, now}) {
       <SumCard entry={entry} rules={rules} sum={sum} />
       <ChecksCard entry={entry} />
       <Requests requests={requests.filter(request => !isPending(request))} />
-      {entry.onPhoneOnly ? null : (
-        <HistoryCard workDate={entry.workDate} story={story} />
-      )}
+      {entry.onPhoneOnly ? null : <HistoryCard entry={entry} story={story} />}
       {isManager && entry.standing === 'counted' && !entry.waiting ? (
         <VoidRow entry={entry} />
       ) : null}

@@ -7,26 +7,28 @@ import Text from '@components/text/Text';
 import HistoryStep from './HistoryStep';
 import Section from './Section';
 
-export default function HistoryCard({workDate, story}) {
+export default function HistoryCard({entry, story}) {
   const {t} = useTranslation();
-  const {data, error, refetch} = story;
-  const steps = auditSteps(data?.audit ?? []);
+  const {data, refetch} = story;
+  const audit = data?.audit ?? entry.audit;
+  const error = entry.audit ? null : story.error;
+  const steps = auditSteps(audit ?? []);
 
   return (
     <Section title={t('timesheets.history.title')}>
-      {data ? (
+      {audit ? (
         <View>
           {steps.map(step => (
             <HistoryStep
               key={step.version}
               step={step}
-              workDate={workDate}
+              workDate={entry.workDate}
               isLast={step === steps.at(-1)}
             />
           ))}
         </View>
       ) : null}
-      {data || error ? null : <LoadingState />}
+      {audit || error ? null : <LoadingState />}
       {error?.code === 'offline' ? (
         <Text variant="note" color="secondary">
           {t('timesheets.history.offline')}

@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import {useEntryStoryQuery} from '@redux/endpoints/timesheets';
+import {useEntryStoryQuery} from '@redux/endpoints/history';
 import {selectEntry, selectRequestsOf} from '@redux/timesheetSelectors';
 
 /** An entry and its requests from the phone's records, and its `story` from the server. */
