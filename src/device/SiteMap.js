@@ -35,6 +35,7 @@ export default function SiteMap({
   colors,
   dark,
   onPick,
+  onSitePress,
   onFail,
 }) {
   const map = useRef(null);
@@ -97,6 +98,7 @@ export default function SiteMap({
             pinColor={colors.stroke}
             draggable={Boolean(onPick)}
             onDragEnd={pick}
+            onCalloutPress={onSitePress && (() => onSitePress(site.id))}
           />
         </Fragment>
       ))}

@@ -34,6 +34,8 @@ export default function Input({
       <TextInput
         aria-invalid={invalid}
         readOnly={disabled}
+        // iOS leaves a field that scrolls by itself under the keyboard, so a long text grows it instead.
+        scrollEnabled={!props.multiline}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.brandText}
@@ -74,7 +76,6 @@ const useStyles = makeStyles(({colors, space, type}) => {
     multiline: {
       lineHeight,
       minHeight: 92,
-      maxHeight: 160,
       paddingVertical: space.md,
       textAlignVertical: 'top',
     },

@@ -20,7 +20,8 @@ export default function SwitchField({label, hint, disabled, ...binding}) {
           <ListRow label={label} detail={hint} />
         </Pressable>
         <Switch
-          aria-label={label}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={label}
           value={Boolean(value)}
           disabled={disabled}
           onValueChange={setValue}

@@ -97,3 +97,10 @@ test('a region is never larger than the world, and nothing has none', () => {
   expect(region.longitudeDelta).toBeLessThan(360);
   expect(regionAround([])).toBeUndefined();
 });
+
+test("a tap on a site's name tells which site it is", () => {
+  const onSitePress = jest.fn();
+  show({onSitePress});
+  fireEvent(screen.UNSAFE_getByType('Marker'), 'calloutPress');
+  expect(onSitePress).toHaveBeenCalledWith('dock');
+});

@@ -1,5 +1,6 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {configure, fireEvent, render} from '@testing-library/react-native';
+import {Profiler} from 'react';
 import App from '../../../App';
 import {eventually, setUpWorld as setUpWithoutScreens} from './world';
 
@@ -12,13 +13,27 @@ const SCREEN = {
   insets: {top: 47, right: 0, bottom: 34, left: 0},
 };
 
+/** A browser draws a string that is outside `<Text>`, and a phone doesn't. */
+function reportLooseText(node) {
+  if (node?.type === 'Text') return;
+  for (const child of node?.children ?? []) {
+    if (typeof child !== 'string') reportLooseText(child);
+    else console.error(`"${child}" is in a <${node.type}>, outside <Text>.`);
+  }
+}
+
 /** Adds `renderApp`, which shows the whole app on a new phone. */
 export function setUpWorld() {
   const world = setUpWithoutScreens();
 
   world.renderApp = options =>
     world.startPhone(options, async ({device}) => {
-      const view = render(<App device={device} apiUrl={world.url} />);
+      let view = null;
+      view = render(
+        <Profiler id="app" onRender={() => reportLooseText(view?.toJSON())}>
+          <App device={device} apiUrl={world.url} />
+        </Profiler>,
+      );
       // Nothing is drawn until the platform has reported the safe area.
       fireEvent(view.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
         nativeEvent: SCREEN,
