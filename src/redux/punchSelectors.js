@@ -19,9 +19,6 @@ export const selectSendingPunch = firstWith(SENDING);
 /** The punch that failed and waits for "Save and send later", another try or discarding, or null. */
 export const selectFailedPunch = firstWith(FAILED);
 
-/** Whether the queue is being sent right now. */
-export const selectDraining = state => state.punches.draining;
-
 /** All that only this phone is known to hold, oldest first: queued, failed and refused. */
 export const selectWaitingPunches = createSelector([selectItems], items =>
   items.filter(({status}) => [WAITING, FAILED, REFUSED].includes(status)),

@@ -16,7 +16,7 @@ export const SENT = 'sent';
 export const ASK_MANAGER = 'ask_manager';
 
 // A copy of what the punch service holds on disk for the signed-in person.
-const initialState = {items: [], notes: {}, draining: false};
+const initialState = {items: [], notes: {}};
 
 const slice = createSlice({
   name: 'punches',

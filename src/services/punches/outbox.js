@@ -57,7 +57,6 @@ export async function openOutbox({store, device}, userId) {
     keepSelfie: (clientId, photo) =>
       inTurn(() => disk.keepSelfie(clientId, photo)),
     findSelfie: disk.findSelfie,
-    showDraining: draining => show({draining}),
 
     /** Rejects unless the punch has reached the disk. */
     add: fields =>
@@ -88,7 +87,6 @@ export async function openOutbox({store, device}, userId) {
     },
 
     close() {
-      show({draining: false});
       isOpen = false;
       return afterWrites(() => {});
     },

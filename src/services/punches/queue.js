@@ -111,12 +111,9 @@ export function createQueue({store, outbox, courier}) {
   }
 
   async function run() {
-    if (!outbox.isOpen() || !nextItem()) return;
     clearTimeout(timer);
-    outbox.showDraining(true);
     // Whatever went wrong, the punch is still in the outbox for the next round.
     await sendInOrder().catch(() => {});
-    outbox.showDraining(false);
     if (!nextItem()) {
       failures = 0;
     } else if (outbox.isOpen()) {
@@ -124,8 +121,7 @@ export function createQueue({store, outbox, courier}) {
     }
   }
 
-  // Begun a moment later, since what a round shows in the store may wake the queue again.
-  const rounds = createRounds(() => Promise.resolve().then(run));
+  const rounds = createRounds(run);
 
   /** Starts a round, unless one is under way or the phone has no network. */
   function wake() {
