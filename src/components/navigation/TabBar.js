@@ -1,18 +1,34 @@
 import {useTranslation} from 'react-i18next';
-import {View, useWindowDimensions} from 'react-native';
+import {Platform, View, useWindowDimensions} from 'react-native';
 import CountBadge from '@components/badges/CountBadge';
 import Touchable from '@components/buttons/Touchable';
 import Icon from '@components/icons/Icon';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 
-// With less room than this each, tabs are as wide as their labels need and no longer even.
+// At the usual text size, the room that tabs need on average, and to be all the same width.
+const LEAST_ROOM = 68;
 const EVEN_FROM = 78;
+const MOST_GROWTH = 1.3;
+
+/** Labels follow the phone's text size only as far as they stay whole. */
+function useLabelFit(tabs) {
+  const {width, fontScale} = useWindowDimensions();
+  const room = width / tabs;
+  const maxGrowth = Math.min(Math.max(room / LEAST_ROOM, 1), MOST_GROWTH);
+  return {maxGrowth, even: room >= EVEN_FROM * Math.min(fontScale, maxGrowth)};
+}
+
+// VoiceOver knows no "tablist", and counts the tabs only inside a "tabbar".
+const TAB_LIST = Platform.select({
+  ios: {accessibilityRole: 'tabbar'},
+  default: {role: 'tablist'},
+});
 
 export default function TabBar({state, descriptors, navigation, insets}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const even = useWindowDimensions().width / state.routes.length >= EVEN_FROM;
+  const {maxGrowth, even} = useLabelFit(state.routes.length);
 
   function open(route, selected) {
     const event = navigation.emit({
@@ -26,7 +42,7 @@ export default function TabBar({state, descriptors, navigation, insets}) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View {...TAB_LIST} style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map((route, index) => {
         const {title, tabBarIconName, tabBarBadge} =
           descriptors[route.key].options;
@@ -54,7 +70,7 @@ export default function TabBar({state, descriptors, navigation, insets}) {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}>
+              maxFontSizeMultiplier={maxGrowth}>
               {title}
             </Text>
             <CountBadge count={tabBarBadge} style={styles.badge} />

@@ -71,6 +71,24 @@ test('the hours on show widen to hold every shift', () => {
   ).toMatchObject({minHour: 3, maxHour: 23});
 });
 
+test('short shifts are tall enough to tap, and neither overlap nor leave the grid', () => {
+  const at = time => new Date(`2026-03-03T${time}-05:00`).toISOString();
+  const shifts = [
+    ['06:00', '06:15'],
+    ['06:30', '12:00'],
+    ['20:00', '20:15'],
+    ['20:45', '21:00'],
+  ].map(([start, end]) => ({start: at(start), end: at(end)}));
+  expect(
+    gridLayout(org, '2026-03-02', shifts).events.map(({box}) => box),
+  ).toEqual([
+    {top: 0, height: 44},
+    {top: 44, height: 100},
+    {top: 272, height: 44},
+    {top: 316, height: 44},
+  ]);
+});
+
 test('no phone’s zone changes its clocks in the week that the calendar is given', () => {
   const [before, after] = [gridDate(-2), gridDate(9)];
   const changing = moment.tz

@@ -42,7 +42,9 @@ test('an earlier end time makes a shift overnight, and the next shift repeats it
   await see(/unusually long/);
   await pick('End time', '06:00');
   await see('It ends the next day.');
+  await fill('Role or note (optional)', 'Night cook');
   const first = {
+    note: 'Night cook',
     userId: team.employee.id,
     siteId: team.site.id,
     start: at(10, '22:00'),

@@ -1,5 +1,5 @@
 import {addDays} from '@punchwell/rules/calendar';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Calendar, HOUR_GUIDE_WIDTH} from 'react-native-big-calendar';
 import {useSelector} from 'react-redux';
 import makeStyles from '@hooks/makeStyles';
@@ -8,13 +8,17 @@ import useTheme from '@hooks/useTheme';
 import {selectShiftsOf} from '@redux/scheduleSelectors';
 import {selectOrg} from '@redux/selectors';
 import DayHeadings from './DayHeadings';
-import {LABEL_EVERY_HOURS, columnOf, gridDate, gridLayout} from './gridLayout';
+import {
+  GRID_HEIGHT,
+  LABEL_EVERY_HOURS,
+  columnOf,
+  gridDate,
+  gridLayout,
+} from './gridLayout';
 import GridText from './GridText';
 import ShiftBlock from './ShiftBlock';
 import {shortTime} from './shortTime';
 
-const HEIGHT = 360;
-const LINE_HEIGHT = 22;
 // The header's button adds a shift too, so screen readers are spared a hundred empty cells.
 const UNSPOKEN = {accessible: false, focusable: false, 'aria-hidden': true};
 
@@ -37,24 +41,22 @@ export default function HoursGrid({person, week, onAdd}) {
   const org = useSelector(selectOrg);
   const shifts = useSelector(state => selectShiftsOf(state, person.id));
   const layout = gridLayout(org, week.from, shifts);
-  const rowHeight = HEIGHT / (layout.maxHour + 1 - layout.minHour);
+  const rowHeight = GRID_HEIGHT / (layout.maxHour + 1 - layout.minHour);
 
   const cellStyle = (date, row) => ({
     borderColor: colors.divider,
     borderBottomWidth: (row + 1) % LABEL_EVERY_HOURS === 0 ? 1 : 0,
   });
 
-  function renderPart({shift, ends}, {style}) {
-    const {top, height} = StyleSheet.flatten(style);
-    const fitsBoth = (parseFloat(height) / 100) * HEIGHT >= 2 * LINE_HEIGHT;
+  function renderPart({shift, ends, box}) {
     return (
       <ShiftBlock
         shift={shift}
         person={person}
-        ends={fitsBoth ? ends : ends.slice(0, 1)}
+        ends={ends}
         style={[
           styles.part,
-          {top, height},
+          box,
           !ends.includes('start') && styles.fromYesterday,
           !ends.includes('end') && styles.intoTomorrow,
         ]}
@@ -71,7 +73,7 @@ export default function HoursGrid({person, week, onAdd}) {
         {...layout}
         mode="week"
         date={gridDate(0)}
-        height={HEIGHT}
+        height={GRID_HEIGHT}
         hourRowHeight={rowHeight}
         bodyContainerStyle={styles.body}
         renderHeader={NoHeader}
@@ -103,15 +105,14 @@ const useStyles = makeStyles(({colors, space}) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  body: {height: HEIGHT},
+  body: {height: GRID_HEIGHT},
   hour: {position: 'absolute', right: space.xs},
   part: {
     position: 'absolute',
     left: 1,
     right: 0,
     justifyContent: 'space-between',
-    minHeight: LINE_HEIGHT,
-    paddingVertical: 1,
+    minHeight: 0,
   },
   fromYesterday: {
     justifyContent: 'flex-end',
@@ -119,8 +120,6 @@ const useStyles = makeStyles(({colors, space}) => ({
     borderTopRightRadius: 0,
   },
   intoTomorrow: {
-    top: 'auto',
-    bottom: 0,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },

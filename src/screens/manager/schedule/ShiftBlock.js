@@ -7,6 +7,7 @@ import makeStyles from '@hooks/makeStyles';
 import useToday from '@hooks/useToday';
 import {selectOrg, selectSites} from '@redux/selectors';
 import useFormatsOn from '@screens/timesheets/useFormatsOn';
+import {BLOCK_HEIGHT} from './gridLayout';
 import GridText from './GridText';
 import {shortTime} from './shortTime';
 
@@ -43,7 +44,7 @@ export default function ShiftBlock({shift, person, ends = BOTH_ENDS, style}) {
 
 export const CELL = {
   justifyContent: 'center',
-  minHeight: 44,
+  minHeight: BLOCK_HEIGHT,
   borderWidth: 1,
   borderRadius: 8,
 };

@@ -36,7 +36,7 @@ function draftOf(state, {shiftId, userId = null, date}) {
   const times = last
     ? movedTo(typedTimesOf(last, org), date)
     : nineToFive(date);
-  return {values: {userId, siteId, note: '', ...times}};
+  return {values: {userId, siteId, note: last?.note ?? '', ...times}};
 }
 
 /** Only what was edited is sent, so that another manager's change to the rest stays. */

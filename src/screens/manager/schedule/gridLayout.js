@@ -5,6 +5,8 @@ const DAY_MIN = 24 * 60;
 const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
 const USUAL_HOURS = {first: 6, last: 21};
 export const LABEL_EVERY_HOURS = 3;
+export const GRID_HEIGHT = 360;
+export const BLOCK_HEIGHT = 44;
 
 /**
  * The calendar lays dates out in the phone's zone. So it is always given the same week, from a
@@ -35,6 +37,18 @@ function partsOf(shift, org, from) {
   }).filter(({top, bottom}) => top < bottom);
 }
 
+/** Gives one day's parts each a `box`. A short one is drawn tall enough to tap, and none covers another. */
+function withBoxes(parts, yOf) {
+  const least = Math.min(BLOCK_HEIGHT, GRID_HEIGHT / parts.length);
+  let taken = 0;
+  return parts.map((part, place) => {
+    const limit = GRID_HEIGHT - (parts.length - 1 - place) * least;
+    const top = Math.min(Math.max(yOf(part.top), taken), limit - least);
+    taken = Math.min(Math.max(yOf(part.bottom), top + least), limit);
+    return {...part, box: {top, height: taken - top}};
+  });
+}
+
 /** The calendar's `events` for the week that begins on `from`, and the hours that hold them all. */
 export function gridLayout(org, from, shifts) {
   const parts = shifts.flatMap(shift => partsOf(shift, org, from));
@@ -43,12 +57,23 @@ export function gridLayout(org, from, shifts) {
     USUAL_HOURS.last,
     ...parts.map(({bottom}) => bottom / 60),
   );
+  const minHour = Math.floor(first / LABEL_EVERY_HOURS) * LABEL_EVERY_HOURS;
+  const endHour = Math.ceil(last / LABEL_EVERY_HOURS) * LABEL_EVERY_HOURS;
+  const yOf = minutes =>
+    ((minutes / 60 - minHour) * GRID_HEIGHT) / (endHour - minHour);
+  const drawn = COLUMNS.flatMap(column =>
+    withBoxes(
+      parts.filter(part => part.column === column),
+      yOf,
+    ),
+  );
   return {
-    minHour: Math.floor(first / LABEL_EVERY_HOURS) * LABEL_EVERY_HOURS,
-    maxHour: Math.ceil(last / LABEL_EVERY_HOURS) * LABEL_EVERY_HOURS - 1,
-    events: parts.map(({shift, ends, column, top, bottom}) => ({
+    minHour,
+    maxHour: endHour - 1,
+    events: drawn.map(({shift, ends, box, column, top, bottom}) => ({
       shift,
       ends,
+      box,
       title: shift.id,
       start: gridDate(column, top),
       // The calendar would draw an end at midnight on the next day too.
