@@ -15,7 +15,7 @@ async function watchShift() {
 
   async function leavesTheMap() {
     await mark.waitFor({state: 'detached'});
-    await dashboard.see('People show on the map only');
+    await dashboard.see('People appear while on shift');
     await dashboard.see('Sam Rivera');
     const held = await world.store.list('livePositions', {userId: employee.id});
     assert.deepEqual(held, []);

@@ -1,12 +1,10 @@
-import {View} from 'react-native';
 import IconDisc from '@components/icons/IconDisc';
+import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import Card from './Card';
 
-// A count is drawn large; a duration needs smaller type to fit beside another tile.
-const LONGEST_FIGURE = 4;
-
+/** A count that filters the list below it. */
 export default function StatTile({
   icon,
   tone,
@@ -14,42 +12,37 @@ export default function StatTile({
   value,
   selected,
   onPress,
-  variant = String(value).length > LONGEST_FIGURE ? 'section' : 'figure',
 }) {
   const styles = useStyles();
-  const filter = selected !== undefined && {
-    role: 'checkbox',
-    'aria-checked': selected,
-  };
-  const control = onPress && {
-    onPress,
-    'aria-label': `${label}: ${value}`,
-    ...filter,
-  };
   return (
     <Card
-      accessible
-      style={[styles.tile, selected && styles.selected]}
-      {...control}>
-      <IconDisc icon={icon} tone={tone} size={32} />
-      <View style={styles.texts}>
-        <Text variant="caption" color="secondary">
-          {label}
-        </Text>
-        <Text variant={variant}>{value}</Text>
-      </View>
+      role="checkbox"
+      aria-checked={selected}
+      aria-label={`${label}: ${value}`}
+      onPress={onPress}
+      style={[styles.tile, selected && styles.selected]}>
+      <Row>
+        <IconDisc icon={icon} tone={tone} size={28} />
+        <Text variant="figure">{value}</Text>
+      </Row>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
     </Card>
   );
 }
 
-const useStyles = makeStyles(({colors}) => ({
+const useStyles = makeStyles(({colors, space}) => ({
+  // Three share a line, unless their text needs more room.
   tile: {
-    flex: 1,
-    alignSelf: 'stretch',
-    padding: 10,
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    gap: 0,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
     borderWidth: 2,
     borderColor: colors.clear,
   },
-  texts: {flexGrow: 1, justifyContent: 'space-between', marginRight: -8},
   selected: {borderColor: colors.brandText},
 }));

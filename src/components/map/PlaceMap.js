@@ -12,7 +12,7 @@ import Plot from './Plot';
  * `sites` and `people` on the phone's street map, or on our own plot when there is no such map
  * or no tiles for it. `empty` takes the place of a plot that would have nothing on it.
  */
-export default function PlaceMap({empty, onFail, ...props}) {
+export default function PlaceMap({empty, onFail, style, ...props}) {
   const {t} = useTranslation();
   const {Map: StreetMap} = useDevice();
   const {colors, dark} = useTheme();
@@ -23,7 +23,10 @@ export default function PlaceMap({empty, onFail, ...props}) {
   const plot = hasPlaces ? <Plot {...props} /> : empty;
 
   return (
-    <View role="group" aria-label={t('team.map.label')} style={styles.frame}>
+    <View
+      role="group"
+      aria-label={t('team.map.label')}
+      style={[styles.frame, style]}>
       {StreetMap && !offline && !tilesFailed ? (
         <StreetMap
           {...props}

@@ -34,7 +34,7 @@ test('the list follows a shift as it happens', async () => {
   await see('Nobody is working right now');
 
   const entry = await world.clockIn(employee);
-  expect(await rowOf('Sam Rivera')).toHaveTextContent(/Riverside.*Clocked in/);
+  expect(await rowOf('Sam Rivera')).toHaveTextContent(/Clocked in.*Riverside/);
   await employee.api.post(`/entries/${entry.id}/break`, {
     clientId: 'lunch',
     action: 'start',
@@ -51,7 +51,9 @@ test('a forgotten entry comes first, marked, and waits for review', async () => 
   await work(await hire('Ana Duarte'), 17);
   await world.renderApp({as: manager});
 
-  const [first, second] = await screen.findAllByRole('button', {name: /Since/});
+  const [first, second] = await screen.findAllByRole('button', {
+    name: /Clocked in/,
+  });
   expect(first).toHaveTextContent(/Ana Duarte17 h.*8 Jun.*Over 16 hours/);
   expect(second).toHaveTextContent(/Sam Rivera2 h 30 min/);
   expect(second).not.toHaveTextContent(/Over 16/);

@@ -16,6 +16,7 @@ import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import {selectLivePosition} from '@redux/endpoints/live';
 import {selectSites, selectUsers} from '@redux/selectors';
+import NameLine from '../NameLine';
 import {CONCERN_LOOKS, STATUS_LOOKS} from './statusLooks';
 
 const TICK_MS = 5000;
@@ -74,23 +75,20 @@ function AttendanceRow({
     <Card onPress={open} style={styles.card}>
       <Avatar user={user} />
       <View style={styles.texts}>
-        <Row wrap spread gap="xs">
-          <Text variant="value" style={styles.name}>
-            {f.name(user)}
-          </Text>
+        <NameLine user={user}>
           {entryId ? (
             <Ticker variant="strong" stepMs={TICK_MS}>
               {now => f.duration(minutesSince(since, now))}
             </Ticker>
           ) : null}
-        </Row>
+        </NameLine>
         <Text variant="caption" color="secondary">
           {[when, site?.name].filter(Boolean).join(' · ')}
         </Text>
-        <Row wrap gap="xs" style={styles.chips}>
-          {breakSince ? (
-            <BreakChip {...look} since={breakSince} />
-          ) : (
+        {/* Someone simply at work has no chip, so that the others stand out. */}
+        <Row wrap gap="xs">
+          {breakSince ? <BreakChip {...look} since={breakSince} /> : null}
+          {entryId ? null : (
             <Chip {...look} label={t(`team.status.${status}`)} />
           )}
           {concern ? (
@@ -110,7 +108,5 @@ export default memo(AttendanceRow);
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', gap: 12, paddingVertical: 12},
-  texts: {flex: 1},
-  name: {flexShrink: 1},
-  chips: {marginTop: 6},
+  texts: {flex: 1, gap: 2},
 });

@@ -63,6 +63,7 @@ export default function LiveMap({site, rows, hidden, onSitePress}) {
         people={people}
         onSitePress={sites.length > 1 ? onSitePress : undefined}
         onFail={() => setTilesFailed(true)}
+        style={styles.map}
       />
       <Text variant="caption" color="secondary" style={styles.caption}>
         {people.length > 0
@@ -75,5 +76,6 @@ export default function LiveMap({site, rows, hidden, onSitePress}) {
 
 const useStyles = makeStyles(({space}) => ({
   card: {padding: space.sm},
+  map: {minHeight: 180},
   caption: {paddingHorizontal: space.sm, paddingBottom: 2},
 }));

@@ -32,7 +32,7 @@ export default function StatStrip({
         title={site?.name ?? t('team.dashboard.now')}
         action={site ? widen : narrow}
       />
-      <Row>
+      <Row wrap>
         {Object.entries(STATUS_LOOKS).map(([each, look]) => (
           <StatTile
             key={each}
