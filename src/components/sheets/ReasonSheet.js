@@ -2,7 +2,7 @@ import {LIMITS} from '@punchwell/rules/limits';
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import TextField from '@components/inputs/TextField';
+import ReasonField from '@components/inputs/ReasonField';
 import Text from '@components/text/Text';
 import useForm from '@hooks/useForm';
 import {optionalText, reasonText} from '@utils/schemas';
@@ -20,6 +20,7 @@ function ReasonForm({
   label,
   placeholder,
   hint,
+  usual,
   optional,
   children,
   ...actions
@@ -51,9 +52,8 @@ function ReasonForm({
       {text ? <Text color="secondary">{text}</Text> : null}
       {children}
       <FormikProvider value={form}>
-        <TextField
-          name="reason"
-          multiline
+        <ReasonField
+          usual={usual}
           label={
             label ??
             (optional ? t('common.reasonOptional') : t('common.reason'))

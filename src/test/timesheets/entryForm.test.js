@@ -171,9 +171,11 @@ test('a forgotten entry is closed from the review list, at the end of its schedu
   await see('Over 16 hours');
   expect(screen.queryByRole('checkbox')).toBeNull();
 
-  await press('Edit or close');
+  await press('End shift');
   await press(/End as scheduled: 4:30/);
-  await press('Forgot to clock out');
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue(
+    'Forgot to clock out',
+  );
   await press('Save');
   await see('Nothing to review');
   expect(await stored(entry)).toMatchObject(shift(8, '09:00', '16:30'));

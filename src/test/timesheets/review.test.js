@@ -85,6 +85,7 @@ test('a flagged entry with a request is one item, side by side, and its flags ou
   await seeLabel('Clock out: recorded 9:05 AM (+1), proposed 5:00 PM');
   await seeLabel('Worked: recorded 24 h 5 min, proposed 8 h');
   await see('Over 16 hours');
+  expect(screen.queryByLabelText(/^Clock in: recorded/)).toBeNull();
 
   await press('Reject');
   await fill('Reason (optional)', 'You left at six');

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
 import FormScreen from '@components/forms/FormScreen';
+import ReasonField from '@components/inputs/ReasonField';
 import SwitchField from '@components/inputs/SwitchField';
 import useFormats from '@hooks/useFormats';
 import {
@@ -24,7 +25,12 @@ import useTimes from '@screens/timesheets/times/useTimes';
 import useSave from '@screens/timesheets/useSave';
 import {reasonText} from '@utils/schemas';
 import {toast} from '@utils/toast';
-import ReasonField from './ReasonField';
+
+const USUAL_REASONS = {
+  add: ['forgotIn', 'noPhone'],
+  close: ['forgotOut', 'noPhone'],
+  edit: ['forgotIn', 'forgotOut', 'wrongBreak'],
+};
 
 function purposeOf(entry) {
   if (!entry) {
@@ -109,7 +115,13 @@ function EntryForm({entry, userId, date, reason: firstReason, onReload}) {
               hint={t('timesheets.form.countsHint')}
             />
           ) : null}
-          <ReasonField purpose={purpose} />
+          <ReasonField
+            label={t('common.reason')}
+            hint={t('timesheets.form.reasonHint')}
+            usual={USUAL_REASONS[purpose].map(name =>
+              t(`timesheets.form.reasons.${name}`),
+            )}
+          />
         </>
       )}
     </FormScreen>
@@ -118,9 +130,9 @@ function EntryForm({entry, userId, date, reason: firstReason, onReload}) {
 
 /** Adds an entry, or edits one as it was when the manager opened it, so that nobody's change is overwritten unseen. */
 export default function EntryFormScreen({route}) {
-  const {entryId, userId, date} = route.params;
+  const {entryId, userId, date, reason: suggested = ''} = route.params;
   const latest = useSelector(state => selectEntry(state, entryId));
-  const [draft, setDraft] = useState({entry: latest, reason: ''});
+  const [draft, setDraft] = useState({entry: latest, reason: suggested});
   const isStale = useIsFocused() && latest?.version !== draft.entry?.version;
 
   return (

@@ -10,12 +10,13 @@ import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import Chips from '@screens/timesheets/Chips';
 import {joinFacts} from '@screens/timesheets/wording';
+import NameLine from '../NameLine';
 
 function PersonTotals({
   person,
   date,
-  entries = 0,
-  workedMin = 0,
+  entries,
+  workedMin,
   overtimeMin,
   sickDays,
   isClockedIn,
@@ -33,19 +34,17 @@ function PersonTotals({
       <Row gap="md" style={styles.top}>
         <Avatar user={person} />
         <View style={styles.texts}>
-          <Row spread wrap style={styles.line}>
-            <Text variant="value" style={styles.name}>
-              {f.name(person)}
-            </Text>
-            <Text variant="strong" color={entries > 0 ? 'text' : 'secondary'}>
-              {f.duration(workedMin)}
-            </Text>
-          </Row>
+          <NameLine user={person}>
+            {entries > 0 ? (
+              <Text variant="strong">{f.duration(workedMin)}</Text>
+            ) : null}
+          </NameLine>
           <Text variant="caption" color="secondary">
             {joinFacts(
-              t('timesheets.amounts.shifts', {count: entries}),
+              entries && t('timesheets.amounts.shifts', {count: entries}),
               sickDays && t('timesheets.amounts.sickDays', {count: sickDays}),
-            )}
+              isClockedIn && t('timesheets.chips.open'),
+            ) || t('timesheets.team.noHours')}
           </Text>
           <Chips
             chips={[
@@ -59,7 +58,6 @@ function PersonTotals({
                 tone: 'yellow',
                 label: t('timesheets.team.toReview', {number: toReview}),
               },
-              isClockedIn && {tone: 'blue', label: t('timesheets.chips.open')},
             ]}
           />
         </View>
@@ -73,6 +71,4 @@ export default memo(PersonTotals);
 const styles = StyleSheet.create({
   top: {alignItems: 'flex-start'},
   texts: {flex: 1},
-  line: {rowGap: 0},
-  name: {flexShrink: 1},
 });

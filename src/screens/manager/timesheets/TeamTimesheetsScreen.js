@@ -2,6 +2,7 @@ import {weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import Pill from '@components/buttons/Pill';
 import Segmented from '@components/controls/Segmented';
 import FilterSheet from '@components/sheets/FilterSheet';
 import {ROUTES} from '@constants/routes';
@@ -11,7 +12,6 @@ import {useServices} from '@providers/RuntimeProvider';
 import {selectReviewItems} from '@redux/reviewSelectors';
 import {selectOrg, selectUsers} from '@redux/selectors';
 import usePeople from '@screens/timesheets/usePeople';
-import Pill from './Pill';
 import ReviewList from './ReviewList';
 import TeamHours from './TeamHours';
 

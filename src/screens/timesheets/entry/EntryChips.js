@@ -6,7 +6,7 @@ import Chips from '../Chips';
 import useFormatsOn from '../useFormatsOn';
 
 /** Whatever sets an entry apart from an ordinary finished shift. */
-export default function EntryChips({entry, inReviewList}) {
+export default function EntryChips({entry}) {
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
   const asked = useSelector(
@@ -33,14 +33,8 @@ export default function EntryChips({entry, inReviewList}) {
           }),
         },
         entry.waiting && chip('unsent', 'yellow'),
-        ...(inReviewList
-          ? []
-          : [
-              entry.faceResult === 'fail' && chip('faceFailed', 'coral'),
-              isCounted &&
-                entry.openFlags.length > 0 &&
-                chip('inReview', 'yellow'),
-            ]),
+        entry.faceResult === 'fail' && chip('faceFailed', 'coral'),
+        isCounted && entry.openFlags.length > 0 && chip('inReview', 'yellow'),
         asked === 'pending' && chip('asked', 'yellow'),
         asked === 'rejected' && chip('refused', 'coral'),
         entry.editedBy && isCounted && chip('edited', 'slate'),

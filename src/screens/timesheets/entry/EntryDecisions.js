@@ -20,11 +20,11 @@ function choicesFor(entry, isBlocked) {
   if (entry.standing === 'held') {
     return ['void', isBlocked ? 'edit' : 'count'];
   }
-  const change = entry.clockOut ? 'edit' : 'close';
-  if (entry.openFlags.length === 0) {
-    return [change];
+  if (isForgotten(entry)) {
+    return ['leaveOpen', 'end'];
   }
-  return isForgotten(entry) ? ['accept', change] : [change, 'accept'];
+  const change = entry.clockOut ? 'edit' : 'close';
+  return entry.openFlags.length > 0 ? [change, 'accept'] : [change];
 }
 
 export default function EntryDecisions({entry, resting}) {
@@ -41,15 +41,17 @@ export default function EntryDecisions({entry, resting}) {
   });
 
   const accept = {busy: accepting.busy, onPress: accepting.run};
-  const edit = {
-    onPress: () => navigate(ROUTES.ENTRY_FORM, {entryId: entry.id}),
-  };
+  const edit = reason => ({
+    onPress: () => navigate(ROUTES.ENTRY_FORM, {entryId: entry.id, reason}),
+  });
   const restore = {onPress: () => setSeen(entry)};
   const buttons = {
     accept,
     count: accept,
-    edit,
-    close: edit,
+    leaveOpen: accept,
+    edit: edit(),
+    close: edit(),
+    end: edit(t('timesheets.form.reasons.forgotOut')),
     restore,
     void: {...restore, kind: 'dangerOutline'},
   };

@@ -10,7 +10,7 @@ import useFormatsOn from '../useFormatsOn';
 import {joinFacts} from '../wording';
 import EntryChips from './EntryChips';
 
-export default function EntryRow({entry, withHours, inReviewList, style}) {
+export default function EntryRow({entry, withHours}) {
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
   const {navigate} = useNavigation();
@@ -29,9 +29,8 @@ export default function EntryRow({entry, withHours, inReviewList, style}) {
           t('timesheets.amounts.break', {length: f.duration(breakMin)}),
         site?.name,
       )}
-      style={style}
       onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: entry.id})}>
-      <EntryChips entry={entry} inReviewList={inReviewList} />
+      <EntryChips entry={entry} />
     </ListRow>
   );
 }

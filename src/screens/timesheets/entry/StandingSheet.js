@@ -5,6 +5,11 @@ import {toast} from '@utils/toast';
 import useFormatsOn from '../useFormatsOn';
 import useSave from '../useSave';
 
+const USUAL_REASONS = {
+  void: ['duplicate', 'mistake'],
+  restore: ['wronglyVoid'],
+};
+
 /** Voids an entry, or restores a void one. `entry` is as the manager saw it on opening this. */
 export default function StandingSheet({entry, onClose}) {
   const {t} = useTranslation();
@@ -25,6 +30,9 @@ export default function StandingSheet({entry, onClose}) {
         day: f.day(entry.workDate),
         times: f.timeRange(entry.clockIn, entry.clockOut),
       })}
+      usual={USUAL_REASONS[action].map(name =>
+        t(`timesheets.form.reasons.${name}`),
+      )}
       confirmLabel={t(`timesheets.${action}.confirm`)}
       onConfirm={async reason => {
         await save(editEntry({id, version, standing, reason}));

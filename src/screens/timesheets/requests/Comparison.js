@@ -45,8 +45,8 @@ function Line({label, recorded, proposed, changed, note}) {
   );
 }
 
-/** An entry's times, if there is an entry, beside those that a request would give it. */
-export default function Comparison({entry, proposed, workDate}) {
+/** An entry's times, if there is an entry, beside those that a request would give it. `brief` leaves out those that stay. */
+export default function Comparison({entry, proposed, workDate, brief}) {
   const {t} = useTranslation();
   const f = useFormatsOn(workDate);
   const styles = useStyles();
@@ -64,6 +64,19 @@ export default function Comparison({entry, proposed, workDate}) {
   const workedMin = proposed.clockOut && workedMinutes(proposed, rules);
   const gainMin = workedMin - (entry?.workedMin ?? 0);
 
+  const lines = [
+    timeLine('clockIn'),
+    timeLine('clockOut'),
+    breaks.length + proposed.breaks.length > 0 && {
+      label: t('timesheets.breaks'),
+      recorded: listed(breaks),
+      proposed: listed(proposed.breaks),
+      changed: !sameBreaks(breaks, proposed.breaks),
+    },
+  ].filter(Boolean);
+  const changes = lines.filter(({changed}) => changed);
+  const shown = brief && changes.length > 0 ? changes : lines;
+
   return (
     <View style={styles.table}>
       <View aria-hidden style={[styles.line, styles.head]}>
@@ -76,16 +89,9 @@ export default function Comparison({entry, proposed, workDate}) {
           </View>
         ))}
       </View>
-      <Line {...timeLine('clockIn')} />
-      <Line {...timeLine('clockOut')} />
-      {breaks.length + proposed.breaks.length > 0 ? (
-        <Line
-          label={t('timesheets.breaks')}
-          recorded={listed(breaks)}
-          proposed={listed(proposed.breaks)}
-          changed={!sameBreaks(breaks, proposed.breaks)}
-        />
-      ) : null}
+      {shown.map(line => (
+        <Line key={line.label} {...line} />
+      ))}
       {proposed.clockOut ? (
         <Line
           label={t('timesheets.worked')}

@@ -4,7 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import ReasonSheet from '@components/sheets/ReasonSheet';
 import useAction from '@hooks/useAction';
+import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
+import {selectUsers} from '@redux/selectors';
 import {selectEntriesOf} from '@redux/timesheetSelectors';
 import {toast} from '@utils/toast';
 import Decisions from '../Decisions';
@@ -17,6 +19,8 @@ const SETTLED_ALREADY = ['already_decided', 'request_withdrawn'];
 export default function RequestDecisions({request, resting}) {
   const {t} = useTranslation();
   const decide = useDecide();
+  const f = useFormats();
+  const person = useSelector(state => selectUsers(state)[request.userId]);
   const now = useNow();
   const [sheet, setSheet] = useState(null);
   const needsEnd = useSelector(
@@ -63,7 +67,7 @@ export default function RequestDecisions({request, resting}) {
         optional
         danger
         title={t('timesheets.request.rejectTitle')}
-        text={t('timesheets.request.rejectText')}
+        text={t('timesheets.request.rejectText', {name: f.name(person)})}
         confirmLabel={t('timesheets.request.rejectConfirm')}
         onConfirm={reason => answer('rejected', {reason})}
       />

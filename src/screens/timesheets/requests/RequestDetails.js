@@ -31,7 +31,7 @@ const OBSTACLES = {
   no: 'noSite',
 };
 
-function Proposal({request}) {
+function Proposal({request, brief}) {
   const {t} = useTranslation();
   const entries = useSelector(state => selectEntriesOf(state, request.userId));
   const entry = entryOfRequest(request, entries);
@@ -46,6 +46,7 @@ function Proposal({request}) {
         </Text>
       ) : null}
       <Comparison
+        brief={brief}
         entry={entry}
         proposed={withBreakEnded(proposedTimes(entry, isMoot ? null : request))}
         workDate={request.workDate}
@@ -100,7 +101,7 @@ function Status({request}) {
 }
 
 /** What a request asks for and why, and `withStatus`, what became of it. */
-export default function RequestDetails({request, withStatus}) {
+export default function RequestDetails({request, withStatus, brief}) {
   const {t} = useTranslation();
   const Times = isPending(request) ? Proposal : Asked;
   const origin =
@@ -114,7 +115,7 @@ export default function RequestDetails({request, withStatus}) {
           {t(`timesheets.request.origins.${origin}`)}
         </Text>
       ) : null}
-      {isSickDay(request) ? null : <Times request={request} />}
+      {isSickDay(request) ? null : <Times request={request} brief={brief} />}
       <Quote text={request.note} />
       {withStatus ? (
         <>

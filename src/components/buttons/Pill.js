@@ -1,8 +1,8 @@
-import Touchable from '@components/buttons/Touchable';
 import Icon from '@components/icons/Icon';
 import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
+import Touchable from './Touchable';
 
 /** A small rounded button inside a full-size touch target. */
 export default function Pill({label, icon, ...props}) {
