@@ -49,6 +49,7 @@ export default function SettingsScreen({navigation}) {
           <ListRow
             icon="office-building-outline"
             label={t('settings.organisationSettings')}
+            detail={t('settings.organisationDetail')}
             onPress={open(ROUTES.ORGANISATION_SETTINGS)}
           />
           <ListRow

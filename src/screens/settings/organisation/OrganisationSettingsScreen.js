@@ -12,6 +12,7 @@ import {object, string} from 'yup';
 import Notice from '@components/feedback/Notice';
 import FormScreen from '@components/forms/FormScreen';
 import TextField from '@components/inputs/TextField';
+import SectionTitle from '@components/text/SectionTitle';
 import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
@@ -109,13 +110,14 @@ export default function OrganisationSettingsScreen({navigation}) {
           ))}
         </Notice>
       ) : null}
-      <TextField name="name" label={t('timesheets.org.name')} />
       <RuleFields />
       {hasHours ? (
         <StartFields org={org} nextWeek={nextWeek} />
       ) : (
         start.data && <Notice text={t('timesheets.org.atOnce')} />
       )}
+      <SectionTitle title={t('settings.organisation')} />
+      <TextField name="name" label={t('timesheets.org.name')} />
       {proposal ? (
         <BackdateSheet
           {...proposal}

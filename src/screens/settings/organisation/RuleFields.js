@@ -18,15 +18,15 @@ export default function RuleFields() {
 
   return (
     <>
-      <TimeZoneField {...rule('timeZone')} />
+      <SectionTitle title={t('timesheets.org.payRules')} />
+      <NumberField {...rule('overtimeDailyHours')} unit="h" />
+      <NumberField {...rule('overtimeWeeklyHours')} unit="h" />
+      <NumberField {...rule('paidBreakMaxMin')} integer unit="min" />
       <SelectField
         {...rule('weekStartDay')}
         options={WEEKDAYS.map(value => ({value, label: f.weekdayName(value)}))}
       />
-      <SectionTitle title={t('timesheets.org.limits')} />
-      <NumberField {...rule('overtimeDailyHours')} unit="h" />
-      <NumberField {...rule('overtimeWeeklyHours')} unit="h" />
-      <NumberField {...rule('paidBreakMaxMin')} integer unit="min" />
+      <TimeZoneField {...rule('timeZone')} />
     </>
   );
 }

@@ -1,8 +1,10 @@
+import {LIMITS} from '@punchwell/rules/limits';
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Picture from '@components/feedback/Picture';
 import Field from '@components/inputs/Field';
+import NumberField from '@components/inputs/NumberField';
 import TextField from '@components/inputs/TextField';
 import PlaceMap from '@components/map/PlaceMap';
 import Text from '@components/text/Text';
@@ -12,7 +14,7 @@ import {formatCoordinates} from './coordinates';
 import MyLocationButton from './MyLocationButton';
 import {draftOf} from './siteValues';
 
-/** A site's centre, set three ways: on the map, from the phone's position, or as text. */
+/** A site's radius and its centre, which is set on the map, from the phone's position, or as text. */
 export default function PlaceFields() {
   const {t} = useTranslation();
   const f = useFormats();
@@ -53,6 +55,13 @@ export default function PlaceFields() {
         />
       </Field>
       <MyLocationButton onFound={place} />
+      <NumberField
+        name="radiusM"
+        integer
+        unit="m"
+        label={t('team.site.radius')}
+        hint={t('team.site.radiusHint', LIMITS.radiusM)}
+      />
       <TextField
         name="coordinates"
         label={t('team.site.coordinates')}

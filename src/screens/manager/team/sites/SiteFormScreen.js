@@ -1,9 +1,7 @@
-import {LIMITS} from '@punchwell/rules/limits';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import FormScreen from '@components/forms/FormScreen';
-import NumberField from '@components/inputs/NumberField';
 import TextField from '@components/inputs/TextField';
 import {useSaveSiteMutation} from '@redux/endpoints/team';
 import {selectSites} from '@redux/selectors';
@@ -46,13 +44,6 @@ export default function SiteFormScreen({route}) {
         autoCapitalize="words"
       />
       <PlaceFields />
-      <NumberField
-        name="radiusM"
-        integer
-        unit="m"
-        label={t('team.site.radius')}
-        hint={t('team.site.radiusHint', LIMITS.radiusM)}
-      />
       {site && !site.retired ? <RetireButton site={site} /> : null}
     </FormScreen>
   );
