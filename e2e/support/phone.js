@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
 import {eventually} from '../../dev/world/eventually.js';
 import {checkAccessibility} from './accessibility.js';
+import {prepareDisk, readDisk} from './disk.js';
 import {createDisplay} from './display.js';
 import {createNetwork} from './network.js';
 import {createTouch} from './touch.js';
@@ -13,14 +14,6 @@ const PLATFORM_AUTHENTICATOR = {
   hasUserVerification: true,
   isUserVerified: true,
 };
-
-function writeDiskOnce(files) {
-  if (location.pathname === '/app' && sessionStorage.length === 0) {
-    for (const [name, value] of Object.entries(files)) {
-      sessionStorage[name] = JSON.stringify(value);
-    }
-  }
-}
 
 // The store announces itself to the Redux DevTools extension, whose place this takes.
 function catchStore() {
@@ -47,10 +40,7 @@ export async function startPhone(context, world, {as, controls, ...look}) {
     addEventListener('pointerdown', () => window.countTap(), true),
   );
   await context.addInitScript(catchStore);
-  await context.addInitScript(writeDiskOnce, {
-    'controls/values': controls ?? {},
-    ...(as && {'keychain/session': {userId: as.id, token: as.token}}),
-  });
+  await prepareDisk(context, {as, controls});
   if (controls?.offline) {
     await network.block();
   }
@@ -131,7 +121,7 @@ export async function startPhone(context, world, {as, controls, ...look}) {
       page.evaluate(() => window.phone.device.reminders.delivered()),
     reminders: () =>
       page.evaluate(() => window.phone.device.reminders.scheduled()),
-    disk: () => page.evaluate(() => ({...sessionStorage})),
+    disk: () => readDisk(page),
 
     async addAuthenticator() {
       await devTools.send('WebAuthn.enable');

@@ -6,6 +6,7 @@ import {createCamera} from './Camera.js';
 import DatePicker from './DatePicker.js';
 import {passkeys} from './passkeys.js';
 import {share} from './share.js';
+import {openTabStorage} from './storage.js';
 
 const REMINDER_TICK_MS = 500;
 
@@ -42,6 +43,7 @@ export function createBrowserPhone() {
 
   const device = {
     ...common,
+    storage: openTabStorage(),
     locale: {
       language: () => navigator.language.split('-')[0],
       timeZone: () => timeFormat().timeZone,

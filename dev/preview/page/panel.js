@@ -66,6 +66,7 @@ async function reset({target: button}) {
     }
     // The app goes first, so that it can't write to the phone's disk again.
     byId('app').remove();
+    indexedDB.deleteDatabase(sessionStorage.database);
     sessionStorage.clear();
     location.reload();
   } catch ({message}) {
