@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {addDays} from '@punchwell/rules/calendar';
 import {weekAfter, weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {foundOrg, insertUser} from '../../server/access/accounts.js';
@@ -7,6 +8,7 @@ import {MANAGER_NAME, ORG, SITES, STAFF} from './roster.js';
 import {createRandom, plannedShifts, punched} from './rota.js';
 
 const AUDITED_DAYS = 14;
+const AUDITED_PEOPLE = 10;
 const NAMES = Object.values(STAFF).map(({name}) => name.split(' '));
 
 function nameOf(i) {
@@ -32,8 +34,9 @@ async function hireCrew(w, size, emailOf) {
 }
 
 /**
- * Adds an organisation whose `people` each worked five shifts a week for the last `days`, and are
- * all clocked out. Only the last weeks have audit rows. Needs PostgreSQL, which it fills in bulk.
+ * Adds an organisation whose `people` each worked five scheduled shifts a week for the last `days`,
+ * are scheduled until the end of next week, and are all clocked out. Only the first few people's
+ * audit rows go all the way back. Needs PostgreSQL, which it fills in bulk.
  * Gives `{org, manager, site, users}`.
  */
 export async function seedHistory(ctx, {people, days}) {
@@ -56,25 +59,38 @@ export async function seedHistory(ctx, {people, days}) {
 
   const now = ctx.clock.now();
   const today = workDateOf(org, now);
-  const yesterday = addDays(today, -1);
+  const isOver = ({end}) => workDateOf(org, end) < today;
+  const veterans = users.slice(0, AUDITED_PEOPLE).map(({id}) => id);
+  const auditedFrom = addDays(today, -AUDITED_DAYS);
+  const isAudited = ({userId, workDate}) =>
+    workDate >= auditedFrom || veterans.includes(userId);
   const random = createRandom();
-  let week = weekOf(org, addDays(today, -days));
-  for (; week.from < today; week = weekAfter(org, week)) {
-    const range = {...week, ...(week.to > yesterday && {to: yesterday})};
+
+  async function addWeek(week) {
     const revision = await ctx.write(org.id, w => w.revision);
-    const entries = users.flatMap((user, i) =>
-      entryRows(
-        plannedShifts(rotaOf(i), range, org.timeZone).map(shift =>
-          punched(shift, now, random),
-        ),
-        {org, user, site, revision, now, random},
-      ),
-    );
-    await load('entries', entries);
-    if (week.to >= addDays(today, -AUDITED_DAYS)) {
-      await load('auditLog', entries.flatMap(auditOf));
+    const shifts = [];
+    const entries = [];
+    for (const [i, user] of users.entries()) {
+      const planned = plannedShifts(rotaOf(i), week, org.timeZone);
+      const whose = {orgId: org.id, userId: user.id, siteId: site.id};
+      for (const times of planned) {
+        shifts.push({id: randomUUID(), ...whose, ...times, note: '', revision});
+      }
+      const worked = planned
+        .filter(isOver)
+        .map(shift => punched(shift, now, random));
+      entries.push(
+        ...entryRows(worked, {org, user, site, revision, now, random}),
+      );
     }
+    await Promise.all([load('shifts', shifts), load('entries', entries)]);
+    await load('auditLog', entries.filter(isAudited).flatMap(auditOf));
   }
-  await sql('analyze entries, "auditLog", users');
+
+  let week = weekOf(org, addDays(today, -days));
+  for (; week.from <= addDays(today, 7); week = weekAfter(org, week)) {
+    await addWeek(week);
+  }
+  await sql('vacuum analyze entries, shifts, "auditLog", users');
   return {org, manager, site, users};
 }

@@ -7,11 +7,8 @@ import {
 } from '@punchwell/rules/calendar';
 import {weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {foundOrg, insertUser} from '../../server/access/accounts.js';
-import {saveReference} from '../../server/faces/references.js';
-import {insertAll} from '../../server/record/audit.js';
 import {createWrite} from '../../server/write.js';
-import {fakePhoto} from '../face/fakeMatcher.js';
-import {samplePhoto} from '../face/samples.js';
+import {enrolAll} from './enrolment.js';
 import {auditOf, entryRows} from './entryRows.js';
 import {emailOf} from './logins.js';
 import {AT_WORK_MIN, MANAGER_NAME, ORG, SITES, STAFF} from './roster.js';
@@ -87,8 +84,8 @@ async function hire(w, key, {sites, now, random}) {
     past.filter(shift => !shift.missed),
     {org, user, site, revision: w.revision, now, random},
   );
-  await insertAll(w.tx, 'entries', entries);
-  await insertAll(w.tx, 'auditLog', entries.flatMap(auditOf));
+  await w.tx.append('entries', entries);
+  await w.tx.append('auditLog', entries.flatMap(auditOf));
   return {user, entries, missed: past.filter(shift => shift.missed)};
 }
 
@@ -103,15 +100,6 @@ async function hireStaff(w, now) {
     staff[key] = await hire(w, key, {sites, now, random});
   }
   return staff;
-}
-
-/** All share one sample face, so the preview's camera passes for any of them. */
-async function enrol(ctx, people) {
-  const analyse = photo => ctx.faceMatcher.analyse(photo, {enrolling: true});
-  const face = await analyse(await samplePhoto('A1'));
-  // The fake matcher reads only photos of its own kind.
-  const reference = face.problem ? await analyse(fakePhoto()) : face;
-  for (const {user} of people) await saveReference(ctx, user, reference);
 }
 
 /** Fills an empty database with a diner's team and its hours up to now. Says whether it did. */
@@ -130,7 +118,10 @@ export async function seedDemo(ctx) {
   });
   const staff = await opening.write(org.id, w => hireStaff(w, now));
   const {newcomer, ...regulars} = staff;
-  await enrol(opening, Object.values(regulars));
+  await enrolAll(
+    opening,
+    Object.values(regulars).map(({user}) => user),
+  );
   await tellStories({at, now, org, manager, staff});
   return true;
 }

@@ -1,9 +1,8 @@
-import {text} from 'node:stream/consumers';
 import {HOUR_MS, MINUTE_MS, addDays, addMs} from '@punchwell/rules/calendar';
 import {weekBefore, weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {decideCorrection} from '../../server/features/timesheets/approvals.js';
 import {askForCorrection} from '../../server/features/timesheets/corrections.js';
-import {downloadCsv} from '../../server/features/timesheets/download.js';
+import {rememberExport} from '../../server/features/timesheets/download.js';
 import {editEntry} from '../../server/features/timesheets/edits.js';
 import {
   askForSickDay,
@@ -101,14 +100,9 @@ async function waitingRequests({at, now, org, staff: {leo, priya, dmitri}}) {
 async function changeAfterExport({at, now, org, manager, staff: {marcus}}) {
   const exportedAt = addMs(now, -20 * HOUR_MS);
   const week = weekBefore(org, weekOf(org, workDateOf(org, exportedAt)));
-  await text(
-    await downloadCsv(
-      at(exportedAt),
-      manager,
-      {...week, layout: 'totals'},
-      'en',
-    ),
-  );
+  const then = at(exportedAt);
+  const {lastRevision} = await then.store.get('orgs', {id: org.id});
+  await rememberExport(then, manager, {...week, revision: lastRevision});
 
   const {id} = marcus.entries.findLast(({workDate}) => workDate <= week.to);
   await editEntry(at(addMs(now, -3 * HOUR_MS)), manager, id, {

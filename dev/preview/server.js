@@ -25,6 +25,7 @@ const showBuildError = ({message}) =>
  * @param {() => number} [parts.version] changes when that code does
  * @param {() => {url, ctx, mail}} parts.api asked anew each time: the API
  *   needs this server's address to start, and a reset replaces it
+ * @param {object} [parts.apiHeaders] added to all that is passed on to the API
  * @param {() => Promise<Array<{name, email, label}>>} parts.logins
  * @param {() => Promise<void>} parts.reset
  */
@@ -33,6 +34,7 @@ export async function startPreview({
   bundle,
   version,
   api,
+  apiHeaders = {},
   logins,
   reset,
 }) {
@@ -80,7 +82,14 @@ export async function startPreview({
     websocket: true,
     // A retry would hide a failure from the app.
     retryMethods: [],
-    replyOptions: {getUpstream: () => api().url},
+    replyOptions: {
+      getUpstream: () => api().url,
+      rewriteRequestHeaders: (request, headers) => ({
+        ...headers,
+        ...apiHeaders,
+      }),
+    },
+    wsClientOptions: {rewriteRequestHeaders: () => apiHeaders},
   });
 
   await app.listen({host: '127.0.0.1', port});

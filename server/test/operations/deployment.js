@@ -16,9 +16,10 @@ const MAIN = fileURLToPath(new URL('../../main.js', import.meta.url));
 
 export const VIA_PROXY = {'x-forwarded-proto': 'https'};
 
-function launch(cwd, env) {
-  const child = spawn(process.execPath, [MAIN], {cwd, env});
+function launch(cwd, env, nodeOptions) {
+  const child = spawn(process.execPath, [...nodeOptions, MAIN], {cwd, env});
   const server = {
+    pid: child.pid,
     output: '',
     exited: once(child, 'close').then(([code]) => code),
     stop(signal) {
@@ -41,57 +42,60 @@ function launch(cwd, env) {
 }
 
 /** What an operator provides (a database, SMTP and a folder), to run the production entry on. */
-export function useDeployment() {
+export async function createDeployment({nodeOptions = []} = {}) {
   const launched = [];
-  let database;
+  const database = await createTestDatabase();
+  const folder = await mkdtemp(join(tmpdir(), 'punchwell-'));
+  const smtp = await startSmtp();
+  const env = {
+    DATABASE_URL: database.url,
+    SMTP_URL: smtp.url,
+    MAIL_FROM: 'Punchwell <clock@example.com>',
+    PUBLIC_URL: 'https://clock.example.com',
+    DATA_KEY: 'ab'.repeat(32),
+    FILES_DIR: join(folder, 'files'),
+    HOST: '127.0.0.1',
+    PORT: 0,
+    TRUST_PROXY: '127.0.0.1',
+    FACE_PROCESSES: 1,
+    DATABASE_CONNECTIONS: 4,
+  };
 
-  const deployment = {
+  /** Resolves once the process listens, at `url`, or has given up. */
+  async function run(settings) {
+    const server = launch(folder, {...env, ...settings}, nodeOptions);
+    launched.push(server);
+    await server.settled;
+    return server;
+  }
+
+  return {
+    folder,
+    smtp,
+    env,
+    run,
     sql: (sql, values) => query(database.url, sql, values),
 
-    /** Resolves once the process listens, at `url`, or has given up. */
-    async run(settings) {
-      const server = launch(deployment.folder, {
-        ...deployment.env,
-        ...settings,
-      });
-      launched.push(server);
-      await server.settled;
-      return server;
-    },
-
     async start(settings) {
-      const server = await deployment.run(settings);
+      const server = await run(settings);
       if (!server.url) throw new Error(server.output);
       return server;
     },
+
+    async close() {
+      await Promise.all(launched.map(server => server.stop('SIGKILL')));
+      await smtp.stop();
+      await rm(folder, {recursive: true});
+      await database.drop();
+    },
   };
+}
 
-  before(async () => {
-    database = await createTestDatabase();
-    const folder = await mkdtemp(join(tmpdir(), 'punchwell-'));
-    const smtp = await startSmtp();
-    const env = {
-      DATABASE_URL: database.url,
-      SMTP_URL: smtp.url,
-      MAIL_FROM: 'Punchwell <clock@example.com>',
-      PUBLIC_URL: 'https://clock.example.com',
-      DATA_KEY: 'ab'.repeat(32),
-      FILES_DIR: join(folder, 'files'),
-      HOST: '127.0.0.1',
-      PORT: 0,
-      TRUST_PROXY: '127.0.0.1',
-      FACE_PROCESSES: 1,
-      DATABASE_CONNECTIONS: 4,
-    };
-    Object.assign(deployment, {folder, smtp, env});
-  });
-
-  after(async () => {
-    await Promise.all(launched.map(server => server.stop('SIGKILL')));
-    await deployment.smtp.stop();
-    await rm(deployment.folder, {recursive: true});
-    await database.drop();
-  });
+/** One deployment for all the tests of a file. The object is filled in before the first. */
+export function useDeployment() {
+  const deployment = {};
+  before(async () => Object.assign(deployment, await createDeployment()));
+  after(() => deployment.close?.());
   return deployment;
 }
 
