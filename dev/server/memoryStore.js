@@ -62,11 +62,11 @@ function operationsOn(tables) {
 
   const tx = {
     list: async (table, where, options = {}) => {
-      const {columns, orderBy, limit = Infinity, offset = 0} = options;
+      const {columns, orderBy, limit = Infinity} = options;
       return rowsOf(table)
         .filter(matcher(where))
         .sort(comparer(orderBy))
-        .slice(offset, offset + limit)
+        .slice(0, limit)
         .map(row => copyOf(row, columns));
     },
     get: async (table, where) =>
@@ -83,6 +83,9 @@ function operationsOn(tables) {
       tables[table] = rowsOf(table).concat(copies());
       return Array.isArray(given) ? copies() : copies()[0];
     },
+    append: async (table, rows) => void (await tx.insert(table, rows)),
+    updateEach: async (table, rows) =>
+      rows.forEach(row => change(table, {id: row.id}, () => row)),
     async upsert(table, row, key = ['id']) {
       const [changed] = change(table, copyOf(row, [key].flat()), () => row);
       return changed ?? tx.insert(table, row);

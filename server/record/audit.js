@@ -20,13 +20,3 @@ export const auditRows = (w, before, after, {actorId, cause, reason = null}) =>
     reason,
     at: w.now,
   }));
-
-// PostgreSQL takes 65,535 values in one statement.
-const ROWS_PER_INSERT = 1000;
-
-/** Inserts any number of rows, none included. */
-export async function insertAll(tx, table, rows) {
-  for (let i = 0; i < rows.length; i += ROWS_PER_INSERT) {
-    await tx.insert(table, rows.slice(i, i + ROWS_PER_INSERT));
-  }
-}

@@ -12,7 +12,7 @@ import {withTimeFlags} from '@punchwell/rules/flags';
 import {byClockIn} from '@punchwell/rules/overtime';
 import {overtimeSpan, workDateOf} from '@punchwell/rules/payRules';
 import {stateOf} from '@punchwell/rules/workedTime';
-import {auditRows, insertAll} from './audit.js';
+import {auditRows} from './audit.js';
 import {overlapRefusal, overlapping, within} from './entries.js';
 import {flagsAfter} from './entryFlags.js';
 import {hoursIn, recomputed} from './hours.js';
@@ -154,8 +154,8 @@ export async function saveEntry(w, stored, changes, options) {
     : await w.insert('entries', entry);
   ledger.push(...entryPayChanges(w, before, saved));
   const audit = auditRows(w, before, saved, {actorId, cause, reason});
-  await insertAll(w.tx, 'auditLog', audit);
-  await insertAll(w.tx, 'payChanges', ledger);
+  await w.tx.append('auditLog', audit);
+  await w.tx.append('payChanges', ledger);
   if (isOnTheClock(stored) && !isOnTheClock(saved)) {
     await dropPosition(w, saved.userId);
   }

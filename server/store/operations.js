@@ -30,6 +30,9 @@ const encode = row =>
       ]),
   );
 
+const GIVEN_ROWS =
+  'json_populate_recordset(cast(null as :table:), :rows) as given';
+
 const COUNT_HIT = `
   insert into "rateLimits" as counted (key, hits, "resetAt") values (:key, 1, :resetAt)
   on conflict (key) do update set
@@ -58,10 +61,9 @@ export function operationsOn(db) {
     lock: async (table, where) =>
       (await matching(table, where).forNoKeyUpdate().first()) ?? null,
 
-    async list(table, where, {columns = '*', orderBy, limit, offset} = {}) {
+    async list(table, where, {columns = '*', orderBy, limit} = {}) {
       const query = matching(table, where).orderBy(orderOf(orderBy));
       if (limit !== undefined) query.limit(limit);
-      if (offset) query.offset(offset);
       return query.select(columns);
     },
 
@@ -72,6 +74,23 @@ export function operationsOn(db) {
       const rows = [given].flat().map(encode);
       const saved = rows.length > 0 ? await db(table).insert(rows, '*') : [];
       return Array.isArray(given) ? saved : saved[0];
+    },
+
+    /** Inserts any number of whole rows in one statement, and reads none back. */
+    async append(table, rows) {
+      if (rows.length === 0) return;
+      const sql = `insert into :table: select * from ${GIVEN_ROWS}`;
+      await db.raw(sql, {table, rows: JSON.stringify(rows)});
+    },
+
+    /** Gives each row, found by its `id`, its own values for the same columns. */
+    async updateEach(table, rows) {
+      if (rows.length === 0) return;
+      const changes = Object.keys(rows[0])
+        .filter(column => column !== 'id')
+        .map(column => db.raw('?? = given.??', [column, column]));
+      const sql = `update :table: set ${changes.join()} from ${GIVEN_ROWS} where :table:.id = given.id`;
+      await db.raw(sql, {table, rows: JSON.stringify(rows)});
     },
 
     /** Inserts the row, or changes the one that has the same values in the `key` columns. */

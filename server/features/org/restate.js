@@ -1,5 +1,5 @@
 import {overtimeSpan} from '@punchwell/rules/payRules';
-import {auditRows, insertAll} from '../../record/audit.js';
+import {auditRows} from '../../record/audit.js';
 import {hoursIn, recomputed} from '../../record/hours.js';
 import {entryPayChanges} from '../../record/payChanges.js';
 
@@ -35,23 +35,25 @@ export async function effectsOf(db, plan) {
   return effects;
 }
 
-/** Gives past entries the figures of a plan, with audit rows and changes to pay. */
+/**
+ * Gives past entries the figures of a plan, with audit rows and changes to pay. Phones fetch them
+ * when they hear of the change of rules itself.
+ */
 export async function restate(w, plan, {actorId, reason}) {
+  const {tx, revision} = w;
   const why = {actorId, reason, cause: 'rules'};
   for (const user of plan.people) {
-    const audit = [];
-    const ledger = [];
-    for (const {before, after} of await changesFor(w.tx, plan, user)) {
-      const version = before.version + 1;
-      const rows = auditRows(w, before, {...after, version}, why);
-      const saved = await w.update('entries', before.id, {
-        ...hoursIn(after),
-        ...(rows.length > 0 && {version}),
-      });
+    const [figures, audit, ledger] = [[], [], []];
+    for (const {before, after} of await changesFor(tx, plan, user)) {
+      const next = {...after, version: before.version + 1};
+      const rows = auditRows(w, before, next, why);
+      const {id, version} = rows.length > 0 ? next : before;
+      figures.push({id, version, revision, ...hoursIn(after)});
       audit.push(...rows);
-      ledger.push(...entryPayChanges(w, before, saved));
+      ledger.push(...entryPayChanges(w, before, {...after, revision}));
     }
-    await insertAll(w.tx, 'auditLog', audit);
-    await insertAll(w.tx, 'payChanges', ledger);
+    await tx.updateEach('entries', figures);
+    await tx.append('auditLog', audit);
+    await tx.append('payChanges', ledger);
   }
 }

@@ -80,10 +80,10 @@ for (const [name, open] of Object.entries(STORES)) {
       await assert.rejects(store.remove('things', {id: undefined}));
     });
 
-    check('orders, pages and picks columns', async () => {
+    check('orders, limits and picks columns', async () => {
       assert.equal(await ids({}, {orderBy: ['n']}), 'bac');
       assert.equal(await ids({}, {orderBy: ['-day', 'id']}), 'bca');
-      const page = {orderBy: ['id'], offset: 1, limit: 1, columns: ['n']};
+      const page = {orderBy: ['n'], limit: 1, columns: ['n']};
       assert.deepEqual(await store.list('things', {}, page), [{n: 1}]);
     });
 
@@ -99,6 +99,24 @@ for (const [name, open] of Object.entries(STORES)) {
       assert.deepEqual(await store.upsert('things', {id: 'b', n: 1}), b);
       assert.deepEqual(await store.remove('things', {id: 'b'}), [b]);
       assert.deepEqual(await store.upsert('things', b), b);
+    });
+
+    check('appends and changes many rows at once', async () => {
+      const [a, b, c] = THINGS;
+      const d = {...BLANK, id: "d'; ? :x", at: '2027-03-27T23:30:00.123Z'};
+      await store.append('things', [d]);
+      await store.updateEach('things', [
+        {id: 'a', n: null, day: '2027-04-01'},
+        {id: 'c', n: 7, day: '2027-04-02'},
+      ]);
+      await store.append('things', []);
+      await store.updateEach('things', []);
+      assert.deepEqual(await store.list('things', {}, {orderBy: ['id']}), [
+        {...a, n: null, day: '2027-04-01'},
+        b,
+        {...c, n: 7, day: '2027-04-02'},
+        d,
+      ]);
     });
 
     check(

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {auditSteps} from '@punchwell/rules/audit';
 import {ok, refused} from '../support/index.js';
+import {createPhone} from '../support/phone.js';
 import {WEEK, at, csvRows, day, newTeam, useServer} from './support.js';
 
 const server = useServer();
@@ -64,6 +65,28 @@ test('an earlier week needs a reason, and changes what its preview said', async 
     ['rules', reason, {from: 480, to: 495}],
   );
   assert.equal((await ok(manager.get('/exports'))).exports[0].unpaid, 1);
+});
+
+test('restated entries reach their person’s phone', async t => {
+  const {manager, employee, add} = await newTeam(server);
+  await add(day(0), '09:00-17:00');
+  await add(day(1), '09:00-16:30');
+  const phone = createPhone(employee);
+  await phone.sync();
+  const live = await employee.connect();
+  t.after(live.close);
+
+  const change = {overtimeDailyHours: 7, fromWeek: day(0), reason};
+  await ok(manager.patch('/org', change));
+  await live.waitFor('records:changed');
+  await phone.sync();
+  assert.deepEqual(
+    phone
+      .rows('entries')
+      .map(entry => entry.overtimeMin)
+      .sort(),
+    [30, 60],
+  );
 });
 
 test('mending the time zone moves entries to their right dates', async () => {
