@@ -5,8 +5,14 @@ export const hasPerson = (made, {userId}) =>
   !made.userId || made.userId === userId;
 
 /** Whether an export's range and people take in a `{userId, workDate}`. */
-export const covers = (made, row) =>
+const covers = (made, row) =>
   hasPerson(made, row) && made.from <= row.workDate && row.workDate <= made.to;
+
+/** Whether an export's figures include a change to pay. */
+export const holds = (made, change) =>
+  change.revision <= made.revision && covers(made, change);
+
+const wasEarly = (org, made) => workDateOf(org, made.createdAt) < made.to;
 
 /**
  * Whether payroll would use `later` in place of `made`: the same dates again, or the whole of a
@@ -14,7 +20,22 @@ export const covers = (made, row) =>
  */
 export function replaces(org, later, made) {
   const isRedo = later.from === made.from && later.to === made.to;
-  const wasEarly = workDateOf(org, made.createdAt) < made.to;
   const contains = later.from <= made.from && made.to <= later.to;
-  return hasPerson(later, made) && (isRedo || (wasEarly && contains));
+  return (
+    hasPerson(later, made) && (isRedo || (contains && wasEarly(org, made)))
+  );
+}
+
+/**
+ * Of `exports`, oldest first, the one under which a change is still to be paid, if any: the latest
+ * that lacks it. Work done after a look at a running period is paid by the export that takes it in.
+ */
+export function exportOwing(org, exports, change) {
+  const isPaidLater = made =>
+    change.workDate >= workDateOf(org, made.createdAt) &&
+    wasEarly(org, made) &&
+    exports.some(later => holds(later, change) && hasPerson(later, made));
+  return exports.findLast(
+    made => covers(made, change) && !holds(made, change) && !isPaidLater(made),
+  );
 }

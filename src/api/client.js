@@ -10,6 +10,8 @@ const failure = (code, status = 0) => ({
   details: {},
 });
 
+const readJson = text => JSON.parse(text || 'null');
+
 function queryString(params = {}) {
   const given = Object.entries(params).filter(([, value]) => value != null);
   return given.length
@@ -26,8 +28,8 @@ async function readRefusal(response) {
 }
 
 /**
- * The one HTTP client and socket. A request resolves with the answer's body or
- * rejects with a plain `{code, status, message, details}`.
+ * The one HTTP client and socket. A request resolves with the answer's JSON, or with what
+ * its own `read(text, headers)` gives, and rejects with a plain `{code, status, message, details}`.
  */
 export function createApi({
   baseUrl,
@@ -43,7 +45,7 @@ export function createApi({
   });
 
   async function exchange(token, call) {
-    const {method = 'GET', path, params, body, form, text} = call;
+    const {method = 'GET', path, params, body, form, read = readJson} = call;
     const deadline = new AbortController();
     const timer = setTimeout(
       () => deadline.abort(),
@@ -62,8 +64,7 @@ export function createApi({
       if (!response.ok) {
         return {error: await readRefusal(response)};
       }
-      const content = await response.text();
-      return {data: text ? content : JSON.parse(content || 'null')};
+      return {data: read(await response.text(), response.headers)};
     } catch {
       return {error: failure(deadline.signal.aborted ? 'timeout' : 'offline')};
     } finally {

@@ -20,7 +20,7 @@ export function createPrivacy({store, api, device, services}) {
       api.locate(`/privacy?lang=${selectLanguage(store.getState())}`).url,
 
     async download() {
-      const call = {path: '/me/export', text: true, timeoutMs: DOWNLOAD_MS};
+      const call = {path: '/me/export', read: String, timeoutMs: DOWNLOAD_MS};
       await device.share.file({
         name: 'punchwell-data.json',
         type: 'application/json',

@@ -1,6 +1,14 @@
-import {idParams, object, oneOf, rangeQuery} from '../../http/schemas.js';
+import {
+  boolean,
+  date,
+  id,
+  idParams,
+  object,
+  oneOf,
+  rangeQuery,
+} from '../../http/schemas.js';
 import {LAYOUTS} from '../../record/csvLayouts.js';
-import {downloadCsv} from './download.js';
+import {downloadCsv, rememberExport} from './download.js';
 import {describeExport, listExports, settleChanges} from './pastExports.js';
 import {outstandingIn} from './reading.js';
 import {revision} from './schemas.js';
@@ -19,18 +27,21 @@ export default async function exportRoutes(app, {ctx}) {
       exposeHeadRoute: false,
       schema: {
         summary: 'Gives hours as CSV: the team’s, or an employee’s own',
+        description:
+          'A manager’s finished download is remembered as an export, unless `remember` is false. The header `Punchwell-Revision` names the moment that the file shows.',
         tags,
-        querystring: rangeQuery({layout}),
+        querystring: rangeQuery({layout, remember: boolean}),
       },
     },
     async ({user, query, language}, reply) => {
-      const body = await downloadCsv(ctx, user, query, language);
+      const csv = await downloadCsv(ctx, user, query, language);
       const name = `punchwell-${query.layout}-${query.from}-${query.to}.csv`;
       reply.raw.setTimeout(STALL_MS);
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', `attachment; filename="${name}"`)
-        .send(body);
+        .header('punchwell-revision', csv.revision)
+        .send(csv.body);
     },
   );
 
@@ -56,6 +67,23 @@ export default async function exportRoutes(app, {ctx}) {
       },
     },
     ({user}) => listExports(ctx, user),
+  );
+
+  app.post(
+    '/exports',
+    {
+      config,
+      schema: {
+        summary:
+          'Remembers a download as an export afterwards, by its `Punchwell-Revision`',
+        tags,
+        body: object({from: date, to: date, revision}, {userId: id}),
+      },
+    },
+    ({user, body}, reply) => {
+      reply.code(201);
+      return rememberExport(ctx, user, body);
+    },
   );
 
   app.get(

@@ -1,4 +1,4 @@
-import {covers, replaces} from '@punchwell/rules/exports';
+import {exportOwing, holds, replaces} from '@punchwell/rules/exports';
 import {Refusal} from '@punchwell/rules/refusal';
 import {groupBy} from '@punchwell/rules/totals';
 import {within} from '../../record/entries.js';
@@ -23,13 +23,11 @@ const missingFrom = made => ({
   revision: {gt: made.revision},
 });
 
-/** Ledger rows by export id. So that it is paid once, each goes to the latest export that lacks it. */
-async function ledgerByExport(db, all) {
+/** Ledger rows by export id. So that it is paid once, each is under one export at most. */
+async function ledgerByExport(db, org, all) {
   const standing = all.filter(made => !made.replacedBy);
   const rows = await db.list('payChanges', standing.map(missingFrom));
-  const lacks = row => made =>
-    made.revision < row.revision && covers(made, row);
-  return groupBy(rows, row => standing.findLast(lacks(row)).id);
+  return groupBy(rows, row => exportOwing(org, standing, row)?.id);
 }
 
 /** Ledger rows as one net change per person, date and payment. Changes that cancel out are left out. */
@@ -40,8 +38,6 @@ function netChanges(ledger = [], all) {
     .map(rows => {
       const total = field => rows.reduce((sum, row) => sum + row[field], 0);
       const last = rows.at(-1);
-      const holds = made =>
-        made.revision >= last.revision && covers(made, last);
       return {
         userId: last.userId,
         workDate: last.workDate,
@@ -53,7 +49,7 @@ function netChanges(ledger = [], all) {
         changedAt: last.at,
         settledAt: last.settledAt,
         settledBy: last.settledBy,
-        alsoIn: all.find(holds)?.id ?? null,
+        alsoIn: all.find(made => holds(made, last))?.id ?? null,
       };
     })
     .filter(change => change.workedMin || change.overtimeMin || change.sickDays)
@@ -63,8 +59,9 @@ function netChanges(ledger = [], all) {
 /** The latest exports, and every older one with changes still to pay. Newest first. */
 export const listExports = ({store}, {orgId}) =>
   store.snapshot(async db => {
-    const all = await exportsOf(db, await db.get('orgs', {id: orgId}));
-    const ledger = await ledgerByExport(db, all);
+    const org = await db.get('orgs', {id: orgId});
+    const all = await exportsOf(db, org);
+    const ledger = await ledgerByExport(db, org, all);
     const unpaidIn = ({id}) =>
       netChanges(ledger.get(id), all).filter(each => !each.settledAt).length;
     return {
@@ -87,7 +84,7 @@ async function readExport(db, orgId, id) {
         ...missingFrom(made),
         revision: {gt: made.revision, lte: next.revision},
       })
-    : ((await ledgerByExport(db, all)).get(id) ?? []);
+    : ((await ledgerByExport(db, org, all)).get(id) ?? []);
   return {made, all, ledger, asOf: org.lastRevision};
 }
 

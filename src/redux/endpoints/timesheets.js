@@ -16,6 +16,7 @@ export const {
   useCancelSickDayMutation,
   useOutstandingQuery,
   useDownloadCsvMutation,
+  useRememberExportMutation,
   usePastExportsQuery,
   usePastExportQuery,
   useSettleExportMutation,
@@ -74,12 +75,17 @@ export const {
       downloadCsv: build.mutation({
         query: params => ({
           path: '/timesheets.csv',
-          params,
-          text: true,
+          params: {...params, remember: false},
+          read: (text, headers) => ({
+            // Reading an answer as text may drop the byte order mark that Excel needs.
+            text: text.replace(/^\ufeff?/, '\ufeff'),
+            revision: Number(headers.get('punchwell-revision')),
+          }),
           ...slow,
         }),
-        // Reading an answer as text may drop the byte order mark that Excel needs.
-        transformResponse: text => text.replace(/^\ufeff?/, '\ufeff'),
+      }),
+      rememberExport: build.mutation({
+        query: body => ({method: 'POST', path: '/exports', body}),
         invalidatesTags: ['exports'],
       }),
       pastExports: build.query({

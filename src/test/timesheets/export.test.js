@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {periodsAround} from '@screens/timesheets/export/periods';
-import {setUpWorld} from '../support';
+import {eventually, setUpWorld} from '../support';
 import {
   at,
   createTeam,
@@ -83,4 +83,29 @@ test('exporting hours again says what that replaces or repeats', async () => {
   await press(/^Period:/);
   await press(/This month/, 'radio');
   await see(/also in the export of 31 May – 6 Jun 2027/);
+});
+
+test('only a file that is handed on is remembered, and a failure to say so can be mended', async () => {
+  const {manager, employee} = await createTeam(world);
+  await world.addEntry(manager, employee, shift(7, '09:00', '17:00'));
+  const file = jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true);
+  const share = {file, async clear() {}};
+  const phone = await openTimesheets(world, manager, {device: {share}});
+  const remembered = async () => (await manager.api.get('/exports')).exports;
+  await press('Export hours');
+  await press('Export CSV');
+  await eventually(() => expect(file).toHaveBeenCalledTimes(1));
+  await screen.findByRole('button', {name: 'Export CSV', busy: false});
+  expect(await remembered()).toEqual([]);
+
+  phone.intercept(({method}, send) =>
+    method === 'POST' ? new Response('', {status: 500}) : send(),
+  );
+  await press('Export CSV');
+  await see(/The file was shared, but/);
+  phone.intercept((call, send) => send());
+  await press('Try again');
+  await see('Hours exported');
+  expect(await remembered()).toHaveLength(1);
+  expect(file).toHaveBeenCalledTimes(2);
 });

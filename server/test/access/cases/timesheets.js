@@ -89,6 +89,9 @@ export default {
   }),
 
   'GET /exports': {own: true, ...given(() => ({}))},
+  'POST /exports': given(({exported, employee}) => ({
+    body: {...exported, userId: employee.id},
+  })),
   'GET /exports/:id': given(({exported}) => ({
     path: `/exports/${exported.id}`,
   })),

@@ -6,6 +6,7 @@ import {
   useDownloadCsvMutation,
   useOutstandingQuery,
   usePastExportsQuery,
+  useRememberExportMutation,
 } from '@redux/endpoints/timesheets';
 import {selectMyEntries} from '@redux/punchSelectors';
 import {selectIsManager, selectOrg, selectUsers} from '@redux/selectors';
@@ -27,6 +28,15 @@ export default function useExport(wanted, layout) {
   const outstanding = useOutstandingQuery(wanted);
   const past = usePastExportsQuery(undefined, {skip: !isManager});
   const [download, {reset}] = useDownloadCsvMutation();
+  const [remember, remembering] = useRememberExportMutation();
+
+  // A file that was never handed on mustn't replace the export that payroll has.
+  async function finish(file) {
+    const {error} = isManager ? await remember(file) : {};
+    if (!error) {
+      toast.success(t('timesheets.export.done'));
+    }
+  }
 
   const cautionsFor = (counts, earlier = []) => ({
     unsettled: counts ? unsettledIn(t, counts, unsent.length) : [],
@@ -37,6 +47,10 @@ export default function useExport(wanted, layout) {
     outstanding,
     past,
     cautions: cautionsFor(outstanding.currentData, past.data),
+
+    /** Set while the server hasn't heard of a file that was handed on. */
+    retryRemembering:
+      remembering.isError && (() => finish(remembering.originalArgs)),
 
     /** Asks the server again, since the screen may have been open for a while. */
     async needsCaution() {
@@ -49,7 +63,7 @@ export default function useExport(wanted, layout) {
     },
 
     async share() {
-      const text = await download({...wanted, layout})
+      const {text, revision} = await download({...wanted, layout})
         .unwrap()
         .finally(reset);
       const kind = t(`timesheets.export.layouts.${layout}.file`);
@@ -62,7 +76,7 @@ export default function useExport(wanted, layout) {
       if (
         await device.share.file({name: `${name}.csv`, type: 'text/csv', text})
       ) {
-        toast.success(t('timesheets.export.done'));
+        await finish({...wanted, revision});
       }
     },
   };
