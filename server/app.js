@@ -15,6 +15,7 @@ import healthRoutes from './http/health.js';
 import {secureTest} from './http/https.js';
 import {createJobs} from './jobs.js';
 import {createLog} from './log.js';
+import {scheduleMail} from './mail/outbox.js';
 import {createWrite} from './write.js';
 
 const FEATURES = [
@@ -56,6 +57,7 @@ export function buildServer({
   });
   ctx.write = createWrite(ctx);
   app.decorate('ctx', ctx);
+  scheduleMail(ctx);
 
   guardRoutes(app, ctx);
   FEATURES.forEach(feature => app.register(feature, {ctx}));

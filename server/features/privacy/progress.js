@@ -1,10 +1,10 @@
 import {removePhotos} from '../../faces/photos.js';
+import {holdMails, releaseMails, startSending} from '../../mail/outbox.js';
 import {prepareClosingMails} from './closingMails.js';
 import {eraseAccount} from './erasing/account.js';
 import {eraseFace} from './erasing/face.js';
 import {eraseLocation} from './erasing/location.js';
 import {addToLedger} from './ledger.js';
-import {holdMails, releaseMails, sendDueMails} from './outbox.js';
 
 // A request is recorded, then its rows are erased in one transaction, then its files. Each step
 // can be repeated, by any server, so whichever finds a request pending simply carries on.
@@ -80,7 +80,7 @@ async function complete(ctx, request) {
       await tx.remove(TABLE, {orgId, status: 'completed'});
     }
   });
-  ctx.jobs.background('send closing mails', () => sendDueMails(ctx));
+  startSending(ctx, id);
   return {...request, ...done};
 }
 

@@ -1,7 +1,6 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {RETENTION_DAYS} from '@punchwell/rules/privacy';
 import {PHOTO_FOLDER, removePhotos} from '../../faces/photos.js';
-import {sendDueMails} from './outbox.js';
 import {carryOut, resumeRequests} from './progress.js';
 import {recordRequest} from './requests.js';
 import {eraseAgain} from './restore.js';
@@ -43,6 +42,8 @@ async function eraseDeactivatedFaces(ctx) {
 }
 
 async function removeStrayPhotos(ctx) {
+  // Every photo looks stray to a database that is still waiting for its restore.
+  if ((await ctx.store.count('orgs', {})) === 0) return;
   const {lte: cutoff} = olderThan(ctx, STRAY_AFTER_MS);
   const found = await ctx.files.list(PHOTO_FOLDER);
   const wanted = new Set([
@@ -63,18 +64,14 @@ const SWEEPS = {
 
 /** Everything that erases by itself. Expired codes and sessions are the sign-in feature's. */
 export function scheduleRetention(ctx) {
-  const {jobs, store} = ctx;
+  const {jobs} = ctx;
   const sweeps = Object.entries(SWEEPS);
   jobs.every('resume erasures', MINUTE_MS, () => resumeRequests(ctx));
-  jobs.every('send closing mails', MINUTE_MS, () => sendDueMails(ctx));
   sweeps.forEach(([name, work]) => jobs.every(name, HOUR_MS, () => work(ctx)));
 
   jobs.atStart('catch up on erasures', async () => {
     await eraseAgain(ctx);
     await resumeRequests(ctx);
-    jobs.background('send closing mails', () => sendDueMails(ctx));
-    // Every photo looks stray to a database that is still waiting for its restore.
-    if ((await store.count('orgs', {})) === 0) return;
     sweeps.forEach(([name, work]) => jobs.background(name, () => work(ctx)));
   });
 }

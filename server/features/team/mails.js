@@ -1,12 +1,15 @@
 import {RATES, spend} from '../../access/limits.js';
 import {composeMail} from '../../mail/compose.js';
+import {queueMail} from '../../mail/outbox.js';
 import {translator} from '../../translations/index.js';
 
-async function send(ctx, org, kind, {name, email, locale}) {
-  await spend(ctx, RATES.invitations, org.id);
+/** Mails a person an `invitation` or `addressChanged`. Their account works whether or not it arrives. */
+export async function mailPerson(ctx, w, kind, {id, name, email, locale}) {
+  await spend({...ctx, store: w.tx}, RATES.invitations, w.orgId);
+  const org = await w.org();
   const t = translator(locale);
   const values = {name, email, org: org.name, url: ctx.settings.PUBLIC_URL};
-  await ctx.mailer.send({
+  await queueMail(ctx, w, id, {
     to: email,
     ...composeMail({
       language: locale,
@@ -20,10 +23,3 @@ async function send(ctx, org, kind, {name, email, locale}) {
     }),
   });
 }
-
-/** Mails a person an `invitation` or `addressChanged`. Their account works whether or not it arrives. */
-export const mailAfterCommit = (ctx, w, kind, person) =>
-  w.afterCommit(async () => {
-    const org = await w.org();
-    ctx.jobs.background(`mail ${kind}`, () => send(ctx, org, kind, person));
-  });

@@ -9,9 +9,10 @@ import {presentUser} from '../../access/present.js';
 import {endSessions, lockCaller} from '../../access/sessions.js';
 import {eraseFaceRows} from '../../faces/erasure.js';
 import {removePhotos} from '../../faces/photos.js';
+import {cancelMails} from '../../mail/outbox.js';
 import {closeOpenEntry} from '../../record/closeOpenEntry.js';
 import {hourlyChange} from '../../record/hourly.js';
-import {mailAfterCommit} from './mails.js';
+import {mailPerson} from './mails.js';
 import {assignable} from './sites.js';
 
 const isActiveManager = ({active, role}) => active && role === 'manager';
@@ -36,7 +37,7 @@ export const addPerson = (ctx, caller, fields) =>
   writePerson(ctx, caller, async (w, {locale}) => {
     const siteIds = await assignable(w, fields.siteIds);
     const person = await insertUser(w, {...fields, siteIds, locale});
-    if (person.active) mailAfterCommit(ctx, w, 'invitation', person);
+    if (person.active) await mailPerson(ctx, w, 'invitation', person);
     return person;
   });
 
@@ -77,7 +78,7 @@ async function leaveAddress(ctx, w, person) {
   // The new address may be the manager's own, and no manager may see a photo.
   const {photoNames} = await eraseFaceRows(w, person.id);
   w.afterCommit(() => removePhotos(ctx, photoNames));
-  mailAfterCommit(ctx, w, 'addressChanged', person);
+  await mailPerson(ctx, w, 'addressChanged', person);
 }
 
 export const changePerson = (ctx, caller, id, asked) =>
@@ -87,13 +88,15 @@ export const changePerson = (ctx, caller, id, asked) =>
     if (before.erasedAt) throw new Refusal('person_erased');
     const changes = await checkedChanges(w, before, asked);
     const moves = asked.email && asked.email !== before.email;
+    const leaves = before.active && asked.active === false;
+    if (moves || leaves) await cancelMails(w.tx, id);
     if (moves) await leaveAddress(ctx, w, before);
     const person = await w.update('users', id, changes);
 
-    if (moves && person.active) mailAfterCommit(ctx, w, 'invitation', person);
-    if (before.active && !person.active) {
-      await deactivate(w, id, manager.id);
+    if (moves && person.active) {
+      await mailPerson(ctx, w, 'invitation', person);
     }
+    if (leaves) await deactivate(w, id, manager.id);
     if (!before.active && person.active) {
       const stale = {userId: id, endCode: 'account_deactivated'};
       await w.tx.remove('sessions', stale);

@@ -109,6 +109,14 @@ export const up = db =>
       "expiresAt" timestamptz not null
     );
 
+    create table outbox (
+      id uuid primary key,
+      "aboutId" uuid not null,
+      sealed bytea not null,
+      "createdAt" timestamptz not null,
+      "sendAt" timestamptz
+    );
+
     -- Unlogged, so that counting a request never waits for the disk.
     create unlogged table "rateLimits" (
       key text primary key,

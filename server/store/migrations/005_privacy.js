@@ -22,14 +22,6 @@ export const up = db =>
     create index on "deletionRequests" ("userId");
     create index on "deletionRequests" ("requestedAt") where status = 'pending';
 
-    create table "closingMails" (
-      id uuid primary key,
-      "requestId" uuid not null,
-      sealed bytea not null,
-      "sendAt" timestamptz,
-      "expiresAt" timestamptz not null
-    );
-
     -- An erasure reads every reason in the organisation, and few audit rows have one.
     create index on "auditLog" ("orgId") where reason is not null;
   `);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {DAY_MS} from '@punchwell/rules/calendar';
-import {RETRY_MS} from '../../features/privacy/outbox.js';
+import {RETRY_MS} from '../../mail/outbox.js';
 import {ok, refused, useTestServer} from '../support/index.js';
 import {findTraces, readServer} from './residue.js';
 import {
@@ -15,7 +15,7 @@ import {
 
 const server = useTestServer({settings: {FILES_DIR: temporaryFolder()}});
 
-const sendMails = () => server.ctx.jobs.run('send closing mails');
+const sendMails = () => server.ctx.jobs.run('send mail');
 
 test('acceptance 12: a deleted account can’t sign in, and its entries stay under no name', async t => {
   const {employee, manager, open} = await createFullLife(server);
@@ -105,10 +105,10 @@ test('a closing mail is tried for seven days and then dropped', async t => {
 
   server.clock.advance(7 * DAY_MS - RETRY_MS);
   await sendMails();
-  assert.equal(await server.store.count('closingMails', {}), 2);
+  assert.equal(await server.store.count('outbox', {}), 2);
   server.clock.advance(RETRY_MS);
   await sendMails();
-  assert.equal(await server.store.count('closingMails', {}), 0);
+  assert.equal(await server.store.count('outbox', {}), 0);
 });
 
 test('former employees stay apart, and an address can be issued again to a new person', async () => {

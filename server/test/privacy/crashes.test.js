@@ -15,6 +15,7 @@ const requestOf = ({id}) => server.store.get('deletionRequests', {userId: id});
 
 async function assertErased(traces) {
   await server.ctx.jobs.idle();
+  await server.ctx.jobs.run('send mail');
   assert.deepEqual(findTraces(await readServer(server.ctx), traces), {});
 }
 
@@ -41,7 +42,7 @@ for (const moment of [
     assert.equal(signal, 'SIGKILL');
     assert.equal((await requestOf(employee)).status, 'pending');
     await refused(employee.get('/me'), 'account_deleted');
-    await server.ctx.jobs.run('send closing mails');
+    await server.ctx.jobs.run('send mail');
     assert.deepEqual(mailsTo(server, employee, /receipt/), []);
 
     clock.advance(5 * HOUR_MS);

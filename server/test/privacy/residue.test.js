@@ -3,7 +3,7 @@ import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {createCipher} from '../../adapters/cipher.js';
-import {RETRY_MS} from '../../features/privacy/outbox.js';
+import {RETRY_MS} from '../../mail/outbox.js';
 import {punch} from '../clock/support.js';
 import {newEmail, ok, useTestServer} from '../support/index.js';
 import {createPhone} from '../support/phone.js';
@@ -55,14 +55,14 @@ test('while mail is down, all that is left of an account is its encrypted closin
   await server.ctx.jobs.idle();
 
   const left = findTraces(await everywhere(phone), traces.account);
-  assert.deepEqual([...new Set(Object.values(left).flat())], ['closingMails']);
-  const rows = await server.store.list('closingMails', {});
+  assert.deepEqual([...new Set(Object.values(left).flat())], ['outbox']);
+  const rows = await server.store.list('outbox', {});
   const asStored = Buffer.concat(rows.map(row => row.sealed));
   assert.deepEqual(findTraces({asStored}, traces.account), {});
 
   server.mailer.isDown = false;
   server.clock.advance(RETRY_MS);
-  await server.ctx.jobs.run('send closing mails');
+  await server.ctx.jobs.run('send mail');
   assert.deepEqual(findTraces(await everywhere(phone), traces.account), {});
 });
 

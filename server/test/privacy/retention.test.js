@@ -96,3 +96,12 @@ test('a server that starts catches up, without waiting for its first hour', asyn
   await withSecondServer(t);
   assert.equal(await server.store.count('selfies', {userId: employee.id}), 0);
 });
+
+test('a server on a database that is waiting for its restore removes no photo', async t => {
+  const empty = await startTestServer();
+  t.after(empty.close);
+  const name = await savePhoto(empty.ctx, Buffer.from('a reference'));
+  empty.clock.advance(DAY_MS);
+  await empty.ctx.jobs.run('remove stray photos');
+  assert.ok(await empty.files.read(name));
+});

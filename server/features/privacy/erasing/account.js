@@ -1,6 +1,7 @@
 import {DAY_MS, addMs} from '@punchwell/rules/calendar';
 import {revokeCredentials} from '../../../access/credentials.js';
 import {endSessions} from '../../../access/sessions.js';
+import {cancelMails} from '../../../mail/outbox.js';
 import {closeOpenEntry} from '../../../record/closeOpenEntry.js';
 import {translator} from '../../../translations/index.js';
 import {eraseFace} from './face.js';
@@ -41,6 +42,13 @@ async function eraseCredentials(ctx, w, person) {
   return passkeys;
 }
 
+/** Phones hold a manager's name with each request that they decided, until it comes again. */
+async function resendDecisions({tx, orgId, revision}, decidedBy) {
+  for (const table of ['corrections', 'sickDays']) {
+    await tx.update(table, {orgId, decidedBy}, {revision});
+  }
+}
+
 /** A request that is carried out again after a restore brings the number that it gave before. */
 async function numberFor(w, {formerNumber}) {
   const [last] = await w.tx.list(
@@ -63,6 +71,8 @@ export async function eraseAccount(ctx, w, person, request) {
     futureShifts: await removeShiftsAfter(w, person.id, request.requestedAt),
     passkeys: await eraseCredentials(ctx, w, person),
   };
+  await resendDecisions(w, person.id);
+  await cancelMails(w.tx, person.id);
   const number = await numberFor(w, request);
   await w.update('users', person.id, {
     name: translator('en')('timesheets.formerEmployee', {number}),
