@@ -1,5 +1,6 @@
 import {addDays, toInstant} from '@punchwell/rules/calendar';
 import {SYNCED_KINDS} from '@punchwell/rules/limits';
+import {withDeciders} from '../../access/names.js';
 import {presentOrg, presentUser} from '../../access/present.js';
 
 export const PAGE_ROWS = 500;
@@ -105,6 +106,8 @@ export async function readPage(tx, user, round) {
     orgs: rows.orgs.map(presentOrg),
     users: rows.users.map(person => presentUser(person, user)),
     entries: [...rows.entries, ...(await disputedEntries(tx, rows))],
+    corrections: await withDeciders(tx, rows.corrections),
+    sickDays: await withDeciders(tx, rows.sickDays),
   };
   const deletions = await deletionsFor(tx, user, rows.syncDeletions);
   const deleted = byKind(kind =>

@@ -1,6 +1,7 @@
 import {byAuditOrder} from '@punchwell/rules/audit';
 import {withTimeFlags} from '@punchwell/rules/flags';
 import {listPage} from '../../access/lists.js';
+import {withDeciders, withNames} from '../../access/names.js';
 import {find, scopeOf, visibleTo} from '../../access/scope.js';
 import {within} from '../../record/entries.js';
 
@@ -10,29 +11,20 @@ export async function listEntries(ctx, caller, query) {
   return {entries: entries.map(entry => withTimeFlags(entry, now)), next};
 }
 
-/** An entry with its history and requests. They carry names, since an employee can't list people. */
+/** An entry with its history and requests. */
 export const describeEntry = (ctx, caller, id) =>
   ctx.store.snapshot(async db => {
     const entry = await find(db, 'entries', {id, ...visibleTo(caller)});
-    const audit = await db.list('auditLog', {entryId: id});
+    const audit = (await db.list('auditLog', {entryId: id})).sort(byAuditOrder);
     const requests = await db.list(
       'corrections',
       {entryId: id},
       {orderBy: ['createdAt', 'revision']},
     );
-    const people = await db.list('users', {
-      id: [...audit.map(row => row.actorId), ...requests.map(r => r.decidedBy)],
-    });
-    const nameOf = userId => people.find(p => p.id === userId)?.name ?? null;
     return {
       ...withTimeFlags(entry, ctx.clock.now()),
-      audit: audit
-        .sort(byAuditOrder)
-        .map(row => ({...row, actorName: nameOf(row.actorId)})),
-      requests: requests.map(request => ({
-        ...request,
-        decidedByName: nameOf(request.decidedBy),
-      })),
+      audit: await withNames(db, audit, 'actorId', 'actorName'),
+      requests: await withDeciders(db, requests),
     };
   });
 

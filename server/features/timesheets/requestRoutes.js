@@ -1,5 +1,4 @@
 import {LIMITS} from '@punchwell/rules/limits';
-import {listPage} from '../../access/lists.js';
 import {
   boolean,
   date,
@@ -14,7 +13,7 @@ import {
 } from '../../http/schemas.js';
 import {decideCorrection} from './approvals.js';
 import {askForCorrection} from './corrections.js';
-import {withdrawRequest} from './requests.js';
+import {listRequests, withdrawRequest} from './requests.js';
 import {breaks, note, reason, revision} from './schemas.js';
 import {askForSickDay, cancelSickDay, decideSickDay} from './sickDays.js';
 
@@ -38,7 +37,7 @@ export default async function requestRoutes(app, {ctx}) {
           querystring: pageQuery,
         },
       },
-      ({user, query}) => listPage(ctx, user, table, query),
+      ({user, query}) => listRequests(ctx, user, table, query),
     );
 
     app.post(

@@ -1,8 +1,15 @@
 import {Refusal} from '@punchwell/rules/refusal';
+import {listPage} from '../../access/lists.js';
+import {withDeciders} from '../../access/names.js';
 import {find} from '../../access/scope.js';
 import {withdraw} from '../../record/corrections.js';
 
 // What corrections and sick days have in common.
+
+export async function listRequests(ctx, caller, table, query) {
+  const page = await listPage(ctx, caller, table, query);
+  return {...page, [table]: await withDeciders(ctx.store, page[table])};
+}
 
 export function checkPending({status}) {
   if (status === 'withdrawn') throw new Refusal('request_withdrawn');

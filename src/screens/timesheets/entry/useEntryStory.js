@@ -12,11 +12,5 @@ export default function useEntryStory(entryId) {
 
   const revisions = [entry, ...requests].map(row => row?.revision);
   const story = useEntryStoryQuery({id, revisions}, {skip: entry?.onPhoneOnly});
-  const named = request => ({
-    ...request,
-    decidedByName: story.data?.requests.find(each => each.id === request.id)
-      ?.decidedByName,
-  });
-
-  return {entry, requests: requests.map(named), story};
+  return {entry, requests, story};
 }
