@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {execFile, spawnSync} from 'node:child_process';
+import {execFile} from 'node:child_process';
 import {cp, rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {test} from 'node:test';
@@ -13,8 +13,6 @@ import {clockIn, clockOut, enrol} from './punching.js';
 
 const deployment = useDeployment();
 const run = promisify(execFile);
-const skip =
-  spawnSync('pg_dump', ['--version']).error && 'pg_dump is not on the PATH';
 
 /** Backs up as docs/deploying.md says, and gives the function that restores. */
 async function backUp() {
@@ -33,43 +31,39 @@ async function backUp() {
   };
 }
 
-test(
-  'after a restore, hours and faces work and phones drop what was lost',
-  {skip},
-  async () => {
-    const server = await deployment.start();
-    const {manager, site, addPerson} = await signUpTeam(deployment, server.url);
-    const employee = await addPerson();
-    const face = await samplePhoto('A2');
-    await ok(enrol(employee, await samplePhoto('A1')));
-    const work = async () => clockOut(employee, await clockIn(employee, face));
+test('after a restore, hours and faces work and phones drop what was lost', async () => {
+  const server = await deployment.start();
+  const {manager, site, addPerson} = await signUpTeam(deployment, server.url);
+  const employee = await addPerson();
+  const face = await samplePhoto('A2');
+  await ok(enrol(employee, await samplePhoto('A1')));
+  const work = async () => clockOut(employee, await clockIn(employee, face));
 
-    const kept = await work();
-    const restore = await backUp();
-    const lost = await work();
-    const [early, late] = [createPhone(employee), createPhone(manager)];
-    await Promise.all([early.sync(), late.sync()]);
-    assert.equal(late.rows('entries').length, 2);
+  const kept = await work();
+  const restore = await backUp();
+  const lost = await work();
+  const [early, late] = [createPhone(employee), createPhone(manager)];
+  await Promise.all([early.sync(), late.sync()]);
+  assert.equal(late.rows('entries').length, 2);
 
-    await server.stop('SIGTERM');
-    await rm(deployment.env.FILES_DIR, {recursive: true});
-    await restore();
-    await deployment.start({PORT: new URL(server.url).port});
+  await server.stop('SIGTERM');
+  await rm(deployment.env.FILES_DIR, {recursive: true});
+  await restore();
+  await deployment.start({PORT: new URL(server.url).port});
 
-    await early.sync();
-    assert.deepEqual(early.rows('entries'), [kept]);
+  await early.sync();
+  assert.deepEqual(early.rows('entries'), [kept]);
 
-    let revision = 0;
-    while (revision < lost.revision) {
-      ({revision} = await ok(
-        manager.patch(`/sites/${site.id}`, {name: 'Depot'}),
-      ));
-    }
-    await late.sync();
-    assert.deepEqual(late.rows('entries'), [kept]);
-    assert.equal(late.rows('sites')[0].name, 'Depot');
+  let revision = 0;
+  while (revision < lost.revision) {
+    ({revision} = await ok(
+      manager.patch(`/sites/${site.id}`, {name: 'Depot'}),
+    ));
+  }
+  await late.sync();
+  assert.deepEqual(late.rows('entries'), [kept]);
+  assert.equal(late.rows('sites')[0].name, 'Depot');
 
-    assert.equal((await work()).faceResult, 'pass');
-    assert.ok((await ok(employee.get('/me/face'))).length > 1000);
-  },
-);
+  assert.equal((await work()).faceResult, 'pass');
+  assert.ok((await ok(employee.get('/me/face'))).length > 1000);
+});
