@@ -19,8 +19,8 @@ export const FLAGS = [
 /** The flags that follow from an entry's times, and go when an edit makes them untrue. */
 export const TIME_FLAGS = ['over_16h', 'long_break'];
 
-export const LONG_ENTRY_MS = 16 * HOUR_MS;
-export const LONG_BREAK_MS = 90 * MINUTE_MS;
+const LONG_ENTRY_MS = 16 * HOUR_MS;
+const LONG_BREAK_MS = 90 * MINUTE_MS;
 
 /** The flags of several lists, each once, in review order. */
 export const mergeFlags = (...lists) =>
@@ -52,7 +52,3 @@ export function withTimeFlags(entry, now) {
     inReview: true,
   };
 }
-
-/** Whether the entry belongs in a manager's review list. */
-export const needsReview = (entry, now) =>
-  withTimeFlags(entry, now).openFlags.length > 0;

@@ -1,7 +1,7 @@
 import {DAY_MS, MINUTE_MS, addMs, msBetween, wallClock} from './calendar.js';
 
 /** How far a zone's clocks are ahead of UTC at an instant, in minutes. */
-export const utcOffsetMin = (instant, timeZone) =>
+const utcOffsetMin = (instant, timeZone) =>
   msBetween(`${instant.slice(0, 19)}Z`, `${wallClock(instant, timeZone)}Z`) /
   MINUTE_MS;
 

@@ -2,7 +2,7 @@ import {MINUTE_MS, addMs, msBetween} from './calendar.js';
 import {Refusal} from './refusal.js';
 
 export const PASS_SCORE = 0.8;
-export const MAX_FAILURES = 3;
+const MAX_FAILURES = 3;
 export const FAILURE_WINDOW_MS = 10 * MINUTE_MS;
 export const LOCK_MS = 10 * MINUTE_MS;
 

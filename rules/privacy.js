@@ -39,7 +39,7 @@ export const RECEIPT_COUNTS = {
 export const referenceOf = ({id}) =>
   `${id.slice(0, 4)}-${id.slice(4, 8)}`.toUpperCase();
 
-const isActiveManager = ({active, role}) => active && role === 'manager';
+export const isActiveManager = ({active, role}) => active && role === 'manager';
 
 /**
  * What deleting a person's account comes to, given everyone in their organisation: just the

@@ -22,8 +22,7 @@ const totalMs = (breaks, now) =>
   breaks.reduce((sum, rest) => sum + breakLengthMs(rest, now), 0);
 
 /** All of the entry's breaks, paid or not. */
-export const breakMs = (entry, now) =>
-  totalMs(entry.breaks, entry.clockOut ?? now);
+const breakMs = (entry, now) => totalMs(entry.breaks, entry.clockOut ?? now);
 
 /** A break no longer than `paidBreakMaxMin` is paid. A longer one is unpaid in full. */
 export const isPaidBreak = (rest, {paidBreakMaxMin}, now) =>

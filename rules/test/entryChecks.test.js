@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {findTimeZone} from '../calendar.js';
 import {proposalFor, proposedTimes, shiftToExtend} from '../corrections.js';
 import {overlaps, timesProblem} from '../entryChecks.js';
-import {needsReview, timeFlags} from '../flags.js';
+import {timeFlags, withTimeFlags} from '../flags.js';
 import {clockChangeMin, instantsAt} from '../localTime.js';
 import {MONDAY, ZONE, at, day, entry, times} from './support/hours.js';
 
@@ -66,8 +66,14 @@ test('a zone is found however it is typed', () => {
 
 test('a forgotten shift needs review once it passes sixteen hours', () => {
   const forgotten = entry(MONDAY, '09:00-');
-  assert.equal(needsReview(forgotten, at(day(1), '01:00')), false);
-  assert.equal(needsReview(forgotten, at(day(1), '01:00:01')), true);
+  assert.equal(
+    Boolean(withTimeFlags(forgotten, at(day(1), '01:00')).inReview),
+    false,
+  );
+  assert.equal(
+    Boolean(withTimeFlags(forgotten, at(day(1), '01:00:01')).inReview),
+    true,
+  );
 });
 
 test('a break is long once it passes ninety minutes', () => {

@@ -2,11 +2,13 @@ import {randomInt} from 'node:crypto';
 import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {CODE_LENGTH} from '@punchwell/rules/limits';
 import {Refusal} from '@punchwell/rules/refusal';
+import {composeMail} from '../mail/compose.js';
+import {translator} from '../translations/index.js';
 import {RATES, forgive, refund, spend} from './limits.js';
 
 // An emailed code proves an address for one `purpose`, and is worthless for any other.
 
-export const CODE_LIFE_MIN = 10;
+const CODE_LIFE_MIN = 10;
 const MAX_GUESSES = 5;
 const SENDING_RATES = [RATES.codes, RATES.dailyCodes];
 
@@ -15,16 +17,31 @@ const emailHashOf = ({cipher}, email) => cipher.digest(`email ${email}`);
 const codeHashOf = ({cipher}, {email, purpose, code}) =>
   cipher.digest(`code ${purpose} ${email} ${code}`);
 
+function codeMail(code, {language, texts, values}) {
+  const t = translator(language);
+  return composeMail({
+    language,
+    code,
+    subject: t([`${texts}.subject`, 'auth.subject'], {code}),
+    heading: t(`${texts}.heading`),
+    paragraphs: [
+      t(`${texts}.body`, values),
+      t('auth.expiry', {minutes: CODE_LIFE_MIN}),
+    ],
+    footnote: t('auth.notYou'),
+  });
+}
+
 /**
- * Mails a new code, which replaces the last. `compose(code)` gives the mail, and
- * `payload` comes back from `redeemCode`.
+ * Mails a new code, which replaces the last. The mail is in `language`, with the translations
+ * under the key `texts` and their `values`. `payload` comes back from `redeemCode`.
  */
-export async function sendCode(ctx, {email, purpose, payload, compose}) {
+export async function sendCode(ctx, {email, purpose, payload, ...wording}) {
   const subject = `${purpose} ${email}`;
   for (const rate of SENDING_RATES) await spend(ctx, rate, subject);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const mail = {...compose(code), to: email};
+  const mail = {...codeMail(code, wording), to: email};
   try {
     await ctx.mailer.send(mail);
   } catch (err) {

@@ -14,6 +14,8 @@ export const RATES = {
   dailyCodes: {name: 'dailyCodes', max: 30, windowMs: DAY_MS},
   newOrgs: {name: 'newOrgs', max: 300, windowMs: HOUR_MS},
   invitations: {name: 'invitations', max: 5000, windowMs: DAY_MS},
+  erasures: {name: 'erasures', max: 20, windowMs: DAY_MS},
+  copies: {name: 'copies', max: 30, windowMs: HOUR_MS},
 };
 
 // A subject may be an email or network address, so only a keyed hash of it is stored.

@@ -33,7 +33,7 @@ const TEAM_FIELDS = [
 
 const OWN_FIELDS = [...TEAM_FIELDS, 'reminderLeadMin', 'locale'];
 
-const pick = (row, fields) =>
+export const pick = (row, fields) =>
   Object.fromEntries(fields.map(field => [field, row[field]]));
 
 export const presentOrg = org => pick(org, ORG_FIELDS);

@@ -14,11 +14,12 @@ export async function find(db, table, where) {
   return row;
 }
 
-/** A retired site passes: work may have been done there before it closed. */
+/** The organisation's site, if one is named. A retired one passes: work may predate that. */
 export async function checkSite(w, siteId) {
-  if (siteId && !(await w.tx.get('sites', {id: siteId, orgId: w.orgId}))) {
-    throw new Refusal('site_unknown', {field: 'siteId'});
-  }
+  if (!siteId) return null;
+  const site = await w.tx.get('sites', {id: siteId, orgId: w.orgId});
+  if (!site) throw new Refusal('site_unknown', {field: 'siteId'});
+  return site;
 }
 
 /** Checks a query's range and person, and gives the `where` for whose records it asks for. */

@@ -3,7 +3,7 @@ import {DAY_MS, addMs} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
 
 /** A session ends after this long without use. */
-export const SESSION_LIFE_MS = 90 * DAY_MS;
+const SESSION_LIFE_MS = 90 * DAY_MS;
 
 const hashOf = token => createHash('sha256').update(token).digest('base64url');
 

@@ -3,7 +3,7 @@ import {saveEntry} from './saveEntry.js';
 
 /**
  * Clocks a person out now, held entries included, because of a `deactivation` or `deletion`
- * (the `cause`), and flags what it closes. Answers with the closed entries.
+ * (the `cause`), and flags what it closes.
  */
 export async function closeOpenEntry(w, userId, {actorId, cause}) {
   const open = await w.tx.list('entries', {
@@ -11,12 +11,10 @@ export async function closeOpenEntry(w, userId, {actorId, cause}) {
     clockOut: null,
     standing: ['counted', 'held'],
   });
-  const closed = [];
   for (const entry of open) {
     // Another server's clock may have put the latest punch just after our now.
     const clockOut = clampTime(entry, w.now, w.now);
     const options = {actorId, cause, raise: ['conflict']};
-    closed.push(await saveEntry(w, entry, {clockOut}, options));
+    await saveEntry(w, entry, {clockOut}, options);
   }
-  return closed;
 }

@@ -60,3 +60,22 @@ export async function proposeCorrection(w, entry, times) {
     ...proposal,
   });
 }
+
+/** Requests are listed and counted by date, so they follow each `{before, after}` entry to its new one. */
+export async function redateRequests({tx, revision}, changes) {
+  const dates = new Map(
+    changes
+      .filter(({before, after}) => before.workDate !== after.workDate)
+      .map(({after}) => [after.id, after.workDate]),
+  );
+  if (dates.size === 0) return;
+  const requests = await tx.list('corrections', {entryId: [...dates.keys()]});
+  await tx.updateEach(
+    'corrections',
+    requests.map(({id, entryId}) => ({
+      id,
+      revision,
+      workDate: dates.get(entryId),
+    })),
+  );
+}

@@ -13,6 +13,7 @@ import {byClockIn} from '@punchwell/rules/overtime';
 import {overtimeSpan, workDateOf} from '@punchwell/rules/payRules';
 import {stateOf} from '@punchwell/rules/workedTime';
 import {auditRows} from './audit.js';
+import {redateRequests} from './corrections.js';
 import {overlapRefusal, overlapping, within} from './entries.js';
 import {flagsAfter} from './entryFlags.js';
 import {hoursIn, recomputed} from './hours.js';
@@ -156,6 +157,7 @@ export async function saveEntry(w, stored, changes, options) {
   const audit = auditRows(w, before, saved, {actorId, cause, reason});
   await w.tx.append('auditLog', audit);
   await w.tx.append('payChanges', ledger);
+  if (stored) await redateRequests(w, [{before, after: saved}]);
   if (isOnTheClock(stored) && !isOnTheClock(saved)) {
     await dropPosition(w, saved.userId);
   }

@@ -1,5 +1,5 @@
 /** Whether a condition is `{lt, lte, gt, gte, not}`, as opposed to a value or a list. */
-export const isComparison = condition =>
+const isComparison = condition =>
   typeof condition === 'object' &&
   condition !== null &&
   !Array.isArray(condition) &&

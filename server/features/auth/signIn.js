@@ -1,28 +1,11 @@
 import {Refusal} from '@punchwell/rules/refusal';
 import {foundOrg, refuseTakenEmail} from '../../access/accounts.js';
-import {CODE_LIFE_MIN, redeemCode, sendCode} from '../../access/codes.js';
+import {redeemCode, sendCode} from '../../access/codes.js';
 import {RATES, spend} from '../../access/limits.js';
 import {presentUser} from '../../access/present.js';
 import {startSession} from '../../access/sessions.js';
-import {composeMail} from '../../mail/compose.js';
-import {translator} from '../../translations/index.js';
 
 const purpose = 'sign_in';
-
-const codeMail = (language, kind, values) => code => {
-  const t = translator(language);
-  return composeMail({
-    language,
-    code,
-    subject: t('auth.subject', {code}),
-    heading: t(`auth.${kind}.heading`),
-    paragraphs: [
-      t(`auth.${kind}.body`, values),
-      t('auth.expiry', {minutes: CODE_LIFE_MIN}),
-    ],
-    footnote: t('auth.notYou'),
-  });
-};
 
 function refuseUnlessActive(user) {
   if (!user) throw new Refusal('unknown_email', {field: 'email'});
@@ -45,13 +28,15 @@ export async function requestOrg(ctx, fields, {language, ip}) {
       org: {name, timeZone},
       manager: {name: managerName, email, locale: language},
     },
-    compose: codeMail(language, 'newOrg', {org: name}),
+    language,
+    texts: 'auth.newOrg',
+    values: {org: name},
   });
 }
 
 export async function requestCode(ctx, email, language) {
   refuseUnlessActive(await ctx.store.get('users', {email}));
-  await sendCode(ctx, {email, purpose, compose: codeMail(language, 'signIn')});
+  await sendCode(ctx, {email, purpose, language, texts: 'auth.signIn'});
 }
 
 /**

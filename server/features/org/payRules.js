@@ -1,6 +1,7 @@
 import {nextWeekStart, pickRules, weekOf} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
 import {changeHourly, changeRules} from '@punchwell/rules/ruleChanges';
+import {find} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
 import {startOfChange} from '../../record/hourly.js';
 import {effectsOf, restate} from './restate.js';
@@ -38,8 +39,7 @@ export const orgChange =
 export const personChange =
   (userId, {hourly, fromWeek}) =>
   async (db, org, now) => {
-    const user = await db.get('users', {id: userId, orgId: org.id});
-    if (!user) throw new Refusal('not_found');
+    const user = await find(db, 'users', {id: userId, orgId: org.id});
     const when = await timing(db, {org, now, whose: {userId}, fromWeek});
     const fields = changeHourly(user, hourly, when.from);
     return {

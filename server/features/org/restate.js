@@ -1,5 +1,6 @@
 import {overtimeSpan} from '@punchwell/rules/payRules';
 import {auditRows} from '../../record/audit.js';
+import {redateRequests} from '../../record/corrections.js';
 import {hoursIn, recomputed} from '../../record/hours.js';
 import {entryPayChanges} from '../../record/payChanges.js';
 
@@ -43,8 +44,9 @@ export async function restate(w, plan, {actorId, reason}) {
   const {tx, revision} = w;
   const why = {actorId, reason, cause: 'rules'};
   for (const user of plan.people) {
+    const changes = await changesFor(tx, plan, user);
     const [figures, audit, ledger] = [[], [], []];
-    for (const {before, after} of await changesFor(tx, plan, user)) {
+    for (const {before, after} of changes) {
       const next = {...after, version: before.version + 1};
       const rows = auditRows(w, before, next, why);
       const {id, version} = rows.length > 0 ? next : before;
@@ -55,5 +57,6 @@ export async function restate(w, plan, {actorId, reason}) {
     await tx.updateEach('entries', figures);
     await tx.append('auditLog', audit);
     await tx.append('payChanges', ledger);
+    await redateRequests(w, changes);
   }
 }

@@ -1,12 +1,9 @@
 import {Readable} from 'node:stream';
-import {HOUR_MS} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
-import {spend} from '../../access/limits.js';
+import {RATES, spend} from '../../access/limits.js';
 import {presentOrg} from '../../access/present.js';
 import {readPhoto} from '../../faces/photos.js';
 import {listOwnRequests} from './register.js';
-
-const COPIES = {name: 'copies', max: 30, windowMs: HOUR_MS};
 
 /** How each table of a person's records is read. Secrets that sign someone in are left out. */
 const RECORDS = {
@@ -73,7 +70,7 @@ async function* asJson(ctx, {faces, selfies, ...rest}) {
 
 /** Answers with everything that is held about a person, as one JSON file. */
 export async function sendCopy(ctx, user, reply) {
-  await spend(ctx, COPIES, user.id);
+  await spend(ctx, RATES.copies, user.id);
   const exportedAt = ctx.clock.now();
   const rows = await ctx.store.snapshot(db => readRows(db, user));
   const copy = {formatVersion: 1, exportedAt, ...rows};

@@ -3,7 +3,7 @@ import {KINDS} from '../../http/kinds.js';
 // One small file for each erasure, outside the database, so that restoring a backup can't undo it.
 // It holds only ids and times, and isn't encrypted, so that it outlasts a lost key.
 
-export const LEDGER_FOLDER = 'erasures';
+const LEDGER_FOLDER = 'erasures';
 
 const FIELDS = [
   'id',

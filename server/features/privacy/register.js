@@ -1,3 +1,5 @@
+import {pick} from '../../access/present.js';
+
 const NEWEST_FIRST = {orderBy: ['-requestedAt', 'id']};
 
 const REGISTER_FIELDS = [
@@ -19,12 +21,10 @@ const RECEIPT_FIELDS = [
 ];
 
 /** A request as the person whom it is about may see it. */
-export const receiptOf = request =>
-  Object.fromEntries(RECEIPT_FIELDS.map(field => [field, request[field]]));
+export const receiptOf = request => pick(request, RECEIPT_FIELDS);
 
 /** A request as managers may see it: that it was made, and nothing of what it erased. */
-export const registerLineOf = request =>
-  Object.fromEntries(REGISTER_FIELDS.map(field => [field, request[field]]));
+export const registerLineOf = request => pick(request, REGISTER_FIELDS);
 
 export const listOwnRequests = async (db, userId) =>
   (await db.list('deletionRequests', {userId}, NEWEST_FIRST)).map(receiptOf);

@@ -1,14 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {DAY_MS} from '@punchwell/rules/calendar';
 import {departureOf} from '@punchwell/rules/privacy';
 import {Refusal} from '@punchwell/rules/refusal';
-import {spend} from '../../access/limits.js';
+import {RATES, spend} from '../../access/limits.js';
+import {find} from '../../access/scope.js';
 import {lockCaller} from '../../access/sessions.js';
 import {shutOut} from './erasing/account.js';
 import {carryOut, insertRequest} from './progress.js';
-
-// Each one sends a mail. Deleting the account is never limited.
-const PARTIAL_ERASURES = {name: 'erasures', max: 20, windowMs: DAY_MS};
 
 /** Whether the organisation goes with this account. Refuses if the account can't go at all. */
 export async function takesOrgAlong(db, person, {keepOrganisation}) {
@@ -48,7 +45,7 @@ export async function recordRequest(w, person, asked) {
 
 /** A person's own request. `identify(tx)` gives their row as it is once the write has its turn. */
 export async function eraseOwn(ctx, {id, orgId}, asked, identify) {
-  if (asked.scope !== 'account') await spend(ctx, PARTIAL_ERASURES, id);
+  if (asked.scope !== 'account') await spend(ctx, RATES.erasures, id);
   const request = await ctx.write(orgId, async w =>
     recordRequest(w, await identify(w.tx), {...asked, requestedBy: id}),
   );
@@ -65,8 +62,7 @@ export async function eraseDeactivated(ctx, {user, session}, id) {
   const request = await ctx.write(user.orgId, async w => {
     const manager = await lockCaller(ctx, w.tx, session);
     if (manager.role !== 'manager') throw new Refusal('managers_only');
-    const person = await w.tx.get('users', {id, orgId: w.orgId});
-    if (!person) throw new Refusal('not_found');
+    const person = await find(w.tx, 'users', {id, orgId: w.orgId});
     if (person.erasedAt) throw new Refusal('person_erased');
     if (person.active) throw new Refusal('person_active');
     return recordRequest(w, person, {

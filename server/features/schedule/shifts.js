@@ -1,9 +1,10 @@
 import {wallClock} from '@punchwell/rules/calendar';
+import {refuseProblem} from '@punchwell/rules/entryChecks';
 import {rulesOn, workDateOf} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
 import {shiftProblem, startsWithin} from '@punchwell/rules/shifts';
 import {listPage} from '../../access/lists.js';
-import {find} from '../../access/scope.js';
+import {checkSite, find} from '../../access/scope.js';
 
 export async function listShifts(ctx, caller, query) {
   const org = await find(ctx.store, 'orgs', {id: caller.orgId});
@@ -18,9 +19,8 @@ async function checkPerson(w, userId) {
   return person;
 }
 
-async function checkSite(w, siteId) {
-  const site = await w.tx.get('sites', {id: siteId, orgId: w.orgId});
-  if (!site) throw new Refusal('site_unknown', {field: 'siteId'});
+async function checkSiteInUse(w, siteId) {
+  const site = await checkSite(w, siteId);
   if (site.retired) {
     throw new Refusal('site_retired', {field: 'siteId', site: site.name});
   }
@@ -47,9 +47,8 @@ async function checkFree(w, person, {id = null, start, end}) {
 
 async function checkShift(w, shift) {
   const person = await checkPerson(w, shift.userId);
-  await checkSite(w, shift.siteId);
-  const {code, ...details} = shiftProblem(shift, w.now) ?? {};
-  if (code) throw new Refusal(code, details);
+  await checkSiteInUse(w, shift.siteId);
+  refuseProblem(shiftProblem(shift, w.now));
   await checkFree(w, person, shift);
 }
 

@@ -1,3 +1,4 @@
+import {isActiveManager} from '@punchwell/rules/privacy';
 import {Refusal} from '@punchwell/rules/refusal';
 import {
   insertUser,
@@ -6,6 +7,7 @@ import {
 } from '../../access/accounts.js';
 import {revokeCredentials} from '../../access/credentials.js';
 import {presentUser} from '../../access/present.js';
+import {find} from '../../access/scope.js';
 import {endSessions, lockCaller} from '../../access/sessions.js';
 import {eraseFaceRows} from '../../faces/erasure.js';
 import {removePhotos} from '../../faces/photos.js';
@@ -14,8 +16,6 @@ import {closeOpenEntry} from '../../record/closeOpenEntry.js';
 import {hourlyChange} from '../../record/hourly.js';
 import {mailPerson} from './mails.js';
 import {assignable} from './sites.js';
-
-const isActiveManager = ({active, role}) => active && role === 'manager';
 
 /** A write of one person, by someone who is still a manager when its turn comes. */
 function writePerson(ctx, {user, session}, work) {
@@ -83,8 +83,7 @@ async function leaveAddress(ctx, w, person) {
 
 export const changePerson = (ctx, caller, id, asked) =>
   writePerson(ctx, caller, async (w, manager) => {
-    const before = await w.tx.get('users', {id, orgId: w.orgId});
-    if (!before) throw new Refusal('not_found');
+    const before = await find(w.tx, 'users', {id, orgId: w.orgId});
     if (before.erasedAt) throw new Refusal('person_erased');
     const changes = await checkedChanges(w, before, asked);
     const moves = asked.email && asked.email !== before.email;

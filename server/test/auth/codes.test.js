@@ -112,8 +112,8 @@ test('a deactivated person gets no code, and can’t use one that they had', asy
 test('a code for another purpose doesn’t sign in', async () => {
   const {email} = (await server.createTeam()).employee;
   const purpose = 'something_else';
-  const compose = code => ({subject: code});
-  await sendCode(server.ctx, {email, purpose, payload: {a: 1}, compose});
+  const wording = {language: 'en', texts: 'privacy.code'};
+  await sendCode(server.ctx, {email, purpose, payload: {a: 1}, ...wording});
   const code = await server.codeFor(email);
   await refused(verify(email, code), 'code_expired');
   assert.deepEqual(await redeemCode(server.ctx, {email, purpose, code}), {

@@ -13,7 +13,6 @@ import {
 } from '../../../rules/test/support/arbitraries.js';
 import {entryOf} from '../../../rules/test/support/hours.js';
 import {WAGE_CASES} from '../../../rules/test/support/wageCases.js';
-import {closeOpenEntry} from '../../record/closeOpenEntry.js';
 import {ok} from '../support/index.js';
 import {
   NOW,
@@ -71,15 +70,13 @@ test('a forgotten shift is flagged from its sixteenth hour, and still once close
 });
 
 test('a deactivation ends the shift and its break at that moment', async () => {
-  const {org, manager, employee, punch} = await newTeam(server);
+  const {manager, employee, punch, read} = await newTeam(server);
   const now = at(day(0), '12:20');
   server.clock.set(now);
-  await punch(null, times(day(0), '09:00- 12:00-'));
+  const open = await punch(null, times(day(0), '09:00- 12:00-'));
 
-  const why = {actorId: manager.id, cause: 'deactivation'};
-  const [entry] = await server.ctx.write(org.id, w =>
-    closeOpenEntry(w, employee.id, why),
-  );
+  await ok(manager.patch(`/people/${employee.id}`, {active: false}));
+  const entry = await read(open);
   assert.deepEqual(
     [entry.clockOut, entry.breaks[0].end, entry.workedMin, entry.flags],
     [now, now, 180, ['conflict']],

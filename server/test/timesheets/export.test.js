@@ -119,3 +119,18 @@ test('what is open or waiting is counted beforehand, and marked in the file', as
     ],
   );
 });
+
+test('a waiting request is counted on its entry’s date, wherever that moves', async () => {
+  const {add, edit, manager, employee} = await newTeam(server);
+  const entry = await add(day(-1), '23:30-06:00');
+  const asked = {entryId: entry.id, proposedOut: at(day(0), '07:00')};
+  await ok(employee.post('/corrections', {...asked, note: 'Stayed on'}));
+  const waiting = async () =>
+    (await ok(manager.get('/timesheets/outstanding', WEEK))).corrections;
+
+  await ok(edit(entry, {clockIn: at(day(0), '00:30')}));
+  assert.equal(await waiting(), 1);
+  const zone = {timeZone: 'America/Los_Angeles', fromWeek: day(-7)};
+  await ok(manager.patch('/org', {...zone, reason: 'Set up wrongly'}));
+  assert.equal(await waiting(), 0);
+});

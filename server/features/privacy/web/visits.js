@@ -1,9 +1,7 @@
 import {Buffer} from 'node:buffer';
 import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
-import {CODE_LIFE_MIN, redeemCode, sendCode} from '../../../access/codes.js';
-import {composeMail} from '../../../mail/compose.js';
-import {translator} from '../../../translations/index.js';
+import {redeemCode, sendCode} from '../../../access/codes.js';
 
 // A visitor proves their address with a code, and gets a sealed ticket that the page's forms pass
 // along. Neither is a session, and no other route takes them.
@@ -12,26 +10,10 @@ const purpose = 'data_request';
 
 export const VISIT_MIN = 30;
 
-function codeMail(code, language) {
-  const t = translator(language);
-  return composeMail({
-    language,
-    code,
-    subject: t('privacy.code.subject', {code}),
-    heading: t('privacy.code.heading'),
-    paragraphs: [
-      t('privacy.code.body'),
-      t('auth.expiry', {minutes: CODE_LIFE_MIN}),
-    ],
-    footnote: t('auth.notYou'),
-  });
-}
-
 /** Mails a code, if the address is someone's. */
 export async function invite(ctx, email, language) {
   if (!(await ctx.store.get('users', {email}))) return;
-  const compose = code => codeMail(code, language);
-  await sendCode(ctx, {email, purpose, compose});
+  await sendCode(ctx, {email, purpose, language, texts: 'privacy.code'});
 }
 
 export async function issueTicket(ctx, {email, code}) {
