@@ -15,6 +15,9 @@ const face = (fontFamily, fontSize, lineHeight) => ({
   includeFontPadding: false,
 });
 
+/** How far text that is pinned to the screen grows, so that it leaves room for the rest. */
+export const PINNED_GROWTH = 1.4;
+
 export const TYPE = {
   display: face(FONTS.semiBold, 44, 56),
   figure: face(FONTS.semiBold, 25, 34),

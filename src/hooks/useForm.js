@@ -52,7 +52,10 @@ export default function useForm({initialValues, schema, onSubmit, fieldFor}) {
       return;
     }
     formik.setStatus(undefined);
-    const [first] = listErrors(await formik.validateForm());
+    const order = [...fields.keys()];
+    const [first] = listErrors(await formik.validateForm()).sort(
+      ([a], [b]) => order.indexOf(a) - order.indexOf(b),
+    );
     if (first) {
       pointTo(...first);
     } else {

@@ -15,6 +15,7 @@ const NEAR_DAYS = {
 
 /** Joined by a space at which a line never breaks. */
 const withUnit = (amount, unit) => `${amount}\u00a0${unit}`;
+const unbroken = text => text.replace(/ /g, '\u00a0');
 const twoDigits = number => String(number).padStart(2, '0');
 const capitalise = text => text[0].toUpperCase() + text.slice(1);
 
@@ -51,13 +52,15 @@ function dateFormats({t, language, dateOf}) {
     },
     dateRange(from, to) {
       const share = length => from.slice(0, length) === to.slice(0, length);
+      const end = unbroken(date(to));
       if (from === to) {
-        return date(to);
+        return end;
       }
       if (share('YYYY-MM'.length)) {
-        return `${Number(from.slice(-2))} – ${date(to)}`;
+        return `${Number(from.slice(-2))} – ${end}`;
       }
-      return `${share('YYYY'.length) ? dayMonth(from) : date(from)} – ${date(to)}`;
+      const start = share('YYYY'.length) ? dayMonth(from) : date(from);
+      return `${unbroken(start)} – ${end}`;
     },
   };
 }

@@ -5,7 +5,10 @@ import {errorText} from './errorText';
 const MIN_MS = 3000;
 const MS_PER_CHARACTER = 70;
 
+let lastType = null;
+
 function show(type, text) {
+  lastType = type;
   const visibilityTime = Math.max(MIN_MS, text.length * MS_PER_CHARACTER);
   Toast.show({type, text1: text, visibilityTime});
   announce(text);
@@ -16,4 +19,10 @@ export const toast = {
   info: text => show('info', text),
   error: error =>
     show('error', typeof error === 'string' ? error : errorText(error)),
+  /** Uncovers the header for someone who has moved on. An error stays its full time. */
+  makeWay() {
+    if (lastType !== 'error') {
+      Toast.hide();
+    }
+  },
 };

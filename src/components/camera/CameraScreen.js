@@ -3,6 +3,7 @@ import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Touchable from '@components/buttons/Touchable';
 import Text from '@components/text/Text';
+import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 
 /** A screen that is white in both themes, because it is what lights the face. */
@@ -24,7 +25,10 @@ export default function CameraScreen({
           {title}
         </Text>
         <Touchable onPress={() => onClose()} style={styles.close}>
-          <Text variant="strong" color="brand">
+          <Text
+            variant="strong"
+            color="brand"
+            maxFontSizeMultiplier={PINNED_GROWTH}>
             {closeLabel ?? t('common.cancel')}
           </Text>
         </Touchable>

@@ -47,7 +47,9 @@ export default function Viewfinder({ref, on = true, sweepMs, onError}) {
   const screen = useWindowDimensions();
   const focused = useIsFocused();
   const foreground = useSelector(state => state.connection.foreground);
-  const height = 4 * Math.floor(Math.min(screen.height / 2, screen.width) / 4);
+  // The oval gives up some room to large text.
+  const room = screen.height / (1 + Math.min(screen.fontScale, 1.6));
+  const height = 4 * Math.floor(Math.min(room, screen.width) / 4);
   const size = {height, width: height * 0.75};
 
   return (

@@ -1,9 +1,12 @@
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import Touchable from '@components/buttons/Touchable';
 import Icon from '@components/icons/Icon';
 import IconDisc from '@components/icons/IconDisc';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
+
+// From this text size on, a value beside the label would break its words.
+const STACKED_SCALE = 1.5;
 
 /** A row of a settings card or a list: icon, label over detail, value, chevron. */
 export default function ListRow({
@@ -21,6 +24,12 @@ export default function ListRow({
   ...props
 }) {
   const styles = useStyles();
+  const stacked = useWindowDimensions().fontScale >= STACKED_SCALE;
+  const valueText = value != null && (
+    <Text variant="note" color="secondary" style={!stacked && styles.value}>
+      {value}
+    </Text>
+  );
   const Surface = props.onPress ? Touchable : View;
   return (
     <Surface style={[styles.row, style]} {...props}>
@@ -38,13 +47,10 @@ export default function ListRow({
             {detail}
           </Text>
         ) : null}
+        {stacked && valueText}
         {children}
       </View>
-      {value == null ? null : (
-        <Text variant="note" color="secondary" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!stacked && valueText}
       {right}
       {props.onPress && chevron ? (
         <Icon name="chevron-right" color="placeholder" style={styles.chevron} />

@@ -8,6 +8,7 @@ import Icon from '@components/icons/Icon';
 import Row from '@components/layout/Row';
 import PickerSheet from '@components/sheets/PickerSheet';
 import Text from '@components/text/Text';
+import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import useToday from '@hooks/useToday';
@@ -44,12 +45,15 @@ export default function WeekStepper({
           .join('. ')}
         onPress={() => setJumping(true)}
         style={styles.middle}>
-        <Text variant="strong" center>
+        <Text variant="strong" center maxFontSizeMultiplier={PINNED_GROWTH}>
           {range}
         </Text>
         <Row gap="xs">
           <Icon name="calendar-blank-outline" size={14} color="secondary" />
-          <Text variant="caption" color="secondary">
+          <Text
+            variant="caption"
+            color="secondary"
+            maxFontSizeMultiplier={PINNED_GROWTH}>
             {current ? t('common.week.current') : t('common.week.jump')}
           </Text>
         </Row>

@@ -1,16 +1,17 @@
 import {Component} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import makeStyles from '@hooks/makeStyles';
-import i18n from '@translations/i18n';
 import ErrorState from './ErrorState';
 
 function Crashed({onRestart}) {
+  const {t} = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.page}>
       <ErrorState
-        title={i18n.t('common.crash.title')}
-        text={i18n.t('common.crash.text')}
+        title={t('common.crash.title')}
+        text={t('common.crash.text')}
         onRetry={onRestart}
       />
     </View>

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Icon from '@components/icons/Icon';
 import Text from '@components/text/Text';
+import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 import {selectOffline} from '@redux/selectors';
 
@@ -13,7 +14,11 @@ export default function OfflineStrip({text}) {
   return offline ? (
     <View accessible role="status" aria-live="polite" style={styles.strip}>
       <Icon name="cloud-off-outline" size={18} color="onTone" />
-      <Text variant="note" color="onTone" style={styles.text}>
+      <Text
+        variant="note"
+        color="onTone"
+        maxFontSizeMultiplier={PINNED_GROWTH}
+        style={styles.text}>
         {text ?? t('common.offline')}
       </Text>
     </View>

@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import IconDisc from '@components/icons/IconDisc';
 import Text from '@components/text/Text';
+import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 import useTheme from '@hooks/useTheme';
 
@@ -11,7 +12,11 @@ function Message({icon, tone, text1, isVisible}) {
   return isVisible ? (
     <View role="status" style={styles.toast}>
       <IconDisc icon={icon} tone={tone} size={28} />
-      <Text variant="note" color="plain" style={styles.text}>
+      <Text
+        variant="note"
+        color="plain"
+        maxFontSizeMultiplier={PINNED_GROWTH}
+        style={styles.text}>
         {text1}
       </Text>
     </View>

@@ -7,6 +7,7 @@ import ButtonRow from '@components/buttons/ButtonRow';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
+import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 import useForm from '@hooks/useForm';
 import {toast} from '@utils/toast';
@@ -68,7 +69,11 @@ export default function FormScreen({
     <>
       <ErrorNotice error={form.problem} />
       {form.hasErrors && !form.problem ? (
-        <Text variant="caption" color="error" center>
+        <Text
+          variant="caption"
+          color="error"
+          center
+          maxFontSizeMultiplier={PINNED_GROWTH}>
           {t('common.form.checkFields')}
         </Text>
       ) : null}

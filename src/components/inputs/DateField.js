@@ -10,12 +10,13 @@ export default function DateField({short, clearable, ...props}) {
   const {t} = useTranslation();
   const {day, fullDate} = useFormats();
   const today = useToday();
-  const {value, error, setValue} = useFormField(props);
+  const {ref, value, error, setValue} = useFormField(props);
   const format = short ? day : fullDate;
   return (
     <SheetField
       icon="calendar-blank-outline"
       {...props}
+      ref={ref}
       error={error}
       text={value && format(value)}>
       {sheet => (

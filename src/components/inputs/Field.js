@@ -1,12 +1,23 @@
-import {View} from 'react-native';
+import {useContext, useImperativeHandle, useRef} from 'react';
+import {Keyboard, View} from 'react-native';
+import {RevealContext} from '@components/layout/Scroller';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 
-/** A label above a control, and its error or hint below. */
-export default function Field({label, hint, error, style, children}) {
+/** A label above a control, and its error or hint below. `ref.focus()` brings it into view. */
+export default function Field({ref, label, hint, error, style, children}) {
   const styles = useStyles();
+  const reveal = useContext(RevealContext);
+  const view = useRef(null);
+  useImperativeHandle(ref, () => ({
+    focus() {
+      Keyboard.dismiss();
+      reveal(view.current);
+    },
+  }));
+
   return (
-    <View style={[styles.field, style]}>
+    <View ref={view} style={[styles.field, style]}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {error ? (

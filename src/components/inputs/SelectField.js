@@ -4,14 +4,19 @@ import SheetField from './SheetField';
 
 /** One of `options`, or with `multiple` an array of them. */
 export default function SelectField({options, multiple, emptyText, ...props}) {
-  const {value, error, setValue} = useFormField(props);
+  const {ref, value, error, setValue} = useFormField(props);
   const chosen = multiple ? value : [value];
   const text = options
     .filter(option => chosen.includes(option.value))
     .map(option => option.label)
     .join(', ');
   return (
-    <SheetField icon="chevron-down" {...props} error={error} text={text}>
+    <SheetField
+      icon="chevron-down"
+      {...props}
+      ref={ref}
+      error={error}
+      text={text}>
       {sheet => (
         <OptionsSheet
           {...sheet}

@@ -9,6 +9,7 @@ import useBoxStyles from './useBoxStyles';
 
 /** A field that looks like an input and opens the sheet that `children` draws. */
 export default function SheetField({
+  ref,
   label,
   hint,
   error,
@@ -27,7 +28,7 @@ export default function SheetField({
   const [open, setOpen] = useState(false);
   const shown = text || (placeholder ?? t('common.choose'));
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field ref={ref} label={label} hint={hint} error={error} style={style}>
       <Touchable
         aria-label={`${spokenLabel}: ${shown}`}
         disabled={disabled}

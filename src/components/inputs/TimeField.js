@@ -8,11 +8,12 @@ import SheetField from './SheetField';
 export default function TimeField({startAt = '09:00', clearable, ...props}) {
   const {t} = useTranslation();
   const {clockTime} = useFormats();
-  const {value, error, setValue} = useFormField(props);
+  const {ref, value, error, setValue} = useFormField(props);
   return (
     <SheetField
       icon="clock-outline"
       {...props}
+      ref={ref}
       error={error}
       text={value && clockTime(value)}>
       {sheet => (

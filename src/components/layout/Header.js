@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import IconButton from '@components/buttons/IconButton';
 import Text from '@components/text/Text';
+import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 
 /** The way back, for a screen that lies on top of another in a stack. */
@@ -40,7 +41,11 @@ export default function Header({title, subtitle, onBack, actions = []}) {
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" color="secondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={PINNED_GROWTH}>
             {subtitle}
           </Text>
         ) : null}
@@ -60,6 +65,6 @@ const useStyles = makeStyles(({space}) => ({
     paddingLeft: space.xs,
     paddingRight: space.sm,
   },
-  titles: {flex: 1, paddingVertical: space.sm},
+  titles: {flex: 1, paddingVertical: space.sm, paddingRight: space.sm},
   first: {paddingLeft: space.gutter - space.xs},
 }));

@@ -4,6 +4,7 @@ import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import OfflineStrip from '@components/feedback/OfflineStrip';
 import makeStyles from '@hooks/makeStyles';
+import {toast} from '@utils/toast';
 import Header from './Header';
 import ScreenBody from './ScreenBody';
 
@@ -31,6 +32,7 @@ export default function Screen({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-paddingBottom}
+      onStartShouldSetResponderCapture={toast.makeWay}
       style={[styles.screen, plain && styles.plain, sides]}>
       <View style={[surface, {paddingTop: insets.top}]}>
         {title === undefined ? null : (

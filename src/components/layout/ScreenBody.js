@@ -1,13 +1,8 @@
-import {
-  FlatList,
-  RefreshControl,
-  ScrollView,
-  SectionList,
-  View,
-} from 'react-native';
+import {FlatList, RefreshControl, SectionList, View} from 'react-native';
 import makeStyles from '@hooks/makeStyles';
 import useAction from '@hooks/useAction';
 import useTheme from '@hooks/useTheme';
+import Scroller from './Scroller';
 
 export default function ScreenBody({
   list,
@@ -42,6 +37,8 @@ export default function ScreenBody({
       <List
         {...scrolling}
         stickySectionHeadersEnabled={false}
+        // Android would detach a map or a focused field that has scrolled out of sight.
+        removeClippedSubviews={false}
         ListHeaderComponent={
           children ? <View style={styles.above}>{children}</View> : null
         }
@@ -50,7 +47,7 @@ export default function ScreenBody({
     );
   }
   return scroll ? (
-    <ScrollView {...scrolling}>{children}</ScrollView>
+    <Scroller {...scrolling}>{children}</Scroller>
   ) : (
     <View style={[styles.fill, styles.content, contentStyle]}>{children}</View>
   );

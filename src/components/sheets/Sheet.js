@@ -1,9 +1,11 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, Easing, Keyboard, ScrollView, View} from 'react-native';
+import {Animated, Easing, Keyboard, View} from 'react-native';
 import BottomSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import IconButton from '@components/buttons/IconButton';
+import Divider from '@components/layout/Divider';
+import Scroller from '@components/layout/Scroller';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 
@@ -24,6 +26,29 @@ function useRise() {
     return () => rise.stop();
   }, [top]);
   return top;
+}
+
+/** Content that scrolls ends in a rule, which shows that there is more. */
+function Body({children}) {
+  const styles = useStyles();
+  const [height, setHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  return (
+    <>
+      <Scroller
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(width, next) => setContentHeight(next)}
+        contentContainerStyle={styles.body}>
+        {children}
+      </Scroller>
+      <View style={contentHeight < height + 1 && styles.unseen}>
+        <Divider />
+      </View>
+    </>
+  );
 }
 
 function OpenSheet({
@@ -93,17 +118,7 @@ function OpenSheet({
           />
         </View>
       ) : null}
-      {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.body}>
-          {children}
-        </ScrollView>
-      ) : (
-        children
-      )}
+      {scroll ? <Body>{children}</Body> : children}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </BottomSheet>
   );
@@ -138,12 +153,13 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
     gap: space.md,
     paddingHorizontal: space.gutter,
     paddingTop: space.xs,
-    paddingBottom: space.lg,
+    paddingBottom: space.md,
   },
+  unseen: {opacity: 0},
   footer: {
     gap: space.md,
     paddingHorizontal: space.gutter,
-    paddingTop: space.xs,
+    paddingTop: space.sm,
     paddingBottom: space.lg,
   },
 }));

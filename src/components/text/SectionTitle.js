@@ -6,7 +6,7 @@ import Text from './Text';
 export default function SectionTitle({title, detail, action, style}) {
   const styles = useStyles();
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, !action && styles.wrap, style]}>
       <Text
         variant="section"
         role="heading"
@@ -26,6 +26,7 @@ export default function SectionTitle({title, detail, action, style}) {
 
 const useStyles = makeStyles(({space}) => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  title: {flex: 1},
+  wrap: {flexWrap: 'wrap', rowGap: 0},
+  title: {flexGrow: 1, flexShrink: 1},
   action: {marginVertical: -space.md, marginRight: -space.sm, maxWidth: '70%'},
 }));

@@ -1,13 +1,16 @@
 import {Text as NativeText} from 'react-native';
 import makeStyles from '@hooks/makeStyles';
 
-// Type that is large already grows less with the phone's text size.
+// Large type grows less with the phone's text size, and so does a chip, to stay on one line.
 const MAX_GROWTH = {
   display: 1.2,
   code: 1.3,
   figure: 1.4,
   headline: 1.5,
-  title: 1.5,
+  title: 1.6,
+  chip: 1.6,
+  section: 1.75,
+  body: 1.75,
 };
 
 export default function Text({

@@ -5,7 +5,7 @@ import useNow from '@hooks/useNow';
 import Text from './Text';
 
 /** A large running `msAt(now)`. Each digit has a cell, as Poppins' own widths would make it jitter. */
-export default function Timer({msAt, countdown, size = 44, color}) {
+export default function Timer({msAt, countdown, size = 44}) {
   const f = useFormats();
   const ms = Math.max(0, msAt(useNow(SECOND_MS)));
   const text = countdown ? f.timer(ms).replace(/^0:0?/, '') : f.timer(ms);
@@ -22,7 +22,6 @@ export default function Timer({msAt, countdown, size = 44, color}) {
         <Text
           key={place}
           variant="display"
-          color={color}
           center
           allowFontScaling={false}
           style={[type, {minWidth: size * (sign === ':' ? 0.32 : 0.67)}]}>
