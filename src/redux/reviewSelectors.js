@@ -1,5 +1,5 @@
 import {needsClockOut} from '@punchwell/rules/corrections';
-import {FLAGS, withTimeFlags} from '@punchwell/rules/flags';
+import {FLAGS, TIME_FLAGS, withTimeFlags} from '@punchwell/rules/flags';
 import {byClockIn} from '@punchwell/rules/overtime';
 import {createSelector} from '@reduxjs/toolkit';
 import {
@@ -10,9 +10,9 @@ import {
   selectRequestList,
 } from './timesheetSelectors';
 
-/** Whether an entry has run for so long that it needs closing rather than accepting. */
+/** Whether a punch was probably forgotten, so that accepting the entry would pay the wrong hours. */
 export const isForgotten = entry =>
-  !entry.clockOut && entry.openFlags.includes('over_16h');
+  entry.openFlags.some(flag => TIME_FLAGS.includes(flag));
 
 const gravity = entry => FLAGS.indexOf(entry.openFlags[0]);
 

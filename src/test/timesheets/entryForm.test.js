@@ -171,7 +171,9 @@ test('a forgotten entry is closed from the review list, at the end of its schedu
   await see('Over 16 hours');
   expect(screen.queryByRole('checkbox')).toBeNull();
 
-  await press('End shift');
+  await press('Set clock-out');
+  await press('Save');
+  await see(/give the time that it ended/);
   await press(/End as scheduled: 4:30/);
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue(
     'Forgot to clock out',
@@ -179,6 +181,23 @@ test('a forgotten entry is closed from the review list, at the end of its schedu
   await press('Save');
   await see('Nothing to review');
   expect(await stored(entry)).toMatchObject(shift(8, '09:00', '16:30'));
+});
+
+test('a clock-out punched the next morning is replaced, never accepted in bulk', async () => {
+  const team = await createTeam(world);
+  const entry = await deliverShift(world, team, {
+    clockIn: at(7, '09:00'),
+    clockOut: at(8, '08:55'),
+  });
+  await openReview(world, team.manager);
+  await see('Over 16 hours');
+  expect(screen.queryByRole('checkbox')).toBeNull();
+
+  await press('Set clock-out');
+  await pick('Clock-out time', '17:00');
+  await press('Save');
+  await see('Nothing to review');
+  expect(await stored(entry)).toMatchObject(shift(7, '09:00', '17:00'));
 });
 
 test('a held entry counts once it is trimmed to the minute in which the other ended', async () => {

@@ -21,6 +21,7 @@ import {
 } from '@redux/timesheetSelectors';
 import SiteField, {useUsualSiteId} from '@screens/timesheets/times/SiteField';
 import TimesEditor from '@screens/timesheets/times/TimesEditor';
+import {blankTime} from '@screens/timesheets/times/typedTimes';
 import useTimes from '@screens/timesheets/times/useTimes';
 import useSave from '@screens/timesheets/useSave';
 import {reasonText} from '@utils/schemas';
@@ -29,6 +30,7 @@ import {toast} from '@utils/toast';
 const USUAL_REASONS = {
   add: ['forgotIn', 'noPhone'],
   close: ['forgotOut', 'noPhone'],
+  end: ['forgotOut', 'noPhone'],
   edit: ['forgotIn', 'forgotOut', 'wrongBreak'],
 };
 
@@ -39,7 +41,14 @@ function purposeOf(entry) {
   return entry.clockOut ? 'edit' : 'close';
 }
 
-function EntryForm({entry, userId, date, reason: firstReason, onReload}) {
+function EntryForm({
+  entry,
+  userId,
+  date,
+  ending,
+  reason: firstReason,
+  onReload,
+}) {
   const {t} = useTranslation();
   const f = useFormats();
   const save = useSave();
@@ -52,7 +61,7 @@ function EntryForm({entry, userId, date, reason: firstReason, onReload}) {
     ),
   );
   const usualSiteId = useUsualSiteId(userId);
-  const purpose = purposeOf(entry);
+  const purpose = ending ? 'end' : purposeOf(entry);
   const isHeld = entry?.standing === 'held';
   const times = useTimes({
     entry,
@@ -60,7 +69,8 @@ function EntryForm({entry, userId, date, reason: firstReason, onReload}) {
     date,
     // An entry left open clocks its owner in, which makes sense only for a shift under way.
     mayStayOpen: ({clockIn}, now) =>
-      purpose === 'close' || Boolean(clockIn && !isLongEntry({clockIn}, now)),
+      purpose === 'close' ||
+      Boolean(!ending && clockIn && !isLongEntry({clockIn}, now)),
   });
 
   async function submit({reason, siteId, counts, ...typed}) {
@@ -87,9 +97,10 @@ function EntryForm({entry, userId, date, reason: firstReason, onReload}) {
       subtitle={f.name(person)}
       initialValues={{
         ...times.initialValues,
+        ...(ending && {clockOut: blankTime(entry.workDate)}),
         siteId: entry ? entry.siteId : usualSiteId,
         counts: isHeld,
-        reason: firstReason,
+        reason: ending ? t('timesheets.form.reasons.forgotOut') : firstReason,
       }}
       schema={times.schemaWith({reason: reasonText()})}
       onSubmit={submit}>
@@ -128,11 +139,14 @@ function EntryForm({entry, userId, date, reason: firstReason, onReload}) {
   );
 }
 
-/** Adds an entry, or edits one as it was when the manager opened it, so that nobody's change is overwritten unseen. */
+/**
+ * Adds an entry, or edits one as it was when the manager opened it, so that nobody's change is
+ * overwritten unseen. `ending` asks for the time of a forgotten clock-out.
+ */
 export default function EntryFormScreen({route}) {
-  const {entryId, userId, date, reason: suggested = ''} = route.params;
+  const {entryId, userId, date, ending} = route.params;
   const latest = useSelector(state => selectEntry(state, entryId));
-  const [draft, setDraft] = useState({entry: latest, reason: suggested});
+  const [draft, setDraft] = useState({entry: latest, ending, reason: ''});
   const isStale = useIsFocused() && latest?.version !== draft.entry?.version;
 
   return (

@@ -20,11 +20,14 @@ function choicesFor(entry, isBlocked) {
   if (entry.standing === 'held') {
     return ['void', isBlocked ? 'edit' : 'count'];
   }
-  if (isForgotten(entry)) {
-    return ['leaveOpen', 'end'];
+  if (entry.openFlags.includes('over_16h')) {
+    return [entry.clockOut ? 'accept' : 'leaveOpen', 'end'];
   }
   const change = entry.clockOut ? 'edit' : 'close';
-  return entry.openFlags.length > 0 ? [change, 'accept'] : [change];
+  if (entry.openFlags.length === 0) {
+    return [change];
+  }
+  return isForgotten(entry) ? ['accept', change] : [change, 'accept'];
 }
 
 export default function EntryDecisions({entry, resting}) {
@@ -41,8 +44,8 @@ export default function EntryDecisions({entry, resting}) {
   });
 
   const accept = {busy: accepting.busy, onPress: accepting.run};
-  const edit = reason => ({
-    onPress: () => navigate(ROUTES.ENTRY_FORM, {entryId: entry.id, reason}),
+  const edit = params => ({
+    onPress: () => navigate(ROUTES.ENTRY_FORM, {entryId: entry.id, ...params}),
   });
   const restore = {onPress: () => setSeen(entry)};
   const buttons = {
@@ -51,7 +54,7 @@ export default function EntryDecisions({entry, resting}) {
     leaveOpen: accept,
     edit: edit(),
     close: edit(),
-    end: edit(t('timesheets.form.reasons.forgotOut')),
+    end: edit({ending: true}),
     restore,
     void: {...restore, kind: 'dangerOutline'},
   };
