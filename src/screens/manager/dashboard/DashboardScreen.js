@@ -55,7 +55,6 @@ export default function DashboardScreen() {
 
   return (
     <>
-      {' '}
       <Screen
         {...frame}
         offlineText={t('team.dashboard.offline')}
@@ -69,8 +68,8 @@ export default function DashboardScreen() {
         {setUp ? <SetUpCard done={setUp} /> : null}
         <StatStrip {...attendance} onChooseSite={() => setChoosingSite(true)} />
         <LiveMap
-          // A chosen tile's people belong right under it.
-          hidden={attendance.status !== null}
+          // The people asked for belong right under the tiles, clear of the keyboard.
+          hidden={attendance.status !== null || attendance.query !== ''}
           site={site}
           rows={atSite}
           onSitePress={setSiteId}

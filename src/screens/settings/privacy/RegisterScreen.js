@@ -2,8 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import Avatar from '@components/badges/Avatar';
-import Button from '@components/buttons/Button';
+import IconButton from '@components/buttons/IconButton';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import Segmented from '@components/controls/Segmented';
@@ -37,16 +36,15 @@ function DeactivatedRow({person, onErase}) {
   return (
     <RowGroup>
       <ListRow
-        left={<Avatar user={person} />}
         label={person.name}
         detail={t('privacy.register.since', {
           date: f.date(person.deactivatedAt),
         })}
         right={
-          <Button
-            kind="dangerLink"
-            label={t('privacy.erasures.person.confirm')}
-            aria-label={t('privacy.register.erase', {name: person.name})}
+          <IconButton
+            icon="trash-can-outline"
+            color="error"
+            label={t('privacy.register.erase', {name: person.name})}
             onPress={() => onErase(person)}
           />
         }

@@ -23,7 +23,7 @@ export default function PersonSummary({user}) {
     <>
       <Card outlined style={styles.card}>
         <ListRow
-          left={<Avatar user={user} size={48} />}
+          left={<Avatar user={user} />}
           label={name}
           detail={t('team.person.since', {date: f.date(user.createdAt)})}>
           <StandingChips user={user} />
