@@ -68,7 +68,7 @@ test('a new code can be asked for after a minute', async () => {
 
   await world.advance({seconds: 60});
   await press('Send a new code');
-  await see(/^You can ask for a new code in/);
+  await see(/^Get a new code in/);
   await fill('Code', await world.codeFor(employee.email));
   await signedIn();
 });

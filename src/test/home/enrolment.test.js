@@ -82,7 +82,7 @@ test('with no connection the same photo can be sent again', async () => {
 
 test('a denied camera is explained, and opens once it is allowed in the settings', async () => {
   const {phone} = await open({camera: 'denied'});
-  await see(/you can’t clock in without it/);
+  await see(/You can’t clock in without it/);
   await tap('Open phone settings');
   expect(phone.openedSettings).toEqual(['application']);
 

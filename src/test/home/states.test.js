@@ -71,7 +71,7 @@ test('the week adds up closed shifts, the running one and their overtime', async
 
   await total('Today', '8 h 30 min');
   await total('This week', '17 h 30 min');
-  await see('The week includes 1 h 30 min of overtime');
+  await see('This week: 1 h 30 min overtime');
 });
 
 test('a night shift keeps its hours in view after midnight', async () => {

@@ -47,7 +47,11 @@ export default function ClockDeck({entry, undecided}) {
   return (
     <View style={[styles.deck, compact && styles.compact]}>
       <ClockStatus entry={entry} lockedUntil={lockedUntil} compact={compact} />
-      <View style={[styles.buttons, undecided && styles.dimmed]}>
+      <View
+        style={[
+          styles.buttons,
+          undecided && (compact ? styles.gone : styles.dimmed),
+        ]}>
         <View style={styles.side} />
         <ClockButton
           {...button(main)}
@@ -78,5 +82,7 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
   compact: {gap: space.xs, paddingVertical: 10},
   buttons: {flexDirection: 'row', alignItems: 'flex-end'},
   dimmed: {opacity: 0.4},
+  // On a short screen, the choice about a failed punch needs their room.
+  gone: {display: 'none'},
   side: {flex: 1, paddingRight: space.xs},
 }));

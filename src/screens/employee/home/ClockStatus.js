@@ -1,4 +1,4 @@
-import {msBetween} from '@punchwell/rules/calendar';
+import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
 import {rulesOn} from '@punchwell/rules/payRules';
 import {lastPunchAt} from '@punchwell/rules/punches';
 import {workedMs} from '@punchwell/rules/workedTime';
@@ -9,7 +9,9 @@ import Icon from '@components/icons/Icon';
 import IconDisc from '@components/icons/IconDisc';
 import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
+import Ticker from '@components/text/Ticker';
 import Timer from '@components/text/Timer';
+import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import useTheme from '@hooks/useTheme';
@@ -18,7 +20,7 @@ import {selectOrg, selectSites} from '@redux/selectors';
 import {selectSharingLocation} from '@redux/slices/liveLocation';
 
 const LOOKS = {
-  closed: {icon: 'clock-outline', tone: 'slate', ink: 'placeholder'},
+  closed: {icon: 'clock-outline', tone: 'slate'},
   locked: {icon: 'lock-outline', tone: 'coral'},
   open: {icon: 'clock-check-outline', tone: 'blue'},
   onBreak: {icon: 'coffee-outline', tone: 'orange'},
@@ -41,7 +43,7 @@ function useReading(entry, lockedUntil) {
   }
   if (!entry) {
     const details = mySites.map(({name}) => name);
-    return {state: 'closed', msAt: () => 0, details};
+    return {state: 'closed', details};
   }
   const onBreak = entry.state === 'onBreak';
   const since = onBreak ? lastPunchAt(entry) : entry.clockIn;
@@ -55,36 +57,51 @@ function useReading(entry, lockedUntil) {
   };
 }
 
+/** With no shift to time, the clock shows the time that a punch would get. */
+function TimeOfDay() {
+  const f = useFormats();
+  return (
+    <Ticker variant="display" color="secondary" stepMs={MINUTE_MS}>
+      {f.time}
+    </Ticker>
+  );
+}
+
 export default function ClockStatus({entry, lockedUntil, compact}) {
   const {t} = useTranslation();
   const {washes} = useTheme();
   const styles = useStyles();
   const sharing = useSelector(selectSharingLocation);
   const {state, msAt, details} = useReading(entry, lockedUntil);
-  const {icon, tone, ink} = LOOKS[state];
+  const {icon, tone} = LOOKS[state];
 
   return (
     <View style={styles.status}>
       <View style={compact ? styles.sideBySide : styles.stacked}>
         <Row style={[styles.state, {backgroundColor: washes[tone]}]}>
           <IconDisc icon={icon} tone={tone} size={26} />
-          <Text variant="strong" role="status" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="strong"
+            role="status"
+            maxFontSizeMultiplier={PINNED_GROWTH}>
             {t(`clock.status.${state}`)}
           </Text>
         </Row>
-        <Timer
-          msAt={msAt}
-          countdown={state === 'locked'}
-          size={compact ? 28 : 48}
-          color={ink}
-        />
+        {msAt ? (
+          <Timer
+            msAt={msAt}
+            countdown={state === 'locked'}
+            size={compact ? 28 : 48}
+          />
+        ) : null}
+        {msAt || compact ? null : <TimeOfDay />}
       </View>
       {compact ? null : (
         <Text
           variant="note"
           color="secondary"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}>
+          maxFontSizeMultiplier={PINNED_GROWTH}>
           {details.filter(Boolean).join(' · ')}
         </Text>
       )}

@@ -9,6 +9,7 @@ import {useServices} from '@providers/RuntimeProvider';
 import {selectCurrentEntry, selectFailedPunch} from '@redux/punchSelectors';
 import AskedNotice from './AskedNotice';
 import ClockDeck from './ClockDeck';
+import Decisions from './Decisions';
 import FailedPunchCard from './FailedPunchCard';
 import Guidance from './Guidance';
 import LockNotice from './LockNotice';
@@ -46,6 +47,7 @@ export default function HomeScreen() {
         <News now={now} />
         <AskedNotice now={now} />
         <Totals entry={entry} />
+        <Decisions now={now} />
         <Shifts entry={entry} now={now} />
       </ScreenBody>
       <ClockDeck entry={entry} undecided={Boolean(failed)} />

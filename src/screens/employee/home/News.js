@@ -6,12 +6,11 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import IconButton from '@components/buttons/IconButton';
 import Notice from '@components/feedback/Notice';
-import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import {useServices} from '@providers/RuntimeProvider';
-import {selectNews} from '@redux/homeSelectors';
+import {selectNews} from '@redux/newsSelectors';
 
 const SEE = {label: 'clock.news.see', route: ROUTES.ENTRY_DETAIL};
 const OFFER = {
@@ -21,23 +20,22 @@ const OFFER = {
 };
 
 const LOOKS = {
-  long_entry: OFFER,
-  left_site: OFFER,
-  long_break: OFFER,
+  long_entry: {...OFFER, note: 'clock.news.forgotOut'},
+  left_site: {...OFFER, note: 'clock.news.forgotOut'},
+  long_break: {...OFFER, note: 'clock.news.forgotBreak'},
   held: {icon: 'pause', tone: 'yellow', link: SEE},
   face_failed: {icon: 'account-question-outline', tone: 'coral', link: SEE},
   face_missing: {icon: 'camera-off-outline', tone: 'coral', link: SEE},
-  ask_rejected: {icon: 'account-clock-outline', tone: 'coral'},
 };
 
-function Item({kind, entry, rest, request, now, onDismiss}) {
+function Item({kind, entry, rest, now, onDismiss}) {
   const {t} = useTranslation();
   const f = useFormats();
   const {navigate} = useNavigation();
   const styles = useStyles();
-  const {icon, tone, link} = LOOKS[kind];
-  const start = entry?.clockIn ?? request.proposedIn;
-  const lengthMs = rest ? breakLengthMs(rest) : entry && elapsedMs(entry, now);
+  const {icon, tone, link, note} = LOOKS[kind];
+  const start = entry.clockIn;
+  const lengthMs = rest ? breakLengthMs(rest) : elapsedMs(entry, now);
   const title = t(`clock.news.${kind}.title`);
 
   return (
@@ -49,20 +47,16 @@ function Item({kind, entry, rest, request, now, onDismiss}) {
         text={t(`clock.news.${kind}.text`, {
           day: f.dayMonth(start),
           start: f.time(start),
-          end: entry?.clockOut && f.time(entry.clockOut),
-          length: lengthMs && f.duration(lengthMs / MINUTE_MS),
+          end: entry.clockOut && f.time(entry.clockOut),
+          length: f.duration(lengthMs / MINUTE_MS),
         })}
-        action={
-          link && {
-            label: t(link.label),
-            onPress: () => navigate(link.route, {entryId: entry.id}),
-          }
-        }
-        style={styles.notice}>
-        {request?.reason ? (
-          <Text variant="note">“{request.reason}”</Text>
-        ) : null}
-      </Notice>
+        action={{
+          label: t(link.label),
+          onPress: () =>
+            navigate(link.route, {entryId: entry.id, note: note && t(note)}),
+        }}
+        style={styles.notice}
+      />
       <IconButton
         icon="close"
         size={20}

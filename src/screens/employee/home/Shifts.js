@@ -37,6 +37,7 @@ export default function Shifts({entry, now}) {
     <RowGroup>
       <ListRow
         icon="calendar-clock-outline"
+        tone="blue"
         label={t('clock.shifts.next')}
         detail={t('clock.shifts.none')}
         {...scheduled}
@@ -44,6 +45,7 @@ export default function Shifts({entry, now}) {
       {worked ? (
         <ListRow
           icon="history"
+          tone="slate"
           label={line(
             entry ? t('clock.shifts.current') : t('clock.shifts.last'),
             dayOf(worked.workDate),

@@ -6,6 +6,7 @@ import OfflineStrip from '@components/feedback/OfflineStrip';
 import Icon from '@components/icons/Icon';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
+import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 import {selectWaitingPunches} from '@redux/punchSelectors';
 import {selectOffline} from '@redux/selectors';
@@ -46,7 +47,7 @@ export default function WaitingStrip({brief}) {
       <Text
         variant="note"
         color="onTone"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={PINNED_GROWTH}
         style={styles.text}>
         {text}
       </Text>

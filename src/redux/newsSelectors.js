@@ -1,0 +1,107 @@
+import {DAY_MS, addMs} from '@punchwell/rules/calendar';
+import {isLongBreak} from '@punchwell/rules/flags';
+import {createSelector} from '@reduxjs/toolkit';
+import {selectMyEntries} from './punchSelectors';
+import {selectUserId} from './selectors';
+import {selectRequestsOf} from './timesheetSelectors';
+
+const FACE_FLAGS = ['face_failed', 'face_missing'];
+const ANSWERS = ['approved', 'rejected'];
+
+const OFFER_MS = DAY_MS;
+export const FRESH_ANSWER_MS = 3 * DAY_MS;
+// An entry doesn't hold the time of its edit, so this runs from the start of the shift.
+const EDIT_MS = 21 * DAY_MS;
+
+/** The punch of an entry that was probably made late, as `{kind, at}`, or null. */
+function latePunchOf({clockOut, outOnSite, openFlags, breaks}) {
+  if (clockOut && openFlags.includes('over_16h')) {
+    return {kind: 'long_entry', at: clockOut};
+  }
+  if (outOnSite === false && openFlags.includes('outside_site')) {
+    return {kind: 'left_site', at: clockOut};
+  }
+  const rest = breaks.filter(each => each.end && isLongBreak(each)).pop();
+  return rest && openFlags.includes('long_break')
+    ? {kind: 'long_break', at: rest.end, rest}
+    : null;
+}
+
+function correctionOffer(entry, requests) {
+  const offer = !entry.waiting && latePunchOf(entry);
+  const answersIt = ({entryId, status, createdAt}) =>
+    entryId === entry.id && (status === 'pending' || createdAt >= offer.at);
+  return offer && !requests.some(answersIt)
+    ? {...offer, until: addMs(offer.at, OFFER_MS)}
+    : null;
+}
+
+function newsOf(entry, requests) {
+  if (entry.standing === 'held') return [{kind: 'held'}];
+  const face = FACE_FLAGS.find(flag => entry.openFlags.includes(flag));
+  return [correctionOffer(entry, requests), face && {kind: face}];
+}
+
+const isAnswered = ({status, decidedBy, userId}) =>
+  ANSWERS.includes(status) && decidedBy !== userId;
+
+/** Whether a manager changed a shift that I punched, without my asking. */
+function wasEditedUnasked(entry, requests) {
+  const {id, clientId, userId, editedBy, clockOut, standing} = entry;
+  const explainsIt = ({entryId, status}) =>
+    entryId === id && status === 'approved';
+  return (
+    clientId &&
+    editedBy &&
+    editedBy !== userId &&
+    (standing === 'void' || (clockOut && !requests.some(explainsIt)))
+  );
+}
+
+/** Makes a selector of the items of `list(entries, requests)` that aren't dismissed or past their `until`. */
+const unseen = list =>
+  createSelector(
+    [
+      createSelector(
+        [
+          selectMyEntries,
+          state => selectRequestsOf(state, selectUserId(state)),
+        ],
+        list,
+      ),
+      state => state.punches.notes.dismissed,
+      (state, now) => now,
+    ],
+    (items, dismissed, now) =>
+      items.filter(
+        ({key, until}) => !dismissed?.includes(key) && !(until < now),
+      ),
+  );
+
+/** What needs attention about my punches, newest first: `{key, kind, entry}`. */
+export const selectNews = unseen((entries, requests) =>
+  entries
+    .filter(entry => entry.standing !== 'void' && !entry.onPhoneOnly)
+    .reverse()
+    .flatMap(entry =>
+      newsOf(entry, requests)
+        .filter(Boolean)
+        .map(news => ({...news, key: `${news.kind}/${entry.id}`, entry})),
+    ),
+);
+
+/** Managers' recent answers and edits: `{key, request | entry}`. A later one has a new key. */
+export const selectDecisions = unseen((entries, requests) => [
+  ...requests.filter(isAnswered).map(request => ({
+    key: `answered/${request.id}/${request.decidedAt}`,
+    until: addMs(request.decidedAt, FRESH_ANSWER_MS),
+    request,
+  })),
+  ...entries
+    .filter(entry => wasEditedUnasked(entry, requests))
+    .map(entry => ({
+      key: `edited/${entry.id}/${entry.workedMin}`,
+      until: addMs(entry.clockIn, EDIT_MS),
+      entry,
+    })),
+]);

@@ -1,0 +1,65 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import ListRow from '@components/cards/ListRow';
+import RowGroup from '@components/cards/RowGroup';
+import Text from '@components/text/Text';
+import {ROUTES} from '@constants/routes';
+import useFormats from '@hooks/useFormats';
+import {useServices} from '@providers/RuntimeProvider';
+import {selectDecisions} from '@redux/newsSelectors';
+import {
+  REQUEST_ICONS,
+  requestTitle,
+  statusChip,
+} from '@screens/timesheets/requests/requestLooks';
+import {joinFacts} from '@screens/timesheets/wording';
+
+const answerRow = (t, f, request) => ({
+  icon: REQUEST_ICONS[request.kind],
+  tone: statusChip(t, request).tone,
+  label: t(`clock.decided.${request.status}`),
+  detail: joinFacts(requestTitle(t, request), f.day(request.workDate)),
+  target: [ROUTES.REQUEST_DETAIL, {requestId: request.id}],
+});
+
+function editRow(t, f, {id, standing, workDate, workedMin}) {
+  const isVoid = standing === 'void';
+  return {
+    icon: isVoid ? 'cancel' : 'pencil-outline',
+    tone: isVoid ? 'coral' : 'yellow',
+    label: isVoid ? t('clock.decided.voided') : t('clock.decided.edited'),
+    detail: joinFacts(
+      f.day(workDate),
+      t('clock.decided.now', {length: f.duration(workedMin)}),
+    ),
+    target: [ROUTES.ENTRY_DETAIL, {entryId: id}],
+  };
+}
+
+/** What managers have lately decided about my hours. Each row goes once it is opened. */
+export default function Decisions({now}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const {navigate} = useNavigation();
+  const {punches} = useServices();
+  const decisions = useSelector(state => selectDecisions(state, now));
+
+  const rows = decisions.map(({key, request, entry}) => {
+    const {target, ...row} = request
+      ? answerRow(t, f, request)
+      : editRow(t, f, entry);
+    function open() {
+      navigate(...target);
+      punches.dismissNotice(key);
+    }
+    return (
+      <ListRow key={key} {...row} onPress={open}>
+        {request?.reason ? (
+          <Text variant="caption">“{request.reason}”</Text>
+        ) : null}
+      </ListRow>
+    );
+  });
+  return rows.length > 0 ? <RowGroup>{rows}</RowGroup> : null;
+}

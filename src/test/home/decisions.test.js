@@ -1,0 +1,54 @@
+import {setUpWorld} from '../support';
+import {at, gone, see, tap} from './support';
+
+const world = setUpWorld();
+
+test('each change that a manager makes to a punched shift is told, until it is opened', async () => {
+  const {manager, employee} = await world.createTeam();
+  const entry = await world.clockIn(employee);
+  await world.advance({hours: 8});
+  await world.clockOut(employee, entry);
+  const phone = await world.renderApp({as: employee});
+  const edit = changes =>
+    manager.api.patch(`/entries/${entry.id}`, {
+      reason: 'Left early',
+      ...changes,
+    });
+
+  await edit({clockIn: at('09:00'), clockOut: at('16:00')});
+  await see('Wed 9 Jun · now 7 h');
+  await tap(/A manager changed a shift/);
+  await see('“Left early”');
+  await phone.restart();
+  await see('Clocked out');
+  await gone('A manager changed a shift');
+
+  await edit({clockOut: at('15:00')});
+  await see('Wed 9 Jun · now 6 h');
+  await edit({standing: 'void'});
+  await see('A manager voided a shift');
+});
+
+test('an approved correction is told once, and a sick day’s answer leads to it', async () => {
+  const {manager, employee} = await world.createTeam();
+  const entry = await world.clockIn(employee);
+  await world.advance({hours: 8});
+  await world.clockOut(employee, entry);
+  const correction = await employee.api.post('/corrections', {
+    entryId: entry.id,
+    proposedIn: at('08:30'),
+    note: 'Came early',
+  });
+  const sickDay = await employee.api.post('/sick-days', {date: '2027-06-11'});
+  await manager.api.patch(`/corrections/${correction.id}`, {
+    status: 'approved',
+  });
+  await manager.api.patch(`/sick-days/${sickDay.id}`, {status: 'rejected'});
+  await world.renderApp({as: employee});
+
+  await see('Your request was approved');
+  await see('Correction · Wed 9 Jun');
+  await gone('A manager changed a shift');
+  await tap(/Sick day · Fri 11 Jun/);
+  await see('Rejected');
+});
