@@ -1,49 +1,126 @@
-import {shiftsByDate} from '@punchwell/rules/shifts';
+import {addDays} from '@punchwell/rules/calendar';
+import {weekOf, workDateOf} from '@punchwell/rules/payRules';
+import {scheduledMinutes, shiftsByDate} from '@punchwell/rules/shifts';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import EmptyState from '@components/feedback/EmptyState';
 import Screen from '@components/layout/Screen';
+import OptionsSheet from '@components/sheets/OptionsSheet';
+import SectionTitle from '@components/text/SectionTitle';
+import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
+import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectMyShifts} from '@redux/scheduleSelectors';
-import {selectOrg} from '@redux/selectors';
+import {selectOrg, selectUserId} from '@redux/selectors';
+import {isSickDay, selectRequestsOf} from '@redux/timesheetSelectors';
 import ReminderNotice from '@screens/settings/ReminderNotice';
+import {REQUEST_ICONS} from '@screens/timesheets/requests/requestLooks';
 import ShiftDay from './ShiftDay';
 
-export default function ScheduleScreen() {
+const STANDING = ['pending', 'approved'];
+
+/** Names a week, and adds up those of `days` that fall in it. */
+function WeekTitle({week: {from, to}, days, today}) {
   const {t} = useTranslation();
+  const f = useFormats();
+  const shifts = days.flatMap(([date, ofDay]) =>
+    from <= date && date <= to ? ofDay : [],
+  );
+  const length = f.duration(scheduledMinutes(shifts));
+  const isNext = today < from && from <= addDays(today, 7);
+
+  return from <= today && today <= to ? (
+    <SectionTitle
+      title={t('common.week.current')}
+      detail={t('schedule.left', {length})}
+    />
+  ) : (
+    <SectionTitle
+      title={isNext ? t('schedule.nextWeek') : f.dateRange(from, to)}
+      detail={length}
+    />
+  );
+}
+
+export default function ScheduleScreen({navigation: {navigate}}) {
+  const {t} = useTranslation();
+  const f = useFormats();
   const {sync} = useServices();
   const styles = useStyles();
   const now = useNow();
   const org = useSelector(selectOrg);
+  const requests = useSelector(state =>
+    selectRequestsOf(state, selectUserId(state)),
+  );
   const upcoming = useSelector(selectMyShifts).filter(({end}) => end > now);
+  const [chosenDate, setChosenDate] = useState(null);
+  const days = [...shiftsByDate(org, upcoming)];
   const count = upcoming.length;
 
+  function renderDay({item: [date, shifts], index}) {
+    const week = weekOf(org, date);
+    const sickDay = requests.find(
+      each =>
+        isSickDay(each) && each.date === date && STANDING.includes(each.status),
+    );
+    const open = () =>
+      sickDay
+        ? navigate(ROUTES.REQUEST_DETAIL, {requestId: sickDay.id})
+        : setChosenDate(date);
+    return (
+      <View style={styles.item}>
+        {index === 0 ? <ReminderNotice /> : null}
+        {index === 0 || days[index - 1][0] < week.from ? (
+          <WeekTitle week={week} days={days} today={workDateOf(org, now)} />
+        ) : null}
+        <ShiftDay
+          date={date}
+          shifts={shifts}
+          sickDay={sickDay}
+          now={now}
+          onPress={open}
+        />
+      </View>
+    );
+  }
+
   return (
-    <Screen
-      title={t('common.tabs.schedule')}
-      subtitle={count > 0 ? t('schedule.upcoming', {count}) : undefined}
-      onRefresh={sync.now}
-      list={{
-        data: [...shiftsByDate(org, upcoming)],
-        keyExtractor: ([date]) => date,
-        renderItem: ({item: [date, shifts], index}) => (
-          <View style={styles.item}>
-            {index === 0 ? <ReminderNotice /> : null}
-            <ShiftDay date={date} shifts={shifts} now={now} />
-          </View>
-        ),
-        ListEmptyComponent: (
-          <EmptyState
-            picture="calendar"
-            title={t('schedule.empty')}
-            text={t('schedule.emptyText')}
-          />
-        ),
-      }}
-    />
+    <>
+      <Screen
+        title={t('common.tabs.schedule')}
+        subtitle={count > 0 ? t('schedule.upcoming', {count}) : undefined}
+        onRefresh={sync.now}
+        list={{
+          data: days,
+          keyExtractor: ([date]) => date,
+          renderItem: renderDay,
+          ListEmptyComponent: (
+            <EmptyState
+              picture="calendar"
+              title={t('schedule.empty')}
+              text={t('schedule.emptyText')}
+            />
+          ),
+        }}
+      />
+      <OptionsSheet
+        visible={chosenDate !== null}
+        onClose={() => setChosenDate(null)}
+        title={chosenDate && f.longDay(chosenDate)}
+        options={[
+          {
+            value: chosenDate,
+            icon: REQUEST_ICONS.sick_day,
+            label: t('timesheets.ask.sickDay'),
+          },
+        ]}
+        onSelect={date => navigate(ROUTES.SICK_DAY_REQUEST, {date})}
+      />
+    </>
   );
 }
 

@@ -1,56 +1,70 @@
 import {daysBetween} from '@punchwell/rules/calendar';
 import {scheduledMinutes} from '@punchwell/rules/shifts';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import Chip from '@components/badges/Chip';
+import Card from '@components/cards/Card';
 import ListRow from '@components/cards/ListRow';
-import RowGroup from '@components/cards/RowGroup';
-import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
+import makeStyles from '@hooks/makeStyles';
 import {selectSites} from '@redux/selectors';
+import Chips from '@screens/timesheets/Chips';
 import useFormatsOn from '@screens/timesheets/useFormatsOn';
+import {joinFacts} from '@screens/timesheets/wording';
+import DateTile from './DateTile';
 
 const UNDER_WAY = {tone: 'blue', text: 'schedule.now'};
 const BY_DAYS_AHEAD = [
   {tone: 'blue', text: 'common.today'},
   {tone: 'slate', text: 'common.tomorrow'},
 ];
+const BY_SICK_STATUS = {
+  pending: {tone: 'yellow', text: 'schedule.sickAsked'},
+  approved: {tone: 'green', text: 'schedule.sickApproved'},
+};
 
-/** One person's shifts that start on a date. */
-export default function ShiftDay({date, shifts, now, onPress}) {
+/** One person's shifts that start on a date, and any `sickDay` on it. */
+export default function ShiftDay({date, shifts, sickDay, now, onPress}) {
   const {t} = useTranslation();
   const f = useFormatsOn(date);
+  const styles = useStyles();
   const sites = useSelector(selectSites);
-  const chip = shifts.some(({start, end}) => start <= now && now < end)
-    ? UNDER_WAY
-    : BY_DAYS_AHEAD[daysBetween(f.dateOf(now), date)];
+  const daysAhead = daysBetween(f.dateOf(now), date);
+
+  const chipsOf = ({start, end}, isFirst) =>
+    [
+      start <= now && now < end
+        ? UNDER_WAY
+        : isFirst && BY_DAYS_AHEAD[daysAhead],
+      isFirst && BY_SICK_STATUS[sickDay?.status],
+    ].map(chip => chip && {tone: chip.tone, label: t(chip.text)});
 
   return (
-    <RowGroup>
-      <Row spread wrap style={styles.head}>
-        <Row>
-          <Text variant="strong" role="heading" aria-level={2}>
-            {f.day(date)}
-          </Text>
-          {chip ? <Chip tone={chip.tone} label={t(chip.text)} /> : null}
-        </Row>
-        <Text variant="note" color="secondary">
-          {f.duration(scheduledMinutes(shifts))}
-        </Text>
-      </Row>
-      {shifts.map(shift => (
-        <ListRow
-          key={shift.id}
-          icon={f.dateOf(shift.end) > date ? 'weather-night' : 'clock-outline'}
-          label={`${f.punchTime(shift.start)} – ${f.punchTime(shift.end)}`}
-          detail={sites[shift.siteId]?.name}
-          onPress={onPress && (() => onPress(shift))}>
-          {shift.note ? <Text variant="caption">{shift.note}</Text> : null}
-        </ListRow>
-      ))}
-    </RowGroup>
+    <Card style={styles.card}>
+      <DateTile date={date} isToday={daysAhead === 0} style={styles.date} />
+      <View style={styles.shifts}>
+        {shifts.map((shift, index) => (
+          <ListRow
+            key={shift.id}
+            label={`${f.punchTime(shift.start)} – ${f.punchTime(shift.end)}`}
+            detail={joinFacts(
+              sites[shift.siteId]?.name,
+              f.duration(scheduledMinutes([shift])),
+            )}
+            style={index > 0 && styles.ruled}
+            onPress={onPress && (() => onPress(shift))}>
+            {shift.note ? <Text variant="caption">{shift.note}</Text> : null}
+            <Chips chips={chipsOf(shift, index === 0)} />
+          </ListRow>
+        ))}
+      </View>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({head: {paddingVertical: 10, rowGap: 0}});
+const useStyles = makeStyles(({colors, space}) => ({
+  card: {flexDirection: 'row', gap: space.md, paddingVertical: space.xs},
+  date: {alignSelf: 'flex-start', marginVertical: 10},
+  shifts: {flex: 1, justifyContent: 'center'},
+  ruled: {borderTopWidth: 1, borderTopColor: colors.divider},
+}));

@@ -11,7 +11,7 @@ test('an empty schedule says so, and fills while it is open', async () => {
 
   await schedule({note: 'Grill'});
   await see('Grill');
-  await see('Riverside');
+  await see('Riverside · 8 h');
   expect(screen.queryByText('No shifts scheduled.')).toBeNull();
 });
 
@@ -28,17 +28,35 @@ test('shifts that aren’t over are listed by the day they start, offline too', 
 
   await see('3 upcoming shifts');
   const lines = screen
-    .getAllByText(/Jun$| – |^Now$|^Tomorrow$/)
+    .getAllByText(/ – |^(Wed|Thu|Now|Tomorrow)$/)
     .map(({props}) => props.children.replace(/\s/g, ' '));
   expect(lines).toEqual([
-    'Wed 9 Jun',
-    'Now',
+    'Wed',
     '8:00 AM – 12:00 PM',
-    'Thu 10 Jun',
-    'Tomorrow',
+    'Now',
+    'Thu',
     '11:00 AM – 1:30 PM',
+    'Tomorrow',
     '10:00 PM – 6:00 AM (+1)',
   ]);
+});
+
+test('each week adds up its shifts, and a shift leads to a sick day on its date', async () => {
+  const {employee, schedule} = await createTeam(world);
+  await schedule();
+  await schedule({start: at(13, '09:00'), end: at(13, '11:30')});
+  await schedule({start: at(14, '06:00'), end: at(14, '10:00')});
+  await openSchedule(world, employee);
+  await see('10 h 30 min to go');
+  await see('Next week');
+
+  await press(/6:00\sAM/);
+  await press('Ask for a sick day');
+  await press('Send request');
+  await see('Sick day requested');
+  expect(
+    await world.store.list('sickDays', {userId: employee.id}),
+  ).toMatchObject([{date: '2027-06-14'}]);
 });
 
 test('with notifications off, the schedule leads to the fix', async () => {
