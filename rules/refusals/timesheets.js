@@ -7,7 +7,7 @@ export default {
   note_required: {
     status: 422,
     en: 'Add a note that tells your manager what happened.',
-    es: 'Añade una nota que explique a tu gerente qué pasó.',
+    es: 'Agrega una nota que explique a tu gerente qué pasó.',
   },
   nothing_changed: {
     status: 422,

@@ -22,7 +22,7 @@ export default function LanguageRow() {
       <ListRow
         icon="translate"
         label={t('common.language')}
-        value={t('common.languageName')}
+        detail={t('common.languageName')}
         onPress={() => setOpen(true)}
       />
       <LanguageSheet

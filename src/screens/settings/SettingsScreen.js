@@ -5,6 +5,7 @@ import RowGroup from '@components/cards/RowGroup';
 import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
 import useAuthOptions from '@hooks/useAuthOptions';
+import {selectMyShifts} from '@redux/scheduleSelectors';
 import {selectIsManager, selectMe} from '@redux/selectors';
 import AboutApp from './AboutApp';
 import LanguageRow from './LanguageRow';
@@ -18,6 +19,7 @@ export default function SettingsScreen({navigation}) {
   const {t} = useTranslation();
   const me = useSelector(selectMe);
   const isManager = useSelector(selectIsManager);
+  const hasShifts = useSelector(selectMyShifts).length > 0;
   const {passkeys} = useAuthOptions();
   const open = route => () => navigation.navigate(route);
 
@@ -64,7 +66,7 @@ export default function SettingsScreen({navigation}) {
         <LanguageRow />
         <ReminderRow leadMin={me.reminderLeadMin} />
       </RowGroup>
-      <ReminderNotice />
+      {isManager && !hasShifts ? null : <ReminderNotice />}
 
       <RowGroup title={t('settings.account')}>
         {passkeys ? (

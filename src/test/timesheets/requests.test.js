@@ -73,6 +73,30 @@ test('a shift under way can be corrected without giving it an end', async () => 
   ]);
 });
 
+test('a forgotten clock-out is put right without picking a date or typing a note', async () => {
+  const {manager, employee, site} = await createTeam(world);
+  await manager.api.post('/shifts', {
+    userId: employee.id,
+    siteId: site.id,
+    start: at(9, '09:00'),
+    end: at(9, '17:00'),
+  });
+  const entry = await world.clockIn(employee);
+  await world.advance({hours: 23});
+  await world.clockOut(employee, entry);
+  await world.renderApp({as: employee});
+
+  await press('Send the real time');
+  await see(/End as scheduled: 5:00/);
+  await pick('Clock-out time', '17:20');
+  await press('It ended the same day');
+  await press('Send request');
+  await see('Sent to your manager');
+  expect(await rowsOf('corrections', employee)).toMatchObject([
+    {proposedOut: at(9, '17:20'), note: 'I forgot to clock out.'},
+  ]);
+});
+
 test('a missed shift whose answer was lost is asked for once, however often it is sent', async () => {
   const {employee, site} = await createTeam(world);
   const phone = await openTimesheets(world, employee);

@@ -8,6 +8,7 @@ import {
   goToDate,
   gone,
   openTimesheets,
+  pick,
   press,
   see,
   seeLabel,
@@ -180,4 +181,23 @@ test('the history of one’s own entry, once seen, opens offline after a restart
   await press(/^Last shift/);
   await see(/Left early/);
   expect(JSON.stringify(phone.disk)).not.toContain(manager.name);
+});
+
+test('an employee checks a month’s payslip, offline too', async () => {
+  const {manager, employee} = await createTeam(world);
+  for (const date of ['02-28', '03-01', '03-31', '04-01']) {
+    await world.addEntry(manager, employee, {
+      clockIn: `2027-${date}T14:00:00.000Z`,
+      clockOut: `2027-${date}T23:20:00.000Z`,
+    });
+  }
+  const phone = await openTimesheets(world, employee);
+  await phone.goOffline();
+  await press('Check a payslip');
+  await pick('From', '2027-03-01');
+  await pick('To', '2027-03-31');
+
+  await see('16.00 hours');
+  await see('2.67 hours');
+  await see('18.67 hours');
 });

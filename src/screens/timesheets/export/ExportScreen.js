@@ -18,6 +18,7 @@ import usePeople from '../usePeople';
 import Cautions from './Cautions';
 import PastExports from './PastExports';
 import {periodsAround} from './periods';
+import PeriodTotals from './PeriodTotals';
 import RangeFields from './RangeFields';
 import useExport from './useExport';
 
@@ -46,12 +47,10 @@ export default function ExportScreen({navigation, route}) {
   );
   const [asking, setAsking] = useState(false);
 
-  const {outstanding, past, cautions, needsCaution, share} = useExport(
-    {...range, userId},
-    layout,
-  );
-  const exporting = useAction(async () =>
-    (await needsCaution()) ? setAsking(true) : share(),
+  const {outstanding, past, cautions, needsCaution, share, retryRemembering} =
+    useExport({...range, userId}, layout);
+  const exporting = useAction(async ({cautioned} = {}) =>
+    !cautioned && (await needsCaution()) ? setAsking(true) : share(),
   );
 
   const {currentData: counts, error, isFetching} = outstanding;
@@ -74,6 +73,10 @@ export default function ExportScreen({navigation, route}) {
       footer={
         <>
           <ErrorNotice error={exporting.error} />
+          <ErrorNotice
+            error={retryRemembering && t('timesheets.export.notRemembered')}
+            onRetry={retryRemembering}
+          />
           <Button
             icon="tray-arrow-up"
             label={t('timesheets.export.share')}
@@ -97,6 +100,9 @@ export default function ExportScreen({navigation, route}) {
           onChange={setUserId}
         />
       ) : null}
+      {isManager || range.to < range.from ? null : (
+        <PeriodTotals range={range} />
+      )}
       <SegmentedField
         label={t('timesheets.export.layout')}
         hint={t(`timesheets.export.layouts.${layout}.hint`)}
@@ -118,7 +124,8 @@ export default function ExportScreen({navigation, route}) {
         icon="tray-arrow-up"
         title={t('timesheets.export.confirmTitle')}
         confirmLabel={t('timesheets.export.confirm')}
-        onConfirm={share}>
+        // Not awaited, so that this closes first: iOS can't close a sheet under the share sheet.
+        onConfirm={() => void exporting.run({cautioned: true})}>
         <Cautions {...cautions} />
       </ConfirmSheet>
     </Screen>

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import DateField from '@components/inputs/DateField';
 import Field from '@components/inputs/Field';
+import FieldRow from '@components/inputs/FieldRow';
 import SelectField from '@components/inputs/SelectField';
-import Row from '@components/layout/Row';
 import useFormats from '@hooks/useFormats';
 
 /** A range of dates, picked from the usual `periods` or date by date. */
@@ -32,7 +31,7 @@ export default function RangeFields({periods, range, error, onChange}) {
         onChange={name => onChange(periods[name])}
       />
       <Field error={error}>
-        <Row style={styles.row}>
+        <FieldRow>
           {['from', 'to'].map(end => (
             <DateField
               key={end}
@@ -41,16 +40,10 @@ export default function RangeFields({periods, range, error, onChange}) {
               invalid={Boolean(error)}
               value={range[end]}
               onChange={date => onChange({...range, [end]: date})}
-              style={styles.half}
             />
           ))}
-        </Row>
+        </FieldRow>
       </Field>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {alignItems: 'flex-start'},
-  half: {flex: 1},
-});

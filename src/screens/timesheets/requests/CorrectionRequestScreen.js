@@ -33,7 +33,7 @@ const NOTE = {
   note: requiredText(LIMITS.note, message('refusals.note_required')),
 };
 
-function CorrectionForm({entry: current, userId, date}) {
+function CorrectionForm({entry: current, userId, date, note = ''}) {
   const {t} = useTranslation();
   const f = useFormats();
   const save = useSave();
@@ -69,7 +69,7 @@ function CorrectionForm({entry: current, userId, date}) {
       title={t(`timesheets.ask.${purpose}`)}
       subtitle={entry && f.fullDate(entry.workDate)}
       submitLabel={t('timesheets.ask.send')}
-      initialValues={{...times.initialValues, siteId, note: ''}}
+      initialValues={{...times.initialValues, siteId, note}}
       schema={times.schemaWith(NOTE)}
       onSubmit={send}>
       <Text color="secondary">
@@ -88,7 +88,7 @@ function CorrectionForm({entry: current, userId, date}) {
 }
 
 export default function CorrectionRequestScreen({route}) {
-  const {entryId, date} = route.params ?? {};
+  const {entryId, date, note} = route.params ?? {};
   const {t} = useTranslation();
   const userId = useSelector(selectUserId);
   const entry = useSelector(state => selectEntry(state, entryId));
@@ -108,6 +108,6 @@ export default function CorrectionRequestScreen({route}) {
       </Card>
     </Screen>
   ) : (
-    <CorrectionForm entry={entry} userId={userId} date={date} />
+    <CorrectionForm entry={entry} userId={userId} date={date} note={note} />
   );
 }

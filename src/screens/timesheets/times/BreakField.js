@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import Button from '@components/buttons/Button';
 import Field from '@components/inputs/Field';
+import FieldRow from '@components/inputs/FieldRow';
 import TimeField from '@components/inputs/TimeField';
 import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
@@ -22,14 +23,14 @@ export default function BreakField({
   const {t} = useTranslation();
   const f = useFormats();
   const styles = useStyles();
-  const {value, error} = useFormField({name: `breaks.${index}`});
+  const {ref, value, error} = useFormField({name: `breaks.${index}`});
   const number = index + 1;
   const change = (end, typed) => onChange({...value, [end]: typed});
 
   return (
-    <Field error={error}>
+    <Field ref={ref} error={error}>
       <Row spread>
-        <Text variant="label" style={styles.half}>
+        <Text variant="label" style={styles.label}>
           {joinFacts(
             t('timesheets.times.break', {number}),
             points.start.date !== clockIn.date && f.day(points.start.date),
@@ -43,7 +44,7 @@ export default function BreakField({
           style={styles.remove}
         />
       </Row>
-      <Row style={styles.row}>
+      <FieldRow>
         {ENDS.map(end => (
           <TimeField
             key={end}
@@ -53,10 +54,9 @@ export default function BreakField({
             invalid={Boolean(error)}
             value={value[end].time}
             onChange={time => change(end, {...value[end], time, turn: null})}
-            style={styles.half}
           />
         ))}
-      </Row>
+      </FieldRow>
       {ENDS.map(end => (
         <TurnChoice
           key={end}
@@ -70,7 +70,6 @@ export default function BreakField({
 }
 
 const useStyles = makeStyles(({space}) => ({
-  row: {alignItems: 'flex-start'},
-  half: {flex: 1},
+  label: {flex: 1},
   remove: {marginVertical: -space.sm, marginRight: -space.sm},
 }));

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import DateField from '@components/inputs/DateField';
 import Field from '@components/inputs/Field';
+import FieldRow from '@components/inputs/FieldRow';
 import TimeField from '@components/inputs/TimeField';
-import Row from '@components/layout/Row';
 import useFormField from '@hooks/useFormField';
 import TurnChoice from './TurnChoice';
 
@@ -17,21 +16,21 @@ export default function PunchField({
   ...timeField
 }) {
   const {t} = useTranslation();
-  const {value, error} = useFormField({name});
+  const {ref, value, error} = useFormField({name});
   const change = parts => onChange({...value, ...parts, turn: null});
 
   return (
     <Field
+      ref={ref}
       label={labels?.field ?? t(`timesheets.${name}`)}
       hint={hint}
       error={error}>
-      <Row style={styles.row}>
+      <FieldRow>
         <DateField
           short
           spokenLabel={labels?.date ?? t(`timesheets.times.${name}Date`)}
           value={value.date}
           onChange={date => change({date})}
-          style={styles.half}
         />
         <TimeField
           {...timeField}
@@ -40,15 +39,9 @@ export default function PunchField({
           invalid={Boolean(error)}
           value={value.time}
           onChange={time => change({time})}
-          style={styles.half}
         />
-      </Row>
+      </FieldRow>
       <TurnChoice typed={value} point={point} onChange={onChange} />
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {alignItems: 'flex-start'},
-  half: {flex: 1},
-});

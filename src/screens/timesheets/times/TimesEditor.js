@@ -1,4 +1,5 @@
 import {addDays, daysBetween} from '@punchwell/rules/calendar';
+import {isLongEntry} from '@punchwell/rules/flags';
 import {LIMITS} from '@punchwell/rules/limits';
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
@@ -57,10 +58,17 @@ export default function TimesEditor({times, endOnly}) {
 
   const isOtherYear =
     clockIn.date.slice(0, 4) !== f.dateOf(meaning.now).slice(0, 4);
-  const mayBeOvernight =
+  // The first time that the clock shows the clock-out's time, once the shift has begun.
+  const overnight = clockOut.time < clockIn.time;
+  const likelyDate = addDays(clockIn.date, overnight ? 1 : 0);
+  const hasUnlikelyDate =
+    clockIn.time &&
     clockOut.time &&
-    clockOut.date === clockIn.date &&
-    clockOut.time < clockIn.time;
+    clockOut.time !== clockIn.time &&
+    clockOut.date !== likelyDate;
+  const mayEndAsScheduled =
+    shift?.end <= meaning.now &&
+    (!clockOut.time || (!meaning.problem && isLongEntry(meaning.times)));
 
   return (
     <>
@@ -80,22 +88,16 @@ export default function TimesEditor({times, endOnly}) {
         hint={canBeOpen && !clockOut.time && t('timesheets.times.openHint')}
         onChange={typed => change({clockOut: typed})}
       />
-      {mayBeOvernight ? (
+      {hasUnlikelyDate ? (
         <Shortcut
-          icon="weather-night"
-          label={t('timesheets.times.nextDay')}
+          icon={overnight ? 'weather-night' : 'calendar-arrow-left'}
+          label={t(`timesheets.times.${overnight ? 'nextDay' : 'sameDay'}`)}
           onPress={() =>
-            change({
-              clockOut: {
-                ...clockOut,
-                date: addDays(clockIn.date, 1),
-                turn: null,
-              },
-            })
+            change({clockOut: {...clockOut, date: likelyDate, turn: null}})
           }
         />
       ) : null}
-      {shift && !clockOut.time && shift.end <= meaning.now ? (
+      {mayEndAsScheduled ? (
         <Shortcut
           icon="calendar-check-outline"
           label={

@@ -1,14 +1,19 @@
-import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {isLongEntry} from '@punchwell/rules/flags';
 import {workedMinutes} from '@punchwell/rules/workedTime';
 import {useTranslation} from 'react-i18next';
 import Notice from '@components/feedback/Notice';
 import useFormats from '@hooks/useFormats';
 
-const hasSeconds = ({clockIn, clockOut, breaks}) =>
-  [clockIn, clockOut, ...breaks.flatMap(({start, end}) => [start, end])].some(
-    at => Date.parse(at) % MINUTE_MS > 0,
-  );
+const toMinute = at => `${at.slice(0, 16)}:00.000Z`;
+
+const asShown = ({clockIn, clockOut, breaks}) => ({
+  clockIn: toMinute(clockIn),
+  clockOut: toMinute(clockOut),
+  breaks: breaks.map(({start, end}) => ({
+    start: toMinute(start),
+    end: toMinute(end ?? clockOut),
+  })),
+});
 
 /** What the typed times come to, so that a slip shows before it is sent. */
 export default function WorkedPreview({times, problem, rules, recordedMin}) {
@@ -26,7 +31,8 @@ export default function WorkedPreview({times, problem, rules, recordedMin}) {
       t(`timesheets.times.${gainMin > 0 ? 'more' : 'less'}`, {
         length: f.duration(Math.abs(gainMin)),
       }),
-    hasSeconds(times) && t('timesheets.times.seconds'),
+    workedMinutes(asShown(times), rules) !== workedMin &&
+      t('timesheets.times.seconds'),
     isLong && t('timesheets.times.long'),
   ];
   return (

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import WeekStepper from '@components/controls/WeekStepper';
@@ -9,6 +10,7 @@ import Screen from '@components/layout/Screen';
 import OptionsSheet from '@components/sheets/OptionsSheet';
 import {ROUTES} from '@constants/routes';
 import {useServices} from '@providers/RuntimeProvider';
+import {selectIsManager} from '@redux/selectors';
 import {isRunning} from '@redux/timesheetSelectors';
 import RequestRow from '../requests/RequestRow';
 import TotalsCard from '../TotalsCard';
@@ -28,6 +30,7 @@ export default function WeekScreen({
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {sync} = useServices();
+  const isManager = useSelector(selectIsManager);
   const [date, setDate] = useState(startDate);
   const [choosing, setChoosing] = useState(false);
   const {week, today, range, entries, days, ...sheet} = usePersonWeek(
@@ -42,6 +45,7 @@ export default function WeekScreen({
   );
 
   const add = index => additions[index].open(isCurrent ? today : week.from);
+  const openExport = () => navigate(ROUTES.EXPORT, {...week, userId});
 
   const summary =
     busyDays.length > 0 ? (
@@ -72,7 +76,7 @@ export default function WeekScreen({
         {
           icon: 'tray-arrow-up',
           label: t('timesheets.export.title'),
-          onPress: () => navigate(ROUTES.EXPORT, {...week, userId}),
+          onPress: openExport,
         },
       ]}
       top={<WeekStepper {...week} max={sheet.lastDate} onChange={setDate} />}
@@ -87,6 +91,13 @@ export default function WeekScreen({
             {additions.map(({open, ...row}, index) => (
               <ListRow key={row.label} {...row} onPress={() => add(index)} />
             ))}
+            {isManager ? null : (
+              <ListRow
+                icon="file-document-check-outline"
+                label={t('timesheets.week.payslip')}
+                onPress={openExport}
+              />
+            )}
           </RowGroup>
         </>
       ) : (

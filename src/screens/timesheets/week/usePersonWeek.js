@@ -1,10 +1,11 @@
-import {DAY_MS, addMs} from '@punchwell/rules/calendar';
+import {addMs} from '@punchwell/rules/calendar';
 import {withTimeFlags} from '@punchwell/rules/flags';
 import {weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {daysOf, totalsOf} from '@punchwell/rules/totals';
 import {useSelector} from 'react-redux';
 import useNow from '@hooks/useNow';
 import useRecordRange from '@hooks/useRecordRange';
+import {FRESH_ANSWER_MS} from '@redux/newsSelectors';
 import {selectOrg} from '@redux/selectors';
 import {
   datedWithin,
@@ -13,8 +14,6 @@ import {
   selectEntriesOf,
   selectRequestsOf,
 } from '@redux/timesheetSelectors';
-
-const FRESH_ANSWER_MS = 3 * DAY_MS;
 
 /** One person's week around `date`, or the present one. */
 export default function usePersonWeek(userId, date) {

@@ -1,0 +1,50 @@
+import {totalsOf} from '@punchwell/rules/totals';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import Card from '@components/cards/Card';
+import DetailRow from '@components/cards/DetailRow';
+import Divider from '@components/layout/Divider';
+import {selectOrg, selectUserId} from '@redux/selectors';
+import {
+  datedWithin,
+  isSickDay,
+  selectEntriesOf,
+  selectRequestsOf,
+} from '@redux/timesheetSelectors';
+import {decimalText} from '../wording';
+
+/** An employee's own hours between two dates, as a payslip lists them. Their phone holds them all. */
+export default function PeriodTotals({range}) {
+  const {t} = useTranslation();
+  const org = useSelector(selectOrg);
+  const userId = useSelector(selectUserId);
+  const entries = useSelector(state => selectEntriesOf(state, userId));
+  const requests = useSelector(state => selectRequestsOf(state, userId));
+  const totals = totalsOf(
+    org,
+    entries.filter(datedWithin(range)),
+    requests.filter(isSickDay).filter(datedWithin(range)),
+  );
+
+  return (
+    <Card outlined>
+      <DetailRow
+        label={t('timesheets.regular')}
+        value={decimalText(t, totals.regularMin)}
+      />
+      <DetailRow
+        label={t('timesheets.overtime')}
+        value={decimalText(t, totals.overtimeMin)}
+      />
+      <Divider />
+      <DetailRow
+        strong
+        label={t('timesheets.worked')}
+        value={decimalText(t, totals.workedMin)}
+      />
+      {totals.sickDays > 0 ? (
+        <DetailRow label={t('timesheets.sickDays')} value={totals.sickDays} />
+      ) : null}
+    </Card>
+  );
+}
