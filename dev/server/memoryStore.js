@@ -96,6 +96,16 @@ function operationsOn(tables) {
       tables[table] = rowsOf(table).filter(row => !isMatch(row));
       return removed;
     },
+    async findSession(tokenHash) {
+      const columns = ['id', 'userId', 'endCode', 'expiresAt'];
+      const [session = null] = await tx.list(
+        'sessions',
+        {tokenHash},
+        {columns},
+      );
+      const user = session && (await tx.get('users', {id: session.userId}));
+      return {session, user};
+    },
     async countHit({key, now, resetAt}) {
       const current = {key, resetAt: {gt: now}};
       const [counted] = await tx.increment('rateLimits', current, 'hits');
@@ -105,7 +115,7 @@ function operationsOn(tables) {
   return tx;
 }
 
-const READS = ['get', 'list', 'count'];
+const READS = ['get', 'list', 'count', 'findSession'];
 
 /** The store's interface with no database: no constraints, cascades or column defaults. */
 export function createMemoryStore() {

@@ -31,8 +31,7 @@ export async function startSession(tx, userId, now) {
 /** The `{user, session}` behind a token. Refuses with the reason why there is none. */
 export async function authenticate({store, clock}, token, options = {}) {
   if (typeof token !== 'string') throw new Refusal('signed_out');
-  const session = await store.get('sessions', {tokenHash: hashOf(token)});
-  const user = session && (await store.get('users', {id: session.userId}));
+  const {session, user} = await store.findSession(hashOf(token));
   const now = clock.now();
   const code = endCodeOf(session, user, now);
   if (code === 'account_deactivated' && options.allowDeactivated) {

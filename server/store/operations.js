@@ -40,6 +40,10 @@ const COUNT_HIT = `
     "resetAt" = case when counted."resetAt" > :now then counted."resetAt" else :resetAt end
   returning hits, "resetAt"`;
 
+const FIND_SESSION = `
+  select sessions.id as "sessionId", "endCode", "expiresAt", users.*
+  from sessions left join users on users.id = "userId" where "tokenHash" = ?`;
+
 /** The store's operations, on the pool or on one transaction. */
 export function operationsOn(db) {
   function matching(table, where) {
@@ -104,6 +108,15 @@ export function operationsOn(db) {
       matching(table, where).increment(column, by).returning('*'),
 
     remove: async (table, where) => matching(table, where).delete('*'),
+
+    /** The `{session, user}` of a token's hash. Either may be null. */
+    async findSession(tokenHash) {
+      const [row] = (await db.raw(FIND_SESSION, [tokenHash])).rows;
+      if (!row) return {session: null, user: null};
+      const {sessionId: id, endCode, expiresAt, ...user} = row;
+      const session = {id, userId: user.id, endCode, expiresAt};
+      return {session, user: user.id && user};
+    },
 
     /** Counts one hit on `key`, in a new window if the last one has ended. */
     countHit: async hit => (await db.raw(COUNT_HIT, hit)).rows[0],
