@@ -2,7 +2,8 @@ import {msBetween} from '@punchwell/rules/calendar';
 import {isLongBreak, isLongEntry} from '@punchwell/rules/flags';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectOrg, selectUsers} from './selectors';
+import {selectShiftList} from './scheduleSelectors';
+import {selectEntryList, selectOrg, selectUsers} from './selectors';
 import {selectOpenSites, selectTeam} from './teamSelectors';
 
 export const WORKING = 'working';
@@ -13,19 +14,16 @@ const outlasts = (entry, other) =>
   other.clockOut && (!entry.clockOut || entry.clockOut > other.clockOut);
 
 /** Each person's latest counted entry, by their id. */
-const selectLatestEntries = createSelector(
-  [state => state.records.entries],
-  entries => {
-    const latest = new Map();
-    for (const entry of Object.values(entries)) {
-      const known = latest.get(entry.userId);
-      if (entry.standing === 'counted' && (!known || outlasts(entry, known))) {
-        latest.set(entry.userId, entry);
-      }
+const selectLatestEntries = createSelector([selectEntryList], entries => {
+  const latest = new Map();
+  for (const entry of entries) {
+    const known = latest.get(entry.userId);
+    if (entry.standing === 'counted' && (!known || outlasts(entry, known))) {
+      latest.set(entry.userId, entry);
     }
-    return latest;
-  },
-);
+  }
+  return latest;
+});
 
 function concernOf(entry, now) {
   if (isLongEntry(entry, now)) return 'longEntry';
@@ -53,6 +51,11 @@ const onTheClock = (latest, now) =>
       (a, b) => isForgotten(b) - isForgotten(a) || msBetween(a.since, b.since),
     );
 
+const selectShiftsUnderWay = createSelector(
+  [selectShiftList, (state, now) => now],
+  (shifts, now) => shifts.filter(({start, end}) => start <= now && now < end),
+);
+
 function notIn({latest, shifts, sickDays, users, org}, now) {
   const sickness = new Map(
     Object.values(sickDays).map(day => [day.userId + day.date, day.status]),
@@ -62,8 +65,7 @@ function notIn({latest, shifts, sickDays, users, org}, now) {
   const cameFor = ({userId, start}) =>
     latest.has(userId) && (latest.get(userId).clockOut ?? now) >= start;
 
-  return Object.values(shifts)
-    .filter(shift => shift.start <= now && now < shift.end)
+  return shifts
     .filter(shift => users[shift.userId]?.active && !cameFor(shift))
     .filter(shift => sicknessOn(shift) !== 'approved')
     .map(shift => ({
@@ -83,7 +85,7 @@ function notIn({latest, shifts, sickDays, users, org}, now) {
 export const selectAttendance = createSelector(
   [
     selectLatestEntries,
-    state => state.records.shifts,
+    selectShiftsUnderWay,
     state => state.records.sickDays,
     selectUsers,
     selectOrg,

@@ -5,7 +5,13 @@ import {byClockIn} from '@punchwell/rules/overtime';
 import {SKEW_LIMIT_MS} from '@punchwell/rules/punches';
 import {createSelector} from '@reduxjs/toolkit';
 import {withQueuedPunches} from './queuedEntries';
-import {selectMe, selectOrg, selectSites, selectUserId} from './selectors';
+import {
+  selectEntryList,
+  selectMe,
+  selectOrg,
+  selectSites,
+  selectUserId,
+} from './selectors';
 import {ASK_MANAGER, FAILED, REFUSED, SENDING, WAITING} from './slices/punches';
 
 const selectItems = state => state.punches.items;
@@ -26,11 +32,9 @@ export const selectWaitingPunches = createSelector([selectItems], items =>
 
 /** My entries as the server last told them. */
 export const selectMySyncedEntries = createSelector(
-  [state => state.records.entries, selectUserId],
+  [selectEntryList, selectUserId],
   (entries, userId) =>
-    Object.values(entries)
-      .filter(entry => entry.userId === userId)
-      .sort(byClockIn),
+    entries.filter(entry => entry.userId === userId).sort(byClockIn),
 );
 
 /**

@@ -2,11 +2,11 @@ import {needsClockOut} from '@punchwell/rules/corrections';
 import {FLAGS, TIME_FLAGS, withTimeFlags} from '@punchwell/rules/flags';
 import {byClockIn} from '@punchwell/rules/overtime';
 import {createSelector} from '@reduxjs/toolkit';
+import {selectEntryList} from './selectors';
 import {
   entryOfRequest,
   isPending,
   isSickDay,
-  selectEntryList,
   selectRequestList,
 } from './timesheetSelectors';
 

@@ -1,15 +1,12 @@
 import {msBetween} from '@punchwell/rules/calendar';
 import {groupByPerson} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectUserId} from './selectors';
+import {listOf, selectUserId} from './selectors';
 
 export const selectShift = (state, id) => state.records.shifts[id];
 
 /** Everyone's shifts, in no order. */
-export const selectShiftList = createSelector(
-  [state => state.records.shifts],
-  Object.values,
-);
+export const selectShiftList = listOf('shifts');
 
 const selectShiftsByPerson = createSelector([selectShiftList], groupByPerson);
 

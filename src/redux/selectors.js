@@ -1,4 +1,5 @@
 import {datesIn} from '@punchwell/rules/calendar';
+import {createSelector} from '@reduxjs/toolkit';
 
 export const selectSession = state => state.session;
 export const selectUserId = state => state.session.userId;
@@ -8,6 +9,12 @@ export const selectLanguage = state => state.preferences.language;
 export const selectRecords = (state, kind) => state.records[kind];
 export const selectUsers = state => state.records.users;
 export const selectSites = state => state.records.sites;
+
+/** Makes the selector of one kind of record as a list, in no order. */
+export const listOf = kind =>
+  createSelector([state => state.records[kind]], Object.values);
+
+export const selectEntryList = listOf('entries');
 
 export const selectMe = state => state.records.users[state.session.userId];
 export const selectOrg = state => state.records.orgs[selectMe(state)?.orgId];

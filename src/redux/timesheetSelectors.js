@@ -5,16 +5,11 @@ import {groupByPerson} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectMyEntries} from './punchSelectors';
 import {selectShiftsOf} from './scheduleSelectors';
-import {selectOrg, selectUserId} from './selectors';
+import {listOf, selectEntryList, selectOrg, selectUserId} from './selectors';
 
 export const SICK_DAY = 'sick_day';
 
 const NONE = [];
-
-const listOf = kind =>
-  createSelector([state => state.records[kind]], Object.values);
-
-export const selectEntryList = listOf('entries');
 
 /** Corrections and sick days alike, oldest date first. Each has a `kind` and a `workDate`. */
 export const selectRequestList = createSelector(

@@ -1,5 +1,6 @@
 import {toInstant} from '@punchwell/rules/calendar';
 import {SYNCED_KINDS} from '@punchwell/rules/limits';
+import {groupBy} from '@punchwell/rules/totals';
 import {selectForeground} from '@redux/selectors';
 import {recordsRestored} from '@redux/slices/records';
 import {watch} from '@redux/watch';
@@ -13,21 +14,19 @@ const SAVE_DELAY_MS = 500;
 
 // Android can't read back a value over about 1 MB, so rows are stored in small
 // buckets: by date where they have one, else by the first digit of their id.
-const keyOf = (kind, row) => `${PREFIX}${kind}/${dateOf(row) ?? row.id[0]}`;
+const bucketOf = row => dateOf(row) ?? row.id[0];
 
-/** The new contents of each bucket of one kind in which a row came, went or changed. */
+const areSame = (a = [], b = []) =>
+  a.length === b.length && a.every((row, i) => row === b[i]);
+
+/** The key and new contents of each bucket of one kind in which a row came, went or changed. */
 function changedBuckets(kind, before, after) {
-  const buckets = new Map();
-  for (const [rows, others] of [
-    [before, after],
-    [after, before],
-  ]) {
-    Object.values(rows)
-      .filter(row => others[row.id] !== row)
-      .forEach(row => buckets.set(keyOf(kind, row), []));
-  }
-  Object.values(after).forEach(row => buckets.get(keyOf(kind, row))?.push(row));
-  return [...buckets];
+  const [was, is] = [before, after].map(rows =>
+    groupBy(Object.values(rows), bucketOf),
+  );
+  return [...new Set([...was.keys(), ...is.keys()])]
+    .filter(name => !areSame(was.get(name), is.get(name)))
+    .map(name => [`${PREFIX}${kind}/${name}`, is.get(name) ?? []]);
 }
 
 const byId = rows => Object.fromEntries(rows.map(row => [row.id, row]));

@@ -1,9 +1,13 @@
+import {selectUserId} from '@redux/selectors';
 import {connectionChanged} from '@redux/slices/connection';
 import {pageSynced, recordsReceived} from '@redux/slices/records';
 import {watch} from '@redux/watch';
+import {createBatches} from '@utils/batches';
 import {createRounds} from '@utils/turns';
 
 const RETRY_MS = 10000;
+// At a change of shift, punches come faster than a manager's phone can redraw for each.
+const BATCH_GAP_MS = 100;
 
 const selectAwake = ({connection}) =>
   connection.online && connection.foreground;
@@ -13,6 +17,16 @@ export function createSync({store, api}) {
   let request = null;
   let cleanups = [];
 
+  const heard = createBatches(
+    entries => store.dispatch(recordsReceived({entries})),
+    BATCH_GAP_MS,
+  );
+
+  function hear(entry) {
+    heard.add(entry);
+    if (entry.userId === selectUserId(store.getState())) heard.flush();
+  }
+
   async function pull(send) {
     store.dispatch(connectionChanged({syncing: true}));
     let syncError = null;
@@ -21,6 +35,8 @@ export function createSync({store, api}) {
       do {
         const since = store.getState().records.cursor;
         page = await send({path: '/sync', params: {since}});
+        // The page may say to drop everything, and then nothing older may follow it.
+        heard.flush();
         store.dispatch(pageSynced(page));
       } while (page.more);
     } catch (error) {
@@ -58,9 +74,8 @@ export function createSync({store, api}) {
         watch(store, selectAwake, follow),
         api.socket.on('connect', now),
         api.socket.on('records:changed', now),
-        api.socket.on('entry:changed', entry =>
-          store.dispatch(recordsReceived({entries: [entry]})),
-        ),
+        api.socket.on('entry:changed', hear),
+        heard.flush,
       ];
       follow();
     },

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import useFormats from '@hooks/useFormats';
+import useSelectorInView from '@hooks/useSelectorInView';
 import {selectAttendance} from '@redux/dashboardSelectors';
 import {selectUsers} from '@redux/selectors';
 import {selectOpenSites} from '@redux/teamSelectors';
@@ -12,7 +13,7 @@ const FOLD = 8;
 /** The live list, as narrowed by site, by status and by name. */
 export default function useAttendance(now) {
   const f = useFormats();
-  const everyone = useSelector(state => selectAttendance(state, now));
+  const everyone = useSelectorInView(state => selectAttendance(state, now));
   const users = useSelector(selectUsers);
   const sites = useSelector(selectOpenSites);
   const [siteId, setSiteId] = useState(null);

@@ -8,12 +8,12 @@ import EmptyState from '@components/feedback/EmptyState';
 import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
 import useRecordRange from '@hooks/useRecordRange';
-import {selectOrg} from '@redux/selectors';
+import useSelectorInView from '@hooks/useSelectorInView';
+import {selectEntryList, selectOrg} from '@redux/selectors';
 import {
   datedWithin,
   isRunning,
   isSickDay,
-  selectEntryList,
   selectRequestList,
 } from '@redux/timesheetSelectors';
 import TotalsCard from '@screens/timesheets/TotalsCard';
@@ -23,7 +23,7 @@ import UnpaidNotices from './UnpaidNotices';
 
 function useTeamWeek({from, to}, userId) {
   const org = useSelector(selectOrg);
-  const allEntries = useSelector(selectEntryList);
+  const allEntries = useSelectorInView(selectEntryList);
   const requests = useSelector(selectRequestList);
   return useMemo(() => {
     const inWeek = datedWithin({from, to});

@@ -8,6 +8,7 @@ import FilterSheet from '@components/sheets/FilterSheet';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
+import useSelectorInView from '@hooks/useSelectorInView';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectReviewItems} from '@redux/reviewSelectors';
 import {selectOrg, selectUsers} from '@redux/selectors';
@@ -29,9 +30,9 @@ export default function TeamTimesheetsScreen({navigation, route}) {
 
   const today = workDateOf(org, now);
   const week = weekOf(org, date ?? today);
-  const items = useSelector(state => selectReviewItems(state, now)).filter(
-    item => !userId || item.userId === userId,
-  );
+  const items = useSelectorInView(state =>
+    selectReviewItems(state, now),
+  ).filter(item => !userId || item.userId === userId);
 
   const frame = {
     title: t('common.tabs.timesheets'),

@@ -21,8 +21,7 @@ import {
   useRulesStartQuery,
   useSaveOrgMutation,
 } from '@redux/endpoints/timesheets';
-import {selectOrg} from '@redux/selectors';
-import {selectEntryList} from '@redux/timesheetSelectors';
+import {selectEntryList, selectOrg} from '@redux/selectors';
 import useSave from '@screens/timesheets/useSave';
 import {numberIn, reasonText, requiredText} from '@utils/schemas';
 import {toast} from '@utils/toast';
