@@ -27,11 +27,12 @@ export function replaces(org, later, made) {
 }
 
 /**
- * Of `exports`, oldest first, the one under which a change is still to be paid, if any: the latest
+ * Of `exports`, oldest first, the one under which a change is listed for payment, if any: the latest
  * that lacks it. Work done after a look at a running period is paid by the export that takes it in.
  */
 export function exportOwing(org, exports, change) {
   const isPaidLater = made =>
+    !change.settledAt &&
     change.workDate >= workDateOf(org, made.createdAt) &&
     wasEarly(org, made) &&
     exports.some(later => holds(later, change) && hasPerson(later, made));

@@ -125,6 +125,16 @@ test('after a look at a running month, hours that weekly exports paid are not ow
   assert.deepEqual(await unpaid(), [1, 1]);
 });
 
+test('hours marked as paid stay in view when a later export holds them too', async () => {
+  const {add, exportNow, since, settle} = await setUp();
+  const month = await exportNow({from: day(14), to: day(44)});
+  server.clock.set(at(day(21), '18:00'));
+  await add(day(18), '09:00-17:00');
+  await settle(await since(month));
+  const week = await exportNow({from: day(14), to: day(20)});
+  assert.equal((await since(month)).changes[0].alsoIn, week.id);
+});
+
 test('a file that isn’t handed on replaces nothing, and one that is counts as of its download', async () => {
   const {add, manager, exportNow, since, unpaid} = await setUp();
   await exportNow();
