@@ -35,6 +35,16 @@ export async function insertUser(w, fields) {
   });
 }
 
+const MOST_ALIASES = 20;
+
+/** Changes to a person, plus a note of any name or address that they replace, for erasure to find. */
+export function withAlias({name, email, aliases}, changes) {
+  const after = {name, email, ...changes};
+  if (after.name === name && after.email === email) return changes;
+  const all = [...(aliases ?? []), {name, email}];
+  return {...changes, aliases: all.slice(-MOST_ALIASES)};
+}
+
 /** Makes an organisation (`name`, `timeZone`) and its first manager, both or neither. */
 export function foundOrg(ctx, orgFields, managerFields) {
   const org = {

@@ -1,10 +1,11 @@
+import {withAlias} from '../../access/accounts.js';
 import {presentUser} from '../../access/present.js';
 import {lockCaller} from '../../access/sessions.js';
 
 export const changeProfile = (ctx, {user, session}, changes) =>
   ctx.write(user.orgId, async w => {
-    await lockCaller(ctx, w.tx, session);
-    return presentUser(await w.update('users', user.id, changes));
+    const fields = withAlias(await lockCaller(ctx, w.tx, session), changes);
+    return presentUser(await w.update('users', user.id, fields));
   });
 
 export const removeDeviceToken = (tx, session) =>

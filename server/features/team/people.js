@@ -4,6 +4,7 @@ import {
   insertUser,
   orEmailTaken,
   refuseTakenEmail,
+  withAlias,
 } from '../../access/accounts.js';
 import {revokeCredentials} from '../../access/credentials.js';
 import {presentUser} from '../../access/present.js';
@@ -65,7 +66,7 @@ async function checkedChanges(w, before, asked) {
   if (after.active !== before.active) {
     changes.deactivatedAt = after.active ? null : w.now;
   }
-  return changes;
+  return withAlias(before, changes);
 }
 
 async function deactivate(w, userId, actorId) {

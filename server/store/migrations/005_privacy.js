@@ -22,6 +22,9 @@ export const up = db =>
     create index on "deletionRequests" ("userId");
     create index on "deletionRequests" ("requestedAt") where status = 'pending';
 
+    -- Earlier names and addresses, kept only so that an erasure can find them in free text.
+    alter table users add aliases jsonb;
+
     -- An erasure reads every reason in the organisation, and few audit rows have one.
     create index on "auditLog" ("orgId") where reason is not null;
   `);

@@ -46,6 +46,17 @@ for (const scope of ['face', 'location', 'account']) {
   });
 }
 
+test('a name and an address that were changed before the erasure leave no trace either', async () => {
+  const {employee, manager, traces} = await createFullLife(server);
+  await ok(employee.patch('/me', {name: 'Ana Roig'}));
+  await ok(manager.patch(`/people/${employee.id}`, {email: newEmail()}));
+  await ok((await server.signIn(employee)).delete('/me'));
+  await server.ctx.jobs.idle();
+
+  const places = await everywhere(createPhone(manager));
+  assert.deepEqual(findTraces(places, traces.account), {});
+});
+
 test('while mail is down, all that is left of an account is its encrypted closing mails', async t => {
   const {employee, manager, traces} = await createFullLife(server);
   const phone = createPhone(manager);

@@ -79,6 +79,7 @@ export async function eraseAccount(ctx, w, person, request) {
     formerNumber: number,
     erasedAt: w.now,
     email: null,
+    aliases: null,
     active: false,
     role: 'employee',
     siteIds: [],

@@ -19,7 +19,8 @@ const phraseOf = words =>
   words.map(word => [...word, ''].join(ACCENTS)).join(GAP);
 
 function redactorOf(phrases) {
-  const any = phrases.map(phraseOf).filter(Boolean).join('|') || NOTHING;
+  const longestFirst = phrases.toSorted((a, b) => b.length - a.length);
+  const any = longestFirst.map(phraseOf).filter(Boolean).join('|') || NOTHING;
   const pattern = new RegExp(
     `(?<!${JOINS}${ACCENTS})(?:${any})(?!${ACCENTS}${JOINS})`,
     'giu',
@@ -35,15 +36,21 @@ function redactorOf(phrases) {
  * `inOwn` is for their own records, where a first name alone means them. `inOthers` is for
  * everyone else's, where only their address or a full name that no `coworkers` share does.
  */
-export function createRedactors({name, email}, coworkers) {
-  const [words, address] = [wordsOf(name), wordsOf(email)];
-  const alone = words.filter(word => word.length > 1 && !PARTICLES.test(word));
-  const inFull = redactorOf([address, words]);
-  const isTheirsAlone =
-    words.length > 1 &&
-    coworkers.every(other => inFull(other.name) === other.name);
+export function createRedactors(person, coworkers) {
+  const known = [person, ...(person.aliases ?? [])];
+  const addresses = known.map(({email}) => wordsOf(email));
+  const names = known.map(({name}) => wordsOf(name));
+  const alone = names
+    .flat()
+    .filter(word => word.length > 1 && !PARTICLES.test(word));
+  function isTheirsAlone(words) {
+    const redact = redactorOf([words]);
+    return (
+      words.length > 1 && coworkers.every(({name}) => redact(name) === name)
+    );
+  }
   return {
-    inOwn: redactorOf([address, words, ...alone.map(word => [word])]),
-    inOthers: isTheirsAlone ? inFull : redactorOf([address]),
+    inOwn: redactorOf([...addresses, ...names, ...alone.map(word => [word])]),
+    inOthers: redactorOf([...addresses, ...names.filter(isTheirsAlone)]),
   };
 }
