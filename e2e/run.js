@@ -30,6 +30,8 @@ const {status} = spawnSync(
   process.execPath,
   [
     '--test',
+    // The app's route names are an ES module in a package that can't say so.
+    '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
     '--test-reporter=spec',
     `--test-concurrency=${FILES_AT_ONCE}`,
     ...options,

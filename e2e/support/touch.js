@@ -17,7 +17,9 @@ export function createTouch(page) {
     ROLES.map(role => front.getByRole(role, {name, exact: true}))
       .reduce((any, each) => any.or(each))
       .first();
-  const text = words => page.getByText(words).filter({visible: true}).first();
+  // A tab that isn't chosen stays in the page, behind the one that is.
+  const uncovered = page.locator(':visible:not([aria-hidden=true] *)');
+  const text = words => page.getByText(words).and(uncovered).first();
   const field = label =>
     front
       .getByLabel(label)
