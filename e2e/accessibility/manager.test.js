@@ -1,0 +1,119 @@
+import {test} from 'node:test';
+import {ROUTES} from '../../src/constants/routes.js';
+import {createScreenAudit, setUpWorld} from '../support/index.js';
+import {at, shift} from '../timesheets/steps.js';
+
+const world = setUpWorld();
+const audit = createScreenAudit('manager');
+
+/** A phone whose `check(text, route)` waits for the text and then runs axe. A sheet has no route. */
+async function openAs(manager) {
+  const phone = await world.openPhone({as: manager});
+  async function check(text, route) {
+    await phone.see(text);
+    await audit.check(phone, route);
+  }
+  return {...phone, check};
+}
+
+const createTeam = () => world.createTeam({employee: {faceCheck: false}});
+
+test('setting up an organisation', async () => {
+  const {tap, check} = await openAs(await world.createOrg());
+  await check('Get set up', ROUTES.DASHBOARD);
+  await tap(/Your pay rules/);
+  await check('changes apply at once', ROUTES.ORGANISATION_SETTINGS);
+});
+
+test('the Dashboard, people, sites and the deletion register', async () => {
+  const {manager, employee, site} = await createTeam();
+  await world.clockIn(employee);
+  await employee.api.put('/live-position', {
+    lat: site.lat,
+    lng: site.lng,
+    accuracyM: 10,
+  });
+  const leaver = await world.addPerson(manager, {
+    name: 'Ana Duarte',
+    faceCheck: false,
+  });
+  await leaver.api.post('/deletion-requests', {scope: 'location'});
+  await manager.api.patch(`/people/${leaver.id}`, {active: false});
+  const {tap, check} = await openAs(manager);
+  await check('1 person is sharing', ROUTES.DASHBOARD);
+
+  await tap('Team');
+  await tap('Sites');
+  await check('100 m radius', ROUTES.TEAM);
+  await tap(/Riverside.*radius/);
+  await check('Edit site', ROUTES.SITE_FORM);
+  await tap('Back');
+  await tap('People');
+  await check('Ana Duarte', ROUTES.TEAM);
+  await tap(/Ana Duarte/);
+  await check('Edit person', ROUTES.PERSON_FORM);
+  await tap('Erase their data');
+  await check('Deletion requests', ROUTES.DELETION_REGISTER);
+  await tap('Requests');
+  await check('Themselves, in the app', ROUTES.DELETION_REGISTER);
+});
+
+test('the schedule', async () => {
+  const {manager, employee, site} = await createTeam();
+  for (const day of [9, 10]) {
+    await manager.api.post('/shifts', {
+      userId: employee.id,
+      siteId: site.id,
+      start: at(day, '10:00'),
+      end: at(day, '18:00'),
+    });
+  }
+  const {tap, check} = await openAs(manager);
+  await tap('Schedule');
+  await check('2 shifts', ROUTES.SCHEDULE_BUILDER);
+  await tap(/^Sam Rivera 16/);
+  await check('Tomorrow', ROUTES.PERSON_SCHEDULE);
+  await tap(/Thursday 10 June/);
+  await check('Edit shift', ROUTES.SHIFT_FORM);
+  await tap('Delete shift');
+  await check('Delete this shift?');
+});
+
+test('hours, review and past exports', async () => {
+  const {manager, employee} = await createTeam();
+  const {id} = await world.addEntry(
+    manager,
+    employee,
+    shift(7, '08:00', '17:00'),
+  );
+  await manager.api.get(
+    '/timesheets.csv?from=2027-06-07&to=2027-06-07&layout=totals',
+  );
+  await manager.api.patch(`/entries/${id}`, {
+    clockOut: at(7, '18:00'),
+    reason: 'Stayed to lock up',
+  });
+  await employee.api.post('/corrections', {
+    entryId: id,
+    proposedIn: at(7, '07:30'),
+    note: 'I opened up',
+  });
+  await world.addEntry(manager, employee, {clockIn: at(8, '09:00')});
+  const {tap, check} = await openAs(manager);
+
+  await tap(/^Timesheets/);
+  await check('See 1 unpaid change', ROUTES.TEAM_TIMESHEETS);
+  await tap('See 1 unpaid change');
+  await check('Overtime to pay', ROUTES.PAST_EXPORT);
+  await tap('Back');
+  await tap(/Sam Rivera/);
+  await check('Edited', ROUTES.PERSON_TIMESHEET);
+  await tap('Back');
+  await tap(/^Review/);
+  await tap(/^Sam Rivera, .*Correction/);
+  await check('Accept 1', ROUTES.TEAM_TIMESHEETS);
+  await tap('Set clock-out');
+  await check('Add a break', ROUTES.ENTRY_FORM);
+});
+
+test('every screen was visited', audit.assertComplete);
