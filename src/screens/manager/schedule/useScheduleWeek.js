@@ -44,7 +44,8 @@ export default function useScheduleWeek({date: firstDate, userId} = {}) {
     range,
     isHere,
     shifts,
-    summary: isHere ? summary : undefined,
+    // Never empty, or the week's arrows would move while they are being tapped.
+    summary: isHere ? summary : '…',
     likelyDate: from <= today && today <= week.to ? today : from,
   };
 }

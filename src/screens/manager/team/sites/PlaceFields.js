@@ -47,7 +47,10 @@ export default function PlaceFields() {
           empty={
             <View style={styles.empty}>
               <Picture name="site" width={110} />
-              <Text variant="note" color="secondary" center>
+              <Text
+                variant="note"
+                color={form.errors.coordinates ? 'error' : 'secondary'}
+                center>
                 {t('team.site.noPin')}
               </Text>
             </View>
