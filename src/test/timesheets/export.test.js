@@ -77,7 +77,7 @@ test('exporting hours again says what that replaces or repeats', async () => {
   await openTimesheets(world, manager);
   await press('Previous week');
   await press('Export hours');
-  await see(/A new file replaces the export of 31 May – 6 Jun 2027/);
+  await see(/Exporting again replaces the file for 31 May – 6 Jun 2027/);
   await see(/It includes 1 later change/);
 
   await press(/^Period:/);
