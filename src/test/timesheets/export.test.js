@@ -78,7 +78,7 @@ test('exporting hours again says what that replaces or repeats', async () => {
   await press('Previous week');
   await press('Export hours');
   await see(/Exporting again replaces the file for 31 May – 6 Jun 2027/);
-  await see(/It includes 1 later change/);
+  await see(/The new file includes 1 later change/);
 
   await press(/^Period:/);
   await press(/This month/, 'radio');
