@@ -2,7 +2,7 @@ import {sameBreaks} from '@punchwell/rules/entryChecks';
 import {rulesOn} from '@punchwell/rules/payRules';
 import {workedMinutes} from '@punchwell/rules/workedTime';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
@@ -10,9 +10,19 @@ import {selectOrg} from '@redux/selectors';
 import useFormatsOn from '../useFormatsOn';
 import {signedDuration} from '../wording';
 
+// The screen width, at normal text size, that three columns need.
+const THREE_COLUMNS = 310;
+
+/** With less room, each label takes a line of its own above its two values. */
+function useIsStacked() {
+  const {width, fontScale} = useWindowDimensions();
+  return width / fontScale < THREE_COLUMNS;
+}
+
 function Line({label, recorded, proposed, changed, note}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const stacked = useIsStacked();
   const none = t('timesheets.none');
   return (
     <View
@@ -24,7 +34,10 @@ function Line({label, recorded, proposed, changed, note}) {
         proposed: proposed || none,
       })}
       style={[styles.line, styles.ruled]}>
-      <Text variant="caption" color="secondary" style={styles.label}>
+      <Text
+        variant="caption"
+        color="secondary"
+        style={[styles.label, stacked && styles.above]}>
         {label}
       </Text>
       <View style={styles.cell}>
@@ -50,6 +63,7 @@ export default function Comparison({entry, proposed, workDate, brief}) {
   const {t} = useTranslation();
   const f = useFormatsOn(workDate);
   const styles = useStyles();
+  const stacked = useIsStacked();
   const rules = rulesOn(useSelector(selectOrg), workDate);
 
   const timeLine = field => ({
@@ -80,7 +94,7 @@ export default function Comparison({entry, proposed, workDate, brief}) {
   return (
     <View style={styles.table}>
       <View aria-hidden style={[styles.line, styles.head]}>
-        <View style={styles.label} />
+        {stacked ? null : <View style={styles.label} />}
         {['recorded', 'proposed'].map(side => (
           <View key={side} style={styles.cell}>
             <Text variant="caption" color="secondary">
@@ -112,11 +126,18 @@ const useStyles = makeStyles(({colors, washes, fonts, space, radius}) => ({
     borderRadius: radius.control,
     overflow: 'hidden',
   },
-  line: {flexDirection: 'row'},
+  line: {flexDirection: 'row', flexWrap: 'wrap'},
   head: {backgroundColor: colors.inset},
   ruled: {borderTopWidth: 1, borderTopColor: colors.divider},
   label: {width: '30%', paddingLeft: space.sm, paddingVertical: 6},
-  cell: {width: '35%', paddingLeft: 6, paddingRight: 2, paddingVertical: 6},
+  cell: {
+    flexBasis: '34%',
+    flexGrow: 1,
+    paddingLeft: 6,
+    paddingRight: 2,
+    paddingVertical: 6,
+  },
+  above: {width: '100%', paddingBottom: 0},
   changed: {backgroundColor: washes.blue},
   bold: {fontFamily: fonts.semiBold},
 }));
