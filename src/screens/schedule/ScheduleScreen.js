@@ -23,14 +23,18 @@ import ShiftDay from './ShiftDay';
 
 const STANDING = ['pending', 'approved'];
 
-/** Names a week, and adds up those of `days` that fall in it. */
-function WeekTitle({week: {from, to}, days, today}) {
+/** Names a week, and adds up the hours still to come in it. */
+function WeekTitle({week: {from, to}, days, today, now}) {
   const {t} = useTranslation();
   const f = useFormats();
   const shifts = days.flatMap(([date, ofDay]) =>
     from <= date && date <= to ? ofDay : [],
   );
-  const length = f.duration(scheduledMinutes(shifts));
+  const length = f.duration(
+    scheduledMinutes(
+      shifts.map(({start, end}) => ({start: start < now ? now : start, end})),
+    ),
+  );
   const isNext = today < from && from <= addDays(today, 7);
 
   return from <= today && today <= to ? (
@@ -75,7 +79,12 @@ export default function ScheduleScreen({navigation: {navigate}}) {
       <View style={styles.item}>
         {index === 0 ? <ReminderNotice /> : null}
         {index === 0 || days[index - 1][0] < week.from ? (
-          <WeekTitle week={week} days={days} today={workDateOf(org, now)} />
+          <WeekTitle
+            week={week}
+            days={days}
+            today={workDateOf(org, now)}
+            now={now}
+          />
         ) : null}
         <ShiftDay
           date={date}

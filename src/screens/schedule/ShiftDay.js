@@ -48,8 +48,8 @@ export default function ShiftDay({date, shifts, sickDay, now, onPress}) {
             key={shift.id}
             label={`${f.punchTime(shift.start)} – ${f.punchTime(shift.end)}`}
             detail={joinFacts(
-              sites[shift.siteId]?.name,
               f.duration(scheduledMinutes([shift])),
+              sites[shift.siteId]?.name,
             )}
             style={index > 0 && styles.ruled}
             onPress={onPress && (() => onPress(shift))}>

@@ -11,7 +11,7 @@ test('an empty schedule says so, and fills while it is open', async () => {
 
   await schedule({note: 'Grill'});
   await see('Grill');
-  await see('Riverside · 8 h');
+  await see('8 h · Riverside');
   expect(screen.queryByText('No shifts scheduled.')).toBeNull();
 });
 
@@ -27,6 +27,7 @@ test('shifts that aren’t over are listed by the day they start, offline too', 
   await press('Schedule', 'tab');
 
   await see('3 upcoming shifts');
+  await see(/^13 h \d\d min to go/);
   const lines = screen
     .getAllByText(/ – |^(Wed|Thu|Now|Tomorrow)$/)
     .map(({props}) => props.children.replace(/\s/g, ' '));
