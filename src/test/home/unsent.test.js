@@ -155,7 +155,7 @@ test('a deleted account’s punches are shown with no records on the phone, and 
   await phone.restart();
 
   phone.intercept(() =>
-    Response.json({code: 'account_deleted'}, {status: 401}),
+    Response.json({code: 'account_deleted', details: {}}, {status: 401}),
   );
   await phone.goOnline();
   await see('Your account was deleted');
