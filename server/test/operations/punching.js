@@ -11,10 +11,10 @@ export const selfie = (person, photo, clientId = randomUUID()) =>
   person.post('/selfie', form({clientId, photo}));
 
 /** A live clock-in, with a selfie if a photo is given. Gives the entry. */
-export async function clockIn(person, photo, position = ON_SITE) {
+export async function clockIn(person, photo) {
   const clientId = randomUUID();
   if (photo) await ok(selfie(person, photo, clientId));
-  return ok(person.post('/entries', {clientId, ...position}));
+  return ok(person.post('/entries', {clientId, ...ON_SITE}));
 }
 
 export const clockOut = (person, {id}) =>
