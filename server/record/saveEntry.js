@@ -58,6 +58,7 @@ export const blankEntry = () => ({
   overtimeMin: 0,
   dailyOvertimeMin: 0,
   editedBy: null,
+  editedAt: null,
   version: 0,
 });
 
@@ -134,6 +135,8 @@ export async function saveEntry(w, stored, changes, options) {
   Object.assign(entry, flags);
   if (isDeepStrictEqual(entry, {...before})) return stored;
   if (EDITS.includes(cause)) entry.editedBy = actorId;
+  // Only a change that the person didn't ask for, since their Home tells them of it.
+  if (stored && cause === 'edit') entry.editedAt = w.now;
   // A position that arrives after its clock-out mustn't make a manager's open form stale.
   if (auditChanges(before, entry, cause).length > 0) entry.version += 1;
 

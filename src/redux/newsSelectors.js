@@ -10,8 +10,7 @@ const ANSWERS = ['approved', 'rejected'];
 
 const OFFER_MS = DAY_MS;
 export const FRESH_ANSWER_MS = 3 * DAY_MS;
-// An entry doesn't hold the time of its edit, so this runs from the start of the shift.
-const EDIT_MS = 21 * DAY_MS;
+const FRESH_EDIT_MS = 21 * DAY_MS;
 
 /** The punch of an entry that was probably made late, as `{kind, at}`, or null. */
 function latePunchOf({clockOut, outOnSite, openFlags, breaks}) {
@@ -45,18 +44,8 @@ function newsOf(entry, requests) {
 const isAnswered = ({status, decidedBy, userId}) =>
   ANSWERS.includes(status) && decidedBy !== userId;
 
-/** Whether a manager changed a shift that I punched, without my asking. */
-function wasEditedUnasked(entry, requests) {
-  const {id, clientId, userId, editedBy, clockOut, standing} = entry;
-  const explainsIt = ({entryId, status}) =>
-    entryId === id && status === 'approved';
-  return (
-    clientId &&
-    editedBy &&
-    editedBy !== userId &&
-    (standing === 'void' || (clockOut && !requests.some(explainsIt)))
-  );
-}
+const wasEditedUnasked = ({userId, editedBy, editedAt, clockOut, standing}) =>
+  editedAt && editedBy !== userId && (clockOut || standing === 'void');
 
 /** Makes a selector of the items of `list(entries, requests)` that aren't dismissed or past their `until`. */
 const unseen = list =>
@@ -97,11 +86,9 @@ export const selectDecisions = unseen((entries, requests) => [
     until: addMs(request.decidedAt, FRESH_ANSWER_MS),
     request,
   })),
-  ...entries
-    .filter(entry => wasEditedUnasked(entry, requests))
-    .map(entry => ({
-      key: `edited/${entry.id}/${entry.workedMin}`,
-      until: addMs(entry.clockIn, EDIT_MS),
-      entry,
-    })),
+  ...entries.filter(wasEditedUnasked).map(entry => ({
+    key: `edited/${entry.id}/${entry.editedAt}`,
+    until: addMs(entry.editedAt, FRESH_EDIT_MS),
+    entry,
+  })),
 ]);

@@ -29,6 +29,7 @@ export const up = db =>
       "overtimeMin" integer not null,
       "dailyOvertimeMin" integer not null,
       "editedBy" uuid,
+      "editedAt" timestamptz,
       version integer not null,
       revision bigint not null,
       unique ("userId", "clientId"),

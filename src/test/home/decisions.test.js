@@ -29,6 +29,27 @@ test('each change that a manager makes to a punched shift is told, until it is o
   await see('A manager voided a shift');
 });
 
+test('a change is told even to a shift that is months old and was corrected before', async () => {
+  const {manager, employee} = await world.createTeam();
+  const entry = await world.addEntry(manager, employee, {
+    clockIn: '2027-03-01T15:00:00Z',
+    clockOut: '2027-03-01T23:00:00Z',
+  });
+  const {id} = await employee.api.post('/corrections', {
+    entryId: entry.id,
+    proposedIn: '2027-03-01T14:00:00Z',
+    note: 'Came early',
+  });
+  await manager.api.patch(`/corrections/${id}`, {status: 'approved'});
+  await manager.api.patch(`/entries/${entry.id}`, {
+    clockOut: '2027-03-01T20:00:00Z',
+    reason: 'Left early',
+  });
+  await world.renderApp({as: employee});
+
+  await see('Mon 1 Mar · now 6 h');
+});
+
 test('an approved correction is told once, and a sick day’s answer leads to it', async () => {
   const {manager, employee} = await world.createTeam();
   const entry = await world.clockIn(employee);
