@@ -23,8 +23,8 @@ function setUp() {
     onReachable() {},
   });
   const end = error => events.emit('didCompleteNetworkResponse', [1, error]);
-  function answer(status, text) {
-    events.emit('didReceiveNetworkResponse', [1, status, {}]);
+  function answer(status, text, headers = {}) {
+    events.emit('didReceiveNetworkResponse', [1, status, headers]);
     if (text) events.emit('didReceiveNetworkData', [1, text]);
     end(null);
   }
@@ -52,6 +52,14 @@ test('an answer may be empty', async () => {
   const sent = request({method: 'DELETE', path: '/live-position'});
   answer(204);
   expect(await sent).toBeNull();
+});
+
+test('a header is read whatever its letter case', async () => {
+  const {request, answer} = setUp();
+  const read = (text, headers) => [text, headers.get('punchwell-revision')];
+  const sent = request({path: '/timesheets.csv', read});
+  answer(200, 'Name', {'Punchwell-Revision': '42'});
+  expect(await sent).toEqual(['Name', '42']);
 });
 
 test('a refusal keeps its status and code', async () => {
