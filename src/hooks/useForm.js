@@ -2,7 +2,7 @@ import {useFormik} from 'formik';
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {announce} from '@utils/announce';
-import {errorText} from '@utils/errorText';
+import {errorText} from '@utils/errors';
 
 /** Formik's nested errors as `[path, text]` pairs. */
 const listErrors = (errors, prefix = '') =>
@@ -16,7 +16,7 @@ const listErrors = (errors, prefix = '') =>
  * Formik, checked on submit. `onSubmit` gets the values as the schema cleans them. A refusal
  * that it throws goes to the field it names, or else becomes the form's `problem`.
  */
-export default function useForm({initialValues, schema, onSubmit, fieldFor}) {
+export default function useForm({initialValues, schema, onSubmit}) {
   // The fields on screen, by name, each with a ref to its input.
   const [fields] = useState(() => new Map());
 
@@ -35,8 +35,7 @@ export default function useForm({initialValues, schema, onSubmit, fieldFor}) {
       try {
         await onSubmit(schema?.cast(values, {assert: false}) ?? values);
       } catch (error) {
-        const field = error?.details?.field;
-        const name = fieldFor?.[field] ?? field;
+        const name = error?.details?.field;
         if (fields.has(name)) {
           setFieldError(name, errorText(error));
           pointTo(name, errorText(error));

@@ -1,21 +1,79 @@
 import {ROUTES} from '@constants/routes';
+import CreateOrganisationScreen from '@screens/auth/CreateOrganisationScreen';
+import EnterCodeScreen from '@screens/auth/EnterCodeScreen';
+import SignInScreen from '@screens/auth/SignInScreen';
+import ClockInScreen from '@screens/employee/clockIn/ClockInScreen';
+import FaceEnrolmentScreen from '@screens/employee/enrolment/FaceEnrolmentScreen';
+import HomeScreen from '@screens/employee/home/HomeScreen';
+import SessionEndedScreen from '@screens/employee/waiting/SessionEndedScreen';
+import WaitingPunchesScreen from '@screens/employee/waiting/WaitingPunchesScreen';
+import DashboardScreen from '@screens/manager/dashboard/DashboardScreen';
+import PersonScheduleScreen from '@screens/manager/schedule/PersonScheduleScreen';
+import ScheduleBuilderScreen from '@screens/manager/schedule/ScheduleBuilderScreen';
+import ShiftFormScreen from '@screens/manager/schedule/ShiftFormScreen';
+import PersonFormScreen from '@screens/manager/team/people/PersonFormScreen';
+import SiteFormScreen from '@screens/manager/team/sites/SiteFormScreen';
+import TeamScreen from '@screens/manager/team/TeamScreen';
+import EntryFormScreen from '@screens/manager/timesheets/EntryFormScreen';
+import PersonTimesheetScreen from '@screens/manager/timesheets/PersonTimesheetScreen';
+import TeamTimesheetsScreen from '@screens/manager/timesheets/TeamTimesheetsScreen';
+import ScheduleScreen from '@screens/schedule/ScheduleScreen';
 import FirstSyncScreen from '@screens/session/FirstSyncScreen';
-import auth from './groups/auth';
-import clock from './groups/clock';
-import privacy from './groups/privacy';
-import schedule from './groups/schedule';
-import settings from './groups/settings';
-import team from './groups/team';
-import timesheets from './groups/timesheets';
+import OrganisationSettingsScreen from '@screens/settings/organisation/OrganisationSettingsScreen';
+import PasskeysScreen from '@screens/settings/PasskeysScreen';
+import PrivacyScreen from '@screens/settings/privacy/PrivacyScreen';
+import ReceiptScreen from '@screens/settings/privacy/ReceiptScreen';
+import RegisterScreen from '@screens/settings/privacy/RegisterScreen';
+import ProfileScreen from '@screens/settings/ProfileScreen';
+import SettingsScreen from '@screens/settings/SettingsScreen';
+import EntryDetailScreen from '@screens/timesheets/entry/EntryDetailScreen';
+import ExportScreen from '@screens/timesheets/export/ExportScreen';
+import PastExportScreen from '@screens/timesheets/export/PastExportScreen';
+import CorrectionRequestScreen from '@screens/timesheets/requests/CorrectionRequestScreen';
+import RequestDetailScreen from '@screens/timesheets/requests/RequestDetailScreen';
+import SickDayRequestScreen from '@screens/timesheets/requests/SickDayRequestScreen';
+import TimesheetScreen from '@screens/timesheets/week/TimesheetScreen';
 
 /** Each screen by its route name. */
 export const SCREENS = {
+  [ROUTES.SIGN_IN]: SignInScreen,
+  [ROUTES.ENTER_CODE]: EnterCodeScreen,
+  [ROUTES.CREATE_ORGANISATION]: CreateOrganisationScreen,
   [ROUTES.FIRST_SYNC]: FirstSyncScreen,
-  ...auth,
-  ...clock,
-  ...timesheets,
-  ...team,
-  ...schedule,
-  ...settings,
-  ...privacy,
+
+  [ROUTES.HOME]: HomeScreen,
+  [ROUTES.FACE_ENROLMENT]: FaceEnrolmentScreen,
+  [ROUTES.CLOCK_IN]: ClockInScreen,
+  [ROUTES.WAITING_PUNCHES]: WaitingPunchesScreen,
+  [ROUTES.SESSION_ENDED]: SessionEndedScreen,
+
+  [ROUTES.TIMESHEET]: TimesheetScreen,
+  [ROUTES.ENTRY_DETAIL]: EntryDetailScreen,
+  [ROUTES.CORRECTION_REQUEST]: CorrectionRequestScreen,
+  [ROUTES.REQUEST_DETAIL]: RequestDetailScreen,
+  [ROUTES.SICK_DAY_REQUEST]: SickDayRequestScreen,
+  [ROUTES.TEAM_TIMESHEETS]: TeamTimesheetsScreen,
+  [ROUTES.PERSON_TIMESHEET]: PersonTimesheetScreen,
+  [ROUTES.ENTRY_FORM]: EntryFormScreen,
+  [ROUTES.EXPORT]: ExportScreen,
+  [ROUTES.PAST_EXPORT]: PastExportScreen,
+  [ROUTES.ORGANISATION_SETTINGS]: OrganisationSettingsScreen,
+
+  [ROUTES.DASHBOARD]: DashboardScreen,
+  [ROUTES.TEAM]: TeamScreen,
+  [ROUTES.PERSON_FORM]: PersonFormScreen,
+  [ROUTES.SITE_FORM]: SiteFormScreen,
+
+  [ROUTES.SCHEDULE]: ScheduleScreen,
+  [ROUTES.SCHEDULE_BUILDER]: ScheduleBuilderScreen,
+  [ROUTES.PERSON_SCHEDULE]: PersonScheduleScreen,
+  [ROUTES.SHIFT_FORM]: ShiftFormScreen,
+
+  [ROUTES.SETTINGS]: SettingsScreen,
+  [ROUTES.PROFILE]: ProfileScreen,
+  [ROUTES.PASSKEYS]: PasskeysScreen,
+
+  [ROUTES.PRIVACY]: PrivacyScreen,
+  [ROUTES.DELETION_RECEIPT]: ReceiptScreen,
+  [ROUTES.DELETION_REGISTER]: RegisterScreen,
 };

@@ -6,8 +6,9 @@ import {
   selectMyEntries,
   selectWaitingPunches,
 } from './punchSelectors';
-import {selectMe, selectOrg, selectUserId} from './selectors';
+import {selectMe, selectOrg} from './selectors';
 import {ASK_MANAGER, WAITING} from './slices/punches';
+import {datedWithin, selectMyRequests} from './timesheetSelectors';
 
 /** When the face lock that keeps me from clocking in ends, or null. */
 export const selectClockInLock = (state, now) =>
@@ -18,24 +19,15 @@ export const selectClockInLock = (state, now) =>
 /** My entries that the hours and overtime of a date's week depend on. */
 export const selectEntriesAround = createSelector(
   [selectOrg, selectMyEntries, (state, date) => date],
-  (org, entries, date) => {
-    const {from, to} = overtimeSpan(org, date);
-    return entries.filter(({workDate}) => from <= workDate && workDate <= to);
-  },
-);
-
-const selectMyCorrections = createSelector(
-  [state => state.records.corrections, selectUserId],
-  (corrections, userId) =>
-    Object.values(corrections).filter(each => each.userId === userId),
+  (org, entries, date) => entries.filter(datedWithin(overtimeSpan(org, date))),
 );
 
 /** The latest clock-in time that I have asked a manager for and had no answer to, or null. */
 export const selectAskedClockIn = createSelector(
-  [selectMyCorrections, selectWaitingPunches],
-  (corrections, punches) =>
+  [selectMyRequests, selectWaitingPunches],
+  (requests, punches) =>
     [
-      ...corrections
+      ...requests
         .filter(({kind, status}) => kind === 'clock_in' && status === 'pending')
         .map(({proposedIn}) => proposedIn),
       ...punches

@@ -2,8 +2,7 @@ import {DAY_MS, addMs} from '@punchwell/rules/calendar';
 import {isLongBreak} from '@punchwell/rules/flags';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectMyEntries} from './punchSelectors';
-import {selectUserId} from './selectors';
-import {selectRequestsOf} from './timesheetSelectors';
+import {selectMyRequests} from './timesheetSelectors';
 
 const FACE_FLAGS = ['face_failed', 'face_missing'];
 const ANSWERS = ['approved', 'rejected'];
@@ -51,13 +50,7 @@ const wasEditedUnasked = ({userId, editedBy, editedAt, clockOut, standing}) =>
 const unseen = list =>
   createSelector(
     [
-      createSelector(
-        [
-          selectMyEntries,
-          state => selectRequestsOf(state, selectUserId(state)),
-        ],
-        list,
-      ),
+      createSelector([selectMyEntries, selectMyRequests], list),
       state => state.punches.notes.dismissed,
       (state, now) => now,
     ],

@@ -5,8 +5,6 @@ export const selectSession = state => state.session;
 export const selectUserId = state => state.session.userId;
 export const selectLanguage = state => state.preferences.language;
 
-/** One kind of record, by id. */
-export const selectRecords = (state, kind) => state.records[kind];
 export const selectUsers = state => state.records.users;
 export const selectSites = state => state.records.sites;
 

@@ -24,3 +24,11 @@ export const serverApi = createApi({
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
+
+/** Makes the call that changes the record that `id` names, or adds one. */
+export const saveIn =
+  path =>
+  ({id, ...body}) =>
+    id
+      ? {method: 'PATCH', path: `${path}/${id}`, body}
+      : {method: 'POST', path, body};

@@ -4,6 +4,10 @@ import {selectSites, selectUsers} from './selectors';
 const collator = new Intl.Collator(undefined, {numeric: true});
 const byName = (a, b) => collator.compare(a.name, b.name);
 
+/** Whether someone clocks in at all. A salaried manager doesn't. */
+export const usesClock = ({active, role, hourly}) =>
+  active && (role === 'employee' || hourly);
+
 /** Everyone who has an account, by name, with the deactivated last. */
 export const selectTeam = createSelector([selectUsers], users =>
   Object.values(users)

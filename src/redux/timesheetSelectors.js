@@ -7,7 +7,7 @@ import {selectMyEntries} from './punchSelectors';
 import {selectShiftsOf} from './scheduleSelectors';
 import {listOf, selectEntryList, selectOrg, selectUserId} from './selectors';
 
-export const SICK_DAY = 'sick_day';
+const SICK_DAY = 'sick_day';
 
 const NONE = [];
 
@@ -43,6 +43,15 @@ function perPerson(selectList) {
 const selectSyncedEntriesOf = perPerson(selectEntryList);
 
 export const selectRequestsOf = perPerson(selectRequestList);
+
+export const selectMyRequests = state =>
+  selectRequestsOf(state, selectUserId(state));
+
+/** The request about an entry that waits for an answer. There is one at most. */
+export const selectPendingRequestFor = (state, entry) =>
+  selectRequestsOf(state, entry?.userId).find(
+    request => request.entryId === entry.id && isPending(request),
+  );
 
 /** A person's entries. My own include the punches that wait on this phone. */
 export const selectEntriesOf = (state, userId) =>

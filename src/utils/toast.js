@@ -1,6 +1,6 @@
 import Toast from 'react-native-toast-message';
 import {announce} from './announce';
-import {errorText} from './errorText';
+import {errorText} from './errors';
 
 const MIN_MS = 3000;
 const MS_PER_CHARACTER = 70;
@@ -17,8 +17,7 @@ function show(type, text) {
 export const toast = {
   success: text => show('success', text),
   info: text => show('info', text),
-  error: error =>
-    show('error', typeof error === 'string' ? error : errorText(error)),
+  error: error => show('error', errorText(error)),
   /** Uncovers the header for someone who has moved on. An error stays its full time. */
   makeWay() {
     if (lastType !== 'error') {

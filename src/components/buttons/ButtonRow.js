@@ -3,10 +3,10 @@ import {View} from 'react-native';
 import makeStyles from '@hooks/makeStyles';
 
 /** Buttons side by side, the main one last. Where their labels don't fit they stack, with it on top. */
-export default function ButtonRow({children, style}) {
+export default function ButtonRow({children}) {
   const styles = useStyles();
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       {Children.map(children, button =>
         button ? <View style={styles.cell}>{button}</View> : null,
       )}

@@ -1,4 +1,3 @@
-import CountBadge from '@components/badges/CountBadge';
 import Icon from '@components/icons/Icon';
 import makeStyles from '@hooks/makeStyles';
 import Touchable from './Touchable';
@@ -9,7 +8,6 @@ export default function IconButton({
   onPress,
   color,
   size,
-  badge,
   disabled,
   style,
 }) {
@@ -21,7 +19,6 @@ export default function IconButton({
       onPress={() => onPress()}
       style={[styles.button, disabled && styles.disabled, style]}>
       <Icon name={icon} color={color} size={size} />
-      <CountBadge count={badge} style={styles.badge} />
     </Touchable>
   );
 }
@@ -34,5 +31,4 @@ const useStyles = makeStyles(({space}) => ({
     justifyContent: 'center',
   },
   disabled: {opacity: 0.3},
-  badge: {position: 'absolute', top: space.xs, right: space.xs},
 }));

@@ -11,6 +11,7 @@ import Svg, {Path} from 'react-native-svg';
 import {useSelector} from 'react-redux';
 import {THEMES} from '@constants/theme';
 import {useDevice} from '@providers/RuntimeProvider';
+import {selectForeground} from '@redux/selectors';
 
 const {colors, washes} = THEMES.light;
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -46,7 +47,7 @@ export default function Viewfinder({ref, on = true, sweepMs, onError}) {
   const {Camera} = useDevice();
   const screen = useWindowDimensions();
   const focused = useIsFocused();
-  const foreground = useSelector(state => state.connection.foreground);
+  const foreground = useSelector(selectForeground);
   // The oval gives up some room to large text.
   const room = screen.height / (1 + Math.min(screen.fontScale, 1.6));
   const height = 4 * Math.floor(Math.min(room, screen.width) / 4);

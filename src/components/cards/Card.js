@@ -6,7 +6,6 @@ import makeStyles from '@hooks/makeStyles';
 export default function Card({
   title,
   detail,
-  action,
   outlined,
   style,
   children,
@@ -18,9 +17,7 @@ export default function Card({
     <Surface
       style={[styles.card, outlined ? styles.outlined : styles.raised, style]}
       {...props}>
-      {title ? (
-        <SectionTitle title={title} detail={detail} action={action} />
-      ) : null}
+      {title ? <SectionTitle title={title} detail={detail} /> : null}
       {children}
     </Surface>
   );

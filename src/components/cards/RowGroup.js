@@ -6,18 +6,11 @@ import makeStyles from '@hooks/makeStyles';
 import Card from './Card';
 
 /** A card of rows with dividers between them, under an optional title. */
-export default function RowGroup({title, detail, action, children}) {
+export default function RowGroup({title, children}) {
   const styles = useStyles();
   return (
     <View>
-      {title ? (
-        <SectionTitle
-          title={title}
-          detail={detail}
-          action={action}
-          style={styles.title}
-        />
-      ) : null}
+      {title ? <SectionTitle title={title} style={styles.title} /> : null}
       <Card style={styles.card}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={row.key}>

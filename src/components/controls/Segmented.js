@@ -5,11 +5,11 @@ import Touchable from '@components/buttons/Touchable';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 
-export default function Segmented({label, options, value, onChange, style}) {
+export default function Segmented({label, options, value, onChange}) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
         const chosen = option.value === value;
         return (

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {errorText} from '@utils/errorText';
+import {errorText} from '@utils/errors';
 import EmptyState from './EmptyState';
 
 export default function ErrorState({error, onRetry, title, text, compact}) {

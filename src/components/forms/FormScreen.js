@@ -17,7 +17,6 @@ import DiscardGuard from './DiscardGuard';
 export default function FormScreen({
   initialValues,
   schema,
-  fieldFor,
   onSubmit,
   onSaved,
   submitLabel,
@@ -36,7 +35,6 @@ export default function FormScreen({
   const form = useForm({
     initialValues,
     schema,
-    fieldFor,
     async onSubmit(values) {
       try {
         const result = await onSubmit(values, form);

@@ -1,13 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import PickerSheet from '@components/sheets/PickerSheet';
-import useFormField from '@hooks/useFormField';
 import useFormats from '@hooks/useFormats';
+import useFormField from '@hooks/useFormField';
 import useToday from '@hooks/useToday';
 import SheetField from './SheetField';
 
 /** A `YYYY-MM-DD` date. `short` leaves out the year, to fit half a row. */
-export default function DateField({short, clearable, ...props}) {
-  const {t} = useTranslation();
+export default function DateField({short, ...props}) {
   const {day, fullDate} = useFormats();
   const today = useToday();
   const {ref, value, error, setValue} = useFormField(props);
@@ -24,7 +22,6 @@ export default function DateField({short, clearable, ...props}) {
           {...sheet}
           mode="date"
           value={value || today}
-          shortcut={clearable && {label: t('common.clear'), value: ''}}
           onPick={setValue}
         />
       )}

@@ -12,8 +12,6 @@ export default function Input({
   right,
   invalid,
   disabled,
-  onFocus,
-  onBlur,
   ...props
 }) {
   const {colors} = useTheme();
@@ -39,14 +37,8 @@ export default function Input({
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.brandText}
-        onFocus={event => {
-          setFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={event => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         style={[styles.input, props.multiline && styles.multiline]}
         {...props}
       />

@@ -6,7 +6,7 @@ import useTheme from '@hooks/useTheme';
 import Field from './Field';
 
 /** The whole row takes a tap. Screen readers meet the switch itself. */
-export default function SwitchField({label, hint, disabled, ...binding}) {
+export default function SwitchField({label, hint, ...binding}) {
   const {colors} = useTheme();
   const {value, error, setValue} = useFormField(binding);
   return (
@@ -15,7 +15,7 @@ export default function SwitchField({label, hint, disabled, ...binding}) {
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={disabled ? undefined : () => setValue(!value)}
+          onPress={() => setValue(!value)}
           style={styles.label}>
           <ListRow label={label} detail={hint} />
         </Pressable>
@@ -23,7 +23,6 @@ export default function SwitchField({label, hint, disabled, ...binding}) {
           // The native switch ignores `aria-label`.
           accessibilityLabel={label}
           value={Boolean(value)}
-          disabled={disabled}
           onValueChange={setValue}
           trackColor={{false: colors.border, true: colors.brand}}
           ios_backgroundColor={colors.border}

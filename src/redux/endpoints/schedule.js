@@ -1,14 +1,11 @@
-import {serverApi} from '../serverApi';
+import {saveIn, serverApi} from '../serverApi';
 import {recordsRemoved} from '../slices/records';
 
 export const {useSaveShiftMutation, useDeleteShiftMutation} =
   serverApi.injectEndpoints({
     endpoints: build => ({
       saveShift: build.mutation({
-        query: ({id, ...body}) =>
-          id
-            ? {method: 'PATCH', path: `/shifts/${id}`, body}
-            : {method: 'POST', path: '/shifts', body},
+        query: saveIn('/shifts'),
         extraOptions: {stores: 'shifts'},
       }),
       deleteShift: build.mutation({

@@ -1,12 +1,4 @@
-import {serverApi} from '../serverApi';
-
-/** Changes the record that `id` names, or adds one. */
-const saveIn =
-  path =>
-  ({id, ...body}) =>
-    id
-      ? {method: 'PATCH', path: `${path}/${id}`, body}
-      : {method: 'POST', path, body};
+import {saveIn, serverApi} from '../serverApi';
 
 export const {
   useSavePersonMutation,

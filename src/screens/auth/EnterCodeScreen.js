@@ -15,6 +15,7 @@ import {
   useRequestCodeMutation,
   useVerifyCodeMutation,
 } from '@redux/endpoints/auth';
+import {isRefusal} from '@utils/errors';
 import {toast} from '@utils/toast';
 import AuthIntro from './AuthIntro';
 import CodeCells from './CodeCells';
@@ -23,9 +24,6 @@ import useSignIn from './useSignIn';
 
 // On a shorter screen the picture would push the cells under the keyboard.
 const MIN_HEIGHT_FOR_PICTURE = 700;
-
-/** Whether the server said no to the code, as opposed to not answering. */
-const isRefusal = error => error?.status >= 400 && error.status < 500;
 
 /** Takes `email`, and the `organisation` if the code is to create one. */
 export default function EnterCodeScreen({route}) {

@@ -20,7 +20,7 @@ import {useRequestCodeMutation} from '@redux/endpoints/auth';
 import {selectSession} from '@redux/selectors';
 import {selectAccountReceipt} from '@redux/slices/privacy';
 import DeletedNotice from '@screens/settings/privacy/DeletedNotice';
-import {errorText} from '@utils/errorText';
+import {errorText} from '@utils/errors';
 import {emailAddress} from '@utils/schemas';
 import AuthIntro from './AuthIntro';
 import LanguageButton from './LanguageButton';

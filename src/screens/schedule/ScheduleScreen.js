@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import EmptyState from '@components/feedback/EmptyState';
+import ReminderNotice from '@components/feedback/ReminderNotice';
 import Screen from '@components/layout/Screen';
 import OptionsSheet from '@components/sheets/OptionsSheet';
 import SectionTitle from '@components/text/SectionTitle';
@@ -15,9 +16,8 @@ import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectMyShifts} from '@redux/scheduleSelectors';
-import {selectOrg, selectUserId} from '@redux/selectors';
-import {isSickDay, selectRequestsOf} from '@redux/timesheetSelectors';
-import ReminderNotice from '@screens/settings/ReminderNotice';
+import {selectOrg} from '@redux/selectors';
+import {isSickDay, selectMyRequests} from '@redux/timesheetSelectors';
 import {REQUEST_ICONS} from '@screens/timesheets/requests/requestLooks';
 import ShiftDay from './ShiftDay';
 
@@ -57,9 +57,7 @@ export default function ScheduleScreen({navigation: {navigate}}) {
   const styles = useStyles();
   const now = useNow();
   const org = useSelector(selectOrg);
-  const requests = useSelector(state =>
-    selectRequestsOf(state, selectUserId(state)),
-  );
+  const requests = useSelector(selectMyRequests);
   const upcoming = useSelector(selectMyShifts).filter(({end}) => end > now);
   const [chosenDate, setChosenDate] = useState(null);
   const days = [...shiftsByDate(org, upcoming)];

@@ -3,14 +3,14 @@ import {scheduledMinutes} from '@punchwell/rules/shifts';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
+import Chips from '@components/badges/Chips';
 import Card from '@components/cards/Card';
 import ListRow from '@components/cards/ListRow';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
+import useFormatsOn from '@hooks/useFormatsOn';
 import {selectSites} from '@redux/selectors';
-import Chips from '@screens/timesheets/Chips';
-import useFormatsOn from '@screens/timesheets/useFormatsOn';
-import {joinFacts} from '@screens/timesheets/wording';
+import {joinFacts} from '@utils/wording';
 import DateTile from './DateTile';
 
 const UNDER_WAY = {tone: 'blue', text: 'schedule.now'};

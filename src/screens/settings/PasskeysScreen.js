@@ -6,8 +6,7 @@ import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import EmptyState from '@components/feedback/EmptyState';
 import ErrorNotice from '@components/feedback/ErrorNotice';
-import ErrorState from '@components/feedback/ErrorState';
-import LoadingState from '@components/feedback/LoadingState';
+import NotLoaded from '@components/feedback/NotLoaded';
 import Screen from '@components/layout/Screen';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import Text from '@components/text/Text';
@@ -67,7 +66,8 @@ function PasskeyList({passkeys, onRemove}) {
 export default function PasskeysScreen() {
   const {t} = useTranslation();
   const device = useDevice();
-  const {data: passkeys, error, isFetching, refetch} = usePasskeysQuery();
+  const query = usePasskeysQuery();
+  const passkeys = query.data;
   const [newOptions] = useNewPasskeyOptionsMutation();
   const [addPasskey] = useAddPasskeyMutation();
   const [removePasskey] = useRemovePasskeyMutation();
@@ -85,13 +85,6 @@ export default function PasskeysScreen() {
     await removePasskey(removing).unwrap();
     toast.success(t('settings.passkeys.removed'));
   }
-
-  const waiting =
-    error && !isFetching ? (
-      <ErrorState error={error} onRetry={refetch} />
-    ) : (
-      <LoadingState />
-    );
 
   return (
     <Screen
@@ -119,7 +112,7 @@ export default function PasskeysScreen() {
       {passkeys ? (
         <PasskeyList passkeys={passkeys} onRemove={setRemoving} />
       ) : (
-        waiting
+        <NotLoaded query={query} />
       )}
       <ConfirmSheet
         visible={removing !== null}

@@ -8,7 +8,8 @@ import FormScreen from '@components/forms/FormScreen';
 import TextField from '@components/inputs/TextField';
 import Text from '@components/text/Text';
 import {useUpdateMeMutation} from '@redux/endpoints/account';
-import {selectMe, selectOrg, selectSites} from '@redux/selectors';
+import {selectMySites} from '@redux/punchSelectors';
+import {selectMe, selectOrg} from '@redux/selectors';
 import {requiredText} from '@utils/schemas';
 import {toast} from '@utils/toast';
 
@@ -18,17 +19,12 @@ export default function ProfileScreen() {
   const {t} = useTranslation();
   const me = useSelector(selectMe);
   const org = useSelector(selectOrg);
-  const sites = useSelector(selectSites);
+  const siteNames = useSelector(selectMySites).map(({name}) => name);
   const [updateMe] = useUpdateMeMutation();
 
   if (!org) {
     return null;
   }
-
-  const siteNames = me.siteIds
-    .map(id => sites[id])
-    .filter(site => site && !site.retired)
-    .map(site => site.name);
 
   async function save(changes) {
     await updateMe(changes).unwrap();

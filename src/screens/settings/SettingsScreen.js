@@ -2,16 +2,17 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
+import ReminderNotice from '@components/feedback/ReminderNotice';
 import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
 import useAuthOptions from '@hooks/useAuthOptions';
 import {selectMyShifts} from '@redux/scheduleSelectors';
 import {selectIsManager, selectMe} from '@redux/selectors';
+import {usesClock} from '@redux/teamSelectors';
 import AboutApp from './AboutApp';
 import LanguageRow from './LanguageRow';
 import DeleteAccountRow from './privacy/DeleteAccountRow';
 import ProfileCard from './ProfileCard';
-import ReminderNotice from './ReminderNotice';
 import ReminderRow from './ReminderRow';
 import SignOutRow from './SignOutRow';
 
@@ -31,7 +32,7 @@ export default function SettingsScreen({navigation}) {
     <Screen title={t('common.tabs.settings')}>
       <ProfileCard me={me} onPress={open(ROUTES.PROFILE)} />
 
-      {isManager && me.hourly ? (
+      {isManager && usesClock(me) ? (
         <RowGroup title={t('settings.myHours')}>
           <ListRow
             icon="clock-outline"

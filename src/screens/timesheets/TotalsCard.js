@@ -6,7 +6,7 @@ import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
-import {decimalText} from './wording';
+import {decimalText} from '@utils/wording';
 
 function Part({label, value, dot}) {
   const styles = useStyles();

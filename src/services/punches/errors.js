@@ -1,13 +1,12 @@
+import {isRefusal} from '@utils/errors';
+
 /** The request never reached the server, or the person must sign in again before it can. */
 export const isUnreached = ({code}) =>
   ['offline', 'signed_out', 'email_changed'].includes(code);
 
 /** The server has said no, and would say so again. */
-export const isRefusal = error =>
-  error.status >= 400 &&
-  error.status < 500 &&
-  ![408, 429].includes(error.status) &&
-  !isUnreached(error);
+export const isFinal = error =>
+  isRefusal(error) && ![408, 429].includes(error.status) && !isUnreached(error);
 
 /** What is stored of an error, to be shown beside its punch. */
 export const plainError = ({code = 'server_error', details = {}}) => ({

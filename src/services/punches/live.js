@@ -2,7 +2,7 @@ import {SECOND_MS, addMs, msBetween} from '@punchwell/rules/calendar';
 import {LOCK_MS, lockRefusal} from '@punchwell/rules/lockout';
 import {Refusal} from '@punchwell/rules/refusal';
 import {FAILED, SENT, WAITING} from '@redux/slices/punches';
-import {isRefusal, isUnreached, plainError} from './errors';
+import {isFinal, isUnreached, plainError} from './errors';
 
 // Longer than a request may take, so the phone was asleep.
 const ASLEEP_MS = 20 * SECOND_MS;
@@ -47,7 +47,7 @@ export function createLiveSender({services, outbox, courier, now}) {
       await courier.sendPunch(outbox.find(clientId), {queued: false});
       return SENT;
     } catch (error) {
-      if (error instanceof Refusal || isRefusal(error)) {
+      if (error instanceof Refusal || isFinal(error)) {
         await outbox.remove(clientId);
         throw await learnFrom(error);
       }

@@ -1,6 +1,6 @@
 import {REFUSED, SENT, WAITING} from '@redux/slices/punches';
 import {createRounds} from '@utils/turns';
-import {isRefusal, plainError} from './errors';
+import {isFinal, plainError} from './errors';
 
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 120000;
@@ -38,8 +38,7 @@ export function createQueue({store, outbox, courier}) {
     try {
       await courier.sendSelfie(item, {queued: true});
     } catch (error) {
-      if (isRefusal(error))
-        return outbox.update(item.clientId, {selfie: false});
+      if (isFinal(error)) return outbox.update(item.clientId, {selfie: false});
       if (
         !wasReachable ||
         (await count(item, 'selfieFaults')) < SELFIE_FAULTS
@@ -65,7 +64,7 @@ export function createQueue({store, outbox, courier}) {
     try {
       await courier.sendPunch(outbox.find(clientId), {queued: true});
     } catch (error) {
-      if (!isRefusal(error)) {
+      if (!isFinal(error)) {
         const isStuck =
           error.status >= 500 && (await count(item, 'faults')) >= PUNCH_FAULTS;
         if (isStuck) return false;
@@ -83,7 +82,7 @@ export function createQueue({store, outbox, courier}) {
       await send(item, {queued: true});
     } catch (error) {
       const isHopeless =
-        isRefusal(error) ||
+        isFinal(error) ||
         (wasReachable && (await count(item, 'faults')) >= LEFTOVER_FAULTS);
       if (!isHopeless) throw error;
     }

@@ -1,6 +1,6 @@
 import {LIMITS} from '@punchwell/rules/limits';
 import {Refusal} from '@punchwell/rules/refusal';
-import {errorText} from '@utils/errorText';
+import {errorText} from '@utils/errors';
 import {emailAddress, numberIn, reasonText} from '@utils/schemas';
 import {search} from '@utils/search';
 

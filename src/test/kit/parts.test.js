@@ -64,7 +64,6 @@ const formWith = onSubmit => (
       breaks: [{start: '12:00'}],
     }}
     schema={object({hours: numberIn(LIMITS.overtimeDailyHours)})}
-    fieldFor={{breaks: 'breaks.0.start'}}
     onSubmit={values => onSubmit(values)}
     onSaved={(result, form) => form.resetForm()}>
     <NumberField name="hours" label="Hours" />
@@ -120,7 +119,7 @@ test('a refusal marks its field until that is changed', async () => {
     code: 'outside',
     status: 422,
     message: 'Too early.',
-    details: {field: 'breaks'},
+    details: {field: 'breaks.0.start'},
   };
   await show(formWith(jest.fn().mockRejectedValue(refusal)));
   await press('Save');

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Verdict from '@components/feedback/Verdict';
 import Timer from '@components/text/Timer';
 import useFormats from '@hooks/useFormats';
-import {errorText} from '@utils/errorText';
+import {errorText} from '@utils/errors';
 import {lookOf} from './refusalLooks';
 
 export default function RefusalMessage({refusal, failed, lockedUntil}) {

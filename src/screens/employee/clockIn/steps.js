@@ -34,7 +34,7 @@ export async function firstStep(punches) {
 }
 
 /** Whether earlier refusals cost this clock-in enough time to ask a manager for it. */
-export const startedLate = ({firstTryAt, entry}) =>
+const startedLate = ({firstTryAt, entry}) =>
   Boolean(firstTryAt && entry) &&
   msBetween(firstTryAt, entry.clockIn) >= WORTH_ASKING_MS;
 

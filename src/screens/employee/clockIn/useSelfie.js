@@ -2,6 +2,7 @@ import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {useDevice, useServices} from '@providers/RuntimeProvider';
+import {selectForeground} from '@redux/selectors';
 import {refusedStep, stepAfter} from './steps';
 
 const BEATS = 3;
@@ -16,7 +17,7 @@ const AWAY_LIMIT_MS = MINUTE_MS;
 export default function useSelfie({attempt, countdownMs, onStep}) {
   const {clock, photos} = useDevice();
   const {punches} = useServices();
-  const foreground = useSelector(state => state.connection.foreground);
+  const foreground = useSelector(selectForeground);
   const camera = useRef(null);
   const [openedAt] = useState(() => clock.now());
   const [count, setCount] = useState(BEATS);

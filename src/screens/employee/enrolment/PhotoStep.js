@@ -11,7 +11,7 @@ import makeStyles from '@hooks/makeStyles';
 import useAction from '@hooks/useAction';
 import useAnnouncement from '@hooks/useAnnouncement';
 import {useDevice} from '@providers/RuntimeProvider';
-import {errorText} from '@utils/errorText';
+import {errorText} from '@utils/errors';
 import useCameraAccess from './useCameraAccess';
 
 function CameraDenied({title, onRetry}) {

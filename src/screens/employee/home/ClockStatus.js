@@ -18,6 +18,7 @@ import useTheme from '@hooks/useTheme';
 import {selectMySites} from '@redux/punchSelectors';
 import {selectOrg, selectSites} from '@redux/selectors';
 import {selectSharingLocation} from '@redux/slices/liveLocation';
+import {joinFacts} from '@utils/wording';
 
 const LOOKS = {
   closed: {icon: 'clock-outline', tone: 'slate'},
@@ -102,7 +103,7 @@ export default function ClockStatus({entry, lockedUntil, compact}) {
           color="secondary"
           numberOfLines={1}
           maxFontSizeMultiplier={PINNED_GROWTH}>
-          {details.filter(Boolean).join(' · ')}
+          {joinFacts(...details)}
         </Text>
       )}
       {sharing ? (

@@ -13,7 +13,7 @@ import {
   requestTitle,
   statusChip,
 } from '@screens/timesheets/requests/requestLooks';
-import {joinFacts} from '@screens/timesheets/wording';
+import {joinFacts} from '@utils/wording';
 
 const answerRow = (t, f, request) => ({
   icon: REQUEST_ICONS[request.kind],

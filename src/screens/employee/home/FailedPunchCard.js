@@ -12,7 +12,7 @@ import useAction from '@hooks/useAction';
 import useAnnouncement from '@hooks/useAnnouncement';
 import useFormats from '@hooks/useFormats';
 import {useServices} from '@providers/RuntimeProvider';
-import {errorText} from '@utils/errorText';
+import {errorText} from '@utils/errors';
 import {toast} from '@utils/toast';
 import useOutcomeToast from '../clockIn/useOutcomeToast';
 import DiscardSheet from '../waiting/DiscardSheet';

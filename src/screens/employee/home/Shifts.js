@@ -9,8 +9,7 @@ import useFormats from '@hooks/useFormats';
 import {selectMyEntries} from '@redux/punchSelectors';
 import {selectNextShift} from '@redux/scheduleSelectors';
 import {selectIsManager, selectSites} from '@redux/selectors';
-
-const line = (...parts) => parts.filter(Boolean).join(' · ');
+import {joinFacts} from '@utils/wording';
 
 /** The next scheduled shift, and the one being worked or worked last. */
 export default function Shifts({entry, now}) {
@@ -28,8 +27,11 @@ export default function Shifts({entry, now}) {
     label:
       next.start <= now
         ? t('clock.shifts.now')
-        : line(t('clock.shifts.next'), dayOf(next.start)),
-    detail: line(f.timeRange(next.start, next.end), sites[next.siteId]?.name),
+        : joinFacts(t('clock.shifts.next'), dayOf(next.start)),
+    detail: joinFacts(
+      f.timeRange(next.start, next.end),
+      sites[next.siteId]?.name,
+    ),
     onPress: hasScheduleTab ? () => navigate(ROUTES.SCHEDULE) : undefined,
   };
 
@@ -46,11 +48,11 @@ export default function Shifts({entry, now}) {
         <ListRow
           icon="history"
           tone="slate"
-          label={line(
+          label={joinFacts(
             entry ? t('clock.shifts.current') : t('clock.shifts.last'),
             dayOf(worked.workDate),
           )}
-          detail={line(
+          detail={joinFacts(
             f.timeRange(worked.clockIn, worked.clockOut),
             entry ? sites[entry.siteId]?.name : f.duration(last.workedMin),
           )}

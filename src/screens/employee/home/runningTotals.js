@@ -2,6 +2,7 @@ import {withHours} from '@punchwell/rules/overtime';
 import {weekOf} from '@punchwell/rules/payRules';
 import {CLOCK_OUT, clampTime, punchChanges} from '@punchwell/rules/punches';
 import {totalsOf} from '@punchwell/rules/totals';
+import {datedWithin} from '@redux/timesheetSelectors';
 
 const closedAt = (entry, now) =>
   entry.clockOut
@@ -12,10 +13,6 @@ const closedAt = (entry, now) =>
 export function runningTotals({org, me, entries, date, now}) {
   const closed = entries.map(entry => closedAt(entry, now));
   const worked = withHours(org, me, closed);
-  const within = ({from, to}) =>
-    totalsOf(
-      org,
-      worked.filter(({workDate}) => from <= workDate && workDate <= to),
-    );
+  const within = range => totalsOf(org, worked.filter(datedWithin(range)));
   return {day: within({from: date, to: date}), week: within(weekOf(org, date))};
 }

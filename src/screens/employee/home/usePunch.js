@@ -5,10 +5,11 @@ import {
   CLOCK_OUT,
 } from '@punchwell/rules/punches';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {ROUTES} from '@constants/routes';
 import useAction from '@hooks/useAction';
+import useJustChanged from '@hooks/useJustChanged';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectSendingPunch} from '@redux/punchSelectors';
 import {toast} from '@utils/toast';
@@ -25,22 +26,13 @@ const LEADS_TO = {
   [CLOCK_OUT]: 'closed',
 };
 
-function useSettling(state) {
-  const [settled, setSettled] = useState(state);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(state), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [state]);
-  return settled !== state;
-}
-
 /** Makes a punch of any kind from the shift's `state`. `underWay` is the kind being made, if any. */
 export default function usePunch(state) {
   const navigation = useNavigation();
   const {punches} = useServices();
   const showOutcome = useOutcomeToast();
   const sending = useSelector(selectSendingPunch);
-  const settling = useSettling(state);
+  const settling = useJustChanged(state, SETTLE_MS);
   const [tapped, setTapped] = useState(null);
 
   async function clockIn() {

@@ -7,7 +7,7 @@ import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import {WAITING} from '@redux/slices/punches';
-import {errorText} from '@utils/errorText';
+import {errorText} from '@utils/errors';
 import {PUNCH_LOOKS} from '../home/punchLooks';
 
 /** Unsent punches with their times. With `onDiscard`, one that was stopped says why and can be dropped. */

@@ -9,6 +9,7 @@ import Avatar from '@components/badges/Avatar';
 import Chip from '@components/badges/Chip';
 import Card from '@components/cards/Card';
 import Row from '@components/layout/Row';
+import NameLine from '@components/text/NameLine';
 import Text from '@components/text/Text';
 import Ticker from '@components/text/Ticker';
 import {ROUTES} from '@constants/routes';
@@ -16,7 +17,7 @@ import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import {selectLivePosition} from '@redux/endpoints/live';
 import {selectSites, selectUsers} from '@redux/selectors';
-import NameLine from '../NameLine';
+import {joinFacts} from '@utils/wording';
 import {CONCERN_LOOKS, STATUS_LOOKS} from './statusLooks';
 
 const TICK_MS = 5000;
@@ -83,7 +84,7 @@ function AttendanceRow({
           ) : null}
         </NameLine>
         <Text variant="caption" color="secondary">
-          {[when, site?.name].filter(Boolean).join(' · ')}
+          {joinFacts(when, site?.name)}
         </Text>
         {/* Someone simply at work has no chip, so that the others stand out. */}
         <Row wrap gap="xs">

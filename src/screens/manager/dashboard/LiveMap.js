@@ -8,7 +8,7 @@ import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useTheme from '@hooks/useTheme';
 import {useLivePositionsQuery} from '@redux/endpoints/live';
-import {selectOffline, selectUsers} from '@redux/selectors';
+import {selectForeground, selectOffline, selectUsers} from '@redux/selectors';
 import {selectOpenSites} from '@redux/teamSelectors';
 import {STATUS_LOOKS} from './statusLooks';
 
@@ -16,8 +16,7 @@ import {STATUS_LOOKS} from './statusLooks';
 const RELOAD_MS = 60000;
 
 // Otherwise the socket is closed, and a position would stay on the map after it had gone.
-const selectIsLive = state =>
-  state.connection.foreground && !selectOffline(state);
+const selectIsLive = state => selectForeground(state) && !selectOffline(state);
 
 /** Sites, and the people among `rows` who are sharing where they are. Without it, the list stands alone. */
 export default function LiveMap({site, rows, hidden, onSitePress}) {

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import useFormatsOn from '@hooks/useFormatsOn';
 import useNow from '@hooks/useNow';
 import {useDeleteShiftMutation} from '@redux/endpoints/schedule';
 import {selectOrg, selectUsers} from '@redux/selectors';
-import useFormatsOn from '@screens/timesheets/useFormatsOn';
-import {joinFacts} from '@screens/timesheets/wording';
 import {toast} from '@utils/toast';
+import {joinFacts} from '@utils/wording';
 
 export default function DeleteShiftSheet({shift, onClose, onDeleted}) {
   const {t} = useTranslation();

@@ -2,6 +2,7 @@ import {shiftsByDate} from '@punchwell/rules/shifts';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import WeekStepper from '@components/controls/WeekStepper';
+import WeekNotHere from '@components/feedback/WeekNotHere';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
@@ -10,7 +11,6 @@ import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectOrg, selectUsers} from '@redux/selectors';
 import ShiftDay from '@screens/schedule/ShiftDay';
-import WeekNotHere from '@screens/timesheets/WeekNotHere';
 import HoursGrid from './HoursGrid';
 import useScheduleWeek from './useScheduleWeek';
 
@@ -63,7 +63,7 @@ export default function PersonScheduleScreen({navigation: {navigate}, route}) {
           ) : null}
         </>
       ) : (
-        <WeekNotHere {...range} />
+        <WeekNotHere range={range} />
       )}
     </Screen>
   );

@@ -3,14 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import WeekStepper from '@components/controls/WeekStepper';
 import EmptyState from '@components/feedback/EmptyState';
+import WeekNotHere from '@components/feedback/WeekNotHere';
 import Screen from '@components/layout/Screen';
 import OptionsSheet from '@components/sheets/OptionsSheet';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
+import usePeople from '@hooks/usePeople';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectSites} from '@redux/selectors';
-import usePeople from '@screens/timesheets/usePeople';
-import WeekNotHere from '@screens/timesheets/WeekNotHere';
 import DayHeadings from './DayHeadings';
 import RotaRow from './RotaRow';
 import useScheduleWeek from './useScheduleWeek';
@@ -78,7 +78,7 @@ function Rota({navigation: {navigate}}) {
           maxToRenderPerBatch: 5,
           windowSize: 5,
           renderItem: ({item}) => <RotaRow person={item} week={week} />,
-          ListEmptyComponent: <WeekNotHere {...range} />,
+          ListEmptyComponent: <WeekNotHere range={range} />,
         }}
       />
       <OptionsSheet

@@ -8,10 +8,11 @@ import Notice from '@components/feedback/Notice';
 import FormScreen from '@components/forms/FormScreen';
 import TextField from '@components/inputs/TextField';
 import useNow from '@hooks/useNow';
+import useSave from '@hooks/useSave';
 import {useSaveShiftMutation} from '@redux/endpoints/schedule';
 import {selectShift, selectShiftsOf} from '@redux/scheduleSelectors';
 import {selectOrg, selectSites, selectUsers} from '@redux/selectors';
-import useSave from '@screens/timesheets/useSave';
+import {changedFields} from '@utils/changedFields';
 import {message, optionalText, requiredChoice} from '@utils/schemas';
 import {toast} from '@utils/toast';
 import DeleteShiftSheet from './DeleteShiftSheet';
@@ -38,12 +39,6 @@ function draftOf(state, {shiftId, userId = null, date}) {
     : nineToFive(date);
   return {values: {userId, siteId, note: last?.note ?? '', ...times}};
 }
-
-/** Only what was edited is sent, so that another manager's change to the rest stays. */
-const changesTo = (shift, fields) =>
-  Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== shift[name]),
-  );
 
 export default function ShiftFormScreen({navigation, route}) {
   const {t} = useTranslation();
@@ -80,7 +75,9 @@ export default function ShiftFormScreen({navigation, route}) {
   async function submit(typed) {
     const fields = {...typed, ...readShift(typed, org, now).times};
     await save(
-      saveShift(exists ? {id: shift.id, ...changesTo(shift, fields)} : fields),
+      saveShift(
+        exists ? {id: shift.id, ...changedFields(shift, fields)} : fields,
+      ),
     );
     toast.success(t('schedule.form.saved'));
   }

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
 import SelectField from '@components/inputs/SelectField';
+import usePeople from '@hooks/usePeople';
+import useSiteOptions from '@hooks/useSiteOptions';
 import {selectSites, selectUsers} from '@redux/selectors';
-import {selectSiteList} from '@redux/teamSelectors';
-import usePeople from '@screens/timesheets/usePeople';
 
 /** `siteId` if the person can clock in there, or else one of their own sites, or the only one there is. */
 export function siteFor(person, sitesById, siteId) {
@@ -31,9 +31,7 @@ export default function ShiftPlace({isNew}) {
   const people = usePeople().options.filter(
     ({value}) => users[value].active || value === initialValues.userId,
   );
-  const places = useSelector(selectSiteList)
-    .filter(({id, retired}) => !retired || id === initialValues.siteId)
-    .map(({id, name}) => ({value: id, label: name}));
+  const places = useSiteOptions(initialValues.siteId);
 
   function suggestSite(userId) {
     setFieldValue('siteId', siteFor(users[userId], sites, values.siteId));

@@ -25,7 +25,7 @@ export default function useScheduleWeek({date: firstDate, userId} = {}) {
     return {from, to, holds: ({start}) => gte <= start && start < lt};
   }, [org, from]);
   const range = useRecordRange({...week, userId});
-  const isHere = !range.loading && !range.error;
+  const {isHere} = range;
 
   const shifts = useSelector(state =>
     userId ? selectShiftsOf(state, userId) : selectShiftList(state),

@@ -9,21 +9,17 @@ import FormScreen from '@components/forms/FormScreen';
 import ReasonField from '@components/inputs/ReasonField';
 import SwitchField from '@components/inputs/SwitchField';
 import useFormats from '@hooks/useFormats';
+import useSave from '@hooks/useSave';
 import {
   useAddEntryMutation,
   useEditEntryMutation,
 } from '@redux/endpoints/timesheets';
 import {selectUsers} from '@redux/selectors';
-import {
-  isPending,
-  selectEntry,
-  selectRequestsOf,
-} from '@redux/timesheetSelectors';
+import {selectEntry, selectPendingRequestFor} from '@redux/timesheetSelectors';
 import SiteField, {useUsualSiteId} from '@screens/timesheets/times/SiteField';
 import TimesEditor from '@screens/timesheets/times/TimesEditor';
 import {blankTime} from '@screens/timesheets/times/typedTimes';
 import useTimes from '@screens/timesheets/times/useTimes';
-import useSave from '@screens/timesheets/useSave';
 import {reasonText} from '@utils/schemas';
 import {toast} from '@utils/toast';
 
@@ -55,11 +51,7 @@ function EntryForm({
   const [addEntry] = useAddEntryMutation();
   const [editEntry] = useEditEntryMutation();
   const person = useSelector(state => selectUsers(state)[userId]);
-  const isAskedAbout = useSelector(state =>
-    selectRequestsOf(state, userId).some(
-      request => entry && request.entryId === entry.id && isPending(request),
-    ),
-  );
+  const pending = useSelector(state => selectPendingRequestFor(state, entry));
   const usualSiteId = useUsualSiteId(userId);
   const purpose = ending ? 'end' : purposeOf(entry);
   const isHeld = entry?.standing === 'held';
@@ -116,7 +108,7 @@ function EntryForm({
               }}
             />
           ) : null}
-          {isAskedAbout ? <Notice text={t('timesheets.form.asked')} /> : null}
+          {pending ? <Notice text={t('timesheets.form.asked')} /> : null}
           <TimesEditor times={times} />
           <SiteField />
           {isHeld ? (

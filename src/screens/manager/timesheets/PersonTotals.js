@@ -3,14 +3,14 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Avatar from '@components/badges/Avatar';
+import Chips from '@components/badges/Chips';
 import Card from '@components/cards/Card';
 import Row from '@components/layout/Row';
+import NameLine from '@components/text/NameLine';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
-import Chips from '@screens/timesheets/Chips';
-import {joinFacts} from '@screens/timesheets/wording';
-import NameLine from '../NameLine';
+import {joinFacts} from '@utils/wording';
 
 function PersonTotals({
   person,

@@ -8,10 +8,10 @@ import Icon from '@components/icons/Icon';
 import Row from '@components/layout/Row';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
+import useFormatsOn from '@hooks/useFormatsOn';
 import {selectOrg, selectSites, selectUsers} from '@redux/selectors';
 import {requestTitle} from '@screens/timesheets/requests/requestLooks';
-import useFormatsOn from '@screens/timesheets/useFormatsOn';
-import {joinFacts} from '@screens/timesheets/wording';
+import {joinFacts} from '@utils/wording';
 
 const AMOUNTS = ['worked', 'overtime', 'break'];
 

@@ -1,6 +1,5 @@
 import {groupBy} from '@punchwell/rules/totals';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Button from '@components/buttons/Button';
@@ -12,21 +11,12 @@ import SectionTitle from '@components/text/SectionTitle';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
+import useJustChanged from '@hooks/useJustChanged';
 import ReviewCard from './ReviewCard';
 import useSelection from './useSelection';
 
 const GROUPS = ['corrections', 'sickDays', 'flagged', 'late'];
 const REST_MS = 500;
-
-/** True for a moment after the cards have moved, so that a second tap can't decide the next one. */
-function useResting(count) {
-  const [settled, setSettled] = useState(count);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(count), REST_MS);
-    return () => clearTimeout(timer);
-  }, [count]);
-  return settled !== count;
-}
 
 function GroupTitle({group, items, selection}) {
   const {t} = useTranslation();
@@ -64,7 +54,7 @@ export default function ReviewList({frame, items}) {
   const {navigate} = useNavigation();
   const selection = useSelection(items);
   const {count, accepting} = selection;
-  const resting = useResting(items.length) || accepting.busy;
+  const resting = useJustChanged(items.length, REST_MS) || accepting.busy;
   const groups = groupBy(items, item => item.group);
 
   const footer = (

@@ -5,11 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import WeekStepper from '@components/controls/WeekStepper';
 import EmptyState from '@components/feedback/EmptyState';
+import WeekNotHere from '@components/feedback/WeekNotHere';
 import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
 import useRecordRange from '@hooks/useRecordRange';
 import useSelectorInView from '@hooks/useSelectorInView';
 import {selectEntryList, selectOrg} from '@redux/selectors';
+import {usesClock} from '@redux/teamSelectors';
 import {
   datedWithin,
   isRunning,
@@ -17,7 +19,6 @@ import {
   selectRequestList,
 } from '@redux/timesheetSelectors';
 import TotalsCard from '@screens/timesheets/TotalsCard';
-import WeekNotHere from '@screens/timesheets/WeekNotHere';
 import PersonTotals from './PersonTotals';
 import UnpaidNotices from './UnpaidNotices';
 
@@ -39,9 +40,6 @@ function useTeamWeek({from, to}, userId) {
   }, [org, allEntries, requests, from, to, userId]);
 }
 
-const isExpectedToWork = ({active, role, hourly}) =>
-  active && (role === 'employee' || hourly);
-
 export default function TeamHours({
   frame,
   week,
@@ -56,15 +54,13 @@ export default function TeamHours({
   const range = useRecordRange({...week, userId: userId ?? undefined});
   const {totals, byPerson, clockedIn, lastAsked} = useTeamWeek(week, userId);
   const toReview = groupByPerson(items.filter(datedWithin(week)));
-  const isHere = !range.loading && !range.error;
+  const {isHere} = range;
 
   const listed = userId
     ? people.filter(({id}) => id === userId)
     : [
         ...people.filter(({id}) => byPerson[id]),
-        ...people.filter(
-          person => !byPerson[person.id] && isExpectedToWork(person),
-        ),
+        ...people.filter(person => !byPerson[person.id] && usesClock(person)),
       ];
 
   const noTeam = (
@@ -94,7 +90,7 @@ export default function TeamHours({
             toReview={toReview.get(person.id)?.length}
           />
         ),
-        ListEmptyComponent: isHere ? noTeam : <WeekNotHere {...range} />,
+        ListEmptyComponent: isHere ? noTeam : <WeekNotHere range={range} />,
       }}>
       <WeekStepper
         {...week}

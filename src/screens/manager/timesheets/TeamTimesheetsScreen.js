@@ -8,11 +8,11 @@ import FilterSheet from '@components/sheets/FilterSheet';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
+import usePeople from '@hooks/usePeople';
 import useSelectorInView from '@hooks/useSelectorInView';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectReviewItems} from '@redux/reviewSelectors';
 import {selectOrg, selectUsers} from '@redux/selectors';
-import usePeople from '@screens/timesheets/usePeople';
 import ReviewList from './ReviewList';
 import TeamHours from './TeamHours';
 

@@ -2,12 +2,11 @@ import {LIMITS} from '@punchwell/rules/limits';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useAction from '@hooks/useAction';
+import useSave from '@hooks/useSave';
 import {useAcceptEntriesMutation} from '@redux/endpoints/timesheets';
 import useDecide from '@screens/timesheets/requests/useDecide';
-import useSave from '@screens/timesheets/useSave';
+import {isRefusal} from '@utils/errors';
 import {toast} from '@utils/toast';
-
-const isRefusal = ({status}) => status >= 400 && status < 500;
 
 /** Ticks review items and accepts them together. An item that changes loses its tick. */
 export default function useSelection(items) {

@@ -16,16 +16,16 @@ import SectionTitle from '@components/text/SectionTitle';
 import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
+import useSave from '@hooks/useSave';
 import {
   usePreviewRulesMutation,
   useRulesStartQuery,
   useSaveOrgMutation,
 } from '@redux/endpoints/timesheets';
 import {selectEntryList, selectOrg} from '@redux/selectors';
-import useSave from '@screens/timesheets/useSave';
 import {numberIn, reasonText, requiredText} from '@utils/schemas';
 import {toast} from '@utils/toast';
-import BackdateSheet from './BackdateSheet';
+import BackdateRulesSheet from './BackdateRulesSheet';
 import RuleFields from './RuleFields';
 import {ruleChanges} from './ruleWording';
 import StartFields from './StartFields';
@@ -118,7 +118,7 @@ export default function OrganisationSettingsScreen({navigation}) {
       <SectionTitle title={t('settings.organisation')} />
       <TextField name="name" label={t('timesheets.org.name')} />
       {proposal ? (
-        <BackdateSheet
+        <BackdateRulesSheet
           {...proposal}
           onClose={() => setProposal(null)}
           onConfirm={() => apply(proposal.rules)}

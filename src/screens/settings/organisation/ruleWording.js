@@ -1,7 +1,7 @@
 import {PAY_RULES} from '@punchwell/rules/payRules';
 
 /** A pay rule's value in words. */
-export function ruleText(t, f, name, value) {
+function ruleText(t, f, name, value) {
   if (name === 'timeZone') {
     return value.split('/').at(-1).replace(/_/g, ' ');
   }

@@ -1,4 +1,3 @@
-import {createSelector} from '@reduxjs/toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -7,8 +6,7 @@ import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import Segmented from '@components/controls/Segmented';
 import EmptyState from '@components/feedback/EmptyState';
-import ErrorState from '@components/feedback/ErrorState';
-import LoadingState from '@components/feedback/LoadingState';
+import NotLoaded from '@components/feedback/NotLoaded';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
@@ -17,18 +15,12 @@ import {
   useDeletionRegisterQuery,
   useErasePersonMutation,
 } from '@redux/endpoints/privacy';
-import {selectUsers} from '@redux/selectors';
+import {selectTeam} from '@redux/teamSelectors';
 import {toast} from '@utils/toast';
 import ErasureSheet from './ErasureSheet';
 import RegisterLine from './RegisterLine';
 
 const PICTURES = {requests: 'shield', deactivated: 'people'};
-
-const selectDeactivated = createSelector([selectUsers], users =>
-  Object.values(users)
-    .filter(({active, erasedAt}) => !active && !erasedAt)
-    .sort((a, b) => a.name.localeCompare(b.name)),
-);
 
 function DeactivatedRow({person, onErase}) {
   const {t} = useTranslation();
@@ -59,13 +51,8 @@ export default function RegisterScreen({route}) {
   const {sync} = useServices();
   const [view, setView] = useState(route.params?.view ?? 'requests');
   const [erasing, setErasing] = useState(null);
-  const deactivated = useSelector(selectDeactivated);
-  const {
-    data: requests,
-    error,
-    isFetching,
-    refetch,
-  } = useDeletionRegisterQuery();
+  const deactivated = useSelector(selectTeam).filter(({active}) => !active);
+  const register = useDeletionRegisterQuery();
   const [erasePerson] = useErasePersonMutation();
 
   async function erase() {
@@ -82,18 +69,16 @@ export default function RegisterScreen({route}) {
       text={t(`privacy.register.${view}.text`)}
     />
   );
-  const waiting =
-    error && !isFetching ? (
-      <ErrorState error={error} onRetry={refetch} />
-    ) : (
-      <LoadingState />
-    );
   const list =
     view === 'requests'
       ? {
-          data: requests ?? [],
+          data: register.data ?? [],
           renderItem: ({item}) => <RegisterLine request={item} />,
-          ListEmptyComponent: requests ? empty : waiting,
+          ListEmptyComponent: register.data ? (
+            empty
+          ) : (
+            <NotLoaded query={register} />
+          ),
         }
       : {
           data: deactivated,
@@ -108,7 +93,7 @@ export default function RegisterScreen({route}) {
       <Screen
         title={t('settings.deletionRegister')}
         offlineText={t('privacy.offline')}
-        onRefresh={() => Promise.all([refetch(), sync.now()])}
+        onRefresh={() => Promise.all([register.refetch(), sync.now()])}
         top={
           <Segmented
             label={t('settings.deletionRegister')}

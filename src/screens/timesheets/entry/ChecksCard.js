@@ -4,7 +4,7 @@ import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import useFormats from '@hooks/useFormats';
 import {selectSites} from '@redux/selectors';
-import {joinFacts} from '../wording';
+import {joinFacts} from '@utils/wording';
 
 const FACE_TONES = {
   pass: 'green',

@@ -1,9 +1,9 @@
 import {clockChangeMin} from '@punchwell/rules/localTime';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import Chips from '@components/badges/Chips';
+import useFormatsOn from '@hooks/useFormatsOn';
 import {selectRequestsOf} from '@redux/timesheetSelectors';
-import Chips from '../Chips';
-import useFormatsOn from '../useFormatsOn';
 
 /** Whatever sets an entry apart from an ordinary finished shift. */
 export default function EntryChips({entry}) {

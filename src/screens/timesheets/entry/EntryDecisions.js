@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ROUTES} from '@constants/routes';
 import useAction from '@hooks/useAction';
+import useSave from '@hooks/useSave';
 import {useAcceptEntriesMutation} from '@redux/endpoints/timesheets';
 import {isForgotten} from '@redux/reviewSelectors';
 import {selectEntryInTheWay} from '@redux/timesheetSelectors';
 import {toast} from '@utils/toast';
-import Decisions from '../Decisions';
-import useSave from '../useSave';
+import DecisionButtons from '../DecisionButtons';
 import StandingSheet from './StandingSheet';
 
 /** What a manager most likely wants to do with the entry, the likeliest last. */
@@ -61,7 +61,7 @@ export default function EntryDecisions({entry, resting}) {
 
   return (
     <>
-      <Decisions
+      <DecisionButtons
         resting={resting}
         error={accepting.error}
         buttons={choicesFor(entry, inTheWay).map(name => ({

@@ -8,9 +8,8 @@ import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
-import ErrorState from '@components/feedback/ErrorState';
-import LoadingState from '@components/feedback/LoadingState';
 import Notice from '@components/feedback/Notice';
+import NotLoaded from '@components/feedback/NotLoaded';
 import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
 import useNow from '@hooks/useNow';
@@ -129,11 +128,7 @@ export default function EntryDetailScreen({route}) {
     />
   ) : (
     <Screen title={t('timesheets.entry.title')}>
-      {story.error ? (
-        <ErrorState error={story.error} onRetry={story.refetch} />
-      ) : (
-        <LoadingState />
-      )}
+      <NotLoaded query={story} />
     </Screen>
   );
 }

@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
 import {ROUTES} from '@constants/routes';
+import useFormatsOn from '@hooks/useFormatsOn';
 import {selectOrg, selectSites} from '@redux/selectors';
-import useFormatsOn from '../useFormatsOn';
-import {joinFacts} from '../wording';
+import {joinFacts} from '@utils/wording';
 import EntryChips from './EntryChips';
 
 export default function EntryRow({entry, withHours}) {

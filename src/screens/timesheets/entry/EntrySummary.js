@@ -8,8 +8,8 @@ import Divider from '@components/layout/Divider';
 import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
+import useFormatsOn from '@hooks/useFormatsOn';
 import {selectIsManager, selectUsers} from '@redux/selectors';
-import useFormatsOn from '../useFormatsOn';
 import EntryChips from './EntryChips';
 
 export default function EntrySummary({entry, sum}) {

@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import Chips from '@components/badges/Chips';
 import Notice from '@components/feedback/Notice';
 import {ROUTES} from '@constants/routes';
+import useFormatsOn from '@hooks/useFormatsOn';
 import {
   isSickDay,
   selectEntryInTheWay,
   selectRequestsOf,
 } from '@redux/timesheetSelectors';
-import Chips from '../Chips';
-import useFormatsOn from '../useFormatsOn';
 
 const LOOKS = {
   conflict: {icon: 'call-merge'},

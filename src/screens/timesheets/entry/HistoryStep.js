@@ -3,12 +3,12 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Icon from '@components/icons/Icon';
 import Row from '@components/layout/Row';
+import Quote from '@components/text/Quote';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
+import useFormatsOn from '@hooks/useFormatsOn';
 import useTheme from '@hooks/useTheme';
 import {selectSites} from '@redux/selectors';
-import Quote from '../Quote';
-import useFormatsOn from '../useFormatsOn';
 import {describeStep} from './historyWording';
 
 function Change({label, from, to}) {

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import ReasonSheet from '@components/sheets/ReasonSheet';
+import useFormatsOn from '@hooks/useFormatsOn';
+import useSave from '@hooks/useSave';
 import {useEditEntryMutation} from '@redux/endpoints/timesheets';
 import {toast} from '@utils/toast';
-import useFormatsOn from '../useFormatsOn';
-import useSave from '../useSave';
 
 const USUAL_REASONS = {
   void: ['duplicate', 'mistake'],

@@ -22,7 +22,6 @@ export default function SumCard({entry, sum, rules}) {
   const person = useSelector(state => selectUsers(state)[userId]);
   const entries = useSelector(state => selectEntriesOf(state, userId));
   const span = useRecordRange({...overtimeSpan(org, workDate), userId});
-  const knowsWeek = !span.loading && !span.error;
   const {regularMin, overtimeMin} = totalsOf(org, [entry]);
 
   const notes = [
@@ -76,7 +75,7 @@ export default function SumCard({entry, sum, rules}) {
             icon="clock-plus-outline"
             title={t(`timesheets.sum.${reason.limit}`, values)}
             text={
-              knowsWeek &&
+              span.isHere &&
               reason.earlierMin > 0 &&
               t(`timesheets.sum.${reason.limit}Before`, values)
             }

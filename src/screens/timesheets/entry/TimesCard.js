@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
+import useFormatsOn from '@hooks/useFormatsOn';
 import {selectScheduledShift} from '@redux/timesheetSelectors';
-import useFormatsOn from '../useFormatsOn';
-import {exactDuration, joinFacts} from '../wording';
+import {exactDuration, joinFacts} from '@utils/wording';
 
 /** Every punch, to the second, since that is what worked time is reckoned from. */
 export default function TimesCard({entry, rules, now}) {

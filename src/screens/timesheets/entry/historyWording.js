@@ -1,5 +1,5 @@
 import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
-import {joinFacts} from '../wording';
+import {joinFacts} from '@utils/wording';
 
 const PUNCH_TONES = {
   clockedIn: 'blue',

@@ -8,9 +8,8 @@ import Card from '@components/cards/Card';
 import DetailRow from '@components/cards/DetailRow';
 import EmptyState from '@components/feedback/EmptyState';
 import ErrorNotice from '@components/feedback/ErrorNotice';
-import ErrorState from '@components/feedback/ErrorState';
-import LoadingState from '@components/feedback/LoadingState';
 import Notice from '@components/feedback/Notice';
+import NotLoaded from '@components/feedback/NotLoaded';
 import Screen from '@components/layout/Screen';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import {ROUTES} from '@constants/routes';
@@ -29,11 +28,8 @@ export default function PastExportScreen({navigation, route}) {
   const {t} = useTranslation();
   const f = useFormats();
   const users = useSelector(selectUsers);
-  const {
-    data: made,
-    error,
-    refetch,
-  } = usePastExportQuery(id, {skip: !useIsFocused()});
+  const query = usePastExportQuery(id, {skip: !useIsFocused()});
+  const {data: made, error, refetch} = query;
   const [settle] = useSettleExportMutation();
   // The revision up to which the manager has seen the changes, while they confirm.
   const [asOf, setAsOf] = useState(null);
@@ -42,11 +38,7 @@ export default function PastExportScreen({navigation, route}) {
   if (!made) {
     return (
       <Screen title={title}>
-        {error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <LoadingState />
-        )}
+        <NotLoaded query={query} />
       </Screen>
     );
   }

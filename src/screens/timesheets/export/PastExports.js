@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import Chips from '@components/badges/Chips';
 import Card from '@components/cards/Card';
 import ListRow from '@components/cards/ListRow';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import {selectUsers} from '@redux/selectors';
-import Chips from '../Chips';
-import {joinFacts} from '../wording';
+import {joinFacts} from '@utils/wording';
 
 export default function PastExports({query: {data = [], error, refetch}}) {
   const {t} = useTranslation();

@@ -4,22 +4,21 @@ import {useSelector} from 'react-redux';
 import Card from '@components/cards/Card';
 import DetailRow from '@components/cards/DetailRow';
 import Divider from '@components/layout/Divider';
-import {selectOrg, selectUserId} from '@redux/selectors';
+import {selectMyEntries} from '@redux/punchSelectors';
+import {selectOrg} from '@redux/selectors';
 import {
   datedWithin,
   isSickDay,
-  selectEntriesOf,
-  selectRequestsOf,
+  selectMyRequests,
 } from '@redux/timesheetSelectors';
-import {decimalText} from '../wording';
+import {decimalText} from '@utils/wording';
 
 /** An employee's own hours between two dates, as a payslip lists them. Their phone holds them all. */
 export default function PeriodTotals({range}) {
   const {t} = useTranslation();
   const org = useSelector(selectOrg);
-  const userId = useSelector(selectUserId);
-  const entries = useSelector(state => selectEntriesOf(state, userId));
-  const requests = useSelector(state => selectRequestsOf(state, userId));
+  const entries = useSelector(selectMyEntries);
+  const requests = useSelector(selectMyRequests);
   const totals = totalsOf(
     org,
     entries.filter(datedWithin(range)),

@@ -3,14 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Avatar from '@components/badges/Avatar';
+import Chips from '@components/badges/Chips';
 import DetailRow from '@components/cards/DetailRow';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import {selectUsers} from '@redux/selectors';
-import Chips from '../Chips';
-import {decimalText, netChange, payChangeText} from '../wording';
+import {decimalText, netChange, payChangeText} from '@utils/wording';
 
 function Owed({workedMin, overtimeMin, sickDays}) {
   const {t} = useTranslation();

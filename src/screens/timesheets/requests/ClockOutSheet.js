@@ -5,9 +5,9 @@ import Sheet from '@components/sheets/Sheet';
 import SheetActions from '@components/sheets/SheetActions';
 import Text from '@components/text/Text';
 import useForm from '@hooks/useForm';
+import useFormatsOn from '@hooks/useFormatsOn';
 import TimesEditor from '../times/TimesEditor';
 import useTimes from '../times/useTimes';
-import useFormatsOn from '../useFormatsOn';
 
 /** Asks when a shift ended, to approve a missed clock-in that no punch followed. */
 export default function ClockOutSheet({request, onClose, onConfirm}) {

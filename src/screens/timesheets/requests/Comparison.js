@@ -6,9 +6,9 @@ import {View, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
+import useFormatsOn from '@hooks/useFormatsOn';
 import {selectOrg} from '@redux/selectors';
-import useFormatsOn from '../useFormatsOn';
-import {signedDuration} from '../wording';
+import {signedDuration} from '@utils/wording';
 
 // The screen width, at normal text size, that three columns need.
 const THREE_COLUMNS = 310;

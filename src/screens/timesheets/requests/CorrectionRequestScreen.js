@@ -12,19 +12,15 @@ import TextField from '@components/inputs/TextField';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
+import useSave from '@hooks/useSave';
 import {useAskCorrectionMutation} from '@redux/endpoints/timesheets';
 import {selectUserId} from '@redux/selectors';
-import {
-  isPending,
-  selectEntry,
-  selectRequestsOf,
-} from '@redux/timesheetSelectors';
+import {selectEntry, selectPendingRequestFor} from '@redux/timesheetSelectors';
 import {message, requiredText} from '@utils/schemas';
 import {toast} from '@utils/toast';
 import SiteField, {useUsualSiteId} from '../times/SiteField';
 import TimesEditor from '../times/TimesEditor';
 import useTimes from '../times/useTimes';
-import useSave from '../useSave';
 import RequestActions from './RequestActions';
 import RequestDetails from './RequestDetails';
 
@@ -92,11 +88,7 @@ export default function CorrectionRequestScreen({route}) {
   const {t} = useTranslation();
   const userId = useSelector(selectUserId);
   const entry = useSelector(state => selectEntry(state, entryId));
-  const pending = useSelector(state =>
-    selectRequestsOf(state, userId).find(
-      request => entry && request.entryId === entry.id && isPending(request),
-    ),
-  );
+  const pending = useSelector(state => selectPendingRequestFor(state, entry));
   const [earlierId] = useState(pending?.id);
 
   return pending && pending.id === earlierId ? (

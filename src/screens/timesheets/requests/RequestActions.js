@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import ReasonSheet from '@components/sheets/ReasonSheet';
+import useSave from '@hooks/useSave';
 import {
   useCancelSickDayMutation,
   useWithdrawCorrectionMutation,
@@ -12,7 +13,6 @@ import {
 import {selectIsManager, selectUserId} from '@redux/selectors';
 import {isPending, isSickDay} from '@redux/timesheetSelectors';
 import {toast} from '@utils/toast';
-import useSave from '../useSave';
 import RequestDecisions from './RequestDecisions';
 
 /** A button that takes something back, after asking in `Question`. */

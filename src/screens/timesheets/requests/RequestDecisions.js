@@ -9,7 +9,7 @@ import useNow from '@hooks/useNow';
 import {selectUsers} from '@redux/selectors';
 import {selectEntriesOf} from '@redux/timesheetSelectors';
 import {toast} from '@utils/toast';
-import Decisions from '../Decisions';
+import DecisionButtons from '../DecisionButtons';
 import ClockOutSheet from './ClockOutSheet';
 import useDecide from './useDecide';
 
@@ -46,7 +46,7 @@ export default function RequestDecisions({request, resting}) {
 
   return (
     <>
-      <Decisions
+      <DecisionButtons
         resting={resting}
         error={approving.error}
         buttons={[

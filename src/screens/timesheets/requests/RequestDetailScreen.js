@@ -13,8 +13,8 @@ import {
   selectEntriesOf,
   selectRequestList,
 } from '@redux/timesheetSelectors';
+import {joinFacts} from '@utils/wording';
 import EntryRow from '../entry/EntryRow';
-import {joinFacts} from '../wording';
 import RequestActions from './RequestActions';
 import RequestDetails from './RequestDetails';
 import {REQUEST_ICONS, requestTitle} from './requestLooks';

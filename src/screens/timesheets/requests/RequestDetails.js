@@ -6,7 +6,9 @@ import Chip from '@components/badges/Chip';
 import DetailRow from '@components/cards/DetailRow';
 import Divider from '@components/layout/Divider';
 import Row from '@components/layout/Row';
+import Quote from '@components/text/Quote';
 import Text from '@components/text/Text';
+import useFormatsOn from '@hooks/useFormatsOn';
 import {selectUsers} from '@redux/selectors';
 import {
   entryOfRequest,
@@ -14,9 +16,7 @@ import {
   isSickDay,
   selectEntriesOf,
 } from '@redux/timesheetSelectors';
-import Quote from '../Quote';
-import useFormatsOn from '../useFormatsOn';
-import {joinFacts} from '../wording';
+import {joinFacts} from '@utils/wording';
 import Comparison from './Comparison';
 import {statusChip} from './requestLooks';
 

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import Chips from '@components/badges/Chips';
 import ListRow from '@components/cards/ListRow';
 import {ROUTES} from '@constants/routes';
-import Chips from '../Chips';
-import useFormatsOn from '../useFormatsOn';
-import {joinFacts} from '../wording';
+import useFormatsOn from '@hooks/useFormatsOn';
+import {joinFacts} from '@utils/wording';
 import {REQUEST_ICONS, requestTitle, statusChip} from './requestLooks';
 
 export default function RequestRow({request, dated}) {

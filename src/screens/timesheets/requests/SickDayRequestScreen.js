@@ -5,11 +5,11 @@ import FormScreen from '@components/forms/FormScreen';
 import DateField from '@components/inputs/DateField';
 import TextField from '@components/inputs/TextField';
 import Text from '@components/text/Text';
+import useSave from '@hooks/useSave';
 import useToday from '@hooks/useToday';
 import {useAskSickDayMutation} from '@redux/endpoints/timesheets';
 import {optionalText, requiredChoice} from '@utils/schemas';
 import {toast} from '@utils/toast';
-import useSave from '../useSave';
 
 const schema = object({
   date: requiredChoice(),

@@ -1,9 +1,9 @@
+import useSave from '@hooks/useSave';
 import {
   useDecideCorrectionMutation,
   useDecideSickDayMutation,
 } from '@redux/endpoints/timesheets';
 import {isSickDay} from '@redux/timesheetSelectors';
-import useSave from '../useSave';
 
 /** Gives `decide(request, {status, reason, clockOut})`, for corrections and sick days alike. */
 export default function useDecide() {

@@ -6,9 +6,9 @@ import TimeField from '@components/inputs/TimeField';
 import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
-import useFormField from '@hooks/useFormField';
 import useFormats from '@hooks/useFormats';
-import {joinFacts} from '../wording';
+import useFormField from '@hooks/useFormField';
+import {joinFacts} from '@utils/wording';
 import TurnChoice from './TurnChoice';
 
 const ENDS = ['start', 'end'];

@@ -3,6 +3,7 @@ import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import SelectField from '@components/inputs/SelectField';
+import useSiteOptions from '@hooks/useSiteOptions';
 import {selectSites, selectUsers} from '@redux/selectors';
 
 /** The site that a new entry for this person starts out with. */
@@ -16,10 +17,7 @@ export function useUsualSiteId(userId) {
 export default function SiteField() {
   const {t} = useTranslation();
   const {siteId} = useFormikContext().initialValues;
-  const options = Object.values(useSelector(selectSites))
-    .filter(({id, retired}) => !retired || id === siteId)
-    .map(({id, name}) => ({value: id, label: name}))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const options = useSiteOptions(siteId);
 
   return options.some(({value}) => value !== siteId) ? (
     <SelectField name="siteId" label={t('timesheets.site')} options={options} />

@@ -6,6 +6,7 @@ import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import WeekStepper from '@components/controls/WeekStepper';
 import EmptyState from '@components/feedback/EmptyState';
+import WeekNotHere from '@components/feedback/WeekNotHere';
 import Screen from '@components/layout/Screen';
 import OptionsSheet from '@components/sheets/OptionsSheet';
 import {ROUTES} from '@constants/routes';
@@ -14,7 +15,6 @@ import {selectIsManager} from '@redux/selectors';
 import {isRunning} from '@redux/timesheetSelectors';
 import RequestRow from '../requests/RequestRow';
 import TotalsCard from '../TotalsCard';
-import WeekNotHere from '../WeekNotHere';
 import DayCard from './DayCard';
 import HoursChart from './HoursChart';
 import usePersonWeek from './usePersonWeek';
@@ -38,7 +38,7 @@ export default function WeekScreen({
     date,
   );
 
-  const isHere = !range.loading && !range.error;
+  const {isHere} = range;
   const isCurrent = week.from <= today && today <= week.to;
   const busyDays = days.filter(
     day => day.entries.length + day.requests.length > 0,
@@ -101,7 +101,7 @@ export default function WeekScreen({
           </RowGroup>
         </>
       ) : (
-        <WeekNotHere {...range} />
+        <WeekNotHere range={range} />
       )}
       {isCurrent && sheet.requestsElsewhere.length > 0 ? (
         <RowGroup title={t('timesheets.week.elsewhere')}>

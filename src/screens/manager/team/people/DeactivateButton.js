@@ -3,7 +3,8 @@ import {useSelector} from 'react-redux';
 import useNow from '@hooks/useNow';
 import {selectAttendance} from '@redux/dashboardSelectors';
 import {useSavePersonMutation} from '@redux/endpoints/team';
-import {selectRecords, selectUserId} from '@redux/selectors';
+import {selectShiftsOf} from '@redux/scheduleSelectors';
+import {selectUserId} from '@redux/selectors';
 import EndButton from '../EndButton';
 
 export default function DeactivateButton({user}) {
@@ -12,15 +13,13 @@ export default function DeactivateButton({user}) {
   const [savePerson] = useSavePersonMutation();
   const {id, name} = user;
   const isMe = useSelector(selectUserId) === id;
-  const shifts = useSelector(state => selectRecords(state, 'shifts'));
+  const shifts = useSelector(state => selectShiftsOf(state, id));
   const isClockedIn = useSelector(state =>
     selectAttendance(state, now).some(row => row.userId === id && row.entryId),
   );
   if (isMe || !user.active) return null;
 
-  const count = Object.values(shifts).filter(
-    shift => shift.userId === id && shift.start > now,
-  ).length;
+  const count = shifts.filter(({start}) => start > now).length;
   const line = (icon, key) => ({
     icon,
     text: t(`team.deactivate.${key}`, {count}),

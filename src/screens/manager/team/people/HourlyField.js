@@ -6,7 +6,7 @@ import {StyleSheet} from 'react-native';
 import Notice from '@components/feedback/Notice';
 import SwitchField from '@components/inputs/SwitchField';
 import useFormats from '@hooks/useFormats';
-import BackdateSheet from './BackdateSheet';
+import BackdateHourlySheet from './BackdateHourlySheet';
 
 /** Whether someone earns overtime and, if that has changed, since when. */
 export default function HourlyField({user}) {
@@ -41,7 +41,7 @@ export default function HourlyField({user}) {
         />
       ) : null}
       {backdating ? (
-        <BackdateSheet
+        <BackdateHourlySheet
           user={user}
           lastOldDate={before?.until}
           onClose={() => setBackdating(false)}

@@ -1,3 +1,4 @@
+import {assignedSites} from '@punchwell/rules/geofence';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useSelector} from 'react-redux';
@@ -6,13 +7,12 @@ import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
-import {selectSites} from '@redux/selectors';
+import {selectSiteList} from '@redux/teamSelectors';
 import StandingChips from './StandingChips';
-import {openSitesOf} from './standings';
 
 function PersonRow({user}) {
   const navigation = useNavigation();
-  const sites = openSitesOf(user, useSelector(selectSites));
+  const sites = assignedSites(user, useSelector(selectSiteList));
   const edit = () => navigation.navigate(ROUTES.PERSON_FORM, {userId: user.id});
   return (
     <RowGroup>

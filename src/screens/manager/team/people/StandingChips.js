@@ -3,12 +3,12 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import Chip from '@components/badges/Chip';
 import Row from '@components/layout/Row';
-import {selectSites} from '@redux/selectors';
+import {selectSiteList} from '@redux/teamSelectors';
 import {STANDINGS} from './standings';
 
 export default function StandingChips({user}) {
   const {t} = useTranslation();
-  const sites = useSelector(selectSites);
+  const sites = useSelector(selectSiteList);
   const held = Object.entries(STANDINGS).filter(([, {holds}]) =>
     holds(user, sites),
   );

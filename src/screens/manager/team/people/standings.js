@@ -1,3 +1,6 @@
+import {assignedSites} from '@punchwell/rules/geofence';
+import {usesClock} from '@redux/teamSelectors';
+
 /** What a manager should know about someone, each with its test and its chip's look. */
 export const STANDINGS = {
   notEnrolled: {
@@ -7,7 +10,7 @@ export const STANDINGS = {
   noSite: {
     look: {tone: 'coral', icon: 'map-marker-off-outline'},
     holds: (user, sites) =>
-      usesClock(user) && openSitesOf(user, sites).length === 0,
+      usesClock(user) && assignedSites(user, sites).length === 0,
   },
   manager: {
     look: {tone: 'slate'},
@@ -15,10 +18,3 @@ export const STANDINGS = {
   },
   deactivated: {look: {tone: 'slate'}, holds: user => !user.active},
 };
-
-// A salaried manager has no clock, so lacks nothing.
-const usesClock = ({active, role, hourly}) =>
-  active && (role === 'employee' || hourly);
-
-export const openSitesOf = (user, sitesById) =>
-  user.siteIds.map(id => sitesById[id]).filter(site => site && !site.retired);

@@ -1,3 +1,4 @@
+import {assignedSites} from '@punchwell/rules/geofence';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -5,12 +6,11 @@ import {useSelector} from 'react-redux';
 import SearchField from '@components/controls/SearchField';
 import EmptyState from '@components/feedback/EmptyState';
 import {ROUTES} from '@constants/routes';
-import {selectSites} from '@redux/selectors';
-import {selectTeam} from '@redux/teamSelectors';
+import {selectSiteList, selectTeam} from '@redux/teamSelectors';
 import {search} from '@utils/search';
 import FilterPills from './FilterPills';
 import PersonRow from './PersonRow';
-import {STANDINGS, openSitesOf} from './standings';
+import {STANDINGS} from './standings';
 
 const renderItem = ({item}) => <PersonRow user={item} />;
 
@@ -30,7 +30,7 @@ export default function usePeopleView() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const team = useSelector(selectTeam);
-  const sites = useSelector(selectSites);
+  const sites = useSelector(selectSiteList);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('all');
 
@@ -57,7 +57,7 @@ export default function usePeopleView() {
   const groups = groupsOf(team, sites);
   const group = groups.find(({value}) => value === filter) ?? groups[0];
   const textOf = user =>
-    [user, ...openSitesOf(user, sites)]
+    [user, ...assignedSites(user, sites)]
       .map(({name}) => name)
       .concat(user.email)
       .join(' ');

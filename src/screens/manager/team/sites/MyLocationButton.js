@@ -7,7 +7,7 @@ import useAction from '@hooks/useAction';
 import useFormats from '@hooks/useFormats';
 import {useDevice} from '@providers/RuntimeProvider';
 import {allowLocation, freshFix} from '@services/position';
-import {errorText} from '@utils/errorText';
+import {errorText} from '@utils/errors';
 import {toast} from '@utils/toast';
 
 // Their own texts speak of clocking in.

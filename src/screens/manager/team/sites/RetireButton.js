@@ -1,18 +1,17 @@
+import {assignedSites} from '@punchwell/rules/geofence';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useSaveSiteMutation} from '@redux/endpoints/team';
-import {selectSites} from '@redux/selectors';
-import {selectTeam} from '@redux/teamSelectors';
+import {selectSiteList, selectTeam} from '@redux/teamSelectors';
 import EndButton from '../EndButton';
-import {openSitesOf} from '../people/standings';
 
 export default function RetireButton({site: {id, name}}) {
   const {t} = useTranslation();
   const [saveSite] = useSaveSiteMutation();
-  const sites = useSelector(selectSites);
+  const sites = useSelector(selectSiteList);
   const count = useSelector(selectTeam)
     .filter(user => user.active && user.siteIds.includes(id))
-    .filter(user => openSitesOf(user, sites).length === 1).length;
+    .filter(user => assignedSites(user, sites).length === 1).length;
   const line = (icon, key) => ({icon, text: t(`team.retire.${key}`, {count})});
 
   return (

@@ -3,10 +3,10 @@ import {instantsAt} from '@punchwell/rules/localTime';
 import {rulesOn} from '@punchwell/rules/payRules';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useSelector} from 'react-redux';
-import useFormats from '@hooks/useFormats';
 import {selectOrg} from '@redux/selectors';
 import i18n from '@translations/i18n';
 import {createFormats} from '@utils/formats';
+import useFormats from './useFormats';
 
 const inZone = weakMapMemoize(({language, uses24Hour}, timeZone) =>
   createFormats({language, uses24Hour, timeZone}),

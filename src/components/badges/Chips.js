@@ -1,6 +1,6 @@
-import Chip from '@components/badges/Chip';
 import Row from '@components/layout/Row';
 import makeStyles from '@hooks/makeStyles';
+import Chip from './Chip';
 
 /** A wrapping line of chips. Falsy ones are left out. */
 export default function Chips({chips}) {

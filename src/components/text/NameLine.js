@@ -1,7 +1,7 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import Row from '@components/layout/Row';
-import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
+import Text from './Text';
 
 const LEAST_WIDTH = 100;
 

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-import useFormats from '@hooks/useFormats';
 import {selectUsers} from '@redux/selectors';
+import useFormats from './useFormats';
 
 /** Everyone who has ever been on the team, by name: as `people`, and as `options` for a sheet. */
 export default function usePeople() {

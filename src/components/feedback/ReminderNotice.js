@@ -1,9 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Notice from '@components/feedback/Notice';
 import {useDevice, useServices} from '@providers/RuntimeProvider';
 import {toast} from '@utils/toast';
+import Notice from './Notice';
 
 /** Says when the phone's settings keep reminders from arriving, and leads to the fix. */
 export default function ReminderNotice() {

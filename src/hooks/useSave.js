@@ -1,6 +1,6 @@
 import {Refusal} from '@punchwell/rules/refusal';
-import useFormats from '@hooks/useFormats';
 import {useServices} from '@providers/RuntimeProvider';
+import useFormats from './useFormats';
 
 const OVERLAPS = ['entry_overlap', 'shift_overlap'];
 

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
+import Text from './Text';
 
 /** Someone's own words: a note or a reason. Draws nothing without any. */
 export default function Quote({text}) {

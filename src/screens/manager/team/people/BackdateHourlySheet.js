@@ -15,7 +15,7 @@ import {selectOrg} from '@redux/selectors';
 import {toast} from '@utils/toast';
 
 /** Mends a wrong set-up: applies a person's present `hourly` to earlier weeks, showing first what moves. */
-export default function BackdateSheet({user, lastOldDate, onClose}) {
+export default function BackdateHourlySheet({user, lastOldDate, onClose}) {
   const {t} = useTranslation();
   const f = useFormats();
   const org = useSelector(selectOrg);

@@ -9,11 +9,11 @@ import Notice from '@components/feedback/Notice';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import useFormats from '@hooks/useFormats';
 import {selectOrg, selectUsers} from '@redux/selectors';
-import {netChange, payChangeText} from '@screens/timesheets/wording';
+import {netChange, payChangeText} from '@utils/wording';
 import {ruleChanges} from './ruleWording';
 
 /** Shows what `rules` would do to hours already recorded, before anything is changed. */
-export default function BackdateSheet({rules, people, ...sheet}) {
+export default function BackdateRulesSheet({rules, people, ...sheet}) {
   const {t} = useTranslation();
   const f = useFormats();
   const org = useSelector(selectOrg);

@@ -4,7 +4,7 @@ import ButtonRow from '@components/buttons/ButtonRow';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 
 /** A manager's choices, the main one last. While `resting` they ignore taps but look the same. */
-export default function Decisions({buttons, error, resting}) {
+export default function DecisionButtons({buttons, error, resting}) {
   return (
     <>
       <ErrorNotice error={error} />
