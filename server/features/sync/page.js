@@ -39,12 +39,13 @@ const allOf = (...lists) =>
   );
 
 function revisionsLeft({since, upTo, after}, source) {
-  return after?.source === source
-    ? [
-        {revision: after.revision, id: {gt: after.id}},
-        {revision: {gt: after.revision, lte: upTo}},
-      ]
-    : [{revision: {gt: since, lte: upTo}}];
+  if (after?.source !== source) return [{revision: {gt: since, lte: upTo}}];
+  // Only with bounds that the alternatives share does PostgreSQL start in mid-index.
+  const left = {gte: after.revision, lte: upTo};
+  return [
+    {revision: left, id: {gt: after.id}},
+    {revision: {...left, gt: after.revision}},
+  ];
 }
 
 /** Up to a page of rows by table, and where they stopped if the page is full. */
