@@ -23,7 +23,7 @@ function withoutValues(error) {
   };
 }
 
-/** A log that holds no names, addresses, codes, tokens or coordinates. */
+/** A log with nothing personal or secret in it. */
 export const createLog = (level, destination) =>
   pino(
     {

@@ -4,28 +4,11 @@ import {listRoutes} from './routeList.js';
 
 export const REFERENCE_FILE = new URL('../../docs/api.md', import.meta.url);
 
-const INTRODUCTION = `# API
+const INTRODUCTION = `# API reference
 
-Generated from the route schemas and the refusal table by \`npm run docs:api\`.
+Start with [Using the API](api-guide.md), which has a worked example, the conventions and the live events. This page is generated from the route schemas and the refusal table by \`npm run docs:api\`.
 
-- Bodies are JSON, or multipart where there is a file. Unknown fields are ignored, and text is trimmed.
-- An optional field may be left out, null or, in an address, empty. In a PATCH, null clears a note, and is refused where a value is needed.
-- A time is ISO 8601 with an offset, and comes back in UTC. A date is \`YYYY-MM-DD\`.
-- Send the token from signing in as \`Authorization: Bearer TOKEN\`.
-- A route that creates or changes a record answers with that record.
-- A refusal is \`{code, message, details}\`. The message follows \`Accept-Language\` (English or Spanish), and \`details.field\` names the input at fault.
-- [Deploying](deploying.md#limits) lists the limits on sizes and rates.
-
-## Live events
-
-Connect with socket.io, with \`transports: ['websocket']\` and \`auth: {token}\`. An event about a person goes to them and to their organisation's managers. Missed events aren't replayed, so call \`GET /sync\` on every connect.
-
-| Event | Carries |
-|---|---|
-| \`entry:changed\` | the entry |
-| \`position:changed\` | \`{userId, position}\`, with null once the position is gone |
-| \`records:changed\` | nothing: call \`GET /sync\`. It also stands for a change to many entries at once |
-| \`session:ended\` | \`{code}\`, one of the 401 refusals, just before the server closes the socket |`;
+Send the token from signing in as \`Authorization: Bearer TOKEN\`.`;
 
 const WHO = {
   public: 'Needs no token.',

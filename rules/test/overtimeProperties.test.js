@@ -27,7 +27,7 @@ const afterChanges = (org, changes, [{clockIn}]) =>
 const excess = (entries, limitHours) =>
   limitHours ? Math.max(0, sum(entries, 'workedMin') - limitHours * 60) : 0;
 
-test('a week’s overtime is the greater of its daily excess and its weekly excess', () => {
+test('the limit that gives more overtime decides a week’s total', () => {
   holds(orgs, entryLists, (org, entries) => {
     const local = ({clockIn}) => moment.tz(clockIn, org.timeZone);
     const dayKey = each => local(each).format('YYYY-MM-DD');

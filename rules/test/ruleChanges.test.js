@@ -47,7 +47,7 @@ test('mending one rule in the past keeps a later change to another', () => {
   );
 });
 
-test('when the week start moves, the old week’s last days count toward the new limit', () => {
+test('the short week after a new week start takes earlier days into its limit', () => {
   const moved = changeRules(org, {weekStartDay: 4}, day(7));
   assert.deepEqual(weekOf(moved, day(6)), {from: day(0), to: day(6)});
   assert.deepEqual(weekOf(moved, day(7)), {from: day(7), to: day(9)});

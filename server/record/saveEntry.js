@@ -110,7 +110,7 @@ async function landsOnSickDay(w, before, {userId, workDate, standing}) {
 }
 
 /**
- * The one way an entry is written. Checks its times, derives its state and flags, recomputes
+ * All entries are saved through this. Checks its times, derives its state and flags, recomputes
  * every week that it touches, audits the change, and answers with the saved row.
  *
  * `stored` is the row as read in this write, or null for a new entry. `raise` lists flags to

@@ -30,7 +30,7 @@ const selectFormats = createSelector(
     }),
 );
 
-/** One shared set of formats, in the organisation's zone and the phone's 12- or 24-hour form. */
+/** One shared set of formats, in the organisation's zone and the phone's clock style. */
 export default function useFormats() {
   const device = useDevice();
   return useSelector(state => selectFormats(state, device));

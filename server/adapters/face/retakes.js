@@ -1,6 +1,6 @@
 const RIVAL_FACE_SIZE = 0.7;
 const MIN_MESH_CONFIDENCE = 0.5;
-// Very dark or blurred photos of different people often match, so they aren't scored.
+// Darkness and blur make strangers look alike to the models, so such photos get no score.
 // The light limit hasn't been checked across skin tones: don't raise it.
 const MIN_LIGHT = 20;
 const MIN_SHARPNESS = 0.25;

@@ -51,7 +51,7 @@ export default async function authRoutes(app, {ctx}) {
       schema: {
         summary: 'Mails a code that creates an organisation',
         description:
-          'Answers 202. The organisation and its manager exist once the code is verified.',
+          'Answers 202. Nothing is created until that code is sent to `POST /auth/code/verify`.',
         tags,
         body: object({
           name: line(LIMITS.name),

@@ -1,3 +1,4 @@
+import {CONSENT_VERSION} from '@punchwell/rules/lockout';
 import {Refusal} from '@punchwell/rules/refusal';
 import {presentUser} from '../../access/present.js';
 import {readReference} from '../../faces/references.js';
@@ -16,6 +17,7 @@ export default async function faceRoutes(app, {ctx}) {
     {
       schema: {
         summary: 'Enrols a reference photo, with consent',
+        description: `\`consentVersion\` names the consent text that the person agreed to, and must be ${CONSENT_VERSION}. The photo is a JPEG. Answers with the person.`,
         tags,
         body: object({consentVersion: integer(), photo: file}),
       },
@@ -39,6 +41,8 @@ export default async function faceRoutes(app, {ctx}) {
       config: {allowDeactivated: true},
       schema: {
         summary: 'Checks the selfie of the clock-in with the same clientId',
+        description:
+          'Answers 200 with `{faceScore, faceResult, attemptsLeft, lockedUntil}`, whether `faceResult` is `pass` or `fail`. A `clientId` keeps its first result, so try again under a new one.',
         tags,
         body: object({clientId, photo: file}, queuedFields),
       },

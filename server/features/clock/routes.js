@@ -23,8 +23,9 @@ export default async function clockRoutes(app, {ctx}) {
     {
       config,
       schema: {
-        summary:
-          'Clocks in. Live, it needs a position on site and a selfie that passed',
+        summary: 'Clocks in',
+        description:
+          'Unless `queued`, it needs `lat`, `lng` and `accuracyM` at an assigned site and, if the person’s face check is on, a selfie that passed. Answers 201 with the entry, or 200 for a repeat.',
         tags,
         body: punchBody({
           optional: {...position, siteId: id},

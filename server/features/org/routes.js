@@ -55,6 +55,7 @@ export default async function orgRoutes(app, {ctx}) {
       schema: {
         summary:
           'Changes the name, and the pay rules from next week or, with a reason, from an earlier one',
+        description: '`weekStartDay` is 0 for Sunday and 1 for Monday.',
         tags,
         body: orgBody,
       },

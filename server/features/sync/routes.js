@@ -13,7 +13,7 @@ export default async function syncRoutes(app, {ctx}) {
       schema: {
         summary: 'Gives what has changed since a cursor',
         description:
-          'Answers `{cursor, more, changes, deleted}`, the last two keyed by kind. Pass `cursor` back as `since`, unchanged, and ask again while `more` is true. `reset: true` means that the caller must drop what it holds: the answers then start afresh, with every record dated `completeFrom` or later and every older one that is unsettled. An employee gets their own records, and a manager the whole team’s.',
+          'Answers `{cursor, more, changes, deleted}`. `changes` and `deleted` each hold a list for a kind of record, such as `entries`. Pass `cursor` back as `since`, unchanged, and ask again while `more` is true. `reset: true` means that the caller must drop what it holds: the answers then start afresh, with every record dated `completeFrom` or later and every older one that is unsettled. An employee gets their own records, and a manager the whole team’s.',
         tags: ['Sync'],
         querystring: object({}, {since: text({max: 200})}),
       },

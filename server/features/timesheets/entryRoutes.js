@@ -94,7 +94,7 @@ export default async function entryRoutes(app, {ctx}) {
       config,
       schema: {
         summary:
-          'Takes flagged entries off the review list. `versions` are those seen, in the order of `ids`',
+          'Accepts entries that wait for review. `versions` are those seen, in the order of `ids`',
         tags,
         body: object(
           {ids: list(id, {min: 1, ...LIMITS.acceptIds})},

@@ -88,7 +88,7 @@ async function readExport(db, orgId, id) {
   return {made, all, ledger, asOf: org.lastRevision};
 }
 
-/** An export with what has changed in its range since. */
+/** An export, and the later changes to its dates. */
 export const describeExport = ({store}, {orgId}, id) =>
   store.snapshot(async db => {
     const {made, all, ledger, asOf} = await readExport(db, orgId, id);

@@ -107,7 +107,7 @@ test('only the payroll record and the register still point to a deleted person',
   ]);
 });
 
-test('payroll totals are the same before and after', async () => {
+test('erasing moves no payroll total', async () => {
   const {employee, manager, open} = await createFullLife(server);
   await ok(punch(employee, 'out', {entry: open.id}));
   const totals = () =>
@@ -168,7 +168,7 @@ async function everythingShownTo(viewer, {employee, closed}) {
   return answers;
 }
 
-test('no route gives a face image or template to a manager or a co-worker', async () => {
+test('only its owner can get a photo or template, on any route', async () => {
   const life = await createFullLife(server);
   const seenBy = async viewer =>
     findTraces(await everythingShownTo(viewer, life), life.traces.face);

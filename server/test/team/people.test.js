@@ -69,7 +69,7 @@ test('saving a person unchanged signs nobody out and mails nothing', async () =>
   assert.ok(server.mail.every(({to}) => to !== employee.email));
 });
 
-test('the last active manager can’t be demoted or deactivated', async () => {
+test('demoting or deactivating is refused if no active manager would remain', async () => {
   const {manager, employee, addPerson} = await server.createTeam();
   await addPerson({role: 'manager', active: false});
   await refused(change(manager, manager, {role: 'employee'}), 'last_manager');

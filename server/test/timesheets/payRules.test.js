@@ -25,7 +25,7 @@ test('until there is an entry, new rules simply replace the old', async () => {
   assert.equal((await add(day(0), '09:00-17:00')).overtimeMin, 30);
 });
 
-test('a change starts next week, and earlier weeks keep their rules even when edited', async () => {
+test('new rules wait for next week, and an edit to an old week uses the old ones', async () => {
   const {manager, add, edit, overtime} = await newTeam(server);
   const old = await add(day(0), '08:00-18:00');
   const change = {overtimeDailyHours: 0};

@@ -9,7 +9,7 @@ import {refusedWith, startShiftPhone, withSteps} from './support';
 
 const world = setUpWorld();
 
-test('a live punch is on disk before it is sent, and gone from it afterwards', async () => {
+test('a live punch is saved first, then sent, then removed from the disk', async () => {
   const {phone, rows} = await startShiftPhone(world);
   let storedWhenSent;
   phone.fail('/selfie', async (call, send) => {

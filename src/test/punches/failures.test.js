@@ -64,7 +64,7 @@ test('a discarded punch is never sent', async () => {
   expect(await rows('punches')).toHaveLength(1);
 });
 
-test('a request that timed out but did arrive settles by itself, and is not doubled', async () => {
+test('a punch that got through despite a timeout settles by itself, and is not doubled', async () => {
   useFakeTimers();
   const {phone, rows} = await startShiftPhone(world);
   const hang = ({signal}) =>

@@ -74,7 +74,7 @@ test('a deactivated person’s phone delivers what came before, and shows what c
   });
 });
 
-test('a phone that learns of a deletion shows its punches, and then keeps nothing of them', async () => {
+test('told that the account is deleted, a phone lists its punches and then wipes them', async () => {
   const {phone, employee} = await queuedShift();
   await world.ctx.write(employee.orgId, w =>
     w.update('users', employee.id, {active: false, erasedAt: w.now}),

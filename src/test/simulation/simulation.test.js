@@ -83,7 +83,7 @@ afterAll(async () => {
 });
 
 describe(`${PUNCHES} punches through faults, crashes and edits, with seed ${SEED}`, () => {
-  test('every tap is in the punches table exactly once, a queued one with its phone’s time', async () => {
+  test('no tap is lost or doubled, and a queued one has its phone’s time', async () => {
     const rows = await server.ask('list', 'punches', {});
     const nameOf = ({userId, clientId, kind}) =>
       `${userId} ${clientId} ${kind}`;

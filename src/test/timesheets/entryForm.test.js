@@ -74,7 +74,7 @@ test('each kind of bad input is named and changes nothing, and the form still sa
   });
 });
 
-test('an edit of an entry that someone else has just changed is refused, and keeps its reason', async () => {
+test('an edit that another change has overtaken is refused, and keeps its reason', async () => {
   const {manager, entry} = await openEntry();
   await press('Edit');
   await pick('Clock-out time', '14:00');
