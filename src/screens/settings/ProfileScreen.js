@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import Card from '@components/cards/Card';
-import DetailRow from '@components/cards/DetailRow';
+import FactRow from '@components/cards/FactRow';
 import FormScreen from '@components/forms/FormScreen';
 import TextField from '@components/inputs/TextField';
 import Text from '@components/text/Text';
@@ -45,13 +45,13 @@ export default function ProfileScreen() {
         autoComplete="name"
       />
       <Card outlined>
-        <DetailRow label={t('settings.profile.email')} value={me.email} />
-        <DetailRow label={t('settings.organisation')} value={org.name} />
-        <DetailRow
+        <FactRow label={t('settings.profile.email')} value={me.email} />
+        <FactRow label={t('settings.organisation')} value={org.name} />
+        <FactRow
           label={t('settings.profile.role')}
           value={t(`settings.roles.${me.role}`)}
         />
-        <DetailRow
+        <FactRow
           label={t('settings.profile.sites')}
           value={siteNames.join(', ') || t('settings.profile.noSites')}
         />

@@ -1,6 +1,6 @@
 import {View, useWindowDimensions} from 'react-native';
 import Card from '@components/cards/Card';
-import DetailRow from '@components/cards/DetailRow';
+import FactRow from '@components/cards/FactRow';
 import IconDisc from '@components/icons/IconDisc';
 import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
@@ -40,7 +40,7 @@ export default function Figures({figures, children}) {
   return room < NARROW ? (
     <Card>
       {figures.map(({label, value}) => (
-        <DetailRow key={label} label={label} value={value} />
+        <FactRow key={label} label={label} value={value} />
       ))}
       {children}
     </Card>

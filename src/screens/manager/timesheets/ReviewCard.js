@@ -4,13 +4,13 @@ import makeStyles from '@hooks/makeStyles';
 import EntryDecisions from '@screens/timesheets/entry/EntryDecisions';
 import FlagNotices, {FlagChips} from '@screens/timesheets/entry/FlagNotices';
 import RequestDecisions from '@screens/timesheets/requests/RequestDecisions';
-import RequestDetails from '@screens/timesheets/requests/RequestDetails';
+import RequestSummary from '@screens/timesheets/requests/RequestSummary';
 import ReviewHeading from './ReviewHeading';
 
 function Asked({item: {request, entry}, refusal, resting}) {
   return (
     <>
-      <RequestDetails brief request={request} />
+      <RequestSummary brief request={request} />
       {/* Approving settles the entry's flags too. */}
       {entry ? <FlagChips flags={entry.openFlags} /> : null}
       <ErrorNotice error={refusal} />

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Avatar from '@components/badges/Avatar';
-import DetailRow from '@components/cards/DetailRow';
+import FactRow from '@components/cards/FactRow';
 import ListRow from '@components/cards/ListRow';
 import Notice from '@components/feedback/Notice';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
@@ -33,7 +33,7 @@ export default function BackdateRulesSheet({rules, people, ...sheet}) {
       confirmLabel={t('timesheets.org.recalculate')}>
       <View>
         {ruleChanges(t, f, replaced, rules).map(change => (
-          <DetailRow key={change.label} {...change} />
+          <FactRow key={change.label} {...change} />
         ))}
       </View>
       {people.length > 0 ? (

@@ -2,7 +2,7 @@ import {RECEIPT_COUNTS, referenceOf} from '@punchwell/rules/privacy';
 import {useTranslation} from 'react-i18next';
 import Button from '@components/buttons/Button';
 import Card from '@components/cards/Card';
-import DetailRow from '@components/cards/DetailRow';
+import FactRow from '@components/cards/FactRow';
 import Verdict from '@components/feedback/Verdict';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
@@ -25,16 +25,16 @@ export default function ReceiptScreen({navigation, route}) {
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
       <Verdict {...verdictOf(t, receipt)} style={styles.verdict} />
       <Card>
-        <DetailRow
+        <FactRow
           label={t('privacy.receipt.reference')}
           value={referenceOf(receipt)}
         />
-        <DetailRow
+        <FactRow
           label={t('privacy.receipt.requested')}
           value={f.dateTime(requestedAt)}
         />
         {completedAt ? (
-          <DetailRow
+          <FactRow
             label={t('privacy.receipt.completed')}
             value={f.dateTime(completedAt)}
           />
@@ -43,7 +43,7 @@ export default function ReceiptScreen({navigation, route}) {
       {completedAt && counts ? (
         <Card title={t('privacy.receipt.erased')}>
           {RECEIPT_COUNTS[scope].map(name => (
-            <DetailRow
+            <FactRow
               key={name}
               label={t(`privacy.receipt.counts.${name}`)}
               value={f.number(counts[name])}

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Avatar from '@components/badges/Avatar';
 import Card from '@components/cards/Card';
-import DetailRow from '@components/cards/DetailRow';
+import FactRow from '@components/cards/FactRow';
 import Divider from '@components/layout/Divider';
 import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
@@ -31,11 +31,11 @@ export default function RegisterLine({request}) {
       </Row>
       <Divider />
       <View>
-        <DetailRow
+        <FactRow
           label={t('privacy.receipt.requested')}
           value={f.dateTime(requestedAt)}
         />
-        <DetailRow
+        <FactRow
           label={t('privacy.register.by')}
           value={
             source === 'manager'
@@ -43,7 +43,7 @@ export default function RegisterLine({request}) {
               : t(`privacy.register.sources.${source}`)
           }
         />
-        <DetailRow
+        <FactRow
           label={t('privacy.receipt.reference')}
           value={referenceOf(request)}
         />

@@ -17,7 +17,7 @@ import {useServices} from '@providers/RuntimeProvider';
 import {selectIsManager, selectOrg} from '@redux/selectors';
 import {isPending} from '@redux/timesheetSelectors';
 import RequestActions from '../requests/RequestActions';
-import RequestDetails from '../requests/RequestDetails';
+import RequestSummary from '../requests/RequestSummary';
 import {requestTitle} from '../requests/requestLooks';
 import ChecksCard from './ChecksCard';
 import EntryDecisions from './EntryDecisions';
@@ -34,7 +34,7 @@ function Requests({requests}) {
   const {t} = useTranslation();
   return requests.map(request => (
     <Section key={request.id} title={requestTitle(t, request)}>
-      <RequestDetails withStatus request={request} />
+      <RequestSummary withStatus request={request} />
       <RequestActions request={request} />
     </Section>
   ));

@@ -3,7 +3,7 @@ import {isHourlyOn, overtimeSpan} from '@punchwell/rules/payRules';
 import {totalsOf} from '@punchwell/rules/totals';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import DetailRow from '@components/cards/DetailRow';
+import FactRow from '@components/cards/FactRow';
 import Notice from '@components/feedback/Notice';
 import Divider from '@components/layout/Divider';
 import Text from '@components/text/Text';
@@ -36,27 +36,27 @@ export default function SumCard({entry, sum, rules}) {
 
   return (
     <Section title={t('timesheets.sum.title')}>
-      <DetailRow
+      <FactRow
         label={t('timesheets.sum.elapsed')}
         value={f.duration(sum.elapsedMin)}
       />
-      <DetailRow
+      <FactRow
         label={t('timesheets.sum.unpaid')}
         value={f.duration(-sum.unpaidBreakMin)}
       />
       <Divider />
-      <DetailRow
+      <FactRow
         strong
         label={t('timesheets.worked')}
         value={f.duration(sum.workedMin)}
       />
       {addsUp(entry) ? (
         <>
-          <DetailRow
+          <FactRow
             label={t('timesheets.regular')}
             value={f.duration(regularMin)}
           />
-          <DetailRow
+          <FactRow
             label={t('timesheets.overtime')}
             value={f.duration(overtimeMin)}
           />

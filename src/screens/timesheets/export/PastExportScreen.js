@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import Card from '@components/cards/Card';
-import DetailRow from '@components/cards/DetailRow';
+import FactRow from '@components/cards/FactRow';
 import EmptyState from '@components/feedback/EmptyState';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import Notice from '@components/feedback/Notice';
@@ -72,17 +72,17 @@ export default function PastExportScreen({navigation, route}) {
         ),
       }}>
       <Card title={f.dateRange(made.from, made.to)}>
-        <DetailRow
+        <FactRow
           label={t('timesheets.export.people')}
           value={
             made.userId ? f.name(users[made.userId]) : t('timesheets.everyone')
           }
         />
-        <DetailRow
+        <FactRow
           label={t('timesheets.past.when')}
           value={f.dateTime(made.createdAt)}
         />
-        <DetailRow
+        <FactRow
           label={t('timesheets.past.by')}
           value={f.name(users[made.createdBy])}
         />

@@ -2,7 +2,7 @@ import {totalsOf} from '@punchwell/rules/totals';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Card from '@components/cards/Card';
-import DetailRow from '@components/cards/DetailRow';
+import FactRow from '@components/cards/FactRow';
 import Divider from '@components/layout/Divider';
 import {selectMyEntries} from '@redux/punchSelectors';
 import {selectOrg} from '@redux/selectors';
@@ -27,22 +27,22 @@ export default function PeriodTotals({range}) {
 
   return (
     <Card outlined>
-      <DetailRow
+      <FactRow
         label={t('timesheets.regular')}
         value={decimalText(t, totals.regularMin)}
       />
-      <DetailRow
+      <FactRow
         label={t('timesheets.overtime')}
         value={decimalText(t, totals.overtimeMin)}
       />
       <Divider />
-      <DetailRow
+      <FactRow
         strong
         label={t('timesheets.worked')}
         value={decimalText(t, totals.workedMin)}
       />
       {totals.sickDays > 0 ? (
-        <DetailRow label={t('timesheets.sickDays')} value={totals.sickDays} />
+        <FactRow label={t('timesheets.sickDays')} value={totals.sickDays} />
       ) : null}
     </Card>
   );

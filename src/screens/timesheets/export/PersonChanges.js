@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Avatar from '@components/badges/Avatar';
 import Chips from '@components/badges/Chips';
-import DetailRow from '@components/cards/DetailRow';
+import FactRow from '@components/cards/FactRow';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import {ROUTES} from '@constants/routes';
@@ -22,7 +22,7 @@ function Owed({workedMin, overtimeMin, sickDays}) {
   return Object.entries(amounts)
     .filter(([, amount]) => amount !== 0)
     .map(([name, amount]) => (
-      <DetailRow
+      <FactRow
         key={name}
         strong
         label={t(`timesheets.past.owed.${name}`)}

@@ -22,7 +22,7 @@ import SiteField, {useUsualSiteId} from '../times/SiteField';
 import TimesEditor from '../times/TimesEditor';
 import useTimes from '../times/useTimes';
 import RequestActions from './RequestActions';
-import RequestDetails from './RequestDetails';
+import RequestSummary from './RequestSummary';
 
 const NOTHING_RECORDED = {clockIn: null, clockOut: null, breaks: []};
 const NOTE = {
@@ -95,7 +95,7 @@ export default function CorrectionRequestScreen({route}) {
     <Screen title={t('timesheets.ask.correction')}>
       <Notice tone="yellow" text={t('refusals.request_pending')} />
       <Card>
-        <RequestDetails withStatus request={pending} />
+        <RequestSummary withStatus request={pending} />
         <RequestActions request={pending} />
       </Card>
     </Screen>

@@ -16,7 +16,7 @@ import {
 import {joinFacts} from '@utils/wording';
 import EntryRow from '../entry/EntryRow';
 import RequestActions from './RequestActions';
-import RequestDetails from './RequestDetails';
+import RequestSummary from './RequestSummary';
 import {REQUEST_ICONS, requestTitle} from './requestLooks';
 
 function Request({request}) {
@@ -37,7 +37,7 @@ function Request({request}) {
           label={f.fullDate(workDate)}
           detail={joinFacts(f.name(person), site?.name)}
         />
-        <RequestDetails withStatus request={request} />
+        <RequestSummary withStatus request={request} />
         <RequestActions request={request} />
       </Card>
       {entry ? (

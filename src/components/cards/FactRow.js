@@ -3,7 +3,7 @@ import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 
 /** A grey label with its value on the right. A value too long for the line moves under it. */
-export default function DetailRow({label, value, strong, children}) {
+export default function FactRow({label, value, strong, children}) {
   const styles = useStyles();
   return (
     <View accessible={!children} style={styles.row}>

@@ -3,7 +3,7 @@ import {withBreakEnded} from '@punchwell/rules/entryChecks';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Chip from '@components/badges/Chip';
-import DetailRow from '@components/cards/DetailRow';
+import FactRow from '@components/cards/FactRow';
 import Divider from '@components/layout/Divider';
 import Row from '@components/layout/Row';
 import Quote from '@components/text/Quote';
@@ -72,7 +72,7 @@ function Asked({request: {workDate, proposedIn, proposedOut, proposedBreaks}}) {
   return Object.entries(asked)
     .filter(([, value]) => value)
     .map(([field, value]) => (
-      <DetailRow key={field} label={t(`timesheets.${field}`)} value={value} />
+      <FactRow key={field} label={t(`timesheets.${field}`)} value={value} />
     ));
 }
 
@@ -101,7 +101,7 @@ function Status({request}) {
 }
 
 /** What a request asks for and why, and `withStatus`, what became of it. */
-export default function RequestDetails({request, withStatus, brief}) {
+export default function RequestSummary({request, withStatus, brief}) {
   const {t} = useTranslation();
   const Times = isPending(request) ? Proposal : Asked;
   const origin =
