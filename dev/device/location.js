@@ -35,14 +35,12 @@ export function createLocation({controls, clock, findSites}) {
   }
 
   async function getFix({isEnough = () => true} = {}) {
-    const fixes = [await locate(controls.get())]
-      .flat()
-      .map(place => ({
-        accuracyM: 10,
-        mocked: false,
-        ...place,
-        at: clock.now(),
-      }));
+    const fixes = [await locate(controls.get())].flat().map(place => ({
+      accuracyM: 10,
+      mocked: false,
+      ...place,
+      at: clock.now(),
+    }));
     return fixes.find(isEnough) ?? fixes.at(-1);
   }
 
