@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 // These ship their code as ES modules, JSX or Flow.
 const UNCOMPILED = [
   '@?react-native',
@@ -15,5 +17,6 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/test/support/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+  maxWorkers: Math.min(availableParallelism(), 6),
   testTimeout: 60_000,
 };
