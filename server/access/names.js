@@ -15,3 +15,10 @@ export async function withNames(db, rows, idField, nameField) {
 /** Corrections or sick days with their `decidedByName`. */
 export const withDeciders = (db, requests) =>
   withNames(db, requests, 'decidedBy', 'decidedByName');
+
+/** Phones hold a manager's name with each request that they decided, until it comes again. */
+export async function resendDecisions({tx, orgId, revision}, decidedBy) {
+  for (const table of ['corrections', 'sickDays']) {
+    await tx.update(table, {orgId, decidedBy}, {revision});
+  }
+}

@@ -1,11 +1,14 @@
 import {withAlias} from '../../access/accounts.js';
+import {resendDecisions} from '../../access/names.js';
 import {presentUser} from '../../access/present.js';
 import {lockCaller} from '../../access/sessions.js';
 
 export const changeProfile = (ctx, {user, session}, changes) =>
   ctx.write(user.orgId, async w => {
-    const fields = withAlias(await lockCaller(ctx, w.tx, session), changes);
-    return presentUser(await w.update('users', user.id, fields));
+    const before = await lockCaller(ctx, w.tx, session);
+    const after = await w.update('users', user.id, withAlias(before, changes));
+    if (after.name !== before.name) await resendDecisions(w, user.id);
+    return presentUser(after);
   });
 
 export const removeDeviceToken = (tx, session) =>

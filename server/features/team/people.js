@@ -7,6 +7,7 @@ import {
   withAlias,
 } from '../../access/accounts.js';
 import {revokeCredentials} from '../../access/credentials.js';
+import {resendDecisions} from '../../access/names.js';
 import {presentUser} from '../../access/present.js';
 import {find} from '../../access/scope.js';
 import {endSessions, lockCaller} from '../../access/sessions.js';
@@ -93,6 +94,7 @@ export const changePerson = (ctx, caller, id, asked) =>
     if (moves) await leaveAddress(ctx, w, before);
     const person = await w.update('users', id, changes);
 
+    if (person.name !== before.name) await resendDecisions(w, id);
     if (moves && person.active) {
       await mailPerson(ctx, w, 'invitation', person);
     }

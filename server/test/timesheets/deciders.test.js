@@ -29,6 +29,11 @@ for (const [kind, path, body] of REQUESTS) {
     await ok(manager.patch(`${path}/${id}`, {status: 'rejected'}));
     assert.deepEqual(await names(), [manager.name, manager.name]);
 
+    await ok(manager.patch(`/people/${manager.id}`, {name: 'Maya Lund'}));
+    assert.deepEqual(await names(), ['Maya Lund', 'Maya Lund']);
+    await ok(manager.patch('/me', {name: 'Maya Berg'}));
+    assert.deepEqual(await names(), ['Maya Berg', 'Maya Berg']);
+
     await addPerson({role: 'manager'});
     await ok(manager.delete('/me'));
     assert.deepEqual(await names(), ['Former employee 1', 'Former employee 1']);

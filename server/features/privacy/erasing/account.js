@@ -1,5 +1,6 @@
 import {DAY_MS, addMs} from '@punchwell/rules/calendar';
 import {revokeCredentials} from '../../../access/credentials.js';
+import {resendDecisions} from '../../../access/names.js';
 import {endSessions} from '../../../access/sessions.js';
 import {cancelMails} from '../../../mail/outbox.js';
 import {closeOpenEntry} from '../../../record/closeOpenEntry.js';
@@ -40,13 +41,6 @@ async function eraseCredentials(ctx, w, person) {
     expiresAt: addMs(w.now, ENDED_SESSION_LIFE_MS),
   });
   return passkeys;
-}
-
-/** Phones hold a manager's name with each request that they decided, until it comes again. */
-async function resendDecisions({tx, orgId, revision}, decidedBy) {
-  for (const table of ['corrections', 'sickDays']) {
-    await tx.update(table, {orgId, decidedBy}, {revision});
-  }
 }
 
 /** A request that is carried out again after a restore brings the number that it gave before. */
