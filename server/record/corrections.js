@@ -3,6 +3,7 @@ import {
   proposedTimes,
   proposesNothing,
 } from '@punchwell/rules/corrections';
+import {workDateOf} from '@punchwell/rules/payRules';
 
 /** The columns of a correction or sick day that nobody has decided yet. */
 export const undecided = w => ({
@@ -78,4 +79,14 @@ export async function redateRequests({tx, revision}, changes) {
       workDate: dates.get(entryId),
     })),
   );
+}
+
+/** Requests with no entry to follow take the dates that `org`'s time zones now give them. */
+export async function redateMissedTime({tx, revision}, org) {
+  const requests = await tx.list('corrections', {orgId: org.id, entryId: null});
+  const moved = requests.flatMap(({id, proposedIn, workDate: was}) => {
+    const workDate = workDateOf(org, proposedIn);
+    return workDate === was ? [] : [{id, revision, workDate}];
+  });
+  await tx.updateEach('corrections', moved);
 }

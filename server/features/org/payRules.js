@@ -61,6 +61,7 @@ export const makeChange = (ctx, manager, change, reason) =>
   ctx.write(manager.orgId, async w => {
     const plan = await change(w.tx, await w.org(), w.now);
     if (plan.isBackdated) requireReason(reason);
+    const saved = await plan.save(w);
     await restate(w, plan, {actorId: manager.id, reason});
-    return plan.save(w);
+    return saved;
   });

@@ -1,8 +1,9 @@
 import {overtimeSpan} from '@punchwell/rules/payRules';
 import {auditRows} from '../../record/audit.js';
-import {redateRequests} from '../../record/corrections.js';
+import {redateMissedTime, redateRequests} from '../../record/corrections.js';
 import {hoursIn, recomputed} from '../../record/hours.js';
 import {entryPayChanges} from '../../record/payChanges.js';
+import {saveEntry} from '../../record/saveEntry.js';
 
 // A plan is `{org, people, from}`: the organisation and people as a change of rules would
 // leave them, and the first date that it reaches, or null for all of them.
@@ -36,9 +37,23 @@ export async function effectsOf(db, plan) {
   return effects;
 }
 
+/** A new time zone may move an entry onto an approved sick day. */
+async function flagSickDays(w, userId, changes, actorId) {
+  const id = changes
+    .filter(({before, after}) => before.workDate !== after.workDate)
+    .map(({after}) => after.id);
+  if (id.length === 0) return;
+  const days = await w.tx.list('sickDays', {userId, status: 'approved'});
+  const where = {id, standing: 'counted', workDate: days.map(day => day.date)};
+  const options = {actorId, cause: 'sick_day', raise: ['conflict']};
+  for (const entry of await w.tx.list('entries', where)) {
+    await saveEntry(w, entry, {}, options);
+  }
+}
+
 /**
- * Gives past entries the figures of a plan, with audit rows and changes to pay. Phones fetch them
- * when they hear of the change of rules itself.
+ * Gives past entries the figures of a saved plan, with audit rows and changes to pay. Phones fetch
+ * them when they hear of the change of rules itself.
  */
 export async function restate(w, plan, {actorId, reason}) {
   const {tx, revision} = w;
@@ -58,5 +73,7 @@ export async function restate(w, plan, {actorId, reason}) {
     await tx.append('auditLog', audit);
     await tx.append('payChanges', ledger);
     await redateRequests(w, changes);
+    await flagSickDays(w, user.id, changes, actorId);
   }
+  await redateMissedTime(w, plan.org);
 }

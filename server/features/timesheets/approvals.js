@@ -62,12 +62,11 @@ export const decideCorrection = (ctx, manager, id, answer) =>
     if (answer.revision < request.revision) {
       throw new Refusal('request_changed');
     }
-    const entryId =
-      answer.status === 'approved'
-        ? (await carryOut(w, manager, request, answer)).id
-        : request.entryId;
+    const entry =
+      answer.status === 'approved' &&
+      (await carryOut(w, manager, request, answer));
     return w.update('corrections', id, {
       ...decision(w, manager, answer),
-      entryId,
+      ...(entry && {entryId: entry.id, workDate: entry.workDate}),
     });
   });

@@ -176,6 +176,14 @@ test('approving a failed clock-in moves back the shift that followed it', async 
   }
 });
 
+test('an approved request is listed on its entry’s date', async () => {
+  const {add, ask, decide} = await setUp();
+  const night = await add(day(0), '22:00-06:00');
+  const request = await ok(ask({proposedIn: at(day(1), '00:10')}));
+  const {entryId, workDate} = await ok(decide(request));
+  assert.deepEqual([entryId, workDate], [night.id, day(0)]);
+});
+
 test('approving a failed clock-in opens an entry when there is none', async () => {
   const team = await setUp();
   const siteId = team.site.id;

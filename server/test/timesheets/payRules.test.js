@@ -110,6 +110,22 @@ test('mending the time zone moves entries to their right dates', async () => {
   );
 });
 
+test('mending the time zone flags an entry that lands on a sick day, and moves requests too', async () => {
+  const {manager, employee, add, read} = await newTeam(server);
+  const entry = await add(day(2), '00:30-06:30');
+  const sick = await ok(employee.post('/sick-days', {date: day(1)}));
+  await ok(manager.patch(`/sick-days/${sick.id}`, {status: 'approved'}));
+  const missed = {proposedIn: at(day(7), '00:30'), note: 'Flat'};
+  await ok(employee.post('/corrections', missed));
+
+  const timeZone = 'America/Los_Angeles';
+  await ok(manager.patch('/org', {timeZone, fromWeek: day(0), reason}));
+  const {workDate, openFlags} = await read(entry);
+  assert.deepEqual([workDate, openFlags], [day(1), ['conflict']]);
+  const waiting = await ok(manager.get('/timesheets/outstanding', WEEK));
+  assert.equal(waiting.corrections, 1);
+});
+
 test('across a moved week start, an edit in the old week reaches the new one', async () => {
   const {manager, add, edit, list, overtime} = await newTeam(server);
   for (const i of [3, 4, 5, 6, 7, 8]) await add(day(i), '09:00-17:00');
