@@ -11,11 +11,13 @@ const isBefore = (instant, end) => !end || instant < end;
 export const overlaps = (a, b) =>
   isBefore(a.clockIn, b.clockOut) && isBefore(b.clockIn, a.clockOut);
 
-/** Just the start and end of each break, earliest first. */
+const isEmpty = ({start, end}) => start === end;
+
+/** Just the start and end of each break, earliest first, so that the last one ends last. */
 export const plainBreaks = breaks =>
   breaks
     .map(({start, end}) => ({start, end: end ?? null}))
-    .sort((a, b) => msBetween(b.start, a.start));
+    .sort((a, b) => msBetween(b.start, a.start) || isEmpty(b) - isEmpty(a));
 
 export const sameBreaks = (a, b) =>
   JSON.stringify(plainBreaks(a)) === JSON.stringify(plainBreaks(b));

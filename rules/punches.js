@@ -1,5 +1,5 @@
 import {MINUTE_MS, addMs, msBetween} from './calendar.js';
-import {overlaps} from './entryChecks.js';
+import {overlaps, plainBreaks} from './entryChecks.js';
 import {LIMITS} from './limits.js';
 
 export const CLOCK_IN = 'clock_in';
@@ -126,20 +126,33 @@ function reopenedAt(entry, at) {
   };
 }
 
+const isSameBreak = (a, b) =>
+  a.start === b.start || (a.start < b.end && b.start < a.end);
+
 /**
  * A closed entry's `{clockOut, breaks}` as told by the punches that came for it
  * afterwards. Until their clock-out comes, it lasts at least to the latest of them.
+ * A break of theirs replaces any that it meets, and the others stay.
  */
 export function retell(entry, punches) {
   let told = reopenedAt(entry, punches[0].at);
   for (const {kind, at} of punches) {
-    if (told.clockOut) {
-      told = reopenedAt(told, at);
+    if (kind === BREAK_START && told.state === 'onBreak') {
+      told = {...told, state: 'open', breaks: told.breaks.slice(0, -1)};
     }
     if (!wrongState(told, kind)) {
       told = {...told, ...punchChanges(told, kind, clampTime(told, at, at))};
     }
   }
   const clockOut = told.clockOut ?? later(entry.clockOut, lastPunchAt(told));
-  return {clockOut, breaks: endBreaks(told.breaks, clockOut)};
+  const next = entry.breaks.find(({start}) => start > lastPunchAt(told));
+  const breaks = endBreaks(told.breaks, next?.start ?? clockOut);
+  const others = entry.breaks.filter(
+    rest => rest.end <= clockOut && !breaks.some(b => isSameBreak(b, rest)),
+  );
+  return {clockOut, breaks: plainBreaks([...breaks, ...others])};
 }
+
+/** Whether a break or the clock-out has this time. */
+export const hasTime = ({clockOut, breaks}, at) =>
+  clockOut === at || breaks.some(({start, end}) => start === at || end === at);

@@ -102,9 +102,11 @@ async function neighboursOf(w, org, before, entry) {
   return others;
 }
 
-async function landsOnSickDay(w, before, {userId, workDate, standing}) {
+/** Whether a sick day calls for the `conflict` flag afresh. */
+async function meetsSickDay(w, before, {userId, workDate, standing}, lower) {
   const wasThere = before.workDate === workDate && before.standing === standing;
-  if (standing !== 'counted' || wasThere) return false;
+  const keepsItsFlag = wasThere && !lower.includes('conflict');
+  if (standing !== 'counted' || keepsItsFlag) return false;
   const where = {userId, date: workDate, status: 'approved'};
   return (await w.tx.count('sickDays', where)) > 0;
 }
@@ -125,11 +127,12 @@ export async function saveEntry(w, stored, changes, options) {
   const entry = withChanges(org, before, changes);
   const others = await neighboursOf(w, org, before, entry);
 
-  const onSickDay = await landsOnSickDay(w, before, entry);
+  const onSickDay = await meetsSickDay(w, before, entry, lower);
+  const isReview = REVIEWS.includes(cause);
   const flags = flagsAfter(before, entry, {
     raise: onSickDay ? [...raise, 'conflict'] : raise,
     lower,
-    isReview: REVIEWS.includes(cause),
+    isReview,
     now: w.now,
   });
   Object.assign(entry, flags);
@@ -137,8 +140,10 @@ export async function saveEntry(w, stored, changes, options) {
   if (EDITS.includes(cause)) entry.editedBy = actorId;
   // Only a change that the person didn't ask for, since their Home tells them of it.
   if (stored && cause === 'edit') entry.editedAt = w.now;
+  // A flag earned by staying open enters the history with the save that first stores it.
+  const audited = isReview ? before : (stored ?? before);
   // A position that arrives after its clock-out mustn't make a manager's open form stale.
-  if (auditChanges(before, entry, cause).length > 0) entry.version += 1;
+  if (auditChanges(audited, entry, cause).length > 0) entry.version += 1;
 
   const user = options.user ?? (await w.tx.get('users', {id: entry.userId}));
   const ledger = [];
@@ -157,7 +162,7 @@ export async function saveEntry(w, stored, changes, options) {
     ? await w.update('entries', id, columns)
     : await w.insert('entries', entry);
   ledger.push(...entryPayChanges(w, before, saved));
-  const audit = auditRows(w, before, saved, {actorId, cause, reason});
+  const audit = auditRows(w, audited, saved, {actorId, cause, reason});
   await w.tx.append('auditLog', audit);
   await w.tx.append('payChanges', ledger);
   if (stored) await redateRequests(w, [{before, after: saved}]);

@@ -33,7 +33,10 @@ async function openEntry(punch) {
     ...overlapping({userId: user.id, clockIn: at}),
   ]);
   const begun = found.find(({clientId}) => clientId === tap.clientId);
-  if (begun) return adoptOrphans(punch, begun, await verify(punch, at));
+  if (begun) {
+    const checks = await verify(punch, earlier(at, begun.clockIn));
+    return adoptOrphans(punch, begun, checks);
+  }
 
   const {clockIn, standing} = placeShift(at, found);
   if (standing === 'held' && !tap.queued) {

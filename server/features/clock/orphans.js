@@ -22,7 +22,7 @@ export async function adoptOrphans(punch, held, {changes, raise}) {
   const {w, user, tap} = punch;
   const clockIn = earlier(tap.at, held.clockIn);
   if (held.editedBy || held.standing !== 'held') {
-    await proposeCorrection(w, held, {clockIn});
+    if (clockIn < held.clockIn) await proposeCorrection(w, held, {clockIn});
     const checks = {...changes, siteId: held.siteId};
     const entry = await savePunched(punch, held, checks, {raise});
     return {entry, outcome: PROPOSED, recordedAt: clockIn};

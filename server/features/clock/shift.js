@@ -9,7 +9,7 @@ import {
 import {Refusal} from '@punchwell/rules/refusal';
 import {KINDS} from '../../http/kinds.js';
 import {punchClosedEntry} from './closedMeanwhile.js';
-import {fitsNow} from './held.js';
+import {fitsNow, settledFlags} from './held.js';
 import {holdOrphans} from './orphans.js';
 import {placeClockOut} from './places.js';
 import {
@@ -50,7 +50,7 @@ async function punchOpenEntry(punch, entry) {
       (await fitsNow(w, {...entry, ...changes}))
     ) {
       changes.standing = 'counted';
-      flags.lower = ['conflict'];
+      flags.lower = await settledFlags(w, entry);
     }
   }
   const saved = await savePunched(punch, entry, changes, flags);
@@ -74,12 +74,13 @@ async function applyPunch(punch, entry) {
 
 /** A clock-out doesn't wait for its position, so a repeat of it may bring one. */
 async function addPosition(punch, entry, logged) {
-  const isPlaced = entry.outLat !== null || entry.outOnSite !== null;
-  if (punch.kind !== CLOCK_OUT || logged.outcome === PROPOSED || isPlaced)
+  const lacksPlace =
+    entry.clockOut && entry.outLat === null && entry.outOnSite === null;
+  if (punch.kind !== CLOCK_OUT || logged.outcome === PROPOSED || !lacksPlace)
     return entry;
-  // The position dates from the first sending, and an erasure may have come since.
-  const {now} = punch.w;
-  const tap = {queued: true, at: logged.recordedAt, sentAt: now};
+  // The position dates from the tap, and an erasure may have come since.
+  const at = earlier(logged.tappedAt, logged.arrivedAt);
+  const tap = {...punch.tap, queued: true, at};
   const {changes, raise} = await placeClockOut({...punch, tap}, entry);
   return savePunched(punch, entry, changes, {raise});
 }

@@ -1,7 +1,7 @@
 import {proposalFor, proposesNothing} from '@punchwell/rules/corrections';
 import {refuseProblem, timesProblem} from '@punchwell/rules/entryChecks';
 import {workDateOf} from '@punchwell/rules/payRules';
-import {clampTime} from '@punchwell/rules/punches';
+import {clampTime, tappedBy} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
 import {checkSite, find} from '../../access/scope.js';
 import {insertCorrection, pendingCorrection} from '../../record/corrections.js';
@@ -69,7 +69,8 @@ async function queuedClockIn(w, {siteId = null, ...body}) {
 function requestFields(w, user, body) {
   const {queued, entryId, proposedIn, proposedOut, note} = body;
   const isQueued = queued && proposedIn && !proposedOut && !entryId;
-  if (!user.active && !(isQueued && proposedIn <= user.deactivatedAt)) {
+  const tap = {at: proposedIn, sentAt: body.sentAt ?? w.now};
+  if (!user.active && !(isQueued && tappedBy(user.deactivatedAt, tap, w.now))) {
     throw new Refusal('account_deactivated');
   }
   if (isQueued) return queuedClockIn(w, body);

@@ -72,6 +72,7 @@ export default async function requestRoutes(app, {ctx}) {
             proposedBreaks: nullable(breaks),
             clientId: line(LIMITS.clientId),
             queued: boolean,
+            sentAt: instant,
             refusal: nullable(line(LIMITS.name)),
           },
         ),

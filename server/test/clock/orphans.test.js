@@ -53,6 +53,21 @@ test('a clock-in that arrives after the manager gave one becomes a request', asy
   );
 });
 
+test('one that is later than the manager’s is flagged, and leaves the person’s request alone', async () => {
+  const {employee, deliver, edit, rows, held} = await withOrphans(REST);
+  await edit(held, {clockIn: at('08:00'), standing: 'counted'});
+  const asked = {proposedIn: at('07:00'), proposedOut: at('12:59')};
+  await ok(
+    employee.post('/corrections', {entryId: held.id, note: 'Early', ...asked}),
+  );
+  const {openFlags} = await deliver('in', '09:00', {clientId});
+  const [request] = await rows('corrections');
+  assert.deepEqual(
+    [openFlags, request.proposedIn],
+    [['clock_skew', 'sent_late'], at('07:00')],
+  );
+});
+
 test('accepting the open shift of someone who has left needs its end', async () => {
   const {deliver, manager, employee} = await withOrphans({});
   await ok(manager.patch(`/people/${employee.id}`, {active: false}));
