@@ -1,4 +1,7 @@
+import {daysBetween} from './calendar.js';
 import {workDateOf} from './payRules.js';
+
+const LONGEST_PAY_PERIOD_DAYS = 35;
 
 /** Whether an export is of everyone, or of this person. */
 export const hasPerson = (made, {userId}) =>
@@ -14,16 +17,18 @@ export const holds = (made, change) =>
 
 const wasEarly = (org, made) => workDateOf(org, made.createdAt) < made.to;
 
+const couldBePayroll = ({from, to}) =>
+  daysBetween(from, to) < LONGEST_PAY_PERIOD_DAYS;
+
 /**
  * Whether payroll would use `later` in place of `made`: the same dates again, or the whole of a
- * period that was still running. A year's file for the accountant replaces no finished period.
+ * period that was still running. A year's file for the accountant replaces no pay period.
  */
 export function replaces(org, later, made) {
   const isRedo = later.from === made.from && later.to === made.to;
   const contains = later.from <= made.from && made.to <= later.to;
-  return (
-    hasPerson(later, made) && (isRedo || (contains && wasEarly(org, made)))
-  );
+  const finishesIt = contains && wasEarly(org, made) && couldBePayroll(later);
+  return hasPerson(later, made) && (isRedo || finishesIt);
 }
 
 /**
@@ -35,7 +40,9 @@ export function exportOwing(org, exports, change) {
     !change.settledAt &&
     change.workDate >= workDateOf(org, made.createdAt) &&
     wasEarly(org, made) &&
-    exports.some(later => holds(later, change) && hasPerson(later, made));
+    exports
+      .filter(couldBePayroll)
+      .some(later => holds(later, change) && hasPerson(later, made));
   return exports.findLast(
     made => covers(made, change) && !holds(made, change) && !isPaidLater(made),
   );
