@@ -55,10 +55,11 @@ async function start() {
     log,
   });
 
+  await faceMatcher.ready();
   await checkDataKey(app.ctx).catch(
     blame('DATA_KEY is not the key that the face data was stored with'),
   );
-  await Promise.all([app.ready(), faceMatcher.ready()]);
+  await app.ready();
   closeWithGrace({delay: SHUTDOWN_MS, logger: false}, async ({err, signal}) => {
     log[err ? 'error' : 'info'](err ? {err} : {signal}, 'Shutting down');
     await app.close();

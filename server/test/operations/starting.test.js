@@ -100,6 +100,7 @@ test('it won’t start with a key that can’t open the stored faces', async () 
   const again = await deployment.run({DATA_KEY: 'cd'.repeat(32)});
   assert.match(again.output, /DATA_KEY is not the key/);
   assert.equal(await again.exited, 1);
+  assert.doesNotMatch(again.output, /^ +at /m);
 });
 
 test('only the trusted proxy can vouch for TLS', () => {
