@@ -1,4 +1,9 @@
-import {SECOND_MS, daysBetween, wallClock} from '@punchwell/rules/calendar';
+import {
+  SECOND_MS,
+  daysBetween,
+  localDate,
+  wallClock,
+} from '@punchwell/rules/calendar';
 import moment from 'moment';
 import 'moment/locale/es';
 import i18n from '@translations/i18n';
@@ -99,9 +104,7 @@ export function createFormats({language, timeZone, uses24Hour}) {
   const halves = [t('common.formats.am'), t('common.formats.pm')];
 
   const dateOf = when =>
-    when.length === DATE_LENGTH
-      ? when
-      : wallClock(when, timeZone).slice(0, DATE_LENGTH);
+    when.length === DATE_LENGTH ? when : localDate(when, timeZone);
   const timeOf = instant => wallClock(instant, timeZone).slice(11, 16);
 
   function clockTime(hoursMinutes) {

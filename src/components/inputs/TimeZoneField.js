@@ -4,13 +4,14 @@ import {useState} from 'react';
 import useFormField from '@hooks/useFormField';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
+import {joinFacts} from '@utils/wording';
 import SelectField from './SelectField';
 
 // A component, so that only the zones on screen have their rules unpacked.
 function ZoneDetail({zone, region}) {
   const {clockTime} = useFormats();
   const time = clockTime(wallClock(useNow(), zone).slice(11, 16));
-  return [...region, time].join(' · ');
+  return joinFacts(...region, time);
 }
 
 /** The zones in use today, without their old aliases: `first`, its country's others, then the rest. */
