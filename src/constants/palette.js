@@ -18,7 +18,6 @@ const BOTH = {
   chartOvertime: '#9786EE',
   siteArea: '#579DFF2E',
   white: '#FFFFFF',
-  black: '#000000',
   clear: 'transparent',
 };
 
