@@ -1,19 +1,16 @@
 import {msBetween} from '@punchwell/rules/calendar';
-import {groupByPerson} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
-import {listOf, selectUserId} from './selectors';
+import {listOf, perPerson, selectUserId} from './selectors';
 
 export const selectShift = (state, id) => state.records.shifts[id];
 
 /** Everyone's shifts, in no order. */
 export const selectShiftList = listOf('shifts');
 
-const selectShiftsByPerson = createSelector([selectShiftList], groupByPerson);
-
 /** A person's scheduled shifts, earliest first. */
 export const selectShiftsOf = createSelector(
-  [(state, userId) => selectShiftsByPerson(state).get(userId)],
-  (shifts = []) => [...shifts].sort((a, b) => msBetween(b.start, a.start)),
+  [perPerson(selectShiftList)],
+  shifts => [...shifts].sort((a, b) => msBetween(b.start, a.start)),
 );
 
 export const selectMyShifts = state =>

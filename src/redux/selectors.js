@@ -1,4 +1,5 @@
 import {datesIn} from '@punchwell/rules/calendar';
+import {groupByPerson} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 
 export const selectSession = state => state.session;
@@ -11,6 +12,14 @@ export const selectSites = state => state.records.sites;
 /** Makes the selector of one kind of record as a list, in no order. */
 export const listOf = kind =>
   createSelector([state => state.records[kind]], Object.values);
+
+const NONE = [];
+
+/** Makes the selector of one person's rows of a list. */
+export function perPerson(selectList) {
+  const selectGroups = createSelector([selectList], groupByPerson);
+  return (state, userId) => selectGroups(state).get(userId) ?? NONE;
+}
 
 export const selectEntryList = listOf('entries');
 

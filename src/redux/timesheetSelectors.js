@@ -1,15 +1,18 @@
 import {shiftToExtend} from '@punchwell/rules/corrections';
 import {overlaps} from '@punchwell/rules/entryChecks';
 import {workDateOf} from '@punchwell/rules/payRules';
-import {groupByPerson} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectMyEntries} from './punchSelectors';
 import {selectShiftsOf} from './scheduleSelectors';
-import {listOf, selectEntryList, selectOrg, selectUserId} from './selectors';
+import {
+  listOf,
+  perPerson,
+  selectEntryList,
+  selectOrg,
+  selectUserId,
+} from './selectors';
 
 const SICK_DAY = 'sick_day';
-
-const NONE = [];
 
 /** Corrections and sick days alike, oldest date first. Each has a `kind` and a `workDate`. */
 export const selectRequestList = createSelector(
@@ -34,11 +37,6 @@ export const datedWithin =
   ({from, to}) =>
   ({workDate}) =>
     from <= workDate && workDate <= to;
-
-function perPerson(selectList) {
-  const selectGroups = createSelector([selectList], groupByPerson);
-  return (state, userId) => selectGroups(state).get(userId) ?? NONE;
-}
 
 const selectSyncedEntriesOf = perPerson(selectEntryList);
 

@@ -1,5 +1,6 @@
 import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {zoneOfShift} from '@punchwell/rules/shifts';
+import {selectNeedsEnrolment} from '@redux/punchSelectors';
 import {selectMyShifts} from '@redux/scheduleSelectors';
 import {
   selectForeground,
@@ -61,8 +62,7 @@ export function createReminders({store, device}) {
 
   /** Asks once there is something to be reminded of, and never on top of enrolment's own prompts. */
   async function askIfDue(state) {
-    const {faceCheck, enrolledAt} = selectMe(state);
-    if (hasAsked || !selectForeground(state) || (faceCheck && !enrolledAt)) {
+    if (hasAsked || !selectForeground(state) || selectNeedsEnrolment(state)) {
       return;
     }
     hasAsked = true;
