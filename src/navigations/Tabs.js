@@ -43,9 +43,12 @@ const renderTabBar = props => <TabBar {...props} />;
 
 export default function Tabs() {
   const {t} = useTranslation();
-  const tabs = useSelector(selectIsManager) ? MANAGER_TABS : EMPLOYEE_TABS;
+  const isManager = useSelector(selectIsManager);
+  const tabs = isManager ? MANAGER_TABS : EMPLOYEE_TABS;
   const now = useNow();
-  const toReview = useSelector(state => selectReviewCount(state, now));
+  const toReview = useSelector(state =>
+    isManager ? selectReviewCount(state, now) : 0,
+  );
   const badges = {[ROUTES.TEAM_TIMESHEETS]: toReview};
 
   return (
