@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import useNow from '@hooks/useNow';
-import {selectAttendance} from '@redux/dashboardSelectors';
 import {useSavePersonMutation} from '@redux/endpoints/team';
 import {selectShiftsOf} from '@redux/scheduleSelectors';
 import {selectUserId} from '@redux/selectors';
+import {isRunning, selectEntriesOf} from '@redux/timesheetSelectors';
 import EndButton from '../EndButton';
 
 export default function DeactivateButton({user}) {
@@ -15,7 +15,7 @@ export default function DeactivateButton({user}) {
   const isMe = useSelector(selectUserId) === id;
   const shifts = useSelector(state => selectShiftsOf(state, id));
   const isClockedIn = useSelector(state =>
-    selectAttendance(state, now).some(row => row.userId === id && row.entryId),
+    selectEntriesOf(state, id).some(isRunning),
   );
   if (isMe || !user.active) return null;
 
