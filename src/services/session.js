@@ -91,7 +91,7 @@ export function createSession({store, api, device, services}) {
      */
     forgetAccount: erase =>
       inTurn(async () => {
-        await erase?.();
+        await erase();
         await finishFor('account_deleted');
       }),
 
