@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {createApiClient} from './apiClient.js';
+import {form} from './http.js';
 
 export const TIME_ZONE = 'America/Chicago';
 
@@ -26,13 +27,6 @@ export function createBuilders(world, photos) {
     return verify(email);
   }
 
-  function formWith(fields, jpeg) {
-    const form = new FormData();
-    Object.entries(fields).forEach(([name, value]) => form.set(name, value));
-    form.set('photo', new Blob([jpeg], {type: 'image/jpeg'}), 'photo.jpg');
-    return form;
-  }
-
   async function createOrg({email = newAddress('manager'), ...fields} = {}) {
     await createApiClient(world.url).post('/orgs', {
       name: 'Juniper Kitchen',
@@ -56,8 +50,8 @@ export function createBuilders(world, photos) {
     });
     const person = await signIn(email);
     if (enrolled && faceCheck) {
-      const form = formWith({consentVersion: 1}, await photos.reference());
-      await person.api.put('/me/face', form);
+      const photo = await photos.reference();
+      await person.api.put('/me/face', form({consentVersion: 1, photo}));
     }
     return person;
   }
@@ -75,7 +69,7 @@ export function createBuilders(world, photos) {
   async function clockIn({api, faceCheck, siteIds}) {
     const clientId = randomUUID();
     if (faceCheck) {
-      await api.post('/selfie', formWith({clientId}, await photos.selfie()));
+      await api.post('/selfie', form({clientId, photo: await photos.selfie()}));
     }
     const {lat, lng} = await world.store.get('sites', {id: siteIds[0]});
     return api.post('/entries', {clientId, lat, lng, accuracyM: 10});
