@@ -1,6 +1,7 @@
 import {createHash, randomBytes, randomUUID} from 'node:crypto';
 import {DAY_MS, addMs} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
+import {isManager} from './scope.js';
 
 /** A session ends after this long without use. */
 const SESSION_LIFE_MS = 90 * DAY_MS;
@@ -54,6 +55,13 @@ export async function lockCaller({clock}, tx, {id, userId}) {
   const user = await tx.lock('users', {id: userId});
   const code = endCodeOf(await tx.get('sessions', {id}), user, clock.now());
   if (code) throw new Refusal(code);
+  return user;
+}
+
+/** `lockCaller` for a change that only a manager may make, who may since have lost that role. */
+export async function lockManager(ctx, tx, session) {
+  const user = await lockCaller(ctx, tx, session);
+  if (!isManager(user)) throw new Refusal('managers_only');
   return user;
 }
 

@@ -3,7 +3,7 @@ import {departureOf} from '@punchwell/rules/privacy';
 import {Refusal} from '@punchwell/rules/refusal';
 import {RATES, spend} from '../../access/limits.js';
 import {find} from '../../access/scope.js';
-import {lockCaller} from '../../access/sessions.js';
+import {lockCaller, lockManager} from '../../access/sessions.js';
 import {shutOut} from './erasing/account.js';
 import {carryOut, insertRequest} from './progress.js';
 
@@ -60,8 +60,7 @@ export const eraseFromApp = (ctx, {user, session, language}, asked) =>
 /** A manager deletes the account of someone who can no longer sign in. */
 export async function eraseDeactivated(ctx, {user, session}, id) {
   const request = await ctx.write(user.orgId, async w => {
-    const manager = await lockCaller(ctx, w.tx, session);
-    if (manager.role !== 'manager') throw new Refusal('managers_only');
+    const manager = await lockManager(ctx, w.tx, session);
     const person = await find(w.tx, 'users', {id, orgId: w.orgId});
     if (person.erasedAt) throw new Refusal('person_erased');
     if (person.active) throw new Refusal('person_active');

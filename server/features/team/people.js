@@ -10,7 +10,7 @@ import {revokeCredentials} from '../../access/credentials.js';
 import {resendDecisions} from '../../access/names.js';
 import {presentUser} from '../../access/present.js';
 import {find} from '../../access/scope.js';
-import {endSessions, lockCaller} from '../../access/sessions.js';
+import {endSessions, lockManager} from '../../access/sessions.js';
 import {eraseFaceRows} from '../../faces/erasure.js';
 import {removePhotos} from '../../faces/photos.js';
 import {cancelMails} from '../../mail/outbox.js';
@@ -22,8 +22,7 @@ import {assignable} from './sites.js';
 /** A write of one person, by someone who is still a manager when its turn comes. */
 function writePerson(ctx, {user, session}, work) {
   const writing = ctx.write(user.orgId, async w => {
-    const manager = await lockCaller(ctx, w.tx, session);
-    if (!isActiveManager(manager)) throw new Refusal('managers_only');
+    const manager = await lockManager(ctx, w.tx, session);
     return presentUser(await work(w, manager), manager);
   });
   return orEmailTaken(ctx.store, writing);
