@@ -1,8 +1,8 @@
 import {wallClock} from '@punchwell/rules/calendar';
 import {refuseProblem} from '@punchwell/rules/entryChecks';
-import {rulesOn, workDateOf} from '@punchwell/rules/payRules';
+import {workDateOf} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
-import {shiftProblem, startsWithin} from '@punchwell/rules/shifts';
+import {shiftProblem, startsWithin, zoneOfShift} from '@punchwell/rules/shifts';
 import {listPage} from '../../access/lists.js';
 import {checkSite, find} from '../../access/scope.js';
 
@@ -34,12 +34,11 @@ async function checkFree(w, person, {id = null, start, end}) {
   );
   if (!other) return;
   const org = await w.org();
-  const date = workDateOf(org, other.start);
-  const timeOf = at => wallClock(at, rulesOn(org, date).timeZone).slice(11, 16);
+  const timeOf = at => wallClock(at, zoneOfShift(org, other)).slice(11, 16);
   throw new Refusal('shift_overlap', {
     shiftId: other.id,
     name: person.name,
-    date,
+    date: workDateOf(org, other.start),
     time: timeOf(other.start),
     endTime: timeOf(other.end),
   });
