@@ -77,3 +77,18 @@ test('a change starts next week, and reaches back only after its effect was show
   await screen.findByRole('button', {name: /Organisation settings/});
   expect(await overtimeOf(entry)).toBe(60);
 });
+
+test('saving leaves alone a rule that another manager has changed meanwhile', async () => {
+  const manager = await world.createOrg();
+  await openSettings(manager);
+  await fill('Organisation name', 'Harbour Kitchen');
+  await manager.api.patch('/org', {overtimeDailyHours: 10});
+
+  await press('Save');
+
+  await see('Settings saved');
+  expect(await orgOf(manager)).toMatchObject({
+    name: 'Harbour Kitchen',
+    overtimeDailyHours: 10,
+  });
+});

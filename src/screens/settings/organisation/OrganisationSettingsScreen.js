@@ -23,6 +23,7 @@ import {
   useSaveOrgMutation,
 } from '@redux/endpoints/timesheets';
 import {selectEntryList, selectOrg} from '@redux/selectors';
+import {changedFields} from '@utils/changedFields';
 import {numberIn, reasonText, requiredText} from '@utils/schemas';
 import {toast} from '@utils/toast';
 import BackdateRulesSheet from './BackdateRulesSheet';
@@ -38,6 +39,8 @@ const schema = object({
   reason: string().when('backdated', {is: true, then: reasonText}),
 });
 
+const settingsOf = source => ({name: source.name, ...pickRules(source)});
+
 export default function OrganisationSettingsScreen({navigation}) {
   const {t} = useTranslation();
   const f = useFormats();
@@ -48,6 +51,7 @@ export default function OrganisationSettingsScreen({navigation}) {
   const [previewRules] = usePreviewRulesMutation();
   const holdsHours = useSelector(state => selectEntryList(state).length > 0);
   const start = useRulesStartQuery(undefined, {skip: holdsHours});
+  const [opened] = useState(() => settingsOf(org));
   const [proposal, setProposal] = useState(null);
   const [saved, setSaved] = useState(false);
 
@@ -65,7 +69,9 @@ export default function OrganisationSettingsScreen({navigation}) {
   async function apply(body) {
     await save(saveOrg(body));
     const startsLater =
-      hasHours && !body.fromWeek && ruleChanges(t, f, [org], body).length > 0;
+      hasHours &&
+      !body.fromWeek &&
+      ruleChanges(t, f, [org], {...org, ...body}).length > 0;
     toast.success(
       startsLater
         ? t('timesheets.org.savedFrom', {date: f.date(nextWeek)})
@@ -74,12 +80,12 @@ export default function OrganisationSettingsScreen({navigation}) {
     setSaved(true);
   }
 
-  async function submit({name, backdated, fromWeek, reason, ...values}) {
-    const body = {name, ...pickRules(values)};
+  async function submit({backdated, fromWeek, reason, ...values}) {
+    const edited = changedFields(opened, settingsOf(values));
     if (!backdated) {
-      return apply(body);
+      return apply(edited);
     }
-    const rules = {...body, fromWeek, reason};
+    const rules = {...settingsOf(org), ...edited, fromWeek, reason};
     const {people} = await previewRules(rules).unwrap();
     setProposal({rules, people});
   }
@@ -88,8 +94,7 @@ export default function OrganisationSettingsScreen({navigation}) {
     <FormScreen
       title={t('settings.organisationSettings')}
       initialValues={{
-        name: org.name,
-        ...pickRules(org),
+        ...opened,
         backdated: false,
         fromWeek: today,
         reason: '',
