@@ -4,6 +4,9 @@ import {Refusal} from '@punchwell/rules/refusal';
 
 export const isManager = user => user.role === 'manager';
 
+/** The `where` for an organisation's active managers. */
+export const managersOf = orgId => ({orgId, role: 'manager', active: true});
+
 /** The `where` for the records that `caller` may see. */
 export const visibleTo = caller =>
   isManager(caller) ? {orgId: caller.orgId} : {userId: caller.id};

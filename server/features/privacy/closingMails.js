@@ -2,6 +2,7 @@ import {addDays} from '@punchwell/rules/calendar';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {referenceOf} from '@punchwell/rules/privacy';
 import {totalsOf} from '@punchwell/rules/totals';
+import {managersOf} from '../../access/scope.js';
 import {composeMail} from '../../mail/compose.js';
 import {within} from '../../record/entries.js';
 import {timesheetCsv} from '../../record/timesheetCsv.js';
@@ -128,8 +129,7 @@ export async function prepareClosingMails(ctx, w, person, request) {
   if (!request.mailLanguage) return () => [];
   const drafts = [await prepareReceipt(ctx, w, person, request)];
   if (request.scope === 'account') {
-    const where = {orgId: w.orgId, role: 'manager', active: true};
-    for (const manager of await w.tx.list('users', where)) {
+    for (const manager of await w.tx.list('users', managersOf(w.orgId))) {
       drafts.push(await prepareStatement(w, person, manager));
     }
   }

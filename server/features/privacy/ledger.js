@@ -1,3 +1,4 @@
+import {managersOf} from '../../access/scope.js';
 import {KINDS} from '../../http/kinds.js';
 
 // One small file for each erasure, outside the database, so that restoring a backup can't undo it.
@@ -21,8 +22,8 @@ const FIELDS = [
 const nameOf = id => `${LEDGER_FOLDER}/${id}`;
 
 export async function addToLedger({store, files}, request) {
-  const where = {orgId: request.orgId, role: 'manager', active: true};
-  const managerIds = (await store.list('users', where)).map(({id}) => id);
+  const managers = await store.list('users', managersOf(request.orgId));
+  const managerIds = managers.map(({id}) => id);
   const line = JSON.stringify({...request, managerIds}, FIELDS);
   await files.write(nameOf(request.id), line);
 }

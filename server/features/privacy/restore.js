@@ -1,3 +1,4 @@
+import {managersOf} from '../../access/scope.js';
 import {shutOut} from './erasing/account.js';
 import {listForgotten} from './ledger.js';
 import {
@@ -9,9 +10,9 @@ import {
 
 /** The backup may be from before a leaving manager handed over, so that is done again too. */
 async function keepManaged({log}, w, managerIds) {
-  const active = {orgId: w.orgId, active: true};
-  if (await w.tx.get('users', {...active, role: 'manager'})) return;
-  const heirs = await w.tx.list('users', {...active, id: managerIds});
+  if (await w.tx.get('users', managersOf(w.orgId))) return;
+  const where = {orgId: w.orgId, active: true, id: managerIds};
+  const heirs = await w.tx.list('users', where);
   for (const {id} of heirs) await w.update('users', id, {role: 'manager'});
   if (heirs.length === 0) {
     log.error({orgId: w.orgId}, 'A restored organisation has no manager');

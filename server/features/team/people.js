@@ -9,7 +9,7 @@ import {
 import {revokeCredentials} from '../../access/credentials.js';
 import {resendDecisions} from '../../access/names.js';
 import {presentUser} from '../../access/present.js';
-import {find} from '../../access/scope.js';
+import {find, managersOf} from '../../access/scope.js';
 import {endSessions, lockManager} from '../../access/sessions.js';
 import {eraseFaceRows} from '../../faces/erasure.js';
 import {removePhotos} from '../../faces/photos.js';
@@ -43,8 +43,7 @@ export const addPerson = (ctx, caller, fields) =>
   });
 
 async function refuseLastManager(w) {
-  const managers = {orgId: w.orgId, role: 'manager', active: true};
-  if ((await w.tx.count('users', managers)) === 1) {
+  if ((await w.tx.count('users', managersOf(w.orgId))) === 1) {
     throw new Refusal('last_manager');
   }
 }
