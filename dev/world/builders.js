@@ -9,26 +9,28 @@ const SITE = {name: 'Riverside', lat: 41.8827, lng: -87.6233, radiusM: 100};
 /**
  * Sets up organisations and their records through the API, as users would.
  * `photos.reference()` and `photos.selfie()` give two photos that match.
+ * Any `world.headers` go with every request.
  */
 export function createBuilders(world, photos) {
   let addresses = 0;
   const newAddress = role => `${role}${++addresses}@example.com`;
+  const client = token => createApiClient(world.url, token, world.headers);
 
   async function verify(email) {
-    const {token, user} = await createApiClient(world.url).post(
-      '/auth/code/verify',
-      {email, code: await world.codeFor(email)},
-    );
-    return {...user, token, api: createApiClient(world.url, token)};
+    const {token, user} = await client().post('/auth/code/verify', {
+      email,
+      code: await world.codeFor(email),
+    });
+    return {...user, token, api: client(token)};
   }
 
   async function signIn(email) {
-    await createApiClient(world.url).post('/auth/code/request', {email});
+    await client().post('/auth/code/request', {email});
     return verify(email);
   }
 
   async function createOrg({email = newAddress('manager'), ...fields} = {}) {
-    await createApiClient(world.url).post('/orgs', {
+    await client().post('/orgs', {
       name: 'Juniper Kitchen',
       managerName: 'Maya Okafor',
       timeZone: TIME_ZONE,

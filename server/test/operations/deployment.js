@@ -6,8 +6,8 @@ import {join} from 'node:path';
 import {after, before} from 'node:test';
 import {fileURLToPath} from 'node:url';
 import {createTestDatabase, query} from '../../../dev/server/database.js';
+import {createBuilders} from '../../../dev/world/builders.js';
 import {waitForCode} from '../../../dev/world/mailbox.js';
-import {ok} from '../support/assertions.js';
 import {newEmail} from '../support/builders.js';
 import {createClient} from '../support/client.js';
 import {startSmtp} from './smtp.js';
@@ -101,28 +101,26 @@ export function useDeployment() {
 
 /** An organisation made through the API and the mailbox, as its people would. */
 export async function signUpTeam({smtp}, url) {
-  const anonymous = createClient(url, null, VIA_PROXY);
+  const builders = createBuilders({
+    url,
+    headers: VIA_PROXY,
+    codeFor: email => waitForCode(smtp.received, email),
+  });
+  const client = token => createClient(url, token, VIA_PROXY);
+  const withClient = person => ({...person, ...client(person.token)});
 
-  async function verify(email) {
-    const code = await waitForCode(smtp.received, email);
-    const answer = await ok(anonymous.post('/auth/code/verify', {email, code}));
-    return {...answer.user, ...createClient(url, answer.token, VIA_PROXY)};
-  }
+  const manager = await builders.createOrg({
+    managerName: 'Maya Okafor',
+    email: newEmail(),
+    timeZone: 'UTC',
+  });
+  const place = {name: 'Main Street', lat: 40, lng: -75};
+  const site = await builders.addSite(manager, place);
+  const hired = {name: 'Sam Rivera', siteIds: [site.id], enrolled: false};
+  const addPerson = fields =>
+    builders
+      .addPerson(manager, {...hired, email: newEmail(), ...fields})
+      .then(withClient);
 
-  const founder = {managerName: 'Maya Okafor', email: newEmail()};
-  const org = {name: 'Juniper Kitchen', timeZone: 'UTC'};
-  await ok(anonymous.post('/orgs', {...org, ...founder}));
-  const manager = await verify(founder.email);
-  const place = {name: 'Main Street', lat: 40, lng: -75, radiusM: 100};
-  const site = await ok(manager.post('/sites', place));
-
-  async function addPerson(fields) {
-    const email = newEmail();
-    const person = {name: 'Sam Rivera', email, siteIds: [site.id], ...fields};
-    await ok(manager.post('/people', person));
-    await ok(anonymous.post('/auth/code/request', {email}));
-    return verify(email);
-  }
-
-  return {anonymous, manager, site, addPerson};
+  return {anonymous: client(), manager: withClient(manager), site, addPerson};
 }
