@@ -6,10 +6,11 @@ import {samplePhoto} from '../../../dev/face/samples.js';
 import {cutConnections} from '../../../dev/server/database.js';
 import {eventually} from '../../../dev/world/eventually.js';
 import {codeIn} from '../../../dev/world/mailbox.js';
+import {enrol} from '../clock/support.js';
 import {ok, refused} from '../support/assertions.js';
 import {newEmail} from '../support/builders.js';
 import {signUpTeam, useDeployment} from './deployment.js';
-import {ON_SITE, clockIn, enrol} from './punching.js';
+import {ON_SITE, clockIn} from './punching.js';
 
 const deployment = useDeployment();
 const [reference, sameFace] = await Promise.all(['A1', 'A2'].map(samplePhoto));

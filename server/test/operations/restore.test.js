@@ -6,10 +6,11 @@ import {test} from 'node:test';
 import {promisify} from 'node:util';
 import {samplePhoto} from '../../../dev/face/samples.js';
 import {dropDatabase, ensureDatabase} from '../../../dev/server/database.js';
+import {enrol} from '../clock/support.js';
 import {ok} from '../support/assertions.js';
 import {createPhone} from '../support/phone.js';
 import {signUpTeam, useDeployment} from './deployment.js';
-import {clockIn, clockOut, enrol} from './punching.js';
+import {clockIn, clockOut} from './punching.js';
 
 const deployment = useDeployment();
 const run = promisify(execFile);

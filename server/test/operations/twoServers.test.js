@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {fakePhoto} from '../../../dev/face/fakeMatcher.js';
 import {cutConnections} from '../../../dev/server/database.js';
+import {enrol, selfie} from '../clock/support.js';
 import {eventually, ok, refused, startTestServer} from '../support/index.js';
-import {clockIn, enrol, selfie} from './punching.js';
+import {clockIn} from './punching.js';
 
 let one;
 let two;
