@@ -21,8 +21,6 @@ import {
 } from './rota.js';
 import {MISHAPS, tellStories} from './stories.js';
 
-export {LOGINS as DEMO_LOGINS} from './logins.js';
-
 const DAYS_BACK = 35;
 
 /** A shift placed around the present, so that the demo is lively at any hour. */
