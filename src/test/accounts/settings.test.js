@@ -1,6 +1,6 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {eventually, setUpWorld} from '../support';
-import {fill, press, see} from '../kit/steps';
+import {fill, gone, press, see} from '../kit/steps';
 
 const world = setUpWorld();
 
@@ -10,9 +10,6 @@ async function openSettings(options) {
   await press('Settings', 'tab');
   return {phone, profile: () => employee.api.get('/me')};
 }
-
-const gone = text =>
-  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 
 test('a new name is saved, and shows on the way back', async () => {
   const {profile} = await openSettings();

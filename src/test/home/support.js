@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {press as tap} from '../kit/steps';
+import {gone, press as tap} from '../kit/steps';
 import {eventually} from '../support';
 
-export {tap};
+export {gone, tap};
 
 export const ASK = 'Ask my manager to add this time';
 
@@ -12,9 +12,6 @@ export const at = (time, day = '09') =>
   new Date(`2027-06-${day}T${time}:00-05:00`).toISOString();
 
 export const see = async text => (await screen.findAllByText(text))[0];
-
-export const gone = text =>
-  eventually(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 /** Waits until a screen reader has been given these words. */
 export const hear = words =>

@@ -1,4 +1,5 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {eventually} from '../support/world';
 
 export const press = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, {name, disabled: false}));
@@ -8,3 +9,6 @@ export const fill = async (label, text) =>
 
 export const see = async text =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
+
+export const gone = text =>
+  eventually(() => expect(screen.queryAllByText(text).length).toBe(0));

@@ -1,10 +1,7 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {View} from 'react-native';
 
-export {fill, press, see} from '../kit/steps';
-
-export const gone = text =>
-  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+export {fill, gone, press, see} from '../kit/steps';
 
 /** Stands where the phone's street map would, holding the props that it was given. */
 export const StreetMap = props => <View testID="streets" given={props} />;

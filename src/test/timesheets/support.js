@@ -1,9 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {screen} from '@testing-library/react-native';
-import {fill, press} from '../kit/steps';
-import {eventually} from '../support';
+import {fill, gone, press} from '../kit/steps';
 
-export {fill, press};
+export {fill, gone, press};
 
 /** A time in Chicago on a day of June 2027. Every test starts on Wednesday the 9th at 09:00. */
 export const at = (day, time) =>
@@ -19,9 +18,6 @@ export const shift = (day, from, to) => ({
 export const see = text => screen.findAllByText(text);
 
 export const seeLabel = label => screen.findAllByLabelText(label);
-
-export const gone = text =>
-  eventually(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 /** Sets a date or time field. */
 export async function pick(label, value) {
