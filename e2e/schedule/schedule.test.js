@@ -1,14 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {eventually, setUpWorld} from '../support/index.js';
+import {pick} from '../timesheets/steps.js';
 
 const world = setUpWorld();
-
-async function pickTime(phone, label, time) {
-  await phone.tap(new RegExp(`^${label}:`));
-  await phone.fill('Pick a time', time);
-  await phone.tap('Done');
-}
 
 const expectReminders = (phone, ...instants) =>
   eventually(async () =>
@@ -31,7 +26,7 @@ test('acceptance 9: a shift in 35 minutes is announced 5 minutes later', async (
   const office = await world.openPhone({as: manager});
   await office.tap('Schedule');
   await office.tap('Add a shift for Sam Rivera, Wednesday 9 June');
-  await pickTime(office, 'Start time', '09:35');
+  await pick(office, 'Start time', '09:35');
   await office.tap('Save');
   await expectReminders(phone, '2027-06-09T09:05-05:00');
 
@@ -68,8 +63,8 @@ test('a schedule built on a phone in another zone reaches an open app', async ()
     .last()
     .boundingBox();
   await office.page.mouse.click(friday.x, friday.y + 200);
-  await pickTime(office, 'Start time', '22:00');
-  await pickTime(office, 'End time', '06:00');
+  await pick(office, 'Start time', '22:00');
+  await pick(office, 'End time', '06:00');
   await office.fill('Role or note (optional)', 'Night bake');
   await office.checkAccessibility();
   await office.tap('Save');
