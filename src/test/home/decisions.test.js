@@ -15,7 +15,7 @@ test('each change that a manager makes to a punched shift is told, until it is o
       ...changes,
     });
 
-  await edit({clockIn: at('09:00'), clockOut: at('16:00')});
+  await edit({clockIn: at(9, '09:00'), clockOut: at(9, '16:00')});
   await see('Wed 9 Jun · now 7 h');
   await tap(/A manager changed a shift/);
   await see('“Left early”');
@@ -23,7 +23,7 @@ test('each change that a manager makes to a punched shift is told, until it is o
   await see('Clocked out');
   await gone('A manager changed a shift');
 
-  await edit({clockOut: at('15:00')});
+  await edit({clockOut: at(9, '15:00')});
   await see('Wed 9 Jun · now 6 h');
   await edit({standing: 'void'});
   await see('A manager voided a shift');
@@ -57,7 +57,7 @@ test('an approved correction is told once, and a sick day’s answer leads to it
   await world.clockOut(employee, entry);
   const correction = await employee.api.post('/corrections', {
     entryId: entry.id,
-    proposedIn: at('08:30'),
+    proposedIn: at(9, '08:30'),
     note: 'Came early',
   });
   const sickDay = await employee.api.post('/sick-days', {date: '2027-06-11'});

@@ -26,7 +26,7 @@ test('a forgotten shift asks for the real end, until a correction is sent', asyn
 
   await employee.api.post('/corrections', {
     entryId: entry.id,
-    proposedOut: at('17:00'),
+    proposedOut: at(9, '17:00'),
     note: 'I forgot',
   });
   await gone('When did you really leave?');
@@ -86,8 +86,8 @@ test('a queued shift that collided is said to wait for the manager', async () =>
   await see('Clocked in');
   await world.advance({hours: 4});
   await world.addEntry(manager, employee, {
-    clockIn: at('08:00'),
-    clockOut: at('12:00'),
+    clockIn: at(9, '08:00'),
+    clockOut: at(9, '12:00'),
   });
 
   await phone.goOnline();
@@ -101,7 +101,7 @@ test('a rejected request is told with the manager’s reason', async () => {
   const {manager, employee} = await world.createTeam();
   const {id} = await employee.api.post('/corrections', {
     clientId: 'asked-at-the-door',
-    proposedIn: at('08:30'),
+    proposedIn: at(9, '08:30'),
     queued: true,
   });
   await world.renderApp({as: employee});

@@ -59,10 +59,10 @@ test('someone exempt from the face check clocks in with no camera, and a double 
 
 test('the week adds up closed shifts, the running one and their overtime', async () => {
   const {manager, employee} = await world.createTeam();
-  for (const day of ['04', '08']) {
+  for (const day of [4, 8]) {
     await world.addEntry(manager, employee, {
-      clockIn: at('08:00', day),
-      clockOut: at('17:00', day),
+      clockIn: at(day, '08:00'),
+      clockOut: at(day, '17:00'),
     });
   }
   await world.clockIn(employee);
@@ -76,7 +76,7 @@ test('the week adds up closed shifts, the running one and their overtime', async
 
 test('a night shift keeps its hours in view after midnight', async () => {
   const {employee} = await world.createTeam();
-  await world.setTime(at('22:00'));
+  await world.setTime(at(9, '22:00'));
   await world.clockIn(employee);
   await world.advance({hours: 4});
   await world.renderApp({as: employee, timeZone: 'Asia/Tokyo'});
@@ -94,8 +94,8 @@ test('the next shift follows the schedule', async () => {
     w.insert('shifts', {
       userId: employee.id,
       siteId: site.id,
-      start: at('07:00', '10'),
-      end: at('15:00', '10'),
+      start: at(10, '07:00'),
+      end: at(10, '15:00'),
       note: '',
     }),
   );

@@ -3,13 +3,10 @@ import {AccessibilityInfo} from 'react-native';
 import {gone, press as tap} from '../kit/steps';
 import {eventually} from '../support';
 
+export {at} from '../support/time';
 export {gone, tap};
 
 export const ASK = 'Ask my manager to add this time';
-
-/** 9 June 2027, the day of every test, at a time in Chicago. */
-export const at = (time, day = '09') =>
-  new Date(`2027-06-${day}T${time}:00-05:00`).toISOString();
 
 export const see = async text => (await screen.findAllByText(text))[0];
 

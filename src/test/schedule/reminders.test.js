@@ -1,7 +1,8 @@
 import {toInstant} from '@punchwell/rules/calendar';
 import {languageChosen} from '@redux/slices/preferences';
+import {at} from '../support/time';
 import {eventually, setUpWorld} from '../support/world';
-import {at, createTeam} from './team';
+import {createTeam} from './team';
 
 const world = setUpWorld();
 

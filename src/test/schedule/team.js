@@ -1,10 +1,4 @@
-import moment from 'moment-timezone';
-
-/** A time in the organisation's zone on a day of June 2027. */
-export const at = (day, time) =>
-  moment
-    .tz(`2027-06-${day} ${time}`, 'YYYY-MM-D HH:mm', 'America/Chicago')
-    .toISOString();
+import {at} from '../support/time';
 
 /** A team whose `schedule(fields)` adds a shift: its employee's, 09:00 to 17:00 on Thursday 10 June. */
 export async function createTeam(world, options) {

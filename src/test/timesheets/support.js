@@ -1,14 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {screen} from '@testing-library/react-native';
 import {fill, gone, press} from '../kit/steps';
+import {at} from '../support/time';
 
-export {fill, gone, press};
-
-/** A time in Chicago on a day of June 2027. Every test starts on Wednesday the 9th at 09:00. */
-export const at = (day, time) =>
-  new Date(
-    `2027-06-${String(day).padStart(2, '0')}T${time}-05:00`,
-  ).toISOString();
+export {at, fill, gone, press};
 
 export const shift = (day, from, to) => ({
   clockIn: at(day, from),
