@@ -54,7 +54,9 @@ const ZONES = [
   forbid('./src/redux', [...UI, './src/services'], ONE_WAY),
   forbid('./src/api', [...UI, './src/services', './src/redux'], ONE_WAY),
   forbid(
-    ['./server/record', './server/access', './server/store', './server/faces'],
+    ['access', 'accounts', 'faces', 'record', 'store'].map(
+      name => `./server/${name}`,
+    ),
     './server/features',
     'Imports run routes → service → record, access.',
   ),

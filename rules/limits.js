@@ -20,7 +20,6 @@ export const LIMITS = {
 };
 
 export const LANGUAGES = ['en', 'es'];
-export const ROLES = ['employee', 'manager'];
 export const REMINDER_LEADS_MIN = [15, 30, 60];
 export const CODE_LENGTH = 6;
 

@@ -1,3 +1,5 @@
+import {isActiveManager} from './access.js';
+
 export const SCOPES = ['face', 'location', 'account'];
 
 /** How many days each thing is kept. */
@@ -38,8 +40,6 @@ export const RECEIPT_COUNTS = {
 /** The short form of a request's id, for people to read out. */
 export const referenceOf = ({id}) =>
   `${id.slice(0, 4)}-${id.slice(4, 8)}`.toUpperCase();
-
-export const isActiveManager = ({active, role}) => active && role === 'manager';
 
 /**
  * What deleting a person's account comes to, given everyone in their organisation: just the

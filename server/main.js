@@ -6,7 +6,7 @@ import {createMailer} from './adapters/mail.js';
 import {buildServer} from './app.js';
 import {createPostgresRelay} from './events/postgresRelay.js';
 import {createLog} from './log.js';
-import {fonts} from './pages/fonts.js';
+import {fonts} from './features/privacy/web/pages/fonts.js';
 import {SettingsError, loadSettings, readTls} from './settings.js';
 import {createPostgresStore} from './store/postgresStore.js';
 

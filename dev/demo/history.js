@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {addDays} from '@punchwell/rules/calendar';
 import {weekAfter, weekOf, workDateOf} from '@punchwell/rules/payRules';
-import {foundOrg, insertUser} from '../../server/access/accounts.js';
+import {foundOrg, insertUser} from '../../server/accounts/users.js';
 import {query} from '../server/database.js';
 import {auditOf, entryRows} from './entryRows.js';
 import {MANAGER_NAME, ORG, SITES, STAFF} from './roster.js';

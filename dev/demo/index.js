@@ -6,7 +6,7 @@ import {
   toInstant,
 } from '@punchwell/rules/calendar';
 import {weekOf, workDateOf} from '@punchwell/rules/payRules';
-import {foundOrg, insertUser} from '../../server/access/accounts.js';
+import {foundOrg, insertUser} from '../../server/accounts/users.js';
 import {createWrite} from '../../server/write.js';
 import {enrolAll} from './enrolment.js';
 import {auditOf, entryRows} from './entryRows.js';

@@ -1,7 +1,7 @@
 import {createFiles} from '../../server/adapters/files.js';
 import {createPostgresRelay} from '../../server/events/postgresRelay.js';
 import {createLog} from '../../server/log.js';
-import {fonts} from '../../server/pages/fonts.js';
+import {fonts} from '../../server/features/privacy/web/pages/fonts.js';
 import {createPostgresStore} from '../../server/store/postgresStore.js';
 import {databaseUrl as defaultUrl, ensureDatabase} from './database.js';
 import {startMemoryServer} from './memoryServer.js';

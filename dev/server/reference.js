@@ -1,3 +1,4 @@
+import {rolesThatCan} from '@punchwell/rules/access';
 import {REFUSALS} from '@punchwell/rules/refusal';
 import {format} from 'prettier';
 import {listRoutes} from './routeList.js';
@@ -13,7 +14,6 @@ Send the token from signing in as \`Authorization: Bearer TOKEN\`.`;
 const WHO = {
   public: 'Needs no token.',
   user: 'For anyone signed in.',
-  manager: 'For managers.',
 };
 
 const KIND_NAMES = {
@@ -60,7 +60,14 @@ function fieldTable(title, {properties = {}, required = []} = {}) {
 
 const routeSection = ({name, access, schema}) => [
   `### ${quoted(name)}`,
-  [`${schema.summary}.`, schema.description, WHO[access]].join(' '),
+  [
+    `${schema.summary}.`,
+    schema.description,
+    WHO[access] ??
+      `For ${rolesThatCan(access)
+        .map(role => `${role}s`)
+        .join(', ')}.`,
+  ].join(' '),
   ...fieldTable('Query', schema.querystring),
   ...fieldTable('Body', schema.body),
 ];

@@ -57,6 +57,6 @@ test('acceptance 8: and one whose phone is suspended before any socket drops', a
   await mark.waitFor();
 
   await world.advance({seconds: 150});
-  await world.ctx.jobs.run('withdraw stale positions');
+  await world.ctx.jobs.run('remove stale positions');
   await leavesTheMap();
 });

@@ -21,8 +21,8 @@ export default {
   },
   managers_only: {
     status: 403,
-    en: 'Only a manager can do this.',
-    es: 'Solo un gerente puede hacer esto.',
+    en: 'Your role doesn’t allow this. Ask a manager.',
+    es: 'Tu rol no permite hacer esto. Pídeselo a un gerente.',
   },
   not_found: {
     status: 404,

@@ -1,14 +1,29 @@
+import {PERMISSIONS, can} from '@punchwell/rules/access';
 import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
-import {spend} from './limits.js';
-import {authenticate} from './sessions.js';
+import {checkRateLimit} from '../rateLimits.js';
+import {authenticate, lockCaller} from '../accounts/sessions.js';
 
-const ACCESS_LEVELS = ['public', 'user', 'manager'];
+const ACCESS_LEVELS = ['public', 'user', ...Object.keys(PERMISSIONS)];
 
 const tokenOf = ({headers}) =>
   headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 
-/** Makes every route private, unless its `config.access` says otherwise. Runs before a body is read. */
+export function requirePermission(actor, action) {
+  if (!can(actor, action)) throw new Refusal('managers_only');
+}
+
+/** `lockCaller` for a change that needs a permission, which the caller may just have lost. */
+export async function lockPermitted(ctx, tx, session, action) {
+  const actor = await lockCaller(ctx, tx, session);
+  requirePermission(actor, action);
+  return actor;
+}
+
+/**
+ * Makes every route private. Its `config.access` may say `public` instead, or name the action that
+ * the caller's role must have. Runs before a body is read.
+ */
 export function guardRoutes(app, ctx) {
   const max = ctx.settings.REQUESTS_PER_MINUTE;
   const requests = {name: 'requests', max, windowMs: MINUTE_MS};
@@ -26,15 +41,13 @@ export function guardRoutes(app, ctx) {
     const {access, allowDeactivated, unlimited} = request.routeOptions.config;
     if (request.is404) return;
     if (access === 'public') {
-      if (!unlimited) await spend(ctx, requests, request.ip);
+      if (!unlimited) await checkRateLimit(ctx, requests, request.ip);
       return;
     }
     const token = tokenOf(request);
     const {user, session} = await authenticate(ctx, token, {allowDeactivated});
-    await spend(ctx, requests, user.id);
-    if (access === 'manager' && user.role !== 'manager') {
-      throw new Refusal('managers_only');
-    }
+    await checkRateLimit(ctx, requests, user.id);
+    if (access in PERMISSIONS) requirePermission(user, access);
     Object.assign(request, {user, session});
   });
 }

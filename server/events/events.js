@@ -1,6 +1,6 @@
 import {Refusal} from '@punchwell/rules/refusal';
 import {Server} from 'socket.io';
-import {authenticate, standingOf} from '../access/sessions.js';
+import {authenticate, sessionStates} from '../accounts/sessions.js';
 
 const RECHECK_MS = 15_000;
 
@@ -42,8 +42,8 @@ export function createEvents(ctx, {httpServer, socketAdapter, isSecure}) {
     if (sockets.length === 0) return undefined;
     const reseat = async () => {
       const ids = sockets.map(({data}) => data.sessionId);
-      const standings = await standingOf(ctx, ids);
-      sockets.forEach((socket, i) => seat(socket, standings[i]));
+      const states = await sessionStates(ctx, ids);
+      sockets.forEach((socket, i) => seat(socket, states[i]));
     };
     lastCheck = lastCheck.then(reseat, reseat);
     return lastCheck;

@@ -6,7 +6,7 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
-import {createTurns} from '@utils/turns';
+import {createMutex} from '@utils/mutex';
 import {storage} from './storage';
 
 const CHANNEL_ID = 'shift-reminders';
@@ -93,7 +93,7 @@ async function replaceAll(all, {channelName}) {
 }
 
 // A sync that is still scheduling must not undo the cancelling at sign-out.
-const inTurn = createTurns();
+const runExclusive = createMutex();
 
 /** Local notifications. `replaceAll` leaves exactly the nearest future ones scheduled. */
 export const reminders = {
@@ -103,6 +103,6 @@ export const reminders = {
     await storage.setItem(ASKED, '1');
     return status();
   },
-  replaceAll: (all, options) => inTurn(() => replaceAll(all, options)),
-  cancelAll: () => inTurn(() => notifee.cancelAllNotifications()),
+  replaceAll: (all, options) => runExclusive(() => replaceAll(all, options)),
+  cancelAll: () => runExclusive(() => notifee.cancelAllNotifications()),
 };

@@ -4,7 +4,7 @@ import {selectCurrentEntry} from '@redux/punchSelectors';
 import {selectForeground, selectOffline} from '@redux/selectors';
 import {sharingChanged} from '@redux/slices/liveLocation';
 import {watch} from '@redux/watch';
-import {createTurns} from '@utils/turns';
+import {createMutex} from '@utils/mutex';
 import {freshFix} from './position';
 
 const EVERY_MS = MINUTE_MS;
@@ -59,7 +59,7 @@ function followPosition(device, report) {
 /** Sends a position, or withdraws it for null. One request at a time, so the newest word arrives last. */
 function createPublisher(store, request) {
   let newest = null;
-  const inTurn = createTurns();
+  const runExclusive = createMutex();
 
   function send(fix) {
     if (fix !== newest || selectOffline(store.getState())) return undefined;
@@ -73,7 +73,7 @@ function createPublisher(store, request) {
     if (fix === newest) return;
     newest = fix;
     store.dispatch(sharingChanged(fix !== null));
-    inTurn(() => send(fix));
+    runExclusive(() => send(fix));
   };
 }
 

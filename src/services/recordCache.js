@@ -4,7 +4,7 @@ import {groupBy} from '@punchwell/rules/totals';
 import {selectForeground} from '@redux/selectors';
 import {recordsRestored} from '@redux/slices/records';
 import {watch} from '@redux/watch';
-import {createTurns} from '@utils/turns';
+import {createMutex} from '@utils/mutex';
 import {dateOf, withoutOldRows} from './recordAge';
 
 const FORMAT_VERSION = 1;
@@ -40,7 +40,7 @@ export function createRecordCache({store, device: {storage, clock}}) {
   const storedKeys = async () =>
     (await storage.getAllKeys()).filter(key => key.startsWith(PREFIX));
 
-  const inTurn = createTurns();
+  const runExclusive = createMutex();
 
   async function write() {
     const {records} = store.getState();
@@ -104,7 +104,7 @@ export function createRecordCache({store, device: {storage, clock}}) {
   function flush() {
     clearTimeout(timer);
     timer = null;
-    return inTurn(write);
+    return runExclusive(write);
   }
 
   // The server holds all of this, so a failed write waits for the next change.
@@ -122,10 +122,10 @@ export function createRecordCache({store, device: {storage, clock}}) {
   return {
     flush,
     async start(userId) {
-      await inTurn(() => restore(userId).catch(clear));
+      await runExclusive(() => restore(userId).catch(clear));
       owner = userId;
     },
     stop: () => flush().finally(() => (owner = null)),
-    signOut: () => inTurn(clear),
+    signOut: () => runExclusive(clear),
   };
 }

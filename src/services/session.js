@@ -3,7 +3,7 @@ import {selectSession, selectUserId} from '@redux/selectors';
 import {serverApi} from '@redux/serverApi';
 import {sessionEnded, signedIn, signedOut} from '@redux/slices/session';
 import {watch} from '@redux/watch';
-import {createTurns} from '@utils/turns';
+import {createMutex} from '@utils/mutex';
 
 // These people can't sign in again, so the phone stays in their session until
 // its unsent punches have been delivered or shown to them.
@@ -20,7 +20,7 @@ const selectMayLeave = state =>
 export function createSession({store, api, device, services}) {
   let token = null;
 
-  const inTurn = createTurns();
+  const runExclusive = createMutex();
   const others = () => Object.values(services).filter(each => each !== session);
 
   async function begin(credentials, fresh) {
@@ -67,7 +67,7 @@ export function createSession({store, api, device, services}) {
 
     /** Carries on the session in the keychain. One that can't be read asks for a new sign-in. */
     resume: () =>
-      inTurn(async () => {
+      runExclusive(async () => {
         const credentials = await device.keychain.read().catch(() => null);
         if (credentials) {
           await begin(credentials, false);
@@ -75,7 +75,7 @@ export function createSession({store, api, device, services}) {
       }),
 
     signIn: answer =>
-      inTurn(async () => {
+      runExclusive(async () => {
         await finish({revoke: true});
         const credentials = {userId: answer.user.id, token: answer.token};
         await device.keychain.write(credentials);
@@ -83,14 +83,14 @@ export function createSession({store, api, device, services}) {
       }),
 
     /** Waiting punches stay on the phone for this person's next sign-in. */
-    signOut: () => inTurn(() => finish({revoke: true})),
+    signOut: () => runExclusive(() => finish({revoke: true})),
 
     /**
      * Leaves nothing of a deleted account on the phone. The request that deletes it runs in
      * here, because the socket announces the session's end before the answer arrives.
      */
     forgetAccount: erase =>
-      inTurn(async () => {
+      runExclusive(async () => {
         await erase();
         await finishFor('account_deleted');
       }),
@@ -98,7 +98,7 @@ export function createSession({store, api, device, services}) {
     /** The server has refused the token, for the reason in `code`. */
     refused(code) {
       const refusedToken = token;
-      return inTurn(async () => {
+      return runExclusive(async () => {
         if (!token || token !== refusedToken) {
           return;
         }
@@ -112,14 +112,14 @@ export function createSession({store, api, device, services}) {
 
     /** Leaves a session that the server has ended. */
     leave: () =>
-      inTurn(() => {
+      runExclusive(() => {
         const {ended} = selectSession(store.getState());
         return ended && finishFor(ended);
       }),
 
     /** Stops all work and keeps what is stored, as when the app closes. */
     suspend: () =>
-      inTurn(async () => {
+      runExclusive(async () => {
         if (token) {
           await tellAll('stop');
           token = null;

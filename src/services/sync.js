@@ -3,7 +3,7 @@ import {connectionChanged} from '@redux/slices/connection';
 import {pageSynced, recordsReceived} from '@redux/slices/records';
 import {watch} from '@redux/watch';
 import {createBatches} from '@utils/batches';
-import {createRounds} from '@utils/turns';
+import {coalesce} from '@utils/coalesce';
 
 const RETRY_MS = 10000;
 // At a change of shift, punches come faster than a manager's phone can redraw for each.
@@ -46,7 +46,7 @@ export function createSync({store, api}) {
   }
 
   /** Resolves after a sync that began after this call. A failure is left in `connection.syncError`. */
-  const now = createRounds(async () => request && pull(request)).run;
+  const now = coalesce(async () => request && pull(request)).run;
 
   function follow() {
     if (selectAwake(store.getState())) {

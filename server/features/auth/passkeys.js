@@ -8,7 +8,7 @@ import {
   verifyAuthenticationResponse,
   verifyRegistrationResponse,
 } from '@simplewebauthn/server';
-import {lockCaller} from '../../access/sessions.js';
+import {lockCaller} from '../../accounts/sessions.js';
 import {relyingParty} from './relyingParty.js';
 import {admit} from './signIn.js';
 

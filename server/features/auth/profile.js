@@ -1,7 +1,7 @@
-import {withAlias} from '../../access/accounts.js';
-import {resendDecisions} from '../../access/names.js';
+import {withAlias} from '../../accounts/users.js';
+import {resendDecisions} from '../../record/names.js';
 import {presentUser} from '../../access/present.js';
-import {lockCaller} from '../../access/sessions.js';
+import {lockCaller} from '../../accounts/sessions.js';
 
 export const changeProfile = (ctx, {user, session}, changes) =>
   ctx.write(user.orgId, async w => {

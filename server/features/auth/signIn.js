@@ -1,9 +1,9 @@
 import {Refusal} from '@punchwell/rules/refusal';
-import {foundOrg, refuseTakenEmail} from '../../access/accounts.js';
-import {redeemCode, sendCode} from '../../access/codes.js';
-import {RATES, spend} from '../../access/limits.js';
+import {foundOrg, refuseTakenEmail} from '../../accounts/users.js';
+import {redeemCode, sendCode} from '../../accounts/codes.js';
+import {RATES, checkRateLimit} from '../../rateLimits.js';
 import {presentUser} from '../../access/present.js';
-import {startSession} from '../../access/sessions.js';
+import {startSession} from '../../accounts/sessions.js';
 
 const purpose = 'sign_in';
 
@@ -20,7 +20,7 @@ export async function requestOrg(ctx, fields, {language, ip}) {
   const {name, timeZone, managerName, email} = fields;
   refuseIfClosed(ctx.settings);
   await refuseTakenEmail(ctx.store, email);
-  await spend(ctx, RATES.newOrgs, ip);
+  await checkRateLimit(ctx, RATES.newOrgs, ip);
   await sendCode(ctx, {
     email,
     purpose,

@@ -1,6 +1,6 @@
 import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
-import {lockCaller} from '../../access/sessions.js';
+import {lockCaller} from '../../accounts/sessions.js';
 import {openEntryOf} from '../../record/entries.js';
 
 // Phones send one a minute, and may be suspended before they can withdraw it.
@@ -31,13 +31,13 @@ export async function sharePosition(ctx, session, fix) {
   return position;
 }
 
-export async function withdrawPositions({store, events}, where) {
+export async function removePositions({store, events}, where) {
   const removed = await store.remove('livePositions', where);
   removed.forEach(row => tell(events, row, null));
 }
 
-export const withdrawStale = ctx =>
-  withdrawPositions(ctx, {updatedAt: {lte: staleAt(ctx.clock)}});
+export const removeStalePositions = ctx =>
+  removePositions(ctx, {updatedAt: {lte: staleAt(ctx.clock)}});
 
 export async function listPositions({store, clock}, {orgId}) {
   const fresh = {orgId, updatedAt: {gt: staleAt(clock)}};

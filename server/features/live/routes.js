@@ -3,8 +3,8 @@ import {number, object} from '../../http/schemas.js';
 import {
   listPositions,
   sharePosition,
-  withdrawPositions,
-  withdrawStale,
+  removePositions,
+  removeStalePositions,
 } from './positions.js';
 
 const SWEEP_MS = 10_000;
@@ -12,12 +12,12 @@ const SWEEP_MS = 10_000;
 const tags = ['Live location'];
 
 export default async function liveRoutes(app, {ctx}) {
-  ctx.jobs.every('withdraw stale positions', SWEEP_MS, () =>
-    withdrawStale(ctx),
+  ctx.jobs.every('remove stale positions', SWEEP_MS, () =>
+    removeStalePositions(ctx),
   );
   // By session, so that closing the app on a second phone leaves the first one's position.
   ctx.events.onSocketDrop(({userId, sessionId}) =>
-    withdrawPositions(ctx, {userId, sessionId}),
+    removePositions(ctx, {userId, sessionId}),
   );
 
   app.put(
@@ -42,7 +42,7 @@ export default async function liveRoutes(app, {ctx}) {
     '/live-position',
     {schema: {summary: 'Withdraws your position', tags}},
     async ({user}, reply) => {
-      await withdrawPositions(ctx, {userId: user.id});
+      await removePositions(ctx, {userId: user.id});
       return reply.code(204).send();
     },
   );
@@ -50,7 +50,7 @@ export default async function liveRoutes(app, {ctx}) {
   app.get(
     '/live-positions',
     {
-      config: {access: 'manager'},
+      config: {access: 'seePositions'},
       schema: {
         summary: 'Lists the positions that are being shared',
         description: 'Answers `{positions}`.',

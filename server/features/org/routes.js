@@ -20,7 +20,7 @@ import {
 } from './payRules.js';
 
 const tags = ['Organisation'];
-const config = {access: 'manager'};
+const config = {access: 'manageRules'};
 const backdating = {fromWeek: nullable(date), reason: text(LIMITS.reason)};
 
 const orgBody = object(

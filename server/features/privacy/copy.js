@@ -1,6 +1,6 @@
 import {Readable} from 'node:stream';
 import {Refusal} from '@punchwell/rules/refusal';
-import {RATES, spend} from '../../access/limits.js';
+import {RATES, checkRateLimit} from '../../rateLimits.js';
 import {presentOrg} from '../../access/present.js';
 import {readPhoto} from '../../faces/photos.js';
 import {listOwnRequests} from './register.js';
@@ -70,7 +70,7 @@ async function* asJson(ctx, {faces, selfies, ...rest}) {
 
 /** Answers with everything that is held about a person, as one JSON file. */
 export async function sendCopy(ctx, user, reply) {
-  await spend(ctx, RATES.copies, user.id);
+  await checkRateLimit(ctx, RATES.copies, user.id);
   const exportedAt = ctx.clock.now();
   const rows = await ctx.store.snapshot(db => readRows(db, user));
   const copy = {formatVersion: 1, exportedAt, ...rows};

@@ -4,7 +4,7 @@ import {prepareClosingMails} from './closingMails.js';
 import {eraseAccount} from './erasing/account.js';
 import {eraseFace} from './erasing/face.js';
 import {eraseLocation} from './erasing/location.js';
-import {addToLedger} from './ledger.js';
+import {addToErasureList} from './erasureList.js';
 
 // A request is recorded, then its rows are erased in one transaction, then its files. Each step
 // can be repeated, by any server, so whichever finds a request pending simply carries on.
@@ -69,7 +69,7 @@ export const eraseRows = async (ctx, request) =>
 async function complete(ctx, request) {
   const {id, orgId} = request;
   await removePhotos(ctx, request.photoNames);
-  await addToLedger(ctx, request);
+  await addToErasureList(ctx, request);
 
   const completedAt = ctx.clock.now();
   const done = {status: 'completed', completedAt, photoNames: []};

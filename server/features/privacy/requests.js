@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {departureOf} from '@punchwell/rules/privacy';
 import {Refusal} from '@punchwell/rules/refusal';
-import {RATES, spend} from '../../access/limits.js';
+import {lockPermitted} from '../../access/guard.js';
+import {RATES, checkRateLimit} from '../../rateLimits.js';
 import {find} from '../../access/scope.js';
-import {lockCaller, lockManager} from '../../access/sessions.js';
+import {lockCaller} from '../../accounts/sessions.js';
 import {shutOut} from './erasing/account.js';
 import {carryOut, insertRequest} from './progress.js';
 
@@ -45,7 +46,7 @@ export async function recordRequest(w, person, asked) {
 
 /** A person's own request. `identify(tx)` gives their row as it is once the write has its turn. */
 export async function eraseOwn(ctx, {id, orgId}, asked, identify) {
-  if (asked.scope !== 'account') await spend(ctx, RATES.erasures, id);
+  if (asked.scope !== 'account') await checkRateLimit(ctx, RATES.erasures, id);
   const request = await ctx.write(orgId, async w =>
     recordRequest(w, await identify(w.tx), {...asked, requestedBy: id}),
   );
@@ -60,7 +61,7 @@ export const eraseFromApp = (ctx, {user, session, language}, asked) =>
 /** A manager deletes the account of someone who can no longer sign in. */
 export async function eraseDeactivated(ctx, {user, session}, id) {
   const request = await ctx.write(user.orgId, async w => {
-    const manager = await lockManager(ctx, w.tx, session);
+    const manager = await lockPermitted(ctx, w.tx, session, 'managePeople');
     const person = await find(w.tx, 'users', {id, orgId: w.orgId});
     if (person.erasedAt) throw new Refusal('person_erased');
     if (person.active) throw new Refusal('person_active');

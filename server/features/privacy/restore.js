@@ -1,6 +1,6 @@
 import {managersOf} from '../../access/scope.js';
 import {shutOut} from './erasing/account.js';
-import {listForgotten} from './ledger.js';
+import {listForgotten} from './erasureList.js';
 import {
   eraseRows,
   insertRequest,

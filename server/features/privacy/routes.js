@@ -69,7 +69,7 @@ export default async function privacyRoutes(app, {ctx}) {
   app.get(
     '/deletion-requests',
     {
-      config: {access: 'manager'},
+      config: {access: 'managePeople'},
       schema: {
         summary: 'The organisation’s register of deletion requests',
         description:
@@ -83,7 +83,7 @@ export default async function privacyRoutes(app, {ctx}) {
   app.delete(
     '/people/:id',
     {
-      config: {access: 'manager'},
+      config: {access: 'managePeople'},
       schema: {
         summary: 'Deletes a deactivated person’s account for them',
         description: 'Answers with the request’s line in the register.',

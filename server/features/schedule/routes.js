@@ -10,7 +10,7 @@ import {
 import {addShift, changeShift, listShifts, removeShift} from './shifts.js';
 
 const tags = ['Schedule'];
-const config = {access: 'manager'};
+const config = {access: 'editSchedule'};
 const fields = {userId: id, siteId: id, start: instant, end: instant};
 const note = text(LIMITS.note);
 

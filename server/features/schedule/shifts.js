@@ -3,7 +3,7 @@ import {refuseProblem} from '@punchwell/rules/entryChecks';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
 import {shiftProblem, startsWithin, zoneOfShift} from '@punchwell/rules/shifts';
-import {listPage} from '../../access/lists.js';
+import {listPage} from '../../record/lists.js';
 import {checkSite, find} from '../../access/scope.js';
 
 export async function listShifts(ctx, caller, query) {

@@ -1,6 +1,6 @@
 import {addDays, toInstant} from '@punchwell/rules/calendar';
 import {SYNCED_KINDS} from '@punchwell/rules/limits';
-import {withDeciders} from '../../access/names.js';
+import {withDeciders} from '../../record/names.js';
 import {presentOrg, presentUser} from '../../access/present.js';
 
 export const PAGE_ROWS = 500;

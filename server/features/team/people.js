@@ -1,16 +1,17 @@
-import {isActiveManager} from '@punchwell/rules/privacy';
+import {isActiveManager} from '@punchwell/rules/access';
 import {Refusal} from '@punchwell/rules/refusal';
+import {lockPermitted} from '../../access/guard.js';
 import {
   insertUser,
   orEmailTaken,
   refuseTakenEmail,
   withAlias,
-} from '../../access/accounts.js';
-import {revokeCredentials} from '../../access/credentials.js';
-import {resendDecisions} from '../../access/names.js';
+} from '../../accounts/users.js';
+import {revokeCredentials} from '../../accounts/credentials.js';
+import {resendDecisions} from '../../record/names.js';
 import {presentUser} from '../../access/present.js';
 import {find, managersOf} from '../../access/scope.js';
-import {endSessions, lockManager} from '../../access/sessions.js';
+import {endSessions} from '../../accounts/sessions.js';
 import {eraseFaceRows} from '../../faces/erasure.js';
 import {removePhotos} from '../../faces/photos.js';
 import {cancelMails} from '../../mail/outbox.js';
@@ -22,7 +23,7 @@ import {assignable} from './sites.js';
 /** A write of one person, by someone who is still a manager when its turn comes. */
 function writePerson(ctx, {user, session}, work) {
   const writing = ctx.write(user.orgId, async w => {
-    const manager = await lockManager(ctx, w.tx, session);
+    const manager = await lockPermitted(ctx, w.tx, session, 'managePeople');
     return presentUser(await work(w, manager), manager);
   });
   return orEmailTaken(ctx.store, writing);

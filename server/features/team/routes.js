@@ -1,4 +1,5 @@
-import {LIMITS, ROLES} from '@punchwell/rules/limits';
+import {ROLES} from '@punchwell/rules/access';
+import {LIMITS} from '@punchwell/rules/limits';
 import {
   boolean,
   email,
@@ -15,7 +16,6 @@ import {addPerson, changePerson, listPeople} from './people.js';
 import {addSite, changeSite, listSites} from './sites.js';
 
 const tags = ['People and sites'];
-const config = {access: 'manager'};
 
 const PERSON = {
   name: line(LIMITS.name),
@@ -41,7 +41,7 @@ export default async function teamRoutes(app, {ctx}) {
   app.get(
     '/people',
     {
-      config,
+      config: {access: 'seePeople'},
       schema: {
         summary: 'Lists everyone, deactivated people included',
         description: 'Answers `{users}`.',
@@ -54,7 +54,7 @@ export default async function teamRoutes(app, {ctx}) {
   app.post(
     '/people',
     {
-      config,
+      config: {access: 'managePeople'},
       schema: {
         summary: 'Issues an account and mails an invitation',
         tags,
@@ -68,7 +68,7 @@ export default async function teamRoutes(app, {ctx}) {
   app.patch(
     '/people/:id',
     {
-      config,
+      config: {access: 'managePeople'},
       schema: {
         summary: 'Changes, deactivates or reactivates a person',
         description:
@@ -95,7 +95,10 @@ export default async function teamRoutes(app, {ctx}) {
 
   app.post(
     '/sites',
-    {config, schema: {summary: 'Adds a work site', tags, body: object(SITE)}},
+    {
+      config: {access: 'manageSites'},
+      schema: {summary: 'Adds a work site', tags, body: object(SITE)},
+    },
     async ({user, body}, reply) =>
       reply.code(201).send(await addSite(ctx, user, body)),
   );
@@ -103,7 +106,7 @@ export default async function teamRoutes(app, {ctx}) {
   app.patch(
     '/sites/:id',
     {
-      config,
+      config: {access: 'manageSites'},
       schema: {
         summary: 'Changes, retires or restores a work site',
         description: 'Nobody can clock in at a retired site. Its hours stay.',

@@ -15,7 +15,6 @@ import {describeEntry, listEntries} from './reading.js';
 import {breaks, reason} from './schemas.js';
 
 const tags = ['Timesheets'];
-const config = {access: 'manager'};
 const clockOut = nullable(instant);
 
 export default async function entryRoutes(app, {ctx}) {
@@ -46,7 +45,7 @@ export default async function entryRoutes(app, {ctx}) {
   app.patch(
     '/entries/:id',
     {
-      config,
+      config: {access: 'editHours'},
       schema: {
         summary: 'Edits, closes, voids or restores an entry. Needs a reason',
         tags,
@@ -71,7 +70,7 @@ export default async function entryRoutes(app, {ctx}) {
   app.post(
     '/people/:id/entries',
     {
-      config,
+      config: {access: 'editHours'},
       schema: {
         summary: 'Adds a missed shift, open if it has no end. Needs a reason',
         tags,
@@ -91,7 +90,7 @@ export default async function entryRoutes(app, {ctx}) {
   app.post(
     '/entries/accept',
     {
-      config,
+      config: {access: 'review'},
       schema: {
         summary:
           'Accepts entries that wait for review. `versions` are those seen, in the order of `ids`',

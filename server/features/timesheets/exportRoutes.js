@@ -14,7 +14,7 @@ import {outstandingIn} from './reading.js';
 import {revision} from './schemas.js';
 
 const tags = ['Export'];
-const config = {access: 'manager'};
+const config = {access: 'runPayroll'};
 const layout = {...oneOf(Object.keys(LAYOUTS)), default: 'entries'};
 
 // A download holds a database connection, so one that stalls is cut off.

@@ -1,7 +1,7 @@
 import {byAuditOrder} from '@punchwell/rules/audit';
 import {withTimeFlags} from '@punchwell/rules/flags';
-import {listPage} from '../../access/lists.js';
-import {withDeciders, withNames} from '../../access/names.js';
+import {listPage} from '../../record/lists.js';
+import {withDeciders, withNames} from '../../record/names.js';
 import {find, scopeOf, visibleTo} from '../../access/scope.js';
 import {within} from '../../record/entries.js';
 

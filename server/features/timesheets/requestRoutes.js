@@ -18,7 +18,7 @@ import {breaks, note, reason, revision} from './schemas.js';
 import {askForSickDay, cancelSickDay, decideSickDay} from './sickDays.js';
 
 const tags = ['Requests'];
-const config = {access: 'manager'};
+const config = {access: 'review'};
 const status = oneOf(['approved', 'rejected']);
 
 const REQUESTS = [

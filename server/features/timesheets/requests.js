@@ -1,6 +1,6 @@
 import {Refusal} from '@punchwell/rules/refusal';
-import {listPage} from '../../access/lists.js';
-import {withDeciders} from '../../access/names.js';
+import {listPage} from '../../record/lists.js';
+import {withDeciders} from '../../record/names.js';
 import {find} from '../../access/scope.js';
 import {withdraw} from '../../record/corrections.js';
 

@@ -69,7 +69,7 @@ for (const {name, method, url, access} of ROUTES) {
   test(`${name} keeps out the wrong role and the wrong organisation`, async () => {
     const {arrange, own} = CASES[name];
     const team = await server.createTeam();
-    const usual = access === 'manager' ? team.manager : team.employee;
+    const usual = access !== 'user' ? team.manager : team.employee;
     const {
       path = url,
       body,
@@ -82,7 +82,7 @@ for (const {name, method, url, access} of ROUTES) {
       );
 
     await refused(send(server.anonymous), 'signed_out');
-    if (access === 'manager') {
+    if (access !== 'user') {
       await refused(send(team.employee), 'managers_only');
     } else {
       const coworker = await team.addPerson({name: 'Co-worker'});

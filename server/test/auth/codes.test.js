@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {MINUTE_MS} from '@punchwell/rules/calendar';
-import {redeemCode, sendCode} from '../../access/codes.js';
+import {redeemCode, sendCode} from '../../accounts/codes.js';
 import {newEmail, ok, refused, useTestServer} from '../support/index.js';
 
 const server = useTestServer();

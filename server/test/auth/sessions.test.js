@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {DAY_MS} from '@punchwell/rules/calendar';
-import {startSession} from '../../access/sessions.js';
+import {startSession} from '../../accounts/sessions.js';
 import {eventually, ok, refused, useTestServer} from '../support/index.js';
 
 const server = useTestServer();

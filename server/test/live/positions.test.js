@@ -103,7 +103,7 @@ for (const [name, end] of Object.entries(ENDINGS)) {
 
 test('a position lasts 2.5 minutes', async () => {
   const {manager, employee, stored, listed} = await atWork(server);
-  const sweep = () => server.ctx.jobs.run('withdraw stale positions');
+  const sweep = () => server.ctx.jobs.run('remove stale positions');
   const dashboard = await manager.connect();
   await ok(share(employee));
 

@@ -3,7 +3,7 @@ import {Readable} from 'node:stream';
 import {test} from 'node:test';
 import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {createFakeMatcher} from '../../../dev/face/fakeMatcher.js';
-import {insertUser} from '../../access/accounts.js';
+import {insertUser} from '../../accounts/users.js';
 import {DEFAULT_SETTINGS} from '../../settings.js';
 import {
   newEmail,

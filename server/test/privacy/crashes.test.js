@@ -23,7 +23,7 @@ for (const moment of [
   'once the request is recorded',
   'before the erased rows commit',
   'between two photos',
-  'before the ledger is written',
+  'before the erasure list is written',
 ]) {
   test(`a server killed ${moment} finishes the erasure when it starts again`, async t => {
     const {employee, manager, open, traces} = await createFullLife(server);

@@ -22,7 +22,7 @@ const MOMENTS = {
   'once the request is recorded': [ctx, 'write', 2],
   'before the erased rows commit': [ctx.cipher, 'encrypt', 1],
   'between two photos': [ctx.files, 'remove', 2],
-  'before the ledger is written': [ctx.files, 'write', 1],
+  'before the erasure list is written': [ctx.files, 'write', 1],
 };
 
 dieAtCall(...MOMENTS[moment]);

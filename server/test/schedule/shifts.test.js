@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {HOUR_MS, addMs} from '@punchwell/rules/calendar';
-import {PAGE_SIZE} from '../../access/lists.js';
+import {PAGE_SIZE} from '../../record/lists.js';
 import {ok, refused, useTestServer} from '../support/index.js';
 import {createTeam, june} from './support.js';
 

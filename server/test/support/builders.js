@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
-import {foundOrg, insertUser} from '../../access/accounts.js';
-import {startSession} from '../../access/sessions.js';
+import {foundOrg, insertUser} from '../../accounts/users.js';
+import {startSession} from '../../accounts/sessions.js';
 
 // So that a test may move the clock by years without signing anybody out.
 const SESSION_START = '2900-01-01T00:00:00.000Z';

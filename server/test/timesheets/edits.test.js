@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {auditSteps} from '@punchwell/rules/audit';
-import {PAGE_SIZE} from '../../access/lists.js';
+import {PAGE_SIZE} from '../../record/lists.js';
 import {ok, refused} from '../support/index.js';
 import {NOW, WEEK, at, day, newTeam, sum, times, useServer} from './support.js';
 

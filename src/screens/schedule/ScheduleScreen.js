@@ -21,7 +21,7 @@ import {isSickDay, selectMyRequests} from '@redux/timesheetSelectors';
 import {REQUEST_ICONS} from '@screens/timesheets/requests/requestLooks';
 import ShiftDay from './ShiftDay';
 
-const STANDING = ['pending', 'approved'];
+const ASKED_OR_APPROVED = ['pending', 'approved'];
 
 /** Names a week, and adds up the hours still to come in it. */
 function WeekTitle({week: {from, to}, days, today, now}) {
@@ -67,7 +67,9 @@ export default function ScheduleScreen({navigation: {navigate}}) {
     const week = weekOf(org, date);
     const sickDay = requests.find(
       each =>
-        isSickDay(each) && each.date === date && STANDING.includes(each.status),
+        isSickDay(each) &&
+        each.date === date &&
+        ASKED_OR_APPROVED.includes(each.status),
     );
     const open = () =>
       sickDay

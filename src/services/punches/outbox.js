@@ -1,6 +1,6 @@
 import {Refusal} from '@punchwell/rules/refusal';
 import {REFUSED, SENDING, WAITING, punchesChanged} from '@redux/slices/punches';
-import {createTurns} from '@utils/turns';
+import {createMutex} from '@utils/mutex';
 import {openDisk} from './disk';
 
 // One that was cut off may or may not have arrived, and its clientId makes a repeat harmless.
@@ -16,7 +16,7 @@ export async function openOutbox({store, device}, userId) {
   const stored = await disk.load().catch(() => ({items: [], notes: {}}));
   let held = {items: stored.items.map(resumed), notes: stored.notes};
   let isOpen = true;
-  const afterWrites = createTurns();
+  const runExclusive = createMutex();
 
   function show(changes) {
     if (!isOpen) return;
@@ -24,12 +24,12 @@ export async function openOutbox({store, device}, userId) {
     store.dispatch(punchesChanged(changes));
   }
 
-  const inTurn = write =>
-    isOpen ? afterWrites(write) : Promise.reject(new Refusal('signed_out'));
+  const writeWhileOpen = write =>
+    isOpen ? runExclusive(write) : Promise.reject(new Refusal('signed_out'));
 
   // If this write fails, the disk keeps an earlier state of the punch, which is safe to send again.
   function change(changes, write) {
-    const written = inTurn(write).catch(() => {});
+    const written = writeWhileOpen(write).catch(() => {});
     show(changes);
     return written;
   }
@@ -55,12 +55,12 @@ export async function openOutbox({store, device}, userId) {
     notes: () => held.notes,
     find,
     keepSelfie: (clientId, photo) =>
-      inTurn(() => disk.keepSelfie(clientId, photo)),
+      writeWhileOpen(() => disk.keepSelfie(clientId, photo)),
     findSelfie: disk.findSelfie,
 
     /** Rejects unless the punch has reached the disk. */
     add: fields =>
-      inTurn(async () => {
+      writeWhileOpen(async () => {
         const last = held.items[held.items.length - 1]?.order ?? 0;
         const item = {...fields, order: Math.max(last + 1, device.clock.now())};
         await disk.writeItem(item);
@@ -88,7 +88,7 @@ export async function openOutbox({store, device}, userId) {
 
     close() {
       isOpen = false;
-      return afterWrites(() => {});
+      return runExclusive(() => {});
     },
   };
 }

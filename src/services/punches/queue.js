@@ -1,5 +1,5 @@
 import {REFUSED, SENT, WAITING} from '@redux/slices/punches';
-import {createRounds} from '@utils/turns';
+import {coalesce} from '@utils/coalesce';
 import {isFinal, plainError} from './errors';
 
 const FIRST_RETRY_MS = 2000;
@@ -120,7 +120,7 @@ export function createQueue({store, outbox, courier}) {
     }
   }
 
-  const rounds = createRounds(run);
+  const rounds = coalesce(run);
 
   /** Starts a round, unless one is under way or the phone has no network. */
   function wake() {

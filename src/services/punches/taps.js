@@ -11,7 +11,7 @@ import {isPunchOf} from '@redux/queuedEntries';
 import {selectOffline} from '@redux/selectors';
 import {SENDING, SENT, WAITING} from '@redux/slices/punches';
 import uuid from 'react-native-uuid';
-import {createTurns} from '@utils/turns';
+import {createMutex} from '@utils/mutex';
 import {fixForSites} from '../position';
 import {createLiveSender} from './live';
 
@@ -23,7 +23,7 @@ export function createTaps(parts) {
   const {store, device, outbox, courier, queue, clockWatch, now} = parts;
   const sendLive = createLiveSender(parts);
   const underWay = new Map();
-  const inTurn = createTurns();
+  const runExclusive = createMutex();
 
   const failedPunch = () => selectFailedPunch(store.getState());
   const isRecent = ({at}) => Math.abs(msBetween(at, now())) <= LIVE_RETRY_MS;
@@ -34,7 +34,7 @@ export function createTaps(parts) {
   /** One at a time. A second tap on the same button is the first one again. */
   function press(button, task) {
     if (!underWay.has(button)) {
-      const done = inTurn(task).finally(() => underWay.delete(button));
+      const done = runExclusive(task).finally(() => underWay.delete(button));
       underWay.set(button, done);
     }
     return underWay.get(button);

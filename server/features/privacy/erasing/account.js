@@ -1,7 +1,7 @@
 import {DAY_MS, addMs} from '@punchwell/rules/calendar';
-import {revokeCredentials} from '../../../access/credentials.js';
-import {resendDecisions} from '../../../access/names.js';
-import {endSessions} from '../../../access/sessions.js';
+import {revokeCredentials} from '../../../accounts/credentials.js';
+import {resendDecisions} from '../../../record/names.js';
+import {endSessions} from '../../../accounts/sessions.js';
 import {cancelMails} from '../../../mail/outbox.js';
 import {closeOpenEntry} from '../../../record/closeOpenEntry.js';
 import {translator} from '../../../translations/index.js';

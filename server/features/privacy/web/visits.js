@@ -1,7 +1,7 @@
 import {Buffer} from 'node:buffer';
 import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
-import {redeemCode, sendCode} from '../../../access/codes.js';
+import {redeemCode, sendCode} from '../../../accounts/codes.js';
 
 // A visitor proves their address with a code, and gets a sealed ticket that the page's forms pass
 // along. Neither is a session, and no other route takes them.

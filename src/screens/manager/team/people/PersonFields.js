@@ -1,4 +1,4 @@
-import {ROLES} from '@punchwell/rules/limits';
+import {ROLES} from '@punchwell/rules/access';
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -54,7 +54,7 @@ export default function PersonFields({user}) {
         hint={t(`team.person.roleHint.${stepsDown ? 'own' : values.role}`)}
         options={ROLES.map(value => ({
           value,
-          label: t(`team.standing.${value}`),
+          label: t(`team.tags.${value}`),
         }))}
       />
       <View>

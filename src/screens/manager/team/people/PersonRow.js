@@ -8,7 +8,7 @@ import RowGroup from '@components/cards/RowGroup';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import {selectSiteList} from '@redux/teamSelectors';
-import StandingChips from './StandingChips';
+import PersonChips from './PersonChips';
 
 function PersonRow({user}) {
   const navigation = useNavigation();
@@ -20,7 +20,7 @@ function PersonRow({user}) {
         <Text variant="caption" color="secondary" numberOfLines={1}>
           {sites.map(({name}) => name).join(', ') || user.email}
         </Text>
-        <StandingChips user={user} />
+        <PersonChips user={user} />
       </ListRow>
     </RowGroup>
   );

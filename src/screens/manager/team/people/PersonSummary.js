@@ -9,7 +9,7 @@ import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import {useSavePersonMutation} from '@redux/endpoints/team';
 import UndoNotice from '../UndoNotice';
-import StandingChips from './StandingChips';
+import PersonChips from './PersonChips';
 
 /** Who is being edited, with the ways to their hours and, once deactivated, back in or out for good. */
 export default function PersonSummary({user}) {
@@ -26,7 +26,7 @@ export default function PersonSummary({user}) {
           left={<Avatar user={user} />}
           label={name}
           detail={t('team.person.since', {date: f.date(user.createdAt)})}>
-          <StandingChips user={user} />
+          <PersonChips user={user} />
         </ListRow>
         <Divider />
         <ListRow

@@ -10,14 +10,14 @@ import {selectSiteList, selectTeam} from '@redux/teamSelectors';
 import {search} from '@utils/search';
 import FilterPills from './FilterPills';
 import PersonRow from './PersonRow';
-import {STANDINGS} from './standings';
+import {PERSON_TAGS} from './personTags';
 
 const renderItem = ({item}) => <PersonRow user={item} />;
 
-/** Everyone, then each standing that someone has. */
+/** Everyone, then each tag that someone has. */
 const groupsOf = (team, sites) => [
   {value: 'all', people: team},
-  ...Object.entries(STANDINGS)
+  ...Object.entries(PERSON_TAGS)
     .map(([value, {holds}]) => ({
       value,
       people: team.filter(user => holds(user, sites)),

@@ -4,7 +4,12 @@ import {CODE_LENGTH} from '@punchwell/rules/limits';
 import {Refusal} from '@punchwell/rules/refusal';
 import {composeMail} from '../mail/compose.js';
 import {translator} from '../translations/index.js';
-import {RATES, forgive, refund, spend} from './limits.js';
+import {
+  RATES,
+  resetRateLimits,
+  refundRateLimit,
+  checkRateLimit,
+} from '../rateLimits.js';
 
 // An emailed code proves an address for one `purpose`, and is worthless for any other.
 
@@ -38,7 +43,7 @@ function codeMail(code, {language, texts, values}) {
  */
 export async function sendCode(ctx, {email, purpose, payload, ...wording}) {
   const subject = `${purpose} ${email}`;
-  for (const rate of SENDING_RATES) await spend(ctx, rate, subject);
+  for (const rate of SENDING_RATES) await checkRateLimit(ctx, rate, subject);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const mail = {...codeMail(code, wording), to: email};
@@ -46,7 +51,7 @@ export async function sendCode(ctx, {email, purpose, payload, ...wording}) {
     await ctx.mailer.send(mail);
   } catch (err) {
     ctx.log.error({err}, 'A code could not be mailed');
-    for (const rate of SENDING_RATES) await refund(ctx, rate, subject);
+    for (const rate of SENDING_RATES) await refundRateLimit(ctx, rate, subject);
     throw new Refusal('mail_failed');
   }
 
@@ -82,7 +87,7 @@ export async function redeemCode(ctx, {email, purpose, code}) {
       ? new Refusal('code_wrong', {field: 'code', attemptsLeft})
       : new Refusal('code_expired');
   }
-  await forgive(ctx, SENDING_RATES, `${purpose} ${email}`);
+  await resetRateLimits(ctx, SENDING_RATES, `${purpose} ${email}`);
   return used.payload && JSON.parse(cipher.decrypt(used.payload));
 }
 

@@ -2,7 +2,7 @@ import {assignedSites} from '@punchwell/rules/geofence';
 import {usesClock} from '@redux/teamSelectors';
 
 /** What a manager should know about someone, each with its test and its chip's look. */
-export const STANDINGS = {
+export const PERSON_TAGS = {
   notEnrolled: {
     look: {tone: 'yellow', icon: 'face-recognition'},
     holds: user => usesClock(user) && user.faceCheck && !user.enrolledAt,

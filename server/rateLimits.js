@@ -23,7 +23,7 @@ const keyOf = ({cipher}, {name}, subject) =>
   cipher.digest(`limit ${name} ${subject}`);
 
 /** Counts one use by `subject`, and refuses once there are more than `rate` allows. */
-export async function spend(ctx, rate, subject) {
+export async function checkRateLimit(ctx, rate, subject) {
   const now = ctx.clock.now();
   const {hits, resetAt} = await ctx.store.countHit({
     key: keyOf(ctx, rate, subject),
@@ -39,13 +39,13 @@ export async function spend(ctx, rate, subject) {
 }
 
 /** Takes back one use that came to nothing. */
-export async function refund(ctx, rate, subject) {
+export async function refundRateLimit(ctx, rate, subject) {
   const where = {key: keyOf(ctx, rate, subject), hits: {gt: 0}};
   await ctx.store.increment('rateLimits', where, 'hits', -1);
 }
 
 /** Starts the counts afresh. */
-export async function forgive(ctx, rates, subject) {
+export async function resetRateLimits(ctx, rates, subject) {
   const key = rates.map(rate => keyOf(ctx, rate, subject));
   await ctx.store.remove('rateLimits', {key});
 }

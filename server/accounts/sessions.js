@@ -1,7 +1,6 @@
 import {createHash, randomBytes, randomUUID} from 'node:crypto';
 import {DAY_MS, addMs} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
-import {isManager} from './scope.js';
 
 /** A session ends after this long without use. */
 const SESSION_LIFE_MS = 90 * DAY_MS;
@@ -58,15 +57,8 @@ export async function lockCaller({clock}, tx, {id, userId}) {
   return user;
 }
 
-/** `lockCaller` for a change that only a manager may make, who may since have lost that role. */
-export async function lockManager(ctx, tx, session) {
-  const user = await lockCaller(ctx, tx, session);
-  if (!isManager(user)) throw new Refusal('managers_only');
-  return user;
-}
-
 /** For each session id, `{user, endCode}`. The code is null while the session lasts. */
-export async function standingOf({store, clock}, ids) {
+export async function sessionStates({store, clock}, ids) {
   const byId = rows => new Map(rows.map(row => [row.id, row]));
   const found = await store.list('sessions', {id: ids});
   const sessions = byId(found);

@@ -4,7 +4,7 @@ import {KINDS} from '../../http/kinds.js';
 // One small file for each erasure, outside the database, so that restoring a backup can't undo it.
 // It holds only ids and times, and isn't encrypted, so that it outlasts a lost key.
 
-const LEDGER_FOLDER = 'erasures';
+const FOLDER = 'erasures';
 
 const FIELDS = [
   'id',
@@ -19,9 +19,9 @@ const FIELDS = [
   'managerIds',
 ];
 
-const nameOf = id => `${LEDGER_FOLDER}/${id}`;
+const nameOf = id => `${FOLDER}/${id}`;
 
-export async function addToLedger({store, files}, request) {
+export async function addToErasureList({store, files}, request) {
   const managers = await store.list('users', managersOf(request.orgId));
   const managerIds = managers.map(({id}) => id);
   const line = JSON.stringify({...request, managerIds}, FIELDS);
@@ -40,7 +40,7 @@ async function readLine(files, id) {
 /** The erasures that the database has no record of, oldest first. */
 export async function listForgotten({store, files}) {
   // A write that a crash cut short leaves a file under some other name.
-  const ids = (await files.list(LEDGER_FOLDER))
+  const ids = (await files.list(FOLDER))
     .map(({name}) => KINDS.id(name.slice(nameOf('').length)))
     .filter(Boolean);
   const rows = await store.list('deletionRequests', {}, {columns: ['id']});

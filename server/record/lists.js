@@ -1,6 +1,6 @@
 import {Refusal} from '@punchwell/rules/refusal';
 import {KINDS} from '../http/kinds.js';
-import {scopeOf} from './scope.js';
+import {scopeOf} from '../access/scope.js';
 
 export const PAGE_SIZE = 1000;
 

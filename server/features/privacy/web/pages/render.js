@@ -1,6 +1,6 @@
 import {LANGUAGES} from '@punchwell/rules/limits';
 import Handlebars from 'handlebars';
-import {translator} from '../translations/index.js';
+import {translator} from '../../../../translations/index.js';
 import * as deleteMyData from './deleteMyData.js';
 import {PARTIALS} from './layout.js';
 import {notice} from './notice.js';
