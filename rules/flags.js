@@ -1,9 +1,15 @@
 import {HOUR_MS, MINUTE_MS} from './calendar.js';
 import {breakLengthMs, elapsedMs} from './workedTime.js';
 
+/** Why an entry is held. They stay open for as long as it is. */
+export const HOLD_FLAGS = ['overlap', 'no_clock_in', 'voided_while_open'];
+
 /** Every flag, in review order: the gravest first, the one to accept in bulk last. */
 export const FLAGS = [
-  'conflict',
+  ...HOLD_FLAGS,
+  'account_ended',
+  'out_of_order',
+  'on_sick_day',
   'face_failed',
   'face_missing',
   'face_lookalike',

@@ -1,4 +1,5 @@
 import {
+  HOLD_FLAGS,
   TIME_FLAGS,
   isLongBreak,
   mergeFlags,
@@ -23,7 +24,6 @@ export function flagsAfter(before, after, {raise, lower, isReview, now}) {
   const holding = timeFlags(after, now);
   const raised = [
     ...raise,
-    ...(after.standing === 'held' ? ['conflict'] : []),
     ...holding.filter(
       flag =>
         !before.flags.includes(flag) ||
@@ -32,7 +32,9 @@ export function flagsAfter(before, after, {raise, lower, isReview, now}) {
   ];
   const stillTrue = flag =>
     TIME_FLAGS.includes(flag) ? holding.includes(flag) : !lower.includes(flag);
-  const unseen = isReview ? [] : before.openFlags.filter(stillTrue);
+  const keepsItHeld = flag =>
+    after.standing === 'held' && HOLD_FLAGS.includes(flag);
+  const unseen = before.openFlags.filter(isReview ? keepsItHeld : stillTrue);
   const openFlags = after.standing === 'void' ? [] : mergeFlags(unseen, raised);
   return {
     flags: mergeFlags(before.flags.filter(stillTrue), raised),

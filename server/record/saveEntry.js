@@ -102,10 +102,10 @@ async function neighboursOf(w, org, before, entry) {
   return others;
 }
 
-/** Whether a sick day calls for the `conflict` flag afresh. */
+/** Whether a sick day calls for the `on_sick_day` flag afresh. */
 async function meetsSickDay(w, before, {userId, workDate, standing}, lower) {
   const wasThere = before.workDate === workDate && before.standing === standing;
-  const keepsItsFlag = wasThere && !lower.includes('conflict');
+  const keepsItsFlag = wasThere && !lower.includes('on_sick_day');
   if (standing !== 'counted' || keepsItsFlag) return false;
   const where = {userId, date: workDate, status: 'approved'};
   return (await w.tx.count('sickDays', where)) > 0;
@@ -130,7 +130,7 @@ export async function saveEntry(w, stored, changes, options) {
   const onSickDay = await meetsSickDay(w, before, entry, lower);
   const isReview = REVIEWS.includes(cause);
   const flags = flagsAfter(before, entry, {
-    raise: onSickDay ? [...raise, 'conflict'] : raise,
+    raise: onSickDay ? [...raise, 'on_sick_day'] : raise,
     lower,
     isReview,
     now: w.now,

@@ -43,7 +43,8 @@ async function openEntry(punch) {
     throw new Refusal('already_clocked_in');
   }
   const {changes, raise} = await verify(punch, clockIn);
-  if (clockOut) raise.push('conflict');
+  if (clockOut) raise.push('account_ended');
+  if (standing === 'held') raise.push('overlap');
   const fields = {
     ...key,
     ...changes,

@@ -15,7 +15,7 @@ import {
   pendingCorrection,
   proposeCorrection,
 } from '../../record/corrections.js';
-import {fitsNow, settledFlags} from './held.js';
+import {fitsNow} from './held.js';
 import {
   CUT_SHORT,
   NOT_APPLIED,
@@ -45,9 +45,11 @@ async function fillIn(punch, entry, logged) {
   const at = earlier(timeOf(punch, timesOf(logged)), entry.clockOut);
   const changes = retell(entry, [{kind, at}]);
   const flags = {raise: queuedFlags(tap, at, w.now)};
+  if (!hasTime(changes, at)) flags.raise.push('out_of_order');
+  if (kind === CLOCK_OUT) flags.lower = ['account_ended'];
   if (kind === CLOCK_OUT && (await fitsNow(w, {...entry, ...changes}))) {
     changes.standing = 'counted';
-    flags.lower = await settledFlags(w, entry);
+    flags.lower.push('overlap');
   }
   const saved = await savePunched(punch, entry, changes, flags);
   const outcome = hasTime(saved, at) ? outcomeFor(saved) : NOT_APPLIED;
@@ -85,7 +87,7 @@ async function propose(punch, entry, logged) {
   const showsAll = [...waiting, at].every(time => hasTime(times, time));
   const raise = [
     ...(request || at !== tap.at ? queuedFlags(tap, at, w.now) : []),
-    ...(showsAll ? [] : ['conflict']),
+    ...(showsAll ? [] : ['out_of_order']),
   ];
   const saved = await savePunched(punch, entry, {}, {raise});
   return {entry: saved, outcome: PROPOSED, recordedAt: at};

@@ -1,5 +1,4 @@
 import {findCollision} from '../../record/entries.js';
-import {NOT_APPLIED} from './punchLog.js';
 
 /**
  * Whether a held shift counts now that more of it is known. With no end, it collided with every
@@ -8,10 +7,4 @@ import {NOT_APPLIED} from './punchLog.js';
 export async function fitsNow(w, held) {
   const wasClockedIn = held.faceResult !== null;
   return wasClockedIn && !held.editedBy && !(await findCollision(w.tx, held));
-}
-
-/** The flags to lower when it does. A punch that it couldn't take is still a conflict. */
-export async function settledFlags(w, {id}) {
-  const where = {entryId: id, outcome: NOT_APPLIED};
-  return (await w.tx.get('punches', where)) ? [] : ['conflict'];
 }

@@ -1,20 +1,21 @@
-import {earlier} from '@punchwell/rules/punches';
+import {clampTime, earlier} from '@punchwell/rules/punches';
 import {proposeCorrection} from '../../record/corrections.js';
 import {fitsNow} from './held.js';
-import {PROPOSED, outcomeFor, savePunched} from './punchLog.js';
+import {CUT_SHORT, PROPOSED, outcomeFor, savePunched} from './punchLog.js';
 
 // Orphans are queued punches that arrive without their clock-in, or ahead of it.
 
 /** A held entry that starts at the first orphan, so that a manager sees them. */
 export function holdOrphans(punch, clientId) {
   const {w, user, tap} = punch;
-  return savePunched(punch, null, {
+  const fields = {
     userId: user.id,
     clientId,
     siteId: user.siteIds[0] ?? null,
     clockIn: earlier(tap.at, w.now),
     standing: 'held',
-  });
+  };
+  return savePunched(punch, null, fields, {raise: ['no_clock_in']});
 }
 
 /** Gives that entry its clock-in after all. Once a manager has dealt with it, that takes a request. */
@@ -29,10 +30,20 @@ export async function adoptOrphans(punch, held, {changes, raise}) {
   }
 
   const whole = {...changes, clockIn};
-  const canEnd = user.active || held.clockOut;
-  if (canEnd && (await fitsNow(w, {...held, ...whole}))) {
-    whole.standing = 'counted';
-  }
-  const entry = await savePunched(punch, held, whole, {raise});
-  return {entry, outcome: outcomeFor(entry), recordedAt: clockIn};
+  // Someone who has been deactivated could never clock out.
+  const isCutShort = !user.active && !held.clockOut;
+  if (isCutShort) whole.clockOut = clampTime(held, user.deactivatedAt, w.now);
+  const fits = await fitsNow(w, {...held, ...whole});
+  if (fits) whole.standing = 'counted';
+  const entry = await savePunched(punch, held, whole, {
+    raise: [
+      ...raise,
+      'out_of_order',
+      ...(fits ? [] : ['overlap']),
+      ...(isCutShort ? ['account_ended'] : []),
+    ],
+    lower: ['no_clock_in'],
+  });
+  const outcome = isCutShort ? CUT_SHORT : outcomeFor(entry);
+  return {entry, outcome, recordedAt: clockIn};
 }

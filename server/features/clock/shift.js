@@ -9,7 +9,7 @@ import {
 import {Refusal} from '@punchwell/rules/refusal';
 import {KINDS} from '../../http/kinds.js';
 import {punchClosedEntry} from './closedMeanwhile.js';
-import {fitsNow, settledFlags} from './held.js';
+import {fitsNow} from './held.js';
 import {holdOrphans} from './orphans.js';
 import {placeClockOut} from './places.js';
 import {
@@ -45,12 +45,13 @@ async function punchOpenEntry(punch, entry) {
     if (entry.standing === 'void') {
       // It was voided while the person worked on, unaware, so the manager should look again.
       changes.standing = 'held';
+      flags.raise.push('voided_while_open');
     } else if (
       entry.standing === 'held' &&
       (await fitsNow(w, {...entry, ...changes}))
     ) {
       changes.standing = 'counted';
-      flags.lower = await settledFlags(w, entry);
+      flags.lower = ['overlap'];
     }
   }
   const saved = await savePunched(punch, entry, changes, flags);
@@ -66,7 +67,7 @@ async function applyPunch(punch, entry) {
   if (entry.clockOut) return punchClosedEntry(punch, entry);
   if (!code) return punchOpenEntry(punch, entry);
   return {
-    entry: await savePunched(punch, entry, {}, {raise: ['conflict']}),
+    entry: await savePunched(punch, entry, {}, {raise: ['out_of_order']}),
     outcome: NOT_APPLIED,
     recordedAt: earlier(tap.at, w.now),
   };

@@ -45,7 +45,7 @@ async function flagSickDays(w, userId, changes, actorId) {
   if (id.length === 0) return;
   const days = await w.tx.list('sickDays', {userId, status: 'approved'});
   const where = {id, standing: 'counted', workDate: days.map(day => day.date)};
-  const options = {actorId, cause: 'sick_day', raise: ['conflict']};
+  const options = {actorId, cause: 'sick_day', raise: ['on_sick_day']};
   for (const entry of await w.tx.list('entries', where)) {
     await saveEntry(w, entry, {}, options);
   }

@@ -42,7 +42,11 @@ export const askForSickDay = (ctx, caller, {date, note = ''}) =>
 async function flagOpenEntry(w, manager, {userId, date}) {
   const entry = await openEntryOf(w.tx, userId);
   if (entry?.workDate !== date) return;
-  const options = {actorId: manager.id, cause: 'sick_day', raise: ['conflict']};
+  const options = {
+    actorId: manager.id,
+    cause: 'sick_day',
+    raise: ['on_sick_day'],
+  };
   await saveEntry(w, entry, {}, options);
 }
 

@@ -35,7 +35,7 @@ test('a shift that the manager added meanwhile is held for review, and not paid 
   const held = await deliverAll(crew, {in: '08:55', out: '17:10'});
   assert.deepEqual(
     [held.standing, held.clockIn, held.clockOut, held.openFlags],
-    ['held', at('08:55'), at('17:10'), ['conflict', 'sent_late']],
+    ['held', at('08:55'), at('17:10'), ['overlap', 'sent_late']],
   );
   assert.equal(totalOf(await crew.rows('entries')), 480);
 });
@@ -62,8 +62,8 @@ test('a held shift blocks no live clock-in, and one that was voided while it ran
   await refused(punch(crew.employee, 'out', {entry: held.id}), 'shift_ended');
   const closed = await crew.deliver('out', '05:30', {entry: held.id});
   assert.deepEqual(
-    [closed.standing, closed.clockOut, closed.inReview],
-    ['held', at('05:30'), true],
+    [closed.standing, closed.clockOut, closed.openFlags[0]],
+    ['held', at('05:30'), 'voided_while_open'],
   );
 });
 
@@ -129,7 +129,10 @@ test('a second phone’s break during a break is kept as a punch, and flags the 
   const crew = await createCrew(server);
   const {id} = await deliverAll(crew, {in: '08:50', start: '08:55'});
   const entry = await crew.deliver('start', '08:56', {entry: id});
-  assert.deepEqual([entry.breaks.length, entry.openFlags], [1, ['conflict']]);
+  assert.deepEqual(
+    [entry.breaks.length, entry.openFlags],
+    [1, ['out_of_order']],
+  );
   assert.equal((await crew.punches()).at(-1).outcome, 'not_applied');
 });
 
@@ -150,7 +153,7 @@ test('a deactivated person delivers the shifts that they worked before, and noth
     [
       ['counted', 480, ['sent_late']],
       ['counted', 480, ['sent_late']],
-      ['counted', 180, ['conflict', 'sent_late']],
+      ['counted', 180, ['account_ended', 'sent_late']],
     ],
   );
   const tooLate = {entry: shifts[2].id, ...queued('17:00', 3)};

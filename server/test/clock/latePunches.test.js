@@ -107,8 +107,8 @@ test('a rejected break doesn’t come back with the clock-out', async () => {
 
 test('a late punch that the request can’t show flags the entry', async () => {
   for (const [taps, flag, proposedOut] of [
-    [['end 14:00'], 'conflict', undefined],
-    [['out 17:00', 'out 18:00'], 'conflict', at('18:00')],
+    [['end 14:00'], 'out_of_order', undefined],
+    [['out 17:00', 'out 18:00'], 'out_of_order', at('18:00')],
     [['out 18:00', 'out 17:00'], 'clock_skew', at('18:00')],
   ]) {
     const {send, pending} = await closedAt15([rest('12:00', '12:30')]);
@@ -125,7 +125,10 @@ test('a shift that turns out to fit stays flagged for a punch that it couldn’t
     const crew = await setUp({clockIn: false});
     await getInTheWay(crew);
     const entry = await crew.send('in 09:00', 'end 12:30', 'out 17:00');
-    assert.deepEqual([entry.workedMin, entry.openFlags[0]], [480, 'conflict']);
+    assert.deepEqual(
+      [entry.workedMin, entry.openFlags[0]],
+      [480, 'out_of_order'],
+    );
   }
 });
 
@@ -134,7 +137,10 @@ test('a deactivated person’s shift on a sick day stays flagged', async () => {
   const {id} = await ok(employee.post('/sick-days', {date: '2027-03-01'}));
   await ok(manager.patch(`/sick-days/${id}`, {status: 'approved'}));
   await deactivate();
-  assert.equal((await send('in 09:00', 'out 17:00')).openFlags[0], 'conflict');
+  assert.equal(
+    (await send('in 09:00', 'out 17:00')).openFlags[0],
+    'on_sick_day',
+  );
 });
 
 test('a fast phone delivers a request that was made before a deactivation', async () => {

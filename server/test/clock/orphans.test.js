@@ -22,7 +22,7 @@ test('punches whose clock-in never came are held in one entry for the manager', 
   const {rows} = await withOrphans(REST);
   assert.deepEqual(
     (await rows('entries')).map(e => [e.standing, e.clockOut, e.openFlags]),
-    [['held', at('13:00'), ['conflict']]],
+    [['held', at('13:00'), ['no_clock_in']]],
   );
 });
 
@@ -30,8 +30,8 @@ test('a clock-in that arrives after the rest of its shift makes it whole', async
   const {deliver, held} = await withOrphans(REST);
   const entry = await deliver('in', '09:00', {clientId});
   assert.deepEqual(
-    [entry.id, entry.standing, entry.workedMin, entry.faceResult],
-    [held.id, 'counted', 235, 'pass'],
+    [entry.id, entry.standing, entry.workedMin, entry.faceResult, entry.flags],
+    [held.id, 'counted', 235, 'pass', ['out_of_order', 'sent_late']],
   );
 });
 
@@ -39,7 +39,10 @@ test('a shift that collides once it is whole stays held', async () => {
   const {deliver, addEntry} = await withOrphans(REST);
   await addEntry({clockIn: at('09:00'), clockOut: at('12:00')});
   const entry = await deliver('in', '09:00', {clientId});
-  assert.deepEqual([entry.standing, entry.clockIn], ['held', at('09:00')]);
+  assert.deepEqual(
+    [entry.standing, entry.clockIn, entry.openFlags[0]],
+    ['held', at('09:00'), 'overlap'],
+  );
 });
 
 test('a clock-in that arrives after the manager gave one becomes a request', async () => {

@@ -50,7 +50,7 @@ test('acceptance 12: a deleted account can’t sign in, and its entries stay und
   const entry = await ok(manager.get(`/entries/${open.id}`));
   assert.deepEqual(
     [entry.clockOut, entry.workedMin, entry.openFlags],
-    [server.clock.now(), 120, ['conflict']],
+    [server.clock.now(), 120, ['account_ended']],
   );
   assert.ok(entry.audit.every(row => row.actorName === 'Former employee 1'));
 

@@ -43,7 +43,7 @@ test('deactivating someone on a break closes the break and the entry at that mom
   const entry = await dashboard.waitFor('entry:changed');
   assert.deepEqual(
     [entry.clockOut, entry.breaks[0].end, entry.workedMin, entry.flags],
-    [at('12:20'), at('12:20'), 180, ['conflict']],
+    [at('12:20'), at('12:20'), 180, ['account_ended']],
   );
   assert.deepEqual(await dashboard.waitFor('position:changed'), {
     userId: employee.id,

@@ -79,7 +79,7 @@ test('a deactivation ends the shift and its break at that moment', async () => {
   const entry = await read(open);
   assert.deepEqual(
     [entry.clockOut, entry.breaks[0].end, entry.workedMin, entry.flags],
-    [now, now, 180, ['conflict']],
+    [now, now, 180, ['account_ended']],
   );
 });
 

@@ -63,11 +63,14 @@ test('work on an approved sick day counts and is flagged, whichever came first',
   const {ask, decide, punch, read} = await setUp();
   await ok(decide(await ok(ask(day(15)))));
   const worked = await punch(null, times(day(15), '09:00-11:00'));
-  assert.deepEqual([worked.workedMin, worked.openFlags], [120, ['conflict']]);
+  assert.deepEqual(
+    [worked.workedMin, worked.openFlags],
+    [120, ['on_sick_day']],
+  );
 
   const open = await punch(null, times(day(16), '09:00-'));
   await ok(decide(await ok(ask(day(16)))));
-  assert.deepEqual((await read(open)).openFlags, ['conflict']);
+  assert.deepEqual((await read(open)).openFlags, ['on_sick_day']);
 });
 
 test('an approval can be taken back with a reason, and payroll is told', async () => {

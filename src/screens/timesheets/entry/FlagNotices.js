@@ -5,14 +5,15 @@ import Chips from '@components/badges/Chips';
 import Notice from '@components/feedback/Notice';
 import {ROUTES} from '@constants/routes';
 import useFormatsOn from '@hooks/useFormatsOn';
-import {
-  isSickDay,
-  selectEntryInTheWay,
-  selectRequestsOf,
-} from '@redux/timesheetSelectors';
+import {selectEntryInTheWay} from '@redux/timesheetSelectors';
 
 const LOOKS = {
-  conflict: {icon: 'call-merge'},
+  overlap: {icon: 'call-merge'},
+  no_clock_in: {icon: 'clock-remove-outline'},
+  voided_while_open: {icon: 'cancel'},
+  account_ended: {icon: 'account-off-outline'},
+  out_of_order: {icon: 'swap-vertical'},
+  on_sick_day: {icon: 'thermometer'},
   face_failed: {icon: 'account-question-outline', tone: 'coral'},
   face_missing: {icon: 'camera-off-outline', tone: 'coral'},
   face_lookalike: {icon: 'account-multiple-outline'},
@@ -25,24 +26,13 @@ const LOOKS = {
   sent_late: {icon: 'cloud-clock-outline'},
 };
 
-const selectOnSickDay = (state, {userId, workDate}) =>
-  selectRequestsOf(state, userId).some(
-    day => isSickDay(day) && day.date === workDate && day.status === 'approved',
-  );
-
-/** A conflict has several causes, and the entry's circumstances tell which. */
-function ConflictNotice({entry, ...look}) {
+/** Leads to the other entry, unless that has been moved or voided since. */
+function OverlapNotice({entry, ...look}) {
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
   const {push} = useNavigation();
   const other = useSelector(state => selectEntryInTheWay(state, entry));
-  const onSickDay = useSelector(state => selectOnSickDay(state, entry));
-  const [cause] = [
-    other && 'overlap',
-    entry.standing === 'held' && 'held',
-    onSickDay && 'sick',
-    'conflict',
-  ].filter(Boolean);
+  const cause = other ? 'overlap' : 'held';
 
   return (
     <Notice
@@ -88,8 +78,8 @@ export default function FlagNotices({entry, flags = entry.openFlags}) {
   };
 
   return flags.map(flag =>
-    flag === 'conflict' ? (
-      <ConflictNotice key={flag} tone="yellow" {...LOOKS[flag]} entry={entry} />
+    flag === 'overlap' ? (
+      <OverlapNotice key={flag} tone="yellow" {...LOOKS[flag]} entry={entry} />
     ) : (
       <Notice
         key={flag}
