@@ -16,17 +16,18 @@ function selectZone(state, {clock}) {
 
 const selectFormats = createSelector(
   [
-    (state, device) => device.locale,
+    (state, device) => device,
     selectLanguage,
     selectZone,
     // The phone's settings may have changed while the app was away.
     selectForeground,
   ],
-  (locale, language, timeZone) =>
+  ({locale, clock}, language, timeZone) =>
     createFormats({
       language,
       timeZone: timeZone ?? locale.timeZone(),
       uses24Hour: locale.uses24Hour(),
+      clock,
     }),
 );
 

@@ -2,6 +2,7 @@ import {
   SECOND_MS,
   daysBetween,
   localDate,
+  toInstant,
   wallClock,
 } from '@punchwell/rules/calendar';
 import moment from 'moment';
@@ -24,7 +25,7 @@ const unbroken = text => text.replace(/ /g, '\u00a0');
 const twoDigits = number => String(number).padStart(2, '0');
 const capitalise = text => text[0].toUpperCase() + text.slice(1);
 
-function dateFormats({t, language, dateOf}) {
+function dateFormats({t, language, dateOf, clock}) {
   /** A list shows the same few dates on many rows, so each is worded once. */
   function format(pattern) {
     const known = new Map();
@@ -38,16 +39,26 @@ function dateFormats({t, language, dateOf}) {
     };
   }
 
+  const yearOf = when => dateOf(when).slice(0, 'YYYY'.length);
+  const isThisYear = when => yearOf(when) === yearOf(toInstant(clock.now()));
+  /** A date may go without its year only when that is the present one. */
+  const brief = (short, full) => when =>
+    (isThisYear(when) ? short : full)(when);
+
   const date = format('D MMM YYYY');
-  const day = format('ddd D MMM');
+  const fullDate = format('ddd D MMM YYYY');
   const dayMonth = format('D MMM');
+  const day = brief(format('ddd D MMM'), fullDate);
 
   return {
     date,
     day,
-    dayMonth,
-    fullDate: format('ddd D MMM YYYY'),
-    longDay: format(t('common.formats.longDay')),
+    dayMonth: brief(dayMonth, date),
+    fullDate,
+    longDay: brief(
+      format(t('common.formats.longDay')),
+      format(t('common.formats.longDate')),
+    ),
     weekday: format('ddd'),
     weekdayName: index =>
       capitalise(moment.localeData(language).weekdays()[index]),
@@ -98,8 +109,11 @@ function amountFormats(t) {
   };
 }
 
-/** How times, dates, amounts and names are written. A date format also takes an instant. */
-export function createFormats({language, timeZone, uses24Hour}) {
+/**
+ * How times, dates, amounts and names are written. A date format also takes an instant, and
+ * reads `clock` to know which year it is.
+ */
+export function createFormats({language, timeZone, uses24Hour, clock}) {
   const t = i18n.getFixedT(language);
   const halves = [t('common.formats.am'), t('common.formats.pm')];
 
@@ -115,7 +129,7 @@ export function createFormats({language, timeZone, uses24Hour}) {
   }
 
   const time = instant => clockTime(timeOf(instant));
-  const dates = dateFormats({t, language, dateOf});
+  const dates = dateFormats({t, language, dateOf, clock});
 
   return {
     ...dates,
@@ -123,6 +137,7 @@ export function createFormats({language, timeZone, uses24Hour}) {
     language,
     timeZone,
     uses24Hour,
+    clock,
     dateOf,
     timeOf,
     clockTime,

@@ -1,9 +1,13 @@
 import moment from 'moment';
 import {createFormats} from '@utils/formats';
 
-const timeZone = 'America/Chicago';
-const en = createFormats({language: 'en', timeZone, uses24Hour: false});
-const es = createFormats({language: 'es', timeZone, uses24Hour: true});
+// New Year's Eve 2027 in Chicago, when UTC is in 2028 already.
+const place = {
+  timeZone: 'America/Chicago',
+  clock: {now: () => Date.parse('2028-01-01T03:00:00Z')},
+};
+const en = createFormats({...place, language: 'en', uses24Hour: false});
+const es = createFormats({...place, language: 'es', uses24Hour: true});
 
 const plain = text => text.replace(/\s/g, ' ');
 
@@ -27,6 +31,21 @@ test.each([
   ['date', ['2027-01-08'], '8 Jan 2027', '8 ene 2027'],
   ['day', [TEN_PM], 'Fri 8 Jan', 'Vie 8 ene'],
   ['longDay', ['2027-01-08'], 'Friday 8 January', 'Viernes 8 de enero'],
+  ['day', ['2026-01-08'], 'Thu 8 Jan 2026', 'Jue 8 ene 2026'],
+  ['dayMonth', ['2027-12-31'], '31 Dec', '31 dic'],
+  ['dayMonth', ['2028-01-01'], '1 Jan 2028', '1 ene 2028'],
+  [
+    'longDay',
+    ['2028-01-08'],
+    'Saturday 8 January 2028',
+    'Sábado 8 de enero de 2028',
+  ],
+  [
+    'relativeDay',
+    ['2028-01-08', '2027-12-31'],
+    'Sat 8 Jan 2028',
+    'Sáb 8 ene 2028',
+  ],
   ['weekdayName', [0], 'Sunday', 'Domingo'],
   ['relativeDay', [TEN_PM, '2027-01-08'], 'Today', 'Hoy'],
   ['relativeDay', [TEN_PM, '2027-01-09'], 'Yesterday', 'Ayer'],
