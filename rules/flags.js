@@ -1,36 +1,19 @@
 import {HOUR_MS, MINUTE_MS} from './calendar.js';
 import {breakLengthMs, elapsedMs} from './workedTime.js';
 
-/** Why an entry is held. They stay open for as long as it is. */
-export const HOLD_FLAGS = ['overlap', 'no_clock_in', 'voided_while_open'];
+// How much attention accepting a flag takes.
 
-/** Every flag, in review order: the gravest first, the one to accept in bulk last. */
-export const FLAGS = [
-  ...HOLD_FLAGS,
-  'account_ended',
-  'out_of_order',
-  'on_sick_day',
-  'face_failed',
-  'face_missing',
-  'face_lookalike',
-  'face_reenrolled',
-  'mock_location',
-  'outside_site',
-  'over_16h',
-  'long_break',
-  'clock_skew',
-  'sent_late',
-];
-
-/** The flags that follow from an entry's times, and go when an edit makes them untrue. */
-export const TIME_FLAGS = ['over_16h', 'long_break'];
+/** Accepting it unseen could pay the wrong hours, so its entry is decided by itself. */
+export const SINGLY = 'singly';
+/** Its entry has a card of its own in Review, and can be accepted along with others. */
+export const IN_BULK = 'inBulk';
+/** It is nearly always harmless, so a person's entries share one card. */
+export const ROUTINE = 'routine';
 
 const LONG_ENTRY_MS = 16 * HOUR_MS;
 const LONG_BREAK_MS = 90 * MINUTE_MS;
-
-/** The flags of several lists, each once, in review order. */
-export const mergeFlags = (...lists) =>
-  FLAGS.filter(flag => lists.some(list => list.includes(flag)));
+/** Accepting a shift or a break while it runs vouches for this much more of it. */
+const STILL_RUNNING_MS = 8 * HOUR_MS;
 
 export const isLongEntry = (entry, now) =>
   elapsedMs(entry, now) > LONG_ENTRY_MS;
@@ -38,18 +21,87 @@ export const isLongEntry = (entry, now) =>
 export const isLongBreak = (rest, now) =>
   breakLengthMs(rest, now) > LONG_BREAK_MS;
 
-/** The time flags that are true of an entry at `now`. */
-export const timeFlags = (entry, now) => [
-  ...(isLongEntry(entry, now) ? ['over_16h'] : []),
-  ...(entry.breaks.some(rest => isLongBreak(rest, now)) ? ['long_break'] : []),
+const longBreaksMs = ({breaks}, now) =>
+  breaks
+    .filter(rest => isLongBreak(rest, now))
+    .reduce((sum, rest) => sum + breakLengthMs(rest, now), 0);
+
+const endsOffSite = ({inOnSite, outOnSite}) => [
+  ...(inOnSite === false ? ['clockIn'] : []),
+  ...(outOnSite === false ? ['clockOut'] : []),
 ];
+
+/**
+ * Every flag, the gravest first. Accepting or voiding an entry settles all of its flags.
+ *
+ * - `accept`: SINGLY, IN_BULK or ROUTINE.
+ * - `settledBy`: the fields that it casts doubt on, or a function of the entry that gives them.
+ *   An edit or an approved request settles it only by changing all of these.
+ * - `holds(entry, now)`: for a flag that follows from the times. It comes and goes with them.
+ * - `lengthMs(entry, now)`: the length that such a flag doubts, if not the whole entry's.
+ *   Accepting vouches for that length, so the flag opens again when it grows.
+ */
+export const FLAG_RULES = {
+  overlap: {accept: SINGLY, settledBy: ['standing']},
+  no_clock_in: {accept: SINGLY, settledBy: ['standing']},
+  voided_while_open: {accept: SINGLY, settledBy: ['standing']},
+  over_16h: {accept: SINGLY, holds: isLongEntry},
+  long_break: {
+    accept: SINGLY,
+    holds: (entry, now) => longBreaksMs(entry, now) > 0,
+    lengthMs: longBreaksMs,
+  },
+  account_ended: {accept: SINGLY, settledBy: ['clockOut']},
+  on_sick_day: {accept: SINGLY},
+  face_failed: {accept: SINGLY},
+  face_lookalike: {accept: SINGLY},
+  mock_location: {accept: SINGLY},
+  out_of_order: {accept: IN_BULK, settledBy: ['breaks']},
+  face_missing: {accept: IN_BULK},
+  face_reenrolled: {accept: IN_BULK},
+  outside_site: {accept: IN_BULK, settledBy: endsOffSite},
+  clock_skew: {accept: IN_BULK, settledBy: ['clockIn', 'clockOut']},
+  sent_late: {accept: ROUTINE, settledBy: ['clockIn', 'clockOut']},
+};
+
+export const FLAGS = Object.keys(FLAG_RULES);
+
+/** Why an entry is held. They stay open for as long as it is. */
+export const HOLD_FLAGS = ['overlap', 'no_clock_in', 'voided_while_open'];
+
+/** The flags that follow from an entry's times. */
+export const TIME_FLAGS = FLAGS.filter(flag => FLAG_RULES[flag].holds);
+
+/** The flags of several lists, each once, the gravest first. */
+export const mergeFlags = (...lists) =>
+  FLAGS.filter(flag => lists.some(list => list.includes(flag)));
+
+/** How an entry may be accepted, which is as its most demanding open flag says. */
+export function howToAccept({openFlags}) {
+  // A phone may be older than its server, and not know every flag.
+  const ways = openFlags.map(flag => FLAG_RULES[flag]?.accept ?? SINGLY);
+  return [SINGLY, IN_BULK].find(way => ways.includes(way)) ?? ROUTINE;
+}
+
+/** The time flags that are true of an entry at `now`. */
+export const timeFlags = (entry, now) =>
+  TIME_FLAGS.filter(flag => FLAG_RULES[flag].holds(entry, now));
+
+/** The length that a time flag doubts. `now` ends whatever is still running. */
+export const doubtedMs = (flag, entry, now) =>
+  (FLAG_RULES[flag].lengthMs ?? elapsedMs)(entry, now);
+
+function hasRunOn(flag, entry, now) {
+  const vouchedMs = doubtedMs(flag, entry, entry.acceptedAt ?? entry.clockIn);
+  return doubtedMs(flag, entry, now) - vouchedMs > STILL_RUNNING_MS;
+}
 
 /** The entry with the flags that it has earned just by staying open until `now`. */
 export function withTimeFlags(entry, now) {
   if (entry.clockOut || entry.standing === 'void') return entry;
-  const earned = timeFlags(entry, now).filter(
-    flag => !entry.flags.includes(flag),
-  );
+  const earned = timeFlags(entry, now)
+    .filter(flag => !entry.openFlags.includes(flag))
+    .filter(flag => !entry.flags.includes(flag) || hasRunOn(flag, entry, now));
   if (earned.length === 0) return entry;
   return {
     ...entry,

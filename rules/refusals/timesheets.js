@@ -54,6 +54,11 @@ export default {
     en: 'A break must end after it starts.',
     es: 'Un descanso debe terminar después de empezar.',
   },
+  break_end_required: {
+    status: 422,
+    en: 'A break was never ended. Give the time that it ended, or remove it.',
+    es: 'Un descanso quedó sin terminar. Indica a qué hora terminó o quítalo.',
+  },
   break_outside_entry: {
     status: 422,
     en: 'A break falls outside the shift. Move it or remove it.',
@@ -73,6 +78,16 @@ export default {
     status: 409,
     en: 'Someone has just changed this entry. Check it and try again.',
     es: 'Alguien acaba de cambiar este registro. Revísalo e inténtalo de nuevo.',
+  },
+  decide_singly: {
+    status: 409,
+    en: 'This needs a closer look, so it can’t be accepted along with others.',
+    es: 'Esto necesita más atención, así que no se puede aceptar junto con otros.',
+  },
+  request_overlap: {
+    status: 409,
+    en: 'You have already asked for the shift that starts at {{time}} on {{date}}. Withdraw that request to send other times.',
+    es: 'Ya pediste el turno que empieza a las {{time}} del {{date}}. Retira esa solicitud para enviar otras horas.',
   },
   request_pending: {
     status: 409,

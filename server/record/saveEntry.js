@@ -11,17 +11,14 @@ import {
 import {withTimeFlags} from '@punchwell/rules/flags';
 import {byClockIn} from '@punchwell/rules/overtime';
 import {overtimeSpan, workDateOf} from '@punchwell/rules/payRules';
+import {DECISIONS, EDITS, flagsAfter} from '@punchwell/rules/settling';
 import {stateOf} from '@punchwell/rules/workedTime';
 import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
 import {overlapRefusal, overlapping, within} from './entries.js';
-import {flagsAfter} from './entryFlags.js';
 import {hoursIn, recomputed} from './hours.js';
 import {dropPosition} from './livePosition.js';
 import {entryPayChanges} from './payChanges.js';
-
-const EDITS = ['edit', 'correction'];
-const REVIEWS = [...EDITS, 'accept'];
 
 const isOnTheClock = entry => entry?.standing === 'counted' && !entry.clockOut;
 
@@ -59,6 +56,7 @@ export const blankEntry = () => ({
   dailyOvertimeMin: 0,
   editedBy: null,
   editedAt: null,
+  acceptedAt: null,
   version: 0,
 });
 
@@ -102,13 +100,14 @@ async function neighboursOf(w, org, before, entry) {
   return others;
 }
 
-/** Whether a sick day calls for the `on_sick_day` flag afresh. */
-async function meetsSickDay(w, before, {userId, workDate, standing}, lower) {
-  const wasThere = before.workDate === workDate && before.standing === standing;
-  const keepsItsFlag = wasThere && !lower.includes('on_sick_day');
-  if (standing !== 'counted' || keepsItsFlag) return false;
-  const where = {userId, date: workDate, status: 'approved'};
-  return (await w.tx.count('sickDays', where)) > 0;
+/** The `{raise, lower}` of a save, with `on_sick_day` looked up afresh if the entry is new to its date. */
+async function flagChanges(w, before, entry, {raise = [], lower = []}) {
+  const {userId, workDate: date, standing} = entry;
+  const wasThere = before.workDate === date && before.standing === standing;
+  if (standing !== 'counted' || wasThere) return {raise, lower};
+  return (await w.tx.count('sickDays', {userId, date, status: 'approved'})) > 0
+    ? {raise: [...raise, 'on_sick_day'], lower}
+    : {raise, lower: [...lower, 'on_sick_day']};
 }
 
 /**
@@ -121,29 +120,28 @@ async function meetsSickDay(w, before, {userId, workDate, standing}, lower) {
  * read in this write, saves a query.
  */
 export async function saveEntry(w, stored, changes, options) {
-  const {actorId, cause = 'punch', reason, raise = [], lower = []} = options;
+  const {actorId, cause = 'punch', reason} = options;
   const org = await w.org();
-  const before = stored ? withTimeFlags(stored, w.now) : blankEntry();
+  // A manager also sees the flags that an entry has earned by staying open.
+  const isSeen = stored && DECISIONS.includes(cause);
+  const before = isSeen
+    ? withTimeFlags(stored, w.now)
+    : (stored ?? blankEntry());
   const entry = withChanges(org, before, changes);
   const others = await neighboursOf(w, org, before, entry);
 
-  const onSickDay = await meetsSickDay(w, before, entry, lower);
-  const isReview = REVIEWS.includes(cause);
-  const flags = flagsAfter(before, entry, {
-    raise: onSickDay ? [...raise, 'on_sick_day'] : raise,
-    lower,
-    isReview,
-    now: w.now,
-  });
-  Object.assign(entry, flags);
+  const flags = await flagChanges(w, before, entry, options);
+  Object.assign(
+    entry,
+    flagsAfter(before, entry, {...flags, cause, now: w.now}),
+  );
   if (isDeepStrictEqual(entry, {...before})) return stored;
   if (EDITS.includes(cause)) entry.editedBy = actorId;
   // Only a change that the person didn't ask for, since their Home tells them of it.
   if (stored && cause === 'edit') entry.editedAt = w.now;
-  // A flag earned by staying open enters the history with the save that first stores it.
-  const audited = isReview ? before : (stored ?? before);
+  if (cause === 'accept') entry.acceptedAt = w.now;
   // A position that arrives after its clock-out mustn't make a manager's open form stale.
-  if (auditChanges(audited, entry, cause).length > 0) entry.version += 1;
+  if (auditChanges(before, entry, cause).length > 0) entry.version += 1;
 
   const user = options.user ?? (await w.tx.get('users', {id: entry.userId}));
   const ledger = [];
@@ -162,7 +160,7 @@ export async function saveEntry(w, stored, changes, options) {
     ? await w.update('entries', id, columns)
     : await w.insert('entries', entry);
   ledger.push(...entryPayChanges(w, before, saved));
-  const audit = auditRows(w, audited, saved, {actorId, cause, reason});
+  const audit = auditRows(w, before, saved, {actorId, cause, reason});
   await w.tx.append('auditLog', audit);
   await w.tx.append('payChanges', ledger);
   if (stored) await redateRequests(w, [{before, after: saved}]);

@@ -1,5 +1,6 @@
 import {proposalFor, proposesNothing} from '@punchwell/rules/corrections';
 import {refuseProblem, timesProblem} from '@punchwell/rules/entryChecks';
+import {SINGLY, howToAccept, withTimeFlags} from '@punchwell/rules/flags';
 import {Refusal} from '@punchwell/rules/refusal';
 import {checkSite, find} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
@@ -46,20 +47,32 @@ export function addEntry(ctx, manager, userId, {reason, ...fields}) {
   );
 }
 
+function checkMayJoinOthers(entry, now) {
+  if (howToAccept(withTimeFlags(entry, now)) === SINGLY) {
+    throw new Refusal('decide_singly', {entryId: entry.id});
+  }
+}
+
 /**
  * Takes entries off the review list, all or none. Accepting a held entry makes it count, so
  * that is refused for as long as it overlaps another.
  */
-export const acceptEntries = (ctx, manager, {ids, versions = [], reason}) =>
+export const acceptEntries = (
+  ctx,
+  manager,
+  {ids, versions = [], bulk, reason},
+) =>
   ctx.write(manager.orgId, async w => {
     const options = {
       actorId: manager.id,
       cause: 'accept',
       reason: reason || null,
     };
-    for (const id of new Set(ids)) {
+    const distinct = new Set(ids);
+    for (const id of distinct) {
       const entry = await find(w.tx, 'entries', {id, orgId: w.orgId});
       checkVersion(entry, versions[ids.indexOf(id)]);
+      if (bulk || distinct.size > 1) checkMayJoinOthers(entry, w.now);
       const changes = entry.standing === 'held' ? {standing: 'counted'} : {};
       await saveTyped(w, entry, changes, options);
     }

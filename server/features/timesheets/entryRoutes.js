@@ -1,5 +1,6 @@
 import {LIMITS} from '@punchwell/rules/limits';
 import {
+  boolean,
   id,
   idParams,
   instant,
@@ -94,10 +95,12 @@ export default async function entryRoutes(app, {ctx}) {
       schema: {
         summary:
           'Accepts entries that wait for review. `versions` are those seen, in the order of `ids`',
+        description:
+          'With several `ids`, or with `bulk`, it refuses them all if one has a flag that must be decided singly.',
         tags,
         body: object(
           {ids: list(id, {min: 1, ...LIMITS.acceptIds})},
-          {versions: list(integer(), LIMITS.acceptIds), reason},
+          {versions: list(integer(), LIMITS.acceptIds), bulk: boolean, reason},
         ),
       },
     },

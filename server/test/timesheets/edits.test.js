@@ -153,10 +153,13 @@ test('accepting takes entries off the review list, keeps their flags and is audi
   const late = await punch(null, times(day(0), '09:00-17:00'), ['sent_late']);
   const forgotten = await punch(null, times(day(1), '09:00-'));
 
-  await ok(manager.post('/entries/accept', {ids: [late.id, forgotten.id]}));
-  for (const entry of [late, forgotten]) {
+  for (const [entry, flag] of [
+    [late, 'sent_late'],
+    [forgotten, 'over_16h'],
+  ]) {
+    await ok(manager.post('/entries/accept', {ids: [entry.id]}));
     const {flags, inReview, editedBy, audit} = await read(entry);
-    assert.deepEqual([flags, inReview, editedBy], [entry.flags, false, null]);
+    assert.deepEqual([flags, inReview, editedBy], [[flag], false, null]);
     assert.deepEqual(
       [audit.at(-1).cause, audit.at(-1).actorId],
       ['accept', manager.id],

@@ -84,7 +84,9 @@ test('what is open or waiting is counted beforehand, and marked in the file', as
   const flagged = await punch(null, times(day(0), '09:00-17:00'), [
     'face_failed',
   ]);
-  await punch(null, {...times(day(0), '10:00-17:00'), standing: 'held'});
+  await punch(null, {...times(day(0), '10:00-17:00'), standing: 'held'}, [
+    'overlap',
+  ]);
   await punch(null, {...times(day(1), '09:00-'), standing: 'void'});
   server.clock.set(at(day(3), '10:00'));
   await punch(null, times(day(3), '09:00-'));
