@@ -12,6 +12,7 @@ export const ROUTES = {
   TEAM_TIMESHEETS: 'TeamTimesheets',
   SCHEDULE_BUILDER: 'ScheduleBuilder',
   TEAM: 'Team',
+  PAYROLL: 'Payroll',
   SETTINGS: 'Settings',
 
   FACE_ENROLMENT: 'FaceEnrolment',

@@ -7,6 +7,7 @@ import {ROUTES} from '@constants/routes';
 import useTheme from '@hooks/useTheme';
 import {selectNeedsEnrolment} from '@redux/punchSelectors';
 import {selectSession} from '@redux/selectors';
+import {ROLE_TABS} from './roleTabs';
 import {SCREENS} from './screens';
 import {STACKS, selectStackName} from './stacks';
 import Tabs from './Tabs';
@@ -23,7 +24,7 @@ const ENROLMENT_OVER_HOME = {
 };
 
 const selectOpensOnEnrolment = state =>
-  selectStackName(state) === 'employee' &&
+  ROLE_TABS[selectStackName(state)]?.[0].name === ROUTES.HOME &&
   selectSession(state).fresh &&
   selectNeedsEnrolment(state);
 

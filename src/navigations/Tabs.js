@@ -4,50 +4,24 @@ import {useSelector} from 'react-redux';
 import TabBar from '@components/navigation/TabBar';
 import {ROUTES} from '@constants/routes';
 import useNow from '@hooks/useNow';
+import {selectCan, selectHasClock} from '@redux/accessSelectors';
 import {selectReviewCount} from '@redux/reviewSelectors';
-import {selectIsManager} from '@redux/selectors';
+import {selectMe} from '@redux/selectors';
+import {ROLE_TABS} from './roleTabs';
 import {SCREENS} from './screens';
 
 const Tab = createBottomTabNavigator();
-
-const SETTINGS = {
-  name: ROUTES.SETTINGS,
-  label: 'settings',
-  icon: 'cog-outline',
-};
-
-const EMPLOYEE_TABS = [
-  {name: ROUTES.HOME, label: 'home', icon: 'clock-outline'},
-  {name: ROUTES.SCHEDULE, label: 'schedule', icon: 'calendar-month-outline'},
-  {name: ROUTES.TIMESHEET, label: 'timesheet', icon: 'chart-box-outline'},
-  SETTINGS,
-];
-
-const MANAGER_TABS = [
-  {name: ROUTES.DASHBOARD, label: 'dashboard', icon: 'view-dashboard-outline'},
-  {
-    name: ROUTES.TEAM_TIMESHEETS,
-    label: 'timesheets',
-    icon: 'chart-box-outline',
-  },
-  {
-    name: ROUTES.SCHEDULE_BUILDER,
-    label: 'schedule',
-    icon: 'calendar-month-outline',
-  },
-  {name: ROUTES.TEAM, label: 'team', icon: 'account-group-outline'},
-  SETTINGS,
-];
 
 const renderTabBar = props => <TabBar {...props} />;
 
 export default function Tabs() {
   const {t} = useTranslation();
-  const isManager = useSelector(selectIsManager);
-  const tabs = isManager ? MANAGER_TABS : EMPLOYEE_TABS;
+  const role = useSelector(state => selectMe(state)?.role);
+  const hasClock = useSelector(selectHasClock);
+  const tabs = ROLE_TABS[role].filter(tab => hasClock || !tab.needsClock);
   const now = useNow();
   const toReview = useSelector(state =>
-    isManager ? selectReviewCount(state, now) : 0,
+    selectCan(state, 'review') ? selectReviewCount(state, now) : 0,
   );
   const badges = {[ROUTES.TEAM_TIMESHEETS]: toReview};
 
@@ -59,7 +33,7 @@ export default function Tabs() {
           name={name}
           component={SCREENS[name]}
           options={{
-            title: t(`common.tabs.${label}`),
+            title: t(label),
             tabBarIconName: icon,
             tabBarBadge: badges[name],
           }}

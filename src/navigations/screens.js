@@ -56,6 +56,7 @@ export const SCREENS = {
   [ROUTES.PERSON_TIMESHEET]: PersonTimesheetScreen,
   [ROUTES.ENTRY_FORM]: EntryFormScreen,
   [ROUTES.EXPORT]: ExportScreen,
+  [ROUTES.PAYROLL]: ExportScreen,
   [ROUTES.PAST_EXPORT]: PastExportScreen,
   [ROUTES.ORGANISATION_SETTINGS]: OrganisationSettingsScreen,
 

@@ -1,8 +1,13 @@
+import {ROLES, can} from '@punchwell/rules/access';
 import {ROUTES} from '@constants/routes';
 import {selectHasSynced, selectMe, selectSession} from '@redux/selectors';
+import {ROLE_TABS} from './roleTabs';
 
 const SIGNED_IN = [
   ROUTES.TABS,
+  ROUTES.HOME,
+  ROUTES.SCHEDULE,
+  ROUTES.TIMESHEET,
   ROUTES.FACE_ENROLMENT,
   ROUTES.CLOCK_IN,
   ROUTES.WAITING_PUNCHES,
@@ -17,6 +22,26 @@ const SIGNED_IN = [
   ROUTES.DELETION_RECEIPT,
 ];
 
+/** The further routes that each action of `rules/access.js` opens. */
+const BY_ACTION = {
+  seeHours: [ROUTES.PERSON_TIMESHEET],
+  seeSchedule: [ROUTES.PERSON_SCHEDULE],
+  editHours: [ROUTES.ENTRY_FORM],
+  editSchedule: [ROUTES.SHIFT_FORM],
+  runPayroll: [ROUTES.PAST_EXPORT],
+  managePeople: [ROUTES.PERSON_FORM, ROUTES.DELETION_REGISTER],
+  manageSites: [ROUTES.SITE_FORM],
+  manageRules: [ROUTES.ORGANISATION_SETTINGS],
+};
+
+const stackOf = role =>
+  [
+    ...SIGNED_IN,
+    ...Object.keys(BY_ACTION)
+      .filter(action => can({role}, action))
+      .flatMap(action => BY_ACTION[action]),
+  ].filter(route => !ROLE_TABS[role].some(({name}) => name === route));
+
 /** The routes that each kind of visitor can reach. A stack opens on its first. */
 export const STACKS = {
   signedOut: [
@@ -27,21 +52,7 @@ export const STACKS = {
   ],
   firstSync: [ROUTES.FIRST_SYNC],
   ended: [ROUTES.SESSION_ENDED],
-  employee: SIGNED_IN,
-  manager: [
-    ...SIGNED_IN,
-    ROUTES.HOME,
-    ROUTES.TIMESHEET,
-    ROUTES.PERSON_TIMESHEET,
-    ROUTES.ENTRY_FORM,
-    ROUTES.PAST_EXPORT,
-    ROUTES.PERSON_FORM,
-    ROUTES.SITE_FORM,
-    ROUTES.PERSON_SCHEDULE,
-    ROUTES.SHIFT_FORM,
-    ROUTES.ORGANISATION_SETTINGS,
-    ROUTES.DELETION_REGISTER,
-  ],
+  ...Object.fromEntries(ROLES.map(role => [role, stackOf(role)])),
 };
 
 export function selectStackName(state) {

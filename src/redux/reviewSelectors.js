@@ -2,6 +2,7 @@ import {needsClockOut} from '@punchwell/rules/corrections';
 import {FLAGS, TIME_FLAGS, withTimeFlags} from '@punchwell/rules/flags';
 import {byClockIn} from '@punchwell/rules/overtime';
 import {createSelector} from '@reduxjs/toolkit';
+import {selectRevieweeIds} from './accessSelectors';
 import {selectEntryList} from './selectors';
 import {
   entryOfRequest,
@@ -47,11 +48,11 @@ function entryItem(entry) {
 }
 
 /**
- * All that waits for a manager at `now`. An entry that a request is about is listed once, with
+ * All that waits for a decision at `now`. An entry that a request is about is listed once, with
  * the request. `edition` changes whenever the item does, and `acceptable` says that it can be
  * accepted along with others, with no further question.
  */
-export const selectReviewItems = createSelector(
+export const selectUndecidedItems = createSelector(
   [selectEntryList, selectRequestList, (state, now) => now],
   (entries, requests, now) => {
     const asked = requests
@@ -64,6 +65,12 @@ export const selectReviewItems = createSelector(
       .sort((a, b) => gravity(a) - gravity(b) || byClockIn(a, b));
     return [...asked, ...flagged.map(entryItem)];
   },
+);
+
+/** The undecided items that are mine to decide. */
+export const selectReviewItems = createSelector(
+  [selectUndecidedItems, selectRevieweeIds],
+  (items, ids) => items.filter(({userId}) => ids.has(userId)),
 );
 
 export const selectReviewCount = (state, now) =>

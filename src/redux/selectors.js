@@ -25,7 +25,6 @@ export const selectEntryList = listOf('entries');
 
 export const selectMe = state => state.records.users[state.session.userId];
 export const selectOrg = state => state.records.orgs[selectMe(state)?.orgId];
-export const selectIsManager = state => selectMe(state)?.role === 'manager';
 
 export const selectHasSynced = state =>
   state.records.synced && selectOrg(state) !== undefined;

@@ -23,7 +23,7 @@ export default function ProfileCard({me, onPress}) {
             {me.email}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={2}>
-            {t(`settings.roles.${me.role}`)} · {org?.name}
+            {t(`roles.names.${me.role}`)} · {org?.name}
           </Text>
         </View>
         <Icon name="chevron-right" color="placeholder" style={styles.chevron} />

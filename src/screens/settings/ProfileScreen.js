@@ -7,6 +7,7 @@ import FactRow from '@components/cards/FactRow';
 import FormScreen from '@components/forms/FormScreen';
 import TextField from '@components/inputs/TextField';
 import Text from '@components/text/Text';
+import useCan from '@hooks/useCan';
 import {useUpdateMeMutation} from '@redux/endpoints/account';
 import {selectMySites} from '@redux/punchSelectors';
 import {selectMe, selectOrg} from '@redux/selectors';
@@ -20,6 +21,7 @@ export default function ProfileScreen() {
   const me = useSelector(selectMe);
   const org = useSelector(selectOrg);
   const siteNames = useSelector(selectMySites).map(({name}) => name);
+  const managesPeople = useCan('managePeople');
   const [updateMe] = useUpdateMeMutation();
 
   if (!org) {
@@ -49,7 +51,7 @@ export default function ProfileScreen() {
         <FactRow label={t('settings.organisation')} value={org.name} />
         <FactRow
           label={t('settings.profile.role')}
-          value={t(`settings.roles.${me.role}`)}
+          value={t(`roles.names.${me.role}`)}
         />
         <FactRow
           label={t('settings.profile.sites')}
@@ -57,7 +59,9 @@ export default function ProfileScreen() {
         />
       </Card>
       <Text variant="caption" color="secondary">
-        {t(`settings.profile.whoChanges.${me.role}`)}
+        {t(
+          `settings.profile.whoChanges.${managesPeople ? 'manager' : 'employee'}`,
+        )}
       </Text>
     </FormScreen>
   );

@@ -6,11 +6,13 @@ import ReminderNotice from '@components/feedback/ReminderNotice';
 import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
 import useAuthOptions from '@hooks/useAuthOptions';
+import useCan from '@hooks/useCan';
+import {selectHasClock} from '@redux/accessSelectors';
 import {selectMyShifts} from '@redux/scheduleSelectors';
-import {selectIsManager, selectMe} from '@redux/selectors';
-import {usesClock} from '@redux/teamSelectors';
+import {selectMe} from '@redux/selectors';
 import AboutApp from './AboutApp';
 import LanguageRow from './LanguageRow';
+import MyHoursRows from './MyHoursRows';
 import DeleteAccountRow from './privacy/DeleteAccountRow';
 import ProfileCard from './ProfileCard';
 import ReminderRow from './ReminderRow';
@@ -19,7 +21,8 @@ import SignOutRow from './SignOutRow';
 export default function SettingsScreen({navigation}) {
   const {t} = useTranslation();
   const me = useSelector(selectMe);
-  const isManager = useSelector(selectIsManager);
+  const managesOrg = useCan('manageRules');
+  const hasClock = useSelector(selectHasClock);
   const hasShifts = useSelector(selectMyShifts).length > 0;
   const {passkeys} = useAuthOptions();
   const open = route => () => navigation.navigate(route);
@@ -32,22 +35,9 @@ export default function SettingsScreen({navigation}) {
     <Screen title={t('common.tabs.settings')}>
       <ProfileCard me={me} onPress={open(ROUTES.PROFILE)} />
 
-      {isManager && usesClock(me) ? (
-        <RowGroup title={t('settings.myHours')}>
-          <ListRow
-            icon="clock-outline"
-            label={t('settings.myClock')}
-            onPress={open(ROUTES.HOME)}
-          />
-          <ListRow
-            icon="chart-box-outline"
-            label={t('settings.myTimesheet')}
-            onPress={open(ROUTES.TIMESHEET)}
-          />
-        </RowGroup>
-      ) : null}
+      <MyHoursRows />
 
-      {isManager ? (
+      {managesOrg ? (
         <RowGroup title={t('settings.organisation')}>
           <ListRow
             icon="office-building-outline"
@@ -67,7 +57,7 @@ export default function SettingsScreen({navigation}) {
         <LanguageRow />
         <ReminderRow leadMin={me.reminderLeadMin} />
       </RowGroup>
-      {isManager && !hasShifts ? null : <ReminderNotice />}
+      {hasClock || hasShifts ? <ReminderNotice /> : null}
 
       <RowGroup title={t('settings.account')}>
         {passkeys ? (

@@ -3,6 +3,7 @@ import auth from './auth.json';
 import clock from './clock.json';
 import common from './common.json';
 import privacy from './privacy.json';
+import roles from './roles.json';
 import schedule from './schedule.json';
 import session from './session.json';
 import settings from './settings.json';
@@ -14,6 +15,7 @@ export default {
   clock,
   common,
   privacy: {...promises, ...privacy},
+  roles,
   schedule,
   session,
   settings,

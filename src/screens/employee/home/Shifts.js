@@ -8,7 +8,7 @@ import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import {selectMyEntries} from '@redux/punchSelectors';
 import {selectNextShift} from '@redux/scheduleSelectors';
-import {selectIsManager, selectSites} from '@redux/selectors';
+import {selectSites} from '@redux/selectors';
 import {joinFacts} from '@utils/wording';
 
 /** The next scheduled shift, and the one being worked or worked last. */
@@ -17,7 +17,6 @@ export default function Shifts({entry, now}) {
   const f = useFormats();
   const {navigate} = useNavigation();
   const sites = useSelector(selectSites);
-  const hasScheduleTab = !useSelector(selectIsManager);
   const next = useSelector(state => selectNextShift(state, now));
   const last = useSelector(selectMyEntries).filter(addsUp).pop();
   const worked = entry ?? last;
@@ -32,7 +31,7 @@ export default function Shifts({entry, now}) {
       f.timeRange(next.start, next.end),
       sites[next.siteId]?.name,
     ),
-    onPress: hasScheduleTab ? () => navigate(ROUTES.SCHEDULE) : undefined,
+    onPress: () => navigate(ROUTES.SCHEDULE),
   };
 
   return (

@@ -1,8 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import OutOfReach from '@components/feedback/OutOfReach';
 import {ROUTES} from '@constants/routes';
+import useCan from '@hooks/useCan';
 import useFormats from '@hooks/useFormats';
-import {selectUsers} from '@redux/selectors';
+import {selectUserId, selectUsers} from '@redux/selectors';
+import TimesheetScreen from '@screens/timesheets/week/TimesheetScreen';
 import WeekScreen from '@screens/timesheets/week/WeekScreen';
 
 export default function PersonTimesheetScreen({navigation, route}) {
@@ -10,19 +13,27 @@ export default function PersonTimesheetScreen({navigation, route}) {
   const {t} = useTranslation();
   const f = useFormats();
   const person = useSelector(state => selectUsers(state)[userId]);
+  const isMine = useSelector(selectUserId) === userId;
+  const canSee = useCan('seeHours', userId);
+  const canEdit = useCan('editHours', userId);
+
+  if (!canSee) return <OutOfReach />;
+  if (isMine && !canEdit) {
+    return <TimesheetScreen navigation={navigation} route={route} />;
+  }
+
+  const addEntry = {
+    icon: 'clock-plus-outline',
+    label: t('timesheets.form.add'),
+    open: date => navigation.navigate(ROUTES.ENTRY_FORM, {userId, date}),
+  };
   return (
     <WeekScreen
       userId={userId}
       startDate={startDate}
       title={f.name(person)}
-      emptyText={t('timesheets.week.emptyTheirs')}
-      additions={[
-        {
-          icon: 'clock-plus-outline',
-          label: t('timesheets.form.add'),
-          open: date => navigation.navigate(ROUTES.ENTRY_FORM, {userId, date}),
-        },
-      ]}
+      emptyText={canEdit ? t('timesheets.week.emptyTheirs') : null}
+      additions={canEdit ? [addEntry] : []}
     />
   );
 }

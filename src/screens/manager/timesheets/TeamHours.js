@@ -8,6 +8,7 @@ import EmptyState from '@components/feedback/EmptyState';
 import WeekNotHere from '@components/feedback/WeekNotHere';
 import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
+import useCan from '@hooks/useCan';
 import useRecordRange from '@hooks/useRecordRange';
 import useSelectorInView from '@hooks/useSelectorInView';
 import {selectEntryList, selectOrg} from '@redux/selectors';
@@ -51,6 +52,8 @@ export default function TeamHours({
 }) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
+  const managesPeople = useCan('managePeople');
+  const runsPayroll = useCan('runPayroll');
   const range = useRecordRange({...week, userId: userId ?? undefined});
   const {totals, byPerson, clockedIn, lastAsked} = useTeamWeek(week, userId);
   const toReview = groupByPerson(items.filter(datedWithin(week)));
@@ -67,11 +70,15 @@ export default function TeamHours({
     <EmptyState
       picture="people"
       title={t('timesheets.team.empty')}
-      text={t('timesheets.team.emptyText')}
-      action={{
-        label: t('timesheets.team.addPerson'),
-        onPress: () => navigate(ROUTES.PERSON_FORM),
-      }}
+      text={
+        managesPeople ? t('timesheets.team.emptyText') : t('roles.noHoursYet')
+      }
+      action={
+        managesPeople && {
+          label: t('timesheets.team.addPerson'),
+          onPress: () => navigate(ROUTES.PERSON_FORM),
+        }
+      }
     />
   );
 
@@ -107,7 +114,7 @@ export default function TeamHours({
           ]}
         />
       ) : null}
-      <UnpaidNotices />
+      {runsPayroll ? <UnpaidNotices /> : null}
     </Screen>
   );
 }

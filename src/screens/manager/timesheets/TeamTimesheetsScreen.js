@@ -6,12 +6,13 @@ import Pill from '@components/buttons/Pill';
 import Segmented from '@components/controls/Segmented';
 import FilterSheet from '@components/sheets/FilterSheet';
 import {ROUTES} from '@constants/routes';
+import useCan from '@hooks/useCan';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import usePeople from '@hooks/usePeople';
 import useSelectorInView from '@hooks/useSelectorInView';
 import {useServices} from '@providers/RuntimeProvider';
-import {selectReviewItems} from '@redux/reviewSelectors';
+import {selectReviewItems, selectUndecidedItems} from '@redux/reviewSelectors';
 import {selectOrg, selectUsers} from '@redux/selectors';
 import ReviewList from './ReviewList';
 import TeamHours from './TeamHours';
@@ -22,6 +23,7 @@ export default function TeamTimesheetsScreen({navigation, route}) {
   const f = useFormats();
   const {sync} = useServices();
   const now = useNow();
+  const reviews = useCan('review');
   const org = useSelector(selectOrg);
   const person = useSelector(state => selectUsers(state)[userId]);
   const {people, options} = usePeople();
@@ -30,9 +32,11 @@ export default function TeamTimesheetsScreen({navigation, route}) {
 
   const today = workDateOf(org, now);
   const week = weekOf(org, date ?? today);
-  const items = useSelectorInView(state =>
-    selectReviewItems(state, now),
-  ).filter(item => !userId || item.userId === userId);
+  // A bookkeeper decides nothing, but must see whose hours may still change.
+  const selectItems = reviews ? selectReviewItems : selectUndecidedItems;
+  const items = useSelectorInView(state => selectItems(state, now)).filter(
+    item => !userId || item.userId === userId,
+  );
 
   const frame = {
     title: t('common.tabs.timesheets'),
@@ -53,21 +57,23 @@ export default function TeamTimesheetsScreen({navigation, route}) {
           }),
       },
     ],
-    top: (
+    top: (reviews || person) && (
       <>
-        <Segmented
-          label={t('common.tabs.timesheets')}
-          options={[
-            {value: 'hours', label: t('timesheets.team.hours')},
-            {
-              value: 'review',
-              label: t('timesheets.team.review'),
-              badge: items.length,
-            },
-          ]}
-          value={view}
-          onChange={next => navigation.setParams({view: next})}
-        />
+        {reviews ? (
+          <Segmented
+            label={t('common.tabs.timesheets')}
+            options={[
+              {value: 'hours', label: t('timesheets.team.hours')},
+              {
+                value: 'review',
+                label: t('timesheets.team.review'),
+                badge: items.length,
+              },
+            ]}
+            value={view}
+            onChange={next => navigation.setParams({view: next})}
+          />
+        ) : null}
         {person ? (
           <Pill
             icon="close"

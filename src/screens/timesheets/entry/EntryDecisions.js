@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {ROUTES} from '@constants/routes';
 import useAction from '@hooks/useAction';
 import useSave from '@hooks/useSave';
+import {selectCanReview} from '@redux/accessSelectors';
 import {useAcceptEntriesMutation} from '@redux/endpoints/timesheets';
 import {isForgotten} from '@redux/reviewSelectors';
 import {selectEntryInTheWay} from '@redux/timesheetSelectors';
@@ -36,6 +37,7 @@ export default function EntryDecisions({entry, resting}) {
   const save = useSave();
   const [acceptEntries] = useAcceptEntriesMutation();
   const inTheWay = useSelector(state => selectEntryInTheWay(state, entry));
+  const canReview = useSelector(state => selectCanReview(state, entry.userId));
   const [seen, setSeen] = useState(null);
 
   const accepting = useAction(async () => {
@@ -58,13 +60,17 @@ export default function EntryDecisions({entry, resting}) {
     restore,
     void: {...restore, kind: 'dangerOutline'},
   };
+  // A manager may edit an entry of their own that only another manager may accept.
+  const choices = choicesFor(entry, inTheWay || !canReview).filter(
+    name => canReview || buttons[name] !== accept,
+  );
 
   return (
     <>
       <DecisionButtons
         resting={resting}
         error={accepting.error}
-        buttons={choicesFor(entry, inTheWay).map(name => ({
+        buttons={choices.map(name => ({
           label: t(`timesheets.actions.${name}`),
           ...buttons[name],
         }))}

@@ -12,9 +12,11 @@ import Notice from '@components/feedback/Notice';
 import NotLoaded from '@components/feedback/NotLoaded';
 import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
+import useCan from '@hooks/useCan';
 import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
-import {selectIsManager, selectOrg} from '@redux/selectors';
+import {selectCanReview} from '@redux/accessSelectors';
+import {selectOrg, selectUserId} from '@redux/selectors';
 import {isPending} from '@redux/timesheetSelectors';
 import RequestActions from '../requests/RequestActions';
 import RequestSummary from '../requests/RequestSummary';
@@ -64,14 +66,17 @@ function Details({entry, requests, story, now}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {sync} = useServices();
-  const isManager = useSelector(selectIsManager);
+  const isMine = useSelector(selectUserId) === entry.userId;
+  const canEdit = useCan('editHours', entry.userId);
+  const canReview = useSelector(state => selectCanReview(state, entry.userId));
   const rules = rulesOn(useSelector(selectOrg), entry.workDate);
   const sum = workedSum(entry, rules, now);
   const pending = requests.filter(isPending);
 
-  const footer = isManager ? (
+  const footer = canEdit ? (
     <EntryDecisions entry={entry} />
   ) : (
+    isMine &&
     pending.length === 0 && (
       <Button
         label={t('timesheets.ask.correction')}
@@ -98,8 +103,14 @@ function Details({entry, requests, story, now}) {
         />
       ) : null}
       <FlagNotices entry={entry} />
-      {!isManager && entry.inReview && entry.standing === 'counted' ? (
-        <Notice text={t('timesheets.entry.stillCounts')} />
+      {!canReview && entry.inReview && entry.standing === 'counted' ? (
+        <Notice
+          text={t(
+            isMine && !canEdit
+              ? 'timesheets.entry.stillCounts'
+              : 'roles.stillCounts',
+          )}
+        />
       ) : null}
       <Requests requests={pending} />
       <TimesCard entry={entry} rules={rules} now={now} />
@@ -107,7 +118,7 @@ function Details({entry, requests, story, now}) {
       <ChecksCard entry={entry} />
       <Requests requests={requests.filter(request => !isPending(request))} />
       {entry.onPhoneOnly ? null : <HistoryCard entry={entry} story={story} />}
-      {isManager && entry.standing === 'counted' && !entry.waiting ? (
+      {canEdit && entry.standing === 'counted' && !entry.waiting ? (
         <VoidRow entry={entry} />
       ) : null}
     </Screen>

@@ -8,21 +8,22 @@ import Divider from '@components/layout/Divider';
 import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
+import useCan from '@hooks/useCan';
 import useFormatsOn from '@hooks/useFormatsOn';
-import {selectIsManager, selectUsers} from '@redux/selectors';
+import {selectUsers} from '@redux/selectors';
 import EntryChips from './EntryChips';
 
 export default function EntrySummary({entry, sum}) {
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
   const styles = useStyles();
-  const isManager = useSelector(selectIsManager);
+  const seesOthers = useCan('seeHours');
   const person = useSelector(state => selectUsers(state)[entry.userId]);
   const isCounted = entry.standing === 'counted';
 
   return (
     <Card>
-      {isManager ? (
+      {seesOthers ? (
         <>
           <Row gap="md">
             <Avatar user={person} />

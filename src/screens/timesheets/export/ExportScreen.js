@@ -11,9 +11,10 @@ import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 import useAction from '@hooks/useAction';
+import useCan from '@hooks/useCan';
 import usePeople from '@hooks/usePeople';
 import useToday from '@hooks/useToday';
-import {selectIsManager, selectOrg} from '@redux/selectors';
+import {selectOrg} from '@redux/selectors';
 import {errorText} from '@utils/errors';
 import Cautions from './Cautions';
 import PastExports from './PastExports';
@@ -34,21 +35,20 @@ function AllClear({count}) {
 }
 
 export default function ExportScreen({navigation, route}) {
-  const {from, to, userId: firstUserId = null} = route.params ?? {};
+  const {from, to, userId: firstUserId = null, isPayslip} = route.params ?? {};
   const {t} = useTranslation();
   const styles = useStyles();
-  const isManager = useSelector(selectIsManager);
+  const forPayroll = useCan('runPayroll') && !isPayslip;
+  const reviews = useCan('review') && !isPayslip;
   const periods = periodsAround(useSelector(selectOrg), useToday());
   const {options} = usePeople();
   const [range, setRange] = useState(from ? {from, to} : periods.lastWeek);
   const [userId, setUserId] = useState(firstUserId);
-  const [layout, setLayout] = useState(
-    isManager && !firstUserId ? 'totals' : 'entries',
-  );
+  const [layout, setLayout] = useState(firstUserId ? 'entries' : 'totals');
   const [asking, setAsking] = useState(false);
 
   const {outstanding, past, cautions, needsCaution, share, retryRemembering} =
-    useExport({...range, userId}, layout);
+    useExport({...range, userId}, layout, forPayroll);
   const exporting = useAction(async ({cautioned} = {}) =>
     !cautioned && (await needsCaution()) ? setAsking(true) : share(),
   );
@@ -56,7 +56,7 @@ export default function ExportScreen({navigation, route}) {
   const {currentData: counts, error, isFetching} = outstanding;
   const rangeError = !isFetching && error?.details?.field && errorText(error);
   const canReview =
-    isManager && counts?.flagged + counts?.corrections + counts?.sickDays > 0;
+    reviews && counts?.flagged + counts?.corrections + counts?.sickDays > 0;
   const review = () =>
     navigation.navigate(
       ROUTES.TABS,
@@ -92,17 +92,17 @@ export default function ExportScreen({navigation, route}) {
         error={rangeError}
         onChange={setRange}
       />
-      {isManager ? (
+      {isPayslip ? null : (
         <SelectField
           label={t('timesheets.export.people')}
           options={[{value: null, label: t('timesheets.everyone')}, ...options]}
           value={userId}
           onChange={setUserId}
         />
-      ) : null}
-      {isManager || range.to < range.from ? null : (
-        <PeriodTotals range={range} />
       )}
+      {isPayslip && range.from <= range.to ? (
+        <PeriodTotals range={{...range, userId}} />
+      ) : null}
       <SegmentedField
         label={t('timesheets.export.layout')}
         hint={t(`timesheets.export.layouts.${layout}.hint`)}
@@ -117,7 +117,7 @@ export default function ExportScreen({navigation, route}) {
         <AllClear count={counts.entries} />
       ) : null}
       <Cautions {...cautions} onReview={canReview && review} />
-      {isManager ? <PastExports query={past} /> : null}
+      {forPayroll ? <PastExports query={past} /> : null}
       <ConfirmSheet
         visible={asking}
         onClose={() => setAsking(false)}

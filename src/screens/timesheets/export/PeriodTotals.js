@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import Card from '@components/cards/Card';
 import FactRow from '@components/cards/FactRow';
 import Divider from '@components/layout/Divider';
+import useRecordRange from '@hooks/useRecordRange';
 import {selectMyEntries} from '@redux/punchSelectors';
 import {selectOrg} from '@redux/selectors';
 import {
@@ -13,12 +14,15 @@ import {
 } from '@redux/timesheetSelectors';
 import {decimalText} from '@utils/wording';
 
-/** An employee's own hours between two dates, as a payslip lists them. Their phone holds them all. */
+/** My own hours between two dates, as a payslip lists them, once the phone holds them all. */
 export default function PeriodTotals({range}) {
   const {t} = useTranslation();
   const org = useSelector(selectOrg);
   const entries = useSelector(selectMyEntries);
   const requests = useSelector(selectMyRequests);
+  const {isHere} = useRecordRange(range);
+  if (!isHere) return null;
+
   const totals = totalsOf(
     org,
     entries.filter(datedWithin(range)),

@@ -9,30 +9,32 @@ import {
   useRememberExportMutation,
 } from '@redux/endpoints/timesheets';
 import {selectMyEntries} from '@redux/punchSelectors';
-import {selectIsManager, selectOrg, selectUsers} from '@redux/selectors';
+import {selectOrg, selectUsers} from '@redux/selectors';
 import {datedWithin} from '@redux/timesheetSelectors';
 import {toast} from '@utils/toast';
 import {repeatsIn, unsettledIn} from './cautionWording';
 
-/** What there is to say about exporting `wanted`, `{from, to, userId}`, and the means to do it. */
-export default function useExport(wanted, layout) {
+/**
+ * What there is to say about exporting `wanted`, `{from, to, userId}`, and the means to do it.
+ * The server remembers an export that is `forPayroll`.
+ */
+export default function useExport(wanted, layout, forPayroll) {
   const {t} = useTranslation();
   const f = useFormats();
   const device = useDevice();
   const org = useSelector(selectOrg);
-  const isManager = useSelector(selectIsManager);
   const person = useSelector(state => selectUsers(state)[wanted.userId]);
   const unsent = useSelector(selectMyEntries)
     .filter(datedWithin(wanted))
     .filter(entry => entry.waiting && (!person || person.id === entry.userId));
   const outstanding = useOutstandingQuery(wanted);
-  const past = usePastExportsQuery(undefined, {skip: !isManager});
+  const past = usePastExportsQuery(undefined, {skip: !forPayroll});
   const [download, {reset}] = useDownloadCsvMutation();
   const [remember, remembering] = useRememberExportMutation();
 
   // A file that was never handed on mustn't replace the export that payroll has.
   async function finish(file) {
-    const {error} = isManager ? await remember(file) : {};
+    const {error} = forPayroll ? await remember(file) : {};
     if (!error) {
       toast.success(t('timesheets.export.done'));
     }
@@ -55,7 +57,7 @@ export default function useExport(wanted, layout) {
     /** Asks the server again, since the screen may have been open for a while. */
     async needsCaution() {
       const answers = await Promise.all(
-        [outstanding, ...(isManager ? [past] : [])].map(query =>
+        [outstanding, ...(forPayroll ? [past] : [])].map(query =>
           query.refetch().unwrap(),
         ),
       );

@@ -5,12 +5,13 @@ import Button from '@components/buttons/Button';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import ReasonSheet from '@components/sheets/ReasonSheet';
 import useSave from '@hooks/useSave';
+import {selectCanReview} from '@redux/accessSelectors';
 import {
   useCancelSickDayMutation,
   useWithdrawCorrectionMutation,
   useWithdrawSickDayMutation,
 } from '@redux/endpoints/timesheets';
-import {selectIsManager, selectUserId} from '@redux/selectors';
+import {selectUserId} from '@redux/selectors';
 import {isPending, isSickDay} from '@redux/timesheetSelectors';
 import {toast} from '@utils/toast';
 import RequestDecisions from './RequestDecisions';
@@ -47,7 +48,9 @@ function TakeBack({name, Question, send}) {
 
 /** Whatever the signed-in person may do about a request. */
 export default function RequestActions({request}) {
-  const isManager = useSelector(selectIsManager);
+  const canReview = useSelector(state =>
+    selectCanReview(state, request.userId),
+  );
   const isMine = useSelector(selectUserId) === request.userId;
   const [withdrawCorrection] = useWithdrawCorrectionMutation();
   const [withdrawSickDay] = useWithdrawSickDayMutation();
@@ -57,7 +60,7 @@ export default function RequestActions({request}) {
 
   return (
     <>
-      {isManager && isPending(request) ? (
+      {canReview && isPending(request) ? (
         <RequestDecisions request={request} />
       ) : null}
       {isMine && isPending(request) ? (
@@ -67,7 +70,7 @@ export default function RequestActions({request}) {
           send={() => withdraw({id})}
         />
       ) : null}
-      {isManager && isSickDay(request) && status === 'approved' ? (
+      {canReview && isSickDay(request) && status === 'approved' ? (
         <TakeBack
           name="cancelSick"
           Question={ReasonSheet}

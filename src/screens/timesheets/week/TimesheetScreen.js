@@ -5,11 +5,12 @@ import {selectUserId} from '@redux/selectors';
 import {REQUEST_ICONS} from '../requests/requestLooks';
 import WeekScreen from './WeekScreen';
 
-export default function TimesheetScreen({navigation: {navigate}}) {
+export default function TimesheetScreen({navigation: {navigate}, route}) {
   const {t} = useTranslation();
   return (
     <WeekScreen
       userId={useSelector(selectUserId)}
+      startDate={route.params?.date}
       title={t('common.tabs.timesheet')}
       emptyText={t('timesheets.week.emptyMine')}
       additions={[

@@ -11,7 +11,7 @@ import Screen from '@components/layout/Screen';
 import OptionsSheet from '@components/sheets/OptionsSheet';
 import {ROUTES} from '@constants/routes';
 import {useServices} from '@providers/RuntimeProvider';
-import {selectIsManager} from '@redux/selectors';
+import {selectUserId} from '@redux/selectors';
 import {isRunning} from '@redux/timesheetSelectors';
 import RequestRow from '../requests/RequestRow';
 import TotalsCard from '../TotalsCard';
@@ -30,7 +30,7 @@ export default function WeekScreen({
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {sync} = useServices();
-  const isManager = useSelector(selectIsManager);
+  const isMine = useSelector(selectUserId) === userId;
   const [date, setDate] = useState(startDate);
   const [choosing, setChoosing] = useState(false);
   const {week, today, range, entries, days, ...sheet} = usePersonWeek(
@@ -45,7 +45,8 @@ export default function WeekScreen({
   );
 
   const add = index => additions[index].open(isCurrent ? today : week.from);
-  const openExport = () => navigate(ROUTES.EXPORT, {...week, userId});
+  const openExport = () =>
+    navigate(ROUTES.EXPORT, {...week, userId, isPayslip: isMine});
 
   const summary =
     busyDays.length > 0 ? (
@@ -68,7 +69,7 @@ export default function WeekScreen({
     <Screen
       {...screen}
       actions={[
-        {
+        additions.length > 0 && {
           icon: 'plus',
           label: t('common.add'),
           onPress: () => (additions.length > 1 ? setChoosing(true) : add(0)),
@@ -87,18 +88,20 @@ export default function WeekScreen({
           {busyDays.map(day => (
             <DayCard key={day.date} day={day} isToday={day.date === today} />
           ))}
-          <RowGroup>
-            {additions.map(({open, ...row}, index) => (
-              <ListRow key={row.label} {...row} onPress={() => add(index)} />
-            ))}
-            {isManager ? null : (
-              <ListRow
-                icon="file-document-check-outline"
-                label={t('timesheets.week.payslip')}
-                onPress={openExport}
-              />
-            )}
-          </RowGroup>
+          {additions.length > 0 ? (
+            <RowGroup>
+              {additions.map(({open, ...row}, index) => (
+                <ListRow key={row.label} {...row} onPress={() => add(index)} />
+              ))}
+              {isMine ? (
+                <ListRow
+                  icon="file-document-check-outline"
+                  label={t('timesheets.week.payslip')}
+                  onPress={openExport}
+                />
+              ) : null}
+            </RowGroup>
+          ) : null}
         </>
       ) : (
         <WeekNotHere range={range} />
