@@ -45,7 +45,7 @@ export function buildServer({
   log = createLog(settings.LOG_LEVEL),
 }) {
   const isSecure = secureTest(settings);
-  const app = createHttp({settings, tls, log, isSecure});
+  const app = createHttp({settings, tls, log, clock, isSecure});
 
   const ctx = {settings, store, mailer, faceMatcher, files, fonts, clock, log};
   ctx.cipher = createCipher(settings.DATA_KEY);

@@ -15,7 +15,7 @@ const refuseAs = code => (request, reply) =>
   );
 
 /** Fastify with everything that all routes share, and no routes. */
-export function createHttp({settings, tls, log, isSecure}) {
+export function createHttp({settings, tls, log, clock, isSecure}) {
   const app = Fastify({
     https: tls,
     trustProxy: settings.TRUST_PROXY ? proxyTest(settings) : false,
@@ -43,6 +43,7 @@ export function createHttp({settings, tls, log, isSecure}) {
   app.register(helmet);
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
+    reply.header('server-time', clock.now());
     if (!isSecure(request.raw) && !request.routeOptions.config.allowPlainHttp) {
       throw new Refusal('https_required');
     }

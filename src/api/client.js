@@ -36,6 +36,7 @@ export function createApi({
   fetch,
   getToken,
   getLanguage,
+  measureTime,
   onReachable,
   onTokenRefused,
 }) {
@@ -52,6 +53,7 @@ export function createApi({
       call.timeoutMs ?? TIMEOUT_MS,
     );
     try {
+      const noteServerTime = measureTime();
       const response = await fetch(baseUrl + path + queryString(params), {
         method,
         headers: {
@@ -61,6 +63,7 @@ export function createApi({
         body: form ?? (body && JSON.stringify(body)),
         signal: deadline.signal,
       });
+      noteServerTime(response.headers.get('Server-Time'));
       if (!response.ok) {
         return {error: await readRefusal(response)};
       }

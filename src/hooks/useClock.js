@@ -1,18 +1,20 @@
 import {useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {useDevice} from '@providers/RuntimeProvider';
+import {useServices} from '@providers/RuntimeProvider';
+import {selectClockOffsetMs} from '@redux/punchSelectors';
 import {selectForeground} from '@redux/selectors';
 
-/** `read(ms)` of the phone's clock, taken again at each whole step while the app is on screen. */
+/** `read(ms)` of the server's time, taken again at each whole step while the app is on screen. */
 export default function useClock(read, stepMs) {
-  const {clock} = useDevice();
+  const {time} = useServices();
+  const offsetMs = useSelector(selectClockOffsetMs);
   const foreground = useSelector(selectForeground);
-  const [value, setValue] = useState(() => read(clock.now()));
+  const [value, setValue] = useState(() => read(Date.parse(time.now())));
 
   useEffect(() => {
     let timer;
     function tick() {
-      const now = clock.now();
+      const now = Date.parse(time.now());
       setValue(read(now));
       timer = setTimeout(tick, stepMs - (now % stepMs));
     }
@@ -20,7 +22,7 @@ export default function useClock(read, stepMs) {
       tick();
     }
     return () => clearTimeout(timer);
-  }, [clock, foreground, read, stepMs]);
+  }, [time, offsetMs, foreground, read, stepMs]);
 
   return value;
 }

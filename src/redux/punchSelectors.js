@@ -2,7 +2,7 @@ import {msBetween, toInstant} from '@punchwell/rules/calendar';
 import {assignedSites} from '@punchwell/rules/geofence';
 import {LOCK_MS} from '@punchwell/rules/lockout';
 import {byClockIn} from '@punchwell/rules/overtime';
-import {SKEW_LIMIT_MS} from '@punchwell/rules/punches';
+import {SKEW_LIMIT_MS, later} from '@punchwell/rules/punches';
 import {createSelector} from '@reduxjs/toolkit';
 import {withQueuedPunches} from './queuedEntries';
 import {
@@ -22,13 +22,19 @@ const firstWith = status => state =>
 /** The punch that is being sent live, or null. */
 export const selectSendingPunch = firstWith(SENDING);
 
-/** The punch that failed and waits for "Save and send later", another try or discarding, or null. */
+/** The punch that failed and is yet to be sent, saved for later or discarded, or null. */
 export const selectFailedPunch = firstWith(FAILED);
 
 /** All that only this phone is known to hold, oldest first: queued, failed and refused. */
 export const selectWaitingPunches = createSelector([selectItems], items =>
   items.filter(({status}) => [WAITING, FAILED, REFUSED].includes(status)),
 );
+
+/** What to add to the phone's clock. Queued punches have the phone's time, so timers do while any wait. */
+export const selectClockOffsetMs = state =>
+  selectItems(state).some(({status}) => status === WAITING)
+    ? 0
+    : state.connection.clockOffsetMs;
 
 /** My entries as the server last told them. */
 export const selectMySyncedEntries = createSelector(
@@ -79,12 +85,12 @@ export function selectNeedsEnrolment(state) {
 export const selectFirstTryAt = state =>
   state.punches.notes.tries?.firstAt ?? null;
 
-/** When the face lock ends by this phone's clock, or null if there is none at `now`. */
+/** When the face lock ends, or null if there is none at `now`. */
 export function selectLockedUntil(state, now) {
   const {lock} = state.punches.notes;
   const {faceCheck, lockedUntil: synced} = selectMe(state) ?? {};
   if (!faceCheck) return null;
-  const until = lock && !(synced > lock.serverUntil) ? lock.until : synced;
+  const until = lock ? later(synced, lock.serverUntil) : synced;
   const leftMs = until ? msBetween(toInstant(now), until) : 0;
   // More than a whole lock to go means that this clock is wrong, and the server decides.
   return leftMs > 0 && leftMs <= LOCK_MS + SKEW_LIMIT_MS ? until : null;

@@ -12,10 +12,12 @@ import {createRecordCache} from './recordCache';
 import {createReminders} from './reminders';
 import {createSession} from './session';
 import {createSync} from './sync';
+import {createTime} from './time';
 
 // In the order they start: what is stored loads before anything is fetched.
 const SERVICES = {
   session: createSession,
+  time: createTime,
   cache: createRecordCache,
   punches: createPunchService,
   sync: createSync,
@@ -33,6 +35,7 @@ export function createRuntime({device, apiUrl}) {
     fetch: device.network.fetch,
     getToken: () => services.session.token(),
     getLanguage: () => selectLanguage(store.getState()),
+    measureTime: () => services.time.measure(),
     onReachable: reachable => report({reachable}),
     onTokenRefused: code => services.session.refused(code),
   });

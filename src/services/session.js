@@ -9,6 +9,9 @@ import {createMutex} from '@utils/mutex';
 // its unsent punches have been delivered or shown to them.
 const FINAL_ENDINGS = ['account_deactivated', 'account_deleted'];
 
+// Which of them it was, so that a restart with no signal doesn't bring the clock back.
+const ENDED_KEY = 'session.ended';
+
 const selectMayLeave = state =>
   state.session.ended !== null && selectWaitingPunches(state).length === 0;
 
@@ -30,6 +33,9 @@ export function createSession({store, api, device, services}) {
       await service.start?.(credentials.userId);
     }
   }
+
+  const forgetEnding = () =>
+    device.storage.removeItem(ENDED_KEY).catch(() => {});
 
   // One service's failure must not keep the others from cleaning up.
   const tellAll = (hook, userId) =>
@@ -55,6 +61,7 @@ export function createSession({store, api, device, services}) {
       device.share.clear(),
       device.push.unregister(),
     ]);
+    await forgetEnding();
     store.dispatch(signedOut(notice));
     store.dispatch(serverApi.util.resetApiState());
   }
@@ -70,7 +77,11 @@ export function createSession({store, api, device, services}) {
       runExclusive(async () => {
         const credentials = await device.keychain.read().catch(() => null);
         if (credentials) {
+          const ended = await device.storage
+            .getItem(ENDED_KEY)
+            .catch(() => null);
           await begin(credentials, false);
+          if (ended) store.dispatch(sessionEnded(ended));
         }
       }),
 
@@ -78,6 +89,7 @@ export function createSession({store, api, device, services}) {
       runExclusive(async () => {
         await finish({revoke: true});
         const credentials = {userId: answer.user.id, token: answer.token};
+        await forgetEnding();
         await device.keychain.write(credentials);
         await begin(credentials, true);
       }),
@@ -103,6 +115,7 @@ export function createSession({store, api, device, services}) {
           return;
         }
         if (FINAL_ENDINGS.includes(code)) {
+          await device.storage.setItem(ENDED_KEY, code).catch(() => {});
           store.dispatch(sessionEnded(code));
         } else {
           await finishFor(code);

@@ -10,6 +10,8 @@ const slice = createSlice({
     foreground: true,
     syncing: false,
     syncError: null,
+    // The server's clock less the phone's.
+    clockOffsetMs: 0,
   },
   reducers: {
     connectionChanged(state, {payload}) {

@@ -3,7 +3,7 @@ import {signedOut} from './session';
 
 /** Being sent live. The screen shows its effect only once the server has answered. */
 export const SENDING = 'sending';
-/** Timed out or met a server fault, and waits for the person to choose. */
+/** Timed out or met a server fault, and changes nothing on screen. Only a clock-in isn't tried again by itself. */
 export const FAILED = 'failed';
 /** In the queue, and already part of the hours that the phone shows. */
 export const WAITING = 'waiting';

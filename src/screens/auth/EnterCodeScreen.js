@@ -1,4 +1,3 @@
-import {toInstant} from '@punchwell/rules/calendar';
 import {CODE_LENGTH} from '@punchwell/rules/limits';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +8,7 @@ import Picture from '@components/feedback/Picture';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import useAction from '@hooks/useAction';
-import {useDevice} from '@providers/RuntimeProvider';
+import {useServices} from '@providers/RuntimeProvider';
 import {
   useCreateOrganisationMutation,
   useRequestCodeMutation,
@@ -30,13 +29,13 @@ export default function EnterCodeScreen({route}) {
   const {email, organisation} = route.params;
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
-  const {clock} = useDevice();
+  const {time} = useServices();
   const signIn = useSignIn();
   const [verifyCode] = useVerifyCodeMutation();
   const [requestCode] = useRequestCodeMutation();
   const [createOrganisation] = useCreateOrganisationMutation();
   const [code, setCode] = useState('');
-  const [sentAt, setSentAt] = useState(() => clock.now());
+  const [sentAt, setSentAt] = useState(time.now);
 
   const verify = useAction(async typed => {
     const {data, error} = await verifyCode({email, code: typed});
@@ -52,7 +51,7 @@ export default function EnterCodeScreen({route}) {
       organisation ? createOrganisation(organisation) : requestCode({email})
     ).unwrap();
     type('');
-    setSentAt(clock.now());
+    setSentAt(time.now());
     toast.success(t('auth.code.resent'));
   });
 
@@ -90,11 +89,7 @@ export default function EnterCodeScreen({route}) {
           <LoadingState text={t('auth.code.checking')} />
         </View>
       ) : (
-        <ResendLink
-          sentAt={toInstant(sentAt)}
-          busy={resend.busy}
-          onPress={resend.run}
-        />
+        <ResendLink sentAt={sentAt} busy={resend.busy} onPress={resend.run} />
       )}
     </Screen>
   );

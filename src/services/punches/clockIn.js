@@ -24,14 +24,16 @@ const ATTEMPT_LIFE_MS = 2 * MINUTE_MS;
 /** Tries that are further apart than this are for different shifts. */
 const SAME_SHIFT_MS = 30 * MINUTE_MS;
 
+const isWithin = (limitMs, a, b) => Math.abs(msBetween(a, b)) <= limitMs;
+
 /** The steps of clocking in, for the screens to call in turn. */
-export function createClockIn({store, device, outbox, queue, taps, now}) {
+export function createClockIn(parts) {
+  const {store, device, outbox, queue, taps, now, phoneNow} = parts;
   const mySites = () => selectMySites(store.getState());
-  const isWithin = (at, limitMs) => Math.abs(msBetween(at, now())) <= limitMs;
 
   function noteTry(at) {
     const {tries} = outbox.notes();
-    const earlier = tries && isWithin(tries.lastAt, SAME_SHIFT_MS) && tries;
+    const earlier = tries && isWithin(SAME_SHIFT_MS, tries.lastAt, at) && tries;
     outbox.note({tries: {firstAt: at, ...earlier, lastAt: at}});
   }
 
@@ -44,9 +46,9 @@ export function createClockIn({store, device, outbox, queue, taps, now}) {
   }
 
   async function checkSite() {
-    const at = now();
+    const at = phoneNow();
     taps.checkAllowed(CLOCK_IN);
-    noteTry(at);
+    noteTry(now());
     checkPerson();
     await allowLocation(device);
     const fix = await fixForSites(device, mySites());
@@ -60,10 +62,10 @@ export function createClockIn({store, device, outbox, queue, taps, now}) {
   async function clockIn(attempt, photo) {
     try {
       checkPerson();
-      const {at, fix, site, distanceM} = isWithin(attempt.at, ATTEMPT_LIFE_MS)
-        ? attempt
-        : await checkSite();
-      const firstTryAt = outbox.notes().tries?.firstAt ?? at;
+      const isFresh = isWithin(ATTEMPT_LIFE_MS, attempt.at, phoneNow());
+      const {at, fix, site, distanceM} = isFresh ? attempt : await checkSite();
+      const {firstAt, lastAt} = outbox.notes().tries ?? {};
+      const firstTryAt = firstAt === lastAt ? null : firstAt;
       const outcome = await taps.tap(CLOCK_IN, {
         at,
         fix,

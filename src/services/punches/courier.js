@@ -51,9 +51,10 @@ export async function photoForm(device, fields, photo) {
 }
 
 /** Carries one punch or selfie to the server, live or queued, as the person who tapped it. */
-export function createCourier({store, device, services, request, outbox, now}) {
+export function createCourier(parts) {
+  const {store, device, services, request, outbox, phoneNow} = parts;
   const delivered = new Set();
-  const stamp = queued => (queued ? {queued, sentAt: now()} : null);
+  const stamp = queued => (queued ? {queued, sentAt: phoneNow()} : null);
 
   // A Wi-Fi portal or proxy can answer 200 for a request that it never passed on.
   async function post(call, expectedField) {

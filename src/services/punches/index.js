@@ -20,7 +20,9 @@ async function assemble(runtime, userId) {
   const parts = {
     ...runtime,
     request: runtime.api.pinRequest(),
-    now: () => toInstant(runtime.device.clock.now()),
+    now: runtime.services.time.now,
+    // Stamps a punch and its sending, so that the server can see a wrong clock.
+    phoneNow: () => toInstant(runtime.device.clock.now()),
     outbox: await openOutbox(runtime, userId),
   };
   parts.clockWatch = createClockWatch(parts);

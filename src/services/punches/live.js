@@ -1,5 +1,5 @@
-import {SECOND_MS, addMs, msBetween} from '@punchwell/rules/calendar';
-import {LOCK_MS, lockRefusal} from '@punchwell/rules/lockout';
+import {SECOND_MS, msBetween} from '@punchwell/rules/calendar';
+import {lockRefusal} from '@punchwell/rules/lockout';
 import {Refusal} from '@punchwell/rules/refusal';
 import {FAILED, SENT, WAITING} from '@redux/slices/punches';
 import {isFinal, isUnreached, plainError} from './errors';
@@ -11,18 +11,17 @@ const ASLEEP_MS = 20 * SECOND_MS;
  * Makes the function that sends a stored punch while the person waits. It answers with the
  * status that the punch ends in, or rejects with the refusal, which leaves nothing behind.
  */
-export function createLiveSender({services, outbox, courier, now}) {
-  async function noteLock(serverUntil, remainingMs) {
-    const until = addMs(now(), remainingMs);
-    await outbox.note({lock: {serverUntil, until}});
-    return lockRefusal(until, now());
+export function createLiveSender({services, outbox, courier, now, phoneNow}) {
+  async function noteLock(serverUntil) {
+    await outbox.note({lock: {serverUntil}});
+    return lockRefusal(serverUntil, now());
   }
 
   async function checkFace(item) {
     const result = await courier.sendSelfie(item, {queued: false});
     if (!result) throw new Refusal('photo_unreadable');
     const {faceResult, attemptsLeft, lockedUntil} = result;
-    if (lockedUntil) throw await noteLock(lockedUntil, LOCK_MS);
+    if (lockedUntil) throw await noteLock(lockedUntil);
     if (faceResult === 'fail')
       throw new Refusal('face_no_match', {attemptsLeft});
   }
@@ -31,16 +30,16 @@ export function createLiveSender({services, outbox, courier, now}) {
     if (refusal instanceof Refusal) return refusal;
     // The phone thought that this would pass, so its records may be behind.
     services.sync.now();
-    const {lockedUntil, remainingMs} = refusal.details;
-    return lockedUntil ? noteLock(lockedUntil, remainingMs) : refusal;
+    const {lockedUntil} = refusal.details;
+    return lockedUntil ? noteLock(lockedUntil) : refusal;
   }
 
   return async function sendLive(clientId) {
-    const startedAt = now();
+    const startedAt = phoneNow();
     try {
       if (outbox.find(clientId).selfie) await checkFace(outbox.find(clientId));
       // Sent live, it would take the server's time on waking, or find its face check expired.
-      if (msBetween(startedAt, now()) > ASLEEP_MS) {
+      if (msBetween(startedAt, phoneNow()) > ASLEEP_MS) {
         await outbox.update(clientId, {status: WAITING});
         return WAITING;
       }

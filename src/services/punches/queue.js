@@ -1,9 +1,12 @@
-import {REFUSED, SENT, WAITING} from '@redux/slices/punches';
+import {CLOCK_IN} from '@punchwell/rules/punches';
+import {FAILED, REFUSED, SENT, WAITING} from '@redux/slices/punches';
 import {coalesce} from '@utils/coalesce';
 import {isFinal, plainError} from './errors';
 
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 120000;
+// Long enough to read that a punch has failed.
+const FAILURE_SHOWN_MS = 10000;
 
 // After this many faults a punch goes ahead of its selfie, other shifts go ahead of a punch,
 // and a selfie or position that was left behind is given up. A punch is never given up.
@@ -17,6 +20,10 @@ const backoffMs = failures =>
   (0.5 + Math.random() / 2);
 
 const shiftOf = item => item.entryId ?? item.clientId;
+
+// A failed clock-in would start a shift, so it waits for the person's choice.
+const isToSend = ({status, kind}) =>
+  status === WAITING || (status === FAILED && kind !== CLOCK_IN);
 
 /** Sends what waits in the outbox, in order, until it has all gone. */
 export function createQueue({store, outbox, courier}) {
@@ -94,10 +101,7 @@ export function createQueue({store, outbox, courier}) {
     const items = outbox
       .items()
       .filter(item => !stuckShifts.includes(shiftOf(item)));
-    return (
-      items.find(({status}) => status === WAITING) ??
-      items.find(({status}) => status === SENT)
-    );
+    return items.find(isToSend) ?? items.find(({status}) => status === SENT);
   }
 
   async function sendInOrder() {
@@ -127,5 +131,15 @@ export function createQueue({store, outbox, courier}) {
     if (!rounds.isRunning() && connection().online && nextItem()) rounds.run();
   }
 
-  return {send: rounds.run, wake, stop: () => clearTimeout(timer)};
+  function wakeAfterFailure() {
+    clearTimeout(timer);
+    if (outbox.isOpen()) timer = setTimeout(wake, FAILURE_SHOWN_MS);
+  }
+
+  return {
+    send: rounds.run,
+    wake,
+    wakeAfterFailure,
+    stop: () => clearTimeout(timer),
+  };
 }

@@ -9,7 +9,7 @@ import {
 } from '@redux/punchSelectors';
 import {isPunchOf} from '@redux/queuedEntries';
 import {selectOffline} from '@redux/selectors';
-import {SENDING, SENT, WAITING} from '@redux/slices/punches';
+import {FAILED, SENDING, SENT, WAITING} from '@redux/slices/punches';
 import uuid from 'react-native-uuid';
 import {createMutex} from '@utils/mutex';
 import {fixForSites} from '../position';
@@ -20,13 +20,14 @@ const LIVE_RETRY_MS = MINUTE_MS;
 
 /** The one path of every punch: onto the disk, then live or into the queue. */
 export function createTaps(parts) {
-  const {store, device, outbox, courier, queue, clockWatch, now} = parts;
+  const {store, device, outbox, courier, queue, clockWatch, phoneNow} = parts;
   const sendLive = createLiveSender(parts);
   const underWay = new Map();
   const runExclusive = createMutex();
 
   const failedPunch = () => selectFailedPunch(store.getState());
-  const isRecent = ({at}) => Math.abs(msBetween(at, now())) <= LIVE_RETRY_MS;
+  const isRecent = ({at}) =>
+    Math.abs(msBetween(at, phoneNow())) <= LIVE_RETRY_MS;
   const mustQueue = () =>
     selectOffline(store.getState()) ||
     outbox.items().some(({status}) => status === WAITING);
@@ -76,7 +77,8 @@ export function createTaps(parts) {
     const status =
       item.status === SENDING ? await sendLive(item.clientId) : WAITING;
     if (status === SENT) clockWatch.reset();
-    queue.wake();
+    if (status === FAILED) queue.wakeAfterFailure();
+    else queue.wake();
     const entries = selectMyEntries(store.getState());
     const stored = outbox.find(item.clientId);
     return {
@@ -111,7 +113,7 @@ export function createTaps(parts) {
 
     /** Answers `{status, clientId, entry, error}`, or rejects with a refusal. */
     tap(kind, {photo, ...fields} = {}) {
-      const at = now();
+      const at = phoneNow();
       return press(kind, async () => {
         const failed = failedPunch();
         if (failed?.kind === kind && isRecent(failed)) return tryAgain(failed);

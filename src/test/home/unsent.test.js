@@ -38,7 +38,7 @@ describe('a punch that fails', () => {
     return parts;
   }
 
-  test('keeps the state, and is saved with its own time even after a restart', async () => {
+  test('keeps the state, and is sent with its own time when the app is next opened', async () => {
     const {phone, mine} = await failClockOut();
     await hear('clock-out didn’t go through');
     await see('Clocked in');
@@ -47,9 +47,8 @@ describe('a punch that fails', () => {
     ).toBeNull();
 
     await world.advance({minutes: 10});
-    await phone.restart();
     phone.intercept(null);
-    await tap('Save and send later');
+    await phone.restart();
     await see('Clocked out');
     await eventually(async () =>
       expect((await mine('entries'))[0].clockOut).toContain('T22:00'),
@@ -134,6 +133,9 @@ test('a deactivated person sees their unsent punches before leaving', async () =
   failWith500(phone, /clock-out/);
   await phone.goOnline();
 
+  await see('Your account was deactivated');
+  await phone.goOffline();
+  await phone.restart();
   await see('Your account was deactivated');
   await see('Wed 9 Jun, 5:00 PM');
   await screen.findByRole('button', {name: 'Send now'});

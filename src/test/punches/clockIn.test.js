@@ -101,7 +101,9 @@ test.each([0, -HOUR_MS, HOUR_MS])(
     await world.advance({minutes: 9});
     await refusedWith(phone.punches().checkSite(), 'face_locked', {minutes: 1});
     await world.advance({minutes: 1});
-    expect(phone.select(selectLockedUntil, clock.now())).toBeNull();
+    expect(
+      phone.select(selectLockedUntil, phone.services.time.now()),
+    ).toBeNull();
   },
 );
 

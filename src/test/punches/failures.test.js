@@ -23,10 +23,9 @@ async function failedClockOut() {
   return {...started, failed: phone.select(selectFailedPunch)};
 }
 
-test('a server fault keeps the state, and "Save and send later" keeps the time across a restart', async () => {
+test('a server fault keeps the state, and "Save and send later" keeps the time', async () => {
   const {phone, rows, failed} = await failedClockOut();
   await world.advance({minutes: 10});
-  await phone.restart();
   expect(phone.state()).toBe('open');
   await refusedWith(phone.punches().startBreak(), 'punch_undecided');
   await refusedWith(phone.punches().clockOut(), 'punch_undecided');
@@ -35,6 +34,45 @@ test('a server fault keeps the state, and "Save and send later" keeps the time a
   expect(phone.state()).toBe('out');
   await phone.emptied();
   expect(await rows('entries')).toMatchObject([{clockOut: failed.at}]);
+});
+
+test.each([
+  ['startBreak', 'open', 'onBreak'],
+  ['endBreak', 'onBreak', 'open'],
+  ['clockOut', 'open', 'out'],
+])(
+  'a failed %s is sent by itself, with its own time',
+  async (action, before, after) => {
+    useFakeTimers();
+    const {phone, rows} = await startShiftPhone(world);
+    await phone.clockIn();
+    if (before === 'onBreak') await phone.punches().startBreak();
+    await world.advance({minutes: 30});
+    phone.fail('', serverFault);
+    await phone.punches()[action]();
+    const {at} = phone.select(selectFailedPunch);
+
+    await jest.advanceTimersByTimeAsync(10000);
+    await phone.punches().sendNow();
+    expect(phone.select(selectFailedPunch)).toMatchObject({at});
+    expect(phone.state()).toBe(before);
+
+    phone.intercept(null);
+    await jest.advanceTimersByTimeAsync(4000);
+    await phone.emptied();
+    expect(phone.state()).toBe(after);
+    expect((await rows('punches')).pop()).toMatchObject({recordedAt: at});
+  },
+);
+
+test('a failed clock-in waits for the person’s choice', async () => {
+  const {phone, rows} = await startShiftPhone(world);
+  phone.fail('/entries', serverFault);
+  await phone.clockIn();
+  phone.intercept(null);
+  await phone.restart();
+  await phone.punches().sendNow();
+  expect([phone.state(), await rows('punches')]).toEqual(['out', []]);
 });
 
 test.each([

@@ -1,11 +1,10 @@
-import {toInstant} from '@punchwell/rules/calendar';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
-import {useDevice} from '@providers/RuntimeProvider';
+import {useServices} from '@providers/RuntimeProvider';
 import {selectAskedClockIn} from '@redux/homeSelectors';
 import AskManagerSheet from './AskManagerSheet';
 import {isSameArrival} from './steps';
@@ -20,10 +19,10 @@ export default function AskManagerButton({
 }) {
   const {t} = useTranslation();
   const f = useFormats();
-  const {clock} = useDevice();
+  const {time} = useServices();
   const asked = useSelector(selectAskedClockIn);
   const [request, setRequest] = useState(null);
-  const start = () => at ?? toInstant(clock.now());
+  const start = () => at ?? time.now();
 
   return (
     <>

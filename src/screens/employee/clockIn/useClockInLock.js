@@ -1,15 +1,15 @@
-import {SECOND_MS, toInstant} from '@punchwell/rules/calendar';
+import {SECOND_MS} from '@punchwell/rules/calendar';
 import {useEffect, useReducer} from 'react';
 import {useSelector} from 'react-redux';
-import {useDevice} from '@providers/RuntimeProvider';
+import {useServices} from '@providers/RuntimeProvider';
 import {selectClockInLock} from '@redux/homeSelectors';
 
 /** When the face lock ends, or null without one. The caller is drawn again as it runs out. */
 export default function useClockInLock() {
-  const {clock} = useDevice();
+  const {time} = useServices();
   const [, recheck] = useReducer(checks => checks + 1, 0);
   const lockedUntil = useSelector(state =>
-    selectClockInLock(state, toInstant(clock.now())),
+    selectClockInLock(state, time.now()),
   );
 
   useEffect(() => {

@@ -1,10 +1,9 @@
-import {toInstant} from '@punchwell/rules/calendar';
 import {addsUp} from '@punchwell/rules/overtime';
 import {rulesOn} from '@punchwell/rules/payRules';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import useToday from '@hooks/useToday';
-import {useDevice} from '@providers/RuntimeProvider';
+import {useServices} from '@providers/RuntimeProvider';
 import {selectOrg} from '@redux/selectors';
 import {selectEntriesOf} from '@redux/timesheetSelectors';
 import {message} from '@utils/schemas';
@@ -16,7 +15,7 @@ import {readTimes, typedTimes} from './typedTimes';
  */
 export default function useTimes({entry, userId, date, mayStayOpen}) {
   const org = useSelector(selectOrg);
-  const {clock} = useDevice();
+  const {time} = useServices();
   const today = useToday();
   const others = useSelector(state => selectEntriesOf(state, userId)).filter(
     other => addsUp(other) && other.id !== entry?.id,
@@ -26,7 +25,7 @@ export default function useTimes({entry, userId, date, mayStayOpen}) {
   function read(values) {
     const workDate = entry?.workDate ?? values.clockIn.date;
     const rules = rulesOn(org, workDate);
-    const now = toInstant(clock.now());
+    const now = time.now();
     const meaning = readTimes(values, {
       zone: rules.timeZone,
       now,
