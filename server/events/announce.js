@@ -1,3 +1,5 @@
+import {SHAPES, inShape} from '../http/shapes.js';
+
 const SHARED_KINDS = ['orgs', 'sites'];
 
 /** The person whom a record is about, or null if the whole organisation shares it. */
@@ -19,7 +21,9 @@ export async function announce(events, orgId, changes) {
 
   const entries = rowsOf('entries');
   const sent = entries.length > MOST_ENTRY_EVENTS ? [] : entries;
-  sent.forEach(entry => events.emit(entry, 'entry:changed', entry));
+  sent.forEach(entry =>
+    events.emit(entry, 'entry:changed', inShape(SHAPES.entries, entry)),
+  );
 
   const rest = changes.filter(({row}) => !sent.includes(row));
   if (rest.some(({table}) => SHARED_KINDS.includes(table))) {

@@ -1,4 +1,5 @@
 import {Refusal} from '@punchwell/rules/refusal';
+import {object, oneOf} from './schemas.js';
 
 export default async function healthRoutes(app, {ctx}) {
   app.get(
@@ -10,6 +11,7 @@ export default async function healthRoutes(app, {ctx}) {
       schema: {
         summary: 'Answers 200 once the database and the face matcher are ready',
         tags: ['Operations'],
+        response: {200: object({status: oneOf(['ok'])})},
       },
     },
     async () => {

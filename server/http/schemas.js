@@ -44,7 +44,7 @@ export const integer = ({min = 0, max = INT_MAX} = {}) => ({
 
 export const oneOf = values => ({type: typeof values[0], enum: values});
 
-export const list = (items, {min, max}) => ({
+export const list = (items, {min, max} = {}) => ({
   type: 'array',
   items,
   minItems: min,

@@ -44,6 +44,9 @@ function clearTexts({properties}, changes) {
   }
 }
 
+export const takesUpload = ({properties}) =>
+  Object.values(properties).some(part => part.upload);
+
 /**
  * Addresses and forms can only carry text, which is converted. JSON is taken as it is:
  * converting would read a null latitude as 0, and a null `active` as false.
@@ -51,10 +54,10 @@ function clearTexts({properties}, changes) {
 export function createValidatorCompiler() {
   const [exact, converting] = [createAjv(false), createAjv(true)];
   return ({schema, method, httpPart}) => {
-    const isForm = Object.values(schema.properties).some(part => part.upload);
-    const isJson = httpPart === 'body' && !isForm;
-    const validate = (isJson ? exact : converting).compile(schema);
+    const isJson = httpPart === 'body' && !takesUpload(schema);
+    let validate;
     return data => {
+      validate ??= (isJson ? exact : converting).compile(schema);
       if (isJson && method === 'PATCH') clearTexts(schema, data);
       else dropBlanks(schema, data, isJson ? null : '');
       return validate(data) || {error: validate.errors};

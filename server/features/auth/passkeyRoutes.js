@@ -1,5 +1,7 @@
 import {LIMITS} from '@punchwell/rules/limits';
-import {idParams, line, object} from '../../http/schemas.js';
+import {anyObject} from '../../http/responses.js';
+import {idParams, line, list, object} from '../../http/schemas.js';
+import {SHAPES, SIGNED_IN} from '../../http/shapes.js';
 import {
   addPasskey,
   listPasskeys,
@@ -24,7 +26,11 @@ export default async function passkeyRoutes(app, {ctx}) {
     '/auth/passkey/options',
     {
       config: open,
-      schema: {summary: 'Gives the WebAuthn options for signing in', tags},
+      schema: {
+        summary: 'Gives the WebAuthn options for signing in',
+        tags,
+        response: {200: anyObject},
+      },
     },
     () => signInOptions(ctx),
   );
@@ -35,9 +41,9 @@ export default async function passkeyRoutes(app, {ctx}) {
       config: open,
       schema: {
         summary: 'Signs in with the authenticator’s whole response',
-        description: 'Answers `{token, user}`.',
         tags,
         body: object({response}),
+        response: {200: SIGNED_IN},
       },
     },
     ({body}) => signInWithPasskey(ctx, body.response),
@@ -48,8 +54,8 @@ export default async function passkeyRoutes(app, {ctx}) {
     {
       schema: {
         summary: 'Lists the person’s passkeys',
-        description: 'Answers `{passkeys}`.',
         tags,
+        response: {200: object({passkeys: list(SHAPES.passkeys)})},
       },
     },
     async ({user}) => ({passkeys: await listPasskeys(ctx, user)}),
@@ -57,7 +63,13 @@ export default async function passkeyRoutes(app, {ctx}) {
 
   app.post(
     '/me/passkeys/options',
-    {schema: {summary: 'Gives the WebAuthn options for a new passkey', tags}},
+    {
+      schema: {
+        summary: 'Gives the WebAuthn options for a new passkey',
+        tags,
+        response: {200: anyObject},
+      },
+    },
     ({user}) => registrationOptions(ctx, user),
   );
 
@@ -68,6 +80,7 @@ export default async function passkeyRoutes(app, {ctx}) {
         summary: 'Adds a passkey from the authenticator’s whole response',
         tags,
         body: object({response}, {name: line(LIMITS.name)}),
+        response: {201: SHAPES.passkeys},
       },
     },
     async ({session, body}, reply) =>
@@ -76,19 +89,40 @@ export default async function passkeyRoutes(app, {ctx}) {
 
   app.delete(
     '/me/passkeys/:id',
-    {schema: {summary: 'Removes a passkey', tags, params: idParams}},
+    {
+      schema: {
+        summary: 'Removes a passkey',
+        tags,
+        params: idParams,
+        response: {200: SHAPES.passkeys},
+      },
+    },
     ({user, params}) => removePasskey(ctx, user, params.id),
   );
 
   app.get(
     '/.well-known/apple-app-site-association',
-    {config: open, schema: {summary: 'Vouches for the iOS app', tags}},
+    {
+      config: open,
+      schema: {
+        summary: 'Vouches for the iOS app',
+        tags,
+        response: {200: anyObject},
+      },
+    },
     async () => appleAssociation(ctx.settings),
   );
 
   app.get(
     '/.well-known/assetlinks.json',
-    {config: open, schema: {summary: 'Vouches for the Android app', tags}},
+    {
+      config: open,
+      schema: {
+        summary: 'Vouches for the Android app',
+        tags,
+        response: {200: list(anyObject)},
+      },
+    },
     async () => androidAssetLinks(ctx.settings),
   );
 }

@@ -1,6 +1,5 @@
 import {withAlias} from '../../accounts/users.js';
 import {resendDecisions} from '../../record/names.js';
-import {presentUser} from '../../access/present.js';
 import {lockCaller} from '../../accounts/sessions.js';
 
 export const changeProfile = (ctx, {user, session}, changes) =>
@@ -8,7 +7,7 @@ export const changeProfile = (ctx, {user, session}, changes) =>
     const before = await lockCaller(ctx, w.tx, session);
     const after = await w.update('users', user.id, withAlias(before, changes));
     if (after.name !== before.name) await resendDecisions(w, user.id);
-    return presentUser(after);
+    return after;
   });
 
 export const removeDeviceToken = (tx, session) =>

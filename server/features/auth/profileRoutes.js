@@ -1,6 +1,7 @@
 import {LANGUAGES, LIMITS, REMINDER_LEADS_MIN} from '@punchwell/rules/limits';
-import {presentUser} from '../../access/present.js';
+import {nothing} from '../../http/responses.js';
 import {line, object, oneOf} from '../../http/schemas.js';
+import {SHAPES} from '../../http/shapes.js';
 import {changeProfile, removeDeviceToken, saveDeviceToken} from './profile.js';
 import {PLATFORMS} from './relyingParty.js';
 
@@ -10,8 +11,14 @@ const deviceToken = {type: 'string', pattern: '^[!-~]+$', maxLength: 1024};
 export default async function profileRoutes(app, {ctx}) {
   app.get(
     '/me',
-    {schema: {summary: 'Gives the signed-in person', tags}},
-    async ({user}) => presentUser(user),
+    {
+      schema: {
+        summary: 'Gives the signed-in person',
+        tags,
+        response: {200: SHAPES.users},
+      },
+    },
+    async ({user}) => user,
   );
 
   app.patch(
@@ -28,6 +35,7 @@ export default async function profileRoutes(app, {ctx}) {
             locale: oneOf(LANGUAGES),
           },
         ),
+        response: {200: SHAPES.users},
       },
     },
     request => changeProfile(ctx, request, request.body),
@@ -40,6 +48,7 @@ export default async function profileRoutes(app, {ctx}) {
         summary: 'Keeps this phone’s push token until the session ends',
         tags,
         body: object({token: deviceToken, platform: oneOf(PLATFORMS)}),
+        response: {204: nothing},
       },
     },
     async ({session, body}, reply) => {
@@ -50,7 +59,13 @@ export default async function profileRoutes(app, {ctx}) {
 
   app.delete(
     '/me/device-token',
-    {schema: {summary: 'Forgets this phone’s push token', tags}},
+    {
+      schema: {
+        summary: 'Forgets this phone’s push token',
+        tags,
+        response: {204: nothing},
+      },
+    },
     async ({session}, reply) => {
       await removeDeviceToken(ctx.store, session);
       return reply.code(204).send();

@@ -1,8 +1,9 @@
 import {CONSENT_VERSION} from '@punchwell/rules/lockout';
 import {Refusal} from '@punchwell/rules/refusal';
-import {presentUser} from '../../access/present.js';
 import {readReference} from '../../faces/references.js';
+import {media} from '../../http/responses.js';
 import {file, integer, object} from '../../http/schemas.js';
+import {SHAPES} from '../../http/shapes.js';
 import {enrol} from './enrolment.js';
 import {clientId, queuedFields} from './schemas.js';
 import {createSelfieCheck} from './selfies.js';
@@ -17,17 +18,24 @@ export default async function faceRoutes(app, {ctx}) {
     {
       schema: {
         summary: 'Enrols a reference photo, with consent',
-        description: `\`consentVersion\` names the consent text that the person agreed to, and must be ${CONSENT_VERSION}. The photo is a JPEG. Answers with the person.`,
+        description: `\`consentVersion\` names the consent text that the person agreed to, and must be ${CONSENT_VERSION}. The photo is a JPEG.`,
         tags,
         body: object({consentVersion: integer(), photo: file}),
+        response: {200: SHAPES.users},
       },
     },
-    async ({user, body}) => presentUser(await enrol(ctx, user, body)),
+    ({user, body}) => enrol(ctx, user, body),
   );
 
   app.get(
     '/me/face',
-    {schema: {summary: 'Your own reference photo, as a JPEG', tags}},
+    {
+      schema: {
+        summary: 'Your own reference photo, as a JPEG',
+        tags,
+        response: {200: media('image/jpeg')},
+      },
+    },
     async ({user}, reply) => {
       const photo = await readReference(ctx, user.id);
       if (!photo) throw new Refusal('not_found');
@@ -42,9 +50,10 @@ export default async function faceRoutes(app, {ctx}) {
       schema: {
         summary: 'Checks the selfie of the clock-in with the same clientId',
         description:
-          'Answers 200 with `{faceScore, faceResult, attemptsLeft, lockedUntil}`, whether `faceResult` is `pass` or `fail`. A `clientId` keeps its first result, so try again under a new one.',
+          'A face that fails to match is a result, not a refusal. A `clientId` keeps its first result, so try again under a new one.',
         tags,
         body: object({clientId, photo: file}, queuedFields),
+        response: {200: SHAPES.selfies},
       },
     },
     ({user, body}) => checkSelfie(user, body),

@@ -1,6 +1,7 @@
 import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
 import {lockCaller} from '../../accounts/sessions.js';
+import {SHAPES, inShape} from '../../http/shapes.js';
 import {openEntryOf} from '../../record/entries.js';
 
 // Phones send one a minute, and may be suspended before they can withdraw it.
@@ -8,7 +9,7 @@ const POSITION_LIFE_MS = 2.5 * MINUTE_MS;
 
 const staleAt = clock => addMs(clock.now(), -POSITION_LIFE_MS);
 
-const present = ({sessionId, ...position}) => position;
+const present = row => inShape(SHAPES.livePositions, row);
 
 const tell = (events, {orgId, userId}, position) =>
   events.emit({orgId, userId}, 'position:changed', {userId, position});

@@ -1,5 +1,7 @@
 import {LIMITS} from '@punchwell/rules/limits';
-import {number, object} from '../../http/schemas.js';
+import {nothing} from '../../http/responses.js';
+import {list, number, object} from '../../http/schemas.js';
+import {SHAPES} from '../../http/shapes.js';
 import {
   listPositions,
   sharePosition,
@@ -33,6 +35,7 @@ export default async function liveRoutes(app, {ctx}) {
           lng: number(LIMITS.lng),
           accuracyM: number({min: 0}),
         }),
+        response: {200: SHAPES.livePositions},
       },
     },
     ({session, body}) => sharePosition(ctx, session, body),
@@ -40,7 +43,13 @@ export default async function liveRoutes(app, {ctx}) {
 
   app.delete(
     '/live-position',
-    {schema: {summary: 'Withdraws your position', tags}},
+    {
+      schema: {
+        summary: 'Withdraws your position',
+        tags,
+        response: {204: nothing},
+      },
+    },
     async ({user}, reply) => {
       await removePositions(ctx, {userId: user.id});
       return reply.code(204).send();
@@ -53,8 +62,8 @@ export default async function liveRoutes(app, {ctx}) {
       config: {access: 'seePositions'},
       schema: {
         summary: 'Lists the positions that are being shared',
-        description: 'Answers `{positions}`.',
         tags,
+        response: {200: object({positions: list(SHAPES.livePositions)})},
       },
     },
     async ({user}) => ({positions: await listPositions(ctx, user)}),

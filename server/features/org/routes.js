@@ -1,17 +1,21 @@
 import {LIMITS} from '@punchwell/rules/limits';
-import {presentOrg, presentUser} from '../../access/present.js';
+import {presentUser} from '../../access/present.js';
+import {named, whole} from '../../http/responses.js';
 import {
   boolean,
   date,
+  id,
   idParams,
   integer,
   line,
+  list,
   nullable,
   number,
   object,
   text,
   timeZone,
 } from '../../http/schemas.js';
+import {SHAPES} from '../../http/shapes.js';
 import {
   makeChange,
   orgChange,
@@ -41,11 +45,24 @@ const hourlyInput = {
   body: object({hourly: boolean}, backdating),
 };
 
+const preview = named('RuleChangePreview', {
+  from: nullable(date),
+  people: list(
+    object({userId: id, entries: whole, workedMin: whole, overtimeMin: whole}),
+  ),
+});
+
 export default async function orgRoutes(app, {ctx}) {
   app.get(
     '/org',
-    {schema: {summary: 'Gives the organisation and its pay rules', tags}},
-    ({user}) => ctx.store.get('orgs', {id: user.orgId}).then(presentOrg),
+    {
+      schema: {
+        summary: 'Gives the organisation and its pay rules',
+        tags,
+        response: {200: SHAPES.orgs},
+      },
+    },
+    ({user}) => ctx.store.get('orgs', {id: user.orgId}),
   );
 
   app.patch(
@@ -58,10 +75,10 @@ export default async function orgRoutes(app, {ctx}) {
         description: '`weekStartDay` is 0 for Sunday and 1 for Monday.',
         tags,
         body: orgBody,
+        response: {200: SHAPES.orgs},
       },
     },
-    ({user, body}) =>
-      makeChange(ctx, user, orgChange(body), body.reason).then(presentOrg),
+    ({user, body}) => makeChange(ctx, user, orgChange(body), body.reason),
   );
 
   app.post(
@@ -73,6 +90,7 @@ export default async function orgRoutes(app, {ctx}) {
           'Tells when a change of pay rules would start, and whose hours it would move',
         tags,
         body: orgBody,
+        response: {200: preview},
       },
     },
     ({user, body}) => previewChange(ctx, user, orgChange(body)),
@@ -87,6 +105,7 @@ export default async function orgRoutes(app, {ctx}) {
           'Changes whether a person earns overtime, from next week or, with a reason, from an earlier one',
         tags,
         ...hourlyInput,
+        response: {200: SHAPES.users},
       },
     },
     async ({user, params, body}) => {
@@ -107,6 +126,7 @@ export default async function orgRoutes(app, {ctx}) {
           'Tells what a change to whether a person earns overtime would move',
         tags,
         ...hourlyInput,
+        response: {200: preview},
       },
     },
     ({user, params, body}) =>

@@ -1,8 +1,8 @@
 import {Readable} from 'node:stream';
 import {Refusal} from '@punchwell/rules/refusal';
 import {RATES, checkRateLimit} from '../../rateLimits.js';
-import {presentOrg} from '../../access/present.js';
 import {readPhoto} from '../../faces/photos.js';
+import {SHAPES, inShape} from '../../http/shapes.js';
 import {listOwnRequests} from './register.js';
 
 /** How each table of a person's records is read. Secrets that sign someone in are left out. */
@@ -27,7 +27,7 @@ async function readRows(db, {id: userId, orgId}) {
   if (!user) throw new Refusal('account_deleted');
   const rows = {
     user,
-    organisation: presentOrg(await db.get('orgs', {id: orgId})),
+    organisation: inShape(SHAPES.orgs, await db.get('orgs', {id: orgId})),
     sites: await db.list('sites', {orgId}, {columns: ['id', 'name']}),
   };
   for (const [table, options] of Object.entries(RECORDS)) {

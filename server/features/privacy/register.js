@@ -1,35 +1,11 @@
-import {pick} from '../../access/present.js';
+import {RECEIPT, inShape} from '../../http/shapes.js';
 
-const NEWEST_FIRST = {orderBy: ['-requestedAt', 'id']};
+const listRequests = (db, where) =>
+  db.list('deletionRequests', where, {orderBy: ['-requestedAt', 'id']});
 
-const REGISTER_FIELDS = [
-  'id',
-  'userId',
-  'scope',
-  'source',
-  'requestedBy',
-  'status',
-  'requestedAt',
-  'completedAt',
-];
-
-const RECEIPT_FIELDS = [
-  ...REGISTER_FIELDS,
-  'withOrg',
-  'formerNumber',
-  'counts',
-];
-
-/** A request as the person whom it is about may see it. */
-export const receiptOf = request => pick(request, RECEIPT_FIELDS);
-
-/** A request as managers may see it: that it was made, and nothing of what it erased. */
-export const registerLineOf = request => pick(request, REGISTER_FIELDS);
-
+/** A person's receipts, newest first. */
 export const listOwnRequests = async (db, userId) =>
-  (await db.list('deletionRequests', {userId}, NEWEST_FIRST)).map(receiptOf);
+  (await listRequests(db, {userId})).map(request => inShape(RECEIPT, request));
 
-export const listRegister = async (db, orgId) =>
-  (await db.list('deletionRequests', {orgId}, NEWEST_FIRST)).map(
-    registerLineOf,
-  );
+/** An organisation's requests, newest first. */
+export const listRegister = (db, orgId) => listRequests(db, {orgId});

@@ -1,8 +1,18 @@
 import {SCOPES} from '@punchwell/rules/privacy';
-import {boolean, idParams, object, oneOf} from '../../http/schemas.js';
+import {mapOf, media, whole} from '../../http/responses.js';
+import {
+  boolean,
+  idParams,
+  instant,
+  list,
+  nullable,
+  object,
+  oneOf,
+} from '../../http/schemas.js';
+import {RECEIPT, SHAPES} from '../../http/shapes.js';
 import {sendCopy} from './copy.js';
 import {summarise} from './holdings.js';
-import {listRegister, receiptOf, registerLineOf} from './register.js';
+import {listRegister} from './register.js';
 import {eraseDeactivated, eraseFromApp} from './requests.js';
 import {scheduleRetention} from './retention.js';
 import webRoutes from './web/routes.js';
@@ -19,9 +29,15 @@ export default async function privacyRoutes(app, {ctx}) {
     {
       schema: {
         summary: 'Counts what is held about you',
-        description:
-          'Answers `{counts, consent, requests}`; the last are your deletion requests, newest first.',
+        description: '`requests` are your deletion requests, newest first.',
         tags,
+        response: {
+          200: object({
+            counts: mapOf(whole),
+            consent: nullable(object({version: whole, at: instant})),
+            requests: list(RECEIPT),
+          }),
+        },
       },
     },
     ({user}) => summarise(ctx, user.id),
@@ -29,7 +45,13 @@ export default async function privacyRoutes(app, {ctx}) {
 
   app.get(
     '/me/export',
-    {schema: {summary: 'Everything held about you, as a JSON file', tags}},
+    {
+      schema: {
+        summary: 'Everything held about you, as a JSON file',
+        tags,
+        response: {200: media('application/json')},
+      },
+    },
     ({user}, reply) => sendCopy(ctx, user, reply),
   );
 
@@ -39,14 +61,15 @@ export default async function privacyRoutes(app, {ctx}) {
       schema: {
         summary: 'Erases your face data, location history or account',
         description:
-          'Answers `{id, scope, status, requestedAt, completedAt, counts}`. A request that is still `pending` finishes by itself. The last manager’s account is refused while other people exist. The only person’s takes the organisation along, or is refused with `keepOrganisation`.',
+          'A request that is still `pending` finishes by itself. The last manager’s account is refused while other people exist. The only person’s takes the organisation along, or is refused with `keepOrganisation`.',
         tags,
         body: object({scope: oneOf(SCOPES)}, options),
+        response: {201: RECEIPT},
       },
     },
     async (request, reply) => {
       const made = await eraseFromApp(ctx, request, request.body);
-      return reply.code(201).send(receiptOf(made));
+      return reply.code(201).send(made);
     },
   );
 
@@ -58,11 +81,12 @@ export default async function privacyRoutes(app, {ctx}) {
         description: 'The same as a deletion request with scope `account`.',
         tags,
         querystring: object({}, options),
+        response: {200: RECEIPT},
       },
     },
     async request => {
       const asked = {...request.query, scope: 'account'};
-      return receiptOf(await eraseFromApp(ctx, request, asked));
+      return eraseFromApp(ctx, request, asked);
     },
   );
 
@@ -72,9 +96,9 @@ export default async function privacyRoutes(app, {ctx}) {
       config: {access: 'managePeople'},
       schema: {
         summary: 'The organisation’s register of deletion requests',
-        description:
-          'Answers `{requests}`, newest first, with nothing of what they erased.',
+        description: 'Newest first, with nothing of what they erased.',
         tags,
+        response: {200: object({requests: list(SHAPES.deletionRequests)})},
       },
     },
     async ({user}) => ({requests: await listRegister(ctx.store, user.orgId)}),
@@ -86,12 +110,11 @@ export default async function privacyRoutes(app, {ctx}) {
       config: {access: 'managePeople'},
       schema: {
         summary: 'Deletes a deactivated person’s account for them',
-        description: 'Answers with the request’s line in the register.',
         tags,
         params: idParams,
+        response: {200: SHAPES.deletionRequests},
       },
     },
-    async request =>
-      registerLineOf(await eraseDeactivated(ctx, request, request.params.id)),
+    request => eraseDeactivated(ctx, request, request.params.id),
   );
 }

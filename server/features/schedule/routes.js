@@ -1,4 +1,5 @@
 import {LIMITS} from '@punchwell/rules/limits';
+import {pageOf} from '../../http/responses.js';
 import {
   id,
   idParams,
@@ -7,6 +8,7 @@ import {
   pageQuery,
   text,
 } from '../../http/schemas.js';
+import {SHAPES} from '../../http/shapes.js';
 import {addShift, changeShift, listShifts, removeShift} from './shifts.js';
 
 const tags = ['Schedule'];
@@ -23,6 +25,7 @@ export default async function scheduleRoutes(app, {ctx}) {
           'Lists the shifts that start in a range of dates, a page at a time',
         tags,
         querystring: pageQuery,
+        response: {200: pageOf('shifts', SHAPES.shifts)},
       },
     },
     ({user, query}) => listShifts(ctx, user, query),
@@ -36,6 +39,7 @@ export default async function scheduleRoutes(app, {ctx}) {
         summary: 'Schedules a shift',
         tags,
         body: object(fields, {note}),
+        response: {201: SHAPES.shifts},
       },
     },
     ({user, body}, reply) => {
@@ -53,6 +57,7 @@ export default async function scheduleRoutes(app, {ctx}) {
         tags,
         params: idParams,
         body: object({}, {...fields, note}),
+        response: {200: SHAPES.shifts},
       },
     },
     ({user, params, body}) => changeShift(ctx, user, params.id, body),
@@ -60,7 +65,15 @@ export default async function scheduleRoutes(app, {ctx}) {
 
   app.delete(
     '/shifts/:id',
-    {config, schema: {summary: 'Deletes a shift', tags, params: idParams}},
+    {
+      config,
+      schema: {
+        summary: 'Deletes a shift',
+        tags,
+        params: idParams,
+        response: {200: SHAPES.shifts},
+      },
+    },
     ({user, params}) => removeShift(ctx, user, params.id),
   );
 }

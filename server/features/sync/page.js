@@ -1,7 +1,7 @@
 import {addDays, toInstant} from '@punchwell/rules/calendar';
 import {SYNCED_KINDS} from '@punchwell/rules/limits';
 import {withDeciders} from '../../record/names.js';
-import {presentOrg, presentUser} from '../../access/present.js';
+import {presentUser} from '../../access/present.js';
 
 export const PAGE_ROWS = 500;
 
@@ -104,7 +104,6 @@ export async function readPage(tx, user, round) {
   const {rows, after} = await readRows(tx, user, round);
   const changes = {
     ...byKind(kind => rows[kind]),
-    orgs: rows.orgs.map(presentOrg),
     users: rows.users.map(person => presentUser(person, user)),
     entries: [...rows.entries, ...(await disputedEntries(tx, rows))],
     corrections: await withDeciders(tx, rows.corrections),

@@ -1,6 +1,24 @@
 import {HOUR_MS} from '@punchwell/rules/calendar';
-import {object, text} from '../../http/schemas.js';
+import {SYNCED_KINDS} from '@punchwell/rules/limits';
+import {string} from '../../http/responses.js';
+import {boolean, date, id, list, object, text} from '../../http/schemas.js';
+import {SHAPES} from '../../http/shapes.js';
 import {forgetOldRevisions, sync} from './sync.js';
+
+const listsByKind = itemOf =>
+  object(
+    Object.fromEntries(SYNCED_KINDS.map(kind => [kind, list(itemOf(kind))])),
+  );
+
+const page = object(
+  {
+    cursor: string,
+    more: boolean,
+    changes: listsByKind(kind => SHAPES[kind]),
+    deleted: listsByKind(() => id),
+  },
+  {reset: boolean, completeFrom: date},
+);
 
 export default async function syncRoutes(app, {ctx}) {
   ctx.jobs.every('forget old revisions', HOUR_MS, () =>
@@ -13,9 +31,10 @@ export default async function syncRoutes(app, {ctx}) {
       schema: {
         summary: 'Gives what has changed since a cursor',
         description:
-          'Answers `{cursor, more, changes, deleted}`. `changes` and `deleted` each hold a list for a kind of record, such as `entries`. Pass `cursor` back as `since`, unchanged, and ask again while `more` is true. `reset: true` means that the caller must drop what it holds: the answers then start afresh, with every record dated `completeFrom` or later and every older one that is unsettled. An employee gets their own records, and a manager the whole team’s.',
+          'Pass `cursor` back as `since`, unchanged, and ask again while `more` is true. `reset: true` means that the caller must drop what it holds: the answers then start afresh, with every record dated `completeFrom` or later and every older one that is unsettled. An employee gets their own records, and a manager the whole team’s.',
         tags: ['Sync'],
         querystring: object({}, {since: text({max: 200})}),
+        response: {200: page},
       },
     },
     ({user, query}) => sync(ctx, user, query.since),

@@ -12,6 +12,7 @@ import {
   object,
   oneOf,
 } from '../../http/schemas.js';
+import {SHAPES} from '../../http/shapes.js';
 import {addPerson, changePerson, listPeople} from './people.js';
 import {addSite, changeSite, listSites} from './sites.js';
 
@@ -44,8 +45,8 @@ export default async function teamRoutes(app, {ctx}) {
       config: {access: 'seePeople'},
       schema: {
         summary: 'Lists everyone, deactivated people included',
-        description: 'Answers `{users}`.',
         tags,
+        response: {200: object({users: list(SHAPES.users)})},
       },
     },
     async ({user}) => ({users: await listPeople(ctx, user)}),
@@ -59,6 +60,7 @@ export default async function teamRoutes(app, {ctx}) {
         summary: 'Issues an account and mails an invitation',
         tags,
         body: object(PERSON, PERSON_OPTIONS),
+        response: {201: SHAPES.users},
       },
     },
     async (request, reply) =>
@@ -76,6 +78,7 @@ export default async function teamRoutes(app, {ctx}) {
         tags,
         params: idParams,
         body: object({}, {...PERSON, ...PERSON_OPTIONS}),
+        response: {200: SHAPES.users},
       },
     },
     request => changePerson(ctx, request, request.params.id, request.body),
@@ -86,8 +89,8 @@ export default async function teamRoutes(app, {ctx}) {
     {
       schema: {
         summary: 'Lists the work sites, retired ones included',
-        description: 'Answers `{sites}`.',
         tags,
+        response: {200: object({sites: list(SHAPES.sites)})},
       },
     },
     async ({user}) => ({sites: await listSites(ctx, user)}),
@@ -97,7 +100,12 @@ export default async function teamRoutes(app, {ctx}) {
     '/sites',
     {
       config: {access: 'manageSites'},
-      schema: {summary: 'Adds a work site', tags, body: object(SITE)},
+      schema: {
+        summary: 'Adds a work site',
+        tags,
+        body: object(SITE),
+        response: {201: SHAPES.sites},
+      },
     },
     async ({user, body}, reply) =>
       reply.code(201).send(await addSite(ctx, user, body)),
@@ -113,6 +121,7 @@ export default async function teamRoutes(app, {ctx}) {
         tags,
         params: idParams,
         body: object({}, {...SITE, retired: boolean}),
+        response: {200: SHAPES.sites},
       },
     },
     ({user, params, body}) => changeSite(ctx, user, params.id, body),

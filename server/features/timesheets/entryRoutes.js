@@ -1,4 +1,5 @@
 import {LIMITS} from '@punchwell/rules/limits';
+import {extended, pageOf} from '../../http/responses.js';
 import {
   boolean,
   id,
@@ -11,12 +12,18 @@ import {
   oneOf,
   pageQuery,
 } from '../../http/schemas.js';
+import {SHAPES} from '../../http/shapes.js';
 import {acceptEntries, addEntry, editEntry} from './edits.js';
 import {describeEntry, listEntries} from './reading.js';
 import {breaks, reason} from './schemas.js';
 
 const tags = ['Timesheets'];
 const clockOut = nullable(instant);
+
+const entryWithHistory = extended('EntryWithHistory', SHAPES.entries, {
+  audit: list(SHAPES.auditLog),
+  requests: list(SHAPES.corrections),
+});
 
 export default async function entryRoutes(app, {ctx}) {
   app.get(
@@ -26,6 +33,7 @@ export default async function entryRoutes(app, {ctx}) {
         summary: 'Lists the entries of a range of work dates, a page at a time',
         tags,
         querystring: pageQuery,
+        response: {200: pageOf('entries', SHAPES.entries)},
       },
     },
     ({user, query}) => listEntries(ctx, user, query),
@@ -38,6 +46,7 @@ export default async function entryRoutes(app, {ctx}) {
         summary: 'Gives an entry with its audit rows and requests',
         tags,
         params: idParams,
+        response: {200: entryWithHistory},
       },
     },
     ({user, params}) => describeEntry(ctx, user, params.id),
@@ -63,6 +72,7 @@ export default async function entryRoutes(app, {ctx}) {
             version: nullable(integer()),
           },
         ),
+        response: {200: SHAPES.entries},
       },
     },
     ({user, params, body}) => editEntry(ctx, user, params.id, body),
@@ -80,6 +90,7 @@ export default async function entryRoutes(app, {ctx}) {
           {siteId: id, clockIn: instant},
           {reason, clockOut, breaks},
         ),
+        response: {201: SHAPES.entries},
       },
     },
     ({user, params, body}, reply) => {
@@ -102,6 +113,7 @@ export default async function entryRoutes(app, {ctx}) {
           {ids: list(id, {min: 1, ...LIMITS.acceptIds})},
           {versions: list(integer(), LIMITS.acceptIds), bulk: boolean, reason},
         ),
+        response: {200: object({entries: list(SHAPES.entries)})},
       },
     },
     ({user, body}) => acceptEntries(ctx, user, body),

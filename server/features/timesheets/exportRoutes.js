@@ -1,12 +1,17 @@
+import {extended, media, named, whole} from '../../http/responses.js';
 import {
   boolean,
   date,
   id,
   idParams,
+  instant,
+  list,
+  nullable,
   object,
   oneOf,
   rangeQuery,
 } from '../../http/schemas.js';
+import {SHAPES} from '../../http/shapes.js';
 import {LAYOUTS} from '../../record/csvLayouts.js';
 import {downloadCsv, rememberExport} from './download.js';
 import {describeExport, listExports, settleChanges} from './pastExports.js';
@@ -16,6 +21,40 @@ import {revision} from './schemas.js';
 const tags = ['Export'];
 const config = {access: 'runPayroll'};
 const layout = {...oneOf(Object.keys(LAYOUTS)), default: 'entries'};
+
+const outstanding = object({
+  entries: whole,
+  open: whole,
+  flagged: whole,
+  held: whole,
+  corrections: whole,
+  sickDays: whole,
+});
+
+const listedExport = extended('ListedExport', SHAPES.exports, {
+  replacedBy: nullable(id),
+  unpaid: whole,
+});
+
+const payChange = named('PayChange', {
+  userId: id,
+  workDate: date,
+  entryIds: list(id),
+  workedMin: whole,
+  regularMin: whole,
+  overtimeMin: whole,
+  sickDays: whole,
+  changedAt: instant,
+  settledAt: nullable(instant),
+  settledBy: nullable(id),
+  alsoIn: nullable(id),
+});
+
+const exportWithChanges = extended('ExportWithChanges', SHAPES.exports, {
+  replacedBy: nullable(id),
+  asOf: whole,
+  changes: list(payChange),
+});
 
 // A download holds a database connection, so one that stalls is cut off.
 const STALL_MS = 30_000;
@@ -31,6 +70,7 @@ export default async function exportRoutes(app, {ctx}) {
           'A manager’s finished download is remembered as an export, unless `remember` is false. The header `Punchwell-Revision` names the moment that the file shows.',
         tags,
         querystring: rangeQuery({layout, remember: boolean}),
+        response: {200: media('text/csv')},
       },
     },
     async ({user, query, language}, reply) => {
@@ -52,6 +92,7 @@ export default async function exportRoutes(app, {ctx}) {
         summary: 'Counts what is still open or waiting for review in a range',
         tags,
         querystring: rangeQuery(),
+        response: {200: outstanding},
       },
     },
     ({user, query}) => outstandingIn(ctx, user, query),
@@ -64,6 +105,7 @@ export default async function exportRoutes(app, {ctx}) {
       schema: {
         summary: 'Lists past exports, each with its number of unpaid changes',
         tags,
+        response: {200: object({exports: list(listedExport)})},
       },
     },
     ({user}) => listExports(ctx, user),
@@ -78,6 +120,7 @@ export default async function exportRoutes(app, {ctx}) {
           'Remembers a download as an export afterwards, by its `Punchwell-Revision`',
         tags,
         body: object({from: date, to: date, revision}, {userId: id}),
+        response: {201: SHAPES.exports},
       },
     },
     ({user, body}, reply) => {
@@ -95,6 +138,7 @@ export default async function exportRoutes(app, {ctx}) {
           'Gives what has changed in an export’s range since it was made',
         tags,
         params: idParams,
+        response: {200: exportWithChanges},
       },
     },
     ({user, params}) => describeExport(ctx, user, params.id),
@@ -110,6 +154,7 @@ export default async function exportRoutes(app, {ctx}) {
         tags,
         params: idParams,
         body: object({asOf: revision}),
+        response: {200: exportWithChanges},
       },
     },
     ({user, params, body}) => settleChanges(ctx, user, params.id, body),

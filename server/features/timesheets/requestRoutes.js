@@ -1,4 +1,5 @@
 import {LIMITS} from '@punchwell/rules/limits';
+import {pageOf} from '../../http/responses.js';
 import {
   boolean,
   date,
@@ -11,6 +12,7 @@ import {
   oneOf,
   pageQuery,
 } from '../../http/schemas.js';
+import {SHAPES} from '../../http/shapes.js';
 import {decideCorrection} from './approvals.js';
 import {askForCorrection} from './corrections.js';
 import {listRequests, withdrawRequest} from './requests.js';
@@ -35,6 +37,7 @@ export default async function requestRoutes(app, {ctx}) {
           summary: `Lists the ${name}s of a range of dates, a page at a time`,
           tags,
           querystring: pageQuery,
+          response: {200: pageOf(table, SHAPES[table])},
         },
       },
       ({user, query}) => listRequests(ctx, user, table, query),
@@ -47,6 +50,7 @@ export default async function requestRoutes(app, {ctx}) {
           summary: `Withdraws the caller’s own pending ${name}`,
           tags,
           params: idParams,
+          response: {200: SHAPES[table]},
         },
       },
       ({user, params}) => withdrawRequest(ctx, user, table, params.id),
@@ -76,6 +80,7 @@ export default async function requestRoutes(app, {ctx}) {
             refusal: nullable(line(LIMITS.name)),
           },
         ),
+        response: {200: SHAPES.corrections, 201: SHAPES.corrections},
       },
     },
     async ({user, body}, reply) => {
@@ -97,6 +102,7 @@ export default async function requestRoutes(app, {ctx}) {
           {status},
           {reason, revision, clockOut: instant, siteId: id},
         ),
+        response: {200: SHAPES.corrections},
       },
     },
     ({user, params, body}) => decideCorrection(ctx, user, params.id, body),
@@ -109,6 +115,7 @@ export default async function requestRoutes(app, {ctx}) {
         summary: 'Asks for a sick day',
         tags,
         body: object({date}, {note}),
+        response: {201: SHAPES.sickDays},
       },
     },
     ({user, body}, reply) => {
@@ -126,6 +133,7 @@ export default async function requestRoutes(app, {ctx}) {
         tags,
         params: idParams,
         body: object({status}, {reason}),
+        response: {200: SHAPES.sickDays},
       },
     },
     ({user, params, body}) => decideSickDay(ctx, user, params.id, body),
@@ -140,6 +148,7 @@ export default async function requestRoutes(app, {ctx}) {
         tags,
         params: idParams,
         body: object({}, {reason}),
+        response: {200: SHAPES.sickDays},
       },
     },
     ({user, params, body}) => cancelSickDay(ctx, user, params.id, body),

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {LIMITS} from '@punchwell/rules/limits';
 import {createHttp} from '../../http/createHttp.js';
+import {anyObject} from '../../http/responses.js';
 import * as parts from '../../http/schemas.js';
 import {createLog} from '../../log.js';
 import {ok, refused} from '../support/assertions.js';
@@ -23,12 +24,17 @@ const fields = {
   breaks: list(object({start: instant}, {on: boolean}), {max: 2}),
 };
 const input = object({}, fields);
-app.post('/echo', {schema: {body: input}}, async ({body}) => body);
-app.patch('/echo', {schema: {body: input}}, async ({body}) => body);
-app.get('/echo', {schema: {querystring: input}}, async ({query}) => query);
+const response = {200: anyObject};
+app.post('/echo', {schema: {body: input, response}}, async ({body}) => body);
+app.patch('/echo', {schema: {body: input, response}}, async ({body}) => body);
+app.get(
+  '/echo',
+  {schema: {querystring: input, response}},
+  async ({query}) => query,
+);
 app.post(
   '/upload',
-  {schema: {body: object({photo: file}, {on: boolean})}},
+  {schema: {body: object({photo: file}, {on: boolean}), response}},
   async ({body}) => ({...body, photo: body.photo.length}),
 );
 

@@ -1,0 +1,241 @@
+import {ROLES} from '@punchwell/rules/access';
+import {LANGUAGES} from '@punchwell/rules/limits';
+import {SCOPES} from '@punchwell/rules/privacy';
+import {decimal, extended, mapOf, named, string, whole} from './responses.js';
+import {
+  boolean,
+  date,
+  id,
+  instant,
+  list,
+  nullable,
+  object,
+  oneOf,
+  timeZone,
+} from './schemas.js';
+
+const payRules = {
+  timeZone,
+  weekStartDay: whole,
+  overtimeDailyHours: decimal,
+  overtimeWeeklyHours: decimal,
+  paidBreakMaxMin: whole,
+};
+
+const breakTimes = {start: instant, end: nullable(instant)};
+
+/** What only the person themselves is shown. */
+export const OWN_FIELDS = {reminderLeadMin: whole, locale: oneOf(LANGUAGES)};
+
+const request = (title, fields, optional) =>
+  named(
+    title,
+    {
+      id,
+      orgId: id,
+      userId: id,
+      ...fields,
+      note: nullable(string),
+      status: oneOf(['pending', 'approved', 'rejected', 'withdrawn']),
+      decidedBy: nullable(id),
+      decidedAt: nullable(instant),
+      reason: nullable(string),
+      createdAt: instant,
+      revision: whole,
+    },
+    {decidedByName: nullable(string), ...optional},
+  );
+
+/**
+ * What the API shows of each table's rows, in answers, sync and live events alike. A new column
+ * stays private until it is named here.
+ */
+export const SHAPES = {
+  orgs: named('Organisation', {
+    id,
+    name: string,
+    ...payRules,
+    pastRules: list(object({...payRules, until: date})),
+    createdAt: instant,
+    revision: whole,
+  }),
+
+  users: named(
+    'Person',
+    {
+      id,
+      orgId: id,
+      role: oneOf(ROLES),
+      name: string,
+      email: nullable(string),
+      active: boolean,
+      deactivatedAt: nullable(instant),
+      siteIds: list(id),
+      hourly: boolean,
+      pastHourly: list(object({hourly: boolean, until: date})),
+      faceCheck: boolean,
+      enrolledAt: nullable(instant),
+      lockedUntil: nullable(instant),
+      erasedAt: nullable(instant),
+      formerNumber: nullable(whole),
+      createdAt: instant,
+      revision: whole,
+    },
+    OWN_FIELDS,
+  ),
+
+  sites: named('Site', {
+    id,
+    orgId: id,
+    name: string,
+    lat: decimal,
+    lng: decimal,
+    radiusM: whole,
+    retired: boolean,
+    revision: whole,
+  }),
+
+  shifts: named('Shift', {
+    id,
+    orgId: id,
+    userId: id,
+    siteId: id,
+    start: instant,
+    end: instant,
+    note: string,
+    revision: whole,
+  }),
+
+  entries: named('Entry', {
+    id,
+    orgId: id,
+    userId: id,
+    siteId: nullable(id),
+    clientId: nullable(string),
+    workDate: date,
+    clockIn: instant,
+    clockOut: nullable(instant),
+    breaks: list(object({id, entryId: id, ...breakTimes})),
+    state: oneOf(['open', 'onBreak', 'closed']),
+    standing: oneOf(['counted', 'held', 'void']),
+    workedMin: whole,
+    overtimeMin: whole,
+    dailyOvertimeMin: whole,
+    flags: list(string),
+    openFlags: list(string),
+    inReview: boolean,
+    inLat: nullable(decimal),
+    inLng: nullable(decimal),
+    inDistanceM: nullable(decimal),
+    inOnSite: nullable(boolean),
+    outLat: nullable(decimal),
+    outLng: nullable(decimal),
+    outDistanceM: nullable(decimal),
+    outOnSite: nullable(boolean),
+    faceScore: nullable(decimal),
+    faceResult: nullable(oneOf(['pass', 'fail', 'exempt'])),
+    editedBy: nullable(id),
+    editedAt: nullable(instant),
+    acceptedAt: nullable(instant),
+    version: whole,
+    revision: whole,
+  }),
+
+  auditLog: named('AuditRow', {
+    id,
+    orgId: id,
+    entryId: id,
+    userId: id,
+    actorId: nullable(id),
+    actorName: nullable(string),
+    cause: string,
+    version: whole,
+    field: string,
+    oldValue: nullable(string),
+    newValue: nullable(string),
+    reason: nullable(string),
+    at: instant,
+  }),
+
+  corrections: request('Correction', {
+    entryId: nullable(id),
+    siteId: nullable(id),
+    clientId: nullable(string),
+    kind: oneOf(['change', 'missed_shift', 'clock_in']),
+    source: oneOf(['person', 'punches']),
+    refusal: nullable(string),
+    workDate: date,
+    proposedIn: nullable(instant),
+    proposedOut: nullable(instant),
+    proposedBreaks: nullable(list(object(breakTimes))),
+  }),
+
+  sickDays: request(
+    'SickDay',
+    {date},
+    {
+      approvedBy: nullable(id),
+      approvedAt: nullable(instant),
+    },
+  ),
+
+  exports: named('Export', {
+    id,
+    orgId: id,
+    userId: nullable(id),
+    from: date,
+    to: date,
+    revision: whole,
+    createdBy: id,
+    createdAt: instant,
+  }),
+
+  livePositions: named('Position', {
+    orgId: id,
+    userId: id,
+    lat: decimal,
+    lng: decimal,
+    accuracyM: decimal,
+    updatedAt: instant,
+  }),
+
+  selfies: named('FaceCheck', {
+    faceScore: decimal,
+    faceResult: oneOf(['pass', 'fail']),
+    attemptsLeft: whole,
+    lockedUntil: nullable(instant),
+  }),
+
+  passkeys: named('Passkey', {
+    id,
+    name: nullable(string),
+    createdAt: instant,
+    lastUsedAt: nullable(instant),
+  }),
+
+  // As managers see it: that it was made, and nothing of what it erased.
+  deletionRequests: named('DeletionRequest', {
+    id,
+    userId: id,
+    scope: oneOf(SCOPES),
+    source: oneOf(['app', 'web', 'manager', 'retention']),
+    requestedBy: nullable(id),
+    status: oneOf(['pending', 'completed']),
+    requestedAt: instant,
+    completedAt: nullable(instant),
+  }),
+};
+
+/** A deletion request as the person whom it is about sees it. */
+export const RECEIPT = extended('Receipt', SHAPES.deletionRequests, {
+  withOrg: boolean,
+  formerNumber: nullable(whole),
+  counts: nullable(mapOf(whole)),
+});
+
+/** The answer to every way of signing in. */
+export const SIGNED_IN = object({token: string, user: SHAPES.users});
+
+/** Just the fields that a shape names, for a row that leaves in a live event or a file. */
+export const inShape = ({properties}, row) =>
+  Object.fromEntries(Object.keys(properties).map(name => [name, row[name]]));
