@@ -41,6 +41,17 @@ export const proposalFor = (entry, {clockIn, clockOut, breaks}) => ({
 export const proposesNothing = ({proposedIn, proposedOut, proposedBreaks}) =>
   !proposedIn && !proposedOut && !proposedBreaks;
 
+/**
+ * An entry's `pending` request, or a new one, with `times` (any of `clockIn`, `clockOut` and
+ * `breaks`) merged in. Null if only punches asked for anything, and they now agree with the entry.
+ */
+export function requestAfter(entry, pending, times) {
+  const wanted = {...proposedTimes(entry, pending), ...times};
+  const proposal = proposalFor(entry, wanted);
+  if (!proposesNothing(proposal)) return {...pending, ...proposal};
+  return pending?.source === 'person' ? pending : null;
+}
+
 const nextEntry = ({userId, proposedIn}, entries) =>
   entries
     .filter(entry => entry.userId === userId && entry.standing === 'counted')

@@ -1,5 +1,4 @@
 import {MINUTE_MS, addMs, msBetween} from './calendar.js';
-import {overlaps, plainBreaks} from './entryChecks.js';
 import {LIMITS} from './limits.js';
 
 export const CLOCK_IN = 'clock_in';
@@ -50,23 +49,7 @@ export function clampTime(entry, at, now) {
   return entry ? later(past, lastPunchAt(entry)) : past;
 }
 
-/**
- * The `{clockIn, standing}` of a shift begun at `at`, among the person's counted entries.
- * Phone and server clocks differ a little, so a start just inside the previous shift moves
- * to its end. Any other collision is held.
- */
-export function placeShift(at, counted) {
-  const justEnded = counted
-    .filter(
-      ({clockOut}) => clockOut && msBetween(at, clockOut) <= SKEW_LIMIT_MS,
-    )
-    .map(({clockOut}) => clockOut);
-  const clockIn = justEnded.reduce(later, at);
-  const collides = counted.some(other => overlaps(other, {clockIn}));
-  return {clockIn, standing: collides ? 'held' : 'counted'};
-}
-
-const endBreaks = (breaks, at) =>
+export const endBreaks = (breaks, at) =>
   breaks.map(each => (each.end ? each : {...each, end: at}));
 
 /** What an allowed punch changes in an entry. */
@@ -112,47 +95,3 @@ export function tappedBy(instant, {at, sentAt}, now) {
   const corrected = addMs(at, msBetween(sentAt, now));
   return Boolean(instant) && earlier(at, corrected) <= instant;
 }
-
-/** A closed entry as it stood at `at`, had nobody closed it. */
-function reopenedAt(entry, at) {
-  const begun = entry.breaks.filter(({start}) => start < at);
-  const last = begun[begun.length - 1];
-  const wasOnBreak = last && (last.end > at || last.end === entry.clockOut);
-  return {
-    ...entry,
-    clockOut: null,
-    state: wasOnBreak ? 'onBreak' : 'open',
-    breaks: wasOnBreak ? [...begun.slice(0, -1), {...last, end: null}] : begun,
-  };
-}
-
-const isSameBreak = (a, b) =>
-  a.start === b.start || (a.start < b.end && b.start < a.end);
-
-/**
- * A closed entry's `{clockOut, breaks}` as told by the punches that came for it
- * afterwards. Until their clock-out comes, it lasts at least to the latest of them.
- * A break of theirs replaces any that it meets, and the others stay.
- */
-export function retell(entry, punches) {
-  let told = reopenedAt(entry, punches[0].at);
-  for (const {kind, at} of punches) {
-    if (kind === BREAK_START && told.state === 'onBreak') {
-      told = {...told, state: 'open', breaks: told.breaks.slice(0, -1)};
-    }
-    if (!wrongState(told, kind)) {
-      told = {...told, ...punchChanges(told, kind, clampTime(told, at, at))};
-    }
-  }
-  const clockOut = told.clockOut ?? later(entry.clockOut, lastPunchAt(told));
-  const next = entry.breaks.find(({start}) => start > lastPunchAt(told));
-  const breaks = endBreaks(told.breaks, next?.start ?? clockOut);
-  const others = entry.breaks.filter(
-    rest => rest.end <= clockOut && !breaks.some(b => isSameBreak(b, rest)),
-  );
-  return {clockOut, breaks: plainBreaks([...breaks, ...others])};
-}
-
-/** Whether a break or the clock-out has this time. */
-export const hasTime = ({clockOut, breaks}, at) =>
-  clockOut === at || breaks.some(({start, end}) => start === at || end === at);

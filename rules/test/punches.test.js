@@ -4,15 +4,15 @@ import fc from 'fast-check';
 import {MINUTE_MS, addMs} from '../calendar.js';
 import {orderProblem} from '../entryChecks.js';
 import {LIMITS} from '../limits.js';
+import {applyPunch} from '../punch/apply.js';
+import {replay} from '../punch/replay.js';
 import {
   BREAK_END,
   BREAK_START,
   CLOCK_IN,
   CLOCK_OUT,
   clampTime,
-  placeShift,
   punchChanges,
-  retell,
   tappedBy,
   wrongState,
 } from '../punches.js';
@@ -65,8 +65,26 @@ test('punches at any times, once clamped, leave an entry in order', () => {
   });
 });
 
-test('a shift may start up to two minutes inside the last, and is otherwise held', () => {
-  const placed = (time, entry) => Object.values(placeShift(at(time), [entry]));
+test('an entry may start up to two minutes inside the last, and is otherwise held', () => {
+  function placed(time, other) {
+    const known = {
+      person: {id: 'sam', active: true, siteIds: []},
+      entries: [{id: 'other', standing: 'counted', ...other}],
+      sites: [],
+      requests: [],
+      log: [],
+      now: at('21:00'),
+    };
+    const punch = {
+      kind: CLOCK_IN,
+      entryName: 'new',
+      queued: true,
+      at: at(time),
+      sentAt: known.now,
+    };
+    const {clockIn, standing} = applyPunch(known, punch).changes;
+    return [clockIn, standing];
+  }
   assert.deepEqual(placed('15:01', CLOSED), [at('15:01'), 'counted']);
   assert.deepEqual(placed('14:58', CLOSED), [at('15:00'), 'counted']);
   assert.deepEqual(placed('14:57:59', CLOSED), [at('14:57:59'), 'held']);
@@ -82,7 +100,7 @@ test('late punches carry on the break that closing the entry cut off', () => {
     {kind: BREAK_END, at: at('14:20')},
     {kind: CLOCK_OUT, at: at('17:00')},
   ];
-  assert.deepEqual(retell(CLOSED, punches), {
+  assert.deepEqual(replay(CLOSED, punches), {
     clockOut: at('17:00'),
     breaks: [rest('10:00', '10:15'), rest('14:00', '14:20')],
   });
@@ -90,7 +108,7 @@ test('late punches carry on the break that closing the entry cut off', () => {
 
 test('whatever comes for a closed entry, what it proposes is in order', () => {
   forAnyPunches(punches => {
-    assert.equal(orderProblem({...CLOSED, ...retell(CLOSED, punches)}), null);
+    assert.equal(orderProblem({...CLOSED, ...replay(CLOSED, punches)}), null);
   });
 });
 

@@ -29,6 +29,7 @@ export function createHttp({settings, tls, log, clock, isSecure}) {
       refuseAs('not_found')(request, reply),
   });
 
+  app.decorateRequest('arrivedAt', null);
   app.decorateRequest('language', {
     getter() {
       return languageOf(this.headers['accept-language']);
@@ -42,8 +43,10 @@ export function createHttp({settings, tls, log, clock, isSecure}) {
 
   app.register(helmet);
   app.addHook('onRequest', async (request, reply) => {
+    // Before anything that may have to wait for the database.
+    request.arrivedAt = clock.now();
     reply.header('cache-control', 'no-store');
-    reply.header('server-time', clock.now());
+    reply.header('server-time', request.arrivedAt);
     if (!isSecure(request.raw) && !request.routeOptions.config.allowPlainHttp) {
       throw new Refusal('https_required');
     }

@@ -1,8 +1,4 @@
-import {
-  proposalFor,
-  proposedTimes,
-  proposesNothing,
-} from '@punchwell/rules/corrections';
+import {requestAfter} from '@punchwell/rules/corrections';
 import {workDateOf} from '@punchwell/rules/payRules';
 
 /** The columns of a correction or sick day that nobody has decided yet. */
@@ -36,29 +32,21 @@ export const insertCorrection = (w, fields) =>
     ...fields,
   });
 
-/**
- * Makes the entry's one pending request, or merges `times` (any of `clockIn`, `clockOut` and
- * `breaks`) into it. Keeps only what differs from the entry, and never refuses. Answers with
- * the request, or null if there is nothing to ask.
- */
-export async function proposeCorrection(w, entry, times) {
+/** Saves what `requestAfter` makes of these `times`. `fields` are for a request that is new. */
+export async function proposeCorrection(w, entry, times, fields) {
   const pending = await pendingCorrection(w.tx, entry.id);
-  const wanted = {...proposedTimes(entry, pending), ...times};
-  const proposal = proposalFor(entry, wanted);
-  if (proposesNothing(proposal)) {
-    if (pending?.source !== 'punches') return pending;
-    // The punches differed only while some of them were still on their way.
-    await withdraw(w, 'corrections', pending);
-    return null;
-  }
-  if (pending) return w.update('corrections', pending.id, proposal);
+  const request = requestAfter(entry, pending, times);
+  if (!request) return pending && withdraw(w, 'corrections', pending);
+  if (request === pending) return pending;
+  if (pending) return w.update('corrections', pending.id, request);
   return insertCorrection(w, {
     kind: 'change',
     source: 'punches',
     userId: entry.userId,
     entryId: entry.id,
     workDate: entry.workDate,
-    ...proposal,
+    ...request,
+    ...fields,
   });
 }
 

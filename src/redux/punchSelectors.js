@@ -6,6 +6,7 @@ import {SKEW_LIMIT_MS, later} from '@punchwell/rules/punches';
 import {createSelector} from '@reduxjs/toolkit';
 import {withQueuedPunches} from './queuedEntries';
 import {
+  listOf,
   selectEntryList,
   selectMe,
   selectOrg,
@@ -43,19 +44,35 @@ export const selectMySyncedEntries = createSelector(
     entries.filter(entry => entry.userId === userId).sort(byClockIn),
 );
 
+const selectMyPendingCorrections = createSelector(
+  [listOf('corrections'), selectUserId],
+  (requests, id) =>
+    requests.filter(
+      ({userId, status}) => userId === id && status === 'pending',
+    ),
+);
+
 /**
  * My entries in clock-in order, with queued punches applied and their hours worked out. One that
  * the queue changes has `waiting`; one that the server has never seen also has `onPhoneOnly`.
  */
 export const selectMyEntries = createSelector(
-  [selectOrg, selectMe, selectMySyncedEntries, selectItems],
-  (org, me, synced, items) => {
+  [
+    selectOrg,
+    selectMe,
+    listOf('sites'),
+    selectMySyncedEntries,
+    selectMyPendingCorrections,
+    selectItems,
+  ],
+  (org, person, sites, entries, requests, items) => {
     const queued = items.filter(
       ({status, kind}) => status === WAITING && kind !== ASK_MANAGER,
     );
+    const synced = {person, sites, entries, requests};
     return org && queued.length > 0
-      ? withQueuedPunches(org, me, synced, queued).sort(byClockIn)
-      : synced;
+      ? withQueuedPunches(org, synced, queued).sort(byClockIn)
+      : entries;
   },
 );
 

@@ -1,77 +1,84 @@
-import {overlaps} from '@punchwell/rules/entryChecks';
+import {requestAfter} from '@punchwell/rules/corrections';
 import {withHours} from '@punchwell/rules/overtime';
 import {overtimeSpan, workDateOf} from '@punchwell/rules/payRules';
-import {
-  CLOCK_IN,
-  clampTime,
-  placeShift,
-  punchChanges,
-  wrongState,
-} from '@punchwell/rules/punches';
+import {applyPunch} from '@punchwell/rules/punch/apply';
+import {flagsAfter} from '@punchwell/rules/settling';
 
-/** Whether a punch belongs to an entry, which it may know only by its clock-in's `clientId`. */
-export const isPunchOf = (entry, {kind, clientId, entryId}) =>
-  kind === CLOCK_IN
-    ? entry.clientId === clientId
-    : entry.id === entryId || entry.clientId === entryId;
+/** How a stored punch names its entry: by id, or by the `clientId` of the punch that began it. */
+const entryNameOf = ({entryId, clientId}) => entryId ?? clientId;
 
-const counted = entries => entries.filter(each => each.standing === 'counted');
+export const isPunchOf = (entry, item) =>
+  [entry.id, entry.clientId].includes(entryNameOf(item));
 
-const openedBy = (punch, me, entries) => ({
-  id: punch.clientId,
-  clientId: punch.clientId,
+const unsentEntry = (me, id) => ({
+  id,
   orgId: me.orgId,
-  userId: me.id,
-  siteId: punch.siteId,
-  ...punchChanges(null, CLOCK_IN, punch.at),
-  ...placeShift(punch.at, counted(entries)),
   flags: [],
   openFlags: [],
-  inDistanceM: punch.distanceM ?? null,
-  inOnSite: true,
   faceScore: null,
   faceResult: null,
   editedBy: null,
-  waiting: true,
   onPhoneOnly: true,
 });
 
-function afterPunch(entry, {kind, at}, entries) {
-  if (wrongState(entry, kind)) return entry;
-  const changes = punchChanges(entry, kind, clampTime(entry, at, at));
-  const after = {...entry, ...changes, waiting: true};
-  const fitsNow =
-    after.standing === 'held' &&
-    after.clockOut &&
-    !counted(entries).some(other => overlaps(other, after));
-  return fitsNow ? {...after, standing: 'counted'} : after;
+function entryAfter(before, {changes, raise, lower}, now) {
+  const entry = {...before, ...changes, waiting: true};
+  const options = {cause: 'punch', raise, lower, now};
+  return {...entry, ...flagsAfter(before, entry, options)};
 }
 
-// A punch whose answer was lost is already in its entry, and must change nothing.
-function withPunch(entries, punch, me) {
-  const own = entries.find(entry => isPunchOf(entry, punch));
-  if (punch.kind === CLOCK_IN) {
-    return own ? entries : [...entries, openedBy(punch, me, entries)];
-  }
-  return entries.map(entry =>
-    entry === own ? afterPunch(own, punch, entries) : entry,
-  );
+function requestsAfter(requests, entry, proposal, createdAt) {
+  const pending = requests.find(({entryId}) => entryId === entry.id);
+  const request = requestAfter(entry, pending, proposal);
+  return [
+    ...requests.filter(each => each !== pending),
+    ...(request ? [{entryId: entry.id, createdAt, ...request}] : []),
+  ];
 }
 
-/** A person's entries as the server will have them once these queued punches arrive. */
-export function withQueuedPunches(org, me, synced, punches) {
-  const entries = punches.reduce(
-    (sofar, punch) => withPunch(sofar, punch, me),
-    synced,
-  );
-  const dateOf = entry => entry.workDate ?? workDateOf(org, entry.clockIn);
+/** Does in memory what the server will do in its database, as if the punch arrived when tapped. */
+function withPunch(known, item) {
+  const {kind, clientId, at} = item;
+  // Its answer was lost, and the server won't take it twice.
+  if (known.entries.some(entry => entry.clientId === clientId)) return known;
+
+  const punch = {
+    ...item,
+    entryName: entryNameOf(item),
+    queued: true,
+    sentAt: at,
+  };
+  const effect = applyPunch({...known, now: at}, punch);
+  const {proposal, outcome, recordedAt} = effect;
+  const before = effect.entry ?? unsentEntry(known.person, punch.entryName);
+  const entry = entryAfter(before, effect, at);
+  return {
+    ...known,
+    entries: [...known.entries.filter(each => each !== before), entry],
+    requests: proposal
+      ? requestsAfter(known.requests, entry, proposal, at)
+      : known.requests,
+    log: [
+      ...known.log,
+      {entryId: entry.id, kind, clientId, outcome, recordedAt, arrivedAt: at},
+    ],
+  };
+}
+
+/**
+ * A person's entries as the server will have them once these queued punches arrive. `synced` is
+ * `{person, sites, entries, requests}`, as `applyPunch` takes them.
+ */
+export function withQueuedPunches(org, synced, items) {
+  const {entries} = items.reduce(withPunch, {...synced, log: []});
+  const dateOf = entry => workDateOf(org, entry.clockIn);
   const spans = entries
     .filter(entry => entry.waiting)
     .map(entry => overtimeSpan(org, dateOf(entry)));
-  const isTouched = entry =>
-    spans.some(({from, to}) => from <= dateOf(entry) && dateOf(entry) <= to);
+  const isTouched = ({waiting, workDate}) =>
+    waiting || spans.some(({from, to}) => from <= workDate && workDate <= to);
   return [
     ...entries.filter(entry => !isTouched(entry)),
-    ...withHours(org, me, entries.filter(isTouched)),
+    ...withHours(org, synced.person, entries.filter(isTouched)),
   ];
 }

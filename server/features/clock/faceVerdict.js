@@ -47,20 +47,21 @@ function checkLivePass(user, selfie, now) {
 }
 
 // Queueing a clock-in mustn't let a pass from some earlier time vouch for it.
-const hadExpired = ({queued, faceResult, checkedAt}, tap, now) =>
+const hadExpired = ({queued, faceResult, checkedAt}, punch, now) =>
   !queued &&
   faceResult === 'pass' &&
-  !tappedBy(addMs(checkedAt, PASS_LIFE_MS), tap, now);
+  !tappedBy(addMs(checkedAt, PASS_LIFE_MS), punch, now);
 
 /** The verdict on a clock-in. Refuses a live one that has no fresh pass of its own. */
-export async function judgeFace({w, user, tap}, clockIn) {
+export async function judgeFace(w, arrival, clockIn) {
+  const {person: user, punch, arrivedAt} = arrival;
   if (!user.faceCheck) return EXEMPT;
-  const key = {userId: user.id, clientId: tap.clientId};
+  const key = {userId: user.id, clientId: punch.clientId};
   const selfie = await w.tx.get('selfies', key);
-  if (!tap.queued) checkLivePass(user, selfie, w.now);
-  if (!selfie || hadExpired(selfie, tap, w.now)) return MISSING;
+  if (!punch.queued) checkLivePass(user, selfie, arrivedAt);
+  if (!selfie || hadExpired(selfie, punch, arrivedAt)) return MISSING;
 
-  if (tap.queued && tappedBy(user.faceErasedAt, tap, w.now)) {
+  if (punch.queued && tappedBy(user.faceErasedAt, punch, arrivedAt)) {
     await w.tx.remove('selfies', {...key, photoName: null});
     return verdictOf(w, user, {...selfie, faceScore: null}, clockIn);
   }

@@ -1,9 +1,14 @@
-import {BREAK_END, BREAK_START, CLOCK_OUT} from '@punchwell/rules/punches';
+import {
+  BREAK_END,
+  BREAK_START,
+  CLOCK_IN,
+  CLOCK_OUT,
+} from '@punchwell/rules/punches';
 import {id, object, oneOf} from '../../http/schemas.js';
-import {clockIn} from './clockIn.js';
 import faceRoutes from './faceRoutes.js';
+import {readPunch} from './readPunch.js';
 import {clientId, position, punchBody} from './schemas.js';
-import {punchShift} from './shift.js';
+import {takePunch} from './takePunch.js';
 
 const tags = ['Clock'];
 const config = {allowDeactivated: true};
@@ -15,8 +20,12 @@ const BREAKS = {start: BREAK_START, end: BREAK_END};
 export default async function clockRoutes(app, {ctx}) {
   app.register(faceRoutes, {ctx});
 
-  const punch = ({user, params, body}, kind) =>
-    punchShift(ctx, user, {entryName: params.id, kind, body});
+  // On these routes people punch for themselves.
+  function take({user, params, body, arrivedAt}, kind) {
+    const entryName = params.id ?? body.clientId;
+    const punch = {kind, entryName, ...readPunch(body, arrivedAt)};
+    return takePunch(ctx, user, {userId: user.id, punch, arrivedAt});
+  }
 
   app.post(
     '/entries',
@@ -33,8 +42,8 @@ export default async function clockRoutes(app, {ctx}) {
         }),
       },
     },
-    async ({user, body}, reply) => {
-      const {entry, isRepeat} = await clockIn(ctx, user, body);
+    async (request, reply) => {
+      const {entry, isRepeat} = await take(request, CLOCK_IN);
       return reply.code(isRepeat ? 200 : 201).send(entry);
     },
   );
@@ -50,7 +59,7 @@ export default async function clockRoutes(app, {ctx}) {
         body: punchBody({required: {action: oneOf(Object.keys(BREAKS))}}),
       },
     },
-    request => punch(request, BREAKS[request.body.action]),
+    async request => (await take(request, BREAKS[request.body.action])).entry,
   );
 
   app.post(
@@ -64,6 +73,6 @@ export default async function clockRoutes(app, {ctx}) {
         body: punchBody({optional: position}),
       },
     },
-    request => punch(request, CLOCK_OUT),
+    async request => (await take(request, CLOCK_OUT)).entry,
   );
 }

@@ -9,8 +9,9 @@ import {Refusal} from '@punchwell/rules/refusal';
 import {analysePhoto} from '../../faces/analysis.js';
 import {createGallery} from '../../faces/gallery.js';
 import {removePhotos, savePhoto} from '../../faces/photos.js';
+import {checkMayPunch} from '../../record/punches.js';
+import {readPunch} from './readPunch.js';
 import {keepResult} from './selfieResults.js';
-import {checkMayTap, tapOf} from './taps.js';
 
 const answerOf = ({faceScore, faceResult, attemptsLeft, lockedUntil}) => ({
   faceScore,
@@ -78,9 +79,13 @@ export function createSelfieCheck(ctx) {
 
   return async function checkSelfie(user, body) {
     const now = clock.now();
-    const tap = tapOf(body, now);
+    const tap = readPunch(body, now);
     // A queued selfie needn't say when it was taken: its clock-in does.
-    checkMayTap(user, {...tap, at: body.at ?? user.deactivatedAt ?? now}, now);
+    checkMayPunch(
+      user,
+      {...tap, at: body.at ?? user.deactivatedAt ?? now},
+      now,
+    );
     const [earlier, face] = await Promise.all([
       store.get('selfies', {userId: user.id, clientId: tap.clientId}),
       store.get('faces', {userId: user.id}),

@@ -25,7 +25,8 @@ const CALLS = {
   }),
 };
 
-function callFor(item, queued) {
+/** The `{path, body}` that sends a stored punch. `queued` is its `{queued, sentAt}`, if it is. */
+export function callFor(item, queued) {
   const {kind, clientId, at, clockChanged, note, refusal, siteId} = item;
   if (kind === ASK_MANAGER) {
     return {

@@ -1,0 +1,62 @@
+import {CLOCK_IN, earlier, wrongState} from '../punches.js';
+import {Refusal} from '../refusal.js';
+import {clockIn} from './clockIn.js';
+import {punchClosedEntry} from './closedEntry.js';
+import {combine, newEntry} from './effects.js';
+import {punchOpenEntry} from './openEntry.js';
+
+/** The entry with this id, or that the punch with this `clientId` went to. */
+export function entryNamed({entries, log}, name) {
+  const id = log.find(({clientId}) => clientId === name)?.entryId ?? name;
+  return entries.find(entry => entry.id === id || entry.clientId === name);
+}
+
+/** Its clock-in was lost or has yet to arrive, so it starts an entry that a manager will see. */
+function punchWithoutClockIn(known, punch) {
+  const {person, now} = known;
+  const entry = {
+    ...newEntry(person, punch.entryName, earlier(punch.at, now)),
+    siteId: person.siteIds[0] ?? null,
+  };
+  const raise = ['no_clock_in'];
+  return combine(
+    {changes: entry, raise},
+    punchOpenEntry(known, punch, {...entry, openFlags: raise}),
+  );
+}
+
+function effectOf(known, punch, entry) {
+  if (punch.kind === CLOCK_IN) return clockIn(known, punch, entry);
+  if (!punch.queued) {
+    if (!entry) throw new Refusal('not_found');
+    const code = wrongState(entry, punch.kind);
+    if (code) throw new Refusal(code);
+    if (entry.standing === 'void') throw new Refusal('shift_ended');
+  }
+  if (!entry) return punchWithoutClockIn(known, punch);
+  const apply = entry.clockOut ? punchClosedEntry : punchOpenEntry;
+  return apply(known, punch, entry);
+}
+
+/**
+ * What one punch does to a person's record. The server saves the answer, and a phone shows it
+ * for the punches that it has yet to send. A live punch may be refused; a queued one never is.
+ *
+ * @param {object} known
+ * @param {object} known.person who punched, whoever sent it
+ * @param {object[]} known.sites theirs, and any that the punch or its entry names
+ * @param {object[]} known.entries theirs: the punch's own, and all that end after it or that
+ *   entry begins
+ * @param {object[]} known.requests the pending corrections of those entries
+ * @param {object[]} known.log the earlier punches of its entry, in order of arrival
+ * @param {string} known.now when the punch reached the server
+ * @param {object} punch `{kind, clientId, entryName, queued, at, sentAt, clockChanged, fix,
+ *   siteId}`. `entryName` is an entry's id or the `clientId` of the punch that began it.
+ * @returns `{entry, changes, raise, lower, proposal, outcome, recordedAt}`: the entry as it was
+ *   (null for a new one), its changed fields, the flags to raise and lower, any times to ask a
+ *   manager for, and what the punch log should say.
+ */
+export function applyPunch(known, punch) {
+  const entry = entryNamed(known, punch.entryName) ?? null;
+  return combine({entry}, effectOf(known, punch, entry));
+}

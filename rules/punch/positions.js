@@ -1,0 +1,57 @@
+import {assignedSites, checkSites, distanceM, isOnSite} from '../geofence.js';
+import {tappedBy} from '../punches.js';
+import {Refusal} from '../refusal.js';
+
+// Each answers with the `{changes, raise}` that a punch's position brings to its entry.
+
+const predatesErasure = ({person: {locationErasedAt}, now}, punch) =>
+  punch.queued
+    ? tappedBy(locationErasedAt, punch, now)
+    : punch.at < locationErasedAt;
+
+/** `side` is `in` or `out`. From before a location erasure, only the check's result is kept. */
+function recorded(known, punch, side, {site, onSite}) {
+  const {fix} = punch;
+  const position = fix &&
+    !predatesErasure(known, punch) && {
+      [`${side}Lat`]: fix.lat,
+      [`${side}Lng`]: fix.lng,
+      [`${side}DistanceM`]: site ? Math.round(distanceM(fix, site)) : null,
+    };
+  return {
+    changes: {...position, [`${side}OnSite`]: onSite},
+    raise: [
+      onSite === false && 'outside_site',
+      fix?.mocked && 'mock_location',
+    ].filter(Boolean),
+  };
+}
+
+/** Refuses a live clock-in that is off site. A queued one keeps the site that the phone matched. */
+export function clockInPosition(known, punch) {
+  const {person, sites} = known;
+  const assigned = assignedSites(person, sites);
+  const check = punch.fix
+    ? checkSites(punch.fix, assigned)
+    : {passed: false, site: assigned[0]};
+  if (!check.passed && !punch.queued) {
+    throw new Refusal(check.refusal.code, check.refusal.details);
+  }
+  const matched = !check.passed && sites.find(({id}) => id === punch.siteId);
+  const site = matched || check.site;
+  const {changes, raise} = recorded(known, punch, 'in', {
+    site,
+    onSite: check.passed,
+  });
+  return {changes: {...changes, siteId: site?.id ?? null}, raise};
+}
+
+/** Never refuses. Leaving from any of the person's sites counts as on site. */
+export function clockOutPosition(known, punch, entry) {
+  const {person, sites} = known;
+  if (!punch.fix) return {changes: {}, raise: []};
+  const site = sites.find(({id}) => id === entry.siteId);
+  const allowed = [...assignedSites(person, sites), site].filter(Boolean);
+  const onSite = isOnSite(punch.fix, allowed);
+  return recorded(known, punch, 'out', {site, onSite});
+}

@@ -1,0 +1,13 @@
+const fixIn = ({lat, lng, accuracyM, mocked}) =>
+  lat == null || lng == null
+    ? null
+    : {lat, lng, accuracyM: accuracyM ?? 0, mocked};
+
+/** The punch in a request's body. A live one takes the time at which the request arrived. */
+export function readPunch(body, arrivedAt) {
+  const {clientId, siteId, queued, at, sentAt, clockChanged} = body;
+  const timing = queued
+    ? {queued, at: at ?? arrivedAt, sentAt: sentAt ?? arrivedAt, clockChanged}
+    : {queued: false, at: arrivedAt, sentAt: arrivedAt};
+  return {clientId, siteId, fix: fixIn(body), ...timing};
+}

@@ -1,0 +1,49 @@
+import {PROPOSED} from '@punchwell/rules/punch/effects';
+import {clockOutPosition} from '@punchwell/rules/punch/positions';
+import {CLOCK_IN, CLOCK_OUT, earlier} from '@punchwell/rules/punches';
+import {
+  checkMayPunch,
+  findRepeat,
+  savePunch,
+  sitesOf,
+} from '../../record/punches.js';
+import {saveEntry} from '../../record/saveEntry.js';
+import {judgeFace} from './faceVerdict.js';
+
+/** A clock-out doesn't wait for its position, so a repeat of it may bring one. */
+async function repeatPunch(w, {person, punch, arrivedAt: now}, logged) {
+  const entry = await w.tx.get('entries', {id: logged.entryId});
+  const lacksPosition =
+    entry.clockOut && entry.outLat === null && entry.outOnSite === null;
+  const endedIt = logged.kind === CLOCK_OUT && logged.outcome !== PROPOSED;
+  if (!endedIt || !lacksPosition) return entry;
+
+  // The position dates from the tap, and an erasure may have come since.
+  const at = earlier(logged.tappedAt, logged.arrivedAt);
+  const {changes, ...flags} = clockOutPosition(
+    {person, now, sites: await sitesOf(w, person, entry.siteId)},
+    {...punch, queued: true, at},
+    entry,
+  );
+  const options = {actorId: person.id, user: person, ...flags};
+  return saveEntry(w, entry, changes, options);
+}
+
+/**
+ * Takes a punch exactly once, and answers `{entry, isRepeat}`. `userId` is the person who punched.
+ * The route must have made sure that `caller` may send it for them.
+ */
+export const takePunch = (ctx, caller, {userId, punch, arrivedAt}) =>
+  ctx.write(caller.orgId, async w => {
+    const person = await w.tx.get('users', {id: userId, orgId: w.orgId});
+    const arrival = {person, punch, sentBy: caller.id, arrivedAt};
+    checkMayPunch(person, punch, arrivedAt);
+
+    const logged = await findRepeat(w, arrival);
+    const verify = ({recordedAt}) =>
+      punch.kind === CLOCK_IN && judgeFace(w, arrival, recordedAt);
+    const entry = logged
+      ? await repeatPunch(w, arrival, logged)
+      : await savePunch(w, arrival, {verify});
+    return {entry, isRepeat: Boolean(logged)};
+  });

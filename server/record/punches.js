@@ -1,0 +1,100 @@
+import {applyPunch} from '@punchwell/rules/punch/apply';
+import {combine} from '@punchwell/rules/punch/effects';
+import {earlier, tappedBy} from '@punchwell/rules/punches';
+import {Refusal} from '@punchwell/rules/refusal';
+import {KINDS} from '../http/kinds.js';
+import {proposeCorrection} from './corrections.js';
+import {saveEntry} from './saveEntry.js';
+
+// An `arrival` is `{person, punch, sentBy, arrivedAt}`: who punched, as read in this write, their
+// punch as `applyPunch` takes it, the id of the caller who sent it, and when the request came in.
+
+/** Someone who was deactivated may still deliver what they tapped before that. */
+export function checkMayPunch(person, punch, now) {
+  if (person.erasedAt) throw new Refusal('account_deleted');
+  const isInTime = punch.queued && tappedBy(person.deactivatedAt, punch, now);
+  if (!person.active && !isInTime) throw new Refusal('account_deactivated');
+}
+
+/** The person's sites, and others that may no longer be among them. */
+export const sitesOf = (w, person, ...moreIds) =>
+  w.tx.list('sites', {
+    orgId: w.orgId,
+    id: [...person.siteIds, ...moreIds].filter(Boolean),
+  });
+
+/** The log's row for a punch that has arrived before, or null. */
+export async function findRepeat(w, {person, punch: {clientId, kind}}) {
+  const logged = await w.tx.get('punches', {userId: person.id, clientId});
+  if (logged && logged.kind !== kind) throw new Refusal('client_id_used');
+  return logged;
+}
+
+async function findEntry({tx}, {id: userId}, {entryName}) {
+  const found = await tx.list('entries', [
+    {userId, clientId: entryName},
+    {id: [KINDS.id(entryName)].filter(Boolean)},
+  ]);
+  const own = found.find(entry => entry.userId === userId);
+  if (found.length > 0 && !own) throw new Refusal('not_found');
+  return own;
+}
+
+/** What `applyPunch` needs to know. */
+async function load(w, {person, punch, arrivedAt: now}) {
+  const {tx} = w;
+  const userId = person.id;
+  const entry = await findEntry(w, person, punch);
+  const since = [punch.at, now, entry?.clockIn, person.deactivatedAt]
+    .filter(Boolean)
+    .reduce(earlier);
+  const nearby = await tx.list('entries', [
+    {userId, clockOut: null},
+    {userId, clockOut: {gte: since}},
+  ]);
+  const pending = {entryId: nearby.map(({id}) => id), status: 'pending'};
+  return {
+    person,
+    now,
+    entries: nearby,
+    sites: await sitesOf(w, person, punch.siteId, entry?.siteId),
+    requests: nearby.length > 0 ? await tx.list('corrections', pending) : [],
+    log: entry
+      ? await tx.list('punches', {entryId: entry.id}, {orderBy: ['revision']})
+      : [],
+  };
+}
+
+const logPunch = (w, {person, punch, sentBy, arrivedAt}, entry, effect) =>
+  w.tx.insert('punches', {
+    userId: person.id,
+    clientId: punch.clientId,
+    orgId: w.orgId,
+    entryId: entry.id,
+    kind: punch.kind,
+    queued: punch.queued,
+    tappedAt: punch.at,
+    recordedAt: effect.recordedAt,
+    outcome: effect.outcome,
+    sentBy,
+    arrivedAt,
+    revision: w.revision,
+  });
+
+/**
+ * Applies, saves and logs a new punch, and answers with its entry. `verify(effect)` may refuse it,
+ * or add the effect of a check that only the server can make.
+ */
+export async function savePunch(w, arrival, {verify} = {}) {
+  const {person, punch, arrivedAt} = arrival;
+  const applied = applyPunch(await load(w, arrival), punch);
+  const effect = combine(applied, await verify?.(applied));
+  const {changes, raise, lower, proposal} = effect;
+  const options = {actorId: person.id, user: person, raise, lower};
+  const entry = await saveEntry(w, effect.entry, changes, options);
+  if (proposal) {
+    await proposeCorrection(w, entry, proposal, {createdAt: arrivedAt});
+  }
+  await logPunch(w, arrival, entry, effect);
+  return entry;
+}
