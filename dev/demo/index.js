@@ -11,7 +11,14 @@ import {createWrite} from '../../server/write.js';
 import {enrolAll} from './enrolment.js';
 import {auditOf, entryRows} from './entryRows.js';
 import {emailOf} from './logins.js';
-import {AT_WORK_MIN, MANAGER_NAME, ORG, SITES, STAFF} from './roster.js';
+import {
+  AT_WORK_MIN,
+  BOOKKEEPER,
+  MANAGER_NAME,
+  ORG,
+  SITES,
+  STAFF,
+} from './roster.js';
 import {
   createRandom,
   plannedShifts,
@@ -50,11 +57,12 @@ function scheduleOf(key, org, now) {
 }
 
 async function hire(w, key, {sites, now, random}) {
-  const {name, rota, sites: siteKeys} = STAFF[key];
+  const {name, role = 'employee', rota, sites: siteKeys} = STAFF[key];
   const org = await w.org();
   const site = sites[siteKeys[0]];
   const user = await insertUser(w, {
     name,
+    role,
     email: emailOf(name),
     siteIds: siteKeys.map(each => sites[each].id),
   });
@@ -97,6 +105,7 @@ async function hireStaff(w, now) {
   for (const key of Object.keys(STAFF)) {
     staff[key] = await hire(w, key, {sites, now, random});
   }
+  await insertUser(w, {...BOOKKEEPER, email: emailOf(BOOKKEEPER.name)});
   return staff;
 }
 

@@ -6,4 +6,6 @@ export const LOGINS = [
   {key: 'employee', name: 'Sofía Reyes', label: 'Employee, ready to clock in'},
   {key: 'manager', name: 'Maya Okafor', label: 'Manager'},
   {key: 'newcomer', name: 'Noah Brandt', label: 'New employee, not enrolled'},
+  {key: 'supervisor', name: 'Elena Marsh', label: 'Supervisor at West Loop'},
+  {key: 'bookkeeper', name: 'Ruth Adler', label: 'Bookkeeper'},
 ].map(login => ({...login, email: emailOf(login.name)}));

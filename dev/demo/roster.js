@@ -14,6 +14,13 @@ const nameOf = key => LOGINS.find(login => login.key === key).name;
 
 export const MANAGER_NAME = nameOf('manager');
 
+export const BOOKKEEPER = {
+  name: nameOf('bookkeeper'),
+  role: 'bookkeeper',
+  hourly: false,
+  siteIds: [],
+};
+
 const person = (name, note, sites, weekdays, start, hours) => ({
   name,
   sites,
@@ -32,6 +39,7 @@ export const STAFF = {
   aisha: person('Aisha Rahman', 'Baker', ['logan'], [1, 2, 3, 4, 5], '04:30', [7.5]),
   leo: person('Leo Fitzgerald', 'Dishes', ['loop'], [2, 4, 6], '17:00', [5.5]),
   hannah: person('Hannah Whitfield-Osei', 'Server', ['logan'], [0, 1, 4, 5, 6], '11:00', [7, 8]),
+  supervisor: {...person(nameOf('supervisor'), 'Shift lead', ['loop'], [1, 2, 3, 4, 5], '12:00', [8]), role: 'supervisor'},
 };
 
 /** Who is at work whenever the demo is made, and for how many minutes. Meals start after four hours. */

@@ -1,12 +1,16 @@
+import {EVERYONE, reachOf} from '@punchwell/rules/access';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectSites, selectUsers} from './selectors';
+import {selectMe, selectSites, selectUsers} from './selectors';
 
 const collator = new Intl.Collator(undefined, {numeric: true});
 const byName = (a, b) => collator.compare(a.name, b.name);
 
-/** Whether someone clocks in at all. A salaried manager doesn't. */
-export const usesClock = ({active, role, hourly}) =>
-  active && (role === 'employee' || hourly);
+const worksAcrossSites = person => reachOf(person, 'seeHours') === EVERYONE;
+
+/** Whether someone is expected to clock in. A salaried manager or bookkeeper with no site isn't. */
+export const usesClock = person =>
+  person.active &&
+  (person.hourly || person.siteIds.length > 0 || !worksAcrossSites(person));
 
 /** Everyone who has an account, by name, with the deactivated last. */
 export const selectTeam = createSelector([selectUsers], users =>
@@ -22,6 +26,13 @@ export const selectSiteList = createSelector([selectSites], sites =>
 
 export const selectOpenSites = createSelector([selectSiteList], sites =>
   sites.filter(site => !site.retired),
+);
+
+/** The open sites that I oversee: all of them, or a supervisor's own. */
+export const selectOverseenSites = createSelector(
+  [selectOpenSites, selectMe],
+  (sites, me) =>
+    sites.filter(({id}) => worksAcrossSites(me) || me.siteIds.includes(id)),
 );
 
 /** How many active people are assigned to each site, by its id. */

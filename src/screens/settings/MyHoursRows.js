@@ -1,9 +1,10 @@
-import {useNavigation, useNavigationState} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import {ROUTES} from '@constants/routes';
+import useTabs from '@hooks/useTabs';
 import {selectHasClock} from '@redux/accessSelectors';
 
 const ROWS = [
@@ -16,7 +17,7 @@ const ROWS = [
 export default function MyHoursRows() {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const tabs = useNavigationState(state => state.routeNames);
+  const tabs = useTabs();
   const rows = ROWS.filter(({route}) => !tabs.includes(route));
 
   return useSelector(selectHasClock) && rows.length > 0 ? (

@@ -21,7 +21,8 @@ test('"Save and add another" keeps the site and switches, and a taken address lo
   await fill('Full name', '  Ana Duarte ');
   await fill('Email', ' Ana@Example.com');
   await flip('Face check', false);
-  await press('Manager', 'radio');
+  await press('Role: Employee');
+  await press(/^Manager/, 'radio');
   await press('Save and add another');
   await see('Ana Duarte can now sign in as ana@example.com');
   await waitFor(() =>
@@ -107,9 +108,12 @@ test('deactivating says what follows, and can be undone', async () => {
 test('the last manager can’t step down, and is told why', async () => {
   await openPeople(await world.createTeam());
   await press(/Maya Okafor/);
-  await press('Employee', 'radio');
+  await press('Role: Manager');
+  await press(/^Employee/, 'radio');
   await gone('Deactivate account');
   await press('Save');
+  await see(/You will lose the manager screens/);
+  await press('Change role');
   await see(/needs an active manager/);
 });
 

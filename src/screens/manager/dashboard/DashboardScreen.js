@@ -3,16 +3,21 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
+import Notice from '@components/feedback/Notice';
 import Screen from '@components/layout/Screen';
 import OptionsSheet from '@components/sheets/OptionsSheet';
+import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
+import useCan from '@hooks/useCan';
 import useGreeting from '@hooks/useGreeting';
 import useNow from '@hooks/useNow';
+import useTabs from '@hooks/useTabs';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectSetUp} from '@redux/dashboardSelectors';
 import AttendanceHeading from './AttendanceHeading';
 import AttendanceRow from './AttendanceRow';
 import LiveMap from './LiveMap';
+import MyClockRow from './MyClockRow';
 import SetUpCard from './SetUpCard';
 import StatStrip from './StatStrip';
 import useAttendance from './useAttendance';
@@ -26,8 +31,12 @@ export default function DashboardScreen() {
   const styles = useStyles();
   const {sync} = useServices();
   const now = useNow();
-  const frame = {...useGreeting(now), onRefresh: sync.now};
-  const setUp = useSelector(selectSetUp);
+  const greeting = useGreeting(now);
+  const isFirstTab = useTabs()[0] === ROUTES.DASHBOARD;
+  const title = isFirstTab ? greeting.title : t('common.tabs.dashboard');
+  const frame = {...greeting, title, onRefresh: sync.now};
+  const setsUp = useCan('manageSites');
+  const setUp = useSelector(state => (setsUp ? selectSetUp(state) : null));
   const attendance = useAttendance(now);
   const {rows, total, sites, site, setSiteId, atSite, showAll} = attendance;
   const [choosingSite, setChoosingSite] = useState(false);
@@ -66,6 +75,10 @@ export default function DashboardScreen() {
           ListFooterComponent: footer,
         }}>
         {setUp ? <SetUpCard done={setUp} /> : null}
+        {isFirstTab ? <MyClockRow /> : null}
+        {sites.length > 0 || setsUp ? null : (
+          <Notice tone="yellow" text={t('roles.noSiteToSupervise')} />
+        )}
         <StatStrip {...attendance} onChooseSite={() => setChoosingSite(true)} />
         <LiveMap
           // The people asked for belong right under the tiles, clear of the keyboard.

@@ -9,7 +9,7 @@ import makeStyles from '@hooks/makeStyles';
 import useTheme from '@hooks/useTheme';
 import {useLivePositionsQuery} from '@redux/endpoints/live';
 import {selectForeground, selectOffline, selectUsers} from '@redux/selectors';
-import {selectOpenSites} from '@redux/teamSelectors';
+import {selectOverseenSites} from '@redux/teamSelectors';
 import {STATUS_LOOKS} from './statusLooks';
 
 // Changes come by socket. This catches one that was lost on its way.
@@ -25,7 +25,7 @@ export default function LiveMap({site, rows, hidden, onSitePress}) {
   const styles = useStyles();
   const offline = useSelector(selectOffline);
   const users = useSelector(selectUsers);
-  const openSites = useSelector(selectOpenSites);
+  const openSites = useSelector(selectOverseenSites);
   const [tilesFailed, setTilesFailed] = useState(false);
   const {currentData, isError, refetch} = useLivePositionsQuery(undefined, {
     skip: !useSelector(selectIsLive),

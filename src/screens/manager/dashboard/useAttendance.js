@@ -4,7 +4,7 @@ import useFormats from '@hooks/useFormats';
 import useSelectorInView from '@hooks/useSelectorInView';
 import {selectAttendance} from '@redux/dashboardSelectors';
 import {selectUsers} from '@redux/selectors';
-import {selectOpenSites} from '@redux/teamSelectors';
+import {selectOverseenSites} from '@redux/teamSelectors';
 import {search} from '@utils/search';
 
 // A longer list folds, so that what is under it stays within reach.
@@ -15,7 +15,7 @@ export default function useAttendance(now) {
   const f = useFormats();
   const everyone = useSelectorInView(state => selectAttendance(state, now));
   const users = useSelector(selectUsers);
-  const sites = useSelector(selectOpenSites);
+  const sites = useSelector(selectOverseenSites);
   const [siteId, setSiteId] = useState(null);
   const [status, setStatus] = useState(null);
   const [query, setQuery] = useState('');

@@ -2,10 +2,12 @@ import {shiftsByDate} from '@punchwell/rules/shifts';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import WeekStepper from '@components/controls/WeekStepper';
+import OutOfReach from '@components/feedback/OutOfReach';
 import WeekNotHere from '@components/feedback/WeekNotHere';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
+import useCan from '@hooks/useCan';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
@@ -24,7 +26,10 @@ export default function PersonScheduleScreen({navigation: {navigate}, route}) {
   const person = useSelector(selectUsers)[userId];
   const {week, goTo, range, isHere, likelyDate, shifts, summary} =
     useScheduleWeek(route.params);
+  const canEdit = useCan('editSchedule', userId);
+  if (!person) return <OutOfReach />;
 
+  const canAdd = canEdit && person.active;
   const add = date => navigate(ROUTES.SHIFT_FORM, {userId, date});
   const edit = ({id}) => navigate(ROUTES.SHIFT_FORM, {shiftId: id});
   const addAction = {
@@ -37,7 +42,7 @@ export default function PersonScheduleScreen({navigation: {navigate}, route}) {
     <Screen
       title={f.name(person)}
       subtitle={summary}
-      actions={person.active ? [addAction] : []}
+      actions={canAdd ? [addAction] : []}
       top={<WeekStepper from={week.from} onChange={goTo} />}
       onRefresh={sync.now}>
       {isHere ? (
@@ -45,7 +50,7 @@ export default function PersonScheduleScreen({navigation: {navigate}, route}) {
           <HoursGrid
             person={person}
             week={week}
-            onAdd={person.active ? add : undefined}
+            onAdd={canAdd ? add : undefined}
           />
           {[...shiftsByDate(org, shifts)].map(([date, ofDay]) => (
             <ShiftDay
@@ -53,10 +58,10 @@ export default function PersonScheduleScreen({navigation: {navigate}, route}) {
               date={date}
               shifts={ofDay}
               now={now}
-              onPress={edit}
+              onPress={canEdit ? edit : undefined}
             />
           ))}
-          {shifts.length === 0 && person.active ? (
+          {shifts.length === 0 && canAdd ? (
             <Text color="secondary" center>
               {t('schedule.tapToAdd')}
             </Text>

@@ -11,18 +11,20 @@ import ListRow from '@components/cards/ListRow';
 import Icon from '@components/icons/Icon';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
+import useCan from '@hooks/useCan';
 import useFormats from '@hooks/useFormats';
 import {selectShiftsOf} from '@redux/scheduleSelectors';
 import {selectOrg} from '@redux/selectors';
 import ShiftBlock, {CELL} from './ShiftBlock';
 
-/** One person's week in the team's grid. A free day offers to add a shift. */
+/** One person's week in the team's grid. A free day offers a shift to whoever may add one. */
 function RotaRow({person, week}) {
   const {t} = useTranslation();
   const f = useFormats();
   const {navigate} = useNavigation();
   const styles = useStyles();
   const {id: userId, active} = person;
+  const canEdit = useCan('editSchedule', userId);
   const name = f.name(person);
   const shifts = useSelector(state => selectShiftsOf(state, userId)).filter(
     week.holds,
@@ -30,7 +32,7 @@ function RotaRow({person, week}) {
   const days = shiftsByDate(useSelector(selectOrg), shifts);
 
   const freeDay = date =>
-    active ? (
+    active && canEdit ? (
       <Touchable
         aria-label={t('schedule.addFor', {name, day: f.longDay(date)})}
         onPress={() => navigate(ROUTES.SHIFT_FORM, {userId, date})}

@@ -8,25 +8,29 @@ import Screen from '@components/layout/Screen';
 import OptionsSheet from '@components/sheets/OptionsSheet';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
+import useCan from '@hooks/useCan';
 import usePeople from '@hooks/usePeople';
 import {useServices} from '@providers/RuntimeProvider';
-import {selectSites} from '@redux/selectors';
+import {selectMe, selectSites} from '@redux/selectors';
 import DayHeadings from './DayHeadings';
 import RotaRow from './RotaRow';
 import useScheduleWeek from './useScheduleWeek';
 
 function NoSiteYet({navigation}) {
   const {t} = useTranslation();
+  const addsSites = useCan('manageSites');
   return (
     <Screen title={t('common.tabs.schedule')}>
       <EmptyState
         picture="calendar"
         title={t('schedule.noSite')}
-        text={t('schedule.noSiteText')}
-        action={{
-          label: t('schedule.addSite'),
-          onPress: () => navigation.navigate(ROUTES.SITE_FORM),
-        }}
+        text={t(addsSites ? 'schedule.noSiteText' : 'roles.noSiteToSupervise')}
+        action={
+          addsSites && {
+            label: t('schedule.addSite'),
+            onPress: () => navigation.navigate(ROUTES.SITE_FORM),
+          }
+        }
       />
     </Screen>
   );
@@ -95,8 +99,10 @@ function Rota({navigation: {navigate}}) {
 }
 
 export default function ScheduleBuilderScreen(props) {
-  const hasSite = Object.keys(useSelector(selectSites)).length > 0;
-  return hasSite ? <Rota {...props} /> : <NoSiteYet {...props} />;
+  const allSiteIds = Object.keys(useSelector(selectSites));
+  const me = useSelector(selectMe);
+  const siteIds = useCan('manageSites') ? allSiteIds : me.siteIds;
+  return siteIds.length > 0 ? <Rota {...props} /> : <NoSiteYet {...props} />;
 }
 
 const useStyles = makeStyles(({colors, space}) => ({

@@ -1,9 +1,11 @@
 import {workDateOf} from '@punchwell/rules/payRules';
 import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Touchable from '@components/buttons/Touchable';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
+import useCan from '@hooks/useCan';
 import useFormatsOn from '@hooks/useFormatsOn';
 import useToday from '@hooks/useToday';
 import {selectOrg, selectSites} from '@redux/selectors';
@@ -13,7 +15,10 @@ import {shortTime} from './shortTime';
 
 const BOTH_ENDS = ['start', 'end'];
 
-/** A shift in a grid, which opens its form. A part of an overnight one shows only its own `ends`. */
+/**
+ * A shift in a grid, which opens its form for whoever may edit it. A part of an overnight one
+ * shows only its own `ends`.
+ */
 export default function ShiftBlock({shift, person, ends = BOTH_ENDS, style}) {
   const {navigate} = useNavigation();
   const styles = useStyles();
@@ -22,23 +27,28 @@ export default function ShiftBlock({shift, person, ends = BOTH_ENDS, style}) {
   const f = useFormatsOn(date);
   const isToday = useToday() === date;
   const timeAt = end => shortTime(f, f.timeOf(shift[end]));
+  const canEdit = useCan('editSchedule', shift.userId);
+  const Surface = canEdit ? Touchable : View;
+  const use = canEdit
+    ? {onPress: () => navigate(ROUTES.SHIFT_FORM, {shiftId: shift.id})}
+    : {accessible: true, role: 'group'};
 
   return (
-    <Touchable
+    <Surface
+      {...use}
       aria-label={[
         f.name(person),
         f.longDay(date),
         BOTH_ENDS.map(timeAt).join(' – '),
         site?.name,
       ].join(', ')}
-      onPress={() => navigate(ROUTES.SHIFT_FORM, {shiftId: shift.id})}
       style={[styles.block, isToday && styles.today, style]}>
       {ends.map(end => (
         <GridText key={end} color={isToday ? 'onBrand' : 'text'}>
           {timeAt(end)}
         </GridText>
       ))}
-    </Touchable>
+    </Surface>
   );
 }
 

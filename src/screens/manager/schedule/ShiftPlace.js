@@ -1,3 +1,4 @@
+import {can} from '@punchwell/rules/access';
 import {assignedSites} from '@punchwell/rules/geofence';
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
@@ -6,7 +7,7 @@ import Notice from '@components/feedback/Notice';
 import SelectField from '@components/inputs/SelectField';
 import usePeople from '@hooks/usePeople';
 import useSiteOptions from '@hooks/useSiteOptions';
-import {selectSites, selectUsers} from '@redux/selectors';
+import {selectMe, selectSites, selectUsers} from '@redux/selectors';
 
 /** `siteId` if the person can clock in there, or else one of their own sites, or the only one there is. */
 export function siteFor(person, sitesById, siteId) {
@@ -24,12 +25,15 @@ export default function ShiftPlace({isNew}) {
   const {t} = useTranslation();
   const {values, initialValues, setFieldValue, setFieldError} =
     useFormikContext();
+  const me = useSelector(selectMe);
   const users = useSelector(selectUsers);
   const sites = useSelector(selectSites);
   const [person, site] = [users[values.userId], sites[values.siteId]];
 
   const people = usePeople().options.filter(
-    ({value}) => users[value].active || value === initialValues.userId,
+    ({value}) =>
+      (users[value].active && can(me, 'editSchedule', users[value])) ||
+      value === initialValues.userId,
   );
   const places = useSiteOptions(initialValues.siteId);
 

@@ -15,7 +15,11 @@ export default function PersonChips({user}) {
   return held.length === 0 ? null : (
     <Row wrap gap="xs" style={styles.chips}>
       {held.map(([name, {look}]) => (
-        <Chip key={name} {...look} label={t(`team.tags.${name}`)} />
+        <Chip
+          key={name}
+          {...look}
+          label={t([`team.tags.${name}`, `roles.names.${name}`])}
+        />
       ))}
     </Row>
   );

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import EmailField from '@components/inputs/EmailField';
-import SegmentedField from '@components/inputs/SegmentedField';
+import SelectField from '@components/inputs/SelectField';
 import SwitchField from '@components/inputs/SwitchField';
 import TextField from '@components/inputs/TextField';
 import Divider from '@components/layout/Divider';
@@ -30,7 +30,6 @@ export default function PersonFields({user}) {
   const f = useFormats();
   const {values} = useFormikContext();
   const isMe = useSelector(selectUserId) === user?.id;
-  const stepsDown = isMe && values.role !== 'manager';
 
   return (
     <>
@@ -48,13 +47,14 @@ export default function PersonFields({user}) {
         autoComplete="off"
       />
       <SitesField />
-      <SegmentedField
+      <SelectField
         name="role"
         label={t('team.person.role')}
-        hint={t(`team.person.roleHint.${stepsDown ? 'own' : values.role}`)}
+        hint={t(`roles.summaries.${values.role}`)}
         options={ROLES.map(value => ({
           value,
-          label: t(`team.tags.${value}`),
+          label: t(`roles.names.${value}`),
+          detail: t(`roles.summaries.${value}`),
         }))}
       />
       <View>

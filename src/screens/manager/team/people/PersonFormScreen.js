@@ -16,6 +16,7 @@ import {toast} from '@utils/toast';
 import DeactivateButton from './DeactivateButton';
 import PersonFields from './PersonFields';
 import PersonSummary from './PersonSummary';
+import RoleChangeSheet from './RoleChangeSheet';
 
 const SCHEMA = object({
   name: requiredText(LIMITS.name),
@@ -48,19 +49,30 @@ function startNext(_, form) {
   form.fields.get('name').current.focus();
 }
 
-export default function PersonFormScreen({route}) {
+export default function PersonFormScreen({navigation, route}) {
   const {t} = useTranslation();
   const f = useFormats();
   const user = useSelector(state => selectUsers(state)[route.params?.userId]);
   const sites = useSelector(selectOpenSites);
   const [initial] = useState(() => (user ? valuesOf(user) : newcomer(sites)));
   const [savePerson] = useSavePersonMutation();
+  // While a new role waits to be confirmed: the `person` as typed, and how to `answer`.
+  const [question, setQuestion] = useState(null);
 
+  const confirmRole = values =>
+    new Promise(answer =>
+      setQuestion({person: {...user, ...values}, answer}),
+    ).finally(() => setQuestion(null));
+
+  /** Says whether it saved. */
   async function save(values) {
+    const changesRole = user && values.role !== initial.role;
+    if (changesRole && !(await confirmRole(values))) return false;
     const {name, email} = await savePerson(
       user ? {id: user.id, ...changedFields(initial, values)} : values,
     ).unwrap();
     toast.success(t(user ? 'team.saved' : 'team.person.added', {name, email}));
+    return true;
   }
 
   if (user?.erasedAt) {
@@ -77,12 +89,20 @@ export default function PersonFormScreen({route}) {
       initialValues={initial}
       schema={SCHEMA}
       onSubmit={save}
+      onSaved={saved => saved && navigation.goBack()}
       secondary={
         user ? null : {label: t('team.person.saveAndAdd'), onSaved: startNext}
       }>
       {user ? <PersonSummary user={user} /> : null}
       <PersonFields user={user} />
       {user ? <DeactivateButton user={user} /> : null}
+      {question ? (
+        <RoleChangeSheet
+          person={question.person}
+          onConfirm={() => question.answer(true)}
+          onClose={() => question.answer(false)}
+        />
+      ) : null}
     </FormScreen>
   );
 }

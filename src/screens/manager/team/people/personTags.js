@@ -1,6 +1,11 @@
 import {assignedSites} from '@punchwell/rules/geofence';
 import {usesClock} from '@redux/teamSelectors';
 
+const roleTag = role => ({
+  look: {tone: 'slate'},
+  holds: user => user.active && user.role === role,
+});
+
 /** What a manager should know about someone, each with its test and its chip's look. */
 export const PERSON_TAGS = {
   notEnrolled: {
@@ -12,9 +17,8 @@ export const PERSON_TAGS = {
     holds: (user, sites) =>
       usesClock(user) && assignedSites(user, sites).length === 0,
   },
-  manager: {
-    look: {tone: 'slate'},
-    holds: user => user.active && user.role === 'manager',
-  },
+  manager: roleTag('manager'),
+  supervisor: roleTag('supervisor'),
+  bookkeeper: roleTag('bookkeeper'),
   deactivated: {look: {tone: 'slate'}, holds: user => !user.active},
 };
