@@ -22,6 +22,8 @@ export const LIMITS = {
 export const LANGUAGES = ['en', 'es'];
 export const REMINDER_LEADS_MIN = [15, 30, 60];
 export const CODE_LENGTH = 6;
+/** With no vowels, it spells no word and has no letter that reads as a digit. */
+export const LONG_CODE = {length: 12, letters: 'BCDFGHJKLMNPQRSTVWXZ'};
 
 /** The kinds of record that `/sync` carries. */
 export const SYNCED_KINDS = [

@@ -10,8 +10,13 @@ import {Refusal} from '@punchwell/rules/refusal';
 
 /** How often each thing may happen. The rate of requests is a setting. */
 export const RATES = {
-  codes: {name: 'codes', max: 5, windowMs: 15 * MINUTE_MS},
-  dailyCodes: {name: 'dailyCodes', max: 30, windowMs: DAY_MS},
+  codes: {name: 'codes', max: 30, windowMs: DAY_MS},
+  guesses: {name: 'guesses', max: 150, windowMs: DAY_MS},
+  networkGuesses: {name: 'networkGuesses', max: 20, windowMs: DAY_MS},
+  guessesInARow: {name: 'guessesInARow', max: 10, windowMs: HOUR_MS},
+  newEmails: {name: 'newEmails', max: 10, windowMs: HOUR_MS},
+  orgMailsTo: {name: 'orgMailsTo', max: 3, windowMs: DAY_MS},
+  mailsTo: {name: 'mailsTo', max: 20, windowMs: DAY_MS},
   newOrgs: {name: 'newOrgs', max: 300, windowMs: HOUR_MS},
   invitations: {name: 'invitations', max: 5000, windowMs: DAY_MS},
   erasures: {name: 'erasures', max: 20, windowMs: DAY_MS},
@@ -22,20 +27,28 @@ export const RATES = {
 const keyOf = ({cipher}, {name}, subject) =>
   cipher.digest(`limit ${name} ${subject}`);
 
-/** Counts one use by `subject`, and refuses once there are more than `rate` allows. */
-export async function checkRateLimit(ctx, rate, subject) {
+/** Counts one use by `subject`. `left` is how many more `rate` allows, and negative once over. */
+export async function countUse(ctx, rate, subject) {
   const now = ctx.clock.now();
   const {hits, resetAt} = await ctx.store.countHit({
     key: keyOf(ctx, rate, subject),
     now,
     resetAt: addMs(now, rate.windowMs),
   });
-  if (hits <= rate.max) return;
-  const waitMs = msBetween(now, resetAt);
-  throw new Refusal('too_often', {
+  return {left: rate.max - hits, waitMs: msBetween(now, resetAt)};
+}
+
+export const tooOften = (waitMs, details) =>
+  new Refusal('too_often', {
     minutes: Math.ceil(waitMs / MINUTE_MS),
     retryAfterSec: Math.ceil(waitMs / SECOND_MS),
+    ...details,
   });
+
+/** Counts one use by `subject`, and refuses once there are more than `rate` allows. */
+export async function checkRateLimit(ctx, rate, subject) {
+  const {left, waitMs} = await countUse(ctx, rate, subject);
+  if (left < 0) throw tooOften(waitMs);
 }
 
 /** Takes back one use that came to nothing. */
@@ -44,8 +57,7 @@ export async function refundRateLimit(ctx, rate, subject) {
   await ctx.store.increment('rateLimits', where, 'hits', -1);
 }
 
-/** Starts the counts afresh. */
-export async function resetRateLimits(ctx, rates, subject) {
-  const key = rates.map(rate => keyOf(ctx, rate, subject));
-  await ctx.store.remove('rateLimits', {key});
+/** Starts the count afresh. */
+export async function resetRateLimit(ctx, rate, subject) {
+  await ctx.store.remove('rateLimits', {key: keyOf(ctx, rate, subject)});
 }

@@ -41,7 +41,7 @@ const SETTINGS = {
   ALLOW_NEW_ORGS: {
     type: 'boolean',
     description: 'true or false',
-    default: true,
+    default: false,
   },
   IOS_APP_ID: text('like ABCDE12345.app.punchwell', {
     pattern: '^([A-Z0-9]{10}\\.[\\w.-]+)?$',

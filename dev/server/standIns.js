@@ -10,6 +10,7 @@ export const DEV_SETTINGS = {
   ...DEFAULT_SETTINGS,
   PUBLIC_URL: 'http://localhost',
   DATA_KEY: 'de'.repeat(32),
+  ALLOW_NEW_ORGS: true,
   IOS_APP_ID: 'DEVELOPERS.app.punchwell',
   ANDROID_CERT_SHA256: Array(32).fill('DE').join(':'),
   // A stopped clock never reaches the next minute.

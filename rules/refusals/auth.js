@@ -31,8 +31,13 @@ export default {
   },
   email_taken: {
     status: 409,
-    en: 'That email address already has a Punchwell account.',
-    es: 'Ese correo ya tiene una cuenta de Punchwell.',
+    en: 'Someone in this organisation already has that email address.',
+    es: 'Alguien de esta organización ya tiene ese correo.',
+  },
+  choose_employer: {
+    status: 409,
+    en: 'This address has more than one employer. Choose one.',
+    es: 'Este correo tiene más de un empleador. Elige uno.',
   },
   new_orgs_closed: {
     status: 403,
@@ -53,6 +58,16 @@ export default {
     status: 422,
     en: 'That code is not right. Use the one in the newest email. Tries left: {{attemptsLeft}}.',
     es: 'Ese código no es correcto. Usa el del correo más reciente. Intentos restantes: {{attemptsLeft}}.',
+  },
+  long_code_needed: {
+    status: 422,
+    en: 'Too many wrong codes were tried. Enter the long code from the end of the email.',
+    es: 'Se probaron demasiados códigos incorrectos. Escribe el código largo del final del correo.',
+  },
+  long_code_wrong: {
+    status: 422,
+    en: 'That long code is not right. Use the one in the newest email.',
+    es: 'Ese código largo no es correcto. Usa el del correo más reciente.',
   },
   code_expired: {
     status: 422,

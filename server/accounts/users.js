@@ -1,21 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import {Refusal} from '@punchwell/rules/refusal';
 
-const emailTaken = () => new Refusal('email_taken', {field: 'email'});
-
-export async function refuseTakenEmail(store, email) {
-  if (await store.get('users', {email})) throw emailTaken();
+/** An address is unique within an organisation. Other organisations are never looked at. */
+export async function refuseTakenEmail(db, orgId, email) {
+  if (await db.get('users', {orgId, email})) {
+    throw new Refusal('email_taken', {field: 'email'});
+  }
 }
-
-/** For a write that gives someone an address, which another organisation may claim at that moment. */
-export const orEmailTaken = (store, writing) =>
-  writing.catch(error => {
-    throw store.isDuplicate(error) ? emailTaken() : error;
-  });
 
 /** Issues an account. `fields` holds at least `name` and `email`. */
 export async function insertUser(w, fields) {
-  await refuseTakenEmail(w.tx, fields.email);
+  await refuseTakenEmail(w.tx, w.orgId, fields.email);
   return w.insert('users', {
     role: 'employee',
     active: true,
@@ -45,8 +40,22 @@ export function withAlias({name, email, aliases}, changes) {
   return {...changes, aliases: all.slice(-MOST_ALIASES)};
 }
 
-/** Makes an organisation (`name`, `timeZone`) and its first manager, both or neither. */
-export function foundOrg(ctx, orgFields, managerFields) {
+const FIRST_ORG = {founded: true};
+
+/** Of two founders at once, the table's key lets one through. */
+async function claimFirstOrg({store}, tx) {
+  const closed = new Refusal('new_orgs_closed');
+  if (await tx.get('firstOrg', FIRST_ORG)) throw closed;
+  await tx.insert('firstOrg', FIRST_ORG).catch(error => {
+    throw store.isDuplicate(error) ? closed : error;
+  });
+}
+
+/**
+ * Makes an organisation (`name`, `timeZone`) and its first manager, both or neither. With
+ * `onlyFirst`, refuses if the server has ever had one.
+ */
+export function foundOrg(ctx, orgFields, managerFields, {onlyFirst} = {}) {
   const org = {
     id: randomUUID(),
     weekStartDay: 1,
@@ -60,10 +69,14 @@ export function foundOrg(ctx, orgFields, managerFields) {
     lastRevision: 0,
   };
   const manager = {role: 'manager', hourly: false, ...managerFields};
-  const founding = ctx.write(
+  async function before(tx) {
+    if (onlyFirst) await claimFirstOrg(ctx, tx);
+    else await tx.upsert('firstOrg', FIRST_ORG, ['founded']);
+    await tx.insert('orgs', org);
+  }
+  return ctx.write(
     org.id,
     async w => ({org: await w.org(), manager: await insertUser(w, manager)}),
-    {before: tx => tx.insert('orgs', org)},
+    {before},
   );
-  return orEmailTaken(ctx.store, founding);
 }

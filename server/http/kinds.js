@@ -1,12 +1,13 @@
+import {domainToUnicode} from 'node:url';
 import {findTimeZone, toInstant} from '@punchwell/rules/calendar';
-import {CODE_LENGTH} from '@punchwell/rules/limits';
+import {CODE_LENGTH, LONG_CODE} from '@punchwell/rules/limits';
 
 // Each kind turns input, as people type it, into its one stored form, or gives null.
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const DATE = /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const TIME = /^T([01]\d|2[0-3]):\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/;
-const CODE = new RegExp(`^\\d{${CODE_LENGTH}}$`);
+const CODE = new RegExp(`^(\\d{${CODE_LENGTH}}|[A-Z]{${LONG_CODE.length}})$`);
 const CONTROL = /(?![\t\n\r])\p{Cc}/u;
 // No character that would let one address be read as several, or as a mail header.
 const WORD = '[^\\s@.,;:<>()[\\]"\\\\]+';
@@ -17,9 +18,21 @@ const ifLike = (pattern, value) => (pattern.test(value) ? value : null);
 const text = typed =>
   CONTROL.test(typed) ? null : typed.toWellFormed().normalize().trim();
 
-// An address copied from a contact card often brings invisible direction marks along.
-const email = typed =>
-  ifLike(EMAIL, text(typed.replace(/\p{Cf}/gu, ''))?.toLowerCase());
+/** One spelling of an address: a straight apostrophe, and its domain in its own letters. */
+const respell = address =>
+  address
+    .replace(/[‘’‛ʼ´′＇]/g, "'")
+    .replace(/(?<=@)[^@]+$/, domain =>
+      /\P{ASCII}|xn--/u.test(domain)
+        ? domainToUnicode(domain) || domain
+        : domain,
+    );
+
+function email(typed) {
+  // An address copied from a contact card often brings invisible direction marks along.
+  const address = text(typed.replace(/\p{Cf}/gu, '')) ?? '';
+  return ifLike(EMAIL, respell(address.toLowerCase()));
+}
 
 function date(typed) {
   const day = ifLike(DATE, typed.trim());
@@ -38,7 +51,14 @@ export const KINDS = {
   line: typed => text(typed)?.replace(/\s+/g, ' ') ?? null,
   email,
   id: typed => ifLike(UUID, typed.trim().toLowerCase()),
-  code: typed => ifLike(CODE, typed.normalize('NFKC').replace(/[\s-]/g, '')),
+  code: typed =>
+    ifLike(
+      CODE,
+      typed
+        .normalize('NFKC')
+        .replace(/[\s\p{Pd}]/gu, '')
+        .toUpperCase(),
+    ),
   date,
   instant,
   zone: findTimeZone,

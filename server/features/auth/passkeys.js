@@ -69,12 +69,14 @@ export const listPasskeys = async ({store}, user) =>
 export async function registrationOptions(ctx, user) {
   const existing = await passkeysOf(ctx.store, user.id);
   refuseIfFull(existing);
+  const org = await ctx.store.get('orgs', {id: user.orgId});
   const options = await generateRegistrationOptions({
     rpName: 'Punchwell',
     rpID: relyingParty(ctx.settings).id,
     userID: Buffer.from(user.id),
-    userName: user.email,
-    userDisplayName: user.name,
+    // A phone lists passkeys under one of these, and the person may have another employer.
+    userName: `${user.email} (${org.name})`,
+    userDisplayName: `${user.name} (${org.name})`,
     excludeCredentials: existing.map(({credentialId}) => ({id: credentialId})),
     authenticatorSelection: {
       residentKey: 'required',

@@ -3,21 +3,17 @@ import {LIMITS} from '@punchwell/rules/limits';
 import {
   code,
   email,
+  id,
   line,
   object,
   oneOf,
   timeZone,
 } from '../../http/schemas.js';
+import {requestOrg, takesNewOrgs} from './founding.js';
 import passkeyRoutes from './passkeyRoutes.js';
 import profileRoutes from './profileRoutes.js';
 import {PLATFORMS, passkeysWorkOn} from './relyingParty.js';
-import {
-  removeExpired,
-  requestCode,
-  requestOrg,
-  signOut,
-  verifyCode,
-} from './signIn.js';
+import {removeExpired, requestCode, signOut, verifyCode} from './signIn.js';
 
 const tags = ['Signing in'];
 const config = {access: 'public'};
@@ -40,7 +36,7 @@ export default async function authRoutes(app, {ctx}) {
     },
     async ({query}) => ({
       passkeys: passkeysWorkOn(ctx.settings, query.platform),
-      createOrg: ctx.settings.ALLOW_NEW_ORGS,
+      createOrg: await takesNewOrgs(ctx),
     }),
   );
 
@@ -91,12 +87,13 @@ export default async function authRoutes(app, {ctx}) {
       config,
       schema: {
         summary: 'Signs in with a mailed code',
-        description: 'Answers `{token, user}`.',
+        description:
+          '`code` is the six digits, or the mail’s long code. An address with several employers gets 409 `choose_employer` with `details.choices`: send the same code again with one’s `orgId` or `userId`.',
         tags,
-        body: object({email, code}),
+        body: object({email, code}, {orgId: id, userId: id}),
       },
     },
-    ({body}) => verifyCode(ctx, body),
+    ({body, ip}) => verifyCode(ctx, body, ip),
   );
 
   app.post(

@@ -1,41 +1,22 @@
 import {Refusal} from '@punchwell/rules/refusal';
-import {foundOrg, refuseTakenEmail} from '../../accounts/users.js';
-import {redeemCode, sendCode} from '../../accounts/codes.js';
-import {RATES, checkRateLimit} from '../../rateLimits.js';
 import {presentUser} from '../../access/present.js';
+import {checkCode, sendCode} from '../../accounts/codes.js';
+import {describeEmployers} from '../../accounts/employers.js';
 import {startSession} from '../../accounts/sessions.js';
+import {FOUNDING, createOrg} from './founding.js';
 
 const purpose = 'sign_in';
 
-function refuseUnlessActive(user) {
-  if (!user) throw new Refusal('unknown_email', {field: 'email'});
-  if (!user.active) throw new Refusal('sign_in_deactivated');
-}
-
-function refuseIfClosed({ALLOW_NEW_ORGS}) {
-  if (!ALLOW_NEW_ORGS) throw new Refusal('new_orgs_closed');
-}
-
-export async function requestOrg(ctx, fields, {language, ip}) {
-  const {name, timeZone, managerName, email} = fields;
-  refuseIfClosed(ctx.settings);
-  await refuseTakenEmail(ctx.store, email);
-  await checkRateLimit(ctx, RATES.newOrgs, ip);
-  await sendCode(ctx, {
-    email,
-    purpose,
-    payload: {
-      org: {name, timeZone},
-      manager: {name: managerName, email, locale: language},
-    },
-    language,
-    texts: 'auth.newOrg',
-    values: {org: name},
-  });
+/** Those of `users` who may sign in. Refuses if there are none. */
+function activeAmong(users) {
+  if (users.length === 0) throw new Refusal('unknown_email', {field: 'email'});
+  const active = users.filter(user => user.active);
+  if (active.length === 0) throw new Refusal('sign_in_deactivated');
+  return active;
 }
 
 export async function requestCode(ctx, email, language) {
-  refuseUnlessActive(await ctx.store.get('users', {email}));
+  activeAmong(await ctx.store.list('users', {email}));
   await sendCode(ctx, {email, purpose, language, texts: 'auth.signIn'});
 }
 
@@ -45,18 +26,28 @@ export async function requestCode(ctx, email, language) {
  */
 export async function admit({clock}, tx, where) {
   const user = await tx.lock('users', where);
-  refuseUnlessActive(user);
+  activeAmong(user ? [user] : []);
   const token = await startSession(tx, user.id, clock.now());
   return {token, user: presentUser(user)};
 }
 
-export async function verifyCode(ctx, {email, code}) {
-  const founding = await redeemCode(ctx, {email, purpose, code});
-  if (founding) {
-    refuseIfClosed(ctx.settings);
-    await foundOrg(ctx, founding.org, founding.manager);
-  }
-  return ctx.store.transaction(tx => admit(ctx, tx, {email}));
+async function chosenAccount({store}, {email, orgId, userId}) {
+  const where = {email, ...(orgId && {orgId}), ...(userId && {id: userId})};
+  const users = activeAmong(await store.list('users', where));
+  if (users.length === 1) return users[0];
+  const choices = await describeEmployers(store, users);
+  throw new Refusal('choose_employer', {choices});
+}
+
+/** The code is used up only once it is clear which account it opens. */
+export async function verifyCode(ctx, {code, ...account}, ip) {
+  const {email} = account;
+  const guess = {email, purpose: [purpose, FOUNDING], code, ip};
+  const {payload: founding, use} = await checkCode(ctx, guess);
+  const existing = founding ? null : await chosenAccount(ctx, account);
+  await use();
+  const {id} = existing ?? (await createOrg(ctx, founding));
+  return ctx.store.transaction(tx => admit(ctx, tx, {id, email}));
 }
 
 export async function signOut({store, events}, session) {
@@ -66,7 +57,7 @@ export async function signOut({store, events}, session) {
 
 export async function removeExpired({store, clock}) {
   const past = {lte: clock.now()};
-  for (const table of ['sessions', 'codes', 'challenges']) {
+  for (const table of ['sessions', 'codes', 'challenges', 'saves']) {
     await store.remove(table, {expiresAt: past});
   }
   await store.remove('rateLimits', {resetAt: past});

@@ -1,12 +1,7 @@
 import {isActiveManager} from '@punchwell/rules/access';
 import {Refusal} from '@punchwell/rules/refusal';
 import {lockPermitted} from '../../access/guard.js';
-import {
-  insertUser,
-  orEmailTaken,
-  refuseTakenEmail,
-  withAlias,
-} from '../../accounts/users.js';
+import {insertUser, refuseTakenEmail, withAlias} from '../../accounts/users.js';
 import {revokeCredentials} from '../../accounts/credentials.js';
 import {resendDecisions} from '../../record/names.js';
 import {presentUser} from '../../access/present.js';
@@ -22,11 +17,10 @@ import {assignable} from './sites.js';
 
 /** A write of one person, by someone who is still a manager when its turn comes. */
 function writePerson(ctx, {user, session}, work) {
-  const writing = ctx.write(user.orgId, async w => {
+  return ctx.write(user.orgId, async w => {
     const manager = await lockPermitted(ctx, w.tx, session, 'managePeople');
     return presentUser(await work(w, manager), manager);
   });
-  return orEmailTaken(ctx.store, writing);
 }
 
 export async function listPeople({store}, manager) {
@@ -56,7 +50,9 @@ async function checkedChanges(w, before, asked) {
   if (isActiveManager(before) && !isActiveManager(after)) {
     await refuseLastManager(w);
   }
-  if (after.email !== before.email) await refuseTakenEmail(w.tx, after.email);
+  if (after.email !== before.email) {
+    await refuseTakenEmail(w.tx, w.orgId, after.email);
+  }
   if (asked.siteIds) {
     changes.siteIds = await assignable(w, asked.siteIds, before.siteIds);
   }

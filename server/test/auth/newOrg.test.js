@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {DEFAULT_SETTINGS} from '../../settings.js';
 import {
   newEmail,
   ok,
@@ -18,7 +19,7 @@ const ask = (fields, headers) =>
 const verify = async (email, on = server) =>
   on.anonymous.post('/auth/code/verify', {
     email,
-    code: await server.codeFor(email),
+    code: await on.codeFor(email),
   });
 
 test('acceptance 1: a new organisation adds a site and an employee, who can sign in', async () => {
@@ -59,8 +60,8 @@ test('an unverified request doesn’t claim the address', async () => {
   const {manager} = await server.createTeam();
   await ok(manager.post('/people', {name: 'Luis', email, siteIds: []}));
 
-  await refused(verify(email), 'email_taken');
-  await refused(ask({email}), 'email_taken');
+  await ok(server.anonymous.post('/auth/code/request', {email}));
+  assert.equal((await ok(verify(email))).user.orgId, manager.orgId);
   assert.equal(await server.store.count('orgs', {name: 'Squatters'}), 0);
 });
 
@@ -73,18 +74,28 @@ test('a name stays text in the mail', async () => {
   assert.ok(html.includes('&lt;b&gt;$t(auth.notYou) {{code}}&lt;/b&gt; &amp;'));
 });
 
-test('an operator can close Create Organisation, also to codes already sent', async t => {
-  const email = newEmail();
-  await ok(ask({email}));
-  const closed = await startTestServer({
-    databaseUrl: server.databaseUrl,
-    settings: {ALLOW_NEW_ORGS: false},
-  });
-  t.after(closed.close);
+test('by default a server takes only its first organisation, even of four at once or after that one has left', async t => {
+  const {ALLOW_NEW_ORGS} = DEFAULT_SETTINGS;
+  const fresh = await startTestServer({settings: {ALLOW_NEW_ORGS}});
+  t.after(fresh.close);
+  const askFresh = email => fresh.anonymous.post('/orgs', {...ORG, email});
+  const isOffered = async () =>
+    (await ok(fresh.anonymous.get('/auth/options'))).createOrg;
 
-  const options = await ok(closed.anonymous.get('/auth/options'));
-  assert.equal(options.createOrg, false);
-  const again = closed.anonymous.post('/orgs', {...ORG, email});
-  await refused(again, 'new_orgs_closed');
-  await refused(verify(email, closed), 'new_orgs_closed');
+  const [late, ...rivals] = Array.from({length: 5}, newEmail);
+  for (const email of [late, ...rivals]) await ok(askFresh(email));
+  assert.equal(await isOffered(), true);
+  const answers = await Promise.all(rivals.map(email => verify(email, fresh)));
+  assert.deepEqual(
+    answers.map(({status}) => status).sort(),
+    [200, 403, 403, 403],
+  );
+  assert.equal(await fresh.store.count('orgs', {}), 1);
+  assert.equal(await isOffered(), false);
+  await refused(verify(late, fresh), 'new_orgs_closed');
+
+  const {token} = answers.find(({status}) => status === 200).body;
+  await ok(fresh.client(token).delete('/me'));
+  assert.equal(await fresh.store.count('orgs', {}), 0);
+  await refused(askFresh(newEmail()), 'new_orgs_closed');
 });

@@ -57,6 +57,7 @@ export async function createDeployment({nodeOptions = []} = {}) {
     HOST: '127.0.0.1',
     PORT: 0,
     TRUST_PROXY: '127.0.0.1',
+    ALLOW_NEW_ORGS: true,
     FACE_PROCESSES: 1,
     DATABASE_CONNECTIONS: 4,
   };

@@ -150,7 +150,7 @@ test('mistakes are explained on the page, and what was typed stays text', async 
   );
 
   const code = (await codeFor(employee)) === '000000' ? '000001' : '000000';
-  await assertPage(submit('verify', {email, code}), 422, /Tries left: 4/);
+  await assertPage(submit('verify', {email, code}), 422, /Tries left: 9/);
   await assertPage(submit('verify', {email, code: '12'}), 422, /name="code"/);
 
   const nobody = {email: newEmail()};

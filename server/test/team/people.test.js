@@ -33,14 +33,11 @@ test('adding a person issues the account and invites them in the manager’s lan
   assert.match(text, /Juniper Kitchen te dio una cuenta/);
 });
 
-test('an address belongs to one account, also when several organisations claim it at once', async () => {
-  const teams = await Promise.all([1, 2, 3].map(() => server.createTeam()));
+test('an address belongs to one account in an organisation, also when it is added three times at once', async () => {
+  const {manager, employee} = await server.createTeam();
   const email = newEmail();
-  const answers = await Promise.all(
-    teams.map(({manager}) => add(manager, {email})),
-  );
+  const answers = await Promise.all([1, 2, 3].map(() => add(manager, {email})));
   assert.deepEqual(answers.map(({status}) => status).sort(), [201, 409, 409]);
-  const [{manager, employee}] = teams;
   await refused(change(manager, employee, {email}), 'email_taken');
 });
 

@@ -8,6 +8,11 @@ export default {
     heading: 'Confirm your email address',
     body: 'Enter this code in Punchwell to create {{org}}, with you as its manager.',
   },
+  newEmail: {
+    heading: 'Confirm your new address',
+    body: 'Enter this code in Punchwell to sign in to {{org}} with this address from now on.',
+  },
+  longCode: 'If you are asked for the long code, it is {{longCode}}.',
   expiry: 'It works once, for {{minutes}} minutes. Don’t share it with anyone.',
   notYou: 'If you didn’t ask for a code, you can ignore this email.',
 };

@@ -44,10 +44,16 @@ export default {
     codeText:
       'If {{email}} has an account here, we have sent it a 6-digit code.',
     code: 'Code',
+    longCode: 'Long code',
     continue: 'Continue',
     resend: 'Send a new code',
     noCode:
       'Nothing came? Check the spelling and your spam folder. If you no longer have that mailbox, ask your employer to change the address or erase the account.',
+    employersTitle: 'Choose an employer',
+    employersText:
+      'Each keeps its own account for you, and knows nothing of the others. You download or erase one at a time.',
+    others: 'Your other employers',
+    accountAt: 'This is for your account at {{org}}.',
     yourData: 'Your data',
     whose:
       '{{name}}, at {{org}}. Your code opens this page for {{minutes}} minutes.',

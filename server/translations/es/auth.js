@@ -8,6 +8,11 @@ export default {
     heading: 'Confirma tu correo',
     body: 'Escribe este código en Punchwell para crear {{org}}, contigo como gerente.',
   },
+  newEmail: {
+    heading: 'Confirma tu nuevo correo',
+    body: 'Escribe este código en Punchwell para entrar a {{org}} con este correo de ahora en adelante.',
+  },
+  longCode: 'Si se te pide el código largo, es {{longCode}}.',
   expiry:
     'Sirve una sola vez, durante {{minutes}} minutos. No lo compartas con nadie.',
   notYou: 'Si no pediste un código, puedes ignorar este correo.',

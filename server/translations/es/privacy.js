@@ -44,10 +44,16 @@ export default {
     codeText:
       'Si {{email}} tiene una cuenta aquí, le enviamos un código de 6 dígitos.',
     code: 'Código',
+    longCode: 'Código largo',
     continue: 'Continuar',
     resend: 'Enviar otro código',
     noCode:
       '¿No llegó? Revisa la dirección y el correo no deseado. Si ya no tienes ese buzón, pide a tu empleador que cambie la dirección o borre la cuenta.',
+    employersTitle: 'Elige un empleador',
+    employersText:
+      'Cada uno tiene su propia cuenta para ti y no sabe de los demás. Se descargan o se borran de una en una.',
+    others: 'Tus otros empleadores',
+    accountAt: 'Esto es para tu cuenta en {{org}}.',
     yourData: 'Tus datos',
     whose:
       '{{name}}, en {{org}}. Tu código abre esta página por {{minutes}} minutos.',

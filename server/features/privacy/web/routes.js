@@ -7,7 +7,7 @@ import {FONT_FILES} from './pages/styles.js';
 import {refusalText} from '../../../translations/index.js';
 import {sendCopy} from '../copy.js';
 import {choices, confirmation, receipt} from './steps.js';
-import {invite, issueTicket, visitorOf} from './visits.js';
+import {accountsOf, invite, issueTicket, visitorOf} from './visits.js';
 
 const START = '/delete-my-data';
 const ticket = text({min: 1, max: 2000});
@@ -37,8 +37,15 @@ function showRefusal(error, request, reply) {
   if (typed.ticket && refusal.code !== 'visit_expired') {
     return show(reply, 'refused', {problem, ticket: typed.ticket});
   }
-  const page = typed.code === undefined ? 'address' : 'code';
-  return show(reply, page, {problem, email: typed.email});
+  // A mail that seemed to fail may still arrive.
+  const mayHaveCode =
+    typed.code !== undefined || refusal.code === 'mail_failed';
+  return show(reply, mayHaveCode ? 'code' : 'address', {
+    problem,
+    email: typed.email,
+    isLong:
+      refusal.code === 'long_code_needed' || /[a-z]{4}/i.test(typed.code ?? ''),
+  });
 }
 
 async function deleteMyDataRoutes(app, {ctx}) {
@@ -72,7 +79,9 @@ async function deleteMyDataRoutes(app, {ctx}) {
     `${START}/verify`,
     form('Takes that code and shows the choices', {email, code}),
     async (request, reply) => {
-      const visit = {ticket: await issueTicket(ctx, request.body)};
+      const visit = {ticket: await issueTicket(ctx, request.body, request.ip)};
+      const accounts = await accountsOf(ctx, visit.ticket);
+      if (accounts.length > 1) return show(reply, 'employers', {accounts});
       const language = languageOf(request);
       return show(reply, 'choices', await choices(ctx, visit, language));
     },

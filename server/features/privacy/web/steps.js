@@ -3,7 +3,7 @@ import {translator} from '../../../translations/index.js';
 import {summarise} from '../holdings.js';
 import {eraseOwn, takesOrgAlong} from '../requests.js';
 import {describeReceipt} from '../wording.js';
-import {VISIT_MIN, readTicket, visitorOf} from './visits.js';
+import {VISIT_MIN, accountsOf, readTicket, visitorOf} from './visits.js';
 
 // Each step of /delete-my-data that needs a ticket answers with what its page shows.
 
@@ -11,6 +11,12 @@ import {VISIT_MIN, readTicket, visitorOf} from './visits.js';
 const KEEP_ORGANISATION = {keepOrganisation: true};
 
 const orgOf = ({store}, {orgId}) => store.get('orgs', {id: orgId});
+
+/** The visitor's accounts other than the one that `ticket` opens. */
+async function othersOf(ctx, ticket) {
+  const {id} = readTicket(ctx, ticket);
+  return (await accountsOf(ctx, ticket)).filter(({userId}) => userId !== id);
+}
 
 export async function choices(ctx, {ticket}, language) {
   const person = await visitorOf(ctx, ticket);
@@ -22,6 +28,7 @@ export async function choices(ctx, {ticket}, language) {
     org: (await orgOf(ctx, person)).name,
     minutes: VISIT_MIN,
     scopes: SCOPES,
+    others: await othersOf(ctx, ticket),
     held: Object.keys(DATA_KINDS).map(kind => ({
       label: t(`privacy.kinds.${kind}.title`),
       value: describeCounts(t, kind, counts),
@@ -34,7 +41,7 @@ export async function confirmation(ctx, {ticket, scope}) {
   if (scope === 'account') {
     await takesOrgAlong(ctx.store, person, KEEP_ORGANISATION);
   }
-  return {ticket, scope};
+  return {ticket, scope, org: (await orgOf(ctx, person)).name};
 }
 
 async function erase(ctx, {ticket, scope}, language) {
@@ -61,6 +68,7 @@ export async function receipt(ctx, form, language) {
   const request = await erase(ctx, form, language);
   return {
     ...describeReceipt(request, await orgOf(ctx, request), language),
+    others: await othersOf(ctx, form.ticket),
     isPending: request.status === 'pending',
     ticket: request.scope === 'account' ? null : form.ticket,
   };

@@ -2,6 +2,7 @@ import {Buffer} from 'node:buffer';
 import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
 import {redeemCode, sendCode} from '../../../accounts/codes.js';
+import {describeEmployers} from '../../../accounts/employers.js';
 
 // A visitor proves their address with a code, and gets a sealed ticket that the page's forms pass
 // along. Neither is a session, and no other route takes them.
@@ -13,16 +14,24 @@ export const VISIT_MIN = 30;
 /** Mails a code, if the address is someone's. */
 export async function invite(ctx, email, language) {
   if (!(await ctx.store.get('users', {email}))) return;
-  await sendCode(ctx, {email, purpose, language, texts: 'privacy.code'});
+  try {
+    await sendCode(ctx, {email, purpose, language, texts: 'privacy.code'});
+  } catch (error) {
+    // Enough were sent already, and the newest works.
+    if (!error.details?.codeSent) throw error;
+  }
 }
 
-export async function issueTicket(ctx, {email, code}) {
-  await redeemCode(ctx, {email, purpose, code});
+const seal = ({cipher}, visit) =>
+  cipher.encrypt(JSON.stringify(visit)).toString('base64url');
+
+/** A ticket to one of the address's accounts. `accountsOf` leads from there to the others. */
+export async function issueTicket(ctx, {email, code}, ip) {
+  await redeemCode(ctx, {email, purpose, code, ip});
   const person = await ctx.store.get('users', {email});
   if (!person) throw new Refusal('code_expired');
   const until = addMs(ctx.clock.now(), VISIT_MIN * MINUTE_MS);
-  const visit = JSON.stringify({purpose, id: person.id, email, until});
-  return ctx.cipher.encrypt(visit).toString('base64url');
+  return seal(ctx, {purpose, id: person.id, email, until});
 }
 
 function unseal({cipher}, ticket) {
@@ -46,4 +55,14 @@ export async function visitorOf(ctx, ticket, db = ctx.store) {
   const person = await db.get('users', readTicket(ctx, ticket));
   if (!person) throw new Refusal('visit_expired');
   return person;
+}
+
+/** Each account at a ticket's address, with a ticket of its own that ends at the same time. */
+export async function accountsOf(ctx, ticket) {
+  const {email} = readTicket(ctx, ticket);
+  const users = await ctx.store.list('users', {email});
+  return (await describeEmployers(ctx.store, users)).map(account => ({
+    ...account,
+    ticket: seal(ctx, {...unseal(ctx, ticket), id: account.userId}),
+  }));
 }

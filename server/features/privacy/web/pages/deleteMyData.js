@@ -5,6 +5,18 @@ const INVALID =
 const PROBLEM =
   '{{#if problem}}<p id="problem" class="error" role="alert">{{problem}}</p>{{/if}}';
 
+const accountList = name => `
+<form class="card choices" method="post" action="{{link '/delete-my-data/choices'}}">
+  {{#each ${name}}}
+    <button class="choice account" name="ticket" value="{{ticket}}">
+      <strong>{{name}}</strong>
+      <span class="quiet small">{{userName}}</span>
+    </button>
+  {{/each}}
+</form>`;
+
+const OTHERS = `{{#if others}}<h2>{{t 'web.others'}}</h2>${accountList('others')}{{/if}}`;
+
 export const address = `
 {{#> layout heading=(t 'web.title') path='/delete-my-data'}}
   <h1>{{t 'web.title'}}</h1>
@@ -26,8 +38,13 @@ export const code = `
   <form class="card" method="post" action="{{link '/delete-my-data/verify'}}">
     <input type="hidden" name="email" value="{{email}}">
     <div class="field">
-      <label for="code">{{t 'web.code'}}</label>
-      <input id="code" name="code" class="digits" inputmode="numeric" autocomplete="one-time-code" required ${INVALID}>
+      {{#if isLong}}
+        <label for="code">{{t 'web.longCode'}}</label>
+        <input id="code" name="code" autocapitalize="characters" autocomplete="off" spellcheck="false" required ${INVALID}>
+      {{else}}
+        <label for="code">{{t 'web.code'}}</label>
+        <input id="code" name="code" class="digits" inputmode="numeric" autocomplete="one-time-code" required ${INVALID}>
+      {{/if}}
       ${PROBLEM}
     </div>
     <button>{{t 'web.continue'}}</button>
@@ -36,6 +53,13 @@ export const code = `
     <button class="link" name="email" value="{{email}}">{{t 'web.resend'}}</button>
   </form>
   <p class="quiet small centred">{{t 'web.noCode'}}</p>
+{{/layout}}`;
+
+export const employers = `
+{{#> layout heading=(t 'web.employersTitle')}}
+  <h1>{{t 'web.employersTitle'}}</h1>
+  <p class="quiet">{{t 'web.employersText'}}</p>
+  ${accountList('accounts')}
 {{/layout}}`;
 
 export const choices = `
@@ -59,12 +83,13 @@ export const choices = `
       </button>
     {{/each}}
   </form>
+  ${OTHERS}
 {{/layout}}`;
 
 export const confirmation = `
 {{#> layout heading=(t 'erasures' scope 'title')}}
   <h1>{{t 'erasures' scope 'title'}}</h1>
-  <p class="quiet">{{t 'final'}}</p>
+  <p class="quiet">{{t 'web.accountAt' org=org}} {{t 'final'}}</p>
   <div class="card">{{> consequences}}</div>
   <form method="post" action="{{link '/delete-my-data/erase'}}">
     {{> ticket}}
@@ -92,6 +117,7 @@ export const receipt = `
     <div class="card">{{> rows rows=counts}}</div>
   {{/unless}}
   {{#if ticket}}{{> back label=(t 'web.back')}}{{/if}}
+  ${OTHERS}
 {{/layout}}`;
 
 export const refused = `

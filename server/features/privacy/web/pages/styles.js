@@ -78,5 +78,6 @@ button.outline, button.link { background: none; color: var(--link); }
 button.outline { border-color: var(--link); }
 .choices { gap: 0; padding-block: 4px; }
 button.choice { display: grid; grid-template-columns: 1fr auto; align-items: center; column-gap: 12px; padding: 10px 4px 10px 0; border-width: 1px 0 0; border-radius: 0; background: none; color: var(--error); font: inherit; text-align: left; }
+button.account { color: inherit; }
 button.choice::after { content: ''; grid-area: 1 / 2 / 3; width: 9px; height: 9px; border: solid var(--secondary); border-width: 2px 2px 0 0; rotate: 45deg; }
 `;
