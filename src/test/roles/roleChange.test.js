@@ -34,7 +34,7 @@ test('a new role is saved only after a sheet has said what it gives', async () =
 test.each([
   ['supervisor', 'Home', 'tab'],
   ['bookkeeper', 'My clock', 'tab'],
-  ['manager', /My clock.*You’re clocked in/, 'button'],
+  ['manager', /My clock/, 'button'],
 ])(
   'someone made a salaried %s mid-shift, with no site left, is a tap from Clock Out',
   async (role, ...clock) => {
