@@ -28,7 +28,7 @@ const SAMPLES = {
   blurred: () => SAMPLES.A2().blur(12),
 };
 
-/** A JPEG cut from the demo pictures of `@vladmandic/face-api`, so that the repository holds no faces. */
+/** A JPEG cut from the demo pictures of `@vladmandic/face-api`. */
 export async function samplePhoto(name) {
   if (!Object.hasOwn(SAMPLES, name)) {
     throw new Error(`There is no sample photo called ${name}`);

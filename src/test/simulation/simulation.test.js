@@ -1,9 +1,9 @@
 import {HOUR_MS, MINUTE_MS} from '@punchwell/rules/calendar';
 import {selectMyEntries} from '@redux/punchSelectors';
+import {startServerProcess} from '../support/serverProcess';
 import {createChance} from './chance';
 import {createSimulatedManager} from './manager';
 import {createSimulatedPhone} from './phone';
-import {startServerProcess} from './server';
 
 const PUNCHES = Number(process.env.SIMULATION_PUNCHES ?? 250);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
@@ -37,7 +37,7 @@ async function simulate() {
   let now = Date.parse('2027-03-01T12:00:00Z');
   let isKind = true;
   const chance = createChance(SEED);
-  server = startServerProcess();
+  server = startServerProcess('clock');
   await server.ask('setTime', now);
   const crew = await server.ask('createCrew', CLOCK_ERRORS_BY_PERSON.length);
   const world = {

@@ -1,10 +1,10 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
 
-/** Starts the real server on a throw-away PostgreSQL database. `ask(order, ...input)` commands it. */
-export function startServerProcess() {
+/** Starts the real server on PostgreSQL, from a folder of server/test. `ask(order, ...input)` commands it. */
+export function startServerProcess(folder) {
   const child = fork(
-    require.resolve('../../../server/test/clock/serverProcess.js'),
+    require.resolve(`../../../server/test/${folder}/serverProcess.js`),
   );
   const exited = once(child, 'exit');
   const unanswered = new Map();

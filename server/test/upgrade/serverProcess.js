@@ -1,0 +1,4 @@
+import {takeOrders} from '../support/takeOrders.js';
+import {startUpgradedServer} from './saved.js';
+
+takeOrders(startUpgradedServer());

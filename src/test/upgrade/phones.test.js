@@ -1,0 +1,115 @@
+import {selectFirstTryAt, selectLockedUntil} from '@redux/punchSelectors';
+import {createRuntime} from '@services/runtime';
+import SAVED from '../../../server/test/upgrade/1.0/names.json';
+import PHONES from '../../../server/test/upgrade/1.0/phones.json';
+import {withSteps} from '../punches/support';
+import {createPhone} from '../support/phone';
+import {startServerProcess} from '../support/serverProcess';
+import {at} from '../support/time';
+
+const phones = [];
+let server;
+
+beforeAll(() => {
+  server = startServerProcess('upgrade');
+});
+afterEach(() => Promise.all(phones.splice(0).map(phone => phone.close())));
+afterAll(() => server.close());
+
+/** Today's app, started with no connection on what version 1.0 left on this person's phone. */
+async function upgradePhone(name, time) {
+  await server.ask('setTime', time);
+  const phone = await createPhone(
+    {now: () => time},
+    {controls: {offline: true}},
+  );
+  const {device} = phone;
+  const {keychain, storage, photos} = PHONES[name];
+  await device.keychain.write(keychain);
+  for (const [key, value] of Object.entries(storage)) {
+    await device.storage.setItem(key, JSON.stringify(value));
+  }
+  for (const [file, base64] of Object.entries(photos)) {
+    const photo = device.photos.addToCache(Buffer.from(base64, 'base64'));
+    await device.photos.keep(photo, file);
+  }
+
+  const app = createRuntime({device, apiUrl: await server.ask('url')});
+  phones.push(app);
+  await app.ready;
+  return withSteps({...phone, ...app});
+}
+
+const rowsOf = (name, table, orderBy) =>
+  server.ask('list', table, {userId: SAVED.people[name].id}, {orderBy});
+
+const unsentOn = name =>
+  Object.values(PHONES[name].storage).filter(({status}) => status);
+
+async function deliver(phone) {
+  await phone.goOnline();
+  expect(await phone.punches().sendEverything()).toEqual({left: 0});
+  await phone.services.sync.now();
+}
+
+const minutesOn = phone => phone.entries().map(({workedMin}) => workedMin);
+
+test('a queue shows the same hours offline, and arrives once with its times, selfie and request', async () => {
+  const phone = await upgradePhone('sam', at(9, '16:00'));
+  const minutes = [615, 480, 480, 330, 120];
+  expect(minutesOn(phone).sort()).toEqual([...minutes].sort());
+  expect(phone.waiting()).toHaveLength(6);
+
+  await deliver(phone);
+  const punches = await rowsOf('sam', 'punches', ['revision']);
+  expect(punches.filter(each => each.arrivedAt > SAVED.savedAt)).toMatchObject(
+    unsentOn('sam')
+      .filter(({kind}) => kind !== 'ask_manager')
+      .map(({clientId, kind, ...tap}) => ({
+        clientId,
+        kind,
+        recordedAt: tap.at,
+      })),
+  );
+  const entries = await rowsOf('sam', 'entries', ['clockIn']);
+  expect(entries.map(({workedMin}) => workedMin)).toEqual(minutes);
+  expect(entries.at(-1)).toMatchObject({
+    faceResult: 'pass',
+    inDistanceM: 30,
+    outDistanceM: 30,
+  });
+  expect(
+    (await rowsOf('sam', 'corrections', ['revision'])).at(-1),
+  ).toMatchObject({
+    proposedIn: at(9, '15:00'),
+    note: 'In the cellar',
+  });
+  expect(minutesOn(phone).sort()).toEqual([...minutes].sort());
+  await phone.emptied();
+});
+
+test('a punch that had failed arrives with the time of its tap', async () => {
+  const phone = await upgradePhone('priya', at(9, '16:00'));
+  await deliver(phone);
+  expect((await rowsOf('priya', 'entries', ['clockIn'])).at(-1)).toMatchObject({
+    id: SAVED.entries.runningLive,
+    clockOut: at(9, '13:00'),
+  });
+});
+
+test('a manager’s punch that was cut off arrives, and their phone has the team’s running shifts', async () => {
+  const phone = await upgradePhone('noor', at(9, '16:00'));
+  expect(phone.state()).toBe('open');
+  await deliver(phone);
+  const {entries} = phone.store.getState().records;
+  expect(entries[SAVED.entries.onBreak].breaks).toMatchObject([
+    {start: at(9, '08:45'), end: at(9, '09:15')},
+  ]);
+  expect(entries[SAVED.entries.running].clockIn).toBe(at(9, '05:00'));
+});
+
+test('a face lock still counts down, and the first try is remembered', async () => {
+  const phone = await upgradePhone('lena', at(9, '09:05'));
+  expect(phone.select(selectLockedUntil, at(9, '09:05'))).toBe(at(9, '09:10'));
+  expect(phone.select(selectFirstTryAt)).toBe(at(9, '09:00'));
+});
