@@ -1,37 +1,8 @@
 import {Buffer} from 'node:buffer';
-import {alternativesOf, orderOf} from '../../server/store/where.js';
-
-const is = (value, wanted) => [wanted].flat().includes(value);
-
-const TESTS = {
-  is,
-  not: (value, wanted) => !is(value, wanted),
-  lt: (value, bound) => value !== null && value < bound,
-  lte: (value, bound) => value !== null && value <= bound,
-  gt: (value, bound) => value !== null && value > bound,
-  gte: (value, bound) => value !== null && value >= bound,
-};
-
-function matcher(where) {
-  const alternatives = alternativesOf(where);
-  return row =>
-    alternatives.some(conditions =>
-      conditions.every(([column, operator, value]) =>
-        TESTS[operator](row[column] ?? null, value),
-      ),
-    );
-}
-
-// Null sorts as the largest value, as in PostgreSQL.
-const comparer = orderBy => (first, second) => {
-  for (const {column, order} of orderOf(orderBy)) {
-    const [a, b] = [first[column] ?? null, second[column] ?? null];
-    if (a === b) continue;
-    const isBefore = b === null || (a !== null && a < b);
-    return isBefore === (order === 'asc') ? -1 : 1;
-  }
-  return 0;
-};
+import {and} from '../../server/store/where.js';
+import {JOINED_FIELDS, queriesOn} from './memoryQueries.js';
+import {comparer, createFinder} from './memoryRows.js';
+import TABLES from './tables.js';
 
 const copyValue = value =>
   ArrayBuffer.isView(value)
@@ -46,42 +17,70 @@ const copyOf = (row, columns = Object.keys(row)) =>
   );
 
 /** Operations on `tables`, which never change a stored row or list in place. */
-function operationsOn(tables) {
-  const rowsOf = table => tables[table] ?? [];
+function operationsOn(tables, schema) {
+  const {checkColumns, rowsOf} = createFinder(tables, schema);
+
+  function written(table, fields) {
+    const copy = copyOf(fields);
+    checkColumns(table, Object.keys(copy));
+    return copy;
+  }
+
+  function read(table, rows, columns) {
+    const joined = JOINED_FIELDS[table] ?? {};
+    checkColumns(table, columns?.filter(name => !joined[name]) ?? []);
+    return rows.map(row => {
+      const whole = {...row};
+      for (const [field, join] of Object.entries(joined)) {
+        whole[field] = join(row, rowsOf);
+      }
+      return copyOf(whole, columns);
+    });
+  }
 
   function change(table, where, changesFor) {
-    const isMatch = matcher(where);
-    const changed = [];
-    tables[table] = rowsOf(table).map(row => {
-      if (!isMatch(row)) return row;
-      changed.push({...row, ...copyOf(changesFor(row))});
-      return changed.at(-1);
-    });
-    return changed.map(row => copyOf(row));
+    const changed = new Map(
+      rowsOf(table, where).map(row => [
+        row,
+        {...row, ...written(table, changesFor(row))},
+      ]),
+    );
+    tables[table] = rowsOf(table).map(row => changed.get(row) ?? row);
+    return read(table, [...changed.values()]);
   }
 
   const tx = {
-    list: async (table, where, options = {}) => {
-      const {columns, orderBy, limit = Infinity} = options;
-      return rowsOf(table)
-        .filter(matcher(where))
-        .sort(comparer(orderBy))
-        .slice(0, limit)
-        .map(row => copyOf(row, columns));
+    async list(table, where, {columns, orderBy, after, limit} = {}) {
+      let rows = rowsOf(table, where, orderBy);
+      if (after) {
+        const last = Object.fromEntries(orderBy.map((c, i) => [c, after[i]]));
+        rows = rows.filter(row => comparer(orderBy)(row, last) > 0);
+      }
+      return read(table, rows.slice(0, limit), columns);
     },
     get: async (table, where) =>
       (await tx.list(table, where, {limit: 1}))[0] ?? null,
     lock: (table, where) => tx.get(table, where),
-    count: async (table, where) => rowsOf(table).filter(matcher(where)).length,
+    count: async (table, where) => rowsOf(table, where).length,
+    countEach: async (table, where, filters) =>
+      Object.fromEntries(
+        Object.entries(filters).map(([name, filter]) => [
+          name,
+          rowsOf(table, and(where, filter)).length,
+        ]),
+      ),
     update: async (table, where, changes) =>
       change(table, where, () => changes),
     increment: async (table, where, column, by = 1) =>
       change(table, where, row => ({[column]: row[column] + by})),
 
     async insert(table, given) {
-      const copies = () => [given].flat().map(row => copyOf(row));
-      tables[table] = rowsOf(table).concat(copies());
-      return Array.isArray(given) ? copies() : copies()[0];
+      const rows = [given]
+        .flat()
+        .map(row => ({...schema[table], ...written(table, row)}));
+      tables[table] = rowsOf(table).concat(rows);
+      const saved = read(table, rows);
+      return Array.isArray(given) ? saved : saved[0];
     },
     append: async (table, rows) => void (await tx.insert(table, rows)),
     updateEach: async (table, rows) =>
@@ -91,41 +90,39 @@ function operationsOn(tables) {
       return changed ?? tx.insert(table, row);
     },
     async remove(table, where) {
-      const removed = await tx.list(table, where);
-      const isMatch = matcher(where);
-      tables[table] = rowsOf(table).filter(row => !isMatch(row));
-      return removed;
-    },
-    async findSession(tokenHash) {
-      const columns = ['id', 'userId', 'endCode', 'expiresAt'];
-      const [session = null] = await tx.list(
-        'sessions',
-        {tokenHash},
-        {columns},
-      );
-      const user = session && (await tx.get('users', {id: session.userId}));
-      return {session, user};
-    },
-    async countHit({key, now, resetAt}) {
-      const current = {key, resetAt: {gt: now}};
-      const [counted] = await tx.increment('rateLimits', current, 'hits');
-      return counted ?? tx.upsert('rateLimits', {key, hits: 1, resetAt}, 'key');
+      const removed = new Set(rowsOf(table, where));
+      const answer = read(table, [...removed]);
+      tables[table] = rowsOf(table).filter(row => !removed.has(row));
+      return answer;
     },
   };
-  return tx;
+  return {...tx, ...queriesOn(tx)};
 }
 
-const READS = ['get', 'list', 'count', 'findSession'];
+const WRITES = [
+  'lock',
+  'insert',
+  'append',
+  'upsert',
+  'update',
+  'updateEach',
+  'increment',
+  'remove',
+  'countHit',
+];
 
-/** The store's interface with no database: no constraints, cascades or column defaults. */
-export function createMemoryStore() {
+/**
+ * The store's interface with no database. It knows the tables, columns and defaults in `schema`,
+ * and has no constraints or cascades.
+ */
+export function createMemoryStore(schema = TABLES) {
   let committed = {};
   let lastWrite = Promise.resolve();
 
   function transaction(work) {
     const run = async () => {
       const draft = {...committed};
-      const result = await work(operationsOn(draft));
+      const result = await work(operationsOn(draft, schema));
       committed = draft;
       return result;
     };
@@ -133,15 +130,15 @@ export function createMemoryStore() {
     return lastWrite;
   }
 
-  const snapshot = async work => work(operationsOn({...committed}));
+  const snapshot = async work => work(operationsOn({...committed}, schema));
 
   const alone = name => {
-    const within = READS.includes(name) ? snapshot : transaction;
+    const within = WRITES.includes(name) ? transaction : snapshot;
     return [name, (...args) => within(tx => tx[name](...args))];
   };
 
   return {
-    ...Object.fromEntries(Object.keys(operationsOn({})).map(alone)),
+    ...Object.fromEntries(Object.keys(operationsOn({}, schema)).map(alone)),
     transaction,
     snapshot,
     isDuplicate: () => false,

@@ -31,7 +31,7 @@ export async function startSession(tx, userId, now) {
 /** The `{user, session}` behind a token. Refuses with the reason why there is none. */
 export async function authenticate({store, clock}, token, options = {}) {
   if (typeof token !== 'string') throw new Refusal('signed_out');
-  const {session, user} = await store.findSession(hashOf(token));
+  const {session, user} = (await store.findSession(hashOf(token))) ?? {};
   const now = clock.now();
   const code = endCodeOf(session, user, now);
   if (code === 'account_deactivated' && options.allowDeactivated) {
@@ -59,15 +59,10 @@ export async function lockCaller({clock}, tx, {id, userId}) {
 
 /** For each session id, `{user, endCode}`. The code is null while the session lasts. */
 export async function sessionStates({store, clock}, ids) {
-  const byId = rows => new Map(rows.map(row => [row.id, row]));
-  const found = await store.list('sessions', {id: ids});
-  const sessions = byId(found);
-  const users = byId(
-    await store.list('users', {id: found.map(({userId}) => userId)}),
-  );
+  const found = await store.listSessions(ids);
+  const byId = new Map(found.map(each => [each.session.id, each]));
   return ids.map(id => {
-    const session = sessions.get(id);
-    const user = users.get(session?.userId);
+    const {session, user} = byId.get(id) ?? {};
     return {user, endCode: endCodeOf(session, user, clock.now())};
   });
 }

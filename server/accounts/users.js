@@ -8,14 +8,21 @@ export async function refuseTakenEmail(db, orgId, email) {
   }
 }
 
+async function assignSites({tx}, userId, siteIds) {
+  await tx.remove('userSites', {userId});
+  await tx.append(
+    'userSites',
+    siteIds.map((siteId, position) => ({userId, siteId, position})),
+  );
+}
+
 /** Issues an account. `fields` holds at least `name` and `email`. */
-export async function insertUser(w, fields) {
+export async function insertUser(w, {siteIds = [], ...fields}) {
   await refuseTakenEmail(w.tx, w.orgId, fields.email);
-  return w.insert('users', {
+  const user = await w.insert('users', {
     role: 'employee',
     active: true,
     deactivatedAt: fields.active === false ? w.now : null,
-    siteIds: [],
     hourly: true,
     pastHourly: [],
     faceCheck: true,
@@ -28,6 +35,14 @@ export async function insertUser(w, fields) {
     createdAt: w.now,
     ...fields,
   });
+  await assignSites(w, user.id, siteIds);
+  return {...user, siteIds};
+}
+
+/** Changes a person, and their sites too if `siteIds` is given. */
+export async function updateUser(w, id, {siteIds, ...fields}) {
+  if (siteIds) await assignSites(w, id, siteIds);
+  return w.update('users', id, fields);
 }
 
 const MOST_ALIASES = 20;

@@ -14,7 +14,7 @@ export function createGallery({store, cipher}) {
       byOrg.set(orgId, {
         revision: -1,
         faces: new Map(),
-        turn: Promise.resolve(),
+        lastUpdate: Promise.resolve(),
       });
       setTimeout(() => byOrg.delete(orgId), LIFE_MS).unref();
     }
@@ -22,27 +22,13 @@ export function createGallery({store, cipher}) {
   }
 
   async function catchUp(gallery, orgId) {
-    const changed = await store.list('users', {
-      orgId,
-      revision: {gt: gallery.revision},
-    });
-    const enrolled = changed.filter(user => user.active && user.enrolledAt);
-    const userId = enrolled.map(user => user.id);
-    const rows = userId.length > 0 ? await store.list('faces', {userId}) : [];
-    const sitesOf = new Map(enrolled.map(user => [user.id, user.siteIds]));
-
-    changed.forEach(user => gallery.faces.delete(user.id));
-    for (const row of rows) {
-      const template = cipher.decrypt(row.template);
-      gallery.faces.set(row.userId, {
-        template,
-        siteIds: sitesOf.get(row.userId),
-      });
+    const changed = await store.facesChanged(orgId, gallery.revision);
+    for (const {userId, revision, siteIds, template} of changed) {
+      const face = template && {template: cipher.decrypt(template), siteIds};
+      if (face) gallery.faces.set(userId, face);
+      else gallery.faces.delete(userId);
+      gallery.revision = Math.max(gallery.revision, revision);
     }
-    gallery.revision = changed.reduce(
-      (most, user) => Math.max(most, user.revision),
-      gallery.revision,
-    );
   }
 
   return {
@@ -50,7 +36,7 @@ export function createGallery({store, cipher}) {
     async coworkersOf({id, orgId, siteIds}) {
       const gallery = galleryOf(orgId);
       const step = () => catchUp(gallery, orgId);
-      await (gallery.turn = gallery.turn.then(step, step));
+      await (gallery.lastUpdate = gallery.lastUpdate.then(step, step));
       const sites = new Set(siteIds);
       return [...gallery.faces]
         .filter(

@@ -1,7 +1,12 @@
 import {isActiveManager} from '@punchwell/rules/access';
 import {Refusal} from '@punchwell/rules/refusal';
 import {lockPermitted} from '../../access/guard.js';
-import {insertUser, refuseTakenEmail, withAlias} from '../../accounts/users.js';
+import {
+  insertUser,
+  refuseTakenEmail,
+  updateUser,
+  withAlias,
+} from '../../accounts/users.js';
 import {revokeCredentials} from '../../accounts/credentials.js';
 import {resendDecisions} from '../../record/names.js';
 import {presentUser} from '../../access/present.js';
@@ -87,7 +92,7 @@ export const changePerson = (ctx, caller, id, asked) =>
     const leaves = before.active && asked.active === false;
     if (moves || leaves) await cancelMails(w.tx, id);
     if (moves) await leaveAddress(ctx, w, before);
-    const person = await w.update('users', id, changes);
+    const person = await updateUser(w, id, changes);
 
     if (person.name !== before.name) await resendDecisions(w, id);
     if (moves && person.active) {

@@ -2,8 +2,11 @@ import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
 import {createTestDatabase, query} from '../../../dev/server/database.js';
 import {createMemoryStore} from '../../../dev/server/memoryStore.js';
+import {readTables} from '../../../dev/server/readTables.js';
+import TABLES from '../../../dev/server/tables.js';
 import {createLog} from '../../log.js';
 import {createPostgresStore} from '../../store/postgresStore.js';
+import {and, inTable} from '../../store/where.js';
 
 async function openPostgres() {
   const {url, drop} = await createTestDatabase();
@@ -15,7 +18,7 @@ async function openPostgres() {
   const log = createLog('silent');
   const store = createPostgresStore({url, connections: 4, log});
   await Promise.all([store.migrate(), store.migrate()]);
-  return {...store, close: () => store.close().then(drop)};
+  return {...store, url, close: () => store.close().then(drop)};
 }
 
 const BLANK = {n: null, at: null, day: null, data: null, bytes: null};
@@ -25,7 +28,19 @@ const THINGS = [
   {...BLANK, id: 'c', day: '2027-03-02'},
 ];
 
-const STORES = {PostgreSQL: openPostgres, 'in-memory': createMemoryStore};
+const openInMemory = () =>
+  createMemoryStore({...TABLES, things: {id: null, ...BLANK}});
+
+const STORES = {PostgreSQL: openPostgres, 'in-memory': openInMemory};
+
+test('the in-memory store has the tables and operations of the real one', async t => {
+  const {url, migrate, ...real} = await openPostgres();
+  t.after(real.close);
+  const {things, ...tables} = await readTables(url);
+  assert.deepEqual(TABLES, tables, 'Run `npm run tables`.');
+  const namesIn = store => Object.keys(store).sort();
+  assert.deepEqual(namesIn(openInMemory()), namesIn(real));
+});
 
 for (const [name, open] of Object.entries(STORES)) {
   describe(`the ${name} store`, () => {
@@ -72,17 +87,47 @@ for (const [name, open] of Object.entries(STORES)) {
         [{day: {gt: '2027-03-01', lte: '2027-03-02'}, n: {gte: 1}}, 'b'],
         [[{id: 'a', n: 1}, {n: null}], 'c'],
         [[{id: 'a'}, {}], 'abc'],
+        [and({id: ['a', 'b']}, {id: ['b', 'c']}), 'b'],
+        [{...and({id: 'a'}), id: 'b'}, ''],
+        [{...and({id: ['a', 'b']}), ...and([{id: 'b'}, {n: null}])}, 'b'],
+        [and({}, []), ''],
+        [{day: inTable('things', 'day', {n: 1})}, 'bc'],
       ];
       for (const [where, expected] of cases) {
         assert.equal(await ids(where), expected, JSON.stringify(where));
         assert.equal(await store.count('things', where), expected.length);
       }
       await assert.rejects(store.remove('things', {id: undefined}));
+      await assert.rejects(store.remove('things', and({}, undefined)));
+    });
+
+    check('counts by several filters at once', async () => {
+      const filters = {all: {}, numbered: {n: {not: null}}, none: []};
+      assert.deepEqual(
+        await store.countEach('things', {day: '2027-03-02'}, filters),
+        {all: 2, numbered: 1, none: 0},
+      );
+    });
+
+    check('refuses an unknown table or column', async () => {
+      const calls = [
+        () => store.list('thing', {}),
+        () => store.insert('thing', {id: 'd'}),
+        () => store.list('things', {colour: 'red'}),
+        () => store.list('things', {}, {orderBy: ['colour']}),
+        () => store.list('things', {}, {columns: ['colour']}),
+        () => store.insert('things', {id: 'd', colour: 'red'}),
+        () => store.append('things', [{id: 'd', colour: 'red'}]),
+        () => store.update('things', {}, {colour: 'red'}),
+      ];
+      for (const call of calls) await assert.rejects(call, /does not exist/);
     });
 
     check('orders, limits and picks columns', async () => {
       assert.equal(await ids({}, {orderBy: ['n']}), 'bac');
       assert.equal(await ids({}, {orderBy: ['-day', 'id']}), 'bca');
+      const after = ['2027-03-02', 'b'];
+      assert.equal(await ids({}, {orderBy: ['day', 'id'], after}), 'c');
       const page = {orderBy: ['n'], limit: 1, columns: ['n']};
       assert.deepEqual(await store.list('things', {}, page), [{n: 1}]);
     });

@@ -2,6 +2,7 @@ import {DAY_MS, addMs} from '@punchwell/rules/calendar';
 import {revokeCredentials} from '../../../accounts/credentials.js';
 import {resendDecisions} from '../../../record/names.js';
 import {endSessions} from '../../../accounts/sessions.js';
+import {updateUser} from '../../../accounts/users.js';
 import {cancelMails} from '../../../mail/outbox.js';
 import {closeOpenEntry} from '../../../record/closeOpenEntry.js';
 import {translator} from '../../../translations/index.js';
@@ -68,7 +69,7 @@ export async function eraseAccount(ctx, w, person, request) {
   await resendDecisions(w, person.id);
   await cancelMails(w.tx, person.id);
   const number = await numberFor(w, request);
-  await w.update('users', person.id, {
+  await updateUser(w, person.id, {
     name: translator('en')('timesheets.formerEmployee', {number}),
     formerNumber: number,
     erasedAt: w.now,

@@ -1,0 +1,126 @@
+/**
+ * Each kind of record, by the name of its table. Lookups, lists, sync, live events, the phone's
+ * copy, a person's data copy and erasure all read this, and name no kind themselves.
+ *
+ * - `synced`: phones hold it, and it changes only through the server's writer.
+ * - `owner`: the column with the person whom it is about. With none, the organisation shares it.
+ * - `seenWith`: the action (see access.js) that shows it. With none, only its owner sees it.
+ * - `order`: the columns that it is listed by.
+ * - `date` or `instant`: the column that puts it on a day.
+ * - `path`: the route that lists a range of days.
+ * - `unsettled`: values, any one of which means that it still needs someone, however old it is.
+ * - `needs`: records that go to a phone with it while it is unsettled, as kind and id column.
+ * - `names`: the people in it whose names it carries, as name field and id column.
+ * - `personal`: its columns in each of the `PERSONAL_DATA`. Columns in brackets are one fact.
+ * - `notes`: free text that goes with its owner's account, and the value that is left.
+ * - `reasons`: free text that outlives the account, with the person's name taken out.
+ * - `secrets`: columns that even its owner's data copy leaves out.
+ */
+export const RECORDS = {
+  orgs: {synced: true},
+  users: {synced: true, owner: 'id', seenWith: 'seePeople', order: ['name']},
+  sites: {synced: true, order: ['name']},
+  shifts: {
+    synced: true,
+    owner: 'userId',
+    seenWith: 'seeSchedule',
+    order: ['start'],
+    instant: 'start',
+    path: '/shifts',
+    notes: {note: ''},
+  },
+  entries: {
+    synced: true,
+    owner: 'userId',
+    seenWith: 'seeHours',
+    order: ['workDate', 'clockIn'],
+    date: 'workDate',
+    path: '/entries',
+    unsettled: {inReview: true, standing: 'held', clockOut: null},
+    personal: {
+      location: [
+        ['inLat', 'inLng', 'inDistanceM'],
+        ['outLat', 'outLng', 'outDistanceM'],
+      ],
+      face: ['faceScore'],
+    },
+  },
+  corrections: {
+    synced: true,
+    owner: 'userId',
+    seenWith: 'seeHours',
+    order: ['workDate', 'createdAt'],
+    date: 'workDate',
+    path: '/corrections',
+    unsettled: {status: 'pending'},
+    needs: {entries: 'entryId'},
+    names: {decidedByName: 'decidedBy'},
+    notes: {note: '', reason: null},
+  },
+  sickDays: {
+    synced: true,
+    owner: 'userId',
+    seenWith: 'seeHours',
+    order: ['date', 'createdAt'],
+    date: 'date',
+    path: '/sick-days',
+    unsettled: {status: 'pending'},
+    names: {decidedByName: 'decidedBy'},
+    personal: {health: ['note', 'reason']},
+    notes: {note: '', reason: null},
+  },
+
+  auditLog: {
+    owner: 'userId',
+    seenWith: 'seeHours',
+    order: ['at', 'version'],
+    names: {actorName: 'actorId'},
+    reasons: ['reason'],
+  },
+  punches: {owner: 'userId', seenWith: 'seeHours', order: ['revision']},
+  payChanges: {owner: 'userId', seenWith: 'seeHours', order: ['revision']},
+  livePositions: {
+    owner: 'userId',
+    seenWith: 'seePositions',
+    personal: {location: [['lat', 'lng', 'accuracyM']]},
+  },
+  sessions: {owner: 'userId', secrets: ['tokenHash']},
+  passkeys: {owner: 'userId', secrets: ['publicKey', 'counter']},
+  deviceTokens: {owner: 'userId'},
+};
+
+/** The sorts of personal data, each with the action that shows it. */
+export const PERSONAL_DATA = {
+  location: 'seePositions',
+  face: 'seeFaceScores',
+  health: 'seeLeaveNotes',
+};
+
+/** The kinds that declare `property`. */
+export const kindsWith = property =>
+  Object.keys(RECORDS).filter(kind => RECORDS[kind][property]);
+
+export const SYNCED_KINDS = kindsWith('synced');
+
+/** The kinds that fall on a day, so that a phone holds only some of them. */
+export const DATED_KINDS = kindsWith('path');
+
+/** The id of the person whom a row is about, or null if the organisation shares it. */
+export const ownerOf = (kind, row) => row[RECORDS[kind].owner] ?? null;
+
+export const isUnsettled = (kind, row) =>
+  Object.entries(RECORDS[kind].unsettled ?? {}).some(
+    ([column, value]) => row[column] === value,
+  );
+
+/** `{kind, id}` of each record that the unsettled rows among `rowsByKind` need. */
+export const neededRecords = rowsByKind =>
+  kindsWith('needs').flatMap(needing =>
+    (rowsByKind[needing] ?? [])
+      .filter(row => isUnsettled(needing, row))
+      .flatMap(row =>
+        Object.entries(RECORDS[needing].needs)
+          .map(([kind, column]) => ({kind, id: row[column]}))
+          .filter(({id}) => id),
+      ),
+  );

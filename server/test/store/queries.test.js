@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {createMemoryStore} from '../../../dev/server/memoryStore.js';
+import TABLES from '../../../dev/server/tables.js';
+import {JOINED_FIELDS, queriesOn} from '../../store/queries.js';
+import {enrol} from '../clock/support.js';
+import {addEntry} from '../support/entries.js';
+import {ok, useTestServer} from '../support/index.js';
+
+const server = useTestServer();
+
+/** A team with something for every join to find. */
+async function arrange() {
+  const team = await server.createTeam();
+  const {manager, employee, site} = team;
+  const siteIds = [(await team.addSite()).id, site.id];
+  await ok(manager.patch(`/people/${employee.id}`, {siteIds}));
+  await ok(enrol(employee));
+
+  const entry = await addEntry(server, employee, {clockIn: server.clock.now()});
+  for (const standing of ['void', 'counted']) {
+    const edit = {standing, reason: `Now ${standing}`};
+    await ok(manager.patch(`/entries/${entry.id}`, edit));
+  }
+  const day = await ok(employee.post('/sick-days', {date: '2027-06-01'}));
+  await ok(manager.patch(`/sick-days/${day.id}`, {status: 'rejected'}));
+  return {...team, siteIds, entry};
+}
+
+async function copyToMemory(store) {
+  const memory = createMemoryStore();
+  for (const [table, presets] of Object.entries(TABLES)) {
+    const columns = Object.keys(presets);
+    await memory.insert(table, await store.list(table, {}, {columns}));
+  }
+  return memory;
+}
+
+test('joins give the right rows, and the same in PostgreSQL and in memory', async () => {
+  const {store} = server;
+  const {org, manager, employee, siteIds, entry} = await arrange();
+  const own = {userId: employee.id};
+  const person = await store.get('users', {id: employee.id});
+  assert.deepEqual(person.siteIds, siteIds);
+  assert.equal((await store.get('sickDays', own)).decidedByName, manager.name);
+  assert.deepEqual(await store.editReasons([entry.id]), [
+    {entryId: entry.id, reason: 'Now counted'},
+  ]);
+
+  const session = await store.get('sessions', own);
+  const calls = {
+    findSession: [session.tokenHash],
+    listSessions: [[session.id]],
+    facesChanged: [org.id, 0],
+    editReasons: [[entry.id]],
+  };
+  const {countHit, ...reads} = queriesOn(null);
+  assert.deepEqual(Object.keys(calls).sort(), Object.keys(reads).sort());
+
+  const memory = await copyToMemory(store);
+  const lists = Object.keys(JOINED_FIELDS).map(table => ['list', [table]]);
+  for (const [name, input] of [...Object.entries(calls), ...lists]) {
+    const rowsIn = async each => new Set([await each[name](...input)].flat());
+    assert.deepEqual(await rowsIn(memory), await rowsIn(store));
+  }
+});
