@@ -1,4 +1,5 @@
 import {DAY_MS, addMs, msBetween} from './calendar.js';
+import {isLongBreak} from './flags.js';
 import {LIMITS} from './limits.js';
 import {Refusal} from './refusal.js';
 
@@ -64,6 +65,16 @@ const instantsOf = ({clockIn, clockOut, breaks}) =>
     ),
   ].filter(({at}) => at);
 
+// A break with no end runs on to the clock-out, but mustn't take hours of pay with it unasked.
+function unendedBreak({clockOut, breaks}) {
+  const index = breaks.findIndex(
+    rest => clockOut && !rest.end && isLongBreak(rest, clockOut),
+  );
+  return index < 0
+    ? null
+    : {code: 'break_end_required', field: 'breaks', index};
+}
+
 /** The first problem with `{clockIn, clockOut, breaks}` as a person typed them, or null. */
 export function timesProblem(times, now) {
   if (!times.clockIn) return {code: 'clock_in_required', field: 'clockIn'};
@@ -75,7 +86,7 @@ export function timesProblem(times, now) {
   if (times.clockOut === times.clockIn) {
     return {code: 'out_before_in', field: 'clockOut'};
   }
-  return orderProblem(times);
+  return orderProblem(times) ?? unendedBreak(times);
 }
 
 /** Throws a problem as its refusal. Does nothing with null. */

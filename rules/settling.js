@@ -15,7 +15,7 @@ export const EDITS = ['edit', 'correction'];
 export const DECISIONS = [...EDITS, 'accept'];
 
 /** Whether a save with this cause is a manager's answer to the flag. */
-function settles(cause, flag, before, after) {
+export function settles(cause, flag, before, after) {
   if (!EDITS.includes(cause)) return cause === 'accept';
   const {settledBy = []} = FLAG_RULES[flag];
   const doubted = Array.isArray(settledBy) ? settledBy : settledBy(before);

@@ -31,12 +31,15 @@ export async function findCollision(tx, entry) {
 export const openEntryOf = (tx, userId) =>
   tx.get('entries', {userId, standing: 'counted', clockOut: null});
 
-/** The refusal that points to the entry in the way. */
-export function overlapRefusal(org, other) {
-  const shown = wallClock(other.clockIn, rulesOn(org, other.workDate).timeZone);
-  return new Refusal('entry_overlap', {
-    entryId: other.id,
-    date: shown.slice(0, 10),
-    time: shown.slice(11, 16),
-  });
+/** The `{date, time}` by which a refusal names a shift. */
+export function startOf(org, workDate, clockIn) {
+  const shown = wallClock(clockIn, rulesOn(org, workDate).timeZone);
+  return {date: shown.slice(0, 10), time: shown.slice(11, 16)};
 }
+
+/** The refusal that points to the entry in the way. */
+export const overlapRefusal = (org, {id, clockIn, workDate}) =>
+  new Refusal('entry_overlap', {
+    entryId: id,
+    ...startOf(org, workDate, clockIn),
+  });

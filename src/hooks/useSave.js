@@ -2,7 +2,7 @@ import {Refusal} from '@punchwell/rules/refusal';
 import {useServices} from '@providers/RuntimeProvider';
 import useFormats from './useFormats';
 
-const OVERLAPS = ['entry_overlap', 'shift_overlap'];
+const OVERLAPS = ['entry_overlap', 'request_overlap', 'shift_overlap'];
 
 /**
  * Awaits a change to the record, then syncs: a change can move other entries' overtime, and a

@@ -58,7 +58,9 @@ const selectShiftsUnderWay = createSelector(
 
 function notIn({latest, shifts, sickDays, users, org}, now) {
   const sickness = new Map(
-    Object.values(sickDays).map(day => [day.userId + day.date, day.status]),
+    Object.values(sickDays)
+      .filter(({status}) => ['pending', 'approved'].includes(status))
+      .map(day => [day.userId + day.date, day.status]),
   );
   const sicknessOn = ({userId, start}) =>
     sickness.get(userId + workDateOf(org, start));

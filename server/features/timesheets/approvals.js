@@ -9,7 +9,7 @@ import {find} from '../../access/scope.js';
 import {overlapping} from '../../record/entries.js';
 import {translator} from '../../translations/index.js';
 import {saveTyped} from './edits.js';
-import {checkPending, decision} from './requests.js';
+import {checkPending, checkedWarnings, decision} from './requests.js';
 
 /** The shift that a missed clock-in belongs to, or null if it should open one. */
 async function shiftOfClockIn(w, request) {
@@ -54,6 +54,17 @@ async function carryOut(w, manager, request, answer) {
   return save(null, {...times, clockOut, siteId, userId: request.userId});
 }
 
+/** Refuses an approval that the manager may have given without seeing what it would do. */
+async function checkSeen(w, request, answer) {
+  const warnings = await checkedWarnings(w, 'corrections', request, answer);
+  const {entryId} = request;
+  // Another manager's voiding is undone only by someone who says that they saw it.
+  const mustMatch = answer.version || warnings.includes('voided_since');
+  if (!entryId || !mustMatch) return;
+  const {version} = await w.tx.get('entries', {id: entryId});
+  if (version !== answer.version) throw new Refusal('entry_changed', {entryId});
+}
+
 export const decideCorrection = (ctx, manager, id, answer) =>
   ctx.write(manager.orgId, async w => {
     const request = await find(w.tx, 'corrections', {id, orgId: w.orgId});
@@ -62,9 +73,9 @@ export const decideCorrection = (ctx, manager, id, answer) =>
     if (answer.revision < request.revision) {
       throw new Refusal('request_changed');
     }
-    const entry =
-      answer.status === 'approved' &&
-      (await carryOut(w, manager, request, answer));
+    const isApproval = answer.status === 'approved';
+    if (isApproval) await checkSeen(w, request, answer);
+    const entry = isApproval && (await carryOut(w, manager, request, answer));
     return w.update('corrections', id, {
       ...decision(w, manager, answer),
       ...(entry && {entryId: entry.id, workDate: entry.workDate}),

@@ -1,11 +1,15 @@
 import {proposalFor, proposesNothing} from '@punchwell/rules/corrections';
-import {refuseProblem, timesProblem} from '@punchwell/rules/entryChecks';
+import {
+  refuseProblem,
+  sameBreaks,
+  timesProblem,
+} from '@punchwell/rules/entryChecks';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {clampTime, tappedBy} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
 import {checkSite, find} from '../../access/scope.js';
 import {insertCorrection, pendingCorrection} from '../../record/corrections.js';
-import {findCollision, overlapRefusal} from '../../record/entries.js';
+import {findCollision, overlapRefusal, startOf} from '../../record/entries.js';
 import {blankEntry} from '../../record/saveEntry.js';
 import {writeOwn} from './requests.js';
 
@@ -78,6 +82,26 @@ function requestFields(w, user, body) {
   return entryId ? changeOfEntry(w, user, body) : missedTime(w, user, body);
 }
 
+/** The pending request for this very shift, or null. Refuses if one for other times overlaps it. */
+async function sameShiftAsked(w, userId, fields) {
+  if (fields.kind !== 'missed_shift') return null;
+  const asked = await w.tx.get('corrections', {
+    userId,
+    kind: 'missed_shift',
+    status: 'pending',
+    proposedIn: {lt: fields.proposedOut},
+    proposedOut: {gt: fields.proposedIn},
+  });
+  if (!asked) return null;
+  const isSame =
+    ['proposedIn', 'proposedOut', 'siteId'].every(
+      name => asked[name] === fields[name],
+    ) && sameBreaks(asked.proposedBreaks ?? [], fields.proposedBreaks ?? []);
+  if (isSame) return asked;
+  const start = startOf(await w.org(), asked.workDate, asked.proposedIn);
+  throw new Refusal('request_overlap', start);
+}
+
 /** Asks for a change to an entry, a missed shift or a missed clock-in. Gives `{correction, isRepeat}`. */
 export const askForCorrection = (ctx, caller, body) =>
   writeOwn(ctx, caller, async (w, user) => {
@@ -86,8 +110,12 @@ export const askForCorrection = (ctx, caller, body) =>
     const first = clientId && (await w.tx.get('corrections', key));
     if (first) return {correction: first, isRepeat: true};
 
+    const fields = await requestFields(w, user, body);
+    const same = await sameShiftAsked(w, user.id, fields);
+    if (same) return {correction: same, isRepeat: true};
+
     const correction = await insertCorrection(w, {
-      ...(await requestFields(w, user, body)),
+      ...fields,
       ...key,
       source: 'person',
       refusal,

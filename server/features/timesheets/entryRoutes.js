@@ -1,5 +1,5 @@
 import {LIMITS} from '@punchwell/rules/limits';
-import {extended, pageOf} from '../../http/responses.js';
+import {extended, named, pageOf, string} from '../../http/responses.js';
 import {
   boolean,
   id,
@@ -20,8 +20,18 @@ import {breaks, reason} from './schemas.js';
 const tags = ['Timesheets'];
 const clockOut = nullable(instant);
 
+const punch = named('Punch', {
+  kind: oneOf(['clock_in', 'break_start', 'break_end', 'clock_out']),
+  queued: boolean,
+  tappedAt: instant,
+  recordedAt: instant,
+  arrivedAt: instant,
+  outcome: string,
+});
+
 const entryWithHistory = extended('EntryWithHistory', SHAPES.entries, {
   audit: list(SHAPES.auditLog),
+  punches: list(punch),
   requests: list(SHAPES.corrections),
 });
 
@@ -43,7 +53,7 @@ export default async function entryRoutes(app, {ctx}) {
     '/entries/:id',
     {
       schema: {
-        summary: 'Gives an entry with its audit rows and requests',
+        summary: 'Gives an entry with its audit rows, punches and requests',
         tags,
         params: idParams,
         response: {200: entryWithHistory},

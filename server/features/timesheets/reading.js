@@ -11,7 +11,7 @@ export async function listEntries(ctx, caller, query) {
   return {entries: entries.map(entry => withTimeFlags(entry, now)), next};
 }
 
-/** An entry with its history and requests. */
+/** An entry with its history, punches and requests. */
 export const describeEntry = (ctx, caller, id) =>
   ctx.store.snapshot(async db => {
     const entry = await find(db, 'entries', {id, ...visibleTo(caller)});
@@ -24,6 +24,7 @@ export const describeEntry = (ctx, caller, id) =>
     return {
       ...withTimeFlags(entry, ctx.clock.now()),
       audit: await withNames(db, audit, 'actorId', 'actorName'),
+      punches: await db.list('punches', {entryId: id}, {orderBy: ['revision']}),
       requests: await withDeciders(db, requests),
     };
   });

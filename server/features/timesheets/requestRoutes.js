@@ -6,6 +6,7 @@ import {
   id,
   idParams,
   instant,
+  integer,
   line,
   nullable,
   object,
@@ -22,6 +23,9 @@ import {askForSickDay, cancelSickDay, decideSickDay} from './sickDays.js';
 const tags = ['Requests'];
 const config = {access: 'review'};
 const status = oneOf(['approved', 'rejected']);
+
+const IN_BULK =
+  'Send `bulk` when approving requests without reading each: one that needs a closer look is then refused.';
 
 const REQUESTS = [
   {path: '/corrections', table: 'corrections', name: 'correction request'},
@@ -96,11 +100,19 @@ export default async function requestRoutes(app, {ctx}) {
       schema: {
         summary:
           'Decides a correction request. `clockOut` ends a missed clock-in as a shift of its own',
+        description: `${IN_BULK} \`revision\` is the request’s and \`version\` its entry’s, as you saw them. Approving needs \`version\` if the entry was voided after the request was sent.`,
         tags,
         params: idParams,
         body: object(
           {status},
-          {reason, revision, clockOut: instant, siteId: id},
+          {
+            reason,
+            revision,
+            version: integer(),
+            bulk: boolean,
+            clockOut: instant,
+            siteId: id,
+          },
         ),
         response: {200: SHAPES.corrections},
       },
@@ -130,9 +142,10 @@ export default async function requestRoutes(app, {ctx}) {
       config,
       schema: {
         summary: 'Decides a sick day',
+        description: IN_BULK,
         tags,
         params: idParams,
-        body: object({status}, {reason}),
+        body: object({status}, {reason, bulk: boolean}),
         response: {200: SHAPES.sickDays},
       },
     },

@@ -1,4 +1,5 @@
 import {Refusal} from '@punchwell/rules/refusal';
+import {requestWarnings} from '@punchwell/rules/requestWarnings';
 import {listPage} from '../../record/lists.js';
 import {withDeciders} from '../../record/names.js';
 import {find} from '../../access/scope.js';
@@ -14,6 +15,19 @@ export async function listRequests(ctx, caller, table, query) {
 export function checkPending({status}) {
   if (status === 'withdrawn') throw new Refusal('request_withdrawn');
   if (status !== 'pending') throw new Refusal('already_decided');
+}
+
+/** The warnings about a request that is being approved. In `bulk`, it is refused if it has any. */
+export async function checkedWarnings(w, table, request, {bulk}) {
+  const {userId, date, workDate = date} = request;
+  const warnings = requestWarnings(request, {
+    entries: await w.tx.list('entries', {userId, workDate}),
+    requests: await w.tx.list(table, {userId, ...(date ? {date} : {workDate})}),
+    now: w.now,
+  });
+  if (bulk && warnings.length > 0)
+    throw new Refusal('decide_singly', {warnings});
+  return warnings;
 }
 
 /** The columns that record a manager's answer. */

@@ -7,7 +7,7 @@ import {undecided} from '../../record/corrections.js';
 import {openEntryOf} from '../../record/entries.js';
 import {payChange} from '../../record/payChanges.js';
 import {saveEntry} from '../../record/saveEntry.js';
-import {checkPending, decision, writeOwn} from './requests.js';
+import {checkPending, checkedWarnings, decision, writeOwn} from './requests.js';
 
 const refuse = code => new Refusal(code, {field: 'date'});
 
@@ -21,22 +21,24 @@ async function checkNotWorked(w, {userId, date}) {
 const notePay = (w, day, sickDays) =>
   w.tx.insert('payChanges', payChange(w, day, {workDate: day.date, sickDays}));
 
-/** A person has one row per date, so asking again after a "no" reopens it. */
+/** Asking again after a "no" makes a new request, and the old one stays with its answer. */
 export const askForSickDay = (ctx, caller, {date, note = ''}) =>
   writeOwn(ctx, caller, async w => {
     if (Math.abs(daysBetween(w.now, date)) > LIMITS.rangeDays.max) {
       throw refuse('date_too_far');
     }
     const key = {userId: caller.id, date};
-    const asked = await w.tx.get('sickDays', key);
-    if (['pending', 'approved'].includes(asked?.status)) {
+    if (await w.tx.get('sickDays', {...key, status: ['pending', 'approved']})) {
       throw refuse('sick_day_exists');
     }
     await checkNotWorked(w, key);
-    const fields = {...key, note, ...undecided(w)};
-    return asked
-      ? w.update('sickDays', asked.id, fields)
-      : w.insert('sickDays', fields);
+    return w.insert('sickDays', {
+      ...key,
+      note,
+      ...undecided(w),
+      approvedBy: null,
+      approvedAt: null,
+    });
   });
 
 async function flagOpenEntry(w, manager, {userId, date}) {
@@ -50,19 +52,41 @@ async function flagOpenEntry(w, manager, {userId, date}) {
   await saveEntry(w, entry, {}, options);
 }
 
+/** Does what follows from an approval, and gives the columns that keep it on record. */
+async function approve(w, manager, day, answer) {
+  await checkNotWorked(w, day);
+  await checkedWarnings(w, 'sickDays', day, answer);
+  await flagOpenEntry(w, manager, day);
+  await notePay(w, day, 1);
+  return {approvedBy: manager.id, approvedAt: w.now};
+}
+
 export const decideSickDay = (ctx, manager, id, answer) =>
   ctx.write(manager.orgId, async w => {
-    checkPending(await find(w.tx, 'sickDays', {id, orgId: w.orgId}));
-    const day = await w.update('sickDays', id, decision(w, manager, answer));
-    if (day.status === 'approved') {
-      await checkNotWorked(w, day);
-      await flagOpenEntry(w, manager, day);
-      await notePay(w, day, 1);
-    }
-    return day;
+    const asked = await find(w.tx, 'sickDays', {id, orgId: w.orgId});
+    checkPending(asked);
+    return w.update('sickDays', id, {
+      ...decision(w, manager, answer),
+      ...(answer.status === 'approved' &&
+        (await approve(w, manager, asked, answer))),
+    });
   });
 
-/** Takes back an approval, such as when the person came to work after all. */
+async function unflagEntries(w, manager, {userId, date}) {
+  const options = {
+    actorId: manager.id,
+    cause: 'sick_day_cancelled',
+    lower: ['on_sick_day'],
+  };
+  for (const entry of await w.tx.list('entries', {userId, workDate: date})) {
+    await saveEntry(w, entry, {}, options);
+  }
+}
+
+/**
+ * Takes back an approval, such as when the person came to work after all. The day is then
+ * `rejected`, and its `approvedAt` shows that it was cancelled.
+ */
 export const cancelSickDay = (ctx, manager, id, {reason}) =>
   ctx.write(manager.orgId, async w => {
     const {status} = await find(w.tx, 'sickDays', {id, orgId: w.orgId});
@@ -70,6 +94,7 @@ export const cancelSickDay = (ctx, manager, id, {reason}) =>
     if (status !== 'approved') throw new Refusal('sick_day_not_approved');
     const answer = decision(w, manager, {status: 'rejected', reason});
     const day = await w.update('sickDays', id, answer);
+    await unflagEntries(w, manager, day);
     await notePay(w, day, -1);
     return day;
   });

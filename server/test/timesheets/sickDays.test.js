@@ -31,7 +31,7 @@ test('acceptance 10: an approved sick day shows on the timesheet, with no minute
   await refused(decide(asked, 'rejected'), 'already_decided');
 });
 
-test('a date can be asked for once, and again after a no or a withdrawal', async () => {
+test('a date can be asked for once, and again after a no or a withdrawal, which stay on record', async () => {
   const {ask, decide, employee} = await setUp();
   const asked = await ok(ask(day(2)));
   await refused(ask(day(2)), 'sick_day_exists');
@@ -45,6 +45,13 @@ test('a date can be asked for once, and again after a no or a withdrawal', async
   await ok(decide(await ok(ask(day(2)))));
   await refused(ask(day(2)), 'sick_day_exists');
   await refused(ask('2062-04-13'), 'date_too_far');
+
+  const {sickDays} = await ok(employee.get('/sick-days', WEEK));
+  assert.deepEqual(sickDays.map(({status}) => status).sort(), [
+    'approved',
+    'rejected',
+    'withdrawn',
+  ]);
 });
 
 test('a date with a closed entry is neither requested nor approved', async () => {
@@ -90,4 +97,31 @@ test('an approval can be taken back with a reason, and payroll is told', async (
     changes.map(each => [each.workDate, each.sickDays]),
     [[day(2), -1]],
   );
+});
+
+test('a cancelled sick day keeps its approval on record, and no longer flags that day’s work', async () => {
+  const {ask, decide, manager, punch, read} = await setUp();
+  const approved = await ok(decide(await ok(ask(day(2)))));
+  const worked = await punch(null, times(day(2), '09:00-11:00'));
+  const cancelled = await ok(
+    manager.post(`/sick-days/${approved.id}/cancel`, {reason: 'Came in'}),
+  );
+
+  assert.deepEqual(
+    [cancelled.approvedBy, cancelled.approvedAt],
+    [manager.id, approved.decidedAt],
+  );
+  const {flags, audit} = await read(worked);
+  assert.deepEqual([flags, audit.at(-1).cause], [[], 'sick_day_cancelled']);
+});
+
+test('an edit leaves work on a sick day in Review, unless it moves it to another date', async () => {
+  const {ask, decide, punch, edit} = await setUp();
+  await ok(decide(await ok(ask(day(2)))));
+  const worked = await punch(null, times(day(2), '09:00-11:00'));
+
+  const longer = await ok(edit(worked, times(day(2), '08:00-12:00')));
+  assert.deepEqual(longer.openFlags, ['on_sick_day']);
+  const moved = await ok(edit(worked, times(day(3), '08:00-12:00')));
+  assert.deepEqual(moved.flags, []);
 });

@@ -23,7 +23,7 @@ async function loadList(request, [kind, path], range) {
 async function keepStory(_, {dispatch, getState, queryFulfilled}) {
   const story = await queryFulfilled.catch(() => null);
   if (!story) return;
-  const {audit, requests, ...entry} = story.data;
+  const {audit, punches, requests, ...entry} = story.data;
   dispatch(recordsReceived({entries: [entry], corrections: requests}));
   // Only one's own is stored, and without names: somebody else's erasure couldn't reach them here.
   if (entry.userId === selectUserId(getState())) {
@@ -32,6 +32,7 @@ async function keepStory(_, {dispatch, getState, queryFulfilled}) {
       historyLoaded({
         id,
         revision,
+        punches,
         audit: audit.map(({actorName, ...row}) => row),
       }),
     );

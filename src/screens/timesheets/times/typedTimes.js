@@ -104,6 +104,16 @@ function locateWithin(typed, from, until, zone) {
   return {...point, at: [from.at, point.at, until].sort()[1]};
 }
 
+/** Only a break that is still running may have no end, and only while its shift has none. */
+function missingTime({start, end}, {running}, {clockOut}) {
+  if (start.at && end.at) {
+    return null;
+  }
+  return start.at && running
+    ? clockOut && 'break_end_required'
+    : 'break_incomplete';
+}
+
 function problemOf(points, typed, times, {now, mayStayOpen}) {
   const unfinished = [
     {
@@ -116,14 +126,14 @@ function problemOf(points, typed, times, {now, mayStayOpen}) {
         points.clockOut.code ??
         (!times.clockOut && !mayStayOpen(times, now) && 'clock_out_required'),
     },
-    ...points.breaks.map(({start, end}, index) => {
-      const isWhole = start.at && (end.at || typed.breaks[index].running);
-      return {
-        field: 'breaks',
-        index,
-        code: start.code ?? end.code ?? (!isWhole && 'break_incomplete'),
-      };
-    }),
+    ...points.breaks.map((rest, index) => ({
+      field: 'breaks',
+      index,
+      code:
+        rest.start.code ??
+        rest.end.code ??
+        missingTime(rest, typed.breaks[index], times),
+    })),
   ];
   return unfinished.find(({code}) => code) ?? timesProblem(times, now);
 }
