@@ -5,6 +5,7 @@ import {
   CLOCK_OUT,
 } from '@punchwell/rules/punches';
 import {id, object, oneOf} from '../../http/schemas.js';
+import {SHAPES} from '../../http/shapes.js';
 import faceRoutes from './faceRoutes.js';
 import {readPunch} from './readPunch.js';
 import {clientId, position, punchBody} from './schemas.js';
@@ -34,12 +35,13 @@ export default async function clockRoutes(app, {ctx}) {
       schema: {
         summary: 'Clocks in',
         description:
-          'Unless `queued`, it needs `lat`, `lng` and `accuracyM` at an assigned site and, if the person’s face check is on, a selfie that passed. Answers 201 with the entry, or 200 for a repeat.',
+          'Unless `queued`, it needs `lat`, `lng` and `accuracyM` at an assigned site and, if the person’s face check is on, a selfie that passed. A repeat gets 200.',
         tags,
         body: punchBody({
           optional: {...position, siteId: id},
           live: ['lat', 'lng', 'accuracyM'],
         }),
+        response: {200: SHAPES.entries, 201: SHAPES.entries},
       },
     },
     async (request, reply) => {
@@ -57,6 +59,7 @@ export default async function clockRoutes(app, {ctx}) {
         tags,
         params,
         body: punchBody({required: {action: oneOf(Object.keys(BREAKS))}}),
+        response: {200: SHAPES.entries},
       },
     },
     async request => (await take(request, BREAKS[request.body.action])).entry,
@@ -71,6 +74,7 @@ export default async function clockRoutes(app, {ctx}) {
         tags,
         params,
         body: punchBody({optional: position}),
+        response: {200: SHAPES.entries},
       },
     },
     async request => (await take(request, CLOCK_OUT)).entry,

@@ -13,13 +13,6 @@ import {checkMayPunch} from '../../record/punches.js';
 import {readPunch} from './readPunch.js';
 import {keepResult} from './selfieResults.js';
 
-const answerOf = ({faceScore, faceResult, attemptsLeft, lockedUntil}) => ({
-  faceScore,
-  faceResult,
-  attemptsLeft,
-  lockedUntil,
-});
-
 // Rounded down, so that a score that failed never reads as the pass mark.
 const shown = score => Math.floor(score * 1000 + 1e-9) / 1000;
 
@@ -90,8 +83,8 @@ export function createSelfieCheck(ctx) {
       store.get('selfies', {userId: user.id, clientId: tap.clientId}),
       store.get('faces', {userId: user.id}),
     ]);
-    if (earlier) return answerOf(earlier);
+    if (earlier) return earlier;
     checkMayMatch(user, face, tap, now);
-    return answerOf(await checkNew(user, face, body));
+    return checkNew(user, face, body);
   };
 }
