@@ -17,13 +17,6 @@ const MAX_PASSKEYS = 20;
 // ES256 and RS256, which every phone has.
 const ALGORITHMS = [-7, -257];
 
-const present = ({id, name, createdAt, lastUsedAt}) => ({
-  id,
-  name,
-  createdAt,
-  lastUsedAt,
-});
-
 async function withChallengeKept({store, cipher, clock}, userId, options) {
   await store.insert('challenges', {
     challengeHash: cipher.digest(options.challenge),
@@ -63,8 +56,7 @@ function refuseIfFull(passkeys) {
   }
 }
 
-export const listPasskeys = async ({store}, user) =>
-  (await passkeysOf(store, user.id)).map(present);
+export const listPasskeys = ({store}, user) => passkeysOf(store, user.id);
 
 export async function registrationOptions(ctx, user) {
   const existing = await passkeysOf(ctx.store, user.id);
@@ -102,7 +94,7 @@ export async function addPasskey(ctx, session, {response, name = null}) {
     if (await tx.get('passkeys', {credentialId})) {
       throw new Refusal('passkey_exists');
     }
-    const passkey = await tx.insert('passkeys', {
+    return tx.insert('passkeys', {
       id: randomUUID(),
       userId,
       name,
@@ -112,14 +104,13 @@ export async function addPasskey(ctx, session, {response, name = null}) {
       createdAt: ctx.clock.now(),
       lastUsedAt: null,
     });
-    return present(passkey);
   });
 }
 
 export async function removePasskey({store}, user, id) {
   const [removed] = await store.remove('passkeys', {id, userId: user.id});
   if (!removed) throw new Refusal('not_found');
-  return present(removed);
+  return removed;
 }
 
 export async function signInOptions(ctx) {

@@ -1,6 +1,8 @@
 import {HOUR_MS} from '@punchwell/rules/calendar';
 import {LIMITS} from '@punchwell/rules/limits';
+import {nothing} from '../../http/responses.js';
 import {
+  boolean,
   code,
   email,
   id,
@@ -9,6 +11,7 @@ import {
   oneOf,
   timeZone,
 } from '../../http/schemas.js';
+import {SIGNED_IN} from '../../http/shapes.js';
 import {requestOrg, takesNewOrgs} from './founding.js';
 import passkeyRoutes from './passkeyRoutes.js';
 import profileRoutes from './profileRoutes.js';
@@ -29,9 +32,9 @@ export default async function authRoutes(app, {ctx}) {
       config,
       schema: {
         summary: 'Says which ways in this server offers',
-        description: 'Answers `{passkeys, createOrg}`.',
         tags,
         querystring: object({}, {platform: oneOf(PLATFORMS)}),
+        response: {200: object({passkeys: boolean, createOrg: boolean})},
       },
     },
     async ({query}) => ({
@@ -47,7 +50,7 @@ export default async function authRoutes(app, {ctx}) {
       schema: {
         summary: 'Mails a code that creates an organisation',
         description:
-          'Answers 202. Nothing is created until that code is sent to `POST /auth/code/verify`.',
+          'Nothing is created until that code is sent to `POST /auth/code/verify`.',
         tags,
         body: object({
           name: line(LIMITS.name),
@@ -55,6 +58,7 @@ export default async function authRoutes(app, {ctx}) {
           email,
           timeZone,
         }),
+        response: {202: object({email})},
       },
     },
     async ({body, language, ip}, reply) => {
@@ -70,9 +74,10 @@ export default async function authRoutes(app, {ctx}) {
       schema: {
         summary: 'Mails a sign-in code',
         description:
-          'Answers 202; 404 for an unknown address, and 403 for a deactivated account.',
+          'An unknown address gets 404, and a deactivated account 403.',
         tags,
         body: object({email}),
+        response: {202: object({email})},
       },
     },
     async ({body, language}, reply) => {
@@ -91,6 +96,7 @@ export default async function authRoutes(app, {ctx}) {
           '`code` is the six digits, or the mail’s long code. An address with several employers gets 409 `choose_employer` with `details.choices`: send the same code again with one’s `orgId` or `userId`.',
         tags,
         body: object({email, code}, {orgId: id, userId: id}),
+        response: {200: SIGNED_IN},
       },
     },
     ({body, ip}) => verifyCode(ctx, body, ip),
@@ -100,7 +106,11 @@ export default async function authRoutes(app, {ctx}) {
     '/auth/sign-out',
     {
       config: {allowDeactivated: true},
-      schema: {summary: 'Ends this session', tags},
+      schema: {
+        summary: 'Ends this session',
+        tags,
+        response: {204: nothing},
+      },
     },
     async ({session}, reply) => {
       await signOut(ctx, session);
