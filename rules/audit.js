@@ -19,12 +19,21 @@ const COMPUTED = {
   overtimeMin: entry => String(entry.overtimeMin),
 };
 
+// A clock-out's position nearly always follows it within seconds, which is no part of its history.
+const PUNCHED = {
+  ...RECORDED,
+  flags: entry =>
+    JSON.stringify(entry.openFlags.filter(flag => flag !== 'no_position')),
+};
+
+const BY_CAUSE = {rules: COMPUTED, punch: PUNCHED};
+
 const FIELD_ORDER = Object.keys({...RECORDED, ...COMPUTED});
 const JSON_FIELDS = ['breaks', 'flags', 'workedMin', 'overtimeMin'];
 
 /** `{field, oldValue, newValue}` for each audited field that differs. Values are text or null. */
 export const auditChanges = (before, after, cause) =>
-  Object.entries(cause === 'rules' ? COMPUTED : RECORDED)
+  Object.entries(BY_CAUSE[cause] ?? RECORDED)
     .map(([field, textOf]) => ({
       field,
       oldValue: textOf(before),

@@ -1,4 +1,5 @@
 import {HOUR_MS, MINUTE_MS} from './calendar.js';
+import {hasOverrun} from './overrun.js';
 import {breakLengthMs, elapsedMs} from './workedTime.js';
 
 // How much attention accepting a flag takes.
@@ -17,6 +18,10 @@ const STILL_RUNNING_MS = 8 * HOUR_MS;
 
 export const isLongEntry = (entry, now) =>
   elapsedMs(entry, now) > LONG_ENTRY_MS;
+
+/** Whether an entry has run so long that its clock-out was probably forgotten. */
+export const seemsForgotten = (entry, now) =>
+  isLongEntry(entry, now) || hasOverrun(entry, now);
 
 export const isLongBreak = (rest, now) =>
   breakLengthMs(rest, now) > LONG_BREAK_MS;
@@ -46,6 +51,7 @@ export const FLAG_RULES = {
   no_clock_in: {accept: SINGLY, settledBy: ['standing']},
   voided_while_open: {accept: SINGLY, settledBy: ['standing']},
   over_16h: {accept: SINGLY, holds: isLongEntry},
+  overran: {accept: SINGLY, holds: hasOverrun, settledBy: ['clockOut']},
   long_break: {
     accept: SINGLY,
     holds: (entry, now) => longBreaksMs(entry, now) > 0,
@@ -60,6 +66,7 @@ export const FLAG_RULES = {
   face_missing: {accept: IN_BULK},
   face_reenrolled: {accept: IN_BULK},
   outside_site: {accept: IN_BULK, settledBy: endsOffSite},
+  no_position: {accept: IN_BULK, settledBy: ['clockOut']},
   clock_skew: {accept: IN_BULK, settledBy: ['clockIn', 'clockOut']},
   sent_late: {accept: ROUTINE, settledBy: ['clockIn', 'clockOut']},
 };
@@ -68,6 +75,9 @@ export const FLAGS = Object.keys(FLAG_RULES);
 
 /** Why an entry is held. They stay open for as long as it is. */
 export const HOLD_FLAGS = ['overlap', 'no_clock_in', 'voided_while_open'];
+
+/** The flags of a clock-out that was probably forgotten. */
+export const FORGOTTEN_FLAGS = ['over_16h', 'overran'];
 
 /** The flags that follow from an entry's times. */
 export const TIME_FLAGS = FLAGS.filter(flag => FLAG_RULES[flag].holds);

@@ -4,6 +4,9 @@ const MAX_ALLOWANCE_M = 100;
 /** A fix that is less accurate than this decides nothing. */
 export const MAX_ACCURACY_M = 200;
 
+/** Indoors, a rough fix still falls within about this of where the phone is. */
+const INDOOR_ERROR_M = 500;
+
 const radians = degrees => (degrees * Math.PI) / 180;
 const haversine = degrees => Math.sin(radians(degrees) / 2) ** 2;
 
@@ -82,3 +85,7 @@ export function isOnSite(fix, sites) {
   );
   return mayBeThere ? null : false;
 }
+
+/** Whether a fix, however rough, is what a phone inside one of the sites might give. */
+export const isNearSite = (fix, sites) =>
+  measure(fix, sites).some(({beyondEdgeM}) => beyondEdgeM <= INDOOR_ERROR_M);

@@ -107,6 +107,9 @@ export default {
     version: null,
     revision: null,
     acceptedAt: null,
+    scheduledEnd: null,
+    overrunsAt: null,
+    lateClockOut: null,
   },
   exports: {
     id: null,

@@ -68,17 +68,24 @@ export function createBuilders(world, photos) {
     return {manager, site, employee};
   }
 
+  async function fixAt(siteId) {
+    const {lat, lng} = await world.store.get('sites', {id: siteId});
+    return {lat, lng, accuracyM: 10};
+  }
+
   async function clockIn({api, faceCheck, siteIds}) {
     const clientId = randomUUID();
     if (faceCheck) {
       await api.post('/selfie', form({clientId, photo: await photos.selfie()}));
     }
-    const {lat, lng} = await world.store.get('sites', {id: siteIds[0]});
-    return api.post('/entries', {clientId, lat, lng, accuracyM: 10});
+    return api.post('/entries', {clientId, ...(await fixAt(siteIds[0]))});
   }
 
-  const clockOut = ({api}, entry) =>
-    api.post(`/entries/${entry.id}/clock-out`, {clientId: randomUUID()});
+  const clockOut = async ({api}, entry) =>
+    api.post(`/entries/${entry.id}/clock-out`, {
+      clientId: randomUUID(),
+      ...(await fixAt(entry.siteId)),
+    });
 
   const addEntry = (manager, person, fields) =>
     manager.api.post(`/people/${person.id}/entries`, {

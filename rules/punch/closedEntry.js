@@ -1,5 +1,8 @@
+import {msBetween} from '../calendar.js';
 import {proposedTimes, requestAfter} from '../corrections.js';
 import {withBreakEnded} from '../entryChecks.js';
+import {seemsForgotten} from '../flags.js';
+import {OVERRUN_MS} from '../overrun.js';
 import {
   BREAK_END,
   BREAK_START,
@@ -88,10 +91,29 @@ function addToRequest({requests, now}, punch, entry, log) {
   );
 }
 
+/**
+ * Whether a clock-out was probably tapped only because a phone, unaware that the entry had been
+ * closed, still showed it running.
+ */
+function isAfterthought(entry, at) {
+  const {clockOut, editedBy, editedAt} = entry;
+  const followsFix =
+    editedBy &&
+    at > (editedAt ?? clockOut) &&
+    msBetween(clockOut, at) > OVERRUN_MS;
+  return (
+    followsFix || (at > clockOut && seemsForgotten({...entry, clockOut: at}))
+  );
+}
+
 export function punchClosedEntry(known, punch, entry) {
+  const at = earlier(punch.at, known.now);
+  if (punch.kind === CLOCK_OUT && isAfterthought(entry, at)) {
+    // The entry stands. Its owner's Home asks whether to request this time.
+    return {changes: {lateClockOut: at}, outcome: NOT_APPLIED, recordedAt: at};
+  }
   const log = known.log.filter(({entryId}) => entryId === entry.id);
-  const isInside = earlier(punch.at, known.now) <= entry.clockOut;
-  return isInside && awaitsClockOut(entry, log)
+  return at <= entry.clockOut && awaitsClockOut(entry, log)
     ? applyBeforeDeactivation(known, punch, entry, log)
     : addToRequest(known, punch, entry, log);
 }

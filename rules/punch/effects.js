@@ -12,7 +12,7 @@ const HELD = 'held';
 export const CUT_SHORT = 'cut_short';
 /** It couldn't change its entry, so it went into a correction request. */
 export const PROPOSED = 'proposed';
-/** Its entry was in no state to take it, and is flagged for that. */
+/** Its entry was in no state to take it. */
 export const NOT_APPLIED = 'not_applied';
 
 /** Several effects as one. Flags add up, and otherwise the last wins. Skips falsy ones. */

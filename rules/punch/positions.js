@@ -1,6 +1,13 @@
-import {assignedSites, checkSites, distanceM, isOnSite} from '../geofence.js';
+import {
+  assignedSites,
+  checkSites,
+  distanceM,
+  isNearSite,
+  isOnSite,
+} from '../geofence.js';
 import {tappedBy} from '../punches.js';
 import {Refusal} from '../refusal.js';
+import {combine} from './effects.js';
 
 // Each answers with the `{changes, raise}` that a punch's position brings to its entry.
 
@@ -49,9 +56,12 @@ export function clockInPosition(known, punch) {
 /** Never refuses. Leaving from any of the person's sites counts as on site. */
 export function clockOutPosition(known, punch, entry) {
   const {person, sites} = known;
-  if (!punch.fix) return {changes: {}, raise: []};
+  if (!punch.fix) return {changes: {}, raise: ['no_position']};
   const site = sites.find(({id}) => id === entry.siteId);
   const allowed = [...assignedSites(person, sites), site].filter(Boolean);
   const onSite = isOnSite(punch.fix, allowed);
-  return recorded(known, punch, 'out', {site, onSite});
+  const isUsable = onSite !== null || isNearSite(punch.fix, allowed);
+  return combine(recorded(known, punch, 'out', {site, onSite}), {
+    [isUsable ? 'lower' : 'raise']: ['no_position'],
+  });
 }

@@ -16,6 +16,7 @@ import {stateOf} from '@punchwell/rules/workedTime';
 import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
 import {overlapRefusal, overlapping, within} from './entries.js';
+import {expectedEndAfter} from './expectedEnd.js';
 import {hoursIn, recomputed} from './hours.js';
 import {dropPosition} from './livePosition.js';
 import {entryPayChanges} from './payChanges.js';
@@ -37,6 +38,9 @@ export const blankEntry = () => ({
   clientId: null,
   clockIn: null,
   clockOut: null,
+  scheduledEnd: null,
+  overrunsAt: null,
+  lateClockOut: null,
   breaks: [],
   state: 'open',
   standing: 'counted',
@@ -129,6 +133,7 @@ export async function saveEntry(w, stored, changes, options) {
     : (stored ?? blankEntry());
   const entry = withChanges(org, before, changes);
   const others = await neighboursOf(w, org, before, entry);
+  Object.assign(entry, await expectedEndAfter(w, before, entry));
 
   const flags = await flagChanges(w, before, entry, options);
   Object.assign(

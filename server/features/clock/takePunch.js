@@ -1,4 +1,4 @@
-import {PROPOSED} from '@punchwell/rules/punch/effects';
+import {NOT_APPLIED, PROPOSED} from '@punchwell/rules/punch/effects';
 import {clockOutPosition} from '@punchwell/rules/punch/positions';
 import {CLOCK_IN, CLOCK_OUT, earlier} from '@punchwell/rules/punches';
 import {
@@ -14,19 +14,28 @@ import {judgeFace} from './faceVerdict.js';
 async function repeatPunch(w, {person, punch, arrivedAt: now}, logged) {
   const entry = await w.tx.get('entries', {id: logged.entryId});
   const lacksPosition =
-    entry.clockOut && entry.outLat === null && entry.outOnSite === null;
-  const endedIt = logged.kind === CLOCK_OUT && logged.outcome !== PROPOSED;
-  if (!endedIt || !lacksPosition) return entry;
+    entry.clockOut &&
+    entry.outOnSite === null &&
+    (entry.outLat === null || entry.flags.includes('no_position'));
+  const endedIt =
+    logged.kind === CLOCK_OUT &&
+    ![PROPOSED, NOT_APPLIED].includes(logged.outcome);
+  if (!punch.fix || !endedIt || !lacksPosition) return entry;
 
   // The position dates from the tap, and an erasure may have come since.
   const at = earlier(logged.tappedAt, logged.arrivedAt);
-  const {changes, ...flags} = clockOutPosition(
+  const {changes, raise, lower} = clockOutPosition(
     {person, now, sites: await sitesOf(w, person, entry.siteId)},
     {...punch, queued: true, at},
     entry,
   );
-  const options = {actorId: person.id, user: person, ...flags};
-  return saveEntry(w, entry, changes, options);
+  return saveEntry(w, entry, changes, {
+    actorId: person.id,
+    user: person,
+    // The first sending raised it, and a manager may have settled it since.
+    raise: raise.filter(flag => flag !== 'no_position'),
+    lower,
+  });
 }
 
 /**

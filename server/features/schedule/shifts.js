@@ -3,6 +3,7 @@ import {refuseProblem} from '@punchwell/rules/entryChecks';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
 import {shiftProblem, startsWithin, zoneOfShift} from '@punchwell/rules/shifts';
+import {followSchedule} from '../../record/expectedEnd.js';
 import {listPage} from '../../record/lists.js';
 import {checkSite, find} from '../../access/scope.js';
 
@@ -54,7 +55,9 @@ async function checkShift(w, shift) {
 export const addShift = (ctx, {orgId}, fields) =>
   ctx.write(orgId, async w => {
     await checkShift(w, fields);
-    return w.insert('shifts', {note: '', ...fields});
+    const shift = await w.insert('shifts', {note: '', ...fields});
+    await followSchedule(w, [shift.userId]);
+    return shift;
   });
 
 export const changeShift = (ctx, {orgId}, id, changes) =>
@@ -63,8 +66,14 @@ export const changeShift = (ctx, {orgId}, id, changes) =>
     const after = {...before, ...changes};
     await checkShift(w, after);
     if (after.userId !== before.userId) await w.withdraw('shifts', before);
-    return w.update('shifts', id, changes);
+    const shift = await w.update('shifts', id, changes);
+    await followSchedule(w, [before.userId, shift.userId]);
+    return shift;
   });
 
 export const removeShift = (ctx, {orgId}, id) =>
-  ctx.write(orgId, w => w.remove('shifts', id));
+  ctx.write(orgId, async w => {
+    const {userId} = await find(w.tx, 'shifts', {id, orgId});
+    await w.remove('shifts', id);
+    await followSchedule(w, [userId]);
+  });

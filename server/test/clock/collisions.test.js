@@ -3,6 +3,7 @@ import {test} from 'node:test';
 import {ok, refused, useTestServer} from '../support/index.js';
 import {
   AWAY,
+  NOWHERE,
   ON_SITE,
   at,
   clockIn,
@@ -179,7 +180,7 @@ test('an entry that a manager reopened takes the position of its next clock-out'
   await leave(ON_SITE);
   await crew.edit(entry, {clockOut: null});
 
-  assert.equal((await leave({clientId: 'again'})).outLat, null);
+  assert.equal((await leave({clientId: 'again', ...NOWHERE})).outLat, null);
   const placed = await leave({clientId: 'again', ...AWAY});
   assert.deepEqual(
     [placed.outDistanceM, placed.openFlags],

@@ -4,6 +4,7 @@ import {eraseFaceRows} from '../../faces/erasure.js';
 import {removePhotos} from '../../faces/photos.js';
 import {ok, refused, useTestServer} from '../support/index.js';
 import {
+  NOWHERE,
   ON_SITE,
   at,
   clockIn,
@@ -110,7 +111,7 @@ test('punches from before a location erasure keep the site and the check, and no
 test('repeating a live clock-out doesn’t bring its position back', async () => {
   const {employee} = await createCrew(server);
   const out = {entry: (await ok(clockIn(employee))).id, clientId: 'out'};
-  await ok(punch(employee, 'out', out));
+  await ok(punch(employee, 'out', {...out, ...NOWHERE}));
   server.clock.set(at('09:01'));
   await eraseLocation(employee);
   server.clock.set(at('09:02'));

@@ -2,7 +2,15 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {auditSteps} from '@punchwell/rules/audit';
 import {ok, useTestServer} from '../support/index.js';
-import {AWAY, ON_SITE, at, createCrew, punch, timesOf} from './support.js';
+import {
+  AWAY,
+  NOWHERE,
+  ON_SITE,
+  at,
+  createCrew,
+  punch,
+  timesOf,
+} from './support.js';
 
 const server = useTestServer();
 
@@ -165,7 +173,7 @@ test('repeating a clock-out whose time was moved brings no erased position back'
   server.clock.set(at('21:00'));
   await edit(entry, {breaks: [rest('20:15', '20:30')]});
   const out = {entry: entry.id, clientId: 'out'};
-  await deliver('out', '17:00', out);
+  await deliver('out', '17:00', {...out, ...NOWHERE});
   const {outLat, outOnSite} = await deliver('out', '17:00', {
     ...out,
     ...ON_SITE,
@@ -186,5 +194,8 @@ test('the history shows a flag that the entry earned by staying open', async () 
   server.clock.set(at('09:00', 2));
   await ok(punch(employee, 'out', {entry: entry.id}));
   const {audit} = await ok(employee.get(`/entries/${entry.id}`));
-  assert.deepEqual(auditSteps(audit).at(-1).changes.flags?.to, ['over_16h']);
+  assert.deepEqual(auditSteps(audit).at(-1).changes.flags?.to, [
+    'over_16h',
+    'overran',
+  ]);
 });

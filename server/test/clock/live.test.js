@@ -3,6 +3,7 @@ import {test} from 'node:test';
 import {ok, refused, useTestServer} from '../support/index.js';
 import {
   AWAY,
+  NOWHERE,
   ON_SITE,
   at,
   clockIn,
@@ -174,8 +175,11 @@ test('a clock-out is never blocked by its place, and takes the first position th
   const {id, faceResult} = await ok(punch(employee, 'in'));
   const out = {entry: id, clientId: 'out'};
   server.clock.set(at('10:00'));
-  const bare = await ok(punch(employee, 'out', out));
-  assert.deepEqual([faceResult, bare.outLat, bare.flags], ['exempt', null, []]);
+  const bare = await ok(punch(employee, 'out', {...out, ...NOWHERE}));
+  assert.deepEqual(
+    [faceResult, bare.outLat, bare.flags],
+    ['exempt', null, ['no_position']],
+  );
 
   server.clock.set(at('10:00:05'));
   await ok(punch(employee, 'out', {...out, ...AWAY}));
@@ -191,7 +195,7 @@ test('a shift that was left open overnight is still flagged once closed', async 
   const {id} = await ok(punch(employee, 'in'));
   server.clock.set(at('09:05', 2));
   const {openFlags} = await ok(punch(employee, 'out', {entry: id}));
-  assert.deepEqual(openFlags, ['over_16h']);
+  assert.deepEqual(openFlags, ['over_16h', 'overran']);
 });
 
 test('punches can’t be changed or removed, except with their organisation', async () => {

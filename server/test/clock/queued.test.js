@@ -82,7 +82,7 @@ test('a phone whose clock fell back to 1970 still delivers', async () => {
   const {deliver} = await createCrew(server);
   const {id} = await deliver('in', '09:00', {at: '1970-01-01T00:00:00Z'});
   const {flags} = await deliver('out', '09:00', {entry: id});
-  assert.deepEqual(flags, ['over_16h', 'sent_late']);
+  assert.deepEqual(flags, ['over_16h', 'overran', 'sent_late']);
 });
 
 test('a queued punch must say when it was tapped', async () => {

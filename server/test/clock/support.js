@@ -5,6 +5,7 @@ import {form, ok} from '../support/index.js';
 /** 30 m and 800 m north of the builders' site. */
 export const ON_SITE = {lat: 40.00027, lng: -75, accuracyM: 10};
 export const AWAY = {lat: 40.0071946, lng: -75, accuracyM: 10};
+export const NOWHERE = {lat: undefined, lng: undefined, accuracyM: undefined};
 
 /** A time of day in UTC, on Monday 1 March 2027 or `day` of that month. */
 export const at = (time, day = 1) =>
@@ -25,7 +26,7 @@ const CALLS = {
   in: () => ['/entries', ON_SITE],
   start: id => [`/entries/${id}/break`, {action: 'start'}],
   end: id => [`/entries/${id}/break`, {action: 'end'}],
-  out: id => [`/entries/${id}/clock-out`, {}],
+  out: id => [`/entries/${id}/clock-out`, ON_SITE],
 };
 
 /** Sends one punch: `in`, `start`, `end` or `out`. `fields.entry` names the entry. */

@@ -60,13 +60,16 @@ test('a forgotten shift is flagged from its sixteenth hour, and still once close
   const entry = await team.punch(null, times(day(0), '09:00-'));
 
   server.clock.set(at(day(1), '00:59'));
-  assert.deepEqual((await team.read(entry)).flags, []);
+  assert.deepEqual((await team.read(entry)).flags, ['overran']);
   server.clock.set(at(day(1), '01:01'));
-  assert.deepEqual((await team.list())[0].openFlags, ['over_16h']);
+  assert.deepEqual((await team.list())[0].openFlags, ['over_16h', 'overran']);
 
   server.clock.set(at(day(1), '09:05'));
   const closed = await team.punch(entry, {clockOut: server.clock.now()});
-  assert.deepEqual([closed.openFlags, closed.workedMin], [['over_16h'], 1445]);
+  assert.deepEqual(
+    [closed.openFlags, closed.workedMin],
+    [['over_16h', 'overran'], 1445],
+  );
 });
 
 test('a deactivation ends the shift and its break at that moment', async () => {

@@ -153,20 +153,20 @@ test('accepting takes entries off the review list, keeps their flags and is audi
   const late = await punch(null, times(day(0), '09:00-17:00'), ['sent_late']);
   const forgotten = await punch(null, times(day(1), '09:00-'));
 
-  for (const [entry, flag] of [
+  for (const [entry, ...raised] of [
     [late, 'sent_late'],
-    [forgotten, 'over_16h'],
+    [forgotten, 'over_16h', 'overran'],
   ]) {
     await ok(manager.post('/entries/accept', {ids: [entry.id]}));
     const {flags, inReview, editedBy, audit} = await read(entry);
-    assert.deepEqual([flags, inReview, editedBy], [[flag], false, null]);
+    assert.deepEqual([flags, inReview, editedBy], [raised, false, null]);
     assert.deepEqual(
       [audit.at(-1).cause, audit.at(-1).actorId],
       ['accept', manager.id],
     );
   }
   const closed = await punch(forgotten, {clockOut: NOW});
-  assert.deepEqual(closed.openFlags, ['over_16h']);
+  assert.deepEqual(closed.openFlags, ['over_16h', 'overran']);
 });
 
 test('a flag that came after the manager looked is not accepted unseen', async () => {

@@ -144,7 +144,9 @@ test('a position that comes only when the app wakes at home is not attached', as
   });
   await phone.punches().clockOut();
   await phone.emptied();
-  expect(await rows('entries')).toMatchObject([{outLat: null, flags: []}]);
+  expect(await rows('entries')).toMatchObject([
+    {outLat: null, flags: ['no_position']},
+  ]);
 });
 
 test('"Ask my manager" carries the first try’s time, and waits for a connection', async () => {

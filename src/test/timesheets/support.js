@@ -49,18 +49,16 @@ export async function deliverShift(
   {employee, site},
   {clockIn, clockOut},
 ) {
-  const send = (path, time, more) =>
+  const send = (path, time) =>
     employee.api.post(path, {
       clientId: randomUUID(),
       queued: true,
       at: time,
       sentAt: world.now(),
-      ...more,
+      lat: site.lat,
+      lng: site.lng,
+      accuracyM: 10,
     });
-  const entry = await send('/entries', clockIn, {
-    lat: site.lat,
-    lng: site.lng,
-    accuracyM: 10,
-  });
+  const entry = await send('/entries', clockIn);
   return clockOut ? send(`/entries/${entry.id}/clock-out`, clockOut) : entry;
 }

@@ -1,3 +1,4 @@
+import {FORGOTTEN_FLAGS} from '@punchwell/rules/flags';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -21,7 +22,7 @@ function choicesFor(entry, isBlocked) {
   if (entry.standing === 'held') {
     return ['void', isBlocked ? 'edit' : 'count'];
   }
-  if (entry.openFlags.includes('over_16h')) {
+  if (entry.openFlags.some(flag => FORGOTTEN_FLAGS.includes(flag))) {
     return [entry.clockOut ? 'accept' : 'leaveOpen', 'end'];
   }
   const change = entry.clockOut ? 'edit' : 'close';

@@ -21,6 +21,8 @@ const LOOKS = {
   mock_location: {icon: 'map-marker-question-outline', tone: 'coral'},
   outside_site: {icon: 'map-marker-off-outline'},
   over_16h: {icon: 'timer-alert-outline'},
+  overran: {icon: 'timer-alert-outline'},
+  no_position: {icon: 'crosshairs-question'},
   long_break: {icon: 'coffee-outline'},
   clock_skew: {icon: 'clock-alert-outline'},
   sent_late: {icon: 'cloud-clock-outline'},
@@ -74,6 +76,12 @@ export default function FlagNotices({entry, flags = entry.openFlags}) {
       distance: f.distance(entry[`${end}DistanceM`]),
     });
   const details = {
+    overran:
+      entry.scheduledEnd &&
+      t('timesheets.flags.overran.scheduled', {
+        day: f.day(entry.scheduledEnd),
+        time: f.time(entry.scheduledEnd),
+      }),
     outside_site: ['in', 'out'].map(awayAt).filter(Boolean).join(' '),
   };
 
