@@ -13,6 +13,7 @@ import timesheetsRoutes from './features/timesheets/routes.js';
 import {createHttp} from './http/createHttp.js';
 import healthRoutes from './http/health.js';
 import {secureTest} from './http/https.js';
+import {collectRoutes, openApiRoutes} from './http/openapi.js';
 import {createJobs} from './jobs.js';
 import {createLog} from './log.js';
 import {scheduleMail} from './mail/outbox.js';
@@ -29,6 +30,7 @@ const FEATURES = [
   syncRoutes,
   privacyRoutes,
   healthRoutes,
+  openApiRoutes,
 ];
 
 /** The whole server, not yet listening. Whoever hands a part in also closes it. */
@@ -60,6 +62,7 @@ export function buildServer({
   scheduleMail(ctx);
 
   guardRoutes(app, ctx);
+  collectRoutes(app);
   FEATURES.forEach(feature => app.register(feature, {ctx}));
 
   app.addHook('onReady', ctx.jobs.start);

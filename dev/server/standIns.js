@@ -1,6 +1,7 @@
 import {buildServer} from '../../server/app.js';
 import {DEFAULT_SETTINGS} from '../../server/settings.js';
 import {createFakeMatcher} from '../face/fakeMatcher.js';
+import {checkResponses} from './checkResponses.js';
 import {createCapturedMailer} from './mailers.js';
 import {createMemoryFiles} from './memoryFiles.js';
 import {createMemoryStore} from './memoryStore.js';
@@ -29,7 +30,7 @@ export function buildWithStandIns({
   fonts = createMemoryFiles(clock),
   ...parts
 } = {}) {
-  return buildServer({
+  const app = buildServer({
     settings: {...DEV_SETTINGS, ...settings},
     clock,
     store,
@@ -39,4 +40,6 @@ export function buildWithStandIns({
     fonts,
     ...parts,
   });
+  checkResponses(app);
+  return app;
 }

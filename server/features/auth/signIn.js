@@ -1,5 +1,4 @@
 import {Refusal} from '@punchwell/rules/refusal';
-import {presentUser} from '../../access/present.js';
 import {checkCode, sendCode} from '../../accounts/codes.js';
 import {describeEmployers} from '../../accounts/employers.js';
 import {startSession} from '../../accounts/sessions.js';
@@ -28,7 +27,7 @@ export async function admit({clock}, tx, where) {
   const user = await tx.lock('users', where);
   activeAmong(user ? [user] : []);
   const token = await startSession(tx, user.id, clock.now());
-  return {token, user: presentUser(user)};
+  return {token, user};
 }
 
 async function chosenAccount({store}, {email, orgId, userId}) {

@@ -8,6 +8,7 @@ const withPasskey = async ({employee}) => void (await addPasskey(employee));
 
 export default {
   'GET /health': {public: true},
+  'GET /openapi.json': {public: true},
   'GET /auth/options': {public: true},
   'POST /orgs': {public: true},
   'POST /auth/code/request': {public: true},
