@@ -1,3 +1,4 @@
+import {requirePhoto} from '../../src/device/downloadPhoto.js';
 import {deviceError} from './deviceError.js';
 import {openFolder} from './disk.js';
 
@@ -60,10 +61,7 @@ export function createPhotos({disk, network}) {
       const response = await network.fetch(url, {headers}).catch(() => {
         throw deviceError('offline');
       });
-      if (!response.ok) {
-        const refusal = await response.json().catch(() => null);
-        throw deviceError(refusal?.code ?? 'server_error');
-      }
+      await requirePhoto(response);
       const bytes = new Uint8Array(await response.arrayBuffer());
       return {uri: `data:${TYPE};base64,${encode(bytes)}`};
     },

@@ -21,5 +21,10 @@ export function createKeychain(disk) {
     read: async () => folder.read('session'),
     write: async ({userId, token}) => folder.write('session', {userId, token}),
     clear: async () => folder.remove('session'),
+    readSignedOut: async () => folder.read('signedOut') ?? [],
+    writeSignedOut: async tokens =>
+      tokens.length > 0
+        ? folder.write('signedOut', tokens)
+        : folder.remove('signedOut'),
   };
 }

@@ -137,7 +137,10 @@ export async function startPhone(context, world, {as, controls, ...look}) {
     speak: language =>
       page.evaluate(
         payload =>
-          window.store.dispatch({type: 'preferences/languageChosen', payload}),
+          window.store.dispatch({
+            type: 'preferences/languageFollowed',
+            payload,
+          }),
         language,
       ),
   };

@@ -1,3 +1,4 @@
+import {isAnswerOf, refusalIn} from './answers';
 import {createSocket} from './socket';
 
 const TIMEOUT_MS = 10000;
@@ -19,17 +20,10 @@ function queryString(params = {}) {
     : '';
 }
 
-/** An error page from a proxy or a Wi-Fi portal is no refusal of ours, so it reads as a fault. */
-async function readRefusal(response) {
-  const body = await response.json().catch(() => null);
-  return typeof body?.code === 'string' && body.details
-    ? {...body, status: response.status}
-    : failure('server_error', Math.max(response.status, 500));
-}
-
 /**
- * The one HTTP client and socket. A request resolves with the answer's JSON, or with what
- * its own `read(text, headers)` gives, and rejects with a plain `{code, status, message, details}`.
+ * The one HTTP client and socket. A request resolves with the answer's JSON, or with what its own
+ * `read(text, headers)` makes of its media `type`. It rejects with a plain
+ * `{code, status, message, details}`.
  */
 export function createApi({
   baseUrl,
@@ -65,7 +59,11 @@ export function createApi({
       });
       noteServerTime(response.headers.get('Server-Time'));
       if (!response.ok) {
-        return {error: await readRefusal(response)};
+        const fault = failure('server_error', Math.max(response.status, 500));
+        return {error: (await refusalIn(response)) ?? fault};
+      }
+      if (!isAnswerOf(call.type ?? 'application/json', response)) {
+        return {error: failure('offline')};
       }
       return {data: read(await response.text(), response.headers)};
     } catch {
@@ -105,6 +103,15 @@ export function createApi({
     pinRequest() {
       const token = getToken();
       return call => requestAs(token, call);
+    },
+
+    /** A `request` with a token that isn't the present sign-in's. */
+    async requestWith(token, call) {
+      const {data, error} = await exchange(token, call);
+      if (error) {
+        throw error;
+      }
+      return data;
     },
 
     /** Where a file is, for a device adapter that fetches it itself. */

@@ -1,4 +1,5 @@
 /* global FileReader */
+import {isAnswerOf, refusalIn} from '@api/answers';
 import {failure} from './failure';
 
 const TIMEOUT_MS = 10000;
@@ -10,6 +11,14 @@ function toDataUri(blob) {
     reader.onerror = () => reject(failure('server_error', reader.error));
     reader.readAsDataURL(blob);
   });
+}
+
+/** Throws unless an answer is a photo from the server. */
+export async function requirePhoto(response) {
+  if (!response.ok) {
+    throw failure((await refusalIn(response))?.code ?? 'server_error');
+  }
+  if (!isAnswerOf('image/jpeg', response)) throw failure('offline');
 }
 
 /**
@@ -24,9 +33,6 @@ export async function downloadPhoto(url, headers) {
       throw failure(controller.signal.aborted ? 'timeout' : 'offline', error);
     })
     .finally(() => clearTimeout(timer));
-  if (!response.ok) {
-    const refusal = await response.json().catch(() => null);
-    throw failure(refusal?.code ?? 'server_error');
-  }
+  await requirePhoto(response);
   return {uri: await toDataUri(await response.blob())};
 }

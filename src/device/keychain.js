@@ -8,6 +8,12 @@ import {
 import {storage} from './storage';
 
 const ITEM = {service: 'app.punchwell.session'};
+const SIGNED_OUT_ITEM = {service: 'app.punchwell.signedOut'};
+
+const THIS_PHONE_ONLY = {
+  accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+};
 
 // An iOS keychain item outlives the app, and storage doesn't. Without this
 // marker, whoever installed the app next would be signed in as the last person.
@@ -32,15 +38,23 @@ export const keychain = {
   },
 
   async write({userId, token}) {
-    await setGenericPassword(userId, token, {
-      ...ITEM,
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
+    await setGenericPassword(userId, token, {...ITEM, ...THIS_PHONE_ONLY});
     await storage.setItem(MARKER, '1');
   },
 
   async clear() {
     await resetGenericPassword(ITEM);
+  },
+
+  /** The tokens of sessions that were signed out here, and that the server has yet to end. */
+  async readSignedOut() {
+    const item = await getGenericPassword(SIGNED_OUT_ITEM).catch(() => null);
+    return item ? JSON.parse(item.password) : [];
+  },
+
+  async writeSignedOut(tokens) {
+    const options = {...SIGNED_OUT_ITEM, ...THIS_PHONE_ONLY};
+    if (tokens.length === 0) await resetGenericPassword(SIGNED_OUT_ITEM);
+    else await setGenericPassword('tokens', JSON.stringify(tokens), options);
   },
 };

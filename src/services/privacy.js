@@ -7,6 +7,9 @@ import {accountDeleted} from '@redux/slices/privacy';
 // A month of selfies on one bar of signal.
 const DOWNLOAD_MS = 120000;
 
+/** Throws on a download that was cut short on its way. */
+const wholeJson = text => JSON.parse(text) && text;
+
 /** A person's copy and their erasures, with whatever each needs done on this phone. */
 export function createPrivacy({store, api, device, services}) {
   function refuseOffline() {
@@ -20,7 +23,11 @@ export function createPrivacy({store, api, device, services}) {
       api.locate(`/privacy?lang=${selectLanguage(store.getState())}`).url,
 
     async download() {
-      const call = {path: '/me/export', read: String, timeoutMs: DOWNLOAD_MS};
+      const call = {
+        path: '/me/export',
+        read: wholeJson,
+        timeoutMs: DOWNLOAD_MS,
+      };
       await device.share.file({
         name: 'punchwell-data.json',
         type: 'application/json',

@@ -4,23 +4,26 @@ import {serverApi} from '@redux/serverApi';
 import {connectionChanged} from '@redux/slices/connection';
 import {createStore} from '@redux/store';
 import {watch} from '@redux/watch';
-import {followLanguage} from './language';
+import {createLanguage} from './language';
 import {createPrivacy} from './privacy';
 import {createLiveLocation} from './liveLocation';
 import {createPunchService} from './punches';
 import {createRecordCache} from './recordCache';
 import {createReminders} from './reminders';
 import {createSession} from './session';
+import {createSignOuts} from './signOuts';
 import {createSync} from './sync';
 import {createTime} from './time';
 
 // In the order they start: what is stored loads before anything is fetched.
 const SERVICES = {
   session: createSession,
+  signOuts: createSignOuts,
   time: createTime,
   cache: createRecordCache,
   punches: createPunchService,
   sync: createSync,
+  language: createLanguage,
   reminders: createReminders,
   liveLocation: createLiveLocation,
   privacy: createPrivacy,
@@ -46,6 +49,7 @@ export function createRuntime({device, apiUrl}) {
 
   const {onOffline, onOnline} = serverApi.internalActions;
   const cleanups = [
+    services.signOuts.close,
     device.network.subscribe(online => report({online})),
     device.appState.subscribe(foreground => report({foreground})),
     watch(store, selectOffline, offline =>
@@ -57,7 +61,7 @@ export function createRuntime({device, apiUrl}) {
     store,
     services,
     device,
-    ready: followLanguage({store, device}).then(services.session.resume),
+    ready: services.language.load().then(services.session.resume),
 
     /** Ends all timers and connections, and keeps what is stored. */
     async close() {

@@ -10,7 +10,7 @@ import {createMutex} from '@utils/mutex';
 const FINAL_ENDINGS = ['account_deactivated', 'account_deleted'];
 
 // Which of them it was, so that a restart with no signal doesn't bring the clock back.
-const ENDED_KEY = 'session.ended';
+const ENDED_KEY = 'sessionEnded';
 
 const selectMayLeave = state =>
   state.session.ended !== null && selectWaitingPunches(state).length === 0;
@@ -20,7 +20,7 @@ const selectMayLeave = state =>
  * `start(userId)`, `stop()`, then `signOut(userId)` to drop what it cached, and
  * `forget(userId)` to drop everything else once the account is deleted.
  */
-export function createSession({store, api, device, services}) {
+export function createSession({store, device, services}) {
   let token = null;
 
   const runExclusive = createMutex();
@@ -48,7 +48,7 @@ export function createSession({store, api, device, services}) {
     }
     await tellAll('stop');
     if (revoke) {
-      api.request({method: 'POST', path: '/auth/sign-out'}).catch(() => {});
+      await services.signOuts.add(token);
     }
     token = null;
     await tellAll('signOut', userId);
@@ -91,6 +91,7 @@ export function createSession({store, api, device, services}) {
         const credentials = {userId: answer.user.id, token: answer.token};
         await forgetEnding();
         await device.keychain.write(credentials);
+        services.language.greet(answer);
         await begin(credentials, true);
       }),
 

@@ -6,7 +6,7 @@ import {languageChosen} from '@redux/slices/preferences';
 import OptionsSheet from './OptionsSheet';
 
 /** Switches the app's language. Each one is named in itself. */
-export default function LanguageSheet({onChosen, ...sheet}) {
+export default function LanguageSheet(sheet) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const language = useSelector(selectLanguage);
@@ -19,10 +19,7 @@ export default function LanguageSheet({onChosen, ...sheet}) {
         label: t('common.languageName', {lng}),
       }))}
       value={language}
-      onSelect={chosen => {
-        dispatch(languageChosen(chosen));
-        onChosen?.(chosen);
-      }}
+      onSelect={chosen => dispatch(languageChosen(chosen))}
     />
   );
 }

@@ -76,6 +76,7 @@ export const {
         query: params => ({
           path: '/timesheets.csv',
           params: {...params, remember: false},
+          type: 'text/csv',
           read: (text, headers) => ({
             // Reading an answer as text may drop the byte order mark that Excel needs.
             text: text.replace(/^\ufeff?/, '\ufeff'),

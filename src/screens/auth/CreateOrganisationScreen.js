@@ -11,6 +11,7 @@ import {ROUTES} from '@constants/routes';
 import {useDevice} from '@providers/RuntimeProvider';
 import {useCreateOrganisationMutation} from '@redux/endpoints/auth';
 import {emailAddress, requiredChoice, requiredText} from '@utils/schemas';
+import {codeRequested} from './codeRequest';
 
 const schema = object({
   name: requiredText(LIMITS.name),
@@ -25,8 +26,8 @@ export default function CreateOrganisationScreen({navigation, route}) {
   const [createOrganisation] = useCreateOrganisationMutation();
 
   async function mailCode(organisation) {
-    await createOrganisation(organisation).unwrap();
-    return organisation;
+    const doubt = await codeRequested(createOrganisation(organisation));
+    return {email: organisation.email, organisation, doubt};
   }
 
   return (
@@ -41,12 +42,7 @@ export default function CreateOrganisationScreen({navigation, route}) {
       schema={schema}
       submitLabel={t('common.continue')}
       onSubmit={mailCode}
-      onSaved={organisation =>
-        navigation.navigate(ROUTES.ENTER_CODE, {
-          email: organisation.email,
-          organisation,
-        })
-      }>
+      onSaved={params => navigation.navigate(ROUTES.ENTER_CODE, params)}>
       <Text color="secondary">{t('auth.create.text')}</Text>
       <TextField
         name="name"

@@ -23,6 +23,7 @@ import DeletedNotice from '@screens/settings/privacy/DeletedNotice';
 import {errorText} from '@utils/errors';
 import {emailAddress} from '@utils/schemas';
 import AuthIntro from './AuthIntro';
+import {codeRequested} from './codeRequest';
 import LanguageButton from './LanguageButton';
 import usePasskeySignIn from './usePasskeySignIn';
 
@@ -42,8 +43,8 @@ export default function SignInScreen({navigation}) {
     schema,
     async onSubmit({email}) {
       passkey.clearError();
-      await requestCode({email}).unwrap();
-      navigation.navigate(ROUTES.ENTER_CODE, {email});
+      const doubt = await codeRequested(requestCode({email}));
+      navigation.navigate(ROUTES.ENTER_CODE, {email, doubt});
     },
   });
 

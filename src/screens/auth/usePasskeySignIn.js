@@ -1,21 +1,22 @@
 import useAction from '@hooks/useAction';
-import {useDevice} from '@providers/RuntimeProvider';
+import {useDevice, useServices} from '@providers/RuntimeProvider';
 import {
   usePasskeyChallengeMutation,
   useVerifyPasskeyMutation,
 } from '@redux/endpoints/auth';
-import useSignIn from './useSignIn';
 
 export default function usePasskeySignIn() {
-  const {passkeys} = useDevice();
-  const signIn = useSignIn();
+  const {info, passkeys} = useDevice();
+  const {session} = useServices();
   const [challenge] = usePasskeyChallengeMutation();
   const [verify] = useVerifyPasskeyMutation();
 
   return useAction(async () => {
     const response = await passkeys.get(await challenge().unwrap());
     if (response) {
-      await signIn(await verify({response}).unwrap());
+      await session.signIn(
+        await verify({response, device: info.model}).unwrap(),
+      );
     }
   });
 }

@@ -48,6 +48,19 @@ test('the token is for this phone only, and never in plain storage', async () =>
   expect(JSON.stringify([...stored])).not.toContain(SESSION.token);
 });
 
+test('a signed-out token outlasts a restart without signing anyone in', async () => {
+  const {native, stored} = await signedIn();
+  const before = launch(native, stored).keychain;
+  await before.writeSignedOut([SESSION.token]);
+  await before.clear();
+
+  const {keychain} = launch(native, stored);
+  expect(await keychain.read()).toBeNull();
+  expect(await keychain.readSignedOut()).toEqual([SESSION.token]);
+  await keychain.writeSignedOut([]);
+  expect(native.items.size).toBe(0);
+});
+
 test('a session left by an earlier install is erased', async () => {
   const {native} = await signedIn();
   expect(await launch(native, new Map()).keychain.read()).toBeNull();

@@ -96,7 +96,12 @@ describe('a photo from the server', () => {
 
   test('is held in memory', async () => {
     fetch.mockResolvedValue(
-      new Response('face', {headers: {'Content-Type': 'image/jpeg'}}),
+      new Response('face', {
+        headers: {
+          'Content-Type': 'image/jpeg',
+          'Server-Time': '2027-06-09T14:00:00.000Z',
+        },
+      }),
     );
     expect(await load()).toEqual({uri: 'data:image/jpeg;base64,ZmFjZQ=='});
     expect(fetch.mock.calls).toMatchObject([
@@ -107,12 +112,14 @@ describe('a photo from the server', () => {
   test.each([
     [
       'not_found',
-      async () => new Response('{"code":"not_found"}', {status: 404}),
+      async () =>
+        new Response('{"code":"not_found","details":{}}', {status: 404}),
     ],
     [
       'server_error',
       async () => new Response('<h1>Bad Gateway</h1>', {status: 502}),
     ],
+    ['offline', async () => new Response('<h1>Join our Wi-Fi</h1>')],
     ['offline', () => Promise.reject(new TypeError('Network request failed'))],
   ])('can fail as %s', async (code, answer) => {
     fetch.mockImplementation(answer);

@@ -1,5 +1,5 @@
 import {selectSession} from '@redux/selectors';
-import {eventually, setUpWorld} from '../support/world';
+import {eventually, setUpWorld, useFakeTimers} from '../support/world';
 
 const world = setUpWorld();
 
@@ -19,6 +19,40 @@ test('signing out leaves no token and no records, on the phone or the server', a
     const headers = {authorization: `Bearer ${token}`};
     expect((await fetch(`${world.url}/me`, {headers})).status).toBe(401);
   });
+});
+
+test('signing out with no signal ends the session on reconnecting, after a restart and under the next person', async () => {
+  const {employee, manager} = await world.createTeam();
+  const phone = await world.startRuntime({as: employee});
+  await phone.goOffline();
+  await phone.services.session.signOut();
+  await phone.restart();
+  expect(sessionOf(phone).userId).toBeNull();
+  await phone.services.session.signIn({user: manager, token: manager.token});
+  await employee.api.get('/me');
+
+  await phone.goOnline();
+  await eventually(() =>
+    expect(JSON.stringify(phone.disk)).not.toContain(employee.token),
+  );
+  await expect(employee.api.get('/me')).rejects.toMatchObject({status: 401});
+  expect(sessionOf(phone).userId).toBe(manager.id);
+});
+
+test('a sign-out that only a Wi-Fi portal answered is sent again', async () => {
+  const {employee} = await world.createTeam();
+  useFakeTimers();
+  const phone = await world.startRuntime({as: employee});
+  phone.intercept(() => new Response(null, {status: 204}));
+  await phone.services.session.signOut();
+  await jest.advanceTimersByTimeAsync(1000);
+  await employee.api.get('/me');
+
+  phone.intercept(null);
+  await jest.advanceTimersByTimeAsync(30_000);
+  await eventually(() =>
+    expect(employee.api.get('/me')).rejects.toMatchObject({status: 401}),
+  );
 });
 
 test.each([

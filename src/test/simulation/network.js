@@ -13,6 +13,7 @@ export function createFaultyNetwork({chance, tally, isKind}) {
     if (response.status >= 500) tally('real server faults');
     return new Response((await response.text()) || null, {
       status: response.status,
+      headers: response.headers,
     });
   }
 

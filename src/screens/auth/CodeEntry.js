@@ -1,0 +1,121 @@
+import {CODE_LENGTH, LONG_CODE} from '@punchwell/rules/limits';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View, useWindowDimensions} from 'react-native';
+import ErrorNotice from '@components/feedback/ErrorNotice';
+import LoadingState from '@components/feedback/LoadingState';
+import Notice from '@components/feedback/Notice';
+import Picture from '@components/feedback/Picture';
+import TextField from '@components/inputs/TextField';
+import Screen from '@components/layout/Screen';
+import Text from '@components/text/Text';
+import useAction from '@hooks/useAction';
+import {useServices} from '@providers/RuntimeProvider';
+import {isRefusal} from '@utils/errors';
+import {toast} from '@utils/toast';
+import AuthIntro from './AuthIntro';
+import CodeCells from './CodeCells';
+import {codeRequested} from './codeRequest';
+import ResendLink from './ResendLink';
+
+// On a shorter screen the picture would push the cells under the keyboard.
+const MIN_HEIGHT_FOR_PICTURE = 700;
+
+const isWholeLongCode = typed =>
+  typed.replace(/[^a-z]/gi, '').length === LONG_CODE.length;
+
+/**
+ * The screen that takes a code mailed to `email`. `onCode(code)` checks it, `onResend()` starts the
+ * call that mails another, and `doubt` is what `codeRequested` said of the first.
+ */
+export default function CodeEntry({email, doubt, onCode, onResend, children}) {
+  const {t} = useTranslation();
+  const {height} = useWindowDimensions();
+  const {time} = useServices();
+  const [code, setCode] = useState('');
+  const [isLong, setIsLong] = useState(false);
+  const [sent, setSent] = useState(() => ({at: time.now(), doubt}));
+
+  const verify = useAction(async typed => {
+    try {
+      await onCode(typed);
+    } catch (error) {
+      if (isRefusal(error) && !isLong) setCode('');
+      if (error.code === 'long_code_needed') setIsLong(true);
+      throw error;
+    }
+  });
+
+  const resend = useAction(async () => {
+    const latest = {doubt: await codeRequested(onResend()), at: time.now()};
+    type('');
+    setSent(latest);
+    if (!latest.doubt) toast.success(t('auth.code.resent'));
+  });
+
+  function type(typed) {
+    verify.clearError();
+    resend.clearError();
+    setCode(typed);
+    if (isLong ? isWholeLongCode(typed) : typed.length === CODE_LENGTH) {
+      verify.run(typed);
+    }
+  }
+
+  const error = resend.error ?? verify.error;
+  const refused = isRefusal(verify.error);
+  return (
+    <Screen plain title="" offlineText={null}>
+      <AuthIntro
+        picture={
+          height >= MIN_HEIGHT_FOR_PICTURE && (
+            <Picture name="mail" width={130} />
+          )
+        }
+        title={t('auth.code.title')}
+        text={t(isLong ? 'auth.code.longText' : 'auth.code.text')}>
+        <Text variant="strong" center>
+          {email}
+        </Text>
+      </AuthIntro>
+      {isLong ? (
+        <TextField
+          autoFocus
+          label={t('auth.code.longLabel')}
+          placeholder="XXXX-XXXX-XXXX"
+          value={code}
+          onChange={type}
+          onSubmitEditing={() => verify.run(code)}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      ) : (
+        <CodeCells value={code} onChange={type} invalid={refused} />
+      )}
+      <ErrorNotice
+        error={
+          isLong && error?.code === 'code_invalid'
+            ? t('refusals.long_code_wrong')
+            : error
+        }
+        onRetry={resend.error || refused ? null : () => verify.run(code)}
+      />
+      {sent.doubt && !error ? (
+        <Notice
+          role="status"
+          tone="yellow"
+          text={t(`auth.code.doubt.${sent.doubt}`)}
+        />
+      ) : null}
+      {verify.busy ? (
+        <View>
+          <LoadingState text={t('auth.code.checking')} />
+        </View>
+      ) : (
+        <ResendLink sentAt={sent.at} busy={resend.busy} onPress={resend.run} />
+      )}
+      {children}
+    </Screen>
+  );
+}
