@@ -10,7 +10,7 @@ export default {
   kinds: {
     profile: {
       title: 'Profile',
-      who: 'You and managers',
+      who: 'You, managers, bookkeepers and your sites’ supervisors',
       kept: 'Until your account is deleted',
     },
     reference: {
@@ -25,22 +25,22 @@ export default {
     },
     scores: {
       title: 'Face check scores',
-      who: 'You and managers',
+      who: 'You, managers and your supervisors',
       kept: 'As long as your face data',
     },
     location: {
       title: 'Location',
-      who: 'You and managers',
+      who: 'You, managers and your sites’ supervisors',
       kept: 'Until you erase it',
     },
     hours: {
       title: 'Hours and schedule',
-      who: 'You and managers',
+      who: 'You, managers and your sites’ supervisors. Bookkeepers see only the hours',
       kept: 'Kept for payroll; without your name once your account is deleted',
     },
     notes: {
       title: 'Notes',
-      who: 'You and managers',
+      who: 'You, managers and your sites’ supervisors. Bookkeepers see only those on corrections',
       kept: 'Until your account is deleted',
     },
     signIn: {

@@ -9,7 +9,7 @@ export default {
   kinds: {
     profile: {
       title: 'Perfil',
-      who: 'Tú y los gerentes',
+      who: 'Tú, los gerentes, los contadores y los supervisores de tus lugares',
       kept: 'Hasta que se elimine tu cuenta',
     },
     reference: {
@@ -24,22 +24,22 @@ export default {
     },
     scores: {
       title: 'Puntuaciones faciales',
-      who: 'Tú y los gerentes',
+      who: 'Tú, los gerentes y tus supervisores',
       kept: 'Lo mismo que tus datos faciales',
     },
     location: {
       title: 'Ubicación',
-      who: 'Tú y los gerentes',
+      who: 'Tú, los gerentes y los supervisores de tus lugares',
       kept: 'Hasta que la borres',
     },
     hours: {
       title: 'Horas y horario',
-      who: 'Tú y los gerentes',
+      who: 'Tú, los gerentes y los supervisores de tus lugares. Los contadores solo ven las horas',
       kept: 'Se conservan para la nómina; sin tu nombre al eliminar tu cuenta',
     },
     notes: {
       title: 'Notas',
-      who: 'Tú y los gerentes',
+      who: 'Tú, los gerentes y los supervisores de tus lugares. Los contadores solo ven las de correcciones',
       kept: 'Hasta que se elimine tu cuenta',
     },
     signIn: {

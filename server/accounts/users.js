@@ -45,16 +45,6 @@ export async function updateUser(w, id, {siteIds, ...fields}) {
   return w.update('users', id, fields);
 }
 
-const MOST_ALIASES = 20;
-
-/** Changes to a person, plus a note of any name or address that they replace, for erasure to find. */
-export function withAlias({name, email, aliases}, changes) {
-  const after = {name, email, ...changes};
-  if (after.name === name && after.email === email) return changes;
-  const all = [...(aliases ?? []), {name, email}];
-  return {...changes, aliases: all.slice(-MOST_ALIASES)};
-}
-
 const FIRST_ORG = {founded: true};
 
 /** Of two founders at once, the table's key lets one through. */

@@ -1,3 +1,21 @@
+/** A selfie's score is copied to the entry that it starts, if it starts one. That is one score. */
+function distinctScores(selfies, entries) {
+  const copied = new Set(entries.map(({clientId}) => clientId));
+  return (
+    entries.length + selfies.filter(row => !copied.has(row.clientId)).length
+  );
+}
+
+export const countScores = async (db, userId) =>
+  distinctScores(
+    await db.list('selfies', {userId}, {columns: ['clientId']}),
+    await db.list(
+      'entries',
+      {userId, faceScore: {not: null}},
+      {columns: ['clientId']},
+    ),
+  );
+
 /**
  * Removes a person's reference, template, selfies and scores from the database, and withdraws
  * their consent. The caller removes the files in `photoNames` once the write has committed.
@@ -21,7 +39,7 @@ export async function eraseFaceRows(w, userId) {
   return {
     references: references.length,
     selfies: selfies.length,
-    faceScores: scored.length,
+    faceScores: distinctScores(selfies, scored),
     photoNames: [...references, ...selfies]
       .map(row => row.photoName)
       .filter(Boolean),

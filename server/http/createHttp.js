@@ -19,6 +19,7 @@ export function createHttp({settings, tls, log, clock, isSecure}) {
   const app = Fastify({
     https: tls,
     trustProxy: settings.TRUST_PROXY ? proxyTest(settings) : false,
+    routerOptions: {ignoreTrailingSlash: true},
     loggerInstance: log,
     bodyLimit: BODY_LIMIT_KB * 1024,
     requestTimeout: 120_000,

@@ -1,12 +1,19 @@
-import {withAlias} from '../../accounts/users.js';
+import {requirePermission} from '../../access/guard.js';
+import {withAlias} from '../../accounts/aliases.js';
 import {resendDecisions} from '../../record/names.js';
 import {lockCaller} from '../../accounts/sessions.js';
 
 export const changeProfile = (ctx, {user, session}, changes) =>
   ctx.write(user.orgId, async w => {
     const before = await lockCaller(ctx, w.tx, session);
-    const after = await w.update('users', user.id, withAlias(before, changes));
-    if (after.name !== before.name) await resendDecisions(w, user.id);
+    const renames = 'name' in changes && changes.name !== before.name;
+    if (renames) requirePermission(before, 'managePeople');
+    const after = await w.update(
+      'users',
+      user.id,
+      withAlias(before, changes, before),
+    );
+    if (renames) await resendDecisions(w, user.id);
     return after;
   });
 

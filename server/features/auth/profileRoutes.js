@@ -25,7 +25,8 @@ export default async function profileRoutes(app, {ctx}) {
     '/me',
     {
       schema: {
-        summary: 'Changes their name, reminder lead or language',
+        summary:
+          'Changes their reminder lead or language, or a manager’s own name',
         tags,
         body: object(
           {},

@@ -1,3 +1,4 @@
+import {countScores} from '../../faces/erasure.js';
 import {listOwnRequests} from './register.js';
 
 /** The columns that people type free text into, by table. */
@@ -24,12 +25,20 @@ export const countNotes = (db, userId) =>
     ),
   );
 
-export const countPositions = (db, userId) =>
-  countAll(db, userId, [
+const RECORDED = {
+  face: [['faces'], ['selfies'], ['entries', {faceScore: {not: null}}]],
+  location: [
     ['entries', {inLat: {not: null}}],
     ['entries', {outLat: {not: null}}],
-    ['livePositions'],
-  ]);
+  ],
+};
+
+/** Whether any of a person's `face` data or `location` history is on record. */
+export const holdsAnyOf = async (db, userId, scope) =>
+  (await countAll(db, userId, RECORDED[scope])) > 0;
+
+export const countPositions = (db, userId) =>
+  countAll(db, userId, [...RECORDED.location, ['livePositions']]);
 
 /** How much of each kind is held about a person, with their consent and their past requests. */
 export const summarise = ({store, clock}, userId) =>
@@ -42,7 +51,7 @@ export const summarise = ({store, clock}, userId) =>
         profile: 1,
         references: face ? 1 : 0,
         selfies: await count('selfies'),
-        faceScores: await count('entries', {faceScore: {not: null}}),
+        faceScores: await countScores(db, userId),
         positions: await countPositions(db, userId),
         entries: await count('entries'),
         sickDays: await count('sickDays'),

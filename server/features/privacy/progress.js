@@ -11,7 +11,7 @@ import {addToErasureList} from './erasureList.js';
 
 const TABLE = 'deletionRequests';
 
-const ERASERS = {
+export const ERASERS = {
   face: eraseFace,
   location: eraseLocation,
   account: eraseAccount,
@@ -73,19 +73,22 @@ async function complete(ctx, request) {
 
   const completedAt = ctx.clock.now();
   const done = {status: 'completed', completedAt, photoNames: []};
-  await ctx.store.transaction(async tx => {
+  const stored = await ctx.store.transaction(async tx => {
     await tx.update(TABLE, {id, status: 'pending'}, done);
+    const row = await tx.get(TABLE, {id});
     await releaseMails(tx, id, completedAt);
     if (!(await tx.get('orgs', {id: orgId}))) {
       await tx.remove(TABLE, {orgId, status: 'completed'});
     }
+    return row;
   });
   startSending(ctx, id);
-  return {...request, ...done};
+  return stored ?? {...request, ...done};
 }
 
 /** Takes a recorded request as far as it will go. What fails is logged and left pending. */
 export async function carryOut(ctx, recorded) {
+  if (recorded.status === 'completed') return recorded;
   let erased;
   try {
     erased = await eraseRows(ctx, recorded);

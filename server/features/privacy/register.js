@@ -1,7 +1,10 @@
 import {RECEIPT, inShape} from '../../http/shapes.js';
 
-const listRequests = (db, where) =>
-  db.list('deletionRequests', where, {orderBy: ['-requestedAt', 'id']});
+const listRequests = (db, where, limit) =>
+  db.list('deletionRequests', where, {orderBy: ['-requestedAt', 'id'], limit});
+
+export const latestRequest = async (db, where) =>
+  (await listRequests(db, where, 1))[0];
 
 /** A person's receipts, newest first. */
 export const listOwnRequests = async (db, userId) =>

@@ -6,7 +6,9 @@ import {RATES, checkRateLimit} from '../../rateLimits.js';
 import {find} from '../../access/scope.js';
 import {lockCaller} from '../../accounts/sessions.js';
 import {shutOut} from './erasing/account.js';
-import {carryOut, insertRequest} from './progress.js';
+import {holdsAnyOf} from './holdings.js';
+import {ERASERS, carryOut, insertRequest} from './progress.js';
+import {latestRequest} from './register.js';
 
 /** Whether the organisation goes with this account. Refuses if the account can't go at all. */
 export async function takesOrgAlong(db, person, {keepOrganisation}) {
@@ -44,12 +46,26 @@ export async function recordRequest(w, person, asked) {
   return request;
 }
 
+/** The person's last request of this scope, if nothing of its kind has been recorded since. */
+async function repeatedRequest(ctx, w, person, scope) {
+  const {id} = person;
+  const last = await latestRequest(w.tx, {userId: id, scope, requestedBy: id});
+  if (!last || (await holdsAnyOf(w.tx, id, scope))) return null;
+  // This still takes a live position, and whatever waits in a phone's queue.
+  await ERASERS[scope](ctx, w, person);
+  return last;
+}
+
 /** A person's own request. `identify(tx)` gives their row as it is once the write has its turn. */
 export async function eraseOwn(ctx, {id, orgId}, asked, identify) {
-  if (asked.scope !== 'account') await checkRateLimit(ctx, RATES.erasures, id);
-  const request = await ctx.write(orgId, async w =>
-    recordRequest(w, await identify(w.tx), {...asked, requestedBy: id}),
-  );
+  const canRepeat = asked.scope !== 'account';
+  if (canRepeat) await checkRateLimit(ctx, RATES.erasures, id);
+  const request = await ctx.write(orgId, async w => {
+    const person = await identify(w.tx);
+    const repeated =
+      canRepeat && (await repeatedRequest(ctx, w, person, asked.scope));
+    return repeated || recordRequest(w, person, {...asked, requestedBy: id});
+  });
   return carryOut(ctx, request);
 }
 

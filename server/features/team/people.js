@@ -5,8 +5,8 @@ import {
   insertUser,
   refuseTakenEmail,
   updateUser,
-  withAlias,
 } from '../../accounts/users.js';
+import {withAlias} from '../../accounts/aliases.js';
 import {revokeCredentials} from '../../accounts/credentials.js';
 import {resendDecisions} from '../../record/names.js';
 import {presentUser} from '../../access/present.js';
@@ -67,7 +67,7 @@ async function checkedChanges(w, before, asked) {
   if (after.active !== before.active) {
     changes.deactivatedAt = after.active ? null : w.now;
   }
-  return withAlias(before, changes);
+  return changes;
 }
 
 async function deactivate(w, userId, actorId) {
@@ -92,7 +92,7 @@ export const changePerson = (ctx, caller, id, asked) =>
     const leaves = before.active && asked.active === false;
     if (moves || leaves) await cancelMails(w.tx, id);
     if (moves) await leaveAddress(ctx, w, before);
-    const person = await updateUser(w, id, changes);
+    const person = await updateUser(w, id, withAlias(before, changes, manager));
 
     if (person.name !== before.name) await resendDecisions(w, id);
     if (moves && person.active) {

@@ -20,7 +20,7 @@ test('signing out ends that session and its socket, and no other', async () => {
   await eventually(() => assert.ok(live.socket.disconnected));
   await assert.rejects(employee.connect(), {data: {code: 'signed_out'}});
 
-  await ok(otherPhone.patch('/me', {name: 'Samuel'}));
+  await ok(otherPhone.patch('/me', {reminderLeadMin: 60}));
   await other.waitFor('records:changed');
 });
 

@@ -31,7 +31,7 @@ test('acceptance 12: a deleted account can’t sign in, and its entries stay und
       profile: 1,
       references: 1,
       selfies: 3,
-      faceScores: 2,
+      faceScores: 3,
       positions: 3,
       notes: 5,
       futureShifts: 1,

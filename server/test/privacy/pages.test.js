@@ -159,3 +159,36 @@ test('mistakes are explained on the page, and what was typed stays text', async 
   const {headers} = await server.anonymous.get('/delete-my-data/erase?lang=es');
   assert.equal(headers.get('location'), '/delete-my-data?lang=es');
 });
+
+test('a form that is sent twice, with no cookies, leads to the same page', async () => {
+  const {employee} = await createFullLife(server);
+  const typed = {email: employee.email, code: await codeFor(employee)};
+  await assertPage(submit('verify', typed), 200, /3 selfies/);
+  await assertPage(submit('verify', typed), 200, /3 selfies/);
+
+  const asked = {ticket: await ticketFor(employee), scope: 'face'};
+  const first = await ok(submit('erase', asked));
+  assert.match(first, /Selfies<\/dt><dd>3/);
+  assert.equal(await ok(submit('erase', asked)), first);
+
+  server.clock.advance(10 * MINUTE_MS);
+  await assertPage(submit('verify', typed), 422, /no longer works/);
+});
+
+test('a faulty field is named in words, in the page’s language', async () => {
+  const email = newEmail();
+  await assertPage(submit('code?lang=es', {}), 422, /Escribe tu correo, como/);
+  await assertPage(
+    submit('code', {email: 'a'.repeat(400)}),
+    422,
+    /email address/,
+  );
+  await assertPage(submit('verify', {email}), 422, /Enter the code from/);
+  await assertPage(submit('choices', {}), 422, /has expired/);
+});
+
+test('the pages accept a trailing slash', async () => {
+  const {get} = server.anonymous;
+  assert.match(await ok(get('/privacy/')), /<h1>Privacy notice/);
+  assert.match(await ok(get('/delete-my-data/?lang=es')), /<html lang="es">/);
+});

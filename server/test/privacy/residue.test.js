@@ -48,7 +48,7 @@ for (const scope of ['face', 'location', 'account']) {
 
 test('a name and an address that were changed before the erasure leave no trace either', async () => {
   const {employee, manager, traces} = await createFullLife(server);
-  await ok(employee.patch('/me', {name: 'Ana Roig'}));
+  await ok(manager.patch(`/people/${employee.id}`, {name: 'Ana Roig'}));
   await ok(manager.patch(`/people/${employee.id}`, {email: newEmail()}));
   await ok((await server.signIn(employee)).delete('/me'));
   await server.ctx.jobs.idle();

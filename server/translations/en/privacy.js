@@ -59,6 +59,12 @@ export default {
       '{{name}}, at {{org}}. Your code opens this page for {{minutes}} minutes.',
     cancel: 'Cancel',
     back: 'Back to your data',
+    finish: 'Finish and close my data',
+    faulty: {
+      email: 'Enter your email address, like name@example.com.',
+      code: 'Enter the code from the email.',
+      scope: 'Choose what to erase.',
+    },
     refused: 'That couldn’t be done',
   },
   notice: {
@@ -79,7 +85,7 @@ export default {
       hours:
         'Clock-ins, breaks and clock-outs with every edit to them, correction requests, sick dates and scheduled shifts.',
       notes:
-        'What you or a manager write on your requests, sick days and shifts.',
+        'What you, a manager or a supervisor write on your requests, sick days and shifts.',
       signIn:
         'Which phones are signed in, and your passkeys. An emailed code lasts 10 minutes, and a sign-in ends after 90 days without use.',
     },
@@ -87,7 +93,7 @@ export default {
       title: 'Your face',
       points: [
         'Nothing is stored until you agree. If you don’t, ask your manager to turn your face check off.',
-        'Photos and measurements are stored encrypted and compared on this server. Managers see scores and results, never photos.',
+        'Photos and measurements are stored encrypted and compared on this server. Managers and your supervisors see scores and results, and bookkeepers only results. None of them sees a photo.',
         'A selfie is also compared with co-workers enrolled at your sites, to flag look-alikes.',
         'If a manager changes your email, your face data is erased, so that whoever holds the new address can’t see it.',
         'The check can be wrong. You can always ask a manager to add your time.',
@@ -97,7 +103,7 @@ export default {
       title: 'Your location',
       points: [
         'It is read when you clock in or out, and never in the background.',
-        'While you are clocked in with the app open, managers also see your live position. Co-workers never do.',
+        'While you are clocked in with the app open, managers and your sites’ supervisors also see your live position. Bookkeepers and other co-workers never do.',
         'Only the latest live position is held. It goes when you clock out or leave the app, and within minutes if your phone falls silent.',
       ],
     },
@@ -105,7 +111,8 @@ export default {
       title: 'Other companies',
       points: [
         'The app has no advertising, analytics or tracking. It sends your data only to this server, encrypted in transit.',
-        'When a manager opens a map, the map’s provider sees that manager’s IP address, details of their device and the area viewed. That is Apple on an iPhone, and Google on Android if the app was built with Google Maps. Names and markers are drawn on the phone.',
+        'When a manager or supervisor opens a map, the map’s provider sees their IP address, details of their device and the area viewed. That is Apple on an iPhone, and Google on Android if the app was built with Google Maps. Names and markers are drawn on the phone.',
+        'The page for downloading or erasing your data sets one cookie, only to keep your place. It also works without it.',
         'Codes, receipts and statements of hours travel through the mail service that this server is set up with.',
       ],
     },
@@ -118,7 +125,7 @@ export default {
       title: 'What erasing can’t reach',
       points: [
         'Timesheets that were already exported, and emails that were already sent.',
-        'A manager’s phone, until it next connects.',
+        'A manager’s, supervisor’s or bookkeeper’s phone, until it next connects.',
         'Backups, until whoever runs this server discards them. If one is restored, your data is erased again before the server answers anyone.',
         'The record that a request was made: its reference, scope, time and counts. The server’s logs hold no names, addresses or positions.',
       ],

@@ -59,6 +59,12 @@ export default {
       '{{name}}, en {{org}}. Tu código abre esta página por {{minutes}} minutos.',
     cancel: 'Cancelar',
     back: 'Volver a tus datos',
+    finish: 'Terminar y cerrar mis datos',
+    faulty: {
+      email: 'Escribe tu correo, como nombre@ejemplo.com.',
+      code: 'Escribe el código que viene en el correo.',
+      scope: 'Elige qué quieres borrar.',
+    },
     refused: 'No se pudo hacer',
   },
   notice: {
@@ -79,7 +85,7 @@ export default {
       hours:
         'Entradas, descansos y salidas con todos sus cambios, solicitudes de corrección, fechas de enfermedad y turnos programados.',
       notes:
-        'Lo que tú o un gerente escriben en tus solicitudes, días por enfermedad y turnos.',
+        'Lo que tú, un gerente o un supervisor escriben en tus solicitudes, días por enfermedad y turnos.',
       signIn:
         'Qué teléfonos tienen tu sesión abierta, y tus llaves de acceso. Un código por correo dura 10 minutos, y una sesión termina tras 90 días sin uso.',
     },
@@ -87,7 +93,7 @@ export default {
       title: 'Tu rostro',
       points: [
         'No se guarda nada hasta que aceptes. Si no aceptas, pide a tu gerente que desactive tu verificación facial.',
-        'Las fotos y las medidas se guardan cifradas y se comparan en este servidor. Los gerentes ven puntuaciones y resultados, nunca fotos.',
+        'Las fotos y las medidas se guardan cifradas y se comparan en este servidor. Los gerentes y tus supervisores ven puntuaciones y resultados, y los contadores solo resultados. Ninguno ve fotos.',
         'Cada selfi se compara también con los compañeros registrados en tus lugares de trabajo, para señalar parecidos.',
         'Si un gerente cambia tu correo, tus datos faciales se borran para que quien tenga la nueva dirección no pueda verlos.',
         'La verificación puede equivocarse. Siempre puedes pedir a un gerente que agregue tu tiempo.',
@@ -97,7 +103,7 @@ export default {
       title: 'Tu ubicación',
       points: [
         'Se lee al marcar entrada o salida, y nunca en segundo plano.',
-        'Mientras estás en turno con la app abierta, los gerentes ven también tu posición en vivo. Tus compañeros nunca la ven.',
+        'Mientras estás en turno con la app abierta, los gerentes y los supervisores de tus lugares ven también tu posición en vivo. Los contadores y tus demás compañeros nunca la ven.',
         'Solo se guarda la última posición en vivo. Se borra al marcar salida o salir de la app, y en pocos minutos si tu teléfono deja de responder.',
       ],
     },
@@ -105,7 +111,8 @@ export default {
       title: 'Otras empresas',
       points: [
         'La app no tiene publicidad, analítica ni rastreo. Envía tus datos solo a este servidor, cifrados en tránsito.',
-        'Cuando un gerente abre un mapa, el proveedor del mapa ve la dirección IP de ese gerente, datos de su dispositivo y la zona que mira. Es Apple en un iPhone, y Google en Android si la app se compiló con Google Maps. Los nombres y marcadores se dibujan en el teléfono.',
+        'Cuando un gerente o supervisor abre un mapa, el proveedor del mapa ve su dirección IP, datos de su dispositivo y la zona que mira. Es Apple en un iPhone, y Google en Android si la app se compiló con Google Maps. Los nombres y marcadores se dibujan en el teléfono.',
+        'La página para descargar o borrar tus datos usa una cookie, solo para recordar por dónde vas. También funciona sin ella.',
         'Los códigos, comprobantes y resúmenes de horas pasan por el servicio de correo configurado en este servidor.',
       ],
     },
@@ -118,7 +125,7 @@ export default {
       title: 'Lo que el borrado no alcanza',
       points: [
         'Las horas que ya se exportaron y los correos que ya se enviaron.',
-        'El teléfono de un gerente, hasta que vuelva a conectarse.',
+        'El teléfono de un gerente, supervisor o contador, hasta que vuelva a conectarse.',
         'Las copias de seguridad, hasta que quien administra este servidor las descarte. Si se restaura una, tus datos se borran de nuevo antes de que el servidor responda a nadie.',
         'La constancia de que hubo una solicitud: su referencia, alcance, fecha y cantidades. Los registros técnicos del servidor no contienen nombres, direcciones ni posiciones.',
       ],

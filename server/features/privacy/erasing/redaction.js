@@ -1,56 +1,115 @@
+import {namesOf} from '../../../accounts/aliases.js';
+import {
+  PARTICLES,
+  fold,
+  isCapitalised,
+  isOrdinary,
+  isSignature,
+  readsAsName,
+} from './ordinaryWords.js';
+
 const MARK = '[…]';
 
-// On their own these are ordinary words, and name nobody.
-const PARTICLES = /^(al|da|de|del|der|di|do|dos|el|la|las|le|los|van|von)$/i;
-
-// Scripts without letter case often don't put spaces round a name, so only cased letters join a word.
-const JOINS = '[\\p{LC}\\p{N}]';
+// These scripts put no space round a name, so their letters don't make it part of a longer word.
+const UNSPACED =
+  '[\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}\\p{sc=Hangul}\\p{sc=Thai}\\p{sc=Lao}\\p{sc=Khmer}]';
+const JOINS = `(?!${UNSPACED})[\\p{L}\\p{N}]`;
 const ACCENTS = '\\p{M}*';
+const WORD_EDGE = `(?!(?<=${JOINS}${ACCENTS})${ACCENTS}${JOINS})`;
 const GAP = '[^\\p{L}\\p{N}]{0,3}';
 const NOTHING = '(?!)';
 
-const wordsOf = text =>
-  text
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
-    .match(/[\p{L}\p{N}]+/gu) ?? [];
+// A term is `{words, test}`. Its words go wherever `test({before, found, after})` says so.
+const always = () => true;
+const never = () => false;
+
+const wordsOf = text => fold(text ?? '').match(/[\p{L}\p{N}]+/gu) ?? [];
 
 const phraseOf = words =>
   words.map(word => [...word, ''].join(ACCENTS)).join(GAP);
 
-function redactorOf(phrases) {
-  const longestFirst = phrases.toSorted((a, b) => b.length - a.length);
-  const any = longestFirst.map(phraseOf).filter(Boolean).join('|') || NOTHING;
+/** Where terms overlap the longest decides, and of equals the first. */
+function redactorOf(allTerms) {
+  const terms = allTerms
+    .filter(({words}) => words.length > 0)
+    .sort((a, b) => b.words.join().length - a.words.join().length);
+  const any = terms.map(({words}) => `(${phraseOf(words)})`).join('|');
   const pattern = new RegExp(
-    `(?<!${JOINS}${ACCENTS})(?:${any})(?!${ACCENTS}${JOINS})`,
+    `${WORD_EDGE}(?:${any || NOTHING})${WORD_EDGE}`,
     'giu',
   );
-  return text => {
-    const parts = text.normalize('NFD').split(pattern);
-    return parts.length > 1 ? parts.join(MARK).normalize() : text;
+
+  return typed => {
+    const text = typed.normalize('NFD');
+    const redacted = text.replace(pattern, (found, ...groups) => {
+      const at = groups[terms.length];
+      const before = text.slice(0, at);
+      const after = text.slice(at + found.length);
+      const {test} = terms[groups.indexOf(found)];
+      return test({before, found, after}) ? MARK : found;
+    });
+    return redacted === text ? typed : redacted.normalize();
   };
 }
 
+/** The words that someone may be called by alone. 王小明 is also 小明. */
+function partsOf(name) {
+  const [, given] = name.match(/^.([\p{sc=Han}\p{sc=Hangul}]{2})$/u) ?? [];
+  return [...wordsOf(name), ...wordsOf(given)].filter(
+    word => word.normalize().length > 1 && !PARTICLES.has(word),
+  );
+}
+
+/** A name that isn't `trusted` may be any phrase, so it counts only where it is written as a name. */
+function termsOf({name, trusted}, {isOwnRecord}) {
+  const words = wordsOf(name);
+  const isPlain = word => trusted && !isOrdinary(word);
+  const whole = {words, test: words.some(isPlain) ? always : isCapitalised};
+  const parts = partsOf(name).map((word, place) => {
+    // So many surnames are words that no list has them all.
+    const plainTest = isOwnRecord || place === 0 ? always : isCapitalised;
+    return {words: [word], test: isPlain(word) ? plainTest : readsAsName};
+  });
+  return words.length > 1 ? [whole, ...parts] : parts;
+}
+
+const holds = (phrase, {words}) =>
+  ` ${phrase.join(' ')} `.includes(` ${words.join(' ')} `);
+
 /**
- * Two functions that take a person out of a text, however it is cased, accented or spaced.
- * `inOwn` is for their own records, where a first name alone means them. `inOthers` is for
- * everyone else's, where only their address or a full name that no `coworkers` share does.
+ * Functions that take a person out of a text, however it is cased, accented or spaced.
+ * - `inOwn` is for their own records, where any part of their name means them.
+ * - `inOthers` is for everyone else's, where it does unless one of their `coworkers` shares it.
+ * - `inWritten` is for what they wrote on those, where a shared name is theirs as a signature.
+ *
+ * The full names of coworkers and of `places` always stay.
  */
-export function createRedactors(person, coworkers) {
-  const known = [person, ...(person.aliases ?? [])];
-  const addresses = known.map(({email}) => wordsOf(email));
-  const names = known.map(({name}) => wordsOf(name));
-  const alone = names
-    .flat()
-    .filter(word => word.length > 1 && !PARTICLES.test(word));
-  function isTheirsAlone(words) {
-    const redact = redactorOf([words]);
-    return (
-      words.length > 1 && coworkers.every(({name}) => redact(name) === name)
+export function createRedactors(person, {coworkers, places}) {
+  const names = namesOf(person).sort((a, b) => b.trusted - a.trusted);
+  const addresses = [person, ...(person.aliases ?? [])].map(({email}) => ({
+    words: wordsOf(email),
+    test: always,
+  }));
+  const own = names.flatMap(name => termsOf(name, {isOwnRecord: true}));
+  const elsewhere = names
+    .filter(({isKnownAtWork}) => isKnownAtWork)
+    .flatMap(name => termsOf(name, {isOwnRecord: false}));
+
+  const kept = [...coworkers, ...places]
+    .map(({name}) => ({words: wordsOf(name), test: never}))
+    .filter(({words}) =>
+      own.some(term => words.join().includes(term.words.join())),
     );
-  }
+  const taken = coworkers.flatMap(({name}) => [wordsOf(name), partsOf(name)]);
+  const sharedOnly = test =>
+    elsewhere.map(term =>
+      taken.some(phrase => holds(phrase, term)) ? {...term, test} : term,
+    );
+  const signed = match => isSignature(match) && isCapitalised(match);
+
   return {
-    inOwn: redactorOf([...addresses, ...names, ...alone.map(word => [word])]),
-    inOthers: redactorOf([...addresses, ...names.filter(isTheirsAlone)]),
+    inOwn: redactorOf([...addresses, ...own, ...kept]),
+    inOthers: redactorOf([...addresses, ...kept, ...sharedOnly(never)]),
+    inWritten: redactorOf([...addresses, ...kept, ...sharedOnly(signed)]),
   };
 }

@@ -1,49 +1,90 @@
+import {LANGUAGES} from '@punchwell/rules/limits';
+import {RECORDS, kindsWith} from '@punchwell/rules/records';
 import {groupBy} from '@punchwell/rules/totals';
-import {NOTE_COLUMNS, countNotes} from '../holdings.js';
+import {translator} from '../../../translations/index.js';
+import {countNotes} from '../holdings.js';
 import {createRedactors} from './redaction.js';
 
 const WRITTEN = {gt: ''};
-const BLANKS = {note: '', reason: null};
 
-/** Rewrites one column wherever `redact` changes it. Rows with the same text change together. */
-async function redactColumn(tx, {table, column, where, also}, redact) {
-  const rows = await tx.list(
-    table,
-    {...where, [column]: WRITTEN},
-    {columns: ['id', column]},
-  );
-  for (const [text, same] of groupBy(rows, row => row[column])) {
-    const redacted = redact(text);
-    if (redacted === text) continue;
-    const id = same.map(row => row.id);
-    await tx.update(table, {id}, {[column]: redacted, ...also});
+async function redactorsFor({tx, orgId}, person) {
+  const names = {columns: ['name']};
+  const others = {orgId, id: {not: person.id}, erasedAt: null};
+  return createRedactors(person, {
+    coworkers: await tx.list('users', others, names),
+    places: [
+      ...(await tx.list('sites', {orgId}, names)),
+      ...(await tx.list('orgs', {id: orgId}, names)),
+    ],
+  });
+}
+
+/** Takes a person out of one column of the organisation's rows, and gives the rows that changed. */
+async function redactColumn(w, table, column, {personId, redactors}) {
+  const {owner, names = {}, synced} = RECORDS[table];
+  const authors = Object.values(names);
+  function redactorOf(row) {
+    if (row[owner] === personId) return 'inOwn';
+    return authors.some(id => row[id] === personId) ? 'inWritten' : 'inOthers';
   }
+
+  const rows = await w.tx.list(
+    table,
+    {orgId: w.orgId, [column]: WRITTEN},
+    {columns: ['id', column, owner, ...authors]},
+  );
+  const changed = [];
+  for (const same of groupBy(
+    rows,
+    row => redactorOf(row) + row[column],
+  ).values()) {
+    const [first] = same;
+    const text = redactors[redactorOf(first)](first[column]);
+    if (text === first[column]) continue;
+    const changes = {[column]: text, ...(synced && {revision: w.revision})};
+    changed.push(
+      await w.tx.update(table, {id: same.map(row => row.id)}, changes),
+    );
+  }
+  return changed.flat();
+}
+
+/** A manager's reply to a correction is also the reason for the edit that it made. */
+async function eraseReplies({tx}, {id: userId, locale}) {
+  const plainIn = language =>
+    translator(language)('timesheets.requestApproved');
+  const edits = await tx.list('auditLog', {userId, cause: 'correction'});
+  const id = edits
+    .filter(({reason}) => !LANGUAGES.map(plainIn).includes(reason))
+    .map(row => row.id);
+  await tx.update('auditLog', {id}, {reason: plainIn(locale)});
 }
 
 /**
  * Blanks the notes on a person's records, and takes their name and address out of the reasons
  * for edits and out of other people's notes. Answers with the number of notes blanked.
  */
-export async function eraseTexts({tx, orgId, revision}, person) {
-  const own = {orgId, userId: person.id};
-  const others = {orgId, userId: {not: person.id}};
-  const {inOwn, inOthers} = createRedactors(
-    person,
-    await tx.list('users', {orgId, id: {not: person.id}}, {columns: ['name']}),
-  );
-
+export async function eraseTexts(w, person) {
+  const {tx, revision} = w;
+  const whom = {personId: person.id, redactors: await redactorsFor(w, person)};
   const notes = await countNotes(tx, person.id);
-  for (const [table, columns] of Object.entries(NOTE_COLUMNS)) {
-    for (const column of columns) {
-      const blank = {[column]: BLANKS[column], revision};
-      await tx.update(table, {...own, [column]: WRITTEN}, blank);
-      const theirs = {table, column, where: others, also: {revision}};
-      await redactColumn(tx, theirs, inOthers);
+
+  for (const table of kindsWith('notes')) {
+    for (const [column, blank] of Object.entries(RECORDS[table].notes)) {
+      const own = {[RECORDS[table].owner]: person.id, [column]: WRITTEN};
+      await tx.update(table, own, {[column]: blank, revision});
+      await redactColumn(w, table, column, whom);
     }
   }
 
-  const reasons = {table: 'auditLog', column: 'reason'};
-  await redactColumn(tx, {...reasons, where: own}, inOwn);
-  await redactColumn(tx, {...reasons, where: others}, inOthers);
+  await eraseReplies(w, person);
+  for (const table of kindsWith('reasons')) {
+    for (const column of RECORDS[table].reasons) {
+      const changed = await redactColumn(w, table, column, whom);
+      // A phone keeps an entry's history until that entry comes again.
+      const id = [...new Set(changed.flatMap(row => row.entryId ?? []))];
+      await tx.update('entries', {id}, {revision});
+    }
+  }
   return notes;
 }

@@ -1,6 +1,7 @@
 import {DATA_KINDS, SCOPES, describeCounts} from '@punchwell/rules/privacy';
 import {translator} from '../../../translations/index.js';
 import {summarise} from '../holdings.js';
+import {latestRequest} from '../register.js';
 import {eraseOwn, takesOrgAlong} from '../requests.js';
 import {describeReceipt} from '../wording.js';
 import {VISIT_MIN, accountsOf, readTicket, visitorOf} from './visits.js';
@@ -12,18 +13,20 @@ const KEEP_ORGANISATION = {keepOrganisation: true};
 
 const orgOf = ({store}, {orgId}) => store.get('orgs', {id: orgId});
 
+const requestOf = (ctx, ticket, scope) =>
+  latestRequest(ctx.store, {userId: readTicket(ctx, ticket).id, scope});
+
 /** The visitor's accounts other than the one that `ticket` opens. */
 async function othersOf(ctx, ticket) {
   const {id} = readTicket(ctx, ticket);
   return (await accountsOf(ctx, ticket)).filter(({userId}) => userId !== id);
 }
 
-export async function choices(ctx, {ticket}, language) {
+async function choices(ctx, {ticket}, language) {
   const person = await visitorOf(ctx, ticket);
   const {counts} = await summarise(ctx, person.id);
   const t = translator(language);
   return {
-    ticket,
     name: person.name,
     org: (await orgOf(ctx, person)).name,
     minutes: VISIT_MIN,
@@ -36,40 +39,64 @@ export async function choices(ctx, {ticket}, language) {
   };
 }
 
-export async function confirmation(ctx, {ticket, scope}) {
+async function confirmation(ctx, {ticket, scope}) {
   const person = await visitorOf(ctx, ticket);
   if (scope === 'account') {
     await takesOrgAlong(ctx.store, person, KEEP_ORGANISATION);
   }
-  return {ticket, scope, org: (await orgOf(ctx, person)).name};
+  return {org: (await orgOf(ctx, person)).name};
 }
 
-async function erase(ctx, {ticket, scope}, language) {
+/** Does nothing for an account that has gone, so that a double click still ends on its receipt. */
+export async function erase(ctx, {ticket, scope}, language) {
   const identify = db => visitorOf(ctx, ticket, db);
   const asked = {scope, source: 'web', mailLanguage: language};
   try {
     const person = await identify(ctx.store);
-    return await eraseOwn(
-      ctx,
-      person,
-      {...asked, ...KEEP_ORGANISATION},
-      identify,
-    );
+    await eraseOwn(ctx, person, {...asked, ...KEEP_ORGANISATION}, identify);
   } catch (error) {
-    // A double click or a reload finds the account gone, and should still end on its receipt.
-    const own = {userId: readTicket(ctx, ticket).id, scope: 'account'};
-    const made = await ctx.store.get('deletionRequests', own);
-    if (!made) throw error;
-    return made;
+    if (!(await requestOf(ctx, ticket, 'account'))) throw error;
   }
 }
 
-export async function receipt(ctx, form, language) {
-  const request = await erase(ctx, form, language);
-  return {
-    ...describeReceipt(request, await orgOf(ctx, request), language),
-    others: await othersOf(ctx, form.ticket),
-    isPending: request.status === 'pending',
-    ticket: request.scope === 'account' ? null : form.ticket,
-  };
+async function receipt(ctx, {ticket, scope}, language) {
+  if (scope !== 'account') await visitorOf(ctx, ticket);
+  const request = await requestOf(ctx, ticket, scope);
+  return (
+    request && {
+      ...describeReceipt(request, await orgOf(ctx, request), language),
+      others: await othersOf(ctx, ticket),
+      isPending: request.status === 'pending',
+      ticket: scope === 'account' ? null : ticket,
+    }
+  );
+}
+
+const ACCOUNT_PAGES = new Map(Object.entries({choices, confirmation, receipt}));
+
+async function readWithTicket(ctx, place, language) {
+  const {page, ticket, scope} = place;
+  if (page === 'code') return {email: readTicket(ctx, ticket).email};
+  if (await requestOf(ctx, ticket, 'account')) {
+    const deleted = await receipt(ctx, {ticket, scope: 'account'}, language);
+    return {...deleted, page: 'receipt'};
+  }
+  if (page === 'employers') return {accounts: await accountsOf(ctx, ticket)};
+  if (page !== 'choices' && !SCOPES.includes(scope)) return null;
+  return ACCOUNT_PAGES.get(page)?.(ctx, place, language);
+}
+
+/**
+ * Adds to a `place`, `{page, email, ticket, scope, problem}`, what its page shows. Null if it isn't
+ * a page, or lacks what that needs. Once an account is deleted, its pages all show the receipt.
+ */
+export async function readPage(ctx, place, language) {
+  const {page, email, ticket, problem} = place;
+  const needsNoMore =
+    page === 'address' ||
+    (page === 'code' && email) ||
+    (page === 'refused' && problem);
+  if (needsNoMore) return place;
+  const values = ticket && (await readWithTicket(ctx, place, language));
+  return values ? {...place, ...values} : null;
 }

@@ -1,7 +1,7 @@
 import {Buffer} from 'node:buffer';
 import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
-import {redeemCode, sendCode} from '../../../accounts/codes.js';
+import {checkCode, sendCode} from '../../../accounts/codes.js';
 import {describeEmployers} from '../../../accounts/employers.js';
 
 // A visitor proves their address with a code, and gets a sealed ticket that the page's forms pass
@@ -22,19 +22,20 @@ export async function invite(ctx, email, language) {
   }
 }
 
-const seal = ({cipher}, visit) =>
+export const seal = ({cipher}, visit) =>
   cipher.encrypt(JSON.stringify(visit)).toString('base64url');
 
 /** A ticket to one of the address's accounts. `accountsOf` leads from there to the others. */
 export async function issueTicket(ctx, {email, code}, ip) {
-  await redeemCode(ctx, {email, purpose, code, ip});
+  // The code isn't used up, so that sending its form twice works. It expires by itself.
+  await checkCode(ctx, {email, purpose, code, ip});
   const person = await ctx.store.get('users', {email});
   if (!person) throw new Refusal('code_expired');
   const until = addMs(ctx.clock.now(), VISIT_MIN * MINUTE_MS);
   return seal(ctx, {purpose, id: person.id, email, until});
 }
 
-function unseal({cipher}, ticket) {
+export function unseal({cipher}, ticket) {
   try {
     return JSON.parse(cipher.decrypt(Buffer.from(ticket, 'base64url')));
   } catch {

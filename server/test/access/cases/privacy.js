@@ -1,6 +1,14 @@
 import {ok} from '../../support/index.js';
 
-const STEPS = ['code', 'verify', 'choices', 'download', 'confirm', 'erase'];
+const STEPS = [
+  'code',
+  'verify',
+  'choices',
+  'download',
+  'confirm',
+  'erase',
+  'finish',
+];
 
 const PAGES = [
   'GET /privacy',

@@ -17,6 +17,11 @@ const accountList = name => `
 
 const OTHERS = `{{#if others}}<h2>{{t 'web.others'}}</h2>${accountList('others')}{{/if}}`;
 
+const FINISH = `
+<form method="post" action="{{link '/delete-my-data/finish'}}">
+  <button class="link">{{t 'web.finish'}}</button>
+</form>`;
+
 export const address = `
 {{#> layout heading=(t 'web.title') path='/delete-my-data'}}
   <h1>{{t 'web.title'}}</h1>
@@ -49,6 +54,7 @@ export const code = `
     </div>
     <button>{{t 'web.continue'}}</button>
   </form>
+  {{#if ticket}}{{> back label=(t 'web.back')}}{{/if}}
   <form method="post" action="{{link '/delete-my-data/code'}}">
     <button class="link" name="email" value="{{email}}">{{t 'web.resend'}}</button>
   </form>
@@ -84,6 +90,7 @@ export const choices = `
     {{/each}}
   </form>
   ${OTHERS}
+  ${FINISH}
 {{/layout}}`;
 
 export const confirmation = `
@@ -118,6 +125,7 @@ export const receipt = `
   {{/unless}}
   {{#if ticket}}{{> back label=(t 'web.back')}}{{/if}}
   ${OTHERS}
+  ${FINISH}
 {{/layout}}`;
 
 export const refused = `

@@ -25,10 +25,16 @@ const PAGES = Object.fromEntries(
   ]),
 );
 
-/** A public page as HTML. None of them uses a script or a cookie. */
-export function renderPage(name, language, values) {
+export const languageOf = ({query, language}) =>
+  LANGUAGES.includes(query.lang) ? query.lang : language;
+
+/** Answers with a public page. None of them uses a script. */
+export function sendPage(reply, {page, ...values}) {
+  const language = languageOf(reply.request);
   const otherLanguages = LANGUAGES.filter(code => code !== language).map(
     code => ({code, name: translator(code)('privacy.web.language')}),
   );
-  return PAGES[name]({...values, language, otherLanguages});
+  return reply
+    .type('text/html; charset=utf-8')
+    .send(PAGES[page]({...values, language, otherLanguages}));
 }
