@@ -24,14 +24,3 @@ export const REMINDER_LEADS_MIN = [15, 30, 60];
 export const CODE_LENGTH = 6;
 /** With no vowels, it spells no word and has no letter that reads as a digit. */
 export const LONG_CODE = {length: 12, letters: 'BCDFGHJKLMNPQRSTVWXZ'};
-
-/** The kinds of record that `/sync` carries. */
-export const SYNCED_KINDS = [
-  'orgs',
-  'users',
-  'sites',
-  'shifts',
-  'entries',
-  'corrections',
-  'sickDays',
-];

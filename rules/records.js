@@ -12,13 +12,20 @@
  * - `needs`: records that go to a phone with it while it is unsettled, as kind and id column.
  * - `names`: the people in it whose names it carries, as name field and id column.
  * - `personal`: its columns in each of the `PERSONAL_DATA`. Columns in brackets are one fact.
+ * - `ownOnly`: columns that nobody but its owner is sent.
  * - `notes`: free text that goes with its owner's account, and the value that is left.
  * - `reasons`: free text that outlives the account, with the person's name taken out.
  * - `secrets`: columns that even its owner's data copy leaves out.
  */
 export const RECORDS = {
   orgs: {synced: true},
-  users: {synced: true, owner: 'id', seenWith: 'seePeople', order: ['name']},
+  users: {
+    synced: true,
+    owner: 'id',
+    seenWith: 'seePeople',
+    order: ['name'],
+    ownOnly: ['reminderLeadMin', 'locale'],
+  },
   sites: {synced: true, order: ['name']},
   shifts: {
     synced: true,

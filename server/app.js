@@ -1,4 +1,5 @@
 import {guardRoutes} from './access/guard.js';
+import {hideFieldsInAnswers} from './access/hiddenFields.js';
 import {createCipher} from './adapters/cipher.js';
 import {createEvents} from './events/events.js';
 import authRoutes from './features/auth/routes.js';
@@ -62,6 +63,7 @@ export function buildServer({
   scheduleMail(ctx);
 
   guardRoutes(app, ctx);
+  hideFieldsInAnswers(app, ctx);
   collectRoutes(app);
   FEATURES.forEach(feature => app.register(feature, {ctx}));
 

@@ -34,7 +34,7 @@ const position = (side, site, metres) => ({
 });
 
 /** A person's entries for whole weeks of shifts. A shift may set any other column too. */
-export function entryRows(shifts, {org, user, site, revision, now, random}) {
+export function entryRows(shifts, {org, user, site, now, random}) {
   const metres = () => Math.round(5 + random() * 40);
   const rows = shifts.map(shift => {
     const blank = blankEntry();
@@ -61,7 +61,6 @@ export function entryRows(shifts, {org, user, site, revision, now, random}) {
       openFlags: flags,
       inReview: flags.length > 0,
       version: punchesOf(shift).length,
-      revision,
     };
   });
   return withHours(org, user, rows);

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {addDays} from '@punchwell/rules/calendar';
 import {weekAfter, weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {foundOrg, insertUser} from '../../server/accounts/users.js';
@@ -40,13 +39,6 @@ async function hireCrew(w, size, emailOf) {
  * Gives `{org, manager, site, users}`.
  */
 export async function seedHistory(ctx, {people, days}) {
-  const sql = (...statement) => query(ctx.settings.DATABASE_URL, ...statement);
-  const load = (table, rows) =>
-    sql(
-      `insert into "${table}" select * from json_populate_recordset(null::"${table}", $1)`,
-      [JSON.stringify(rows)],
-    );
-
   const number = (await ctx.store.count('orgs', {})) + 1;
   const emailOf = who => `crew${number}.${who}@example.com`;
   const {org, manager} = await foundOrg(ctx, ORG, {
@@ -67,30 +59,33 @@ export async function seedHistory(ctx, {people, days}) {
   const random = createRandom();
 
   async function addWeek(week) {
-    const revision = await ctx.write(org.id, w => w.revision);
     const shifts = [];
     const entries = [];
     for (const [i, user] of users.entries()) {
       const planned = plannedShifts(rotaOf(i), week, org.timeZone);
-      const whose = {orgId: org.id, userId: user.id, siteId: site.id};
+      const whose = {userId: user.id, siteId: site.id};
       for (const times of planned) {
-        shifts.push({id: randomUUID(), ...whose, ...times, note: '', revision});
+        shifts.push({...whose, ...times, note: ''});
       }
       const worked = planned
         .filter(isOver)
         .map(shift => punched(shift, now, random));
-      entries.push(
-        ...entryRows(worked, {org, user, site, revision, now, random}),
-      );
+      entries.push(...entryRows(worked, {org, user, site, now, random}));
     }
-    await Promise.all([load('shifts', shifts), load('entries', entries)]);
-    await load('auditLog', entries.filter(isAudited).flatMap(auditOf));
+    await ctx.write(org.id, async w => {
+      await w.insertMany('shifts', shifts);
+      await w.insertMany('entries', entries);
+      await w.tx.append('auditLog', entries.filter(isAudited).flatMap(auditOf));
+    });
   }
 
   let week = weekOf(org, addDays(today, -days));
   for (; week.from <= addDays(today, 7); week = weekAfter(org, week)) {
     await addWeek(week);
   }
-  await sql('vacuum analyze entries, shifts, "auditLog", users');
+  await query(
+    ctx.settings.DATABASE_URL,
+    'vacuum analyze entries, shifts, "auditLog", users, "userSites"',
+  );
   return {org, manager, site, users};
 }

@@ -88,9 +88,9 @@ async function hire(w, key, {sites, now, random}) {
     }));
   const entries = entryRows(
     past.filter(shift => !shift.missed),
-    {org, user, site, revision: w.revision, now, random},
+    {org, user, site, now, random},
   );
-  await w.tx.append('entries', entries);
+  await w.insertMany('entries', entries);
   await w.tx.append('auditLog', entries.flatMap(auditOf));
   return {user, entries, missed: past.filter(shift => shift.missed)};
 }

@@ -99,6 +99,11 @@ export default {
     en: 'This request has just changed. Check it and try again.',
     es: 'Esta solicitud acaba de cambiar. Revísala e inténtalo de nuevo.',
   },
+  own_review: {
+    status: 403,
+    en: 'Another manager decides on your own hours and requests.',
+    es: 'Otro gerente decide sobre tus propias horas y solicitudes.',
+  },
   already_decided: {
     status: 409,
     en: 'This request has already been decided.',

@@ -1,19 +1,72 @@
+import {
+  EVERYONE,
+  SITE_PEOPLE,
+  can,
+  canReview,
+  reachOf,
+} from '@punchwell/rules/access';
 import {daysBetween} from '@punchwell/rules/calendar';
 import {LIMITS} from '@punchwell/rules/limits';
+import {RECORDS, ownerOf} from '@punchwell/rules/records';
 import {Refusal} from '@punchwell/rules/refusal';
-
-export const isManager = user => user.role === 'manager';
+import {and, inTable} from '../store/where.js';
 
 /** The `where` for an organisation's active managers. */
 export const managersOf = orgId => ({orgId, role: 'manager', active: true});
 
-/** The `where` for the records that `caller` may see. */
-export const visibleTo = caller =>
-  isManager(caller) ? {orgId: caller.orgId} : {userId: caller.id};
+/**
+ * The `where` for the records of a kind that `actor` may see. `owner` names the column with the
+ * person, for a table that only points at such records.
+ */
+export function visibleTo(actor, kind, owner = RECORDS[kind].owner) {
+  const {id, orgId, siteIds} = actor;
+  const {seenWith, owner: isOwned} = RECORDS[kind];
+  if (kind === 'orgs') return and({id: orgId});
+  const reach = seenWith && reachOf(actor, seenWith);
+  if (!isOwned || reach === EVERYONE) return and({orgId});
+  const people =
+    reach === SITE_PEOPLE && siteIds.length > 0
+      ? inTable('userSites', 'userId', {siteId: siteIds})
+      : id;
+  return and({orgId, [owner]: people});
+}
 
 export async function find(db, table, where) {
   const row = await db.get(table, where);
   if (!row) throw new Refusal('not_found');
+  return row;
+}
+
+/** A record by its id. One that `actor` may not see is refused as if it didn't exist. */
+export const findVisible = (db, actor, kind, id) =>
+  find(db, kind, {id, ...visibleTo(actor, kind)});
+
+/**
+ * The person to whose records `caller` is about to do `action`. It reads both afresh, since a role
+ * or a site may have changed while the request waited for its write.
+ */
+export async function findPersonFor(db, caller, action, userId) {
+  const {id, orgId} = caller;
+  const both = await db.list('users', {orgId, id: [id, userId]});
+  const actor = both.find(user => user.id === id);
+  const person = both.find(user => user.id === userId);
+  if (!person || !can(actor, 'seePeople', person)) {
+    throw new Refusal('not_found');
+  }
+  if (!actor.active || !can(actor, action, person)) {
+    throw new Refusal('managers_only');
+  }
+  if (action === 'review' && person === actor) {
+    const managers = await db.list('users', managersOf(orgId));
+    if (!canReview(actor, person, managers)) throw new Refusal('own_review');
+  }
+  return person;
+}
+
+/** The record to which `caller` is about to do `action`. */
+export async function findFor(db, caller, action, kind, id) {
+  const row = await findVisible(db, caller, kind, id);
+  await findPersonFor(db, caller, action, ownerOf(kind, row));
   return row;
 }
 
@@ -25,17 +78,20 @@ export async function checkSite(w, siteId) {
   return site;
 }
 
-/** Checks a query's range and person, and gives the `where` for whose records it asks for. */
-export async function scopeOf(db, caller, {from, to, userId}) {
+/** Refuses a query whose range is backwards or too long, or whose person `actor` may not see. */
+export async function checkRangeQuery(db, actor, {from, to, userId}) {
   const {max} = LIMITS.rangeDays;
   if (to < from) throw new Refusal('range_backwards', {field: 'to'});
   if (daysBetween(from, to) >= max) {
     throw new Refusal('range_too_long', {field: 'to', max});
   }
-  if (!userId) return visibleTo(caller);
-  if (userId !== caller.id) {
-    if (!isManager(caller)) throw new Refusal('not_found');
-    await find(db, 'users', {id: userId, orgId: caller.orgId});
+  if (userId && userId !== actor.id) {
+    await findVisible(db, actor, 'users', userId);
   }
-  return {userId};
 }
+
+/** `visibleTo`, narrowed to the query's person if it names one. */
+export const askedFor = (actor, kind, {userId}) => ({
+  ...visibleTo(actor, kind),
+  ...(userId && {[RECORDS[kind].owner]: userId}),
+});

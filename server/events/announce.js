@@ -1,35 +1,61 @@
+import {groupBy} from '@punchwell/rules/totals';
+import {hiddenFields} from '../access/hiddenFields.js';
 import {SHAPES, inShape} from '../http/shapes.js';
-
-const SHARED_KINDS = ['orgs', 'sites'];
-
-/** The person whom a record is about, or null if the whole organisation shares it. */
-export function ownerOf(table, row) {
-  if (SHARED_KINDS.includes(table)) return null;
-  return table === 'users' ? row.id : (row.userId ?? null);
-}
+import {audienceFor} from './audience.js';
 
 // Beyond this, one sync costs a phone less than an event for each.
 const MOST_ENTRY_EVENTS = 25;
 
-/** Tells phones about the rows that one write has committed. */
-export async function announce(events, orgId, changes) {
-  const rowsOf = kind =>
-    changes.filter(({table}) => table === kind).map(({row}) => row);
+const idsOf = people => people.map(({id}) => id);
 
-  // First, so that someone who just lost their role or their access hears nothing more.
-  await events.recheck(rowsOf('users').map(({id}) => id));
-
-  const entries = rowsOf('entries');
-  const sent = entries.length > MOST_ENTRY_EVENTS ? [] : entries;
-  sent.forEach(entry =>
-    events.emit(entry, 'entry:changed', inShape(SHAPES.entries, entry)),
-  );
-
-  const rest = changes.filter(({row}) => !sent.includes(row));
-  if (rest.some(({table}) => SHARED_KINDS.includes(table))) {
-    events.emitToAll(orgId, 'records:changed');
-  } else if (rest.length > 0) {
-    const userId = rest.map(({table, row}) => ownerOf(table, row));
-    events.emit({orgId, userId}, 'records:changed');
+function sendEntry(events, audience, entry) {
+  const {owner, viewers} = audience.of('entries', entry.userId);
+  const hiddenFrom = viewer => hiddenFields(viewer, owner, 'entries');
+  const alike = groupBy(viewers, each => Object.keys(hiddenFrom(each)).join());
+  for (const group of alike.values()) {
+    const shown = {...entry, ...hiddenFrom(group[0])};
+    events.emit(idsOf(group), 'entry:changed', inShape(SHAPES.entries, shown));
   }
+}
+
+function askToSync(events, audience, orgId, changes) {
+  if (changes.some(({ownerId}) => !ownerId)) {
+    events.emitToAll(orgId, 'records:changed');
+    return;
+  }
+  const people = new Set(
+    changes.flatMap(({kind, ownerId}) => audience.of(kind, ownerId).viewers),
+  );
+  // A supervisor must also hear of a person whom they have just stopped seeing.
+  if (changes.some(({kind}) => kind === 'users')) {
+    audience.overseers.forEach(person => people.add(person));
+  }
+  events.emit(idsOf([...people]), 'records:changed');
+}
+
+/**
+ * Tells phones about the changes that one write has committed. Each is `{kind, ownerId}`, with the
+ * `row` if it was saved by itself.
+ */
+export async function announce({store, events}, orgId, changes) {
+  if (changes.length === 0) return;
+  const ownersIn = some => [...new Set(some.map(({ownerId}) => ownerId))];
+
+  // First, so that someone who just lost their access hears nothing more.
+  await events.recheck(ownersIn(changes.filter(({kind}) => kind === 'users')));
+
+  const audience = await audienceFor(store, orgId, ownersIn(changes));
+  const entries = changes.filter(({kind, row}) => kind === 'entries' && row);
+  const sent = entries.length > MOST_ENTRY_EVENTS ? [] : entries;
+  sent.forEach(({row}) => sendEntry(events, audience, row));
+  const rest = changes.filter(change => !sent.includes(change));
+  askToSync(events, audience, orgId, rest);
+}
+
+/** Tells those who may see it where a person is now, or with null that they are off the map. */
+export async function announcePosition(ctx, {orgId, userId}, row) {
+  const audience = await audienceFor(ctx.store, orgId, [userId]);
+  const {viewers} = audience.of('livePositions', userId);
+  const position = row && inShape(SHAPES.livePositions, row);
+  ctx.events.emit(idsOf(viewers), 'position:changed', {userId, position});
 }

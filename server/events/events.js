@@ -5,18 +5,12 @@ import {authenticate, sessionStates} from '../accounts/sessions.js';
 const RECHECK_MS = 15_000;
 
 const personRoom = userId => `person:${userId}`;
-const managersRoom = orgId => `managers:${orgId}`;
 const orgRoom = orgId => `org:${orgId}`;
 
-function seat(socket, {user, endCode}) {
-  if (!socket.connected) return;
-  if (endCode) {
-    socket.emit('session:ended', {code: endCode});
-    socket.disconnect(true);
-    return;
-  }
-  socket.join([personRoom(user.id), orgRoom(user.orgId)]);
-  socket[user.role === 'manager' ? 'join' : 'leave'](managersRoom(user.orgId));
+function endIfOver(socket, endCode) {
+  if (!endCode || !socket.connected) return;
+  socket.emit('session:ended', {code: endCode});
+  socket.disconnect(true);
 }
 
 /** Live updates. Phones only listen: everything that they say goes through routes. */
@@ -37,15 +31,15 @@ export function createEvents(ctx, {httpServer, socketAdapter, isSecure}) {
 
   const localSockets = () => [...io.sockets.sockets.values()];
 
-  // One at a time, so that an older reading never undoes a newer one.
+  // One at a time, so that a crowd of phones reconnecting takes one database connection.
   function check(sockets) {
     if (sockets.length === 0) return undefined;
-    const reseat = async () => {
+    const checkSessions = async () => {
       const ids = sockets.map(({data}) => data.sessionId);
       const states = await sessionStates(ctx, ids);
-      sockets.forEach((socket, i) => seat(socket, states[i]));
+      sockets.forEach((socket, i) => endIfOver(socket, states[i].endCode));
     };
-    lastCheck = lastCheck.then(reseat, reseat);
+    lastCheck = lastCheck.then(checkSessions, checkSessions);
     return lastCheck;
   }
 
@@ -56,8 +50,8 @@ export function createEvents(ctx, {httpServer, socketAdapter, isSecure}) {
     try {
       const {token} = socket.handshake.auth;
       const {user, session} = await authenticate(ctx, token);
-      const {id: userId, orgId, role} = user;
-      socket.data = {userId, orgId, role, sessionId: session.id};
+      const {id: userId, orgId} = user;
+      socket.data = {userId, orgId, sessionId: session.id};
       next();
     } catch (err) {
       const code = err instanceof Refusal ? err.code : 'server_error';
@@ -67,8 +61,8 @@ export function createEvents(ctx, {httpServer, socketAdapter, isSecure}) {
   });
 
   io.on('connection', socket => {
-    const {role, ...who} = socket.data;
-    seat(socket, {user: {id: who.userId, orgId: who.orgId, role}});
+    const who = socket.data;
+    socket.join([personRoom(who.userId), orgRoom(who.orgId)]);
     // Access may have ended between the handshake and now.
     ctx.jobs.background('check sockets', () => check([socket]));
     socket.on('disconnect', () =>
@@ -86,15 +80,14 @@ export function createEvents(ctx, {httpServer, socketAdapter, isSecure}) {
   ctx.jobs.every('check sockets', RECHECK_MS, () => check(localSockets()));
 
   return {
-    /** To the organisation's managers and the person (or people) concerned. */
-    emit({orgId, userId}, ...event) {
-      const people = [userId].flat().map(personRoom);
-      io.to([managersRoom(orgId), ...people]).emit(...event);
+    emit(userIds, ...event) {
+      // With no rooms, socket.io would send it to everybody.
+      if (userIds.length > 0) io.to(userIds.map(personRoom)).emit(...event);
     },
 
     emitToAll: (orgId, ...event) => void io.to(orgRoom(orgId)).emit(...event),
 
-    /** Brings these people's sockets, on every server, in line with their sessions and roles. */
+    /** Closes those of these people's sockets, on every server, whose sessions have ended. */
     async recheck(userIds) {
       if (userIds.length === 0) return;
       if (socketAdapter) io.serverSideEmit('recheck', userIds);

@@ -1,3 +1,5 @@
+import {clearPersonal} from '../record/personalData.js';
+
 /** A selfie's score is copied to the entry that it starts, if it starts one. That is one score. */
 function distinctScores(selfies, entries) {
   const copied = new Set(entries.map(({clientId}) => clientId));
@@ -25,12 +27,7 @@ export async function eraseFaceRows(w, userId) {
   // in place before the next statement looks, and any later one finds no consent.
   const references = await w.tx.remove('faces', {userId});
   const selfies = await w.tx.remove('selfies', {userId});
-  // With a new revision, each entry replaces its copy on every phone, however old it is.
-  const scored = await w.tx.update(
-    'entries',
-    {userId, faceScore: {not: null}},
-    {faceScore: null, revision: w.revision},
-  );
+  const scored = await clearPersonal(w, userId, 'face');
   await w.update('users', userId, {
     enrolledAt: null,
     reenrolledAt: null,

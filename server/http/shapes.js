@@ -24,9 +24,6 @@ const payRules = {
 
 const breakTimes = {start: instant, end: nullable(instant)};
 
-/** What only the person themselves is shown. */
-export const OWN_FIELDS = {reminderLeadMin: whole, locale: oneOf(LANGUAGES)};
-
 const request = (title, fields, optional) =>
   named(
     title,
@@ -81,7 +78,7 @@ export const SHAPES = {
       createdAt: instant,
       revision: whole,
     },
-    OWN_FIELDS,
+    {reminderLeadMin: whole, locale: oneOf(LANGUAGES)},
   ),
 
   sites: named('Site', {
@@ -228,6 +225,10 @@ export const SHAPES = {
     completedAt: nullable(instant),
   }),
 };
+
+/** The key under which a shape, and any that extends it, says which kind of record it shows. */
+export const RECORD_KIND = Symbol('record kind');
+Object.entries(SHAPES).forEach(([kind, shape]) => (shape[RECORD_KIND] = kind));
 
 /** A deletion request as the person whom it is about sees it. */
 export const RECEIPT = extended('Receipt', SHAPES.deletionRequests, {

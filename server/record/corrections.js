@@ -38,7 +38,8 @@ export async function proposeCorrection(w, entry, times, fields) {
   const request = requestAfter(entry, pending, times);
   if (!request) return pending && withdraw(w, 'corrections', pending);
   if (request === pending) return pending;
-  if (pending) return w.update('corrections', pending.id, request);
+  const {decidedByName, ...columns} = request;
+  if (pending) return w.update('corrections', pending.id, columns);
   return insertCorrection(w, {
     kind: 'change',
     source: 'punches',
@@ -51,30 +52,33 @@ export async function proposeCorrection(w, entry, times, fields) {
 }
 
 /** Requests are listed and counted by date, so they follow each `{before, after}` entry to its new one. */
-export async function redateRequests({tx, revision}, changes) {
+export async function redateRequests(w, changes) {
   const dates = new Map(
     changes
       .filter(({before, after}) => before.workDate !== after.workDate)
       .map(({after}) => [after.id, after.workDate]),
   );
   if (dates.size === 0) return;
-  const requests = await tx.list('corrections', {entryId: [...dates.keys()]});
-  await tx.updateEach(
+  const requests = await w.tx.list('corrections', {entryId: [...dates.keys()]});
+  await w.updateEach(
     'corrections',
-    requests.map(({id, entryId}) => ({
+    requests.map(({id, userId, entryId}) => ({
       id,
-      revision,
+      userId,
       workDate: dates.get(entryId),
     })),
   );
 }
 
 /** Requests with no entry to follow take the dates that `org`'s time zones now give them. */
-export async function redateMissedTime({tx, revision}, org) {
-  const requests = await tx.list('corrections', {orgId: org.id, entryId: null});
-  const moved = requests.flatMap(({id, proposedIn, workDate: was}) => {
-    const workDate = workDateOf(org, proposedIn);
-    return workDate === was ? [] : [{id, revision, workDate}];
+export async function redateMissedTime(w, org) {
+  const requests = await w.tx.list('corrections', {
+    orgId: org.id,
+    entryId: null,
   });
-  await tx.updateEach('corrections', moved);
+  const moved = requests.flatMap(({id, userId, proposedIn, workDate: was}) => {
+    const workDate = workDateOf(org, proposedIn);
+    return workDate === was ? [] : [{id, userId, workDate}];
+  });
+  await w.updateEach('corrections', moved);
 }

@@ -1,57 +1,48 @@
+import {RECORDS} from '@punchwell/rules/records';
 import {Refusal} from '@punchwell/rules/refusal';
+import {startsWithin} from '@punchwell/rules/shifts';
+import {askedFor, checkRangeQuery} from '../access/scope.js';
 import {KINDS} from '../http/kinds.js';
-import {scopeOf} from '../access/scope.js';
+import {within} from './entries.js';
 
 export const PAGE_SIZE = 1000;
 
-const {date, id, instant} = KINDS;
+/** The columns that put a kind's rows in one order, with no ties. */
+export const orderColumns = kind => [...(RECORDS[kind].order ?? []), 'id'];
 
-/** The columns that each list is in order of, with how each is read. */
-const ORDERS = {
-  entries: {workDate: date, clockIn: instant, id},
-  corrections: {workDate: date, createdAt: instant, id},
-  sickDays: {date, createdAt: instant, id},
-  shifts: {start: instant, id},
-};
+/** The `where` for a kind's records on the dates of a range. */
+export function onDates(org, kind, range) {
+  const {date, instant} = RECORDS[kind];
+  return date ? {[date]: within(range)} : {[instant]: startsWithin(org, range)};
+}
 
 // Programs that count pages start at 0 or 1, and then follow `next`.
 const FIRST_PAGE = [undefined, '0', '1'];
 
 // A page is named by the row before it, so a punch that arrives between two pages repeats nothing.
-function rowsAfter(page, order) {
-  if (FIRST_PAGE.includes(page)) return [{}];
+function rowBefore(page, kind) {
+  if (FIRST_PAGE.includes(page)) return undefined;
+  const readers = {[RECORDS[kind].date]: KINDS.date, id: KINDS.id};
   const parts = page.split('_');
-  const level = {};
-  return Object.entries(order).map(([column, read], i) => {
-    const value = read(parts[i] ?? '');
+  return orderColumns(kind).map((column, i) => {
+    const value = (readers[column] ?? KINDS.instant)(parts[i] ?? '');
     if (!value) throw new Refusal('field_invalid', {field: 'page'});
-    const after = {...level, [column]: {gt: value}};
-    level[column] = {is: value};
-    return after;
+    return value;
   });
 }
 
-/**
- * One page of a range's records, earliest first: `{[table], next}`. `span` bounds the first
- * column of the order, where that isn't a date.
- */
-export async function listPage(
-  {store},
-  caller,
-  table,
-  query,
-  span = {gte: query.from, lte: query.to},
-) {
-  const whose = await scopeOf(store, caller, query);
-  const orderBy = Object.keys(ORDERS[table]);
-  const [first] = orderBy;
-  const where = rowsAfter(query.page, ORDERS[table]).map(after => ({
-    ...whose,
-    ...after,
-    [first]: {...span, ...after[first]},
-  }));
-  const found = await store.list(table, where, {orderBy, limit: PAGE_SIZE + 1});
+/** One page of a range's records, earliest first: `{[kind], next}`. */
+export async function listPage({store}, caller, kind, query) {
+  await checkRangeQuery(store, caller, query);
+  const org =
+    RECORDS[kind].instant && (await store.get('orgs', {id: caller.orgId}));
+  const orderBy = orderColumns(kind);
+  const found = await store.list(
+    kind,
+    {...askedFor(caller, kind, query), ...onDates(org, kind, query)},
+    {orderBy, after: rowBefore(query.page, kind), limit: PAGE_SIZE + 1},
+  );
   const rows = found.slice(0, PAGE_SIZE);
   const nextPage = () => orderBy.map(column => rows.at(-1)[column]).join('_');
-  return {[table]: rows, next: found.length > PAGE_SIZE ? nextPage() : null};
+  return {[kind]: rows, next: found.length > PAGE_SIZE ? nextPage() : null};
 }

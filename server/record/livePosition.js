@@ -1,7 +1,9 @@
+import {announcePosition} from '../events/announce.js';
+
 /** Ends the sharing of a person's position, as part of a write. */
 export async function dropPosition(w, userId) {
   // A position is stored under this lock, so one that is on its way either goes here or is refused.
   await w.tx.lock('users', {id: userId});
   const [dropped] = await w.tx.remove('livePositions', {userId});
-  if (dropped) w.emit(dropped, 'position:changed', {userId, position: null});
+  if (dropped) w.afterCommit(ctx => announcePosition(ctx, dropped, null));
 }

@@ -6,9 +6,7 @@ import {randomUUID} from 'node:crypto';
 /** A ledger row for a difference made by writing `record`, an entry or a sick day. */
 export const payChange = (w, record, difference) => ({
   id: randomUUID(),
-  orgId: w.orgId,
   userId: record.userId,
-  revision: record.revision,
   entryId: null,
   workedMin: 0,
   overtimeMin: 0,

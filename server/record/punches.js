@@ -66,20 +66,20 @@ async function load(w, {person, punch, arrivedAt: now}) {
 }
 
 const logPunch = (w, {person, punch, sentBy, arrivedAt}, entry, effect) =>
-  w.tx.insert('punches', {
-    userId: person.id,
-    clientId: punch.clientId,
-    orgId: w.orgId,
-    entryId: entry.id,
-    kind: punch.kind,
-    queued: punch.queued,
-    tappedAt: punch.at,
-    recordedAt: effect.recordedAt,
-    outcome: effect.outcome,
-    sentBy,
-    arrivedAt,
-    revision: w.revision,
-  });
+  w.insertMany('punches', [
+    {
+      userId: person.id,
+      clientId: punch.clientId,
+      entryId: entry.id,
+      kind: punch.kind,
+      queued: punch.queued,
+      tappedAt: punch.at,
+      recordedAt: effect.recordedAt,
+      outcome: effect.outcome,
+      sentBy,
+      arrivedAt,
+    },
+  ]);
 
 /**
  * Applies, saves and logs a new punch, and answers with its entry. `verify(effect)` may refuse it,

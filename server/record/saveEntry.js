@@ -149,14 +149,14 @@ export async function saveEntry(w, stored, changes, options) {
   if (auditChanges(before, entry, cause).length > 0) entry.version += 1;
 
   const user = options.user ?? (await w.tx.get('users', {id: entry.userId}));
-  const ledger = [];
+  const payChanges = [];
   for (const change of recomputed(org, user, [...others, entry])) {
     const hours = hoursIn(change.after);
     if (change.before === entry) {
       Object.assign(entry, hours);
     } else {
       const other = await w.update('entries', change.before.id, hours);
-      ledger.push(...entryPayChanges(w, change.before, other));
+      payChanges.push(...entryPayChanges(w, change.before, other));
     }
   }
 
@@ -164,10 +164,10 @@ export async function saveEntry(w, stored, changes, options) {
   const saved = stored
     ? await w.update('entries', id, columns)
     : await w.insert('entries', entry);
-  ledger.push(...entryPayChanges(w, before, saved));
+  payChanges.push(...entryPayChanges(w, before, saved));
   const audit = auditRows(w, before, saved, {actorId, cause, reason});
   await w.tx.append('auditLog', audit);
-  await w.tx.append('payChanges', ledger);
+  await w.insertMany('payChanges', payChanges);
   if (stored) await redateRequests(w, [{before, after: saved}]);
   if (isOnTheClock(stored) && !isOnTheClock(saved)) {
     await dropPosition(w, saved.userId);

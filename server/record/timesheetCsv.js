@@ -32,12 +32,8 @@ const FOR_SPREADSHEETS = {
 /** By entry id, the reason for its latest edit. */
 async function editReasonsOf(db, entries) {
   const entryId = entries.filter(entry => entry.editedBy).map(({id}) => id);
-  const audit = await db.list(
-    'auditLog',
-    {entryId, cause: ['edit', 'correction']},
-    {columns: ['entryId', 'reason'], orderBy: ['version']},
-  );
-  return new Map(audit.map(row => [row.entryId, row.reason]));
+  const edits = await db.editReasons(entryId);
+  return new Map(edits.map(row => [row.entryId, row.reason]));
 }
 
 async function readHours(db, people, range) {
@@ -59,10 +55,9 @@ async function readHours(db, people, range) {
   };
 }
 
-async function peopleByName(db, {org, userId, language}) {
-  const people = await db.list('users', {
-    orgId: org.id,
-    ...(userId && {id: userId}),
+async function peopleByName(db, {whose, language}) {
+  const people = await db.list('users', whose, {
+    columns: ['id', 'name', 'formerNumber'],
   });
   const t = translator(language);
   const {compare} = new Intl.Collator(language, {numeric: true});
@@ -75,8 +70,8 @@ async function peopleByName(db, {org, userId, language}) {
 }
 
 /**
- * A range's hours as pieces of CSV text, for everyone who has any, or for `userId`. It reads a
- * few people at a time, so its memory doesn't grow with the team.
+ * A range's hours as pieces of CSV text, for those who have any of the people that meet `whose`.
+ * It reads a few people at a time, so its memory doesn't grow with the team.
  */
 export async function* timesheetCsv(db, request) {
   const {org, from, to, layout, language} = request;

@@ -1,5 +1,5 @@
 import {toInstant} from '@punchwell/rules/calendar';
-import {SYNCED_KINDS} from '@punchwell/rules/limits';
+import {SYNCED_KINDS} from '@punchwell/rules/records';
 import {groupBy} from '@punchwell/rules/totals';
 import {selectForeground} from '@redux/selectors';
 import {recordsRestored} from '@redux/slices/records';

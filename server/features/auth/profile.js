@@ -1,6 +1,6 @@
 import {requirePermission} from '../../access/guard.js';
 import {withAlias} from '../../accounts/aliases.js';
-import {resendDecisions} from '../../record/names.js';
+import {resendName} from '../../record/names.js';
 import {lockCaller} from '../../accounts/sessions.js';
 
 export const changeProfile = (ctx, {user, session}, changes) =>
@@ -13,7 +13,7 @@ export const changeProfile = (ctx, {user, session}, changes) =>
       user.id,
       withAlias(before, changes, before),
     );
-    if (renames) await resendDecisions(w, user.id);
+    if (renames) await resendName(w, user.id);
     return after;
   });
 

@@ -1,7 +1,7 @@
 import {nextWeekStart, pickRules, weekOf} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
 import {changeHourly, changeRules} from '@punchwell/rules/ruleChanges';
-import {find} from '../../access/scope.js';
+import {findVisible} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
 import {startOfChange} from '../../record/hourly.js';
 import {effectsOf, restate} from './restate.js';
@@ -37,9 +37,9 @@ export const orgChange =
   };
 
 export const personChange =
-  (userId, {hourly, fromWeek}) =>
+  (manager, userId, {hourly, fromWeek}) =>
   async (db, org, now) => {
-    const user = await find(db, 'users', {id: userId, orgId: org.id});
+    const user = await findVisible(db, manager, 'users', userId);
     const when = await timing(db, {org, now, whose: {userId}, fromWeek});
     const fields = changeHourly(user, hourly, when.from);
     return {

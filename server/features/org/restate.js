@@ -56,22 +56,22 @@ async function flagSickDays(w, userId, changes, actorId) {
  * them when they hear of the change of rules itself.
  */
 export async function restate(w, plan, {actorId, reason}) {
-  const {tx, revision} = w;
+  const {tx} = w;
   const why = {actorId, reason, cause: 'rules'};
   for (const user of plan.people) {
     const changes = await changesFor(tx, plan, user);
-    const [figures, audit, ledger] = [[], [], []];
+    const [figures, audit, payChanges] = [[], [], []];
     for (const {before, after} of changes) {
       const next = {...after, version: before.version + 1};
       const rows = auditRows(w, before, next, why);
       const {id, version} = rows.length > 0 ? next : before;
-      figures.push({id, version, revision, ...hoursIn(after)});
+      figures.push({id, userId: user.id, version, ...hoursIn(after)});
       audit.push(...rows);
-      ledger.push(...entryPayChanges(w, before, {...after, revision}));
+      payChanges.push(...entryPayChanges(w, before, after));
     }
-    await tx.updateEach('entries', figures);
+    await w.updateEach('entries', figures);
     await tx.append('auditLog', audit);
-    await tx.append('payChanges', ledger);
+    await w.insertMany('payChanges', payChanges);
     await redateRequests(w, changes);
     await flagSickDays(w, user.id, changes, actorId);
   }

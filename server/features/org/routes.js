@@ -1,5 +1,4 @@
 import {LIMITS} from '@punchwell/rules/limits';
-import {presentUser} from '../../access/present.js';
 import {named, whole} from '../../http/responses.js';
 import {
   boolean,
@@ -108,13 +107,8 @@ export default async function orgRoutes(app, {ctx}) {
         response: {200: SHAPES.users},
       },
     },
-    async ({user, params, body}) => {
-      const change = personChange(params.id, body);
-      return presentUser(
-        await makeChange(ctx, user, change, body.reason),
-        user,
-      );
-    },
+    ({user, params, body}) =>
+      makeChange(ctx, user, personChange(user, params.id, body), body.reason),
   );
 
   app.post(
@@ -130,6 +124,6 @@ export default async function orgRoutes(app, {ctx}) {
       },
     },
     ({user, params, body}) =>
-      previewChange(ctx, user, personChange(params.id, body)),
+      previewChange(ctx, user, personChange(user, params.id, body)),
   );
 }

@@ -31,7 +31,13 @@ async function readHours(w, userId, range, language) {
   if (entries.length + totals.sickDays === 0) return null;
 
   const t = translator(language);
-  const sheet = {org, userId, ...range, layout: 'entries', language};
+  const sheet = {
+    org,
+    whose: {id: userId},
+    ...range,
+    layout: 'entries',
+    language,
+  };
   let content = '';
   for await (const piece of timesheetCsv(w.tx, sheet)) content += piece;
   const contentType = 'text/csv; charset=utf-8';

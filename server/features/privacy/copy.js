@@ -1,26 +1,19 @@
 import {Readable} from 'node:stream';
+import {RECORDS, kindsWith} from '@punchwell/rules/records';
 import {Refusal} from '@punchwell/rules/refusal';
 import {RATES, checkRateLimit} from '../../rateLimits.js';
 import {readPhoto} from '../../faces/photos.js';
 import {SHAPES, inShape} from '../../http/shapes.js';
 import {listOwnRequests} from './register.js';
 
-/** How each table of a person's records is read. Secrets that sign someone in are left out. */
-const RECORDS = {
-  entries: {orderBy: ['clockIn']},
-  punches: {orderBy: ['revision']},
-  auditLog: {orderBy: ['at', 'version']},
-  payChanges: {orderBy: ['revision']},
-  corrections: {orderBy: ['createdAt']},
-  sickDays: {orderBy: ['date']},
-  shifts: {orderBy: ['start']},
-  livePositions: {},
-  deviceTokens: {},
-  passkeys: {
-    columns: ['id', 'name', 'credentialId', 'createdAt', 'lastUsedAt'],
-  },
-  sessions: {columns: ['id', 'createdAt', 'expiresAt', 'endCode']},
-};
+const OWNED_KINDS = kindsWith('owner').filter(kind => kind !== 'users');
+
+async function readKind(db, kind, userId) {
+  const {owner, order: orderBy, secrets = []} = RECORDS[kind];
+  const rows = await db.list(kind, {[owner]: userId}, {orderBy});
+  const leftOut = Object.fromEntries(secrets.map(name => [name, undefined]));
+  return rows.map(row => ({...row, ...leftOut}));
+}
 
 async function readRows(db, {id: userId, orgId}) {
   const user = await db.get('users', {id: userId, erasedAt: null});
@@ -30,9 +23,7 @@ async function readRows(db, {id: userId, orgId}) {
     organisation: inShape(SHAPES.orgs, await db.get('orgs', {id: orgId})),
     sites: await db.list('sites', {orgId}, {columns: ['id', 'name']}),
   };
-  for (const [table, options] of Object.entries(RECORDS)) {
-    rows[table] = await db.list(table, {userId}, options);
-  }
+  for (const kind of OWNED_KINDS) rows[kind] = await readKind(db, kind, userId);
   return {
     ...rows,
     exports: await db.list('exports', [

@@ -1,44 +1,20 @@
 import {countScores} from '../../faces/erasure.js';
+import {countNotes, countPersonal} from '../../record/personalData.js';
 import {listOwnRequests} from './register.js';
 
-/** The columns that people type free text into, by table. */
-export const NOTE_COLUMNS = {
-  corrections: ['note', 'reason'],
-  sickDays: ['note', 'reason'],
-  shifts: ['note'],
-};
-
-async function countAll(db, userId, searches) {
-  let total = 0;
-  for (const [table, where] of searches) {
-    total += await db.count(table, {userId, ...where});
-  }
-  return total;
-}
-
-export const countNotes = (db, userId) =>
-  countAll(
-    db,
-    userId,
-    Object.entries(NOTE_COLUMNS).flatMap(([table, columns]) =>
-      columns.map(column => [table, {[column]: {gt: ''}}]),
-    ),
-  );
-
-const RECORDED = {
-  face: [['faces'], ['selfies'], ['entries', {faceScore: {not: null}}]],
-  location: [
-    ['entries', {inLat: {not: null}}],
-    ['entries', {outLat: {not: null}}],
-  ],
+const COUNT_RECORDED = {
+  face: async (db, userId) =>
+    (await db.count('faces', {userId})) + (await countScores(db, userId)),
+  location: (db, userId) => countPersonal(db, userId, 'location'),
 };
 
 /** Whether any of a person's `face` data or `location` history is on record. */
 export const holdsAnyOf = async (db, userId, scope) =>
-  (await countAll(db, userId, RECORDED[scope])) > 0;
+  (await COUNT_RECORDED[scope](db, userId)) > 0;
 
-export const countPositions = (db, userId) =>
-  countAll(db, userId, [...RECORDED.location, ['livePositions']]);
+export const countPositions = async (db, userId) =>
+  (await COUNT_RECORDED.location(db, userId)) +
+  (await db.count('livePositions', {userId}));
 
 /** How much of each kind is held about a person, with their consent and their past requests. */
 export const summarise = ({store, clock}, userId) =>

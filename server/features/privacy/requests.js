@@ -3,7 +3,7 @@ import {departureOf} from '@punchwell/rules/privacy';
 import {Refusal} from '@punchwell/rules/refusal';
 import {lockPermitted} from '../../access/guard.js';
 import {RATES, checkRateLimit} from '../../rateLimits.js';
-import {find} from '../../access/scope.js';
+import {findVisible} from '../../access/scope.js';
 import {lockCaller} from '../../accounts/sessions.js';
 import {shutOut} from './erasing/account.js';
 import {holdsAnyOf} from './holdings.js';
@@ -78,7 +78,7 @@ export const eraseFromApp = (ctx, {user, session, language}, asked) =>
 export async function eraseDeactivated(ctx, {user, session}, id) {
   const request = await ctx.write(user.orgId, async w => {
     const manager = await lockPermitted(ctx, w.tx, session, 'managePeople');
-    const person = await find(w.tx, 'users', {id, orgId: w.orgId});
+    const person = await findVisible(w.tx, manager, 'users', id);
     if (person.erasedAt) throw new Refusal('person_erased');
     if (person.active) throw new Refusal('person_active');
     return recordRequest(w, person, {

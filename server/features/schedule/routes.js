@@ -9,7 +9,8 @@ import {
   text,
 } from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
-import {addShift, changeShift, listShifts, removeShift} from './shifts.js';
+import {listPage} from '../../record/lists.js';
+import {addShift, changeShift, removeShift} from './shifts.js';
 
 const tags = ['Schedule'];
 const config = {access: 'editSchedule'};
@@ -28,7 +29,7 @@ export default async function scheduleRoutes(app, {ctx}) {
         response: {200: pageOf('shifts', SHAPES.shifts)},
       },
     },
-    ({user, query}) => listShifts(ctx, user, query),
+    ({user, query}) => listPage(ctx, user, 'shifts', query),
   );
 
   app.post(

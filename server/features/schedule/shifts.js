@@ -2,18 +2,12 @@ import {wallClock} from '@punchwell/rules/calendar';
 import {refuseProblem} from '@punchwell/rules/entryChecks';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
-import {shiftProblem, startsWithin, zoneOfShift} from '@punchwell/rules/shifts';
+import {shiftProblem, zoneOfShift} from '@punchwell/rules/shifts';
 import {followSchedule} from '../../record/expectedEnd.js';
-import {listPage} from '../../record/lists.js';
-import {checkSite, find} from '../../access/scope.js';
+import {checkSite, findFor, findPersonFor} from '../../access/scope.js';
 
-export async function listShifts(ctx, caller, query) {
-  const org = await find(ctx.store, 'orgs', {id: caller.orgId});
-  return listPage(ctx, caller, 'shifts', query, startsWithin(org, query));
-}
-
-async function checkPerson(w, userId) {
-  const person = await find(w.tx, 'users', {id: userId, orgId: w.orgId});
+async function checkPerson(w, caller, userId) {
+  const person = await findPersonFor(w.tx, caller, 'editSchedule', userId);
   const details = {field: 'userId', name: person.name};
   if (person.erasedAt) throw new Refusal('person_erased', details);
   if (!person.active) throw new Refusal('shift_person_inactive', details);
@@ -45,35 +39,37 @@ async function checkFree(w, person, {id = null, start, end}) {
   });
 }
 
-async function checkShift(w, shift) {
-  const person = await checkPerson(w, shift.userId);
+async function checkShift(w, caller, shift) {
+  const person = await checkPerson(w, caller, shift.userId);
   await checkSiteInUse(w, shift.siteId);
   refuseProblem(shiftProblem(shift, w.now));
   await checkFree(w, person, shift);
 }
 
-export const addShift = (ctx, {orgId}, fields) =>
-  ctx.write(orgId, async w => {
-    await checkShift(w, fields);
+export const addShift = (ctx, caller, fields) =>
+  ctx.write(caller.orgId, async w => {
+    await checkShift(w, caller, fields);
     const shift = await w.insert('shifts', {note: '', ...fields});
     await followSchedule(w, [shift.userId]);
     return shift;
   });
 
-export const changeShift = (ctx, {orgId}, id, changes) =>
-  ctx.write(orgId, async w => {
-    const before = await find(w.tx, 'shifts', {id, orgId});
+export const changeShift = (ctx, caller, id, changes) =>
+  ctx.write(caller.orgId, async w => {
+    const before = await findFor(w.tx, caller, 'editSchedule', 'shifts', id);
     const after = {...before, ...changes};
-    await checkShift(w, after);
-    if (after.userId !== before.userId) await w.withdraw('shifts', before);
+    await checkShift(w, caller, after);
+    if (after.userId !== before.userId)
+      await w.removeFromPhones('shifts', before);
     const shift = await w.update('shifts', id, changes);
     await followSchedule(w, [before.userId, shift.userId]);
     return shift;
   });
 
-export const removeShift = (ctx, {orgId}, id) =>
-  ctx.write(orgId, async w => {
-    const {userId} = await find(w.tx, 'shifts', {id, orgId});
-    await w.remove('shifts', id);
+export const removeShift = (ctx, caller, id) =>
+  ctx.write(caller.orgId, async w => {
+    const {userId} = await findFor(w.tx, caller, 'editSchedule', 'shifts', id);
+    const shift = await w.remove('shifts', id);
     await followSchedule(w, [userId]);
+    return shift;
   });

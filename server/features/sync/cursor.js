@@ -1,26 +1,26 @@
-import {KINDS} from '../../http/kinds.js';
+import {Buffer} from 'node:buffer';
 
-// A sync runs in rounds, each over the revisions in (since, upTo]. A cursor names the round's
-// last revision, that revision's stamp and the role that it was read with. While the round has
-// pages left, it also says where the next one starts.
+// A sync runs in rounds. The first sends what a phone should hold, and each later one what has
+// changed since. A cursor describes a round:
+//
+//   userId, view   whose it is, and a digest of what they could see
+//   userRevision   the revision of their own row that this was worked out from
+//   upTo, stamp    the last revision that the round covers, and that revision's stamp
+//   since          in a later round, the revision that the one before it ended at
+//   from, today    in the first round, its earliest date and the day on which it began
+//   next           while pages are left, the step to go on with and the last row that it sent
+//
+// It is sealed, so that its values can go into queries unchecked.
 
-const ROUND = /^(\d{1,15})_([0-9a-f]+)_(employee|manager)(?:_(.+))?$/;
-const REST = /^(\d{1,15})_([\d-]+)_(\d)_(\d{1,15})_([0-9a-f-]+)$/;
+export const writeCursor = ({cipher}, round) =>
+  cipher.encrypt(JSON.stringify(round)).toString('base64url');
 
-export function writeCursor({upTo, stamp, role, since, from, after}) {
-  const rest = after && [since, from, after.source, after.revision, after.id];
-  return [upTo, stamp, role, ...(rest ?? [])].join('_');
-}
-
-/** The round that a cursor describes, or null if it isn't one of ours. */
-export function readCursor(cursor = '') {
-  const [, upTo, stamp, role, rest] = cursor.match(ROUND) ?? [];
-  if (!upTo) return null;
-  const round = {upTo: Number(upTo), stamp, role};
-  if (!rest) return round;
-
-  const [, since, from, source, revision, id] = rest.match(REST) ?? [];
-  if (!since || !KINDS.date(from) || !KINDS.id(id)) return null;
-  const after = {source: Number(source), revision: Number(revision), id};
-  return {...round, since: Number(since), from, after};
+/** The round that a cursor describes, or null unless it was made for this person. */
+export function readCursor({cipher}, user, cursor) {
+  try {
+    const round = JSON.parse(cipher.decrypt(Buffer.from(cursor, 'base64url')));
+    return round.view && round.userId === user.id ? round : null;
+  } catch {
+    return null;
+  }
 }

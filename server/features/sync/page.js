@@ -1,117 +1,67 @@
-import {addDays, toInstant} from '@punchwell/rules/calendar';
-import {SYNCED_KINDS} from '@punchwell/rules/limits';
-import {withDeciders} from '../../record/names.js';
-import {presentUser} from '../../access/present.js';
+import {SYNCED_KINDS, neededRecords} from '@punchwell/rules/records';
+import {groupBy} from '@punchwell/rules/totals';
+import {visibleTo} from '../../access/scope.js';
 
 export const PAGE_ROWS = 500;
 
-/** The `from` of a round that leaves no date out. */
-export const ALL_DATES = '1900-01-01';
+const listPerKind = () =>
+  Object.fromEntries(SYNCED_KINDS.map(kind => [kind, []]));
 
-const SOURCES = [...SYNCED_KINDS, 'syncDeletions'];
+export const EMPTY_PAGE = {changes: listPerKind(), deleted: listPerKind()};
 
-function visibleTo({id, orgId, role}, table) {
-  if (table === 'orgs') return [{id: orgId}];
-  if (table === 'sites' || role === 'manager') return [{orgId}];
-  if (table === 'users') return [{id}];
-  const shared = table === 'syncDeletions' ? [{orgId, userId: null}] : [];
-  return [{orgId, userId: id}, ...shared];
-}
-
-/** What a first round takes of each dated kind: the recent, and whatever still needs a manager. */
-const WANTED = {
-  entries: from => [
-    {workDate: {gte: from}},
-    {inReview: true},
-    {standing: 'held'},
-    {clockOut: null},
-  ],
-  corrections: from => [{workDate: {gte: from}}, {status: 'pending'}],
-  sickDays: from => [{date: {gte: from}}, {status: 'pending'}],
-  // A day early, since the organisation's midnight may come before UTC's.
-  shifts: from => [{end: {gte: toInstant(addDays(from, -1))}}],
-};
-
-/** The alternatives that meet one alternative of each list. */
-const allOf = (...lists) =>
-  lists.reduce((found, list) =>
-    found.flatMap(some => list.map(more => ({...some, ...more}))),
-  );
-
-function revisionsLeft({since, upTo, after}, source) {
-  if (after?.source !== source) return [{revision: {gt: since, lte: upTo}}];
-  // Only with bounds that the alternatives share does PostgreSQL start in mid-index.
-  const left = {gte: after.revision, lte: upTo};
-  return [
-    {revision: left, id: {gt: after.id}},
-    {revision: {...left, gt: after.revision}},
-  ];
-}
-
-/** Up to a page of rows by table, and where they stopped if the page is full. */
-async function readRows(tx, user, round) {
-  const rows = Object.fromEntries(SOURCES.map(table => [table, []]));
+/** Up to a page of rows by table, and where the `next` page starts if this one is full. */
+async function readRows(tx, steps, start = {step: 0}) {
+  const rows = {...listPerKind(), syncDeletions: []};
   let room = PAGE_ROWS;
-  for (const [source, table] of SOURCES.entries()) {
-    const isPast = source < round.after?.source;
-    if (isPast || (table === 'syncDeletions' && round.since === 0)) continue;
-    const where = allOf(
-      (round.from !== ALL_DATES && WANTED[table]?.(round.from)) || [{}],
-      revisionsLeft(round, source),
-      // Last, so that nothing in a cursor can override it.
-      visibleTo(user, table),
-    );
-    const orderBy = ['revision', 'id'];
-    rows[table] = await tx.list(table, where, {orderBy, limit: room});
-    room -= rows[table].length;
+  for (let step = start.step; step < steps.length; step += 1) {
+    const {table, where, orderBy} = steps[step];
+    const after = step === start.step ? start.after : undefined;
+    const found = await tx.list(table, where, {orderBy, after, limit: room});
+    rows[table].push(...found);
+    room -= found.length;
     if (room === 0) {
-      const {revision, id} = rows[table].at(-1);
-      return {rows, after: {source, revision, id}};
+      const last = orderBy.map(column => found.at(-1)[column]);
+      return {rows, next: {step, after: last}};
     }
   }
-  return {rows, after: null};
+  return {rows};
 }
 
-/** A request may be about an entry far older than a phone keeps, so its entry comes along. */
-async function disputedEntries(tx, {entries, corrections}) {
-  const present = new Set(entries.map(({id}) => id));
-  const id = corrections
-    .filter(({status, entryId}) => status === 'pending' && entryId)
-    .map(({entryId}) => entryId)
-    .filter(entryId => !present.has(entryId));
-  return id.length > 0 ? tx.list('entries', {id}) : [];
+/** Of a list of `{kind, id}`, those that `actor` sees, as `[kind, rows]`. */
+async function lookUp(tx, actor, records) {
+  const found = [];
+  for (const [kind, some] of groupBy(records, record => record.kind)) {
+    const where = {id: some.map(({id}) => id), ...visibleTo(actor, kind)};
+    found.push([kind, await tx.list(kind, where)]);
+  }
+  return found;
 }
 
-/** A shift that changed hands is deleted only for those who no longer see it. */
-async function deletionsFor(tx, user, deletions) {
-  const id = deletions.filter(({kind}) => kind === 'shifts').map(row => row.id);
-  if (id.length === 0) return deletions;
-  const where = allOf([{id}], visibleTo(user, 'shifts'));
-  const kept = new Set((await tx.list('shifts', where)).map(row => row.id));
-  return deletions.filter(row => !kept.has(row.id));
-}
-
-const byKind = rowsOf =>
-  Object.fromEntries(SYNCED_KINDS.map(kind => [kind, rowsOf(kind)]));
-
-export const EMPTY_PAGE = {
-  changes: byKind(() => []),
-  deleted: byKind(() => []),
-};
-
-/** The next page of a round: `{changes, deleted, after}`. */
-export async function readPage(tx, user, round) {
-  const {rows, after} = await readRows(tx, user, round);
-  const changes = {
-    ...byKind(kind => rows[kind]),
-    users: rows.users.map(person => presentUser(person, user)),
-    entries: [...rows.entries, ...(await disputedEntries(tx, rows))],
-    corrections: await withDeciders(tx, rows.corrections),
-    sickDays: await withDeciders(tx, rows.sickDays),
-  };
-  const deletions = await deletionsFor(tx, user, rows.syncDeletions);
-  const deleted = byKind(kind =>
-    deletions.filter(row => row.kind === kind).map(({id}) => id),
+/** A request may be about an entry far older than a phone keeps, so that entry comes along. */
+async function addNeeded(tx, actor, changes) {
+  const missing = neededRecords(changes).filter(
+    ({kind, id}) => !changes[kind].some(row => row.id === id),
   );
-  return {changes, deleted, after};
+  for (const [kind, rows] of await lookUp(tx, actor, missing)) {
+    changes[kind].push(...rows);
+  }
+}
+
+/** Ids by kind. A record that changed hands is deleted only for those who no longer see it. */
+async function deletedFor(tx, actor, deletions) {
+  const seen = (await lookUp(tx, actor, deletions)).flatMap(([, rows]) => rows);
+  const kept = new Set(seen.map(({id}) => id));
+  const deleted = listPerKind();
+  for (const {kind, id} of deletions) {
+    if (!kept.has(id)) deleted[kind].push(id);
+  }
+  return deleted;
+}
+
+/** One page of a round's steps: `{changes, deleted, next}`. */
+export async function readPage(tx, actor, steps, start) {
+  const {rows, next} = await readRows(tx, steps, start);
+  const {syncDeletions, ...changes} = rows;
+  await addNeeded(tx, actor, changes);
+  return {changes, deleted: await deletedFor(tx, actor, syncDeletions), next};
 }

@@ -1,7 +1,15 @@
 import {HOUR_MS} from '@punchwell/rules/calendar';
-import {SYNCED_KINDS} from '@punchwell/rules/limits';
+import {SYNCED_KINDS} from '@punchwell/rules/records';
 import {string} from '../../http/responses.js';
-import {boolean, date, id, list, object, text} from '../../http/schemas.js';
+import {
+  boolean,
+  date,
+  id,
+  list,
+  object,
+  oneOf,
+  text,
+} from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
 import {forgetOldRevisions, sync} from './sync.js';
 
@@ -17,7 +25,7 @@ const page = object(
     changes: listsByKind(kind => SHAPES[kind]),
     deleted: listsByKind(() => id),
   },
-  {reset: boolean, completeFrom: date},
+  {reset: boolean, completeFrom: date, loading: oneOf(['current', 'history'])},
 );
 
 export default async function syncRoutes(app, {ctx}) {
@@ -31,9 +39,9 @@ export default async function syncRoutes(app, {ctx}) {
       schema: {
         summary: 'Gives what has changed since a cursor',
         description:
-          'Pass `cursor` back as `since`, unchanged, and ask again while `more` is true. `reset: true` means that the caller must drop what it holds: the answers then start afresh, with every record dated `completeFrom` or later and every older one that is unsettled. An employee gets their own records, and a manager the whole team’s.',
+          'Pass `cursor` back as `since`, unchanged, and ask again while `more` is true. `reset: true` means that the caller must drop what it holds: the answers then start afresh, with every record dated `completeFrom` or later and every older one that is unsettled. Until all of that has come, `loading` says what is next: the `current` records (people, sites, the caller’s own, the last two days and the unsettled), and then the team’s `history`. Everyone gets what their role lets them see, and starts afresh when that changes.',
         tags: ['Sync'],
-        querystring: object({}, {since: text({max: 200})}),
+        querystring: object({}, {since: text({max: 2000})}),
         response: {200: page},
       },
     },

@@ -1,10 +1,14 @@
+import {SITE_PEOPLE, can, reachOf} from '@punchwell/rules/access';
 import {DAY_MS, addDays, addMs} from '@punchwell/rules/calendar';
+import {weeksSynced} from '@punchwell/rules/history';
 import {weekOf, workDateOf} from '@punchwell/rules/payRules';
+import {SYNCED_KINDS} from '@punchwell/rules/records';
 import {Refusal} from '@punchwell/rules/refusal';
+import {visibleTo} from '../../access/scope.js';
 import {readCursor, writeCursor} from './cursor.js';
-import {ALL_DATES, EMPTY_PAGE, readPage} from './page.js';
+import {EMPTY_PAGE, readPage} from './page.js';
+import {FIRST_DATE, stepsOf} from './steps.js';
 
-const RECENT_WEEKS = 4;
 /** A phone that stays away longer than this starts afresh. */
 const CURSOR_LIFE_DAYS = 45;
 
@@ -15,45 +19,69 @@ async function latestRevision(tx, orgId) {
   return {upTo: latest.revision, stamp: latest.stamp};
 }
 
-/** False for a cursor from another role, from long ago, or from writes that a restore undid. */
-const canGoOn = async (tx, {orgId, role}, last) =>
-  last?.role === role &&
-  (await tx.get('revisions', {orgId, revision: last.upTo}))?.stamp ===
-    last.stamp;
-
-async function firstDateFor(tx, {orgId, role}, now) {
-  if (role !== 'manager') return ALL_DATES;
-  const org = await tx.get('orgs', {id: orgId});
-  return weekOf(org, addDays(workDateOf(org, now), -7 * RECENT_WEEKS)).from;
+/**
+ * A digest of what `actor` sees. When it changes, their phone starts afresh, and so drops whatever
+ * they no longer may.
+ */
+async function viewOf({cipher}, tx, actor) {
+  const listing = {columns: ['id', 'role'], orderBy: ['id']};
+  const people =
+    reachOf(actor, 'seePeople') === SITE_PEOPLE &&
+    (await tx.list('users', visibleTo(actor, 'users'), listing));
+  const seen = JSON.stringify([SYNCED_KINDS, actor.role, people]);
+  return cipher.digest(`view ${seen}`).slice(0, 16);
 }
 
-async function nextPage(tx, user, last, now) {
-  const latest = {...(await latestRevision(tx, user.orgId)), role: user.role};
-  const reset = !(await canGoOn(tx, user, last));
+/** False for a cursor from long ago, or from writes that a restore undid. */
+const isOnRecord = async (tx, orgId, {upTo, stamp}) =>
+  (await tx.get('revisions', {orgId, revision: upTo}))?.stamp === stamp;
+
+async function firstRound(tx, actor, org, now) {
+  const today = workDateOf(org, now);
+  if (!can(actor, 'seeHours')) return {from: FIRST_DATE, today};
+  const team = {active: true, ...visibleTo(actor, 'users')};
+  const weeks = weeksSynced(await tx.count('users', team));
+  return {from: weekOf(org, addDays(today, -7 * weeks)).from, today};
+}
+
+async function nextPage(ctx, tx, actor, last) {
+  const {id: userId, orgId} = actor;
+  const view = await viewOf(ctx, tx, actor);
+  const latest = {userId, view, ...(await latestRevision(tx, orgId))};
+  const org = await tx.get('orgs', {id: orgId});
+  const reset = last?.view !== view || !(await isOnRecord(tx, orgId, last));
+
   let round = last;
   if (reset) {
-    round = {...latest, since: 0, from: await firstDateFor(tx, user, now)};
-  } else if (!last.after) {
-    round = {...latest, since: last.upTo, from: ALL_DATES};
+    round = {...latest, ...(await firstRound(tx, actor, org, ctx.clock.now()))};
+  } else if (!last.next) {
+    round = {...latest, since: last.upTo};
   }
 
-  const {after, ...page} = await readPage(tx, user, round);
+  const steps = stepsOf(actor, org, round);
+  const {next, ...page} = await readPage(tx, actor, steps, round.next);
   return {
-    cursor: writeCursor({...round, after}),
-    // A row that changes while a round is being paged leaves it, and comes in the next.
-    more: after !== null || round.upTo < latest.upTo,
+    cursor: writeCursor(ctx, {...round, next, userRevision: actor.revision}),
+    // A row that changes while a round is being paged comes in the next round.
+    more: Boolean(next) || round.upTo < latest.upTo,
+    loading: steps[next?.step]?.loading,
     ...page,
     ...(reset && {reset, completeFrom: round.from}),
   };
 }
 
-export async function sync({store, clock}, user, cursor) {
-  const latest = await latestRevision(store, user.orgId);
-  if (cursor === writeCursor({...latest, role: user.role})) {
+async function isUpToDate({store}, user, last) {
+  if (!last || last.next || last.userRevision !== user.revision) return false;
+  const {upTo, stamp} = await latestRevision(store, user.orgId);
+  return last.upTo === upTo && last.stamp === stamp;
+}
+
+export async function sync(ctx, user, cursor) {
+  const last = readCursor(ctx, user, cursor);
+  if (await isUpToDate(ctx, user, last)) {
     return {cursor, more: false, ...EMPTY_PAGE};
   }
-  const last = readCursor(cursor);
-  return store.snapshot(tx => nextPage(tx, user, last, clock.now()));
+  return ctx.store.snapshot(tx => nextPage(ctx, tx, user, last));
 }
 
 /** Drops old revisions, and with them the deletions that only their cursors could ask for. */

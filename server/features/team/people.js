@@ -8,9 +8,8 @@ import {
 } from '../../accounts/users.js';
 import {withAlias} from '../../accounts/aliases.js';
 import {revokeCredentials} from '../../accounts/credentials.js';
-import {resendDecisions} from '../../record/names.js';
-import {presentUser} from '../../access/present.js';
-import {find, managersOf} from '../../access/scope.js';
+import {resendName} from '../../record/names.js';
+import {findVisible, managersOf, visibleTo} from '../../access/scope.js';
 import {endSessions} from '../../accounts/sessions.js';
 import {eraseFaceRows} from '../../faces/erasure.js';
 import {removePhotos} from '../../faces/photos.js';
@@ -24,15 +23,12 @@ import {assignable} from './sites.js';
 function writePerson(ctx, {user, session}, work) {
   return ctx.write(user.orgId, async w => {
     const manager = await lockPermitted(ctx, w.tx, session, 'managePeople');
-    return presentUser(await work(w, manager), manager);
+    return work(w, manager);
   });
 }
 
-export async function listPeople({store}, manager) {
-  const where = {orgId: manager.orgId};
-  const users = await store.list('users', where, {orderBy: ['name', 'id']});
-  return users.map(user => presentUser(user, manager));
-}
+export const listPeople = ({store}, caller) =>
+  store.list('users', visibleTo(caller, 'users'), {orderBy: ['name', 'id']});
 
 export const addPerson = (ctx, caller, fields) =>
   writePerson(ctx, caller, async (w, {locale}) => {
@@ -85,7 +81,7 @@ async function leaveAddress(ctx, w, person) {
 
 export const changePerson = (ctx, caller, id, asked) =>
   writePerson(ctx, caller, async (w, manager) => {
-    const before = await find(w.tx, 'users', {id, orgId: w.orgId});
+    const before = await findVisible(w.tx, manager, 'users', id);
     if (before.erasedAt) throw new Refusal('person_erased');
     const changes = await checkedChanges(w, before, asked);
     const moves = asked.email && asked.email !== before.email;
@@ -94,7 +90,7 @@ export const changePerson = (ctx, caller, id, asked) =>
     if (moves) await leaveAddress(ctx, w, before);
     const person = await updateUser(w, id, withAlias(before, changes, manager));
 
-    if (person.name !== before.name) await resendDecisions(w, id);
+    if (person.name !== before.name) await resendName(w, id);
     if (moves && person.active) {
       await mailPerson(ctx, w, 'invitation', person);
     }

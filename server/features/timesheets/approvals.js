@@ -5,7 +5,7 @@ import {
 } from '@punchwell/rules/corrections';
 import {withBreakEnded} from '@punchwell/rules/entryChecks';
 import {Refusal} from '@punchwell/rules/refusal';
-import {find} from '../../access/scope.js';
+import {findFor} from '../../access/scope.js';
 import {overlapping} from '../../record/entries.js';
 import {translator} from '../../translations/index.js';
 import {saveTyped} from './edits.js';
@@ -25,15 +25,14 @@ async function shiftOfClockIn(w, request) {
 }
 
 /** Makes the audited edit that a request asks for, and gives the entry. */
-async function carryOut(w, manager, request, answer) {
+async function carryOut(w, actor, request, answer) {
   const save = (entry, changes) =>
     saveTyped(w, entry, changes, {
-      actorId: manager.id,
+      actorId: actor.id,
       cause: 'correction',
       // Never the person's note: that goes with their account, while audit rows stay.
       reason:
-        answer.reason ||
-        translator(manager.locale)('timesheets.requestApproved'),
+        answer.reason || translator(actor.locale)('timesheets.requestApproved'),
     });
 
   if (request.entryId) {
@@ -65,9 +64,9 @@ async function checkSeen(w, request, answer) {
   if (version !== answer.version) throw new Refusal('entry_changed', {entryId});
 }
 
-export const decideCorrection = (ctx, manager, id, answer) =>
-  ctx.write(manager.orgId, async w => {
-    const request = await find(w.tx, 'corrections', {id, orgId: w.orgId});
+export const decideCorrection = (ctx, actor, id, answer) =>
+  ctx.write(actor.orgId, async w => {
+    const request = await findFor(w.tx, actor, 'review', 'corrections', id);
     checkPending(request);
     // Late punches may have been merged into it since the manager read it.
     if (answer.revision < request.revision) {
@@ -75,9 +74,9 @@ export const decideCorrection = (ctx, manager, id, answer) =>
     }
     const isApproval = answer.status === 'approved';
     if (isApproval) await checkSeen(w, request, answer);
-    const entry = isApproval && (await carryOut(w, manager, request, answer));
+    const entry = isApproval && (await carryOut(w, actor, request, answer));
     return w.update('corrections', id, {
-      ...decision(w, manager, answer),
+      ...decision(w, actor, answer),
       ...(entry && {entryId: entry.id, workDate: entry.workDate}),
     });
   });

@@ -2,8 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {PassThrough} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
+import {can} from '@punchwell/rules/access';
 import {Refusal} from '@punchwell/rules/refusal';
-import {isManager, scopeOf} from '../../access/scope.js';
+import {askedFor, checkRangeQuery} from '../../access/scope.js';
 import {timesheetCsv} from '../../record/timesheetCsv.js';
 
 /** Both layouts of the same figures are one export. */
@@ -16,32 +17,33 @@ async function remember({store, clock}, {id, orgId}, contents) {
 }
 
 /** Remembers a download afterwards, once its file has been handed on. */
-export async function rememberExport(ctx, manager, file) {
-  const {from, to, revision} = file;
-  const {userId = null} = await scopeOf(ctx.store, manager, file);
-  const org = await ctx.store.get('orgs', {id: manager.orgId});
+export async function rememberExport(ctx, actor, file) {
+  const {from, to, revision, userId = null} = file;
+  await checkRangeQuery(ctx.store, actor, file);
+  const org = await ctx.store.get('orgs', {id: actor.orgId});
   const limit = org.lastRevision;
   if (revision > limit) {
     throw new Refusal('field_too_large', {field: 'revision', limit});
   }
-  return remember(ctx, manager, {from, to, userId, revision});
+  return remember(ctx, actor, {from, to, userId, revision});
 }
 
 /** A CSV as `{body, revision}`: a stream, and the one moment that all of it shows. */
 export async function downloadCsv(ctx, caller, query, language) {
-  const {userId = null} = await scopeOf(ctx.store, caller, query);
-  const {from, to, layout} = query;
+  await checkRangeQuery(ctx.store, caller, query);
+  const {from, to, layout, userId = null} = query;
+  const whose = askedFor(caller, 'users', query);
   const body = new PassThrough();
 
   async function fill() {
     const revision = await ctx.store.snapshot(async db => {
       const org = await db.get('orgs', {id: caller.orgId});
       body.emit('begin', org.lastRevision);
-      const csv = timesheetCsv(db, {org, from, to, userId, layout, language});
+      const csv = timesheetCsv(db, {org, from, to, whose, layout, language});
       await pipeline(csv, body, {end: false});
       return org.lastRevision;
     });
-    if (isManager(caller) && query.remember !== false) {
+    if (can(caller, 'runPayroll') && query.remember !== false) {
       await remember(ctx, caller, {from, to, userId, revision});
     }
     body.end();

@@ -2,7 +2,7 @@ import {proposalFor, proposesNothing} from '@punchwell/rules/corrections';
 import {refuseProblem, timesProblem} from '@punchwell/rules/entryChecks';
 import {SINGLY, howToAccept, withTimeFlags} from '@punchwell/rules/flags';
 import {Refusal} from '@punchwell/rules/refusal';
-import {checkSite, find} from '../../access/scope.js';
+import {checkSite, findFor, findPersonFor} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
 import {blankEntry, saveEntry} from '../../record/saveEntry.js';
 
@@ -21,7 +21,7 @@ export async function saveTyped(w, stored, changes, options) {
   }
   await checkSite(w, changes.siteId);
 
-  const user = await find(w.tx, 'users', {id: after.userId, orgId: w.orgId});
+  const user = await w.tx.get('users', {id: after.userId});
   // Someone who has left could never clock out.
   if (!user.active && !after.clockOut && after.standing !== 'void') {
     throw new Refusal('clock_out_required', {field: 'clockOut'});
@@ -30,21 +30,22 @@ export async function saveTyped(w, stored, changes, options) {
 }
 
 /** Changes, closes, voids or restores an entry. */
-export const editEntry = (ctx, manager, id, {reason, version, ...changes}) =>
-  ctx.write(manager.orgId, async w => {
-    const entry = await find(w.tx, 'entries', {id, orgId: w.orgId});
+export const editEntry = (ctx, actor, id, {reason, version, ...changes}) =>
+  ctx.write(actor.orgId, async w => {
+    const entry = await findFor(w.tx, actor, 'editHours', 'entries', id);
     requireReason(reason);
     checkVersion(entry, version);
-    const options = {actorId: manager.id, cause: 'edit', reason};
+    const options = {actorId: actor.id, cause: 'edit', reason};
     return saveTyped(w, entry, changes, options);
   });
 
-export function addEntry(ctx, manager, userId, {reason, ...fields}) {
+export function addEntry(ctx, actor, userId, {reason, ...fields}) {
   requireReason(reason);
-  const options = {actorId: manager.id, cause: 'edit', reason};
-  return ctx.write(manager.orgId, w =>
-    saveTyped(w, null, {...fields, userId}, options),
-  );
+  const options = {actorId: actor.id, cause: 'edit', reason};
+  return ctx.write(actor.orgId, async w => {
+    await findPersonFor(w.tx, actor, 'editHours', userId);
+    return saveTyped(w, null, {...fields, userId}, options);
+  });
 }
 
 function checkMayJoinOthers(entry, now) {
@@ -57,20 +58,16 @@ function checkMayJoinOthers(entry, now) {
  * Takes entries off the review list, all or none. Accepting a held entry makes it count, so
  * that is refused for as long as it overlaps another.
  */
-export const acceptEntries = (
-  ctx,
-  manager,
-  {ids, versions = [], bulk, reason},
-) =>
-  ctx.write(manager.orgId, async w => {
+export const acceptEntries = (ctx, actor, {ids, versions = [], bulk, reason}) =>
+  ctx.write(actor.orgId, async w => {
     const options = {
-      actorId: manager.id,
+      actorId: actor.id,
       cause: 'accept',
       reason: reason || null,
     };
     const distinct = new Set(ids);
     for (const id of distinct) {
-      const entry = await find(w.tx, 'entries', {id, orgId: w.orgId});
+      const entry = await findFor(w.tx, actor, 'review', 'entries', id);
       checkVersion(entry, versions[ids.indexOf(id)]);
       if (bulk || distinct.size > 1) checkMayJoinOthers(entry, w.now);
       const changes = entry.standing === 'held' ? {standing: 'counted'} : {};

@@ -1,8 +1,8 @@
 import {byAuditOrder} from '@punchwell/rules/audit';
 import {withTimeFlags} from '@punchwell/rules/flags';
+import {RECORDS} from '@punchwell/rules/records';
 import {listPage} from '../../record/lists.js';
-import {withDeciders, withNames} from '../../record/names.js';
-import {find, scopeOf, visibleTo} from '../../access/scope.js';
+import {askedFor, checkRangeQuery, findVisible} from '../../access/scope.js';
 import {within} from '../../record/entries.js';
 
 export async function listEntries(ctx, caller, query) {
@@ -14,7 +14,7 @@ export async function listEntries(ctx, caller, query) {
 /** An entry with its history, punches and requests. */
 export const describeEntry = (ctx, caller, id) =>
   ctx.store.snapshot(async db => {
-    const entry = await find(db, 'entries', {id, ...visibleTo(caller)});
+    const entry = await findVisible(db, caller, 'entries', id);
     const audit = (await db.list('auditLog', {entryId: id})).sort(byAuditOrder);
     const requests = await db.list(
       'corrections',
@@ -23,34 +23,41 @@ export const describeEntry = (ctx, caller, id) =>
     );
     return {
       ...withTimeFlags(entry, ctx.clock.now()),
-      audit: await withNames(db, audit, 'actorId', 'actorName'),
+      audit,
       punches: await db.list('punches', {entryId: id}, {orderBy: ['revision']}),
-      requests: await withDeciders(db, requests),
+      requests,
     };
   });
 
 /** How many entries a range has, and how much in it may still change. */
 export async function outstandingIn({store, clock}, caller, query) {
-  const whose = await scopeOf(store, caller, query);
-  const dated = {...whose, workDate: within(query)};
-  const standing = ['counted', 'held'];
+  await checkRangeQuery(store, caller, query);
+  const inRange = kind => ({
+    ...askedFor(caller, kind, query),
+    [RECORDS[kind].date]: within(query),
+  });
+  const entries = {...inRange('entries'), standing: {not: 'void'}};
   return store.snapshot(async db => {
-    const unsettled = await db.list('entries', [
-      {...dated, inReview: true},
-      {...dated, clockOut: null, standing},
-    ]);
-    const count = test => unsettled.filter(test).length;
+    const pending = kind =>
+      db.count(kind, {...inRange(kind), status: 'pending'});
+    const {closedAndFlagged, ...counts} = await db.countEach(
+      'entries',
+      entries,
+      {
+        entries: {},
+        held: {standing: 'held'},
+        closedAndFlagged: {inReview: true, clockOut: {not: null}},
+      },
+    );
+    // An open entry earns flags as time passes, with no write to store them.
+    const open = await db.list('entries', {...entries, clockOut: null});
+    const isFlagged = entry => withTimeFlags(entry, clock.now()).inReview;
     return {
-      entries: await db.count('entries', {...dated, standing}),
-      open: count(entry => !entry.clockOut),
-      flagged: count(entry => withTimeFlags(entry, clock.now()).inReview),
-      held: count(entry => entry.standing === 'held'),
-      corrections: await db.count('corrections', {...dated, status: 'pending'}),
-      sickDays: await db.count('sickDays', {
-        ...whose,
-        date: within(query),
-        status: 'pending',
-      }),
+      ...counts,
+      open: open.length,
+      flagged: closedAndFlagged + open.filter(isFlagged).length,
+      corrections: await pending('corrections'),
+      sickDays: await pending('sickDays'),
     };
   });
 }

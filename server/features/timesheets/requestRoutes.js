@@ -14,9 +14,10 @@ import {
   pageQuery,
 } from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
+import {listPage} from '../../record/lists.js';
 import {decideCorrection} from './approvals.js';
 import {askForCorrection} from './corrections.js';
-import {listRequests, withdrawRequest} from './requests.js';
+import {withdrawRequest} from './requests.js';
 import {breaks, note, reason, revision} from './schemas.js';
 import {askForSickDay, cancelSickDay, decideSickDay} from './sickDays.js';
 
@@ -44,7 +45,7 @@ export default async function requestRoutes(app, {ctx}) {
           response: {200: pageOf(table, SHAPES[table])},
         },
       },
-      ({user, query}) => listRequests(ctx, user, table, query),
+      ({user, query}) => listPage(ctx, user, table, query),
     );
 
     app.post(

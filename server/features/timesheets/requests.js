@@ -1,16 +1,9 @@
 import {Refusal} from '@punchwell/rules/refusal';
 import {requestWarnings} from '@punchwell/rules/requestWarnings';
-import {listPage} from '../../record/lists.js';
-import {withDeciders} from '../../record/names.js';
 import {find} from '../../access/scope.js';
 import {withdraw} from '../../record/corrections.js';
 
 // What corrections and sick days have in common.
-
-export async function listRequests(ctx, caller, table, query) {
-  const page = await listPage(ctx, caller, table, query);
-  return {...page, [table]: await withDeciders(ctx.store, page[table])};
-}
 
 export function checkPending({status}) {
   if (status === 'withdrawn') throw new Refusal('request_withdrawn');
@@ -31,10 +24,10 @@ export async function checkedWarnings(w, table, request, {bulk}) {
 }
 
 /** The columns that record a manager's answer. */
-export const decision = (w, manager, {status, reason}) => ({
+export const decision = (w, actor, {status, reason}) => ({
   status,
   reason: reason || null,
-  decidedBy: manager.id,
+  decidedBy: actor.id,
   decidedAt: w.now,
 });
 

@@ -1,7 +1,7 @@
 import {daysBetween} from '@punchwell/rules/calendar';
 import {LIMITS} from '@punchwell/rules/limits';
 import {Refusal} from '@punchwell/rules/refusal';
-import {find} from '../../access/scope.js';
+import {findFor} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
 import {undecided} from '../../record/corrections.js';
 import {openEntryOf} from '../../record/entries.js';
@@ -19,7 +19,9 @@ async function checkNotWorked(w, {userId, date}) {
 }
 
 const notePay = (w, day, sickDays) =>
-  w.tx.insert('payChanges', payChange(w, day, {workDate: day.date, sickDays}));
+  w.insertMany('payChanges', [
+    payChange(w, day, {workDate: day.date, sickDays}),
+  ]);
 
 /** Asking again after a "no" makes a new request, and the old one stays with its answer. */
 export const askForSickDay = (ctx, caller, {date, note = ''}) =>
@@ -41,11 +43,11 @@ export const askForSickDay = (ctx, caller, {date, note = ''}) =>
     });
   });
 
-async function flagOpenEntry(w, manager, {userId, date}) {
+async function flagOpenEntry(w, actor, {userId, date}) {
   const entry = await openEntryOf(w.tx, userId);
   if (entry?.workDate !== date) return;
   const options = {
-    actorId: manager.id,
+    actorId: actor.id,
     cause: 'sick_day',
     raise: ['on_sick_day'],
   };
@@ -53,28 +55,28 @@ async function flagOpenEntry(w, manager, {userId, date}) {
 }
 
 /** Does what follows from an approval, and gives the columns that keep it on record. */
-async function approve(w, manager, day, answer) {
+async function approve(w, actor, day, answer) {
   await checkNotWorked(w, day);
   await checkedWarnings(w, 'sickDays', day, answer);
-  await flagOpenEntry(w, manager, day);
+  await flagOpenEntry(w, actor, day);
   await notePay(w, day, 1);
-  return {approvedBy: manager.id, approvedAt: w.now};
+  return {approvedBy: actor.id, approvedAt: w.now};
 }
 
-export const decideSickDay = (ctx, manager, id, answer) =>
-  ctx.write(manager.orgId, async w => {
-    const asked = await find(w.tx, 'sickDays', {id, orgId: w.orgId});
+export const decideSickDay = (ctx, actor, id, answer) =>
+  ctx.write(actor.orgId, async w => {
+    const asked = await findFor(w.tx, actor, 'review', 'sickDays', id);
     checkPending(asked);
     return w.update('sickDays', id, {
-      ...decision(w, manager, answer),
+      ...decision(w, actor, answer),
       ...(answer.status === 'approved' &&
-        (await approve(w, manager, asked, answer))),
+        (await approve(w, actor, asked, answer))),
     });
   });
 
-async function unflagEntries(w, manager, {userId, date}) {
+async function unflagEntries(w, actor, {userId, date}) {
   const options = {
-    actorId: manager.id,
+    actorId: actor.id,
     cause: 'sick_day_cancelled',
     lower: ['on_sick_day'],
   };
@@ -87,14 +89,14 @@ async function unflagEntries(w, manager, {userId, date}) {
  * Takes back an approval, such as when the person came to work after all. The day is then
  * `rejected`, and its `approvedAt` shows that it was cancelled.
  */
-export const cancelSickDay = (ctx, manager, id, {reason}) =>
-  ctx.write(manager.orgId, async w => {
-    const {status} = await find(w.tx, 'sickDays', {id, orgId: w.orgId});
+export const cancelSickDay = (ctx, actor, id, {reason}) =>
+  ctx.write(actor.orgId, async w => {
+    const {status} = await findFor(w.tx, actor, 'review', 'sickDays', id);
     requireReason(reason);
     if (status !== 'approved') throw new Refusal('sick_day_not_approved');
-    const answer = decision(w, manager, {status: 'rejected', reason});
+    const answer = decision(w, actor, {status: 'rejected', reason});
     const day = await w.update('sickDays', id, answer);
-    await unflagEntries(w, manager, day);
+    await unflagEntries(w, actor, day);
     await notePay(w, day, -1);
     return day;
   });

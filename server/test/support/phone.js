@@ -1,4 +1,4 @@
-import {SYNCED_KINDS} from '@punchwell/rules/limits';
+import {SYNCED_KINDS} from '@punchwell/rules/records';
 import {ok} from './assertions.js';
 
 /** Keeps what `/sync` sends a person, as their phone does. */

@@ -49,7 +49,7 @@ async function act(w, person, action) {
   if (!shift || action === 'insert') {
     await w.insert('shifts', nextShift(person));
   } else if (action === 'update') {
-    await w.update('shifts', shift.id, {note: `Revision ${w.revision}`});
+    await w.update('shifts', shift.id, {note: `After ${shift.revision}`});
   } else {
     await w.remove('shifts', shift.id);
   }

@@ -47,6 +47,15 @@ const withCauses = entry => ({
  */
 export const ROW_BECOMES = {
   entries: entry => ({entries: [withCauses(entry)]}),
+  users: ({siteIds, ...user}) => ({
+    users: [user],
+    userSites: siteIds.map((siteId, position) => ({
+      userId: user.id,
+      siteId,
+      position,
+    })),
+  }),
+  codes: ({guesses, ...code}) => ({codes: [code]}),
 };
 
 /** For a route, what its saved answer has become, or null if the route is gone. */

@@ -1,4 +1,4 @@
-import {SYNCED_KINDS} from '@punchwell/rules/limits';
+import {SYNCED_KINDS} from '@punchwell/rules/records';
 import {createAction} from '@reduxjs/toolkit';
 import {signedOut} from './session';
 

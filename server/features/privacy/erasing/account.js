@@ -1,6 +1,6 @@
 import {DAY_MS, addMs} from '@punchwell/rules/calendar';
 import {revokeCredentials} from '../../../accounts/credentials.js';
-import {resendDecisions} from '../../../record/names.js';
+import {resendName} from '../../../record/names.js';
 import {endSessions} from '../../../accounts/sessions.js';
 import {updateUser} from '../../../accounts/users.js';
 import {cancelMails} from '../../../mail/outbox.js';
@@ -66,7 +66,7 @@ export async function eraseAccount(ctx, w, person, request) {
     futureShifts: await removeShiftsAfter(w, person.id, request.requestedAt),
     passkeys: await eraseCredentials(ctx, w, person),
   };
-  await resendDecisions(w, person.id);
+  await resendName(w, person.id);
   await cancelMails(w.tx, person.id);
   const number = await numberFor(w, request);
   await updateUser(w, person.id, {

@@ -1,8 +1,8 @@
 import {LANGUAGES} from '@punchwell/rules/limits';
 import {RECORDS, kindsWith} from '@punchwell/rules/records';
 import {groupBy} from '@punchwell/rules/totals';
+import {countNotes} from '../../../record/personalData.js';
 import {translator} from '../../../translations/index.js';
-import {countNotes} from '../holdings.js';
 import {createRedactors} from './redaction.js';
 
 const WRITTEN = {gt: ''};
@@ -33,6 +33,7 @@ async function redactColumn(w, table, column, {personId, redactors}) {
     {orgId: w.orgId, [column]: WRITTEN},
     {columns: ['id', column, owner, ...authors]},
   );
+  const update = synced ? w.updateWhere : w.tx.update;
   const changed = [];
   for (const same of groupBy(
     rows,
@@ -41,10 +42,8 @@ async function redactColumn(w, table, column, {personId, redactors}) {
     const [first] = same;
     const text = redactors[redactorOf(first)](first[column]);
     if (text === first[column]) continue;
-    const changes = {[column]: text, ...(synced && {revision: w.revision})};
-    changed.push(
-      await w.tx.update(table, {id: same.map(row => row.id)}, changes),
-    );
+    const id = same.map(row => row.id);
+    changed.push(await update(table, {id}, {[column]: text}));
   }
   return changed.flat();
 }
@@ -65,14 +64,13 @@ async function eraseReplies({tx}, {id: userId, locale}) {
  * for edits and out of other people's notes. Answers with the number of notes blanked.
  */
 export async function eraseTexts(w, person) {
-  const {tx, revision} = w;
   const whom = {personId: person.id, redactors: await redactorsFor(w, person)};
-  const notes = await countNotes(tx, person.id);
+  const notes = await countNotes(w.tx, person.id);
 
   for (const table of kindsWith('notes')) {
     for (const [column, blank] of Object.entries(RECORDS[table].notes)) {
       const own = {[RECORDS[table].owner]: person.id, [column]: WRITTEN};
-      await tx.update(table, own, {[column]: blank, revision});
+      await w.updateWhere(table, own, {[column]: blank});
       await redactColumn(w, table, column, whom);
     }
   }
@@ -83,7 +81,7 @@ export async function eraseTexts(w, person) {
       const changed = await redactColumn(w, table, column, whom);
       // A phone keeps an entry's history until that entry comes again.
       const id = [...new Set(changed.flatMap(row => row.entryId ?? []))];
-      await tx.update('entries', {id}, {revision});
+      await w.updateWhere('entries', {id}, {});
     }
   }
   return notes;

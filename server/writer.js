@@ -1,0 +1,95 @@
+import {randomUUID} from 'node:crypto';
+import {RECORDS, ownerOf} from '@punchwell/rules/records';
+import {Refusal} from '@punchwell/rules/refusal';
+import {and} from './store/where.js';
+
+/**
+ * The `w` of one write. It keeps every change inside the organisation, stamps it with the write's
+ * revision, and notes it in `changes` to be announced.
+ */
+export function createWriter(tx, {org, now}, {changes, callbacks}) {
+  const {id: orgId, lastRevision: revision} = org;
+
+  const inOrg = (kind, where) =>
+    and(kind === 'orgs' ? {id: orgId} : {orgId}, where);
+
+  const newRow = (kind, fields) => ({
+    ...(RECORDS[kind].synced && {id: randomUUID()}),
+    ...fields,
+    orgId,
+    revision,
+  });
+
+  function noteOne(kind, row) {
+    if (!row) throw new Refusal('not_found');
+    if (kind === 'orgs') org = row;
+    changes.set(row.id, {kind, ownerId: ownerOf(kind, row), row});
+    return row;
+  }
+
+  function noteMany(kind, rows) {
+    if (!RECORDS[kind].synced) return;
+    for (const row of rows) {
+      const ownerId = ownerOf(kind, row);
+      // Whatever was noted of this row earlier in the write is out of date.
+      changes.delete(row.id);
+      changes.set(`${kind} ${ownerId}`, {kind, ownerId});
+    }
+  }
+
+  /** Takes a row off the phones that no longer see it, because it is gone or is now someone else's. */
+  async function removeFromPhones(kind, row) {
+    const deletion = {id: row.id, userId: ownerOf(kind, row), kind, at: now};
+    await tx.insert('syncDeletions', {...deletion, orgId, revision});
+    noteMany(kind, [row]);
+  }
+
+  const update = (kind, where, fields) =>
+    tx.update(kind, inOrg(kind, where), {...fields, revision});
+
+  return {
+    orgId,
+    now,
+    tx,
+    removeFromPhones,
+    org: async () => org,
+
+    /** Calls `callback(ctx)` once the write has committed and been announced. */
+    afterCommit: callback => void callbacks.push(callback),
+
+    insert: async (kind, fields) =>
+      noteOne(kind, await tx.insert(kind, newRow(kind, fields))),
+
+    update: async (kind, id, fields) =>
+      noteOne(kind, (await update(kind, {id}, fields))[0]),
+
+    async remove(kind, id) {
+      const row = noteOne(kind, (await tx.remove(kind, inOrg(kind, {id})))[0]);
+      await removeFromPhones(kind, row);
+      return row;
+    },
+
+    /** Inserts any number of rows in one statement, and reads none back. */
+    async insertMany(kind, rows) {
+      const stamped = rows.map(fields => newRow(kind, fields));
+      await tx.append(kind, stamped);
+      noteMany(kind, stamped);
+    },
+
+    /** Gives each row its own values in one statement. Each has its `id` and its owner. */
+    async updateEach(kind, rows) {
+      await tx.updateEach(
+        kind,
+        rows.map(row => ({...row, revision})),
+      );
+      noteMany(kind, rows);
+    },
+
+    /** Gives the same values to every row that meets `where`, and answers with those rows. */
+    async updateWhere(kind, where, fields) {
+      const rows = await update(kind, where, fields);
+      noteMany(kind, rows);
+      return rows;
+    },
+  };
+}
