@@ -66,8 +66,9 @@ export const FLAG_RULES = {
   face_missing: {accept: IN_BULK},
   face_reenrolled: {accept: IN_BULK},
   outside_site: {accept: IN_BULK, settledBy: endsOffSite},
-  no_position: {accept: IN_BULK, settledBy: ['clockOut']},
+  was_online: {accept: IN_BULK},
   clock_skew: {accept: IN_BULK, settledBy: ['clockIn', 'clockOut']},
+  no_position: {accept: ROUTINE, settledBy: ['clockOut']},
   sent_late: {accept: ROUTINE, settledBy: ['clockIn', 'clockOut']},
 };
 

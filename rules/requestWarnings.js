@@ -64,6 +64,7 @@ function flagsAtStake(entry, result, now) {
 
 function correctionWarnings(request, entries, now) {
   const entry = entries.find(({id}) => id === request.entryId);
+  if (!entry && !request.proposedOut) return [];
   const result = withBreakEnded({...entry, ...proposedTimes(entry, request)});
   const flags = flagsAtStake(entry, result, now);
   return [

@@ -20,7 +20,14 @@ export const JOINED_FIELDS = {
 
 export function queriesOn(tx) {
   async function sessionsWhere(where) {
-    const columns = ['id', 'userId', 'endCode', 'expiresAt'];
+    const columns = [
+      'id',
+      'userId',
+      'endCode',
+      'expiresAt',
+      'seenAt',
+      'seenBefore',
+    ];
     const sessions = await tx.list('sessions', where, {columns});
     return Promise.all(
       sessions.map(async session => ({

@@ -97,7 +97,7 @@ test('the schedule, the timesheet and requests', async () => {
   await check(ROUTES.EXPORT, 'These hours may still change');
   await phone.tap('Back');
   await phone.tap(/Edited/);
-  await check(ROUTES.ENTRY_DETAIL, 'Added by a manager');
+  await check(ROUTES.ENTRY_DETAIL, 'Added by hand');
   await phone.tap('Ask for a correction');
   await phone.tap('Add a break');
   await phone.tap('Send request');

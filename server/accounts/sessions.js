@@ -1,9 +1,13 @@
 import {createHash, randomBytes, randomUUID} from 'node:crypto';
-import {DAY_MS, addMs} from '@punchwell/rules/calendar';
+import {DAY_MS, MINUTE_MS, addMs} from '@punchwell/rules/calendar';
+import {later} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
 
 /** A session ends after this long without use. */
 const SESSION_LIFE_MS = 90 * DAY_MS;
+
+/** A session notes its last two uses that were more than this far apart. */
+export const SEEN_STEP_MS = 3 * MINUTE_MS;
 
 const hashOf = token => createHash('sha256').update(token).digest('base64url');
 
@@ -28,6 +32,19 @@ export async function startSession(tx, userId, now) {
   return token;
 }
 
+async function noteUse(store, {id, seenAt = null, expiresAt}, now) {
+  if (seenAt >= addMs(now, -SEEN_STEP_MS)) return;
+  await store.update(
+    'sessions',
+    {id},
+    {
+      seenAt: now,
+      seenBefore: seenAt,
+      expiresAt: later(expiresAt, addMs(now, SESSION_LIFE_MS)),
+    },
+  );
+}
+
 /** The `{user, session}` behind a token. Refuses with the reason why there is none. */
 export async function authenticate({store, clock}, token, options = {}) {
   if (typeof token !== 'string') throw new Refusal('signed_out');
@@ -39,10 +56,7 @@ export async function authenticate({store, clock}, token, options = {}) {
   }
   if (code) throw new Refusal(code);
 
-  const expiresAt = addMs(now, SESSION_LIFE_MS);
-  if (session.expiresAt < addMs(expiresAt, -DAY_MS)) {
-    await store.update('sessions', {id: session.id}, {expiresAt});
-  }
+  await noteUse(store, session, now);
   return {user, session};
 }
 

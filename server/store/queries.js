@@ -21,7 +21,8 @@ export const JOINED_FIELDS = {
 const SITE_IDS = `${JOINED_FIELDS.users.siteIds} as "siteIds"`;
 
 const SESSIONS_WITH_USERS = `
-  select sessions.id as "sessionId", "endCode", "expiresAt", users.*, ${SITE_IDS}
+  select sessions.id as "sessionId", "endCode", "expiresAt", "seenAt", "seenBefore",
+    users.*, ${SITE_IDS}
   from sessions left join users on users.id = sessions."userId"`;
 
 const FACES_CHANGED = `
@@ -41,8 +42,15 @@ const COUNT_HIT = `
     "resetAt" = case when counted."resetAt" > :now then counted."resetAt" else :resetAt end
   returning hits, "resetAt"`;
 
-const splitSession = ({sessionId: id, endCode, expiresAt, ...user}) => ({
-  session: {id, userId: user.id, endCode, expiresAt},
+const splitSession = ({
+  sessionId: id,
+  endCode,
+  expiresAt,
+  seenAt,
+  seenBefore,
+  ...user
+}) => ({
+  session: {id, userId: user.id, endCode, expiresAt, seenAt, seenBefore},
   user: user.id && user,
 });
 

@@ -8,8 +8,6 @@ import i18n from '@translations/i18n';
 import {createFormats} from '@utils/formats';
 import useFormats from './useFormats';
 
-const NEXT_DAYS = {'-1': '−1', 1: '+1'};
-
 const inZone = weakMapMemoize(({language, uses24Hour, clock}, timeZone) =>
   createFormats({language, uses24Hour, clock, timeZone}),
 );
@@ -23,7 +21,7 @@ const forDate = weakMapMemoize((f, workDate) => {
     const turn = instant < again ? 'first' : 'second';
     const marks = [
       again && i18n.t(`timesheets.times.${turn}Mark`, {lng: f.language}),
-      days !== 0 && (NEXT_DAYS[days] ?? f.dayMonth(date)),
+      days !== 0 && (days === 1 ? '+1' : f.dayMonth(date)),
     ].filter(Boolean);
     return marks.length > 0 ? `${time} (${marks.join(', ')})` : time;
   }

@@ -1,6 +1,15 @@
 import {needsClockOut} from '@punchwell/rules/corrections';
-import {FLAGS, TIME_FLAGS, withTimeFlags} from '@punchwell/rules/flags';
+import {
+  FLAGS,
+  ROUTINE,
+  SINGLY,
+  TIME_FLAGS,
+  howToAccept,
+  withTimeFlags,
+} from '@punchwell/rules/flags';
 import {byClockIn} from '@punchwell/rules/overtime';
+import {requestWarnings} from '@punchwell/rules/requestWarnings';
+import {groupBy} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectRevieweeIds} from './accessSelectors';
 import {selectEntryList} from './selectors';
@@ -15,55 +24,72 @@ import {
 export const isForgotten = entry =>
   entry.openFlags.some(flag => TIME_FLAGS.includes(flag));
 
-const gravity = entry => FLAGS.indexOf(entry.openFlags[0]);
+const gravity = ({entries}) => FLAGS.indexOf(entries[0].openFlags[0]);
 
-function requestItem(request, entries, now) {
+const editionOf = ({id, version, openFlags}) => [id, version, openFlags].join();
+
+function requestItem(request, {entries, requests, now}) {
   const stored = entryOfRequest(request, entries);
   const entry = stored && withTimeFlags(stored, now);
+  const warnings = requestWarnings(request, {entries, requests, now});
   return {
     id: request.id,
-    edition: [request.id, request.revision, entry?.openFlags].join(),
+    edition: [request.id, request.revision, entry && editionOf(entry)].join(),
     group: isSickDay(request) ? 'sickDays' : 'corrections',
     userId: request.userId,
     workDate: request.workDate,
     request,
     entry,
-    acceptable: !(
-      request.kind === 'clock_in' && needsClockOut(request, entries, now)
-    ),
+    warnings,
+    acceptable:
+      warnings.length === 0 &&
+      !(request.kind === 'clock_in' && needsClockOut(request, entries, now)),
   };
 }
 
-function entryItem(entry) {
-  const isHeld = entry.standing === 'held';
+/** Entries that can be accepted in bulk share an item: a person's routine ones, or those alike. */
+function itemIdOf(entry) {
+  const way = howToAccept(entry);
+  const likeness = way === ROUTINE ? way : entry.openFlags[0];
+  return way === SINGLY ? entry.id : `${entry.userId}/${likeness}`;
+}
+
+function entriesItem([id, entries]) {
+  const [entry] = entries;
+  const way = howToAccept(entry);
+  const isGroup = way === ROUTINE || entries.length > 1;
   return {
-    id: entry.id,
-    edition: [entry.id, entry.version, entry.openFlags].join(),
-    group: entry.openFlags[0] === 'sent_late' ? 'late' : 'flagged',
+    id,
+    edition: entries.map(editionOf).join(),
+    group: way === ROUTINE ? 'routine' : 'flagged',
     userId: entry.userId,
-    workDate: entry.workDate,
-    entry,
-    acceptable: !isHeld && !isForgotten(entry),
+    entries,
+    ...(!isGroup && {entry, workDate: entry.workDate}),
+    acceptable: way !== SINGLY,
   };
 }
 
 /**
- * All that waits for a decision at `now`. An entry that a request is about is listed once, with
- * the request. `edition` changes whenever the item does, and `acceptable` says that it can be
- * accepted along with others, with no further question.
+ * All that waits for a decision at `now`. An item has a `request` or some `entries`, and an
+ * `entry` if it is about one alone. An entry that a request is about is listed only with the
+ * request. `edition` changes whenever the item does. Those that are `acceptable` along with others
+ * come last.
  */
 export const selectUndecidedItems = createSelector(
   [selectEntryList, selectRequestList, (state, now) => now],
   (entries, requests, now) => {
     const asked = requests
       .filter(isPending)
-      .map(request => requestItem(request, entries, now));
+      .map(request => requestItem(request, {entries, requests, now}));
     const covered = new Set(asked.map(({entry}) => entry?.id));
     const flagged = entries
       .map(entry => withTimeFlags(entry, now))
       .filter(entry => entry.inReview && !covered.has(entry.id))
-      .sort((a, b) => gravity(a) - gravity(b) || byClockIn(a, b));
-    return [...asked, ...flagged.map(entryItem)];
+      .sort(byClockIn);
+    const items = [...groupBy(flagged, itemIdOf)]
+      .map(entriesItem)
+      .sort((a, b) => gravity(a) - gravity(b));
+    return [...asked, ...items].sort((a, b) => a.acceptable - b.acceptable);
   },
 );
 

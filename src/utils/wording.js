@@ -12,6 +12,18 @@ export function exactDuration(f, ms) {
   return f.duration(ms / MINUTE_MS) + (seconds > 0 ? ` ${seconds}\u00a0s` : '');
 }
 
+/** Those of the `kinds` of minutes that `totals` has, such as "9 h worked · 1 h overtime". */
+export const amountsText = (t, f, totals, kinds) =>
+  joinFacts(
+    ...kinds.map(kind => {
+      const minutes = totals[`${kind}Min`];
+      return (
+        minutes &&
+        t(`timesheets.amounts.${kind}`, {length: f.duration(minutes)})
+      );
+    }),
+  );
+
 /** Minutes as a payslip writes them, such as "7.50 hours". */
 export const decimalText = (t, minutes) =>
   t('timesheets.amounts.decimal', {

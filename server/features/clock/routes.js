@@ -22,10 +22,10 @@ export default async function clockRoutes(app, {ctx}) {
   app.register(faceRoutes, {ctx});
 
   // On these routes people punch for themselves.
-  function take({user, params, body, arrivedAt}, kind) {
+  function take({user, session, params, body, arrivedAt}, kind) {
     const entryName = params.id ?? body.clientId;
     const punch = {kind, entryName, ...readPunch(body, arrivedAt)};
-    return takePunch(ctx, user, {userId: user.id, punch, arrivedAt});
+    return takePunch(ctx, user, {userId: user.id, punch, arrivedAt, session});
   }
 
   app.post(

@@ -1,4 +1,4 @@
-import {NOT_APPLIED, PROPOSED} from '@punchwell/rules/punch/effects';
+import {NOT_APPLIED, PROPOSED, combine} from '@punchwell/rules/punch/effects';
 import {clockOutPosition} from '@punchwell/rules/punch/positions';
 import {CLOCK_IN, CLOCK_OUT, earlier} from '@punchwell/rules/punches';
 import {
@@ -9,6 +9,7 @@ import {
 } from '../../record/punches.js';
 import {saveEntry} from '../../record/saveEntry.js';
 import {judgeFace} from './faceVerdict.js';
+import {checkWasOffline} from './wasOnline.js';
 
 /** A clock-out doesn't wait for its position, so a repeat of it may bring one. */
 async function repeatPunch(w, {person, punch, arrivedAt: now}, logged) {
@@ -40,17 +41,20 @@ async function repeatPunch(w, {person, punch, arrivedAt: now}, logged) {
 
 /**
  * Takes a punch exactly once, and answers `{entry, isRepeat}`. `userId` is the person who punched.
- * The route must have made sure that `caller` may send it for them.
+ * The route must have made sure that `caller` may send it for them. `session` is the caller's.
  */
-export const takePunch = (ctx, caller, {userId, punch, arrivedAt}) =>
+export const takePunch = (ctx, caller, {userId, punch, arrivedAt, session}) =>
   ctx.write(caller.orgId, async w => {
     const person = await w.tx.get('users', {id: userId, orgId: w.orgId});
     const arrival = {person, punch, sentBy: caller.id, arrivedAt};
     checkMayPunch(person, punch, arrivedAt);
 
     const logged = await findRepeat(w, arrival);
-    const verify = ({recordedAt}) =>
-      punch.kind === CLOCK_IN && judgeFace(w, arrival, recordedAt);
+    const verify = async ({recordedAt}) =>
+      combine(
+        punch.kind === CLOCK_IN && (await judgeFace(w, arrival, recordedAt)),
+        await checkWasOffline(w, arrival, session),
+      );
     const entry = logged
       ? await repeatPunch(w, arrival, logged)
       : await savePunch(w, arrival, {verify});

@@ -179,7 +179,7 @@ test('a forgotten entry is closed from the review list, at the end of its schedu
     'Forgot to clock out',
   );
   await press('Save');
-  await see('Nothing to review');
+  await see('Routine (1)');
   expect(await stored(entry)).toMatchObject(shift(8, '09:00', '16:30'));
 });
 
@@ -196,7 +196,7 @@ test('a clock-out punched the next morning is replaced, never accepted in bulk',
   await press('Set clock-out');
   await pick('Clock-out time', '17:00');
   await press('Save');
-  await see('Nothing to review');
+  await see('Routine (1)');
   expect(await stored(entry)).toMatchObject(shift(7, '09:00', '17:00'));
 });
 
@@ -216,7 +216,7 @@ test('a held entry counts once it is trimmed to the minute in which the other en
   await pick('Clock-in time', '13:00');
   await fill('Reason', 'The first hour is recorded already');
   await press('Save');
-  await see('Nothing to review');
+  await see('Routine (1)');
   expect(await stored(held)).toMatchObject({
     standing: 'counted',
     clockIn: at(7, '13:00:41'),

@@ -61,7 +61,7 @@ test('an employee finds a night from long ago offline, with its next day and its
   await see('1 h past the daily limit of 8 h');
   await see('The history needs a connection.');
   await phone.goOnline();
-  await see('Added by a manager');
+  await see('Added by hand');
 });
 
 test('hours that wait on the phone are in the totals, and their entry stays open on screen once sent', async () => {
@@ -154,7 +154,7 @@ test('a session that ends while an entry is open leads to Sign In', async () => 
   await world.addEntry(manager, employee, shift(7, '09:00', '17:00'));
   await openTimesheets(world, employee);
   await press(/9:00\sAM – 5:00\sPM/);
-  await see('Added by a manager');
+  await see('Added by hand');
 
   await manager.api.patch(`/people/${employee.id}`, {active: false});
   await see('Sign in to Punchwell');

@@ -12,13 +12,14 @@ import {
   REQUEST_ICONS,
   requestTitle,
   statusChip,
+  statusOf,
 } from '@screens/timesheets/requests/requestLooks';
 import {joinFacts} from '@utils/wording';
 
 const answerRow = (t, f, request) => ({
   icon: REQUEST_ICONS[request.kind],
   tone: statusChip(t, request).tone,
-  label: t(`clock.decided.${request.status}`),
+  label: t(`clock.decided.${statusOf(request)}`),
   detail: joinFacts(requestTitle(t, request), f.day(request.workDate)),
   target: [ROUTES.REQUEST_DETAIL, {requestId: request.id}],
 });

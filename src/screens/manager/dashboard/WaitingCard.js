@@ -12,9 +12,12 @@ const ICONS = {
   corrections: 'clock-edit-outline',
   sickDays: 'thermometer',
   flagged: 'flag-outline',
-  late: 'cloud-upload-outline',
+  routine: 'playlist-check',
 };
 const NAMES_SHOWN = 2;
+
+const countOf = (group, items) =>
+  (group === 'flagged' ? items.flatMap(item => item.entries) : items).length;
 
 /** What is in the review list, by kind. */
 export default function WaitingCard({now}) {
@@ -43,7 +46,7 @@ export default function WaitingCard({now}) {
             key={group}
             icon={icon}
             tone="yellow"
-            label={t(`team.waiting.${group}`, {count: waiting.length})}
+            label={t(`team.waiting.${group}`, {count: countOf(group, waiting)})}
             detail={whose(waiting)}
             onPress={review}
           />

@@ -37,6 +37,16 @@ function purposeOf(entry) {
   return entry.clockOut ? 'edit' : 'close';
 }
 
+/** Empties a forgotten clock-out, and the end of a break that ran on to it. */
+const withoutEnd = ({workDate, clockOut}, {breaks}) => ({
+  clockOut: blankTime(workDate),
+  breaks: breaks.map(rest =>
+    rest.end.recorded === clockOut
+      ? {...rest, end: blankTime(workDate), running: true}
+      : rest,
+  ),
+});
+
 function EntryForm({
   entry,
   userId,
@@ -89,7 +99,7 @@ function EntryForm({
       subtitle={f.name(person)}
       initialValues={{
         ...times.initialValues,
-        ...(ending && {clockOut: blankTime(entry.workDate)}),
+        ...(ending && withoutEnd(entry, times.initialValues)),
         siteId: entry ? entry.siteId : usualSiteId,
         counts: isHeld,
         reason: ending ? t('timesheets.form.reasons.forgotOut') : firstReason,

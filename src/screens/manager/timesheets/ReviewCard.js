@@ -5,23 +5,26 @@ import EntryDecisions from '@screens/timesheets/entry/EntryDecisions';
 import FlagNotices, {FlagChips} from '@screens/timesheets/entry/FlagNotices';
 import RequestDecisions from '@screens/timesheets/requests/RequestDecisions';
 import RequestSummary from '@screens/timesheets/requests/RequestSummary';
+import EntryGroup from './EntryGroup';
 import ReviewHeading from './ReviewHeading';
 
-function Asked({item: {request, entry}, refusal, resting}) {
+function Asked({item: {request, entry, warnings}, refusal, resting}) {
+  const flags = (entry?.openFlags ?? []).filter(
+    flag => !warnings.includes(flag),
+  );
   return (
     <>
       <RequestSummary brief request={request} />
-      {/* Approving settles the entry's flags too. */}
-      {entry ? <FlagChips flags={entry.openFlags} /> : null}
+      <FlagChips flags={flags} />
       <ErrorNotice error={refusal} />
       <RequestDecisions request={request} resting={resting} />
     </>
   );
 }
 
-function Flagged({item: {entry, group}, resting}) {
+function Flagged({item: {entry}, resting}) {
   const [gravest, ...lesser] = entry.openFlags;
-  return group === 'late' ? null : (
+  return (
     <>
       <FlagNotices entry={entry} flags={[gravest]} />
       <FlagChips flags={lesser} />
@@ -30,12 +33,25 @@ function Flagged({item: {entry, group}, resting}) {
   );
 }
 
-export default function ReviewCard({ticked, onTick, ...props}) {
+function Single({ticked, onTick, ...props}) {
+  return (
+    <>
+      <ReviewHeading item={props.item} ticked={ticked} onTick={onTick} />
+      {props.item.request ? <Asked {...props} /> : <Flagged {...props} />}
+    </>
+  );
+}
+
+export default function ReviewCard(props) {
+  const {item, ticked, onTick} = props;
   const styles = useStyles();
   return (
     <Card style={[styles.card, ticked && styles.ticked]}>
-      <ReviewHeading item={props.item} ticked={ticked} onTick={onTick} />
-      {props.item.request ? <Asked {...props} /> : <Flagged {...props} />}
+      {item.request || item.entry ? (
+        <Single {...props} />
+      ) : (
+        <EntryGroup item={item} ticked={ticked} onTick={onTick} />
+      )}
     </Card>
   );
 }

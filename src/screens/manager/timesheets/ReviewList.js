@@ -15,7 +15,7 @@ import useJustChanged from '@hooks/useJustChanged';
 import ReviewCard from './ReviewCard';
 import useSelection from './useSelection';
 
-const GROUPS = ['corrections', 'sickDays', 'flagged', 'late'];
+const GROUPS = ['corrections', 'sickDays', 'flagged', 'routine'];
 const REST_MS = 500;
 
 function GroupTitle({group, items, selection}) {
@@ -40,9 +40,9 @@ function GroupTitle({group, items, selection}) {
           }
         }
       />
-      {group === 'late' ? (
+      {group === 'routine' ? (
         <Text variant="caption" color="secondary">
-          {t('timesheets.review.lateText')}
+          {t('timesheets.review.routineText')}
         </Text>
       ) : null}
     </View>

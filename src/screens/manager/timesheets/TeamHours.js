@@ -56,7 +56,9 @@ export default function TeamHours({
   const runsPayroll = useCan('runPayroll');
   const range = useRecordRange({...week, userId: userId ?? undefined});
   const {totals, byPerson, clockedIn, lastAsked} = useTeamWeek(week, userId);
-  const toReview = groupByPerson(items.filter(datedWithin(week)));
+  const toReview = groupByPerson(
+    items.filter(item => (item.entries ?? [item]).some(datedWithin(week))),
+  );
   const {isHere} = range;
 
   const listed = userId

@@ -28,7 +28,7 @@ export default function useSelection(items) {
   /** A request that is refused keeps the reason on its card, and doesn't hold up the others. */
   async function approve(item) {
     try {
-      await decide(item.request, {status: 'approved'});
+      await decide(item.request, {status: 'approved', bulk: true});
       return true;
     } catch (error) {
       if (!isRefusal(error)) {
@@ -43,13 +43,14 @@ export default function useSelection(items) {
   const accepting = useAction(async () => {
     const entries = ticked
       .filter(item => !item.request)
-      .map(item => item.entry);
+      .flatMap(item => item.entries);
     while (entries.length > 0) {
       const batch = entries.splice(0, LIMITS.acceptIds.max);
       await save(
         acceptEntries({
           ids: batch.map(({id}) => id),
           versions: batch.map(({version}) => version),
+          bulk: true,
         }),
       );
     }

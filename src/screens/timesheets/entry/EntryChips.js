@@ -33,7 +33,11 @@ export default function EntryChips({entry}) {
           }),
         },
         entry.waiting && chip('unsent', 'yellow'),
-        entry.faceResult === 'fail' && chip('faceFailed', 'coral'),
+        entry.faceResult === 'fail' &&
+          chip(
+            entry.flags.includes('face_missing') ? 'noSelfie' : 'faceFailed',
+            'coral',
+          ),
         isCounted && entry.openFlags.length > 0 && chip('inReview', 'yellow'),
         asked === 'pending' && chip('asked', 'yellow'),
         asked === 'rejected' && chip('refused', 'coral'),

@@ -26,6 +26,7 @@ import EntryDecisions from './EntryDecisions';
 import EntrySummary from './EntrySummary';
 import FlagNotices from './FlagNotices';
 import HistoryCard from './HistoryCard';
+import PunchesCard from './PunchesCard';
 import Section from './Section';
 import StandingSheet from './StandingSheet';
 import SumCard from './SumCard';
@@ -114,6 +115,7 @@ function Details({entry, requests, story, now}) {
       ) : null}
       <Requests requests={pending} />
       <TimesCard entry={entry} rules={rules} now={now} />
+      <PunchesCard entry={entry} story={story} />
       <SumCard entry={entry} rules={rules} sum={sum} />
       <ChecksCard entry={entry} />
       <Requests requests={requests.filter(request => !isPending(request))} />

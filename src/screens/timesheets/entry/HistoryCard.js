@@ -4,15 +4,19 @@ import {View} from 'react-native';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import LoadingState from '@components/feedback/LoadingState';
 import Text from '@components/text/Text';
+import useFormatsOn from '@hooks/useFormatsOn';
 import HistoryStep from './HistoryStep';
+import {movesDate} from './historyWording';
 import Section from './Section';
 
 export default function HistoryCard({entry, story}) {
   const {t} = useTranslation();
+  const f = useFormatsOn(entry.workDate);
   const {data, refetch} = story;
   const audit = data?.audit ?? entry.audit;
   const error = entry.audit ? null : story.error;
   const steps = auditSteps(audit ?? []);
+  const dated = steps.some(step => movesDate(step, f));
 
   return (
     <Section title={t('timesheets.history.title')}>
@@ -23,6 +27,7 @@ export default function HistoryCard({entry, story}) {
               key={step.version}
               step={step}
               workDate={entry.workDate}
+              dated={dated}
               isLast={step === steps.at(-1)}
             />
           ))}

@@ -43,7 +43,7 @@ function Change({label, from, to}) {
   );
 }
 
-export default function HistoryStep({step, workDate, isLast}) {
+export default function HistoryStep({step, workDate, dated, isLast}) {
   const {t} = useTranslation();
   const f = useFormatsOn(workDate);
   const {tones} = useTheme();
@@ -53,6 +53,7 @@ export default function HistoryStep({step, workDate, isLast}) {
     t,
     f,
     sites,
+    dated,
   });
 
   return (

@@ -17,17 +17,36 @@ function punchOf({clockIn, clockOut, breaks}) {
   ].find(Boolean);
 }
 
-function nameOf({version, cause, changes}) {
-  if (version === 1) {
-    return cause === 'correction' ? 'addedOnRequest' : 'added';
-  }
-  return changes.standing?.to === 'void' ? 'voided' : cause;
+/** Whether a step put the clock-in on another date. */
+export const movesDate = ({changes: {clockIn}}, f) =>
+  Boolean(clockIn?.from) && f.dateOf(clockIn.from) !== f.dateOf(clockIn.to);
+
+function nameOf(step, f) {
+  const {
+    version,
+    cause,
+    changes: {standing},
+  } = step;
+  const deed = [
+    version === 1 && 'added',
+    standing?.to === 'void' && 'voided',
+    standing?.from === 'void' && 'restored',
+    movesDate(step, f) && 'moved',
+  ].find(Boolean);
+  const wasAskedFor = cause === 'correction' && deed && deed !== 'voided';
+  return wasAskedFor ? `${deed}OnRequest` : (deed ?? cause);
 }
 
-/** One save from `auditSteps` as `{title, byline, tone, changes: [{label, from, to}], notes}`. */
-export function describeStep(step, {t, f, sites}) {
+/**
+ * One save from `auditSteps` as `{title, byline, tone, changes: [{label, from, to}], notes}`.
+ * `dated` gives each time its date, for an entry that hasn't always been on the same one.
+ */
+export function describeStep(step, {t, f, sites, dated}) {
   const none = t('timesheets.none');
-  const time = instant => (instant ? f.exactTime(instant) : none);
+  const withDate = instant => `${f.time(instant)} (${f.dayMonth(instant)})`;
+  const exactTime = dated ? withDate : f.exactTime;
+  const punchTime = dated ? withDate : f.punchTime;
+  const time = instant => (instant ? exactTime(instant) : none);
   const words = {
     clockIn: time,
     clockOut: time,
@@ -57,8 +76,8 @@ export function describeStep(step, {t, f, sites}) {
       ? cameLater && t('timesheets.history.received', {when})
       : joinFacts(step.actorName, when),
     title: punch
-      ? t(`timesheets.history.${punch.name}`, {time: f.punchTime(punch.at)})
-      : t(`timesheets.history.causes.${nameOf(step)}`),
+      ? t(`timesheets.history.${punch.name}`, {time: punchTime(punch.at)})
+      : t(`timesheets.history.causes.${nameOf(step, f)}`),
     tone: isPunch ? (PUNCH_TONES[punch?.name] ?? 'slate') : 'violet',
     changes: Object.entries(fields)
       // A punch's title already tells its time.

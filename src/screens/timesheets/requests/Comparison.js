@@ -66,10 +66,12 @@ export default function Comparison({entry, proposed, workDate, brief}) {
   const stacked = useIsStacked();
   const rules = rulesOn(useSelector(selectOrg), workDate);
 
+  const isMoved = f.dateOf(proposed.clockIn) !== workDate;
+  const time = isMoved ? f.dayTime : f.punchTime;
   const timeLine = field => ({
     label: t(`timesheets.${field}`),
-    recorded: entry?.[field] && f.punchTime(entry[field]),
-    proposed: proposed[field] && f.punchTime(proposed[field]),
+    recorded: entry?.[field] && time(entry[field]),
+    proposed: proposed[field] && time(proposed[field]),
     changed: proposed[field] !== (entry?.[field] ?? null),
   });
   const listed = breaks =>

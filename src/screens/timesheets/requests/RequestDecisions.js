@@ -1,16 +1,21 @@
 import {needsClockOut} from '@punchwell/rules/corrections';
+import {requestWarnings} from '@punchwell/rules/requestWarnings';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import ReasonSheet from '@components/sheets/ReasonSheet';
 import useAction from '@hooks/useAction';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import {selectUsers} from '@redux/selectors';
-import {selectEntriesOf} from '@redux/timesheetSelectors';
+import {selectEntriesOf, selectRequestsOf} from '@redux/timesheetSelectors';
 import {toast} from '@utils/toast';
+import {joinFacts} from '@utils/wording';
 import DecisionButtons from '../DecisionButtons';
 import ClockOutSheet from './ClockOutSheet';
+import {REQUEST_ICONS, requestTitle} from './requestLooks';
+import RequestWarnings from './RequestWarnings';
 import useDecide from './useDecide';
 
 // After these the request leaves the screen, and an error shown beside it would go too.
@@ -23,15 +28,19 @@ export default function RequestDecisions({request, resting}) {
   const person = useSelector(state => selectUsers(state)[request.userId]);
   const now = useNow();
   const [sheet, setSheet] = useState(null);
-  const needsEnd = useSelector(
-    state =>
-      request.kind === 'clock_in' &&
-      needsClockOut(request, selectEntriesOf(state, request.userId), now),
+  const entries = useSelector(state => selectEntriesOf(state, request.userId));
+  const requests = useSelector(state =>
+    selectRequestsOf(state, request.userId),
   );
+  const needsEnd =
+    request.kind === 'clock_in' && needsClockOut(request, entries, now);
+  const warnings = requestWarnings(request, {entries, requests, now});
+  const version = entries.find(({id}) => id === request.entryId)?.version;
+  const question = needsEnd ? 'end' : warnings.length > 0 && 'warnings';
 
   async function answer(status, more) {
     try {
-      await decide(request, {status, ...more});
+      await decide(request, {status, version, ...more});
       toast.success(t(`timesheets.request.${status}`));
     } catch (error) {
       if (!SETTLED_ALREADY.includes(error.code)) {
@@ -46,6 +55,7 @@ export default function RequestDecisions({request, resting}) {
 
   return (
     <>
+      <RequestWarnings request={request} warnings={warnings} />
       <DecisionButtons
         resting={resting}
         error={approving.error}
@@ -57,10 +67,24 @@ export default function RequestDecisions({request, resting}) {
           {
             label: t('timesheets.actions.approve'),
             busy: approving.busy,
-            onPress: needsEnd ? () => setSheet('end') : approving.run,
+            onPress: question ? () => setSheet(question) : approving.run,
           },
         ]}
       />
+      <ConfirmSheet
+        visible={sheet === 'warnings'}
+        onClose={close}
+        icon={REQUEST_ICONS[request.kind]}
+        title={t('timesheets.request.approveTitle')}
+        text={joinFacts(
+          f.name(person),
+          requestTitle(t, request),
+          f.day(request.workDate),
+        )}
+        confirmLabel={t('timesheets.request.approveConfirm')}
+        onConfirm={() => answer('approved')}>
+        <RequestWarnings request={request} warnings={warnings} />
+      </ConfirmSheet>
       <ReasonSheet
         visible={sheet === 'reject'}
         onClose={close}

@@ -18,7 +18,7 @@ import {
 } from '@redux/timesheetSelectors';
 import {joinFacts} from '@utils/wording';
 import Comparison from './Comparison';
-import {statusChip} from './requestLooks';
+import {statusChip, statusOf} from './requestLooks';
 
 // What stopped a clock-in, by how its refusal's code begins.
 const OBSTACLES = {
@@ -32,26 +32,18 @@ const OBSTACLES = {
 };
 
 function Proposal({request, brief}) {
-  const {t} = useTranslation();
   const entries = useSelector(state => selectEntriesOf(state, request.userId));
   const entry = entryOfRequest(request, entries);
   // A missed clock-in only ever moves a shift's start back.
   const isMoot =
     request.kind === 'clock_in' && entry?.clockIn <= request.proposedIn;
   return (
-    <>
-      {entry && entry.standing !== 'counted' ? (
-        <Text variant="note" color="secondary">
-          {t('timesheets.request.uncounted')}
-        </Text>
-      ) : null}
-      <Comparison
-        brief={brief}
-        entry={entry}
-        proposed={withBreakEnded(proposedTimes(entry, isMoot ? null : request))}
-        workDate={request.workDate}
-      />
-    </>
+    <Comparison
+      brief={brief}
+      entry={entry}
+      proposed={withBreakEnded(proposedTimes(entry, isMoot ? null : request))}
+      workDate={request.workDate}
+    />
   );
 }
 
@@ -75,6 +67,14 @@ function Asked({request: {workDate, proposedIn, proposedOut, proposedBreaks}}) {
       <FactRow key={field} label={t(`timesheets.${field}`)} value={value} />
     ));
 }
+
+/** A cancelled sick day as it stood while it was approved. */
+const whenApproved = ({workDate, approvedBy, approvedAt}) => ({
+  workDate,
+  status: 'approved',
+  decidedBy: approvedBy,
+  decidedAt: approvedAt,
+});
 
 function Status({request}) {
   const {t} = useTranslation();
@@ -120,6 +120,9 @@ export default function RequestSummary({request, withStatus, brief}) {
       {withStatus ? (
         <>
           <Divider />
+          {statusOf(request) === 'cancelled' ? (
+            <Status request={whenApproved(request)} />
+          ) : null}
           <Status request={request} />
         </>
       ) : null}

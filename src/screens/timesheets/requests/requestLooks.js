@@ -3,6 +3,7 @@ const STATUS_TONES = {
   approved: 'green',
   rejected: 'coral',
   withdrawn: 'slate',
+  cancelled: 'slate',
 };
 
 export const REQUEST_ICONS = {
@@ -15,7 +16,11 @@ export const REQUEST_ICONS = {
 export const requestTitle = (t, {kind, source}) =>
   t(`timesheets.kinds.${source === 'punches' ? source : kind}`);
 
-export const statusChip = (t, {status}) => ({
-  tone: STATUS_TONES[status],
-  label: t(`timesheets.statuses.${status}`),
+/** A sick day whose approval was taken back is stored as rejected. */
+export const statusOf = ({status, approvedAt}) =>
+  status === 'rejected' && approvedAt ? 'cancelled' : status;
+
+export const statusChip = (t, request) => ({
+  tone: STATUS_TONES[statusOf(request)],
+  label: t(`timesheets.statuses.${statusOf(request)}`),
 });

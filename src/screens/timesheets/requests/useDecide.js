@@ -5,7 +5,7 @@ import {
 } from '@redux/endpoints/timesheets';
 import {isSickDay} from '@redux/timesheetSelectors';
 
-/** Gives `decide(request, {status, reason, clockOut})`, for corrections and sick days alike. */
+/** Gives `decide(request, answer)`, for corrections and sick days alike. */
 export default function useDecide() {
   const save = useSave();
   const [decideCorrection] = useDecideCorrectionMutation();

@@ -1,0 +1,85 @@
+import {mergeFlags} from '@punchwell/rules/flags';
+import {totalsOf} from '@punchwell/rules/totals';
+import {useNavigation} from '@react-navigation/native';
+import {Fragment, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import ListRow from '@components/cards/ListRow';
+import Icon from '@components/icons/Icon';
+import Divider from '@components/layout/Divider';
+import {ROUTES} from '@constants/routes';
+import useFormats from '@hooks/useFormats';
+import useFormatsOn from '@hooks/useFormatsOn';
+import {selectOrg, selectUsers} from '@redux/selectors';
+import {FlagChips} from '@screens/timesheets/entry/FlagNotices';
+import {amountsText, joinFacts} from '@utils/wording';
+import TickRow from './TickRow';
+
+const titlesOf = (t, flags) =>
+  flags.map(flag => t(`timesheets.flags.${flag}.title`));
+
+function EntryLine({entry}) {
+  const {t} = useTranslation();
+  const f = useFormatsOn(entry.workDate);
+  const {navigate} = useNavigation();
+  return (
+    <ListRow
+      label={f.day(entry.workDate)}
+      detail={joinFacts(
+        f.timeRange(entry.clockIn, entry.clockOut),
+        ...titlesOf(t, entry.openFlags),
+      )}
+      value={entry.clockOut && f.duration(entry.workedMin)}
+      onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: entry.id})}
+    />
+  );
+}
+
+/** Several of one person's entries as one line, which unfolds into a line for each. */
+export default function EntryGroup({item: {userId, entries, group}, ...tick}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const [unfolded, setUnfolded] = useState(false);
+  const person = useSelector(state => selectUsers(state)[userId]);
+  const totals = totalsOf(useSelector(selectOrg), entries);
+  const flags = mergeFlags(...entries.map(({openFlags}) => openFlags));
+  const isRoutine = group === 'routine';
+
+  return (
+    <>
+      <TickRow
+        {...tick}
+        name={f.name(person)}
+        what={joinFacts(
+          t('timesheets.amounts.shifts', {count: entries.length}),
+          f.dateRange(entries[0].workDate, entries.at(-1).workDate),
+        )}
+        more={joinFacts(
+          amountsText(t, f, totals, ['worked']),
+          ...titlesOf(t, isRoutine ? flags : []),
+        )}
+        chevron={false}
+        right={
+          <Icon
+            name={unfolded ? 'chevron-up' : 'chevron-down'}
+            color="placeholder"
+          />
+        }
+        aria-expanded={unfolded}
+        onPress={() => setUnfolded(!unfolded)}
+      />
+      {isRoutine ? null : <FlagChips flags={flags} />}
+      {unfolded ? (
+        <View>
+          {entries.map(entry => (
+            <Fragment key={entry.id}>
+              <Divider />
+              <EntryLine entry={entry} />
+            </Fragment>
+          ))}
+        </View>
+      ) : null}
+    </>
+  );
+}
