@@ -7,6 +7,7 @@ const UNCOMPILED = [
   'gifted-charts-core',
   'immer',
   'react-redux',
+  'yaml',
 ];
 
 module.exports = {
