@@ -35,13 +35,14 @@ export const selectOffline = ({connection}) =>
   !connection.online || !connection.reachable;
 
 /** Whether the phone holds all of these dates, for one person or (no `userId`) everyone. */
-export function selectHoldsRange({records}, {from, to, userId}) {
+export function selectHoldsRange({records, session}, {from, to, userId}) {
+  const hasRecent = !records.loadingHistory || userId === session.userId;
   const ranges = records.ranges.filter(
     range => !range.userId || range.userId === userId,
   );
   return datesIn({from, to}).every(
     date =>
-      date >= records.completeFrom ||
+      (hasRecent && date >= records.completeFrom) ||
       ranges.some(range => range.from <= date && date <= range.to),
   );
 }

@@ -1,11 +1,18 @@
 import {addDays} from '@punchwell/rules/calendar';
+import {rangesKept, weeksKept} from '@punchwell/rules/history';
+import {
+  DATED_KINDS,
+  RECORDS,
+  isUnsettled,
+  neededRecords,
+  ownerOf,
+} from '@punchwell/rules/records';
 
-const TEAM_HISTORY_DAYS = 70;
-const OLDER_RANGES_KEPT = 12;
-
-/** The date that an entry, sick day or shift falls on. Other records have none. */
-export const dateOf = row =>
-  row.workDate ?? row.date ?? row.start?.slice(0, 10);
+/** The date that a row falls on. An instant's is in UTC, up to a day from its date at the site. */
+function dateOf(kind, row) {
+  const {date, instant} = RECORDS[kind];
+  return row[date ?? instant].slice(0, 10);
+}
 
 /** The dates of these ranges as one person's, in as few ranges as they fit. */
 function joined(ranges, userId) {
@@ -20,13 +27,14 @@ function joined(ranges, userId) {
 }
 
 /**
- * Keeps a manager's phone from growing with the whole team's history. It holds on to the recent,
- * the unsettled, the manager's own and the older weeks opened last. The rest is fetched when asked for.
+ * Keeps a phone from growing with the whole team's history. It holds on to the recent,
+ * the unsettled, its owner's own and the older weeks opened last. The rest is fetched when asked for.
  */
 export function withoutOldRows({position, rows}, userId, today) {
+  const people = rows.users.filter(({active}) => active).length;
   const completeFrom = [
     position.completeFrom,
-    addDays(today, -TEAM_HISTORY_DAYS),
+    addDays(today, -7 * weeksKept(people)),
   ].sort()[1];
   const aged = {from: position.completeFrom, to: completeFrom};
   const mine = [...position.ranges, aged].filter(
@@ -34,36 +42,31 @@ export function withoutOldRows({position, rows}, userId, today) {
   );
   const opened = position.ranges
     .filter(range => range.userId !== userId)
-    .slice(-OLDER_RANGES_KEPT);
+    .slice(-rangesKept(people));
 
-  // A shift's date here is in UTC, up to a day from its date at the site.
   const recentFrom = addDays(completeFrom, -1);
   const widened = opened.map(range => ({
     ...range,
     from: addDays(range.from, -1),
     to: addDays(range.to, 1),
   }));
-  const wasOpened = row =>
-    widened.some(
-      ({from, to, userId: whose = row.userId}) =>
-        whose === row.userId && from <= dateOf(row) && dateOf(row) <= to,
+  const needed = new Set(neededRecords(rows).map(({id}) => id));
+  function isKept(kind, row) {
+    const [date, owner] = [dateOf(kind, row), ownerOf(kind, row)];
+    const wasOpened = ({from, to, userId: whose = owner}) =>
+      whose === owner && from <= date && date <= to;
+    return (
+      date >= recentFrom ||
+      owner === userId ||
+      isUnsettled(kind, row) ||
+      needed.has(row.id) ||
+      widened.some(wasOpened)
     );
-  const disputed = new Set(
-    rows.corrections
-      .filter(request => request.status === 'pending')
-      .map(request => request.entryId),
-  );
-  const isUnsettled = row =>
-    row.status === 'pending' ||
-    row.standing === 'held' ||
-    row.clockOut === null ||
-    row.openFlags?.length > 0 ||
-    disputed.has(row.id);
-  const isKept = row =>
-    !(dateOf(row) < recentFrom) ||
-    row.userId === userId ||
-    isUnsettled(row) ||
-    wasOpened(row);
+  }
+  const kept = {...rows};
+  for (const kind of DATED_KINDS) {
+    kept[kind] = rows[kind].filter(row => isKept(kind, row));
+  }
 
   return {
     position: {
@@ -71,8 +74,6 @@ export function withoutOldRows({position, rows}, userId, today) {
       completeFrom,
       ranges: [...joined(mine, userId), ...opened],
     },
-    rows: Object.fromEntries(
-      Object.entries(rows).map(([kind, list]) => [kind, list.filter(isKept)]),
-    ),
+    rows: kept,
   };
 }

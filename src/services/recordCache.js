@@ -1,39 +1,27 @@
+import {can} from '@punchwell/rules/access';
 import {toInstant} from '@punchwell/rules/calendar';
 import {SYNCED_KINDS} from '@punchwell/rules/records';
-import {groupBy} from '@punchwell/rules/totals';
 import {selectForeground} from '@redux/selectors';
 import {recordsRestored} from '@redux/slices/records';
 import {watch} from '@redux/watch';
 import {createMutex} from '@utils/mutex';
-import {dateOf, withoutOldRows} from './recordAge';
+import {withoutOldRows} from './recordAge';
+import {createBuckets} from './recordBuckets';
 
 const FORMAT_VERSION = 1;
 const PREFIX = 'records/';
 const POSITION_KEY = `${PREFIX}position`;
 const SAVE_DELAY_MS = 500;
 
-// Android can't read back a value over about 1 MB, so rows are stored in small
-// buckets: by date where they have one, else by the first digit of their id.
-const bucketOf = row => dateOf(row) ?? row.id[0];
+const perKind = make =>
+  Object.fromEntries(SYNCED_KINDS.map(kind => [kind, make(kind)]));
 
-const areSame = (a = [], b = []) =>
-  a.length === b.length && a.every((row, i) => row === b[i]);
-
-/** The key and new contents of each bucket of one kind in which a row came, went or changed. */
-function changedBuckets(kind, before, after) {
-  const [was, is] = [before, after].map(rows =>
-    groupBy(Object.values(rows), bucketOf),
-  );
-  return [...new Set([...was.keys(), ...is.keys()])]
-    .filter(name => !areSame(was.get(name), is.get(name)))
-    .map(name => [`${PREFIX}${kind}/${name}`, is.get(name) ?? []]);
-}
-
-const byId = rows => Object.fromEntries(rows.map(row => [row.id, row]));
+const emptyBuckets = () => perKind(kind => createBuckets(`${PREFIX}${kind}/`));
 
 /** Keeps the synced records on the phone, so that the app opens with no connection. */
 export function createRecordCache({store, device: {storage, clock}}) {
   let onDisk = {};
+  let buckets = emptyBuckets();
   let owner = null;
   let timer = null;
 
@@ -48,19 +36,13 @@ export function createRecordCache({store, device: {storage, clock}}) {
     if (!userId || records === onDisk) {
       return;
     }
-    const buckets = SYNCED_KINDS.filter(
-      kind => records[kind] !== onDisk[kind],
-    ).flatMap(kind => changedBuckets(kind, onDisk[kind] ?? {}, records[kind]));
-    await Promise.all(
-      buckets.map(([key, rows]) =>
-        rows.length
-          ? storage.setItem(key, JSON.stringify(rows))
-          : storage.removeItem(key),
-      ),
-    );
+    for (const kind of SYNCED_KINDS) {
+      if (records[kind] !== onDisk[kind]) buckets[kind].update(records[kind]);
+      await buckets[kind].save(storage);
+    }
     // The cursor goes last: after a crash, an older one only fetches some rows again.
-    const {cursor, synced, completeFrom, ranges} = records;
-    const position = {cursor, synced, completeFrom, ranges};
+    const {cursor, synced, loadingHistory, completeFrom, ranges} = records;
+    const position = {cursor, synced, loadingHistory, completeFrom, ranges};
     await storage.setItem(
       POSITION_KEY,
       JSON.stringify({version: FORMAT_VERSION, userId, position}),
@@ -72,30 +54,30 @@ export function createRecordCache({store, device: {storage, clock}}) {
     await storage.removeItem(POSITION_KEY);
     await storage.removeMany(await storedKeys());
     onDisk = {};
+    buckets = emptyBuckets();
   }
 
   async function restore(userId) {
-    const {[POSITION_KEY]: head, ...buckets} = await storage.getMany(
+    const {[POSITION_KEY]: head, ...texts} = await storage.getMany(
       await storedKeys(),
     );
     const stored = JSON.parse(head ?? '{}');
     if (stored.version !== FORMAT_VERSION || stored.userId !== userId) {
       return clear();
     }
-    const rows = Object.fromEntries(SYNCED_KINDS.map(kind => [kind, []]));
-    for (const [key, text] of Object.entries(buckets)) {
-      rows[key.split('/')[1]].push(...JSON.parse(text));
+    const rows = perKind(() => []);
+    buckets = emptyBuckets();
+    for (const [key, text] of Object.entries(texts)) {
+      const [kind, list] = [key.split('/')[1], JSON.parse(text)];
+      rows[kind].push(...list);
+      buckets[kind].load(key, list);
     }
-    onDisk = Object.fromEntries(
-      SYNCED_KINDS.map(kind => [kind, byId(rows[kind])]),
-    );
+    const me = rows.users.find(({id}) => id === userId);
     const held = {position: stored.position, rows};
     const today = toInstant(clock.now()).slice(0, 10);
     store.dispatch(
       recordsRestored(
-        onDisk.users[userId]?.role === 'manager'
-          ? withoutOldRows(held, userId, today)
-          : held,
+        me && can(me, 'seeHours') ? withoutOldRows(held, userId, today) : held,
       ),
     );
   }

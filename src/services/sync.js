@@ -1,9 +1,10 @@
-import {selectUserId} from '@redux/selectors';
+import {selectUserId, selectUsers} from '@redux/selectors';
 import {connectionChanged} from '@redux/slices/connection';
-import {pageSynced, recordsReceived} from '@redux/slices/records';
+import {recordsReceived} from '@redux/slices/records';
 import {watch} from '@redux/watch';
 import {createBatches} from '@utils/batches';
 import {coalesce} from '@utils/coalesce';
+import {createPager} from './syncPages';
 
 const RETRY_MS = 10000;
 // At a change of shift, punches come faster than a manager's phone can redraw for each.
@@ -14,7 +15,7 @@ const selectAwake = ({connection}) =>
 
 /** Keeps the phone's records level with the server's, by socket while the app is open. */
 export function createSync({store, api}) {
-  let request = null;
+  let fetchPage = null;
   let cleanups = [];
 
   const heard = createBatches(
@@ -23,30 +24,26 @@ export function createSync({store, api}) {
   );
 
   function hear(entry) {
+    const state = store.getState();
     heard.add(entry);
-    if (entry.userId === selectUserId(store.getState())) heard.flush();
+    if (entry.userId === selectUserId(state)) heard.flush();
+    // The store takes no record of someone whom it doesn't hold yet.
+    if (!selectUsers(state)[entry.userId]) now();
   }
 
-  async function pull(send) {
+  async function pull(fetchNext) {
     store.dispatch(connectionChanged({syncing: true}));
     let syncError = null;
     try {
-      let page;
-      do {
-        const since = store.getState().records.cursor;
-        page = await send({path: '/sync', params: {since}});
-        // The page may say to drop everything, and then nothing older may follow it.
-        heard.flush();
-        store.dispatch(pageSynced(page));
-      } while (page.more);
+      while (await fetchNext());
     } catch (error) {
-      syncError = send === request ? error : null;
+      syncError = fetchNext === fetchPage ? error : null;
     }
     store.dispatch(connectionChanged({syncing: false, syncError}));
   }
 
   /** Resolves after a sync that began after this call. A failure is left in `connection.syncError`. */
-  const now = coalesce(async () => request && pull(request)).run;
+  const now = coalesce(async () => fetchPage && pull(fetchPage)).run;
 
   function follow() {
     if (selectAwake(store.getState())) {
@@ -67,7 +64,8 @@ export function createSync({store, api}) {
   return {
     now,
     start() {
-      request = api.pinRequest();
+      const request = api.pinRequest();
+      fetchPage = createPager({store, request, beforeShowing: heard.flush});
       const timer = setInterval(recover, RETRY_MS);
       cleanups = [
         () => clearInterval(timer),
@@ -80,7 +78,7 @@ export function createSync({store, api}) {
       follow();
     },
     stop() {
-      request = null;
+      fetchPage = null;
       cleanups.splice(0).forEach(cleanup => cleanup());
       api.socket.close();
     },

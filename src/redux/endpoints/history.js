@@ -1,15 +1,10 @@
+import {DATED_KINDS, RECORDS} from '@punchwell/rules/records';
 import {selectUserId} from '../selectors';
 import {serverApi} from '../serverApi';
 import {historyLoaded, rangeLoaded, recordsReceived} from '../slices/records';
 
-const DATED_LISTS = {
-  entries: '/entries',
-  corrections: '/corrections',
-  sickDays: '/sick-days',
-  shifts: '/shifts',
-};
-
-async function loadList(request, [kind, path], range) {
+async function loadList(request, kind, range) {
+  const {path} = RECORDS[kind];
   let rows = [];
   let page;
   do {
@@ -53,9 +48,7 @@ export const {useEntryStoryQuery, useLoadRangeQuery} =
           const request = extra.api.pinRequest();
           try {
             const lists = await Promise.all(
-              Object.entries(DATED_LISTS).map(list =>
-                loadList(request, list, range),
-              ),
+              DATED_KINDS.map(kind => loadList(request, kind, range)),
             );
             dispatch(rangeLoaded({range, rows: Object.fromEntries(lists)}));
             return {data: null};

@@ -1,4 +1,4 @@
-import {SYNCED_KINDS} from '@punchwell/rules/records';
+import {DATED_KINDS, SYNCED_KINDS, ownerOf} from '@punchwell/rules/records';
 import {createAction} from '@reduxjs/toolkit';
 import {signedOut} from './session';
 
@@ -6,7 +6,7 @@ import {signedOut} from './session';
 export const recordsReceived = createAction('records/received');
 /** Ids by kind: `{shifts: [id]}`. */
 export const recordsRemoved = createAction('records/removed');
-/** One answer of `/sync`. */
+/** One or more answers of `/sync`, as one. */
 export const pageSynced = createAction('records/pageSynced');
 /** Everything in a range of older dates: `{range: {from, to, userId}, rows}`. */
 export const rangeLoaded = createAction('records/rangeLoaded');
@@ -18,8 +18,9 @@ export const recordsRestored = createAction('records/restored');
 const initialState = {
   ...Object.fromEntries(SYNCED_KINDS.map(kind => [kind, {}])),
   cursor: null,
-  // Whether a first sync has reached its last page.
+  // Whether a first sync has brought the current records, and whether the team's history is to follow.
   synced: false,
+  loadingHistory: false,
   // The phone holds every record from this date on, and in `ranges` before it.
   completeFrom: null,
   ranges: [],
@@ -43,6 +44,15 @@ function withRows(state, rowsByKind) {
   return next;
 }
 
+/** A late answer or event mustn't bring back records of someone who has just left this phone. */
+function ofPeopleHeld({synced, users}, rowsByKind) {
+  const held = {...rowsByKind};
+  for (const kind of synced ? DATED_KINDS : []) {
+    held[kind] = held[kind]?.filter(row => users[ownerOf(kind, row)]);
+  }
+  return held;
+}
+
 function withoutIds(state, idsByKind) {
   const next = {...state};
   for (const kind of SYNCED_KINDS.filter(each => idsByKind[each]?.length)) {
@@ -56,7 +66,7 @@ function withoutIds(state, idsByKind) {
 export default function records(state = initialState, {type, payload}) {
   switch (type) {
     case recordsReceived.type:
-      return withRows(state, payload);
+      return withRows(state, ofPeopleHeld(state, payload));
     case recordsRemoved.type:
       return withoutIds(state, payload);
     case pageSynced.type: {
@@ -64,13 +74,14 @@ export default function records(state = initialState, {type, payload}) {
       return {
         ...withoutIds(withRows(before, payload.changes), payload.deleted),
         cursor: payload.cursor,
-        synced: before.synced || !payload.more,
+        synced: true,
+        loadingHistory: payload.loading === 'history',
         completeFrom: payload.completeFrom ?? before.completeFrom,
       };
     }
     case rangeLoaded.type:
       return {
-        ...withRows(state, payload.rows),
+        ...withRows(state, ofPeopleHeld(state, payload.rows)),
         ranges: [...state.ranges, payload.range],
       };
     case historyLoaded.type: {

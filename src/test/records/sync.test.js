@@ -1,16 +1,9 @@
 import {selectHoldsRange, selectMe, selectOffline} from '@redux/selectors';
 import {rangeLoaded, recordsReceived} from '@redux/slices/records';
 import {eventually, setUpWorld} from '../support/world';
+import {rowsOf, shiftOn, storedValues} from './support';
 
 const world = setUpWorld();
-
-const rowsOf = (phone, kind) =>
-  Object.values(phone.store.getState().records[kind]);
-
-const shiftOn = date => ({
-  clockIn: `${date}T14:00:00Z`,
-  clockOut: `${date}T22:00:00Z`,
-});
 
 test('a change reaches an open phone by itself', async () => {
   const {manager, site, employee} = await world.createTeam();
@@ -79,9 +72,9 @@ test('an entry that moves to another date is stored once', async () => {
   await phone.services.sync.now();
   await phone.services.cache.flush();
 
-  const keys = await phone.device.storage.getAllKeys();
-  expect(keys.filter(key => key.startsWith('records/entries/'))).toEqual([
-    'records/entries/2027-06-08',
+  const stored = await storedValues(phone, 'records/entries/');
+  expect(stored.flatMap(text => JSON.parse(text))).toMatchObject([
+    {workDate: '2027-06-08'},
   ]);
 });
 
