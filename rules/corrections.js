@@ -1,10 +1,5 @@
-import {HOUR_MS, msBetween} from './calendar.js';
-import {overlaps, plainBreaks, sameBreaks} from './entryChecks.js';
+import {plainBreaks, sameBreaks} from './entryChecks.js';
 import {isLongEntry} from './flags.js';
-import {byClockIn} from './overtime.js';
-
-/** A clock-in this soon after a failed try is the same shift, even past midnight. */
-const SAME_SHIFT_MS = 4 * HOUR_MS;
 
 /** A request made in mid-shift says nothing about the break punches that came after it. */
 function withLaterPunches({proposedBreaks, createdAt}, punched) {
@@ -47,32 +42,30 @@ export const proposesNothing = ({proposedIn, proposedOut, proposedBreaks}) =>
  */
 export function requestAfter(entry, pending, times) {
   const wanted = {...proposedTimes(entry, pending), ...times};
-  const proposal = proposalFor(entry, wanted);
+  const proposal = {
+    ...proposalFor(entry, wanted),
+    // A provisional entry's request asks for the very start that the entry has.
+    proposedIn: times.clockIn ?? pending?.proposedIn ?? null,
+  };
   if (!proposesNothing(proposal)) return {...pending, ...proposal};
   return pending?.source === 'person' ? pending : null;
 }
 
-const nextEntry = ({userId, proposedIn}, entries) =>
-  entries
-    .filter(entry => entry.userId === userId && entry.standing === 'counted')
-    .filter(entry => overlaps(entry, {clockIn: proposedIn}))
-    .sort(byClockIn)[0];
-
 /**
- * The shift that a request for a missed clock-in is about: the person's next counted entry, if
- * it began that day or soon after. With none, approving the request opens an entry.
+ * Whether approving a missed clock-in needs the manager to give its end: it has none, and can't
+ * still be running because it is too old or another shift has followed it.
  */
-export function shiftToExtend(request, entries) {
-  const next = nextEntry(request, entries);
-  const isSameShift =
-    next &&
-    (next.workDate === request.workDate ||
-      msBetween(request.proposedIn, next.clockIn) <= SAME_SHIFT_MS);
-  return isSameShift ? next : null;
+export function needsClockOut(request, entries, now) {
+  const entry = entries.find(({id}) => id === request.entryId);
+  const times = proposedTimes(entry, request);
+  const isEndless =
+    request.kind === 'clock_in' &&
+    entry?.standing !== 'counted' &&
+    !times.clockOut;
+  const follows = other =>
+    other !== entry &&
+    other.userId === request.userId &&
+    other.standing !== 'void' &&
+    other.clockIn >= times.clockIn;
+  return isEndless && (isLongEntry(times, now) || entries.some(follows));
 }
-
-/** Whether a missed clock-in is too old to open an entry, so that the manager must give its end. */
-export const needsClockOut = (request, entries, now) =>
-  !shiftToExtend(request, entries) &&
-  (Boolean(nextEntry(request, entries)) ||
-    isLongEntry({clockIn: request.proposedIn}, now));

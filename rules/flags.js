@@ -50,6 +50,7 @@ export const FLAG_RULES = {
   overlap: {accept: SINGLY, settledBy: ['standing']},
   no_clock_in: {accept: SINGLY, settledBy: ['standing']},
   voided_while_open: {accept: SINGLY, settledBy: ['standing']},
+  provisional: {accept: IN_BULK, settledBy: ['standing']},
   over_16h: {accept: SINGLY, holds: isLongEntry},
   overran: {accept: SINGLY, holds: hasOverrun, settledBy: ['clockOut']},
   long_break: {
@@ -75,7 +76,12 @@ export const FLAG_RULES = {
 export const FLAGS = Object.keys(FLAG_RULES);
 
 /** Why an entry is held. They stay open for as long as it is. */
-export const HOLD_FLAGS = ['overlap', 'no_clock_in', 'voided_while_open'];
+export const HOLD_FLAGS = [
+  'overlap',
+  'no_clock_in',
+  'voided_while_open',
+  'provisional',
+];
 
 /** The flags of a clock-out that was probably forgotten. */
 export const FORGOTTEN_FLAGS = ['over_16h', 'overran'];

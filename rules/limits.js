@@ -9,6 +9,7 @@ export const LIMITS = {
   radiusM: {min: 50, max: 2000},
   siteIds: {max: 200},
   breaks: {max: 50},
+  tries: {max: 20},
   overtimeDailyHours: {min: 0, max: 24},
   overtimeWeeklyHours: {min: 0, max: 168},
   paidBreakMaxMin: {min: 0, max: 60},

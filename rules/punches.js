@@ -5,6 +5,8 @@ export const CLOCK_IN = 'clock_in';
 export const BREAK_START = 'break_start';
 export const BREAK_END = 'break_end';
 export const CLOCK_OUT = 'clock_out';
+/** "Ask my manager", after a clock-in that was refused. */
+export const ASK_MANAGER = 'ask_manager';
 
 /** A phone's clock may be this far off before it is doubted. */
 export const SKEW_LIMIT_MS = 2 * MINUTE_MS;

@@ -62,6 +62,7 @@ export const RECORDS = {
     unsettled: {status: 'pending'},
     needs: {entries: 'entryId'},
     names: {decidedByName: 'decidedBy'},
+    personal: {location: ['tries']},
     notes: {note: '', reason: null},
   },
   sickDays: {

@@ -25,7 +25,7 @@ export const earlierRejection = (request, requests) =>
         other.status === 'rejected' &&
         other.userId === request.userId &&
         other.kind === request.kind &&
-        other.entryId === request.entryId &&
+        (request.kind === 'clock_in' || other.entryId === request.entryId) &&
         dateOf(other) === dateOf(request),
     )
     .sort((a, b) => msBetween(a.decidedAt, b.decidedAt))[0];

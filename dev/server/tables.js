@@ -50,6 +50,7 @@ export default {
     reason: null,
     createdAt: null,
     revision: null,
+    tries: null,
   },
   deletionRequests: {
     id: null,

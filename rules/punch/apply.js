@@ -1,5 +1,6 @@
-import {CLOCK_IN, earlier, wrongState} from '../punches.js';
+import {ASK_MANAGER, CLOCK_IN, earlier, wrongState} from '../punches.js';
 import {Refusal} from '../refusal.js';
+import {askManager} from './askManager.js';
 import {clockIn} from './clockIn.js';
 import {punchClosedEntry} from './closedEntry.js';
 import {combine, newEntry} from './effects.js';
@@ -27,6 +28,7 @@ function punchWithoutClockIn(known, punch) {
 
 function effectOf(known, punch, entry) {
   if (punch.kind === CLOCK_IN) return clockIn(known, punch, entry);
+  if (punch.kind === ASK_MANAGER) return askManager(known, punch, entry);
   if (!punch.queued) {
     if (!entry) throw new Refusal('not_found');
     const code = wrongState(entry, punch.kind);

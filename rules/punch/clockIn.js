@@ -1,31 +1,18 @@
-import {msBetween} from '../calendar.js';
+import {proposedTimes} from '../corrections.js';
 import {overlaps} from '../entryChecks.js';
-import {
-  SKEW_LIMIT_MS,
-  clampTime,
-  earlier,
-  later,
-  queuedFlags,
-} from '../punches.js';
+import {canBeVerified, runningEntry} from '../provisional.js';
+import {earlier, queuedFlags} from '../punches.js';
 import {Refusal} from '../refusal.js';
 import {
-  CUT_SHORT,
   PROPOSED,
   combine,
   countedAmong,
   newEntry,
+  pendingFor,
   withStanding,
 } from './effects.js';
 import {clockInPosition} from './positions.js';
-
-/** Phone and server clocks differ a little, so a start just inside the last entry moves to its end. */
-function startTime({person, entries, now}, punch) {
-  const at = earlier(punch.at, person.active ? now : person.deactivatedAt);
-  return countedAmong(entries)
-    .map(({clockOut}) => clockOut)
-    .filter(end => end && msBetween(at, end) <= SKEW_LIMIT_MS)
-    .reduce(later, at);
-}
+import {endAtDeactivation, startTime} from './starting.js';
 
 const checksOf = (known, punch, recordedAt) =>
   combine(clockInPosition(known, punch), {
@@ -33,17 +20,18 @@ const checksOf = (known, punch, recordedAt) =>
     raise: queuedFlags(punch, recordedAt, known.now),
   });
 
-/** Someone who has been deactivated can't be left on the clock. */
-const endAtDeactivation = ({person, now}, entry) =>
-  !person.active &&
-  !entry.clockOut && {
-    changes: {clockOut: clampTime(entry, person.deactivatedAt, now)},
-    raise: ['account_ended'],
-    outcome: CUT_SHORT,
-  };
+/** The provisional entry becomes this clock-in's, and its request asks only for the time before. */
+function takeOverProvisional(known, start) {
+  const entry = runningEntry(known.entries);
+  if (!canBeVerified(entry, start)) return null;
+  const asked = proposedTimes(entry, pendingFor(known, entry));
+  const proposal = {clockIn: earlier(asked.clockIn, start)};
+  return asked.clockOut ? null : {entry, lower: ['provisional'], proposal};
+}
 
 function startEntry(known, punch) {
-  const entry = newEntry(known.person, punch.clientId, startTime(known, punch));
+  const start = startTime(known, punch.at);
+  const entry = newEntry(known.person, punch.clientId, start);
   const others = countedAmong(known.entries);
   if (!punch.queued && others.some(other => overlaps(other, entry))) {
     throw new Refusal('already_clocked_in');
@@ -52,7 +40,8 @@ function startEntry(known, punch) {
     known,
     entry,
     {changes: entry},
-    checksOf(known, punch, entry.clockIn),
+    takeOverProvisional(known, start),
+    checksOf(known, punch, start),
     endAtDeactivation(known, entry),
   );
 }

@@ -16,6 +16,7 @@ import {
   NOT_APPLIED,
   PROPOSED,
   combine,
+  pendingFor,
   withStanding,
 } from './effects.js';
 import {hasTime, replay} from './replay.js';
@@ -67,8 +68,9 @@ function punchesToReplay(newest, proposed, asked) {
 }
 
 /** Builds on the pending request, so what the person or another phone asked for stays in it. */
-function addToRequest({requests, now}, punch, entry, log) {
-  const pending = requests.find(({entryId}) => entryId === entry.id);
+function addToRequest(known, punch, entry, log) {
+  const {now} = known;
+  const pending = pendingFor(known, entry);
   const asked = withBreakEnded(proposedTimes(entry, pending));
   const proposed = log.filter(
     ({kind, outcome}) =>

@@ -8,7 +8,7 @@ import {CLOCK_IN, punchChanges} from '../punches.js';
 const APPLIED = 'applied';
 /** It went to an entry that counts nothing until a manager says so. */
 const HELD = 'held';
-/** A clock-in that arrived after the person's deactivation, where its entry ends. */
+/** It began a shift, but arrived after the person's deactivation, where its entry ends. */
 export const CUT_SHORT = 'cut_short';
 /** It couldn't change its entry, so it went into a correction request. */
 export const PROPOSED = 'proposed';
@@ -38,6 +38,9 @@ export const newEntry = (person, clientId, clockIn) => ({
 
 export const countedAmong = entries =>
   entries.filter(({standing}) => standing === 'counted');
+
+export const pendingFor = ({requests}, entry) =>
+  requests.find(({entryId}) => entryId === entry.id);
 
 function needsManager({editedBy, openFlags = []}, {raise, lower}) {
   const holds = [...openFlags, ...raise].filter(

@@ -164,6 +164,14 @@ export const SHAPES = {
     kind: oneOf(['change', 'missed_shift', 'clock_in']),
     source: oneOf(['person', 'punches']),
     refusal: nullable(string),
+    tries: nullable(
+      list(
+        object(
+          {at: instant},
+          {refusal: string, siteId: id, distanceM: decimal},
+        ),
+      ),
+    ),
     workDate: date,
     proposedIn: nullable(instant),
     proposedOut: nullable(instant),

@@ -24,6 +24,7 @@ export const insertCorrection = (w, fields) =>
     siteId: null,
     clientId: null,
     refusal: null,
+    tries: null,
     note: '',
     proposedIn: null,
     proposedOut: null,

@@ -30,14 +30,17 @@ export async function findRepeat(w, {person, punch: {clientId, kind}}) {
   return logged;
 }
 
-async function findEntry({tx}, {id: userId}, {entryName}) {
+async function findEntry({tx}, {id: userId}, {entryName, clientId}) {
   const found = await tx.list('entries', [
     {userId, clientId: entryName},
     {id: [KINDS.id(entryName)].filter(Boolean)},
   ]);
   const own = found.find(entry => entry.userId === userId);
   if (found.length > 0 && !own) throw new Refusal('not_found');
-  return own;
+  if (own || entryName === clientId) return own;
+  // The punch of that name may have joined an entry that another one began.
+  const joined = await tx.get('punches', {userId, clientId: entryName});
+  return joined && tx.get('entries', {id: joined.entryId});
 }
 
 /** What `applyPunch` needs to know. */
@@ -83,9 +86,10 @@ const logPunch = (w, {person, punch, sentBy, arrivedAt}, entry, effect) =>
 
 /**
  * Applies, saves and logs a new punch, and answers with its entry. `verify(effect)` may refuse it,
- * or add the effect of a check that only the server can make.
+ * or add the effect of a check that only the server can make. `newRequest` has fields for any
+ * request that it opens.
  */
-export async function savePunch(w, arrival, {verify} = {}) {
+export async function savePunch(w, arrival, {verify, newRequest}) {
   const {person, punch, arrivedAt} = arrival;
   const applied = applyPunch(await load(w, arrival), punch);
   const effect = combine(applied, await verify?.(applied));
@@ -93,7 +97,8 @@ export async function savePunch(w, arrival, {verify} = {}) {
   const options = {actorId: person.id, user: person, raise, lower};
   const entry = await saveEntry(w, effect.entry, changes, options);
   if (proposal) {
-    await proposeCorrection(w, entry, proposal, {createdAt: arrivedAt});
+    const fields = {...newRequest, createdAt: arrivedAt};
+    await proposeCorrection(w, entry, proposal, fields);
   }
   await logPunch(w, arrival, entry, effect);
   return entry;

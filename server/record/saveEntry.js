@@ -20,6 +20,7 @@ import {expectedEndAfter} from './expectedEnd.js';
 import {hoursIn, recomputed} from './hours.js';
 import {dropPosition} from './livePosition.js';
 import {entryPayChanges} from './payChanges.js';
+import {followProvisional} from './provisional.js';
 
 const isOnTheClock = entry => entry?.standing === 'counted' && !entry.clockOut;
 
@@ -120,8 +121,8 @@ async function flagChanges(w, before, entry, {raise = [], lower = []}) {
  *
  * `stored` is the row as read in this write, or null for a new entry. `raise` lists flags to
  * put up for review, and `lower` those that have turned out untrue. `cause` is `punch`, `edit`,
- * `correction`, `accept`, `sick_day`, `deactivation` or `deletion`. `user`, the entry's owner as
- * read in this write, saves a query.
+ * `correction`, `accept`, `withdrawal`, `sick_day`, `deactivation` or `deletion`. `user`, the
+ * entry's owner as read in this write, saves a query.
  */
 export async function saveEntry(w, stored, changes, options) {
   const {actorId, cause = 'punch', reason} = options;
@@ -169,6 +170,7 @@ export async function saveEntry(w, stored, changes, options) {
   await w.tx.append('auditLog', audit);
   await w.insertMany('payChanges', payChanges);
   if (stored) await redateRequests(w, [{before, after: saved}]);
+  await followProvisional(w, before, saved, {actorId, cause, reason});
   if (isOnTheClock(stored) && !isOnTheClock(saved)) {
     await dropPosition(w, saved.userId);
   }

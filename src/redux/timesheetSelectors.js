@@ -1,4 +1,3 @@
-import {shiftToExtend} from '@punchwell/rules/corrections';
 import {overlaps} from '@punchwell/rules/entryChecks';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {createSelector} from '@reduxjs/toolkit';
@@ -65,9 +64,7 @@ export const selectEntry = (state, id) =>
 
 /** The entry that approving a request would change, if there is one. */
 export const entryOfRequest = (request, entries) =>
-  request.kind === 'clock_in' && isPending(request)
-    ? shiftToExtend(request, entries)
-    : request.entryId && entries.find(({id}) => id === request.entryId);
+  request.entryId && entries.find(({id}) => id === request.entryId);
 
 /** The counted entry that keeps a held one from counting. */
 export const selectEntryInTheWay = (state, entry) =>

@@ -1,27 +1,25 @@
-import {
-  needsClockOut,
-  proposedTimes,
-  shiftToExtend,
-} from '@punchwell/rules/corrections';
-import {withBreakEnded} from '@punchwell/rules/entryChecks';
+import {needsClockOut, proposedTimes} from '@punchwell/rules/corrections';
+import {isProvisional} from '@punchwell/rules/provisional';
 import {Refusal} from '@punchwell/rules/refusal';
 import {findFor} from '../../access/scope.js';
-import {overlapping} from '../../record/entries.js';
 import {translator} from '../../translations/index.js';
 import {saveTyped} from './edits.js';
-import {checkPending, checkedWarnings, decision} from './requests.js';
+import {
+  checkPending,
+  checkedWarnings,
+  decision,
+  voidIfProvisional,
+} from './requests.js';
 
-/** The shift that a missed clock-in belongs to, or null if it should open one. */
-async function shiftOfClockIn(w, request) {
-  const since = await w.tx.list(
-    'entries',
-    overlapping({userId: request.userId, clockIn: request.proposedIn}),
-    {orderBy: ['clockIn'], limit: 1},
-  );
-  if (needsClockOut(request, since, w.now)) {
+async function checkHasEnd(w, request) {
+  const {userId, entryId, proposedIn} = request;
+  const entries = await w.tx.list('entries', [
+    {id: [entryId].filter(Boolean)},
+    {userId, clockIn: {gte: proposedIn}},
+  ]);
+  if (needsClockOut(request, entries, w.now)) {
     throw new Refusal('clock_out_required', {field: 'clockOut'});
   }
-  return shiftToExtend(request, since);
 }
 
 /** Makes the audited edit that a request asks for, and gives the entry. */
@@ -35,22 +33,21 @@ async function carryOut(w, actor, request, answer) {
         answer.reason || translator(actor.locale)('timesheets.requestApproved'),
     });
 
-  if (request.entryId) {
-    const entry = await w.tx.get('entries', {id: request.entryId});
-    return save(entry, {...proposedTimes(entry, request), standing: 'counted'});
-  }
+  const {userId, entryId, kind} = request;
+  const stored = entryId && (await w.tx.get('entries', {id: entryId}));
+  const clockOut = kind === 'clock_in' && answer.clockOut;
+  if (kind === 'clock_in' && !clockOut) await checkHasEnd(w, request);
 
-  const times = proposedTimes(null, request);
-  const clockOut = times.clockOut ?? answer.clockOut ?? null;
-  const shift = !clockOut && (await shiftOfClockIn(w, request));
-  if (shift) {
-    const {clockIn} = times;
-    const {breaks: asked} = withBreakEnded({...times, clockOut: shift.clockIn});
-    const breaks = [...asked, ...shift.breaks];
-    return clockIn < shift.clockIn ? save(shift, {clockIn, breaks}) : shift;
-  }
-  const siteId = answer.siteId ?? request.siteId;
-  return save(null, {...times, clockOut, siteId, userId: request.userId});
+  // Given an end, a request for an earlier start becomes a shift of its own.
+  const entry = clockOut && stored?.standing === 'counted' ? null : stored;
+  const takesSite = !entry || isProvisional(entry);
+  return save(entry, {
+    ...proposedTimes(entry, request),
+    ...(clockOut && {clockOut}),
+    ...(takesSite && {siteId: answer.siteId ?? (entry ?? request).siteId}),
+    userId,
+    standing: 'counted',
+  });
 }
 
 /** Refuses an approval that the manager may have given without seeing what it would do. */
@@ -64,6 +61,12 @@ async function checkSeen(w, request, answer) {
   if (version !== answer.version) throw new Refusal('entry_changed', {entryId});
 }
 
+const rejection = (actor, {reason}) => ({
+  actorId: actor.id,
+  cause: 'correction',
+  reason: reason || null,
+});
+
 export const decideCorrection = (ctx, actor, id, answer) =>
   ctx.write(actor.orgId, async w => {
     const request = await findFor(w.tx, actor, 'review', 'corrections', id);
@@ -74,6 +77,7 @@ export const decideCorrection = (ctx, actor, id, answer) =>
     }
     const isApproval = answer.status === 'approved';
     if (isApproval) await checkSeen(w, request, answer);
+    else await voidIfProvisional(w, request, rejection(actor, answer));
     const entry = isApproval && (await carryOut(w, actor, request, answer));
     return w.update('corrections', id, {
       ...decision(w, actor, answer),

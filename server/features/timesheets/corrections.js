@@ -1,30 +1,33 @@
-import {proposalFor, proposesNothing} from '@punchwell/rules/corrections';
+import {
+  proposalFor,
+  proposedTimes,
+  proposesNothing,
+} from '@punchwell/rules/corrections';
 import {
   refuseProblem,
   sameBreaks,
   timesProblem,
 } from '@punchwell/rules/entryChecks';
 import {workDateOf} from '@punchwell/rules/payRules';
-import {clampTime, tappedBy} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
 import {checkSite, find} from '../../access/scope.js';
 import {insertCorrection, pendingCorrection} from '../../record/corrections.js';
 import {findCollision, overlapRefusal, startOf} from '../../record/entries.js';
 import {blankEntry} from '../../record/saveEntry.js';
-import {writeOwn} from './requests.js';
+import {askForClockIn} from './missedClockIn.js';
+import {joinNotes, requireNote, writeOwn} from './requests.js';
 
 /** What the request would change in `entry`. Refuses now whatever approving it would be refused for. */
-async function checkedProposal(w, entry, body) {
+async function checkedProposal(w, entry, body, pending) {
+  const asked = proposedTimes(entry, pending);
   const wanted = {
     ...entry,
-    clockIn: body.proposedIn ?? entry.clockIn,
-    clockOut: body.proposedOut ?? entry.clockOut,
-    breaks: body.proposedBreaks ?? entry.breaks,
+    clockIn: body.proposedIn ?? asked.clockIn,
+    clockOut: body.proposedOut ?? asked.clockOut,
+    breaks: body.proposedBreaks ?? asked.breaks,
   };
   refuseProblem(timesProblem(wanted, w.now));
-  // A missed clock-in is meant to run into the shift that followed it.
-  const mayCollide = !body.entryId && !wanted.clockOut;
-  const inTheWay = !mayCollide && (await findCollision(w.tx, wanted));
+  const inTheWay = await findCollision(w.tx, wanted);
   if (inTheWay) throw overlapRefusal(await w.org(), inTheWay);
   return proposalFor(entry, wanted);
 }
@@ -34,10 +37,12 @@ async function changeOfEntry(w, user, body) {
     id: body.entryId,
     userId: user.id,
   });
-  if (await pendingCorrection(w.tx, entry.id)) {
+  const pending = await pendingCorrection(w.tx, entry.id);
+  // A missed clock-in may wait all shift, and a phone's queue can't withdraw an earlier request.
+  if (pending && pending.kind !== 'clock_in' && !body.queued) {
     throw new Refusal('request_pending');
   }
-  const proposal = await checkedProposal(w, entry, body);
+  const proposal = await checkedProposal(w, entry, body, pending);
   // With a held or void entry, the same times ask for it to be counted.
   if (proposesNothing(proposal) && entry.standing === 'counted') {
     throw new Refusal('nothing_changed');
@@ -46,40 +51,16 @@ async function changeOfEntry(w, user, body) {
   return {kind: 'change', entryId, workDate, ...proposal};
 }
 
-async function missedTime(w, user, body) {
+async function missedShift(w, user, body) {
   const blank = {...blankEntry(), userId: user.id};
   const proposal = await checkedProposal(w, blank, body);
   await checkSite(w, body.siteId);
   return {
-    kind: proposal.proposedOut ? 'missed_shift' : 'clock_in',
+    kind: 'missed_shift',
     siteId: body.siteId ?? null,
     workDate: workDateOf(await w.org(), proposal.proposedIn),
     ...proposal,
   };
-}
-
-/** Nobody is there to mend a request that waited in a phone's queue, so it is made to fit. */
-async function queuedClockIn(w, {siteId = null, ...body}) {
-  const site = await w.tx.get('sites', {id: siteId, orgId: w.orgId});
-  const proposedIn = clampTime(null, body.proposedIn, w.now);
-  return {
-    kind: 'clock_in',
-    siteId: site?.id ?? null,
-    workDate: workDateOf(await w.org(), proposedIn),
-    proposedIn,
-  };
-}
-
-function requestFields(w, user, body) {
-  const {queued, entryId, proposedIn, proposedOut, note} = body;
-  const isQueued = queued && proposedIn && !proposedOut && !entryId;
-  const tap = {at: proposedIn, sentAt: body.sentAt ?? w.now};
-  if (!user.active && !(isQueued && tappedBy(user.deactivatedAt, tap, w.now))) {
-    throw new Refusal('account_deactivated');
-  }
-  if (isQueued) return queuedClockIn(w, body);
-  if (!note) throw new Refusal('note_required', {field: 'note'});
-  return entryId ? changeOfEntry(w, user, body) : missedTime(w, user, body);
 }
 
 /** The pending request for this very shift, or null. Refuses if one for other times overlaps it. */
@@ -102,15 +83,47 @@ async function sameShiftAsked(w, userId, fields) {
   throw new Refusal('request_overlap', start);
 }
 
+const addTo = (w, pending, fields, note) =>
+  w.update('corrections', pending.id, {
+    proposedIn: fields.proposedIn ?? pending.proposedIn,
+    proposedOut: fields.proposedOut,
+    proposedBreaks: fields.proposedBreaks,
+    source: 'person',
+    note: joinNotes(pending.note, note),
+  });
+
 /** Asks for a change to an entry, a missed shift or a missed clock-in. Gives `{correction, isRepeat}`. */
-export const askForCorrection = (ctx, caller, body) =>
+export const askForCorrection = (ctx, caller, body, arrivedAt) =>
   writeOwn(ctx, caller, async (w, user) => {
     const {clientId = null, refusal = null, note = ''} = body;
     const key = {userId: user.id, clientId};
     const first = clientId && (await w.tx.get('corrections', key));
     if (first) return {correction: first, isRepeat: true};
 
-    const fields = await requestFields(w, user, body);
+    if (body.proposedIn && !body.proposedOut && !body.entryId) {
+      return askForClockIn(w, {
+        person: user,
+        sentBy: caller.id,
+        arrivedAt,
+        body,
+      });
+    }
+
+    if (!user.active) throw new Refusal('account_deactivated');
+    requireNote(body);
+    const fields = await (body.entryId ? changeOfEntry : missedShift)(
+      w,
+      user,
+      body,
+    );
+    const pending =
+      body.entryId && (await pendingCorrection(w.tx, body.entryId));
+    if (pending) {
+      return {
+        correction: await addTo(w, pending, fields, note),
+        isRepeat: false,
+      };
+    }
     const same = await sameShiftAsked(w, user.id, fields);
     if (same) return {correction: same, isRepeat: true};
 

@@ -21,7 +21,13 @@ const tags = ['Timesheets'];
 const clockOut = nullable(instant);
 
 const punch = named('Punch', {
-  kind: oneOf(['clock_in', 'break_start', 'break_end', 'clock_out']),
+  kind: oneOf([
+    'clock_in',
+    'break_start',
+    'break_end',
+    'clock_out',
+    'ask_manager',
+  ]),
   queued: boolean,
   tappedAt: instant,
   recordedAt: instant,

@@ -18,7 +18,7 @@ import {listPage} from '../../record/lists.js';
 import {decideCorrection} from './approvals.js';
 import {askForCorrection} from './corrections.js';
 import {withdrawRequest} from './requests.js';
-import {breaks, note, reason, revision} from './schemas.js';
+import {breaks, note, reason, revision, tries} from './schemas.js';
 import {askForSickDay, cancelSickDay, decideSickDay} from './sickDays.js';
 
 const tags = ['Requests'];
@@ -69,6 +69,8 @@ export default async function requestRoutes(app, {ctx}) {
       schema: {
         summary:
           'Asks for a change to an entry, a missed shift or, with no end, a missed clock-in. Needs a note unless queued',
+        description:
+          'A missed clock-in starts a [provisional shift](hours.md#provisional-shifts), whose entry is the answer’s `entryId`. `tries` are the refused clock-ins that led to it and, if `queued`, `at` is when it was asked for.',
         tags,
         body: object(
           {},
@@ -81,15 +83,22 @@ export default async function requestRoutes(app, {ctx}) {
             proposedBreaks: nullable(breaks),
             clientId: line(LIMITS.clientId),
             queued: boolean,
+            at: instant,
             sentAt: instant,
             refusal: nullable(line(LIMITS.name)),
+            tries,
           },
         ),
         response: {200: SHAPES.corrections, 201: SHAPES.corrections},
       },
     },
-    async ({user, body}, reply) => {
-      const {correction, isRepeat} = await askForCorrection(ctx, user, body);
+    async ({user, body, arrivedAt}, reply) => {
+      const {correction, isRepeat} = await askForCorrection(
+        ctx,
+        user,
+        body,
+        arrivedAt,
+      );
       return reply.code(isRepeat ? 200 : 201).send(correction);
     },
   );

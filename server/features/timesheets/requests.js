@@ -1,7 +1,10 @@
+import {LIMITS} from '@punchwell/rules/limits';
+import {isProvisional} from '@punchwell/rules/provisional';
 import {Refusal} from '@punchwell/rules/refusal';
 import {requestWarnings} from '@punchwell/rules/requestWarnings';
 import {find} from '../../access/scope.js';
 import {withdraw} from '../../record/corrections.js';
+import {saveEntry} from '../../record/saveEntry.js';
 
 // What corrections and sick days have in common.
 
@@ -39,10 +42,27 @@ export const writeOwn = (ctx, caller, work) =>
     return work(w, user);
   });
 
+export function requireNote({note}) {
+  if (!note) throw new Refusal('note_required', {field: 'note'});
+}
+
+export const joinNotes = (...notes) =>
+  [...[...new Set(notes)].filter(Boolean).join('\n')]
+    .slice(0, LIMITS.note.max)
+    .join('');
+
+/** A provisional entry stands or falls with its request. `why` is for `saveEntry`. */
+export async function voidIfProvisional(w, {entryId}, why) {
+  const entry = entryId && (await w.tx.get('entries', {id: entryId}));
+  if (isProvisional(entry)) await saveEntry(w, entry, {standing: 'void'}, why);
+}
+
 export const withdrawRequest = (ctx, caller, table, id) =>
   ctx.write(caller.orgId, async w => {
     const request = await find(w.tx, table, {id, userId: caller.id});
     if (request.status === 'withdrawn') return request;
     checkPending(request);
+    const why = {actorId: caller.id, cause: 'withdrawal'};
+    await voidIfProvisional(w, request, why);
     return withdraw(w, table, request);
   });

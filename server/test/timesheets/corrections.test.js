@@ -23,8 +23,10 @@ async function setUp() {
     withdraw: ({id}) => team.employee.post(`/corrections/${id}/withdraw`),
     approvedEntry: async (request, answer) =>
       team.read({id: (await ok(decide(request, answer))).entryId}),
-    latePunches: (entry, told) =>
-      server.ctx.write(team.org.id, w => proposeCorrection(w, entry, told)),
+    latePunches: (entry, {clockOut, breaks = entry.breaks}) =>
+      server.ctx.write(team.org.id, w =>
+        proposeCorrection(w, entry, {clockOut, breaks}),
+      ),
   };
 }
 
@@ -164,26 +166,6 @@ test('late punches that end up agreeing with the entry leave nothing to decide',
   await refused(decide(halfway), 'request_withdrawn');
 });
 
-test('approving a failed clock-in moves back the shift that followed it', async () => {
-  const team = await setUp();
-  const first = await ok(team.askQueued({proposedIn: at(TODAY, '09:00')}));
-  const second = await ok(team.askQueued({proposedIn: at(TODAY, '09:05')}));
-  const {id} = await team.punch(null, times(TODAY, '09:12-'));
-
-  for (const request of [first, second]) {
-    const entry = await team.approvedEntry(request);
-    assert.deepEqual([entry.id, entry.clockIn], [id, first.proposedIn]);
-  }
-});
-
-test('an approved request is listed on its entry’s date', async () => {
-  const {add, ask, decide} = await setUp();
-  const night = await add(day(0), '22:00-06:00');
-  const request = await ok(ask({proposedIn: at(day(1), '00:10')}));
-  const {entryId, workDate} = await ok(decide(request));
-  assert.deepEqual([entryId, workDate], [night.id, day(0)]);
-});
-
 test('approving a failed clock-in opens an entry when there is none', async () => {
   const team = await setUp();
   const siteId = team.site.id;
@@ -239,14 +221,4 @@ test('a deactivated person’s phone delivers only what was tapped before', asyn
     'account_deactivated',
   );
   await refused(ask({proposedIn: at(TODAY, '09:00')}), 'account_deactivated');
-});
-
-test('a missed clock-in brings its breaks to the shift that it extends', async () => {
-  const {add, read, manager, employee} = await newTeam(server);
-  const entry = await add(day(0), '13:00-17:00 15:00-15:10');
-  const {clockIn, breaks} = times(day(0), '09:00- 11:00-11:30');
-  const asked = {proposedIn: clockIn, proposedBreaks: breaks, note: 'Flat'};
-  const {id} = await ok(employee.post('/corrections', asked));
-  await ok(manager.patch(`/corrections/${id}`, {status: 'approved'}));
-  assert.equal((await read(entry)).workedMin, 440);
 });

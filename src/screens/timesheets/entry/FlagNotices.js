@@ -11,6 +11,7 @@ const LOOKS = {
   overlap: {icon: 'call-merge'},
   no_clock_in: {icon: 'clock-remove-outline'},
   voided_while_open: {icon: 'cancel'},
+  provisional: {icon: 'account-clock-outline'},
   account_ended: {icon: 'account-off-outline'},
   out_of_order: {icon: 'swap-vertical'},
   on_sick_day: {icon: 'thermometer'},

@@ -3,14 +3,18 @@ import {joinFacts} from '@utils/wording';
 
 const PUNCH_TONES = {
   clockedIn: 'blue',
+  asked: 'yellow',
   breakStarted: 'orange',
   breakEnded: 'orange',
 };
 
-function punchOf({clockIn, clockOut, breaks}) {
+function punchOf({clockIn, clockOut, breaks}, flags) {
+  const start = flags.to.includes('provisional') ? 'asked' : 'clockedIn';
+  // An entry whose clock-in never came starts at the first punch that did.
+  const hasStart = clockIn && !flags.to.includes('no_clock_in');
   const rest = breaks?.to.at(-1);
   return [
-    clockIn && {name: 'clockedIn', at: clockIn.to},
+    hasStart && {name: start, at: clockIn.to},
     clockOut?.to && {name: 'clockedOut', at: clockOut.to},
     rest?.end && {name: 'breakEnded', at: rest.end},
     rest && {name: 'breakStarted', at: rest.start},
@@ -27,6 +31,7 @@ function nameOf(step, f) {
     cause,
     changes: {standing},
   } = step;
+  if (cause === 'withdrawal') return cause;
   const deed = [
     version === 1 && 'added',
     standing?.to === 'void' && 'voided',
@@ -68,7 +73,7 @@ export function describeStep(step, {t, f, sites, dated}) {
   };
 
   const isPunch = step.cause === 'punch';
-  const punch = isPunch && punchOf(fields);
+  const punch = isPunch && punchOf(fields, flags);
   const when = f.dateTime(step.at);
   const cameLater = !punch || msBetween(punch.at, step.at) > MINUTE_MS;
   return {

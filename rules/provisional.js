@@ -1,0 +1,36 @@
+import {HOUR_MS, msBetween} from './calendar.js';
+import {byClockIn} from './overtime.js';
+
+/** Tries, requests and clock-ins this close together are for the same shift. */
+const SAME_ARRIVAL_MS = HOUR_MS;
+
+export const isSameArrival = (a, b) =>
+  Math.abs(msBetween(a, b)) <= SAME_ARRIVAL_MS;
+
+/** Whether an entry began with "Ask my manager", and counts nothing until that is approved. */
+export const isProvisional = entry =>
+  Boolean(entry?.openFlags?.includes('provisional'));
+
+/** Whether a clock-in at `at` would carry on this provisional entry, rather than start another. */
+export const canBeVerified = (entry, at) =>
+  isProvisional(entry) &&
+  !entry.editedBy &&
+  entry.breaks.length === 0 &&
+  isSameArrival(entry.clockIn, at);
+
+/** Whether the person began it themselves. An entry that a manager added has no `clientId`. */
+export const wasPunched = entry => Boolean(entry.clientId);
+
+/**
+ * The entry, among one person's, that they are working on, or null. A held one runs like any
+ * other until they clock in afresh, and is then left for a manager to end.
+ */
+export function runningEntry(entries) {
+  const live = entries.filter(({standing}) => standing !== 'void');
+  const counted = live.find(
+    ({standing, clockOut}) => standing === 'counted' && !clockOut,
+  );
+  if (counted && wasPunched(counted)) return counted;
+  const latest = live.filter(wasPunched).sort(byClockIn).at(-1);
+  return latest && !latest.clockOut ? latest : (counted ?? null);
+}
