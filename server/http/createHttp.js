@@ -5,6 +5,7 @@ import {BODY_LIMIT_KB, readBodies} from './bodies.js';
 import {proxyTest} from './https.js';
 import {languageOf} from './language.js';
 import {sendRefusal, toRefusal} from './refusals.js';
+import {requireResponseSchemas} from './responses.js';
 import {createValidatorCompiler} from './validation.js';
 
 const refuseAs = code => (request, reply) =>
@@ -37,6 +38,7 @@ export function createHttp({settings, tls, log, clock, isSecure}) {
     },
   });
   app.setValidatorCompiler(createValidatorCompiler());
+  requireResponseSchemas(app);
   app.setNotFoundHandler(refuseAs('route_unknown'));
   app.setErrorHandler((error, request, reply) =>
     sendRefusal(reply, toRefusal(error, request.log), request.language),

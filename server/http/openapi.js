@@ -40,7 +40,7 @@ function whoMayCall({access = 'user'} = {}) {
 }
 
 function describeRoute({schema, route}) {
-  const {params, querystring, body, response = {}} = schema;
+  const {params, querystring, body, response} = schema;
   return {
     schema: {
       ...schema,

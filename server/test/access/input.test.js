@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {LIMITS} from '@punchwell/rules/limits';
+import {createTestClock} from '../../../dev/server/testClock.js';
 import {createHttp} from '../../http/createHttp.js';
 import {anyObject} from '../../http/responses.js';
 import * as parts from '../../http/schemas.js';
@@ -12,6 +13,7 @@ const {boolean, date, email, file, instant, list, nullable, object} = parts;
 
 const app = createHttp({
   settings: {},
+  clock: createTestClock(),
   log: createLog('silent'),
   isSecure: () => true,
 });
