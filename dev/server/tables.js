@@ -217,6 +217,7 @@ export default {
     inputHash: null,
     recordId: null,
     expiresAt: null,
+    recordVersion: null,
   },
   selfies: {
     userId: null,
@@ -314,5 +315,6 @@ export default {
     locationErasedAt: null,
     aliases: null,
     sharedEmail: null,
+    neverSignedIn: null,
   },
 };

@@ -19,12 +19,13 @@ function endCodeOf(session, user, now) {
 }
 
 /** Starts a session and gives its token, of which only a hash is kept. */
-export async function startSession(tx, userId, now) {
+export async function startSession(tx, userId, now, device = null) {
   const token = randomBytes(32).toString('base64url');
   await tx.insert('sessions', {
     id: randomUUID(),
     userId,
     tokenHash: hashOf(token),
+    device,
     endCode: null,
     createdAt: now,
     expiresAt: addMs(now, SESSION_LIFE_MS),
@@ -79,6 +80,25 @@ export async function sessionStates({store, clock}, ids) {
     const {session, user} = byId.get(id) ?? {};
     return {user, endCode: endCodeOf(session, user, clock.now())};
   });
+}
+
+/** Where a person is signed in, the newest first. */
+export async function liveSessionsOf({store, clock}, userId) {
+  const live = {userId, endCode: null, expiresAt: {gt: clock.now()}};
+  const sessions = await store.list('sessions', live, {
+    orderBy: ['-createdAt', 'id'],
+  });
+  return sessions.map(session => ({
+    ...session,
+    lastUsedAt: session.seenAt ?? addMs(session.expiresAt, -SESSION_LIFE_MS),
+  }));
+}
+
+/** Ends the person's session with this `id`, or those that it matches as a condition, and gives them. */
+export async function signOut({store, events}, userId, id) {
+  const ended = await store.remove('sessions', {userId, id});
+  await events.recheck([userId]);
+  return ended;
 }
 
 /**

@@ -58,9 +58,14 @@ async function claimFirstOrg({store}, tx) {
 
 /**
  * Makes an organisation (`name`, `timeZone`) and its first manager, both or neither. With
- * `onlyFirst`, refuses if the server has ever had one.
+ * `onlyFirst`, refuses if the server has ever had one. `alsoWrite(w, manager)` joins the write.
  */
-export function foundOrg(ctx, orgFields, managerFields, {onlyFirst} = {}) {
+export function foundOrg(
+  ctx,
+  orgFields,
+  managerFields,
+  {onlyFirst, alsoWrite} = {},
+) {
   const org = {
     id: randomUUID(),
     weekStartDay: 1,
@@ -81,7 +86,11 @@ export function foundOrg(ctx, orgFields, managerFields, {onlyFirst} = {}) {
   }
   return ctx.write(
     org.id,
-    async w => ({org: await w.org(), manager: await insertUser(w, manager)}),
+    async w => {
+      const founder = await insertUser(w, manager);
+      await alsoWrite?.(w, founder);
+      return {org: await w.org(), manager: founder};
+    },
     {before},
   );
 }

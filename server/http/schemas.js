@@ -29,6 +29,9 @@ export const text = ({min = 0, max}) => ({
 /** One line of trimmed text that isn't empty, such as a name. */
 export const line = ({min = 1, max}) => ({...text({min, max}), kind: 'line'});
 
+/** The caller's own name for one tap or one form, which makes sending it again harmless. */
+export const clientId = line(LIMITS.clientId);
+
 export const number = ({min, max} = {}) => ({
   type: 'number',
   minimum: min,

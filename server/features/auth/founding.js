@@ -2,6 +2,7 @@ import {Refusal} from '@punchwell/rules/refusal';
 import {sendCode} from '../../accounts/codes.js';
 import {foundOrg} from '../../accounts/users.js';
 import {RATES, checkRateLimit} from '../../rateLimits.js';
+import {earlierSave, rememberSave} from '../../saveOnce.js';
 
 export const FOUNDING = 'new_org';
 
@@ -9,9 +10,18 @@ export const FOUNDING = 'new_org';
 export const takesNewOrgs = async ({settings, store}) =>
   settings.ALLOW_NEW_ORGS || (await store.count('firstOrg', {})) === 0;
 
+const saveOf = (email, clientId) => ({
+  table: 'users',
+  scope: [email],
+  clientId,
+});
+
 export async function requestOrg(ctx, fields, {language, ip}) {
-  const {name, timeZone, managerName, email} = fields;
-  if (!(await takesNewOrgs(ctx))) throw new Refusal('new_orgs_closed');
+  const {name, timeZone, managerName, email, clientId} = fields;
+  const isRetry = await earlierSave(ctx.store, saveOf(email, clientId));
+  if (!isRetry && !(await takesNewOrgs(ctx))) {
+    throw new Refusal('new_orgs_closed');
+  }
   await checkRateLimit(ctx, RATES.newOrgs, ip);
   await sendCode(ctx, {
     email,
@@ -19,6 +29,7 @@ export async function requestOrg(ctx, fields, {language, ip}) {
     payload: {
       org: {name, timeZone},
       manager: {name: managerName, email, locale: language},
+      clientId,
     },
     language,
     texts: 'auth.newOrg',
@@ -26,8 +37,14 @@ export async function requestOrg(ctx, fields, {language, ip}) {
   });
 }
 
-/** Creates the organisation that a code was mailed for, and gives its manager. */
-export async function createOrg(ctx, {org, manager}) {
-  const onlyFirst = !ctx.settings.ALLOW_NEW_ORGS;
-  return (await foundOrg(ctx, org, manager, {onlyFirst})).manager;
+/** Creates the organisation that a code was mailed for, once, and gives its manager. */
+export async function createOrg(ctx, {org, manager, clientId}) {
+  const save = saveOf(manager.email, clientId);
+  const earlier = await earlierSave(ctx.store, save);
+  if (earlier) return earlier.record;
+  const founded = await foundOrg(ctx, org, manager, {
+    onlyFirst: !ctx.settings.ALLOW_NEW_ORGS,
+    alsoWrite: (w, founder) => rememberSave(w, save, founder),
+  });
+  return founded.manager;
 }

@@ -1,7 +1,7 @@
 import {LIMITS} from '@punchwell/rules/limits';
 import {anyObject} from '../../http/responses.js';
 import {idParams, line, list, object} from '../../http/schemas.js';
-import {SHAPES, SIGNED_IN} from '../../http/shapes.js';
+import {SHAPES} from '../../http/shapes.js';
 import {
   addPasskey,
   listPasskeys,
@@ -11,6 +11,7 @@ import {
   signInWithPasskey,
 } from './passkeys.js';
 import {androidAssetLinks, appleAssociation} from './relyingParty.js';
+import {SIGNED_IN, device} from './schemas.js';
 
 const tags = ['Passkeys'];
 const open = {access: 'public'};
@@ -42,11 +43,11 @@ export default async function passkeyRoutes(app, {ctx}) {
       schema: {
         summary: 'Signs in with the authenticator’s whole response',
         tags,
-        body: object({response}),
+        body: object({response}, {device}),
         response: {200: SIGNED_IN},
       },
     },
-    ({body}) => signInWithPasskey(ctx, body.response),
+    ({body}) => signInWithPasskey(ctx, body),
   );
 
   app.get(

@@ -121,7 +121,7 @@ export async function signInOptions(ctx) {
   return withChallengeKept(ctx, null, options);
 }
 
-export async function signInWithPasskey(ctx, response) {
+export async function signInWithPasskey(ctx, {response, device}) {
   const passkey = await ctx.store.get('passkeys', {credentialId: response.id});
   if (!passkey) throw new Refusal('passkey_unknown');
   const {id, userId, publicKey, counter} = passkey;
@@ -132,7 +132,7 @@ export async function signInWithPasskey(ctx, response) {
     {response, credential: {id: response.id, publicKey, counter}},
   );
   return ctx.store.transaction(async tx => {
-    const answer = await admit(ctx, tx, {id: userId});
+    const answer = await admit(ctx, tx, {id: userId}, device);
     const [stillThere] = await tx.update(
       'passkeys',
       {id},

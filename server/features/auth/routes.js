@@ -1,8 +1,8 @@
 import {HOUR_MS} from '@punchwell/rules/calendar';
 import {LIMITS} from '@punchwell/rules/limits';
-import {nothing} from '../../http/responses.js';
 import {
   boolean,
+  clientId,
   code,
   email,
   id,
@@ -11,12 +11,13 @@ import {
   oneOf,
   timeZone,
 } from '../../http/schemas.js';
-import {SIGNED_IN} from '../../http/shapes.js';
 import {requestOrg, takesNewOrgs} from './founding.js';
 import passkeyRoutes from './passkeyRoutes.js';
 import profileRoutes from './profileRoutes.js';
 import {PLATFORMS, passkeysWorkOn} from './relyingParty.js';
-import {removeExpired, requestCode, signOut, verifyCode} from './signIn.js';
+import {SIGNED_IN, device} from './schemas.js';
+import sessionRoutes from './sessionRoutes.js';
+import {removeExpired, requestCode, verifyCode} from './signIn.js';
 
 const tags = ['Signing in'];
 const config = {access: 'public'};
@@ -24,6 +25,7 @@ const config = {access: 'public'};
 export default async function authRoutes(app, {ctx}) {
   app.register(profileRoutes, {ctx});
   app.register(passkeyRoutes, {ctx});
+  app.register(sessionRoutes, {ctx});
   ctx.jobs.every('remove expired access', HOUR_MS, () => removeExpired(ctx));
 
   app.get(
@@ -52,12 +54,15 @@ export default async function authRoutes(app, {ctx}) {
         description:
           'Nothing is created until that code is sent to `POST /auth/code/verify`.',
         tags,
-        body: object({
-          name: line(LIMITS.name),
-          managerName: line(LIMITS.name),
-          email,
-          timeZone,
-        }),
+        body: object(
+          {
+            name: line(LIMITS.name),
+            managerName: line(LIMITS.name),
+            email,
+            timeZone,
+          },
+          {clientId},
+        ),
         response: {202: object({email})},
       },
     },
@@ -93,28 +98,12 @@ export default async function authRoutes(app, {ctx}) {
       schema: {
         summary: 'Signs in with a mailed code',
         description:
-          '`code` is the six digits, or the mail’s long code. An address with several employers gets 409 `choose_employer` with `details.choices`: send the same code again with one’s `orgId` or `userId`.',
+          '`code` is the six digits, or the mail’s long code. An address with several employers gets 409 `choose_employer` with `details.choices`: send the same code again with one’s `orgId` or `userId`. `device` names the session in `GET /me/sessions`.',
         tags,
-        body: object({email, code}, {orgId: id, userId: id}),
+        body: object({email, code}, {orgId: id, userId: id, device}),
         response: {200: SIGNED_IN},
       },
     },
     ({body, ip}) => verifyCode(ctx, body, ip),
-  );
-
-  app.post(
-    '/auth/sign-out',
-    {
-      config: {allowDeactivated: true},
-      schema: {
-        summary: 'Ends this session',
-        tags,
-        response: {204: nothing},
-      },
-    },
-    async ({session}, reply) => {
-      await signOut(ctx, session);
-      return reply.code(204).send();
-    },
   );
 }

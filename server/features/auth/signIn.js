@@ -23,11 +23,13 @@ export async function requestCode(ctx, email, language) {
  * Starts a session for the user that `where` finds. Their row stays locked meanwhile,
  * so a deactivation or a changed address either stops the session or ends it.
  */
-export async function admit({clock}, tx, where) {
+export async function admit({clock}, tx, where, device) {
   const user = await tx.lock('users', where);
   activeAmong(user ? [user] : []);
-  const token = await startSession(tx, user.id, clock.now());
-  return {token, user};
+  const token = await startSession(tx, user.id, clock.now(), device);
+  const firstSignIn = Boolean(user.neverSignedIn);
+  if (firstSignIn) await tx.update('users', where, {neverSignedIn: false});
+  return {token, user, firstSignIn};
 }
 
 async function chosenAccount({store}, {email, orgId, userId}) {
@@ -39,19 +41,14 @@ async function chosenAccount({store}, {email, orgId, userId}) {
 }
 
 /** The code is used up only once it is clear which account it opens. */
-export async function verifyCode(ctx, {code, ...account}, ip) {
+export async function verifyCode(ctx, {code, device, ...account}, ip) {
   const {email} = account;
   const guess = {email, purpose: [purpose, FOUNDING], code, ip};
   const {payload: founding, use} = await checkCode(ctx, guess);
   const existing = founding ? null : await chosenAccount(ctx, account);
   await use();
   const {id} = existing ?? (await createOrg(ctx, founding));
-  return ctx.store.transaction(tx => admit(ctx, tx, {id, email}));
-}
-
-export async function signOut({store, events}, session) {
-  await store.remove('sessions', {id: session.id});
-  await events.recheck([session.userId]);
+  return ctx.store.transaction(tx => admit(ctx, tx, {id, email}, device));
 }
 
 export async function removeExpired({store, clock}) {

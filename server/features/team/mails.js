@@ -20,7 +20,7 @@ async function hasHadEnough(ctx, kind, {id, orgId, email}) {
   return (await countUse(ctx, RATES.mailsTo, mailbox)).left < 0;
 }
 
-/** Mails a person an `invitation` or `addressChanged`. Their account works whether or not it arrives. */
+/** Mails a person an `invitation`, or word of a changed address. Their account works whether or not it arrives. */
 export async function mailPerson(ctx, w, kind, person) {
   const {id, name, email, locale} = person;
   const counting = {...ctx, store: w.tx};

@@ -7,15 +7,14 @@ import {
   updateUser,
 } from '../../accounts/users.js';
 import {withAlias} from '../../accounts/aliases.js';
-import {revokeCredentials} from '../../accounts/credentials.js';
 import {resendName} from '../../record/names.js';
 import {findVisible, managersOf, visibleTo} from '../../access/scope.js';
 import {endSessions} from '../../accounts/sessions.js';
-import {eraseFaceRows} from '../../faces/erasure.js';
-import {removePhotos} from '../../faces/photos.js';
 import {cancelMails} from '../../mail/outbox.js';
 import {closeOpenEntry} from '../../record/closeOpenEntry.js';
 import {hourlyChange} from '../../record/hourly.js';
+import {saveOnce} from '../../saveOnce.js';
+import {askToProveAddress, moveAccount} from './addresses.js';
 import {mailPerson} from './mails.js';
 import {assignable} from './sites.js';
 
@@ -30,14 +29,6 @@ function writePerson(ctx, {user, session}, work) {
 export const listPeople = ({store}, caller) =>
   store.list('users', visibleTo(caller, 'users'), {orderBy: ['name', 'id']});
 
-export const addPerson = (ctx, caller, fields) =>
-  writePerson(ctx, caller, async (w, {locale}) => {
-    const siteIds = await assignable(w, fields.siteIds);
-    const person = await insertUser(w, {...fields, siteIds, locale});
-    if (person.active) await mailPerson(ctx, w, 'invitation', person);
-    return person;
-  });
-
 async function refuseLastManager(w) {
   if ((await w.tx.count('users', managersOf(w.orgId))) === 1) {
     throw new Refusal('last_manager');
@@ -50,9 +41,6 @@ async function checkedChanges(w, before, asked) {
   const changes = {...asked};
   if (isActiveManager(before) && !isActiveManager(after)) {
     await refuseLastManager(w);
-  }
-  if (after.email !== before.email) {
-    await refuseTakenEmail(w.tx, w.orgId, after.email);
   }
   if (asked.siteIds) {
     changes.siteIds = await assignable(w, asked.siteIds, before.siteIds);
@@ -71,33 +59,56 @@ async function deactivate(w, userId, actorId) {
   await endSessions(w.tx, userId, 'account_deactivated');
 }
 
-async function leaveAddress(ctx, w, person) {
-  await revokeCredentials(ctx, w.tx, person, 'email_changed');
-  // The new address may be the manager's own, and no manager may see a photo.
-  const {photoNames} = await eraseFaceRows(w, person.id);
-  w.afterCommit(() => removePhotos(ctx, photoNames));
-  await mailPerson(ctx, w, 'addressChanged', person);
+async function applyChanges(ctx, w, manager, before, {email, ...asked}) {
+  const {id} = before;
+  if (before.erasedAt) throw new Refusal('person_erased');
+  const changes = await checkedChanges(w, before, asked);
+  const leaves = before.active && asked.active === false;
+  if (leaves) await cancelMails(w.tx, id);
+  let person = await updateUser(w, id, withAlias(before, changes, manager));
+
+  if (person.name !== before.name) await resendName(w, id);
+  if (email && email !== before.email) {
+    if (id === manager.id) await refuseTakenEmail(w.tx, w.orgId, email);
+    else person = await moveAccount(ctx, w, person, email, 'addressChanged');
+  }
+  if (leaves) await deactivate(w, id, manager.id);
+  if (!before.active && person.active) {
+    const stale = {userId: id, endCode: 'account_deactivated'};
+    await w.tx.remove('sessions', stale);
+  }
+  return person;
 }
 
-export const changePerson = (ctx, caller, id, asked) =>
-  writePerson(ctx, caller, async (w, manager) => {
-    const before = await findVisible(w.tx, manager, 'users', id);
-    if (before.erasedAt) throw new Refusal('person_erased');
-    const changes = await checkedChanges(w, before, asked);
-    const moves = asked.email && asked.email !== before.email;
-    const leaves = before.active && asked.active === false;
-    if (moves || leaves) await cancelMails(w.tx, id);
-    if (moves) await leaveAddress(ctx, w, before);
-    const person = await updateUser(w, id, withAlias(before, changes, manager));
-
-    if (person.name !== before.name) await resendName(w, id);
-    if (moves && person.active) {
-      await mailPerson(ctx, w, 'invitation', person);
-    }
-    if (leaves) await deactivate(w, id, manager.id);
-    if (!before.active && person.active) {
-      const stale = {userId: id, endCode: 'account_deactivated'};
-      await w.tx.remove('sessions', stale);
-    }
-    return person;
+async function issueAccount(ctx, w, {locale}, fields) {
+  const siteIds = await assignable(w, fields.siteIds);
+  const person = await insertUser(w, {
+    ...fields,
+    siteIds,
+    locale,
+    neverSignedIn: true,
   });
+  if (person.active) await mailPerson(ctx, w, 'invitation', person);
+  return person;
+}
+
+export const addPerson = (ctx, caller, body) =>
+  writePerson(ctx, caller, (w, manager) =>
+    saveOnce(w, 'users', [manager.id], body, (fields, earlier) =>
+      earlier
+        ? applyChanges(ctx, w, manager, earlier, fields)
+        : issueAccount(ctx, w, manager, fields),
+    ),
+  );
+
+/** A manager's own new address isn't stored here. It is mailed a code, to prove it with. */
+export async function changePerson(ctx, caller, id, asked) {
+  const person = await writePerson(ctx, caller, async (w, manager) => {
+    const before = await findVisible(w.tx, manager, 'users', id);
+    return applyChanges(ctx, w, manager, before, asked);
+  });
+  if (person.active && asked.email && asked.email !== person.email) {
+    await askToProveAddress(ctx, person, asked.email);
+  }
+  return person;
+}

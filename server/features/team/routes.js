@@ -2,6 +2,8 @@ import {ROLES} from '@punchwell/rules/access';
 import {LIMITS} from '@punchwell/rules/limits';
 import {
   boolean,
+  clientId,
+  code,
   email,
   id,
   idParams,
@@ -13,6 +15,7 @@ import {
   oneOf,
 } from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
+import {confirmOwnAddress} from './addresses.js';
 import {addPerson, changePerson, listPeople} from './people.js';
 import {addSite, changeSite, listSites} from './sites.js';
 
@@ -59,7 +62,7 @@ export default async function teamRoutes(app, {ctx}) {
       schema: {
         summary: 'Issues an account and mails an invitation',
         tags,
-        body: object(PERSON, PERSON_OPTIONS),
+        body: object(PERSON, {...PERSON_OPTIONS, clientId}),
         response: {201: SHAPES.users},
       },
     },
@@ -74,7 +77,7 @@ export default async function teamRoutes(app, {ctx}) {
       schema: {
         summary: 'Changes, deactivates or reactivates a person',
         description:
-          'Deactivating clocks them out. That, or a new address, signs them out everywhere. Once they have hours, a change to `hourly` applies from next week.',
+          'Deactivating clocks them out. That, or a new address, signs them out everywhere. One’s own new address is only mailed a code, for `POST /me/email/verify`. Once they have hours, a change to `hourly` applies from next week.',
         tags,
         params: idParams,
         body: object({}, {...PERSON, ...PERSON_OPTIONS}),
@@ -82,6 +85,20 @@ export default async function teamRoutes(app, {ctx}) {
       },
     },
     request => changePerson(ctx, request, request.params.id, request.body),
+  );
+
+  app.post(
+    '/me/email/verify',
+    {
+      schema: {
+        summary:
+          'Moves one’s own account to a new address, with the code mailed there',
+        tags,
+        body: object({email, code}),
+        response: {200: SHAPES.users},
+      },
+    },
+    request => confirmOwnAddress(ctx, request, request.body),
   );
 
   app.get(
@@ -103,7 +120,7 @@ export default async function teamRoutes(app, {ctx}) {
       schema: {
         summary: 'Adds a work site',
         tags,
-        body: object(SITE),
+        body: object(SITE, {clientId}),
         response: {201: SHAPES.sites},
       },
     },

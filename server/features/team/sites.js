@@ -1,10 +1,17 @@
 import {Refusal} from '@punchwell/rules/refusal';
+import {saveOnce} from '../../saveOnce.js';
 
 export const listSites = ({store}, {orgId}) =>
   store.list('sites', {orgId}, {orderBy: ['name', 'id']});
 
-export const addSite = (ctx, {orgId}, fields) =>
-  ctx.write(orgId, w => w.insert('sites', {...fields, retired: false}));
+export const addSite = (ctx, {id, orgId}, body) =>
+  ctx.write(orgId, w =>
+    saveOnce(w, 'sites', [id], body, (fields, earlier) =>
+      earlier
+        ? w.update('sites', earlier.id, fields)
+        : w.insert('sites', {...fields, retired: false}),
+    ),
+  );
 
 /** People stay assigned to a retired site, so restoring it puts everything back. */
 export const changeSite = (ctx, {orgId}, id, changes) =>

@@ -99,3 +99,17 @@ test('by default a server takes only its first organisation, even of four at onc
   assert.equal(await fresh.store.count('orgs', {}), 0);
   await refused(askFresh(newEmail()), 'new_orgs_closed');
 });
+
+test('a founder who lost the answer to their code sends the form again, and gets the same organisation', async t => {
+  const fresh = await startTestServer({settings: {ALLOW_NEW_ORGS: false}});
+  t.after(fresh.close);
+  const form = {...ORG, email: newEmail(), clientId: 'form-1'};
+  const founders = [];
+  for (let tries = 0; tries < 2; tries++) {
+    await ok(fresh.anonymous.post('/orgs', form));
+    founders.push((await ok(verify(form.email, fresh))).user);
+  }
+  assert.deepEqual(founders[1], founders[0]);
+  const other = fresh.anonymous.post('/orgs', {...form, email: newEmail()});
+  await refused(other, 'new_orgs_closed');
+});

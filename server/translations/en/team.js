@@ -11,5 +11,17 @@ export default {
     what: 'A manager at {{org}} has moved your Punchwell account to another email address. {{email}} no longer signs in to it. Any face photos have been erased, so that nobody else can see them.',
     next: 'If you didn’t expect this, talk to your manager.',
   },
+  ownAddressChanged: {
+    subject: 'Your Punchwell address was changed',
+    heading: 'You changed your sign-in address',
+    what: '{{email}} no longer signs in to your Punchwell account at {{org}}.',
+    next: 'If this wasn’t you, tell another manager, or whoever runs {{url}}.',
+  },
+  addressRecovered: {
+    subject: 'Your Punchwell address was changed',
+    heading: 'Your sign-in address was changed',
+    what: 'Whoever runs {{url}} has moved your account at {{org}} to another email address. {{email}} no longer signs in to it. Any face photos have been erased, so that nobody else can see them.',
+    next: 'If you didn’t ask for this, tell them.',
+  },
   privacy: 'What Punchwell keeps, and who can see it: {{url}}/privacy',
 };

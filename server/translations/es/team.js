@@ -11,5 +11,17 @@ export default {
     what: 'Un gerente de {{org}} pasó tu cuenta de Punchwell a otro correo. {{email}} ya no sirve para iniciar sesión. Tus fotos del rostro se borraron para que nadie más pueda verlas.',
     next: 'Si no lo esperabas, habla con tu gerente.',
   },
+  ownAddressChanged: {
+    subject: 'Tu correo de Punchwell cambió',
+    heading: 'Cambiaste el correo con el que inicias sesión',
+    what: '{{email}} ya no sirve para entrar a tu cuenta de Punchwell en {{org}}.',
+    next: 'Si no fuiste tú, avisa a otro gerente o a quien administra {{url}}.',
+  },
+  addressRecovered: {
+    subject: 'Tu correo de Punchwell cambió',
+    heading: 'Cambió el correo con el que inicias sesión',
+    what: 'Quien administra {{url}} pasó tu cuenta en {{org}} a otro correo. {{email}} ya no sirve para iniciar sesión. Tus fotos del rostro se borraron para que nadie más pueda verlas.',
+    next: 'Si no lo pediste, avísale.',
+  },
   privacy: 'Qué guarda Punchwell y quién puede verlo: {{url}}/privacy',
 };

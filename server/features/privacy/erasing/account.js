@@ -39,6 +39,7 @@ async function eraseCredentials(ctx, w, person) {
   await revokeCredentials(ctx, w.tx, person, 'account_deleted');
   await w.tx.update('sessions', own, {
     userId: null,
+    device: null,
     expiresAt: addMs(w.now, ENDED_SESSION_LIFE_MS),
   });
   return passkeys;

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {askToProveAddress} from '../../../features/team/addresses.js';
 import {addPasskey, createAuthenticator} from '../../support/authenticator.js';
-import {ok} from '../../support/index.js';
+import {newEmail, ok} from '../../support/index.js';
 
 const newPhone = () => ({token: randomUUID(), platform: 'ios'});
 
@@ -28,6 +29,23 @@ export default {
     own: true,
     async arrange({employee}) {
       await ok(employee.put('/me/device-token', newPhone()));
+    },
+  },
+  'GET /me/sessions': {own: true},
+  'DELETE /me/sessions': {own: true},
+  'DELETE /me/sessions/:id': {
+    async arrange({employee}, server) {
+      await server.signIn(employee);
+      const {sessions} = await ok(employee.get('/me/sessions'));
+      return {path: `/me/sessions/${sessions.find(each => !each.current).id}`};
+    },
+  },
+  'POST /me/email/verify': {
+    own: true,
+    async arrange({employee}, server) {
+      const email = newEmail();
+      await askToProveAddress(server.ctx, employee, email);
+      return {body: {email, code: await server.codeFor(email)}};
     },
   },
   'GET /me/passkeys': {own: true, arrange: withPasskey},

@@ -1,0 +1,24 @@
+import {eraseFaceRows} from '../faces/erasure.js';
+import {removePhotos} from '../faces/photos.js';
+import {cancelMails} from '../mail/outbox.js';
+import {withAlias} from './aliases.js';
+import {cancelCodes} from './codes.js';
+import {revokeCredentials} from './credentials.js';
+import {refuseTakenEmail, updateUser} from './users.js';
+
+/**
+ * The one way in which an account's address changes. Unless its owner has `proved` the new one, it
+ * may be anybody's, a manager's included, so every way in and all face data go with the old.
+ */
+export async function changeAddress(ctx, w, person, email, {proved} = {}) {
+  await refuseTakenEmail(w.tx, w.orgId, email);
+  await cancelMails(w.tx, person.id);
+  if (proved) {
+    await cancelCodes(ctx, w.tx, person);
+  } else {
+    await revokeCredentials(ctx, w.tx, person, 'email_changed');
+    const {photoNames} = await eraseFaceRows(w, person.id);
+    w.afterCommit(() => removePhotos(ctx, photoNames));
+  }
+  return updateUser(w, person.id, withAlias(person, {email}, person));
+}

@@ -1,0 +1,40 @@
+import {createHash} from 'node:crypto';
+import {DAY_MS, addMs} from '@punchwell/rules/calendar';
+
+// A form sends the same `clientId` with every try, so that a save whose answer was lost isn't made
+// twice. `scope` lists whatever else must match for a try to be a retry, such as who sent it.
+
+const KEPT_MS = 7 * DAY_MS;
+
+const hashOf = value =>
+  createHash('sha256').update(JSON.stringify(value)).digest('base64url');
+
+const keyOf = ({table, scope, clientId}) => hashOf([table, scope, clientId]);
+
+/** The `record` that an earlier try saved, as it is now, with the hash of what that try sent. */
+export async function earlierSave(db, save) {
+  const saved = save.clientId && (await db.get('saves', {key: keyOf(save)}));
+  const record = saved && (await db.get(save.table, {id: saved.recordId}));
+  return record ? {record, inputHash: saved.inputHash} : null;
+}
+
+export async function rememberSave(w, save, record, inputHash = '') {
+  if (!save.clientId) return;
+  const expiresAt = addMs(w.now, KEPT_MS);
+  const row = {key: keyOf(save), inputHash, recordId: record.id, expiresAt};
+  await w.tx.upsert('saves', row, ['key']);
+}
+
+/**
+ * Gives the record that `work(fields, earlier)` saves. A retry with the same fields changes
+ * nothing. One with other fields runs `work` with the `earlier` try's record, to amend it.
+ */
+export async function saveOnce(w, table, scope, {clientId, ...fields}, work) {
+  const save = {table, scope, clientId};
+  const inputHash = hashOf([clientId, Object.entries(fields).sort()]);
+  const earlier = await earlierSave(w.tx, save);
+  if (earlier?.inputHash === inputHash) return earlier.record;
+  const record = await work(fields, earlier?.record ?? null);
+  await rememberSave(w, save, record, inputHash);
+  return record;
+}
