@@ -80,6 +80,17 @@ export function expectedEnd(entry, shifts, entries) {
   return {scheduledEnd, overrunsAt};
 }
 
+const isRunning = ({clockIn, clockOut}) => Boolean(clockIn) && !clockOut;
+
+/** Whether a change to an entry calls for `expectedEnd` afresh. An ordinary clock-out doesn't. */
+export function movesExpectedEnd(before, after) {
+  // An entry that was added whole never ran, so it has no clock-out to forget.
+  if (!after.overrunsAt) return isRunning(before) || isRunning(after);
+  if (before.clockIn !== after.clockIn) return true;
+  // It may have been reopened, or a break may now bridge a split shift.
+  return isRunning(after) && Boolean(before.clockOut || after.scheduledEnd);
+}
+
 export const hasOverrun = ({overrunsAt, clockOut}, now) =>
   Boolean(overrunsAt) && (clockOut ?? now) >= overrunsAt;
 

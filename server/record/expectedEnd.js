@@ -1,8 +1,8 @@
 import {DAY_MS, addMs} from '@punchwell/rules/calendar';
-import {sameBreaks} from '@punchwell/rules/entryChecks';
 import {
   USUAL_WITHIN_MS,
   expectedEnd,
+  movesExpectedEnd,
   shiftsWorkedIn,
 } from '@punchwell/rules/overrun';
 
@@ -29,22 +29,9 @@ async function lookUp({tx}, entry) {
   return expectedEnd(entry, shifts, entries);
 }
 
-function needsLookUp(before, entry) {
-  // An entry that was added whole never ran, so it has no clock-out to forget.
-  if (!entry.overrunsAt)
-    return !entry.clockOut || Boolean(before.clockIn && !before.clockOut);
-  if (before.clockIn !== entry.clockIn) return true;
-  if (entry.clockOut) return false;
-  const isReopened = Boolean(before.clockOut);
-  return (
-    isReopened ||
-    Boolean(entry.scheduledEnd && !sameBreaks(before.breaks, entry.breaks))
-  );
-}
-
 /** What a save changes in an entry's `{scheduledEnd, overrunsAt}`. */
 export const expectedEndAfter = async (w, before, entry) =>
-  needsLookUp(before, entry) ? lookUp(w, entry) : {};
+  movesExpectedEnd(before, entry) ? lookUp(w, entry) : {};
 
 /** Moves the expected end of these people's running entries, after a change to their schedule. */
 export async function followSchedule(w, userIds) {

@@ -1,5 +1,6 @@
 import {msBetween} from '@punchwell/rules/calendar';
 import {isLongBreak, isLongEntry} from '@punchwell/rules/flags';
+import {hasOverrun} from '@punchwell/rules/overrun';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectShiftList} from './scheduleSelectors';
@@ -27,13 +28,15 @@ const selectLatestEntries = createSelector([selectEntryList], entries => {
 
 function concernOf(entry, now) {
   if (isLongEntry(entry, now)) return 'longEntry';
+  if (hasOverrun(entry, now)) return 'overran';
   if (entry.breaks.some(rest => !rest.end && isLongBreak(rest, now))) {
     return 'longBreak';
   }
   return entry.inReview ? 'flagged' : null;
 }
 
-const isForgotten = ({concern}) => concern === 'longEntry';
+export const isForgotten = ({concern}) =>
+  ['longEntry', 'overran'].includes(concern);
 
 const onTheClock = (latest, now) =>
   [...latest.values()]

@@ -1,8 +1,10 @@
 import {DAY_MS, addMs} from '@punchwell/rules/calendar';
 import {isLongBreak} from '@punchwell/rules/flags';
+import {isProvisional} from '@punchwell/rules/provisional';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectMyEntries} from './punchSelectors';
-import {selectMyRequests} from './timesheetSelectors';
+import {askedEndOf, isFlaggedForgotten} from './leavingSelectors';
+import {selectMyEntries, selectWaitingPunches} from './punchSelectors';
+import {isPending, selectMyRequests} from './timesheetSelectors';
 
 const FACE_FLAGS = ['face_failed', 'face_missing'];
 const ANSWERS = ['approved', 'rejected'];
@@ -13,9 +15,8 @@ const FRESH_EDIT_MS = 21 * DAY_MS;
 
 /** The punch of an entry that was probably made late, as `{kind, at}`, or null. */
 function latePunchOf({clockOut, outOnSite, openFlags, breaks}) {
-  if (clockOut && openFlags.includes('over_16h')) {
-    return {kind: 'long_entry', at: clockOut};
-  }
+  // Home has a question of its own for that.
+  if (isFlaggedForgotten({openFlags})) return null;
   if (outOnSite === false && openFlags.includes('outside_site')) {
     return {kind: 'left_site', at: clockOut};
   }
@@ -25,8 +26,11 @@ function latePunchOf({clockOut, outOnSite, openFlags, breaks}) {
     : null;
 }
 
-function correctionOffer(entry, requests) {
-  const offer = !entry.waiting && latePunchOf(entry);
+function correctionOffer(entry, requests, unsent) {
+  const offer =
+    !entry.waiting &&
+    !askedEndOf(entry, requests, unsent) &&
+    latePunchOf(entry);
   const answersIt = ({entryId, status, createdAt}) =>
     entryId === entry.id && (status === 'pending' || createdAt >= offer.at);
   return offer && !requests.some(answersIt)
@@ -34,23 +38,35 @@ function correctionOffer(entry, requests) {
     : null;
 }
 
-function newsOf(entry, requests) {
+function newsOf(entry, requests, unsent) {
+  if (isProvisional(entry)) return [];
   if (entry.standing === 'held') return [{kind: 'held'}];
   const face = FACE_FLAGS.find(flag => entry.openFlags.includes(flag));
-  return [correctionOffer(entry, requests), face && {kind: face}];
+  const isProposed = requests.some(
+    each =>
+      each.entryId === entry.id && each.source === 'punches' && isPending(each),
+  );
+  return [
+    correctionOffer(entry, requests, unsent),
+    isProposed && {kind: 'proposed'},
+    face && {kind: face},
+  ];
 }
 
 const isAnswered = ({status, decidedBy, userId}) =>
   ANSWERS.includes(status) && decidedBy !== userId;
 
-const wasEditedUnasked = ({userId, editedBy, editedAt, clockOut, standing}) =>
-  editedAt && editedBy !== userId && (clockOut || standing === 'void');
+const wasEditedUnasked = ({userId, editedBy, editedAt}) =>
+  editedAt && editedBy !== userId;
 
-/** Makes a selector of the items of `list(entries, requests)` that aren't dismissed or past their `until`. */
+/** Makes a selector of the items of `list(entries, requests, unsent)` that aren't dismissed or past their `until`. */
 const unseen = list =>
   createSelector(
     [
-      createSelector([selectMyEntries, selectMyRequests], list),
+      createSelector(
+        [selectMyEntries, selectMyRequests, selectWaitingPunches],
+        list,
+      ),
       state => state.punches.notes.dismissed,
       (state, now) => now,
     ],
@@ -61,12 +77,12 @@ const unseen = list =>
   );
 
 /** What needs attention about my punches, newest first: `{key, kind, entry}`. */
-export const selectNews = unseen((entries, requests) =>
+export const selectNews = unseen((entries, requests, unsent) =>
   entries
     .filter(entry => entry.standing !== 'void' && !entry.onPhoneOnly)
     .reverse()
     .flatMap(entry =>
-      newsOf(entry, requests)
+      newsOf(entry, requests, unsent)
         .filter(Boolean)
         .map(news => ({...news, key: `${news.kind}/${entry.id}`, entry})),
     ),
@@ -79,9 +95,12 @@ export const selectDecisions = unseen((entries, requests) => [
     until: addMs(request.decidedAt, FRESH_ANSWER_MS),
     request,
   })),
-  ...entries.filter(wasEditedUnasked).map(entry => ({
-    key: `edited/${entry.id}/${entry.editedAt}`,
-    until: addMs(entry.editedAt, FRESH_EDIT_MS),
-    entry,
-  })),
+  ...entries
+    .filter(wasEditedUnasked)
+    .reverse()
+    .map(entry => ({
+      key: `edited/${entry.id}/${entry.editedAt}`,
+      until: addMs(entry.editedAt, FRESH_EDIT_MS),
+      entry,
+    })),
 ]);

@@ -5,6 +5,7 @@ import {byClockIn} from '@punchwell/rules/overtime';
 import {SKEW_LIMIT_MS, later} from '@punchwell/rules/punches';
 import {createSelector} from '@reduxjs/toolkit';
 import {withQueuedPunches} from './queuedEntries';
+import {selectMyShifts} from './scheduleSelectors';
 import {
   listOf,
   selectEntryList,
@@ -13,7 +14,14 @@ import {
   selectSites,
   selectUserId,
 } from './selectors';
-import {ASK_MANAGER, FAILED, REFUSED, SENDING, WAITING} from './slices/punches';
+import {
+  ASK_END,
+  ASK_MANAGER,
+  FAILED,
+  REFUSED,
+  SENDING,
+  WAITING,
+} from './slices/punches';
 
 const selectItems = state => state.punches.items;
 
@@ -63,13 +71,15 @@ export const selectMyEntries = createSelector(
     listOf('sites'),
     selectMySyncedEntries,
     selectMyPendingCorrections,
+    selectMyShifts,
     selectItems,
   ],
-  (org, person, sites, entries, requests, items) => {
+  (org, person, sites, entries, requests, shifts, items) => {
     const queued = items.filter(
-      ({status, kind}) => status === WAITING && kind !== ASK_MANAGER,
+      ({status, kind}) =>
+        status === WAITING && ![ASK_MANAGER, ASK_END].includes(kind),
     );
-    const synced = {person, sites, entries, requests};
+    const synced = {person, sites, entries, requests, shifts};
     return org && queued.length > 0
       ? withQueuedPunches(org, synced, queued).sort(byClockIn)
       : entries;

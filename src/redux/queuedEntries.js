@@ -1,4 +1,5 @@
 import {requestAfter} from '@punchwell/rules/corrections';
+import {expectedEnd, movesExpectedEnd} from '@punchwell/rules/overrun';
 import {withHours} from '@punchwell/rules/overtime';
 import {overtimeSpan, workDateOf} from '@punchwell/rules/payRules';
 import {applyPunch} from '@punchwell/rules/punch/apply';
@@ -21,8 +22,11 @@ const unsentEntry = (me, id) => ({
   onPhoneOnly: true,
 });
 
-function entryAfter(before, {changes, raise, lower}, now) {
+function entryAfter({shifts, entries}, before, {changes, raise, lower}, now) {
   const entry = {...before, ...changes, waiting: true};
+  if (movesExpectedEnd(before, entry)) {
+    Object.assign(entry, expectedEnd(entry, shifts, entries));
+  }
   const options = {cause: 'punch', raise, lower, now};
   return {...entry, ...flagsAfter(before, entry, options)};
 }
@@ -51,7 +55,7 @@ function withPunch(known, item) {
   const effect = applyPunch({...known, now: at}, punch);
   const {proposal, outcome, recordedAt} = effect;
   const before = effect.entry ?? unsentEntry(known.person, punch.entryName);
-  const entry = entryAfter(before, effect, at);
+  const entry = entryAfter(known, before, effect, at);
   return {
     ...known,
     entries: [...known.entries.filter(each => each !== before), entry],
@@ -67,7 +71,7 @@ function withPunch(known, item) {
 
 /**
  * A person's entries as the server will have them once these queued punches arrive. `synced` is
- * `{person, sites, entries, requests}`, as `applyPunch` takes them.
+ * `{person, sites, entries, requests}`, as `applyPunch` takes them, and the person's `shifts`.
  */
 export function withQueuedPunches(org, synced, items) {
   const {entries} = items.reduce(withPunch, {...synced, log: []});

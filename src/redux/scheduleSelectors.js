@@ -15,7 +15,3 @@ export const selectShiftsOf = createSelector(
 
 export const selectMyShifts = state =>
   selectShiftsOf(state, selectUserId(state));
-
-/** My shift that is under way at `now`, or else the next one, or null. */
-export const selectNextShift = (state, now) =>
-  selectMyShifts(state).find(({end}) => end > now) ?? null;

@@ -1,53 +1,20 @@
-import {MINUTE_MS} from '@punchwell/rules/calendar';
-import {zoneOfShift} from '@punchwell/rules/shifts';
-import {selectNeedsEnrolment} from '@redux/punchSelectors';
+import {selectCurrentEntry, selectNeedsEnrolment} from '@redux/punchSelectors';
 import {selectMyShifts} from '@redux/scheduleSelectors';
 import {
   selectForeground,
   selectHasSynced,
   selectLanguage,
   selectMe,
-  selectOrg,
-  selectSites,
 } from '@redux/selectors';
 import {watch} from '@redux/watch';
 import i18n from '@translations/i18n';
-import {createFormats} from '@utils/formats';
+import {remindersOf} from './reminderList';
 
 const selectSyncing = state => state.connection.syncing;
 const selectEnded = state => state.session.ended;
 const selectLeadMin = state => selectMe(state)?.reminderLeadMin;
 
-function remindersOf(state, {clock, locale}, t) {
-  const org = selectOrg(state);
-  const dueAt = ({start}) =>
-    Date.parse(start) - selectLeadMin(state) * MINUTE_MS;
-
-  function reminderFor(shift) {
-    const f = createFormats({
-      language: selectLanguage(state),
-      timeZone: zoneOfShift(org, shift),
-      uses24Hour: locale.uses24Hour(),
-    });
-    const time = f.time(shift.start);
-    return {
-      id: shift.id,
-      at: dueAt(shift),
-      // Spanish counts the hour: "a la 1", "a las 2".
-      title: t('schedule.reminder.title', {time, count: parseInt(time, 10)}),
-      body: t('schedule.reminder.body', {
-        site: selectSites(state)[shift.siteId]?.name,
-        times: f.timeRange(shift.start, shift.end),
-      }),
-    };
-  }
-
-  return selectMyShifts(state)
-    .filter(shift => dueAt(shift) > clock.now())
-    .map(reminderFor);
-}
-
-/** Keeps a local notification scheduled ahead of each of the person's shifts. */
+/** Keeps the person's reminders scheduled as local notifications. */
 export function createReminders({store, device}) {
   let handedOver = null;
   let hasAsked = false;
@@ -104,9 +71,13 @@ export function createReminders({store, device}) {
       cleanups = [
         watch(store, selectForeground, isBack => isBack && scheduleAfresh()),
         watch(store, selectSyncing, syncing => syncing || schedule()),
-        ...[selectMyShifts, selectLeadMin, selectLanguage, selectEnded].map(
-          selector => watch(store, selector, schedule),
-        ),
+        ...[
+          selectMyShifts,
+          selectCurrentEntry,
+          selectLeadMin,
+          selectLanguage,
+          selectEnded,
+        ].map(selector => watch(store, selector, schedule)),
       ];
       scheduleAfresh();
     },

@@ -14,6 +14,8 @@ export const SENT = 'sent';
 
 /** "Ask my manager to add this time", which travels with the punches. */
 export const ASK_MANAGER = 'ask_manager';
+/** The time that someone really left, as a request that travels with the punches. */
+export const ASK_END = 'ask_end';
 
 // A copy of what the punch service holds on disk for the signed-in person.
 const initialState = {items: [], notes: {}};

@@ -4,7 +4,9 @@ import {
   CLOCK_IN,
   CLOCK_OUT,
 } from '@punchwell/rules/punches';
-import {ASK_MANAGER, SENT} from '@redux/slices/punches';
+import {selectMySyncedEntries} from '@redux/punchSelectors';
+import {isPunchOf} from '@redux/queuedEntries';
+import {ASK_END, ASK_MANAGER, SENT} from '@redux/slices/punches';
 import {recordsReceived} from '@redux/slices/records';
 
 // Nobody is waiting on a queued selfie, and one bar of signal needs the time.
@@ -79,9 +81,35 @@ export function createCourier(parts) {
     return result;
   }
 
+  async function sendRealEnd(item) {
+    const {clientId, at: proposedOut, proposedBreaks, note} = item;
+    // Its punches went first, so the server has named the entry by now.
+    const entry = selectMySyncedEntries(store.getState()).find(each =>
+      isPunchOf(each, item),
+    );
+    const entryId = entry?.id ?? item.entryId;
+    const body = {
+      clientId,
+      entryId,
+      proposedOut,
+      proposedBreaks,
+      note,
+      ...stamp(true),
+    };
+    try {
+      const correction = await post({path: '/corrections', body}, 'id');
+      store.dispatch(recordsReceived({corrections: [correction]}));
+    } catch (error) {
+      // A manager who has given the entry that very end has left nothing to ask for.
+      if (error.code !== 'nothing_changed') throw error;
+    }
+    await outbox.remove(clientId);
+  }
+
   /** Stores what the server answered. The punch leaves the disk only once that is on it. */
   async function sendPunch(item, {queued}) {
     const {clientId, kind} = item;
+    if (kind === ASK_END) return sendRealEnd(item);
     const record = await post(callFor(item, stamp(queued)), 'id');
     delivered.add(clientId);
     store.dispatch(

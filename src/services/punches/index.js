@@ -10,6 +10,7 @@ import {openDisk} from './disk';
 import {allowCamera, enrol} from './enrolment';
 import {openOutbox} from './outbox';
 import {createQueue} from './queue';
+import {askForEnd} from './realEnd';
 import {createTaps} from './taps';
 import {followCircumstances} from './triggers';
 
@@ -64,6 +65,7 @@ export function createPunchService(runtime) {
     endBreak: signedIn(({taps}) => taps.tap(BREAK_END)),
     clockOut: signedIn(({taps}) => taps.tap(CLOCK_OUT)),
     askManager: signedIn(({steps}, request) => steps.askManager(request)),
+    askForEnd: signedIn(askForEnd),
     enrol: signedIn(enrol),
 
     tryAgain: signedIn(({taps}) => taps.tryAgain()),

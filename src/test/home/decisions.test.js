@@ -73,3 +73,18 @@ test('an approved correction is told once, and a sick day’s answer leads to it
   await tap(/Sick day · Fri 11 Jun/);
   await see('Rejected');
 });
+
+test('a change to the running shift is told', async () => {
+  const {manager, employee} = await world.createTeam();
+  const {id} = await world.clockIn(employee);
+  await world.renderApp({as: employee});
+  await see('Since 9:00 AM');
+
+  await manager.api.patch(`/entries/${id}`, {
+    clockIn: at(9, '08:30'),
+    reason: 'Opened up',
+  });
+  await see('Since 8:30 AM');
+  await tap(/A manager changed this shift/);
+  await see('“Opened up”');
+});

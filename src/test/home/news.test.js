@@ -13,25 +13,6 @@ async function workFor(time, controls) {
   return {...team, entry, phone};
 }
 
-test('a forgotten shift asks for the real end, until a correction is sent', async () => {
-  const {employee, entry} = await workFor({hours: 24, minutes: 5});
-  await see('Forgot to clock out?');
-  await tap('Clock Out');
-  await see('When did you really leave?');
-  await see('Your shift of 9 Jun ran for 24 h 5 min.');
-  await tap('Send the real time');
-  await see('Ask for a correction');
-  await tap('Back');
-  await see('When did you really leave?');
-
-  await employee.api.post('/corrections', {
-    entryId: entry.id,
-    proposedOut: at(9, '17:00'),
-    note: 'I forgot',
-  });
-  await gone('When did you really leave?');
-});
-
 test('a clock-out away from the site gets the offer, which stays closed once dismissed', async () => {
   const {phone} = await workFor({hours: 8}, {position: 'away'});
   await tap('Clock Out');

@@ -128,7 +128,7 @@ test('asking the manager sends the time of the first try, once', async () => {
   await manager.api.patch(`/corrections/${requests[0].id}`, {
     status: 'approved',
   });
-  await see('9:00 AM – now · Riverside');
+  await see('Since 9:00 AM');
   await gone('Waiting for your manager');
 });
 

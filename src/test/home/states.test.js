@@ -22,7 +22,7 @@ test('a shift runs from one tap to one tap, and each result is spoken', async ()
   await takeSelfie();
   await hear('Look at the camera');
   await hear('Clocked in at 9:00');
-  await see('9:00 AM – now · Riverside');
+  await see('Since 9:00 AM');
   await see(/Location is being shared/);
 
   await later(world, phone, {hours: 3});
@@ -83,27 +83,42 @@ test('a night shift keeps its hours in view after midnight', async () => {
 
   await see('Thursday 10 June');
   await total('Since 9 Jun', '4 h');
+  await see('Since 10:00 PM');
+  await gone(/Yesterday/);
+  await tap('Clock Out');
+  await see('Last shift · Wed 9 Jun');
 });
 
-test('the next shift follows the schedule', async () => {
-  const {manager, site, employee} = await world.createTeam();
+test('the clock follows the schedule, and never offers the running shift as the next', async () => {
+  const {manager, site, employee} = await world.createTeam({
+    employee: {faceCheck: false},
+  });
   const phone = await world.renderApp({as: employee});
-  await see('Nothing scheduled yet');
+  await see('Ready when you are');
+  await gone(/9:00/);
 
-  await world.ctx.write(manager.orgId, w =>
-    w.insert('shifts', {
+  for (const day of [10, 11]) {
+    await manager.api.post('/shifts', {
       userId: employee.id,
       siteId: site.id,
-      start: at(10, '07:00'),
-      end: at(10, '15:00'),
-      note: '',
-    }),
-  );
+      start: at(day, '07:00'),
+      end: at(day, '15:00'),
+    });
+  }
   await see('Next shift · Tomorrow');
   await see('7:00 AM – 3:00 PM · Riverside');
+  await later(world, phone, {hours: 21, minutes: 35});
+  await see('Shift starts in 25 min');
+  await later(world, phone, {minutes: 37});
+  await see('Shift began 12 min ago');
 
-  await later(world, phone, {hours: 23});
-  await see('Scheduled now');
+  await tap('Clock In');
+  await see(/Until 3:00 PM/);
+  await see('Next shift · Tomorrow');
+  await later(world, phone, {hours: 7});
+  await punch('Clock Out');
+  await see('Last shift · Today');
+  await see('Next shift · Tomorrow');
 });
 
 test('says what is missing before the first clock-in, until it is put right', async () => {
@@ -133,7 +148,7 @@ test('a manager who works shifts reaches the clock from Settings, and returns to
   await tap('Settings', 'tab');
   await tap(/My clock/);
   await takeSelfie();
-  await see('9:00 AM – now · Riverside');
+  await see('Since 9:00 AM');
 
   await tap('Back');
   await see('My clock');

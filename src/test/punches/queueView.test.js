@@ -107,7 +107,13 @@ test('the phone shows for its queue exactly what the server then stores', async 
       const {path, body} = callFor(item, {queued: true, sentAt: item.at});
       await employee.api.post(path, body);
     }
-    const synced = {person: employee, sites: [site], entries, requests: []};
+    const synced = {
+      person: employee,
+      sites: [site],
+      entries,
+      requests: [],
+      shifts: [],
+    };
     expect(shown(withQueuedPunches(org, synced, items))).toEqual(
       shown(await stored('entries')),
     );

@@ -86,12 +86,11 @@ test('a forgotten clock-out is put right without picking a date or typing a note
   await world.clockOut(employee, entry);
   await world.renderApp({as: employee});
 
-  await press('Send the real time');
+  await press('Another time');
   await see(/End as scheduled: 5:00/);
   await pick('Clock-out time', '17:20');
-  await press('It ended the same day');
   await press('Send request');
-  await see('Sent to your manager');
+  await see('Your manager has been asked to approve that time');
   expect(await rowsOf('corrections', employee)).toMatchObject([
     {proposedOut: at(9, '17:20'), note: 'I forgot to clock out.'},
   ]);

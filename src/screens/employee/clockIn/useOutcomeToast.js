@@ -1,3 +1,4 @@
+import {seemsForgotten} from '@punchwell/rules/flags';
 import {CLOCK_OUT, lastPunchAt} from '@punchwell/rules/punches';
 import {useTranslation} from 'react-i18next';
 import useFormats from '@hooks/useFormats';
@@ -13,10 +14,15 @@ export default function useOutcomeToast() {
     const {status, entry} = outcome ?? {};
     if (!entry || status === FAILED) return;
     const at = (kind === CLOCK_OUT && entry.clockOut) || lastPunchAt(entry);
-    const done = t(`clock.done.${kind}`, {
+    // Hours that wait for a manager get no total and no green tick.
+    const isUnsettled =
+      kind === CLOCK_OUT &&
+      (entry.standing !== 'counted' || seemsForgotten(entry, at));
+    const done = t(`clock.done.${isUnsettled ? 'unsettled' : kind}`, {
       time: f.time(at),
       worked: f.duration(entry.workedMin),
     });
-    toast.success(status === WAITING ? t('clock.done.saved', {done}) : done);
+    const show = isUnsettled ? toast.info : toast.success;
+    show(status === WAITING ? t('clock.done.saved', {done}) : done);
   };
 }

@@ -21,10 +21,14 @@ const BUTTONS = {
 };
 
 const SHORT_SCREEN = 700;
+const SMALLEST_BUTTON = 128;
 const buttonSize = height => Math.min(Math.round(height * 0.235), 216);
 
-/** The state, the running timer and the buttons. They wait while a failed punch is `undecided`. */
-export default function ClockDeck({entry, undecided}) {
+/**
+ * The state, the running timer and the buttons. It makes room while Home is `asking` something,
+ * and its buttons wait while a failed punch is `undecided`.
+ */
+export default function ClockDeck({entry, asking, undecided}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {height, fontScale} = useWindowDimensions();
@@ -33,7 +37,9 @@ export default function ClockDeck({entry, undecided}) {
   const {punch, underWay, locating, settling, succeeded} = usePunch(state);
   const {main, side} = BUTTONS[state];
   // Large text needs the room above the clock as much as a short screen does.
-  const compact = height / Math.max(1, fontScale) < SHORT_SCREEN;
+  const isShort = height / Math.max(1, fontScale) < SHORT_SCREEN;
+  const givesWay = asking || undecided;
+  const compact = isShort || givesWay;
   useAnnouncement(locating && t('clock.busy.locating'));
 
   const button = kind => ({
@@ -46,16 +52,21 @@ export default function ClockDeck({entry, undecided}) {
 
   return (
     <View style={[styles.deck, compact && styles.compact]}>
-      <ClockStatus entry={entry} lockedUntil={lockedUntil} compact={compact} />
+      <ClockStatus
+        entry={entry}
+        lockedUntil={lockedUntil}
+        compact={compact}
+        brief={isShort && givesWay}
+      />
       <View
         style={[
           styles.buttons,
-          undecided && (compact ? styles.gone : styles.dimmed),
+          undecided && (isShort ? styles.gone : styles.dimmed),
         ]}>
         <View style={styles.side} />
         <ClockButton
           {...button(main)}
-          size={buttonSize(height)}
+          size={isShort && givesWay ? SMALLEST_BUTTON : buttonSize(height)}
           locked={Boolean(lockedUntil)}
           succeeded={succeeded}
           busyLabel={

@@ -24,7 +24,8 @@ const answerRow = (t, f, request) => ({
   target: [ROUTES.REQUEST_DETAIL, {requestId: request.id}],
 });
 
-function editRow(t, f, {id, standing, workDate, workedMin}) {
+function editRow(t, f, entry) {
+  const {id, standing, workDate, workedMin} = entry;
   const isVoid = standing === 'void';
   return {
     icon: isVoid ? 'cancel' : 'pencil-outline',
@@ -34,6 +35,11 @@ function editRow(t, f, {id, standing, workDate, workedMin}) {
       f.day(workDate),
       t('clock.decided.now', {length: f.duration(workedMin)}),
     ),
+    ...(!entry.clockOut &&
+      !isVoid && {
+        label: t('clock.decided.editedRunning'),
+        detail: f.timeRange(entry.clockIn, null),
+      }),
     target: [ROUTES.ENTRY_DETAIL, {entryId: id}],
   };
 }

@@ -1,29 +1,19 @@
-import {isLongEntry} from '@punchwell/rules/flags';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
 import {ROUTES} from '@constants/routes';
-import useFormats from '@hooks/useFormats';
 import {selectMySites, selectNeedsEnrolment} from '@redux/punchSelectors';
 
 /** Whatever stands between the person and a right punch just now. */
-export default function Guidance({entry, now}) {
+export default function Guidance({entry}) {
   const {t} = useTranslation();
-  const f = useFormats();
   const {navigate} = useNavigation();
   const needsEnrolment = useSelector(selectNeedsEnrolment);
   const hasSite = useSelector(selectMySites).length > 0;
 
   return (
     <>
-      {entry && isLongEntry(entry, now) ? (
-        <Notice
-          tone="yellow"
-          title={t('clock.forgot.title')}
-          text={t('clock.forgot.text', {day: f.dayMonth(entry.clockIn)})}
-        />
-      ) : null}
       {needsEnrolment ? (
         <Notice
           icon="face-recognition"

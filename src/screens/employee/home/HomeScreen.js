@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -6,7 +7,11 @@ import ScreenBody from '@components/layout/ScreenBody';
 import useGreeting from '@hooks/useGreeting';
 import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
+import {selectQuestion} from '@redux/leavingSelectors';
 import {selectCurrentEntry, selectFailedPunch} from '@redux/punchSelectors';
+import ForgottenQuestion from '../leaving/ForgottenQuestion';
+import LateClockOutQuestion from '../leaving/LateClockOutQuestion';
+import RealEndSheet from '../leaving/RealEndSheet';
 import AskedNotice from './AskedNotice';
 import ClockDeck from './ClockDeck';
 import Decisions from './Decisions';
@@ -21,13 +26,22 @@ import WaitingStrip from './WaitingStrip';
 // With large text on a small phone, the greeting gives its room to the clock.
 const CRAMPED_HEIGHT = 450;
 
+const QUESTIONS = {
+  forgotten: ForgottenQuestion,
+  late_clock_out: LateClockOutQuestion,
+};
+
 /** The day so far scrolls. The clock is pinned under it, so the thumb always finds the button. */
 export default function HomeScreen() {
   const {t} = useTranslation();
   const now = useNow();
-  const {sync} = useServices();
+  const {sync, punches} = useServices();
   const entry = useSelector(selectCurrentEntry);
   const failed = useSelector(selectFailedPunch);
+  const question = useSelector(state => selectQuestion(state, now));
+  const Question = !failed && QUESTIONS[question?.kind];
+  // The entry whose real end is being typed.
+  const [ending, setEnding] = useState(null);
   const {height, fontScale} = useWindowDimensions();
   const cramped = height / fontScale < CRAMPED_HEIGHT;
   const greeting = useGreeting(now);
@@ -42,15 +56,30 @@ export default function HomeScreen() {
       {/* Each punch scrolls back to the top, where anything that it needs is said. */}
       <ScreenBody key={failed?.clientId ?? entry?.state} onRefresh={sync.now}>
         {failed ? <FailedPunchCard punch={failed} /> : null}
+        {Question ? (
+          <Question
+            entry={question.entry}
+            now={now}
+            onOtherTime={() => setEnding(question.entry)}
+            onDismiss={() => punches.dismissNotice(question.key)}
+          />
+        ) : null}
         <LockNotice />
-        <Guidance entry={entry} now={now} />
-        <News now={now} />
+        <Guidance entry={entry} />
+        <News now={now} onSendEnd={setEnding} />
         <AskedNotice now={now} />
         <Totals entry={entry} />
         <Decisions now={now} />
         <Shifts entry={entry} now={now} />
       </ScreenBody>
-      <ClockDeck entry={entry} undecided={Boolean(failed)} />
+      <ClockDeck
+        entry={entry}
+        asking={Boolean(Question)}
+        undecided={Boolean(failed)}
+      />
+      {ending ? (
+        <RealEndSheet entry={ending} onClose={() => setEnding(null)} />
+      ) : null}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '@punchwell/rules/calendar';
-import {breakLengthMs, elapsedMs} from '@punchwell/rules/workedTime';
+import {breakLengthMs} from '@punchwell/rules/workedTime';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -20,22 +20,21 @@ const OFFER = {
 };
 
 const LOOKS = {
-  long_entry: {...OFFER, note: 'clock.news.forgotOut'},
-  left_site: {...OFFER, note: 'clock.news.forgotOut'},
+  left_site: {...OFFER, link: {label: OFFER.link.label}},
   long_break: {...OFFER, note: 'clock.news.forgotBreak'},
+  proposed: {icon: 'account-clock-outline', tone: 'yellow', link: SEE},
   held: {icon: 'pause', tone: 'yellow', link: SEE},
   face_failed: {icon: 'account-question-outline', tone: 'coral', link: SEE},
   face_missing: {icon: 'camera-off-outline', tone: 'coral', link: SEE},
 };
 
-function Item({kind, entry, rest, now, onDismiss}) {
+function Item({kind, entry, rest, onSendEnd, onDismiss}) {
   const {t} = useTranslation();
   const f = useFormats();
   const {navigate} = useNavigation();
   const styles = useStyles();
   const {icon, tone, link, note} = LOOKS[kind];
   const start = entry.clockIn;
-  const lengthMs = rest ? breakLengthMs(rest) : elapsedMs(entry, now);
   const title = t(`clock.news.${kind}.title`);
 
   return (
@@ -48,12 +47,14 @@ function Item({kind, entry, rest, now, onDismiss}) {
           day: f.dayMonth(start),
           start: f.time(start),
           end: entry.clockOut && f.time(entry.clockOut),
-          length: f.duration(lengthMs / MINUTE_MS),
+          length: rest && f.duration(breakLengthMs(rest) / MINUTE_MS),
         })}
         action={{
           label: t(link.label),
           onPress: () =>
-            navigate(link.route, {entryId: entry.id, note: note && t(note)}),
+            link.route
+              ? navigate(link.route, {entryId: entry.id, note: note && t(note)})
+              : onSendEnd(entry),
         }}
         style={styles.notice}
       />
@@ -70,14 +71,14 @@ function Item({kind, entry, rest, now, onDismiss}) {
 }
 
 /** What has become of recent punches, and offers to put a doubtful time right. */
-export default function News({now}) {
+export default function News({now, onSendEnd}) {
   const {punches} = useServices();
   const news = useSelector(state => selectNews(state, now));
   return news.map(({key, ...item}) => (
     <Item
       key={key}
       {...item}
-      now={now}
+      onSendEnd={onSendEnd}
       onDismiss={() => punches.dismissNotice(key)}
     />
   ));

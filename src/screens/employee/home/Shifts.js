@@ -1,63 +1,84 @@
-import {addsUp} from '@punchwell/rules/overtime';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import Chip from '@components/badges/Chip';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
-import {selectMyEntries} from '@redux/punchSelectors';
-import {selectNextShift} from '@redux/scheduleSelectors';
+import {selectAskedEnd} from '@redux/leavingSelectors';
+import {selectLastEntry, selectNextShift} from '@redux/nextShiftSelectors';
 import {selectSites} from '@redux/selectors';
 import {joinFacts} from '@utils/wording';
 
-/** The next scheduled shift, and the one being worked or worked last. */
-export default function Shifts({entry, now}) {
+function NextShift({now}) {
   const {t} = useTranslation();
   const f = useFormats();
   const {navigate} = useNavigation();
   const sites = useSelector(selectSites);
-  const next = useSelector(state => selectNextShift(state, now));
-  const last = useSelector(selectMyEntries).filter(addsUp).pop();
-  const worked = entry ?? last;
-  const dayOf = when => f.relativeDay(when, f.dateOf(now));
+  const shift = useSelector(state => selectNextShift(state, now));
+  if (!shift) return null;
 
-  const scheduled = next && {
-    label:
-      next.start <= now
-        ? t('clock.shifts.now')
-        : joinFacts(t('clock.shifts.next'), dayOf(next.start)),
-    detail: joinFacts(
-      f.timeRange(next.start, next.end),
-      sites[next.siteId]?.name,
-    ),
-    onPress: () => navigate(ROUTES.SCHEDULE),
-  };
-
+  const {start, end, siteId} = shift;
   return (
     <RowGroup>
       <ListRow
         icon="calendar-clock-outline"
         tone="blue"
-        label={t('clock.shifts.next')}
-        detail={t('clock.shifts.none')}
-        {...scheduled}
+        label={joinFacts(
+          t('clock.shifts.next'),
+          f.relativeDay(start, f.dateOf(now)),
+        )}
+        detail={joinFacts(f.timeRange(start, end), sites[siteId]?.name)}
+        onPress={() => navigate(ROUTES.SCHEDULE)}
       />
-      {worked ? (
-        <ListRow
-          icon="history"
-          tone="slate"
-          label={joinFacts(
-            entry ? t('clock.shifts.current') : t('clock.shifts.last'),
-            dayOf(worked.workDate),
-          )}
-          detail={joinFacts(
-            f.timeRange(worked.clockIn, worked.clockOut),
-            entry ? sites[entry.siteId]?.name : f.duration(last.workedMin),
-          )}
-          onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: worked.id})}
-        />
-      ) : null}
     </RowGroup>
   );
 }
+
+function LastShift({now}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const {navigate} = useNavigation();
+  const entry = useSelector(selectLastEntry);
+  const askedEnd = useSelector(state => entry && selectAskedEnd(state, entry));
+  if (!entry) return null;
+
+  const {id, workDate, clockIn, clockOut, workedMin, standing} = entry;
+  // A night shift that has only just ended isn't "Yesterday".
+  const day =
+    f.dateOf(clockOut) === workDate
+      ? f.relativeDay(workDate, f.dateOf(now))
+      : f.day(workDate);
+  return (
+    <RowGroup>
+      <ListRow
+        icon="history"
+        tone="slate"
+        label={joinFacts(t('clock.shifts.last'), day)}
+        detail={joinFacts(
+          f.timeRange(clockIn, clockOut),
+          standing === 'held'
+            ? t('clock.shifts.uncounted')
+            : f.duration(workedMin),
+        )}
+        onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: id})}>
+        {askedEnd ? (
+          <Chip
+            tone="yellow"
+            label={t('clock.shifts.askedEnd', {time: f.time(askedEnd)})}
+            style={styles.chip}
+          />
+        ) : null}
+      </ListRow>
+    </RowGroup>
+  );
+}
+
+/** The shift that the clock doesn't show: the next during a shift, and the last between them. */
+export default function Shifts({entry, now}) {
+  return entry ? <NextShift now={now} /> : <LastShift now={now} />;
+}
+
+const styles = StyleSheet.create({chip: {marginTop: 4}});

@@ -4,12 +4,13 @@ import {
   CLOCK_IN,
   CLOCK_OUT,
 } from '@punchwell/rules/punches';
-import {ASK_MANAGER} from '@redux/slices/punches';
+import {ASK_END, ASK_MANAGER} from '@redux/slices/punches';
 
 export const PUNCH_LOOKS = {
   [CLOCK_IN]: {icon: 'login', tone: 'blue'},
   [BREAK_START]: {icon: 'coffee-outline', tone: 'orange'},
   [BREAK_END]: {icon: 'play-outline', tone: 'orange'},
   [CLOCK_OUT]: {icon: 'logout', tone: 'slate'},
+  [ASK_END]: {icon: 'clock-edit-outline', tone: 'yellow'},
   [ASK_MANAGER]: {icon: 'account-clock-outline', tone: 'yellow'},
 };

@@ -15,6 +15,7 @@ import Ticker from '@components/text/Ticker';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
+import {isForgotten} from '@redux/dashboardSelectors';
 import {selectLivePosition} from '@redux/endpoints/live';
 import {selectSites, selectUsers} from '@redux/selectors';
 import {joinFacts} from '@utils/wording';
@@ -63,7 +64,7 @@ function AttendanceRow({
   const site = useSelector(state => selectSites(state)[siteId]);
   const look = STATUS_LOOKS[status];
 
-  const day = concern === 'longEntry' ? `${f.dayMonth(since)}, ` : '';
+  const day = isForgotten({concern}) ? `${f.dayMonth(since)}, ` : '';
   const when = t(entryId ? 'team.dashboard.in' : 'team.dashboard.due', {
     time: day + f.time(since),
   });

@@ -8,6 +8,7 @@ export const STATUS_LOOKS = {
 
 export const CONCERN_LOOKS = {
   longEntry: {tone: 'coral', icon: 'alert-outline'},
+  overran: {tone: 'coral', icon: 'timer-alert-outline'},
   longBreak: {tone: 'yellow', icon: 'alert-outline'},
   flagged: {tone: 'yellow', icon: 'flag-outline'},
   sick: {tone: 'yellow', icon: 'thermometer'},

@@ -1,6 +1,6 @@
-import {addDays, daysBetween} from '@punchwell/rules/calendar';
-import {isLongEntry} from '@punchwell/rules/flags';
+import {addDays, daysBetween, msBetween} from '@punchwell/rules/calendar';
 import {LIMITS} from '@punchwell/rules/limits';
+import {OVERRUN_MS} from '@punchwell/rules/overrun';
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -10,7 +10,7 @@ import useFormatsOn from '@hooks/useFormatsOn';
 import {selectScheduledShift} from '@redux/timesheetSelectors';
 import BreakField from './BreakField';
 import PunchField from './PunchField';
-import {blankTime, typedTime} from './typedTimes';
+import {blankTime, ordinaryEndDate, typedTime} from './typedTimes';
 import WorkedPreview from './WorkedPreview';
 
 function Shortcut(props) {
@@ -29,6 +29,7 @@ export default function TimesEditor({times, endOnly}) {
   const shift = useSelector(state =>
     selectScheduledShift(state, times.userId, workDate),
   );
+  const scheduledEnd = times.scheduledEnd ?? shift?.end;
 
   // The times are judged together, so a change to one withdraws the complaint about any.
   function change(values) {
@@ -45,6 +46,15 @@ export default function TimesEditor({times, endOnly}) {
     });
   }
 
+  /** A new time brings its date with it, until a date is picked. */
+  function changeClockOut(typed) {
+    const isPicked = clockOut.isPicked || typed.date !== clockOut.date;
+    const follows =
+      times.endsWithinADay && !isPicked && typed.time !== clockOut.time;
+    const date = follows ? ordinaryEndDate(clockIn, typed.time) : typed.date;
+    change({clockOut: {...typed, date, ...(isPicked && {isPicked})}});
+  }
+
   function fillFromSchedule() {
     const planned = instant => ({
       ...typedTime(instant, f.timeZone),
@@ -52,7 +62,7 @@ export default function TimesEditor({times, endOnly}) {
     });
     change({
       clockIn: clockIn.time ? clockIn : planned(shift.start),
-      clockOut: planned(shift.end),
+      clockOut: planned(scheduledEnd),
     });
   }
 
@@ -67,8 +77,10 @@ export default function TimesEditor({times, endOnly}) {
     clockOut.time !== clockIn.time &&
     clockOut.date !== likelyDate;
   const mayEndAsScheduled =
-    shift?.end <= meaning.now &&
-    (!clockOut.time || (!meaning.problem && isLongEntry(meaning.times)));
+    scheduledEnd <= meaning.now &&
+    (!clockOut.time ||
+      (!meaning.problem &&
+        msBetween(scheduledEnd, meaning.times.clockOut) >= OVERRUN_MS));
 
   return (
     <>
@@ -84,9 +96,9 @@ export default function TimesEditor({times, endOnly}) {
         name="clockOut"
         point={points.clockOut}
         clearable={canBeOpen}
-        startAt="17:00"
+        startAt={scheduledEnd ? f.timeOf(scheduledEnd) : '17:00'}
         hint={canBeOpen && !clockOut.time && t('timesheets.times.openHint')}
-        onChange={typed => change({clockOut: typed})}
+        onChange={changeClockOut}
       />
       {hasUnlikelyDate ? (
         <Shortcut
@@ -103,7 +115,7 @@ export default function TimesEditor({times, endOnly}) {
           label={
             clockIn.time
               ? t('timesheets.times.scheduledEnd', {
-                  time: f.punchTime(shift.end),
+                  time: f.punchTime(scheduledEnd),
                 })
               : t('timesheets.times.scheduled', {
                   times: f.timeRange(shift.start, shift.end),

@@ -5,6 +5,7 @@ import {
   wallClock,
 } from '@punchwell/rules/calendar';
 import {timesProblem} from '@punchwell/rules/entryChecks';
+import {isLongEntry} from '@punchwell/rules/flags';
 import {instantsAt} from '@punchwell/rules/localTime';
 
 // A form holds each time as `{date, time, turn, recorded}`. `turn` says which of the two is meant
@@ -19,6 +20,16 @@ export function typedTime(instant, zone) {
   const [date, time] = minuteOf(wallClock(instant, zone)).split('T');
   const turn = instantsAt(date, time, zone).findLastIndex(at => at <= instant);
   return {date, time, turn, recorded: instant};
+}
+
+/** The date of a clock-out at `time`: the shift's own, unless the next makes an ordinary night of it. */
+export function ordinaryEndDate(clockIn, time) {
+  const next = addDays(clockIn.date, 1);
+  const overnight = {
+    clockIn: `${clockIn.date}T${clockIn.time}Z`,
+    clockOut: `${next}T${time}Z`,
+  };
+  return time && !isLongEntry(overnight) ? next : clockIn.date;
 }
 
 /** The form values for an entry's times, or for none yet on `date`. */

@@ -9,6 +9,9 @@ import {selectEntriesOf} from '@redux/timesheetSelectors';
 import {message} from '@utils/schemas';
 import {readTimes, typedTimes} from './typedTimes';
 
+const isAcceptedLong = ({flags = [], openFlags}) =>
+  flags.includes('over_16h') && !openFlags.includes('over_16h');
+
 /**
  * What a form needs in order to hold a `TimesEditor`, for `entry` or for new times on `date`.
  * `mayStayOpen(times, now)` says whether the clock-out can be left empty.
@@ -54,6 +57,8 @@ export default function useTimes({entry, userId, date, mayStayOpen}) {
 
   return {
     userId,
+    scheduledEnd: entry?.scheduledEnd,
+    endsWithinADay: Boolean(entry) && !isAcceptedLong(entry),
     recordedMin: entry && addsUp(entry) ? entry.workedMin : null,
     initialValues: typedTimes(
       entry,

@@ -1,0 +1,83 @@
+import {DAY_MS, addMs} from '@punchwell/rules/calendar';
+import {
+  FORGOTTEN_FLAGS,
+  isLongEntry,
+  seemsForgotten,
+} from '@punchwell/rules/flags';
+import {createSelector} from '@reduxjs/toolkit';
+import {selectMyEntries, selectWaitingPunches} from './punchSelectors';
+import {isPunchOf} from './queuedEntries';
+import {ASK_END, WAITING} from './slices/punches';
+import {isPending, selectMyRequests} from './timesheetSelectors';
+
+const QUESTION_LIFE_MS = 21 * DAY_MS;
+
+export const isFlaggedForgotten = ({openFlags}) =>
+  openFlags.some(flag => FORGOTTEN_FLAGS.includes(flag));
+
+// An entry's id changes when a queued shift reaches the server.
+const keyOf = (topic, {clientId, id}) => `${topic}/${clientId ?? id}`;
+
+export const lateClockOutKey = entry => keyOf('late_clock_out', entry);
+
+/** What is in doubt about an entry's end, as `{kind, key}`, and `at` for a doubtful tap; or null. */
+function doubtOf(entry, now) {
+  const {clockOut, lateClockOut} = entry;
+  if (!clockOut) {
+    // Someone who was still working is asked once more, after 16 hours.
+    const key = keyOf(isLongEntry(entry, now) ? 'over_16h' : 'overran', entry);
+    return seemsForgotten(entry, now) ? {kind: 'forgotten', key} : null;
+  }
+  if (lateClockOut > clockOut) {
+    return {
+      kind: 'late_clock_out',
+      key: lateClockOutKey(entry),
+      at: lateClockOut,
+    };
+  }
+  return isFlaggedForgotten(entry)
+    ? {kind: 'forgotten', key: keyOf('forgotten', entry), at: clockOut}
+    : null;
+}
+
+export function askedEndOf(entry, requests, unsent) {
+  const queued = unsent.find(
+    item =>
+      item.kind === ASK_END &&
+      item.status === WAITING &&
+      isPunchOf(entry, item),
+  );
+  const sent = requests.find(
+    request => request.entryId === entry.id && isPending(request),
+  );
+  return queued?.at ?? sent?.proposedOut ?? null;
+}
+
+/** The clock-out that I have asked a manager to give an entry, and had no answer to; or null. */
+export const selectAskedEnd = (state, entry) =>
+  askedEndOf(entry, selectMyRequests(state), selectWaitingPunches(state));
+
+/** The newest thing to ask me about when I left, as `{key, kind, entry}`, or null. */
+export const selectQuestion = createSelector(
+  [
+    selectMyEntries,
+    selectMyRequests,
+    selectWaitingPunches,
+    state => state.punches.notes.dismissed,
+    (state, now) => now,
+  ],
+  (entries, requests, unsent, dismissed, now) => {
+    const isAnswered = ({entry, at}) =>
+      askedEndOf(entry, requests, unsent) ||
+      requests.some(
+        ({entryId, createdAt}) => entryId === entry.id && createdAt >= at,
+      );
+    const since = addMs(now, -QUESTION_LIFE_MS);
+    const doubts = entries
+      .filter(({standing}) => standing !== 'void')
+      .map(entry => ({...doubtOf(entry, now), entry}))
+      .filter(({key}) => key && !dismissed?.includes(key))
+      .filter(doubt => !doubt.at || (doubt.at > since && !isAnswered(doubt)));
+    return doubts.pop() ?? null;
+  },
+);

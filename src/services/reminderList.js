@@ -1,0 +1,55 @@
+import {MINUTE_MS} from '@punchwell/rules/calendar';
+import {clockOutReminderAt} from '@punchwell/rules/overrun';
+import {zoneOfShift} from '@punchwell/rules/shifts';
+import {selectCurrentEntry} from '@redux/punchSelectors';
+import {selectMyShifts} from '@redux/scheduleSelectors';
+import {
+  selectLanguage,
+  selectMe,
+  selectOrg,
+  selectSites,
+} from '@redux/selectors';
+import {createFormats} from '@utils/formats';
+
+function beforeShift({state, t, formatsAt}, {id, start, end, siteId}) {
+  const f = formatsAt(start);
+  const time = f.time(start);
+  return {
+    id,
+    at: Date.parse(start) - selectMe(state).reminderLeadMin * MINUTE_MS,
+    // Spanish counts the hour: "a la 1", "a las 2".
+    title: t('schedule.reminder.title', {time, count: parseInt(time, 10)}),
+    body: t('schedule.reminder.body', {
+      site: selectSites(state)[siteId]?.name,
+      times: f.timeRange(start, end),
+    }),
+  };
+}
+
+function toClockOut({t, formatsAt}, entry) {
+  const {clockIn, scheduledEnd} = entry;
+  return {
+    id: 'clock-out',
+    at: Date.parse(clockOutReminderAt(entry)),
+    title: t('clock.reminder.title'),
+    body: t(`clock.reminder.${scheduledEnd ? 'scheduled' : 'unscheduled'}`, {
+      time: formatsAt(clockIn).time(scheduledEnd ?? clockIn),
+    }),
+  };
+}
+
+/** The reminders still to come: one ahead of each shift, and one after the running shift should end. */
+export function remindersOf(state, {clock, locale}, t) {
+  const formatsAt = start =>
+    createFormats({
+      language: selectLanguage(state),
+      timeZone: zoneOfShift(selectOrg(state), {start}),
+      uses24Hour: locale.uses24Hour(),
+    });
+  const parts = {state, t, formatsAt};
+  const entry = selectCurrentEntry(state);
+  return [
+    ...(entry?.overrunsAt ? [toClockOut(parts, entry)] : []),
+    ...selectMyShifts(state).map(shift => beforeShift(parts, shift)),
+  ].filter(({at}) => at > clock.now());
+}
