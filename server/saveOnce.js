@@ -11,30 +11,36 @@ const hashOf = value =>
 
 const keyOf = ({table, scope, clientId}) => hashOf([table, scope, clientId]);
 
-/** The `record` that an earlier try saved, as it is now, with the hash of what that try sent. */
+/** The `record` that an earlier try saved, as it is now, with what was noted of that try. */
 export async function earlierSave(db, save) {
   const saved = save.clientId && (await db.get('saves', {key: keyOf(save)}));
   const record = saved && (await db.get(save.table, {id: saved.recordId}));
-  return record ? {record, inputHash: saved.inputHash} : null;
+  return record ? {...saved, record} : null;
 }
 
 export async function rememberSave(w, save, record, inputHash = '') {
   if (!save.clientId) return;
   const expiresAt = addMs(w.now, KEPT_MS);
-  const row = {key: keyOf(save), inputHash, recordId: record.id, expiresAt};
+  const row = {
+    key: keyOf(save),
+    inputHash,
+    recordId: record.id,
+    recordVersion: record.version ?? null,
+    expiresAt,
+  };
   await w.tx.upsert('saves', row, ['key']);
 }
 
 /**
- * Gives the record that `work(fields, earlier)` saves. A retry with the same fields changes
- * nothing. One with other fields runs `work` with the `earlier` try's record, to amend it.
+ * Gives the record that `work(fields)` saves. A retry with the same fields changes nothing. One with
+ * other fields amends: `work` also gets the earlier try's record, and the version that it left.
  */
 export async function saveOnce(w, table, scope, {clientId, ...fields}, work) {
   const save = {table, scope, clientId};
   const inputHash = hashOf([clientId, Object.entries(fields).sort()]);
   const earlier = await earlierSave(w.tx, save);
   if (earlier?.inputHash === inputHash) return earlier.record;
-  const record = await work(fields, earlier?.record ?? null);
+  const record = await work(fields, earlier?.record, earlier?.recordVersion);
   await rememberSave(w, save, record, inputHash);
   return record;
 }

@@ -245,9 +245,6 @@ export const RECEIPT = extended('Receipt', SHAPES.deletionRequests, {
   counts: nullable(mapOf(whole)),
 });
 
-/** The answer to every way of signing in. */
-export const SIGNED_IN = object({token: string, user: SHAPES.users});
-
 /** Just the fields that a shape names, for a row that leaves in a live event or a file. */
 export const inShape = ({properties}, row) =>
   Object.fromEntries(Object.keys(properties).map(name => [name, row[name]]));

@@ -2,10 +2,10 @@ import {CONSENT_VERSION} from '@punchwell/rules/lockout';
 import {Refusal} from '@punchwell/rules/refusal';
 import {readReference} from '../../faces/references.js';
 import {media} from '../../http/responses.js';
-import {file, integer, object} from '../../http/schemas.js';
+import {clientId, file, integer, object} from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
 import {enrol} from './enrolment.js';
-import {clientId, queuedFields} from './schemas.js';
+import {queuedFields} from './schemas.js';
 import {createSelfieCheck} from './selfies.js';
 
 const tags = ['Face check'];

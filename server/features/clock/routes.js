@@ -4,11 +4,11 @@ import {
   CLOCK_IN,
   CLOCK_OUT,
 } from '@punchwell/rules/punches';
-import {id, object, oneOf} from '../../http/schemas.js';
+import {clientId, id, object, oneOf} from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
 import faceRoutes from './faceRoutes.js';
 import {readPunch} from './readPunch.js';
-import {clientId, position, punchBody} from './schemas.js';
+import {position, punchBody} from './schemas.js';
 import {takePunch} from './takePunch.js';
 
 const tags = ['Clock'];

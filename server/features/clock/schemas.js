@@ -1,7 +1,11 @@
 import {LIMITS} from '@punchwell/rules/limits';
-import {boolean, instant, line, number, object} from '../../http/schemas.js';
-
-export const clientId = line(LIMITS.clientId);
+import {
+  boolean,
+  clientId,
+  instant,
+  number,
+  object,
+} from '../../http/schemas.js';
 
 export const position = {
   lat: number(LIMITS.lat),

@@ -1,6 +1,7 @@
 import {LIMITS} from '@punchwell/rules/limits';
 import {pageOf} from '../../http/responses.js';
 import {
+  clientId,
   id,
   idParams,
   instant,
@@ -39,7 +40,7 @@ export default async function scheduleRoutes(app, {ctx}) {
       schema: {
         summary: 'Schedules a shift',
         tags,
-        body: object(fields, {note}),
+        body: object(fields, {note, clientId}),
         response: {201: SHAPES.shifts},
       },
     },

@@ -5,6 +5,7 @@ import {Refusal} from '@punchwell/rules/refusal';
 import {shiftProblem, zoneOfShift} from '@punchwell/rules/shifts';
 import {followSchedule} from '../../record/expectedEnd.js';
 import {checkSite, findFor, findPersonFor} from '../../access/scope.js';
+import {saveOnce} from '../../saveOnce.js';
 
 async function checkPerson(w, caller, userId) {
   const person = await findPersonFor(w.tx, caller, 'editSchedule', userId);
@@ -46,29 +47,50 @@ async function checkShift(w, caller, shift) {
   await checkFree(w, person, shift);
 }
 
-export const addShift = (ctx, caller, fields) =>
+const findShift = (w, caller, id) =>
+  findFor(w.tx, caller, 'editSchedule', 'shifts', id);
+
+async function insertShift(w, caller, fields) {
+  await checkShift(w, caller, fields);
+  const shift = await w.insert('shifts', {note: '', ...fields});
+  await followSchedule(w, [shift.userId]);
+  return shift;
+}
+
+async function updateShift(w, caller, id, changes) {
+  const before = await findShift(w, caller, id);
+  const after = {...before, ...changes};
+  await checkShift(w, caller, after);
+  if (after.userId !== before.userId) {
+    await w.removeFromPhones('shifts', before);
+  }
+  const shift = await w.update('shifts', id, changes);
+  await followSchedule(w, [before.userId, shift.userId]);
+  return shift;
+}
+
+export const addShift = (ctx, caller, body) =>
   ctx.write(caller.orgId, async w => {
-    await checkShift(w, caller, fields);
-    const shift = await w.insert('shifts', {note: '', ...fields});
-    await followSchedule(w, [shift.userId]);
-    return shift;
+    const {id} = await saveOnce(
+      w,
+      'shifts',
+      [caller.id],
+      body,
+      (fields, earlier) =>
+        earlier
+          ? updateShift(w, caller, earlier.id, fields)
+          : insertShift(w, caller, fields),
+    );
+    // Since an earlier try, it may have been handed to someone out of the caller's reach.
+    return findShift(w, caller, id);
   });
 
 export const changeShift = (ctx, caller, id, changes) =>
-  ctx.write(caller.orgId, async w => {
-    const before = await findFor(w.tx, caller, 'editSchedule', 'shifts', id);
-    const after = {...before, ...changes};
-    await checkShift(w, caller, after);
-    if (after.userId !== before.userId)
-      await w.removeFromPhones('shifts', before);
-    const shift = await w.update('shifts', id, changes);
-    await followSchedule(w, [before.userId, shift.userId]);
-    return shift;
-  });
+  ctx.write(caller.orgId, w => updateShift(w, caller, id, changes));
 
 export const removeShift = (ctx, caller, id) =>
   ctx.write(caller.orgId, async w => {
-    const {userId} = await findFor(w.tx, caller, 'editSchedule', 'shifts', id);
+    const {userId} = await findShift(w, caller, id);
     const shift = await w.remove('shifts', id);
     await followSchedule(w, [userId]);
     return shift;

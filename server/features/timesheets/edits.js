@@ -5,6 +5,7 @@ import {Refusal} from '@punchwell/rules/refusal';
 import {checkSite, findFor, findPersonFor} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
 import {blankEntry, saveEntry} from '../../record/saveEntry.js';
+import {saveOnce} from '../../saveOnce.js';
 
 function checkVersion(entry, version) {
   if ((version ?? entry.version) !== entry.version) {
@@ -29,24 +30,31 @@ export async function saveTyped(w, stored, changes, options) {
   return saveEntry(w, stored, changes, {...options, user});
 }
 
-/** Changes, closes, voids or restores an entry. */
-export const editEntry = (ctx, actor, id, {reason, version, ...changes}) =>
-  ctx.write(actor.orgId, async w => {
-    const entry = await findFor(w.tx, actor, 'editHours', 'entries', id);
+/** Saves an entry's form once. `stored` is null for a new entry. */
+function saveForm(w, actor, stored, body) {
+  const scope = [actor.id, stored?.id ?? body.userId];
+  return saveOnce(w, 'entries', scope, body, (fields, earlier, ownVersion) => {
+    const {reason, version, ...changes} = fields;
+    const entry = earlier ?? stored;
     requireReason(reason);
-    checkVersion(entry, version);
+    if (entry) checkVersion(entry, ownVersion ?? version);
     const options = {actorId: actor.id, cause: 'edit', reason};
     return saveTyped(w, entry, changes, options);
   });
-
-export function addEntry(ctx, actor, userId, {reason, ...fields}) {
-  requireReason(reason);
-  const options = {actorId: actor.id, cause: 'edit', reason};
-  return ctx.write(actor.orgId, async w => {
-    await findPersonFor(w.tx, actor, 'editHours', userId);
-    return saveTyped(w, null, {...fields, userId}, options);
-  });
 }
+
+/** Changes, closes, voids or restores an entry. */
+export const editEntry = (ctx, actor, id, body) =>
+  ctx.write(actor.orgId, async w => {
+    const entry = await findFor(w.tx, actor, 'editHours', 'entries', id);
+    return saveForm(w, actor, entry, body);
+  });
+
+export const addEntry = (ctx, actor, userId, body) =>
+  ctx.write(actor.orgId, async w => {
+    await findPersonFor(w.tx, actor, 'editHours', userId);
+    return saveForm(w, actor, null, {...body, userId});
+  });
 
 function checkMayJoinOthers(entry, now) {
   if (howToAccept(withTimeFlags(entry, now)) === SINGLY) {

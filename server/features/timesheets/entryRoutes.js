@@ -2,6 +2,7 @@ import {LIMITS} from '@punchwell/rules/limits';
 import {extended, named, pageOf, string} from '../../http/responses.js';
 import {
   boolean,
+  clientId,
   id,
   idParams,
   instant,
@@ -86,6 +87,7 @@ export default async function entryRoutes(app, {ctx}) {
             siteId: id,
             standing: oneOf(['counted', 'void']),
             version: nullable(integer()),
+            clientId,
           },
         ),
         response: {200: SHAPES.entries},
@@ -104,7 +106,7 @@ export default async function entryRoutes(app, {ctx}) {
         params: idParams,
         body: object(
           {siteId: id, clockIn: instant},
-          {reason, clockOut, breaks},
+          {reason, clockOut, breaks, clientId},
         ),
         response: {201: SHAPES.entries},
       },

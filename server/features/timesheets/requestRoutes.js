@@ -2,6 +2,7 @@ import {LIMITS} from '@punchwell/rules/limits';
 import {pageOf} from '../../http/responses.js';
 import {
   boolean,
+  clientId,
   date,
   id,
   idParams,
@@ -81,7 +82,7 @@ export default async function requestRoutes(app, {ctx}) {
             proposedIn: nullable(instant),
             proposedOut: nullable(instant),
             proposedBreaks: nullable(breaks),
-            clientId: line(LIMITS.clientId),
+            clientId,
             queued: boolean,
             at: instant,
             sentAt: instant,
@@ -136,7 +137,7 @@ export default async function requestRoutes(app, {ctx}) {
       schema: {
         summary: 'Asks for a sick day',
         tags,
-        body: object({date}, {note}),
+        body: object({date}, {note, clientId}),
         response: {201: SHAPES.sickDays},
       },
     },

@@ -7,6 +7,7 @@ import {undecided} from '../../record/corrections.js';
 import {openEntryOf} from '../../record/entries.js';
 import {payChange} from '../../record/payChanges.js';
 import {saveEntry} from '../../record/saveEntry.js';
+import {saveOnce} from '../../saveOnce.js';
 import {checkPending, checkedWarnings, decision, writeOwn} from './requests.js';
 
 const refuse = code => new Refusal(code, {field: 'date'});
@@ -23,25 +24,36 @@ const notePay = (w, day, sickDays) =>
     payChange(w, day, {workDate: day.date, sickDays}),
   ]);
 
-/** Asking again after a "no" makes a new request, and the old one stays with its answer. */
-export const askForSickDay = (ctx, caller, {date, note = ''}) =>
-  writeOwn(ctx, caller, async w => {
-    if (Math.abs(daysBetween(w.now, date)) > LIMITS.rangeDays.max) {
-      throw refuse('date_too_far');
-    }
-    const key = {userId: caller.id, date};
-    if (await w.tx.get('sickDays', {...key, status: ['pending', 'approved']})) {
-      throw refuse('sick_day_exists');
-    }
-    await checkNotWorked(w, key);
-    return w.insert('sickDays', {
-      ...key,
-      note,
-      ...undecided(w),
-      approvedBy: null,
-      approvedAt: null,
-    });
+async function saveRequest(w, userId, {date, note = ''}, earlier) {
+  if (Math.abs(daysBetween(w.now, date)) > LIMITS.rangeDays.max) {
+    throw refuse('date_too_far');
+  }
+  const key = {userId, date};
+  const amendedId = earlier?.status === 'pending' ? earlier.id : null;
+  const others = {
+    ...key,
+    status: ['pending', 'approved'],
+    id: {not: amendedId},
+  };
+  if (await w.tx.get('sickDays', others)) throw refuse('sick_day_exists');
+  await checkNotWorked(w, key);
+  if (amendedId) return w.update('sickDays', amendedId, {date, note});
+  return w.insert('sickDays', {
+    ...key,
+    note,
+    ...undecided(w),
+    approvedBy: null,
+    approvedAt: null,
   });
+}
+
+/** Asking again after a "no" makes a new request, and the old one stays with its answer. */
+export const askForSickDay = (ctx, caller, body) =>
+  writeOwn(ctx, caller, w =>
+    saveOnce(w, 'sickDays', [caller.id], body, (fields, earlier) =>
+      saveRequest(w, caller.id, fields, earlier),
+    ),
+  );
 
 async function flagOpenEntry(w, actor, {userId, date}) {
   const entry = await openEntryOf(w.tx, userId);
