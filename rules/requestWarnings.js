@@ -1,6 +1,6 @@
 import {DAY_MS, HOUR_MS, msBetween} from './calendar.js';
 import {proposedTimes} from './corrections.js';
-import {withBreakEnded} from './entryChecks.js';
+import {overlaps, withBreakEnded} from './entryChecks.js';
 import {FLAG_RULES, SINGLY, mergeFlags, timeFlags} from './flags.js';
 import {settles} from './settling.js';
 import {elapsedMs} from './workedTime.js';
@@ -51,13 +51,13 @@ function isMadeLong(entry, result) {
   );
 }
 
-/** The flags to be decided singly that the approved times would have, or would settle. */
-function flagsAtStake(entry, result, now) {
+/** The gravest flag to be decided singly that the approved times would have, or would settle. */
+function flagAtStake(entry, result, now) {
   const settled = (entry?.openFlags ?? []).filter(
     flag =>
       !FLAG_RULES[flag]?.holds && settles('correction', flag, entry, result),
   );
-  return mergeFlags(timeFlags(result, now), settled).filter(
+  return mergeFlags(timeFlags(result, now), settled).find(
     flag => FLAG_RULES[flag].accept === SINGLY,
   );
 }
@@ -65,12 +65,19 @@ function flagsAtStake(entry, result, now) {
 function correctionWarnings(request, entries, now) {
   const entry = entries.find(({id}) => id === request.entryId);
   if (!entry && !request.proposedOut) return [];
-  const result = withBreakEnded({...entry, ...proposedTimes(entry, request)});
-  const flags = flagsAtStake(entry, result, now);
+  const times = withBreakEnded(proposedTimes(entry, request));
+  const isMoved =
+    entry &&
+    request.proposedIn &&
+    request.proposedOut &&
+    !overlaps(entry, times);
+  // A shift that is moved no longer has the end that was expected of it.
+  const result = {...entry, ...times, ...(isMoved && {overrunsAt: null})};
   return [
     entry && entryWarning(request, entry),
-    ...flags,
-    flags.length === 0 && isMadeLong(entry, result) && 'long_shift',
+    isMoved && 'moved',
+    flagAtStake(entry, result, now) ??
+      (isMadeLong(entry, result) && 'long_shift'),
   ];
 }
 

@@ -12,7 +12,7 @@ import {requestWarnings} from '@punchwell/rules/requestWarnings';
 import {groupBy} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectRevieweeIds} from './accessSelectors';
-import {selectEntryList} from './selectors';
+import {selectEntryList, selectUsers} from './selectors';
 import {
   entryOfRequest,
   isPending,
@@ -24,7 +24,8 @@ import {
 export const isForgotten = entry =>
   entry.openFlags.some(flag => TIME_FLAGS.includes(flag));
 
-const gravity = ({entries}) => FLAGS.indexOf(entries[0].openFlags[0]);
+const gravity = ({group, entries}) =>
+  group === 'routine' ? FLAGS.length : FLAGS.indexOf(entries[0].openFlags[0]);
 
 const editionOf = ({id, version, openFlags}) => [id, version, openFlags].join();
 
@@ -76,8 +77,9 @@ function entriesItem([id, entries]) {
  * come last.
  */
 export const selectUndecidedItems = createSelector(
-  [selectEntryList, selectRequestList, (state, now) => now],
-  (entries, requests, now) => {
+  [selectEntryList, selectRequestList, selectUsers, (state, now) => now],
+  (entries, requests, users, now) => {
+    const nameOf = ({userId}) => users[userId]?.name ?? '';
     const asked = requests
       .filter(isPending)
       .map(request => requestItem(request, {entries, requests, now}));
@@ -88,7 +90,9 @@ export const selectUndecidedItems = createSelector(
       .sort(byClockIn);
     const items = [...groupBy(flagged, itemIdOf)]
       .map(entriesItem)
-      .sort((a, b) => gravity(a) - gravity(b));
+      .sort(
+        (a, b) => gravity(a) - gravity(b) || nameOf(a).localeCompare(nameOf(b)),
+      );
     return [...asked, ...items].sort((a, b) => a.acceptable - b.acceptable);
   },
 );

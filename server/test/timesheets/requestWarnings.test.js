@@ -38,6 +38,11 @@ const CASES = {
     change(entry, {
       proposedBreaks: times(day(0), '09:00-17:00 12:00-17:00').breaks,
     }),
+  moved: ({change}, entry) =>
+    change(entry, {
+      proposedIn: at(day(1), '09:00'),
+      proposedOut: at(day(1), '17:00'),
+    }),
   async edited_since({change, edit}, entry) {
     const request = await change(entry, EARLIER);
     await ok(edit(entry, {clockIn: at(day(0), '08:50')}));

@@ -136,7 +136,7 @@ test('a crew’s week with no signal is one item for each person, apart from wha
   await openReview(world, manager);
   await see('Routine (2)');
   await see('Flagged entries (1)');
-  await press(/^Sam Rivera.*5 shifts/s);
+  await press('Ana Núñez');
   await see('Thu 3 Jun');
 
   await press('Select all: Routine');
@@ -156,5 +156,8 @@ test('one person’s entries with the same flag share a card that names it', asy
   await openReview(world, manager);
   await see('Flagged entries (1)');
   await see('Punched off site');
-  expect(screen.getByRole('checkbox', {name: /3 shifts/})).not.toBeChecked();
+
+  await press(/^3 shifts/);
+  await press('Accept 3 shifts');
+  expect(await screen.findByText('Export for payroll')).toBeOnTheScreen();
 });

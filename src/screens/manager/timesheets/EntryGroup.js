@@ -12,6 +12,7 @@ import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import useFormatsOn from '@hooks/useFormatsOn';
 import {selectOrg, selectUsers} from '@redux/selectors';
+import DecisionButtons from '@screens/timesheets/DecisionButtons';
 import {FlagChips} from '@screens/timesheets/entry/FlagNotices';
 import {amountsText, joinFacts} from '@utils/wording';
 import TickRow from './TickRow';
@@ -37,7 +38,13 @@ function EntryLine({entry}) {
 }
 
 /** Several of one person's entries as one line, which unfolds into a line for each. */
-export default function EntryGroup({item: {userId, entries, group}, ...tick}) {
+export default function EntryGroup({
+  item: {userId, entries, group},
+  ticked,
+  onTick,
+  onAccept,
+  resting,
+}) {
   const {t} = useTranslation();
   const f = useFormats();
   const [unfolded, setUnfolded] = useState(false);
@@ -49,7 +56,8 @@ export default function EntryGroup({item: {userId, entries, group}, ...tick}) {
   return (
     <>
       <TickRow
-        {...tick}
+        ticked={ticked}
+        onTick={onTick}
         name={f.name(person)}
         what={joinFacts(
           t('timesheets.amounts.shifts', {count: entries.length}),
@@ -79,6 +87,19 @@ export default function EntryGroup({item: {userId, entries, group}, ...tick}) {
             </Fragment>
           ))}
         </View>
+      ) : null}
+      {unfolded ? (
+        <DecisionButtons
+          resting={resting}
+          buttons={[
+            {
+              label: t('timesheets.review.acceptShifts', {
+                count: entries.length,
+              }),
+              onPress: onAccept,
+            },
+          ]}
+        />
       ) : null}
     </>
   );

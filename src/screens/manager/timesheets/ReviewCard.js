@@ -43,14 +43,14 @@ function Single({ticked, onTick, ...props}) {
 }
 
 export default function ReviewCard(props) {
-  const {item, ticked, onTick} = props;
+  const {item, ticked} = props;
   const styles = useStyles();
   return (
     <Card style={[styles.card, ticked && styles.ticked]}>
       {item.request || item.entry ? (
         <Single {...props} />
       ) : (
-        <EntryGroup item={item} ticked={ticked} onTick={onTick} />
+        <EntryGroup {...props} />
       )}
     </Card>
   );

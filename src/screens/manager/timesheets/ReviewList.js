@@ -104,6 +104,7 @@ export default function ReviewList({frame, items}) {
             resting={resting}
             refusal={selection.refusalOf(item)}
             ticked={selection.isTicked(item)}
+            onAccept={() => accepting.run([item])}
             onTick={on => selection.tick([item], on)}
           />
         ),

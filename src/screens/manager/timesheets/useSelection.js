@@ -40,8 +40,8 @@ export default function useSelection(items) {
     }
   }
 
-  const accepting = useAction(async () => {
-    const entries = ticked
+  const accepting = useAction(async (chosen = ticked) => {
+    const entries = chosen
       .filter(item => !item.request)
       .flatMap(item => item.entries);
     while (entries.length > 0) {
@@ -55,13 +55,13 @@ export default function useSelection(items) {
       );
     }
     let refused = 0;
-    for (const item of ticked.filter(each => each.request)) {
+    for (const item of chosen.filter(each => each.request)) {
       refused += (await approve(item)) ? 0 : 1;
     }
     if (refused > 0) {
       toast.error(t('timesheets.review.refused', {count: refused}));
     } else {
-      toast.success(t('timesheets.review.accepted', {count: ticked.length}));
+      toast.success(t('timesheets.review.accepted', {count: chosen.length}));
     }
   });
 

@@ -1,3 +1,4 @@
+import {FLAG_RULES, ROUTINE} from '@punchwell/rules/flags';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -59,7 +60,7 @@ function OverlapNotice({entry, ...look}) {
 export function FlagChips({flags}) {
   const {t} = useTranslation();
   const chipOf = flag => ({
-    tone: 'yellow',
+    tone: FLAG_RULES[flag]?.accept === ROUTINE ? 'slate' : 'yellow',
     ...LOOKS[flag],
     label: t(`timesheets.flags.${flag}.title`),
   });
