@@ -60,6 +60,7 @@ export const FLAG_RULES = {
   },
   account_ended: {accept: SINGLY, settledBy: ['clockOut']},
   on_sick_day: {accept: SINGLY},
+  own_edit: {accept: SINGLY},
   face_failed: {accept: SINGLY},
   face_lookalike: {accept: SINGLY},
   mock_location: {accept: SINGLY},

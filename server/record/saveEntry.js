@@ -19,6 +19,7 @@ import {overlapRefusal, overlapping, within} from './entries.js';
 import {expectedEndAfter} from './expectedEnd.js';
 import {hoursIn, recomputed} from './hours.js';
 import {dropPosition} from './livePosition.js';
+import {flagsAfterOwnEdit} from './ownEdits.js';
 import {entryPayChanges} from './payChanges.js';
 import {followProvisional} from './provisional.js';
 
@@ -142,7 +143,11 @@ export async function saveEntry(w, stored, changes, options) {
     flagsAfter(before, entry, {...flags, cause, now: w.now}),
   );
   if (isDeepStrictEqual(entry, {...before})) return stored;
-  if (EDITS.includes(cause)) entry.editedBy = actorId;
+  if (EDITS.includes(cause)) {
+    entry.editedBy = actorId;
+    if (actorId === entry.userId)
+      Object.assign(entry, await flagsAfterOwnEdit(w, entry));
+  }
   // Only a change that the person didn't ask for, since their Home tells them of it.
   if (stored && cause === 'edit') entry.editedAt = w.now;
   if (cause === 'accept') entry.acceptedAt = w.now;

@@ -27,6 +27,7 @@ const SEES = {
 async function createCast(employeeFields) {
   const team = await server.createTeam({employee: employeeFields});
   const {employee, manager, addPerson} = team;
+  await ok(enrol(employee));
   const farSite = await team.addSite({lat: 41});
   const supervisorOf = siteIds => addPerson({role: 'supervisor', siteIds});
   const viewers = {
@@ -44,7 +45,6 @@ async function createCast(employeeFields) {
 
 /** Gives the employee a record of every kind, and a live position. */
 async function work({employee, manager, site}) {
-  await ok(enrol(employee));
   const entry = await ok(clockIn(employee));
   const earlier = {entryId: entry.id, proposedIn: '2027-06-09T19:00:00Z'};
   await ok(employee.post('/corrections', {...earlier, note: 'Came early'}));

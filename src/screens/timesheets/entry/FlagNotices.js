@@ -16,6 +16,7 @@ const LOOKS = {
   account_ended: {icon: 'account-off-outline'},
   out_of_order: {icon: 'swap-vertical'},
   on_sick_day: {icon: 'thermometer'},
+  own_edit: {icon: 'account-edit-outline'},
   face_failed: {icon: 'account-question-outline', tone: 'coral'},
   face_missing: {icon: 'camera-off-outline', tone: 'coral'},
   face_lookalike: {icon: 'account-multiple-outline'},
