@@ -2,10 +2,14 @@ import {randomUUID} from 'node:crypto';
 import {askToProveAddress} from '../../../features/team/addresses.js';
 import {addPasskey, createAuthenticator} from '../../support/authenticator.js';
 import {newEmail, ok} from '../../support/index.js';
+import {OWN, OWNER_ONLY} from '../outcomes.js';
 
 const newPhone = () => ({token: randomUUID(), platform: 'ios'});
 
-const withPasskey = async ({employee}) => void (await addPasskey(employee));
+const withPasskey = {
+  outcomes: OWN,
+  arrange: async ({person}) => void (await addPasskey(person)),
+};
 
 export default {
   'GET /health': {public: true},
@@ -18,48 +22,53 @@ export default {
   'POST /auth/passkey/verify': {public: true},
   'GET /.well-known/apple-app-site-association': {public: true},
   'GET /.well-known/assetlinks.json': {public: true},
-  'POST /auth/sign-out': {own: true},
-  'GET /me': {own: true},
+  'POST /auth/sign-out': {outcomes: OWN},
+  'GET /me': {outcomes: OWN, arrange: ({person}) => ({shows: person.id})},
   'PATCH /me': {
-    own: true,
-    arrange: ({employee}) => ({body: {id: employee.id, name: 'Samuel'}}),
+    outcomes: OWN,
+    arrange: ({person}) => ({
+      body: {id: person.id, role: 'manager', locale: 'es'},
+      shows: `"role":"${person.role}"`,
+    }),
   },
-  'PUT /me/device-token': {own: true, arrange: () => ({body: newPhone})},
+  'PUT /me/device-token': {outcomes: OWN, arrange: () => ({body: newPhone})},
   'DELETE /me/device-token': {
-    own: true,
-    async arrange({employee}) {
-      await ok(employee.put('/me/device-token', newPhone()));
+    outcomes: OWN,
+    async arrange({person}) {
+      await ok(person.put('/me/device-token', newPhone()));
     },
   },
-  'GET /me/sessions': {own: true},
-  'DELETE /me/sessions': {own: true},
+  'GET /me/sessions': {outcomes: OWN},
+  'DELETE /me/sessions': {outcomes: OWN},
   'DELETE /me/sessions/:id': {
-    async arrange({employee}, server) {
-      await server.signIn(employee);
-      const {sessions} = await ok(employee.get('/me/sessions'));
+    outcomes: OWNER_ONLY,
+    async arrange({person}, server) {
+      await server.signIn(person);
+      const {sessions} = await ok(person.get('/me/sessions'));
       return {path: `/me/sessions/${sessions.find(each => !each.current).id}`};
     },
   },
   'POST /me/email/verify': {
-    own: true,
-    async arrange({employee}, server) {
+    outcomes: OWN,
+    async arrange({person}, server) {
       const email = newEmail();
-      await askToProveAddress(server.ctx, employee, email);
+      await askToProveAddress(server.ctx, person, email);
       return {body: {email, code: await server.codeFor(email)}};
     },
   },
-  'GET /me/passkeys': {own: true, arrange: withPasskey},
-  'POST /me/passkeys/options': {own: true, arrange: withPasskey},
+  'GET /me/passkeys': withPasskey,
+  'POST /me/passkeys/options': withPasskey,
   'POST /me/passkeys': {
-    own: true,
-    async arrange({employee}) {
-      const options = await ok(employee.post('/me/passkeys/options'));
+    outcomes: OWN,
+    async arrange({person}) {
+      const options = await ok(person.post('/me/passkeys/options'));
       return {body: {response: createAuthenticator().create(options)}};
     },
   },
   'DELETE /me/passkeys/:id': {
-    async arrange({employee}) {
-      const {passkey} = await addPasskey(employee);
+    outcomes: OWNER_ONLY,
+    async arrange({person}) {
+      const {passkey} = await addPasskey(person);
       return {path: `/me/passkeys/${passkey.id}`};
     },
   },

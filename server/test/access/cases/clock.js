@@ -1,22 +1,24 @@
 import {fakePhoto} from '../../../../dev/face/fakeMatcher.js';
-import {ON_SITE, clockIn, enrol, selfie} from '../../clock/support.js';
+import {ON_SITE, enrol, selfie} from '../../clock/support.js';
+import {addEntry} from '../../support/entries.js';
 import {form, ok} from '../../support/index.js';
+import {OWN, OWNER_ONLY} from '../outcomes.js';
 
 const clientId = 'one tap';
 
 const onOpenEntry = (action, fields) => ({
-  async arrange({employee}) {
-    await ok(enrol(employee));
-    const {id} = await ok(clockIn(employee));
+  outcomes: OWNER_ONLY,
+  async arrange({person}, server) {
+    const {id} = await addEntry(server, person, {clockIn: server.clock.now()});
     return {path: `/entries/${id}/${action}`, body: {clientId, ...fields}};
   },
 });
 
 const onceEnrolled = body => ({
-  own: true,
-  async arrange({employee}) {
-    await ok(enrol(employee));
-    await ok(selfie(employee, {}, {clientId}));
+  outcomes: OWN,
+  async arrange({person}) {
+    await ok(enrol(person));
+    await ok(selfie(person, {}, {clientId}));
     return {body};
   },
 });
@@ -25,7 +27,8 @@ export default {
   'PUT /me/face': onceEnrolled(() =>
     form({consentVersion: 1, photo: fakePhoto()}),
   ),
-  'GET /me/face': onceEnrolled(),
+  // The others haven't enrolled, so any photo that they got would be this person's.
+  'GET /me/face': {...onceEnrolled(), outcomes: OWNER_ONLY},
   'POST /selfie': onceEnrolled(() => form({clientId, photo: fakePhoto()})),
   'POST /entries': onceEnrolled({clientId, ...ON_SITE}),
   'POST /entries/:id/break': onOpenEntry('break', {action: 'start'}),

@@ -1,4 +1,6 @@
 import {ok} from '../../support/index.js';
+import {MANAGERS_ONLY, OWN, YES, namingNobody} from '../outcomes.js';
+import {addRecords} from '../records.js';
 
 const STEPS = [
   'code',
@@ -18,25 +20,41 @@ const PAGES = [
   ...STEPS.map(step => `POST /delete-my-data/${step}`),
 ];
 
-async function withPastRequest({employee}) {
-  await ok(employee.post('/deletion-requests', {scope: 'location'}));
-  return {};
+async function withPastRequest({person}) {
+  const {id} = await ok(person.post('/deletion-requests', {scope: 'location'}));
+  return {shows: id};
 }
 
 export default {
   ...Object.fromEntries(PAGES.map(page => [page, {public: true}])),
-  'GET /me/data': {own: true, arrange: withPastRequest},
-  'GET /me/export': {own: true, arrange: withPastRequest},
-  'GET /deletion-requests': {own: true, arrange: withPastRequest},
-  'POST /deletion-requests': {
-    own: true,
-    arrange: () => ({body: {scope: 'face'}}),
+  'GET /me/data': {outcomes: OWN, arrange: withPastRequest},
+  'GET /me/export': {
+    outcomes: OWN,
+    async arrange(team, server) {
+      await addRecords(team, server);
+      return {carries: ['position', 'faceScore', 'leaveNote']};
+    },
   },
-  'DELETE /me': {own: true},
+  'GET /deletion-requests': {
+    outcomes: namingNobody(MANAGERS_ONLY),
+    arrange: withPastRequest,
+  },
+  'POST /deletion-requests': {
+    outcomes: OWN,
+    async arrange(team, server) {
+      await addRecords(team, server);
+      return {body: {scope: 'location', userId: team.person.id}};
+    },
+  },
+  'DELETE /me': {outcomes: OWN},
   'DELETE /people/:id': {
-    async arrange({manager, addPerson}) {
-      const path = `/people/${(await addPerson()).id}`;
-      await ok(manager.patch(path, {active: false}));
+    outcomes: {
+      ...MANAGERS_ONLY,
+      manager: {self: 'person_active', employee: YES},
+    },
+    async arrange({manager, person, isSelf}) {
+      const path = `/people/${person.id}`;
+      if (!isSelf) await ok(manager.patch(path, {active: false}));
       return {path};
     },
   },

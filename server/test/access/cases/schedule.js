@@ -1,29 +1,33 @@
-import {HOUR_MS, addDays, addMs} from '@punchwell/rules/calendar';
-import {ok} from '../../support/index.js';
+import {HANDLE, SEE_SCHEDULE} from '../outcomes.js';
+import {about, addShift, newShift, rangeCases} from '../records.js';
 
-const newShift = ({employee, site}, {clock}) => ({
-  userId: employee.id,
-  siteId: site.id,
-  start: clock.now(),
-  end: addMs(clock.now(), HOUR_MS),
-});
-
-const givenShift = request => ({
-  arrange: async (team, server) =>
-    request(await ok(team.manager.post('/shifts', newShift(team, server)))),
-});
+const addColleaguesShift = async (team, server) =>
+  addShift({...team, person: await team.addPerson()}, server);
 
 export default {
-  'GET /shifts': {
-    own: true,
-    ...givenShift(({start}) => ({
-      path: `/shifts?from=${addDays(start, -1)}&to=${addDays(start, 1)}`,
-    })),
+  'GET /shifts': rangeCases('/shifts?', addShift, SEE_SCHEDULE),
+  'POST /shifts': {
+    outcomes: HANDLE,
+    arrange: (team, server) => ({body: newShift(team, server)}),
   },
-  'POST /shifts': {arrange: (team, server) => ({body: newShift(team, server)})},
-  'PATCH /shifts/:id': givenShift(({id}) => ({
+  'PATCH /shifts/:id': [
+    {
+      title: 'taken from the person',
+      outcomes: HANDLE,
+      arrange: async (team, server) => ({
+        path: `/shifts/${(await addShift(team, server)).id}`,
+        body: {userId: (await team.addPerson()).id},
+      }),
+    },
+    {
+      title: 'handed to the person',
+      ...about(addColleaguesShift, HANDLE, ({id}, {person}) => ({
+        path: `/shifts/${id}`,
+        body: {userId: person.id},
+      })),
+    },
+  ],
+  'DELETE /shifts/:id': about(addShift, HANDLE, ({id}) => ({
     path: `/shifts/${id}`,
-    body: {note: 'Bar'},
   })),
-  'DELETE /shifts/:id': givenShift(({id}) => ({path: `/shifts/${id}`})),
 };

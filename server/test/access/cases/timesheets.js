@@ -1,102 +1,136 @@
-import {DAY_MS, HOUR_MS, addDays, addMs} from '@punchwell/rules/calendar';
+import {HOUR_MS, addMs} from '@punchwell/rules/calendar';
+import {LAYOUTS} from '../../../record/csvLayouts.js';
 import {ok} from '../../support/index.js';
+import {
+  DECIDE,
+  HANDLE,
+  OWN,
+  OWNER_ONLY,
+  PAYROLL,
+  SEE_HOURS,
+  namingNobody,
+} from '../outcomes.js';
+import {
+  about,
+  addApprovedSickDay,
+  addCorrection,
+  addFlaggedEntry,
+  addRecords,
+  addSickDay,
+  rangeCases,
+  rangeOf,
+} from '../records.js';
 
 const reason = 'Checked the rota';
+const approval = {status: 'approved'};
+const IN_ENTRY = {carries: ['position', 'faceScore']};
+const IN_SICK_DAY = {carries: ['leaveNote']};
 
-/** An entry, a request of each kind and an export, all about the team's employee. */
-async function records({manager, employee, site}, {clock}) {
-  const clockIn = addMs(clock.now(), -2 * DAY_MS);
-  const shift = {
-    siteId: site.id,
-    clockIn,
-    clockOut: addMs(clockIn, HOUR_MS),
-    reason,
-  };
-  const entry = await ok(manager.post(`/people/${employee.id}/entries`, shift));
-  const missed = {proposedIn: addMs(clockIn, -HOUR_MS), note: 'No signal'};
-  const date = addDays(entry.workDate, 1);
-  const range = `from=${addDays(date, -2)}&to=${date}`;
-  await ok(manager.get(`/timesheets.csv?${range}`));
-  return {
-    entry,
-    range,
-    correction: await ok(employee.post('/corrections', missed)),
-    sickDay: await ok(employee.post('/sick-days', {date})),
-    exported: (await ok(manager.get('/exports'))).exports[0],
-  };
+/** An export of the person's hours, which have changed since. */
+async function addExport(team, server) {
+  const {manager, person} = team;
+  await ok(
+    manager.get(`/timesheets.csv?${rangeOf(server)}&userId=${person.id}`),
+  );
+  await addRecords(team, server);
+  return server.store.get('exports', {userId: person.id});
 }
 
-const given = request => ({
-  arrange: async (team, server) =>
-    request({...team, ...(await records(team, server))}),
-});
-
-const ofEveryone = path => ({
-  own: true,
-  ...given(({range}) => ({path: `${path}?${range}`})),
-});
-
-const ofEmployee = path =>
-  given(({range, employee}) => ({
-    path: `${path}?${range}&userId=${employee.id}`,
-  }));
-
-const approval = {status: 'approved'};
+const csvCases = layout =>
+  rangeCases(
+    `/timesheets.csv?remember=false&layout=${layout}&`,
+    addRecords,
+    SEE_HOURS,
+    ({userId}) => ({shows: userId}),
+  ).map(each => ({...each, title: `with the ${layout} ${each.title}`}));
 
 export default {
-  'GET /entries': ofEveryone('/entries'),
-  'GET /corrections': ofEveryone('/corrections'),
-  'GET /sick-days': ofEmployee('/sick-days'),
-  'GET /timesheets.csv': ofEveryone('/timesheets.csv'),
-  'GET /timesheets/outstanding': ofEmployee('/timesheets/outstanding'),
+  'GET /entries': rangeCases(
+    '/entries?',
+    addFlaggedEntry,
+    SEE_HOURS,
+    () => IN_ENTRY,
+  ),
+  'GET /corrections': rangeCases('/corrections?', addCorrection, SEE_HOURS),
+  'GET /sick-days': rangeCases(
+    '/sick-days?',
+    addApprovedSickDay,
+    SEE_HOURS,
+    () => IN_SICK_DAY,
+  ),
+  'GET /timesheets.csv': Object.keys(LAYOUTS).flatMap(csvCases),
+  'GET /timesheets/outstanding': about(
+    addFlaggedEntry,
+    SEE_HOURS,
+    ({userId}, team, server) => ({
+      path: `/timesheets/outstanding?${rangeOf(server)}&userId=${userId}`,
+      shows: '"flagged":1,',
+    }),
+  ),
 
-  'GET /entries/:id': given(({entry}) => ({path: `/entries/${entry.id}`})),
-  'PATCH /entries/:id': given(({entry}) => ({
-    path: `/entries/${entry.id}`,
+  'GET /entries/:id': about(addFlaggedEntry, SEE_HOURS, ({id}) => ({
+    path: `/entries/${id}`,
+    ...IN_ENTRY,
+  })),
+  'PATCH /entries/:id': about(addFlaggedEntry, HANDLE, ({id}) => ({
+    path: `/entries/${id}`,
     body: {standing: 'void', reason},
   })),
-  'POST /entries/accept': given(({entry}) => ({body: {ids: [entry.id]}})),
-  'POST /people/:id/entries': given(({employee, entry}) => ({
-    path: `/people/${employee.id}/entries`,
-    body: {siteId: entry.siteId, clockIn: entry.clockOut, reason},
+  'POST /entries/accept': about(addFlaggedEntry, DECIDE, ({id}) => ({
+    body: {ids: [id]},
   })),
+  'POST /people/:id/entries': {
+    outcomes: HANDLE,
+    arrange: ({person}, {clock}) => ({
+      path: `/people/${person.id}/entries`,
+      body: {siteId: person.siteIds[0], clockIn: clock.now(), reason},
+    }),
+  },
 
-  'POST /corrections': given(({entry, correction}) => ({
-    body: {entryId: entry.id, proposedIn: correction.proposedIn, note: 'Early'},
+  'POST /corrections': about(addFlaggedEntry, OWNER_ONLY, ({id, clockIn}) => ({
+    body: {entryId: id, proposedIn: addMs(clockIn, -HOUR_MS), note: 'Early'},
   })),
-  'PATCH /corrections/:id': given(({correction}) => ({
-    path: `/corrections/${correction.id}`,
-    body: approval,
+  'PATCH /corrections/:id': ['approved', 'rejected'].map(status => ({
+    title: status,
+    ...about(addCorrection, DECIDE, ({id}) => ({
+      path: `/corrections/${id}`,
+      body: {status, reason},
+    })),
   })),
-  'POST /corrections/:id/withdraw': given(({correction}) => ({
-    path: `/corrections/${correction.id}/withdraw`,
-  })),
+  'POST /corrections/:id/withdraw': about(
+    addCorrection,
+    OWNER_ONLY,
+    ({id}) => ({path: `/corrections/${id}/withdraw`}),
+  ),
 
   'POST /sick-days': {
-    own: true,
-    arrange: (team, {clock}) => ({body: {date: clock.now().slice(0, 10)}}),
+    outcomes: OWN,
+    arrange: ({person}, {clock}) => ({
+      body: {userId: person.id, date: clock.now().slice(0, 10)},
+    }),
   },
-  'PATCH /sick-days/:id': given(({sickDay}) => ({
-    path: `/sick-days/${sickDay.id}`,
+  'PATCH /sick-days/:id': about(addSickDay, DECIDE, ({id}) => ({
+    path: `/sick-days/${id}`,
     body: approval,
   })),
-  'POST /sick-days/:id/withdraw': given(({sickDay}) => ({
-    path: `/sick-days/${sickDay.id}/withdraw`,
+  'POST /sick-days/:id/withdraw': about(addSickDay, OWNER_ONLY, ({id}) => ({
+    path: `/sick-days/${id}/withdraw`,
   })),
-  'POST /sick-days/:id/cancel': given(async ({manager, sickDay}) => {
-    await ok(manager.patch(`/sick-days/${sickDay.id}`, approval));
-    return {path: `/sick-days/${sickDay.id}/cancel`, body: {reason}};
-  }),
+  'POST /sick-days/:id/cancel': about(addApprovedSickDay, DECIDE, ({id}) => ({
+    path: `/sick-days/${id}/cancel`,
+    body: {reason},
+  })),
 
-  'GET /exports': {own: true, ...given(() => ({}))},
-  'POST /exports': given(({exported, employee}) => ({
-    body: {...exported, userId: employee.id},
+  'GET /exports': about(addExport, namingNobody(PAYROLL), () => {}),
+  'POST /exports': about(addExport, PAYROLL, made => ({
+    body: made,
+    shows: made.userId,
   })),
-  'GET /exports/:id': given(({exported}) => ({
-    path: `/exports/${exported.id}`,
+  'GET /exports/:id': about(addExport, PAYROLL, ({id}) => ({
+    path: `/exports/${id}`,
   })),
-  'POST /exports/:id/settle': given(({exported}) => ({
-    path: `/exports/${exported.id}/settle`,
-    body: {asOf: exported.revision},
+  'POST /exports/:id/settle': about(addExport, PAYROLL, ({id, revision}) => ({
+    path: `/exports/${id}/settle`,
+    body: {asOf: revision + 10},
   })),
 };
