@@ -18,9 +18,12 @@ export function createPrivacy({store, api, device, services}) {
     }
   }
 
+  const pageUrl = path =>
+    api.locate(`${path}?lang=${selectLanguage(store.getState())}`).url;
+
   return {
-    noticeUrl: () =>
-      api.locate(`/privacy?lang=${selectLanguage(store.getState())}`).url,
+    noticeUrl: () => pageUrl('/privacy'),
+    dataPageUrl: () => pageUrl('/delete-my-data'),
 
     async download() {
       const call = {

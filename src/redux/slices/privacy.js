@@ -9,11 +9,12 @@ const slice = createSlice({
   initialState,
   reducers: {
     accountDeleted: (state, {payload}) => ({accountReceipt: payload}),
+    receiptDropped: () => initialState,
   },
   extraReducers: builder => builder.addCase(signedIn, () => initialState),
 });
 
 export const selectAccountReceipt = state => state.privacy.accountReceipt;
 
-export const {accountDeleted} = slice.actions;
+export const {accountDeleted, receiptDropped} = slice.actions;
 export default slice.reducer;

@@ -2,7 +2,6 @@ import {CODE_LENGTH, LONG_CODE} from '@punchwell/rules/limits';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
-import ErrorNotice from '@components/feedback/ErrorNotice';
 import LoadingState from '@components/feedback/LoadingState';
 import Notice from '@components/feedback/Notice';
 import Picture from '@components/feedback/Picture';
@@ -17,6 +16,7 @@ import AuthIntro from './AuthIntro';
 import CodeCells from './CodeCells';
 import {codeRequested} from './codeRequest';
 import ResendLink from './ResendLink';
+import SignInProblem from './SignInProblem';
 
 // On a shorter screen the picture would push the cells under the keyboard.
 const MIN_HEIGHT_FOR_PICTURE = 700;
@@ -93,7 +93,7 @@ export default function CodeEntry({email, doubt, onCode, onResend, children}) {
       ) : (
         <CodeCells value={code} onChange={type} invalid={refused} />
       )}
-      <ErrorNotice
+      <SignInProblem
         error={
           isLong && error?.code === 'code_invalid'
             ? t('refusals.long_code_wrong')

@@ -4,8 +4,6 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import Button from '@components/buttons/Button';
-import ErrorNotice from '@components/feedback/ErrorNotice';
-import Notice from '@components/feedback/Notice';
 import Logo from '@components/icons/Logo';
 import EmailField from '@components/inputs/EmailField';
 import Divider from '@components/layout/Divider';
@@ -20,11 +18,11 @@ import {useRequestCodeMutation} from '@redux/endpoints/auth';
 import {selectSession} from '@redux/selectors';
 import {selectAccountReceipt} from '@redux/slices/privacy';
 import DeletedNotice from '@screens/settings/privacy/DeletedNotice';
-import {errorText} from '@utils/errors';
 import {emailAddress} from '@utils/schemas';
 import AuthIntro from './AuthIntro';
 import {codeRequested} from './codeRequest';
 import LanguageButton from './LanguageButton';
+import SignInProblem, {SignedOutNotice} from './SignInProblem';
 import usePasskeySignIn from './usePasskeySignIn';
 
 const schema = object({email: emailAddress()});
@@ -55,7 +53,7 @@ export default function SignInScreen({navigation}) {
   }
 
   const failure = [
-    {error: form.problem, onRetry: form.submit},
+    {error: form.status, onRetry: form.submit},
     {error: passkey.error},
     {error: options.error, onRetry: options.retry},
   ].find(({error}) => error);
@@ -69,9 +67,14 @@ export default function SignInScreen({navigation}) {
           title={t('auth.signIn.title')}
           text={t('auth.signIn.text')}
         />
-        {receipt ? <DeletedNotice receipt={receipt} /> : null}
-        {notice && !receipt ? (
-          <Notice role="status" text={errorText({code: notice})} />
+        {receipt ? (
+          <DeletedNotice
+            receipt={receipt}
+            handedOn={form.dirty || passkey.busy}
+          />
+        ) : null}
+        {notice && !receipt && !form.status && !passkey.error ? (
+          <SignedOutNotice code={notice} />
         ) : null}
         <FormikProvider value={form}>
           <EmailField
@@ -84,7 +87,7 @@ export default function SignInScreen({navigation}) {
             onSubmitEditing={form.submit}
           />
         </FormikProvider>
-        <ErrorNotice {...failure} />
+        <SignInProblem {...failure} />
         <Button
           label={t('auth.signIn.sendCode')}
           busy={form.isSubmitting}

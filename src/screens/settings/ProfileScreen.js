@@ -1,52 +1,38 @@
-import {LIMITS} from '@punchwell/rules/limits';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {object} from 'yup';
+import Avatar from '@components/badges/Avatar';
+import Button from '@components/buttons/Button';
 import Card from '@components/cards/Card';
 import FactRow from '@components/cards/FactRow';
-import FormScreen from '@components/forms/FormScreen';
-import TextField from '@components/inputs/TextField';
+import ListRow from '@components/cards/ListRow';
+import Divider from '@components/layout/Divider';
+import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
+import {ROUTES} from '@constants/routes';
 import useCan from '@hooks/useCan';
-import {useUpdateMeMutation} from '@redux/endpoints/account';
 import {selectMySites} from '@redux/punchSelectors';
 import {selectMe, selectOrg} from '@redux/selectors';
-import {requiredText} from '@utils/schemas';
-import {toast} from '@utils/toast';
 
-const schema = object({name: requiredText(LIMITS.name)});
-
-export default function ProfileScreen() {
+export default function ProfileScreen({navigation: {navigate}}) {
   const {t} = useTranslation();
   const me = useSelector(selectMe);
   const org = useSelector(selectOrg);
   const siteNames = useSelector(selectMySites).map(({name}) => name);
   const managesPeople = useCan('managePeople');
-  const [updateMe] = useUpdateMeMutation();
 
   if (!org) {
     return null;
   }
 
-  async function save(changes) {
-    await updateMe(changes).unwrap();
-    toast.success(t('settings.profile.saved'));
-  }
-
   return (
-    <FormScreen
-      title={t('settings.profile.title')}
-      initialValues={{name: me.name}}
-      schema={schema}
-      onSubmit={save}>
-      <TextField
-        name="name"
-        label={t('settings.profile.name')}
-        hint={t('settings.profile.nameHint')}
-        autoCapitalize="words"
-        autoComplete="name"
-      />
-      <Card outlined>
+    <Screen title={t('settings.profile.title')}>
+      <Card>
+        <ListRow
+          left={<Avatar user={me} size={56} />}
+          label={me.name}
+          detail={t('settings.profile.nameHint')}
+        />
+        <Divider />
         <FactRow label={t('settings.profile.email')} value={me.email} />
         <FactRow label={t('settings.organisation')} value={org.name} />
         <FactRow
@@ -58,11 +44,18 @@ export default function ProfileScreen() {
           value={siteNames.join(', ') || t('settings.profile.noSites')}
         />
       </Card>
-      <Text variant="caption" color="secondary">
-        {t(
-          `settings.profile.whoChanges.${managesPeople ? 'manager' : 'employee'}`,
-        )}
-      </Text>
-    </FormScreen>
+      {managesPeople ? (
+        <Button
+          kind="secondary"
+          icon="pencil-outline"
+          label={t('settings.profile.edit')}
+          onPress={() => navigate(ROUTES.PERSON_FORM, {userId: me.id})}
+        />
+      ) : (
+        <Text variant="caption" color="secondary">
+          {t('settings.profile.whoChanges')}
+        </Text>
+      )}
+    </Screen>
   );
 }

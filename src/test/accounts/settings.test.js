@@ -11,13 +11,23 @@ async function openSettings(options) {
   return {phone, profile: () => employee.api.get('/me')};
 }
 
-test('a new name is saved, and shows on the way back', async () => {
-  const {profile} = await openSettings();
+test('an employee is told who can change their name', async () => {
+  await openSettings();
   await press(/Sam Rivera/);
-  await fill('Name', ' Samuel Rivera ');
+  await see('To change your name, email, role or sites, ask a manager.');
+  expect(screen.queryByText(/^(Save|Edit my details)$/)).toBeNull();
+});
+
+test('a manager changes their own name from their profile', async () => {
+  const manager = await world.createOrg();
+  await world.renderApp({as: manager});
+  await press('Settings', 'tab');
+  await press(/Maya Okafor/);
+  await press('Edit my details');
+  await fill('Full name', ' Maya Berg ');
   await press('Save');
-  await see('Samuel Rivera');
-  expect(await profile()).toMatchObject({name: 'Samuel Rivera'});
+  await see('Changes saved');
+  expect(await manager.api.get('/me')).toMatchObject({name: 'Maya Berg'});
 });
 
 test('the lead time is saved, and a failure shows inside its sheet', async () => {

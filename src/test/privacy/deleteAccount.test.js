@@ -1,7 +1,7 @@
 import {REFUSALS} from '@punchwell/rules/refusal';
-import {screen} from '@testing-library/react-native';
-import {press, see} from '../kit/steps';
-import {eventually, setUpWorld} from '../support';
+import {act, screen} from '@testing-library/react-native';
+import {fill, gone, press, see} from '../kit/steps';
+import {eventually, setUpWorld, useFakeTimers} from '../support';
 
 const world = setUpWorld();
 
@@ -98,6 +98,34 @@ test('an erasure that hasn’t finished isn’t called done', async () => {
   await press('See the receipt');
   await see(/^Erasing hasn’t finished yet/);
   expect(screen.queryByText('What was erased')).toBeNull();
+});
+
+test.each([
+  [
+    'it has been read',
+    () => press('See the receipt').then(() => press('Done')),
+  ],
+  ['someone starts to sign in', () => fill('Email', 'n')],
+  [
+    'the phone is put away',
+    async phone => {
+      await phone.set({background: true});
+      await phone.set({background: false});
+    },
+  ],
+  [
+    'a minute has passed',
+    () => act(() => jest.advanceTimersByTimeAsync(60_000)),
+  ],
+])('the receipt can’t be opened once %s', async (_, handOn) => {
+  useFakeTimers();
+  const {employee} = await world.createTeam();
+  const phone = await world.renderApp({as: employee});
+  await confirm();
+  await see('See the receipt');
+  await handOn(phone);
+  await see('Sign in to Punchwell');
+  await gone(/receipt|Reference/);
 });
 
 test('the last manager is led to the team, and the only person to the export', async () => {

@@ -1,17 +1,38 @@
 import {referenceOf} from '@punchwell/rules/privacy';
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
 import {ROUTES} from '@constants/routes';
 import useAnnouncement from '@hooks/useAnnouncement';
+import {selectForeground} from '@redux/selectors';
+import {receiptDropped} from '@redux/slices/privacy';
 import {verdictOf} from './looks';
 
-/** On Sign In, for whoever has just deleted their account on this phone. */
-export default function DeletedNotice({receipt}) {
+const OFFERED_MS = 60_000;
+
+/**
+ * On Sign In, for whoever has just deleted their account on this phone. The next person mustn't
+ * open the receipt, so it goes once it is opened, after a minute, or when the phone is put away or
+ * `handedOn` to someone who starts to sign in.
+ */
+export default function DeletedNotice({receipt, handedOn}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const verdict = verdictOf(t, receipt);
   useAnnouncement(verdict.title);
+
+  const dispatch = useDispatch();
+  const isInView = useIsFocused();
+  const isTheirs = useSelector(selectForeground) && isInView && !handedOn;
+  useEffect(() => {
+    const drop = () => dispatch(receiptDropped());
+    if (!isTheirs) return void drop();
+    const timer = setTimeout(drop, OFFERED_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, isTheirs]);
+
   return (
     <Notice
       role="status"

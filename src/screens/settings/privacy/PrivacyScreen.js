@@ -1,4 +1,3 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Linking} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -21,6 +20,7 @@ import EraseRow from './EraseRow';
 import FaceCard from './FaceCard';
 import HeldData from './HeldData';
 import StatusChip from './StatusChip';
+import useFollowErasures from './useFollowErasures';
 
 function Documents({children}) {
   const {t} = useTranslation();
@@ -61,11 +61,7 @@ export default function PrivacyScreen({navigation}) {
   const me = useSelector(selectMe);
   const offline = useSelector(selectOffline);
   const {data, error, refetch} = useMyDataQuery();
-
-  // An enrolment, or an erasure made elsewhere, changes the person's row.
-  useEffect(() => {
-    refetch();
-  }, [me?.revision, refetch]);
+  useFollowErasures(data?.requests, me?.revision, refetch);
 
   if (!me) {
     return null;

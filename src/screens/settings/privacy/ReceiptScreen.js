@@ -8,13 +8,19 @@ import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
+import {useMyDataQuery} from '@redux/endpoints/privacy';
 import {verdictOf} from './looks';
 
 export default function ReceiptScreen({navigation, route}) {
   const {t} = useTranslation();
   const f = useFormats();
   const styles = useStyles();
-  const {receipt, isNew} = route.params;
+  const {receipt: given, isNew} = route.params;
+  // The privacy screen, under this one, follows a pending request. A deleted account can't ask.
+  const {data} = useMyDataQuery(undefined, {
+    skip: given.status !== 'pending' || given.scope === 'account',
+  });
+  const receipt = data?.requests.find(({id}) => id === given.id) ?? given;
   const {scope, requestedAt, completedAt, counts, withOrg} = receipt;
   const number = !withOrg && receipt.formerNumber;
 

@@ -1,3 +1,4 @@
+import {createSelector} from '@reduxjs/toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -15,12 +16,21 @@ import {
   useDeletionRegisterQuery,
   useErasePersonMutation,
 } from '@redux/endpoints/privacy';
+import {selectUsers} from '@redux/selectors';
 import {selectTeam} from '@redux/teamSelectors';
 import {toast} from '@utils/toast';
 import ErasureSheet from './ErasureSheet';
 import RegisterLine from './RegisterLine';
+import useFollowErasures from './useFollowErasures';
 
 const PICTURES = {requests: 'shield', deactivated: 'people'};
+
+const selectPeopleRevision = createSelector([selectUsers], users =>
+  Object.values(users).reduce(
+    (last, {revision}) => Math.max(last, revision),
+    0,
+  ),
+);
 
 function DeactivatedRow({person, onErase}) {
   const {t} = useTranslation();
@@ -53,6 +63,8 @@ export default function RegisterScreen({route}) {
   const [erasing, setErasing] = useState(null);
   const deactivated = useSelector(selectTeam).filter(({active}) => !active);
   const register = useDeletionRegisterQuery();
+  const revision = useSelector(selectPeopleRevision);
+  useFollowErasures(register.data, revision, register.refetch);
   const [erasePerson] = useErasePersonMutation();
 
   async function erase() {
