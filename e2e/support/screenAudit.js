@@ -25,11 +25,14 @@ const EMPLOYEE = [
   ROUTES.DELETION_RECEIPT,
 ];
 
+const BOOKKEEPER = [ROUTES.PAYROLL];
+
 // A new route lands on the manager's side until it is listed above, so none goes unvisited.
 const SIDES = {
   employee: EMPLOYEE,
+  bookkeeper: BOOKKEEPER,
   manager: Object.values(ROUTES).filter(
-    route => route !== ROUTES.TABS && !EMPLOYEE.includes(route),
+    route => ![ROUTES.TABS, ...EMPLOYEE, ...BOOKKEEPER].includes(route),
   ),
 };
 

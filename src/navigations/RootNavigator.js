@@ -11,6 +11,7 @@ import {ROLE_TABS} from './roleTabs';
 import {SCREENS} from './screens';
 import {STACKS, selectStackName} from './stacks';
 import Tabs from './Tabs';
+import WithinReach from './WithinReach';
 
 const Stack = createNativeStackNavigator();
 
@@ -27,6 +28,8 @@ const selectOpensOnEnrolment = state =>
   ROLE_TABS[selectStackName(state)]?.[0].name === ROUTES.HOME &&
   selectSession(state).fresh &&
   selectNeedsEnrolment(state);
+
+const screenLayout = props => <WithinReach {...props} />;
 
 const navigationTheme = ({dark, colors}) => ({
   ...DefaultTheme,
@@ -55,7 +58,9 @@ export default function RootNavigator() {
       documentTitle={{enabled: false}}
       initialState={opensOnEnrolment ? ENROLMENT_OVER_HOME : undefined}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{headerShown: false}}>
         {STACKS[stack].map(name => (
           <Stack.Screen
             key={name}

@@ -1,4 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {connectionChanged} from './connection';
 import {signedIn} from './session';
 
 // In memory only, since a deleted account leaves nothing on the phone.
@@ -11,7 +12,12 @@ const slice = createSlice({
     accountDeleted: (state, {payload}) => ({accountReceipt: payload}),
     receiptDropped: () => initialState,
   },
-  extraReducers: builder => builder.addCase(signedIn, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(signedIn, () => initialState)
+      .addCase(connectionChanged, (state, {payload}) =>
+        payload.foreground === false ? initialState : state,
+      ),
 });
 
 export const selectAccountReceipt = state => state.privacy.accountReceipt;

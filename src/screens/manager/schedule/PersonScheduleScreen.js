@@ -2,7 +2,6 @@ import {shiftsByDate} from '@punchwell/rules/shifts';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import WeekStepper from '@components/controls/WeekStepper';
-import OutOfReach from '@components/feedback/OutOfReach';
 import WeekNotHere from '@components/feedback/WeekNotHere';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
@@ -27,8 +26,6 @@ export default function PersonScheduleScreen({navigation: {navigate}, route}) {
   const {week, goTo, range, isHere, likelyDate, shifts, summary} =
     useScheduleWeek(route.params);
   const canEdit = useCan('editSchedule', userId);
-  if (!person) return <OutOfReach />;
-
   const canAdd = canEdit && person.active;
   const add = date => navigate(ROUTES.SHIFT_FORM, {userId, date});
   const edit = ({id}) => navigate(ROUTES.SHIFT_FORM, {shiftId: id});

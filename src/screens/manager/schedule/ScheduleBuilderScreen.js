@@ -23,7 +23,7 @@ function NoSiteYet({navigation}) {
     <Screen title={t('common.tabs.schedule')}>
       <EmptyState
         picture="calendar"
-        title={t('schedule.noSite')}
+        title={t(addsSites ? 'schedule.noSite' : 'schedule.empty')}
         text={t(addsSites ? 'schedule.noSiteText' : 'roles.noSiteToSupervise')}
         action={
           addsSites && {

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import OutOfReach from '@components/feedback/OutOfReach';
 import {ROUTES} from '@constants/routes';
 import useCan from '@hooks/useCan';
 import useFormats from '@hooks/useFormats';
@@ -14,10 +13,8 @@ export default function PersonTimesheetScreen({navigation, route}) {
   const f = useFormats();
   const person = useSelector(state => selectUsers(state)[userId]);
   const isMine = useSelector(selectUserId) === userId;
-  const canSee = useCan('seeHours', userId);
   const canEdit = useCan('editHours', userId);
 
-  if (!canSee) return <OutOfReach />;
   if (isMine && !canEdit) {
     return <TimesheetScreen navigation={navigation} route={route} />;
   }

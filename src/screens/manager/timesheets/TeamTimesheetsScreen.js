@@ -18,14 +18,15 @@ import ReviewList from './ReviewList';
 import TeamHours from './TeamHours';
 
 export default function TeamTimesheetsScreen({navigation, route}) {
-  const {view = 'hours', userId = null} = route.params ?? {};
+  const {view = 'hours', userId: chosenId} = route.params ?? {};
   const {t} = useTranslation();
   const f = useFormats();
   const {sync} = useServices();
   const now = useNow();
   const reviews = useCan('review');
   const org = useSelector(selectOrg);
-  const person = useSelector(state => selectUsers(state)[userId]);
+  const person = useSelector(state => selectUsers(state)[chosenId]);
+  const userId = person?.id ?? null;
   const {people, options} = usePeople();
   const [date, setDate] = useState(null);
   const [filtering, setFiltering] = useState(false);

@@ -2,11 +2,10 @@ import {referenceOf} from '@punchwell/rules/privacy';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import Notice from '@components/feedback/Notice';
 import {ROUTES} from '@constants/routes';
 import useAnnouncement from '@hooks/useAnnouncement';
-import {selectForeground} from '@redux/selectors';
 import {receiptDropped} from '@redux/slices/privacy';
 import {verdictOf} from './looks';
 
@@ -24,8 +23,7 @@ export default function DeletedNotice({receipt, handedOn}) {
   useAnnouncement(verdict.title);
 
   const dispatch = useDispatch();
-  const isInView = useIsFocused();
-  const isTheirs = useSelector(selectForeground) && isInView && !handedOn;
+  const isTheirs = useIsFocused() && !handedOn;
   useEffect(() => {
     const drop = () => dispatch(receiptDropped());
     if (!isTheirs) return void drop();

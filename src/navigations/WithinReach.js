@@ -1,0 +1,39 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector, useStore} from 'react-redux';
+import EmptyState from '@components/feedback/EmptyState';
+import Screen from '@components/layout/Screen';
+import {selectUsers} from '@redux/selectors';
+import {selectRequestList} from '@redux/timesheetSelectors';
+
+/** The id of the person whom a route is about, if any. */
+function personOf(state, {userId, entryId, shiftId, requestId} = {}) {
+  const {entries, shifts} = state.records;
+  const request =
+    requestId && selectRequestList(state).find(({id}) => id === requestId);
+  return userId ?? (entries[entryId] ?? shifts[shiftId] ?? request)?.userId;
+}
+
+/** Replaces a supervisor's open screen about someone who has since left their sites. */
+export default function WithinReach({route, navigation, children}) {
+  const {t} = useTranslation();
+  const store = useStore();
+  const [userId] = useState(() => personOf(store.getState(), route.params));
+  const hasLeft = useSelector(state => userId && !selectUsers(state)[userId]);
+
+  return hasLeft ? (
+    <Screen title="" onBack={null}>
+      <EmptyState
+        picture="people"
+        title={t('roles.outOfReach.title')}
+        text={t('roles.outOfReach.text')}
+        action={{
+          label: t('common.close'),
+          onPress: () => navigation.popToTop(),
+        }}
+      />
+    </Screen>
+  ) : (
+    children
+  );
+}
