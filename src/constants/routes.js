@@ -36,6 +36,8 @@ export const ROUTES = {
   SHIFT_FORM: 'ShiftForm',
 
   PROFILE: 'Profile',
+  CONFIRM_EMAIL: 'ConfirmEmail',
+  SESSIONS: 'Sessions',
   PASSKEYS: 'Passkeys',
 
   PRIVACY: 'Privacy',

@@ -19,12 +19,14 @@ import PersonTimesheetScreen from '@screens/manager/timesheets/PersonTimesheetSc
 import TeamTimesheetsScreen from '@screens/manager/timesheets/TeamTimesheetsScreen';
 import ScheduleScreen from '@screens/schedule/ScheduleScreen';
 import FirstSyncScreen from '@screens/session/FirstSyncScreen';
+import ConfirmEmailScreen from '@screens/settings/ConfirmEmailScreen';
 import OrganisationSettingsScreen from '@screens/settings/organisation/OrganisationSettingsScreen';
 import PasskeysScreen from '@screens/settings/PasskeysScreen';
 import PrivacyScreen from '@screens/settings/privacy/PrivacyScreen';
 import ReceiptScreen from '@screens/settings/privacy/ReceiptScreen';
 import RegisterScreen from '@screens/settings/privacy/RegisterScreen';
 import ProfileScreen from '@screens/settings/ProfileScreen';
+import SessionsScreen from '@screens/settings/SessionsScreen';
 import SettingsScreen from '@screens/settings/SettingsScreen';
 import EntryDetailScreen from '@screens/timesheets/entry/EntryDetailScreen';
 import ExportScreen from '@screens/timesheets/export/ExportScreen';
@@ -72,6 +74,8 @@ export const SCREENS = {
 
   [ROUTES.SETTINGS]: SettingsScreen,
   [ROUTES.PROFILE]: ProfileScreen,
+  [ROUTES.CONFIRM_EMAIL]: ConfirmEmailScreen,
+  [ROUTES.SESSIONS]: SessionsScreen,
   [ROUTES.PASSKEYS]: PasskeysScreen,
 
   [ROUTES.PRIVACY]: PrivacyScreen,

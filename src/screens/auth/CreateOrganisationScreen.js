@@ -8,6 +8,7 @@ import TextField from '@components/inputs/TextField';
 import TimeZoneField from '@components/inputs/TimeZoneField';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
+import useClientId from '@hooks/useClientId';
 import {useDevice} from '@providers/RuntimeProvider';
 import {useCreateOrganisationMutation} from '@redux/endpoints/auth';
 import {emailAddress, requiredChoice, requiredText} from '@utils/schemas';
@@ -23,9 +24,11 @@ const schema = object({
 export default function CreateOrganisationScreen({navigation, route}) {
   const {t} = useTranslation();
   const {locale} = useDevice();
+  const [clientId] = useClientId();
   const [createOrganisation] = useCreateOrganisationMutation();
 
-  async function mailCode(organisation) {
+  async function mailCode(values) {
+    const organisation = {...values, clientId};
     const doubt = await codeRequested(createOrganisation(organisation));
     return {email: organisation.email, organisation, doubt};
   }

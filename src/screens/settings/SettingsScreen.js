@@ -68,6 +68,11 @@ export default function SettingsScreen({navigation}) {
           />
         ) : null}
         <ListRow
+          icon="devices"
+          label={t('auth.sessions.title')}
+          onPress={open(ROUTES.SESSIONS)}
+        />
+        <ListRow
           icon="shield-lock-outline"
           label={t('settings.privacy')}
           onPress={open(ROUTES.PRIVACY)}

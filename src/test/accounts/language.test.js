@@ -68,3 +68,17 @@ test('a choice made on Sign In is the choice of whoever then signs in', async ()
   await becomes(employee, 'es');
   expect(spokenOn(phone)).toBe('es');
 });
+
+test('a new account starts in the language of its first phone, and keeps it', async () => {
+  const manager = await world.createOrg();
+  const fields = {name: 'Luz', email: 'luz@example.com', siteIds: []};
+  const newcomer = await manager.api.post('/people', fields);
+  const first = await world.startRuntime({language: 'es'});
+  await signIn(first, newcomer, manager);
+  await becomes(newcomer, 'es');
+  await first.services.session.signOut();
+
+  const second = await world.startRuntime({language: 'en'});
+  await signIn(second, newcomer, manager);
+  expect([spokenOn(second), await storedFor(newcomer)]).toEqual(['es', 'es']);
+});

@@ -7,6 +7,7 @@ import {object} from 'yup';
 import Notice from '@components/feedback/Notice';
 import FormScreen from '@components/forms/FormScreen';
 import TextField from '@components/inputs/TextField';
+import useClientId from '@hooks/useClientId';
 import useNow from '@hooks/useNow';
 import useSave from '@hooks/useSave';
 import {useSaveShiftMutation} from '@redux/endpoints/schedule';
@@ -46,6 +47,7 @@ export default function ShiftFormScreen({navigation, route}) {
   const now = useNow();
   const org = useSelector(selectOrg);
   const save = useSave();
+  const [clientId] = useClientId();
   const [saveShift] = useSaveShiftMutation();
   const [{shift, values}] = useState(() =>
     draftOf(store.getState(), {date: workDateOf(org, now), ...route.params}),
@@ -76,7 +78,9 @@ export default function ShiftFormScreen({navigation, route}) {
     const fields = {...typed, ...readShift(typed, org, now).times};
     await save(
       saveShift(
-        exists ? {id: shift.id, ...changedFields(shift, fields)} : fields,
+        exists
+          ? {id: shift.id, ...changedFields(shift, fields)}
+          : {...fields, clientId},
       ),
     );
     toast.success(t('schedule.form.saved'));

@@ -8,6 +8,7 @@ import Notice from '@components/feedback/Notice';
 import FormScreen from '@components/forms/FormScreen';
 import ReasonField from '@components/inputs/ReasonField';
 import SwitchField from '@components/inputs/SwitchField';
+import useClientId from '@hooks/useClientId';
 import useFormats from '@hooks/useFormats';
 import useSave from '@hooks/useSave';
 import {
@@ -58,6 +59,7 @@ function EntryForm({
   const {t} = useTranslation();
   const f = useFormats();
   const save = useSave();
+  const [clientId] = useClientId();
   const [addEntry] = useAddEntryMutation();
   const [editEntry] = useEditEntryMutation();
   const person = useSelector(state => selectUsers(state)[userId]);
@@ -76,7 +78,12 @@ function EntryForm({
   });
 
   async function submit({reason, siteId, counts, ...typed}) {
-    const body = {...times.read(typed).times, reason, ...(siteId && {siteId})};
+    const body = {
+      ...times.read(typed).times,
+      reason,
+      clientId,
+      ...(siteId && {siteId}),
+    };
     const saved = await save(
       entry
         ? editEntry({

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import ReasonSheet from '@components/sheets/ReasonSheet';
+import useClientId from '@hooks/useClientId';
 import useFormatsOn from '@hooks/useFormatsOn';
 import useSave from '@hooks/useSave';
 import {useEditEntryMutation} from '@redux/endpoints/timesheets';
@@ -15,6 +16,7 @@ export default function StandingSheet({entry, onClose}) {
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
   const save = useSave();
+  const [clientId] = useClientId();
   const [editEntry] = useEditEntryMutation();
   const {id, version} = entry;
   const [action, standing] =
@@ -35,7 +37,7 @@ export default function StandingSheet({entry, onClose}) {
       )}
       confirmLabel={t(`timesheets.${action}.confirm`)}
       onConfirm={async reason => {
-        await save(editEntry({id, version, standing, reason}));
+        await save(editEntry({id, version, standing, reason, clientId}));
         toast.success(t(`timesheets.${action}.done`));
       }}
     />

@@ -5,6 +5,7 @@ import FormScreen from '@components/forms/FormScreen';
 import DateField from '@components/inputs/DateField';
 import TextField from '@components/inputs/TextField';
 import Text from '@components/text/Text';
+import useClientId from '@hooks/useClientId';
 import useSave from '@hooks/useSave';
 import useToday from '@hooks/useToday';
 import {useAskSickDayMutation} from '@redux/endpoints/timesheets';
@@ -20,6 +21,7 @@ export default function SickDayRequestScreen({route}) {
   const {t} = useTranslation();
   const today = useToday();
   const save = useSave();
+  const [clientId] = useClientId();
   const [askSickDay] = useAskSickDayMutation();
 
   return (
@@ -29,7 +31,7 @@ export default function SickDayRequestScreen({route}) {
       initialValues={{date: route.params?.date ?? today, note: ''}}
       schema={schema}
       onSubmit={async values => {
-        await save(askSickDay(values));
+        await save(askSickDay({...values, clientId}));
         toast.success(t('timesheets.ask.sent'));
       }}>
       <Text color="secondary">{t('timesheets.ask.sickDayIntro')}</Text>

@@ -6,10 +6,13 @@ import {object} from 'yup';
 import EmptyState from '@components/feedback/EmptyState';
 import FormScreen from '@components/forms/FormScreen';
 import Screen from '@components/layout/Screen';
+import {ROUTES} from '@constants/routes';
+import useClientId from '@hooks/useClientId';
 import useFormats from '@hooks/useFormats';
 import {useSavePersonMutation} from '@redux/endpoints/team';
-import {selectUsers} from '@redux/selectors';
+import {selectUserId, selectUsers} from '@redux/selectors';
 import {selectOpenSites} from '@redux/teamSelectors';
+import {codeRequested} from '@screens/auth/codeRequest';
 import {changedFields} from '@utils/changedFields';
 import {emailAddress, requiredText} from '@utils/schemas';
 import {toast} from '@utils/toast';
@@ -53,8 +56,10 @@ export default function PersonFormScreen({navigation, route}) {
   const {t} = useTranslation();
   const f = useFormats();
   const user = useSelector(state => selectUsers(state)[route.params?.userId]);
+  const isMe = useSelector(selectUserId) === user?.id;
   const sites = useSelector(selectOpenSites);
   const [initial] = useState(() => (user ? valuesOf(user) : newcomer(sites)));
+  const [clientId, renewClientId] = useClientId();
   const [savePerson] = useSavePersonMutation();
   // While a new role waits to be confirmed: the `person` as typed, and how to `answer`.
   const [question, setQuestion] = useState(null);
@@ -64,15 +69,32 @@ export default function PersonFormScreen({navigation, route}) {
       setQuestion({person: {...user, ...values}, answer}),
     ).finally(() => setQuestion(null));
 
-  /** Says whether it saved. */
+  /** The address goes by itself, so that a slow mail leaves no doubt about the other changes. */
+  async function saveWithOwnEmail({email, ...changes}) {
+    const {id} = user;
+    const doubt = await codeRequested(savePerson({id, email}));
+    if (Object.keys(changes).length > 0) {
+      await savePerson({id, ...changes}).unwrap();
+    }
+    return () => navigation.replace(ROUTES.CONFIRM_EMAIL, {email, doubt});
+  }
+
+  /** If it saved, gives the way to leave the form. */
   async function save(values) {
-    const changesRole = user && values.role !== initial.role;
-    if (changesRole && !(await confirmRole(values))) return false;
-    const {name, email} = await savePerson(
-      user ? {id: user.id, ...changedFields(initial, values)} : values,
-    ).unwrap();
+    const changes = user ? changedFields(initial, values) : values;
+    if (isMe && changes.email && changes.role) {
+      throw t('auth.newEmail.beforeRole');
+    }
+    if (user && changes.role && !(await confirmRole(values))) return null;
+    if (isMe && changes.email) return saveWithOwnEmail(changes);
+    const {name, email} = await savePerson({
+      id: user?.id,
+      clientId,
+      ...changes,
+    }).unwrap();
+    renewClientId();
     toast.success(t(user ? 'team.saved' : 'team.person.added', {name, email}));
-    return true;
+    return navigation.goBack;
   }
 
   if (user?.erasedAt) {
@@ -89,7 +111,7 @@ export default function PersonFormScreen({navigation, route}) {
       initialValues={initial}
       schema={SCHEMA}
       onSubmit={save}
-      onSaved={saved => saved && navigation.goBack()}
+      onSaved={leave => leave?.()}
       secondary={
         user ? null : {label: t('team.person.saveAndAdd'), onSaved: startNext}
       }>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import FormScreen from '@components/forms/FormScreen';
 import TextField from '@components/inputs/TextField';
+import useClientId from '@hooks/useClientId';
 import {useSaveSiteMutation} from '@redux/endpoints/team';
 import {selectSites} from '@redux/selectors';
 import {changedFields} from '@utils/changedFields';
@@ -16,11 +17,12 @@ export default function SiteFormScreen({route}) {
   const {t} = useTranslation();
   const site = useSelector(state => selectSites(state)[route.params?.siteId]);
   const [initial] = useState(() => valuesOf(site));
+  const [clientId] = useClientId();
   const [saveSite] = useSaveSiteMutation();
 
   async function save(values) {
     const fields = fieldsOf(site ? changedFields(initial, values) : values);
-    const {name} = await saveSite({id: site?.id, ...fields}).unwrap();
+    const {name} = await saveSite({id: site?.id, clientId, ...fields}).unwrap();
     toast.success(t(site ? 'team.saved' : 'team.site.added', {name}));
   }
 
