@@ -5,6 +5,7 @@ import {
   addMs,
   toInstant,
 } from '@punchwell/rules/calendar';
+import {expectedEnd} from '@punchwell/rules/overrun';
 import {weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {foundOrg, insertUser} from '../../server/accounts/users.js';
 import {createWrite} from '../../server/write.js';
@@ -84,6 +85,7 @@ async function hire(w, key, {sites, now, random}) {
     .map(shift => punched(shift, now, random))
     .map((shift, i, {length}) => ({
       ...shift,
+      ...expectedEnd(shift, schedule, []),
       ...MISHAPS[key]?.[length - i]?.(shift),
     }));
   const entries = entryRows(

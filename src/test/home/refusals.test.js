@@ -93,7 +93,7 @@ test('the lock counts down, also offline after a restart, and then lets go', asy
   await world.advance({minutes: 4, seconds: 5});
   await phone.restart();
   await see('Locked');
-  await screen.findByRole('timer', {name: '6 min'});
+  await see('Unlocks in 6 min');
   await screen.findByRole('button', {name: ASK});
 
   await world.advance({minutes: 6});

@@ -82,7 +82,7 @@ test('a night shift keeps its hours in view after midnight', async () => {
   await world.renderApp({as: employee, timeZone: 'Asia/Tokyo'});
 
   await see('Thursday 10 June');
-  await total('Since 9 Jun', '4 h');
+  await total('Since Wed', '4 h');
   await see('Since 10:00 PM');
   await gone(/Yesterday/);
   await tap('Clock Out');

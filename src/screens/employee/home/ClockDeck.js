@@ -10,7 +10,8 @@ import makeStyles from '@hooks/makeStyles';
 import useAnnouncement from '@hooks/useAnnouncement';
 import useClockInLock from '../clockIn/useClockInLock';
 import ClockButton from './ClockButton';
-import ClockStatus from './ClockStatus';
+import OffClockStatus from './OffClockStatus';
+import OnClockStatus from './OnClockStatus';
 import SideButton from './SideButton';
 import usePunch from './usePunch';
 
@@ -39,7 +40,7 @@ export default function ClockDeck({entry, asking, undecided}) {
   // Large text needs the room above the clock as much as a short screen does.
   const isShort = height / Math.max(1, fontScale) < SHORT_SCREEN;
   const givesWay = asking || undecided;
-  const compact = isShort || givesWay;
+  const room = {compact: isShort || givesWay, brief: isShort && givesWay};
   useAnnouncement(locating && t('clock.busy.locating'));
 
   const button = kind => ({
@@ -51,13 +52,14 @@ export default function ClockDeck({entry, asking, undecided}) {
   });
 
   return (
-    <View style={[styles.deck, compact && styles.compact]}>
-      <ClockStatus
-        entry={entry}
-        lockedUntil={lockedUntil}
-        compact={compact}
-        brief={isShort && givesWay}
-      />
+    <View style={[styles.deck, room.compact && styles.compact]}>
+      <View style={styles.status}>
+        {entry ? (
+          <OnClockStatus entry={entry} {...room} />
+        ) : (
+          <OffClockStatus lockedUntil={lockedUntil} {...room} />
+        )}
+      </View>
       <View
         style={[
           styles.buttons,
@@ -66,7 +68,7 @@ export default function ClockDeck({entry, asking, undecided}) {
         <View style={styles.side} />
         <ClockButton
           {...button(main)}
-          size={isShort && givesWay ? SMALLEST_BUTTON : buttonSize(height)}
+          size={room.brief ? SMALLEST_BUTTON : buttonSize(height)}
           locked={Boolean(lockedUntil)}
           succeeded={succeeded}
           busyLabel={
@@ -91,6 +93,7 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
     boxShadow: `0px -4px 14px ${colors.shadow}`,
   },
   compact: {gap: space.xs, paddingVertical: 10},
+  status: {alignItems: 'center', gap: 2, paddingHorizontal: space.md},
   buttons: {flexDirection: 'row', alignItems: 'flex-end'},
   dimmed: {opacity: 0.4},
   // On a short screen, the choice about a failed punch needs their room.

@@ -68,7 +68,8 @@ export default function HomeScreen() {
         <Guidance entry={entry} />
         <News now={now} onSendEnd={setEnding} />
         <AskedNotice now={now} />
-        <Totals entry={entry} />
+        {/* A forgotten shift would fill them with hours that nobody worked. */}
+        {Question && question.entry === entry ? null : <Totals entry={entry} />}
         <Decisions now={now} />
         <Shifts entry={entry} now={now} />
       </ScreenBody>

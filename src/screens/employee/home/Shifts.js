@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import Chip from '@components/badges/Chip';
 import ListRow from '@components/cards/ListRow';
@@ -12,6 +12,18 @@ import {selectLastEntry, selectNextShift} from '@redux/nextShiftSelectors';
 import {selectSites} from '@redux/selectors';
 import {joinFacts} from '@utils/wording';
 
+// The screen width, at normal text size, that a shift's times need beside a disc.
+const ROOMY = 350;
+
+function ShiftRow({icon, ...row}) {
+  const {width, fontScale} = useWindowDimensions();
+  return (
+    <RowGroup>
+      <ListRow {...row} icon={width / fontScale >= ROOMY ? icon : null} />
+    </RowGroup>
+  );
+}
+
 function NextShift({now}) {
   const {t} = useTranslation();
   const f = useFormats();
@@ -22,18 +34,16 @@ function NextShift({now}) {
 
   const {start, end, siteId} = shift;
   return (
-    <RowGroup>
-      <ListRow
-        icon="calendar-clock-outline"
-        tone="blue"
-        label={joinFacts(
-          t('clock.shifts.next'),
-          f.relativeDay(start, f.dateOf(now)),
-        )}
-        detail={joinFacts(f.timeRange(start, end), sites[siteId]?.name)}
-        onPress={() => navigate(ROUTES.SCHEDULE)}
-      />
-    </RowGroup>
+    <ShiftRow
+      icon="calendar-clock-outline"
+      tone="blue"
+      label={joinFacts(
+        t('clock.shifts.next'),
+        f.relativeDay(start, f.dateOf(now)),
+      )}
+      detail={joinFacts(f.timeRange(start, end), sites[siteId]?.name)}
+      onPress={() => navigate(ROUTES.SCHEDULE)}
+    />
   );
 }
 
@@ -52,27 +62,25 @@ function LastShift({now}) {
       ? f.relativeDay(workDate, f.dateOf(now))
       : f.day(workDate);
   return (
-    <RowGroup>
-      <ListRow
-        icon="history"
-        tone="slate"
-        label={joinFacts(t('clock.shifts.last'), day)}
-        detail={joinFacts(
-          f.timeRange(clockIn, clockOut),
-          standing === 'held'
-            ? t('clock.shifts.uncounted')
-            : f.duration(workedMin),
-        )}
-        onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: id})}>
-        {askedEnd ? (
-          <Chip
-            tone="yellow"
-            label={t('clock.shifts.askedEnd', {time: f.time(askedEnd)})}
-            style={styles.chip}
-          />
-        ) : null}
-      </ListRow>
-    </RowGroup>
+    <ShiftRow
+      icon="history"
+      tone="slate"
+      label={joinFacts(t('clock.shifts.last'), day)}
+      detail={joinFacts(
+        f.timeRange(clockIn, clockOut),
+        standing === 'held'
+          ? t('clock.shifts.uncounted')
+          : f.duration(workedMin),
+      )}
+      onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: id})}>
+      {askedEnd ? (
+        <Chip
+          tone="yellow"
+          label={t('clock.shifts.askedEnd', {time: f.time(askedEnd)})}
+          style={styles.chip}
+        />
+      ) : null}
+    </ShiftRow>
   );
 }
 

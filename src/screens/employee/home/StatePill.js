@@ -8,10 +8,11 @@ import useTheme from '@hooks/useTheme';
 
 const LOOKS = {
   closed: {icon: 'clock-outline', tone: 'slate'},
+  late: {icon: 'clock-alert-outline', tone: 'yellow', readsAs: 'closed'},
   locked: {icon: 'lock-outline', tone: 'coral'},
   open: {icon: 'clock-check-outline', tone: 'blue'},
   onBreak: {icon: 'coffee-outline', tone: 'orange'},
-  held: {icon: 'account-clock-outline', tone: 'yellow'},
+  held: {icon: 'account-clock-outline', tone: 'yellow', readsAs: 'open'},
   overran: {icon: 'timer-alert-outline', tone: 'yellow'},
 };
 
@@ -20,7 +21,7 @@ export default function StatePill({state, site}) {
   const {t} = useTranslation();
   const {washes} = useTheme();
   const styles = useStyles();
-  const {icon, tone} = LOOKS[state];
+  const {icon, tone, readsAs = state} = LOOKS[state];
   return (
     <Row style={[styles.pill, {backgroundColor: washes[tone]}]}>
       <IconDisc icon={icon} tone={tone} size={26} />
@@ -29,7 +30,7 @@ export default function StatePill({state, site}) {
         role="status"
         maxFontSizeMultiplier={PINNED_GROWTH}
         style={styles.state}>
-        {t(`clock.status.${state}`)}
+        {t(`clock.status.${readsAs}`)}
       </Text>
       {site ? (
         <Text
@@ -37,7 +38,7 @@ export default function StatePill({state, site}) {
           numberOfLines={1}
           maxFontSizeMultiplier={PINNED_GROWTH}
           style={styles.site}>
-          {site}
+          · {site}
         </Text>
       ) : null}
     </Row>
@@ -52,5 +53,5 @@ const useStyles = makeStyles(({space, radius}) => ({
     borderRadius: radius.round,
   },
   state: {flexShrink: 0},
-  site: {flexShrink: 1},
+  site: {flexShrink: 1, marginLeft: -space.xs},
 }));

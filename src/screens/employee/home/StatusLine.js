@@ -22,6 +22,6 @@ export default function StatusLine({icon, children}) {
 }
 
 const styles = StyleSheet.create({
-  line: {maxWidth: '100%'},
+  line: {maxWidth: '100%', flexShrink: 1},
   text: {flexShrink: 1},
 });

@@ -24,7 +24,7 @@ export default function Totals({entry}) {
 
   const dayLabel =
     date < today
-      ? t('clock.totals.since', {day: f.dayMonth(date)})
+      ? t('clock.totals.since', {day: f.weekday(date)})
       : t('common.today');
   const weekLabel =
     weekOf(org, date).to < today
