@@ -48,7 +48,13 @@ async function load(w, {person, punch, arrivedAt: now}) {
   const {tx} = w;
   const userId = person.id;
   const entry = await findEntry(w, person, punch);
-  const since = [punch.at, now, entry?.clockIn, person.deactivatedAt]
+  const since = [
+    punch.at,
+    punch.startAt,
+    now,
+    entry?.clockIn,
+    person.deactivatedAt,
+  ]
     .filter(Boolean)
     .reduce(earlier);
   const nearby = await tx.list('entries', [

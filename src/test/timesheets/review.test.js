@@ -24,6 +24,7 @@ const badge = name => screen.findByRole('tab', {name});
 const askForClockIn = ({employee, site}, proposedIn) =>
   employee.api.post('/corrections', {
     queued: true,
+    at: world.now(),
     proposedIn,
     siteId: site.id,
     refusal: 'face_locked',
@@ -122,8 +123,8 @@ test('a request decided twice keeps its first answer, and says so', async () => 
 
 test('a missed clock-in moves the start of the shift that followed it', async () => {
   const team = await createTeam(world);
-  await askForClockIn(team, at(8, '08:45'));
   await world.addEntry(team.manager, team.employee, shift(8, '09:00', '13:00'));
+  await askForClockIn(team, at(8, '08:45'));
   await openReview(world, team.manager);
   await see('The clock-in was stopped by the face check.');
   await seeLabel('Clock in: recorded 9:00 AM, proposed 8:45 AM');

@@ -1,4 +1,5 @@
 import promises from '@punchwell/rules/promises/en';
+import ask from './ask.json';
 import auth from './auth.json';
 import clock from './clock.json';
 import common from './common.json';
@@ -11,6 +12,7 @@ import team from './team.json';
 import timesheets from './timesheets.json';
 
 export default {
+  ask,
   auth,
   clock,
   common,

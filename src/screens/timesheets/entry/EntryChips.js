@@ -1,4 +1,5 @@
 import {clockChangeMin} from '@punchwell/rules/localTime';
+import {isProvisional} from '@punchwell/rules/provisional';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Chips from '@components/badges/Chips';
@@ -17,13 +18,15 @@ export default function EntryChips({entry}) {
   );
   const {clockIn, clockOut, standing, overtimeMin} = entry;
   const isCounted = standing === 'counted';
+  const provisional = isProvisional(entry);
   const chip = (name, tone) => ({tone, label: t(`timesheets.chips.${name}`)});
 
   return (
     <Chips
       chips={[
         standing === 'void' && chip('void', 'slate'),
-        standing === 'held' && chip('held', 'yellow'),
+        provisional && {tone: 'yellow', label: t('ask.chip')},
+        standing === 'held' && !provisional && chip('held', 'yellow'),
         isCounted && entry.state === 'open' && chip('open', 'blue'),
         isCounted && entry.state === 'onBreak' && chip('onBreak', 'orange'),
         overtimeMin > 0 && {
@@ -39,7 +42,7 @@ export default function EntryChips({entry}) {
             'coral',
           ),
         isCounted && entry.openFlags.length > 0 && chip('inReview', 'yellow'),
-        asked === 'pending' && chip('asked', 'yellow'),
+        asked === 'pending' && !provisional && chip('asked', 'yellow'),
         asked === 'rejected' && chip('refused', 'coral'),
         entry.editedBy && isCounted && chip('edited', 'slate'),
         clockOut &&

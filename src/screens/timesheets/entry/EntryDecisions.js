@@ -1,4 +1,5 @@
 import {FORGOTTEN_FLAGS} from '@punchwell/rules/flags';
+import {isProvisional} from '@punchwell/rules/provisional';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,15 +10,21 @@ import useSave from '@hooks/useSave';
 import {selectCanReview} from '@redux/accessSelectors';
 import {useAcceptEntriesMutation} from '@redux/endpoints/timesheets';
 import {isForgotten} from '@redux/reviewSelectors';
-import {selectEntryInTheWay} from '@redux/timesheetSelectors';
+import {
+  selectEntryInTheWay,
+  selectPendingRequestFor,
+} from '@redux/timesheetSelectors';
 import {toast} from '@utils/toast';
 import DecisionButtons from '../DecisionButtons';
 import StandingSheet from './StandingSheet';
 
 /** What a manager most likely wants to do with the entry, the likeliest last. */
-function choicesFor(entry, isBlocked) {
+function choicesFor(entry, isBlocked, hasRequest) {
   if (entry.standing === 'void') {
     return ['restore'];
+  }
+  if (isProvisional(entry) && hasRequest) {
+    return ['edit'];
   }
   if (entry.standing === 'held') {
     return ['void', isBlocked ? 'edit' : 'count'];
@@ -39,6 +46,7 @@ export default function EntryDecisions({entry, resting}) {
   const [acceptEntries] = useAcceptEntriesMutation();
   const inTheWay = useSelector(state => selectEntryInTheWay(state, entry));
   const canReview = useSelector(state => selectCanReview(state, entry.userId));
+  const request = useSelector(state => selectPendingRequestFor(state, entry));
   const [seen, setSeen] = useState(null);
 
   const accepting = useAction(async () => {
@@ -62,7 +70,7 @@ export default function EntryDecisions({entry, resting}) {
     void: {...restore, kind: 'dangerOutline'},
   };
   // A manager may edit an entry of their own that only another manager may accept.
-  const choices = choicesFor(entry, inTheWay || !canReview).filter(
+  const choices = choicesFor(entry, inTheWay || !canReview, request).filter(
     name => canReview || buttons[name] !== accept,
   );
 

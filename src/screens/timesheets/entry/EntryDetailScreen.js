@@ -78,7 +78,7 @@ function Details({entry, requests, story, now}) {
     <EntryDecisions entry={entry} />
   ) : (
     isMine &&
-    pending.length === 0 && (
+    pending.every(({kind}) => kind === 'clock_in') && (
       <Button
         label={t('timesheets.ask.correction')}
         onPress={() => navigate(ROUTES.CORRECTION_REQUEST, {entryId: entry.id})}

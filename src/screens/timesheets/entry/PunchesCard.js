@@ -1,5 +1,6 @@
 import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
 import {CUT_SHORT, NOT_APPLIED, PROPOSED} from '@punchwell/rules/punch/effects';
+import {ASK_MANAGER} from '@punchwell/rules/punches';
 import {useTranslation} from 'react-i18next';
 import Chips from '@components/badges/Chips';
 import ListRow from '@components/cards/ListRow';
@@ -26,7 +27,10 @@ function journeyOf({queued, tappedAt, arrivedAt}, t, f) {
 export default function PunchesCard({entry, story}) {
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
-  const punches = story.data?.punches ?? entry.punches ?? [];
+  // "Ask my manager" is shown as the request that it made.
+  const punches = (story.data?.punches ?? entry.punches ?? []).filter(
+    ({kind}) => kind !== ASK_MANAGER,
+  );
   if (!punches.some(punch => punch.queued || wasMoved(punch))) {
     return null;
   }

@@ -9,14 +9,14 @@ import useFormatsOn from '@hooks/useFormatsOn';
 import TimesEditor from '../times/TimesEditor';
 import useTimes from '../times/useTimes';
 
-/** Asks when a shift ended, to approve a missed clock-in that no punch followed. */
-export default function ClockOutSheet({request, onClose, onConfirm}) {
+/** Asks when a shift ended, to approve a missed clock-in that has no clock-out. */
+export default function ClockOutSheet({request, entry, onClose, onConfirm}) {
   const {t} = useTranslation();
   const {userId, workDate, proposedIn} = request;
   const f = useFormatsOn(workDate);
   const times = useTimes({
     userId,
-    entry: {...proposedTimes(null, request), workDate},
+    entry: {...proposedTimes(entry, request), workDate},
     mayStayOpen: () => false,
   });
   const form = useForm({

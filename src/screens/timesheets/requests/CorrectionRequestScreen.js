@@ -89,7 +89,8 @@ export default function CorrectionRequestScreen({route}) {
   const userId = useSelector(selectUserId);
   const entry = useSelector(state => selectEntry(state, entryId));
   const pending = useSelector(state => selectPendingRequestFor(state, entry));
-  const [earlierId] = useState(pending?.id);
+  // A missed clock-in takes a second request in. Any other must be withdrawn first.
+  const [earlierId] = useState(pending?.kind !== 'clock_in' && pending?.id);
 
   return pending && pending.id === earlierId ? (
     <Screen title={t('timesheets.ask.correction')}>

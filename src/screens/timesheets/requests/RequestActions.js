@@ -1,3 +1,4 @@
+import {isProvisional} from '@punchwell/rules/provisional';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -12,12 +13,12 @@ import {
   useWithdrawSickDayMutation,
 } from '@redux/endpoints/timesheets';
 import {selectUserId} from '@redux/selectors';
-import {isPending, isSickDay} from '@redux/timesheetSelectors';
+import {isPending, isSickDay, selectEntry} from '@redux/timesheetSelectors';
 import {toast} from '@utils/toast';
 import RequestDecisions from './RequestDecisions';
 
 /** A button that takes something back, after asking in `Question`. */
-function TakeBack({name, Question, send}) {
+function TakeBack({name, text, Question, send}) {
   const {t} = useTranslation();
   const save = useSave();
   const [asking, setAsking] = useState(false);
@@ -34,7 +35,7 @@ function TakeBack({name, Question, send}) {
         danger
         icon="undo-variant"
         title={t(`timesheets.${name}.title`)}
-        text={t(`timesheets.${name}.text`)}
+        text={text ?? t(`timesheets.${name}.text`)}
         cancelLabel={t(`timesheets.${name}.keep`)}
         confirmLabel={t(`timesheets.${name}.confirm`)}
         onConfirm={async reason => {
@@ -48,10 +49,14 @@ function TakeBack({name, Question, send}) {
 
 /** Whatever the signed-in person may do about a request. */
 export default function RequestActions({request}) {
+  const {t} = useTranslation();
   const canReview = useSelector(state =>
     selectCanReview(state, request.userId),
   );
   const isMine = useSelector(selectUserId) === request.userId;
+  const voidsShift = useSelector(state =>
+    isProvisional(selectEntry(state, request.entryId)),
+  );
   const [withdrawCorrection] = useWithdrawCorrectionMutation();
   const [withdrawSickDay] = useWithdrawSickDayMutation();
   const [cancelSickDay] = useCancelSickDayMutation();
@@ -66,6 +71,7 @@ export default function RequestActions({request}) {
       {isMine && isPending(request) ? (
         <TakeBack
           name="withdraw"
+          text={voidsShift ? t('ask.withdrawText') : null}
           Question={ConfirmSheet}
           send={() => withdraw({id})}
         />

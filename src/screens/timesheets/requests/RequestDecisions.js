@@ -1,4 +1,5 @@
 import {needsClockOut} from '@punchwell/rules/corrections';
+import {isProvisional} from '@punchwell/rules/provisional';
 import {requestWarnings} from '@punchwell/rules/requestWarnings';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -32,15 +33,14 @@ export default function RequestDecisions({request, resting}) {
   const requests = useSelector(state =>
     selectRequestsOf(state, request.userId),
   );
-  const needsEnd =
-    request.kind === 'clock_in' && needsClockOut(request, entries, now);
+  const needsEnd = needsClockOut(request, entries, now);
   const warnings = requestWarnings(request, {entries, requests, now});
-  const version = entries.find(({id}) => id === request.entryId)?.version;
+  const entry = entries.find(({id}) => id === request.entryId);
   const question = needsEnd ? 'end' : warnings.length > 0 && 'warnings';
 
   async function answer(status, more) {
     try {
-      await decide(request, {status, version, ...more});
+      await decide(request, {status, version: entry?.version, ...more});
       toast.success(t(`timesheets.request.${status}`));
     } catch (error) {
       if (!SETTLED_ALREADY.includes(error.code)) {
@@ -91,13 +91,19 @@ export default function RequestDecisions({request, resting}) {
         optional
         danger
         title={t('timesheets.request.rejectTitle')}
-        text={t('timesheets.request.rejectText', {name: f.name(person)})}
+        text={t(
+          isProvisional(entry)
+            ? 'ask.rejectText'
+            : 'timesheets.request.rejectText',
+          {name: f.name(person)},
+        )}
         confirmLabel={t('timesheets.request.rejectConfirm')}
         onConfirm={reason => answer('rejected', {reason})}
       />
       {sheet === 'end' ? (
         <ClockOutSheet
           request={request}
+          entry={entry}
           onClose={close}
           onConfirm={clockOut => answer('approved', {clockOut})}
         />

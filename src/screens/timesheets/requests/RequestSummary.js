@@ -1,5 +1,6 @@
 import {proposedTimes} from '@punchwell/rules/corrections';
 import {withBreakEnded} from '@punchwell/rules/entryChecks';
+import {isProvisional} from '@punchwell/rules/provisional';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Chip from '@components/badges/Chip';
@@ -19,8 +20,9 @@ import {
 import {joinFacts} from '@utils/wording';
 import Comparison from './Comparison';
 import {statusChip, statusOf} from './requestLooks';
+import Tries from './Tries';
 
-// What stopped a clock-in, by how its refusal's code begins.
+// For a request that lists no tries: what stopped the clock-in, by how its refusal's code begins.
 const OBSTACLES = {
   outside: 'away',
   location: 'position',
@@ -34,14 +36,12 @@ const OBSTACLES = {
 function Proposal({request, brief}) {
   const entries = useSelector(state => selectEntriesOf(state, request.userId));
   const entry = entryOfRequest(request, entries);
-  // A missed clock-in only ever moves a shift's start back.
-  const isMoot =
-    request.kind === 'clock_in' && entry?.clockIn <= request.proposedIn;
   return (
     <Comparison
       brief={brief}
-      entry={entry}
-      proposed={withBreakEnded(proposedTimes(entry, isMoot ? null : request))}
+      // Nothing of a provisional shift is on the record until it is approved.
+      entry={isProvisional(entry) ? null : entry}
+      proposed={withBreakEnded(proposedTimes(entry, request))}
       workDate={request.workDate}
     />
   );
@@ -110,7 +110,8 @@ export default function RequestSummary({request, withStatus, brief}) {
       : OBSTACLES[request.refusal?.split('_')[0]];
   return (
     <>
-      {origin ? (
+      {request.tries ? <Tries request={request} /> : null}
+      {origin && !request.tries ? (
         <Text variant="note" color="secondary">
           {t(`timesheets.request.origins.${origin}`)}
         </Text>
