@@ -29,17 +29,14 @@ export function totalsOf(org, entries, sickDays = []) {
   return totals;
 }
 
-/** One person's `{date, entries, sickDay, totals}` for every date of a range. */
+/** One person's `{date, entries, totals}` for every date of a range. */
 export const daysOf = (org, range, entries, sickDays = []) =>
   datesIn(range).map(date => {
     const worked = entries.filter(entry => entry.workDate === date);
-    const sick = sickDays.filter(
-      day => day.date === date && day.status !== 'withdrawn',
-    );
+    const sick = sickDays.filter(day => day.date === date);
     return {
       date,
       entries: worked.sort(byClockIn),
-      sickDay: sick[0] ?? null,
       totals: totalsOf(org, worked, sick),
     };
   });

@@ -93,8 +93,8 @@ test('only approved sick days count, and none adds minutes', () => {
   }));
   const days = daysOf(org, {from: day(0), to: day(2)}, [], sickDays);
   assert.deepEqual(
-    days.map(({sickDay}) => sickDay?.status),
-    ['approved', 'pending', undefined],
+    days.map(({totals}) => totals.sickDays),
+    [1, 0, 0],
   );
   const {ana} = totalsByPerson(org, [], sickDays);
   assert.deepEqual([ana.sickDays, ana.workedMin], [1, 0]);

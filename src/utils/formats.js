@@ -55,6 +55,7 @@ function dateFormats({t, language, dateOf, clock}) {
     day,
     dayMonth: brief(dayMonth, date),
     fullDate,
+    shortDay: brief(day, date),
     longDay: brief(
       format(t('common.formats.longDay')),
       format(t('common.formats.longDate')),

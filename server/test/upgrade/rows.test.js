@@ -56,3 +56,15 @@ for (const [table, rows] of Object.entries(saved)) {
     }
   });
 }
+
+test('a sick day that was cancelled is told from one that was rejected', async () => {
+  const rejected = (await migrating).sickDays.filter(
+    ({status}) => status === 'rejected',
+  );
+  assert.deepEqual(
+    Object.fromEntries(
+      rejected.map(day => [day.reason, Boolean(day.approvedAt)]),
+    ),
+    {'It was moved': true, 'Not a working day': false},
+  );
+});

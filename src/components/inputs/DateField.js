@@ -4,12 +4,12 @@ import useFormField from '@hooks/useFormField';
 import useToday from '@hooks/useToday';
 import SheetField from './SheetField';
 
-/** A `YYYY-MM-DD` date. `short` leaves out the year, to fit half a row. */
+/** A `YYYY-MM-DD` date. To fit half a row, `short` leaves out this year, or another year's weekday. */
 export default function DateField({short, ...props}) {
-  const {day, fullDate} = useFormats();
+  const {shortDay, fullDate} = useFormats();
   const today = useToday();
   const {ref, value, error, setValue} = useFormField(props);
-  const format = short ? day : fullDate;
+  const format = short ? shortDay : fullDate;
   return (
     <SheetField
       icon="calendar-blank-outline"

@@ -46,6 +46,7 @@ test.each([
     'Sat 8 Jan 2028',
     'Sáb 8 ene 2028',
   ],
+  ['shortDay', ['2026-01-08'], '8 Jan 2026', '8 ene 2026'],
   ['weekdayName', [0], 'Sunday', 'Domingo'],
   ['relativeDay', [TEN_PM, '2027-01-08'], 'Today', 'Hoy'],
   ['relativeDay', [TEN_PM, '2027-01-09'], 'Yesterday', 'Ayer'],

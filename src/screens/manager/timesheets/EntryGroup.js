@@ -20,16 +20,30 @@ import TickRow from './TickRow';
 const titlesOf = (t, flags) =>
   flags.map(flag => t(`timesheets.flags.${flag}.title`));
 
-function EntryLine({entry}) {
+const offSiteM = entry =>
+  Math.max(
+    ...['in', 'out'].map(end =>
+      entry[`${end}OnSite`] === false ? entry[`${end}DistanceM`] : 0,
+    ),
+  );
+
+/** Names only the flags that set an entry apart from the others in its group. */
+function EntryLine({entry, entries}) {
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
   const {navigate} = useNavigation();
+  const distanceM = offSiteM(entry);
+  const ownFlags = entry.openFlags.filter(flag =>
+    entries.some(other => !other.openFlags.includes(flag)),
+  );
   return (
     <ListRow
       label={f.day(entry.workDate)}
       detail={joinFacts(
         f.timeRange(entry.clockIn, entry.clockOut),
-        ...titlesOf(t, entry.openFlags),
+        distanceM &&
+          t('timesheets.checks.distance', {distance: f.distance(distanceM)}),
+        ...titlesOf(t, ownFlags),
       )}
       value={entry.clockOut && f.duration(entry.workedMin)}
       onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: entry.id})}
@@ -83,7 +97,7 @@ export default function EntryGroup({
           {entries.map(entry => (
             <Fragment key={entry.id}>
               <Divider />
-              <EntryLine entry={entry} />
+              <EntryLine entry={entry} entries={entries} />
             </Fragment>
           ))}
         </View>

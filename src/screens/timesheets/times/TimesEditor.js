@@ -66,8 +66,6 @@ export default function TimesEditor({times, endOnly}) {
     });
   }
 
-  const isOtherYear =
-    clockIn.date.slice(0, 4) !== f.dateOf(meaning.now).slice(0, 4);
   // The first time that the clock shows the clock-out's time, once the shift has begun.
   const overnight = clockOut.time < clockIn.time;
   const likelyDate = addDays(clockIn.date, overnight ? 1 : 0);
@@ -88,7 +86,6 @@ export default function TimesEditor({times, endOnly}) {
         <PunchField
           name="clockIn"
           point={points.clockIn}
-          hint={isOtherYear && f.fullDate(clockIn.date)}
           onChange={changeClockIn}
         />
       )}
