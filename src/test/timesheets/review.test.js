@@ -210,7 +210,7 @@ test('an approved sick day is cancelled with a reason', async () => {
   await press('Cancel it');
 
   await see('Cancelled');
-  await see('Approved');
+  await see(/It had been approved on 9 Jun 2027/);
   expect(await rowsOf('sickDays', employee)).toMatchObject([
     {status: 'rejected', reason: 'Came in after all'},
   ]);

@@ -68,14 +68,6 @@ function Asked({request: {workDate, proposedIn, proposedOut, proposedBreaks}}) {
     ));
 }
 
-/** A cancelled sick day as it stood while it was approved. */
-const whenApproved = ({workDate, approvedBy, approvedAt}) => ({
-  workDate,
-  status: 'approved',
-  decidedBy: approvedBy,
-  decidedAt: approvedAt,
-});
-
 function Status({request}) {
   const {t} = useTranslation();
   const f = useFormatsOn(request.workDate);
@@ -96,6 +88,13 @@ function Status({request}) {
         </Text>
       </Row>
       <Quote text={request.reason} />
+      {statusOf(request) === 'cancelled' ? (
+        <Text variant="caption" color="secondary">
+          {t('timesheets.request.wasApproved', {
+            when: f.dateTime(request.approvedAt),
+          })}
+        </Text>
+      ) : null}
     </>
   );
 }
@@ -121,9 +120,6 @@ export default function RequestSummary({request, withStatus, brief}) {
       {withStatus ? (
         <>
           <Divider />
-          {statusOf(request) === 'cancelled' ? (
-            <Status request={whenApproved(request)} />
-          ) : null}
           <Status request={request} />
         </>
       ) : null}
