@@ -95,6 +95,7 @@ export const RECORDS = {
   sessions: {owner: 'userId', secrets: ['tokenHash']},
   passkeys: {owner: 'userId', secrets: ['publicKey', 'counter']},
   deviceTokens: {owner: 'userId'},
+  accessChanges: {owner: 'userId', order: ['at', 'revision']},
 };
 
 /** The sorts of personal data, each with the action that shows it. */

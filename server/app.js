@@ -7,6 +7,7 @@ import clockRoutes from './features/clock/routes.js';
 import liveRoutes from './features/live/routes.js';
 import orgRoutes from './features/org/routes.js';
 import privacyRoutes from './features/privacy/routes.js';
+import restoreRoutes from './features/restore/routes.js';
 import scheduleRoutes from './features/schedule/routes.js';
 import syncRoutes from './features/sync/routes.js';
 import teamRoutes from './features/team/routes.js';
@@ -30,6 +31,8 @@ const FEATURES = [
   liveRoutes,
   syncRoutes,
   privacyRoutes,
+  // After privacy: at start, erased people must have given up their addresses first.
+  restoreRoutes,
   healthRoutes,
   openApiRoutes,
 ];

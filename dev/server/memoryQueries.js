@@ -62,6 +62,8 @@ export function queriesOn(tx) {
       return [...new Map(edits.map(row => [row.entryId, row])).values()];
     },
 
+    databaseId: async () => 1,
+
     async countHit({key, now, resetAt}) {
       const current = {key, resetAt: {gt: now}};
       const [counted] = await tx.increment('rateLimits', current, 'hits');

@@ -1,5 +1,15 @@
 // Made from the migrations by `npm run tables`, for the in-memory store.
 export default {
+  accessChanges: {
+    id: null,
+    orgId: null,
+    userId: null,
+    kind: null,
+    details: null,
+    at: null,
+    revision: null,
+    isFiled: null,
+  },
   auditLog: {
     id: null,
     orgId: null,
@@ -134,6 +144,11 @@ export default {
   firstOrg: {
     founded: null,
   },
+  heartbeat: {
+    id: null,
+    databaseId: null,
+    at: null,
+  },
   livePositions: {
     userId: null,
     orgId: null,
@@ -155,6 +170,7 @@ export default {
     createdAt: null,
     revision: null,
     lastRevision: null,
+    restores: [],
   },
   outbox: {
     id: null,

@@ -155,6 +155,11 @@ export default {
     en: 'This shift has already ended. If its times are wrong, request a correction from your timesheet.',
     es: 'Este turno ya terminó. Si sus horas no son correctas, pide una corrección desde tu registro de horas.',
   },
+  receipt_unreadable: {
+    status: 422,
+    en: 'That receipt is damaged, or is not from this server.',
+    es: 'Ese comprobante está dañado o no es de este servidor.',
+  },
   client_id_used: {
     status: 409,
     en: 'That clientId already belongs to a different punch.',

@@ -1,17 +1,17 @@
 import {eraseFaceRows} from '../faces/erasure.js';
 import {removePhotos} from '../faces/photos.js';
 import {cancelMails} from '../mail/outbox.js';
+import {noteAccessChange} from './accessChanges.js';
 import {withAlias} from './aliases.js';
 import {cancelCodes} from './codes.js';
 import {revokeCredentials} from './credentials.js';
 import {refuseTakenEmail, updateUser} from './users.js';
 
 /**
- * The one way in which an account's address changes. Unless its owner has `proved` the new one, it
- * may be anybody's, a manager's included, so every way in and all face data go with the old.
+ * Unless its owner has `proved` a new address, it may be anybody's, a manager's included, so
+ * every way in and all face data go with the old.
  */
-export async function changeAddress(ctx, w, person, email, {proved} = {}) {
-  await refuseTakenEmail(w.tx, w.orgId, email);
+export async function moveAddress(ctx, w, person, email, {proved}) {
   await cancelMails(w.tx, person.id);
   if (proved) {
     await cancelCodes(ctx, w.tx, person);
@@ -21,4 +21,14 @@ export async function changeAddress(ctx, w, person, email, {proved} = {}) {
     w.afterCommit(() => removePhotos(ctx, photoNames));
   }
   return updateUser(w, person.id, withAlias(person, {email}, person));
+}
+
+/** The one way in which an account's address changes. */
+export async function changeAddress(ctx, w, person, email, {proved} = {}) {
+  await refuseTakenEmail(w.tx, w.orgId, email);
+  const sealedEmail = ctx.cipher
+    .encrypt(JSON.stringify(email))
+    .toString('base64');
+  await noteAccessChange(w, person.id, 'address', {sealedEmail, proved});
+  return moveAddress(ctx, w, person, email, {proved});
 }

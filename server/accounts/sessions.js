@@ -2,9 +2,10 @@ import {createHash, randomBytes, randomUUID} from 'node:crypto';
 import {DAY_MS, MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {later} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
+import {removeForGood} from './accessChanges.js';
 
 /** A session ends after this long without use. */
-const SESSION_LIFE_MS = 90 * DAY_MS;
+export const SESSION_LIFE_MS = 90 * DAY_MS;
 
 /** A session notes its last two uses that were more than this far apart. */
 export const SEEN_STEP_MS = 3 * MINUTE_MS;
@@ -95,9 +96,9 @@ export async function liveSessionsOf({store, clock}, userId) {
 }
 
 /** Ends the person's session with this `id`, or those that it matches as a condition, and gives them. */
-export async function signOut({store, events}, userId, id) {
-  const ended = await store.remove('sessions', {userId, id});
-  await events.recheck([userId]);
+export async function signOut(ctx, userId, id) {
+  const ended = await removeForGood(ctx, 'sessions', {userId, id});
+  await ctx.events.recheck([userId]);
   return ended;
 }
 

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {CONSENT_VERSION} from '@punchwell/rules/lockout';
 import {Refusal} from '@punchwell/rules/refusal';
+import {noteAccessChange} from '../accounts/accessChanges.js';
 import {readPhoto, removePhotos, savePhoto} from './photos.js';
 
 async function writeReference(w, caller, sealed) {
@@ -20,6 +21,8 @@ async function writeReference(w, caller, sealed) {
     consentAt: w.now,
   };
   await w.tx.upsert('faces', face, ['userId']);
+  if (replaced)
+    await noteAccessChange(w, user.id, 'faces', {ids: [replaced.id]});
   const enrolled = await w.update('users', user.id, {
     enrolledAt: w.now,
     everEnrolled: true,

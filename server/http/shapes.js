@@ -53,6 +53,7 @@ export const SHAPES = {
     name: string,
     ...payRules,
     pastRules: list(object({...payRules, until: date})),
+    restores: list(object({from: instant, to: instant})),
     createdAt: instant,
     revision: whole,
   }),

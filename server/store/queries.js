@@ -78,6 +78,10 @@ export function queriesOn(db) {
     /** `{entryId, reason}` of the latest edit to each of these entries. */
     editReasons: entryIds => rowsOf(EDIT_REASONS, [entryIds]),
 
+    /** A number that changes when the database is made anew from a dump. */
+    databaseId: async () =>
+      (await rowsOf(`select 'heartbeat'::regclass::oid::bigint as id`))[0].id,
+
     /** Counts one hit on `key`, in a new window if the last one has ended. */
     countHit: async hit => (await rowsOf(COUNT_HIT, hit))[0],
   };

@@ -8,6 +8,7 @@ import {
   verifyAuthenticationResponse,
   verifyRegistrationResponse,
 } from '@simplewebauthn/server';
+import {removeForGood} from '../../accounts/accessChanges.js';
 import {lockCaller} from '../../accounts/sessions.js';
 import {relyingParty} from './relyingParty.js';
 import {admit} from './signIn.js';
@@ -107,8 +108,8 @@ export async function addPasskey(ctx, session, {response, name = null}) {
   });
 }
 
-export async function removePasskey({store}, user, id) {
-  const [removed] = await store.remove('passkeys', {id, userId: user.id});
+export async function removePasskey(ctx, user, id) {
+  const [removed] = await removeForGood(ctx, 'passkeys', {id, userId: user.id});
   if (!removed) throw new Refusal('not_found');
   return removed;
 }

@@ -6,6 +6,7 @@ import {
 } from '@punchwell/rules/punches';
 import {clientId, id, object, oneOf} from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
+import {receipted, withReceipt} from '../../record/receipts.js';
 import faceRoutes from './faceRoutes.js';
 import {readPunch} from './readPunch.js';
 import {position, punchBody} from './schemas.js';
@@ -16,16 +17,23 @@ const config = {allowDeactivated: true};
 // An entry's id, or the clientId of its clock-in.
 const params = object({id: clientId});
 
+const PUNCHED = receipted(SHAPES.entries);
 const BREAKS = {start: BREAK_START, end: BREAK_END};
 
 export default async function clockRoutes(app, {ctx}) {
   app.register(faceRoutes, {ctx});
 
   // On these routes people punch for themselves.
-  function take({user, session, params, body, arrivedAt}, kind) {
+  async function take({user, session, params, body, arrivedAt}, kind) {
     const entryName = params.id ?? body.clientId;
     const punch = {kind, entryName, ...readPunch(body, arrivedAt)};
-    return takePunch(ctx, user, {userId: user.id, punch, arrivedAt, session});
+    const taken = await takePunch(ctx, user, {
+      userId: user.id,
+      punch,
+      arrivedAt,
+      session,
+    });
+    return {...taken, entry: await withReceipt(ctx, user, body, taken.entry)};
   }
 
   app.post(
@@ -41,7 +49,7 @@ export default async function clockRoutes(app, {ctx}) {
           optional: {...position, siteId: id},
           live: ['lat', 'lng', 'accuracyM'],
         }),
-        response: {200: SHAPES.entries, 201: SHAPES.entries},
+        response: {200: PUNCHED, 201: PUNCHED},
       },
     },
     async (request, reply) => {
@@ -59,7 +67,7 @@ export default async function clockRoutes(app, {ctx}) {
         tags,
         params,
         body: punchBody({required: {action: oneOf(Object.keys(BREAKS))}}),
-        response: {200: SHAPES.entries},
+        response: {200: PUNCHED},
       },
     },
     async request => (await take(request, BREAKS[request.body.action])).entry,
@@ -74,7 +82,7 @@ export default async function clockRoutes(app, {ctx}) {
         tags,
         params,
         body: punchBody({optional: position}),
-        response: {200: SHAPES.entries},
+        response: {200: PUNCHED},
       },
     },
     async request => (await take(request, CLOCK_OUT)).entry,

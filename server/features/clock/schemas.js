@@ -20,7 +20,7 @@ export const queuedFields = {queued: boolean, at: instant, sentAt: instant};
 export const punchBody = ({required, optional, live = []}) => ({
   ...object(
     {clientId, ...required},
-    {...optional, ...queuedFields, clockChanged: boolean},
+    {...optional, ...queuedFields, clockChanged: boolean, withReceipt: boolean},
   ),
   if: {properties: {queued: {const: true}}, required: ['queued']},
   then: {required: ['at']},

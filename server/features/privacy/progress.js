@@ -1,3 +1,4 @@
+import {forgetAccessChanges} from '../../accounts/accessChanges.js';
 import {removePhotos} from '../../faces/photos.js';
 import {holdMails, releaseMails, startSending} from '../../mail/outbox.js';
 import {prepareClosingMails} from './closingMails.js';
@@ -67,9 +68,10 @@ export const eraseRows = async (ctx, request) =>
       );
 
 async function complete(ctx, request) {
-  const {id, orgId} = request;
+  const {id, orgId, userId, scope} = request;
   await removePhotos(ctx, request.photoNames);
   await addToErasureList(ctx, request);
+  if (scope === 'account') await forgetAccessChanges(ctx, {userId});
 
   const completedAt = ctx.clock.now();
   const done = {status: 'completed', completedAt, photoNames: []};

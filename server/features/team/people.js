@@ -9,9 +9,9 @@ import {
 import {withAlias} from '../../accounts/aliases.js';
 import {resendName} from '../../record/names.js';
 import {findVisible, managersOf, visibleTo} from '../../access/scope.js';
-import {endSessions} from '../../accounts/sessions.js';
+import {noteAccountChange} from '../../accounts/accessChanges.js';
+import {followActive} from '../../accounts/deactivation.js';
 import {cancelMails} from '../../mail/outbox.js';
-import {closeOpenEntry} from '../../record/closeOpenEntry.js';
 import {hourlyChange} from '../../record/hourly.js';
 import {saveOnce} from '../../saveOnce.js';
 import {askToProveAddress, moveAccount} from './addresses.js';
@@ -54,11 +54,6 @@ async function checkedChanges(w, before, asked) {
   return changes;
 }
 
-async function deactivate(w, userId, actorId) {
-  await closeOpenEntry(w, userId, {actorId, cause: 'deactivation'});
-  await endSessions(w.tx, userId, 'account_deactivated');
-}
-
 async function applyChanges(ctx, w, manager, before, {email, ...asked}) {
   const {id} = before;
   if (before.erasedAt) throw new Refusal('person_erased');
@@ -72,11 +67,8 @@ async function applyChanges(ctx, w, manager, before, {email, ...asked}) {
     if (id === manager.id) await refuseTakenEmail(w.tx, w.orgId, email);
     else person = await moveAccount(ctx, w, person, email, 'addressChanged');
   }
-  if (leaves) await deactivate(w, id, manager.id);
-  if (!before.active && person.active) {
-    const stale = {userId: id, endCode: 'account_deactivated'};
-    await w.tx.remove('sessions', stale);
-  }
+  await followActive(w, before, person, manager.id);
+  await noteAccountChange(w, before, person, manager.id);
   return person;
 }
 

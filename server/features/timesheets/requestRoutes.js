@@ -16,6 +16,7 @@ import {
 } from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
 import {listPage} from '../../record/lists.js';
+import {receipted, withReceipt} from '../../record/receipts.js';
 import {decideCorrection} from './approvals.js';
 import {askForCorrection} from './corrections.js';
 import {withdrawRequest} from './requests.js';
@@ -63,6 +64,8 @@ export default async function requestRoutes(app, {ctx}) {
     );
   }
 
+  const asked = receipted(SHAPES.corrections);
+
   app.post(
     '/corrections',
     {
@@ -88,9 +91,10 @@ export default async function requestRoutes(app, {ctx}) {
             sentAt: instant,
             refusal: nullable(line(LIMITS.name)),
             tries,
+            withReceipt: boolean,
           },
         ),
-        response: {200: SHAPES.corrections, 201: SHAPES.corrections},
+        response: {200: asked, 201: asked},
       },
     },
     async ({user, body, arrivedAt}, reply) => {
@@ -100,7 +104,8 @@ export default async function requestRoutes(app, {ctx}) {
         body,
         arrivedAt,
       );
-      return reply.code(isRepeat ? 200 : 201).send(correction);
+      const answer = await withReceipt(ctx, user, body, correction);
+      return reply.code(isRepeat ? 200 : 201).send(answer);
     },
   );
 

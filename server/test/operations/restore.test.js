@@ -1,36 +1,15 @@
 import assert from 'node:assert/strict';
-import {execFile} from 'node:child_process';
-import {cp, rm} from 'node:fs/promises';
-import {join} from 'node:path';
+import {rm} from 'node:fs/promises';
 import {test} from 'node:test';
-import {promisify} from 'node:util';
 import {samplePhoto} from '../../../dev/face/samples.js';
-import {dropDatabase, ensureDatabase} from '../../../dev/server/database.js';
 import {enrol} from '../clock/support.js';
 import {ok} from '../support/assertions.js';
+import {backUp} from '../support/backups.js';
 import {createPhone} from '../support/phone.js';
 import {signUpTeam, useDeployment} from './deployment.js';
 import {clockIn, clockOut} from './punching.js';
 
 const deployment = useDeployment();
-const run = promisify(execFile);
-
-/** Backs up as docs/deploying.md says, and gives the function that restores. */
-async function backUp() {
-  const {DATABASE_URL, FILES_DIR} = deployment.env;
-  const dump = join(deployment.folder, 'punchwell.dump');
-  const files = join(deployment.folder, 'files-backup');
-  await run('pg_dump', ['--format=custom', '--file', dump, DATABASE_URL]);
-  await cp(FILES_DIR, files, {recursive: true});
-
-  return async () => {
-    await dropDatabase(DATABASE_URL);
-    await ensureDatabase(DATABASE_URL);
-    const options = ['--no-owner', '--single-transaction', '--dbname'];
-    await run('pg_restore', [...options, DATABASE_URL, dump]);
-    await cp(files, FILES_DIR, {recursive: true, force: false});
-  };
-}
 
 test('after a restore, hours and faces work and phones drop what was lost', async () => {
   const server = await deployment.start();
@@ -41,7 +20,7 @@ test('after a restore, hours and faces work and phones drop what was lost', asyn
   const work = async () => clockOut(employee, await clockIn(employee, face));
 
   const kept = await work();
-  const restore = await backUp();
+  const restore = await backUp(deployment.env, deployment.folder);
   const lost = await work();
   const [early, late] = [createPhone(employee), createPhone(manager)];
   await Promise.all([early.sync(), late.sync()]);

@@ -55,7 +55,7 @@ export async function photoForm(device, fields, photo) {
 
 /** Carries one punch or selfie to the server, live or queued, as the person who tapped it. */
 export function createCourier(parts) {
-  const {store, device, services, request, outbox, phoneNow} = parts;
+  const {store, device, services, request, outbox, recovery, phoneNow} = parts;
   const delivered = new Set();
   const stamp = queued => (queued ? {queued, sentAt: phoneNow()} : null);
 
@@ -110,7 +110,11 @@ export function createCourier(parts) {
   async function sendPunch(item, {queued}) {
     const {clientId, kind} = item;
     if (kind === ASK_END) return sendRealEnd(item);
-    const record = await post(callFor(item, stamp(queued)), 'id');
+    const {path, body} = callFor(item, stamp(queued));
+    const call = {path, body: {...body, withReceipt: true}};
+    const {receipt, ...record} = await post(call, 'id');
+    // The server has the punch, so a full disk mustn't make it seem to have failed.
+    if (receipt) await recovery.keep(item, receipt).catch(() => {});
     delivered.add(clientId);
     store.dispatch(
       recordsReceived({

@@ -11,6 +11,8 @@ import {allowCamera, enrol} from './enrolment';
 import {openOutbox} from './outbox';
 import {createQueue} from './queue';
 import {askForEnd} from './realEnd';
+import {openReceipts} from './receipts';
+import {createRecovery} from './recovery';
 import {createTaps} from './taps';
 import {followCircumstances} from './triggers';
 
@@ -27,6 +29,7 @@ async function assemble(runtime, userId) {
     outbox: await openOutbox(runtime, userId),
   };
   parts.clockWatch = createClockWatch(parts);
+  parts.recovery = createRecovery(parts, userId);
   parts.courier = createCourier(parts);
   parts.queue = createQueue(parts);
   parts.taps = createTaps(parts);
@@ -117,8 +120,13 @@ export function createPunchService(runtime) {
       parts?.unfollow();
       parts?.queue.stop();
       await parts?.outbox.close();
+      await parts?.recovery.stop();
     },
 
-    forget: userId => openDisk(runtime.device, userId).wipe(),
+    forget: userId =>
+      Promise.all([
+        openDisk(runtime.device, userId).wipe(),
+        openReceipts(runtime.device).wipe(userId),
+      ]),
   };
 }

@@ -11,7 +11,9 @@ const ASLEEP_MS = 20 * SECOND_MS;
  * Makes the function that sends a stored punch while the person waits. It answers with the
  * status that the punch ends in, or rejects with the refusal, which leaves nothing behind.
  */
-export function createLiveSender({services, outbox, courier, now, phoneNow}) {
+export function createLiveSender(parts) {
+  const {services, outbox, courier, recovery, now, phoneNow} = parts;
+
   async function noteLock(serverUntil) {
     await outbox.note({lock: {serverUntil}});
     return lockRefusal(serverUntil, now());
@@ -36,6 +38,7 @@ export function createLiveSender({services, outbox, courier, now, phoneNow}) {
 
   return async function sendLive(clientId) {
     const startedAt = phoneNow();
+    const isDueToRestore = recovery.watchRefusal();
     try {
       if (outbox.find(clientId).selfie) await checkFace(outbox.find(clientId));
       // Sent live, it would take the server's time on waking, or find its face check expired.
@@ -46,6 +49,10 @@ export function createLiveSender({services, outbox, courier, now, phoneNow}) {
       await courier.sendPunch(outbox.find(clientId), {queued: false});
       return SENT;
     } catch (error) {
+      if (await isDueToRestore(error)) {
+        await outbox.update(clientId, {status: WAITING});
+        return WAITING;
+      }
       if (error instanceof Refusal || isFinal(error)) {
         await outbox.remove(clientId);
         throw await learnFrom(error);

@@ -1,0 +1,73 @@
+import {randomUUID} from 'node:crypto';
+
+// Each change to who can get in is also written to a small file, outside the database, so that a
+// server on a restored backup can make it again. A change has a `kind` and its `details`:
+//
+// - `sessions`, `passkeys` or `faces`: `{ids}` of the rows that were removed from that table
+// - `account`: the person's `ACCOUNT_FIELDS` as they now are, and `actorId`
+// - `address`: `{sealedEmail, proved}`
+
+export const ACCESS_FOLDER = 'access';
+
+const TABLE = 'accessChanges';
+
+const ACCOUNT_FIELDS = [
+  'role',
+  'active',
+  'deactivatedAt',
+  'siteIds',
+  'faceCheck',
+];
+
+const nameOf = ({id}) => `${ACCESS_FOLDER}/${id}`;
+
+/** Writes the files that are still missing, such as after a crash or a full disk. */
+export async function fileAccessChanges({store, files}, where = {}) {
+  for (const {id} of await store.list(TABLE, {...where, isFiled: false})) {
+    // The row stays locked meanwhile, so an erasure can't miss the file.
+    await store.transaction(async tx => {
+      const [change] = await tx.update(TABLE, {id}, {isFiled: true});
+      if (change) await files.write(nameOf(change), JSON.stringify(change));
+    });
+  }
+}
+
+/** Puts a change on record in the write that makes it. Its file follows before the write returns. */
+export async function noteAccessChange(w, userId, kind, details) {
+  const {id: orgId, lastRevision: revision} = await w.org();
+  const id = randomUUID();
+  const change = {id, orgId, userId, kind, details, at: w.now, revision};
+  await w.tx.insert(TABLE, {...change, isFiled: false});
+  w.afterCommit(ctx => fileAccessChanges(ctx, {id}));
+}
+
+/** Notes what a change to a person's row does to their access, if anything. */
+export async function noteAccountChange(w, before, after, actorId) {
+  const [was, is] = [before, after].map(user =>
+    JSON.stringify(user, ACCOUNT_FIELDS),
+  );
+  if (was === is) return;
+  await noteAccessChange(w, after.id, 'account', {...JSON.parse(is), actorId});
+}
+
+/** Removes some of a person's `sessions` or `passkeys` for good, and answers with their rows. */
+export async function removeForGood(ctx, table, {userId, id}) {
+  const user = await ctx.store.get('users', {id: userId});
+  if (!user) return [];
+  return ctx.write(user.orgId, async w => {
+    const rows = await w.tx.remove(table, {userId, id});
+    const ids = rows.map(row => row.id);
+    if (ids.length > 0) await noteAccessChange(w, userId, table, {ids});
+    return rows;
+  });
+}
+
+/** Each row goes only once its file has, so after a crash the rows say which are left. */
+export async function forgetAccessChanges({store, files}, where) {
+  for (const change of await store.list(TABLE, where)) {
+    await store.transaction(async tx => {
+      await tx.remove(TABLE, {id: change.id});
+      await files.remove(nameOf(change));
+    });
+  }
+}

@@ -1,0 +1,38 @@
+import {earlier, later} from '@punchwell/rules/punches';
+
+/** Tells an organisation's phones that what was saved in this span of time is gone. */
+export async function noteLostSpan(w, span) {
+  const {restores, lastRevision} = await w.org();
+  const meets = ({from, to}) => from <= span.to && span.from <= to;
+  const joined = [span, ...restores.filter(meets)];
+  await w.update('orgs', w.orgId, {
+    restores: [
+      ...restores.filter(other => !meets(other)),
+      {
+        from: joined.map(({from}) => from).reduce(earlier),
+        to: joined.map(({to}) => to).reduce(later),
+      },
+    ],
+  });
+  // Even a phone that last synced before the backup may have heard of lost rows by socket. With
+  // its cursor's revision gone, it loads its records afresh.
+  await w.tx.remove('revisions', {
+    orgId: w.orgId,
+    revision: {lt: lastRevision},
+  });
+}
+
+/** Something that was saved at `lostAt` is gone, and so is all else between the writes around it. */
+export async function noteLostMoment(w, lostAt) {
+  const {id: orgId, restores} = await w.org();
+  if (restores.some(({from, to}) => from <= lostAt && lostAt <= to)) return;
+  const nearest = async (at, order) => {
+    const first = {orderBy: [order], limit: 1};
+    const [write] = await w.tx.list('revisions', {orgId, at}, first);
+    return write?.at ?? lostAt;
+  };
+  await noteLostSpan(w, {
+    from: await nearest({lte: lostAt}, '-revision'),
+    to: await nearest({gt: lostAt}, 'revision'),
+  });
+}

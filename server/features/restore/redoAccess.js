@@ -1,0 +1,85 @@
+import {Buffer} from 'node:buffer';
+import {managersOf} from '../../access/scope.js';
+import {ACCESS_FOLDER} from '../../accounts/accessChanges.js';
+import {moveAddress} from '../../accounts/address.js';
+import {followActive} from '../../accounts/deactivation.js';
+import {updateUser} from '../../accounts/users.js';
+import {removePhotos} from '../../faces/photos.js';
+import {listUndone} from '../../record/outsideLists.js';
+
+const removeRows = (ctx, w, person, {kind, details}) =>
+  w.tx.remove(kind, {userId: person.id, id: details.ids});
+
+/** The newer reference was lost with the database, so the person enrols again. */
+async function removeReference(ctx, w, person, change) {
+  const [face] = await removeRows(ctx, w, person, change);
+  if (!face) return;
+  await w.update('users', person.id, {enrolledAt: null, reenrolledAt: null});
+  w.afterCommit(() => removePhotos(ctx, [face.photoName]));
+}
+
+async function setAccount(ctx, w, person, {details: {actorId, ...fields}}) {
+  const sites = await w.tx.list('sites', {orgId: w.orgId, id: fields.siteIds});
+  const siteIds = fields.siteIds.filter(id =>
+    sites.some(site => site.id === id),
+  );
+  const after = await updateUser(w, person.id, {...fields, siteIds});
+  await followActive(w, person, after, actorId);
+}
+
+/** Null if the key has been lost. */
+function openAddress({cipher}, sealed) {
+  try {
+    return JSON.parse(cipher.decrypt(Buffer.from(sealed, 'base64')));
+  } catch {
+    return null;
+  }
+}
+
+/** Even if the new address can't be given, the old one must stop working. */
+async function setAddress(ctx, w, person, {details: {sealedEmail, proved}}) {
+  const email = openAddress(ctx, sealedEmail);
+  const isFree = email && !(await w.tx.get('users', {orgId: w.orgId, email}));
+  await moveAddress(ctx, w, person, isFree ? email : null, {proved});
+}
+
+const REDO = {
+  sessions: removeRows,
+  passkeys: removeRows,
+  faces: removeReference,
+  account: setAccount,
+  address: setAddress,
+};
+
+async function redo(ctx, w, change) {
+  const {id, userId, kind, details, at} = change;
+  const person = await w.tx.get('users', {id: userId});
+  if (await w.tx.get('accessChanges', {id})) return;
+  // The folder may have been put back late, after managers had made newer changes.
+  const isOutdated =
+    !details.ids &&
+    (await w.tx.get('accessChanges', {userId, kind, at: {gt: at}}));
+  if (!isOutdated) await REDO[kind](ctx, {...w, now: at}, person, change);
+  await w.tx.insert('accessChanges', change);
+}
+
+/** Makes again, in order, the changes to people's access that a restore has undone. */
+export async function redoAccessChanges(ctx) {
+  const {store, files, log} = ctx;
+  const undone = await listUndone(ctx, ACCESS_FOLDER, 'accessChanges');
+  undone.sort((a, b) => a.at.localeCompare(b.at) || a.revision - b.revision);
+  const orgIds = new Set();
+  for (const change of undone) {
+    const person = await store.get('users', {id: change.userId});
+    if (person?.erasedAt) {
+      await files.remove(`${ACCESS_FOLDER}/${change.id}`);
+    } else if (person) {
+      await ctx.write(person.orgId, w => redo(ctx, w, change));
+      orgIds.add(person.orgId);
+    }
+  }
+  for (const orgId of orgIds) {
+    if (await store.get('users', managersOf(orgId))) continue;
+    log.error({orgId}, 'A restored organisation has no manager');
+  }
+}

@@ -1,0 +1,69 @@
+import {HOUR_MS, MINUTE_MS, addMs} from '@punchwell/rules/calendar';
+import {LIMITS} from '@punchwell/rules/limits';
+import {MOST_PUNCHES_CHECKED} from '@punchwell/rules/restores';
+import {
+  fileAccessChanges,
+  forgetAccessChanges,
+} from '../../accounts/accessChanges.js';
+import {SESSION_LIFE_MS} from '../../accounts/sessions.js';
+import {nothing, string} from '../../http/responses.js';
+import {line, list, object} from '../../http/schemas.js';
+import {beat, noticeRestore} from './heartbeat.js';
+import {missingPunches, recoverPunch} from './recoverPunch.js';
+import {redoAccessChanges} from './redoAccess.js';
+
+const tags = ['Clock'];
+const config = {allowDeactivated: true};
+
+// In any backup, these sessions have expired by now.
+const forgetOldSignOuts = ctx =>
+  forgetAccessChanges(ctx, {
+    kind: 'sessions',
+    at: {lt: addMs(ctx.clock.now(), -SESSION_LIFE_MS)},
+  });
+
+export default async function restoreRoutes(app, {ctx}) {
+  const {jobs} = ctx;
+  jobs.atStart('notice a restore', () => noticeRestore(ctx));
+  jobs.atStart('redo access changes', () => redoAccessChanges(ctx));
+  jobs.every('heartbeat', MINUTE_MS, () => beat(ctx));
+  jobs.every('file access changes', MINUTE_MS, () => fileAccessChanges(ctx));
+  jobs.every('forget old sign-outs', HOUR_MS, () => forgetOldSignOuts(ctx));
+
+  app.post(
+    '/punches/missing',
+    {
+      config,
+      schema: {
+        summary: 'Says which of your punches a restore has lost',
+        description:
+          'A receipt that has your `holder` but was given to another account is yours too: the restore lost that account.',
+        tags,
+        body: object({
+          clientIds: list(line(LIMITS.clientId), {max: MOST_PUNCHES_CHECKED}),
+        }),
+        response: {200: object({missing: list(string), holder: string})},
+      },
+    },
+    ({user, body}) => missingPunches(ctx, user, body.clientIds),
+  );
+
+  app.post(
+    '/punches/recover',
+    {
+      config,
+      schema: {
+        summary: 'Puts back a lost punch from its receipt',
+        description:
+          'A punch that says `withReceipt` is answered with one. Send their `sealed` texts oldest first. A punch that isn’t lost is left alone.',
+        tags,
+        body: object({sealed: line({max: 60_000})}),
+        response: {204: nothing},
+      },
+    },
+    async ({user, body}, reply) => {
+      await recoverPunch(ctx, user, body.sealed);
+      return reply.code(204).send();
+    },
+  );
+}
