@@ -9,6 +9,8 @@ const DATE = /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const TIME = /^T([01]\d|2[0-3]):\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/;
 const CODE = new RegExp(`^(\\d{${CODE_LENGTH}}|[A-Z]{${LONG_CODE.length}})$`);
 const CONTROL = /(?![\t\n\r])\p{Cc}/u;
+// More accents on one letter than any language has. Putting them in order takes quadratic time.
+const PILED_MARKS = /\p{M}{31}/u;
 // No character that would let one address be read as several, or as a mail header.
 const WORD = '[^\\s@.,;:<>()[\\]"\\\\]+';
 const EMAIL = new RegExp(`^${WORD}(\\.${WORD})*@${WORD}(\\.${WORD})+$`);
@@ -16,7 +18,9 @@ const EMAIL = new RegExp(`^${WORD}(\\.${WORD})*@${WORD}(\\.${WORD})+$`);
 const ifLike = (pattern, value) => (pattern.test(value) ? value : null);
 
 const text = typed =>
-  CONTROL.test(typed) ? null : typed.toWellFormed().normalize().trim();
+  CONTROL.test(typed) || PILED_MARKS.test(typed)
+    ? null
+    : typed.toWellFormed().normalize().trim();
 
 /** One spelling of an address: a straight apostrophe, and its domain in its own letters. */
 const respell = address =>

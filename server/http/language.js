@@ -1,8 +1,10 @@
 import {LANGUAGES} from '@punchwell/rules/limits';
 
+const MOST_LANGUAGES = 30;
+
 /** The language of ours that an Accept-Language header prefers, or English. */
 export function languageOf(header = '') {
-  const wanted = header.split(',').map(part => ({
+  const wanted = header.split(',', MOST_LANGUAGES).map(part => ({
     language: part
       .trim()
       .toLowerCase()

@@ -2,13 +2,23 @@ import {Refusal} from '@punchwell/rules/refusal';
 import Ajv from 'ajv';
 import {KINDS} from './kinds.js';
 
+// Cleaning makes text shorter, such as by joining a letter and its accents, but not by more than this.
+const MOST_SHRINKAGE = 4;
+// For the kinds that have one form and so name no length, such as ids and dates.
+const USUAL_LENGTH = 50;
+
 const KEYWORDS = [
   {
     keyword: 'kind',
     modifying: true,
-    validate(kind, value, schema, {parentData, parentDataProperty}) {
+    validate(kind, value, {maxLength}, {parentData, parentDataProperty}) {
       if (typeof value !== 'string') return true;
-      const clean = KINDS[kind](value);
+      const typed = value.trim();
+      // Cleaning is costly, so text that is far too long is left for `maxLength` to refuse.
+      if (typed.length > MOST_SHRINKAGE * (maxLength ?? USUAL_LENGTH)) {
+        return maxLength !== undefined;
+      }
+      const clean = KINDS[kind](typed);
       if (clean !== null) parentData[parentDataProperty] = clean;
       return clean !== null;
     },

@@ -19,6 +19,8 @@ export const connectionOptions = url => ({
   keepAliveInitialDelayMillis: 10_000,
   // A server that vanishes in mid-write mustn't keep its organisation locked.
   idle_in_transaction_session_timeout: 30_000,
+  // Whatever else holds a lock, the connections that wait for it must come free again.
+  lock_timeout: 15_000,
   types: {
     getTypeParser: (oid, format) => PARSERS[oid] ?? getTypeParser(oid, format),
   },

@@ -19,6 +19,7 @@ const migrationSource = {
 /** Runs the pending migrations, all or none. */
 export const migrate = db =>
   db.transaction(async trx => {
+    await trx.raw('set local lock_timeout = 0');
     // Knex's own lock fails a second server that starts meanwhile. This one makes it wait.
     await trx.raw("select pg_advisory_xact_lock(hashtext('migrations'))");
     await trx.migrate.latest({migrationSource, tableName: 'migrations'});
