@@ -7,12 +7,11 @@ export async function describeEmployers(db, users) {
   const names = new Map(orgs.map(({id, name}) => [id, name]));
   return users
     .toSorted((a, b) => a.createdAt.localeCompare(b.createdAt))
-    .map(({id, orgId, name, createdAt}) => ({
+    .map(({id, orgId, name}) => ({
       orgId,
       name: names.get(orgId),
       userId: id,
       userName: name,
-      createdAt,
     }))
     .sort((a, b) => a.name.localeCompare(b.name));
 }

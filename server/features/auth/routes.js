@@ -98,9 +98,12 @@ export default async function authRoutes(app, {ctx}) {
       schema: {
         summary: 'Signs in with a mailed code',
         description:
-          '`code` is the six digits, or the mail’s long code. An address with several employers gets 409 `choose_employer` with `details.choices`: send the same code again with one’s `orgId` or `userId`. `device` names the session in `GET /me/sessions`.',
+          '`code` is the six digits, or the mail’s long code. An address with several employers gets 409 `choose_employer` with `details.choices`: send the same code again with one’s `orgId` or `userId`. `device` names the session in `GET /me/sessions`. With `signInOnly`, a code from `POST /orgs` creates nothing.',
         tags,
-        body: object({email, code}, {orgId: id, userId: id, device}),
+        body: object(
+          {email, code},
+          {orgId: id, userId: id, device, signInOnly: boolean},
+        ),
         response: {200: SIGNED_IN},
       },
     },

@@ -41,10 +41,16 @@ async function chosenAccount({store}, {email, orgId, userId}) {
 }
 
 /** The code is used up only once it is clear which account it opens. */
-export async function verifyCode(ctx, {code, device, ...account}, ip) {
+export async function verifyCode(
+  ctx,
+  {code, device, signInOnly, ...account},
+  ip,
+) {
   const {email} = account;
   const guess = {email, purpose: [purpose, FOUNDING], code, ip};
-  const {payload: founding, use} = await checkCode(ctx, guess);
+  const {payload, use} = await checkCode(ctx, guess);
+  // Anyone can have a founding code mailed to an address. It still proves that address.
+  const founding = signInOnly ? null : payload;
   const existing = founding ? null : await chosenAccount(ctx, account);
   await use();
   const {id} = existing ?? (await createOrg(ctx, founding));

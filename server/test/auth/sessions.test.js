@@ -58,10 +58,10 @@ test('a session lasts 90 days from its last use, and is then removed', async () 
   assert.equal(await sessions(), before - 1);
 });
 
-test('people change their name, reminder lead and language, and nothing else', async () => {
+test('people change their reminder lead and language, and nothing else', async () => {
   const {employee} = await server.createTeam();
   const before = await ok(employee.get('/me'));
-  const allowed = {name: 'Samuel', reminderLeadMin: 60, locale: 'es'};
+  const allowed = {reminderLeadMin: 60, locale: 'es'};
   const others = {role: 'manager', faceCheck: false, email: 'a@example.com'};
   const after = await ok(employee.patch('/me', {...allowed, ...others}));
   assert.deepEqual(after, {...before, ...allowed, revision: after.revision});

@@ -103,6 +103,14 @@ test('codes that would found an organisation don’t hold back one that signs in
   await ok(owner.ask());
   const {user} = await ok(owner.verify(await server.codeFor(email)));
   assert.equal(user.role, 'employee');
+
+  await ok(stranger.post('/orgs', org));
+  const newest = {email, code: await server.codeFor(email), signInOnly: true};
+  assert.deepEqual(
+    (await ok(owner.post('/auth/code/verify', newest))).user,
+    user,
+  );
+  assert.equal(await server.store.count('orgs', {name: 'Spam'}), 0);
 });
 
 test('a code works once it has come, though the mail server is still busy or reports a failure', async t => {

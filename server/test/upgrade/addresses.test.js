@@ -17,7 +17,7 @@ test('every address that 1.0 stored still signs in, even two spellings of one, a
   const database = await createSavedDatabase();
   const people = await query(
     database.url,
-    `select id from users where active and "orgId" = (select "orgId" from users where id = $1)`,
+    `select id from users where active and role = 'employee' and "orgId" = (select "orgId" from users where id = $1)`,
     [SAVED.people.maya.id],
   );
   for (const [index, [email]] of ADDRESSES.entries()) {
@@ -31,6 +31,7 @@ test('every address that 1.0 stored still signs in, even two spellings of one, a
   });
   t.after(() => server.close().finally(database.drop));
   const {get, post} = server.anonymous;
+  const tokens = [];
 
   for (const [index, [email, spelling]] of ADDRESSES.entries()) {
     const {id} = people[index];
@@ -44,8 +45,14 @@ test('every address that 1.0 stored still signs in, even two spellings of one, a
       assert.equal(details.choices.length, 2);
       proof.userId = id;
     }
-    const {user} = await ok(post('/auth/code/verify', proof));
+    const {user, token} = await ok(post('/auth/code/verify', proof));
+    tokens.push(token);
     assert.deepEqual([user.id, user.email], [id, spelling]);
   }
+  for (const token of tokens) await ok(server.client(token).delete('/me'));
+  assert.doesNotMatch(
+    JSON.stringify(await server.store.list('users', {})),
+    /arcy@|brien|bcher|bücher/,
+  );
   assert.equal((await ok(get('/auth/options'))).createOrg, false);
 });

@@ -21,8 +21,7 @@ import SignInProblem from './SignInProblem';
 // On a shorter screen the picture would push the cells under the keyboard.
 const MIN_HEIGHT_FOR_PICTURE = 700;
 
-const isWholeLongCode = typed =>
-  typed.replace(/[^a-z]/gi, '').length === LONG_CODE.length;
+const lettersOf = typed => typed.replace(/[^a-z]/gi, '');
 
 /**
  * The screen that takes a code mailed to `email`. `onCode(code)` checks it, `onResend()` starts the
@@ -38,7 +37,7 @@ export default function CodeEntry({email, doubt, onCode, onResend, children}) {
 
   const verify = useAction(async typed => {
     try {
-      await onCode(typed);
+      await onCode(isLong ? lettersOf(typed) : typed);
     } catch (error) {
       if (isRefusal(error) && !isLong) setCode('');
       if (error.code === 'long_code_needed') setIsLong(true);
@@ -49,6 +48,7 @@ export default function CodeEntry({email, doubt, onCode, onResend, children}) {
   const resend = useAction(async () => {
     const latest = {doubt: await codeRequested(onResend()), at: time.now()};
     type('');
+    setIsLong(false);
     setSent(latest);
     if (!latest.doubt) toast.success(t('auth.code.resent'));
   });
@@ -57,7 +57,11 @@ export default function CodeEntry({email, doubt, onCode, onResend, children}) {
     verify.clearError();
     resend.clearError();
     setCode(typed);
-    if (isLong ? isWholeLongCode(typed) : typed.length === CODE_LENGTH) {
+    if (
+      isLong
+        ? lettersOf(typed).length === LONG_CODE.length
+        : typed.length === CODE_LENGTH
+    ) {
       verify.run(typed);
     }
   }
@@ -68,9 +72,9 @@ export default function CodeEntry({email, doubt, onCode, onResend, children}) {
     <Screen plain title="" offlineText={null}>
       <AuthIntro
         picture={
-          height >= MIN_HEIGHT_FOR_PICTURE && (
-            <Picture name="mail" width={130} />
-          )
+          height >= MIN_HEIGHT_FOR_PICTURE &&
+          !sent.doubt &&
+          !isLong && <Picture name="mail" width={130} />
         }
         title={t('auth.code.title')}
         text={t(isLong ? 'auth.code.longText' : 'auth.code.text')}>
@@ -85,7 +89,7 @@ export default function CodeEntry({email, doubt, onCode, onResend, children}) {
           placeholder="XXXX-XXXX-XXXX"
           value={code}
           onChange={type}
-          onSubmitEditing={() => verify.run(code)}
+          onSubmitEditing={() => lettersOf(code) && verify.run(code)}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

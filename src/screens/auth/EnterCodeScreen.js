@@ -20,7 +20,12 @@ export default function EnterCodeScreen({navigation, route}) {
   const [proved, setProved] = useState(null);
 
   async function signIn(fields) {
-    const body = {email, device: info.model, ...fields};
+    const body = {
+      email,
+      device: info.model,
+      signInOnly: !organisation,
+      ...fields,
+    };
     await session.signIn(await verifyCode(body).unwrap());
   }
 

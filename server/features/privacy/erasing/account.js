@@ -75,6 +75,7 @@ export async function eraseAccount(ctx, w, person, request) {
     formerNumber: number,
     erasedAt: w.now,
     email: null,
+    sharedEmail: null,
     aliases: null,
     active: false,
     role: 'employee',
