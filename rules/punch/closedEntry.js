@@ -94,27 +94,34 @@ function addToRequest(known, punch, entry, log) {
 }
 
 /**
- * Whether a clock-out was probably tapped only because a phone, unaware that the entry had been
+ * Whether a punch was probably tapped only because a phone, unaware that the entry had been
  * closed, still showed it running.
  */
-function isAfterthought(entry, at) {
+function isAfterthought(entry, {kind, at}, log) {
   const {clockOut, editedBy, editedAt} = entry;
-  const followsFix =
-    editedBy &&
-    at > (editedAt ?? clockOut) &&
-    msBetween(clockOut, at) > OVERRUN_MS;
+  if (at > clockOut && seemsForgotten({...entry, clockOut: at})) return true;
+  // A break that was taken after that end shows that the person worked on.
+  const workedOn = log.some(
+    each => each.outcome === PROPOSED && each.recordedAt > clockOut,
+  );
+  const followsFix = Boolean(editedBy) && at > (editedAt ?? clockOut);
   return (
-    followsFix || (at > clockOut && seemsForgotten({...entry, clockOut: at}))
+    kind === CLOCK_OUT &&
+    followsFix &&
+    !workedOn &&
+    msBetween(clockOut, at) > OVERRUN_MS
   );
 }
 
 export function punchClosedEntry(known, punch, entry) {
+  const {kind} = punch;
   const at = earlier(punch.at, known.now);
-  if (punch.kind === CLOCK_OUT && isAfterthought(entry, at)) {
-    // The entry stands. Its owner's Home asks whether to request this time.
-    return {changes: {lateClockOut: at}, outcome: NOT_APPLIED, recordedAt: at};
-  }
   const log = known.log.filter(({entryId}) => entryId === entry.id);
+  if (isAfterthought(entry, {kind, at}, log)) {
+    // The entry stands. Its owner's Home asks whether to request the clock-out's time.
+    const changes = kind === CLOCK_OUT ? {lateClockOut: at} : {};
+    return {changes, outcome: NOT_APPLIED, recordedAt: at};
+  }
   return at <= entry.clockOut && awaitsClockOut(entry, log)
     ? applyBeforeDeactivation(known, punch, entry, log)
     : addToRequest(known, punch, entry, log);

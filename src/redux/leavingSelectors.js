@@ -67,11 +67,15 @@ export const selectQuestion = createSelector(
     (state, now) => now,
   ],
   (entries, requests, unsent, dismissed, now) => {
-    const isAnswered = ({entry, at}) =>
-      askedEndOf(entry, requests, unsent) ||
-      requests.some(
-        ({entryId, createdAt}) => entryId === entry.id && createdAt >= at,
+    function isAnswered({kind, entry, at}) {
+      const askedEnd = askedEndOf(entry, requests, unsent);
+      const isAnswer = ({entryId, source, createdAt}) =>
+        entryId === entry.id && source === 'person' && createdAt >= at;
+      return (
+        (kind === 'forgotten' ? askedEnd : askedEnd >= at) ||
+        requests.some(isAnswer)
       );
+    }
     const since = addMs(now, -QUESTION_LIFE_MS);
     const doubts = entries
       .filter(({standing}) => standing !== 'void')

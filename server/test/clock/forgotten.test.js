@@ -180,3 +180,41 @@ for (const [name, clockOut, fixedAt, tappedAt] of [
     assert.equal((await punches()).at(-1).outcome, 'not_applied');
   });
 }
+
+/** Delivers `[kind, at]` taps for a shift that began at 17:00, which a manager at once ended at 19:00. */
+async function deliverAfterFix(taps) {
+  const {tap, edit, rows} = await setUp();
+  let entry = await tap('in', at('17:00'));
+  server.clock.set(at('19:00'));
+  await edit(entry, {clockOut: at('19:00')});
+  const sentAt = at('09:00', 2);
+  for (const [kind, tappedAt] of taps) {
+    entry = await tap(kind, sentAt, {queued: true, at: tappedAt, sentAt});
+  }
+  const asked = (await rows('corrections')).map(each => each.proposedOut);
+  return {asked, lateClockOut: entry.lateClockOut};
+}
+
+test('break buttons tapped next morning ask for nothing either', async () => {
+  const taps = [
+    ['start', at('07:56', 2)],
+    ['end', at('07:57', 2)],
+    ['out', at('07:58', 2)],
+  ];
+  assert.deepEqual(await deliverAfterFix(taps), {
+    asked: [],
+    lateClockOut: at('07:58', 2),
+  });
+});
+
+test('someone whose break shows that they worked past the fix has their clock-out requested', async () => {
+  const taps = [
+    ['start', at('20:00')],
+    ['end', at('20:15')],
+    ['out', at('23:00')],
+  ];
+  assert.deepEqual(await deliverAfterFix(taps), {
+    asked: [at('23:00')],
+    lateClockOut: null,
+  });
+});
