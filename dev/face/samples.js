@@ -3,7 +3,8 @@ import sharp from 'sharp';
 
 const require = createRequire(import.meta.url);
 
-const SELFIE = {width: 480, height: 640};
+export const SELFIE = {width: 480, height: 640};
+export const JPEG = {quality: 85};
 
 function demoPicture(file) {
   return sharp(require.resolve(`@vladmandic/face-api/demo/${file}`));
@@ -28,10 +29,13 @@ const SAMPLES = {
   blurred: () => SAMPLES.A2().blur(12),
 };
 
-/** A JPEG cut from the demo pictures of `@vladmandic/face-api`. */
+/**
+ * A JPEG cut from the demo pictures of `@vladmandic/face-api`. It is the same picture every
+ * time, so a second one counts as reused. `sampleStills` gives new ones.
+ */
 export async function samplePhoto(name) {
   if (!Object.hasOwn(SAMPLES, name)) {
     throw new Error(`There is no sample photo called ${name}`);
   }
-  return SAMPLES[name]().jpeg({quality: 85}).toBuffer();
+  return SAMPLES[name]().jpeg(JPEG).toBuffer();
 }

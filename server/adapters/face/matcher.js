@@ -1,7 +1,9 @@
 import fastq from 'fastq';
 import {busyError, failedError} from './errors.js';
+import {isReused} from './fingerprint.js';
 import {createProcessPool} from './processPool.js';
-import {isCloserToAnother, score} from './scoring.js';
+import {learnedCount} from './reference.js';
+import {canLearn, isCloserToAnother, learn, score} from './scoring.js';
 
 // About two seconds of work for each process.
 const QUEUE_PER_PROCESS = 50;
@@ -37,9 +39,9 @@ export function createFaceMatcher({
     }
   });
 
-  async function run({jpeg, enrolling}) {
+  async function run({jpeg, options}) {
     try {
-      return await pool.analyse(jpeg, {enrolling});
+      return await pool.analyse(jpeg, options);
     } catch (error) {
       throw failedError(error);
     }
@@ -49,18 +51,36 @@ export function createFaceMatcher({
     ready: () => started,
     isReady: () => hasStarted && !isClosed,
 
-    async analyse(jpeg, {enrolling = false} = {}) {
+    /**
+     * Resolves to `{problem}` if the photo needs retaking, and otherwise to:
+     * - `template`, for `score`, `isCloserToAnother` and `learn`. An enrolled one is a reference.
+     * - `photo`, the JPEG to keep: upright, and with no metadata.
+     * - `fingerprint`, for `isReused`. It is face data, like the other two buffers.
+     * - `hasTurned`, whether one of `turned` shows the same head from another side.
+     *
+     * @param {Buffer} jpeg a still that faces the camera
+     * @param {object} [options]
+     * @param {boolean} [options.enrolling] refuse a photo too unclear to be a reference
+     * @param {Buffer[]} [options.turned] later stills. One that can't be used shows no turn
+     * @param {Buffer} [options.reference] the one it will be scored against. A plain match then
+     *   takes half the time, but can't be learned from: leave this out while learning
+     */
+    async analyse(jpeg, {enrolling, turned, reference} = {}) {
       if (isClosed) {
         throw failedError(new Error('The face matcher is closed'));
       }
       if (queue.running() + queue.length() >= processes + maxQueue) {
         throw busyError();
       }
-      return queue.push({jpeg, enrolling});
+      return queue.push({jpeg, options: {enrolling, turned, reference}});
     },
 
     score,
     isCloserToAnother,
+    isReused,
+    canLearn,
+    learn,
+    learnedCount,
 
     async close() {
       isClosed = true;

@@ -3,11 +3,13 @@ import {AVERAGE_FACE} from './averageFace.js';
 // Raise this with any change that moves the vectors: a model, a pose, the scaling.
 const PIPELINE_VERSION = 1;
 
-// Little-endian: the version (uint32), then the rarity and 1,152 numbers (float32).
-const RARITY_AT = 4;
-const VECTOR_AT = 8;
+// Little-endian: the version (uint32), then the rarity, dlib's 128 numbers and
+// faceres's 1,024 (float32).
 const FLOAT_BYTES = 4;
-const TEMPLATE_BYTES = VECTOR_AT + 1152 * FLOAT_BYTES;
+const RARITY_AT = 4;
+const DLIB_AT = 8;
+const FACERES_AT = DLIB_AT + 128 * FLOAT_BYTES;
+export const TEMPLATE_BYTES = FACERES_AT + 1024 * FLOAT_BYTES;
 
 const FACERES_WEIGHT = 0.5;
 const USUAL_RARITY = 0.4;
@@ -31,9 +33,22 @@ export function packTemplate({dlib, faceres}) {
   template.writeUInt32LE(PIPELINE_VERSION);
   template.writeFloatLE(rarity, RARITY_AT);
   vector.forEach((value, i) =>
-    template.writeFloatLE(value, VECTOR_AT + i * FLOAT_BYTES),
+    template.writeFloatLE(value, DLIB_AT + i * FLOAT_BYTES),
   );
   return template;
+}
+
+/** A template's two vectors, each of length 1. */
+export function unpackTemplate(template) {
+  const view = viewOf(template);
+  const vectorIn = (start, end) =>
+    Array.from({length: (end - start) / FLOAT_BYTES}, (_, i) =>
+      view.getFloat32(start + i * FLOAT_BYTES, true),
+    );
+  return {
+    dlib: vectorIn(DLIB_AT, FACERES_AT),
+    faceres: withLength(vectorIn(FACERES_AT, TEMPLATE_BYTES), 1),
+  };
 }
 
 function isCurrent(view) {
@@ -54,7 +69,7 @@ export function distanceBetween(templateA, templateB) {
     return Infinity;
   }
   let squares = 0;
-  for (let at = VECTOR_AT; at < TEMPLATE_BYTES; at += FLOAT_BYTES) {
+  for (let at = DLIB_AT; at < TEMPLATE_BYTES; at += FLOAT_BYTES) {
     const gap = a.getFloat32(at, true) - b.getFloat32(at, true);
     squares += gap * gap;
   }

@@ -30,8 +30,24 @@ for (const [kind, matcher, photoOf] of [
     const [reference, own, other] = await Promise.all(
       ['A1', 'A2', 'C'].map(analyse),
     );
-    assert.deepEqual(Object.keys(own), ['template', 'photo']);
-    assert.ok(Object.values(own).every(Buffer.isBuffer));
+    const {hasTurned, ...buffers} = own;
+    assert.equal(hasTurned, false);
+    assert.deepEqual(Object.keys(buffers), [
+      'template',
+      'photo',
+      'fingerprint',
+    ]);
+    assert.ok(Object.values(buffers).every(Buffer.isBuffer));
+    assert.equal(
+      matcher.isReused(own.fingerprint, [reference.fingerprint]),
+      false,
+    );
+    assert.equal(matcher.canLearn(reference.template), true);
+    assert.equal(
+      matcher.learnedCount(matcher.learn(reference.template, own.template)),
+      1,
+    );
+    assert.equal(matcher.learn(reference.template, other.template), null);
     assert.ok(matcher.score(own.template, reference.template) >= PASS_SCORE);
     assert.ok(matcher.score(other.template, reference.template) < PASS_SCORE);
     assert.equal(
@@ -55,4 +71,15 @@ test('the fake matcher acts out a full queue and a look-alike', async () => {
   const {template} = await fake.analyse(fakePhoto({lookalike: true}));
   assert.equal(fake.isCloserToAnother(template, template, [template]), true);
   assert.equal(fake.isCloserToAnother(template, template, []), false);
+});
+
+test('the fake matcher acts out a turn and a reused picture', async () => {
+  const analyse = (first, later) =>
+    fake.analyse(fakePhoto(first), {turned: [fakePhoto(), fakePhoto(later)]});
+  const live = await analyse({picture: 'monday'}, {turned: true});
+  const copy = await analyse({picture: 'monday'});
+  const fresh = await analyse();
+  assert.deepEqual([live.hasTurned, copy.hasTurned], [true, false]);
+  assert.equal(fake.isReused(copy.fingerprint, [live.fingerprint]), true);
+  assert.equal(fake.isReused(fresh.fingerprint, [fresh.fingerprint]), false);
 });

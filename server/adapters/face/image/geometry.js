@@ -8,7 +8,7 @@ export function centreOf(points) {
   return {x: mean('x'), y: mean('y')};
 }
 
-function offset(from, to) {
+export function offset(from, to) {
   return {x: to.x - from.x, y: to.y - from.y};
 }
 

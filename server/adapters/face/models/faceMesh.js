@@ -2,6 +2,7 @@ import {
   centreOf,
   placeByPoints,
   placeSquare,
+  scaleOf,
   toPhoto,
 } from '../image/geometry.js';
 import {warp} from '../image/warp.js';
@@ -13,6 +14,7 @@ const SIZE = 192;
 const LEVELS = {black: [0, 0, 0], gain: 1 / 255};
 const OUTPUTS = ['Identity_2', 'Identity_1'];
 const MARGIN = 1.5;
+export const MESH_POINTS = 468;
 
 // Each landmark is the centre of these mesh points. Left and right are the person's own.
 const LANDMARKS = {
@@ -24,11 +26,16 @@ const LANDMARKS = {
   leftEyeInner: [362],
   noseTip: [1],
   noseBase: [2],
+  noseRidge: [1, 4, 5],
+  nostrils: [1, 129, 358],
   mouthRight: [61],
   mouthLeft: [291],
 };
 
-/** Resolves to `traceFace(photo, face)`: the face's landmarks on the photo, and how sure the mesh is of them. */
+/**
+ * Resolves to `traceFace(photo, face)`: the face's `landmarks` on the photo, the mesh's
+ * `confidence` in them, and `pointAt(i)` for any of its points, with a depth `z`.
+ */
 export async function loadFaceMesh() {
   const network = await compileNetwork(SIZE, async graph =>
     fromTensorFlow(graph, await readHumanModel('facemesh'), OUTPUTS),
@@ -38,13 +45,15 @@ export async function loadFaceMesh() {
     const placement = placeSquare(SIZE, {...face, side: face.side * MARGIN});
     warp(photo, placement, network.chip, LEVELS);
     const [mesh, [confidence]] = await network.run();
-    const pointAt = i =>
-      toPhoto(placement, {x: mesh[3 * i], y: mesh[3 * i + 1]});
+    const pointAt = i => ({
+      ...toPhoto(placement, {x: mesh[3 * i], y: mesh[3 * i + 1]}),
+      z: mesh[3 * i + 2] * scaleOf(placement),
+    });
     const landmarks = Object.entries(LANDMARKS).map(([name, points]) => [
       name,
       centreOf(points.map(pointAt)),
     ]);
-    return {confidence, landmarks: Object.fromEntries(landmarks)};
+    return {confidence, landmarks: Object.fromEntries(landmarks), pointAt};
   };
 }
 
