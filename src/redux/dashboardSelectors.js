@@ -2,6 +2,8 @@ import {msBetween} from '@punchwell/rules/calendar';
 import {isLongBreak, isLongEntry} from '@punchwell/rules/flags';
 import {hasOverrun} from '@punchwell/rules/overrun';
 import {workDateOf} from '@punchwell/rules/payRules';
+import {runningEntry} from '@punchwell/rules/provisional';
+import {groupBy} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectShiftList} from './scheduleSelectors';
 import {selectEntryList, selectOrg, selectUsers} from './selectors';
@@ -11,17 +13,20 @@ export const WORKING = 'working';
 export const ON_BREAK = 'onBreak';
 export const ABSENT = 'absent';
 
-const outlasts = (entry, other) =>
-  other.clockOut && (!entry.clockOut || entry.clockOut > other.clockOut);
+const lastEnded = entries =>
+  entries
+    .filter(({standing, clockOut}) => standing !== 'void' && clockOut)
+    .reduce(
+      (last, entry) => (last?.clockOut > entry.clockOut ? last : entry),
+      null,
+    );
 
-/** Each person's latest counted entry, by their id. */
+/** By each person's id, the entry that they are working on or else the last that they ended. */
 const selectLatestEntries = createSelector([selectEntryList], entries => {
   const latest = new Map();
-  for (const entry of entries) {
-    const known = latest.get(entry.userId);
-    if (entry.standing === 'counted' && (!known || outlasts(entry, known))) {
-      latest.set(entry.userId, entry);
-    }
+  for (const [userId, own] of groupBy(entries, entry => entry.userId)) {
+    const entry = runningEntry(own) ?? lastEnded(own);
+    if (entry) latest.set(userId, entry);
   }
   return latest;
 });

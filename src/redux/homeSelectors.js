@@ -1,4 +1,5 @@
 import {overtimeSpan} from '@punchwell/rules/payRules';
+import {ASK_MANAGER} from '@punchwell/rules/punches';
 import {createSelector} from '@reduxjs/toolkit';
 import {
   selectCurrentEntry,
@@ -7,7 +8,7 @@ import {
   selectWaitingPunches,
 } from './punchSelectors';
 import {selectMe, selectOrg} from './selectors';
-import {ASK_MANAGER, WAITING} from './slices/punches';
+import {WAITING} from './slices/punches';
 import {datedWithin, selectMyRequests} from './timesheetSelectors';
 
 /** When the face lock that keeps me from clocking in ends, or null. */
@@ -32,7 +33,7 @@ export const selectAskedClockIn = createSelector(
         .map(({proposedIn}) => proposedIn),
       ...punches
         .filter(({kind, status}) => kind === ASK_MANAGER && status === WAITING)
-        .map(({at}) => at),
+        .map(({at, startAt = at}) => startAt),
     ]
       .sort()
       .pop() ?? null,

@@ -2,6 +2,7 @@ import {msBetween, toInstant} from '@punchwell/rules/calendar';
 import {assignedSites} from '@punchwell/rules/geofence';
 import {LOCK_MS} from '@punchwell/rules/lockout';
 import {byClockIn} from '@punchwell/rules/overtime';
+import {isProvisional, runningEntry} from '@punchwell/rules/provisional';
 import {SKEW_LIMIT_MS, later} from '@punchwell/rules/punches';
 import {createSelector} from '@reduxjs/toolkit';
 import {withQueuedPunches} from './queuedEntries';
@@ -14,14 +15,7 @@ import {
   selectSites,
   selectUserId,
 } from './selectors';
-import {
-  ASK_END,
-  ASK_MANAGER,
-  FAILED,
-  REFUSED,
-  SENDING,
-  WAITING,
-} from './slices/punches';
+import {ASK_END, FAILED, REFUSED, SENDING, WAITING} from './slices/punches';
 
 const selectItems = state => state.punches.items;
 
@@ -76,8 +70,7 @@ export const selectMyEntries = createSelector(
   ],
   (org, person, sites, entries, requests, shifts, items) => {
     const queued = items.filter(
-      ({status, kind}) =>
-        status === WAITING && ![ASK_MANAGER, ASK_END].includes(kind),
+      ({status, kind}) => status === WAITING && kind !== ASK_END,
     );
     const synced = {person, sites, entries, requests, shifts};
     return org && queued.length > 0
@@ -86,15 +79,15 @@ export const selectMyEntries = createSelector(
   },
 );
 
-/** The entry that I am clocked in on, or null. A queued shift can be ended even if it will be held. */
-export const selectCurrentEntry = createSelector([selectMyEntries], entries => {
-  const open = entries.filter(entry => !entry.clockOut);
-  return (
-    open.find(entry => entry.onPhoneOnly) ??
-    open.find(entry => entry.standing === 'counted') ??
-    null
-  );
-});
+// A phone whose clock is behind can queue a shift that seems to start before the last one.
+const isQueuedClockIn = entry =>
+  entry.onPhoneOnly && !entry.clockOut && !isProvisional(entry);
+
+/** The entry that I am working on, or null. It may be held, or provisional. */
+export const selectCurrentEntry = createSelector(
+  [selectMyEntries],
+  entries => entries.find(isQueuedClockIn) ?? runningEntry(entries),
+);
 
 /** The sites where I may clock in. */
 export const selectMySites = createSelector(
@@ -107,10 +100,6 @@ export function selectNeedsEnrolment(state) {
   const me = selectMe(state);
   return Boolean(me?.faceCheck && !me.enrolledAt);
 }
-
-/** When I first tried for the clock-in that hasn't worked yet, or null. */
-export const selectFirstTryAt = state =>
-  state.punches.notes.tries?.firstAt ?? null;
 
 /** When the face lock ends, or null if there is none at `now`. */
 export function selectLockedUntil(state, now) {

@@ -2,7 +2,7 @@ import {requestAfter} from '@punchwell/rules/corrections';
 import {expectedEnd, movesExpectedEnd} from '@punchwell/rules/overrun';
 import {withHours} from '@punchwell/rules/overtime';
 import {overtimeSpan, workDateOf} from '@punchwell/rules/payRules';
-import {applyPunch} from '@punchwell/rules/punch/apply';
+import {applyPunch, entryNamed} from '@punchwell/rules/punch/apply';
 import {flagsAfter} from '@punchwell/rules/settling';
 
 /** How a stored punch names its entry: by id, or by the `clientId` of the punch that began it. */
@@ -44,7 +44,7 @@ function requestsAfter(requests, entry, proposal, createdAt) {
 function withPunch(known, item) {
   const {kind, clientId, at} = item;
   // Its answer was lost, and the server won't take it twice.
-  if (known.entries.some(entry => entry.clientId === clientId)) return known;
+  if (entryNamed(known, clientId)) return known;
 
   const punch = {
     ...item,
@@ -74,7 +74,12 @@ function withPunch(known, item) {
  * `{person, sites, entries, requests}`, as `applyPunch` takes them, and the person's `shifts`.
  */
 export function withQueuedPunches(org, synced, items) {
-  const {entries} = items.reduce(withPunch, {...synced, log: []});
+  // The punch log isn't synced, but a request tells which entry its "Ask my manager" went to.
+  const log = synced.requests.map(({clientId, entryId}) => ({
+    clientId,
+    entryId,
+  }));
+  const {entries} = items.reduce(withPunch, {...synced, log});
   const dateOf = entry => workDateOf(org, entry.clockIn);
   const spans = entries
     .filter(entry => entry.waiting)

@@ -13,7 +13,8 @@ const EVERY_M = 50;
 function selectMayShare(state) {
   const entry = selectCurrentEntry(state);
   return (
-    Boolean(entry && !entry.onPhoneOnly) &&
+    entry?.standing === 'counted' &&
+    !entry.onPhoneOnly &&
     selectForeground(state) &&
     !selectOffline(state) &&
     !state.session.ended

@@ -12,8 +12,6 @@ export const REFUSED = 'refused';
 /** On the server. It is kept only while its selfie or position has yet to follow. */
 export const SENT = 'sent';
 
-/** "Ask my manager to add this time", which travels with the punches. */
-export const ASK_MANAGER = 'ask_manager';
 /** The time that someone really left, as a request that travels with the punches. */
 export const ASK_END = 'ask_end';
 

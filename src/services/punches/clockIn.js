@@ -1,41 +1,27 @@
 import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
 import {checkSites} from '@punchwell/rules/geofence';
-import {LIMITS} from '@punchwell/rules/limits';
 import {lockRefusal} from '@punchwell/rules/lockout';
-import {CLOCK_IN} from '@punchwell/rules/punches';
+import {ASK_MANAGER, CLOCK_IN} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
 import {
   selectLockedUntil,
   selectMySites,
   selectNeedsEnrolment,
 } from '@redux/punchSelectors';
-import {selectMe, selectOffline} from '@redux/selectors';
-import {
-  ASK_MANAGER,
-  FAILED,
-  REFUSED,
-  SENT,
-  WAITING,
-} from '@redux/slices/punches';
+import {selectMe} from '@redux/selectors';
+import {FAILED} from '@redux/slices/punches';
+import {selectLikelyStart} from '@redux/trySelectors';
 import {allowLocation, fixForSites} from '../position';
+import {sendRequest} from './sendRequest';
 
 /** After this long at the camera, the site is checked again. */
 const ATTEMPT_LIFE_MS = 2 * MINUTE_MS;
-/** Tries that are further apart than this are for different shifts. */
-const SAME_SHIFT_MS = 30 * MINUTE_MS;
-
-const isWithin = (limitMs, a, b) => Math.abs(msBetween(a, b)) <= limitMs;
 
 /** The steps of clocking in, for the screens to call in turn. */
 export function createClockIn(parts) {
-  const {store, device, outbox, queue, taps, now, phoneNow} = parts;
+  const {store, device, taps, tryLog, now, phoneNow} = parts;
   const mySites = () => selectMySites(store.getState());
-
-  function noteTry(at) {
-    const {tries} = outbox.notes();
-    const earlier = tries && isWithin(SAME_SHIFT_MS, tries.lastAt, at) && tries;
-    outbox.note({tries: {firstAt: at, ...earlier, lastAt: at}});
-  }
+  const likelyStart = () => selectLikelyStart(store.getState(), now());
 
   function checkPerson() {
     const state = store.getState();
@@ -45,63 +31,66 @@ export function createClockIn(parts) {
     if (mySites().length === 0) throw new Refusal('no_site');
   }
 
-  async function checkSite() {
+  async function locate() {
     const at = phoneNow();
-    taps.checkAllowed(CLOCK_IN);
-    noteTry(now());
     checkPerson();
     await allowLocation(device);
     const fix = await fixForSites(device, mySites());
     const {site, distanceM, refusal} = checkSites(fix, mySites());
-    outbox.note({tries: {...outbox.notes().tries, siteId: site?.id}});
+    if (refusal?.code !== 'weak_fix') {
+      tryLog.addToLast({siteId: site?.id, distanceM: distanceM ?? undefined});
+    }
     if (refusal) throw new Refusal(refusal.code, refusal.details);
     const needsSelfie = selectMe(store.getState()).faceCheck;
-    return {at, fix, site, distanceM, needsSelfie};
+    return {at, fix, site, needsSelfie};
   }
 
+  function checkSite() {
+    taps.checkAllowed(CLOCK_IN);
+    tryLog.begin();
+    return tryLog.watch(locate);
+  }
+
+  /** Answers as `taps.tap` does, with the `lateStart` that earlier tries would justify, if any. */
   async function clockIn(attempt, photo) {
     try {
       checkPerson();
-      const isFresh = isWithin(ATTEMPT_LIFE_MS, attempt.at, phoneNow());
-      const {at, fix, site, distanceM} = isFresh ? attempt : await checkSite();
-      const {firstAt, lastAt} = outbox.notes().tries ?? {};
-      const firstTryAt = firstAt === lastAt ? null : firstAt;
+      const isFresh =
+        Math.abs(msBetween(attempt.at, phoneNow())) <= ATTEMPT_LIFE_MS;
+      const {at, fix, site} = isFresh ? attempt : await locate();
+      const {startAt, tries} = likelyStart();
+      const refused = tries.filter(({refusal}) => refusal);
+      const wasDelayed = refused.some(each => each.at >= startAt);
       const outcome = await taps.tap(CLOCK_IN, {
         at,
         fix,
         siteId: site.id,
-        distanceM,
         photo,
       });
-      if (outcome.status !== FAILED) outbox.note({tries: null});
-      return {...outcome, firstTryAt};
+      if (outcome.status === FAILED) tryLog.stopped(outcome.error);
+      else tryLog.clear();
+      return {
+        ...outcome,
+        lateStart: wasDelayed ? {startAt, tries: refused} : null,
+      };
     } catch (refusal) {
+      tryLog.stopped(refusal);
       if (photo) await device.photos.remove(photo).catch(() => {});
       throw refusal;
     }
   }
 
-  async function askManager({note = '', refusal, at, siteId} = {}) {
-    const {tries} = outbox.notes();
-    const {clientId} = await taps.write({
+  /** Starts a provisional shift. `choices` are any of `{startAt, siteId, tries, note}`. */
+  async function askManager(choices) {
+    const request = {...likelyStart(), ...choices};
+    const outcome = await sendRequest(parts, {
+      ...request,
       kind: ASK_MANAGER,
-      status: WAITING,
-      at: at ?? tries?.firstAt ?? now(),
-      siteId: siteId ?? tries?.siteId ?? mySites()[0]?.id,
-      refusal,
-      note: note.trim().slice(0, LIMITS.note.max),
+      at: phoneNow(),
+      refusal: request.tries.findLast(({refusal}) => refusal)?.refusal,
     });
-    const isQuick =
-      !selectOffline(store.getState()) && outbox.items().length === 1;
-    await (isQuick ? queue.send() : queue.wake());
-
-    const {status = SENT, error} = outbox.find(clientId) ?? {};
-    if (status === REFUSED) {
-      await outbox.remove(clientId);
-      throw error;
-    }
-    await outbox.note({tries: null});
-    return {status, clientId};
+    await tryLog.clear();
+    return outcome;
   }
 
   return {checkSite, clockIn, askManager};

@@ -1,4 +1,5 @@
 import {
+  ASK_MANAGER,
   BREAK_END,
   BREAK_START,
   CLOCK_IN,
@@ -6,8 +7,9 @@ import {
 } from '@punchwell/rules/punches';
 import {selectMySyncedEntries} from '@redux/punchSelectors';
 import {isPunchOf} from '@redux/queuedEntries';
-import {ASK_END, ASK_MANAGER, SENT} from '@redux/slices/punches';
+import {ASK_END, SENT} from '@redux/slices/punches';
 import {recordsReceived} from '@redux/slices/records';
+import {isFinal} from './errors';
 
 // Nobody is waiting on a queued selfie, and one bar of signal needs the time.
 const QUEUED_UPLOAD_MS = 60000;
@@ -19,6 +21,11 @@ const breakCall = action => item => ({
 
 const CALLS = {
   [CLOCK_IN]: ({fix, siteId}) => ({path: '/entries', body: {...fix, siteId}}),
+  // Version 1.0 stored the start as `at`.
+  [ASK_MANAGER]: ({at, startAt = at, siteId, tries, refusal, note}) => ({
+    path: '/corrections',
+    body: {proposedIn: startAt, siteId, tries, refusal, note},
+  }),
   [BREAK_START]: breakCall('start'),
   [BREAK_END]: breakCall('end'),
   [CLOCK_OUT]: ({entryId, fix}) => ({
@@ -29,13 +36,7 @@ const CALLS = {
 
 /** The `{path, body}` that sends a stored punch. `queued` is its `{queued, sentAt}`, if it is. */
 export function callFor(item, queued) {
-  const {kind, clientId, at, clockChanged, note, refusal, siteId} = item;
-  if (kind === ASK_MANAGER) {
-    return {
-      path: '/corrections',
-      body: {clientId, note, refusal, siteId, proposedIn: at, ...queued},
-    };
-  }
+  const {kind, clientId, at, clockChanged} = item;
   const {path, body} = CALLS[kind](item);
   return {
     path,
@@ -106,6 +107,25 @@ export function createCourier(parts) {
     await outbox.remove(clientId);
   }
 
+  /** The rows to store for "Ask my manager". Without its entry, the shift would leave Home. */
+  async function withItsEntry({clientId}, correction) {
+    const story = await request({path: `/entries/${correction.entryId}`}).catch(
+      error => {
+        // Someone who has been deactivated may deliver, but not read.
+        if (!isFinal(error)) throw error;
+      },
+    );
+    if (!story?.id) return {corrections: [correction]};
+    const {audit, requests, punches, ...entry} = story;
+    if (entry.clientId !== clientId) {
+      // It joined an entry that the shift had already.
+      await outbox.updateEach(item => item.entryId === clientId, {
+        entryId: entry.id,
+      });
+    }
+    return {corrections: [correction], entries: [entry]};
+  }
+
   /** Stores what the server answered. The punch leaves the disk only once that is on it. */
   async function sendPunch(item, {queued}) {
     const {clientId, kind} = item;
@@ -116,11 +136,11 @@ export function createCourier(parts) {
     // The server has the punch, so a full disk mustn't make it seem to have failed.
     if (receipt) await recovery.keep(item, receipt).catch(() => {});
     delivered.add(clientId);
-    store.dispatch(
-      recordsReceived({
-        [kind === ASK_MANAGER ? 'corrections' : 'entries']: [record],
-      }),
-    );
+    const rows =
+      kind === ASK_MANAGER
+        ? await withItsEntry(item, record)
+        : {entries: [record]};
+    store.dispatch(recordsReceived(rows));
     await services.cache.flush().catch(() => {});
 
     const latest = outbox.find(clientId);

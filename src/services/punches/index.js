@@ -15,6 +15,7 @@ import {openReceipts} from './receipts';
 import {createRecovery} from './recovery';
 import {createTaps} from './taps';
 import {followCircumstances} from './triggers';
+import {createTryLog} from './tryLog';
 
 const NOTICES_REMEMBERED = 50;
 
@@ -33,6 +34,7 @@ async function assemble(runtime, userId) {
   parts.courier = createCourier(parts);
   parts.queue = createQueue(parts);
   parts.taps = createTaps(parts);
+  parts.tryLog = createTryLog(parts);
   parts.steps = createClockIn(parts);
   parts.unfollow = followCircumstances(parts);
   return parts;
@@ -60,7 +62,11 @@ export function createPunchService(runtime) {
 
   return {
     checkSite: signedIn(({steps}) => steps.checkSite()),
-    allowCamera: () => allowCamera(runtime.device),
+    allowCamera: signedIn(({tryLog, device}) =>
+      tryLog.watch(() => allowCamera(device)),
+    ),
+    /** For a try that the screen itself saw fail. */
+    noteRefusal: error => current?.tryLog.stopped(error),
     clockIn: signedIn(({steps}, attempt, photo) =>
       steps.clockIn(attempt, photo),
     ),
@@ -95,11 +101,13 @@ export function createPunchService(runtime) {
       await device.photos.clearCache();
     }),
 
-    erasePositions: signedIn(async ({outbox}) => {
+    erasePositions: signedIn(async ({outbox, tryLog}) => {
       outbox.note({
         locationErasures: (outbox.notes().locationErasures ?? 0) + 1,
       });
       await outbox.updateEach(item => item.fix, {fix: null, distanceM: null});
+      await outbox.updateEach(item => item.tries, {tries: []});
+      await tryLog.clear();
     }),
 
     /** Remembers, across restarts, that the person has closed a notice about their punches. */

@@ -1,4 +1,5 @@
 import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
+import {isProvisional} from '@punchwell/rules/provisional';
 import {CLOCK_IN, CLOCK_OUT, wrongState} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
 import {
@@ -45,6 +46,7 @@ export function createTaps(parts) {
   function checkAllowed(kind) {
     if (failedPunch()) throw new Refusal('punch_undecided');
     const entry = selectCurrentEntry(store.getState());
+    if (kind === CLOCK_IN && isProvisional(entry)) return entry;
     const code = wrongState(entry, kind);
     if (code) throw new Refusal(code);
     return entry;

@@ -23,11 +23,18 @@ const edits = fc.array(
 
 const taps = fc.array(
   fc.record({
-    kind: fc.constantFrom('clock_in', 'break_start', 'break_end', 'clock_out'),
+    kind: fc.constantFrom(
+      'clock_in',
+      'ask_manager',
+      'break_start',
+      'break_end',
+      'clock_out',
+    ),
     // Negative when the phone's clock was set back.
     gap: fc.oneof({arbitrary: gap, weight: 6}, fc.integer({min: -90, max: 0})),
     // How many entries back its own is. Past the first, its clock-in was lost.
     entriesBack: fc.constantFrom(0, 0, 0, 0, 1, 2),
+    askedBack: fc.nat(90),
     northBy: fc.constantFrom(0, 0, 0.05, null),
   }),
   {minLength: 1, maxLength: 12, size: 'max'},
@@ -56,15 +63,23 @@ async function makeEdits({manager, employee}, list) {
 function queueOf(list, site, entries) {
   const names = entries.map(({id}) => id);
   let minutes = 0;
-  return list.map(({kind, gap, entriesBack, northBy}, i) => {
+  return list.map(({kind, gap, entriesBack, northBy, askedBack}, i) => {
     const clientId = `tap-${i}`;
-    const starts = kind === 'clock_in';
+    const starts = ['clock_in', 'ask_manager'].includes(kind);
     const entryId = starts ? undefined : (names.at(-1 - entriesBack) ?? 'lost');
     if (starts) names.push(clientId);
     const hasFix = northBy !== null && kind.startsWith('clock');
     const fix = {lat: site.lat + northBy, lng: site.lng, accuracyM: 10};
     const at = minute((minutes += gap));
-    return {kind, clientId, entryId, at, siteId: site.id, ...(hasFix && {fix})};
+    return {
+      kind,
+      clientId,
+      entryId,
+      at,
+      startAt: minute(minutes - askedBack),
+      siteId: site.id,
+      ...(hasFix && {fix}),
+    };
   });
 }
 

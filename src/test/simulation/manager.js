@@ -51,6 +51,13 @@ export function createSimulatedManager(world, people) {
   }
 
   return {
+    async approveAll(askers) {
+      const where = {userId: askers.map(({id}) => id), status: 'pending'};
+      for (const {id} of await server.ask('list', 'corrections', where)) {
+        await api.patch(`/corrections/${id}`, {status: 'approved'});
+      }
+    },
+
     async takeTurn() {
       for (const person of people) if (chance.percent(25)) await meddle(person);
     },

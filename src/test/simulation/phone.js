@@ -1,4 +1,5 @@
 import {toInstant} from '@punchwell/rules/calendar';
+import {canBeVerified} from '@punchwell/rules/provisional';
 import {selectCurrentEntry, selectFailedPunch} from '@redux/punchSelectors';
 import {createRuntime} from '@services/runtime';
 import {createHeadlessPhone} from '../../../dev/device/headless';
@@ -16,8 +17,9 @@ const FAIR_REFUSALS = [
   'shift_ended',
 ];
 
+const CLOCK_INS = Array(4).fill('clock_in');
 const BUTTONS = {
-  closed: [...Array(15).fill('clock_in'), 'ask_manager'],
+  closed: [...CLOCK_INS, 'ask_manager'],
   open: ['break_start', 'break_start', 'clock_out', 'clock_out', 'clock_out'],
   onBreak: ['break_end', 'break_end', 'break_end', 'clock_out'],
 };
@@ -83,7 +85,8 @@ export async function createSimulatedPhone(world, {person, clockErrorMs = 0}) {
     if (kind === 'break_start') return punches.startBreak();
     if (kind === 'break_end') return punches.endBreak();
     if (kind === 'clock_out') return punches.clockOut();
-    if (kind === 'ask_manager') return punches.askManager({at: tapping.at});
+    if (kind === 'ask_manager')
+      return punches.askManager({startAt: tapping.at});
     const photo = device.photos.addToCache(
       fakePhoto({score: chance.percent(4) ? 0.1 : 0.97}),
     );
@@ -108,9 +111,11 @@ export async function createSimulatedPhone(world, {person, clockErrorMs = 0}) {
       const choice = chance.pick(['saveForLater', 'tryAgain']);
       return follow(taps.get(failed.clientId), app.services.punches[choice]());
     }
-    const kind = chance.pick(
-      BUTTONS[select(selectCurrentEntry)?.state ?? 'closed'],
-    );
+    const entry = select(selectCurrentEntry);
+    const kind = chance.pick([
+      ...BUTTONS[entry?.state ?? 'closed'],
+      ...(canBeVerified(entry, toInstant(now())) ? CLOCK_INS : []),
+    ]);
     tapping = {kind, at: toInstant(now()), userId: person.id};
     await follow(tapping, press(kind));
     if (!life.isDead() && select(selectFailedPunch) && chance.percent(70))

@@ -1,4 +1,5 @@
 import {HOUR_MS, MINUTE_MS} from '@punchwell/rules/calendar';
+import {isProvisional} from '@punchwell/rules/provisional';
 import {selectMyEntries} from '@redux/punchSelectors';
 import {startServerProcess} from '../support/serverProcess';
 import {createChance} from './chance';
@@ -27,7 +28,6 @@ let server;
 let people;
 
 const allTaps = () => phones.flatMap(phone => phone.taps());
-const punchTaps = () => allTaps().filter(tap => tap.kind !== 'ask_manager');
 const sorted = (rows, describe) => rows.map(describe).sort();
 const tally = name => (figures[name] = (figures[name] ?? 0) + 1);
 const entriesOf = ({id}) =>
@@ -57,7 +57,7 @@ async function simulate() {
   const manager = createSimulatedManager(world, people.slice(UNDISTURBED));
 
   isKind = false;
-  while (punchTaps().length < PUNCHES) {
+  while (allTaps().length < PUNCHES) {
     await Promise.all([...phones, manager].map(actor => actor.takeTurn()));
     await Promise.all(phones.map(phone => phone.settle()));
     const next = now + chance.between(5 * MINUTE_MS, 3 * HOUR_MS);
@@ -67,6 +67,7 @@ async function simulate() {
 
   isKind = true;
   for (const phone of phones) await phone.sendEverything();
+  await manager.approveAll(people.slice(0, UNDISTURBED));
   for (const phone of phones) await phone.sync();
 }
 
@@ -87,9 +88,9 @@ describe(`${PUNCHES} punches through faults, crashes and edits, with seed ${SEED
     const rows = await server.ask('list', 'punches', {});
     const nameOf = ({userId, clientId, kind}) =>
       `${userId} ${clientId} ${kind}`;
-    expect(sorted(rows, nameOf)).toEqual(sorted(punchTaps(), nameOf));
+    expect(sorted(rows, nameOf)).toEqual(sorted(allTaps(), nameOf));
 
-    const tappedAt = new Map(punchTaps().map(tap => [tap.clientId, tap.at]));
+    const tappedAt = new Map(allTaps().map(tap => [tap.clientId, tap.at]));
     const queued = rows.filter(row => row.queued);
     expect(
       queued.filter(row => row.tappedAt !== tappedAt.get(row.clientId)),
@@ -104,13 +105,20 @@ describe(`${PUNCHES} punches through faults, crashes and edits, with seed ${SEED
     ).toBeGreaterThan(0);
   });
 
-  test('every "Ask my manager" is one request', async () => {
-    const requests = await server.ask('list', 'corrections', {
-      clientId: {not: null},
-    });
-    const asked = allTaps().filter(tap => tap.kind === 'ask_manager');
-    const nameOf = ({clientId}) => clientId;
-    expect(sorted(requests, nameOf)).toEqual(sorted(asked, nameOf));
+  test('every "Ask my manager" has a request, and every provisional shift a pending one', async () => {
+    const list = (table, where) => server.ask('list', table, where);
+    const askedAbout = async where =>
+      (await list('corrections', where)).map(({entryId}) => entryId);
+    const asks = await list('punches', {kind: 'ask_manager'});
+    const provisional = (await list('entries', {})).filter(isProvisional);
+
+    expect(asks.length).toBeGreaterThan(0);
+    expect(await askedAbout({})).toEqual(
+      expect.arrayContaining(asks.map(({entryId}) => entryId)),
+    );
+    expect(await askedAbout({status: 'pending'})).toEqual(
+      expect.arrayContaining(provisional.map(({id}) => id)),
+    );
   });
 
   test('undisturbed people’s entries all count, and hold exactly the times that they tapped', async () => {
@@ -121,7 +129,13 @@ describe(`${PUNCHES} punches through faults, crashes and edits, with seed ${SEED
         ...breaks.flatMap(({start, end}) => [start, end]),
         clockOut,
       ]);
-      const taps = punchTaps().filter(tap => tap.userId === person.id);
+      const taps = allTaps()
+        .filter(tap => tap.userId === person.id)
+        // Once approved, a provisional shift starts at its request and not at a later clock-in.
+        .filter(
+          ({kind}, i, own) =>
+            kind !== 'clock_in' || own[i - 1]?.kind !== 'ask_manager',
+        );
       expect([...new Set(times)].filter(Boolean)).toEqual(
         taps.map(tap => tap.at),
       );

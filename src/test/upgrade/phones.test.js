@@ -1,4 +1,5 @@
-import {selectFirstTryAt, selectLockedUntil} from '@redux/punchSelectors';
+import {selectLockedUntil} from '@redux/punchSelectors';
+import {selectLikelyStart} from '@redux/trySelectors';
 import {createRuntime} from '@services/runtime';
 import SAVED from '../../../server/test/upgrade/1.0/names.json';
 import PHONES from '../../../server/test/upgrade/1.0/phones.json';
@@ -56,24 +57,23 @@ const minutesOn = phone => phone.entries().map(({workedMin}) => workedMin);
 
 test('a queue shows the same hours offline, and arrives once with its times, selfie and request', async () => {
   const phone = await upgradePhone('sam', at(9, '16:00'));
-  const minutes = [615, 480, 480, 330, 120];
+  // The last is its "Ask my manager", now a provisional shift.
+  const minutes = [615, 480, 480, 330, 120, 0];
   expect(minutesOn(phone).sort()).toEqual([...minutes].sort());
   expect(phone.waiting()).toHaveLength(6);
 
   await deliver(phone);
   const punches = await rowsOf('sam', 'punches', ['revision']);
   expect(punches.filter(each => each.arrivedAt > SAVED.savedAt)).toMatchObject(
-    unsentOn('sam')
-      .filter(({kind}) => kind !== 'ask_manager')
-      .map(({clientId, kind, ...tap}) => ({
-        clientId,
-        kind,
-        recordedAt: tap.at,
-      })),
+    unsentOn('sam').map(({clientId, kind, ...tap}) => ({
+      clientId,
+      kind,
+      recordedAt: tap.at,
+    })),
   );
   const entries = await rowsOf('sam', 'entries', ['clockIn']);
   expect(entries.map(({workedMin}) => workedMin)).toEqual(minutes);
-  expect(entries.at(-1)).toMatchObject({
+  expect(entries.at(-2)).toMatchObject({
     faceResult: 'pass',
     inDistanceM: 30,
     outDistanceM: 30,
@@ -111,5 +111,7 @@ test('a manager’s punch that was cut off arrives, and their phone has the team
 test('a face lock still counts down, and the first try is remembered', async () => {
   const phone = await upgradePhone('lena', at(9, '09:05'));
   expect(phone.select(selectLockedUntil, at(9, '09:05'))).toBe(at(9, '09:10'));
-  expect(phone.select(selectFirstTryAt)).toBe(at(9, '09:00'));
+  expect(phone.select(selectLikelyStart, at(9, '09:05')).startAt).toBe(
+    at(9, '09:00'),
+  );
 });

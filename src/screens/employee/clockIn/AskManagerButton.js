@@ -1,47 +1,33 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
-import Text from '@components/text/Text';
-import useFormats from '@hooks/useFormats';
-import {useServices} from '@providers/RuntimeProvider';
-import {selectAskedClockIn} from '@redux/homeSelectors';
 import AskManagerSheet from './AskManagerSheet';
-import {isSameArrival} from './steps';
 
-/** Asks for a shift to start at `at`, or now, unless a request already covers that. */
+/** `hidden` takes the button away, but not a sheet that it has opened. */
 export default function AskManagerButton({
-  at,
-  siteId,
-  refusal,
+  lateStart,
+  hidden,
   onAsked,
   ...button
 }) {
   const {t} = useTranslation();
-  const f = useFormats();
-  const {time} = useServices();
-  const asked = useSelector(selectAskedClockIn);
-  const [request, setRequest] = useState(null);
-  const start = () => at ?? time.now();
-
+  const [asking, setAsking] = useState(false);
   return (
     <>
-      {isSameArrival(asked, start()) ? (
-        <Text variant="note" color="secondary" center>
-          {t('clock.ask.already', {time: f.time(asked)})}
-        </Text>
-      ) : (
+      {hidden ? null : (
         <Button
           {...button}
-          label={t('clock.ask.button')}
-          onPress={() => setRequest({at: start(), siteId, refusal})}
+          label={t('ask.button')}
+          onPress={() => setAsking(true)}
         />
       )}
-      <AskManagerSheet
-        request={request}
-        onAsked={onAsked}
-        onClose={() => setRequest(null)}
-      />
+      {asking ? (
+        <AskManagerSheet
+          lateStart={lateStart}
+          onAsked={onAsked}
+          onClose={() => setAsking(false)}
+        />
+      ) : null}
     </>
   );
 }

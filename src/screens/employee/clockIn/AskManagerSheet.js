@@ -1,35 +1,116 @@
+import {addDays, msBetween} from '@punchwell/rules/calendar';
+import {LIMITS} from '@punchwell/rules/limits';
+import {instantsAt} from '@punchwell/rules/localTime';
+import {Refusal} from '@punchwell/rules/refusal';
+import {FormikProvider} from 'formik';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import ReasonSheet from '@components/sheets/ReasonSheet';
+import {useSelector, useStore} from 'react-redux';
+import {object} from 'yup';
+import SelectField from '@components/inputs/SelectField';
+import TextField from '@components/inputs/TextField';
+import TimeField from '@components/inputs/TimeField';
+import Sheet from '@components/sheets/Sheet';
+import SheetActions from '@components/sheets/SheetActions';
+import Text from '@components/text/Text';
+import useForm from '@hooks/useForm';
 import useFormats from '@hooks/useFormats';
+import useSiteOptions from '@hooks/useSiteOptions';
 import {useServices} from '@providers/RuntimeProvider';
+import {selectCurrentEntry} from '@redux/punchSelectors';
 import {WAITING} from '@redux/slices/punches';
+import {selectLikelyStart} from '@redux/trySelectors';
+import {optionalText} from '@utils/schemas';
 import {toast} from '@utils/toast';
 
-/** Sends `request`, which is `{at, siteId, refusal}`, with a note. It is hidden without one. */
-export default function AskManagerSheet({request, onAsked, onClose}) {
+const SCHEMA = object({note: optionalText(LIMITS.note)});
+
+/** The moment nearest to `offered` at which the clocks show `time`, which may be across midnight. */
+function instantNear(offered, time, f) {
+  if (time === f.timeOf(offered)) return offered;
+  const away = instant => Math.abs(msBetween(instant, offered));
+  return [-1, 0, 1]
+    .flatMap(days =>
+      instantsAt(addDays(f.dateOf(offered), days), time, f.timeZone),
+    )
+    .sort((a, b) => away(a) - away(b))[0];
+}
+
+/**
+ * Starts a provisional shift. With `lateStart`, the `{startAt, tries}` of a shift that has begun,
+ * it asks for that to start earlier.
+ */
+export default function AskManagerSheet({lateStart, onAsked, onClose}) {
   const {t} = useTranslation();
   const f = useFormats();
-  const {punches} = useServices();
+  const store = useStore();
+  const {punches, time} = useServices();
+  const running = useSelector(selectCurrentEntry);
+  const [offered] = useState(() =>
+    lateStart
+      ? {...lateStart, siteId: running?.siteId}
+      : selectLikelyStart(store.getState(), time.now()),
+  );
+  const sites = useSiteOptions(offered.siteId);
 
-  async function ask(note) {
-    const {status} = await punches.askManager({...request, note});
-    toast.success(
-      status === WAITING ? t('clock.ask.saved') : t('clock.ask.sent'),
-    );
-    await onAsked?.();
-  }
+  const form = useForm({
+    initialValues: {
+      clockIn: f.timeOf(offered.startAt),
+      siteId: offered.siteId,
+      note: '',
+    },
+    schema: SCHEMA,
+    async onSubmit({clockIn, siteId, note}) {
+      const startAt = instantNear(offered.startAt, clockIn, f);
+      if (startAt !== offered.startAt && startAt > time.now()) {
+        throw new Refusal('time_in_future', {field: 'clockIn'});
+      }
+      const {status} = await punches.askManager({
+        ...offered,
+        startAt,
+        siteId,
+        note,
+      });
+      toast.success(status === WAITING ? t('ask.saved') : t('ask.sent'));
+      await onAsked?.();
+      onClose();
+    },
+  });
 
-  return request ? (
-    <ReasonSheet
+  return (
+    <Sheet
       visible
-      optional
-      title={t('clock.ask.title')}
-      text={t('clock.ask.text', {time: f.time(request.at)})}
-      label={t('clock.ask.note')}
-      placeholder={t('clock.ask.placeholder')}
-      confirmLabel={t('clock.ask.send')}
-      onConfirm={ask}
       onClose={onClose}
-    />
-  ) : null;
+      title={t('ask.title')}
+      locked={form.dirty || form.isSubmitting}
+      footer={
+        <SheetActions
+          busy={form.isSubmitting}
+          error={form.problem}
+          confirmLabel={t('ask.send')}
+          onCancel={onClose}
+          onConfirm={form.submit}
+        />
+      }>
+      <Text color="secondary">
+        {lateStart ? t('ask.earlierText') : t('ask.text')}
+      </Text>
+      <FormikProvider value={form}>
+        <TimeField name="clockIn" label={t('ask.start')} />
+        {lateStart || sites.length === 0 ? null : (
+          <SelectField
+            name="siteId"
+            label={t('timesheets.site')}
+            options={sites}
+          />
+        )}
+        <TextField
+          name="note"
+          multiline
+          label={t('ask.note')}
+          placeholder={t('ask.placeholder')}
+        />
+      </FormikProvider>
+    </Sheet>
+  );
 }

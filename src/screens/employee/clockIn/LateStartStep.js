@@ -6,7 +6,7 @@ import useFormats from '@hooks/useFormats';
 import AskManagerButton from './AskManagerButton';
 
 /** The shift has started, but later than the first try: offers to ask for the difference. */
-export default function LateStartStep({outcome: {entry, firstTryAt}, onClose}) {
+export default function LateStartStep({outcome: {entry, lateStart}, onClose}) {
   const {t} = useTranslation();
   const f = useFormats();
   return (
@@ -19,8 +19,7 @@ export default function LateStartStep({outcome: {entry, firstTryAt}, onClose}) {
           <Button label={t('common.done')} onPress={onClose} />
           <AskManagerButton
             kind="secondary"
-            at={firstTryAt}
-            siteId={entry.siteId}
+            lateStart={lateStart}
             onAsked={onClose}
           />
         </>
@@ -28,10 +27,10 @@ export default function LateStartStep({outcome: {entry, firstTryAt}, onClose}) {
       <Verdict
         icon="check"
         tone="green"
-        title={t('clock.ask.lateTitle')}
-        text={t('clock.ask.lateStart', {
+        title={t('ask.lateTitle')}
+        text={t('ask.lateStart', {
           time: f.time(entry.clockIn),
-          tried: f.time(firstTryAt),
+          tried: f.time(lateStart.startAt),
         })}
       />
     </Screen>

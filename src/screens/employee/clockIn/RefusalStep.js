@@ -1,13 +1,16 @@
+import {isProvisional} from '@punchwell/rules/provisional';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import Screen from '@components/layout/Screen';
+import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import useAction from '@hooks/useAction';
+import useFormats from '@hooks/useFormats';
 import {useDevice, useServices} from '@providers/RuntimeProvider';
-import {selectCurrentEntry, selectFirstTryAt} from '@redux/punchSelectors';
+import {selectCurrentEntry, selectLockedUntil} from '@redux/punchSelectors';
 import AskManagerButton from './AskManagerButton';
 import {ENROL, RETAKE, SETTINGS, lookOf} from './refusalLooks';
 import RefusalMessage from './RefusalMessage';
@@ -23,12 +26,13 @@ export default function RefusalStep({
   onClose,
 }) {
   const {t} = useTranslation();
+  const f = useFormats();
   const navigation = useNavigation();
   const {permissions} = useDevice();
   const {punches} = useServices();
   const entry = useSelector(selectCurrentEntry);
-  const firstTryAt = useSelector(selectFirstTryAt);
-  const lockedUntil = useClockInLock();
+  const hasAsked = isProvisional(entry);
+  const lockedUntil = useClockInLock(selectLockedUntil);
   const [tries, setTries] = useState(0);
   const {remedy} = lookOf(refusal);
 
@@ -47,7 +51,7 @@ export default function RefusalStep({
   );
 
   // The punch did arrive after all, or a manager has opened the shift meanwhile.
-  const overtaken = Boolean(entry) && !retry.busy && !save.busy;
+  const overtaken = Boolean(entry) && !hasAsked && !retry.busy && !save.busy;
   const finish = useEffectEvent(
     () => navigation.isFocused() && onStep({outcome: {entry}}),
   );
@@ -94,10 +98,14 @@ export default function RefusalStep({
             disabled={Boolean(lockedUntil)}
             onPress={retry.run}
           />
+          {hasAsked ? (
+            <Text variant="note" color="secondary" center>
+              {t('ask.already', {time: f.time(entry.clockIn)})}
+            </Text>
+          ) : null}
           <AskManagerButton
             kind={(best && 'link') || (lockedUntil ? 'primary' : 'secondary')}
-            at={firstTryAt}
-            refusal={refusal.code}
+            hidden={hasAsked}
             disabled={retry.busy}
             onAsked={onAsked}
           />

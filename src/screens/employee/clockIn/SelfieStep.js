@@ -7,7 +7,6 @@ import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useAnnouncement from '@hooks/useAnnouncement';
 import useTheme from '@hooks/useTheme';
-import {refusedStep} from './steps';
 import useSelfie from './useSelfie';
 
 const COUNTDOWN_MS = 1200;
@@ -19,7 +18,7 @@ export default function SelfieStep({attempt, retake, onStep, onClose}) {
   const {colors} = useTheme();
   const styles = useStyles();
   const countdownMs = retake ? RETAKE_COUNTDOWN_MS : COUNTDOWN_MS;
-  const {camera, count, sent, running} = useSelfie({
+  const {camera, count, sent, running, onCameraError} = useSelfie({
     attempt,
     countdownMs,
     onStep,
@@ -40,7 +39,7 @@ export default function SelfieStep({attempt, retake, onStep, onClose}) {
       <Viewfinder
         ref={camera}
         sweepMs={running ? countdownMs : 0}
-        onError={error => sent || onStep({attempt, ...refusedStep(error)})}
+        onError={error => sent || onCameraError(error)}
       />
       <Text variant="title" color="onTone" role="status" center>
         {prompt}

@@ -1,4 +1,4 @@
-import {HOUR_MS, MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
+import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
 import {FAILED} from '@redux/slices/punches';
 
 // A clock-in is always at one of three steps: `{attempt}` needs its selfie, `{refusal}` was
@@ -34,13 +34,9 @@ export async function firstStep(punches) {
 }
 
 /** Whether earlier refusals cost this clock-in enough time to ask a manager for it. */
-const startedLate = ({firstTryAt, entry}) =>
-  Boolean(firstTryAt && entry) &&
-  msBetween(firstTryAt, entry.clockIn) >= WORTH_ASKING_MS;
-
-/** Whether an `earlier` try or request, if there is one, was for the same shift as one at `at`. */
-export const isSameArrival = (earlier, at) =>
-  Boolean(earlier) && msBetween(earlier, at) < HOUR_MS;
+const startedLate = ({lateStart, entry}) =>
+  Boolean(lateStart && entry) &&
+  msBetween(lateStart.startAt, entry.clockIn) >= WORTH_ASKING_MS;
 
 /** Whether a step leaves nothing more to show. */
 export const isLastStep = ({outcome}) =>

@@ -5,12 +5,10 @@ import {useServices} from '@providers/RuntimeProvider';
 import {selectClockInLock} from '@redux/homeSelectors';
 
 /** When the face lock ends, or null without one. The caller is drawn again as it runs out. */
-export default function useClockInLock() {
+export default function useClockInLock(selectLock = selectClockInLock) {
   const {time} = useServices();
   const [, recheck] = useReducer(checks => checks + 1, 0);
-  const lockedUntil = useSelector(state =>
-    selectClockInLock(state, time.now()),
-  );
+  const lockedUntil = useSelector(state => selectLock(state, time.now()));
 
   useEffect(() => {
     if (!lockedUntil) return;

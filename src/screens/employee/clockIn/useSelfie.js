@@ -23,6 +23,11 @@ export default function useSelfie({attempt, countdownMs, onStep}) {
   const [count, setCount] = useState(BEATS);
   const [sent, setSent] = useState(false);
 
+  function onCameraError(error) {
+    punches.noteRefusal(error);
+    onStep({attempt, ...refusedStep(error)});
+  }
+
   const shoot = useEffectEvent(async isWanted => {
     try {
       const photo = await camera.current.capture();
@@ -30,7 +35,7 @@ export default function useSelfie({attempt, countdownMs, onStep}) {
       setSent(true);
       onStep({attempt, ...(await stepAfter(punches.clockIn(attempt, photo)))});
     } catch (error) {
-      if (isWanted()) onStep({attempt, ...refusedStep(error)});
+      if (isWanted()) onCameraError(error);
     }
   });
   const giveUp = useEffectEvent(() => onStep({refusal: {code: 'interrupted'}}));
@@ -51,5 +56,5 @@ export default function useSelfie({attempt, countdownMs, onStep}) {
     };
   }, [clock, countdownMs, foreground, openedAt, sent]);
 
-  return {camera, count, sent, running: foreground || sent};
+  return {camera, count, sent, running: foreground || sent, onCameraError};
 }

@@ -1,10 +1,11 @@
 import {
+  ASK_MANAGER,
   BREAK_END,
   BREAK_START,
   CLOCK_IN,
   CLOCK_OUT,
 } from '@punchwell/rules/punches';
-import {ASK_END, ASK_MANAGER} from '@redux/slices/punches';
+import {ASK_END} from '@redux/slices/punches';
 
 export const PUNCH_LOOKS = {
   [CLOCK_IN]: {icon: 'login', tone: 'blue'},
