@@ -82,7 +82,7 @@ test('Back, a reload or a double tap at any step lets the visit go on', async ()
 
 for (const [ending, end] of Object.entries({
   finished: ({press, see}) =>
-    press('Finish').then(() => see('Download or erase your data')),
+    press('Sign out').then(() => see('Download or erase your data')),
   expired: ({page}) =>
     page.goto(`${world.url}/privacy`).then(() => world.advance({minutes: 31})),
 })) {

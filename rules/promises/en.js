@@ -35,7 +35,7 @@ export default {
     },
     hours: {
       title: 'Hours and schedule',
-      who: 'You, managers and your sites’ supervisors. Bookkeepers see only the hours',
+      who: 'You, managers and your sites’ supervisors. Bookkeepers see all but the schedule',
       kept: 'Kept for payroll; without your name once your account is deleted',
     },
     notes: {

@@ -34,7 +34,7 @@ export default {
     },
     hours: {
       title: 'Horas y horario',
-      who: 'Tú, los gerentes y los supervisores de tus lugares. Los contadores solo ven las horas',
+      who: 'Tú, los gerentes y los supervisores de tus lugares. Los contadores ven todo menos el horario',
       kept: 'Se conservan para la nómina; sin tu nombre al eliminar tu cuenta',
     },
     notes: {

@@ -180,6 +180,9 @@ export async function redeemCode(ctx, guess) {
   return payload;
 }
 
+export const cancelCodesFor = (ctx, {email, purpose}) =>
+  ctx.store.remove('codes', {emailHash: emailHashOf(ctx, email), purpose});
+
 /** The purpose of the code that proves one account's new address. */
 export const newEmailPurpose = user => `new_email ${user.id}`;
 

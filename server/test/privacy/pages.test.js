@@ -160,7 +160,7 @@ test('mistakes are explained on the page, and what was typed stays text', async 
   assert.equal(headers.get('location'), '/delete-my-data?lang=es');
 });
 
-test('a form that is sent twice, with no cookies, leads to the same page', async () => {
+test('a form that is sent twice, with no cookies, leads to the same page until the visit is finished', async () => {
   const {employee} = await createFullLife(server);
   const typed = {email: employee.email, code: await codeFor(employee)};
   await assertPage(submit('verify', typed), 200, /3 selfies/);
@@ -171,7 +171,7 @@ test('a form that is sent twice, with no cookies, leads to the same page', async
   assert.match(first, /Selfies<\/dt><dd>3/);
   assert.equal(await ok(submit('erase', asked)), first);
 
-  server.clock.advance(10 * MINUTE_MS);
+  await assertPage(submit('finish', {ticket: asked.ticket}), 200, /Get a code/);
   await assertPage(submit('verify', typed), 422, /no longer works/);
 });
 

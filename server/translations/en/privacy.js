@@ -59,7 +59,7 @@ export default {
       '{{name}}, at {{org}}. Your code opens this page for {{minutes}} minutes.',
     cancel: 'Cancel',
     back: 'Back to your data',
-    finish: 'Finish and close my data',
+    finish: 'Sign out',
     faulty: {
       email: 'Enter your email address, like name@example.com.',
       code: 'Enter the code from the email.',

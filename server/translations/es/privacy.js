@@ -59,7 +59,7 @@ export default {
       '{{name}}, en {{org}}. Tu código abre esta página por {{minutes}} minutos.',
     cancel: 'Cancelar',
     back: 'Volver a tus datos',
-    finish: 'Terminar y cerrar mis datos',
+    finish: 'Cerrar sesión',
     faulty: {
       email: 'Escribe tu correo, como nombre@ejemplo.com.',
       code: 'Escribe el código que viene en el correo.',

@@ -1,3 +1,4 @@
+import i18n from '@translations/i18n';
 import {setUpWorld} from '../support';
 import {deliverShift, goToDate} from '../timesheets/support';
 import {
@@ -94,3 +95,15 @@ test.each([
     ).toBe(remembered);
   },
 );
+
+test('the Payroll tab warns of what came in since it was last looked at', async () => {
+  const {bookkeeper, manager, employee} = await createStaff(world);
+  await world.addEntry(manager, employee, shift(1, '09:00', '17:00'));
+  await world.renderApp({as: bookkeeper});
+  await press('Payroll', 'tab');
+  await see(i18n.t('timesheets.export.ready', {count: 1}));
+  await press('Timesheets', 'tab');
+  await employee.api.post('/sick-days', {date: '2027-06-02'});
+  await press('Payroll', 'tab');
+  await see('These hours may still change');
+});

@@ -6,7 +6,13 @@ import {START, leadTo, showRefusal, showStart, showStep} from './navigation.js';
 import {languageOf, sendPage} from './pages/render.js';
 import {FONT_FILES} from './pages/styles.js';
 import {erase} from './steps.js';
-import {accountsOf, invite, issueTicket, visitorOf} from './visits.js';
+import {
+  accountsOf,
+  endVisit,
+  invite,
+  issueTicket,
+  visitorOf,
+} from './visits.js';
 
 const ticket = text({min: 1, max: 2000});
 const scope = oneOf(SCOPES);
@@ -108,8 +114,11 @@ async function deleteMyDataRoutes(app, {ctx}) {
 
   app.post(
     `${START}/finish`,
-    route('Makes the browser forget the visit'),
-    (request, reply) => leadTo(ctx, reply, {page: 'address'}),
+    form('Ends the visit in this browser, and cancels its code', {ticket}),
+    async ({body}, reply) => {
+      await endVisit(ctx, body.ticket);
+      return leadTo(ctx, reply, {page: 'address'});
+    },
   );
 }
 

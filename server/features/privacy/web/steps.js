@@ -67,7 +67,7 @@ async function receipt(ctx, {ticket, scope}, language) {
       ...describeReceipt(request, await orgOf(ctx, request), language),
       others: await othersOf(ctx, ticket),
       isPending: request.status === 'pending',
-      ticket: scope === 'account' ? null : ticket,
+      hasAccount: scope !== 'account',
     }
   );
 }

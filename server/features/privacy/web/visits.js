@@ -1,7 +1,7 @@
 import {Buffer} from 'node:buffer';
 import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
-import {checkCode, sendCode} from '../../../accounts/codes.js';
+import {cancelCodesFor, checkCode, sendCode} from '../../../accounts/codes.js';
 import {describeEmployers} from '../../../accounts/employers.js';
 
 // A visitor proves their address with a code, and gets a sealed ticket that the page's forms pass
@@ -27,7 +27,7 @@ export const seal = ({cipher}, visit) =>
 
 /** A ticket to one of the address's accounts. `accountsOf` leads from there to the others. */
 export async function issueTicket(ctx, {email, code}, ip) {
-  // The code isn't used up, so that sending its form twice works. It expires by itself.
+  // The code isn't used up, so that sending its form twice works. It ends with the visit.
   await checkCode(ctx, {email, purpose, code, ip});
   const person = await ctx.store.get('users', {email});
   if (!person) throw new Refusal('code_expired');
@@ -49,6 +49,12 @@ export function readTicket(ctx, ticket) {
   const isGood = visit.purpose === purpose && visit.until > ctx.clock.now();
   if (!isGood) throw new Refusal('visit_expired');
   return {id, email};
+}
+
+/** A browser may put a typed code back on going Back, so the code mustn't outlast its visit. */
+export async function endVisit(ctx, ticket) {
+  const {email} = unseal(ctx, ticket);
+  if (email) await cancelCodesFor(ctx, {email, purpose});
 }
 
 /** The person behind a ticket, as long as the address is still theirs. */

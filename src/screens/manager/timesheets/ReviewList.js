@@ -11,6 +11,7 @@ import SectionTitle from '@components/text/SectionTitle';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
+import useCan from '@hooks/useCan';
 import useJustChanged from '@hooks/useJustChanged';
 import ReviewCard from './ReviewCard';
 import useSelection from './useSelection';
@@ -52,6 +53,7 @@ function GroupTitle({group, items, selection}) {
 export default function ReviewList({frame, items}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
+  const runsPayroll = useCan('runPayroll');
   const selection = useSelection(items);
   const {count, accepting} = selection;
   const resting = useJustChanged(items.length, REST_MS) || accepting.busy;
@@ -113,10 +115,12 @@ export default function ReviewList({frame, items}) {
             picture="done"
             title={t('timesheets.review.empty')}
             text={t('timesheets.review.emptyText')}
-            action={{
-              label: t('timesheets.review.export'),
-              onPress: () => navigate(ROUTES.EXPORT),
-            }}
+            action={
+              runsPayroll && {
+                label: t('timesheets.review.export'),
+                onPress: () => navigate(ROUTES.EXPORT),
+              }
+            }
           />
         ),
       }}

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import useFormats from '@hooks/useFormats';
@@ -27,8 +28,10 @@ export default function useExport(wanted, layout, forPayroll) {
   const unsent = useSelector(selectMyEntries)
     .filter(datedWithin(wanted))
     .filter(entry => entry.waiting && (!person || person.id === entry.userId));
-  const outstanding = useOutstandingQuery(wanted);
-  const past = usePastExportsQuery(undefined, {skip: !forPayroll});
+  // As a tab the screen stays open for days, so it asks again whenever it comes into view.
+  const skip = !useIsFocused();
+  const outstanding = useOutstandingQuery(wanted, {skip});
+  const past = usePastExportsQuery(undefined, {skip: skip || !forPayroll});
   const [download, {reset}] = useDownloadCsvMutation();
   const [remember, remembering] = useRememberExportMutation();
 

@@ -19,6 +19,7 @@ const OTHERS = `{{#if others}}<h2>{{t 'web.others'}}</h2>${accountList('others')
 
 const FINISH = `
 <form method="post" action="{{link '/delete-my-data/finish'}}">
+  {{> ticket}}
   <button class="link">{{t 'web.finish'}}</button>
 </form>`;
 
@@ -123,7 +124,7 @@ export const receipt = `
     <h2>{{t 'receipt.erased'}}</h2>
     <div class="card">{{> rows rows=counts}}</div>
   {{/unless}}
-  {{#if ticket}}{{> back label=(t 'web.back')}}{{/if}}
+  {{#if hasAccount}}{{> back label=(t 'web.back')}}{{/if}}
   ${OTHERS}
   ${FINISH}
 {{/layout}}`;
