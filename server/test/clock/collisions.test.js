@@ -33,10 +33,10 @@ test('a shift that the manager added meanwhile is held for review, and not paid 
   const crew = await createCrew(server);
   server.clock.set(at('20:00'));
   await crew.addEntry({clockIn: at('09:00'), clockOut: at('17:00')});
-  const held = await deliverAll(crew, {in: '08:55', out: '17:10'});
+  const held = await deliverAll(crew, {in: '08:58', out: '17:10'});
   assert.deepEqual(
     [held.standing, held.clockIn, held.clockOut, held.openFlags],
-    ['held', at('08:55'), at('17:10'), ['overlap', 'sent_late']],
+    ['held', at('08:58'), at('17:10'), ['overlap', 'sent_late']],
   );
   assert.equal(totalOf(await crew.rows('entries')), 480);
 });

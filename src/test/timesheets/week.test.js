@@ -57,7 +57,7 @@ test('an employee finds a night from long ago offline, with its next day and its
   await seeLabel('Worked: 9 h');
   await press(/10:00\sPM – 6:00\sAM\s\(\+1\)/);
   await see('Clocks went back 1 h');
-  await see('Clock out · Sun 1 Nov');
+  await see('Clock out · Sun 1 Nov 2026');
   await see('1 h past the daily limit of 8 h');
   await see('The history needs a connection.');
   await phone.goOnline();
