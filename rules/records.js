@@ -87,6 +87,7 @@ export const RECORDS = {
   },
   punches: {owner: 'userId', seenWith: 'seeHours', order: ['revision']},
   payChanges: {owner: 'userId', seenWith: 'seeHours', order: ['revision']},
+  restatements: {owner: 'userId', reasons: ['reason']},
   livePositions: {
     owner: 'userId',
     seenWith: 'seePositions',

@@ -19,6 +19,7 @@ import {collectRoutes, openApiRoutes} from './http/openapi.js';
 import {createJobs} from './jobs.js';
 import {createLog} from './log.js';
 import {scheduleMail} from './mail/outbox.js';
+import {createQueues} from './queues.js';
 import {createWrite} from './write.js';
 
 const FEATURES = [
@@ -56,6 +57,7 @@ export function buildServer({
   const ctx = {settings, store, mailer, faceMatcher, files, fonts, clock, log};
   ctx.cipher = createCipher(settings.DATA_KEY);
   ctx.jobs = createJobs(log);
+  ctx.queues = createQueues(settings);
   ctx.events = createEvents(ctx, {
     httpServer: app.server,
     socketAdapter,

@@ -6,6 +6,7 @@ export function createJobs(log) {
   const jobs = new Map();
   const running = new Set();
   const timers = [];
+  let isStopping = false;
 
   function background(name, work) {
     const task = Promise.resolve()
@@ -42,6 +43,9 @@ export function createJobs(log) {
 
     idle,
 
+    /** Whether the server is shutting down, so that work which can wait should. */
+    isStopping: () => isStopping,
+
     async start() {
       for (const job of jobs.values()) {
         if (!job.intervalMs) await job.work();
@@ -50,6 +54,7 @@ export function createJobs(log) {
     },
 
     async stop() {
+      isStopping = true;
       timers.splice(0).forEach(timer => clearInterval(timer));
       await idle();
     },

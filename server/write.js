@@ -26,12 +26,16 @@ async function takeRevision(tx, orgId, clock) {
  */
 export const createWrite = ctx =>
   async function write(orgId, work, {before} = {}) {
-    const {store, clock, log} = ctx;
+    const {store, clock, queues, log} = ctx;
     const done = {changes: new Map(), callbacks: []};
-    const result = await store.transaction(async tx => {
-      await before?.(tx);
-      return work(createWriter(tx, await takeRevision(tx, orgId, clock), done));
-    });
+    const transact = () =>
+      store.transaction(async tx => {
+        await before?.(tx);
+        return work(
+          createWriter(tx, await takeRevision(tx, orgId, clock), done),
+        );
+      });
+    const result = await queues.writes(orgId, transact);
     const tell = () => announce(ctx, orgId, [...done.changes.values()]);
     for (const callback of [tell, ...done.callbacks]) {
       try {

@@ -171,6 +171,7 @@ export default {
     revision: null,
     lastRevision: null,
     restores: [],
+    restating: false,
   },
   outbox: {
     id: null,
@@ -221,6 +222,14 @@ export default {
     key: null,
     hits: null,
     resetAt: null,
+  },
+  restatements: {
+    id: null,
+    orgId: null,
+    userId: null,
+    from: null,
+    actorId: null,
+    reason: null,
   },
   revisions: {
     orgId: null,

@@ -44,6 +44,16 @@ export default {
     en: 'The server is not ready. Try again in a moment.',
     es: 'El servidor no está listo. Inténtalo de nuevo en un momento.',
   },
+  server_busy: {
+    status: 503,
+    en: 'The server is busy. Try again in a moment.',
+    es: 'El servidor está ocupado. Inténtalo de nuevo en un momento.',
+  },
+  too_many_at_once: {
+    status: 429,
+    en: 'You have too many downloads or reports under way. Try again when they finish.',
+    es: 'Tienes demasiadas descargas o informes en curso. Inténtalo de nuevo cuando terminen.',
+  },
   too_often: {
     status: 429,
     en: 'Too many tries. Wait {{minutes}} min and try again.',

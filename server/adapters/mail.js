@@ -1,11 +1,12 @@
 import nodemailer from 'nodemailer';
+import pTimeout from 'p-timeout';
 
-// Short enough that the app hears of a failure before its own ten seconds are up.
+// Both are short enough that the app hears of a failure before its own ten seconds are up.
 const CONNECT_MS = 4000;
+const SEND_MS = 8000;
 
-/** Sends `{to, subject, text, html, attachments}` by SMTP. */
-export function createMailer({SMTP_URL, MAIL_FROM}) {
-  const transport = nodemailer.createTransport(
+const createPool = ({SMTP_URL, MAIL_FROM}) =>
+  nodemailer.createTransport(
     {
       url: SMTP_URL,
       pool: true,
@@ -19,8 +20,19 @@ export function createMailer({SMTP_URL, MAIL_FROM}) {
     },
     {from: MAIL_FROM, headers: {'Auto-Submitted': 'auto-generated'}},
   );
+
+/**
+ * Sends `{to, subject, text, html, attachments}` by SMTP. Someone is waiting for it, so `send`
+ * rejects after a few seconds, though the mail may still go. `bulk` mail may take its time, and
+ * has connections of its own.
+ */
+export function createMailer(settings) {
+  const [urgent, patient] = [createPool(settings), createPool(settings)];
   return {
-    send: async mail => void (await transport.sendMail({...mail})),
-    close: () => transport.close(),
+    async send(mail, {bulk = false} = {}) {
+      if (bulk) await patient.sendMail({...mail});
+      else await pTimeout(urgent.sendMail({...mail}), {milliseconds: SEND_MS});
+    },
+    close: () => [urgent, patient].forEach(pool => pool.close()),
   };
 }

@@ -1,8 +1,10 @@
 import {Refusal} from '@punchwell/rules/refusal';
 
 /** A photo's `{photo, template}`, with its metadata gone. Refuses one that needs retaking. */
-export async function analysePhoto(ctx, jpeg, options) {
-  const found = await ctx.faceMatcher.analyse(jpeg, options).catch(error => {
+export async function analysePhoto(ctx, user, jpeg, options) {
+  const analyse = () => ctx.faceMatcher.analyse(jpeg, options);
+  const found = await ctx.queues.photos(user.id, analyse).catch(error => {
+    if (error instanceof Refusal) throw error;
     if (error.code === 'FACE_BUSY') throw new Refusal('face_busy');
     ctx.log.error({err: error}, 'A face check did not finish');
     throw new Refusal('face_unavailable');

@@ -27,7 +27,8 @@ export const releaseMails = (tx, aboutId, now) =>
 
 export const cancelMails = (tx, aboutId) => tx.remove(TABLE, {aboutId});
 
-async function send({store, mailer, cipher, clock}, {id, createdAt}) {
+async function send({store, mailer, cipher, clock, jobs}, {id, createdAt}) {
+  if (jobs.isStopping()) return;
   const now = clock.now();
   // Ever less often, since the address may simply not exist.
   const waitMs = Math.max(RETRY_MS, msBetween(createdAt, now) / 4);
@@ -38,7 +39,7 @@ async function send({store, mailer, cipher, clock}, {id, createdAt}) {
     {sendAt: addMs(now, waitMs)},
   );
   if (!claimed) return;
-  await mailer.send(JSON.parse(cipher.decrypt(claimed.sealed)));
+  await mailer.send(JSON.parse(cipher.decrypt(claimed.sealed)), {bulk: true});
   await store.remove(TABLE, {id});
 }
 
@@ -46,9 +47,9 @@ async function sendDue(ctx, where) {
   const due = {...where, sendAt: {lte: ctx.clock.now()}};
   const columns = ['id', 'createdAt'];
   for (const mail of await ctx.store.list(TABLE, due, {columns})) {
-    await send(ctx, mail).catch(err =>
-      ctx.log.warn({err}, 'A mail could not be sent yet'),
-    );
+    await ctx.queues
+      .mails(() => send(ctx, mail))
+      .catch(err => ctx.log.warn({err}, 'A mail could not be sent yet'));
   }
 }
 

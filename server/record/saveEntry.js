@@ -22,6 +22,7 @@ import {dropPosition} from './livePosition.js';
 import {flagsAfterOwnEdit} from './ownEdits.js';
 import {entryPayChanges} from './payChanges.js';
 import {followProvisional} from './provisional.js';
+import {restatePerson} from './restate.js';
 
 const isOnTheClock = entry => entry?.standing === 'counted' && !entry.clockOut;
 
@@ -117,6 +118,16 @@ async function flagChanges(w, before, entry, {raise = [], lower = []}) {
 }
 
 /**
+ * `stored`, once a backdated rule that is still on its way to this person has reached them. The
+ * hours that it moves are then put down to the rule, and not to this save.
+ */
+async function afterRestating(w, stored, {userId}) {
+  if (!(await w.org()).restating) return stored;
+  await restatePerson(w, stored?.userId ?? userId);
+  return stored && w.tx.get('entries', {id: stored.id});
+}
+
+/**
  * All entries are saved through this. Checks its times, derives its state and flags, recomputes
  * every week that it touches, audits the change, and answers with the saved row.
  *
@@ -128,6 +139,7 @@ async function flagChanges(w, before, entry, {raise = [], lower = []}) {
 export async function saveEntry(w, stored, changes, options) {
   const {actorId, cause = 'punch', reason} = options;
   const org = await w.org();
+  stored = await afterRestating(w, stored, changes);
   // A manager also sees the flags that an entry has earned by staying open.
   const isSeen = stored && DECISIONS.includes(cause);
   const before = isSeen

@@ -67,9 +67,9 @@ export function createWatchdog({url, isWaiting, log}) {
     noteAnswer: () => void (answers += 1),
     /** Rejects within a few seconds if the database doesn't answer, however busy the pool is. */
     ping,
-    close() {
+    async close() {
       clearInterval(timer);
-      return spare.end();
+      if (!spare.ending) await spare.end();
     },
   };
 }

@@ -11,6 +11,6 @@ export async function enrol(ctx, user, {consentVersion, photo}) {
   return saveReference(
     ctx,
     user,
-    await analysePhoto(ctx, photo, {enrolling: true}),
+    await analysePhoto(ctx, user, photo, {enrolling: true}),
   );
 }

@@ -55,7 +55,7 @@ export function createSelfieCheck(ctx) {
 
   async function checkNew(user, face, body) {
     const {clientId, queued = false} = body;
-    const {photo, template} = await analysePhoto(ctx, body.photo);
+    const {photo, template} = await analysePhoto(ctx, user, body.photo);
     const result = await match(user, face, template);
     const mayPredateErasure = queued && !body.at && user.faceErasedAt;
     const photoName = mayPredateErasure ? null : await keepPhoto(photo);

@@ -3,8 +3,16 @@ import {Refusal} from '@punchwell/rules/refusal';
 import {changeHourly, changeRules} from '@punchwell/rules/ruleChanges';
 import {findVisible} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
+import {redateMissedTime} from '../../record/corrections.js';
 import {startOfChange} from '../../record/hourly.js';
-import {effectsOf, restate} from './restate.js';
+import {recomputed} from '../../record/hours.js';
+import {entriesFrom} from '../../record/restate.js';
+import {
+  finishRestating,
+  snapshotRestated,
+  startRestating,
+  writeRestated,
+} from '../../record/restatements.js';
 
 /** When a change starts: next week, or the earlier week that holds `fromWeek`. */
 async function timing(db, {org, now, whose, fromWeek}) {
@@ -18,6 +26,8 @@ async function timing(db, {org, now, whose, fromWeek}) {
 }
 
 // Each of these gives a function that plans a change, which can then be previewed or made.
+// A plan has the `org` and `people` as the change would leave them, and the first date that it
+// reaches, `from`, or null for all of them.
 
 export const orgChange =
   ({name, fromWeek, ...values}) =>
@@ -50,18 +60,50 @@ export const personChange =
     };
   };
 
-export const previewChange = ({store, clock}, manager, change) =>
-  store.snapshot(async db => {
-    const org = await db.get('orgs', {id: manager.orgId});
-    const plan = await change(db, org, clock.now());
-    return {from: plan.from, people: await effectsOf(db, plan)};
-  });
+/** For each person whose figures a plan would move, the entries touched and the net minutes. */
+async function effectsOf(db, {org, people, from}) {
+  const effects = [];
+  for (const user of people) {
+    const entries = await entriesFrom(db, org, user.id, from);
+    const changes = recomputed(org, user, entries);
+    if (changes.length === 0) continue;
+    const net = field =>
+      changes.reduce(
+        (sum, {before, after}) => sum + after[field] - before[field],
+        0,
+      );
+    effects.push({
+      userId: user.id,
+      entries: changes.length,
+      workedMin: net('workedMin'),
+      overtimeMin: net('overtimeMin'),
+    });
+  }
+  return effects;
+}
 
-export const makeChange = (ctx, manager, change, reason) =>
-  ctx.write(manager.orgId, async w => {
-    const plan = await change(w.tx, await w.org(), w.now);
-    if (plan.isBackdated) requireReason(reason);
-    const saved = await plan.save(w);
-    await restate(w, plan, {actorId: manager.id, reason});
-    return saved;
+export const previewChange = (ctx, manager, change) =>
+  ctx.queues.reports(manager.id, () =>
+    snapshotRestated(ctx, manager.orgId, async (db, org) => {
+      const plan = await change(db, org, ctx.clock.now());
+      return {from: plan.from, people: await effectsOf(db, plan)};
+    }),
+  );
+
+/** Saves a change, and answers once past entries have the figures that it gives them. */
+export async function makeChange(ctx, {id: actorId, orgId}, change, reason) {
+  const saved = await writeRestated(ctx, orgId, async w => {
+    const {org, people, from, isBackdated, save} = await change(
+      w.tx,
+      await w.org(),
+      w.now,
+    );
+    if (isBackdated) requireReason(reason);
+    const row = await save(w);
+    await redateMissedTime(w, org);
+    await startRestating(w, people, {from, actorId, reason});
+    return row;
   });
+  await finishRestating(ctx, orgId);
+  return saved;
+}

@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {LIMITS} from '@punchwell/rules/limits';
 import {named, whole} from '../../http/responses.js';
 import {
@@ -15,6 +16,7 @@ import {
   timeZone,
 } from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
+import {resumeRestating} from '../../record/restatements.js';
 import {
   makeChange,
   orgChange,
@@ -52,6 +54,9 @@ const preview = named('RuleChangePreview', {
 });
 
 export default async function orgRoutes(app, {ctx}) {
+  ctx.jobs.atStart('finish restating', () => resumeRestating(ctx));
+  ctx.jobs.every('resume restating', MINUTE_MS, () => resumeRestating(ctx));
+
   app.get(
     '/org',
     {

@@ -1,10 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {once} from 'node:events';
-import {PassThrough} from 'node:stream';
-import {pipeline} from 'node:stream/promises';
 import {can} from '@punchwell/rules/access';
 import {Refusal} from '@punchwell/rules/refusal';
 import {askedFor, checkRangeQuery} from '../../access/scope.js';
+import {sendDownload} from '../../http/downloads.js';
+import {snapshotRestated} from '../../record/restatements.js';
 import {timesheetCsv} from '../../record/timesheetCsv.js';
 
 /** Both layouts of the same figures are one export. */
@@ -28,29 +27,31 @@ export async function rememberExport(ctx, actor, file) {
   return remember(ctx, actor, {from, to, userId, revision});
 }
 
-/** A CSV as `{body, revision}`: a stream, and the one moment that all of it shows. */
-export async function downloadCsv(ctx, caller, query, language) {
-  await checkRangeQuery(ctx.store, caller, query);
+/** Answers with a CSV, all of which shows one moment. */
+export async function sendCsv(ctx, {user, query, language}, reply) {
+  await checkRangeQuery(ctx.store, user, query);
   const {from, to, layout, userId = null} = query;
-  const whose = askedFor(caller, 'users', query);
-  const body = new PassThrough();
+  const whose = askedFor(user, 'users', query);
+  let revision;
 
-  async function fill() {
-    const revision = await ctx.store.snapshot(async db => {
-      const org = await db.get('orgs', {id: caller.orgId});
-      body.emit('begin', org.lastRevision);
-      const csv = timesheetCsv(db, {org, from, to, whose, layout, language});
-      await pipeline(csv, body, {end: false});
-      return org.lastRevision;
+  const make = send =>
+    snapshotRestated(ctx, user.orgId, (db, org) => {
+      revision = org.lastRevision;
+      const headers = {
+        'content-type': 'text/csv; charset=utf-8',
+        'content-disposition': `attachment; filename="punchwell-${layout}-${from}-${to}.csv"`,
+        'punchwell-revision': revision,
+      };
+      return send(
+        headers,
+        timesheetCsv(db, {org, from, to, whose, layout, language}),
+      );
     });
-    if (can(caller, 'runPayroll') && query.remember !== false) {
-      await remember(ctx, caller, {from, to, userId, revision});
-    }
-    body.end();
-  }
 
-  // A download that breaks off must fail, and not pass for a shorter file.
-  fill().catch(error => body.destroy(error));
-  const [revision] = await once(body, 'begin');
-  return {body, revision};
+  await sendDownload(ctx, reply, make, async () => {
+    if (can(user, 'runPayroll') && query.remember !== false) {
+      await remember(ctx, user, {from, to, userId, revision});
+    }
+  });
+  return reply;
 }

@@ -13,7 +13,7 @@ import {
 } from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
 import {LAYOUTS} from '../../record/csvLayouts.js';
-import {downloadCsv, rememberExport} from './download.js';
+import {rememberExport, sendCsv} from './download.js';
 import {describeExport, listExports, settleChanges} from './pastExports.js';
 import {outstandingIn} from './reading.js';
 import {revision} from './schemas.js';
@@ -56,9 +56,6 @@ const exportWithChanges = extended('ExportWithChanges', SHAPES.exports, {
   changes: list(payChange),
 });
 
-// A download holds a database connection, so one that stalls is cut off.
-const STALL_MS = 30_000;
-
 export default async function exportRoutes(app, {ctx}) {
   app.get(
     '/timesheets.csv',
@@ -73,16 +70,7 @@ export default async function exportRoutes(app, {ctx}) {
         response: {200: media('text/csv')},
       },
     },
-    async ({user, query, language}, reply) => {
-      const csv = await downloadCsv(ctx, user, query, language);
-      const name = `punchwell-${query.layout}-${query.from}-${query.to}.csv`;
-      reply.raw.setTimeout(STALL_MS);
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', `attachment; filename="${name}"`)
-        .header('punchwell-revision', csv.revision)
-        .send(csv.body);
-    },
+    (request, reply) => sendCsv(ctx, request, reply),
   );
 
   app.get(

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {test} from 'node:test';
+import {mock, test} from 'node:test';
 import {eventually} from '../../../dev/world/eventually.js';
 import {takePunch} from '../../features/clock/takePunch.js';
 import {ok, useTestServer} from '../support/index.js';
@@ -7,18 +7,14 @@ import {ON_SITE, at, createCrew, punch, selfie} from './support.js';
 
 const server = useTestServer();
 
-const waitingForLocks = () =>
-  server.sql(
-    `select pid from pg_stat_activity
-     where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-
 /** Makes a request wait behind another write of the organisation until `time`. */
 async function heldUntil(time, {org}, send) {
   let answer;
   await server.ctx.write(org.id, async () => {
+    const {mock: writes} = mock.method(server.ctx, 'write');
     answer = ok(send());
-    await eventually(async () => assert.ok((await waitingForLocks()).length));
+    await eventually(() => assert.equal(writes.callCount(), 1));
+    writes.restore();
     server.clock.set(at(time));
   });
   return answer;

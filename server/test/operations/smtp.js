@@ -1,16 +1,21 @@
 import {text} from 'node:stream/consumers';
 import {SMTPServer} from 'smtp-server';
 
-/** A real SMTP listener on loopback. It can be stopped, and started again on the same port. */
+/**
+ * A real SMTP listener on loopback. It can be stopped, and started again on the same port. Each
+ * mail waits for its `beforeAccepting(mail)`, if that is set.
+ */
 export async function startSmtp() {
-  const received = [];
+  const smtp = {received: []};
   let listener;
   let port = 0;
 
   async function onData(stream, {envelope}, done) {
     const raw = await text(stream);
     const to = envelope.rcptTo.map(({address}) => address).join();
-    received.push({to, raw, subject: raw.match(/^Subject: (.*)/m)[1]});
+    const mail = {to, raw, subject: raw.match(/^Subject: (.*)/m)[1]};
+    await smtp.beforeAccepting?.(mail);
+    smtp.received.push(mail);
     done();
   }
 
@@ -28,10 +33,9 @@ export async function startSmtp() {
   }
 
   await start();
-  return {
+  return Object.assign(smtp, {
     url: `smtp://127.0.0.1:${port}`,
-    received,
     start,
     stop: () => new Promise(done => listener.close(done)),
-  };
+  });
 }

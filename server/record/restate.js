@@ -1,0 +1,66 @@
+import {overtimeSpan} from '@punchwell/rules/payRules';
+import {flagsAfter} from '@punchwell/rules/settling';
+import {auditRows} from './audit.js';
+import {redateRequests} from './corrections.js';
+import {hoursIn, recomputed} from './hours.js';
+import {entryPayChanges} from './payChanges.js';
+
+// To restate a person's hours is to work them out afresh after a rule has been backdated.
+
+/** A person's entries that a change of rules can move. With `from` null, all of them. */
+export const entriesFrom = (db, org, userId, from) =>
+  db.list('entries', {
+    userId,
+    ...(from && {workDate: {gte: overtimeSpan(org, from).from}}),
+  });
+
+async function saveFigures(w, changes, why) {
+  const [figures, audit, payChanges] = [[], [], []];
+  for (const {before, after} of changes) {
+    const next = {...after, version: before.version + 1};
+    const rows = auditRows(w, before, next, why);
+    const {id, userId, version} = rows.length > 0 ? next : before;
+    figures.push({id, userId, version, ...hoursIn(after)});
+    audit.push(...rows);
+    payChanges.push(...entryPayChanges(w, before, after));
+  }
+  await w.updateEach('entries', figures);
+  await w.tx.append('auditLog', audit);
+  await w.insertMany('payChanges', payChanges);
+}
+
+/** A new time zone may move an entry onto an approved sick day. */
+async function flagSickDays(w, changes, {userId, actorId}) {
+  const id = changes
+    .filter(({before, after}) => before.workDate !== after.workDate)
+    .map(({after}) => after.id);
+  if (id.length === 0) return;
+  const days = await w.tx.list('sickDays', {userId, status: 'approved'});
+  const where = {id, standing: 'counted', workDate: days.map(day => day.date)};
+  const why = {actorId, cause: 'sick_day', raise: ['on_sick_day'], now: w.now};
+  for (const before of await w.tx.list('entries', where)) {
+    const after = await w.update('entries', before.id, {
+      ...flagsAfter(before, before, why),
+      version: before.version + 1,
+    });
+    await w.tx.append('auditLog', auditRows(w, before, after, why));
+  }
+}
+
+/**
+ * Carries out a person's waiting restatement, if they have one, with audit rows and changes to
+ * pay. Answers with the number of entries that it read.
+ */
+export async function restatePerson(w, userId) {
+  const [waiting] = await w.tx.remove('restatements', {userId});
+  if (!waiting) return 0;
+  const {from, actorId, reason} = waiting;
+  const org = await w.org();
+  const user = await w.tx.get('users', {id: userId});
+  const entries = await entriesFrom(w.tx, org, userId, from);
+  const changes = recomputed(org, user, entries);
+  await saveFigures(w, changes, {actorId, reason, cause: 'rules'});
+  await redateRequests(w, changes);
+  await flagSickDays(w, changes, waiting);
+  return entries.length;
+}
