@@ -1,4 +1,6 @@
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import IconButton from '@components/buttons/IconButton';
 import Touchable from '@components/buttons/Touchable';
 import Icon from '@components/icons/Icon';
 import IconDisc from '@components/icons/IconDisc';
@@ -19,15 +21,22 @@ export default function Notice({
   title,
   text,
   action,
+  onDismiss,
   style,
   children,
   ...props
 }) {
+  const {t} = useTranslation();
   const {washes} = useTheme();
   const styles = useStyles();
   return (
     <View
-      style={[styles.notice, {backgroundColor: washes[tone]}, style]}
+      style={[
+        styles.notice,
+        onDismiss && styles.besideClose,
+        {backgroundColor: washes[tone]},
+        style,
+      ]}
       {...props}>
       <IconDisc icon={icon} tone={tone} size={28} />
       <View style={styles.texts}>
@@ -46,6 +55,16 @@ export default function Notice({
           </Touchable>
         ) : null}
       </View>
+      {onDismiss ? (
+        <IconButton
+          icon="close"
+          size={20}
+          color="secondary"
+          label={t('clock.news.dismiss', {title})}
+          onPress={onDismiss}
+          style={styles.close}
+        />
+      ) : null}
     </View>
   );
 }
@@ -57,6 +76,8 @@ const useStyles = makeStyles(({space, radius}) => ({
     padding: space.md,
     borderRadius: radius.control,
   },
+  besideClose: {paddingRight: space.touch - space.md},
+  close: {position: 'absolute', top: 0, right: 0},
   texts: {flex: 1, justifyContent: 'center', gap: 2},
   action: {
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import auth from './auth.json';
 import clock from './clock.json';
 import common from './common.json';
 import privacy from './privacy.json';
+import restores from './restores.json';
 import roles from './roles.json';
 import schedule from './schedule.json';
 import session from './session.json';
@@ -17,6 +18,7 @@ export default {
   clock,
   common,
   privacy: {...promises, ...privacy},
+  restores,
   roles,
   schedule,
   session,

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
+import RestoreNotices from '@components/feedback/RestoreNotices';
 import Screen from '@components/layout/Screen';
 import ScreenBody from '@components/layout/ScreenBody';
 import useGreeting from '@hooks/useGreeting';
@@ -68,6 +69,7 @@ export default function HomeScreen() {
         <Guidance entry={entry} />
         <News now={now} onSendEnd={setEnding} />
         <AskedNotice now={now} />
+        <RestoreNotices />
         {/* A forgotten shift would fill them with hours that nobody worked. */}
         {Question && question.entry === entry ? null : <Totals entry={entry} />}
         <Decisions now={now} />

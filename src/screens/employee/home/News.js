@@ -2,12 +2,9 @@ import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {breakLengthMs} from '@punchwell/rules/workedTime';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import IconButton from '@components/buttons/IconButton';
 import Notice from '@components/feedback/Notice';
 import {ROUTES} from '@constants/routes';
-import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectNews} from '@redux/newsSelectors';
@@ -32,41 +29,30 @@ function Item({kind, entry, rest, onSendEnd, onDismiss}) {
   const {t} = useTranslation();
   const f = useFormats();
   const {navigate} = useNavigation();
-  const styles = useStyles();
   const {icon, tone, link, note} = LOOKS[kind];
   const start = entry.clockIn;
   const title = t(`clock.news.${kind}.title`);
 
   return (
-    <View>
-      <Notice
-        icon={icon}
-        tone={tone}
-        title={title}
-        text={t(`clock.news.${kind}.text`, {
-          day: f.dayMonth(start),
-          start: f.time(start),
-          end: entry.clockOut && f.time(entry.clockOut),
-          length: rest && f.duration(breakLengthMs(rest) / MINUTE_MS),
-        })}
-        action={{
-          label: t(link.label),
-          onPress: () =>
-            link.route
-              ? navigate(link.route, {entryId: entry.id, note: note && t(note)})
-              : onSendEnd(entry),
-        }}
-        style={styles.notice}
-      />
-      <IconButton
-        icon="close"
-        size={20}
-        color="secondary"
-        label={t('clock.news.dismiss', {title})}
-        onPress={onDismiss}
-        style={styles.close}
-      />
-    </View>
+    <Notice
+      icon={icon}
+      tone={tone}
+      title={title}
+      text={t(`clock.news.${kind}.text`, {
+        day: f.dayMonth(start),
+        start: f.time(start),
+        end: entry.clockOut && f.time(entry.clockOut),
+        length: rest && f.duration(breakLengthMs(rest) / MINUTE_MS),
+      })}
+      action={{
+        label: t(link.label),
+        onPress: () =>
+          link.route
+            ? navigate(link.route, {entryId: entry.id, note: note && t(note)})
+            : onSendEnd(entry),
+      }}
+      onDismiss={onDismiss}
+    />
   );
 }
 
@@ -83,8 +69,3 @@ export default function News({now, onSendEnd}) {
     />
   ));
 }
-
-const useStyles = makeStyles(({space}) => ({
-  notice: {paddingRight: space.touch - space.md},
-  close: {position: 'absolute', top: 0, right: 0},
-}));

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import Notice from '@components/feedback/Notice';
+import RestoreNotices from '@components/feedback/RestoreNotices';
 import Screen from '@components/layout/Screen';
 import OptionsSheet from '@components/sheets/OptionsSheet';
 import {ROUTES} from '@constants/routes';
@@ -44,6 +45,7 @@ export default function DashboardScreen() {
   if (setUp && !(setUp.site && setUp.person)) {
     return (
       <Screen {...frame}>
+        <RestoreNotices />
         <SetUpCard done={setUp} />
       </Screen>
     );
@@ -74,6 +76,7 @@ export default function DashboardScreen() {
           keyExtractor,
           ListFooterComponent: footer,
         }}>
+        <RestoreNotices />
         {setUp ? <SetUpCard done={setUp} /> : null}
         {isFirstTab ? <MyClockRow /> : null}
         {sites.length > 0 || setsUp ? null : (

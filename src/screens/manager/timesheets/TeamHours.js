@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import WeekStepper from '@components/controls/WeekStepper';
 import EmptyState from '@components/feedback/EmptyState';
+import RestoreNotices from '@components/feedback/RestoreNotices';
 import WeekNotHere from '@components/feedback/WeekNotHere';
 import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
@@ -101,6 +102,7 @@ export default function TeamHours({
         ),
         ListEmptyComponent: isHere ? noTeam : <WeekNotHere range={range} />,
       }}>
+      <RestoreNotices />
       <WeekStepper
         {...week}
         max={lastAsked > today ? lastAsked : today}

@@ -76,13 +76,18 @@ export function describeStep(step, {t, f, sites, dated}) {
   const punch = isPunch && punchOf(fields, flags);
   const when = f.dateTime(step.at);
   const cameLater = !punch || msBetween(punch.at, step.at) > MINUTE_MS;
+  const isRecovered = step.cause === 'restore';
+  const deed = isRecovered
+    ? 'restores.recovered'
+    : `timesheets.history.causes.${nameOf(step, f)}`;
   return {
-    byline: isPunch
-      ? cameLater && t('timesheets.history.received', {when})
-      : joinFacts(step.actorName, when),
+    byline:
+      isPunch || isRecovered
+        ? cameLater && t('timesheets.history.received', {when})
+        : joinFacts(step.actorName, when),
     title: punch
       ? t(`timesheets.history.${punch.name}`, {time: punchTime(punch.at)})
-      : t(`timesheets.history.causes.${nameOf(step, f)}`),
+      : t(deed),
     tone: isPunch ? (PUNCH_TONES[punch?.name] ?? 'slate') : 'violet',
     changes: Object.entries(fields)
       // A punch's title already tells its time.
