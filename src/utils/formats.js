@@ -156,5 +156,10 @@ export function createFormats({language, timeZone, uses24Hour, clock}) {
       user?.erasedAt
         ? t('common.formerEmployee', {number: user.formerNumber})
         : (user?.name ?? t('common.someone')),
+    /** A name that came with a record. The server gives a deleted account's in English. */
+    carriedName: name =>
+      name?.replace(/^Former employee (\d+)$/, (_, number) =>
+        t('common.formerEmployee', {number}),
+      ),
   };
 }

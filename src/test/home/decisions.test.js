@@ -17,16 +17,16 @@ test('each change that a manager makes to a punched shift is told, until it is o
 
   await edit({clockIn: at(9, '09:00'), clockOut: at(9, '16:00')});
   await see('Wed 9 Jun · now 7 h');
-  await tap(/A manager changed a shift/);
+  await tap(/A shift was changed/);
   await see('“Left early”');
   await phone.restart();
   await see('Clocked out');
-  await gone('A manager changed a shift');
+  await gone('A shift was changed');
 
   await edit({clockOut: at(9, '15:00')});
   await see('Wed 9 Jun · now 6 h');
   await edit({standing: 'void'});
-  await see('A manager voided a shift');
+  await see('A shift was voided');
 });
 
 test('a change is told even to a shift that is months old and was corrected before', async () => {
@@ -69,7 +69,7 @@ test('an approved correction is told once, and a sick day’s answer leads to it
 
   await see('Your request was approved');
   await see('Correction · Wed 9 Jun');
-  await gone('A manager changed a shift');
+  await gone('A shift was changed');
   await tap(/Sick day · Fri 11 Jun/);
   await see('Rejected');
 });
@@ -85,6 +85,6 @@ test('a change to the running shift is told', async () => {
     reason: 'Opened up',
   });
   await see('Since 8:30 AM');
-  await tap(/A manager changed this shift/);
+  await tap(/This shift was changed/);
   await see('“Opened up”');
 });

@@ -252,7 +252,7 @@ describe('once a manager has closed the shift, unknown to the offline phone', ()
 
   test('giving the same end as the manager leaves nothing to do', async () => {
     const {requests} = await tapUnaware('I left at 10:00 PM');
-    await see('A manager changed a shift');
+    await see('A shift was changed');
     await gone(TOLD);
     expect(await requests()).toEqual([]);
   });

@@ -1,6 +1,8 @@
 import {Linking} from 'react-native';
+import i18n from '@translations/i18n';
 import {fill, press, see} from '../kit/steps';
 import {setUpWorld} from '../support';
+import {shift} from '../timesheets/support';
 
 const world = setUpWorld();
 
@@ -84,4 +86,27 @@ test('a deactivated person is led to their data, when signed out and when signin
   await press('Download or erase your data');
   const page = `${world.url}/delete-my-data?lang=en`;
   expect(open.mock.calls).toEqual([[page], [page]]);
+});
+
+test('a deleted manager is a former employee in the reader’s language', async () => {
+  const {employee, manager} = await world.createTeam();
+  const leaver = await world.addPerson(manager, {
+    name: 'Ines Roy',
+    role: 'manager',
+  });
+  await world.addEntry(leaver, employee, shift(7, '09:00', '17:00'));
+  const {id} = await employee.api.post('/sick-days', {date: '2027-06-08'});
+  await leaver.api.patch(`/sick-days/${id}`, {status: 'approved'});
+  await leaver.api.delete('/me');
+
+  await world.renderApp({as: employee});
+  await press('Settings', 'tab');
+  await press(/^Language/);
+  await press('Español', 'radio');
+  await press('Horas', 'tab');
+  for (const record of [/9:00.* – /, /^Día .* enfermedad$/]) {
+    await press(record);
+    await see(/^Exempleado 1 · /);
+    await press(i18n.t('common.back'));
+  }
 });

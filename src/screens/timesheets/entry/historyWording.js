@@ -84,7 +84,7 @@ export function describeStep(step, {t, f, sites, dated}) {
     byline:
       isPunch || isRecovered
         ? cameLater && t('timesheets.history.received', {when})
-        : joinFacts(step.actorName, when),
+        : joinFacts(f.carriedName(step.actorName), when),
     title: punch
       ? t(`timesheets.history.${punch.name}`, {time: punchTime(punch.at)})
       : t(deed),

@@ -79,7 +79,9 @@ function Status({request}) {
         <Text variant="caption" color="secondary">
           {request.decidedAt
             ? joinFacts(
-                decider ? f.name(decider) : request.decidedByName,
+                decider
+                  ? f.name(decider)
+                  : f.carriedName(request.decidedByName),
                 f.dateTime(request.decidedAt),
               )
             : t('timesheets.request.sent', {

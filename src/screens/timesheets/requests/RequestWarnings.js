@@ -18,7 +18,10 @@ function EarlierAnswer({request}) {
     <Notice
       tone="yellow"
       title={t(`timesheets.warnings.before.${statusOf(earlier)}`)}
-      text={joinFacts(earlier.decidedByName, f.dayTime(earlier.decidedAt))}>
+      text={joinFacts(
+        f.carriedName(earlier.decidedByName),
+        f.dayTime(earlier.decidedAt),
+      )}>
       {earlier.reason ? <Text variant="note">“{earlier.reason}”</Text> : null}
     </Notice>
   ) : null;
