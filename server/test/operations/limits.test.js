@@ -97,6 +97,6 @@ test('a database error is logged without the values in it', async () => {
     log.error({err: new Error('Wrapped', {cause: err})}, 'Failed');
   }
   const logged = server.logs.join('');
-  assert.match(logged, /users_email_key.*users_role_check.*22P02/s);
+  assert.match(logged, /users_orgId_email_idx.*users_role_check.*22P02/s);
   assert.doesNotMatch(logged, /Maya|Okafor|example\.com/);
 });
