@@ -1,3 +1,4 @@
+import {payCodeNames} from '@punchwell/rules/payCodes';
 import {refusalTexts} from '@punchwell/rules/refusal';
 import {createInstance} from 'i18next';
 import enAuth from './en/auth.js';
@@ -15,6 +16,7 @@ export const TEXTS = {
     privacy: enPrivacy,
     team: enTeam,
     timesheets: enTimesheets,
+    payCodes: payCodeNames('en'),
     refusals: refusalTexts('en'),
   },
   es: {
@@ -22,6 +24,7 @@ export const TEXTS = {
     privacy: esPrivacy,
     team: esTeam,
     timesheets: esTimesheets,
+    payCodes: payCodeNames('es'),
     refusals: refusalTexts('es'),
   },
 };

@@ -1,4 +1,5 @@
 import 'intl-pluralrules';
+import {payCodeNames} from '@punchwell/rules/payCodes';
 import {refusalTexts} from '@punchwell/rules/refusal';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
@@ -9,8 +10,20 @@ const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
   resources: {
-    en: {translation: {...en, refusals: refusalTexts('en')}},
-    es: {translation: {...es, refusals: refusalTexts('es')}},
+    en: {
+      translation: {
+        ...en,
+        payCodes: payCodeNames('en'),
+        refusals: refusalTexts('en'),
+      },
+    },
+    es: {
+      translation: {
+        ...es,
+        payCodes: payCodeNames('es'),
+        refusals: refusalTexts('es'),
+      },
+    },
   },
   lng: 'en',
   fallbackLng: 'en',

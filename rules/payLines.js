@@ -1,0 +1,19 @@
+// The record as payroll sees it: lines of `{userId, date, code, jobId, siteId, minutes}`. Totals,
+// files and pay periods add these up, with `sumHours`, and name no code.
+
+/** An entry's lines, all on its work date. One that is open or isn't counted has none. */
+export const entryLines = ({userId, workDate, jobId = null, siteId, hours}) =>
+  hours.map(({code, minutes}) => ({
+    userId,
+    date: workDate,
+    code,
+    jobId,
+    siteId,
+    minutes,
+  }));
+
+/** The columns of `entries` that `entryLines` reads. */
+export const ENTRY_LINE_COLUMNS = ['userId', 'workDate', 'siteId', 'hours'];
+
+/** Every line of some part of the record. */
+export const payLines = ({entries}) => entries.flatMap(entryLines);
