@@ -103,7 +103,7 @@ export default {
       detail: 'Where you clocked in and out',
       title: 'Erase your location history?',
       confirm: 'Erase',
-      goes: 'The coordinates and distance of every clock-in and clock-out, and your live position.',
+      goes: 'The coordinates and distance of every clock-in and clock-out, your refused tries, and your live position.',
       stays: 'Your hours, each entry’s site, and whether you were on site.',
       follows:
         'Location is still checked and recorded from now on, and shared while you’re clocked in with the app open. Managers can see that you made this request.',

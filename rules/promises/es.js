@@ -102,7 +102,7 @@ export default {
       detail: 'Dónde marcaste entrada y salida',
       title: '¿Borrar tu historial de ubicación?',
       confirm: 'Borrar',
-      goes: 'Las coordenadas y la distancia de cada entrada y salida, y tu posición en vivo.',
+      goes: 'Las coordenadas y la distancia de cada entrada y salida, tus intentos rechazados y tu posición en vivo.',
       stays:
         'Tus horas, el lugar de trabajo de cada registro y si estabas allí.',
       follows:

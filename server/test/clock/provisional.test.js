@@ -301,3 +301,17 @@ test('erasing location data removes the tries, and a late request brings none ba
     [null, null],
   );
 });
+
+test('a manager sees the tries, and a bookkeeper doesn’t', async () => {
+  const {ask, manager, addPerson} = await setUp();
+  const tries = [{at: at('09:00'), refusal: 'outside_site', distanceM: 800}];
+  const {entryId} = await ask('09:00', {tries});
+  for (const [viewer, seen] of [
+    [manager, tries],
+    [await addPerson({role: 'bookkeeper'}), null],
+  ]) {
+    const {corrections} = await ok(viewer.get('/corrections', DAY));
+    const {requests} = await ok(viewer.get(`/entries/${entryId}`));
+    assert.deepEqual([corrections[0].tries, requests[0].tries], [seen, seen]);
+  }
+});

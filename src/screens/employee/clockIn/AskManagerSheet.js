@@ -71,7 +71,7 @@ export default function AskManagerSheet({lateStart, onAsked, onClose}) {
         siteId,
         note,
       });
-      toast.success(status === WAITING ? t('ask.saved') : t('ask.sent'));
+      toast.info(status === WAITING ? t('ask.saved') : t('ask.sent'));
       await onAsked?.();
       onClose();
     },

@@ -13,6 +13,12 @@ import useFormatsOn from '@hooks/useFormatsOn';
 import {selectUsers} from '@redux/selectors';
 import EntryChips from './EntryChips';
 
+const CAVEATS = {
+  counted: 'timesheets.entry.soFar',
+  held: 'timesheets.entry.notCountedYet',
+  void: 'timesheets.entry.notCounted',
+};
+
 export default function EntrySummary({entry, sum}) {
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
@@ -42,14 +48,12 @@ export default function EntrySummary({entry, sum}) {
           <Text
             variant="figure"
             color={isCounted ? 'text' : 'secondary'}
-            style={!isCounted && styles.struck}>
+            style={entry.standing === 'void' && styles.struck}>
             {f.duration(sum.workedMin)}
           </Text>
           {addsUp(entry) ? null : (
             <Text variant="note" color="secondary">
-              {isCounted
-                ? t('timesheets.entry.soFar')
-                : t('timesheets.entry.notCounted')}
+              {t(CAVEATS[entry.standing])}
             </Text>
           )}
         </Row>

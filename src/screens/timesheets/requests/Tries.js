@@ -9,7 +9,7 @@ import {joinFacts} from '@utils/wording';
 
 /** Each refused clock-in that led to a request, with its time and what stopped it. */
 export default function Tries({request: {tries, workDate}}) {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const f = useFormatsOn(workDate);
   const styles = useStyles();
   const sites = useSelector(selectSites);
@@ -19,9 +19,11 @@ export default function Tries({request: {tries, workDate}}) {
     if (refusal === 'outside_site' && site && distanceM) {
       return t('ask.tries.away', {site, distance: f.distance(distanceM)});
     }
-    const reasons = t('ask.tries.reasons', {returnObjects: true});
+    // The code is the phone's own word, and may be any text.
+    const {reasons} = i18n.getResourceBundle('en', 'translation').ask.tries;
+    const known = Object.keys(reasons).includes(refusal) ? refusal : 'other';
     return joinFacts(
-      reasons[Object.hasOwn(reasons, refusal) ? refusal : 'other'],
+      t(`ask.tries.reasons.${known}`),
       site && refusal !== 'outside_site' && t('ask.tries.at', {site}),
     );
   }
