@@ -15,7 +15,7 @@ const UNSPACED =
   '[\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}\\p{sc=Hangul}\\p{sc=Thai}\\p{sc=Lao}\\p{sc=Khmer}]';
 const JOINS = `(?!${UNSPACED})[\\p{L}\\p{N}]`;
 const ACCENTS = '\\p{M}*';
-const WORD_EDGE = `(?!(?<=${JOINS}${ACCENTS})${ACCENTS}${JOINS})`;
+const WORD_EDGE = `(?!\\p{M}|(?=${JOINS})(?<=${JOINS}${ACCENTS}))`;
 const GAP = '[^\\p{L}\\p{N}]{0,3}';
 const NOTHING = '(?!)';
 
@@ -33,6 +33,9 @@ function redactorOf(allTerms) {
   const terms = allTerms
     .filter(({words}) => words.length > 0)
     .sort((a, b) => b.words.join().length - a.words.join().length);
+  const clues = terms
+    .filter(({test}) => test !== never)
+    .map(({words}) => words[0]);
   const any = terms.map(({words}) => `(${phraseOf(words)})`).join('|');
   const pattern = new RegExp(
     `${WORD_EDGE}(?:${any || NOTHING})${WORD_EDGE}`,
@@ -40,6 +43,10 @@ function redactorOf(allTerms) {
   );
 
   return typed => {
+    // Nearly every text is about someone else, and this is far quicker than the pattern.
+    const plain = fold(typed);
+    if (!clues.some(word => plain.includes(word))) return typed;
+
     const text = typed.normalize('NFD');
     const redacted = text.replace(pattern, (found, ...groups) => {
       const at = groups[terms.length];
