@@ -7,14 +7,15 @@ import {Semaphore, withTimeout} from 'async-mutex';
  */
 function queueByKey({atOnce = 1, most = Infinity, waitMs, refusal}) {
   const lines = new Map();
+  const refuse = () => new Refusal(refusal, {retryAfterSec: 5});
   return async (key, work) => {
     const line = lines.get(key) ?? {length: 0, turns: new Semaphore(atOnce)};
-    if (line.length >= most) throw new Refusal(refusal);
+    if (line.length >= most) throw refuse();
     lines.set(key, line);
     line.length += 1;
     try {
       const turns = waitMs
-        ? withTimeout(line.turns, waitMs, new Refusal(refusal))
+        ? withTimeout(line.turns, waitMs, refuse())
         : line.turns;
       return await turns.runExclusive(() => work());
     } finally {

@@ -39,6 +39,11 @@ export const sendDownload = ({queues}, reply, make, onTaken) =>
       await made;
     }
 
-    await queues.reports(reply.request.user.id, () => make(send));
+    await queues
+      .reports(reply.request.user.id, () => make(send))
+      .catch(error => {
+        // Once the answer has begun, it is too late for a refusal.
+        if (!spool) throw error;
+      });
     await over;
   });

@@ -6,6 +6,7 @@ import {buffer, text} from 'node:stream/consumers';
 import {pipeline} from 'node:stream/promises';
 import {test} from 'node:test';
 import {HOUR_MS, addMs} from '@punchwell/rules/calendar';
+import {cutConnections} from '../../../dev/server/database.js';
 import {eventually} from '../../../dev/world/eventually.js';
 import {createSpool} from '../../http/spool.js';
 import {MOST_PER_ACCOUNT} from '../../queues.js';
@@ -73,6 +74,27 @@ test('slow readers hold no connection, and each file still shows one moment', as
   const lines = (await text(finishing)).trim().split('\r\n');
   assert.equal(lines.length, 1 + ENTRIES);
   assert.equal(await remembered(), 1);
+});
+
+test('a download whose database goes midway breaks off, and the next one is whole', async t => {
+  const {manager, org} = await server.createTeam();
+  const {snapshot} = server.store;
+  const gate = createGate();
+  t.after(gate.open);
+  const slowed = db => ({
+    ...db,
+    list: (...query) => gate.pass().then(() => db.list(...query)),
+  });
+  t.mock.method(server.store, 'snapshot', work =>
+    snapshot(db => work(slowed(db))),
+  );
+
+  const download = await startDownload(manager);
+  await cutConnections(server.databaseUrl);
+  gate.open();
+  await assert.rejects(text(download), {code: 'ECONNRESET'});
+  assert.equal(await server.store.count('exports', {orgId: org.id}), 0);
+  await ok(manager.get(PATH));
 });
 
 test('one account’s downloads wait behind each other, and not in front of someone else’s', async t => {
