@@ -33,9 +33,7 @@ function redactorOf(allTerms) {
   const terms = allTerms
     .filter(({words}) => words.length > 0)
     .sort((a, b) => b.words.join().length - a.words.join().length);
-  const clues = terms
-    .filter(({test}) => test !== never)
-    .map(({words}) => words[0]);
+  const sought = terms.filter(({test}) => test !== never);
   const any = terms.map(({words}) => `(${phraseOf(words)})`).join('|');
   const pattern = new RegExp(
     `${WORD_EDGE}(?:${any || NOTHING})${WORD_EDGE}`,
@@ -45,7 +43,8 @@ function redactorOf(allTerms) {
   return typed => {
     // Nearly every text is about someone else, and this is far quicker than the pattern.
     const plain = fold(typed);
-    if (!clues.some(word => plain.includes(word))) return typed;
+    const isIn = ({words}) => words.every(word => plain.includes(word));
+    if (!sought.some(isIn)) return typed;
 
     const text = typed.normalize('NFD');
     const redacted = text.replace(pattern, (found, ...groups) => {
