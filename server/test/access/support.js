@@ -15,7 +15,8 @@ export function privateValuesOf({id}) {
 async function ownedRowsQuery(pool) {
   const {rows: columns} = await pool.query(
     `select table_name, min(column_name::text) as owner from information_schema.columns
-     where table_schema = 'public' and column_name in ('orgId', 'userId') group by 1`,
+     where table_schema = 'public' and table_name <> 'revisions'
+       and column_name in ('orgId', 'userId') group by 1`,
   );
   const ids = {orgId: '$1', userId: 'select id from users where "orgId" = $1'};
   const selects = [
@@ -25,8 +26,8 @@ async function ownedRowsQuery(pool) {
         `select to_jsonb(t) from "${table}" t where "${owner}" in (${ids[owner]})`,
     ),
   ];
-  // Any request, even a refused one, notes when its session was seen.
-  const text = `select owned.row - 'seenAt' - 'seenBefore' as row
+  // Even a refused request notes when its session was seen, and may use up a revision's number.
+  const text = `select owned.row - 'seenAt' - 'seenBefore' - 'lastRevision' as row
     from (${selects.join(' union all ')}) as owned order by 1`;
   return {name: 'owned', text};
 }

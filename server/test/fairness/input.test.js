@@ -39,7 +39,8 @@ test('every text field of every route refuses an overlong value without cleaning
   assert.ok(texts.length > 100);
   for (const [name, part] of texts) {
     const validate = compile({schema: object({part}), httpPart: 'body'});
-    assert.ok(validate({part: 'a'.repeat(32_000)}).error, name);
+    const overlong = 'a'.repeat(5 * (part.maxLength ?? 1000));
+    assert.ok(validate({part: overlong}).error, name);
   }
   assert.deepEqual(
     cleaners.flatMap(({mock}) => mock.calls),
