@@ -93,9 +93,9 @@ const logPunch = (w, {person, punch, sentBy, arrivedAt}, entry, effect) =>
 /**
  * Applies, saves and logs a new punch, and answers with its entry. `verify(effect)` may refuse it,
  * or add the effect of a check that only the server can make. `newRequest` has fields for any
- * request that it opens.
+ * request that it opens, and `logAs` any of the punch's that the log should have otherwise.
  */
-export async function savePunch(w, arrival, {verify, newRequest}) {
+export async function savePunch(w, arrival, {verify, newRequest, logAs}) {
   const {person, punch, arrivedAt} = arrival;
   const applied = applyPunch(await load(w, arrival), punch);
   const effect = combine(applied, await verify?.(applied));
@@ -106,6 +106,6 @@ export async function savePunch(w, arrival, {verify, newRequest}) {
     const fields = {...newRequest, createdAt: arrivedAt};
     await proposeCorrection(w, entry, proposal, fields);
   }
-  await logPunch(w, arrival, entry, effect);
+  await logPunch(w, {...arrival, punch: {...punch, ...logAs}}, entry, effect);
   return entry;
 }

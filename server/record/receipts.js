@@ -1,16 +1,18 @@
 import {Buffer} from 'node:buffer';
+import {deflateSync, inflateSync} from 'node:zlib';
 import {RECORDS} from '@punchwell/rules/records';
 import {Refusal} from '@punchwell/rules/refusal';
 import {named, string, whole} from '../http/responses.js';
-import {instant} from '../http/schemas.js';
+import {id, instant} from '../http/schemas.js';
 
-// A receipt is the server's own word that it took a punch: the punch, its entry and that entry's
-// requests as they then stood. The phone keeps it, and hands it back if a restore loses the punch.
+// A receipt is the server's own word that it took a punch: its entry as it then stood, with its
+// punches and requests. The phone keeps it, and hands it back if a restore loses the punch.
 // It is sealed, so it can be believed, and holds nothing that an erasure would have to reach.
 
 const FORMAT = 'punch receipt 1';
 
 const RECEIPT = named('PunchReceipt', {
+  entryId: id,
   recordedAt: instant,
   arrivedAt: instant,
   revision: whole,
@@ -40,46 +42,51 @@ function withoutPersonal(kind, row) {
 export const holderOf = ({cipher}, {id, orgId, email}) =>
   cipher.digest(`receipts ${orgId} ${email ?? id}`);
 
-async function receiptFor(ctx, person, clientId) {
+async function receiptFor(ctx, person, entryId, clientId) {
   const {store, cipher, clock} = ctx;
   const asOf = clock.now();
-  const punch = await store.get('punches', {userId: person.id, clientId});
+  const inOrder = {orderBy: ['revision']};
+  // Read first, so that the entry shows every one of them.
+  const punches = await store.list('punches', {entryId}, inOrder);
+  const punch = punches.find(each => each.clientId === clientId);
   if (!punch) return undefined;
   const [entry, requests] = await Promise.all([
-    store.get('entries', {id: punch.entryId}),
-    store.list(
-      'corrections',
-      {entryId: punch.entryId},
-      {orderBy: ['revision']},
-    ),
+    store.get('entries', {id: entryId}),
+    store.list('corrections', {entryId}, inOrder),
   ]);
   const content = {
     format: FORMAT,
     holder: holderOf(ctx, person),
     asOf,
-    punch,
+    punches,
     entry: withoutPersonal('entries', entry),
     requests: requests.map(row => withoutPersonal('corrections', row)),
   };
   return {
+    entryId,
     recordedAt: punch.recordedAt,
     arrivedAt: punch.arrivedAt,
     revision: punch.revision,
     holder: content.holder,
-    sealed: cipher.encrypt(JSON.stringify(content)).toString('base64'),
+    sealed: cipher
+      .encrypt(deflateSync(JSON.stringify(content)))
+      .toString('base64'),
   };
 }
 
-/** The `answer` to a punch, with its receipt if its body asked for one. */
-export const withReceipt = async (ctx, person, body, answer) =>
-  body.withReceipt
-    ? {...answer, receipt: await receiptFor(ctx, person, body.clientId ?? null)}
-    : answer;
+/** The `answer` to a punch, which is its entry or its request, with a receipt if its body asked. */
+export async function withReceipt(ctx, person, body, answer) {
+  if (!body.withReceipt) return answer;
+  const entryId = answer.entryId ?? answer.id;
+  const receipt = await receiptFor(ctx, person, entryId, body.clientId);
+  return {...answer, receipt};
+}
 
 /** What a receipt says. Refuses whatever this server's key didn't seal as one. */
 export function openReceipt({cipher}, sealed) {
   try {
-    const content = JSON.parse(cipher.decrypt(Buffer.from(sealed, 'base64')));
+    const packed = cipher.decrypt(Buffer.from(sealed, 'base64'));
+    const content = JSON.parse(inflateSync(packed));
     if (content.format === FORMAT) return content;
   } catch {
     // Refused below.

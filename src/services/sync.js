@@ -14,7 +14,7 @@ const selectAwake = ({connection}) =>
   connection.online && connection.foreground;
 
 /** Keeps the phone's records level with the server's, by socket while the app is open. */
-export function createSync({store, api}) {
+export function createSync({store, api, services}) {
   let fetchPage = null;
   let cleanups = [];
 
@@ -65,7 +65,12 @@ export function createSync({store, api}) {
     now,
     start() {
       const request = api.pinRequest();
-      fetchPage = createPager({store, request, beforeShowing: heard.flush});
+      fetchPage = createPager({
+        store,
+        request,
+        beforeShowing: heard.flush,
+        watchRequest: services.punches.watchRequest,
+      });
       const timer = setInterval(recover, RETRY_MS);
       cleanups = [
         () => clearInterval(timer),

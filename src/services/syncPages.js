@@ -35,7 +35,7 @@ const ownRowsSince = (earlier, records, userId) => ({
  * Fetches the pages of a sync, and hands them to the store several at a time. Starting afresh, the
  * screens keep the old records until the current ones have all come.
  */
-export function createPager({store, request, beforeShowing}) {
+export function createPager({store, request, beforeShowing, watchRequest}) {
   let waiting = [];
   let shownCount = 0;
   let beforeReset = null;
@@ -63,7 +63,10 @@ export function createPager({store, request, beforeShowing}) {
   return async function fetchPage() {
     const before = records();
     const since = (waiting.at(-1) ?? before).cursor;
+    const lackedPunches = watchRequest();
     const page = await request({path: '/sync', params: {since}});
+    // After a restore, the phone shows the server's records only once they have its punches again.
+    if (page.reset && (await lackedPunches?.())) return true;
     if (page.reset) [waiting, shownCount, beforeReset] = [[], 0, before];
     waiting.push(page);
 

@@ -1,4 +1,8 @@
+import {msBetween} from '@punchwell/rules/calendar';
 import {earlier, later} from '@punchwell/rules/punches';
+
+/** An organisation's writes take turns, so over a span it averages no more than one in this time. */
+const WRITE_MS = 10;
 
 /** Tells an organisation's phones that what was saved in this span of time is gone. */
 export async function noteLostSpan(w, span) {
@@ -14,6 +18,9 @@ export async function noteLostSpan(w, span) {
       },
     ],
   });
+  // Phones keep the row with the higher revision, so new ones must pass all that were lost.
+  const lost = Math.ceil(Math.max(msBetween(span.from, span.to), 0) / WRITE_MS);
+  await w.tx.increment('orgs', {id: w.orgId}, 'lastRevision', lost);
   // Even a phone that last synced before the backup may have heard of lost rows by socket. With
   // its cursor's revision gone, it loads its records afresh.
   await w.tx.remove('revisions', {

@@ -94,7 +94,7 @@ async function freeHeldEntries(w, stored, saved, others, options) {
  * `deactivatedAt` is when a deactivation has ended it since, if one has.
  */
 export async function recoverEntry(w, person, stored, receipt, deactivatedAt) {
-  const {entry, asOf} = receipt;
+  const {entry, punches, asOf} = receipt;
   const before = stored ?? {...blankEntry(), id: entry.id};
   const nearby = await w.tx.list(
     'entries',
@@ -105,15 +105,13 @@ export async function recoverEntry(w, person, stored, receipt, deactivatedAt) {
     {orderBy: ['clockIn']},
   );
   const others = nearby.filter(({id}) => id !== before.id);
-  const laterPunches = await w.tx.list(
+  const log = await w.tx.list(
     'punches',
-    {
-      entryId: before.id,
-      kind: FOLLOWING,
-      arrivedAt: {gt: asOf},
-      outcome: {not: PROPOSED},
-    },
+    {entryId: before.id, kind: FOLLOWING, outcome: {not: PROPOSED}},
     {orderBy: ['revision']},
+  );
+  const laterPunches = log.filter(
+    ({clientId}) => !punches.some(each => each.clientId === clientId),
   );
 
   let effect = withLaterPunches(

@@ -8,8 +8,9 @@ import {
 import {SESSION_LIFE_MS} from '../../accounts/sessions.js';
 import {nothing, string} from '../../http/responses.js';
 import {line, list, object} from '../../http/schemas.js';
+import {holderOf} from '../../record/receipts.js';
 import {beat, noticeRestore} from './heartbeat.js';
-import {missingPunches, recoverPunch} from './recoverPunch.js';
+import {missingPunches, recoverPunches} from './recoverPunches.js';
 import {redoAccessChanges} from './redoAccess.js';
 
 const tags = ['Clock'];
@@ -45,7 +46,10 @@ export default async function restoreRoutes(app, {ctx}) {
         response: {200: object({missing: list(string), holder: string})},
       },
     },
-    ({user, body}) => missingPunches(ctx, user, body.clientIds),
+    async ({user, body}) => ({
+      missing: await missingPunches(ctx.store, user, body.clientIds),
+      holder: holderOf(ctx, user),
+    }),
   );
 
   app.post(
@@ -53,16 +57,16 @@ export default async function restoreRoutes(app, {ctx}) {
     {
       config,
       schema: {
-        summary: 'Puts back a lost punch from its receipt',
+        summary: 'Puts back lost punches from a receipt',
         description:
-          'A punch that says `withReceipt` is answered with one. Send their `sealed` texts oldest first. A punch that isn’t lost is left alone.',
+          'A punch that says `withReceipt` is answered with one. An entry’s last receipt brings back all of it; send the oldest entry’s first. A punch that isn’t lost is left alone.',
         tags,
         body: object({sealed: line({max: 60_000})}),
         response: {204: nothing},
       },
     },
     async ({user, body}, reply) => {
-      await recoverPunch(ctx, user, body.sealed);
+      await recoverPunches(ctx, user, body.sealed);
       return reply.code(204).send();
     },
   );

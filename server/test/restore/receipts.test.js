@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {inflateSync} from 'node:zlib';
 import fc from 'fast-check';
 import {
   AWAY,
@@ -108,7 +109,7 @@ test('a receipt holds no position, score or note, so it undoes no erasure', asyn
   const answers = await work(crew, {out: '17:00'}, {entry});
   const sealed = Buffer.from(answers[0].receipt.sealed, 'base64');
   assert.doesNotMatch(
-    String(server.ctx.cipher.decrypt(sealed)),
+    String(inflateSync(server.ctx.cipher.decrypt(sealed))),
     /40\.0002|0\.97|Migraine|Rivera|example/,
   );
 
@@ -182,6 +183,26 @@ test('someone who has left gets their last shifts back, and is not left on the c
   const [first, last] = await entriesOf(crew);
   assertHas(first, {workedMin: 450, flags: []});
   assertHas(last, {workedMin: 120, flags: ['account_ended']});
+});
+
+test('a provisional shift returns still waiting for its approval', async () => {
+  const crew = await createCrew(server);
+  await server.backUp();
+  const ask = {clientId: 'ask', proposedIn: at('09:00'), note: 'No signal'};
+  const asked = await ok(
+    crew.employee.post('/corrections', {...ask, withReceipt: true}),
+  );
+  const ended = await work(crew, {out: '13:00'}, {entry: {id: asked.entryId}});
+  await restore();
+  await handBack(crew, [asked, ...ended]);
+  assertHas((await entriesOf(crew))[0], {
+    workedMin: 0,
+    openFlags: ['provisional'],
+  });
+  await ok(
+    crew.manager.patch(`/corrections/${asked.id}`, {status: 'approved'}),
+  );
+  assertHas((await entriesOf(crew))[0], {workedMin: 240, openFlags: []});
 });
 
 test('only a receipt that this server gave the caller is believed', async () => {

@@ -15,13 +15,15 @@ export async function startRestorableServer(startAt) {
   const clock = createTestClock();
   clock.set(startAt);
   const backups = [];
-  const server = {};
+  const logs = [];
+  const server = {allLogs: () => logs.flat()};
   let running;
 
   async function start() {
     const port = running && Number(new URL(running.url).port);
     const parts = {databaseUrl: database.url, settings, clock, port};
     running = await startTestServer(parts);
+    logs.push(running.logs);
     const close = () => running.close().finally(database.drop);
     return Object.assign(server, running, {close});
   }

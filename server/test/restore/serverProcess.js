@@ -1,7 +1,10 @@
+// The server of the app's restore tests and of its simulation.
 import {enrol} from '../clock/support.js';
 import {ok} from '../support/index.js';
 import {takeOrders} from '../support/takeOrders.js';
 import {startRestorableServer} from './restorable.js';
+
+const ERROR_LEVEL = 50;
 
 takeOrders(startRestorableServer('2027-01-01T00:00:00.000Z'), {
   async createTeam(server, fields) {
@@ -9,6 +12,15 @@ takeOrders(startRestorableServer('2027-01-01T00:00:00.000Z'), {
     if (team.employee.faceCheck) await ok(enrol(team.employee));
     return team;
   },
+  async createCrew(server, size) {
+    const {manager, site, employee, addPerson} = await server.createTeam();
+    const people = [employee];
+    while (people.length < size) people.push(await addPerson());
+    for (const person of people) await ok(enrol(person));
+    return {url: server.url, manager, site, people};
+  },
+  errors: server =>
+    server.allLogs().filter(line => JSON.parse(line).level >= ERROR_LEVEL),
   signIn: (server, user) => server.signIn(user),
   backUp: server => server.backUp(),
   restore: (server, options) => server.restore(options),

@@ -8,7 +8,7 @@ import {
 import {selectMySyncedEntries} from '@redux/punchSelectors';
 import {isPunchOf} from '@redux/queuedEntries';
 import {ASK_END, SENT} from '@redux/slices/punches';
-import {recordsReceived} from '@redux/slices/records';
+import {recordsReceived, recordsRemoved} from '@redux/slices/records';
 import {isFinal} from './errors';
 
 // Nobody is waiting on a queued selfie, and one bar of signal needs the time.
@@ -126,6 +126,14 @@ export function createCourier(parts) {
     return {corrections: [correction], entries: [entry]};
   }
 
+  /** A punch for an entry that a restore has lost begins it again, under a new id. */
+  function dropLostCopy(item, entry) {
+    const lost = selectMySyncedEntries(store.getState()).find(
+      each => isPunchOf(each, item) && each.id !== entry.id,
+    );
+    if (lost) store.dispatch(recordsRemoved({entries: [lost.id]}));
+  }
+
   /** Stores what the server answered. The punch leaves the disk only once that is on it. */
   async function sendPunch(item, {queued}) {
     const {clientId, kind} = item;
@@ -141,6 +149,7 @@ export function createCourier(parts) {
         ? await withItsEntry(item, record)
         : {entries: [record]};
     store.dispatch(recordsReceived(rows));
+    if (kind !== ASK_MANAGER) dropLostCopy(item, record);
     await services.cache.flush().catch(() => {});
 
     const latest = outbox.find(clientId);

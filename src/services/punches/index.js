@@ -90,11 +90,14 @@ export function createPunchService(runtime) {
     /** Answers `{left}`, the number of punches that are still only on this phone. */
     sendNow: signedIn(sendNow),
 
-    /** The same, with a failed punch saved first: for when the account is about to go. */
+    /** The same, with failed and lost punches too: for when the account is about to go. */
     sendEverything: signedIn(async parts => {
+      await parts.recovery.run();
       await parts.taps.saveForLater();
       return sendNow(parts);
     }),
+
+    watchRequest: () => current?.recovery.watchRequest(),
 
     eraseSelfies: signedIn(async ({outbox, device}) => {
       await outbox.updateEach(item => item.selfie, {selfie: false});

@@ -7,6 +7,17 @@ import {isFinal, isUnreached, plainError} from './errors';
 // Longer than a request may take, so the phone was asleep.
 const ASLEEP_MS = 20 * SECOND_MS;
 
+const WRONG_STATES = ['already_clocked_in', 'already_on_break', 'not_on_break'];
+
+/** Whether a punch was refused only because a restore had lost earlier ones. */
+async function isDueToRestore({code}, lackedPunches) {
+  // Nothing else ever removes an entry.
+  const isEntryLost = code === 'not_found';
+  if (!isEntryLost && !WRONG_STATES.includes(code)) return false;
+  // In doubt, the tap is kept.
+  return (await lackedPunches().catch(() => true)) || isEntryLost;
+}
+
 /**
  * Makes the function that sends a stored punch while the person waits. It answers with the
  * status that the punch ends in, or rejects with the refusal, which leaves nothing behind.
@@ -38,7 +49,7 @@ export function createLiveSender(parts) {
 
   return async function sendLive(clientId) {
     const startedAt = phoneNow();
-    const isDueToRestore = recovery.watchRefusal();
+    const lackedPunches = recovery.watchRequest();
     try {
       if (outbox.find(clientId).selfie) await checkFace(outbox.find(clientId));
       // Sent live, it would take the server's time on waking, or find its face check expired.
@@ -49,7 +60,7 @@ export function createLiveSender(parts) {
       await courier.sendPunch(outbox.find(clientId), {queued: false});
       return SENT;
     } catch (error) {
-      if (await isDueToRestore(error)) {
+      if (await isDueToRestore(error, lackedPunches)) {
         await outbox.update(clientId, {status: WAITING});
         return WAITING;
       }

@@ -1,36 +1,31 @@
 import {msBetween} from '@punchwell/rules/calendar';
 import {MOST_PUNCHES_CHECKED, RECEIPT_LIFE_MS} from '@punchwell/rules/restores';
-import {selectOrg} from '@redux/selectors';
+import {groupBy} from '@punchwell/rules/totals';
 import {WAITING} from '@redux/slices/punches';
 import {watch} from '@redux/watch';
 import {coalesce} from '@utils/coalesce';
 import {openDisk} from './disk';
-import {isFinal} from './errors';
+import {isFinal, isUnreached} from './errors';
 import {openReceipts} from './receipts';
 
 const RETRY_MS = 30000;
-
-const STATE_REFUSALS = [
-  'not_found',
-  'already_clocked_in',
-  'already_on_break',
-  'not_on_break',
-];
+/** After this many fruitless rounds, the rest of the app stops waiting. The rounds go on. */
+const MOST_FAILURES = 5;
 
 const selectReachable = state => state.connection.reachable;
-const selectLastRestore = state => selectOrg(state)?.restores?.at(-1)?.to;
 
 /** Keeps the receipts of a person's punches, and hands back those that a restore has lost. */
 export function createRecovery(parts, userId) {
   const {store, device, api, services, request, outbox, now} = parts;
   const receipts = openReceipts(device);
   const post = (path, body) => request({method: 'POST', path, body});
+  const isOwn = receipt => receipt.userId === userId;
   let recovered = 0;
+  let failures = 0;
   let timer = null;
 
   async function findLost(all) {
-    const own = all.filter(receipt => receipt.userId === userId);
-    const unchecked = own.map(({clientId}) => clientId);
+    const unchecked = all.filter(isOwn).map(({clientId}) => clientId);
     const missing = [];
     let answer;
     do {
@@ -39,7 +34,7 @@ export function createRecovery(parts, userId) {
       missing.push(...answer.missing);
     } while (unchecked.length > 0);
     return all.filter(receipt =>
-      receipt.userId === userId
+      isOwn(receipt)
         ? missing.includes(receipt.clientId)
         : receipt.holder === answer.holder,
     );
@@ -50,75 +45,104 @@ export function createRecovery(parts, userId) {
     outbox.add({...item, status: WAITING, selfie: false});
 
   /** The restore lost the account that this person had, so what it left here is now theirs. */
-  async function inherit(receipt) {
-    const disk = openDisk(device, receipt.userId);
+  async function inherit(theirs) {
+    const disk = openDisk(device, theirs[0].userId);
     for (const item of (await disk.load()).items) await enqueue(item);
     await disk.wipe();
-    await receipts.keep({...receipt, userId});
-    await receipts.remove([receipt]);
+    for (const receipt of theirs) await receipts.keep({...receipt, userId});
+    await receipts.remove(theirs);
   }
 
-  async function handBack(receipt) {
-    const {sealed, clientId, kind, entryId, siteId, recordedAt} = receipt;
-    const isOwn = receipt.userId === userId;
+  /** A server that has lost its key too still takes one's own punch, on the phone's word. */
+  async function doWithout(receipt) {
+    if (!isOwn(receipt)) return receipts.keep({...receipt, holder: null});
+    const {clientId, kind, entryName, siteId, recordedAt: at} = receipt;
+    await enqueue({clientId, kind, entryId: entryName, siteId, at});
+    return receipts.remove([receipt]);
+  }
+
+  /** An entry's last receipt brings back all of it, so nobody ever sees it half done. */
+  async function handBack(ofOneEntry) {
+    const last = ofOneEntry.at(-1);
     try {
-      await post('/punches/recover', {sealed});
-      if (!isOwn) await inherit(receipt);
+      await post('/punches/recover', {sealed: last.sealed});
+      if (!isOwn(last)) await inherit(ofOneEntry);
     } catch (error) {
       if (!isFinal(error)) throw error;
-      if (!isOwn) return receipts.keep({...receipt, holder: null});
-      // The server has lost its key too. It still takes the punch, on the phone's word.
-      await enqueue({clientId, kind, entryId, siteId, at: recordedAt});
+      for (const receipt of ofOneEntry) await doWithout(receipt);
     }
     recovered += 1;
+    failures = 0;
   }
 
-  async function recover() {
+  /** Oldest first. An entry that the server fails on holds up no other. */
+  async function handBackAll(lost) {
+    let fault = null;
+    for (const ofOneEntry of groupBy(lost, each => each.entryId).values()) {
+      await handBack(ofOneEntry).catch(error => (fault = error));
+      if (fault && isUnreached(fault)) break;
+    }
+    if (fault) throw fault;
+    services.sync.now();
+    parts.queue.wake();
+  }
+
+  async function recover(lostBefore = Infinity) {
     const all = await receipts.list();
     if (all.length === 0) return;
     const lost = await findLost(all);
-    for (const receipt of lost) await handBack(receipt);
+    if (lost.length >= lostBefore) throw new Error('Punches are still lost');
+    if (lost.length > 0) {
+      await handBackAll(lost);
+      await recover(lost.length);
+      return;
+    }
     // Only now is the time known to be the server's.
     const old = all.filter(
       ({arrivedAt}) => msBetween(arrivedAt, now()) > RECEIPT_LIFE_MS,
     );
     if (old.length > 0) await receipts.remove(old);
-    if (lost.length > 0) {
-      await services.sync.now();
-      parts.queue.wake();
-    }
   }
 
+  /** Resolves with the error of a round that failed. */
   const {run} = coalesce(async () => {
     clearTimeout(timer);
-    await recover().catch(() => {
+    try {
+      await recover();
+      failures = 0;
+      return null;
+    } catch (error) {
+      if (!isUnreached(error)) failures += 1;
       if (outbox.isOpen()) timer = setTimeout(run, RETRY_MS);
-    });
+      return error;
+    }
   });
 
   // A restore cuts every connection, so each new one may be to a server that has lost something.
   const cleanups = [
     api.socket.on('connect', run),
     watch(store, selectReachable, isReachable => isReachable && run()),
-    watch(store, selectLastRestore, restoredAt => restoredAt && run()),
   ];
 
   return {
-    /** Called as a live punch leaves. Gives the test of whether only a restore got it refused. */
-    watchRefusal() {
+    run,
+
+    /**
+     * Called as a request leaves. Gives a function that hands back whatever is lost, and says
+     * whether the server lacked any punches when it answered. That rejects if it can't tell yet.
+     */
+    watchRequest() {
       const recoveredBefore = recovered;
-      return async ({code}) => {
-        if (!STATE_REFUSALS.includes(code)) return false;
-        await run();
+      return async () => {
+        const error = await run();
         if (recovered > recoveredBefore) return true;
-        // Entries are never deleted, so another phone has the receipts of this one.
-        if (code === 'not_found') await services.sync.now();
-        return code === 'not_found';
+        if (error && failures < MOST_FAILURES) throw error;
+        return false;
       };
     },
 
-    keep: ({clientId, kind, entryId, siteId}, receipt) =>
-      receipts.keep({...receipt, userId, clientId, kind, entryId, siteId}),
+    keep: ({clientId, kind, entryId: entryName, siteId}, receipt) =>
+      receipts.keep({...receipt, userId, clientId, kind, entryName, siteId}),
 
     async stop() {
       cleanups.forEach(cleanup => cleanup());

@@ -4,7 +4,7 @@ const lost = () => Promise.reject(new TypeError('Network request failed'));
 const serverFault = () => new Response('Bad gateway', {status: 502});
 
 /** A `fetch` that drops, repeats and fails requests until `isKind()`. */
-export function createFaultyNetwork({chance, tally, isKind}) {
+export function createFaultyNetwork({chance, tally, isKind, isDown}) {
   const inFlight = new Set();
   let echo = null;
 
@@ -18,6 +18,7 @@ export function createFaultyNetwork({chance, tally, isKind}) {
   }
 
   function carry(url, init) {
+    if (isDown()) return lost();
     const trip = exchange(url, init).finally(() => inFlight.delete(trip));
     inFlight.add(trip);
     return trip;

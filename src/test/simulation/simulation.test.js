@@ -8,6 +8,8 @@ import {createSimulatedPhone} from './phone';
 
 const PUNCHES = Number(process.env.SIMULATION_PUNCHES ?? 250);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
+// About three weeks' worth, which is within the life of their receipts.
+const MOST_TAPS_RESTORED = 2500;
 
 // Nobody else touches the first three's hours, so those must be exactly what they tapped.
 const UNDISTURBED = 3;
@@ -36,8 +38,9 @@ const entriesOf = ({id}) =>
 async function simulate() {
   let now = Date.parse('2027-03-01T12:00:00Z');
   let isKind = true;
+  let isDown = false;
   const chance = createChance(SEED);
-  server = startServerProcess('clock');
+  server = startServerProcess('restore');
   await server.ask('setTime', now);
   const crew = await server.ask('createCrew', CLOCK_ERRORS_BY_PERSON.length);
   const world = {
@@ -47,6 +50,7 @@ async function simulate() {
     tally,
     now: () => now,
     isKind: () => isKind,
+    isDown: () => isDown,
   };
   people = crew.people;
   for (const [i, person] of people.entries()) {
@@ -56,14 +60,34 @@ async function simulate() {
   }
   const manager = createSimulatedManager(world, people.slice(UNDISTURBED));
 
-  isKind = false;
-  while (allTaps().length < PUNCHES) {
-    await Promise.all([...phones, manager].map(actor => actor.takeTurn()));
-    await Promise.all(phones.map(phone => phone.settle()));
-    const next = now + chance.between(5 * MINUTE_MS, 3 * HOUR_MS);
-    await server.ask('setTime', next);
-    now = next;
+  const settle = () => Promise.all(phones.map(phone => phone.settle()));
+  async function workUntil(taps) {
+    while (allTaps().length < taps) {
+      await Promise.all([...phones, manager].map(actor => actor.takeTurn()));
+      await settle();
+      const next = now + chance.between(5 * MINUTE_MS, 3 * HOUR_MS);
+      await server.ask('setTime', next);
+      now = next;
+    }
   }
+
+  async function restore() {
+    const count = async () => (await server.ask('list', 'punches', {})).length;
+    isDown = true;
+    await settle();
+    const before = await count();
+    await server.ask('setTime', (now += 10 * MINUTE_MS));
+    await server.ask('restore', {});
+    figures['punches that the restore took'] = before - (await count());
+    isDown = false;
+  }
+
+  isKind = false;
+  await workUntil(PUNCHES / 2);
+  await server.ask('backUp');
+  await workUntil(PUNCHES / 2 + Math.min(PUNCHES / 4, MOST_TAPS_RESTORED));
+  await restore();
+  await workUntil(PUNCHES);
 
   isKind = true;
   for (const phone of phones) await phone.sendEverything();
@@ -83,7 +107,7 @@ afterAll(async () => {
   }
 });
 
-describe(`${PUNCHES} punches through faults, crashes and edits, with seed ${SEED}`, () => {
+describe(`${PUNCHES} punches through faults, crashes, edits and a restore, with seed ${SEED}`, () => {
   test('no tap is lost or doubled, and a queued one has its phone’s time', async () => {
     const rows = await server.ask('list', 'punches', {});
     const nameOf = ({userId, clientId, kind}) =>
@@ -103,6 +127,7 @@ describe(`${PUNCHES} punches through faults, crashes and edits, with seed ${SEED
     expect(
       Math.min(queued.length, rows.length - queued.length, figures.crashes),
     ).toBeGreaterThan(0);
+    expect(figures['punches that the restore took']).toBeGreaterThan(0);
   });
 
   test('every "Ask my manager" has a request, and every provisional shift a pending one', async () => {

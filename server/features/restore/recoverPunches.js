@@ -11,21 +11,18 @@ import {noteLostMoment} from './lostSpans.js';
 import {FOLLOWING, recoverEntry} from './recoverEntry.js';
 
 /** Which of these punches of the person's the database doesn't have. */
-export async function missingPunches(ctx, person, clientIds) {
-  const found = await ctx.store.list(
+export async function missingPunches(db, person, clientIds) {
+  const found = await db.list(
     'punches',
     {userId: person.id, clientId: clientIds},
     {columns: ['clientId']},
   );
   const known = new Set(found.map(({clientId}) => clientId));
-  return {
-    missing: clientIds.filter(clientId => !known.has(clientId)),
-    holder: holderOf(ctx, person),
-  };
+  return clientIds.filter(clientId => !known.has(clientId));
 }
 
 /** A receipt is its puncher's or, if the restore lost that account, the same address's new one's. */
-async function checkHolder(ctx, w, person, {holder, punch: {userId}}) {
+async function checkHolder(ctx, w, person, {holder, entry: {userId}}) {
   if (person.erasedAt) throw new Refusal('account_deleted');
   if (userId === person.id) return;
   const isHeir =
@@ -55,61 +52,75 @@ async function recoverRequest(w, entry, request) {
   return isOvertaken ? null : insertCorrection(w, {id, ...fields});
 }
 
-const logAgain = (w, {id: entryId, userId}, punch) =>
-  w.insertMany('punches', [
-    {
-      ...punch,
-      ...(punch.sentBy === punch.userId && {sentBy: userId}),
-      userId,
-      entryId,
-    },
-  ]);
+/** The row keeps its revision, and so its place among the entry's punches. */
+const logAgain = (w, {id: entryId, userId}, logged) =>
+  w.tx.insert('punches', {
+    ...logged,
+    ...(logged.sentBy === logged.userId && {sentBy: userId}),
+    userId,
+    entryId,
+  });
 
 /** A manager has dealt with the entry since the restore, so the punch asks as any late one does. */
 async function takeAsLate(w, person, stored, logged) {
-  const {kind, clientId, recordedAt: at} = logged;
+  const {kind, clientId, queued, tappedAt, recordedAt: at} = logged;
   if (!FOLLOWING.includes(kind)) {
     if (at < stored.clockIn) await proposeCorrection(w, stored, {clockIn: at});
     return logAgain(w, stored, logged);
   }
   const sending = {queued: true, sentAt: w.now};
   const punch = {kind, clientId, entryName: stored.id, at, ...sending};
-  return savePunch(w, {person, punch, sentBy: person.id, arrivedAt: w.now}, {});
+  const arrival = {person, punch, sentBy: person.id, arrivedAt: w.now};
+  return savePunch(w, arrival, {logAs: {queued, at: tappedAt}});
 }
 
-async function recoverLost(w, person, receipt) {
-  const {punch, asOf} = receipt;
+async function recoverLost(w, person, receipt, lost) {
   const entry = await withKnownSite(w, receipt.entry);
   // A punch made since the restore may have begun the entry again, under the name that it gave.
-  const stored = await w.tx.get('entries', [
-    {userId: person.id, id: entry.id},
-    {userId: person.id, clientId: [entry.clientId, entry.id].filter(Boolean)},
-  ]);
+  const names = [entry.id, ...receipt.punches.map(({clientId}) => clientId)];
+  const stored =
+    (await w.tx.get('entries', {
+      userId: person.id,
+      clientId: [entry.clientId].filter(Boolean),
+    })) ??
+    (await w.tx.get('entries', [
+      {userId: person.id, id: entry.id},
+      {userId: person.id, clientId: names},
+    ]));
   const since = stored
-    ? await w.tx.list('auditLog', {entryId: stored.id, at: {gt: asOf}})
+    ? await w.tx.list('auditLog', {entryId: stored.id, at: {gt: receipt.asOf}})
     : [];
   const causedBy = causes => since.find(({cause}) => causes.includes(cause));
-
-  // Another phone has brought a later receipt, whose entry already shows this punch.
-  if (causedBy(['restore'])) return logAgain(w, stored, punch);
-  if (causedBy(DECISIONS)) return takeAsLate(w, person, stored, punch);
+  if (causedBy(DECISIONS)) {
+    for (const logged of lost) await takeAsLate(w, person, stored, logged);
+    return;
+  }
 
   const endedAt = causedBy(['deactivation'])?.at ?? person.deactivatedAt;
-  const saved = await recoverEntry(w, person, stored, {entry, asOf}, endedAt);
-  for (const request of receipt.requests)
-    await recoverRequest(w, saved, request);
-  return logAgain(w, saved, punch);
+  const saved = await recoverEntry(
+    w,
+    person,
+    stored,
+    {...receipt, entry},
+    endedAt,
+  );
+  for (const asked of receipt.requests) await recoverRequest(w, saved, asked);
+  for (const logged of lost) await logAgain(w, saved, logged);
 }
 
-/** Puts back the punch on a receipt, unless the database has it. */
-export async function recoverPunch(ctx, caller, sealed) {
+/** Puts back those punches on a receipt that the database doesn't have. */
+export async function recoverPunches(ctx, caller, sealed) {
   const receipt = openReceipt(ctx, sealed);
-  const {clientId, arrivedAt} = receipt.punch;
   await ctx.write(caller.orgId, async w => {
     const person = await w.tx.get('users', {id: caller.id});
     await checkHolder(ctx, w, person, receipt);
-    if (await w.tx.get('punches', {userId: person.id, clientId})) return;
-    await noteLostMoment(w, arrivedAt);
-    await recoverLost(w, person, receipt);
+    const clientIds = receipt.punches.map(({clientId}) => clientId);
+    const missing = await missingPunches(w.tx, person, clientIds);
+    const lost = receipt.punches.filter(({clientId}) =>
+      missing.includes(clientId),
+    );
+    if (lost.length === 0) return;
+    await noteLostMoment(w, lost[0].arrivedAt);
+    await recoverLost(w, person, receipt, lost);
   });
 }
