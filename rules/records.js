@@ -24,7 +24,7 @@ export const RECORDS = {
     owner: 'id',
     seenWith: 'seePeople',
     order: ['name'],
-    ownOnly: ['reminderLeadMin', 'locale'],
+    ownOnly: ['reminderLeadMin', 'locale', 'faceLearns'],
   },
   sites: {synced: true, order: ['name']},
   shifts: {

@@ -3,11 +3,13 @@ import {Buffer} from 'node:buffer';
 /** A multipart body. A Buffer becomes a JPEG file. */
 export function form(fields) {
   const data = new FormData();
-  for (const [name, value] of Object.entries(fields)) {
-    if (Buffer.isBuffer(value)) {
-      data.set(name, new Blob([value], {type: 'image/jpeg'}), 'photo.jpg');
-    } else if (value !== undefined) {
-      data.set(name, value);
+  for (const [name, values] of Object.entries(fields)) {
+    for (const value of [values].flat()) {
+      if (Buffer.isBuffer(value)) {
+        data.append(name, new Blob([value], {type: 'image/jpeg'}), 'photo.jpg');
+      } else if (value !== undefined) {
+        data.append(name, value);
+      }
     }
   }
   return data;

@@ -90,6 +90,11 @@ export default {
     en: 'Your face isn’t clear enough. Look straight at the camera, without a mask or sunglasses.',
     es: 'Tu rostro no se ve con claridad. Mira de frente a la cámara, sin mascarilla ni gafas de sol.',
   },
+  no_turn: {
+    status: 422,
+    en: 'Look straight at the camera first. When the arrows appear, turn your head to either side and keep it there.',
+    es: 'Primero mira de frente a la cámara. Cuando aparezcan las flechas, gira la cabeza hacia un lado y mantenla así.',
+  },
   face_no_match: {
     status: 0,
     en: 'That face doesn’t match your enrolled photo. Tries left: {{attemptsLeft}}.',

@@ -17,6 +17,7 @@ const ACCOUNT_FIELDS = [
   'deactivatedAt',
   'siteIds',
   'faceCheck',
+  'headTurn',
 ];
 
 const nameOf = ({id}) => `${ACCESS_FOLDER}/${id}`;

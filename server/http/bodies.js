@@ -1,5 +1,6 @@
 import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
+import {MOST_TURNED_STILLS} from '@punchwell/rules/faceCheck';
 import {LIMITS} from '@punchwell/rules/limits';
 import {Refusal} from '@punchwell/rules/refusal';
 
@@ -7,17 +8,23 @@ export const BODY_LIMIT_KB = 64;
 
 const UPLOAD_LIMITS = {
   fileSize: LIMITS.photoBytes.max,
-  files: 1,
+  files: 1 + MOST_TURNED_STILLS,
   fields: 10,
   fieldSize: 1024,
 };
 
+/** A field that the route declares as a list may be repeated. */
 async function readUpload(request) {
-  const fields = [];
+  const declared = request.routeOptions.schema?.body?.properties ?? {};
+  const fields = new Map();
   try {
     for await (const part of request.parts()) {
       const value = part.file ? await part.toBuffer() : part.value;
-      fields.push([part.fieldname, value]);
+      const name = part.fieldname;
+      const isList = declared[name]?.type === 'array';
+      if (part.file && !isList && fields.has(name))
+        throw new Refusal('body_unreadable');
+      fields.set(name, isList ? [...(fields.get(name) ?? []), value] : value);
     }
   } catch (error) {
     const isTooLarge = error.code === 'FST_REQ_FILE_TOO_LARGE';

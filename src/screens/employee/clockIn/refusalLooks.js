@@ -23,6 +23,7 @@ const LOOKS = {
   photo_blurred: look('blur', 'yellow', RETAKE),
   photo_unreadable: look('camera-retake-outline', 'yellow', RETAKE),
   photo_too_large: look('camera-retake-outline', 'yellow', RETAKE),
+  no_turn: look('rotate-3d-variant', 'yellow', RETAKE),
   face_no_match: look('account-question-outline', 'coral', RETAKE),
   face_locked: look('lock-clock', 'coral'),
   face_not_enrolled: look('face-recognition', 'blue', ENROL),
