@@ -17,6 +17,7 @@ const COMPUTED = {
   workDate: entry => entry.workDate,
   workedMin: entry => String(entry.workedMin),
   overtimeMin: entry => String(entry.overtimeMin),
+  hours: entry => JSON.stringify(entry.hours, ['code', 'minutes']),
 };
 
 // A clock-out's position nearly always follows it within seconds, which is no part of its history.
@@ -29,7 +30,7 @@ const PUNCHED = {
 const BY_CAUSE = {rules: COMPUTED, punch: PUNCHED};
 
 const FIELD_ORDER = Object.keys({...RECORDED, ...COMPUTED});
-const JSON_FIELDS = ['breaks', 'flags', 'workedMin', 'overtimeMin'];
+const JSON_FIELDS = ['breaks', 'flags', 'workedMin', 'overtimeMin', 'hours'];
 
 /** `{field, oldValue, newValue}` for each audited field that differs. Values are text or null. */
 export const auditChanges = (before, after, cause) =>

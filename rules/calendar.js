@@ -32,6 +32,15 @@ export function wallClock(instant, timeZone) {
   return toInstant(ms - minutesBehind * MINUTE_MS).slice(0, 19);
 }
 
+/**
+ * Epoch milliseconds when a zone's clocks first show `time` (HH:mm) on a date. A time that a clock
+ * change skips moves forward by that change.
+ */
+export function msAtLocal(date, time, timeZone) {
+  const shown = Date.parse(`${date}T${time}:00Z`);
+  return shown + moment.tz.zone(timeZone).parse(shown) * MINUTE_MS;
+}
+
 export const localDate = (instant, timeZone) =>
   wallClock(instant, timeZone).slice(0, 10);
 

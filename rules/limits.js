@@ -12,6 +12,7 @@ export const LIMITS = {
   tries: {max: 20},
   overtimeDailyHours: {min: 0, max: 24},
   overtimeWeeklyHours: {min: 0, max: 168},
+  doubleDailyHours: {min: 0, max: 24},
   paidBreakMaxMin: {min: 0, max: 60},
   photoBytes: {max: 204800},
   clientId: {max: 100},

@@ -1,16 +1,35 @@
 import {msBetween} from './calendar.js';
-import {isHourlyOn, rulesOn, weeklyLimitStart, workDateOf} from './payRules.js';
+import {OVERTIME_RULES, reasonsByEntry} from './hours/limits.js';
+import {LONGEST_GAP_MS, piecesOf} from './hours/pieces.js';
+import {minutesOf, sumHours} from './payCodes.js';
+import {policyOn, workDateOf} from './payRules.js';
 import {workedMinutes} from './workedTime.js';
 
-/** The fields of an entry that `withHours` works out. */
-export const HOURS_FIELDS = [
-  'workDate',
-  'workedMin',
-  'overtimeMin',
-  'dailyOvertimeMin',
+/** The fields of an entry that its hours, and its neighbours', depend on. */
+export const HOURS_INPUTS = [
+  'clockIn',
+  'clockOut',
+  'breaks',
+  'standing',
+  'continuesId',
 ];
 
-const NO_OVERTIME = {overtimeMin: 0, dailyOvertimeMin: 0};
+/** An entry's figures, from its worked minutes and the reasons that some are above regular. */
+export const figuresOf = (workedMin, reasons = []) => ({
+  workedMin,
+  overtimeMin: minutesOf(reasons),
+  dailyOvertimeMin: minutesOf(
+    reasons.filter(({rule}) => OVERTIME_RULES[rule].isDaily),
+  ),
+  hours: sumHours([
+    {code: 'regular', minutes: workedMin - minutesOf(reasons)},
+    ...reasons,
+  ]),
+  overtimeReasons: reasons,
+});
+
+/** The fields of an entry that `withHours` works out. */
+export const HOURS_FIELDS = ['workDate', ...Object.keys(figuresOf(0))];
 
 /** Only a closed, counted entry has minutes. */
 export const addsUp = entry =>
@@ -18,79 +37,40 @@ export const addsUp = entry =>
 
 export const byClockIn = (a, b) => msBetween(b.clockIn, a.clockIn);
 
-/** How many of `minutes`, worked after `already`, lie past a limit. A limit of 0 is off. */
-function pastLimit(minutes, already, limitHours) {
-  if (!limitHours) return 0;
-  const room = Math.max(0, Math.round(limitHours * 60) - already);
-  return Math.max(0, minutes - room);
+// An entry with no length goes before the one that starts with it.
+const byTimes = (a, b) =>
+  byClockIn(a, b) || (b.clockOut === b.clockIn) - (a.clockOut === a.clockIn);
+
+/** The entry that a Switch ended to begin this one, unless an edit has since parted them. */
+function switchedFrom(entry, entriesById) {
+  const last = entriesById.get(entry.continuesId);
+  if (!last || !addsUp(last)) return null;
+  const gap = msBetween(last.clockOut, entry.clockIn);
+  return gap >= 0 && gap <= LONGEST_GAP_MS ? last : null;
 }
 
-/** What `earlier`, in clock-in order, has used of a date's daily and weekly limits. */
-function limitsUsed(org, workDate, earlier) {
-  const weekStart = weeklyLimitStart(org, workDate);
-  const used = {dayMin: 0, weekMin: 0};
-  for (let i = earlier.length - 1; i >= 0; i -= 1) {
-    const entry = earlier[i];
-    if (entry.workDate < weekStart) break;
-    if (entry.workDate === workDate) used.dayMin += entry.workedMin;
-    // A minute that is overtime already doesn't bring the weekly limit nearer.
-    used.weekMin += entry.workedMin - entry.overtimeMin;
-  }
-  return used;
+function dateOf(org, entry, entriesById) {
+  const last = entry.continuesId && switchedFrom(entry, entriesById);
+  return last ? dateOf(org, last, entriesById) : workDateOf(org, entry.clockIn);
 }
 
-function hoursOf(org, user, entry, earlier) {
-  const workDate = workDateOf(org, entry.clockIn);
-  const rules = rulesOn(org, workDate);
-  const workedMin = addsUp(entry) ? workedMinutes(entry, rules) : 0;
-  if (!isHourlyOn(user, workDate)) return {workDate, workedMin, ...NO_OVERTIME};
-
-  const {dayMin, weekMin} = limitsUsed(org, workDate, earlier);
-  const daily = pastLimit(workedMin, dayMin, rules.overtimeDailyHours);
-  const rest = workedMin - daily;
-  const weekly = pastLimit(rest, weekMin, rules.overtimeWeeklyHours);
-  return {
+/**
+ * One person's entries in clock-in order, each with its `HOURS_FIELDS`. An entry's figures are
+ * right if `entries` holds those around it (hours/context.js).
+ */
+export function withHours(org, person, entries) {
+  const entriesById = new Map(entries.map(entry => [entry.id, entry]));
+  const all = [...entries].sort(byTimes).map(entry => {
+    const workDate = dateOf(org, entry, entriesById);
+    const policy = policyOn(org, person, workDate);
+    const workedMin = addsUp(entry) ? workedMinutes(entry, policy) : 0;
+    return {entry, workDate, policy, workedMin};
+  });
+  const worked = all.filter(({entry}) => addsUp(entry));
+  const reasons = reasonsByEntry(piecesOf(worked));
+  return all.map(({entry, workDate, workedMin}) => ({
+    ...entry,
     workDate,
-    workedMin,
-    overtimeMin: daily + weekly,
-    dailyOvertimeMin: daily,
-  };
-}
-
-/**
- * One person's entries in clock-in order, each with its `HOURS_FIELDS`. An entry's figures
- * are right if `entries` holds the whole of its `overtimeSpan`.
- */
-export function withHours(org, user, entries) {
-  const done = [];
-  for (const entry of [...entries].sort(byClockIn)) {
-    done.push({...entry, ...hoursOf(org, user, entry, done)});
-  }
-  return done;
-}
-
-/**
- * Why an entry has overtime: for each limit that it passed, the limit, the minutes that had
- * counted toward it before this entry, and the overtime that resulted.
- */
-export function overtimeReasons(org, entry, entries) {
-  const rules = rulesOn(org, entry.workDate);
-  const earlier = entries
-    .filter(e => e.userId === entry.userId && e.clockIn < entry.clockIn)
-    .sort(byClockIn);
-  const {dayMin, weekMin} = limitsUsed(org, entry.workDate, earlier);
-  return [
-    {
-      limit: 'daily',
-      limitHours: rules.overtimeDailyHours,
-      earlierMin: dayMin,
-      overtimeMin: entry.dailyOvertimeMin,
-    },
-    {
-      limit: 'weekly',
-      limitHours: rules.overtimeWeeklyHours,
-      earlierMin: weekMin,
-      overtimeMin: entry.overtimeMin - entry.dailyOvertimeMin,
-    },
-  ].filter(reason => reason.overtimeMin > 0);
+    ...figuresOf(workedMin, reasons.get(entry)),
+  }));
 }

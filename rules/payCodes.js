@@ -43,10 +43,14 @@ export const minutesOf = (lines, codes = CODES) =>
   );
 
 /** Any lines that have `{code, minutes}`, added up into hours. */
-export const sumHours = lines =>
-  CODES.map(code => ({code, minutes: minutesOf(lines, [code])})).filter(
-    ({minutes}) => minutes !== 0,
-  );
+export function sumHours(lines) {
+  const sums = {};
+  for (const {code, minutes} of lines) sums[code] = (sums[code] ?? 0) + minutes;
+  return CODES.filter(code => sums[code]).map(code => ({
+    code,
+    minutes: sums[code],
+  }));
+}
 
 /** The hours that `after` has more than `before`. Minutes are negative where it has less. */
 export const hoursDifference = (before, after) =>

@@ -1,32 +1,74 @@
-import {addDays, localDate, weekdayOf} from './calendar.js';
+import {addDays, daysBetween, localDate, weekdayOf} from './calendar.js';
+import {RULE_SETS} from './ruleSets.js';
 
-// An organisation's top-level values are its newest, which may start only next week.
-// `pastRules` holds the earlier ones, oldest first, each with `until`: the last date that it
-// governs, always the end of a week. A person's `hourly` and `pastHourly` work the same way.
+// An organisation and a person each have a timeline of rules. The top-level values are the newest,
+// which may start only next week. `pastRules` holds the earlier ones, oldest first, each with
+// `until`: the last date that it governs.
 
-export const PAY_RULES = [
-  'timeZone',
-  'weekStartDay',
-  'overtimeDailyHours',
-  'overtimeWeeklyHours',
-  'paidBreakMaxMin',
-];
+export const MIDNIGHT = '00:00';
 
-const inForce = (past, newest, date) =>
-  past.find(({until}) => date <= until) ?? newest;
+/** What a new organisation starts with. A limit of 0 is off. */
+export const DEFAULT_RULES = {
+  ruleSet: 'standard',
+  weekStartDay: 1,
+  dayStartsAt: MIDNIGHT,
+  fortnightFrom: null,
+  overtimeDailyHours: 8,
+  overtimeWeeklyHours: 40,
+  doubleDailyHours: 0,
+  paidBreakMaxMin: 0,
+};
 
-/** Just the pay rules that `source` has. */
-export const pickRules = source =>
+/** The rules on an organisation's timeline. */
+export const PAY_RULES = ['timeZone', ...Object.keys(DEFAULT_RULES)];
+
+/** The rules on a person's. A `ruleSet` of null is the organisation's. */
+export const PERSON_RULES = ['hourly', 'ruleSet'];
+
+/** Just those of the rules `names` that `source` has. */
+export const pickRules = (source, names = PAY_RULES) =>
   Object.fromEntries(
-    PAY_RULES.filter(name => name in source).map(name => [name, source[name]]),
+    names.filter(name => name in source).map(name => [name, source[name]]),
   );
 
-/** The pay rules that govern a work date. */
-export const rulesOn = (org, date) => inForce(org.pastRules, org, date);
+/** An organisation's or a person's own rules on a work date. */
+export const rulesOn = (owner, date) =>
+  owner.pastRules.find(({until}) => date <= until) ?? owner;
 
-/** Whether a person earns overtime on a work date. */
-export const isHourlyOn = (user, date) =>
-  inForce(user.pastHourly, user, date).hourly;
+const ANYONE = {hourly: true, ruleSet: null};
+
+/**
+ * All that decides what a person's minutes are worth on a work date: their row of `RULE_SETS`,
+ * filled in from the organisation's rules. With no person, it is that of any hourly employee.
+ */
+export function policyOn(org, person, date) {
+  const rules = rulesOn(org, date);
+  const own = person ? rulesOn(person, date) : ANYONE;
+  const ruleSet = own.ruleSet ?? rules.ruleSet;
+  const set = RULE_SETS[ruleSet];
+  return {
+    ...set,
+    ...(set.ownLimits && {
+      dailyHours: rules.overtimeDailyHours,
+      doubleDailyHours: rules.doubleDailyHours,
+      weeklyHours: rules.overtimeWeeklyHours,
+    }),
+    ...(set.fortnightHours && {
+      fortnightFrom:
+        rules.fortnightFrom ??
+        startOfWeek(
+          localDate(org.createdAt, rules.timeZone),
+          rules.weekStartDay,
+        ),
+    }),
+    ruleSet,
+    hourly: own.hourly,
+    timeZone: rules.timeZone,
+    weekStartDay: set.weekStartDay ?? rules.weekStartDay,
+    dayStartsAt: set.day === 'fixed' ? rules.dayStartsAt : MIDNIGHT,
+    paidBreakMaxMin: Math.max(rules.paidBreakMaxMin, set.paidBreakMaxMin ?? 0),
+  };
+}
 
 /** The date that work begun at `instant` belongs to. It never runs backwards, even when the zone changes. */
 export function workDateOf(org, instant) {
@@ -42,21 +84,30 @@ export function workDateOf(org, instant) {
 export const startOfWeek = (date, weekStartDay) =>
   addDays(date, -((weekdayOf(date) - weekStartDay + 7) % 7));
 
-/** The first of the seven days whose hours count toward the weekly limit on `date`. */
-export const weeklyLimitStart = (org, date) =>
-  startOfWeek(date, rulesOn(org, date).weekStartDay);
+/** The week or fortnight `{from, to}` whose hours count toward a policy's limit on `date`. */
+export function limitPeriod({fortnightFrom, weekStartDay}, date) {
+  const from = fortnightFrom
+    ? addDays(
+        fortnightFrom,
+        14 * Math.floor(daysBetween(fortnightFrom, date) / 14),
+      )
+    : startOfWeek(date, weekStartDay);
+  return {from, to: addDays(from, fortnightFrom ? 13 : 6)};
+}
 
 /**
- * The pay week `{from, to}` around a date. Weeks never overlap, so the first one after the
- * week start moves is short: step between weeks with `weekBefore` and `weekAfter`.
+ * The timesheet's week `{from, to}` around a date. Weeks never overlap, so there is a short one
+ * where the week start moves: step between weeks with `weekBefore` and `weekAfter`.
  */
 export function weekOf(org, date) {
-  const start = weeklyLimitStart(org, date);
-  const ended = org.pastRules.filter(({until}) => until < date).pop()?.until;
-  return {
-    from: ended && ended >= start ? addDays(ended, 1) : start,
-    to: addDays(start, 6),
-  };
+  let from = startOfWeek(date, rulesOn(org, date).weekStartDay);
+  let to = addDays(from, 6);
+  org.pastRules.forEach(({weekStartDay, until}, i) => {
+    if (weekStartDay === (org.pastRules[i + 1] ?? org).weekStartDay) return;
+    if (from <= until && until < date) from = addDays(until, 1);
+    if (date <= until && until < to) to = until;
+  });
+  return {from, to};
 }
 
 export const weekBefore = (org, {from}) => weekOf(org, addDays(from, -1));
@@ -66,16 +117,3 @@ export const weekAfter = (org, {to}) => weekOf(org, addDays(to, 1));
 /** The date from which a change of rules made at `now` applies. */
 export const nextWeekStart = (org, now) =>
   addDays(weekOf(org, workDateOf(org, now)).to, 1);
-
-/**
- * The dates whose overtime must be worked out together with `date`'s: its week, and any
- * neighbours that a moved week start ties to it.
- */
-export function overtimeSpan(org, date) {
-  const looksBack = week => weeklyLimitStart(org, week.from) < week.from;
-  let first = weekOf(org, date);
-  let last = first;
-  while (looksBack(first)) first = weekBefore(org, first);
-  while (looksBack(weekAfter(org, last))) last = weekAfter(org, last);
-  return {from: first.from, to: last.to};
-}

@@ -2,6 +2,7 @@ import auth from './refusals/auth.js';
 import clock from './refusals/clock.js';
 import common from './refusals/common.js';
 import privacy from './refusals/privacy.js';
+import rules from './refusals/rules.js';
 import schedule from './refusals/schedule.js';
 import team from './refusals/team.js';
 import timesheets from './refusals/timesheets.js';
@@ -12,6 +13,7 @@ export const REFUSAL_AREAS = [
   team,
   clock,
   timesheets,
+  rules,
   schedule,
   privacy,
 ];

@@ -1,5 +1,5 @@
 import {addDays} from './calendar.js';
-import {pickRules, startOfWeek} from './payRules.js';
+import {PAY_RULES, PERSON_RULES, pickRules} from './payRules.js';
 
 // A timeline is a list of periods, oldest first. Each has an `until`, except the last.
 
@@ -30,29 +30,13 @@ const withoutRepeats = timeline =>
       Object.keys(values).some(key => values[key] !== timeline[i + 1][key]),
   );
 
-function endingWithItsWeek(period) {
-  if (!period.until) return period;
-  const start = startOfWeek(period.until, period.weekStartDay);
-  return {...period, until: addDays(start, 6)};
-}
-
 /**
- * The organisation's pay rules and `pastRules` once `values` govern every date from `from`,
- * the first day of a week. With `from` null, they have always governed.
+ * An organisation's or a person's rules and `pastRules` once `values` govern every date from
+ * `from`. Its other rules keep their dates. With `from` null, `values` have always governed.
  */
-export function changeRules(org, values, from) {
-  const changed = applyFrom([...org.pastRules, pickRules(org)], values, from);
-  // A backdated week start would leave later changes starting in mid-week.
-  const aligned = withoutEmpty(changed).map(endingWithItsWeek);
-  const timeline = withoutRepeats(withoutEmpty(aligned));
+export function changeRules(owner, values, from) {
+  const newest = pickRules(owner, [...PAY_RULES, ...PERSON_RULES]);
+  const changed = applyFrom([...owner.pastRules, newest], values, from);
+  const timeline = withoutRepeats(withoutEmpty(changed));
   return {...timeline.pop(), pastRules: timeline};
-}
-
-/** A person's `hourly` and `pastHourly` after the same kind of change. */
-export function changeHourly(user, hourly, from) {
-  const present = [...user.pastHourly, {hourly: user.hourly}];
-  const timeline = withoutRepeats(
-    withoutEmpty(applyFrom(present, {hourly}, from)),
-  );
-  return {...timeline.pop(), pastHourly: timeline};
 }

@@ -1,18 +1,21 @@
-import moment from 'moment-timezone';
 import {
   HOUR_MS,
   MINUTE_MS,
   addDays,
   daysBetween,
+  msAtLocal,
   msBetween,
+  toInstant,
 } from './calendar.js';
 import {LIMITS} from './limits.js';
-import {rulesOn, workDateOf} from './payRules.js';
+import {MIDNIGHT, rulesOn, workDateOf} from './payRules.js';
 import {groupBy} from './totals.js';
 
 /** The instant at which a work date begins. The day before runs out in its own zone. */
 const startOfWorkDate = (org, date) =>
-  moment.tz(date, rulesOn(org, addDays(date, -1)).timeZone).toISOString();
+  toInstant(
+    msAtLocal(date, MIDNIGHT, rulesOn(org, addDays(date, -1)).timeZone),
+  );
 
 /** The starts `{gte, lt}` of a range's shifts. Like an entry, a shift belongs to the day it starts. */
 export const startsWithin = (org, {from, to}) => ({

@@ -1,14 +1,16 @@
 import {datesIn} from './calendar.js';
 import {addsUp, byClockIn} from './overtime.js';
-import {rulesOn} from './payRules.js';
-import {workedSum} from './workedTime.js';
+import {sumHours} from './payCodes.js';
+import {payLines} from './payLines.js';
+import {recordedSum} from './workedTime.js';
 
 /** Minutes as decimal hours with two places. Add minutes first, and convert the total once. */
 export const decimalHours = minutes => (minutes / 60).toFixed(2);
 
 /** What closed, counted entries and approved sick days add up to. */
-export function totalsOf(org, entries, sickDays = []) {
+export function totalsOf(entries, sickDays = []) {
   const totals = {
+    hours: sumHours(payLines({entries})),
     entries: 0,
     workedMin: 0,
     regularMin: 0,
@@ -18,7 +20,7 @@ export function totalsOf(org, entries, sickDays = []) {
     sickDays: sickDays.filter(({status}) => status === 'approved').length,
   };
   for (const entry of entries.filter(addsUp)) {
-    const sum = workedSum(entry, rulesOn(org, entry.workDate));
+    const sum = recordedSum(entry);
     totals.entries += 1;
     totals.workedMin += entry.workedMin;
     totals.regularMin += entry.workedMin - entry.overtimeMin;
@@ -30,14 +32,14 @@ export function totalsOf(org, entries, sickDays = []) {
 }
 
 /** One person's `{date, entries, totals}` for every date of a range. */
-export const daysOf = (org, range, entries, sickDays = []) =>
+export const daysOf = (range, entries, sickDays = []) =>
   datesIn(range).map(date => {
     const worked = entries.filter(entry => entry.workDate === date);
     const sick = sickDays.filter(day => day.date === date);
     return {
       date,
       entries: worked.sort(byClockIn),
-      totals: totalsOf(org, worked, sick),
+      totals: totalsOf(worked, sick),
     };
   });
 
@@ -55,13 +57,13 @@ export function groupBy(rows, keyOf) {
 export const groupByPerson = rows => groupBy(rows, row => row.userId);
 
 /** Totals by user id, for everyone who has an entry or a sick day among those given. */
-export function totalsByPerson(org, entries, sickDays = []) {
+export function totalsByPerson(entries, sickDays = []) {
   const worked = groupByPerson(entries);
   const sick = groupByPerson(sickDays);
   return Object.fromEntries(
     [...new Set([...worked.keys(), ...sick.keys()])].map(userId => [
       userId,
-      totalsOf(org, worked.get(userId) ?? [], sick.get(userId)),
+      totalsOf(worked.get(userId) ?? [], sick.get(userId)),
     ]),
   );
 }

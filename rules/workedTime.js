@@ -43,10 +43,19 @@ export const workedMs = (entry, rules, now) =>
 export const workedMinutes = (entry, rules, now) =>
   wholeMinutes(workedMs(entry, rules, now));
 
-/** The sum behind worked time. `elapsedMin - unpaidBreakMin` is exactly `workedMin`. */
-export function workedSum(entry, rules, now) {
+/** The stretches `{start, end}` of a closed entry between its unpaid breaks, in epoch milliseconds. */
+export function workedSpans({clockIn, clockOut, breaks}, rules) {
+  const unpaid = breaks.filter(rest => !isPaidBreak(rest, rules, clockOut));
+  const starts = [clockIn, ...unpaid.map(({end}) => end ?? clockOut)].sort();
+  const ends = [...unpaid.map(({start}) => start), clockOut].sort();
+  return starts
+    .map((start, i) => ({start: Date.parse(start), end: Date.parse(ends[i])}))
+    .filter(({start, end}) => start < end);
+}
+
+function sumWith(entry, unpaidMs, now) {
   const elapsed = elapsedMs(entry, now);
-  const unpaid = Math.min(elapsed, unpaidBreakMs(entry, rules, now));
+  const unpaid = Math.min(elapsed, unpaidMs);
   const elapsedMin = wholeMinutes(elapsed);
   const workedMin = wholeMinutes(elapsed - unpaid);
   return {
@@ -55,4 +64,22 @@ export function workedSum(entry, rules, now) {
     paidBreakMin: Math.round((breakMs(entry, now) - unpaid) / MINUTE_MS),
     workedMin,
   };
+}
+
+/** The sum behind worked time. `elapsedMin - unpaidBreakMin` is exactly `workedMin`. */
+export const workedSum = (entry, rules, now) =>
+  sumWith(entry, unpaidBreakMs(entry, rules, now), now);
+
+/**
+ * The same sum for an entry that has its `workedMin`, whatever rules gave it that: the breaks that
+ * were paid are always its shortest.
+ */
+export function recordedSum(entry) {
+  const lengths = entry.breaks.map(rest => breakLengthMs(rest, entry.clockOut));
+  const mostUnpaidMs = elapsedMs(entry) - entry.workedMin * MINUTE_MS;
+  let unpaidMs = breakMs(entry);
+  for (const ms of lengths.sort((a, b) => a - b)) {
+    if (unpaidMs > mostUnpaidMs) unpaidMs -= ms;
+  }
+  return sumWith(entry, unpaidMs);
 }

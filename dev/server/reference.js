@@ -18,6 +18,7 @@ const TYPE_NAMES = {
   uuid: 'id',
   'date-time': 'time',
   'idn-email': 'email',
+  'time-of-day': 'time of day, `HH:MM`',
   'time-zone': 'time zone',
   'six-digits': 'six digits',
   binary: 'file',

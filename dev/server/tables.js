@@ -121,6 +121,9 @@ export default {
     scheduledEnd: null,
     overrunsAt: null,
     lateClockOut: null,
+    continuesId: null,
+    hours: [],
+    overtimeReasons: [],
   },
   exports: {
     id: null,
@@ -172,6 +175,12 @@ export default {
     lastRevision: null,
     restores: [],
     restating: false,
+    ruleSet: 'standard',
+    dayStartsAt: '00:00',
+    fortnightFrom: null,
+    doubleDailyHours: 0,
+    rulesConfirmedAt: null,
+    predatesRuleSets: false,
   },
   outbox: {
     id: null,
@@ -324,7 +333,7 @@ export default {
     active: null,
     deactivatedAt: null,
     hourly: null,
-    pastHourly: null,
+    pastRules: null,
     faceCheck: null,
     enrolledAt: null,
     lockedUntil: null,
@@ -341,5 +350,6 @@ export default {
     aliases: null,
     sharedEmail: null,
     neverSignedIn: null,
+    ruleSet: null,
   },
 };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {overtimeReasons, withHours} from '../overtime.js';
+import {withHours} from '../overtime.js';
 import {daysOf, decimalHours, totalsByPerson, totalsOf} from '../totals.js';
 import {workedMinutes, workedSum} from '../workedTime.js';
 import {
@@ -35,7 +35,7 @@ for (const {name, rules, shifts} of WAGE_CASES) {
 }
 
 test('someone who is not hourly keeps their hours and earns no overtime', () => {
-  const salaried = {hourly: false, pastHourly: []};
+  const salaried = {...HOURLY, hourly: false};
   const [long] = withHours(org, salaried, [entry(day(0), '06:00-18:00')]);
   assert.deepEqual([long.workedMin, long.overtimeMin], [720, 0]);
 });
@@ -47,7 +47,7 @@ test('held, void and open entries add nothing and use up no limit', () => {
     entry(day(0), '09:00-17:00'),
     entry(day(0), '18:00-'),
   ]);
-  const {entries: count, workedMin, overtimeMin} = totalsOf(org, entries);
+  const {entries: count, workedMin, overtimeMin} = totalsOf(entries);
   assert.deepEqual([count, workedMin, overtimeMin], [1, 480, 0]);
 });
 
@@ -71,9 +71,23 @@ test('an entry that passes both limits gives both reasons', () => {
     ...[0, 1, 2, 3, 4].map(i => entry(day(i), '09:00-16:00')),
     entry(day(5), '08:00-18:00'),
   ]);
-  assert.deepEqual(overtimeReasons(org, entries[5], entries), [
-    {limit: 'daily', limitHours: 8, earlierMin: 0, overtimeMin: 120},
-    {limit: 'weekly', limitHours: 40, earlierMin: 2100, overtimeMin: 180},
+  assert.deepEqual(entries[5].overtimeReasons, [
+    {
+      code: 'overtime',
+      rule: 'weekly',
+      minutes: 180,
+      limitMin: 2400,
+      since: at(day(0), '00:00'),
+      earlierMin: 2100,
+    },
+    {
+      code: 'overtime',
+      rule: 'daily',
+      minutes: 120,
+      limitMin: 480,
+      since: at(day(5), '08:00'),
+      earlierMin: 0,
+    },
   ]);
 });
 
@@ -81,7 +95,7 @@ test('three thirds of an hour make 1.00', () => {
   const thirds = ['09:00-09:20', '10:00-10:20', '11:00-11:20'].map(text =>
     entry(day(0), text),
   );
-  const {workedMin} = totalsOf(org, withHours(org, HOURLY, thirds));
+  const {workedMin} = totalsOf(withHours(org, HOURLY, thirds));
   assert.equal(decimalHours(workedMin), '1.00');
 });
 
@@ -91,11 +105,11 @@ test('only approved sick days count, and none adds minutes', () => {
     date: day(i),
     status,
   }));
-  const days = daysOf(org, {from: day(0), to: day(2)}, [], sickDays);
+  const days = daysOf({from: day(0), to: day(2)}, [], sickDays);
   assert.deepEqual(
     days.map(({totals}) => totals.sickDays),
     [1, 0, 0],
   );
-  const {ana} = totalsByPerson(org, [], sickDays);
+  const {ana} = totalsByPerson([], sickDays);
   assert.deepEqual([ana.sickDays, ana.workedMin], [1, 0]);
 });

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {DEFAULT_RULES} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
 
 /** An address is unique within an organisation. Other organisations are never looked at. */
@@ -24,7 +25,8 @@ export async function insertUser(w, {siteIds = [], ...fields}) {
     active: true,
     deactivatedAt: fields.active === false ? w.now : null,
     hourly: true,
-    pastHourly: [],
+    ruleSet: null,
+    pastRules: [],
     faceCheck: true,
     enrolledAt: null,
     lockedUntil: null,
@@ -68,10 +70,7 @@ export function foundOrg(
 ) {
   const org = {
     id: randomUUID(),
-    weekStartDay: 1,
-    overtimeDailyHours: 8,
-    overtimeWeeklyHours: 40,
-    paidBreakMaxMin: 0,
+    ...DEFAULT_RULES,
     pastRules: [],
     createdAt: ctx.clock.now(),
     ...orgFields,

@@ -7,6 +7,7 @@ import {CODE_LENGTH, LONG_CODE} from '@punchwell/rules/limits';
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const DATE = /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const TIME = /^T([01]\d|2[0-3]):\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/;
+const TIME_OF_DAY = /^([01]?\d|2[0-3]):([0-5]\d)(?::00)?$/;
 const CODE = new RegExp(`^(\\d{${CODE_LENGTH}}|[A-Z]{${LONG_CODE.length}})$`);
 const CONTROL = /(?![\t\n\r])\p{Cc}/u;
 // More accents on one letter than any language has. Putting them in order takes quadratic time.
@@ -50,6 +51,11 @@ function instant(typed) {
   return isShaped ? new Date(time).toJSON() : null;
 }
 
+function timeOfDay(typed) {
+  const [, hours, minutes] = TIME_OF_DAY.exec(typed.trim()) ?? [];
+  return hours ? `${hours.padStart(2, '0')}:${minutes}` : null;
+}
+
 export const KINDS = {
   text,
   line: typed => text(typed)?.replace(/\s+/g, ' ') ?? null,
@@ -65,5 +71,6 @@ export const KINDS = {
     ),
   date,
   instant,
+  timeOfDay,
   zone: findTimeZone,
 };

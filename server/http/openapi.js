@@ -9,6 +9,7 @@ const FORMATS = {
   instant: 'date-time',
   date: 'date',
   email: 'idn-email',
+  timeOfDay: 'time-of-day',
   zone: 'time-zone',
   code: 'six-digits',
 };

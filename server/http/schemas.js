@@ -5,6 +5,7 @@ import {LIMITS} from '@punchwell/rules/limits';
 export const id = {type: 'string', kind: 'id'};
 export const instant = {type: 'string', kind: 'instant'};
 export const date = {type: 'string', kind: 'date'};
+export const timeOfDay = {type: 'string', kind: 'timeOfDay'};
 export const timeZone = {type: 'string', kind: 'zone'};
 export const code = {type: 'string', kind: 'code'};
 export const boolean = {type: 'boolean'};

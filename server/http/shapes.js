@@ -1,6 +1,9 @@
 import {ROLES} from '@punchwell/rules/access';
+import {OVERTIME_RULES} from '@punchwell/rules/hours/limits';
 import {LANGUAGES} from '@punchwell/rules/limits';
+import {CODES} from '@punchwell/rules/payCodes';
 import {SCOPES} from '@punchwell/rules/privacy';
+import {RULE_SET_NAMES} from '@punchwell/rules/ruleSets';
 import {decimal, extended, mapOf, named, string, whole} from './responses.js';
 import {
   boolean,
@@ -11,16 +14,32 @@ import {
   nullable,
   object,
   oneOf,
+  timeOfDay,
   timeZone,
 } from './schemas.js';
 
 const payRules = {
   timeZone,
+  ruleSet: oneOf(RULE_SET_NAMES),
   weekStartDay: whole,
+  dayStartsAt: timeOfDay,
+  fortnightFrom: nullable(date),
   overtimeDailyHours: decimal,
   overtimeWeeklyHours: decimal,
+  doubleDailyHours: decimal,
   paidBreakMaxMin: whole,
 };
+
+/** A person's own pay rules, as they are sent and shown. */
+export const OWN_RULES = {
+  hourly: boolean,
+  ruleSet: nullable(oneOf(RULE_SET_NAMES)),
+};
+
+const coded = {code: oneOf(CODES), minutes: whole};
+
+/** Minutes by pay code. */
+export const HOURS = list(object(coded));
 
 const breakTimes = {start: instant, end: nullable(instant)};
 
@@ -69,8 +88,8 @@ export const SHAPES = {
       active: boolean,
       deactivatedAt: nullable(instant),
       siteIds: list(id),
-      hourly: boolean,
-      pastHourly: list(object({hourly: boolean, until: date})),
+      ...OWN_RULES,
+      pastRules: list(object({...OWN_RULES, until: date})),
       faceCheck: boolean,
       enrolledAt: nullable(instant),
       lockedUntil: nullable(instant),
@@ -110,6 +129,7 @@ export const SHAPES = {
     userId: id,
     siteId: nullable(id),
     clientId: nullable(string),
+    continuesId: nullable(id),
     workDate: date,
     clockIn: instant,
     clockOut: nullable(instant),
@@ -119,6 +139,13 @@ export const SHAPES = {
     workedMin: whole,
     overtimeMin: whole,
     dailyOvertimeMin: whole,
+    hours: HOURS,
+    overtimeReasons: list(
+      object(
+        {...coded, rule: oneOf(Object.keys(OVERTIME_RULES))},
+        {limitMin: whole, since: instant, earlierMin: whole},
+      ),
+    ),
     flags: list(string),
     openFlags: list(string),
     inReview: boolean,

@@ -96,6 +96,7 @@ const CODES_BY_KIND = {
   boolean: 'field_not_boolean',
   date: 'field_not_date',
   instant: 'field_not_instant',
+  timeOfDay: 'field_not_time',
   email: 'email_invalid',
   code: 'code_invalid',
   zone: 'time_zone_unknown',

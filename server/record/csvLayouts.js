@@ -36,7 +36,7 @@ const entryLine = (org, entry) => ({
   date: entry.workDate,
   entry,
   timeZone: rulesOn(org, entry.workDate).timeZone,
-  totals: addsUp(entry) ? totalsOf(org, [entry]) : null,
+  totals: addsUp(entry) ? totalsOf([entry]) : null,
 });
 
 export const LAYOUTS = {
@@ -61,7 +61,7 @@ export const LAYOUTS = {
 
   totals: {
     linesOf: (org, entries, sickDays) => [
-      {entries, totals: totalsOf(org, entries, sickDays)},
+      {entries, totals: totalsOf(entries, sickDays)},
     ],
     columns: {
       from: (line, sheet) => sheet.from,

@@ -1,15 +1,62 @@
-import {HOURS_FIELDS, withHours} from '@punchwell/rules/overtime';
+import {toInstant} from '@punchwell/rules/calendar';
+import {overlaps} from '@punchwell/rules/entryChecks';
+import {
+  canMoveHours,
+  datesOfSave,
+  hoursAfterSave,
+} from '@punchwell/rules/hours/changes';
+import {readingsAround} from '@punchwell/rules/hours/context';
+import {HOURS_FIELDS, addsUp, byClockIn} from '@punchwell/rules/overtime';
+import {workDateOf} from '@punchwell/rules/payRules';
+import {findCollision, overlapRefusal} from './entries.js';
 
 /** Just the computed columns of an entry. */
 export const hoursIn = entry =>
   Object.fromEntries(HOURS_FIELDS.map(field => [field, entry[field]]));
 
-/** `{before, after}` for each of a person's entries whose figures differ once worked out afresh. */
-export function recomputed(org, user, entries) {
-  const stored = new Map(entries.map(entry => [entry.id, entry]));
-  return withHours(org, user, entries)
-    .map(after => ({before: stored.get(after.id), after}))
-    .filter(({before, after}) =>
-      HOURS_FIELDS.some(field => before[field] !== after[field]),
-    );
+function countedDuring(userId, {from, to}) {
+  const begun = {userId, standing: 'counted', clockIn: {lt: toInstant(to)}};
+  return [
+    {...begun, clockOut: null},
+    {...begun, clockOut: {gt: toInstant(from)}},
+  ];
+}
+
+/** The counted entries that a change within `dates` can move, and those that they depend on. */
+export async function readEntriesAround(db, org, user, dates, unsaved) {
+  const readings = readingsAround(org, user, dates, unsaved);
+  let step = readings.next();
+  while (!step.done) {
+    const where = countedDuring(user.id, step.value);
+    step = readings.next(await db.list('entries', where));
+  }
+  return step.value;
+}
+
+/**
+ * The `figures` of `entry` once it is saved over `stored`, and the `knockOn` changes to others.
+ * Refuses if it would overlap another counted entry. `known`, its owner, saves a query.
+ */
+export async function hoursOfSave(w, stored, given, known) {
+  if (!canMoveHours(stored, given)) return {figures: {}, knockOn: []};
+  const org = await w.org();
+  const entry = {...given, workDate: workDateOf(org, given.clockIn)};
+  const refuse = inTheWay => {
+    if (inTheWay) throw overlapRefusal(org, inTheWay);
+  };
+  if (entry.standing === 'counted' && !entry.clockOut) {
+    refuse(await findCollision(w.tx, entry));
+  }
+  const hasHours = addsUp(entry) || (stored && addsUp(stored));
+  if (!hasHours && !entry.continuesId) {
+    return {figures: hoursIn(entry), knockOn: []};
+  }
+
+  const user = known ?? (await w.tx.get('users', {id: entry.userId}));
+  const dates = datesOfSave(org, stored, entry);
+  const around = await readEntriesAround(w.tx, org, user, dates, [entry]);
+  const others = around.filter(({id}) => id !== entry.id).sort(byClockIn);
+  if (addsUp(entry)) refuse(others.find(other => overlaps(other, entry)));
+  const saved = hoursAfterSave(org, user, others, stored, entry);
+  return {figures: hoursIn(saved.entry), knockOn: saved.knockOn};
 }

@@ -1,18 +1,28 @@
-import {overtimeSpan} from '@punchwell/rules/payRules';
+import {addDays} from '@punchwell/rules/calendar';
+import {hoursAfterRules} from '@punchwell/rules/hours/changes';
 import {flagsAfter} from '@punchwell/rules/settling';
 import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
-import {hoursIn, recomputed} from './hours.js';
+import {hoursIn, readEntriesAround} from './hours.js';
 import {entryPayChanges} from './payChanges.js';
 
 // To restate a person's hours is to work them out afresh after a rule has been backdated.
 
-/** A person's entries that a change of rules can move. With `from` null, all of them. */
-export const entriesFrom = (db, org, userId, from) =>
-  db.list('entries', {
-    userId,
-    ...(from && {workDate: {gte: overtimeSpan(org, from).from}}),
+/** A person's entries from a date, or all of them for null, and the earlier ones that they depend on. */
+async function entriesFrom(db, org, user, from) {
+  const later = await db.list('entries', {
+    userId: user.id,
+    ...(from && {workDate: {gte: from}}),
   });
+  if (!from || later.length === 0) return later;
+  const dates = {from: addDays(from, -1), to: from};
+  const around = await readEntriesAround(db, org, user, dates);
+  return [...around.filter(({workDate}) => workDate < from), ...later];
+}
+
+/** `{before, after}` for each of a person's entries that these rules would restate. */
+export const changesFrom = async (db, org, user, from) =>
+  hoursAfterRules(org, user, await entriesFrom(db, org, user, from), from);
 
 async function saveFigures(w, changes, why) {
   const [figures, audit, payChanges] = [[], [], []];
@@ -57,8 +67,8 @@ export async function restatePerson(w, userId) {
   const {from, actorId, reason} = waiting;
   const org = await w.org();
   const user = await w.tx.get('users', {id: userId});
-  const entries = await entriesFrom(w.tx, org, userId, from);
-  const changes = recomputed(org, user, entries);
+  const entries = await entriesFrom(w.tx, org, user, from);
+  const changes = hoursAfterRules(org, user, entries, from);
   await saveFigures(w, changes, {actorId, reason, cause: 'rules'});
   await redateRequests(w, changes);
   await flagSickDays(w, changes, waiting);

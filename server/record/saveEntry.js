@@ -3,21 +3,18 @@ import {isDeepStrictEqual} from 'node:util';
 import {auditChanges} from '@punchwell/rules/audit';
 import {
   orderProblem,
-  overlaps,
   plainBreaks,
   refuseProblem,
   withBreakEnded,
 } from '@punchwell/rules/entryChecks';
 import {withTimeFlags} from '@punchwell/rules/flags';
-import {byClockIn} from '@punchwell/rules/overtime';
-import {overtimeSpan, workDateOf} from '@punchwell/rules/payRules';
+import {figuresOf} from '@punchwell/rules/overtime';
 import {DECISIONS, EDITS, flagsAfter} from '@punchwell/rules/settling';
 import {stateOf} from '@punchwell/rules/workedTime';
 import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
-import {overlapRefusal, overlapping, within} from './entries.js';
 import {expectedEndAfter} from './expectedEnd.js';
-import {hoursIn, recomputed} from './hours.js';
+import {hoursIn, hoursOfSave} from './hours.js';
 import {dropPosition} from './livePosition.js';
 import {flagsAfterOwnEdit} from './ownEdits.js';
 import {entryPayChanges} from './payChanges.js';
@@ -39,6 +36,7 @@ export const blankEntry = () => ({
   userId: null,
   siteId: null,
   clientId: null,
+  continuesId: null,
   clockIn: null,
   clockOut: null,
   scheduledEnd: null,
@@ -58,16 +56,14 @@ export const blankEntry = () => ({
   faceScore: null,
   faceResult: null,
   workDate: null,
-  workedMin: 0,
-  overtimeMin: 0,
-  dailyOvertimeMin: 0,
+  ...figuresOf(0),
   editedBy: null,
   editedAt: null,
   acceptedAt: null,
   version: 0,
 });
 
-function withChanges(org, before, changes) {
+function withChanges(before, changes) {
   const entry = withBreakEnded({...before, ...changes});
   refuseProblem(orderProblem(entry));
   const ids = new Map(before.breaks.map(({start, id}) => [start, id]));
@@ -82,29 +78,7 @@ function withChanges(org, before, changes) {
     ...(!entry.clockOut && NO_PLACE_OUT),
     breaks,
     state: stateOf(entry),
-    workDate: workDateOf(org, entry.clockIn),
   };
-}
-
-/**
- * The person's other counted entries in the weeks that the entry leaves and joins.
- * Refuses if the entry would overlap one, in those weeks or any other.
- */
-async function neighboursOf(w, org, before, entry) {
-  const isCounted = entry.standing === 'counted';
-  const dates = new Set([before.workDate ?? entry.workDate, entry.workDate]);
-  const found = await w.tx.list('entries', [
-    ...[...dates].map(date => ({
-      userId: entry.userId,
-      standing: 'counted',
-      workDate: within(overtimeSpan(org, date)),
-    })),
-    ...(isCounted ? overlapping(entry) : []),
-  ]);
-  const others = found.filter(({id}) => id !== entry.id).sort(byClockIn);
-  const inTheWay = isCounted && others.find(other => overlaps(other, entry));
-  if (inTheWay) throw overlapRefusal(org, inTheWay);
-  return others;
 }
 
 /** The `{raise, lower}` of a save, with `on_sick_day` looked up afresh if the entry is new to its date. */
@@ -138,16 +112,15 @@ async function afterRestating(w, stored, {userId}) {
  */
 export async function saveEntry(w, stored, changes, options) {
   const {actorId, cause = 'punch', reason} = options;
-  const org = await w.org();
   stored = await afterRestating(w, stored, changes);
   // A manager also sees the flags that an entry has earned by staying open.
   const isSeen = stored && DECISIONS.includes(cause);
   const before = isSeen
     ? withTimeFlags(stored, w.now)
     : (stored ?? blankEntry());
-  const entry = withChanges(org, before, changes);
-  const others = await neighboursOf(w, org, before, entry);
-  Object.assign(entry, await expectedEndAfter(w, before, entry));
+  const entry = withChanges(before, changes);
+  const {figures, knockOn} = await hoursOfSave(w, stored, entry, options.user);
+  Object.assign(entry, figures, await expectedEndAfter(w, before, entry));
 
   const flags = await flagChanges(w, before, entry, options);
   Object.assign(
@@ -166,16 +139,10 @@ export async function saveEntry(w, stored, changes, options) {
   // A position that arrives after its clock-out mustn't make a manager's open form stale.
   if (auditChanges(before, entry, cause).length > 0) entry.version += 1;
 
-  const user = options.user ?? (await w.tx.get('users', {id: entry.userId}));
   const payChanges = [];
-  for (const change of recomputed(org, user, [...others, entry])) {
-    const hours = hoursIn(change.after);
-    if (change.before === entry) {
-      Object.assign(entry, hours);
-    } else {
-      const other = await w.update('entries', change.before.id, hours);
-      payChanges.push(...entryPayChanges(w, change.before, other));
-    }
+  for (const change of knockOn) {
+    await w.update('entries', change.after.id, hoursIn(change.after));
+    payChanges.push(...entryPayChanges(w, change.before, change.after));
   }
 
   const {id, orgId, revision, ...columns} = entry;
@@ -186,7 +153,7 @@ export async function saveEntry(w, stored, changes, options) {
   const audit = auditRows(w, before, saved, {actorId, cause, reason});
   await w.tx.append('auditLog', audit);
   await w.insertMany('payChanges', payChanges);
-  if (stored) await redateRequests(w, [{before, after: saved}]);
+  if (stored) await redateRequests(w, [{before, after: saved}, ...knockOn]);
   await followProvisional(w, before, saved, {actorId, cause, reason});
   if (isOnTheClock(stored) && !isOnTheClock(saved)) {
     await dropPosition(w, saved.userId);

@@ -19,6 +19,7 @@ const ENTRY_COLUMNS = [
   'inReview',
   'workedMin',
   'overtimeMin',
+  'hours',
   'editedBy',
 ];
 

@@ -1,4 +1,4 @@
-import {overtimeSpan} from '@punchwell/rules/payRules';
+import {entriesAround} from '@punchwell/rules/hours/context';
 import {ASK_MANAGER} from '@punchwell/rules/punches';
 import {createSelector} from '@reduxjs/toolkit';
 import {
@@ -9,7 +9,7 @@ import {
 } from './punchSelectors';
 import {selectMe, selectOrg} from './selectors';
 import {WAITING} from './slices/punches';
-import {datedWithin, selectMyRequests} from './timesheetSelectors';
+import {selectMyRequests} from './timesheetSelectors';
 
 /** When the face lock that keeps me from clocking in ends, or null. */
 export const selectClockInLock = (state, now) =>
@@ -19,8 +19,9 @@ export const selectClockInLock = (state, now) =>
 
 /** My entries that the hours and overtime of a date's week depend on. */
 export const selectEntriesAround = createSelector(
-  [selectOrg, selectMyEntries, (state, date) => date],
-  (org, entries, date) => entries.filter(datedWithin(overtimeSpan(org, date))),
+  [selectOrg, selectMe, selectMyEntries, (state, date) => date],
+  (org, me, entries, date) =>
+    entriesAround(org, me, entries, {from: date, to: date}),
 );
 
 /** The latest clock-in time that I have asked a manager for and had no answer to, or null. */

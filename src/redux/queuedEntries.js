@@ -1,7 +1,6 @@
 import {requestAfter} from '@punchwell/rules/corrections';
+import {previewSave} from '@punchwell/rules/hours/changes';
 import {expectedEnd, movesExpectedEnd} from '@punchwell/rules/overrun';
-import {withHours} from '@punchwell/rules/overtime';
-import {overtimeSpan, workDateOf} from '@punchwell/rules/payRules';
 import {applyPunch, entryNamed} from '@punchwell/rules/punch/apply';
 import {flagsAfter} from '@punchwell/rules/settling';
 
@@ -31,6 +30,14 @@ function entryAfter({shifts, entries}, before, {changes, raise, lower}, now) {
   return {...entry, ...flagsAfter(before, entry, options)};
 }
 
+/** The person's entries with this one saved, and with the hours that follow from that. */
+function entriesAfter({org, person, entries}, changed) {
+  const {entry, knockOn} = previewSave(org, person, entries, changed);
+  const saved = [...knockOn.map(({after}) => after), entry];
+  const ids = saved.map(({id}) => id);
+  return [...entries.filter(({id}) => !ids.includes(id)), ...saved];
+}
+
 function requestsAfter(requests, entry, proposal, createdAt) {
   const pending = requests.find(({entryId}) => entryId === entry.id);
   const request = requestAfter(entry, pending, proposal);
@@ -58,7 +65,7 @@ function withPunch(known, item) {
   const entry = entryAfter(known, before, effect, at);
   return {
     ...known,
-    entries: [...known.entries.filter(each => each !== before), entry],
+    entries: entriesAfter(known, entry),
     requests: proposal
       ? requestsAfter(known.requests, entry, proposal, at)
       : known.requests,
@@ -79,15 +86,5 @@ export function withQueuedPunches(org, synced, items) {
     clientId,
     entryId,
   }));
-  const {entries} = items.reduce(withPunch, {...synced, log});
-  const dateOf = entry => workDateOf(org, entry.clockIn);
-  const spans = entries
-    .filter(entry => entry.waiting)
-    .map(entry => overtimeSpan(org, dateOf(entry)));
-  const isTouched = ({waiting, workDate}) =>
-    waiting || spans.some(({from, to}) => from <= workDate && workDate <= to);
-  return [
-    ...entries.filter(entry => !isTouched(entry)),
-    ...withHours(org, synced.person, entries.filter(isTouched)),
-  ];
+  return items.reduce(withPunch, {...synced, org, log}).entries;
 }

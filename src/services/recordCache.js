@@ -7,6 +7,7 @@ import {watch} from '@redux/watch';
 import {createMutex} from '@utils/mutex';
 import {withoutOldRows} from './recordAge';
 import {createBuckets} from './recordBuckets';
+import {upgraded} from './recordUpgrades';
 
 const FORMAT_VERSION = 1;
 const PREFIX = 'records/';
@@ -68,7 +69,8 @@ export function createRecordCache({store, device: {storage, clock}}) {
     const rows = perKind(() => []);
     buckets = emptyBuckets();
     for (const [key, text] of Object.entries(texts)) {
-      const [kind, list] = [key.split('/')[1], JSON.parse(text)];
+      const kind = key.split('/')[1];
+      const list = upgraded(kind, JSON.parse(text));
       rows[kind].push(...list);
       buckets[kind].load(key, list);
     }

@@ -1,19 +1,18 @@
 import {addDays} from '../../calendar.js';
 import {instantsAt} from '../../localTime.js';
+import {DEFAULT_RULES} from '../../payRules.js';
 
 export const ZONE = 'America/Chicago';
 export const MONDAY = '2026-04-13';
-export const HOURLY = {hourly: true, pastHourly: []};
+export const HOURLY = {hourly: true, ruleSet: null, pastRules: []};
 
-export const DEFAULT_RULES = {
+export const orgWith = rules => ({
+  ...DEFAULT_RULES,
   timeZone: ZONE,
-  weekStartDay: 1,
-  overtimeDailyHours: 8,
-  overtimeWeeklyHours: 40,
-  paidBreakMaxMin: 0,
-};
-
-export const orgWith = rules => ({...DEFAULT_RULES, pastRules: [], ...rules});
+  createdAt: '2025-01-06T12:00:00.000Z',
+  pastRules: [],
+  ...rules,
+});
 
 /** The date so many days after `MONDAY`. */
 export const day = offset => addDays(MONDAY, offset);

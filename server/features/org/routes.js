@@ -1,5 +1,6 @@
 import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {LIMITS} from '@punchwell/rules/limits';
+import {RULE_SET_NAMES} from '@punchwell/rules/ruleSets';
 import {named, whole} from '../../http/responses.js';
 import {
   boolean,
@@ -12,17 +13,15 @@ import {
   nullable,
   number,
   object,
+  oneOf,
   text,
+  timeOfDay,
   timeZone,
 } from '../../http/schemas.js';
-import {SHAPES} from '../../http/shapes.js';
+import {HOURS, OWN_RULES, SHAPES} from '../../http/shapes.js';
 import {resumeRestating} from '../../record/restatements.js';
-import {
-  makeChange,
-  orgChange,
-  personChange,
-  previewChange,
-} from './payRules.js';
+import {makeChange, previewChange} from './payRules.js';
+import {orgChange, personChange} from './plans.js';
 
 const tags = ['Organisation'];
 const config = {access: 'manageRules'};
@@ -33,23 +32,39 @@ const orgBody = object(
   {
     name: line(LIMITS.name),
     timeZone,
+    ruleSet: oneOf(RULE_SET_NAMES),
     weekStartDay: integer({max: 6}),
+    dayStartsAt: timeOfDay,
+    fortnightFrom: nullable(date),
     overtimeDailyHours: number(LIMITS.overtimeDailyHours),
     overtimeWeeklyHours: number(LIMITS.overtimeWeeklyHours),
+    doubleDailyHours: nullable(number(LIMITS.doubleDailyHours)),
     paidBreakMaxMin: integer(LIMITS.paidBreakMaxMin),
     ...backdating,
   },
 );
 
-const hourlyInput = {
-  params: idParams,
-  body: object({hourly: boolean}, backdating),
+const PERSON_CHANGES = {
+  rules: {
+    what: 'a person’s own rule set, or whether they earn overtime',
+    body: object({}, {...OWN_RULES, ...backdating}),
+  },
+  hourly: {
+    what: 'whether a person earns overtime',
+    body: object({hourly: boolean}, backdating),
+  },
 };
 
 const preview = named('RuleChangePreview', {
   from: nullable(date),
   people: list(
-    object({userId: id, entries: whole, workedMin: whole, overtimeMin: whole}),
+    object({
+      userId: id,
+      entries: whole,
+      hours: HOURS,
+      workedMin: whole,
+      overtimeMin: whole,
+    }),
   ),
 });
 
@@ -76,7 +91,8 @@ export default async function orgRoutes(app, {ctx}) {
       schema: {
         summary:
           'Changes the name, and the pay rules from next week or, with a reason, from an earlier one',
-        description: '`weekStartDay` is 0 for Sunday and 1 for Monday.',
+        description:
+          '`weekStartDay` is 0 for Sunday and 1 for Monday. Only the rules that are named move. The first request to name a `ruleSet` confirms the rules: it needs no reason, and applies to all hours so far or, in an organisation from version 1.0, to those from `payFrom`.',
         tags,
         body: orgBody,
         response: {200: SHAPES.orgs},
@@ -100,35 +116,36 @@ export default async function orgRoutes(app, {ctx}) {
     ({user, body}) => previewChange(ctx, user, orgChange(body)),
   );
 
-  app.put(
-    '/people/:id/hourly',
-    {
-      config,
-      schema: {
-        summary:
-          'Changes whether a person earns overtime, from next week or, with a reason, from an earlier one',
-        tags,
-        ...hourlyInput,
-        response: {200: SHAPES.users},
-      },
-    },
-    ({user, params, body}) =>
-      makeChange(ctx, user, personChange(user, params.id, body), body.reason),
-  );
+  for (const [name, {what, body}] of Object.entries(PERSON_CHANGES)) {
+    const input = {tags, params: idParams, body};
+    const changeOf = request =>
+      personChange(request.user, request.params.id, request.body);
 
-  app.post(
-    '/people/:id/hourly/preview',
-    {
-      config,
-      schema: {
-        summary:
-          'Tells what a change to whether a person earns overtime would move',
-        tags,
-        ...hourlyInput,
-        response: {200: preview},
+    app.put(
+      `/people/:id/${name}`,
+      {
+        config,
+        schema: {
+          summary: `Changes ${what}, from next week or, with a reason, from an earlier one`,
+          ...input,
+          response: {200: SHAPES.users},
+        },
       },
-    },
-    ({user, params, body}) =>
-      previewChange(ctx, user, personChange(user, params.id, body)),
-  );
+      request =>
+        makeChange(ctx, request.user, changeOf(request), request.body.reason),
+    );
+
+    app.post(
+      `/people/:id/${name}/preview`,
+      {
+        config,
+        schema: {
+          summary: `Tells what would move with a change to ${what}`,
+          ...input,
+          response: {200: preview},
+        },
+      },
+      request => previewChange(ctx, request.user, changeOf(request)),
+    );
+  }
 }

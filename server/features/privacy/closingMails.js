@@ -27,7 +27,7 @@ async function readHours(w, userId, range, language) {
     standing,
   });
   const sickDays = await w.tx.list('sickDays', {userId, date: dated});
-  const totals = totalsOf(org, entries, sickDays);
+  const totals = totalsOf(entries, sickDays);
   if (entries.length + totals.sickDays === 0) return null;
 
   const t = translator(language);

@@ -12,7 +12,7 @@ import {findVisible, managersOf, visibleTo} from '../../access/scope.js';
 import {noteAccountChange} from '../../accounts/accessChanges.js';
 import {followActive} from '../../accounts/deactivation.js';
 import {cancelMails} from '../../mail/outbox.js';
-import {hourlyChange} from '../../record/hourly.js';
+import {personRulesAfter} from '../../record/ruleStart.js';
 import {saveOnce} from '../../saveOnce.js';
 import {askToProveAddress, moveAccount} from './addresses.js';
 import {mailPerson} from './mails.js';
@@ -45,9 +45,7 @@ async function checkedChanges(w, before, asked) {
   if (asked.siteIds) {
     changes.siteIds = await assignable(w, asked.siteIds, before.siteIds);
   }
-  if (after.hourly !== before.hourly) {
-    Object.assign(changes, await hourlyChange(w, before, after.hourly));
-  }
+  Object.assign(changes, await personRulesAfter(w, before, asked));
   if (after.active !== before.active) {
     changes.deactivatedAt = after.active ? null : w.now;
   }

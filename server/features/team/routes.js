@@ -14,7 +14,7 @@ import {
   object,
   oneOf,
 } from '../../http/schemas.js';
-import {SHAPES} from '../../http/shapes.js';
+import {OWN_RULES, SHAPES} from '../../http/shapes.js';
 import {confirmOwnAddress} from './addresses.js';
 import {addPerson, changePerson, listPeople} from './people.js';
 import {addSite, changeSite, listSites} from './sites.js';
@@ -29,7 +29,7 @@ const PERSON = {
 
 const PERSON_OPTIONS = {
   role: oneOf(ROLES),
-  hourly: boolean,
+  ...OWN_RULES,
   faceCheck: boolean,
   active: boolean,
 };
@@ -77,7 +77,7 @@ export default async function teamRoutes(app, {ctx}) {
       schema: {
         summary: 'Changes, deactivates or reactivates a person',
         description:
-          'Deactivating clocks them out. That, or a new address, signs them out everywhere. One’s own new address is only mailed a code, for `POST /me/email/verify`. Once they have hours, a change to `hourly` applies from next week.',
+          'Deactivating clocks them out. That, or a new address, signs them out everywhere. One’s own new address is only mailed a code, for `POST /me/email/verify`. Once they have hours, a change to `hourly` or `ruleSet` applies from next week.',
         tags,
         params: idParams,
         body: object({}, {...PERSON, ...PERSON_OPTIONS}),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {isHourlyOn} from '@punchwell/rules/payRules';
+import {rulesOn} from '@punchwell/rules/payRules';
 import {addEntry} from '../support/entries.js';
 import {newEmail, ok, refused, useTestServer} from '../support/index.js';
 
@@ -91,15 +91,15 @@ test('a change to hourly applies at once, and from next week once there are hour
   server.clock.set('2027-03-03T22:00:00Z');
   const {manager, employee} = await server.createTeam();
   const salaried = await ok(change(manager, employee, {hourly: false}));
-  assert.equal(isHourlyOn(salaried, '2027-03-01'), false);
+  assert.equal(rulesOn(salaried, '2027-03-01').hourly, false);
 
   await addEntry(server, employee, {
     clockIn: '2027-03-02T14:00:00.000Z',
     clockOut: '2027-03-02T22:00:00.000Z',
   });
   const hourly = await ok(change(manager, employee, {hourly: true}));
-  assert.equal(isHourlyOn(hourly, '2027-03-07'), false);
-  assert.equal(isHourlyOn(hourly, '2027-03-08'), true);
+  assert.equal(rulesOn(hourly, '2027-03-07').hourly, false);
+  assert.equal(rulesOn(hourly, '2027-03-08').hourly, true);
 });
 
 test('an erased person can’t be changed', async () => {

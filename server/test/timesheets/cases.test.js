@@ -176,7 +176,7 @@ test('however a record came about, app, API, CSV, audit and changes since export
       assert.deepEqual(stored.map(figures), onPhone.map(figures));
       for (const entry of stored) assertAuditLeadsTo(await team.read(entry));
 
-      const {workedMin, overtimeMin, breakMin} = totalsOf(org, onPhone);
+      const {workedMin, overtimeMin, breakMin} = totalsOf(onPhone);
       for (const layout of ['entries', 'totals']) {
         const rows = await csvRows(employee, {...ALL, layout});
         assert.deepEqual(

@@ -6,7 +6,7 @@ import {seedHistory} from '../../../dev/demo/history.js';
 import {seedDemo} from '../../../dev/demo/index.js';
 import {LOGINS} from '../../../dev/demo/logins.js';
 import {buildWithStandIns} from '../../../dev/server/standIns.js';
-import {recomputed} from '../../record/hours.js';
+import {hoursAfterRules} from '@punchwell/rules/hours/changes';
 import {NOW, useServer} from './support.js';
 
 const server = useServer();
@@ -19,7 +19,7 @@ async function assertSoundHours({store, clock}, orgId) {
       {userId: user.id},
       {orderBy: ['clockIn']},
     );
-    assert.deepEqual(recomputed(org, user, entries), []);
+    assert.deepEqual(hoursAfterRules(org, user, entries, null), []);
     entries.forEach((entry, i) => {
       assert.equal(timesProblem(entry, clock.now()), null);
       assert.ok(i === 0 || !overlaps(entries[i - 1], entry));

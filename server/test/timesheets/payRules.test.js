@@ -52,7 +52,15 @@ test('an earlier week needs a reason, and changes what its preview said', async 
 
   assert.deepEqual(await ok(manager.post('/org/preview', change)), {
     from: day(0),
-    people: [{userId: employee.id, entries: 1, workedMin: 15, overtimeMin: 15}],
+    people: [
+      {
+        userId: employee.id,
+        entries: 1,
+        hours: [{code: 'overtime', minutes: 15}],
+        workedMin: 15,
+        overtimeMin: 15,
+      },
+    ],
   });
   await refused(manager.patch('/org', change), 'reason_required');
   assert.deepEqual(await overtime(MONTH), [0, 0, 0]);

@@ -1,12 +1,7 @@
 import {after, before} from 'node:test';
 import {parse} from 'csv-parse/sync';
 import {createTestDatabase, query} from '../../../dev/server/database.js';
-import {
-  DEFAULT_RULES,
-  at,
-  day,
-  times,
-} from '../../../rules/test/support/hours.js';
+import {ZONE, at, day, times} from '../../../rules/test/support/hours.js';
 import {saveEntry} from '../../record/saveEntry.js';
 import {ok, startTestServer} from '../support/index.js';
 
@@ -47,7 +42,7 @@ export async function csvRows(person, search, headers) {
 /** A new team at `NOW`, with short ways to make and read its employee's hours. */
 export async function newTeam(server, rules) {
   server.clock.set(NOW);
-  const team = await server.createTeam({org: {...DEFAULT_RULES, ...rules}});
+  const team = await server.createTeam({org: {timeZone: ZONE, ...rules}});
   const {org, site, manager, employee} = team;
 
   const post = (shift, person = employee) =>

@@ -41,14 +41,43 @@ const withCauses = entry => ({
   openFlags: withCause(entry.openFlags, entry.id),
 });
 
+const withRuleSet = rules => ({
+  ...rules,
+  ruleSet: 'standard',
+  dayStartsAt: '00:00',
+  fortnightFrom: null,
+  doubleDailyHours: 0,
+});
+
+const withRuleSets = org => ({
+  ...withRuleSet(org),
+  pastRules: org.pastRules.map(withRuleSet),
+  rulesConfirmedAt: null,
+});
+
+const withPastRules = ({pastHourly, ...user}) => ({
+  ...user,
+  ruleSet: null,
+  pastRules: pastHourly.map(past => ({...past, ruleSet: null})),
+});
+
+const withCodes = entry => ({
+  ...entry,
+  hours: [
+    {code: 'regular', minutes: entry.workedMin - entry.overtimeMin},
+    {code: 'overtime', minutes: entry.overtimeMin},
+  ].filter(({minutes}) => minutes > 0),
+});
+
 /**
  * For a table of version 1.0, what one of its rows has become: `{table: [rows]}`, each row with at
  * least the columns to find. Every row of any other table must be there unchanged.
  */
 export const ROW_BECOMES = {
-  entries: entry => ({entries: [withCauses(entry)]}),
+  entries: entry => ({entries: [withCodes(withCauses(entry))]}),
+  orgs: org => ({orgs: [withRuleSets(org)]}),
   users: ({siteIds, ...user}) => ({
-    users: [user],
+    users: [withPastRules(user)],
     userSites: siteIds.map((siteId, position) => ({
       userId: user.id,
       siteId,
@@ -60,7 +89,8 @@ export const ROW_BECOMES = {
 
 /** For a route, what its saved answer has become, or null if the route is gone. */
 export const ANSWER_BECOMES = {
-  '/entries/:id': withCauses,
+  '/entries/:id': entry => withCodes(withCauses(entry)),
+  '/org': withRuleSets,
 };
 
 /** For a layout of the timesheet CSV, what a saved line has become. */

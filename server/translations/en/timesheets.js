@@ -1,6 +1,7 @@
 export default {
   formerEmployee: 'Former employee {{number}}',
   requestApproved: 'Request approved',
+  rulesConfirmed: 'Pay rules confirmed',
   columns: {
     id: 'Employee ID',
     name: 'Name',

@@ -1,6 +1,7 @@
 export default {
   formerEmployee: 'Exempleado {{number}}',
   requestApproved: 'Solicitud aprobada',
+  rulesConfirmed: 'Reglas de pago confirmadas',
   columns: {
     // Excel takes a file that starts with "ID" for another format.
     id: 'Código de empleado',

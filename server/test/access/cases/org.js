@@ -5,10 +5,10 @@ const rules = {
   arrange: () => ({body: {overtimeWeeklyHours: 35}}),
 };
 
-const hourly = suffix => ({
+const ofPerson = suffix => ({
   outcomes: MANAGERS_ONLY,
   arrange: ({person}) => ({
-    path: `/people/${person.id}/hourly${suffix}`,
+    path: `/people/${person.id}/${suffix}`,
     body: {hourly: false},
   }),
 });
@@ -17,6 +17,8 @@ export default {
   'GET /org': {outcomes: SHARED, arrange: ({org}) => ({shows: org.id})},
   'PATCH /org': rules,
   'POST /org/preview': rules,
-  'PUT /people/:id/hourly': hourly(''),
-  'POST /people/:id/hourly/preview': hourly('/preview'),
+  'PUT /people/:id/hourly': ofPerson('hourly'),
+  'POST /people/:id/hourly/preview': ofPerson('hourly/preview'),
+  'PUT /people/:id/rules': ofPerson('rules'),
+  'POST /people/:id/rules/preview': ofPerson('rules/preview'),
 };

@@ -1,6 +1,5 @@
 import {msBetween} from '@punchwell/rules/calendar';
 import {seemsForgotten} from '@punchwell/rules/flags';
-import {rulesOn} from '@punchwell/rules/payRules';
 import {lastPunchAt} from '@punchwell/rules/punches';
 import {workedMs} from '@punchwell/rules/workedTime';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +9,8 @@ import Timer from '@components/text/Timer';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
-import {selectOrg, selectSites} from '@redux/selectors';
+import usePolicy from '@hooks/usePolicy';
+import {selectSites} from '@redux/selectors';
 import {selectSharingLocation} from '@redux/slices/liveLocation';
 import ShiftProgress from './ShiftProgress';
 import StatePill from './StatePill';
@@ -19,7 +19,7 @@ import StatusLine from './StatusLine';
 /** The state's name, what its timer measures, and any `since` that takes the place of the shift's progress. */
 function useReading(entry, now) {
   const f = useFormats();
-  const org = useSelector(selectOrg);
+  const policy = usePolicy(entry.userId, entry.workDate);
 
   if (entry.state === 'onBreak') {
     const start = lastPunchAt(entry);
@@ -29,7 +29,7 @@ function useReading(entry, now) {
       since: f.time(start),
     };
   }
-  const msAt = at => workedMs(entry, rulesOn(org, entry.workDate), at);
+  const msAt = at => workedMs(entry, policy, at);
   if (seemsForgotten(entry, now)) {
     const since = `${f.time(entry.clockIn)}, ${f.dayMonth(entry.clockIn)}`;
     return {state: 'overran', msAt, since};

@@ -13,6 +13,6 @@ const closedAt = (entry, now) =>
 export function runningTotals({org, me, entries, date, now}) {
   const closed = entries.map(entry => closedAt(entry, now));
   const worked = withHours(org, me, closed);
-  const within = range => totalsOf(org, worked.filter(datedWithin(range)));
+  const within = range => totalsOf(worked.filter(datedWithin(range)));
   return {day: within({from: date, to: date}), week: within(weekOf(org, date))};
 }

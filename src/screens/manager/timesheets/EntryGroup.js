@@ -11,7 +11,7 @@ import Divider from '@components/layout/Divider';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import useFormatsOn from '@hooks/useFormatsOn';
-import {selectOrg, selectUsers} from '@redux/selectors';
+import {selectUsers} from '@redux/selectors';
 import DecisionButtons from '@screens/timesheets/DecisionButtons';
 import {FlagChips} from '@screens/timesheets/entry/FlagNotices';
 import {amountsText, joinFacts} from '@utils/wording';
@@ -63,7 +63,7 @@ export default function EntryGroup({
   const f = useFormats();
   const [unfolded, setUnfolded] = useState(false);
   const person = useSelector(state => selectUsers(state)[userId]);
-  const totals = totalsOf(useSelector(selectOrg), entries);
+  const totals = totalsOf(entries);
   const flags = mergeFlags(...entries.map(({openFlags}) => openFlags));
   const isRoutine = group === 'routine';
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ROUTES} from '@constants/routes';
 import useFormatsOn from '@hooks/useFormatsOn';
-import {selectOrg, selectSites, selectUsers} from '@redux/selectors';
+import {selectSites, selectUsers} from '@redux/selectors';
 import {requestTitle} from '@screens/timesheets/requests/requestLooks';
 import {amountsText, joinFacts} from '@utils/wording';
 import TickRow from './TickRow';
@@ -28,7 +28,7 @@ export default function ReviewHeading({item, ticked, onTick}) {
       ? requestTitle(t, request)
       : f.timeRange(entry.clockIn, entry.clockOut),
   );
-  const totals = totalsOf(useSelector(selectOrg), request ? [] : [entry]);
+  const totals = totalsOf(request ? [] : [entry]);
   const open = () =>
     entry
       ? navigate(ROUTES.ENTRY_DETAIL, {entryId: entry.id})

@@ -12,7 +12,7 @@ import {ROUTES} from '@constants/routes';
 import useCan from '@hooks/useCan';
 import useRecordRange from '@hooks/useRecordRange';
 import useSelectorInView from '@hooks/useSelectorInView';
-import {selectEntryList, selectOrg} from '@redux/selectors';
+import {selectEntryList} from '@redux/selectors';
 import {usesClock} from '@redux/teamSelectors';
 import {
   datedWithin,
@@ -25,7 +25,6 @@ import PersonTotals from './PersonTotals';
 import UnpaidNotices from './UnpaidNotices';
 
 function useTeamWeek({from, to}, userId) {
-  const org = useSelector(selectOrg);
   const allEntries = useSelectorInView(selectEntryList);
   const requests = useSelector(selectRequestList);
   return useMemo(() => {
@@ -34,12 +33,12 @@ function useTeamWeek({from, to}, userId) {
     const entries = allEntries.filter(isShown);
     const sickDays = requests.filter(isSickDay).filter(isShown);
     return {
-      totals: totalsOf(org, entries, sickDays),
-      byPerson: totalsByPerson(org, entries, sickDays),
+      totals: totalsOf(entries, sickDays),
+      byPerson: totalsByPerson(entries, sickDays),
       clockedIn: groupByPerson(entries.filter(isRunning)),
       lastAsked: requests.at(-1)?.workDate,
     };
-  }, [org, allEntries, requests, from, to, userId]);
+  }, [allEntries, requests, from, to, userId]);
 }
 
 export default function TeamHours({

@@ -1,6 +1,6 @@
 import {withTimeFlags} from '@punchwell/rules/flags';
-import {rulesOn} from '@punchwell/rules/payRules';
-import {workedSum} from '@punchwell/rules/workedTime';
+import {addsUp} from '@punchwell/rules/overtime';
+import {recordedSum, workedSum} from '@punchwell/rules/workedTime';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,9 +14,10 @@ import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
 import useCan from '@hooks/useCan';
 import useNow from '@hooks/useNow';
+import usePolicy from '@hooks/usePolicy';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectCanReview} from '@redux/accessSelectors';
-import {selectOrg, selectUserId} from '@redux/selectors';
+import {selectUserId} from '@redux/selectors';
 import {isPending} from '@redux/timesheetSelectors';
 import RequestActions from '../requests/RequestActions';
 import RequestSummary from '../requests/RequestSummary';
@@ -70,8 +71,8 @@ function Details({entry, requests, story, now}) {
   const isMine = useSelector(selectUserId) === entry.userId;
   const canEdit = useCan('editHours', entry.userId);
   const canReview = useSelector(state => selectCanReview(state, entry.userId));
-  const rules = rulesOn(useSelector(selectOrg), entry.workDate);
-  const sum = workedSum(entry, rules, now);
+  const rules = usePolicy(entry.userId, entry.workDate);
+  const sum = addsUp(entry) ? recordedSum(entry) : workedSum(entry, rules, now);
   const pending = requests.filter(isPending);
 
   const footer = canEdit ? (

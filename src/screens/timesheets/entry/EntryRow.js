@@ -6,7 +6,7 @@ import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
 import {ROUTES} from '@constants/routes';
 import useFormatsOn from '@hooks/useFormatsOn';
-import {selectOrg, selectSites} from '@redux/selectors';
+import {selectSites} from '@redux/selectors';
 import {joinFacts} from '@utils/wording';
 import EntryChips from './EntryChips';
 
@@ -14,9 +14,8 @@ export default function EntryRow({entry, withHours}) {
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
   const {navigate} = useNavigation();
-  const org = useSelector(selectOrg);
   const site = useSelector(state => selectSites(state)[entry.siteId]);
-  const {workedMin, breakMin} = totalsOf(org, [entry]);
+  const {workedMin, breakMin} = totalsOf([entry]);
 
   return (
     <ListRow

@@ -1,28 +1,18 @@
-import {addsUp, overtimeReasons} from '@punchwell/rules/overtime';
-import {isHourlyOn, overtimeSpan} from '@punchwell/rules/payRules';
+import {addsUp} from '@punchwell/rules/overtime';
 import {totalsOf} from '@punchwell/rules/totals';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import FactRow from '@components/cards/FactRow';
 import Notice from '@components/feedback/Notice';
 import Divider from '@components/layout/Divider';
 import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
-import useRecordRange from '@hooks/useRecordRange';
-import {selectOrg, selectUsers} from '@redux/selectors';
-import {selectEntriesOf} from '@redux/timesheetSelectors';
 import Section from './Section';
 
 /** How the entry's worked time comes about, and why any of it is overtime. */
 export default function SumCard({entry, sum, rules}) {
   const {t} = useTranslation();
   const f = useFormats();
-  const {userId, workDate} = entry;
-  const org = useSelector(selectOrg);
-  const person = useSelector(state => selectUsers(state)[userId]);
-  const entries = useSelector(state => selectEntriesOf(state, userId));
-  const span = useRecordRange({...overtimeSpan(org, workDate), userId});
-  const {regularMin, overtimeMin} = totalsOf(org, [entry]);
+  const {regularMin, overtimeMin} = totalsOf([entry]);
 
   const notes = [
     sum.paidBreakMin > 0 &&
@@ -30,7 +20,7 @@ export default function SumCard({entry, sum, rules}) {
         length: f.duration(sum.paidBreakMin),
         limit: f.duration(rules.paidBreakMaxMin),
       }),
-    person && !isHourlyOn(person, workDate) && t('timesheets.sum.notHourly'),
+    !rules.hourly && t('timesheets.sum.notHourly'),
     t('timesheets.sum.rounding'),
   ];
 
@@ -62,22 +52,23 @@ export default function SumCard({entry, sum, rules}) {
           />
         </>
       ) : null}
-      {overtimeReasons(org, entry, entries).map(reason => {
+      {entry.overtimeReasons.map(reason => {
         const values = {
-          length: f.duration(reason.overtimeMin),
-          limit: f.duration(Math.round(reason.limitHours * 60)),
-          earlier: f.duration(reason.earlierMin),
+          length: f.duration(reason.minutes),
+          limit: f.duration(
+            reason.limitMin ?? Math.round(rules[`${reason.rule}Hours`] * 60),
+          ),
+          earlier: f.duration(reason.earlierMin ?? 0),
         };
         return (
           <Notice
-            key={reason.limit}
+            key={reason.rule}
             tone="violet"
             icon="clock-plus-outline"
-            title={t(`timesheets.sum.${reason.limit}`, values)}
+            title={t(`timesheets.sum.${reason.rule}`, values)}
             text={
-              span.isHere &&
               reason.earlierMin > 0 &&
-              t(`timesheets.sum.${reason.limit}Before`, values)
+              t(`timesheets.sum.${reason.rule}Before`, values)
             }
           />
         );

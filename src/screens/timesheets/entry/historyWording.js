@@ -1,4 +1,5 @@
 import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
+import {hoursDifference, minutesOf} from '@punchwell/rules/payCodes';
 import {joinFacts} from '@utils/wording';
 
 const PUNCH_TONES = {
@@ -42,6 +43,13 @@ function nameOf(step, f) {
   return wasAskedFor ? `${deed}OnRequest` : (deed ?? cause);
 }
 
+const codeChanges = ({from, to}, t, f) =>
+  hoursDifference(from, to).map(({code}) => ({
+    label: t(`payCodes.${code}`),
+    from: f.duration(minutesOf(from, [code])),
+    to: f.duration(minutesOf(to, [code])),
+  }));
+
 /**
  * One save from `auditSteps` as `{title, byline, tone, changes: [{label, from, to}], notes}`.
  * `dated` gives each time its date, for an entry that hasn't always been on the same one.
@@ -64,7 +72,9 @@ export function describeStep(step, {t, f, sites, dated}) {
     overtimeMin: f.duration,
   };
 
-  const {flags = {from: [], to: []}, ...fields} = step.changes;
+  const {flags = {from: [], to: []}, hours, ...fields} = step.changes;
+  // Each code's own line says the same, and more.
+  if (hours) delete fields.overtimeMin;
   const flagNote = (key, these, notThese) => {
     const names = these
       .filter(flag => !notThese.includes(flag))
@@ -96,7 +106,8 @@ export function describeStep(step, {t, f, sites, dated}) {
         label: t(`timesheets.history.fields.${field}`),
         from: step.version > 1 && words[field](from),
         to: words[field](to),
-      })),
+      }))
+      .concat(hours ? codeChanges(hours, t, f) : []),
     notes: [
       flagNote('timesheets.history.flagged', flags.to, flags.from),
       flagNote('timesheets.history.cleared', flags.from, flags.to),

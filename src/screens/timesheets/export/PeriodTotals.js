@@ -6,7 +6,6 @@ import FactRow from '@components/cards/FactRow';
 import Divider from '@components/layout/Divider';
 import useRecordRange from '@hooks/useRecordRange';
 import {selectMyEntries} from '@redux/punchSelectors';
-import {selectOrg} from '@redux/selectors';
 import {
   datedWithin,
   isSickDay,
@@ -17,14 +16,12 @@ import {decimalText} from '@utils/wording';
 /** My own hours between two dates, as a payslip lists them, once the phone holds them all. */
 export default function PeriodTotals({range}) {
   const {t} = useTranslation();
-  const org = useSelector(selectOrg);
   const entries = useSelector(selectMyEntries);
   const requests = useSelector(selectMyRequests);
   const {isHere} = useRecordRange(range);
   if (!isHere) return null;
 
   const totals = totalsOf(
-    org,
     entries.filter(datedWithin(range)),
     requests.filter(isSickDay).filter(datedWithin(range)),
   );

@@ -1,13 +1,11 @@
 import {sameBreaks} from '@punchwell/rules/entryChecks';
-import {rulesOn} from '@punchwell/rules/payRules';
 import {workedMinutes} from '@punchwell/rules/workedTime';
 import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
-import {useSelector} from 'react-redux';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useFormatsOn from '@hooks/useFormatsOn';
-import {selectOrg} from '@redux/selectors';
+import usePolicy from '@hooks/usePolicy';
 import {signedDuration} from '@utils/wording';
 
 // The screen width, at normal text size, that three columns need.
@@ -59,12 +57,12 @@ function Line({label, recorded, proposed, changed, note}) {
 }
 
 /** An entry's times, if there is an entry, beside those that a request would give it. `brief` leaves out those that stay. */
-export default function Comparison({entry, proposed, workDate, brief}) {
+export default function Comparison({entry, proposed, userId, workDate, brief}) {
   const {t} = useTranslation();
   const f = useFormatsOn(workDate);
   const styles = useStyles();
   const stacked = useIsStacked();
-  const rules = rulesOn(useSelector(selectOrg), workDate);
+  const rules = usePolicy(userId, workDate);
 
   const isMoved = f.dateOf(proposed.clockIn) !== workDate;
   const time = isMoved ? f.dayTime : f.punchTime;

@@ -38,6 +38,7 @@ function Proposal({request, brief}) {
   const entry = entryOfRequest(request, entries);
   return (
     <Comparison
+      userId={request.userId}
       brief={brief}
       // Nothing of a provisional shift is on the record until it is approved.
       entry={isProvisional(entry) ? null : entry}

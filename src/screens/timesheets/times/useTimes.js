@@ -1,10 +1,10 @@
 import {addsUp} from '@punchwell/rules/overtime';
-import {rulesOn} from '@punchwell/rules/payRules';
+import {policyOn, rulesOn} from '@punchwell/rules/payRules';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import useToday from '@hooks/useToday';
 import {useServices} from '@providers/RuntimeProvider';
-import {selectOrg} from '@redux/selectors';
+import {selectOrg, selectUsers} from '@redux/selectors';
 import {selectEntriesOf} from '@redux/timesheetSelectors';
 import {message} from '@utils/schemas';
 import {readTimes, typedTimes} from './typedTimes';
@@ -18,6 +18,7 @@ const isAcceptedLong = ({flags = [], openFlags}) =>
  */
 export default function useTimes({entry, userId, date, mayStayOpen}) {
   const org = useSelector(selectOrg);
+  const person = useSelector(state => selectUsers(state)[userId]);
   const {time} = useServices();
   const today = useToday();
   const others = useSelector(state => selectEntriesOf(state, userId)).filter(
@@ -27,7 +28,7 @@ export default function useTimes({entry, userId, date, mayStayOpen}) {
 
   function read(values) {
     const workDate = entry?.workDate ?? values.clockIn.date;
-    const rules = rulesOn(org, workDate);
+    const rules = policyOn(org, person, workDate);
     const now = time.now();
     const meaning = readTimes(values, {
       zone: rules.timeZone,

@@ -39,9 +39,9 @@ export default function usePersonWeek(userId, date) {
     today,
     range,
     entries,
-    totals: totalsOf(org, entries, sickDays),
+    totals: totalsOf(entries, sickDays),
     // A request about an entry is shown by that entry.
-    days: daysOf(org, week, entries, sickDays).map(day => ({
+    days: daysOf(week, entries, sickDays).map(day => ({
       ...day,
       requests: requests.filter(
         each => each.workDate === day.date && !each.entryId,

@@ -15,7 +15,7 @@ export default function HourlyField({user}) {
   const {hourly} = useFormikContext().values;
   const [backdating, setBackdating] = useState(false);
   const isEdited = user && hourly !== user.hourly;
-  const before = user?.pastHourly
+  const before = user?.pastRules
     .filter(past => past.hourly !== user.hourly)
     .pop();
   const hint = [

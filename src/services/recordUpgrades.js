@@ -1,0 +1,36 @@
+import {figuresOf} from '@punchwell/rules/overtime';
+import {DEFAULT_RULES} from '@punchwell/rules/payRules';
+
+// The server's migrations give old rows new fields but no new revision, so sync doesn't bring those
+// rows again. These do the same to the rows that an earlier version left on the phone.
+
+const withDefaults = rules => ({...DEFAULT_RULES, ...rules});
+
+const reasonsOf = ({overtimeMin, dailyOvertimeMin}) =>
+  Object.entries({
+    weekly: overtimeMin - dailyOvertimeMin,
+    daily: dailyOvertimeMin,
+  })
+    .filter(([, minutes]) => minutes > 0)
+    .map(([rule, minutes]) => ({code: 'overtime', rule, minutes}));
+
+const UPGRADES = {
+  orgs: org => ({
+    rulesConfirmedAt: null,
+    ...withDefaults(org),
+    pastRules: org.pastRules.map(withDefaults),
+  }),
+  users: ({pastHourly = [], ...user}) => ({
+    ruleSet: null,
+    pastRules: pastHourly.map(past => ({...past, ruleSet: null})),
+    ...user,
+  }),
+  entries: entry =>
+    entry.hours
+      ? entry
+      : {...entry, ...figuresOf(entry.workedMin, reasonsOf(entry))},
+};
+
+/** Stored rows of a kind, with the fields that the server would send today. */
+export const upgraded = (kind, rows) =>
+  UPGRADES[kind] ? rows.map(UPGRADES[kind]) : rows;
