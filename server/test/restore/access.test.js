@@ -153,3 +153,14 @@ test('the list forgets a deleted account, and a session that would have expired 
     assert.equal((await filesAbout(manager)).length, files);
   }
 });
+
+test('if the key was lost too, an old address still stops working', async () => {
+  const {manager, employee} = await createCrew(server);
+  await server.backUp();
+  await change(manager, employee, {email: newEmail()});
+  const {email} = await change(manager, employee, {email: newEmail()});
+  await server.restore({newSettings: {DATA_KEY: '77'.repeat(32)}});
+  await refused(askForCode(employee.email), 'unknown_email');
+  await change(manager, employee, {email});
+  await ok(askForCode(email));
+});

@@ -205,6 +205,17 @@ test('a provisional shift returns still waiting for its approval', async () => {
   assertHas((await entriesOf(crew))[0], {workedMin: 240, openFlags: []});
 });
 
+test('a shift at a site that was added after the backup still counts', async () => {
+  const crew = await createCrew(server);
+  await server.backUp();
+  const siteIds = [(await crew.addSite()).id];
+  await ok(crew.manager.patch(`/people/${crew.employee.id}`, {siteIds}));
+  const answers = await work(crew, SHIFT);
+  await restore();
+  await handBack(crew, answers.slice(-1));
+  assertHas((await entriesOf(crew))[0], {siteId: null, workedMin: 450});
+});
+
 test('only a receipt that this server gave the caller is believed', async () => {
   const crew = await createCrew(server);
   const other = await createCrew(server, {
