@@ -1,4 +1,5 @@
-import {HOUR_MS, MINUTE_MS} from '@punchwell/rules/calendar';
+import {HOUR_MS, MINUTE_MS, toInstant} from '@punchwell/rules/calendar';
+import {withTimeFlags} from '@punchwell/rules/flags';
 import {isProvisional} from '@punchwell/rules/provisional';
 import {selectMyEntries} from '@redux/punchSelectors';
 import {startServerProcess} from '../support/serverProcess';
@@ -26,6 +27,7 @@ const CLOCK_ERRORS_BY_PERSON = [
 
 const figures = {};
 const phones = [];
+let now = Date.parse('2027-03-01T12:00:00Z');
 let server;
 let people;
 
@@ -36,7 +38,6 @@ const entriesOf = ({id}) =>
   server.ask('list', 'entries', {userId: id}, {orderBy: ['clockIn']});
 
 async function simulate() {
-  let now = Date.parse('2027-03-01T12:00:00Z');
   let isKind = true;
   let isDown = false;
   const chance = createChance(SEED);
@@ -181,7 +182,8 @@ describe(`${PUNCHES} punches through faults, crashes, edits and a restore, with 
         Object.fromEntries(
           entries
             .filter(each => each.workDate >= from)
-            .map(each => [each.id, each]),
+            // An entry that was fetched by itself has the flags that it had earned by staying open.
+            .map(each => [each.id, withTimeFlags(each, toInstant(now))]),
         );
       expect(byId(select(selectMyEntries))).toEqual(
         byId(await entriesOf(person)),
