@@ -181,6 +181,7 @@ export default {
     doubleDailyHours: 0,
     rulesConfirmedAt: null,
     predatesRuleSets: false,
+    headTurn: true,
   },
   outbox: {
     id: null,
@@ -351,5 +352,7 @@ export default {
     sharedEmail: null,
     neverSignedIn: null,
     ruleSet: null,
+    headTurn: true,
+    faceLearns: false,
   },
 };

@@ -72,6 +72,8 @@ export const SHAPES = {
     name: string,
     ...payRules,
     pastRules: list(object({...payRules, until: date})),
+    headTurn: boolean,
+    rulesConfirmedAt: nullable(instant),
     restores: list(object({from: instant, to: instant})),
     createdAt: instant,
     revision: whole,
@@ -91,6 +93,7 @@ export const SHAPES = {
       ...OWN_RULES,
       pastRules: list(object({...OWN_RULES, until: date})),
       faceCheck: boolean,
+      headTurn: boolean,
       enrolledAt: nullable(instant),
       lockedUntil: nullable(instant),
       erasedAt: nullable(instant),
@@ -98,7 +101,7 @@ export const SHAPES = {
       createdAt: instant,
       revision: whole,
     },
-    {reminderLeadMin: whole, locale: oneOf(LANGUAGES)},
+    {reminderLeadMin: whole, locale: oneOf(LANGUAGES), faceLearns: boolean},
   ),
 
   sites: named('Site', {

@@ -59,7 +59,7 @@ function refuseContradiction(changed, asked, from) {
 }
 
 export const orgChange =
-  ({name, fromWeek, ...values}) =>
+  ({name, headTurn, fromWeek, ...values}) =>
   async (db, org, now) => {
     const whose = {orgId: org.id};
     const confirms = Boolean(values.ruleSet) && !org.rulesConfirmedAt;
@@ -70,6 +70,7 @@ export const orgChange =
     const asked = rulesAsked(org, values);
     const fields = {
       name: name ?? org.name,
+      headTurn: headTurn ?? org.headTurn,
       ...changeRules(org, asked, when.from),
       ...(confirms && {rulesConfirmedAt: now}),
     };

@@ -31,6 +31,7 @@ const orgBody = object(
   {},
   {
     name: line(LIMITS.name),
+    headTurn: boolean,
     timeZone,
     ruleSet: oneOf(RULE_SET_NAMES),
     weekStartDay: integer({max: 6}),

@@ -31,6 +31,7 @@ const PERSON_OPTIONS = {
   role: oneOf(ROLES),
   ...OWN_RULES,
   faceCheck: boolean,
+  headTurn: boolean,
   active: boolean,
 };
 

@@ -81,6 +81,7 @@ export async function eraseAccount(ctx, w, person, request) {
     role: 'employee',
     siteIds: [],
     faceCheck: true,
+    headTurn: true,
     everEnrolled: false,
     lockedUntil: null,
     reminderLeadMin: 30,
