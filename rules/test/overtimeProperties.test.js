@@ -7,7 +7,7 @@ import {sumHours} from '../payCodes.js';
 import {weekAfter, weekOf, workDateOf} from '../payRules.js';
 import {changeRules} from '../ruleChanges.js';
 import {daysOf, totalsOf} from '../totals.js';
-import {payRules, shifts, withShuffle} from './support/arbitraries.js';
+import {payRules, shifts} from './support/arbitraries.js';
 import {HOURLY, entryOf, orgWith, sum} from './support/hours.js';
 
 const holds = (...args) =>
@@ -23,15 +23,6 @@ const afterChanges = (org, changes, [{clockIn}]) =>
     const date = addDays(workDateOf(org, clockIn), offset);
     return changeRules(present, values, weekOf(present, date).from);
   }, org);
-
-test('the order in which entries are given makes no difference', () => {
-  holds(orgs, withShuffle(entryLists), (org, [entries, shuffled]) => {
-    assert.deepEqual(
-      withHours(org, HOURLY, shuffled),
-      withHours(org, HOURLY, entries),
-    );
-  });
-});
 
 test('the days of a range add up to its total', () => {
   holds(orgs, entryLists, (org, given) => {

@@ -4,14 +4,20 @@ import {HOUR_MS, addDays, addMs} from '@punchwell/rules/calendar';
 import {auditSteps} from '@punchwell/rules/audit';
 import {plainBreaks} from '@punchwell/rules/entryChecks';
 import {HOURS_FIELDS, withHours} from '@punchwell/rules/overtime';
+import {RULE_SET_NAMES} from '@punchwell/rules/ruleSets';
 import {totalsOf} from '@punchwell/rules/totals';
 import fc from 'fast-check';
 import {
-  payRules,
+  rulesUnder,
   shifts,
   withShuffle,
 } from '../../../rules/test/support/arbitraries.js';
 import {entryOf} from '../../../rules/test/support/hours.js';
+import {
+  RULE_SET_CASES,
+  minutesByCode,
+  shiftsOf,
+} from '../../../rules/test/support/ruleSetCases.js';
 import {WAGE_CASES} from '../../../rules/test/support/wageCases.js';
 import {ok} from '../support/index.js';
 import {
@@ -36,6 +42,17 @@ for (const {name, rules, shifts: given} of WAGE_CASES) {
       (await team.list(ALL)).map(e => [e.workDate, e.workedMin, e.overtimeMin]),
       given.map(([date, , ...minutes]) => [date, ...minutes]),
     );
+  });
+}
+
+for (const example of RULE_SET_CASES) {
+  const {name, rules, only, hours} = example;
+  test(`${rules.ruleSet}: ${name}`, async () => {
+    const team = await newTeam(server);
+    server.clock.set('2026-08-03T12:00:00.000Z');
+    await ok(team.manager.patch('/org', rules));
+    for (const shift of shiftsOf(example).reverse()) await ok(team.post(shift));
+    assert.deepEqual(minutesByCode(await team.list(ALL), only), hours);
   });
 }
 
@@ -108,7 +125,9 @@ const WAYS = {
   },
   async tooShortFirst(team, shift) {
     const {clockIn} = shift;
-    const entry = await ok(team.post({clockIn, clockOut: addMs(clockIn, 1)}));
+    const entry = await ok(
+      team.post({clockIn, clockOut: addMs(clockIn, 1000)}),
+    );
     return () => team.edit(entry, shift);
   },
   async voidedAndRestored(team, shift) {
@@ -149,50 +168,56 @@ function assertAuditLeadsTo({audit, ...entry}) {
   );
 }
 
-test('however a record came about, app, API, CSV, audit and changes since export agree', async () => {
-  const way = fc.constantFrom(...Object.keys(WAYS));
-  const property = fc.asyncProperty(
-    payRules,
-    withShuffle(shifts(8, 12)),
-    fc.infiniteStream(way),
-    async (rules, [inOrder, shuffled], ways) => {
-      const team = await newTeam(server, rules);
-      const {org, manager, employee} = team;
-      await csvRows(manager, ALL);
-      const steps = [];
-      for (const [i, shift] of shuffled.entries()) {
-        steps.unshift(await WAYS[ways.next().value](team, shift, i));
-      }
-      server.clock.set(addMs(NOW, HOUR_MS));
-      for (const finish of steps) await ok(finish());
+for (const [index, ruleSet] of RULE_SET_NAMES.entries()) {
+  test(`${ruleSet}: however a record came about, app, API, CSV, audit and changes since export agree`, async () => {
+    const way = fc.constantFrom(...Object.keys(WAYS));
+    const property = fc.asyncProperty(
+      rulesUnder(ruleSet),
+      withShuffle(shifts(12, 16)),
+      fc.infiniteStream(way),
+      async (rules, [inOrder, shuffled], ways) => {
+        const team = await newTeam(server, rules);
+        const {org, manager, employee} = team;
+        await csvRows(manager, ALL);
+        const steps = [];
+        for (const [i, shift] of shuffled.entries()) {
+          steps.unshift(await WAYS[ways.next().value](team, shift, i));
+        }
+        server.clock.set(addMs(NOW, HOUR_MS));
+        for (const finish of steps) await ok(finish());
 
-      const onPhone = withHours(
-        org,
-        employee,
-        inOrder.map(each => entryOf(each)),
-      );
-      const stored = await team.list(ALL);
-      const figures = entry => HOURS_FIELDS.map(field => entry[field]);
-      assert.deepEqual(stored.map(figures), onPhone.map(figures));
-      for (const entry of stored) assertAuditLeadsTo(await team.read(entry));
-
-      const {workedMin, overtimeMin, breakMin} = totalsOf(onPhone);
-      for (const layout of ['entries', 'totals']) {
-        const rows = await csvRows(employee, {...ALL, layout});
-        assert.deepEqual(
-          ['Worked', 'Overtime', 'Break'].map(name =>
-            sum(rows, `${name} minutes`),
-          ),
-          [workedMin, overtimeMin, breakMin],
+        const onPhone = withHours(
+          org,
+          employee,
+          inOrder.map(each => entryOf(each)),
         );
-      }
-      const {exports} = await ok(manager.get('/exports'));
-      const {changes} = await ok(manager.get(`/exports/${exports[0].id}`));
-      assert.deepEqual(
-        [sum(changes, 'workedMin'), sum(changes, 'overtimeMin')],
-        [workedMin, overtimeMin],
-      );
-    },
-  );
-  await fc.assert(property, {seed: 785018, numRuns: 8, endOnFailure: true});
-});
+        const stored = await team.list(ALL);
+        const figures = entry => HOURS_FIELDS.map(field => entry[field]);
+        assert.deepEqual(stored.map(figures), onPhone.map(figures));
+        for (const entry of stored) assertAuditLeadsTo(await team.read(entry));
+
+        const {workedMin, overtimeMin, breakMin} = totalsOf(onPhone);
+        for (const layout of ['entries', 'totals']) {
+          const rows = await csvRows(employee, {...ALL, layout});
+          assert.deepEqual(
+            ['Worked', 'Overtime', 'Break'].map(name =>
+              sum(rows, `${name} minutes`),
+            ),
+            [workedMin, overtimeMin, breakMin],
+          );
+        }
+        const {exports} = await ok(manager.get('/exports'));
+        const {changes} = await ok(manager.get(`/exports/${exports[0].id}`));
+        assert.deepEqual(
+          [sum(changes, 'workedMin'), sum(changes, 'overtimeMin')],
+          [workedMin, overtimeMin],
+        );
+      },
+    );
+    await fc.assert(property, {
+      seed: 785018 + index,
+      numRuns: 1,
+      endOnFailure: true,
+    });
+  });
+}
