@@ -1,3 +1,4 @@
+import {CONSENT_VERSION} from '@punchwell/rules/faceCheck';
 import {saveReference} from '../../server/faces/references.js';
 import {fakePhoto} from '../face/fakeMatcher.js';
 import {samplePhoto} from '../face/samples.js';
@@ -8,5 +9,6 @@ export async function enrolAll(ctx, users) {
   const face = await analyse(await samplePhoto('A1'));
   // The fake matcher reads only photos of its own kind.
   const reference = face.problem ? await analyse(fakePhoto()) : face;
-  for (const user of users) await saveReference(ctx, user, reference);
+  for (const user of users)
+    await saveReference(ctx, user, reference, CONSENT_VERSION);
 }

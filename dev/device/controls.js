@@ -12,7 +12,15 @@ const DEFAULTS = {
 
 const CHOICES = {
   position: ['onSite', 'away', 'weak', 'approximate', 'noFix', 'off', 'denied'],
-  camera: ['enrolled', 'other', 'noFace', 'webcam', 'broken', 'denied'],
+  camera: [
+    'enrolled',
+    'other',
+    'printed',
+    'noFace',
+    'webcam',
+    'broken',
+    'denied',
+  ],
   notifications: ['unasked', 'granted', 'denied'],
 };
 

@@ -3,8 +3,8 @@ import proxy from '@fastify/http-proxy';
 import serveFiles from '@fastify/static';
 import Fastify from 'fastify';
 import {sitesOf} from '../device/sites.js';
-import {samplePhoto} from '../face/samples.js';
 import {codeIn} from '../world/mailbox.js';
+import faceRoutes from './faces.js';
 import fontRoutes from './fonts.js';
 
 const PAGE = fileURLToPath(new URL('page', import.meta.url));
@@ -48,6 +48,7 @@ export async function startPreview({
   });
 
   app.register(serveFiles, {root: PAGE, prefix: '/preview/'});
+  app.register(faceRoutes, {prefix: '/preview/faces'});
   app.register(fontRoutes, {prefix: '/preview/fonts'});
   app.get('/', (request, reply) => reply.sendFile('index.html'));
   app.get('/app', (request, reply) => reply.sendFile('app.html'));
@@ -56,9 +57,6 @@ export async function startPreview({
     reply.type('text/javascript').header('cache-control', 'no-store');
     return bundle().catch(showBuildError);
   });
-  app.get('/preview/faces/:name', async ({params}, reply) =>
-    reply.type('image/jpeg').send(await samplePhoto(params.name)),
-  );
   app.get('/preview/sites', ({query}) =>
     sitesOf(api().ctx.store, query.userId),
   );

@@ -143,6 +143,10 @@ export default {
     template: null,
     consentVersion: null,
     consentAt: null,
+    fingerprint: null,
+    enrolledAt: null,
+    learnedAt: [],
+    misses: [],
   },
   firstOrg: {
     founded: null,
@@ -265,6 +269,10 @@ export default {
     attemptsLeft: null,
     lockedUntil: null,
     checkedAt: null,
+    fingerprint: null,
+    reused: false,
+    lacksTurn: false,
+    misses: 0,
   },
   sessions: {
     id: null,

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {CONSENT_VERSION} from '@punchwell/rules/faceCheck';
 import {createApiClient} from './apiClient.js';
 import {form} from './http.js';
 
@@ -8,7 +9,7 @@ const SITE = {name: 'Riverside', lat: 41.8827, lng: -87.6233, radiusM: 100};
 
 /**
  * Sets up organisations and their records through the API, as users would.
- * `photos.reference()` and `photos.selfie()` give two photos that match.
+ * `photos.reference()` gives a photo, and `photos.stills()` a new `{photo, turned}` that matches it.
  * Any `world.headers` go with every request.
  */
 export function createBuilders(world, photos) {
@@ -53,7 +54,10 @@ export function createBuilders(world, photos) {
     const person = await signIn(email);
     if (enrolled && faceCheck) {
       const photo = await photos.reference();
-      await person.api.put('/me/face', form({consentVersion: 1, photo}));
+      await person.api.put(
+        '/me/face',
+        form({consentVersion: CONSENT_VERSION, photo}),
+      );
     }
     return person;
   }
@@ -76,7 +80,7 @@ export function createBuilders(world, photos) {
   async function clockIn({api, faceCheck, siteIds}) {
     const clientId = randomUUID();
     if (faceCheck) {
-      await api.post('/selfie', form({clientId, photo: await photos.selfie()}));
+      await api.post('/selfie', form({clientId, ...(await photos.stills())}));
     }
     return api.post('/entries', {clientId, ...(await fixAt(siteIds[0]))});
   }

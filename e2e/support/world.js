@@ -2,6 +2,7 @@ import {mkdtemp, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {samplePhoto} from '../../dev/face/samples.js';
+import {sampleStills} from '../../dev/face/stills.js';
 import {startStack} from '../../dev/preview/stack.js';
 import {createTestDatabase} from '../../dev/server/database.js';
 import {createTestClock} from '../../dev/server/testClock.js';
@@ -34,7 +35,7 @@ export function createBrowserWorld({seed, time = START} = {}) {
     server: () => ({...stack.api(), url: stack.url}),
     photos: {
       reference: () => samplePhoto('A1'),
-      selfie: () => samplePhoto('A2'),
+      stills: () => sampleStills('A2'),
     },
     clock,
     async withPhones(move) {

@@ -31,6 +31,7 @@ export async function eraseFaceRows(w, userId) {
   await w.update('users', userId, {
     enrolledAt: null,
     reenrolledAt: null,
+    faceLearns: false,
     faceErasedAt: w.now,
   });
   return {

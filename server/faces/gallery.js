@@ -4,7 +4,7 @@ const LIFE_MS = 60_000;
 /**
  * The templates of the organisations that are clocking in right now, decrypted once. Each look
  * asks only which people have changed since the last, so it costs one indexed query however
- * large the team, and is never behind what another server has written.
+ * large the team. Only what a reference has just learned can be missing from it.
  */
 export function createGallery({store, cipher}) {
   const byOrg = new Map();

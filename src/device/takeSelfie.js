@@ -60,8 +60,8 @@ async function shrink(original) {
 export async function takeSelfie(capture) {
   let original;
   try {
-    // Android never answers a capture made before the camera is ready, and
-    // doesn't say when it is. By the second try a slow phone has caught up.
+    // Android never answers a capture made before the camera is bound, which
+    // can happen once `Camera` has given up waiting for that.
     original = (await inTime(capture())) ?? (await inTime(capture()));
     if (!original) throw new Error('The camera did not answer');
     return await shrink(original);

@@ -6,7 +6,7 @@ const LONG_SIDE = 640;
 const QUALITY = 0.7;
 
 /** The computer's own camera; `grab()` gives its present frame as a JPEG, or null. */
-export default function Webcam({ref, onError}) {
+export default function Webcam({ref, onReady, onError}) {
   const video = useRef(null);
   const fail = useEffectEvent(() => onError?.(deviceError('camera_failed')));
 
@@ -44,6 +44,13 @@ export default function Webcam({ref, onError}) {
   }));
 
   return (
-    <video ref={video} className="viewfinder" autoPlay muted playsInline />
+    <video
+      ref={video}
+      className="viewfinder"
+      autoPlay
+      muted
+      playsInline
+      onPlaying={onReady}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import {useImperativeHandle} from 'react';
+import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
 import {TextInput, View} from 'react-native';
 import {fakePhoto} from '../../face/fakeMatcher.js';
 import {createCommonParts} from '../common.js';
@@ -8,12 +8,17 @@ import {deviceError} from '../deviceError.js';
 const RESULTS = {
   enrolled: {score: 0.97},
   other: {score: 0.11},
+  printed: {score: 0.97, turned: false},
   noFace: {problem: 'no_face'},
 };
 
 // Its photos are for the fake matcher, so `camera` may also be any `fakePhoto` result.
+// The head turns after the first photo.
 function createCamera({controls, photos}) {
-  return function Camera({ref, style}) {
+  return function Camera({ref, style, onReady}) {
+    const taken = useRef(0);
+    const tellReady = useEffectEvent(() => onReady?.());
+    useEffect(() => void tellReady(), []);
     useImperativeHandle(ref, () => ({
       async capture() {
         const {camera} = controls.get();
@@ -21,7 +26,8 @@ function createCamera({controls, photos}) {
         if (!result) {
           throw deviceError('camera_failed');
         }
-        return photos.addToCache(fakePhoto(result));
+        const turned = taken.current++ > 0;
+        return photos.addToCache(fakePhoto({turned, ...result}));
       },
     }));
     return <View style={style} />;

@@ -1,16 +1,22 @@
-import {CONSENT_VERSION} from '@punchwell/rules/lockout';
+import {CONSENT_VERSIONS} from '@punchwell/rules/faceCheck';
 import {Refusal} from '@punchwell/rules/refusal';
 import {analysePhoto} from '../../faces/analysis.js';
-import {saveReference} from '../../faces/references.js';
+import {renewConsent, saveReference} from '../../faces/references.js';
 
-/** Makes a photo the person's reference, if they agreed to today's consent text. */
-export async function enrol(ctx, user, {consentVersion, photo}) {
-  if (consentVersion !== CONSENT_VERSION) {
+function checkConsent(consentVersion) {
+  if (!CONSENT_VERSIONS.includes(consentVersion)) {
     throw new Refusal('face_consent_outdated', {field: 'consentVersion'});
   }
-  return saveReference(
-    ctx,
-    user,
-    await analysePhoto(ctx, user, photo, {enrolling: true}),
-  );
+}
+
+/** Makes a photo the reference of a person who has agreed to a consent text. */
+export async function enrol(ctx, user, {consentVersion, photo}) {
+  checkConsent(consentVersion);
+  const found = await analysePhoto(ctx, user, photo, {enrolling: true});
+  return saveReference(ctx, user, found, consentVersion);
+}
+
+export async function agreeAgain(ctx, user, {consentVersion}) {
+  checkConsent(consentVersion);
+  return renewConsent(ctx, user, consentVersion);
 }

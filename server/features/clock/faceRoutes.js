@@ -1,10 +1,10 @@
-import {CONSENT_VERSION} from '@punchwell/rules/lockout';
+import {MOST_TURNED_STILLS} from '@punchwell/rules/faceCheck';
 import {Refusal} from '@punchwell/rules/refusal';
 import {readReference} from '../../faces/references.js';
 import {media} from '../../http/responses.js';
-import {clientId, file, integer, object} from '../../http/schemas.js';
+import {clientId, file, integer, list, object} from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
-import {enrol} from './enrolment.js';
+import {agreeAgain, enrol} from './enrolment.js';
 import {queuedFields} from './schemas.js';
 import {createSelfieCheck} from './selfies.js';
 
@@ -18,13 +18,28 @@ export default async function faceRoutes(app, {ctx}) {
     {
       schema: {
         summary: 'Enrols a reference photo, with consent',
-        description: `\`consentVersion\` names the consent text that the person agreed to, and must be ${CONSENT_VERSION}. The photo is a JPEG.`,
+        description:
+          '`consentVersion` names the consent text that the person agreed to: 2, or 1, under which nothing is learned from their selfies. The photo is a JPEG.',
         tags,
         body: object({consentVersion: integer(), photo: file}),
         response: {200: SHAPES.users},
       },
     },
     ({user, body}) => enrol(ctx, user, body),
+  );
+
+  app.put(
+    '/me/face/consent',
+    {
+      schema: {
+        summary:
+          'Agrees to a later consent text, and keeps the reference photo',
+        tags,
+        body: object({consentVersion: integer()}),
+        response: {200: SHAPES.users},
+      },
+    },
+    ({user, body}) => agreeAgain(ctx, user, body),
   );
 
   app.get(
@@ -50,9 +65,12 @@ export default async function faceRoutes(app, {ctx}) {
       schema: {
         summary: 'Checks the selfie of the clock-in with the same clientId',
         description:
-          'A face that fails to match is a result, not a refusal. A `clientId` keeps its first result, so try again under a new one.',
+          '`photo` faces the camera, and up to two `turned` files show the head turned. A face that fails to match is a result, not a refusal. The right face that didn’t turn is refused with `no_turn`; if it is queued or has no `turned`, its entry is flagged instead. A `clientId` keeps its first result, so try again under a new one.',
         tags,
-        body: object({clientId, photo: file}, queuedFields),
+        body: object(
+          {clientId, photo: file},
+          {turned: list(file, {max: MOST_TURNED_STILLS}), ...queuedFields},
+        ),
         response: {200: SHAPES.selfies},
       },
     },

@@ -1,4 +1,5 @@
 import {addMs, msBetween} from '@punchwell/rules/calendar';
+import {MISSES_FLAGGED} from '@punchwell/rules/faceCheck';
 import {
   LOCK_MS,
   PASS_LIFE_MS,
@@ -18,20 +19,33 @@ const evadesLock = ({lockedUntil}, clockIn) =>
   isLocked(lockedUntil, clockIn) &&
   msBetween(clockIn, lockedUntil) <= LOCK_MS + LATE_AFTER_MS;
 
+/** The flags that a checked selfie brings to a shift that began at `clockIn`. */
+export function flagsOf(user, selfie, clockIn) {
+  const {faceResult, queued, lookalike, reused, lacksTurn, misses} = selfie;
+  const passed = faceResult === 'pass';
+  return [
+    (!passed || (queued && evadesLock(user, clockIn))) && 'face_failed',
+    lookalike && 'face_lookalike',
+    reused && 'face_reused',
+    passed && lacksTurn && 'face_not_live',
+    passed && misses >= MISSES_FLAGGED && 'face_retried',
+    user.reenrolledAt && 'face_reenrolled',
+  ].filter(Boolean);
+}
+
 /** The verdict of a checked selfie on a shift that began at `clockIn`. */
 export async function verdictOf(w, user, selfie, clockIn) {
-  const {faceScore, faceResult, lookalike, queued} = selfie;
-  const duringLock = queued && evadesLock(user, clockIn);
+  const {faceScore, faceResult, misses} = selfie;
   if (user.reenrolledAt && user.reenrolledAt <= clockIn) {
     await w.update('users', user.id, {reenrolledAt: null});
   }
+  // Only an entry tells a manager of misses, so a pass that starts no shift doesn't clear them.
+  if (misses > 0 || faceResult === 'fail') {
+    await w.tx.update('faces', {userId: user.id}, {misses: []});
+  }
   return {
     changes: {faceScore, faceResult},
-    raise: [
-      (faceResult === 'fail' || duringLock) && 'face_failed',
-      lookalike && 'face_lookalike',
-      user.reenrolledAt && 'face_reenrolled',
-    ].filter(Boolean),
+    raise: flagsOf(user, selfie, clockIn),
   };
 }
 
@@ -47,8 +61,7 @@ function checkLivePass(user, selfie, now) {
 }
 
 // Queueing a clock-in mustn't let a pass from some earlier time vouch for it.
-const hadExpired = ({queued, faceResult, checkedAt}, punch, now) =>
-  !queued &&
+const hadExpired = ({faceResult, checkedAt}, punch, now) =>
   faceResult === 'pass' &&
   !tappedBy(addMs(checkedAt, PASS_LIFE_MS), punch, now);
 

@@ -1,24 +1,54 @@
-import {addMs} from '@punchwell/rules/calendar';
+import {addMs, msBetween} from '@punchwell/rules/calendar';
+import {countMisses, withMiss} from '@punchwell/rules/faceCheck';
 import {
   FAILURE_WINDOW_MS,
   isLocked,
   lockRefusal,
   lockout,
 } from '@punchwell/rules/lockout';
+import {LATE_AFTER_MS} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
+import {isCopy} from '../../faces/fingerprints.js';
+import {isReadyToLearn, learnFrom} from '../../faces/learning.js';
 import {saveEntry} from '../../record/saveEntry.js';
-import {verdictOf} from './faceVerdict.js';
+import {flagsOf, verdictOf} from './faceVerdict.js';
+
+// A check is one selfie on its way to being stored. Beside `org`, `user` and `takenAt`, it has:
+//
+// - `face`: the reference that it was scored against
+// - `found`: what the matcher found in it
+// - `mayKeep`, `mayTeach`: whether its face data may be stored, and learned from
+// - `selfie`: the start of its row
 
 const spendsTry = selfie => !selfie.queued && selfie.faceResult === 'fail';
 
 /**
- * Stores a result under the lock of the person's reference. That takes their simultaneous tries
- * one at a time, and keeps an erasure from slipping in between the consent and the row.
+ * Locks a person's reference. That takes their simultaneous tries one at a time, and keeps an
+ * erasure from slipping in between the consent and the row.
  */
-async function storeResult(tx, face, selfie, now) {
+async function lockReference(tx, {userId, id}) {
+  const face = await tx.lock('faces', {userId});
+  if (face?.id !== id) throw new Refusal('face_erased');
+  return face;
+}
+
+/** What a selfie changes in its reference, if anything. A miss is noted, and a clean one teaches it. */
+function referenceChanges(ctx, check, face, selfie) {
+  const {org, user, takenAt, found, mayTeach} = check;
+  if (selfie.faceResult === 'fail')
+    return {misses: withMiss(face.misses, selfie, selfie.checkedAt)};
+  const teaches =
+    mayTeach &&
+    found.hasTurned &&
+    flagsOf(user, selfie, takenAt).length === 0 &&
+    isReadyToLearn(org, face, takenAt);
+  return teaches && learnFrom(ctx, face, found.template, takenAt);
+}
+
+async function storeResult(ctx, tx, check, now) {
+  const {selfie, found} = check;
   const {userId, clientId, queued} = selfie;
-  const current = await tx.lock('faces', {userId});
-  if (current?.id !== face.id) throw new Refusal('face_erased');
+  const face = await lockReference(tx, check.face);
 
   const rows = await tx.list('selfies', [
     {userId, clientId},
@@ -29,7 +59,21 @@ async function storeResult(tx, face, selfie, now) {
   const lock = rows.find(row => isLocked(row.lockedUntil, now));
   if (lock && !queued) throw lockRefusal(lock.lockedUntil, now);
 
-  const row = {...selfie, checkedAt: now};
+  const passed = selfie.faceResult === 'pass';
+  const reused = passed && (await isCopy(ctx, tx, face, found.fingerprint));
+  const row = {
+    ...selfie,
+    reused,
+    fingerprint:
+      check.mayKeep && passed && !reused
+        ? ctx.cipher.encrypt(found.fingerprint)
+        : null,
+    misses: countMisses(face.misses, now),
+    checkedAt: now,
+  };
+  const changes = referenceChanges(ctx, check, face, row);
+  if (changes) await tx.update('faces', {userId}, changes);
+
   const failures = [...rows, row].filter(spendsTry).map(each => each.checkedAt);
   const {attemptsLeft, lockedUntil} = lockout(failures, now);
   return tx.insert('selfies', {
@@ -47,24 +91,37 @@ async function completeEntry(w, selfie) {
   const user = await w.tx.get('users', {id: userId});
   if (user.faceErasedAt && entry.clockIn <= user.faceErasedAt) return;
   const {changes, raise} = await verdictOf(w, user, selfie, entry.clockIn);
+  // Only the phone vouches that so late a selfie was taken at the clock-in.
+  const isLate =
+    msBetween(entry.clockIn, selfie.checkedAt) > LATE_AFTER_MS &&
+    !entry.flags.includes('sent_late');
   await saveEntry(w, entry, changes, {
     actorId: userId,
     user,
-    raise,
+    raise: isLate ? [...raise, 'sent_late'] : raise,
     lower: ['face_missing'],
   });
 }
 
+/** Notes a live selfie that was refused for not turning. It spends no try. */
+export const keepMissedTurn = ({store, clock}, face) =>
+  store.transaction(async tx => {
+    const {userId, misses} = await lockReference(tx, face);
+    const changes = {misses: withMiss(misses, {queued: false}, clock.now())};
+    await tx.update('faces', {userId}, changes);
+  });
+
 /** Stores a checked selfie, and answers with the row that stands for its `clientId`. */
-export function keepResult(ctx, face, selfie) {
+export function keepResult(ctx, check) {
+  const {face, selfie} = check;
   // The usual case changes no synced record, so it needn't wait for its organisation's turn.
   if (!selfie.queued && selfie.faceResult === 'pass') {
     return ctx.store.transaction(tx =>
-      storeResult(tx, face, selfie, ctx.clock.now()),
+      storeResult(ctx, tx, check, ctx.clock.now()),
     );
   }
   return ctx.write(face.orgId, async w => {
-    const stored = await storeResult(w.tx, face, selfie, w.now);
+    const stored = await storeResult(ctx, w.tx, check, w.now);
     const {userId, lockedUntil} = stored;
     if (lockedUntil) await w.update('users', userId, {lockedUntil});
     if (selfie.queued) await completeEntry(w, stored);

@@ -129,7 +129,7 @@ test('queueing is no way around the lock', async () => {
   const {employee, deliver} = await createCrew(server);
   for (let i = 0; i < 3; i += 1) await ok(selfie(employee, {score: 0.1}));
   const earlier = await deliver('in', '06:00');
-  assert.deepEqual(earlier.flags, ['sent_late']);
+  assert.deepEqual(earlier.flags, ['face_retried', 'sent_late']);
   await deliver('out', '07:00', {entry: earlier.id});
   assert.deepEqual((await deliver('in', '08:46')).flags, ['face_failed']);
 });

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import sharp from 'sharp';
 import {samplePhoto} from '../../../dev/face/samples.js';
+import {sampleStills} from '../../../dev/face/stills.js';
 import {createFaceMatcher} from '../../adapters/face/matcher.js';
 import {ok, refused, useTestServer} from '../support/index.js';
-import {clockIn, enrol, selfie} from './support.js';
+import {clockIn, enrol, flagsOfShift, selfie} from './support.js';
 
 const faceMatcher = createFaceMatcher({processes: 1});
 const server = useTestServer({faceMatcher});
@@ -20,11 +21,33 @@ async function enrolled(photo) {
 test('another photo of the same person clocks in, and someone who looks like her doesn’t', async () => {
   const person = await enrolled();
   await refused(
-    clockIn(person, {photo: await samplePhoto('B')}),
+    clockIn(person, {photo: await sampleStills('B')}),
     'face_check_needed',
   );
-  const entry = await ok(clockIn(person, {photo: await samplePhoto('A2')}));
+  const entry = await ok(clockIn(person, {photo: await sampleStills('A2')}));
   assert.ok(entry.faceScore > 0.9);
+  assert.deepEqual(entry.flags, []);
+});
+
+test('a printed photo is refused, however it is tilted', async () => {
+  const print = await sampleStills('A2', {printed: true});
+  await refused(selfie(await enrolled(), print), 'no_turn');
+});
+
+test('the reference photo, or a selfie from the data copy, is flagged as reused', async () => {
+  const person = await enrolled();
+  const reference = {photo: await ok(person.get('/me/face'))};
+  const copied = ['face_reused', 'face_not_live'];
+  assert.deepEqual(await flagsOfShift(person, reference), copied);
+  assert.deepEqual(await flagsOfShift(person, reference), copied);
+
+  const stills = await sampleStills('A2');
+  assert.deepEqual(await flagsOfShift(person, stills), []);
+  const {selfies} = await ok(person.get('/me/export'));
+  const {photoJpegBase64} = selfies.find(({reused}) => !reused);
+  const replay = {...stills, photo: Buffer.from(photoJpegBase64, 'base64')};
+  assert.deepEqual(await flagsOfShift(person, replay), ['face_reused']);
+  assert.deepEqual(await flagsOfShift(person, await sampleStills('A2')), []);
 });
 
 test('a bad upload gets a clear refusal, spends no try, and leaves the server working', async () => {
@@ -48,7 +71,7 @@ test('a bad upload gets a clear refusal, spends no try, and leaves the server wo
     await refused(enrol(person, photo), code);
   }
   const {faceResult, attemptsLeft} = await ok(
-    selfie(person, paddedTo(204_800)),
+    selfie(person, {photo: paddedTo(204_800)}),
   );
   assert.deepEqual([faceResult, attemptsLeft], ['pass', 3]);
 });

@@ -8,16 +8,18 @@ import {
   startTestServer,
   useTestServer,
 } from '../support/index.js';
-import {at, clockIn, createCrew, enrol, punch, selfie} from './support.js';
+import {
+  at,
+  clockIn,
+  createCrew,
+  enrol,
+  flagsOfShift,
+  punch,
+  selfie,
+} from './support.js';
 
 const server = useTestServer();
 const WRONG = {score: 0.2};
-
-async function flagsOfShift(person, photo) {
-  const {id, flags} = await ok(clockIn(person, {photo}));
-  await ok(punch(person, 'out', {entry: id}));
-  return flags;
-}
 
 test('acceptance 4: three wrong faces lock clock-in for ten minutes, on every server', async t => {
   const {employee} = await createCrew(server);
@@ -108,7 +110,7 @@ test('a full disk costs the selfie’s photo and not the clock-in', async t => {
   assert.equal((await rows('selfies'))[0].photoName, null);
 });
 
-test('enrolment needs today’s consent, records it, and shows the photo to its owner alone', async () => {
+test('enrolment needs a consent, records it, and shows the photo to its owner alone', async () => {
   const {manager, addPerson} = await createCrew(server);
   const person = await addPerson();
   const photo = fakePhoto({tag: 'a recognisable face'});
@@ -125,9 +127,10 @@ test('enrolment needs today’s consent, records it, and shows the photo to its 
   assert.deepEqual(await ok(person.get('/me/face')), photo);
   await refused(manager.get('/me/face', {userId: person.id}), 'not_found');
   const face = await server.store.get('faces', {userId: person.id});
-  assert.deepEqual([face.consentVersion, face.consentAt], [1, at('09:00')]);
+  assert.deepEqual([face.consentVersion, face.consentAt], [2, at('09:00')]);
   for (const stored of [
     face.template,
+    face.fingerprint,
     await server.files.read(face.photoName),
   ]) {
     assert.equal(stored.includes('recognisable'), false);
@@ -164,5 +167,6 @@ test('a clock-in decrypts no co-worker’s template a second time', async t => {
   await flagsOfShift(employee);
   const decrypt = t.mock.method(server.ctx.cipher, 'decrypt');
   await flagsOfShift(employee);
-  assert.equal(decrypt.mock.callCount(), 1);
+  // Their own template, and the fingerprints of their reference and first selfie.
+  assert.equal(decrypt.mock.callCount(), 3);
 });

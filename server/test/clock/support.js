@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {CONSENT_VERSION} from '@punchwell/rules/faceCheck';
 import {fakePhoto} from '../../../dev/face/fakeMatcher.js';
+import {fakeStills} from '../../../dev/face/fakeStills.js';
 import {form, ok} from '../support/index.js';
 
 /** 30 m and 800 m north of the builders' site. */
@@ -13,13 +15,17 @@ export const at = (time, day = 1) =>
 
 const asPhoto = photo => (Buffer.isBuffer(photo) ? photo : fakePhoto(photo));
 
-export const enrol = (person, photo) =>
-  person.put('/me/face', form({consentVersion: 1, photo: asPhoto(photo)}));
+/** Takes `{photo, turned}`, or one photo, which a fake turn then follows. */
+const asStills = photo =>
+  photo?.photo ? photo : {...fakeStills(), photo: asPhoto(photo)};
+
+export const enrol = (person, photo, consentVersion = CONSENT_VERSION) =>
+  person.put('/me/face', form({consentVersion, photo: asPhoto(photo)}));
 
 export const selfie = (person, photo, fields) =>
   person.post(
     '/selfie',
-    form({clientId: randomUUID(), ...fields, photo: asPhoto(photo)}),
+    form({clientId: randomUUID(), ...fields, ...asStills(photo)}),
   );
 
 const CALLS = {
@@ -40,6 +46,13 @@ export async function clockIn(person, {photo, ...fields} = {}) {
   const {clientId = randomUUID(), queued} = fields;
   await ok(selfie(person, photo, {clientId, queued}));
   return punch(person, 'in', {clientId, ...fields});
+}
+
+/** Clocks in and straight out again, and gives the clock-in's flags. */
+export async function flagsOfShift(person, photo) {
+  const {id, flags} = await ok(clockIn(person, {photo}));
+  await ok(punch(person, 'out', {entry: id}));
+  return flags;
 }
 
 /** A team with an enrolled employee, at 09:00 on a stopped clock. */

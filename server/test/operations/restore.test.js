@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {rm} from 'node:fs/promises';
 import {test} from 'node:test';
 import {samplePhoto} from '../../../dev/face/samples.js';
+import {sampleStills} from '../../../dev/face/stills.js';
 import {enrol} from '../clock/support.js';
 import {ok} from '../support/assertions.js';
 import {backUp} from '../support/backups.js';
@@ -15,7 +16,7 @@ test('after a restore, hours and faces work and phones drop what was lost', asyn
   const server = await deployment.start();
   const {manager, site, addPerson} = await signUpTeam(deployment, server.url);
   const employee = await addPerson();
-  const face = await samplePhoto('A2');
+  const face = await sampleStills('A2');
   await ok(enrol(employee, await samplePhoto('A1')));
   const work = async () => clockOut(employee, await clockIn(employee, face));
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {parse} from 'csv-parse/sync';
 import sharp from 'sharp';
-import {samplePhoto} from '../../../dev/face/samples.js';
+import {sampleStills} from '../../../dev/face/stills.js';
 import {clockIn, punch} from '../clock/support.js';
 import {ok, refused} from '../support/index.js';
 import {ANSWER_BECOMES, LINE_BECOMES} from './changes.js';
@@ -72,7 +72,7 @@ test('a running shift ends, and the old enrolment verifies a clock-in at a secon
   assert.equal(ended.workedMin, 240);
 
   const arrive = async name =>
-    clockIn(sam, {...AT_DEPOT, photo: await samplePhoto(name)});
+    clockIn(sam, {...AT_DEPOT, photo: await sampleStills(name)});
   await refused(arrive('B'), 'face_check_needed');
   const {siteId, faceResult} = await ok(arrive('A2'));
   assert.deepEqual([siteId, faceResult], [SAVED.sites.depot, 'pass']);

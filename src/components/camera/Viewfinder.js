@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import Animated, {
   Easing,
@@ -42,12 +42,26 @@ function Sweep({durationMs}) {
   );
 }
 
-/** The front camera inside an oval, whose ring fills over `sweepMs`. It runs only while it is seen. */
-export default function Viewfinder({ref, on = true, sweepMs, onError}) {
+/**
+ * The front camera inside an oval, whose ring fills over `sweepMs`. It runs only while it is
+ * seen, and tells `onReadyChange` whether it can take a photo.
+ */
+export default function Viewfinder({
+  ref,
+  on = true,
+  sweepMs,
+  onReadyChange,
+  onError,
+}) {
   const {Camera} = useDevice();
   const screen = useWindowDimensions();
   const focused = useIsFocused();
   const foreground = useSelector(selectForeground);
+  const isRunning = on && focused && foreground;
+  const onStopped = useEffectEvent(() => onReadyChange(false));
+  useEffect(() => {
+    if (!isRunning) onStopped();
+  }, [isRunning]);
   // The oval gives up some room to large text.
   const room = screen.height / (1 + Math.min(screen.fontScale, 1.6));
   const height = 4 * Math.floor(Math.min(room, screen.width) / 4);
@@ -56,8 +70,13 @@ export default function Viewfinder({ref, on = true, sweepMs, onError}) {
   return (
     <View aria-hidden style={size}>
       <View style={styles.lens}>
-        {on && focused && foreground ? (
-          <Camera ref={ref} style={StyleSheet.absoluteFill} onError={onError} />
+        {isRunning ? (
+          <Camera
+            ref={ref}
+            style={StyleSheet.absoluteFill}
+            onReady={() => onReadyChange(true)}
+            onError={onError}
+          />
         ) : null}
       </View>
       <Svg {...size} viewBox="0 0 300 400" style={StyleSheet.absoluteFill}>

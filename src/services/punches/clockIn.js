@@ -1,4 +1,5 @@
 import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
+import {mustTurn} from '@punchwell/rules/faceCheck';
 import {checkSites} from '@punchwell/rules/geofence';
 import {lockRefusal} from '@punchwell/rules/lockout';
 import {ASK_MANAGER, CLOCK_IN} from '@punchwell/rules/punches';
@@ -8,7 +9,7 @@ import {
   selectMySites,
   selectNeedsEnrolment,
 } from '@redux/punchSelectors';
-import {selectMe} from '@redux/selectors';
+import {selectMe, selectOrg} from '@redux/selectors';
 import {FAILED} from '@redux/slices/punches';
 import {selectLikelyStart} from '@redux/trySelectors';
 import {allowLocation, fixForSites} from '../position';
@@ -41,8 +42,9 @@ export function createClockIn(parts) {
       tryLog.addToLast({siteId: site?.id, distanceM: distanceM ?? undefined});
     }
     if (refusal) throw new Refusal(refusal.code, refusal.details);
-    const needsSelfie = selectMe(store.getState()).faceCheck;
-    return {at, fix, site, needsSelfie};
+    const me = selectMe(store.getState());
+    const needsTurn = mustTurn(selectOrg(store.getState()), me);
+    return {at, fix, site, needsSelfie: me.faceCheck, needsTurn};
   }
 
   function checkSite() {
@@ -52,7 +54,7 @@ export function createClockIn(parts) {
   }
 
   /** Answers as `taps.tap` does, with the `lateStart` that earlier tries would justify, if any. */
-  async function clockIn(attempt, photo) {
+  async function clockIn(attempt, stills = []) {
     try {
       checkPerson();
       const isFresh =
@@ -65,7 +67,7 @@ export function createClockIn(parts) {
         at,
         fix,
         siteId: site.id,
-        photo,
+        stills,
       });
       if (outcome.status === FAILED) tryLog.stopped(outcome.error);
       else tryLog.clear();
@@ -75,7 +77,7 @@ export function createClockIn(parts) {
       };
     } catch (refusal) {
       tryLog.stopped(refusal);
-      if (photo) await device.photos.remove(photo).catch(() => {});
+      await Promise.allSettled(stills.map(each => device.photos.remove(each)));
       throw refusal;
     }
   }

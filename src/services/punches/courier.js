@@ -44,13 +44,15 @@ export function callFor(item, queued) {
   };
 }
 
-/** A multipart body with these fields and a photo. */
-export async function photoForm(device, fields, photo) {
+/** A multipart body with these fields and stills, the first of which faces the camera. */
+export async function photoForm(device, fields, [photo, ...turned]) {
   const form = new FormData();
   Object.entries(fields).forEach(([name, value]) =>
     form.append(name, String(value)),
   );
   form.append('photo', await device.photos.uploadPart(photo));
+  for (const still of turned)
+    form.append('turned', await device.photos.uploadPart(still));
   return form;
 }
 
@@ -73,7 +75,7 @@ export function createCourier(parts) {
     const fields = {clientId, ...(queued && {at, ...stamp(queued)})};
     const form = await outbox
       .findSelfie(clientId)
-      .then(photo => photo && photoForm(device, fields, photo))
+      .then(stills => stills && photoForm(device, fields, stills))
       .catch(() => null);
     const timeoutMs = queued ? QUEUED_UPLOAD_MS : undefined;
     const result =

@@ -1,5 +1,7 @@
 const FORMAT_VERSION = 1;
 const NOTES = 'notes';
+// A selfie is a still of the face and, unless it is from version 1.0 or excused, two of a head turn.
+const STILL_ENDINGS = ['', '_turned1', '_turned2'];
 
 /**
  * One person's punches on this phone. Each has a key of its own, so a damaged one costs no
@@ -34,18 +36,32 @@ export function openDisk({storage, photos}, userId) {
     }
   }
 
-  const findSelfie = clientId => photos.find(photoPrefix + clientId);
+  const stillNames = clientId =>
+    STILL_ENDINGS.map(ending => photoPrefix + clientId + ending);
+  const findEach = names => Promise.all(names.map(name => photos.find(name)));
 
-  async function removeSelfie(clientId) {
-    const photo = await findSelfie(clientId);
-    if (photo) await photos.remove(photo);
+  async function keepSelfie(clientId, stills) {
+    const names = stillNames(clientId);
+    for (const [i, still] of stills.entries())
+      await photos.keep(still, names[i]);
+  }
+
+  /** A selfie's stills, or null if the first is lost. */
+  async function findSelfie(clientId) {
+    const stills = await findEach(stillNames(clientId));
+    return stills[0] && stills.filter(Boolean);
+  }
+
+  async function removeStills(names) {
+    const stills = (await findEach(names)).filter(Boolean);
+    await Promise.all(stills.map(still => photos.remove(still)));
   }
 
   async function removeSelfiesExcept(clientIds) {
-    const kept = withoutPrefix(await photos.names(), photoPrefix);
-    await Promise.all(
-      kept.filter(id => !clientIds.includes(id)).map(removeSelfie),
-    );
+    const wanted = clientIds.flatMap(stillNames);
+    const isStray = name =>
+      name.startsWith(photoPrefix) && !wanted.includes(name);
+    await removeStills((await photos.names()).filter(isStray));
   }
 
   return {
@@ -62,9 +78,9 @@ export function openDisk({storage, photos}, userId) {
     writeItem: item => write(item.clientId, item),
     writeNotes: notes => write(NOTES, notes),
     removeItem: clientId => storage.removeItem(prefix + clientId),
-    keepSelfie: (clientId, photo) => photos.keep(photo, photoPrefix + clientId),
+    keepSelfie,
     findSelfie,
-    removeSelfie,
+    removeSelfie: clientId => removeStills(stillNames(clientId)),
     async wipe() {
       await storage.removeMany(
         (await storedNames()).map(name => prefix + name),

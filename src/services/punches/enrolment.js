@@ -13,7 +13,7 @@ export async function allowCamera(device) {
 /** Sends the reference photo of a person who has agreed. After a failure the photo is still there. */
 export async function enrol({store, device, request}, photo) {
   const fields = {consentVersion: CONSENT_VERSION};
-  const form = await photoForm(device, fields, photo).catch(() => {
+  const form = await photoForm(device, fields, [photo]).catch(() => {
     throw new Refusal('photo_unreadable');
   });
   const user = await request({method: 'PUT', path: '/me/face', form});

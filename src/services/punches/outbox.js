@@ -54,8 +54,8 @@ export async function openOutbox({store, device}, userId) {
     items: () => held.items,
     notes: () => held.notes,
     find,
-    keepSelfie: (clientId, photo) =>
-      writeWhileOpen(() => disk.keepSelfie(clientId, photo)),
+    keepSelfie: (clientId, stills) =>
+      writeWhileOpen(() => disk.keepSelfie(clientId, stills)),
     findSelfie: disk.findSelfie,
 
     /** Rejects unless the punch has reached the disk. */

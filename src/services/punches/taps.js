@@ -52,7 +52,8 @@ export function createTaps(parts) {
     return entry;
   }
 
-  async function write(fields, photo) {
+  async function write(fields, stills = []) {
+    const selfie = stills.length > 0;
     const clientId = uuid.v4();
     const status = fields.status ?? (mustQueue() ? WAITING : SENDING);
     const item = {
@@ -62,12 +63,12 @@ export function createTaps(parts) {
       clockChanged: clockWatch.check(),
     };
     try {
-      if (photo) {
-        await outbox.keepSelfie(clientId, photo).catch(error => {
+      if (selfie) {
+        await outbox.keepSelfie(clientId, stills).catch(error => {
           if (status === SENDING) throw error;
         });
       }
-      await outbox.add({...item, selfie: Boolean(photo)});
+      await outbox.add({...item, selfie});
     } catch {
       await outbox.remove(clientId);
       throw new Refusal('punch_not_saved');
@@ -114,7 +115,7 @@ export function createTaps(parts) {
     write,
 
     /** Answers `{status, clientId, entry, error}`, or rejects with a refusal. */
-    tap(kind, {photo, ...fields} = {}) {
+    tap(kind, {stills, ...fields} = {}) {
       const at = phoneNow();
       return press(kind, async () => {
         const failed = failedPunch();
@@ -122,7 +123,7 @@ export function createTaps(parts) {
         const entry = checkAllowed(kind);
         const entryId =
           kind === CLOCK_IN ? undefined : (entry.clientId ?? entry.id);
-        const item = await write({kind, at, entryId, ...fields}, photo);
+        const item = await write({kind, at, entryId, ...fields}, stills);
         if (kind === CLOCK_OUT) attachPosition(item).catch(() => {});
         return dispatch(item);
       });

@@ -1,33 +1,75 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
-import {createRef} from 'react';
-import Camera from '../../device/Camera';
+import {startPhone} from './support/startPhone';
 
-jest.mock('react-native-camera-kit', () => ({
-  Camera: 'CameraKit',
-  CameraType: {Front: 'front', Back: 'back'},
-}));
 jest.mock('../../device/takeSelfie', () => ({
   takeSelfie: capture => capture(),
 }));
 
-test('it captures from the front camera, and never starts ML Kit', async () => {
-  const ref = createRef();
-  const photo = {uri: 'file:///cache/ckcap1.jpg'};
-  render(<Camera ref={ref} />, {
-    createNodeMock: () => ({capture: async () => photo}),
+const PHOTO = {uri: 'file:///cache/ckcap1.jpg'};
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** The adapter on the library's own component for a platform. `native` is its native view's props. */
+function open(os) {
+  startPhone(os, {RNCameraKitModule: {capture: async () => PHOTO}});
+  // The library's entry picks this file with an `import()`, which Jest can't run.
+  jest.doMock('react-native-camera-kit', () => ({
+    ...jest.requireActual('react-native-camera-kit/src/types'),
+    Camera: jest.requireActual(`react-native-camera-kit/src/Camera.${os}`)
+      .default,
+  }));
+  const {act, render} = require('@testing-library/react-native/pure');
+  const Camera = require('../../device/Camera').default;
+  const told = {ref: {current: null}, onReady: jest.fn(), onError: jest.fn()};
+  const {root, unmount} = render(<Camera {...told} />);
+  return {
+    ...told,
+    unmount,
+    native: root.props,
+    send: (event, nativeEvent) => act(() => root.props[event]({nativeEvent})),
+    wait: ms => act(() => jest.advanceTimersByTime(ms)),
+  };
+}
+
+describe.each(['ios', 'android'])('on %s', os => {
+  test('it captures from the front camera, and never starts ML Kit', async () => {
+    const {ref, native} = open(os);
+    expect(await ref.current.capture()).toBe(PHOTO);
+    expect(native.cameraType).toBe('front');
+    expect(native).not.toHaveProperty('scanBarcode');
+    expect(native).not.toHaveProperty('faceDetectionEnabled');
   });
-  expect(await ref.current.capture()).toBe(photo);
-  expect(screen.root).toHaveProp('cameraType', 'front');
-  expect(screen.root).not.toHaveProp('scanBarcode');
-  expect(screen.root).not.toHaveProp('faceDetectionEnabled');
+
+  test('it is ready once, a moment after a slow camera is bound', () => {
+    const {onReady, send, wait} = open(os);
+    wait(3000);
+    send('onZoom', {zoom: 1});
+    expect(onReady).not.toHaveBeenCalled();
+    wait(400);
+    expect(onReady).toHaveBeenCalledTimes(1);
+    send('onZoom', {zoom: 1.2});
+    wait(60_000);
+    expect(onReady).toHaveBeenCalledTimes(1);
+  });
+
+  test('a camera that never reports is tried all the same', () => {
+    const {onReady, wait} = open(os);
+    wait(5000);
+    expect(onReady).toHaveBeenCalledTimes(1);
+  });
+
+  test('one that has been closed tells nothing', () => {
+    const {onReady, send, wait, unmount} = open(os);
+    send('onZoom', {zoom: 1});
+    unmount();
+    wait(60_000);
+    expect(onReady).not.toHaveBeenCalled();
+  });
 });
 
 test("a camera that Android can't open is reported", () => {
-  const onError = jest.fn();
-  render(<Camera onError={onError} />);
-  fireEvent(screen.root, 'error', {
-    nativeEvent: {errorMessage: 'Camera in use'},
-  });
+  const {onError, send} = open('android');
+  send('onError', {errorMessage: 'Camera in use'});
   expect(onError.mock.calls[0][0]).toMatchObject({
     code: 'camera_failed',
     cause: 'Camera in use',

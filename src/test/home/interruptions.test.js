@@ -1,4 +1,4 @@
-import {useImperativeHandle} from 'react';
+import {useEffect, useImperativeHandle} from 'react';
 import {fakePhoto} from '../../../dev/face/fakeMatcher';
 import {eventually, setUpWorld, useFakeTimers} from '../support';
 import {holdBack, later, photosOn, see, takeSelfie, tap} from './support';
@@ -14,7 +14,7 @@ async function openCamera(options) {
   return phone;
 }
 
-test('going back during the countdown sends nothing', async () => {
+test('going back during the face check sends nothing', async () => {
   const phone = await openCamera();
   await tap('Cancel');
   await jest.advanceTimersByTimeAsync(5000);
@@ -25,7 +25,8 @@ test('going back during the countdown sends nothing', async () => {
 
 test('a photo that a slow camera delivers after going back is deleted unsent', async () => {
   let deliver;
-  function Camera({ref}) {
+  function Camera({ref, onReady}) {
+    useEffect(() => void onReady(), [onReady]);
     useImperativeHandle(ref, () => ({
       capture: () => new Promise(resolve => (deliver = resolve)),
     }));
@@ -40,7 +41,7 @@ test('a photo that a slow camera delivers after going back is deleted unsent', a
   expect(phone.requests).not.toContain('POST /selfie');
 });
 
-test('no photo is taken in the background, and the countdown starts again on return', async () => {
+test('no photo is taken in the background, and the check starts again on return', async () => {
   const phone = await openCamera();
   await phone.set({background: true});
   await jest.advanceTimersByTimeAsync(5000);

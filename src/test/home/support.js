@@ -26,11 +26,11 @@ export async function later(world, phone, time) {
   await phone.set({background: false});
 }
 
-/** Taps a button that opens the camera, and runs its countdown out. */
+/** Taps a button that opens the camera, and waits out its stills. */
 export async function takeSelfie(name = 'Clock In') {
   await tap(name);
   await see('Look at the camera');
-  await jest.advanceTimersByTimeAsync(2500);
+  await jest.advanceTimersByTimeAsync(4000);
 }
 
 /** Taps a clock button once the last change of state has settled. */

@@ -1,5 +1,5 @@
 import {selectWaitingPunches} from '@redux/punchSelectors';
-import {fakePhoto} from '../../../dev/face/fakeMatcher';
+import {cachedStills} from '../../../dev/face/fakeStills';
 import {setUpWorld} from '../support/world';
 
 const world = setUpWorld();
@@ -18,8 +18,8 @@ async function phoneWithQueue() {
   const {punches, sync} = phone.services;
   await sync.now();
   await phone.goOffline();
-  const photo = phone.device.photos.addToCache(fakePhoto());
-  await punches.clockIn(await punches.checkSite(), photo);
+  const stills = cachedStills(phone.device);
+  await punches.clockIn(await punches.checkSite(), stills);
   return {employee, phone};
 }
 

@@ -1,5 +1,6 @@
 import {HOUR_MS} from '@punchwell/rules/calendar';
 import {selectLockedUntil, selectNeedsEnrolment} from '@redux/punchSelectors';
+import {fakePhoto} from '../../../dev/face/fakeMatcher';
 import {eventually, setUpWorld} from '../support/world';
 import {refusedWith, startShiftPhone, withSteps} from './support';
 
@@ -18,7 +19,7 @@ test('a live punch is saved first, then sent, then removed from the disk', async
     'pass',
     'open',
   ]);
-  expect(storedWhenSent).toHaveLength(2);
+  expect(storedWhenSent).toHaveLength(4);
   expect(await phone.stored()).toEqual([]);
   expect(await rows('punches')).toMatchObject([
     {kind: 'clock_in', queued: false},
@@ -68,7 +69,7 @@ test('someone who walks off with the camera open is checked again', async () => 
   await world.advance({minutes: 10});
   await phone.set({position: 'away'});
   await refusedWith(
-    phone.punches().clockIn(attempt, phone.photo()),
+    phone.punches().clockIn(attempt, phone.stills()),
     'outside_site',
   );
   expect(await phone.stored()).toEqual([]);
@@ -149,7 +150,7 @@ test('enrolling lets someone clock in, and keeps the photo only until it is sent
   const {employee} = await world.createTeam({employee: {enrolled: false}});
   const phone = withSteps(await world.startRuntime({as: employee}));
   await refusedWith(phone.punches().checkSite(), 'face_not_enrolled');
-  const photo = phone.photo();
+  const photo = phone.device.photos.addToCache(fakePhoto());
   await phone.goOffline();
   await refusedWith(phone.punches().enrol(photo), 'offline');
   await phone.goOnline();

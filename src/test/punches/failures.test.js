@@ -164,7 +164,7 @@ test.each([{minutes: 3}, {hours: 8}])(
     );
     const attempt = await phone.punches().checkSite();
 
-    await phone.punches().clockIn(attempt, phone.photo());
+    await phone.punches().clockIn(attempt, phone.stills());
 
     await phone.emptied();
     expect(await rows('entries')).toMatchObject([
@@ -188,7 +188,7 @@ test.each([401, 404])(
 
 test('a photo that the app died holding is removed at the next start', async () => {
   const {phone} = await startShiftPhone(world);
-  phone.photo();
+  phone.stills();
   await phone.restart();
   await phone.emptied();
 });

@@ -13,7 +13,7 @@ test('a damaged punch, or one from a later version, is left alone and costs no o
   await phone.goOffline();
   await phone.clockIn();
   for (const item of Object.entries(unreadable)) await storage.setItem(...item);
-  await photos.keep(phone.photo(), `${employee.id}_left by a crash`);
+  await photos.keep(phone.stills()[0], `${employee.id}_left by a crash`);
   await phone.restart();
   await phone.goOnline();
 

@@ -4,14 +4,14 @@ import {
   selectWaitingPunches,
 } from '@redux/punchSelectors';
 import {selectHasSynced} from '@redux/selectors';
-import {fakePhoto} from '../../../dev/face/fakeMatcher';
+import {cachedStills} from '../../../dev/face/fakeStills';
 import {eventually} from '../support/world';
 
 /** Adds the steps that a person takes, and what their phone then shows and holds. */
 export function withSteps(phone) {
   const select = (selector, ...more) =>
     selector(phone.store.getState(), ...more);
-  const photo = result => phone.device.photos.addToCache(fakePhoto(result));
+  const stills = result => cachedStills(phone.device, result);
   const punches = () => phone.services.punches;
   const items = () => select(state => state.punches.items);
   const stored = async () => [
@@ -23,7 +23,7 @@ export function withSteps(phone) {
   ];
   return Object.assign(phone, {
     select,
-    photo,
+    stills,
     punches,
     items,
     stored,
@@ -31,7 +31,7 @@ export function withSteps(phone) {
     entries: () => select(selectMyEntries),
     waiting: () => select(selectWaitingPunches),
     clockIn: async result =>
-      punches().clockIn(await punches().checkSite(), photo(result)),
+      punches().clockIn(await punches().checkSite(), stills(result)),
     emptied: () =>
       eventually(async () =>
         expect([...items(), ...(await stored())]).toEqual([]),

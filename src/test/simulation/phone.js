@@ -3,7 +3,7 @@ import {canBeVerified} from '@punchwell/rules/provisional';
 import {selectCurrentEntry, selectFailedPunch} from '@redux/punchSelectors';
 import {createRuntime} from '@services/runtime';
 import {createHeadlessPhone} from '../../../dev/device/headless';
-import {fakePhoto} from '../../../dev/face/fakeMatcher';
+import {cachedStills} from '../../../dev/face/fakeStills';
 import {mortal} from './mortal';
 import {createFaultyNetwork} from './network';
 
@@ -87,10 +87,10 @@ export async function createSimulatedPhone(world, {person, clockErrorMs = 0}) {
     if (kind === 'clock_out') return punches.clockOut();
     if (kind === 'ask_manager')
       return punches.askManager({startAt: tapping.at});
-    const photo = device.photos.addToCache(
-      fakePhoto({score: chance.percent(4) ? 0.1 : 0.97}),
-    );
-    return punches.clockIn(await punches.checkSite(), photo);
+    const stills = cachedStills(device, {
+      score: chance.percent(4) ? 0.1 : 0.97,
+    });
+    return punches.clockIn(await punches.checkSite(), stills);
   }
 
   async function follow(tap, work) {

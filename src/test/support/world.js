@@ -1,5 +1,6 @@
 import {createRuntime} from '@services/runtime';
 import {fakePhoto} from '../../../dev/face/fakeMatcher';
+import {fakeStills} from '../../../dev/face/fakeStills';
 import {startMemoryServer} from '../../../dev/server/memoryServer';
 import {createTestClock} from '../../../dev/server/testClock';
 import {START, createWorld} from '../../../dev/world';
@@ -24,7 +25,7 @@ export function setUpWorld() {
   const world = createWorld({
     server: () => server,
     clock,
-    photos: {reference: fakePhoto, selfie: fakePhoto},
+    photos: {reference: fakePhoto, stills: fakeStills},
   });
 
   beforeAll(async () => {

@@ -27,6 +27,13 @@ export default {
   'PUT /me/face': onceEnrolled(() =>
     form({consentVersion: 1, photo: fakePhoto()}),
   ),
+  'PUT /me/face/consent': {
+    outcomes: OWNER_ONLY,
+    async arrange({person}) {
+      await ok(enrol(person, {}, 1));
+      return {body: {consentVersion: 2}};
+    },
+  },
   // The others haven't enrolled, so any photo that they got would be this person's.
   'GET /me/face': {...onceEnrolled(), outcomes: OWNER_ONLY},
   'POST /selfie': onceEnrolled(() => form({clientId, photo: fakePhoto()})),

@@ -1,30 +1,43 @@
+import {MINUTE_MS} from '@punchwell/rules/calendar';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import Chip from '@components/badges/Chip';
 import CameraScreen from '@components/camera/CameraScreen';
-import Viewfinder from '@components/camera/Viewfinder';
-import Text from '@components/text/Text';
-import makeStyles from '@hooks/makeStyles';
-import useAnnouncement from '@hooks/useAnnouncement';
-import useTheme from '@hooks/useTheme';
-import useSelfie from './useSelfie';
+import FaceCheck from '@components/camera/FaceCheck';
+import {useDevice, useServices} from '@providers/RuntimeProvider';
+import {selectForeground} from '@redux/selectors';
+import {refusedStep, stepAfter} from './steps';
 
-const COUNTDOWN_MS = 1200;
-// Someone whose first photo was no good needs time to find the light or the oval.
-const RETAKE_COUNTDOWN_MS = 2400;
+/** Whoever comes back to the app later than this may no longer mean to clock in. */
+const AWAY_LIMIT_MS = MINUTE_MS;
 
+/** Takes the selfie, and clocks in with it. */
 export default function SelfieStep({attempt, retake, onStep, onClose}) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
-  const styles = useStyles();
-  const countdownMs = retake ? RETAKE_COUNTDOWN_MS : COUNTDOWN_MS;
-  const {camera, count, sent, running, onCameraError} = useSelfie({
-    attempt,
-    countdownMs,
-    onStep,
+  const {clock} = useDevice();
+  const {punches} = useServices();
+  const foreground = useSelector(selectForeground);
+  const [openedAt] = useState(() => clock.now());
+  const [sent, setSent] = useState(false);
+
+  const onReturn = useEffectEvent(() => {
+    if (!sent && clock.now() - openedAt > AWAY_LIMIT_MS)
+      onStep({refusal: {code: 'interrupted'}});
   });
-  const prompt = sent ? t('clock.selfie.checking') : t('clock.selfie.look');
-  useAnnouncement(prompt);
+  useEffect(() => {
+    if (foreground) onReturn();
+  }, [foreground]);
+
+  async function send(stills) {
+    setSent(true);
+    onStep({attempt, ...(await stepAfter(punches.clockIn(attempt, stills)))});
+  }
+
+  function onCameraError(error) {
+    punches.noteRefusal(error);
+    onStep({attempt, ...refusedStep(error)});
+  }
 
   return (
     <CameraScreen
@@ -36,27 +49,12 @@ export default function SelfieStep({attempt, retake, onStep, onClose}) {
         icon="map-marker-check-outline"
         label={t('clock.selfie.atSite', {site: attempt.site.name})}
       />
-      <Viewfinder
-        ref={camera}
-        sweepMs={running ? countdownMs : 0}
-        onError={error => sent || onCameraError(error)}
+      <FaceCheck
+        withTurn={attempt.needsTurn}
+        retake={retake}
+        onStills={send}
+        onError={onCameraError}
       />
-      <Text variant="title" color="onTone" role="status" center>
-        {prompt}
-      </Text>
-      <View aria-hidden style={styles.count}>
-        {sent ? (
-          <ActivityIndicator size="large" color={colors.brand} />
-        ) : (
-          <Text variant="display" color="brand">
-            {count}
-          </Text>
-        )}
-      </View>
     </CameraScreen>
   );
 }
-
-const useStyles = makeStyles(() => ({
-  count: {minHeight: 68, justifyContent: 'center'},
-}));

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '@components/buttons/Button';
 import CameraScreen from '@components/camera/CameraScreen';
@@ -60,6 +60,7 @@ export default function PhotoStep({
   const {photos} = useDevice();
   const {allowed, askAgain} = useCameraAccess();
   const camera = useRef(null);
+  const [isReady, setIsReady] = useState(false);
   const hint = problem && errorText(problem);
   useAnnouncement(hint);
 
@@ -81,7 +82,7 @@ export default function PhotoStep({
           icon="camera-outline"
           label={t('clock.enrol.take')}
           busy={shoot.busy}
-          disabled={!allowed}
+          disabled={!isReady}
           onPress={shoot.run}
         />
       }>
@@ -99,7 +100,12 @@ export default function PhotoStep({
           {t('clock.enrol.why')}
         </Text>
       )}
-      <Viewfinder ref={camera} on={Boolean(allowed)} onError={onProblem} />
+      <Viewfinder
+        ref={camera}
+        on={Boolean(allowed)}
+        onReadyChange={setIsReady}
+        onError={onProblem}
+      />
       {hint ? null : (
         <Text variant="note" color="onTone" center>
           {t('clock.enrol.how')}
