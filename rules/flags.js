@@ -59,7 +59,7 @@ export const FLAG_RULES = {
     lengthMs: longBreaksMs,
   },
   account_ended: {accept: SINGLY, settledBy: ['clockOut']},
-  on_sick_day: {accept: SINGLY},
+  on_leave: {accept: SINGLY},
   own_edit: {accept: SINGLY},
   face_failed: {accept: SINGLY},
   face_lookalike: {accept: SINGLY},

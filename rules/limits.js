@@ -19,6 +19,10 @@ export const LIMITS = {
   acceptIds: {max: 500},
   rangeDays: {max: 3660},
   shiftHours: {max: 72},
+  leaveDays: {max: 184},
+  leaveMinutes: {min: 0, max: 1440},
+  leavePeople: {min: 1, max: 1000},
+  leaveRows: {max: 10000},
 };
 
 export const LANGUAGES = ['en', 'es'];

@@ -1,3 +1,5 @@
+import {isPaid} from './leave.js';
+
 // The record as payroll sees it: lines of `{userId, date, code, jobId, siteId, minutes}`. Totals,
 // files and pay periods add these up, with `sumHours`, and name no code.
 
@@ -15,5 +17,23 @@ export const entryLines = ({userId, workDate, jobId = null, siteId, hours}) =>
 /** The columns of `entries` that `entryLines` reads. */
 export const ENTRY_LINE_COLUMNS = ['userId', 'workDate', 'siteId', 'hours'];
 
+/** A day of leave's line. One that isn't approved, isn't paid or has no hours has none. */
+export const leaveLines = ({userId, date, type, status, minutes}) =>
+  status === 'approved' && isPaid({type}) && minutes > 0
+    ? [{userId, date, code: type, jobId: null, siteId: null, minutes}]
+    : [];
+
+/** The columns of `leave` that `leaveLines` reads. */
+export const LEAVE_LINE_COLUMNS = [
+  'userId',
+  'date',
+  'type',
+  'status',
+  'minutes',
+];
+
 /** Every line of some part of the record. */
-export const payLines = ({entries}) => entries.flatMap(entryLines);
+export const payLines = ({entries, leave = []}) => [
+  ...entries.flatMap(entryLines),
+  ...leave.flatMap(leaveLines),
+];

@@ -16,7 +16,7 @@ export const DATA_KINDS = {
   selfies: ['selfies'],
   scores: ['faceScores'],
   location: ['positions'],
-  hours: ['entries', 'sickDays', 'corrections', 'shifts'],
+  hours: ['entries', 'leave', 'corrections', 'shifts'],
   notes: ['notes'],
   signIn: ['sessions', 'passkeys'],
 };

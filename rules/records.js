@@ -65,13 +65,13 @@ export const RECORDS = {
     personal: {location: ['tries']},
     notes: {note: '', reason: null},
   },
-  sickDays: {
+  leave: {
     synced: true,
     owner: 'userId',
     seenWith: 'seeHours',
     order: ['date', 'createdAt'],
     date: 'date',
-    path: '/sick-days',
+    path: '/leave',
     unsettled: {status: 'pending'},
     names: {decidedByName: 'decidedBy'},
     personal: {health: ['note', 'reason']},

@@ -1,6 +1,7 @@
 import auth from './refusals/auth.js';
 import clock from './refusals/clock.js';
 import common from './refusals/common.js';
+import leave from './refusals/leave.js';
 import privacy from './refusals/privacy.js';
 import rules from './refusals/rules.js';
 import schedule from './refusals/schedule.js';
@@ -13,6 +14,7 @@ export const REFUSAL_AREAS = [
   team,
   clock,
   timesheets,
+  leave,
   rules,
   schedule,
   privacy,

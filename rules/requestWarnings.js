@@ -2,20 +2,26 @@ import {DAY_MS, HOUR_MS, msBetween} from './calendar.js';
 import {proposedTimes} from './corrections.js';
 import {overlaps, withBreakEnded} from './entryChecks.js';
 import {FLAG_RULES, SINGLY, mergeFlags, timeFlags} from './flags.js';
+import {ABSENCES, isPaid} from './leave.js';
 import {settles} from './settling.js';
 import {elapsedMs} from './workedTime.js';
 
 /** A date that is further than this from the day of asking may have the wrong month or year. */
 const FAR_MS = 31 * DAY_MS;
+/** Leave that isn't for illness is planned up to this far ahead. */
+const PLANNED_MS = 330 * DAY_MS;
 const LONG_SHIFT_MS = 12 * HOUR_MS;
 const SMALL_GAIN_MS = 2 * HOUR_MS;
 
-const dateOf = request => request.workDate ?? request.date;
+const lastDateOf = request => request.to ?? request.workDate;
 
-const isFarOff = request =>
-  [dateOf(request), request.proposedIn].some(
-    when => when && Math.abs(msBetween(when, request.createdAt)) > FAR_MS,
-  );
+function isFarOff({kind, type, workDate, proposedIn, createdAt}) {
+  const aheadMs = kind === 'leave' && type !== 'sick' ? PLANNED_MS : FAR_MS;
+  return [workDate, proposedIn]
+    .filter(Boolean)
+    .map(when => msBetween(createdAt, when))
+    .some(ms => ms < -FAR_MS || ms > aheadMs);
+}
 
 /** The latest "no" to the same person about the same date and kind of thing, if there was one. */
 export const earlierRejection = (request, requests) =>
@@ -26,7 +32,8 @@ export const earlierRejection = (request, requests) =>
         other.userId === request.userId &&
         other.kind === request.kind &&
         (request.kind === 'clock_in' || other.entryId === request.entryId) &&
-        dateOf(other) === dateOf(request),
+        other.workDate <= lastDateOf(request) &&
+        request.workDate <= lastDateOf(other),
     )
     .sort((a, b) => msBetween(a.decidedAt, b.decidedAt))[0];
 
@@ -81,24 +88,34 @@ function correctionWarnings(request, entries, now) {
   ];
 }
 
-function sickDayWarnings({userId, date}, entries) {
-  const isUnderWay = entry =>
-    entry.userId === userId &&
-    entry.workDate === date &&
-    entry.standing !== 'void' &&
-    !entry.clockOut;
-  return [entries.some(isUnderWay) && 'clocked_in'];
+function leaveWarnings({userId, type, days, minutes}, entries) {
+  const dates = days
+    .filter(({portion}) => portion === 'whole')
+    .map(({date}) => date);
+  const work = entries.filter(
+    entry =>
+      entry.userId === userId &&
+      entry.standing !== 'void' &&
+      dates.includes(entry.workDate),
+  );
+  const isUnderWay = work.some(({clockOut}) => !clockOut);
+  return [
+    isUnderWay && 'clocked_in',
+    // Any other type is refused on a worked date.
+    !isUnderWay && work.length > 0 && !ABSENCES.includes(type) && 'also_worked',
+    isPaid({type}) && minutes === 0 && 'no_hours',
+  ];
 }
 
 /**
- * Why a pending correction or sick day needs a closer look: names of warnings, or of flags. One
+ * Why a pending correction or leave needs a closer look: names of warnings, or of flags. One
  * that has any can't be approved in bulk. `entries` and `requests` need only hold the person's on
- * that date.
+ * its dates.
  */
 export const requestWarnings = (request, {entries, requests, now}) =>
   [
     isFarOff(request) && 'far_date',
-    ...(request.date ? sickDayWarnings : correctionWarnings)(
+    ...(request.kind === 'leave' ? leaveWarnings : correctionWarnings)(
       request,
       entries,
       now,

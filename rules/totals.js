@@ -1,4 +1,5 @@
 import {datesIn} from './calendar.js';
+import {isSickDay, isTaken} from './leave.js';
 import {addsUp, byClockIn} from './overtime.js';
 import {sumHours} from './payCodes.js';
 import {payLines} from './payLines.js';
@@ -7,17 +8,17 @@ import {recordedSum} from './workedTime.js';
 /** Minutes as decimal hours with two places. Add minutes first, and convert the total once. */
 export const decimalHours = minutes => (minutes / 60).toFixed(2);
 
-/** What closed, counted entries and approved sick days add up to. */
-export function totalsOf(entries, sickDays = []) {
+/** What closed, counted entries and approved leave add up to. */
+export function totalsOf(entries, leave = []) {
   const totals = {
-    hours: sumHours(payLines({entries})),
+    hours: sumHours(payLines({entries, leave})),
     entries: 0,
     workedMin: 0,
     regularMin: 0,
     overtimeMin: 0,
     breakMin: 0,
     paidBreakMin: 0,
-    sickDays: sickDays.filter(({status}) => status === 'approved').length,
+    sickDays: leave.filter(day => isTaken(day) && isSickDay(day)).length,
   };
   for (const entry of entries.filter(addsUp)) {
     const sum = recordedSum(entry);
@@ -32,14 +33,14 @@ export function totalsOf(entries, sickDays = []) {
 }
 
 /** One person's `{date, entries, totals}` for every date of a range. */
-export const daysOf = (range, entries, sickDays = []) =>
+export const daysOf = (range, entries, leave = []) =>
   datesIn(range).map(date => {
     const worked = entries.filter(entry => entry.workDate === date);
-    const sick = sickDays.filter(day => day.date === date);
+    const away = leave.filter(day => day.date === date);
     return {
       date,
       entries: worked.sort(byClockIn),
-      totals: totalsOf(worked, sick),
+      totals: totalsOf(worked, away),
     };
   });
 
@@ -56,14 +57,14 @@ export function groupBy(rows, keyOf) {
 
 export const groupByPerson = rows => groupBy(rows, row => row.userId);
 
-/** Totals by user id, for everyone who has an entry or a sick day among those given. */
-export function totalsByPerson(entries, sickDays = []) {
+/** Totals by user id, for everyone who has an entry or leave among those given. */
+export function totalsByPerson(entries, leave = []) {
   const worked = groupByPerson(entries);
-  const sick = groupByPerson(sickDays);
+  const away = groupByPerson(leave);
   return Object.fromEntries(
-    [...new Set([...worked.keys(), ...sick.keys()])].map(userId => [
+    [...new Set([...worked.keys(), ...away.keys()])].map(userId => [
       userId,
-      totalsOf(worked.get(userId) ?? [], sick.get(userId)),
+      totalsOf(worked.get(userId) ?? [], away.get(userId)),
     ]),
   );
 }

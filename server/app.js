@@ -4,6 +4,10 @@ import {createCipher} from './adapters/cipher.js';
 import {createEvents} from './events/events.js';
 import authRoutes from './features/auth/routes.js';
 import clockRoutes from './features/clock/routes.js';
+import leaveRoutes from './features/leave/routes.js';
+import sickDayRoutes, {
+  addSickDaysToAnswers,
+} from './features/leave/sickDays.js';
 import liveRoutes from './features/live/routes.js';
 import orgRoutes from './features/org/routes.js';
 import privacyRoutes from './features/privacy/routes.js';
@@ -28,6 +32,8 @@ const FEATURES = [
   teamRoutes,
   clockRoutes,
   timesheetsRoutes,
+  leaveRoutes,
+  sickDayRoutes,
   scheduleRoutes,
   liveRoutes,
   syncRoutes,
@@ -69,6 +75,7 @@ export function buildServer({
 
   guardRoutes(app, ctx);
   hideFieldsInAnswers(app, ctx);
+  addSickDaysToAnswers(app, ctx);
   collectRoutes(app);
   FEATURES.forEach(feature => app.register(feature, {ctx}));
 

@@ -1,13 +1,11 @@
 import {HOUR_MS, MINUTE_MS, addDays, addMs} from '@punchwell/rules/calendar';
 import {weekBefore, weekOf, workDateOf} from '@punchwell/rules/payRules';
+import {addLeave} from '../../server/features/leave/adding.js';
+import {decideLeave} from '../../server/features/leave/decisions.js';
 import {decideCorrection} from '../../server/features/timesheets/approvals.js';
 import {askForCorrection} from '../../server/features/timesheets/corrections.js';
 import {rememberExport} from '../../server/features/timesheets/download.js';
 import {editEntry} from '../../server/features/timesheets/edits.js';
-import {
-  askForSickDay,
-  decideSickDay,
-} from '../../server/features/timesheets/sickDays.js';
 import {roundTime} from './rota.js';
 
 /** What went wrong for each person, by how many shifts ago. `missed` leaves no entry. */
@@ -35,15 +33,16 @@ const minutesAfter = (instant, minutes) => addMs(instant, minutes * MINUTE_MS);
 
 async function settledMatters({at, org, manager, staff: {employee}}) {
   const [{clockIn}] = employee.missed;
-  const sickDay = await askForSickDay(
+  const [sickDay] = await addLeave(
     at(minutesAfter(clockIn, -150)),
     employee.user,
     {
-      date: workDateOf(org, clockIn),
+      type: 'sick',
+      from: workDateOf(org, clockIn),
       note: 'Woke up with a fever.',
     },
   );
-  await decideSickDay(at(minutesAfter(clockIn, -95)), manager, sickDay.id, {
+  await decideLeave(at(minutesAfter(clockIn, -95)), manager, sickDay, {
     status: 'approved',
   });
 
@@ -91,8 +90,9 @@ async function waitingRequests({at, now, org, staff: {leo, priya, dmitri}}) {
     note: 'Left my phone at home. Marcus saw me come in.',
   });
 
-  await askForSickDay(at(minutesAfter(now, -35)), dmitri.user, {
-    date: addDays(workDateOf(org, now), 1),
+  await addLeave(at(minutesAfter(now, -35)), dmitri.user, {
+    type: 'sick',
+    from: addDays(workDateOf(org, now), 1),
     note: 'Having a wisdom tooth out.',
   });
 }

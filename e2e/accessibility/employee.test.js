@@ -85,7 +85,7 @@ test('the schedule, the timesheet and requests', async () => {
   await check(ROUTES.SCHEDULE, 'Grill');
   await phone.tap(/Grill/);
   await phone.tap('Ask for a sick day');
-  await check(ROUTES.SICK_DAY_REQUEST, 'Note (optional)');
+  await check(ROUTES.LEAVE_FORM, 'Note (optional)');
   await phone.tap('Send request');
   await phone.tap(/Sick day requested/);
   await check(ROUTES.REQUEST_DETAIL, 'Withdraw request');

@@ -30,7 +30,7 @@ test('a manager clears a fortnight, exports its totals, and pays a later change 
     shift(2, '09:00', '15:00'),
   );
   for (const date of ['2027-05-27', '2027-05-28']) {
-    await employee.api.post('/sick-days', {date});
+    await employee.api.post('/leave', {type: 'sick', from: date, minutes: 480});
   }
   const phone = await world.openPhone({as: manager});
   async function chooseFortnight() {
@@ -41,10 +41,10 @@ test('a manager clears a fortnight, exports its totals, and pays a later change 
   await phone.tap('Timesheets, 2 waiting');
   await phone.tap('Export hours');
   await chooseFortnight();
-  await phone.see('2 sick days wait for an answer.');
+  await phone.see('2 leave requests wait for an answer.');
   await phone.checkAccessibility();
   await phone.tap('Review them');
-  await phone.tap('Select all: Sick days');
+  await phone.tap('Select all: Leave');
   await phone.tap('Accept 2');
   await phone.tap('Export for payroll');
   await chooseFortnight();

@@ -61,8 +61,8 @@ export default {
     positions_other: '{{count}} positions',
     entries_one: '1 entry',
     entries_other: '{{count}} entries',
-    sickDays_one: '1 sick day',
-    sickDays_other: '{{count}} sick days',
+    leave_one: '1 day of leave',
+    leave_other: '{{count}} days of leave',
     corrections_one: '1 correction request',
     corrections_other: '{{count}} correction requests',
     shifts_one: '1 shift',
@@ -117,7 +117,7 @@ export default {
       confirm: 'Delete',
       goes: 'Your name, email, face data, locations, notes, future shifts and passkeys.',
       stays:
-        'For payroll: your hours and their edit history, past shifts, sick dates and requests, under “Former employee” and a number.',
+        'For payroll: your hours and their edit history, past shifts, leave and requests, under “Former employee” and a number.',
       follows: `You’re clocked out and signed out on every phone. We email you your hours.\nSo that you’re paid, managers get one email with your name, that number and your recent hours.\n${MAILS_WAIT}`,
       done: 'Your account is deleted',
     },
@@ -134,7 +134,7 @@ export default {
       confirm: 'Erase',
       goes: 'Their name, email, face data, locations, notes, future shifts and passkeys.',
       stays:
-        'For payroll: their hours and edit history, past shifts, sick dates and requests, under “Former employee” and a number.',
+        'For payroll: their hours and edit history, past shifts, leave and requests, under “Former employee” and a number.',
       follows: `They can’t be reactivated. We email them their hours.\nManagers get one email with their name, that number and their recent hours.\n${MAILS_WAIT}`,
     },
   },

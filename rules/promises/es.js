@@ -60,8 +60,8 @@ export default {
     positions_other: '{{count}} posiciones',
     entries_one: '1 registro',
     entries_other: '{{count}} registros',
-    sickDays_one: '1 día por enfermedad',
-    sickDays_other: '{{count}} días por enfermedad',
+    leave_one: '1 día de ausencia',
+    leave_other: '{{count}} días de ausencia',
     corrections_one: '1 solicitud de corrección',
     corrections_other: '{{count}} solicitudes de corrección',
     shifts_one: '1 turno',
@@ -117,7 +117,7 @@ export default {
       confirm: 'Eliminar',
       goes: 'Tu nombre, correo, datos faciales, ubicaciones, notas, turnos futuros y llaves de acceso.',
       stays:
-        'Para la nómina: tus horas y sus cambios, turnos pasados, fechas de enfermedad y solicitudes, como “Exempleado” con un número.',
+        'Para la nómina: tus horas y sus cambios, turnos pasados, ausencias y solicitudes, como “Exempleado” con un número.',
       follows: `Se marca tu salida y se cierra tu sesión en todos los teléfonos. Te enviamos tus horas por correo.\nPara poder pagarte, los gerentes reciben un solo correo con tu nombre, ese número y tus horas recientes.\n${MAILS_WAIT}`,
       done: 'Se eliminó tu cuenta',
     },
@@ -134,7 +134,7 @@ export default {
       confirm: 'Borrar',
       goes: 'Su nombre, correo, datos faciales, ubicaciones, notas, turnos futuros y llaves de acceso.',
       stays:
-        'Para la nómina: sus horas y sus cambios, turnos pasados, fechas de enfermedad y solicitudes, como “Exempleado” con un número.',
+        'Para la nómina: sus horas y sus cambios, turnos pasados, ausencias y solicitudes, como “Exempleado” con un número.',
       follows: `No se podrá reactivar. Le enviamos sus horas por correo.\nLos gerentes reciben un solo correo con su nombre, ese número y sus horas recientes.\n${MAILS_WAIT}`,
     },
   },

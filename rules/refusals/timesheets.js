@@ -114,21 +114,6 @@ export default {
     en: 'This request has been withdrawn.',
     es: 'Esta solicitud fue retirada.',
   },
-  sick_day_exists: {
-    status: 409,
-    en: 'You have already asked for a sick day on that date.',
-    es: 'Ya pediste un día por enfermedad en esa fecha.',
-  },
-  sick_day_worked: {
-    status: 409,
-    en: 'That date has recorded hours, so it cannot be a sick day.',
-    es: 'Esa fecha tiene horas registradas, así que no puede ser un día por enfermedad.',
-  },
-  sick_day_not_approved: {
-    status: 409,
-    en: 'Only an approved sick day can be cancelled.',
-    es: 'Solo se puede anular un día por enfermedad aprobado.',
-  },
   range_backwards: {
     status: 422,
     en: 'The last date is before the first.',

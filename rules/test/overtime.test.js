@@ -99,10 +99,13 @@ test('three thirds of an hour make 1.00', () => {
   assert.equal(decimalHours(workedMin), '1.00');
 });
 
-test('only approved sick days count, and none adds minutes', () => {
+test('only approved sick days count, and none adds worked minutes', () => {
   const sickDays = ['approved', 'pending', 'withdrawn'].map((status, i) => ({
     userId: 'ana',
     date: day(i),
+    type: 'sick',
+    portion: 'whole',
+    minutes: 480,
     status,
   }));
   const days = daysOf({from: day(0), to: day(2)}, [], sickDays);
@@ -112,4 +115,5 @@ test('only approved sick days count, and none adds minutes', () => {
   );
   const {ana} = totalsByPerson([], sickDays);
   assert.deepEqual([ana.sickDays, ana.workedMin], [1, 0]);
+  assert.deepEqual(ana.hours, [{code: 'sick', minutes: 480}]);
 });

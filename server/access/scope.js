@@ -42,26 +42,30 @@ export const findVisible = (db, actor, kind, id) =>
   find(db, kind, {id, ...visibleTo(actor, kind)});
 
 /**
- * The person to whose records `caller` is about to do `action`. It reads both afresh, since a role
- * or a site may have changed while the request waited for its write.
+ * The people to whose records `caller` is about to do `action`, each once. It reads them all afresh,
+ * since a role or a site may have changed while the request waited for its write.
  */
-export async function findPersonFor(db, caller, action, userId) {
+export async function findPeopleFor(db, caller, action, userIds) {
   const {id, orgId} = caller;
-  const both = await db.list('users', {orgId, id: [id, userId]});
-  const actor = both.find(user => user.id === id);
-  const person = both.find(user => user.id === userId);
-  if (!person || !can(actor, 'seePeople', person)) {
+  const found = await db.list('users', {orgId, id: [id, ...userIds]});
+  const byId = new Map(found.map(user => [user.id, user]));
+  const actor = byId.get(id);
+  const people = [...new Set(userIds)].map(userId => byId.get(userId));
+  if (!people.every(person => person && can(actor, 'seePeople', person))) {
     throw new Refusal('not_found');
   }
-  if (!actor.active || !can(actor, action, person)) {
+  if (!actor.active || !people.every(person => can(actor, action, person))) {
     throw new Refusal('managers_only');
   }
-  if (action === 'review' && person === actor) {
+  if (action === 'review' && people.includes(actor)) {
     const managers = await db.list('users', managersOf(orgId));
-    if (!canReview(actor, person, managers)) throw new Refusal('own_review');
+    if (!canReview(actor, actor, managers)) throw new Refusal('own_review');
   }
-  return person;
+  return people;
 }
+
+export const findPersonFor = async (db, caller, action, userId) =>
+  (await findPeopleFor(db, caller, action, [userId]))[0];
 
 /** The record to which `caller` is about to do `action`. */
 export async function findFor(db, caller, action, kind, id) {

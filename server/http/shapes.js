@@ -1,5 +1,6 @@
 import {ROLES} from '@punchwell/rules/access';
 import {OVERTIME_RULES} from '@punchwell/rules/hours/limits';
+import {LEAVE_TYPES, PORTIONS} from '@punchwell/rules/leave';
 import {LANGUAGES} from '@punchwell/rules/limits';
 import {CODES} from '@punchwell/rules/payCodes';
 import {SCOPES} from '@punchwell/rules/privacy';
@@ -209,14 +210,17 @@ export const SHAPES = {
     proposedBreaks: nullable(list(object(breakTimes))),
   }),
 
-  sickDays: request(
-    'SickDay',
-    {date},
-    {
-      approvedBy: nullable(id),
-      approvedAt: nullable(instant),
-    },
-  ),
+  leave: request('LeaveDay', {
+    requestId: id,
+    type: oneOf(LEAVE_TYPES),
+    date,
+    portion: oneOf(PORTIONS),
+    minutes: nullable(whole),
+    askedMinutes: nullable(whole),
+    enteredBy: nullable(id),
+    approvedBy: nullable(id),
+    approvedAt: nullable(instant),
+  }),
 
   exports: named('Export', {
     id,

@@ -1,17 +1,8 @@
 import {requestAfter} from '@punchwell/rules/corrections';
 import {workDateOf} from '@punchwell/rules/payRules';
+import {undecided, withdrawal} from './requests.js';
 
-/** The columns of a correction or sick day that nobody has decided yet. */
-export const undecided = w => ({
-  status: 'pending',
-  decidedBy: null,
-  decidedAt: null,
-  reason: null,
-  createdAt: w.now,
-});
-
-export const withdraw = (w, table, {id}) =>
-  w.update(table, id, {status: 'withdrawn', decidedAt: w.now});
+export const withdraw = (w, {id}) => w.update('corrections', id, withdrawal(w));
 
 /** The entry's one pending request, or null. */
 export const pendingCorrection = (tx, entryId) =>
@@ -37,7 +28,7 @@ export const insertCorrection = (w, fields) =>
 export async function proposeCorrection(w, entry, times, fields) {
   const pending = await pendingCorrection(w.tx, entry.id);
   const request = requestAfter(entry, pending, times);
-  if (!request) return pending && withdraw(w, 'corrections', pending);
+  if (!request) return pending && withdraw(w, pending);
   if (request === pending) return pending;
   const {decidedByName, ...columns} = request;
   if (pending) return w.update('corrections', pending.id, columns);

@@ -31,15 +31,15 @@ function rowBefore(page, kind) {
   });
 }
 
-/** One page of a range's records, earliest first: `{[kind], next}`. */
-export async function listPage({store}, caller, kind, query) {
+/** One page of a range's records that meet `where`, earliest first: `{[kind], next}`. */
+export async function listPage({store}, caller, kind, query, where) {
   await checkRangeQuery(store, caller, query);
   const org =
     RECORDS[kind].instant && (await store.get('orgs', {id: caller.orgId}));
   const orderBy = orderColumns(kind);
   const found = await store.list(
     kind,
-    {...askedFor(caller, kind, query), ...onDates(org, kind, query)},
+    {...askedFor(caller, kind, query), ...onDates(org, kind, query), ...where},
     {orderBy, after: rowBefore(query.page, kind), limit: PAGE_SIZE + 1},
   );
   const rows = found.slice(0, PAGE_SIZE);

@@ -4,6 +4,7 @@ import {flagsAfter} from '@punchwell/rules/settling';
 import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
 import {hoursIn, readEntriesAround} from './hours.js';
+import {ABSENT} from './leave.js';
 import {entryPayChanges} from './payChanges.js';
 
 // To restate a person's hours is to work them out afresh after a rule has been backdated.
@@ -39,15 +40,15 @@ async function saveFigures(w, changes, why) {
   await w.insertMany('payChanges', payChanges);
 }
 
-/** A new time zone may move an entry onto an approved sick day. */
-async function flagSickDays(w, changes, {userId, actorId}) {
+/** A new time zone may move an entry onto a day of leave. */
+async function flagLeave(w, changes, {userId, actorId}) {
   const id = changes
     .filter(({before, after}) => before.workDate !== after.workDate)
     .map(({after}) => after.id);
   if (id.length === 0) return;
-  const days = await w.tx.list('sickDays', {userId, status: 'approved'});
+  const days = await w.tx.list('leave', {userId, ...ABSENT});
   const where = {id, standing: 'counted', workDate: days.map(day => day.date)};
-  const why = {actorId, cause: 'sick_day', raise: ['on_sick_day'], now: w.now};
+  const why = {actorId, cause: 'leave', raise: ['on_leave'], now: w.now};
   for (const before of await w.tx.list('entries', where)) {
     const after = await w.update('entries', before.id, {
       ...flagsAfter(before, before, why),
@@ -71,6 +72,6 @@ export async function restatePerson(w, userId) {
   const changes = hoursAfterRules(org, user, entries, from);
   await saveFigures(w, changes, {actorId, reason, cause: 'rules'});
   await redateRequests(w, changes);
-  await flagSickDays(w, changes, waiting);
+  await flagLeave(w, changes, waiting);
   return entries.length;
 }

@@ -15,6 +15,7 @@ import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
 import {expectedEndAfter} from './expectedEnd.js';
 import {hoursIn, hoursOfSave} from './hours.js';
+import {ABSENT} from './leave.js';
 import {dropPosition} from './livePosition.js';
 import {flagsAfterOwnEdit} from './ownEdits.js';
 import {entryPayChanges} from './payChanges.js';
@@ -81,14 +82,14 @@ function withChanges(before, changes) {
   };
 }
 
-/** The `{raise, lower}` of a save, with `on_sick_day` looked up afresh if the entry is new to its date. */
+/** The `{raise, lower}` of a save, with `on_leave` looked up afresh if the entry is new to its date. */
 async function flagChanges(w, before, entry, {raise = [], lower = []}) {
   const {userId, workDate: date, standing} = entry;
   const wasThere = before.workDate === date && before.standing === standing;
   if (standing !== 'counted' || wasThere) return {raise, lower};
-  return (await w.tx.count('sickDays', {userId, date, status: 'approved'})) > 0
-    ? {raise: [...raise, 'on_sick_day'], lower}
-    : {raise, lower: [...lower, 'on_sick_day']};
+  return (await w.tx.count('leave', {userId, date, ...ABSENT})) > 0
+    ? {raise: [...raise, 'on_leave'], lower}
+    : {raise, lower: [...lower, 'on_leave']};
 }
 
 /**
@@ -107,7 +108,7 @@ async function afterRestating(w, stored, {userId}) {
  *
  * `stored` is the row as read in this write, or null for a new entry. `raise` lists flags to
  * put up for review, and `lower` those that have turned out untrue. `cause` is `punch`, `edit`,
- * `correction`, `accept`, `withdrawal`, `sick_day`, `deactivation` or `deletion`. `user`, the
+ * `correction`, `accept`, `withdrawal`, `leave`, `deactivation` or `deletion`. `user`, the
  * entry's owner as read in this write, saves a query.
  */
 export async function saveEntry(w, stored, changes, options) {

@@ -4,6 +4,7 @@ import {stringify} from 'csv-stringify/sync';
 import {translator} from '../translations/index.js';
 import {LAYOUTS} from './csvLayouts.js';
 import {within} from './entries.js';
+import {TAKEN} from './leave.js';
 
 const PERSON_DAYS_PER_READ = 1500;
 
@@ -44,14 +45,14 @@ async function readHours(db, people, range) {
     {userId, workDate: within(range), standing: ['counted', 'held']},
     {columns: ENTRY_COLUMNS, orderBy: ['clockIn']},
   );
-  const sickDays = await db.list('sickDays', {
+  const leave = await db.list('leave', {
     userId,
     date: within(range),
-    status: 'approved',
+    ...TAKEN,
   });
   return {
     entries: groupByPerson(entries),
-    sickDays: groupByPerson(sickDays),
+    leave: groupByPerson(leave),
     editReasons: await editReasonsOf(db, entries),
   };
 }
@@ -96,9 +97,9 @@ export async function* timesheetCsv(db, request) {
     const sheet = {from, to, siteNames, editReasons, statuses: texts.statuses};
     for (const {id, name} of people) {
       const entries = hours.entries.get(id) ?? [];
-      const sickDays = hours.sickDays.get(id) ?? [];
-      if (entries.length + sickDays.length === 0) continue;
-      const rows = linesOf(org, entries, sickDays).map(line =>
+      const leave = hours.leave.get(id) ?? [];
+      if (entries.length + leave.length === 0) continue;
+      const rows = linesOf(org, entries, leave).map(line =>
         [id, name].concat(cells.map(cellOf => cellOf(line, sheet))),
       );
       yield stringify(rows, FOR_SPREADSHEETS);

@@ -24,7 +24,7 @@ export const ROUTES = {
   ENTRY_FORM: 'EntryForm',
   CORRECTION_REQUEST: 'CorrectionRequest',
   REQUEST_DETAIL: 'RequestDetail',
-  SICK_DAY_REQUEST: 'SickDayRequest',
+  LEAVE_FORM: 'LeaveForm',
   PERSON_TIMESHEET: 'PersonTimesheet',
   EXPORT: 'Export',
   PAST_EXPORT: 'PastExport',

@@ -2,7 +2,15 @@ import {Refusal} from '@punchwell/rules/refusal';
 import {useServices} from '@providers/RuntimeProvider';
 import useFormats from './useFormats';
 
-const OVERLAPS = ['entry_overlap', 'request_overlap', 'shift_overlap'];
+/** The refusals whose texts have dates or times. */
+const DATED = [
+  'entry_overlap',
+  'request_overlap',
+  'shift_overlap',
+  'leave_overlap',
+  'leave_worked',
+  'leave_too_long',
+];
 
 /**
  * Awaits a change to the record, then syncs: a change can move other entries' overtime, and a
@@ -16,7 +24,7 @@ export default function useSave() {
     new Refusal(code, {
       ...details,
       date: f.dayMonth(details.date),
-      time: f.clockTime(details.time),
+      time: details.time && f.clockTime(details.time),
       endTime: details.endTime && f.clockTime(details.endTime),
     });
 
@@ -24,7 +32,7 @@ export default function useSave() {
     try {
       return await mutation.unwrap();
     } catch (error) {
-      throw OVERLAPS.includes(error.code) ? readable(error) : error;
+      throw DATED.includes(error.code) ? readable(error) : error;
     } finally {
       sync.now();
     }

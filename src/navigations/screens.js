@@ -31,9 +31,9 @@ import SettingsScreen from '@screens/settings/SettingsScreen';
 import EntryDetailScreen from '@screens/timesheets/entry/EntryDetailScreen';
 import ExportScreen from '@screens/timesheets/export/ExportScreen';
 import PastExportScreen from '@screens/timesheets/export/PastExportScreen';
+import LeaveFormScreen from '@screens/timesheets/leave/LeaveFormScreen';
 import CorrectionRequestScreen from '@screens/timesheets/requests/CorrectionRequestScreen';
 import RequestDetailScreen from '@screens/timesheets/requests/RequestDetailScreen';
-import SickDayRequestScreen from '@screens/timesheets/requests/SickDayRequestScreen';
 import TimesheetScreen from '@screens/timesheets/week/TimesheetScreen';
 
 /** Each screen by its route name. */
@@ -53,7 +53,7 @@ export const SCREENS = {
   [ROUTES.ENTRY_DETAIL]: EntryDetailScreen,
   [ROUTES.CORRECTION_REQUEST]: CorrectionRequestScreen,
   [ROUTES.REQUEST_DETAIL]: RequestDetailScreen,
-  [ROUTES.SICK_DAY_REQUEST]: SickDayRequestScreen,
+  [ROUTES.LEAVE_FORM]: LeaveFormScreen,
   [ROUTES.TEAM_TIMESHEETS]: TeamTimesheetsScreen,
   [ROUTES.PERSON_TIMESHEET]: PersonTimesheetScreen,
   [ROUTES.ENTRY_FORM]: EntryFormScreen,

@@ -1,10 +1,12 @@
 import {msBetween} from '@punchwell/rules/calendar';
 import {isLongBreak, isLongEntry} from '@punchwell/rules/flags';
+import {excusesShifts, holdsDate} from '@punchwell/rules/leave';
 import {hasOverrun} from '@punchwell/rules/overrun';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {runningEntry} from '@punchwell/rules/provisional';
 import {groupBy} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
+import {selectLeaveList} from './leaveSelectors';
 import {selectShiftList} from './scheduleSelectors';
 import {selectEntryList, selectOrg, selectUsers} from './selectors';
 import {selectOpenSites, selectTeam} from './teamSelectors';
@@ -64,26 +66,31 @@ const selectShiftsUnderWay = createSelector(
   (shifts, now) => shifts.filter(({start, end}) => start <= now && now < end),
 );
 
-function notIn({latest, shifts, sickDays, users, org}, now) {
-  const sickness = new Map(
-    Object.values(sickDays)
-      .filter(({status}) => ['pending', 'approved'].includes(status))
-      .map(day => [day.userId + day.date, day.status]),
+/** Leave that may explain an absence without excusing the whole shift. */
+function leaveConcern({status, type}) {
+  if (status === 'approved') return 'partLeave';
+  if (status === 'pending') return type === 'sick' ? 'sick' : 'leave';
+  return null;
+}
+
+function notIn({latest, shifts, leave, users, org}, now) {
+  const days = new Map(
+    leave.filter(holdsDate).map(day => [day.userId + day.date, day]),
   );
-  const sicknessOn = ({userId, start}) =>
-    sickness.get(userId + workDateOf(org, start));
+  const leaveFor = ({userId, start}) =>
+    days.get(userId + workDateOf(org, start)) ?? {};
   const cameFor = ({userId, start}) =>
     latest.has(userId) && (latest.get(userId).clockOut ?? now) >= start;
 
   return shifts
     .filter(shift => users[shift.userId]?.active && !cameFor(shift))
-    .filter(shift => sicknessOn(shift) !== 'approved')
+    .filter(shift => !excusesShifts(leaveFor(shift)))
     .map(shift => ({
       status: ABSENT,
       userId: shift.userId,
       siteId: shift.siteId,
       since: shift.start,
-      concern: sicknessOn(shift) === 'pending' ? 'sick' : null,
+      concern: leaveConcern(leaveFor(shift)),
     }))
     .sort((a, b) => msBetween(b.since, a.since));
 }
@@ -96,14 +103,14 @@ export const selectAttendance = createSelector(
   [
     selectLatestEntries,
     selectShiftsUnderWay,
-    state => state.records.sickDays,
+    selectLeaveList,
     selectUsers,
     selectOrg,
     (state, now) => now,
   ],
-  (latest, shifts, sickDays, users, org, now) => [
+  (latest, shifts, leave, users, org, now) => [
     ...onTheClock(latest, now),
-    ...notIn({latest, shifts, sickDays, users, org}, now),
+    ...notIn({latest, shifts, leave, users, org}, now),
   ],
 );
 

@@ -1,11 +1,12 @@
 import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
+import {excusesShifts} from '@punchwell/rules/leave';
 import {shiftsWorkedIn} from '@punchwell/rules/overrun';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {createSelector} from '@reduxjs/toolkit';
+import {selectMyLeave} from './leaveSelectors';
 import {selectCurrentEntry, selectMyEntries} from './punchSelectors';
 import {selectMyShifts} from './scheduleSelectors';
 import {selectOrg} from './selectors';
-import {isSickDay, selectMyRequests} from './timesheetSelectors';
 
 /** Staying this far into a scheduled shift is only finishing the one before. */
 const HANDOVER_MS = 30 * MINUTE_MS;
@@ -23,22 +24,20 @@ export const selectNextShift = createSelector(
     selectMyShifts,
     selectCurrentEntry,
     selectLastEntry,
-    selectMyRequests,
+    selectMyLeave,
     (state, now) => now,
   ],
-  (org, shifts, current, last, requests, now) => {
+  (org, shifts, current, last, leave, now) => {
     const running = current ? shiftsWorkedIn(current, shifts) : [];
     const isWorked = shift =>
       current
         ? running.includes(shift) || shift.start <= now
         : last && msBetween(shift.start, last.clockOut) > HANDOVER_MS;
-    const sickDates = requests
-      .filter(request => isSickDay(request) && request.status === 'approved')
-      .map(({workDate}) => workDate);
+    const excused = leave.filter(excusesShifts).map(({date}) => date);
     const isDue = shift =>
       shift.end > now &&
       !isWorked(shift) &&
-      !sickDates.includes(workDateOf(org, shift.start));
+      !excused.includes(workDateOf(org, shift.start));
     return shifts.find(isDue) ?? null;
   },
 );

@@ -15,8 +15,8 @@ import {selectRevieweeIds} from './accessSelectors';
 import {selectEntryList, selectUsers} from './selectors';
 import {
   entryOfRequest,
+  isLeave,
   isPending,
-  isSickDay,
   selectRequestList,
 } from './timesheetSelectors';
 
@@ -35,8 +35,13 @@ function requestItem(request, {entries, requests, now}) {
   const warnings = requestWarnings(request, {entries, requests, now});
   return {
     id: request.id,
-    edition: [request.id, request.revision, entry && editionOf(entry)].join(),
-    group: isSickDay(request) ? 'sickDays' : 'corrections',
+    edition: [
+      request.id,
+      request.revision,
+      request.minutes,
+      entry && editionOf(entry),
+    ].join(),
+    group: isLeave(request) ? 'leave' : 'corrections',
     userId: request.userId,
     workDate: request.workDate,
     request,

@@ -1,6 +1,7 @@
 import {overlaps} from '@punchwell/rules/entryChecks';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {createSelector} from '@reduxjs/toolkit';
+import {selectLeaveRequests} from './leaveSelectors';
 import {selectMyEntries} from './punchSelectors';
 import {selectShiftsOf} from './scheduleSelectors';
 import {
@@ -11,21 +12,25 @@ import {
   selectUserId,
 } from './selectors';
 
-const SICK_DAY = 'sick_day';
-
-/** Corrections and sick days alike, oldest date first. Each has a `kind` and a `workDate`. */
+/** Requests for corrections and for leave, oldest date first. Each has a `kind` and a `workDate`. */
 export const selectRequestList = createSelector(
-  [listOf('corrections'), listOf('sickDays')],
-  (corrections, sickDays) => {
+  [listOf('corrections'), selectLeaveRequests],
+  (corrections, leave) => {
     const place = ({workDate, createdAt, id}) => workDate + createdAt + id;
-    return [
-      ...corrections,
-      ...sickDays.map(day => ({...day, kind: SICK_DAY, workDate: day.date})),
-    ].sort((a, b) => (place(a) < place(b) ? -1 : 1));
+    return [...corrections, ...leave].sort((a, b) =>
+      place(a) < place(b) ? -1 : 1,
+    );
   },
 );
 
-export const isSickDay = ({kind}) => kind === SICK_DAY;
+export const isLeave = ({kind}) => kind === 'leave';
+
+/** The latest date that any of these requests is about. Leave may lie ahead. */
+export const lastDateAsked = requests =>
+  requests
+    .map(({workDate, to = workDate}) => to)
+    .sort()
+    .at(-1) ?? '';
 
 export const isPending = ({status}) => status === 'pending';
 
@@ -34,7 +39,7 @@ export const isRunning = entry =>
 
 export const datedWithin =
   ({from, to}) =>
-  ({workDate}) =>
+  ({date, workDate = date}) =>
     from <= workDate && workDate <= to;
 
 const selectSyncedEntriesOf = perPerson(selectEntryList);

@@ -7,7 +7,7 @@ import {watch} from '@redux/watch';
 import {createMutex} from '@utils/mutex';
 import {withoutOldRows} from './recordAge';
 import {createBuckets} from './recordBuckets';
-import {upgraded} from './recordUpgrades';
+import {kindNow, upgraded} from './recordUpgrades';
 
 const FORMAT_VERSION = 1;
 const PREFIX = 'records/';
@@ -69,7 +69,7 @@ export function createRecordCache({store, device: {storage, clock}}) {
     const rows = perKind(() => []);
     buckets = emptyBuckets();
     for (const [key, text] of Object.entries(texts)) {
-      const kind = key.split('/')[1];
+      const kind = kindNow(key.split('/')[1]);
       const list = upgraded(kind, JSON.parse(text));
       rows[kind].push(...list);
       buckets[kind].load(key, list);

@@ -29,7 +29,17 @@ const UPGRADES = {
     entry.hours
       ? entry
       : {...entry, ...figuresOf(entry.workedMin, reasonsOf(entry))},
+  leave: day => ({
+    requestId: day.id,
+    type: 'sick',
+    portion: 'whole',
+    minutes: day.status === 'pending' ? null : 0,
+    ...day,
+  }),
 };
+
+/** Today's name for a kind that rows were stored under. */
+export const kindNow = kind => (kind === 'sickDays' ? 'leave' : kind);
 
 /** Stored rows of a kind, with the fields that the server would send today. */
 export const upgraded = (kind, rows) =>

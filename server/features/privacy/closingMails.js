@@ -1,10 +1,12 @@
 import {addDays} from '@punchwell/rules/calendar';
+import {leaveHours} from '@punchwell/rules/leave';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {referenceOf} from '@punchwell/rules/privacy';
 import {totalsOf} from '@punchwell/rules/totals';
 import {managersOf} from '../../access/scope.js';
 import {composeMail} from '../../mail/compose.js';
 import {within} from '../../record/entries.js';
+import {TAKEN, countPendingLeave} from '../../record/leave.js';
 import {timesheetCsv} from '../../record/timesheetCsv.js';
 import {translator} from '../../translations/index.js';
 import {dateText, describeReceipt} from './wording.js';
@@ -26,9 +28,9 @@ async function readHours(w, userId, range, language) {
     workDate: dated,
     standing,
   });
-  const sickDays = await w.tx.list('sickDays', {userId, date: dated});
-  const totals = totalsOf(entries, sickDays);
-  if (entries.length + totals.sickDays === 0) return null;
+  const leave = await w.tx.list('leave', {userId, date: dated, ...TAKEN});
+  const totals = totalsOf(entries, leave);
+  if (entries.length + leave.length === 0) return null;
 
   const t = translator(language);
   const sheet = {
@@ -49,6 +51,10 @@ async function readHours(w, userId, range, language) {
           label: t('privacy.mail.overtime'),
           value: duration(totals.overtimeMin),
         },
+        ...leaveHours(totals.hours).map(({code, minutes}) => ({
+          label: t(`payCodes.${code}`),
+          value: duration(minutes),
+        })),
         {label: t('privacy.mail.sickDays'), value: totals.sickDays},
       ],
     },
@@ -98,7 +104,7 @@ async function countUnsettled(tx, userId) {
   return (
     (await tx.count('entries', {userId, inReview: true})) +
     (await tx.count('corrections', pending)) +
-    (await tx.count('sickDays', pending))
+    (await countPendingLeave(tx, {userId}))
   );
 }
 

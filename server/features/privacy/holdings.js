@@ -30,7 +30,7 @@ export const summarise = ({store, clock}, userId) =>
         faceScores: await countScores(db, userId),
         positions: await countPositions(db, userId),
         entries: await count('entries'),
-        sickDays: await count('sickDays'),
+        leave: await count('leave'),
         corrections: await count('corrections'),
         shifts: await count('shifts'),
         notes: await countNotes(db, userId),

@@ -2,14 +2,10 @@ import {needsClockOut, proposedTimes} from '@punchwell/rules/corrections';
 import {isProvisional} from '@punchwell/rules/provisional';
 import {Refusal} from '@punchwell/rules/refusal';
 import {findFor} from '../../access/scope.js';
+import {checkPending, checkWarnings, decision} from '../../record/requests.js';
 import {translator} from '../../translations/index.js';
 import {saveTyped} from './edits.js';
-import {
-  checkPending,
-  checkedWarnings,
-  decision,
-  voidIfProvisional,
-} from './requests.js';
+import {voidIfProvisional} from './requests.js';
 
 async function checkHasEnd(w, request) {
   const {userId, entryId, proposedIn} = request;
@@ -52,7 +48,13 @@ async function carryOut(w, actor, request, answer) {
 
 /** Refuses an approval that the manager may have given without seeing what it would do. */
 async function checkSeen(w, request, answer) {
-  const warnings = await checkedWarnings(w, 'corrections', request, answer);
+  const onDate = {userId: request.userId, workDate: request.workDate};
+  const around = {
+    entries: await w.tx.list('entries', onDate),
+    requests: await w.tx.list('corrections', onDate),
+    now: w.now,
+  };
+  const warnings = checkWarnings(request, around, answer);
   const {entryId} = request;
   // Another manager's voiding is undone only by someone who says that they saw it.
   const mustMatch = answer.version || warnings.includes('voided_since');

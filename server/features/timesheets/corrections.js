@@ -13,9 +13,10 @@ import {Refusal} from '@punchwell/rules/refusal';
 import {checkSite, find} from '../../access/scope.js';
 import {insertCorrection, pendingCorrection} from '../../record/corrections.js';
 import {findCollision, overlapRefusal, startOf} from '../../record/entries.js';
+import {writeOwn} from '../../record/requests.js';
 import {blankEntry} from '../../record/saveEntry.js';
 import {askForClockIn} from './missedClockIn.js';
-import {joinNotes, requireNote, writeOwn} from './requests.js';
+import {joinNotes, requireNote} from './requests.js';
 
 /** What the request would change in `entry`. Refuses now whatever approving it would be refused for. */
 async function checkedProposal(w, entry, body, pending) {

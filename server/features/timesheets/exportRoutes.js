@@ -28,7 +28,7 @@ const outstanding = object({
   flagged: whole,
   held: whole,
   corrections: whole,
-  sickDays: whole,
+  leave: whole,
 });
 
 const listedExport = extended('ListedExport', SHAPES.exports, {

@@ -1,6 +1,7 @@
 import {byAuditOrder} from '@punchwell/rules/audit';
 import {withTimeFlags} from '@punchwell/rules/flags';
 import {RECORDS} from '@punchwell/rules/records';
+import {countPendingLeave} from '../../record/leave.js';
 import {listPage} from '../../record/lists.js';
 import {askedFor, checkRangeQuery, findVisible} from '../../access/scope.js';
 import {within} from '../../record/entries.js';
@@ -38,8 +39,6 @@ export async function outstandingIn({store, clock}, caller, query) {
   });
   const entries = {...inRange('entries'), standing: {not: 'void'}};
   return store.snapshot(async db => {
-    const pending = kind =>
-      db.count(kind, {...inRange(kind), status: 'pending'});
     const {closedAndFlagged, ...counts} = await db.countEach(
       'entries',
       entries,
@@ -56,8 +55,11 @@ export async function outstandingIn({store, clock}, caller, query) {
       ...counts,
       open: open.length,
       flagged: closedAndFlagged + open.filter(isFlagged).length,
-      corrections: await pending('corrections'),
-      sickDays: await pending('sickDays'),
+      corrections: await db.count('corrections', {
+        ...inRange('corrections'),
+        status: 'pending',
+      }),
+      leave: await countPendingLeave(db, inRange('leave')),
     };
   });
 }

@@ -3,7 +3,6 @@ import {pageOf} from '../../http/responses.js';
 import {
   boolean,
   clientId,
-  date,
   id,
   idParams,
   instant,
@@ -19,9 +18,8 @@ import {listPage} from '../../record/lists.js';
 import {receipted, withReceipt} from '../../record/receipts.js';
 import {decideCorrection} from './approvals.js';
 import {askForCorrection} from './corrections.js';
-import {withdrawRequest} from './requests.js';
+import {withdrawCorrection} from './requests.js';
 import {breaks, note, reason, revision, tries} from './schemas.js';
-import {askForSickDay, cancelSickDay, decideSickDay} from './sickDays.js';
 
 const tags = ['Requests'];
 const config = {access: 'review'};
@@ -30,39 +28,33 @@ const status = oneOf(['approved', 'rejected']);
 const IN_BULK =
   'Send `bulk` when approving requests without reading each: one that needs a closer look is then refused.';
 
-const REQUESTS = [
-  {path: '/corrections', table: 'corrections', name: 'correction request'},
-  {path: '/sick-days', table: 'sickDays', name: 'sick day'},
-];
-
 export default async function requestRoutes(app, {ctx}) {
-  for (const {path, table, name} of REQUESTS) {
-    app.get(
-      path,
-      {
-        schema: {
-          summary: `Lists the ${name}s of a range of dates, a page at a time`,
-          tags,
-          querystring: pageQuery,
-          response: {200: pageOf(table, SHAPES[table])},
-        },
+  app.get(
+    '/corrections',
+    {
+      schema: {
+        summary:
+          'Lists the correction requests of a range of dates, a page at a time',
+        tags,
+        querystring: pageQuery,
+        response: {200: pageOf('corrections', SHAPES.corrections)},
       },
-      ({user, query}) => listPage(ctx, user, table, query),
-    );
+    },
+    ({user, query}) => listPage(ctx, user, 'corrections', query),
+  );
 
-    app.post(
-      `${path}/:id/withdraw`,
-      {
-        schema: {
-          summary: `Withdraws the caller’s own pending ${name}`,
-          tags,
-          params: idParams,
-          response: {200: SHAPES[table]},
-        },
+  app.post(
+    '/corrections/:id/withdraw',
+    {
+      schema: {
+        summary: 'Withdraws the caller’s own pending correction request',
+        tags,
+        params: idParams,
+        response: {200: SHAPES.corrections},
       },
-      ({user, params}) => withdrawRequest(ctx, user, table, params.id),
-    );
-  }
+    },
+    ({user, params}) => withdrawCorrection(ctx, user, params.id),
+  );
 
   const asked = receipted(SHAPES.corrections);
 
@@ -134,52 +126,5 @@ export default async function requestRoutes(app, {ctx}) {
       },
     },
     ({user, params, body}) => decideCorrection(ctx, user, params.id, body),
-  );
-
-  app.post(
-    '/sick-days',
-    {
-      schema: {
-        summary: 'Asks for a sick day',
-        tags,
-        body: object({date}, {note, clientId}),
-        response: {201: SHAPES.sickDays},
-      },
-    },
-    ({user, body}, reply) => {
-      reply.code(201);
-      return askForSickDay(ctx, user, body);
-    },
-  );
-
-  app.patch(
-    '/sick-days/:id',
-    {
-      config,
-      schema: {
-        summary: 'Decides a sick day',
-        description: IN_BULK,
-        tags,
-        params: idParams,
-        body: object({status}, {reason, bulk: boolean}),
-        response: {200: SHAPES.sickDays},
-      },
-    },
-    ({user, params, body}) => decideSickDay(ctx, user, params.id, body),
-  );
-
-  app.post(
-    '/sick-days/:id/cancel',
-    {
-      config,
-      schema: {
-        summary: 'Takes back the approval of a sick day. Needs a reason',
-        tags,
-        params: idParams,
-        body: object({}, {reason}),
-        response: {200: SHAPES.sickDays},
-      },
-    },
-    ({user, params, body}) => cancelSickDay(ctx, user, params.id, body),
   );
 }

@@ -6,7 +6,7 @@ const CAUSES = [
   'voided_while_open',
   'account_ended',
   'out_of_order',
-  'on_sick_day',
+  'on_leave',
 ];
 const KEEP_IT_HELD = ['overlap', 'no_clock_in', 'voided_while_open'];
 const REVIEWS = ['edit', 'correction', 'accept'];
@@ -39,7 +39,7 @@ function tracesOf({punches, audit, sickDay}) {
       caused('deactivation', 'deletion')?.at ??
       (clockIn?.outcome === 'cut_short' && !hasClockOut && clockIn.arrivedAt),
     out_of_order: stray?.arrivedAt,
-    on_sick_day:
+    on_leave:
       caused('sick_day')?.at ??
       (sickDay && (beganHeld ? counted : (counted ?? created))?.at),
   };
@@ -58,7 +58,7 @@ function flagsOf(entry, history) {
   // cancelled since.
   const wasProposed = history.punches.some(p => p.outcome === 'proposed');
   const orUntraced = causes =>
-    causes.length > 0 ? causes : [wasProposed ? 'out_of_order' : 'on_sick_day'];
+    causes.length > 0 ? causes : [wasProposed ? 'out_of_order' : 'on_leave'];
 
   const open = entry.openFlags.includes('conflict') ? orUntraced(unseen) : [];
   const all = orUntraced([...traced, ...open]);

@@ -145,10 +145,7 @@ test('a deactivated person’s shift on a sick day stays flagged', async () => {
   const {id} = await ok(employee.post('/sick-days', {date: '2027-03-01'}));
   await ok(manager.patch(`/sick-days/${id}`, {status: 'approved'}));
   await deactivate();
-  assert.equal(
-    (await send('in 09:00', 'out 17:00')).openFlags[0],
-    'on_sick_day',
-  );
+  assert.equal((await send('in 09:00', 'out 17:00')).openFlags[0], 'on_leave');
 });
 
 test('a fast phone delivers a request that was made before a deactivation', async () => {

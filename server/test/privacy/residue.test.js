@@ -14,7 +14,7 @@ const FILES_DIR = temporaryFolder();
 const server = useTestServer({settings: {FILES_DIR}});
 
 const RANGE = {from: '2027-02-01', to: '2027-03-31'};
-const KINDS = ['users', 'entries', 'corrections', 'sickDays', 'shifts'];
+const KINDS = ['users', 'entries', 'corrections', 'leave', 'shifts'];
 
 async function everywhere(phone) {
   await phone.sync();
@@ -98,10 +98,10 @@ test('only the payroll record and the register still point to a deleted person',
     'deletionRequests',
     'entries',
     'erasures/',
+    'leave',
     'payChanges',
     'punches',
     'shifts',
-    'sickDays',
     'syncDeletions',
     'users',
   ]);

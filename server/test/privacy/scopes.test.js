@@ -19,7 +19,7 @@ test('the summary has real counts, the consent and past requests', async () => {
     faceScores: 3,
     positions: 4,
     entries: 2,
-    sickDays: 1,
+    leave: 1,
     corrections: 1,
     shifts: 2,
     notes: 5,

@@ -29,7 +29,7 @@ const STORIES = {
   async out_of_order({deliver}) {
     return deliver('end', '08:55', {entry: (await deliver('in', '08:50')).id});
   },
-  async on_sick_day({employee, manager, deliver}) {
+  async on_leave({employee, manager, deliver}) {
     const {id} = await ok(employee.post('/sick-days', {date: '2027-03-01'}));
     await ok(manager.patch(`/sick-days/${id}`, {status: 'approved'}));
     return deliver('in', '08:50');
@@ -42,6 +42,8 @@ async function migrated({id}, flags, openFlags) {
     'update entries set flags = $2, "openFlags" = $3 where id = $1',
     [id, JSON.stringify(flags), JSON.stringify(openFlags)],
   );
+  // The migration reads the table by the name that it had then.
+  await server.sql('create or replace view "sickDays" as select * from leave');
   const connection = connectionOptions(server.databaseUrl);
   const db = knex({client: 'pg', connection});
   await up(db).finally(() => db.destroy());
@@ -62,13 +64,13 @@ for (const [cause, tell] of Object.entries(STORIES)) {
 
 test('a cause that a manager had settled stays settled beside a later one', async () => {
   const crew = await createCrew(server);
-  const entry = await STORIES.on_sick_day(crew);
+  const entry = await STORIES.on_leave(crew);
   server.clock.set(at('09:05'));
   await ok(crew.manager.post('/entries/accept', {ids: [entry.id]}));
   server.clock.set(at('09:10'));
   await crew.deliver('end', '09:08', {entry: entry.id});
   assert.deepEqual(await migrated(entry, ['conflict'], ['conflict']), [
-    ['out_of_order', 'on_sick_day'],
+    ['out_of_order', 'on_leave'],
     ['out_of_order'],
   ]);
 });

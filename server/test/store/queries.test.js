@@ -42,7 +42,7 @@ test('joins give the right rows, and the same in PostgreSQL and in memory', asyn
   const own = {userId: employee.id};
   const person = await store.get('users', {id: employee.id});
   assert.deepEqual(person.siteIds, siteIds);
-  assert.equal((await store.get('sickDays', own)).decidedByName, manager.name);
+  assert.equal((await store.get('leave', own)).decidedByName, manager.name);
   assert.deepEqual(await store.editReasons([entry.id]), [
     {entryId: entry.id, reason: 'Now counted'},
   ]);

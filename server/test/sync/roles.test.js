@@ -9,7 +9,7 @@ const server = useTestServer();
 
 beforeEach(() => server.clock.set('2027-06-09T20:00:00Z'));
 
-const HOURS = ['users', 'entries', 'corrections', 'sickDays'];
+const HOURS = ['users', 'entries', 'corrections', 'leave'];
 const ALL = ['users', ...DATED_KINDS];
 
 // What each viewer gets of an employee at the first site.
@@ -67,7 +67,7 @@ function heldOf(phone, {id}) {
     kinds: ALL.filter(rowOf),
     position: rowOf('entries')?.inLat > 0,
     score: rowOf('entries')?.faceScore > 0,
-    note: rowOf('sickDays')?.note === 'Migraine',
+    note: rowOf('leave')?.note === 'Migraine',
   };
 }
 

@@ -7,7 +7,7 @@ import {WEEK, at, day, newTeam, useServer} from './support.js';
 const server = useServer();
 
 const REQUESTS = [
-  ['sickDays', '/sick-days', {date: day(1)}],
+  ['leave', '/leave', {type: 'sick', from: day(1)}],
   [
     'corrections',
     '/corrections',
@@ -25,7 +25,8 @@ for (const [kind, path, body] of REQUESTS) {
       return [...phone.rows(kind), ...listed].map(row => row.decidedByName);
     }
 
-    const {id} = await ok(employee.post(path, body));
+    const asked = await ok(employee.post(path, body));
+    const [{id}] = asked.leave ?? [asked];
     await ok(manager.patch(`${path}/${id}`, {status: 'rejected'}));
     assert.deepEqual(await names(), [manager.name, manager.name]);
 

@@ -107,6 +107,7 @@ test('what is open or waiting is counted beforehand, and marked in the file', as
     flagged: 2,
     held: 1,
     corrections: 1,
+    leave: 1,
     sickDays: 1,
   });
   assert.deepEqual(

@@ -129,7 +129,7 @@ test('mending the time zone flags an entry that lands on a sick day, and moves r
   const timeZone = 'America/Los_Angeles';
   await ok(manager.patch('/org', {timeZone, fromWeek: day(0), reason}));
   const {workDate, openFlags} = await read(entry);
-  assert.deepEqual([workDate, openFlags], [day(1), ['on_sick_day']]);
+  assert.deepEqual([workDate, openFlags], [day(1), ['on_leave']]);
   const waiting = await ok(manager.get('/timesheets/outstanding', WEEK));
   assert.equal(waiting.corrections, 1);
 });

@@ -10,7 +10,7 @@ async function setUp() {
   const {manager, employee, site} = team;
   const send = body => employee.post('/corrections', {note: 'Sorry', ...body});
   const decide = ({id, date}, answer) =>
-    manager.patch(`/${date ? 'sick-days' : 'corrections'}/${id}`, answer);
+    manager.patch(`/${date ? 'leave' : 'corrections'}/${id}`, answer);
   return {
     ...team,
     send,
@@ -19,7 +19,9 @@ async function setUp() {
       const {clockIn: proposedIn, clockOut: proposedOut} = times(date, text);
       return send({siteId: site.id, proposedIn, proposedOut});
     },
-    sick: date => ok(employee.post('/sick-days', {date})),
+    sick: async from =>
+      (await ok(employee.post('/leave', {type: 'sick', from, minutes: 480})))
+        .leave[0],
     approve: (request, more) => decide(request, {status: 'approved', ...more}),
     reject: request => ok(decide(request, {status: 'rejected'})),
   };

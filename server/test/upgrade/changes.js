@@ -20,11 +20,7 @@ const CONFLICTS = {
     'clockInCameLastSettled',
     'tapNotShown',
   ],
-  on_sick_day: [
-    'onSickDayOpen',
-    'onSickDaySettled',
-    'sickDayApprovedWhileOpen',
-  ],
+  on_leave: ['onSickDayOpen', 'onSickDaySettled', 'sickDayApprovedWhileOpen'],
 };
 
 const causeOf = entryId =>
@@ -83,6 +79,17 @@ export const ROW_BECOMES = {
       siteId,
       position,
     })),
+  }),
+  sickDays: day => ({
+    leave: [
+      {
+        ...day,
+        requestId: day.id,
+        type: 'sick',
+        portion: 'whole',
+        minutes: day.status === 'pending' ? null : 0,
+      },
+    ],
   }),
   codes: ({guesses, ...code}) => ({codes: [code]}),
 };

@@ -58,7 +58,7 @@ for (const [table, rows] of Object.entries(saved)) {
 }
 
 test('a sick day that was cancelled is told from one that was rejected', async () => {
-  const rejected = (await migrating).sickDays.filter(
+  const rejected = (await migrating).leave.filter(
     ({status}) => status === 'rejected',
   );
   assert.deepEqual(

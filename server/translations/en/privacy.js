@@ -83,9 +83,9 @@ export default {
       location:
         'Where you were at each clock-in and clock-out, and how far that was from the work site.',
       hours:
-        'Clock-ins, breaks and clock-outs with every edit to them, correction requests, sick dates and scheduled shifts.',
+        'Clock-ins, breaks and clock-outs with every edit to them, correction requests, leave and scheduled shifts.',
       notes:
-        'What you, a manager or a supervisor write on your requests, sick days and shifts.',
+        'What you, a manager or a supervisor write on your requests, leave and shifts.',
       signIn:
         'Which phones are signed in, and your passkeys. An emailed code lasts 10 minutes, and a sign-in ends after 90 days without use.',
     },

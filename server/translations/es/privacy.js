@@ -83,9 +83,9 @@ export default {
       location:
         'Dónde estabas en cada entrada y salida, y a qué distancia del lugar de trabajo.',
       hours:
-        'Entradas, descansos y salidas con todos sus cambios, solicitudes de corrección, fechas de enfermedad y turnos programados.',
+        'Entradas, descansos y salidas con todos sus cambios, solicitudes de corrección, ausencias y turnos programados.',
       notes:
-        'Lo que tú, un gerente o un supervisor escriben en tus solicitudes, días por enfermedad y turnos.',
+        'Lo que tú, un gerente o un supervisor escriben en tus solicitudes, ausencias y turnos.',
       signIn:
         'Qué teléfonos tienen tu sesión abierta, y tus llaves de acceso. Un código por correo dura 10 minutos, y una sesión termina tras 90 días sin uso.',
     },

@@ -10,10 +10,6 @@ export const {
   useAskCorrectionMutation,
   useDecideCorrectionMutation,
   useWithdrawCorrectionMutation,
-  useAskSickDayMutation,
-  useDecideSickDayMutation,
-  useWithdrawSickDayMutation,
-  useCancelSickDayMutation,
   useOutstandingQuery,
   useDownloadCsvMutation,
   useRememberExportMutation,
@@ -59,15 +55,6 @@ export const {
         'POST',
         id => `/corrections/${id}/withdraw`,
       ),
-
-      askSickDay: write('sickDays', 'POST', () => '/sick-days'),
-      decideSickDay: write('sickDays', 'PATCH', id => `/sick-days/${id}`),
-      withdrawSickDay: write(
-        'sickDays',
-        'POST',
-        id => `/sick-days/${id}/withdraw`,
-      ),
-      cancelSickDay: write('sickDays', 'POST', id => `/sick-days/${id}/cancel`),
 
       outstanding: build.query({
         query: params => ({path: '/timesheets/outstanding', params}),

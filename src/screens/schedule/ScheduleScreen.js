@@ -1,4 +1,5 @@
 import {addDays} from '@punchwell/rules/calendar';
+import {holdsDate} from '@punchwell/rules/leave';
 import {weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {scheduledMinutes, shiftsByDate} from '@punchwell/rules/shifts';
 import {useState} from 'react';
@@ -17,11 +18,9 @@ import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectMyShifts} from '@redux/scheduleSelectors';
 import {selectOrg} from '@redux/selectors';
-import {isSickDay, selectMyRequests} from '@redux/timesheetSelectors';
-import {REQUEST_ICONS} from '@screens/timesheets/requests/requestLooks';
+import {selectMyRequests} from '@redux/timesheetSelectors';
+import useLeaveChoices from '@screens/timesheets/leave/useLeaveChoices';
 import ShiftDay from './ShiftDay';
-
-const ASKED_OR_APPROVED = ['pending', 'approved'];
 
 /** Names a week, and adds up the hours still to come in it. */
 function WeekTitle({week: {from, to}, days, today, now}) {
@@ -59,21 +58,19 @@ export default function ScheduleScreen({navigation: {navigate}}) {
   const org = useSelector(selectOrg);
   const requests = useSelector(selectMyRequests);
   const upcoming = useSelector(selectMyShifts).filter(({end}) => end > now);
+  const choices = useLeaveChoices();
   const [chosenDate, setChosenDate] = useState(null);
   const days = [...shiftsByDate(org, upcoming)];
   const count = upcoming.length;
 
   function renderDay({item: [date, shifts], index}) {
     const week = weekOf(org, date);
-    const sickDay = requests.find(
-      each =>
-        isSickDay(each) &&
-        each.date === date &&
-        ASKED_OR_APPROVED.includes(each.status),
+    const leave = requests.find(({days: asked = []}) =>
+      asked.some(day => day.date === date && holdsDate(day)),
     );
     const open = () =>
-      sickDay
-        ? navigate(ROUTES.REQUEST_DETAIL, {requestId: sickDay.id})
+      leave
+        ? navigate(ROUTES.REQUEST_DETAIL, {requestId: leave.id})
         : setChosenDate(date);
     return (
       <View style={styles.item}>
@@ -89,7 +86,7 @@ export default function ScheduleScreen({navigation: {navigate}}) {
         <ShiftDay
           date={date}
           shifts={shifts}
-          sickDay={sickDay}
+          leave={leave}
           now={now}
           onPress={open}
         />
@@ -120,14 +117,8 @@ export default function ScheduleScreen({navigation: {navigate}}) {
         visible={chosenDate !== null}
         onClose={() => setChosenDate(null)}
         title={chosenDate && f.longDay(chosenDate)}
-        options={[
-          {
-            value: chosenDate,
-            icon: REQUEST_ICONS.sick_day,
-            label: t('timesheets.ask.sickDay'),
-          },
-        ]}
-        onSelect={date => navigate(ROUTES.SICK_DAY_REQUEST, {date})}
+        options={choices.map(({open, ...row}, value) => ({...row, value}))}
+        onSelect={index => choices[index].open(chosenDate)}
       />
     </>
   );

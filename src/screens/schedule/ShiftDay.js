@@ -10,6 +10,7 @@ import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useFormatsOn from '@hooks/useFormatsOn';
 import {selectSites} from '@redux/selectors';
+import {leaveTitle} from '@screens/timesheets/leave/leaveLooks';
 import {joinFacts} from '@utils/wording';
 import DateTile from './DateTile';
 
@@ -18,26 +19,27 @@ const BY_DAYS_AHEAD = [
   {tone: 'blue', text: 'common.today'},
   {tone: 'slate', text: 'common.tomorrow'},
 ];
-const BY_SICK_STATUS = {
-  pending: {tone: 'yellow', text: 'schedule.sickAsked'},
-  approved: {tone: 'green', text: 'schedule.sickApproved'},
+const BY_LEAVE_STATUS = {
+  pending: {tone: 'yellow', text: 'leave.chips.pending'},
+  approved: {tone: 'green', text: 'leave.chips.approved'},
 };
 
-/** One person's shifts that start on a date, and any `sickDay` on it. */
-export default function ShiftDay({date, shifts, sickDay, now, onPress}) {
+/** One person's shifts that start on a date, and any request for `leave` on it. */
+export default function ShiftDay({date, shifts, leave, now, onPress}) {
   const {t} = useTranslation();
   const f = useFormatsOn(date);
   const styles = useStyles();
   const sites = useSelector(selectSites);
   const daysAhead = daysBetween(f.dateOf(now), date);
+  const what = leave && leaveTitle(t, leave.days);
 
   const chipsOf = ({start, end}, isFirst) =>
     [
       start <= now && now < end
         ? UNDER_WAY
         : isFirst && BY_DAYS_AHEAD[daysAhead],
-      isFirst && BY_SICK_STATUS[sickDay?.status],
-    ].map(chip => chip && {tone: chip.tone, label: t(chip.text)});
+      isFirst && BY_LEAVE_STATUS[leave?.status],
+    ].map(chip => chip && {tone: chip.tone, label: t(chip.text, {what})});
 
   return (
     <Card style={styles.card}>

@@ -1,3 +1,4 @@
+import {leaveHours} from '@punchwell/rules/leave';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Card from '@components/cards/Card';
@@ -64,6 +65,13 @@ export default function TotalsCard({label, totals, chart, notes = []}) {
           label={t('timesheets.breaks')}
           value={f.duration(totals.breakMin)}
         />
+        {leaveHours(totals.hours).map(({code, minutes}) => (
+          <Part
+            key={code}
+            label={t(`payCodes.${code}`)}
+            value={f.duration(minutes)}
+          />
+        ))}
         {totals.sickDays > 0 ? (
           <Part label={t('timesheets.sickDays')} value={totals.sickDays} />
         ) : null}

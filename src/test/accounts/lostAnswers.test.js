@@ -82,5 +82,5 @@ test('a sick day is asked for once', async () => {
   const phone = await openTimesheets(world, employee);
   await press('Ask for a sick day');
   await saveTwice(phone, 'Send request');
-  expect(await count('sickDays', employee)).toBe(1);
+  expect(await count('leave', employee)).toBe(1);
 });

@@ -59,7 +59,7 @@ test('a supervisor reviews the employees of their sites, and not themselves or a
   await see(/Migraine/);
   await press('Approve');
   await eventually(async () =>
-    expect(await world.store.get('sickDays', {id})).toMatchObject({
+    expect(await world.store.get('leave', {id})).toMatchObject({
       status: 'approved',
       decidedBy: supervisor.id,
     }),

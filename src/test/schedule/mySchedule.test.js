@@ -55,9 +55,9 @@ test('each week adds up its shifts, and a shift leads to a sick day on its date'
   await press('Ask for a sick day');
   await press('Send request');
   await see('Sick day requested');
-  expect(
-    await world.store.list('sickDays', {userId: employee.id}),
-  ).toMatchObject([{date: '2027-06-14'}]);
+  expect(await world.store.list('leave', {userId: employee.id})).toMatchObject([
+    {date: '2027-06-14'},
+  ]);
 });
 
 test('with notifications off, the schedule leads to the fix', async () => {

@@ -28,10 +28,10 @@ test('a request a year off shows its year, and takes a second tap', async () => 
 
   await press('Approve');
   await see('Approve this request?');
-  expect(await stored('sickDays', day)).toMatchObject({status: 'pending'});
+  expect(await stored('leave', day)).toMatchObject({status: 'pending'});
   await press('Approve anyway');
   await see('Nothing to review');
-  expect(await stored('sickDays', day)).toMatchObject({status: 'approved'});
+  expect(await stored('leave', day)).toMatchObject({status: 'approved'});
 });
 
 test('a ticked correction whose entry is then voided is decided by itself', async () => {

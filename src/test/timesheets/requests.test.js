@@ -1,3 +1,4 @@
+import {screen, userEvent} from '@testing-library/react-native';
 import {setUpWorld} from '../support';
 import {
   at,
@@ -135,11 +136,12 @@ test('a sick day is refused on a worked or taken date, and one in a later week c
   await press('Ask for a sick day');
 
   await press('Send request');
-  await see('You have already asked for a sick day on that date.');
-  await pick('Date', '2027-06-07');
+  await see('There is already leave on 9 Jun for Sam Rivera.');
+  await pick('First day', '2027-06-07');
+  await userEvent.press(screen.getByText('Only part of the day'));
   await press('Send request');
-  await see(/That date has recorded hours/);
-  await pick('Date', '2027-06-15');
+  await see(/worked on 7 Jun/);
+  await pick('First day', '2027-06-15');
   await press('Send request');
 
   await see('Requests in other weeks');
@@ -151,7 +153,7 @@ test('a sick day is refused on a worked or taken date, and one in a later week c
   await see('Mon 7 Jun');
   await gone('Requests in other weeks');
   expect(
-    await world.store.get('sickDays', {
+    await world.store.get('leave', {
       userId: employee.id,
       date: '2027-06-15',
     }),

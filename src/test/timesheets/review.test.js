@@ -35,19 +35,22 @@ test('several are accepted at once, and a request that is refused says why witho
   const {manager, employee} = team;
   for (const day of [1, 2]) {
     await deliverShift(world, team, shift(day, '09:00', '17:00'));
-    await employee.api.post('/sick-days', {date: `2027-06-0${day + 2}`});
+    await employee.api.post('/leave', {
+      type: 'unpaid',
+      from: `2027-06-0${day + 2}`,
+    });
   }
   await world.addEntry(manager, employee, shift(3, '09:00', '10:00'));
   await openReview(world, manager);
   await badge('Timesheets, 3 waiting');
 
-  await press('Select all: Sick days');
+  await press('Select all: Leave');
   await press(/Sam Rivera, 2 shifts/, 'checkbox');
   await press('Accept 3');
 
-  await see(/That date has recorded hours/);
+  await see(/worked on 3 Jun/);
   await badge('Timesheets, 1 waiting');
-  expect(await rowsOf('sickDays', employee)).toMatchObject([
+  expect(await rowsOf('leave', employee)).toMatchObject([
     {date: '2027-06-03', status: 'pending'},
     {date: '2027-06-04', status: 'approved'},
   ]);
@@ -116,9 +119,7 @@ test('a request decided twice keeps its first answer, and says so', async () => 
   await press('Approve');
   await see('This request has already been decided.');
   await see('Nothing to review');
-  expect(await rowsOf('sickDays', employee)).toMatchObject([
-    {status: 'rejected'},
-  ]);
+  expect(await rowsOf('leave', employee)).toMatchObject([{status: 'rejected'}]);
 });
 
 test('a missed clock-in moves the start of the shift that followed it', async () => {
@@ -195,7 +196,7 @@ test('the filter narrows the totals and the review list to one person', async ()
   await press('Review', 'radio');
   await see('Nothing to review');
   await press('Ana Núñez. Show everyone');
-  await see('Sick days (1)');
+  await see('Leave (1)');
 });
 
 test('an approved sick day is cancelled with a reason', async () => {
@@ -205,13 +206,13 @@ test('an approved sick day is cancelled with a reason', async () => {
   await openTimesheets(world, manager);
   await press(/1 sick day/);
   await press(/Approved/);
-  await press('Cancel sick day');
+  await press('Cancel leave');
   await fill('Reason', 'Came in after all');
   await press('Cancel it');
 
   await see('Cancelled');
   await see(/It had been approved on 9 Jun 2027/);
-  expect(await rowsOf('sickDays', employee)).toMatchObject([
+  expect(await rowsOf('leave', employee)).toMatchObject([
     {status: 'rejected', reason: 'Came in after all'},
   ]);
 });

@@ -3,6 +3,7 @@ import ask from './ask.json';
 import auth from './auth.json';
 import clock from './clock.json';
 import common from './common.json';
+import leave from './leave.json';
 import privacy from './privacy.json';
 import restores from './restores.json';
 import roles from './roles.json';
@@ -17,6 +18,7 @@ export default {
   auth,
   clock,
   common,
+  leave,
   privacy: {...promises, ...privacy},
   restores,
   roles,

@@ -9,7 +9,8 @@ import useFormats from '@hooks/useFormats';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectDecisions} from '@redux/newsSelectors';
 import {
-  REQUEST_ICONS,
+  requestDates,
+  requestIcon,
   requestTitle,
   statusChip,
   statusOf,
@@ -17,10 +18,10 @@ import {
 import {joinFacts} from '@utils/wording';
 
 const answerRow = (t, f, request) => ({
-  icon: REQUEST_ICONS[request.kind],
+  icon: requestIcon(request),
   tone: statusChip(t, request).tone,
   label: t(`clock.decided.${statusOf(request)}`),
-  detail: joinFacts(requestTitle(t, request), f.day(request.workDate)),
+  detail: joinFacts(requestTitle(t, request), requestDates(f, request)),
   target: [ROUTES.REQUEST_DETAIL, {requestId: request.id}],
 });
 

@@ -10,7 +10,7 @@ import {selectUsers} from '@redux/selectors';
 
 const ICONS = {
   corrections: 'clock-edit-outline',
-  sickDays: 'thermometer',
+  leave: 'calendar-account-outline',
   flagged: 'flag-outline',
   routine: 'playlist-check',
 };

@@ -12,4 +12,6 @@ export const CONCERN_LOOKS = {
   longBreak: {tone: 'yellow', icon: 'alert-outline'},
   flagged: {tone: 'yellow', icon: 'flag-outline'},
   sick: {tone: 'yellow', icon: 'thermometer'},
+  leave: {tone: 'yellow', icon: 'calendar-account-outline'},
+  partLeave: {tone: 'slate', icon: 'calendar-account-outline'},
 };

@@ -24,13 +24,19 @@ export default function PersonTimesheetScreen({navigation, route}) {
     label: t('timesheets.form.add'),
     open: date => navigation.navigate(ROUTES.ENTRY_FORM, {userId, date}),
   };
+  const addLeave = {
+    icon: 'calendar-account-outline',
+    label: t('leave.enter.title'),
+    open: date =>
+      navigation.navigate(ROUTES.LEAVE_FORM, {userIds: [userId], date}),
+  };
   return (
     <WeekScreen
       userId={userId}
       startDate={startDate}
       title={f.name(person)}
       emptyText={canEdit ? t('timesheets.week.emptyTheirs') : null}
-      additions={canEdit ? [addEntry] : []}
+      additions={canEdit ? [addEntry, addLeave] : []}
     />
   );
 }

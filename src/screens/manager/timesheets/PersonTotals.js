@@ -1,3 +1,5 @@
+import {PAID_TYPES} from '@punchwell/rules/leave';
+import {minutesOf} from '@punchwell/rules/payCodes';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,6 +20,7 @@ function PersonTotals({
   entries,
   workedMin,
   overtimeMin,
+  hours = [],
   sickDays,
   isClockedIn,
   toReview,
@@ -25,6 +28,7 @@ function PersonTotals({
   const {t} = useTranslation();
   const f = useFormats();
   const {navigate} = useNavigation();
+  const leaveMin = minutesOf(hours, PAID_TYPES);
 
   return (
     <Card
@@ -43,6 +47,7 @@ function PersonTotals({
             {joinFacts(
               entries && t('timesheets.amounts.shifts', {count: entries}),
               sickDays && t('timesheets.amounts.sickDays', {count: sickDays}),
+              leaveMin && t('leave.amount', {length: f.duration(leaveMin)}),
               isClockedIn && t('timesheets.chips.open'),
             ) || t('timesheets.team.noHours')}
           </Text>

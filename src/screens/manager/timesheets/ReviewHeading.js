@@ -5,7 +5,10 @@ import {useSelector} from 'react-redux';
 import {ROUTES} from '@constants/routes';
 import useFormatsOn from '@hooks/useFormatsOn';
 import {selectSites, selectUsers} from '@redux/selectors';
-import {requestTitle} from '@screens/timesheets/requests/requestLooks';
+import {
+  requestDates,
+  requestTitle,
+} from '@screens/timesheets/requests/requestLooks';
 import {amountsText, joinFacts} from '@utils/wording';
 import TickRow from './TickRow';
 
@@ -23,7 +26,7 @@ export default function ReviewHeading({item, ticked, onTick}) {
   );
 
   const what = joinFacts(
-    f.day(workDate),
+    request ? requestDates(f, request) : f.day(workDate),
     request
       ? requestTitle(t, request)
       : f.timeRange(entry.clockIn, entry.clockOut),

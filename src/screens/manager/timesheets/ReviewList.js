@@ -16,7 +16,7 @@ import useJustChanged from '@hooks/useJustChanged';
 import ReviewCard from './ReviewCard';
 import useSelection from './useSelection';
 
-const GROUPS = ['corrections', 'sickDays', 'flagged', 'routine'];
+const GROUPS = ['corrections', 'leave', 'flagged', 'routine'];
 const REST_MS = 500;
 
 function GroupTitle({group, items, selection}) {

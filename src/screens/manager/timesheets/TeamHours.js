@@ -12,12 +12,13 @@ import {ROUTES} from '@constants/routes';
 import useCan from '@hooks/useCan';
 import useRecordRange from '@hooks/useRecordRange';
 import useSelectorInView from '@hooks/useSelectorInView';
+import {selectLeaveList} from '@redux/leaveSelectors';
 import {selectEntryList} from '@redux/selectors';
 import {usesClock} from '@redux/teamSelectors';
 import {
   datedWithin,
   isRunning,
-  isSickDay,
+  lastDateAsked,
   selectRequestList,
 } from '@redux/timesheetSelectors';
 import TotalsCard from '@screens/timesheets/TotalsCard';
@@ -26,19 +27,20 @@ import UnpaidNotices from './UnpaidNotices';
 
 function useTeamWeek({from, to}, userId) {
   const allEntries = useSelectorInView(selectEntryList);
+  const allLeave = useSelector(selectLeaveList);
   const requests = useSelector(selectRequestList);
   return useMemo(() => {
     const inWeek = datedWithin({from, to});
     const isShown = row => inWeek(row) && (!userId || row.userId === userId);
     const entries = allEntries.filter(isShown);
-    const sickDays = requests.filter(isSickDay).filter(isShown);
+    const leave = allLeave.filter(isShown);
     return {
-      totals: totalsOf(entries, sickDays),
-      byPerson: totalsByPerson(entries, sickDays),
+      totals: totalsOf(entries, leave),
+      byPerson: totalsByPerson(entries, leave),
       clockedIn: groupByPerson(entries.filter(isRunning)),
-      lastAsked: requests.at(-1)?.workDate,
+      lastAsked: lastDateAsked(requests),
     };
-  }, [allEntries, requests, from, to, userId]);
+  }, [allEntries, allLeave, requests, from, to, userId]);
 }
 
 export default function TeamHours({

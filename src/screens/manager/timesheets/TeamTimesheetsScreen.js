@@ -43,6 +43,17 @@ export default function TeamTimesheetsScreen({navigation, route}) {
     title: t('common.tabs.timesheets'),
     onRefresh: sync.now,
     actions: [
+      reviews &&
+        view === 'hours' && {
+          icon: 'calendar-plus',
+          label: t('leave.enter.title'),
+          onPress: () =>
+            navigation.navigate(ROUTES.LEAVE_FORM, {
+              type: 'holiday',
+              date: week.from <= today && today <= week.to ? today : week.from,
+              userIds: userId ? [userId] : [],
+            }),
+        },
       {
         icon: person ? 'account-filter' : 'account-filter-outline',
         label: t('timesheets.team.filter'),

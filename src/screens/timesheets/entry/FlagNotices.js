@@ -15,7 +15,7 @@ const LOOKS = {
   provisional: {icon: 'account-clock-outline'},
   account_ended: {icon: 'account-off-outline'},
   out_of_order: {icon: 'swap-vertical'},
-  on_sick_day: {icon: 'thermometer'},
+  on_leave: {icon: 'calendar-account-outline'},
   own_edit: {icon: 'account-edit-outline'},
   face_failed: {icon: 'account-question-outline', tone: 'coral'},
   face_missing: {icon: 'camera-off-outline', tone: 'coral'},

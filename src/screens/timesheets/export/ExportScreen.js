@@ -56,7 +56,7 @@ export default function ExportScreen({navigation, route}) {
   const {currentData: counts, error, isFetching} = outstanding;
   const rangeError = !isFetching && error?.details?.field && errorText(error);
   const canReview =
-    reviews && counts?.flagged + counts?.corrections + counts?.sickDays > 0;
+    reviews && counts?.flagged + counts?.corrections + counts?.leave > 0;
   const review = () =>
     navigation.navigate(
       ROUTES.TABS,

@@ -1,29 +1,28 @@
+import {leaveHours} from '@punchwell/rules/leave';
 import {totalsOf} from '@punchwell/rules/totals';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Card from '@components/cards/Card';
 import FactRow from '@components/cards/FactRow';
+import HoursByCode from '@components/cards/HoursByCode';
 import Divider from '@components/layout/Divider';
 import useRecordRange from '@hooks/useRecordRange';
+import {selectMyLeave} from '@redux/leaveSelectors';
 import {selectMyEntries} from '@redux/punchSelectors';
-import {
-  datedWithin,
-  isSickDay,
-  selectMyRequests,
-} from '@redux/timesheetSelectors';
+import {datedWithin} from '@redux/timesheetSelectors';
 import {decimalText} from '@utils/wording';
 
 /** My own hours between two dates, as a payslip lists them, once the phone holds them all. */
 export default function PeriodTotals({range}) {
   const {t} = useTranslation();
   const entries = useSelector(selectMyEntries);
-  const requests = useSelector(selectMyRequests);
+  const leave = useSelector(selectMyLeave);
   const {isHere} = useRecordRange(range);
   if (!isHere) return null;
 
   const totals = totalsOf(
     entries.filter(datedWithin(range)),
-    requests.filter(isSickDay).filter(datedWithin(range)),
+    leave.filter(datedWithin(range)),
   );
 
   return (
@@ -41,6 +40,10 @@ export default function PeriodTotals({range}) {
         strong
         label={t('timesheets.worked')}
         value={decimalText(t, totals.workedMin)}
+      />
+      <HoursByCode
+        hours={leaveHours(totals.hours)}
+        format={minutes => decimalText(t, minutes)}
       />
       {totals.sickDays > 0 ? (
         <FactRow label={t('timesheets.sickDays')} value={totals.sickDays} />

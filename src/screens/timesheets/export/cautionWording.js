@@ -6,7 +6,7 @@ const sharesHours = (a, b) =>
 /** What may make a file differ from what is finally owed, a sentence each. */
 export function unsettledIn(
   t,
-  {open, flagged, held, corrections, sickDays},
+  {open, flagged, held, corrections, leave},
   unsent,
 ) {
   const counts = {
@@ -15,7 +15,7 @@ export function unsettledIn(
     held,
     flagged: flagged - held,
     corrections,
-    sickDays,
+    leave,
   };
   return Object.entries(counts)
     .filter(([, count]) => count > 0)

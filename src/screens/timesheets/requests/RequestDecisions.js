@@ -10,12 +10,18 @@ import useAction from '@hooks/useAction';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import {selectUsers} from '@redux/selectors';
-import {selectEntriesOf, selectRequestsOf} from '@redux/timesheetSelectors';
+import {
+  isLeave,
+  selectEntriesOf,
+  selectRequestsOf,
+} from '@redux/timesheetSelectors';
 import {toast} from '@utils/toast';
 import {joinFacts} from '@utils/wording';
 import DecisionButtons from '../DecisionButtons';
+import HoursSheet from '../leave/HoursSheet';
+import {HoursToConfirm} from '../leave/LeaveSummary';
 import ClockOutSheet from './ClockOutSheet';
-import {REQUEST_ICONS, requestTitle} from './requestLooks';
+import {requestDates, requestIcon, requestTitle} from './requestLooks';
 import RequestWarnings from './RequestWarnings';
 import useDecide from './useDecide';
 
@@ -36,7 +42,14 @@ export default function RequestDecisions({request, resting}) {
   const needsEnd = needsClockOut(request, entries, now);
   const warnings = requestWarnings(request, {entries, requests, now});
   const entry = entries.find(({id}) => id === request.entryId);
-  const question = needsEnd ? 'end' : warnings.length > 0 && 'warnings';
+  // Leave with no hours pays nothing, so its warning needs no second question.
+  const doubts = warnings.filter(name => name !== 'no_hours');
+  const question = needsEnd ? 'end' : doubts.length > 0 && 'warnings';
+  const subject = joinFacts(
+    f.name(person),
+    requestTitle(t, request),
+    requestDates(f, request),
+  );
 
   async function answer(status, more) {
     try {
@@ -55,6 +68,9 @@ export default function RequestDecisions({request, resting}) {
 
   return (
     <>
+      {isLeave(request) ? (
+        <HoursToConfirm request={request} onPress={() => setSheet('hours')} />
+      ) : null}
       <RequestWarnings request={request} warnings={warnings} />
       <DecisionButtons
         resting={resting}
@@ -74,13 +90,9 @@ export default function RequestDecisions({request, resting}) {
       <ConfirmSheet
         visible={sheet === 'warnings'}
         onClose={close}
-        icon={REQUEST_ICONS[request.kind]}
+        icon={requestIcon(request)}
         title={t('timesheets.request.approveTitle')}
-        text={joinFacts(
-          f.name(person),
-          requestTitle(t, request),
-          f.day(request.workDate),
-        )}
+        text={subject}
         confirmLabel={t('timesheets.request.approveConfirm')}
         onConfirm={() => answer('approved')}>
         <RequestWarnings request={request} warnings={warnings} />
@@ -100,6 +112,15 @@ export default function RequestDecisions({request, resting}) {
         confirmLabel={t('timesheets.request.rejectConfirm')}
         onConfirm={reason => answer('rejected', {reason})}
       />
+      {sheet === 'hours' ? (
+        <HoursSheet
+          request={request}
+          text={subject}
+          onClose={close}
+          onConfirm={days => answer('approved', {days})}>
+          <RequestWarnings request={request} warnings={doubts} />
+        </HoursSheet>
+      ) : null}
       {sheet === 'end' ? (
         <ClockOutSheet
           request={request}

@@ -17,12 +17,12 @@ import {joinFacts} from '@utils/wording';
 import EntryRow from '../entry/EntryRow';
 import RequestActions from './RequestActions';
 import RequestSummary from './RequestSummary';
-import {REQUEST_ICONS, requestTitle} from './requestLooks';
+import {requestIcon, requestTitle} from './requestLooks';
 
 function Request({request}) {
   const {t} = useTranslation();
   const f = useFormats();
-  const {userId, siteId, kind, workDate} = request;
+  const {userId, siteId, workDate, to = workDate} = request;
   const person = useSelector(state => selectUsers(state)[userId]);
   const site = useSelector(state => selectSites(state)[siteId]);
   const entry = useSelector(state =>
@@ -32,9 +32,9 @@ function Request({request}) {
     <>
       <Card>
         <ListRow
-          icon={REQUEST_ICONS[kind]}
+          icon={requestIcon(request)}
           tone="blue"
-          label={f.fullDate(workDate)}
+          label={to === workDate ? f.fullDate(to) : f.dateRange(workDate, to)}
           detail={joinFacts(f.name(person), site?.name)}
         />
         <RequestSummary withStatus request={request} />

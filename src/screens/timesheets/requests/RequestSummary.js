@@ -13,11 +13,12 @@ import useFormatsOn from '@hooks/useFormatsOn';
 import {selectUsers} from '@redux/selectors';
 import {
   entryOfRequest,
+  isLeave,
   isPending,
-  isSickDay,
   selectEntriesOf,
 } from '@redux/timesheetSelectors';
 import {joinFacts} from '@utils/wording';
+import LeaveSummary from '../leave/LeaveSummary';
 import Comparison from './Comparison';
 import {statusChip, statusOf} from './requestLooks';
 import Tries from './Tries';
@@ -118,7 +119,10 @@ export default function RequestSummary({request, withStatus, brief}) {
           {t(`timesheets.request.origins.${origin}`)}
         </Text>
       ) : null}
-      {isSickDay(request) ? null : <Times request={request} brief={brief} />}
+      {isLeave(request) && withStatus ? (
+        <LeaveSummary request={request} />
+      ) : null}
+      {isLeave(request) ? null : <Times request={request} brief={brief} />}
       <Quote text={request.note} />
       {withStatus ? (
         <>

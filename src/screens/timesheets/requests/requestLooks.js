@@ -1,3 +1,5 @@
+import {LEAVE_ICONS, leaveTitle} from '../leave/leaveLooks';
+
 const STATUS_TONES = {
   pending: 'yellow',
   approved: 'green',
@@ -10,13 +12,21 @@ export const REQUEST_ICONS = {
   change: 'clock-edit-outline',
   missed_shift: 'clock-plus-outline',
   clock_in: 'account-clock-outline',
-  sick_day: 'thermometer',
 };
 
-export const requestTitle = (t, {kind, source}) =>
-  t(`timesheets.kinds.${source === 'punches' ? source : kind}`);
+export const requestIcon = ({kind, type}) =>
+  REQUEST_ICONS[kind] ?? LEAVE_ICONS[type];
 
-/** A sick day whose approval was taken back is stored as rejected. */
+export const requestTitle = (t, {kind, source, days}) =>
+  days
+    ? leaveTitle(t, days)
+    : t(`timesheets.kinds.${source === 'punches' ? source : kind}`);
+
+/** A request's date, or the first and last of a range of leave. */
+export const requestDates = (f, {workDate, to = workDate}) =>
+  [...new Set([workDate, to])].map(date => f.day(date)).join(' – ');
+
+/** Leave whose approval was taken back is stored as rejected. */
 export const statusOf = ({status, approvedAt}) =>
   status === 'rejected' && approvedAt ? 'cancelled' : status;
 

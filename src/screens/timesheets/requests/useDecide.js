@@ -1,21 +1,23 @@
 import useSave from '@hooks/useSave';
-import {
-  useDecideCorrectionMutation,
-  useDecideSickDayMutation,
-} from '@redux/endpoints/timesheets';
-import {isSickDay} from '@redux/timesheetSelectors';
+import {useDecideLeaveMutation} from '@redux/endpoints/leave';
+import {useDecideCorrectionMutation} from '@redux/endpoints/timesheets';
+import {isLeave} from '@redux/timesheetSelectors';
 
-/** Gives `decide(request, answer)`, for corrections and sick days alike. */
+/** Gives `decide(request, answer)`, for a correction or for leave with the hours that it shows. */
 export default function useDecide() {
   const save = useSave();
   const [decideCorrection] = useDecideCorrectionMutation();
-  const [decideSickDay] = useDecideSickDayMutation();
+  const [decideLeave] = useDecideLeaveMutation();
 
   return (request, answer) => {
     const {id, revision} = request;
     return save(
-      isSickDay(request)
-        ? decideSickDay({id, ...answer})
+      isLeave(request)
+        ? decideLeave({
+            id,
+            days: request.days.map(({date, minutes}) => ({date, minutes})),
+            ...answer,
+          })
         : decideCorrection({id, revision, ...answer}),
     );
   };

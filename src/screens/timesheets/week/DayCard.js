@@ -33,7 +33,7 @@ export default function DayCard({day, isToday}) {
         />
       ))}
       {day.requests.map(request => (
-        <RequestRow key={request.id} request={request} />
+        <RequestRow key={request.id} request={request} date={day.date} />
       ))}
     </RowGroup>
   );

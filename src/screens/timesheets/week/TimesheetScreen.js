@@ -2,11 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ROUTES} from '@constants/routes';
 import {selectUserId} from '@redux/selectors';
+import useLeaveChoices from '../leave/useLeaveChoices';
 import {REQUEST_ICONS} from '../requests/requestLooks';
 import WeekScreen from './WeekScreen';
 
 export default function TimesheetScreen({navigation: {navigate}, route}) {
   const {t} = useTranslation();
+  const leaveChoices = useLeaveChoices();
   return (
     <WeekScreen
       userId={useSelector(selectUserId)}
@@ -19,11 +21,7 @@ export default function TimesheetScreen({navigation: {navigate}, route}) {
           label: t('timesheets.ask.missedShift'),
           open: date => navigate(ROUTES.CORRECTION_REQUEST, {date}),
         },
-        {
-          icon: REQUEST_ICONS.sick_day,
-          label: t('timesheets.ask.sickDay'),
-          open: date => navigate(ROUTES.SICK_DAY_REQUEST, {date}),
-        },
+        ...leaveChoices,
       ]}
     />
   );

@@ -1,19 +1,24 @@
 import {addMs} from '@punchwell/rules/calendar';
 import {withTimeFlags} from '@punchwell/rules/flags';
+import {isDayOff} from '@punchwell/rules/leave';
 import {weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {daysOf, totalsOf} from '@punchwell/rules/totals';
 import {useSelector} from 'react-redux';
 import useNow from '@hooks/useNow';
 import useRecordRange from '@hooks/useRecordRange';
+import {selectLeaveOf} from '@redux/leaveSelectors';
 import {FRESH_ANSWER_MS} from '@redux/newsSelectors';
 import {selectOrg} from '@redux/selectors';
 import {
   datedWithin,
   isPending,
-  isSickDay,
+  lastDateAsked,
   selectEntriesOf,
   selectRequestsOf,
 } from '@redux/timesheetSelectors';
+
+const datesOf = ({days, workDate}) =>
+  days?.filter(day => !isDayOff(day)).map(day => day.date) ?? [workDate];
 
 /** One person's week around `date`, or the present one. */
 export default function usePersonWeek(userId, date) {
@@ -30,7 +35,9 @@ export default function usePersonWeek(userId, date) {
   const requests = useSelector(state => selectRequestsOf(state, userId)).filter(
     ({status}) => status !== 'withdrawn',
   );
-  const sickDays = requests.filter(isSickDay).filter(inWeek);
+  const leave = useSelector(state => selectLeaveOf(state, userId)).filter(
+    inWeek,
+  );
   const isNews = request =>
     isPending(request) || request.decidedAt > addMs(now, -FRESH_ANSWER_MS);
 
@@ -39,16 +46,17 @@ export default function usePersonWeek(userId, date) {
     today,
     range,
     entries,
-    totals: totalsOf(entries, sickDays),
+    totals: totalsOf(entries, leave),
     // A request about an entry is shown by that entry.
-    days: daysOf(week, entries, sickDays).map(day => ({
+    days: daysOf(week, entries, leave).map(day => ({
       ...day,
       requests: requests.filter(
-        each => each.workDate === day.date && !each.entryId,
+        each => datesOf(each).includes(day.date) && !each.entryId,
       ),
     })),
-    requestsElsewhere: requests.filter(each => !inWeek(each) && isNews(each)),
-    // A sick day may lie ahead.
-    lastDate: [today, ...requests.map(each => each.workDate)].sort().at(-1),
+    requestsElsewhere: requests.filter(
+      each => !(each.days ?? [each]).some(inWeek) && isNews(each),
+    ),
+    lastDate: [today, lastDateAsked(requests)].sort().at(-1),
   };
 }

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {ok, refused} from '../support/index.js';
-import {WEEK, csvRows, day, newTeam, times, useServer} from './support.js';
+import {
+  WEEK,
+  csvRows,
+  day,
+  newTeam,
+  times,
+  useServer,
+} from '../timesheets/support.js';
 
 const server = useServer();
 
@@ -70,14 +77,11 @@ test('work on an approved sick day counts and is flagged, whichever came first',
   const {ask, decide, punch, read} = await setUp();
   await ok(decide(await ok(ask(day(15)))));
   const worked = await punch(null, times(day(15), '09:00-11:00'));
-  assert.deepEqual(
-    [worked.workedMin, worked.openFlags],
-    [120, ['on_sick_day']],
-  );
+  assert.deepEqual([worked.workedMin, worked.openFlags], [120, ['on_leave']]);
 
   const open = await punch(null, times(day(16), '09:00-'));
   await ok(decide(await ok(ask(day(16)))));
-  assert.deepEqual((await read(open)).openFlags, ['on_sick_day']);
+  assert.deepEqual((await read(open)).openFlags, ['on_leave']);
 });
 
 test('an approval can be taken back with a reason, and payroll is told', async () => {
@@ -112,7 +116,7 @@ test('a cancelled sick day keeps its approval on record, and no longer flags tha
     [manager.id, approved.decidedAt],
   );
   const {flags, audit} = await read(worked);
-  assert.deepEqual([flags, audit.at(-1).cause], [[], 'sick_day_cancelled']);
+  assert.deepEqual([flags, audit.at(-1).cause], [[], 'leave_cancelled']);
 });
 
 test('an edit leaves work on a sick day in Review, unless it moves it to another date', async () => {
@@ -121,7 +125,7 @@ test('an edit leaves work on a sick day in Review, unless it moves it to another
   const worked = await punch(null, times(day(2), '09:00-11:00'));
 
   const longer = await ok(edit(worked, times(day(2), '08:00-12:00')));
-  assert.deepEqual(longer.openFlags, ['on_sick_day']);
+  assert.deepEqual(longer.openFlags, ['on_leave']);
   const moved = await ok(edit(worked, times(day(3), '08:00-12:00')));
   assert.deepEqual(moved.flags, []);
 });

@@ -1,0 +1,59 @@
+import {ABSENCES, isSickDay} from '@punchwell/rules/leave';
+import {payChange} from '../../record/payChanges.js';
+import {decision} from '../../record/requests.js';
+import {saveEntry} from '../../record/saveEntry.js';
+
+// What follows from approving days of leave, and from taking that back.
+
+const notePay = (w, days, sickDays) =>
+  w.insertMany(
+    'payChanges',
+    days
+      .filter(isSickDay)
+      .map(day => payChange(w, day, {workDate: day.date, sickDays})),
+  );
+
+/** Saves, with `options`, each entry that meets `where` on a whole day of absence. */
+async function reflagEntries(w, days, where, options) {
+  const absent = days.filter(
+    ({type, portion}) => portion === 'whole' && ABSENCES.includes(type),
+  );
+  const keys = new Set(absent.map(day => day.userId + day.date));
+  const entries = await w.tx.list('entries', {
+    userId: [...new Set(absent.map(day => day.userId))],
+    workDate: [...new Set(absent.map(day => day.date))],
+    ...where,
+  });
+  for (const entry of entries) {
+    if (keys.has(entry.userId + entry.workDate)) {
+      await saveEntry(w, entry, {}, options);
+    }
+  }
+}
+
+/** The columns of an approved day. `approvedBy` and `approvedAt` outlast a cancellation. */
+export const approval = (w, actor, reason) => ({
+  ...decision(w, actor, {status: 'approved', reason}),
+  approvedBy: actor.id,
+  approvedAt: w.now,
+});
+
+export async function afterApproval(w, actor, days) {
+  const why = {actorId: actor.id, cause: 'leave', raise: ['on_leave']};
+  await reflagEntries(w, days, {standing: 'counted'}, why);
+  await notePay(w, days, 1);
+}
+
+/** Cancelled days are `rejected`, and their `approvedAt` tells them from those never approved. */
+export async function cancelDays(w, actor, days, reason) {
+  const cancelled = await w.updateWhere(
+    'leave',
+    {id: days.map(({id}) => id)},
+    decision(w, actor, {status: 'rejected', reason}),
+  );
+  const cause = 'leave_cancelled';
+  const why = {actorId: actor.id, cause, lower: ['on_leave']};
+  await reflagEntries(w, days, {}, why);
+  await notePay(w, days, -1);
+  return cancelled;
+}

@@ -1,0 +1,106 @@
+import {isPaid, leaveMinutes} from '@punchwell/rules/leave';
+import {statedMinutes} from '@punchwell/rules/leavePlan';
+import {groupBy} from '@punchwell/rules/totals';
+import {useFormikContext} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import FactRow from '@components/cards/FactRow';
+import Notice from '@components/feedback/Notice';
+import NumberField from '@components/inputs/NumberField';
+import SwitchField from '@components/inputs/SwitchField';
+import useFormats from '@hooks/useFormats';
+import useRecordRange from '@hooks/useRecordRange';
+import {selectUsers} from '@redux/selectors';
+import DayHours from './DayHours';
+import draftOf from './draft';
+import {countDays} from './leaveLooks';
+import {useDayFacts} from './useLeaveRecords';
+
+const NAMES_SHOWN = 5;
+
+function PeopleNotice({title, plans}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const users = useSelector(selectUsers);
+  const shown = plans.slice(0, NAMES_SHOWN);
+  const names = shown.map(({userId}) => f.name(users[userId])).join(', ');
+  const more = plans.length - shown.length;
+  return (
+    <Notice
+      tone="yellow"
+      title={title}
+      text={more > 0 ? t('team.waiting.andMore', {names, more}) : names}
+    />
+  );
+}
+
+/** The leave form's hours for each date, and what they come to. */
+export default function LeaveHours({records}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const {values, setFieldValue} = useFormikContext();
+  const {type, from, to} = values;
+  const forSeveral = records.length > 1;
+  useRecordRange({
+    from,
+    to,
+    userId: forSeveral ? undefined : records[0].userId,
+  });
+  const factsOn = useDayFacts(records[0]);
+
+  const {dates, mayBePart, plans, leftOut, hours} = draftOf(values, records);
+  const isRange = dates.length > 1;
+  const planned = plans.flatMap(({days}) => days);
+  const days = forSeveral
+    ? dates.map(date => ({
+        date,
+        minutes: statedMinutes(hours, date),
+        facts: isRange ? null : t('leave.form.sameForAll'),
+      }))
+    : planned.map(day => ({...day, facts: factsOn(day.date)}));
+  const withNone = plans.filter(plan => leaveMinutes(plan.days) === 0);
+
+  return (
+    <>
+      {isRange ? (
+        <NumberField
+          name="each"
+          unit="h"
+          label={t('leave.form.each')}
+          placeholder={t('leave.form.asScheduled')}
+          hint={t(`leave.form.${forSeveral ? 'eachForAll' : 'eachHint'}`)}
+          onChange={() => setFieldValue('hours', {})}
+        />
+      ) : null}
+      <DayHours type={type} days={days} forSeveral={forSeveral} />
+      {mayBePart ? (
+        <SwitchField
+          label={t('leave.form.partDay')}
+          value={hours.partDay}
+          onChange={on => setFieldValue('partDay', on)}
+        />
+      ) : null}
+      {isRange || forSeveral ? (
+        <FactRow
+          strong
+          label={
+            forSeveral
+              ? t('leave.people', {count: plans.length})
+              : countDays(t, planned)
+          }
+          value={f.duration(leaveMinutes(planned))}
+        />
+      ) : null}
+      {[...groupBy(leftOut, plan => plan.problem.code)].map(([code, some]) => (
+        <PeopleNotice
+          key={code}
+          title={t(`leave.form.leftOut.${code}`)}
+          plans={some}
+        />
+      ))}
+      {forSeveral && isPaid({type}) && withNone.length > 0 ? (
+        <PeopleNotice title={t('leave.form.withNone')} plans={withNone} />
+      ) : null}
+    </>
+  );
+}
