@@ -1,5 +1,6 @@
 import {ASK_MANAGER, CLOCK_IN, earlier, wrongState} from '../punches.js';
 import {Refusal} from '../refusal.js';
+import {keptTime, withKeptTimes} from '../wholeSeconds.js';
 import {askManager} from './askManager.js';
 import {clockIn} from './clockIn.js';
 import {punchClosedEntry} from './closedEntry.js';
@@ -40,6 +41,13 @@ function effectOf(known, punch, entry) {
   return apply(known, punch, entry);
 }
 
+const inWholeSeconds = (effect, entries) => ({
+  ...effect,
+  changes: withKeptTimes(effect.changes, entries),
+  ...(effect.proposal && {proposal: withKeptTimes(effect.proposal, entries)}),
+  recordedAt: keptTime(effect.recordedAt, entries),
+});
+
 /**
  * What one punch does to a person's record. The server saves the answer, and a phone shows it
  * for the punches that it has yet to send. A live punch may be refused; a queued one never is.
@@ -60,5 +68,6 @@ function effectOf(known, punch, entry) {
  */
 export function applyPunch(known, punch) {
   const entry = entryNamed(known, punch.entryName) ?? null;
-  return combine({entry}, effectOf(known, punch, entry));
+  const effect = combine({entry}, effectOf(known, punch, entry));
+  return inWholeSeconds(effect, known.entries);
 }

@@ -1,4 +1,5 @@
 import {clampTime} from '@punchwell/rules/punches';
+import {wholeSecond} from '@punchwell/rules/wholeSeconds';
 import {saveEntry} from './saveEntry.js';
 
 /**
@@ -13,7 +14,7 @@ export async function closeOpenEntry(w, userId, {actorId, cause}) {
   });
   for (const entry of open) {
     // Another server's clock may have put the latest punch just after our now.
-    const clockOut = clampTime(entry, w.now, w.now);
+    const clockOut = clampTime(entry, wholeSecond(w.now), w.now);
     const options = {actorId, cause, raise: ['account_ended']};
     await saveEntry(w, entry, {clockOut}, options);
   }

@@ -1,6 +1,7 @@
 import {wallClock} from '@punchwell/rules/calendar';
 import {rulesOn} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
+import {wholeSecond, withKeptTimes} from '@punchwell/rules/wholeSeconds';
 
 /** The `where` for dates from `from` to `to`, both included. */
 export const within = ({from, to}) => ({gte: from, lte: to});
@@ -25,6 +26,19 @@ export async function findCollision(tx, entry) {
     limit: 2,
   });
   return found.find(({id}) => id !== entry.id) ?? null;
+}
+
+/** `changes` to an entry, with any times that were typed or sent kept to the whole second. */
+export async function inWholeSeconds(tx, entry, changes) {
+  const {userId, clockIn} = {...entry, ...changes};
+  const hasFraction = clockIn && clockIn !== wholeSecond(clockIn);
+  const justEnded = hasFraction
+    ? await tx.list('entries', {
+        userId,
+        clockOut: {gt: wholeSecond(clockIn), lte: clockIn},
+      })
+    : [];
+  return withKeptTimes(changes, [entry, ...justEnded]);
 }
 
 /** The entry that a person is clocked in on, or null. */

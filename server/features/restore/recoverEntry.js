@@ -14,6 +14,7 @@ import {
   punchChanges,
   wrongState,
 } from '@punchwell/rules/punches';
+import {wholeSecond} from '@punchwell/rules/wholeSeconds';
 import {blankEntry, saveEntry} from '../../record/saveEntry.js';
 
 /** The kinds of punch that follow the one that begins a shift. */
@@ -66,7 +67,9 @@ function withLaterPunches(effect, stored, punches) {
 const endAt = ({changes: entry}, deactivatedAt) =>
   deactivatedAt &&
   !entry.clockOut && {
-    changes: {clockOut: clampTime(entry, deactivatedAt, deactivatedAt)},
+    changes: {
+      clockOut: clampTime(entry, wholeSecond(deactivatedAt), deactivatedAt),
+    },
     raise: ['account_ended'],
   };
 

@@ -4,6 +4,7 @@ import {SINGLY, howToAccept, withTimeFlags} from '@punchwell/rules/flags';
 import {Refusal} from '@punchwell/rules/refusal';
 import {checkSite, findFor, findPersonFor} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
+import {inWholeSeconds} from '../../record/entries.js';
 import {blankEntry, saveEntry} from '../../record/saveEntry.js';
 import {saveOnce} from '../../saveOnce.js';
 
@@ -14,8 +15,9 @@ function checkVersion(entry, version) {
 }
 
 /** `saveEntry` for values that a person typed, which are held to more than punches are. */
-export async function saveTyped(w, stored, changes, options) {
+export async function saveTyped(w, stored, typed, options) {
   const before = stored ?? blankEntry();
+  const changes = await inWholeSeconds(w.tx, before, typed);
   const after = {...before, ...changes};
   if (!proposesNothing(proposalFor(before, after))) {
     refuseProblem(timesProblem(after, w.now));
