@@ -77,6 +77,13 @@ export const RECORDS = {
     personal: {health: ['note', 'reason']},
     notes: {note: '', reason: null},
   },
+  payslips: {synced: true, owner: 'userId', order: ['from']},
+  confirmations: {
+    synced: true,
+    owner: 'userId',
+    order: ['revision'],
+    notes: {note: ''},
+  },
 
   auditLog: {
     owner: 'userId',
@@ -86,7 +93,14 @@ export const RECORDS = {
     reasons: ['reason'],
   },
   punches: {owner: 'userId', seenWith: 'seeHours', order: ['revision']},
-  payChanges: {owner: 'userId', seenWith: 'seeHours', order: ['revision']},
+  closings: {
+    owner: 'closedBy',
+    order: ['revision'],
+    names: {closedByName: 'closedBy', reopenedByName: 'reopenedBy'},
+    reasons: ['reason'],
+  },
+  payLines: {owner: 'userId', order: ['date']},
+  unpaidChanges: {owner: 'userId', order: ['revision']},
   restatements: {owner: 'userId', reasons: ['reason']},
   livePositions: {
     owner: 'userId',

@@ -2,6 +2,7 @@ import auth from './refusals/auth.js';
 import clock from './refusals/clock.js';
 import common from './refusals/common.js';
 import leave from './refusals/leave.js';
+import periods from './refusals/periods.js';
 import privacy from './refusals/privacy.js';
 import rules from './refusals/rules.js';
 import schedule from './refusals/schedule.js';
@@ -16,6 +17,7 @@ export const REFUSAL_AREAS = [
   timesheets,
   leave,
   rules,
+  periods,
   schedule,
   privacy,
 ];

@@ -10,6 +10,7 @@ import sickDayRoutes, {
 } from './features/leave/sickDays.js';
 import liveRoutes from './features/live/routes.js';
 import orgRoutes from './features/org/routes.js';
+import periodRoutes from './features/periods/routes.js';
 import privacyRoutes from './features/privacy/routes.js';
 import restoreRoutes from './features/restore/routes.js';
 import scheduleRoutes from './features/schedule/routes.js';
@@ -34,6 +35,7 @@ const FEATURES = [
   timesheetsRoutes,
   leaveRoutes,
   sickDayRoutes,
+  periodRoutes,
   scheduleRoutes,
   liveRoutes,
   syncRoutes,

@@ -4,7 +4,6 @@ import {addLeave} from '../../server/features/leave/adding.js';
 import {decideLeave} from '../../server/features/leave/decisions.js';
 import {decideCorrection} from '../../server/features/timesheets/approvals.js';
 import {askForCorrection} from '../../server/features/timesheets/corrections.js';
-import {rememberExport} from '../../server/features/timesheets/download.js';
 import {editEntry} from '../../server/features/timesheets/edits.js';
 import {roundTime} from './rota.js';
 
@@ -97,13 +96,11 @@ async function waitingRequests({at, now, org, staff: {leo, priya, dmitri}}) {
   });
 }
 
-async function changeAfterExport({at, now, org, manager, staff: {marcus}}) {
-  const exportedAt = addMs(now, -20 * HOUR_MS);
-  const week = weekBefore(org, weekOf(org, workDateOf(org, exportedAt)));
-  const then = at(exportedAt);
-  const {lastRevision} = await then.store.get('orgs', {id: org.id});
-  await rememberExport(then, manager, {...week, revision: lastRevision});
-
+async function lateEdit({at, now, org, manager, staff: {marcus}}) {
+  const week = weekBefore(
+    org,
+    weekOf(org, workDateOf(org, addMs(now, -20 * HOUR_MS))),
+  );
   const {id} = marcus.entries.findLast(({workDate}) => workDate <= week.to);
   await editEntry(at(addMs(now, -3 * HOUR_MS)), manager, id, {
     breaks: [],
@@ -111,9 +108,9 @@ async function changeAfterExport({at, now, org, manager, staff: {marcus}}) {
   });
 }
 
-/** Edits, requests and an export, each made by the server's own code at a fitting time. */
+/** Edits and requests, each made by the server's own code at a fitting time. */
 export async function tellStories(demo) {
   await settledMatters(demo);
   await waitingRequests(demo);
-  await changeAfterExport(demo);
+  await lateEdit(demo);
 }

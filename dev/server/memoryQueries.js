@@ -62,6 +62,8 @@ export function queriesOn(tx) {
       return [...new Map(edits.map(row => [row.entryId, row])).values()];
     },
 
+    payLinesOf: sourceId => tx.list('payLines', {sourceId}),
+
     databaseId: async () => 1,
 
     async countHit({key, now, resetAt}) {

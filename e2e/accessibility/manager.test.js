@@ -79,15 +79,12 @@ test('the schedule', async () => {
   await check('Delete this shift?');
 });
 
-test('hours, review and past exports', async () => {
+test('hours and review', async () => {
   const {manager, employee} = await createTeam();
   const {id} = await world.addEntry(
     manager,
     employee,
     shift(7, '08:00', '17:00'),
-  );
-  await manager.api.get(
-    '/timesheets.csv?from=2027-06-07&to=2027-06-07&layout=totals',
   );
   await manager.api.patch(`/entries/${id}`, {
     clockOut: at(7, '18:00'),
@@ -102,10 +99,7 @@ test('hours, review and past exports', async () => {
   const {tap, check} = await openAs(manager);
 
   await tap(/^Timesheets/);
-  await check('See 1 unpaid change', ROUTES.TEAM_TIMESHEETS);
-  await tap('See 1 unpaid change');
-  await check('Overtime to pay', ROUTES.PAST_EXPORT);
-  await tap('Back');
+  await check('Sam Rivera', ROUTES.TEAM_TIMESHEETS);
   await tap(/Sam Rivera/);
   await check('Edited', ROUTES.PERSON_TIMESHEET);
   await tap('Back');

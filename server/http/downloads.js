@@ -11,9 +11,8 @@ const ignore = () => {};
  * Answers with a file that takes long to make. `make(send)` waits its turn among the reports, and
  * calls `send(headers, pieces)` with an async iterable of the file's text. That resolves once the
  * file is made, however slowly it is read, so `make` may hold a snapshot of the database meanwhile.
- * `onTaken` runs once the reader has taken it all, just before the answer ends.
  */
-export const sendDownload = ({queues}, reply, make, onTaken) =>
+export const sendDownload = ({queues}, reply, make) =>
   queues.downloads(reply.request.user.id, async () => {
     let spool;
     let isOver = false;
@@ -24,18 +23,13 @@ export const sendDownload = ({queues}, reply, make, onTaken) =>
         spool?.destroy();
       });
 
-    async function* body() {
-      yield* spool;
-      await onTaken?.();
-    }
-
     async function send(headers, pieces) {
       if (isOver) return;
       spool = createSpool();
       // A failure reaches the reader through the spool, so that no file is merely cut short.
       const made = pipeline(pieces, spool).catch(ignore);
       reply.raw.setTimeout(STALL_MS);
-      reply.headers(headers).send(Readable.from(body(), {objectMode: false}));
+      reply.headers(headers).send(Readable.from(spool, {objectMode: false}));
       await made;
     }
 

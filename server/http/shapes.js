@@ -3,6 +3,7 @@ import {OVERTIME_RULES} from '@punchwell/rules/hours/limits';
 import {LEAVE_TYPES, PORTIONS} from '@punchwell/rules/leave';
 import {LANGUAGES} from '@punchwell/rules/limits';
 import {CODES} from '@punchwell/rules/payCodes';
+import {PAY_SCHEDULES} from '@punchwell/rules/payPeriods';
 import {SCOPES} from '@punchwell/rules/privacy';
 import {RULE_SET_NAMES} from '@punchwell/rules/ruleSets';
 import {decimal, extended, mapOf, named, string, whole} from './responses.js';
@@ -75,6 +76,11 @@ export const SHAPES = {
     pastRules: list(object({...payRules, until: date})),
     headTurn: boolean,
     rulesConfirmedAt: nullable(instant),
+    payEvery: nullable(oneOf(PAY_SCHEDULES)),
+    payFrom: nullable(date),
+    scheduleFrom: nullable(date),
+    closedThrough: nullable(date),
+    reopenedThrough: nullable(date),
     restores: list(object({from: instant, to: instant})),
     createdAt: instant,
     revision: whole,
@@ -222,15 +228,31 @@ export const SHAPES = {
     approvedAt: nullable(instant),
   }),
 
-  exports: named('Export', {
+  payslips: named('Payslip', {
     id,
     orgId: id,
-    userId: nullable(id),
+    userId: id,
     from: date,
     to: date,
+    lines: list(
+      object({date, code: oneOf(CODES), jobId: nullable(id), minutes: whole}),
+    ),
+    closedAt: instant,
+    reopenedAt: nullable(instant),
     revision: whole,
-    createdBy: id,
+  }),
+
+  confirmations: named('Confirmation', {
+    id,
+    orgId: id,
+    userId: id,
+    from: date,
+    to: date,
+    status: oneOf(['confirmed', 'disputed']),
+    figures: list(object({date, code: oneOf(CODES), minutes: whole})),
+    note: string,
     createdAt: instant,
+    revision: whole,
   }),
 
   livePositions: named('Position', {

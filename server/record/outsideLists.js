@@ -3,9 +3,10 @@ import {KINDS} from '../http/kinds.js';
 // What a restored backup must not undo is also kept outside the database: a folder has one small
 // file for each row of a table, under the row's id. A file that has no row shows what a restore undid.
 
-async function readLine(files, name) {
+/** The JSON in one of those files. `unpack` first turns its bytes into text. */
+export async function readFiled(files, name, unpack = bytes => bytes) {
   try {
-    return JSON.parse(await files.read(name));
+    return JSON.parse(unpack(await files.read(name)));
   } catch (cause) {
     const problem = `${name} in FILES_DIR is damaged. Put back a good copy.`;
     throw new Error(problem, {cause});
@@ -22,7 +23,7 @@ export async function listUndone({store, files}, folder, table) {
   const known = new Set(rows.map(({id}) => id));
   const lines = [];
   for (const id of ids.filter(each => !known.has(each))) {
-    lines.push(await readLine(files, `${folder}/${id}`));
+    lines.push(await readFiled(files, `${folder}/${id}`));
   }
   // Another server may have removed a file meanwhile.
   return lines.filter(Boolean);

@@ -5,7 +5,6 @@ import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
 import {hoursIn, readEntriesAround} from './hours.js';
 import {ABSENT} from './leave.js';
-import {entryPayChanges} from './payChanges.js';
 
 // To restate a person's hours is to work them out afresh after a rule has been backdated.
 
@@ -26,18 +25,16 @@ export const changesFrom = async (db, org, user, from) =>
   hoursAfterRules(org, user, await entriesFrom(db, org, user, from), from);
 
 async function saveFigures(w, changes, why) {
-  const [figures, audit, payChanges] = [[], [], []];
+  const [figures, audit] = [[], []];
   for (const {before, after} of changes) {
     const next = {...after, version: before.version + 1};
     const rows = auditRows(w, before, next, why);
     const {id, userId, version} = rows.length > 0 ? next : before;
     figures.push({id, userId, version, ...hoursIn(after)});
     audit.push(...rows);
-    payChanges.push(...entryPayChanges(w, before, after));
   }
   await w.updateEach('entries', figures);
   await w.tx.append('auditLog', audit);
-  await w.insertMany('payChanges', payChanges);
 }
 
 /** A new time zone may move an entry onto a day of leave. */
@@ -59,8 +56,8 @@ async function flagLeave(w, changes, {userId, actorId}) {
 }
 
 /**
- * Carries out a person's waiting restatement, if they have one, with audit rows and changes to
- * pay. Answers with the number of entries that it read.
+ * Carries out a person's waiting restatement, if they have one, with audit rows.
+ * Answers with the number of entries that it read.
  */
 export async function restatePerson(w, userId) {
   const [waiting] = await w.tx.remove('restatements', {userId});

@@ -18,7 +18,6 @@ import {hoursIn, hoursOfSave} from './hours.js';
 import {ABSENT} from './leave.js';
 import {dropPosition} from './livePosition.js';
 import {flagsAfterOwnEdit} from './ownEdits.js';
-import {entryPayChanges} from './payChanges.js';
 import {followProvisional} from './provisional.js';
 import {restatePerson} from './restate.js';
 
@@ -140,20 +139,16 @@ export async function saveEntry(w, stored, changes, options) {
   // A position that arrives after its clock-out mustn't make a manager's open form stale.
   if (auditChanges(before, entry, cause).length > 0) entry.version += 1;
 
-  const payChanges = [];
   for (const change of knockOn) {
     await w.update('entries', change.after.id, hoursIn(change.after));
-    payChanges.push(...entryPayChanges(w, change.before, change.after));
   }
 
   const {id, orgId, revision, ...columns} = entry;
   const saved = stored
     ? await w.update('entries', id, columns)
     : await w.insert('entries', entry);
-  payChanges.push(...entryPayChanges(w, before, saved));
   const audit = auditRows(w, before, saved, {actorId, cause, reason});
   await w.tx.append('auditLog', audit);
-  await w.insertMany('payChanges', payChanges);
   if (stored) await redateRequests(w, [{before, after: saved}, ...knockOn]);
   await followProvisional(w, before, saved, {actorId, cause, reason});
   if (isOnTheClock(stored) && !isOnTheClock(saved)) {

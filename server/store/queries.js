@@ -35,6 +35,11 @@ const EDIT_REASONS = `
   where "entryId" = any(?) and cause in ('edit', 'correction')
   order by "entryId", version desc`;
 
+// One look in the index for each id. Given a long list, the planner would read the whole history.
+const PAY_LINES_OF = `
+  select paid.* from unnest(cast(? as uuid[])) as wanted (id),
+    lateral (select * from "payLines" where "sourceId" = wanted.id offset 0) as paid`;
+
 const COUNT_HIT = `
   insert into "rateLimits" as counted (key, hits, "resetAt") values (:key, 1, :resetAt)
   on conflict (key) do update set
@@ -77,6 +82,9 @@ export function queriesOn(db) {
 
     /** `{entryId, reason}` of the latest edit to each of these entries. */
     editReasons: entryIds => rowsOf(EDIT_REASONS, [entryIds]),
+
+    /** The lines that any closing holds for these entries and days of leave. */
+    payLinesOf: sourceIds => rowsOf(PAY_LINES_OF, [sourceIds]),
 
     /** A number that changes when the database is made anew from a dump. */
     databaseId: async () =>

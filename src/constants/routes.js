@@ -27,7 +27,6 @@ export const ROUTES = {
   LEAVE_FORM: 'LeaveForm',
   PERSON_TIMESHEET: 'PersonTimesheet',
   EXPORT: 'Export',
-  PAST_EXPORT: 'PastExport',
   ORGANISATION_SETTINGS: 'OrganisationSettings',
 
   PERSON_FORM: 'PersonForm',

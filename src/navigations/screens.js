@@ -30,7 +30,6 @@ import SessionsScreen from '@screens/settings/SessionsScreen';
 import SettingsScreen from '@screens/settings/SettingsScreen';
 import EntryDetailScreen from '@screens/timesheets/entry/EntryDetailScreen';
 import ExportScreen from '@screens/timesheets/export/ExportScreen';
-import PastExportScreen from '@screens/timesheets/export/PastExportScreen';
 import LeaveFormScreen from '@screens/timesheets/leave/LeaveFormScreen';
 import CorrectionRequestScreen from '@screens/timesheets/requests/CorrectionRequestScreen';
 import RequestDetailScreen from '@screens/timesheets/requests/RequestDetailScreen';
@@ -59,7 +58,6 @@ export const SCREENS = {
   [ROUTES.ENTRY_FORM]: EntryFormScreen,
   [ROUTES.EXPORT]: ExportScreen,
   [ROUTES.PAYROLL]: ExportScreen,
-  [ROUTES.PAST_EXPORT]: PastExportScreen,
   [ROUTES.ORGANISATION_SETTINGS]: OrganisationSettingsScreen,
 
   [ROUTES.DASHBOARD]: DashboardScreen,

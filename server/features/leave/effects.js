@@ -1,17 +1,8 @@
-import {ABSENCES, isSickDay} from '@punchwell/rules/leave';
-import {payChange} from '../../record/payChanges.js';
+import {ABSENCES} from '@punchwell/rules/leave';
 import {decision} from '../../record/requests.js';
 import {saveEntry} from '../../record/saveEntry.js';
 
 // What follows from approving days of leave, and from taking that back.
-
-const notePay = (w, days, sickDays) =>
-  w.insertMany(
-    'payChanges',
-    days
-      .filter(isSickDay)
-      .map(day => payChange(w, day, {workDate: day.date, sickDays})),
-  );
 
 /** Saves, with `options`, each entry that meets `where` on a whole day of absence. */
 async function reflagEntries(w, days, where, options) {
@@ -41,7 +32,6 @@ export const approval = (w, actor, reason) => ({
 export async function afterApproval(w, actor, days) {
   const why = {actorId: actor.id, cause: 'leave', raise: ['on_leave']};
   await reflagEntries(w, days, {standing: 'counted'}, why);
-  await notePay(w, days, 1);
 }
 
 /** Cancelled days are `rejected`, and their `approvedAt` tells them from those never approved. */
@@ -54,6 +44,5 @@ export async function cancelDays(w, actor, days, reason) {
   const cause = 'leave_cancelled';
   const why = {actorId: actor.id, cause, lower: ['on_leave']};
   await reflagEntries(w, days, {}, why);
-  await notePay(w, days, -1);
   return cancelled;
 }

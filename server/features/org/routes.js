@@ -1,5 +1,6 @@
 import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {LIMITS} from '@punchwell/rules/limits';
+import {PAY_SCHEDULES} from '@punchwell/rules/payPeriods';
 import {RULE_SET_NAMES} from '@punchwell/rules/ruleSets';
 import {named, whole} from '../../http/responses.js';
 import {
@@ -21,6 +22,7 @@ import {
 import {HOURS, OWN_RULES, SHAPES} from '../../http/shapes.js';
 import {resumeRestating} from '../../record/restatements.js';
 import {makeChange, previewChange} from './payRules.js';
+import {changeSchedule, planSchedule} from './paySchedule.js';
 import {orgChange, personChange} from './plans.js';
 
 const tags = ['Organisation'];
@@ -41,6 +43,9 @@ const orgBody = object(
     overtimeWeeklyHours: number(LIMITS.overtimeWeeklyHours),
     doubleDailyHours: nullable(number(LIMITS.doubleDailyHours)),
     paidBreakMaxMin: integer(LIMITS.paidBreakMaxMin),
+    payEvery: oneOf(PAY_SCHEDULES),
+    payFrom: date,
+    scheduleFrom: nullable(date),
     ...backdating,
   },
 );
@@ -93,13 +98,20 @@ export default async function orgRoutes(app, {ctx}) {
         summary:
           'Changes the name, and the pay rules from next week or, with a reason, from an earlier one',
         description:
-          '`weekStartDay` is 0 for Sunday and 1 for Monday. Only the rules that are named move. The first request to name a `ruleSet` confirms the rules: it needs no reason, and applies to all hours so far or, in an organisation from version 1.0, to those from `payFrom`.',
+          '`weekStartDay` is 0 for Sunday and 1 for Monday. Only the rules that are named move. The first request to name a `ruleSet` confirms the rules: it needs no reason, and applies to all hours so far or, in an organisation from version 1.0, to those from `payFrom`. That is the first pay period’s first day: earlier hours count as paid, and it is fixed once a period is closed. A new `payEvery` starts after the last closed day, and `scheduleFrom` is any day on which it starts a period.',
         tags,
         body: orgBody,
         response: {200: SHAPES.orgs},
       },
     },
-    ({user, body}) => makeChange(ctx, user, orgChange(body), body.reason),
+    async ({user, body}) => {
+      // A bad schedule is refused before any rule is saved, and a good one is saved after them, so
+      // that the opening balance has the figures that they give.
+      const org = await ctx.store.get('orgs', {id: user.orgId});
+      planSchedule(org, body, ctx.clock.now());
+      await makeChange(ctx, user, orgChange(body), body.reason);
+      return changeSchedule(ctx, user, body);
+    },
   );
 
   app.post(

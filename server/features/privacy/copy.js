@@ -26,10 +26,6 @@ async function readRows(db, {id: userId, orgId}) {
   for (const kind of OWNED_KINDS) rows[kind] = await readKind(db, kind, userId);
   return {
     ...rows,
-    exports: await db.list('exports', [
-      {orgId, userId},
-      {orgId, createdBy: userId},
-    ]),
     deletionRequests: await listOwnRequests(db, userId),
     faces: await db.list('faces', {userId}),
     selfies: await db.list('selfies', {userId}, {orderBy: ['checkedAt']}),

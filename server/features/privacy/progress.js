@@ -1,6 +1,7 @@
 import {forgetAccessChanges} from '../../accounts/accessChanges.js';
 import {removePhotos} from '../../faces/photos.js';
 import {holdMails, releaseMails, startSending} from '../../mail/outbox.js';
+import {forgetClosings} from '../../record/filedClosings.js';
 import {prepareClosingMails} from './closingMails.js';
 import {eraseAccount} from './erasing/account.js';
 import {eraseFace} from './erasing/face.js';
@@ -72,6 +73,7 @@ async function complete(ctx, request) {
   await removePhotos(ctx, request.photoNames);
   await addToErasureList(ctx, request);
   if (scope === 'account') await forgetAccessChanges(ctx, {userId});
+  if (request.withOrg) await forgetClosings(ctx, orgId);
 
   const completedAt = ctx.clock.now();
   const done = {status: 'completed', completedAt, photoNames: []};

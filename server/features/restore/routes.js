@@ -9,9 +9,11 @@ import {SESSION_LIFE_MS} from '../../accounts/sessions.js';
 import {nothing, string} from '../../http/responses.js';
 import {line, list, object} from '../../http/schemas.js';
 import {holderOf} from '../../record/receipts.js';
+import {fileClosings} from '../../record/filedClosings.js';
 import {beat, noticeRestore} from './heartbeat.js';
 import {missingPunches, recoverPunches} from './recoverPunches.js';
 import {redoAccessChanges} from './redoAccess.js';
+import {redoClosings} from './redoClosings.js';
 
 const tags = ['Clock'];
 const config = {allowDeactivated: true};
@@ -27,8 +29,10 @@ export default async function restoreRoutes(app, {ctx}) {
   const {jobs} = ctx;
   jobs.atStart('notice a restore', () => noticeRestore(ctx));
   jobs.atStart('redo access changes', () => redoAccessChanges(ctx));
+  jobs.atStart('redo closings', () => redoClosings(ctx));
   jobs.every('heartbeat', MINUTE_MS, () => beat(ctx));
   jobs.every('file access changes', MINUTE_MS, () => fileAccessChanges(ctx));
+  jobs.every('file closings', MINUTE_MS, () => fileClosings(ctx));
   jobs.every('forget old sign-outs', HOUR_MS, () => forgetOldSignOuts(ctx));
 
   app.post(

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {HOUR_MS, addMs} from '@punchwell/rules/calendar';
 import {createMemoryStore} from '../../../dev/server/memoryStore.js';
 import TABLES from '../../../dev/server/tables.js';
 import {JOINED_FIELDS, queriesOn} from '../../store/queries.js';
@@ -47,14 +48,26 @@ test('joins give the right rows, and the same in PostgreSQL and in memory', asyn
     {entryId: entry.id, reason: 'Now counted'},
   ]);
 
+  const worked = await addEntry(server, employee, {
+    clockIn: addMs(entry.clockIn, -49 * HOUR_MS),
+    clockOut: addMs(entry.clockIn, -48 * HOUR_MS),
+  });
+  await ok(manager.patch('/org', {payEvery: 'week', payFrom: entry.workDate}));
+  const paid = await store.payLinesOf([entry.id, worked.id]);
+  assert.deepEqual(
+    paid.map(({minutes}) => minutes),
+    [60],
+  );
+
   const session = await store.get('sessions', own);
   const calls = {
     findSession: [session.tokenHash],
     listSessions: [[session.id]],
     facesChanged: [org.id, 0],
     editReasons: [[entry.id]],
+    payLinesOf: [[worked.id]],
   };
-  const {countHit, ...reads} = queriesOn(null);
+  const {countHit, databaseId, ...reads} = queriesOn(null);
   assert.deepEqual(Object.keys(calls).sort(), Object.keys(reads).sort());
 
   const memory = await copyToMemory(store);

@@ -178,7 +178,8 @@ for (const [index, ruleSet] of RULE_SET_NAMES.entries()) {
       async (rules, [inOrder, shuffled], ways) => {
         const team = await newTeam(server, rules);
         const {org, manager, employee} = team;
-        await csvRows(manager, ALL);
+        const payFrom = addDays(ALL.to, 1);
+        await ok(manager.patch('/org', {payEvery: 'week', payFrom}));
         const steps = [];
         for (const [i, shift] of shuffled.entries()) {
           steps.unshift(await WAYS[ways.next().value](team, shift, i));

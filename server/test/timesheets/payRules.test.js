@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {auditSteps} from '@punchwell/rules/audit';
 import {ok, refused} from '../support/index.js';
 import {createPhone} from '../support/phone.js';
-import {WEEK, at, csvRows, day, newTeam, useServer} from './support.js';
+import {WEEK, at, day, newTeam, useServer} from './support.js';
 
 const server = useServer();
 const MONTH = {from: day(-7), to: day(27)};
@@ -47,7 +47,7 @@ test('an earlier week needs a reason, and changes what its preview said', async 
   await add(day(-1), '09:00-17:15 11:00-11:15');
   const entry = await add(day(0), '09:00-17:15 11:00-11:15');
   await add(day(1), '09:00-17:00');
-  await csvRows(manager, WEEK);
+  await ok(manager.patch('/org', {payEvery: 'week', payFrom: day(7)}));
   const change = {paidBreakMaxMin: 20, fromWeek: day(3)};
 
   assert.deepEqual(await ok(manager.post('/org/preview', change)), {
@@ -72,7 +72,11 @@ test('an earlier week needs a reason, and changes what its preview said', async 
     [step.cause, step.reason, step.changes.workedMin],
     ['rules', reason, {from: 480, to: 495}],
   );
-  assert.equal((await ok(manager.get('/exports'))).exports[0].unpaid, 1);
+  const {adjustments} = await ok(manager.get(`/pay-periods/${day(7)}`));
+  assert.deepEqual(
+    adjustments.map(({hours}) => hours),
+    [[{code: 'overtime', minutes: 15}]],
+  );
 });
 
 test('restated entries reach their person’s phone', async t => {

@@ -91,11 +91,16 @@ export const ROW_BECOMES = {
       },
     ],
   }),
+  // What they listed as unpaid is kept, as openingBalance.test.js shows.
+  exports: () => ({}),
+  payChanges: () => ({}),
   codes: ({guesses, ...code}) => ({codes: [code]}),
 };
 
 /** For a route, what its saved answer has become, or null if the route is gone. */
 export const ANSWER_BECOMES = {
+  '/exports': () => null,
+  '/exports/:id': () => null,
   '/entries/:id': entry => withCodes(withCauses(entry)),
   '/org': withRuleSets,
 };

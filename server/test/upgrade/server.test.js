@@ -17,7 +17,7 @@ let server;
 before(async () => (server = await startUpgradedServer()));
 after(() => server?.close());
 
-test('the API still says all that it said of entries, their history, requests, people and exports', async () => {
+test('the API still says all that it said of entries, their history, requests and people', async () => {
   for (const {as, path, body} of JSON.parse(await readSaved('answers.json'))) {
     const route = path.split('?')[0].replace(/[\da-f-]{36}/, ':id');
     const wanted = (ANSWER_BECOMES[route] ?? unchanged)(body);

@@ -12,14 +12,10 @@ export const {
   useWithdrawCorrectionMutation,
   useOutstandingQuery,
   useDownloadCsvMutation,
-  useRememberExportMutation,
-  usePastExportsQuery,
-  usePastExportQuery,
-  useSettleExportMutation,
   useRulesStartQuery,
   usePreviewRulesMutation,
   useSaveOrgMutation,
-} = serverApi.enhanceEndpoints({addTagTypes: ['exports']}).injectEndpoints({
+} = serverApi.injectEndpoints({
   endpoints(build) {
     const write = (stores, method, pathOf, options) =>
       build.mutation({
@@ -62,36 +58,12 @@ export const {
       downloadCsv: build.mutation({
         query: params => ({
           path: '/timesheets.csv',
-          params: {...params, remember: false},
+          params,
           type: 'text/csv',
-          read: (text, headers) => ({
-            // Reading an answer as text may drop the byte order mark that Excel needs.
-            text: text.replace(/^\ufeff?/, '\ufeff'),
-            revision: Number(headers.get('punchwell-revision')),
-          }),
+          // Reading an answer as text may drop the byte order mark that Excel needs.
+          read: text => text.replace(/^\ufeff?/, '\ufeff'),
           ...slow,
         }),
-      }),
-      rememberExport: build.mutation({
-        query: body => ({method: 'POST', path: '/exports', body}),
-        invalidatesTags: ['exports'],
-      }),
-      pastExports: build.query({
-        query: () => ({path: '/exports'}),
-        transformResponse: ({exports}) => exports,
-        providesTags: ['exports'],
-      }),
-      pastExport: build.query({
-        query: id => ({path: `/exports/${id}`}),
-        providesTags: ['exports'],
-      }),
-      settleExport: build.mutation({
-        query: ({id, asOf}) => ({
-          method: 'POST',
-          path: `/exports/${id}/settle`,
-          body: {asOf},
-        }),
-        invalidatesTags: ['exports'],
       }),
 
       rulesStart: build.query({query: () => preview({})}),

@@ -1,15 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {periodsAround} from '@screens/timesheets/export/periods';
-import {eventually, setUpWorld} from '../support';
-import {
-  at,
-  createTeam,
-  openTimesheets,
-  pick,
-  press,
-  see,
-  shift,
-} from './support';
+import {setUpWorld} from '../support';
+import {createTeam, openTimesheets, pick, press, see, shift} from './support';
 
 const world = setUpWorld();
 
@@ -58,54 +50,4 @@ test('a shift that starts while the screen is open is still warned about', async
   await see('Before you export');
   await see('1 entry is still open, and counts no hours.');
   expect(phone.shared).toEqual([]);
-});
-
-test('exporting hours again says what that replaces or repeats', async () => {
-  const {manager, employee} = await createTeam(world);
-  const entry = await world.addEntry(
-    manager,
-    employee,
-    shift(1, '09:00', '16:00'),
-  );
-  await manager.api.get(
-    '/timesheets.csv?from=2027-05-31&to=2027-06-06&layout=totals',
-  );
-  await manager.api.patch(`/entries/${entry.id}`, {
-    clockOut: at(1, '17:00'),
-    reason: 'Stayed on',
-  });
-  await openTimesheets(world, manager);
-  await press('Previous week');
-  await press('Export hours');
-  await see(/Exporting again replaces the file for 31 May – 6 Jun 2027/);
-  await see(/The new file includes 1 later change/);
-
-  await press(/^Period:/);
-  await press(/This month/, 'radio');
-  await see(/also in the export of 31 May – 6 Jun 2027/);
-});
-
-test('only a file that is handed on is remembered, and a failure to say so can be mended', async () => {
-  const {manager, employee} = await createTeam(world);
-  await world.addEntry(manager, employee, shift(7, '09:00', '17:00'));
-  const file = jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true);
-  const share = {file, async clear() {}};
-  const phone = await openTimesheets(world, manager, {device: {share}});
-  const remembered = async () => (await manager.api.get('/exports')).exports;
-  await press('Export hours');
-  await press('Export CSV');
-  await eventually(() => expect(file).toHaveBeenCalledTimes(1));
-  await screen.findByRole('button', {name: 'Export CSV', busy: false});
-  expect(await remembered()).toEqual([]);
-
-  phone.intercept(({method}, send) =>
-    method === 'POST' ? new Response('', {status: 500}) : send(),
-  );
-  await press('Export CSV');
-  await see(/The file was shared, but/);
-  phone.intercept((call, send) => send());
-  await press('Try again');
-  await see('Hours exported');
-  expect(await remembered()).toHaveLength(1);
-  expect(file).toHaveBeenCalledTimes(2);
 });

@@ -1,14 +1,6 @@
 import {HOUR_MS, addMs} from '@punchwell/rules/calendar';
 import {LAYOUTS} from '../../../record/csvLayouts.js';
-import {ok} from '../../support/index.js';
-import {
-  DECIDE,
-  HANDLE,
-  OWNER_ONLY,
-  PAYROLL,
-  SEE_HOURS,
-  namingNobody,
-} from '../outcomes.js';
+import {DECIDE, HANDLE, OWNER_ONLY, SEE_HOURS} from '../outcomes.js';
 import {
   about,
   addCorrection,
@@ -21,19 +13,9 @@ import {
 const reason = 'Checked the rota';
 const IN_ENTRY = {carries: ['position', 'faceScore']};
 
-/** An export of the person's hours, which have changed since. */
-async function addExport(team, server) {
-  const {manager, person} = team;
-  await ok(
-    manager.get(`/timesheets.csv?${rangeOf(server)}&userId=${person.id}`),
-  );
-  await addRecords(team, server);
-  return server.store.get('exports', {userId: person.id});
-}
-
 const csvCases = layout =>
   rangeCases(
-    `/timesheets.csv?remember=false&layout=${layout}&`,
+    `/timesheets.csv?layout=${layout}&`,
     addRecords,
     SEE_HOURS,
     ({userId}) => ({shows: userId}),
@@ -91,17 +73,4 @@ export default {
     OWNER_ONLY,
     ({id}) => ({path: `/corrections/${id}/withdraw`}),
   ),
-
-  'GET /exports': about(addExport, namingNobody(PAYROLL), () => {}),
-  'POST /exports': about(addExport, PAYROLL, made => ({
-    body: made,
-    shows: made.userId,
-  })),
-  'GET /exports/:id': about(addExport, PAYROLL, ({id}) => ({
-    path: `/exports/${id}`,
-  })),
-  'POST /exports/:id/settle': about(addExport, PAYROLL, ({id, revision}) => ({
-    path: `/exports/${id}/settle`,
-    body: {asOf: revision + 10},
-  })),
 };

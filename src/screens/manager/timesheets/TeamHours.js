@@ -23,7 +23,6 @@ import {
 } from '@redux/timesheetSelectors';
 import TotalsCard from '@screens/timesheets/TotalsCard';
 import PersonTotals from './PersonTotals';
-import UnpaidNotices from './UnpaidNotices';
 
 function useTeamWeek({from, to}, userId) {
   const allEntries = useSelectorInView(selectEntryList);
@@ -55,7 +54,6 @@ export default function TeamHours({
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const managesPeople = useCan('managePeople');
-  const runsPayroll = useCan('runPayroll');
   const range = useRecordRange({...week, userId: userId ?? undefined});
   const {totals, byPerson, clockedIn, lastAsked} = useTeamWeek(week, userId);
   const toReview = groupByPerson(
@@ -119,7 +117,6 @@ export default function TeamHours({
           ]}
         />
       ) : null}
-      {runsPayroll ? <UnpaidNotices /> : null}
     </Screen>
   );
 }

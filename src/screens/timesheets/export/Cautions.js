@@ -4,9 +4,15 @@ import Notice from '@components/feedback/Notice';
 import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
 
-function Listed({lines, ...notice}) {
+export default function Cautions({lines, onReview}) {
+  const {t} = useTranslation();
   return lines.length > 0 ? (
-    <Notice {...notice}>
+    <Notice
+      tone="yellow"
+      title={t('timesheets.export.notFinal')}
+      action={
+        onReview && {label: t('timesheets.export.review'), onPress: onReview}
+      }>
       {lines.map(line => (
         <Row key={line} style={styles.line}>
           {lines.length > 1 ? (
@@ -21,27 +27,6 @@ function Listed({lines, ...notice}) {
       ))}
     </Notice>
   ) : null;
-}
-
-export default function Cautions({unsettled, repeats, onReview}) {
-  const {t} = useTranslation();
-  return (
-    <>
-      <Listed
-        tone="yellow"
-        title={t('timesheets.export.notFinal')}
-        lines={unsettled}
-        action={
-          onReview && {label: t('timesheets.export.review'), onPress: onReview}
-        }
-      />
-      <Listed
-        icon="content-duplicate"
-        title={t('timesheets.export.before')}
-        lines={repeats}
-      />
-    </>
-  );
 }
 
 const styles = StyleSheet.create({

@@ -17,7 +17,6 @@ import useToday from '@hooks/useToday';
 import {selectOrg} from '@redux/selectors';
 import {errorText} from '@utils/errors';
 import Cautions from './Cautions';
-import PastExports from './PastExports';
 import {periodsAround} from './periods';
 import PeriodTotals from './PeriodTotals';
 import RangeFields from './RangeFields';
@@ -38,7 +37,6 @@ export default function ExportScreen({navigation, route}) {
   const {from, to, userId: firstUserId = null, isPayslip} = route.params ?? {};
   const {t} = useTranslation();
   const styles = useStyles();
-  const forPayroll = useCan('runPayroll') && !isPayslip;
   const reviews = useCan('review') && !isPayslip;
   const periods = periodsAround(useSelector(selectOrg), useToday());
   const {options} = usePeople();
@@ -47,8 +45,10 @@ export default function ExportScreen({navigation, route}) {
   const [layout, setLayout] = useState(firstUserId ? 'entries' : 'totals');
   const [asking, setAsking] = useState(false);
 
-  const {outstanding, past, cautions, needsCaution, share, retryRemembering} =
-    useExport({...range, userId}, layout, forPayroll);
+  const {outstanding, cautions, needsCaution, share} = useExport(
+    {...range, userId},
+    layout,
+  );
   const exporting = useAction(async ({cautioned} = {}) =>
     !cautioned && (await needsCaution()) ? setAsking(true) : share(),
   );
@@ -73,10 +73,6 @@ export default function ExportScreen({navigation, route}) {
       footer={
         <>
           <ErrorNotice error={exporting.error} />
-          <ErrorNotice
-            error={retryRemembering && t('timesheets.export.notRemembered')}
-            onRetry={retryRemembering}
-          />
           <Button
             icon="tray-arrow-up"
             label={t('timesheets.export.share')}
@@ -113,11 +109,10 @@ export default function ExportScreen({navigation, route}) {
         value={layout}
         onChange={setLayout}
       />
-      {counts && cautions.unsettled.length === 0 ? (
+      {counts && cautions.length === 0 ? (
         <AllClear count={counts.entries} />
       ) : null}
-      <Cautions {...cautions} onReview={canReview && review} />
-      {forPayroll ? <PastExports query={past} /> : null}
+      <Cautions lines={cautions} onReview={canReview && review} />
       <ConfirmSheet
         visible={asking}
         onClose={() => setAsking(false)}
@@ -126,7 +121,7 @@ export default function ExportScreen({navigation, route}) {
         confirmLabel={t('timesheets.export.confirm')}
         // Not awaited, so that this closes first: iOS can't close a sheet under the share sheet.
         onConfirm={() => void exporting.run({cautioned: true})}>
-        <Cautions {...cautions} />
+        <Cautions lines={cautions} />
       </ConfirmSheet>
     </Screen>
   );

@@ -1,0 +1,157 @@
+import {addDays} from '@punchwell/rules/calendar';
+import {excusesShifts, isDayOff} from '@punchwell/rules/leave';
+import {firstOpenDay} from '@punchwell/rules/payPeriods';
+import {workDateOf} from '@punchwell/rules/payRules';
+import {addUp} from '@punchwell/rules/periodPay';
+import {RECORDS} from '@punchwell/rules/records';
+import {startsWithin} from '@punchwell/rules/shifts';
+import {groupBy} from '@punchwell/rules/totals';
+import {within} from '../../record/entries.js';
+
+// What is still doubtful about a period, each as `{kind, userId, id, date}`. `id` is the record to
+// open: an entry, a request, a shift or the person.
+
+export const WARNING_KINDS = [
+  'open_entry',
+  'entry_in_review',
+  'pending_correction',
+  'pending_leave',
+  'unworked_shift',
+  'lost_in_restore',
+  'old_sick_day',
+  'no_payroll_id',
+];
+
+/** By table, the kind of warning that an unsettled row is, if any. */
+const UNSETTLED = {
+  entries({standing, clockOut, inReview}) {
+    if (standing === 'counted' && !clockOut) return 'open_entry';
+    return (inReview || standing === 'held') && 'entry_in_review';
+  },
+  corrections: () => 'pending_correction',
+  leave: day => !isDayOff(day) && 'pending_leave',
+};
+
+/** The first open period would also pay for whatever still waits on earlier dates. */
+async function unsettled(db, {org, period}) {
+  const dates =
+    period.from === firstOpenDay(org) ? {lte: period.to} : within(period);
+  const warnings = [];
+  for (const [table, kindOf] of Object.entries(UNSETTLED)) {
+    const {date, order: orderBy} = RECORDS[table];
+    const where = Object.entries(RECORDS[table].unsettled).map(
+      ([column, value]) => ({orgId: org.id, [date]: dates, [column]: value}),
+    );
+    for (const row of await db.list(table, where, {orderBy})) {
+      const kind = kindOf(row);
+      if (kind)
+        warnings.push({kind, userId: row.userId, id: row.id, date: row[date]});
+    }
+  }
+  return warnings;
+}
+
+async function unworkedShifts(db, {org, period, now}) {
+  const orgId = org.id;
+  const shifts = await db.list(
+    'shifts',
+    {orgId, start: startsWithin(org, period), end: {lte: now}},
+    {orderBy: ['start', 'id']},
+  );
+  if (shifts.length === 0) return [];
+  const around = {from: addDays(period.from, -1), to: addDays(period.to, 1)};
+  const entries = await db.list(
+    'entries',
+    {orgId, workDate: within(around), standing: {not: 'void'}},
+    {columns: ['userId', 'clockIn', 'clockOut']},
+  );
+  const worked = groupBy(entries, entry => entry.userId);
+  const isWorked = ({userId, start, end}) =>
+    worked
+      .get(userId)
+      ?.some(
+        ({clockIn, clockOut}) => clockIn < end && (clockOut ?? now) > start,
+      );
+  const leave = await db.list('leave', {orgId, date: within(period)});
+  const excused = new Set(
+    leave.filter(excusesShifts).map(({userId, date}) => userId + date),
+  );
+
+  return shifts
+    .filter(shift => !isWorked(shift))
+    .map(({id, userId, start}) => ({
+      kind: 'unworked_shift',
+      userId,
+      id,
+      date: workDateOf(org, start),
+    }))
+    .filter(({userId, date}) => !excused.has(userId + date));
+}
+
+/** Paid hours that a restored backup lacks would be taken back, unless someone enters them again. */
+function lostInRestore(db, {lines}) {
+  const dayOf = ({userId, date}) => userId + date;
+  const lost = new Set(
+    lines.filter(({cause}) => cause === 'restore').map(dayOf),
+  );
+  const net = addUp(
+    lines.filter(line => lost.has(dayOf(line))),
+    ['date', 'userId', 'code'],
+  );
+  return [...groupBy(net, dayOf).values()].map(([{userId, date}]) => ({
+    kind: 'lost_in_restore',
+    userId,
+    id: userId,
+    date,
+  }));
+}
+
+/** Version 1.0 counted sick days without hours, so those that it listed as unpaid make no lines. */
+async function oldSickDays(db, {org, period}) {
+  if (period.from !== org.payFrom) return [];
+  const changes = await db.list('unpaidChanges', {
+    orgId: org.id,
+    workDate: {lt: period.from},
+  });
+  return addUp(changes, ['workDate', 'userId'], ['sickDays']).map(
+    ({userId, workDate: date}) => ({
+      kind: 'old_sick_day',
+      userId,
+      id: userId,
+      date,
+    }),
+  );
+}
+
+/** Only once somebody has one. A deleted account can't be given one. */
+async function missingPayrollIds(db, {org, lines}) {
+  const people = await db.list(
+    'users',
+    {orgId: org.id},
+    {orderBy: ['name', 'id']},
+  );
+  if (!people.some(({payrollId}) => payrollId)) return [];
+  const paid = new Set(
+    addUp(lines, ['userId', 'code']).map(({userId}) => userId),
+  );
+  return people
+    .filter(
+      ({id, payrollId, erasedAt}) => paid.has(id) && !payrollId && !erasedAt,
+    )
+    .map(({id}) => ({kind: 'no_payroll_id', userId: id, id, date: null}));
+}
+
+/** `about` is `{org, period, lines, now}`. */
+export async function warningsOf(db, about) {
+  const warnings = [];
+  for (const find of [
+    unsettled,
+    unworkedShifts,
+    lostInRestore,
+    oldSickDays,
+    missingPayrollIds,
+  ]) {
+    warnings.push(await find(db, about));
+  }
+  return warnings.flat();
+}

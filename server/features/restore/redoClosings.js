@@ -1,0 +1,94 @@
+import {gunzipSync} from 'node:zlib';
+import {firstOpenDay} from '@punchwell/rules/payPeriods';
+import {
+  MADE,
+  latestClosing,
+  markClosed,
+  markReopened,
+  storeClosing,
+} from '../../record/closings.js';
+import {
+  CLOSINGS_FOLDER,
+  REOPENED,
+  fileNameOf,
+} from '../../record/filedClosings.js';
+import {storeOpeningBalance} from '../../record/openingBalance.js';
+import {readFiled} from '../../record/outsideLists.js';
+
+/** Rolls back a write that the database has moved past. */
+class TooLate extends Error {}
+
+async function closeAgain(ctx, org, name) {
+  const {store, files, log} = ctx;
+  const {closing, schedule, lines} = await readFiled(files, name, gunzipSync);
+  const {orgId, from, version, closedAt, closedBy} = closing;
+  const setSchedule = w => w.update('orgs', orgId, schedule);
+  if (org.payFrom !== schedule.payFrom && !org.closedThrough) {
+    await storeOpeningBalance(
+      ctx,
+      {id: closedBy, orgId},
+      schedule.payFrom,
+      setSchedule,
+    );
+  }
+
+  const people = await store.list('users', {orgId}, {columns: ['id']});
+  const known = new Set(people.map(({id}) => id));
+  const kept = lines.filter(({userId}) => known.has(userId));
+  if (kept.length < lines.length) {
+    log.warn({orgId, from}, 'A period paid people whom the restore has lost');
+  }
+  await storeClosing(ctx, {
+    fields: {...closing, isFiled: true},
+    batches: [kept],
+    after: await latestClosing(store, orgId),
+    async finish(w, made) {
+      // Another server may have been quicker, or a manager may have closed it while the folder was away.
+      const copies = await w.tx.count('closings', {
+        orgId,
+        from,
+        version,
+        closedAt,
+      });
+      if (copies > 1 || firstOpenDay(await w.org()) !== from)
+        throw new TooLate();
+      await setSchedule(w);
+      await markClosed(w, made, kept);
+    },
+  });
+}
+
+async function reopenAgain(ctx, org, name) {
+  const reopening = await readFiled(ctx.files, name);
+  await ctx.write(org.id, async w => {
+    const latest = await latestClosing(w.tx, org.id);
+    const isDue =
+      latest && !latest.reopenedAt && fileNameOf(latest) + REOPENED === name;
+    if (!isDue) throw new TooLate();
+    await markReopened(w, latest, {...reopening, reason: ''});
+  });
+}
+
+/** Closes and reopens again, in order, whatever a restore has undone. */
+export async function redoClosings(ctx) {
+  const {store, files, log} = ctx;
+  const names = (await files.list(CLOSINGS_FOLDER)).map(({name}) => name);
+  const done = new Set();
+  for (const closing of await store.list('closings', MADE)) {
+    done.add(fileNameOf(closing));
+    if (closing.reopenedAt) done.add(fileNameOf(closing) + REOPENED);
+  }
+  for (const name of names.filter(each => !done.has(each)).sort()) {
+    // A write that a crash cut short leaves a file under some other name.
+    const [, orgId, isReopening] =
+      name.match(/\/([\da-f-]{36})\/[\w-]+(\.reopened)?$/) ?? [];
+    const org = orgId && (await store.get('orgs', {id: orgId}));
+    if (!org) continue;
+    await (isReopening ? reopenAgain : closeAgain)(ctx, org, name).catch(
+      error => {
+        if (!(error instanceof TooLate)) throw error;
+        log.warn({name}, 'A filed closing no longer fits the database');
+      },
+    );
+  }
+}

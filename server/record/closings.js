@@ -1,0 +1,90 @@
+import {randomUUID} from 'node:crypto';
+import {HOUR_MS, addDays, addMs} from '@punchwell/rules/calendar';
+import {addUp} from '@punchwell/rules/periodPay';
+import {groupBy} from '@punchwell/rules/totals';
+
+// A closing holds the lines that one period paid or, with no `from`, a part of the opening balance.
+// Storing them takes too long to keep punches waiting, so they are stored under a draft, which
+// counts for nothing until one short write closes it.
+
+/** The `where` for closings that aren't drafts. */
+export const MADE = {closedAt: {not: null}};
+
+/** The `where` for closings whose lines count as paid. */
+export const STANDING = {...MADE, reopenedAt: null};
+
+const ABANDONED_AFTER_MS = HOUR_MS;
+
+/** Of an organisation's closings that meet `where`, the one made or reopened last, or null. */
+export async function latestClosing(db, orgId, where = MADE) {
+  const last = {orderBy: ['-revision'], limit: 1};
+  return (await db.list('closings', {orgId, ...where}, last))[0] ?? null;
+}
+
+/**
+ * Stores a closing with the lines of `batches`, whole or not at all, and calls `finish(w, closing)`
+ * in the write that makes it count. `after` is the `latestClosing` that its lines were worked out
+ * from. If that has since been followed or reopened, nothing is stored, and the answer is null.
+ */
+export async function storeClosing(ctx, {fields, batches, after, finish}) {
+  const {store, clock, log} = ctx;
+  const {id = randomUUID(), orgId} = fields;
+  const draft = {id, closedAt: null};
+  await store.insert('closings', {...fields, ...draft, draftedAt: clock.now()});
+  try {
+    for await (const lines of batches) {
+      const rows = lines.map(line => ({closingId: id, ...line}));
+      await store.append('payLines', rows);
+    }
+    return await ctx.write(orgId, async w => {
+      const latest = await latestClosing(w.tx, orgId);
+      if (latest?.revision !== after?.revision) return null;
+      const closedAt = fields.closedAt ?? w.now;
+      const [closing] = await w.updateWhere('closings', draft, {closedAt});
+      return closing ? finish(w, closing) : null;
+    });
+  } finally {
+    await store
+      .remove('closings', draft)
+      .catch(err => log.warn({err}, 'A draft closing is left for later'));
+  }
+}
+
+/** Removes the drafts of servers that stopped midway. */
+export const removeAbandonedDrafts = ({store, clock}) =>
+  store.remove('closings', {
+    closedAt: null,
+    draftedAt: {lt: addMs(clock.now(), -ABANDONED_AFTER_MS)},
+  });
+
+/** Tells phones that a period is closed, and each person's what it paid them. */
+export async function markClosed(
+  w,
+  {id: closingId, from, to, closedAt},
+  lines,
+) {
+  const payslips = [...groupBy(lines, line => line.userId)]
+    .map(([userId, own]) => ({
+      userId,
+      closingId,
+      from,
+      to,
+      closedAt,
+      lines: addUp(own, ['date', 'code', 'jobId']),
+    }))
+    .filter(payslip => payslip.lines.length > 0);
+  await w.insertMany('payslips', payslips);
+  await w.update('orgs', w.orgId, {closedThrough: to, reopenedThrough: null});
+}
+
+/** Supersedes the latest closing, which stays on record with its lines. */
+export async function markReopened(w, {id, from, to}, reopening) {
+  const {reopenedAt} = reopening;
+  await w.updateWhere('closings', {id}, {...reopening, isFiled: false});
+  await w.updateWhere('payslips', {closingId: id}, {reopenedAt});
+  const isFirst = from === (await w.org()).payFrom;
+  await w.update('orgs', w.orgId, {
+    closedThrough: isFirst ? null : addDays(from, -1),
+    reopenedThrough: to,
+  });
+}

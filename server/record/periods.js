@@ -1,0 +1,91 @@
+import {firstOpenDay, openPeriods} from '@punchwell/rules/payPeriods';
+import {workDateOf} from '@punchwell/rules/payRules';
+import {LINE_FIELDS, addUp, negated} from '@punchwell/rules/periodPay';
+import {Refusal} from '@punchwell/rules/refusal';
+import {STANDING, latestClosing} from './closings.js';
+import {within} from './entries.js';
+import {readRecord} from './recordLines.js';
+
+// A period is `{from, to, status, closing}`. Read its lines inside `snapshotRestated`.
+
+/** What tells one stored line from another. */
+export const SOURCE_LINE_FIELDS = [...LINE_FIELDS, 'sourceId'];
+
+const STORED = {
+  columns: [...SOURCE_LINE_FIELDS, 'minutes', 'cause', 'auditId'],
+};
+
+const closedBy = closing => ({
+  from: closing.from,
+  to: closing.to,
+  status: 'closed',
+  closing,
+});
+
+const stillOpen = (org, now) =>
+  openPeriods(org, workDateOf(org, now)).map(period => ({
+    ...period,
+    status: 'open',
+    closing: null,
+  }));
+
+/** Every period so far, oldest first. */
+export async function listPeriods(db, org, now) {
+  const where = {orgId: org.id, from: {not: null}, ...STANDING};
+  const closings = await db.list('closings', where, {orderBy: ['from']});
+  return [...closings.map(closedBy), ...stillOpen(org, now)];
+}
+
+/** The period that starts on `from`. */
+export async function findPeriod(db, org, from, now) {
+  const open = stillOpen(org, now).find(period => period.from === from);
+  if (open) return open;
+  const closing = await db.get('closings', {orgId: org.id, from, ...STANDING});
+  if (!closing) throw new Refusal('not_found');
+  return closedBy(closing);
+}
+
+/** What has been paid for some entries and days of leave or, with null, for all. */
+async function paidFor(db, orgId, sourceIds) {
+  const standing = await db.list(
+    'closings',
+    {orgId, ...STANDING},
+    {columns: ['id']},
+  );
+  const closingId = standing.map(({id}) => id);
+  if (!sourceIds) return db.list('payLines', {closingId}, STORED);
+  const counts = new Set(closingId);
+  return (await db.payLinesOf(sourceIds)).filter(line =>
+    counts.has(line.closingId),
+  );
+}
+
+/**
+ * The record up to the first open period's last day, less all that has been paid. The last closing
+ * left nothing owed for earlier dates as of its `readRevision`, so of those it reads only what has
+ * been saved since. A closing that was put back after a restore has no such revision.
+ */
+async function stillOwed(db, {id: orgId}, period) {
+  const since =
+    (await latestClosing(db, orgId, STANDING))?.readRevision ?? null;
+  const {lines, sourceIds} = await readRecord(db, orgId, date =>
+    since === null ? {} : [{[date]: within(period)}, {revision: {gt: since}}],
+  );
+  const paid = await paidFor(db, orgId, since === null ? null : sourceIds);
+  const due = lines.filter(({date}) => date <= period.to);
+  return addUp([...due, ...negated(paid)], SOURCE_LINE_FIELDS);
+}
+
+/** What a period pays for each entry and day of leave. */
+export async function sourceLines(db, org, period) {
+  if (period.closing) {
+    return db.list('payLines', {closingId: period.closing.id}, STORED);
+  }
+  if (period.from === firstOpenDay(org)) return stillOwed(db, org, period);
+  const ownDates = date => ({[date]: within(period)});
+  return (await readRecord(db, org.id, ownDates)).lines;
+}
+
+/** What a period pays: `{userId, date, code, jobId, siteId, minutes}`, in that order. */
+export const periodLines = async (db, org, period) =>
+  addUp(await sourceLines(db, org, period), LINE_FIELDS);

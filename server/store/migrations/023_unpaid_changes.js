@@ -1,0 +1,84 @@
+import {addDays, daysBetween, localDate} from '@punchwell/rules/calendar';
+
+// Remembered exports go, and the changes that they listed as unpaid are kept for the opening
+// balance. The functions below are version 1.0's, which decided what those are.
+
+function workDateOf(org, instant) {
+  let since = '';
+  for (const {timeZone, until} of [...org.pastRules, org]) {
+    const date = localDate(instant, timeZone);
+    if (!until || date <= until) return date < since ? since : date;
+    since = addDays(until, 1);
+  }
+}
+
+const hasPerson = (made, {userId}) => !made.userId || made.userId === userId;
+
+const covers = (made, change) =>
+  hasPerson(made, change) &&
+  made.from <= change.workDate &&
+  change.workDate <= made.to;
+
+const holds = (made, change) =>
+  change.revision <= made.revision && covers(made, change);
+
+function replaces(later, made) {
+  const isRedo = later.from === made.from && later.to === made.to;
+  const contains = later.from <= made.from && made.to <= later.to;
+  const finishesIt = contains && made.date < made.to && later.couldBePayroll;
+  return hasPerson(later, made) && (isRedo || finishesIt);
+}
+
+function isUnpaid(change, standing) {
+  const isPaidLater = made =>
+    change.workDate >= made.date &&
+    made.date < made.to &&
+    standing.some(
+      later =>
+        later.couldBePayroll && holds(later, change) && hasPerson(later, made),
+    );
+  return standing.some(
+    made => covers(made, change) && !holds(made, change) && !isPaidLater(made),
+  );
+}
+
+async function standingExports(db, org) {
+  const rows = await db('exports')
+    .where({orgId: org.id})
+    .orderBy(['revision', 'createdAt', 'id']);
+  return rows
+    .map(made => ({
+      ...made,
+      date: workDateOf(org, made.createdAt),
+      couldBePayroll: daysBetween(made.from, made.to) < 35,
+    }))
+    .filter(
+      (made, i, all) => !all.some((later, j) => j > i && replaces(later, made)),
+    );
+}
+
+const KEEP = `
+  insert into "unpaidChanges"
+    ("orgId", "userId", "entryId", "siteId", "workDate", hours, "sickDays", revision, at)
+  select "orgId", "userId", "entryId", (select "siteId" from entries where id = "entryId"), "workDate",
+    (select coalesce(jsonb_agg(jsonb_build_object('code', code, 'minutes', minutes)), '[]')
+      from (values ('regular', "workedMin" - "overtimeMin"), ('overtime', "overtimeMin"))
+        as lines (code, minutes)
+      where minutes <> 0),
+    "sickDays", revision, at
+  from "payChanges" where id = any(?)`;
+
+export async function up(db) {
+  for (const org of await db('orgs').whereIn(
+    'id',
+    db('exports').select('orgId'),
+  )) {
+    const standing = await standingExports(db, org);
+    const changes = await db('payChanges')
+      .where({orgId: org.id, settledAt: null})
+      .select('id', 'userId', 'workDate', 'revision');
+    const unpaid = changes.filter(change => isUnpaid(change, standing));
+    await db.raw(KEEP, [unpaid.map(({id}) => id)]);
+  }
+  await db.raw('drop table exports, "payChanges"');
+}
