@@ -12,9 +12,7 @@ export const allowsLearning = consentVersion => consentVersion >= 2;
 export const MOST_TURNED_STILLS = 2;
 
 /** Whether a person's selfie must show a head turn. A manager can excuse them, or everyone. */
-export const mustTurn = (org, person) =>
-  // Records that a phone synced before there was a turn have no such field.
-  org.headTurn !== false && person.headTurn !== false;
+export const mustTurn = (org, person) => org.headTurn && person.headTurn;
 
 // A miss is a wrong face, or the right one refused for not turning. It is remembered, as the
 // instant at which it lapses, until a selfie next starts a shift.

@@ -9,9 +9,6 @@ export const LOCK_MS = 10 * MINUTE_MS;
 /** How long after a live selfie its pass can start a shift. */
 export const PASS_LIFE_MS = 5 * MINUTE_MS;
 
-/** The version of the consent text that enrolment shows. */
-export const CONSENT_VERSION = 1;
-
 export const faceResultOf = score => (score >= PASS_SCORE ? 'pass' : 'fail');
 
 /** Where a person stands at `now`, given the instants of their failed live selfies. */

@@ -12,8 +12,8 @@ export const RETENTION_DAYS = {
 /** The kinds of data held about a person, each with the counts that describe it. */
 export const DATA_KINDS = {
   profile: ['profile'],
-  reference: ['references'],
-  selfies: ['selfies'],
+  reference: ['references', 'learned'],
+  selfies: ['selfies', 'fingerprints'],
   scores: ['faceScores'],
   location: ['positions'],
   hours: ['entries', 'leave', 'corrections', 'shifts'],
@@ -21,10 +21,15 @@ export const DATA_KINDS = {
   signIn: ['sessions', 'passkeys'],
 };
 
-const FACE_COUNTS = ['references', 'selfies', 'faceScores'];
+const FACE_COUNTS = [
+  'references',
+  'learned',
+  'selfies',
+  'fingerprints',
+  'faceScores',
+];
 
-/** What the receipt of each scope counts, in order. */
-export const RECEIPT_COUNTS = {
+const RECEIPT_COUNTS = {
   face: FACE_COUNTS,
   location: ['positions'],
   account: [
@@ -36,6 +41,10 @@ export const RECEIPT_COUNTS = {
     'passkeys',
   ],
 };
+
+/** What a receipt counts, in order. An older one has fewer kinds. */
+export const countedOn = ({scope, counts}) =>
+  RECEIPT_COUNTS[scope].filter(name => counts?.[name] !== undefined);
 
 /** The short form of a request's id, for people to read out. */
 export const referenceOf = ({id}) =>

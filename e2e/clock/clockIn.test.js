@@ -14,6 +14,7 @@ test('acceptance 2: one tap, 30 m from the site, opens a verified entry that the
   await dashboard.see('Nobody is working right now');
 
   await phone.tap('Clock In');
+  await phone.see('Turn your head');
   await phone.see('Clocked in at');
   await dashboard.control(/Sam Rivera.*Clocked in/).waitFor({timeout: 5000});
 
@@ -23,6 +24,7 @@ test('acceptance 2: one tap, 30 m from the site, opens a verified entry that the
   assert.equal(entry.siteId, site.id);
   assert.equal(entry.inDistanceM, 30);
   assert.equal(entry.faceResult, 'pass');
+  assert.deepEqual(entry.flags, []);
   assert.equal(phone.taps, 1);
 
   await phone.tap('Clock Out');
@@ -77,6 +79,25 @@ test('acceptance 4: three tries with another face lock the clock-in for 10 minut
   await other.see('Clocked in at');
 });
 
+test('a printed photo of the person is refused, and the person then clocks in', async () => {
+  const {employee} = await world.createTeam();
+  const phone = await world.openPhone({
+    as: employee,
+    controls: {camera: 'printed'},
+  });
+
+  await phone.tap('Clock In');
+  await phone.see('We didn’t see your head turn');
+  await phone.see('Ask my manager');
+  assert.deepEqual(await entriesOf(employee), []);
+  await phone.checkAccessibility();
+
+  await phone.set({camera: 'enrolled'});
+  await phone.tap('Try again');
+  await phone.see('Clocked in at');
+  assert.deepEqual((await entriesOf(employee))[0].flags, []);
+});
+
 test('acceptance 5: 8.5 hours with a 30-minute break are 480 worked minutes', async () => {
   const {employee} = await world.createTeam();
   const {clockIn} = await world.clockIn(employee);
@@ -117,12 +138,15 @@ test('a newcomer on a small phone enrols at first sign-in and clocks in, never s
   await phone.see('Do you agree to face checks?');
   await phone.checkAccessibility();
   await phone.tap('I agree');
+  await phone.see('turn your head');
+  await phone.checkAccessibility();
   await phone.tap('Continue');
 
   await phone.set({camera: 'enrolled'});
   await phone.tap('Clock In');
   await phone.see('Clocked in at');
-  assert.equal((await entriesOf(employee))[0].faceResult, 'pass');
+  const [{faceResult, flags}] = await entriesOf(employee);
+  assert.deepEqual([faceResult, flags], ['pass', []]);
 
   await phone.goOffline();
   await phone.tap('Start Break');

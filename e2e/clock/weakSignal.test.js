@@ -48,6 +48,7 @@ test('acceptance 7: an offline clock-in outlives a reload and arrives once, with
   assert.deepEqual(others, []);
   assertTapTime(entry.clockIn);
   assert.equal(entry.faceResult, 'pass');
+  assert.deepEqual(entry.flags, ['sent_late']);
   assert.equal((await mine('punches')).length, 1);
 });
 

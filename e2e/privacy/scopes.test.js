@@ -17,7 +17,7 @@ test('a person sees their photo, downloads their data, erases their face data an
   await phone.checkAccessibility();
 
   await phone.tap('My consent');
-  await phone.see('Version 1, agreed on 9 Jun 2027');
+  await phone.see('Version 2, agreed on 9 Jun 2027');
   await phone.checkAccessibility();
   await phone.tap('Close');
 

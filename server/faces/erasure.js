@@ -8,9 +8,20 @@ function distinctScores(selfies, entries) {
   );
 }
 
-export const countScores = async (db, userId) =>
-  distinctScores(
-    await db.list('selfies', {userId}, {columns: ['clientId']}),
+const countsOf = (references, selfies, entries) => ({
+  references: references.length,
+  learned: references.flatMap(face => face.learnedAt).length,
+  selfies: selfies.length,
+  fingerprints: [...references, ...selfies].filter(row => row.fingerprint)
+    .length,
+  faceScores: distinctScores(selfies, entries),
+});
+
+/** How much of each sort of face data is held about a person. */
+export const countFaceData = async (db, userId) =>
+  countsOf(
+    await db.list('faces', {userId}, {columns: ['learnedAt', 'fingerprint']}),
+    await db.list('selfies', {userId}, {columns: ['clientId', 'fingerprint']}),
     await db.list(
       'entries',
       {userId, faceScore: {not: null}},
@@ -19,8 +30,8 @@ export const countScores = async (db, userId) =>
   );
 
 /**
- * Removes a person's reference, template, selfies and scores from the database, and withdraws
- * their consent. The caller removes the files in `photoNames` once the write has committed.
+ * Removes a person's reference with all that it has learned, their selfies and their scores, and
+ * withdraws their consent. The caller removes the files in `photoNames` after the commit.
  */
 export async function eraseFaceRows(w, userId) {
   // The reference goes first: a selfie that is being stored holds its lock, so that selfie is
@@ -35,9 +46,7 @@ export async function eraseFaceRows(w, userId) {
     faceErasedAt: w.now,
   });
   return {
-    references: references.length,
-    selfies: selfies.length,
-    faceScores: distinctScores(selfies, scored),
+    ...countsOf(references, selfies, scored),
     photoNames: [...references, ...selfies]
       .map(row => row.photoName)
       .filter(Boolean),

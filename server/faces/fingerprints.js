@@ -33,10 +33,11 @@ async function reanalyse(ctx, user, face) {
     found.template,
     cipher.decrypt(face.template),
   );
+  const key = {userId: user.id, id: face.id};
   return store.transaction(async tx => {
     const [updated] = await tx.update(
       'faces',
-      {userId: user.id, id: face.id, fingerprint: null},
+      {...key, fingerprint: null},
       {
         template: cipher.encrypt(found.template),
         fingerprint: cipher.encrypt(found.fingerprint),
@@ -45,7 +46,7 @@ async function reanalyse(ctx, user, face) {
     // The row stays locked meanwhile, so an erasure can't miss the file.
     if (updated && faceResultOf(likeness) === 'fail')
       await files.write(face.photoName, cipher.encrypt(found.photo));
-    return updated ?? face;
+    return updated ?? (await tx.get('faces', key)) ?? face;
   });
 }
 

@@ -17,12 +17,14 @@ const reasonsOf = ({overtimeMin, dailyOvertimeMin}) =>
 const UPGRADES = {
   orgs: org => ({
     rulesConfirmedAt: null,
+    headTurn: true,
     ...withDefaults(org),
     pastRules: org.pastRules.map(withDefaults),
   }),
   users: ({pastHourly = [], ...user}) => ({
     ruleSet: null,
     pastRules: pastHourly.map(past => ({...past, ruleSet: null})),
+    headTurn: true,
     ...user,
   }),
   entries: entry =>

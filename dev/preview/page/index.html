@@ -96,6 +96,10 @@
             face</label
           >
           <label
+            ><input type="radio" name="camera" value="printed" />A printed
+            photo</label
+          >
+          <label
             ><input type="radio" name="camera" value="noFace" />No face</label
           >
           <label

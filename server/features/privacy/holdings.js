@@ -1,10 +1,10 @@
-import {countScores} from '../../faces/erasure.js';
+import {countFaceData} from '../../faces/erasure.js';
 import {countNotes, countPersonal} from '../../record/personalData.js';
 import {listOwnRequests} from './register.js';
 
 const COUNT_RECORDED = {
   face: async (db, userId) =>
-    (await db.count('faces', {userId})) + (await countScores(db, userId)),
+    Math.max(...Object.values(await countFaceData(db, userId))),
   location: (db, userId) => countPersonal(db, userId, 'location'),
 };
 
@@ -25,9 +25,7 @@ export const summarise = ({store, clock}, userId) =>
     return {
       counts: {
         profile: 1,
-        references: face ? 1 : 0,
-        selfies: await count('selfies'),
-        faceScores: await countScores(db, userId),
+        ...(await countFaceData(db, userId)),
         positions: await countPositions(db, userId),
         entries: await count('entries'),
         leave: await count('leave'),

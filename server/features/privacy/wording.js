@@ -1,5 +1,5 @@
 import {wallClock} from '@punchwell/rules/calendar';
-import {RECEIPT_COUNTS, referenceOf} from '@punchwell/rules/privacy';
+import {countedOn, referenceOf} from '@punchwell/rules/privacy';
 import {translator} from '../../translations/index.js';
 
 const LOCALES = {en: 'en-GB', es: 'es-419'};
@@ -29,7 +29,7 @@ export function describeReceipt(request, {timeZone}, language) {
         value: timeText(requestedAt, timeZone, language),
       },
     ],
-    counts: (counts ? RECEIPT_COUNTS[scope] : []).map(name => ({
+    counts: countedOn({scope, counts}).map(name => ({
       label: t(`privacy.receipt.counts.${name}`),
       value: counts[name],
     })),

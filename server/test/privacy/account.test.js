@@ -31,6 +31,8 @@ test('acceptance 12: a deleted account can’t sign in, and its entries stay und
       profile: 1,
       references: 1,
       selfies: 3,
+      learned: 1,
+      fingerprints: 3,
       faceScores: 3,
       positions: 3,
       notes: 5,

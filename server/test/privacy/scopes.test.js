@@ -16,6 +16,8 @@ test('the summary has real counts, the consent and past requests', async () => {
     profile: 1,
     references: 1,
     selfies: 3,
+    learned: 1,
+    fingerprints: 3,
     faceScores: 3,
     positions: 4,
     entries: 2,
@@ -28,7 +30,7 @@ test('the summary has real counts, the consent and past requests', async () => {
   };
   assert.deepEqual(await ok(employee.get('/me/data')), {
     counts,
-    consent: {version: 1, at: START},
+    consent: {version: 2, at: START},
     requests: [],
   });
 
@@ -36,7 +38,15 @@ test('the summary has real counts, the consent and past requests', async () => {
   server.clock.advance(1000);
   const second = await ok(erase(employee, 'location'));
   assert.deepEqual(await ok(employee.get('/me/data')), {
-    counts: {...counts, references: 0, selfies: 0, faceScores: 0, positions: 0},
+    counts: {
+      ...counts,
+      references: 0,
+      learned: 0,
+      selfies: 0,
+      fingerprints: 0,
+      faceScores: 0,
+      positions: 0,
+    },
     consent: null,
     requests: [second, first],
   });
@@ -79,7 +89,13 @@ test('erasing face data keeps each result, and clocking in then needs a new enro
     status: 'completed',
     requestedAt: now,
     completedAt: now,
-    counts: {references: 1, selfies: 3, faceScores: 3},
+    counts: {
+      references: 1,
+      learned: 1,
+      selfies: 3,
+      fingerprints: 3,
+      faceScores: 3,
+    },
   });
   assertHas(await ok(manager.get(`/entries/${open.id}`)), {
     faceResult: 'pass',

@@ -76,8 +76,9 @@ export default {
       profile:
         'Your name, email, role, work sites and settings, so that you can sign in and be paid.',
       reference:
-        'The photo that you enrol with and measurements of your face, which are biometric data, with the time of your consent.',
-      selfies: 'The photo taken at each try to clock in.',
+        'The photo that you enrol with and measurements of your face, which are biometric data, with the time of your consent. If your consent says so, the measurements learn from up to four selfies.',
+      selfies:
+        'The photo taken at each try to clock in, with a thumbnail to notice a reused photo. The pictures of your head turning aren’t kept.',
       scores:
         'How closely each clock-in’s selfie matched your reference photo.',
       location:

@@ -76,8 +76,9 @@ export default {
       profile:
         'Tu nombre, correo, rol, lugares de trabajo y ajustes, para que puedas iniciar sesión y cobrar.',
       reference:
-        'La foto con la que te registras y las medidas de tu rostro, que son datos biométricos, con la fecha de tu consentimiento.',
-      selfies: 'La foto que se toma en cada intento de marcar entrada.',
+        'La foto con la que te registras y las medidas de tu rostro, que son datos biométricos, con la fecha de tu consentimiento. Si este lo indica, las medidas aprenden de hasta cuatro selfis.',
+      selfies:
+        'La foto que se toma en cada intento de marcar entrada, con una miniatura para detectar fotos repetidas. Las imágenes del giro de cabeza no se guardan.',
       scores:
         'Cuánto se pareció la selfi de cada entrada a tu foto de referencia.',
       location:

@@ -5,6 +5,7 @@ export const PRIVACY_TAGS = ['Privacy'];
 export const {
   useMyDataQuery,
   useReferencePhotoQuery,
+  useAgreeAgainMutation,
   useDeletionRegisterQuery,
   useErasePersonMutation,
 } = serverApi.enhanceEndpoints({addTagTypes: PRIVACY_TAGS}).injectEndpoints({
@@ -23,6 +24,11 @@ export const {
           ({code}) => ({error: {code}}),
         );
       },
+    }),
+    agreeAgain: build.mutation({
+      query: body => ({method: 'PUT', path: '/me/face/consent', body}),
+      invalidatesTags: PRIVACY_TAGS,
+      extraOptions: {stores: 'users'},
     }),
     deletionRegister: build.query({
       query: () => ({path: '/deletion-requests'}),

@@ -1,4 +1,4 @@
-import {CONSENT_VERSION} from '@punchwell/rules/lockout';
+import {CONSENT_VERSION} from '@punchwell/rules/faceCheck';
 import {Refusal} from '@punchwell/rules/refusal';
 import {recordsReceived} from '@redux/slices/records';
 import {photoForm} from './courier';

@@ -67,8 +67,8 @@ export function createPunchService(runtime) {
     ),
     /** For a try that the screen itself saw fail. */
     noteRefusal: error => current?.tryLog.stopped(error),
-    clockIn: signedIn(({steps}, attempt, photo) =>
-      steps.clockIn(attempt, photo),
+    clockIn: signedIn(({steps}, attempt, stills) =>
+      steps.clockIn(attempt, stills),
     ),
     startBreak: signedIn(({taps}) => taps.tap(BREAK_START)),
     endBreak: signedIn(({taps}) => taps.tap(BREAK_END)),

@@ -18,13 +18,14 @@ test('the photo leaves the phone only once the person agrees', async () => {
   await tap('Take photo');
   await tap('Retake');
   await tap('Take photo');
-  await see(/Juniper Kitchen keeps this photo/);
-  await see(/compared with co-workers/);
+  await see(/Juniper Kitchen keeps your photo/);
+  await see(/It’s your choice/);
   expect(phone.requests).not.toContain('PUT /me/face');
 
   await tap('I agree');
   await hear('You’re all set');
-  expect(await face()).toMatchObject({consentVersion: 1});
+  expect(await face()).toMatchObject({consentVersion: 2});
+  await see(/turn your head to one side/);
   await tap('Continue');
   await see('Clocked out');
   await expectNoPhoto(phone);

@@ -3,6 +3,7 @@ import ask from './ask.json';
 import auth from './auth.json';
 import clock from './clock.json';
 import common from './common.json';
+import face from './face.json';
 import leave from './leave.json';
 import privacy from './privacy.json';
 import restores from './restores.json';
@@ -18,6 +19,7 @@ export default {
   auth,
   clock,
   common,
+  face,
   leave,
   privacy: {...promises, ...privacy},
   restores,

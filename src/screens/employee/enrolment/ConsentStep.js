@@ -1,6 +1,8 @@
+import {mustTurn} from '@punchwell/rules/faceCheck';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import ButtonRow from '@components/buttons/ButtonRow';
 import ErrorNotice from '@components/feedback/ErrorNotice';
@@ -10,9 +12,14 @@ import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import useAction from '@hooks/useAction';
 import {useDevice, useServices} from '@providers/RuntimeProvider';
+import {selectMe, selectOrg} from '@redux/selectors';
 import {toast} from '@utils/toast';
 import ConsentText from './ConsentText';
 import PhotoRing from './PhotoRing';
+import TurnLesson from './TurnLesson';
+
+const selectMustTurn = state =>
+  mustTurn(selectOrg(state) ?? {}, selectMe(state) ?? {});
 
 /** Sends `photo` on request, and deletes it when the step is left, however that happens. */
 function useEnrol(photo, onRetake) {
@@ -45,6 +52,7 @@ function useEnrol(photo, onRetake) {
 export default function ConsentStep({title, photo, onRetake, onClose}) {
   const {t} = useTranslation();
   const {run, busy, error, enrolled} = useEnrol(photo, onRetake);
+  const turns = useSelector(selectMustTurn);
 
   function decline() {
     toast.info(t('clock.consent.declined'));
@@ -95,12 +103,13 @@ export default function ConsentStep({title, photo, onRetake, onClose}) {
       {enrolled ? (
         <Verdict
           title={t('clock.enrol.doneTitle')}
-          text={t('clock.enrol.doneText')}
+          text={turns ? t('face.lesson.intro') : t('clock.enrol.doneText')}
           style={styles.verdict}
         />
       ) : (
         <ConsentText />
       )}
+      {enrolled && turns ? <TurnLesson /> : null}
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
 import ConsentPoints from '@components/text/ConsentPoints';
@@ -14,16 +13,13 @@ export default function ConsentText() {
 
   return (
     <>
-      <View>
-        <Text variant="title" role="heading" aria-level={2}>
-          {t('clock.consent.title')}
-        </Text>
-        <Text color="secondary">{t('clock.consent.intro')}</Text>
-      </View>
+      <Text variant="title" role="heading" aria-level={2}>
+        {t('clock.consent.title')}
+      </Text>
+      <ConsentPoints />
       {enrolledAt || everEnrolled ? (
         <Notice text={t('clock.consent.again')} />
       ) : null}
-      <ConsentPoints />
     </>
   );
 }

@@ -11,6 +11,7 @@ import {useSelector} from 'react-redux';
 import {object, string} from 'yup';
 import Notice from '@components/feedback/Notice';
 import FormScreen from '@components/forms/FormScreen';
+import HeadTurnField from '@components/inputs/HeadTurnField';
 import TextField from '@components/inputs/TextField';
 import SectionTitle from '@components/text/SectionTitle';
 import Text from '@components/text/Text';
@@ -39,7 +40,11 @@ const schema = object({
   reason: string().when('backdated', {is: true, then: reasonText}),
 });
 
-const settingsOf = source => ({name: source.name, ...pickRules(source)});
+const settingsOf = source => ({
+  name: source.name,
+  headTurn: source.headTurn,
+  ...pickRules(source),
+});
 
 export default function OrganisationSettingsScreen({navigation}) {
   const {t} = useTranslation();
@@ -122,6 +127,7 @@ export default function OrganisationSettingsScreen({navigation}) {
       )}
       <SectionTitle title={t('settings.organisation')} />
       <TextField name="name" label={t('timesheets.org.name')} />
+      <HeadTurnField whom="everyone" />
       {proposal ? (
         <BackdateRulesSheet
           {...proposal}

@@ -6,8 +6,8 @@ import ConsentPoints from '@components/text/ConsentPoints';
 import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
 
-/** Opens the words that a person agreed to when they enrolled. */
-export default function ConsentRow({consent}) {
+/** Opens the words that a person last agreed to. */
+export default function ConsentRow({me, consent}) {
   const {t} = useTranslation();
   const f = useFormats();
   const [open, setOpen] = useState(false);
@@ -28,7 +28,7 @@ export default function ConsentRow({consent}) {
             })}
           </Text>
         ) : null}
-        <ConsentPoints />
+        <ConsentPoints version={consent?.version ?? (me.faceLearns ? 2 : 1)} />
       </Sheet>
     </>
   );

@@ -12,6 +12,7 @@ import useFormats from '@hooks/useFormats';
 import useTheme from '@hooks/useTheme';
 import {useServices} from '@providers/RuntimeProvider';
 import {useMyDataQuery} from '@redux/endpoints/privacy';
+import {selectCouldLearn} from '@redux/faceSelectors';
 import {selectMe, selectOffline} from '@redux/selectors';
 import {toast} from '@utils/toast';
 import ConsentRow from './ConsentRow';
@@ -19,6 +20,7 @@ import DeleteAccountRow from './DeleteAccountRow';
 import EraseRow from './EraseRow';
 import FaceCard from './FaceCard';
 import HeldData from './HeldData';
+import NewConsentRow from './NewConsentRow';
 import StatusChip from './StatusChip';
 import useFollowErasures from './useFollowErasures';
 
@@ -60,6 +62,7 @@ export default function PrivacyScreen({navigation}) {
   const f = useFormats();
   const me = useSelector(selectMe);
   const offline = useSelector(selectOffline);
+  const couldLearn = useSelector(selectCouldLearn);
   const {data, error, refetch} = useMyDataQuery();
   useFollowErasures(data?.requests, me?.revision, refetch);
 
@@ -75,7 +78,8 @@ export default function PrivacyScreen({navigation}) {
       <ErrorNotice error={!offline && error} onRetry={refetch} />
       <FaceCard me={me} />
       <Documents>
-        {me.enrolledAt ? <ConsentRow consent={data?.consent} /> : null}
+        {me.enrolledAt ? <ConsentRow me={me} consent={data?.consent} /> : null}
+        {couldLearn ? <NewConsentRow /> : null}
       </Documents>
       <RowGroup title={t('privacy.erase')}>
         <EraseRow scope="face" />

@@ -1,4 +1,4 @@
-import {RECEIPT_COUNTS, referenceOf} from '@punchwell/rules/privacy';
+import {countedOn, referenceOf} from '@punchwell/rules/privacy';
 import {useTranslation} from 'react-i18next';
 import Button from '@components/buttons/Button';
 import Card from '@components/cards/Card';
@@ -48,7 +48,7 @@ export default function ReceiptScreen({navigation, route}) {
       </Card>
       {completedAt && counts ? (
         <Card title={t('privacy.receipt.erased')}>
-          {RECEIPT_COUNTS[scope].map(name => (
+          {countedOn({scope, counts}).map(name => (
             <FactRow
               key={name}
               label={t(`privacy.receipt.counts.${name}`)}

@@ -4,12 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import EmailField from '@components/inputs/EmailField';
+import HeadTurnField from '@components/inputs/HeadTurnField';
 import SelectField from '@components/inputs/SelectField';
 import SwitchField from '@components/inputs/SwitchField';
 import TextField from '@components/inputs/TextField';
 import Divider from '@components/layout/Divider';
 import useFormats from '@hooks/useFormats';
-import {selectUserId} from '@redux/selectors';
+import {selectOrg, selectUserId} from '@redux/selectors';
 import HourlyField from './HourlyField';
 import SitesField from './SitesField';
 
@@ -30,6 +31,7 @@ export default function PersonFields({user}) {
   const f = useFormats();
   const {values} = useFormikContext();
   const isMe = useSelector(selectUserId) === user?.id;
+  const headTurn = useSelector(selectOrg)?.headTurn;
 
   return (
     <>
@@ -67,6 +69,12 @@ export default function PersonFields({user}) {
             date: user?.enrolledAt && f.date(user.enrolledAt),
           })}
         />
+        {user && headTurn && values.faceCheck ? (
+          <>
+            <Divider />
+            <HeadTurnField whom="person" />
+          </>
+        ) : null}
       </View>
     </>
   );

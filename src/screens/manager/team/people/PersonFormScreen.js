@@ -35,13 +35,22 @@ const newcomer = sites => ({
   faceCheck: true,
 });
 
-const valuesOf = ({name, email, siteIds, role, hourly, faceCheck}) => ({
+const valuesOf = ({
   name,
   email,
   siteIds,
   role,
   hourly,
   faceCheck,
+  headTurn,
+}) => ({
+  name,
+  email,
+  siteIds,
+  role,
+  hourly,
+  faceCheck,
+  headTurn,
 });
 
 /** A crew is usually alike, so the next person starts with the last one's sites and switches. */
