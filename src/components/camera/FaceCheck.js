@@ -26,6 +26,8 @@ export default function FaceCheck({withTurn, retake, onStills, onError}) {
 
   const paceName = useScreenReader() ? 'spoken' : retake ? 'retake' : 'usual';
   const pace = {...PACES[paceName], ...(!withTurn && {turnMs: []})};
+  // The ring shows how long to hold the last pose.
+  const isTiming = withTurn ? prompt === 'turn' : isReady;
 
   const take = useEffectEvent(isWanted => {
     const capture = () => camera.current.capture();
@@ -58,9 +60,7 @@ export default function FaceCheck({withTurn, retake, onStills, onError}) {
     <>
       <Viewfinder
         ref={camera}
-        sweepMs={
-          isReady || isDone ? pace.lookMs + (pace.turnMs.at(-1) ?? 0) : 0
-        }
+        sweepMs={isTiming || isDone ? (pace.turnMs.at(-1) ?? pace.lookMs) : 0}
         onReadyChange={onReadyChange}
         onError={error => isDone || onError(error)}
       />

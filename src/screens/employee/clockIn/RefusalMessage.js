@@ -1,5 +1,6 @@
 import {msBetween} from '@punchwell/rules/calendar';
 import {useTranslation} from 'react-i18next';
+import TurnLesson from '@components/camera/TurnLesson';
 import Verdict from '@components/feedback/Verdict';
 import Timer from '@components/text/Timer';
 import useFormats from '@hooks/useFormats';
@@ -17,6 +18,13 @@ export default function RefusalMessage({refusal, failed, lockedUntil}) {
   }
   if (name === 'interrupted') {
     return <Verdict {...look} text={t('clock.selfie.interrupted')} />;
+  }
+  if (name === 'no_turn') {
+    return (
+      <Verdict title={look.title} text={t('face.lesson.again')}>
+        <TurnLesson />
+      </Verdict>
+    );
   }
   if (name !== 'face_locked') {
     return <Verdict {...look} text={errorText(refusal)} />;

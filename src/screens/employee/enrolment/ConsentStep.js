@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import ButtonRow from '@components/buttons/ButtonRow';
+import TurnLesson from '@components/camera/TurnLesson';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import Verdict from '@components/feedback/Verdict';
 import Row from '@components/layout/Row';
@@ -16,7 +17,6 @@ import {selectMe, selectOrg} from '@redux/selectors';
 import {toast} from '@utils/toast';
 import ConsentText from './ConsentText';
 import PhotoRing from './PhotoRing';
-import TurnLesson from './TurnLesson';
 
 const selectMustTurn = state =>
   mustTurn(selectOrg(state) ?? {}, selectMe(state) ?? {});
@@ -83,7 +83,11 @@ export default function ConsentStep({title, photo, onRetake, onClose}) {
       contentStyle={enrolled && styles.centred}
       footer={enrolled ? done : choice}>
       <Row gap="lg" style={styles.centred}>
-        <PhotoRing photo={photo} verified={enrolled} />
+        <PhotoRing
+          photo={photo}
+          verified={enrolled}
+          large={enrolled && !turns}
+        />
         {enrolled ? null : (
           <View style={styles.caption}>
             <Text variant="note" color="secondary">

@@ -10,16 +10,22 @@ const GROWTH = 1.8;
 
 /**
  * The photo just taken, which gains a green ring and a tick once `verified`. By then its file is
- * gone, so it grows by a transform: a new size would make the phone read it again.
+ * gone, so it grows `large` by a transform: a new size would make the phone read it again.
  */
-export default function PhotoRing({photo, verified}) {
+export default function PhotoRing({photo, verified, large}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const growing = useAnimatedStyle(() => ({
-    transform: [{scale: withTiming(verified ? GROWTH : 1)}],
+    transform: [{scale: withTiming(large ? GROWTH : 1)}],
   }));
   return (
-    <Animated.View style={[styles.ring, verified && styles.verified, growing]}>
+    <Animated.View
+      style={[
+        styles.ring,
+        verified && styles.verified,
+        large && styles.large,
+        growing,
+      ]}>
       <Image
         source={photo}
         accessible
@@ -44,7 +50,8 @@ const useStyles = makeStyles(({colors, tones, radius}) => ({
     borderRadius: radius.round,
     borderColor: colors.divider,
   },
-  verified: {marginTop: 42, marginBottom: 72, borderColor: tones.green},
+  verified: {marginBottom: 15, borderColor: tones.green},
+  large: {marginTop: 42, marginBottom: 72},
   photo: {
     width: SIZE,
     height: SIZE,

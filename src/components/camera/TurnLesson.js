@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import TurningHead from '@components/camera/TurningHead';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
+import TurningHead from './TurningHead';
 
 /** The two prompts of a clock-in, side by side. */
 export default function TurnLesson() {
@@ -25,7 +25,7 @@ export default function TurnLesson() {
 }
 
 const useStyles = makeStyles(({colors, space, radius}) => ({
-  lesson: {flexDirection: 'row', gap: space.md},
+  lesson: {alignSelf: 'stretch', flexDirection: 'row', gap: space.md},
   step: {flex: 1, gap: space.sm},
   // White in both themes, like the camera's screen.
   picture: {
