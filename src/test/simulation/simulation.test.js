@@ -2,8 +2,8 @@ import {HOUR_MS, MINUTE_MS, toInstant} from '@punchwell/rules/calendar';
 import {withTimeFlags} from '@punchwell/rules/flags';
 import {isProvisional} from '@punchwell/rules/provisional';
 import {selectMyEntries} from '@redux/punchSelectors';
+import {createChance} from '../../../dev/world/chance';
 import {startServerProcess} from '../support/serverProcess';
-import {createChance} from './chance';
 import {createSimulatedManager} from './manager';
 import {createSimulatedPhone} from './phone';
 
