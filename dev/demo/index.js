@@ -11,6 +11,7 @@ import {foundOrg, insertUser} from '../../server/accounts/users.js';
 import {createWrite} from '../../server/write.js';
 import {enrolAll} from './enrolment.js';
 import {auditOf, entryRows} from './entryRows.js';
+import {takeLeave} from './leave.js';
 import {emailOf} from './logins.js';
 import {
   AT_WORK_MIN,
@@ -131,6 +132,7 @@ export async function seedDemo(ctx) {
     opening,
     Object.values(regulars).map(({user}) => user),
   );
+  await takeLeave({at, now, org, manager, staff});
   await tellStories({at, now, org, manager, staff});
   return true;
 }
