@@ -8,6 +8,7 @@ const RECORDED = {
   breaks: entry => JSON.stringify(plainBreaks(entry.breaks)),
   clockOut: entry => entry.clockOut,
   siteId: entry => entry.siteId,
+  jobId: entry => entry.jobId ?? null,
   standing: entry => entry.standing,
   flags: entry => JSON.stringify(entry.openFlags),
 };

@@ -1,5 +1,6 @@
 import {HOUR_MS, MINUTE_MS} from './calendar.js';
 import {hasOverrun} from './overrun.js';
+import {shiftStart} from './switches.js';
 import {breakLengthMs, elapsedMs} from './workedTime.js';
 
 // How much attention accepting a flag takes.
@@ -16,8 +17,9 @@ const LONG_BREAK_MS = 90 * MINUTE_MS;
 /** Accepting a shift or a break while it runs vouches for this much more of it. */
 const STILL_RUNNING_MS = 8 * HOUR_MS;
 
+/** It is measured from the start of its shift, so a Switch hides nothing. */
 export const isLongEntry = (entry, now) =>
-  elapsedMs(entry, now) > LONG_ENTRY_MS;
+  elapsedMs({...entry, clockIn: shiftStart(entry)}, now) > LONG_ENTRY_MS;
 
 /** Whether an entry has run so long that its clock-out was probably forgotten. */
 export const seemsForgotten = (entry, now) =>
@@ -70,6 +72,8 @@ export const FLAG_RULES = {
   face_not_live: {accept: IN_BULK},
   face_retried: {accept: IN_BULK},
   face_reenrolled: {accept: IN_BULK},
+  lone_switch: {accept: IN_BULK},
+  job_unassigned: {accept: IN_BULK, settledBy: ['jobId']},
   outside_site: {accept: IN_BULK, settledBy: endsOffSite},
   was_online: {accept: IN_BULK},
   clock_skew: {accept: IN_BULK, settledBy: ['clockIn', 'clockOut']},
@@ -85,6 +89,12 @@ export const HOLD_FLAGS = [
   'no_clock_in',
   'voided_while_open',
   'provisional',
+];
+
+/** The flags that doubt who began a shift, or whether it counts. A Switch hands them on. */
+export const SHIFT_FLAGS = [
+  ...HOLD_FLAGS.filter(flag => flag !== 'overlap'),
+  ...FLAGS.filter(flag => flag.startsWith('face_')),
 ];
 
 /** The flags of a clock-out that was probably forgotten. */

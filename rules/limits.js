@@ -8,6 +8,8 @@ export const LIMITS = {
   lng: {min: -180, max: 180},
   radiusM: {min: 50, max: 2000},
   siteIds: {max: 200},
+  jobIds: {max: 100},
+  jobPeople: {max: 1000},
   breaks: {max: 50},
   tries: {max: 20},
   overtimeDailyHours: {min: 0, max: 24},

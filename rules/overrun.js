@@ -6,7 +6,7 @@ import {
   addMs,
   msBetween,
 } from './calendar.js';
-import {elapsedMs} from './workedTime.js';
+import {shiftStart} from './switches.js';
 
 // When an entry should have ended, and when it has run on so far that its clock-out was probably
 // forgotten. All lengths are elapsed time, so a clock change moves nothing.
@@ -35,14 +35,21 @@ function restsBetween({breaks}, from, to) {
 
 /** Of a person's scheduled shifts, those that an entry is working, earliest first. */
 export function shiftsWorkedIn(entry, shifts) {
-  const isWithin = (ms, at) => msBetween(entry.clockIn, at) <= ms;
+  const began = shiftStart(entry);
+  const isWithin = (ms, at) => msBetween(began, at) <= ms;
+  // A Switch shows that they were still at work when this one began.
+  const isReached = ({start}) =>
+    Boolean(entry.firstClockIn) &&
+    msBetween(entry.clockIn, start) <= BACK_TO_BACK_MS;
   const ahead = shifts
-    .filter(({end}) => end > entry.clockIn)
+    .filter(({end}) => end > began)
     .sort((a, b) => msBetween(b.start, a.start));
   const near = ahead.filter(({start}) => isWithin(EARLY_MS, start));
   // Someone who arrives as one shift ends has come for the next.
   const first =
-    near.find(({end}) => !isWithin(BACK_TO_BACK_MS, end)) ?? near[0];
+    near.find(({end}) => !isWithin(BACK_TO_BACK_MS, end)) ??
+    near[0] ??
+    ahead.find(isReached);
   if (!first) return [];
 
   const worked = [first];
@@ -50,32 +57,34 @@ export function shiftsWorkedIn(entry, shifts) {
     const {end} = worked[worked.length - 1];
     const carriesOn =
       msBetween(end, next.start) <= BACK_TO_BACK_MS ||
-      restsBetween(entry, end, next.start);
+      restsBetween(entry, end, next.start) ||
+      isReached(next);
     if (!carriesOn) break;
     worked.push(next);
   }
   return worked;
 }
 
-function longestUsualMs({clockIn}, entries) {
+function longestUsualMs(clockIn, entries) {
   const since = addMs(clockIn, -USUAL_WITHIN_MS);
   const lengths = entries
     .filter(
       each => each.standing === 'counted' && each.clockOut && !each.inReview,
     )
     .filter(each => since <= each.clockIn && each.clockOut <= clockIn)
-    .map(each => elapsedMs(each));
+    .map(each => msBetween(shiftStart(each), each.clockOut));
   return Math.max(0, ...lengths);
 }
 
 /** An entry's `{scheduledEnd, overrunsAt}`, from its owner's shifts or, unscheduled, their entries. */
 export function expectedEnd(entry, shifts, entries) {
   const scheduledEnd = shiftsWorkedIn(entry, shifts).pop()?.end ?? null;
+  const began = shiftStart(entry);
   const overrunsAt = scheduledEnd
     ? addMs(scheduledEnd, OVERRUN_MS)
     : addMs(
-        entry.clockIn,
-        Math.max(UNSCHEDULED_MS, longestUsualMs(entry, entries) + OVERRUN_MS),
+        began,
+        Math.max(UNSCHEDULED_MS, longestUsualMs(began, entries) + OVERRUN_MS),
       );
   return {scheduledEnd, overrunsAt};
 }
@@ -86,7 +95,7 @@ const isRunning = ({clockIn, clockOut}) => Boolean(clockIn) && !clockOut;
 export function movesExpectedEnd(before, after) {
   // An entry that was added whole never ran, so it has no clock-out to forget.
   if (!after.overrunsAt) return isRunning(before) || isRunning(after);
-  if (before.clockIn !== after.clockIn) return true;
+  if (shiftStart(before) !== shiftStart(after)) return true;
   // It may have been reopened, or a break may now bridge a split shift.
   return isRunning(after) && Boolean(before.clockOut || after.scheduledEnd);
 }

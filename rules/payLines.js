@@ -15,7 +15,13 @@ export const entryLines = ({userId, workDate, jobId = null, siteId, hours}) =>
   }));
 
 /** The columns of `entries` that `entryLines` reads. */
-export const ENTRY_LINE_COLUMNS = ['userId', 'workDate', 'siteId', 'hours'];
+export const ENTRY_LINE_COLUMNS = [
+  'userId',
+  'workDate',
+  'jobId',
+  'siteId',
+  'hours',
+];
 
 /** A day of leave's line. One that isn't approved, isn't paid or has no hours has none. */
 export const leaveLines = ({userId, date, type, status, minutes}) =>

@@ -26,7 +26,12 @@ export const wasPunched = entry => Boolean(entry.clientId);
  * other until they clock in afresh, and is then left for a manager to end.
  */
 export function runningEntry(entries) {
-  const live = entries.filter(({standing}) => standing !== 'void');
+  const kept = entries.filter(({standing}) => standing !== 'void');
+  // A phone may hear of the part that a Switch began before it hears that the last one ended.
+  const ended = kept
+    .filter(({clockOut}) => !clockOut)
+    .map(each => each.continuesId ?? null);
+  const live = kept.filter(({id}) => !ended.includes(id));
   const counted = live.find(
     ({standing, clockOut}) => standing === 'counted' && !clockOut,
   );

@@ -5,6 +5,8 @@ export const CLOCK_IN = 'clock_in';
 export const BREAK_START = 'break_start';
 export const BREAK_END = 'break_end';
 export const CLOCK_OUT = 'clock_out';
+/** A change of job or site in the middle of a shift. */
+export const SWITCH = 'switch';
 /** "Ask my manager", after a clock-in that was refused. */
 export const ASK_MANAGER = 'ask_manager';
 
@@ -19,6 +21,7 @@ const REFUSED = {
     [BREAK_START]: 'shift_ended',
     [BREAK_END]: 'shift_ended',
     [CLOCK_OUT]: 'shift_ended',
+    [SWITCH]: 'shift_ended',
   },
   open: {[CLOCK_IN]: 'already_clocked_in', [BREAK_END]: 'not_on_break'},
   onBreak: {

@@ -27,6 +27,7 @@ export const RECORDS = {
     ownOnly: ['reminderLeadMin', 'locale', 'faceLearns'],
   },
   sites: {synced: true, order: ['name']},
+  jobs: {synced: true, order: ['name']},
   shifts: {
     synced: true,
     owner: 'userId',

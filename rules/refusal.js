@@ -3,6 +3,7 @@ import clock from './refusals/clock.js';
 import common from './refusals/common.js';
 import leave from './refusals/leave.js';
 import periods from './refusals/periods.js';
+import jobs from './refusals/jobs.js';
 import privacy from './refusals/privacy.js';
 import rules from './refusals/rules.js';
 import schedule from './refusals/schedule.js';
@@ -13,6 +14,7 @@ export const REFUSAL_AREAS = [
   common,
   auth,
   team,
+  jobs,
   clock,
   timesheets,
   leave,

@@ -8,6 +8,7 @@ import leaveRoutes from './features/leave/routes.js';
 import sickDayRoutes, {
   addSickDaysToAnswers,
 } from './features/leave/sickDays.js';
+import jobRoutes from './features/jobs/routes.js';
 import liveRoutes from './features/live/routes.js';
 import orgRoutes from './features/org/routes.js';
 import periodRoutes from './features/periods/routes.js';
@@ -31,6 +32,7 @@ const FEATURES = [
   authRoutes,
   orgRoutes,
   teamRoutes,
+  jobRoutes,
   clockRoutes,
   timesheetsRoutes,
   leaveRoutes,

@@ -154,6 +154,8 @@ export default {
     continuesId: null,
     hours: [],
     overtimeReasons: [],
+    jobId: null,
+    firstClockIn: null,
   },
   faces: {
     userId: null,
@@ -175,6 +177,13 @@ export default {
     id: null,
     databaseId: null,
     at: null,
+  },
+  jobs: {
+    id: null,
+    orgId: null,
+    name: null,
+    retired: null,
+    revision: null,
   },
   leave: {
     id: null,
@@ -350,6 +359,7 @@ export default {
     end: null,
     note: null,
     revision: null,
+    jobId: null,
   },
   sites: {
     id: null,
@@ -414,5 +424,6 @@ export default {
     ruleSet: null,
     headTurn: true,
     faceLearns: false,
+    jobIds: [],
   },
 };

@@ -1,11 +1,19 @@
-import {ASK_MANAGER, CLOCK_IN, earlier, wrongState} from '../punches.js';
+import {
+  ASK_MANAGER,
+  CLOCK_IN,
+  SWITCH,
+  earlier,
+  wrongState,
+} from '../punches.js';
 import {Refusal} from '../refusal.js';
 import {keptTime, withKeptTimes} from '../wholeSeconds.js';
+import {partAt} from '../switches.js';
 import {askManager} from './askManager.js';
 import {clockIn} from './clockIn.js';
 import {punchClosedEntry} from './closedEntry.js';
 import {combine, newEntry} from './effects.js';
 import {punchOpenEntry} from './openEntry.js';
+import {switchPart} from './switching.js';
 
 /** The entry with this id, or that the punch with this `clientId` went to. */
 export function entryNamed({entries, log}, name) {
@@ -21,15 +29,21 @@ function punchWithoutClockIn(known, punch) {
     siteId: person.siteIds[0] ?? null,
   };
   const raise = ['no_clock_in'];
-  return combine(
-    {changes: entry, raise},
-    punchOpenEntry(known, punch, {...entry, openFlags: raise}),
-  );
+  const start = {changes: entry, raise};
+  const begun = {...entry, openFlags: raise};
+  if (punch.kind !== SWITCH) {
+    return combine(start, punchOpenEntry(known, punch, begun));
+  }
+  const {ended, ...effect} = switchPart(known, punch, begun);
+  return {...effect, ended: ended && combine(start, ended, {entry: null})};
 }
 
-function effectOf(known, punch, entry) {
-  if (punch.kind === CLOCK_IN) return clockIn(known, punch, entry);
-  if (punch.kind === ASK_MANAGER) return askManager(known, punch, entry);
+function effectOf(known, punch, named) {
+  if (punch.kind === CLOCK_IN) return clockIn(known, punch, named);
+  if (punch.kind === ASK_MANAGER) return askManager(known, punch, named);
+  // A second phone may still name an entry that a Switch has ended.
+  const at = punch.queued ? punch.at : undefined;
+  const entry = named && partAt(named, known.entries, at);
   if (!punch.queued) {
     if (!entry) throw new Refusal('not_found');
     const code = wrongState(entry, punch.kind);
@@ -37,8 +51,10 @@ function effectOf(known, punch, entry) {
     if (entry.standing === 'void') throw new Refusal('shift_ended');
   }
   if (!entry) return punchWithoutClockIn(known, punch);
+  if (punch.kind === SWITCH)
+    return switchPart(known, punch, entry, entry !== named);
   const apply = entry.clockOut ? punchClosedEntry : punchOpenEntry;
-  return apply(known, punch, entry);
+  return {...apply(known, punch, entry), entry};
 }
 
 const inWholeSeconds = (effect, entries) => ({
@@ -53,18 +69,22 @@ const inWholeSeconds = (effect, entries) => ({
  * for the punches that it has yet to send. A live punch may be refused; a queued one never is.
  *
  * @param {object} known
+ * @param {object} known.org
  * @param {object} known.person who punched, whoever sent it
  * @param {object[]} known.sites theirs, and any that the punch or its entry names
+ * @param {object[]} known.jobs the organisation's, for a Switch
+ * @param {object[]} known.shifts theirs around the punch, for a Switch
  * @param {object[]} known.entries theirs: the punch's own, and all that end after it or that
  *   entry begins
  * @param {object[]} known.requests the pending corrections of those entries
- * @param {object[]} known.log the earlier punches of its entry, in order of arrival
+ * @param {object[]} known.log the earlier punches of its entry's shift, in order of arrival
  * @param {string} known.now when the punch reached the server
  * @param {object} punch `{kind, clientId, entryName, queued, at, sentAt, clockChanged, fix,
- *   siteId}`. `entryName` is an entry's id or the `clientId` of the punch that began it.
+ *   siteId, jobId}`. `entryName` is an entry's id or the `clientId` of the punch that began it.
  * @returns `{entry, changes, raise, lower, proposal, outcome, recordedAt}`: the entry as it was
  *   (null for a new one), its changed fields, the flags to raise and lower, any times to ask a
- *   manager for, and what the punch log should say.
+ *   manager for, and what the punch log should say. A Switch also has `ended`, the same for
+ *   the entry that it ends. That is saved first, and its id is the new entry's `continuesId`.
  */
 export function applyPunch(known, punch) {
   const entry = entryNamed(known, punch.entryName) ?? null;

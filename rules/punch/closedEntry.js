@@ -24,7 +24,7 @@ import {hasTime, replay} from './replay.js';
 // Queued punches can arrive for an entry that a manager, another phone or a deactivation has closed.
 
 /** Whether the entry was ended at a deactivation only until its own clock-out should arrive. */
-const awaitsClockOut = (entry, log) =>
+export const awaitsClockOut = (entry, log) =>
   !entry.editedBy &&
   log.some(({outcome}) => outcome === CUT_SHORT) &&
   !log.some(({kind}) => kind === CLOCK_OUT);

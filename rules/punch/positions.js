@@ -9,6 +9,13 @@ import {tappedBy} from '../punches.js';
 import {Refusal} from '../refusal.js';
 import {combine} from './effects.js';
 
+export const NO_PLACE_OUT = {
+  outLat: null,
+  outLng: null,
+  outDistanceM: null,
+  outOnSite: null,
+};
+
 // Each answers with the `{changes, raise}` that a punch's position brings to its entry.
 
 const predatesErasure = ({person: {locationErasedAt}, now}, punch) =>

@@ -47,6 +47,8 @@ export async function announce({store, events}, orgId, changes) {
   const audience = await audienceFor(store, orgId, ownersIn(changes));
   const entries = changes.filter(({kind, row}) => kind === 'entries' && row);
   const sent = entries.length > MOST_ENTRY_EVENTS ? [] : entries;
+  // Running entries first, so that nobody seems to leave the clock at a Switch.
+  sent.sort((a, b) => !b.row.clockOut - !a.row.clockOut);
   sent.forEach(({row}) => sendEntry(events, audience, row));
   const rest = changes.filter(change => !sent.includes(change));
   askToSync(events, audience, orgId, rest);

@@ -97,6 +97,7 @@ export const SHAPES = {
       active: boolean,
       deactivatedAt: nullable(instant),
       siteIds: list(id),
+      jobIds: list(id),
       ...OWN_RULES,
       pastRules: list(object({...OWN_RULES, until: date})),
       faceCheck: boolean,
@@ -122,11 +123,20 @@ export const SHAPES = {
     revision: whole,
   }),
 
+  jobs: named('Job', {
+    id,
+    orgId: id,
+    name: string,
+    retired: boolean,
+    revision: whole,
+  }),
+
   shifts: named('Shift', {
     id,
     orgId: id,
     userId: id,
     siteId: id,
+    jobId: nullable(id),
     start: instant,
     end: instant,
     note: string,
@@ -139,7 +149,9 @@ export const SHAPES = {
     userId: id,
     siteId: nullable(id),
     clientId: nullable(string),
+    jobId: nullable(id),
     continuesId: nullable(id),
+    firstClockIn: nullable(instant),
     workDate: date,
     clockIn: instant,
     clockOut: nullable(instant),

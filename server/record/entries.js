@@ -19,13 +19,14 @@ export function overlapping({userId, clockIn, clockOut}) {
   ];
 }
 
-/** The earliest other counted entry that `entry` overlaps, or null. */
-export async function findCollision(tx, entry) {
+/** The earliest other counted entry that `entry` overlaps, apart from `exceptIds`; or null. */
+export async function findCollision(tx, entry, exceptIds = []) {
+  const ids = [entry.id, ...exceptIds];
   const found = await tx.list('entries', overlapping(entry), {
     orderBy: ['clockOut'],
-    limit: 2,
+    limit: ids.length + 1,
   });
-  return found.find(({id}) => id !== entry.id) ?? null;
+  return found.find(({id}) => !ids.includes(id)) ?? null;
 }
 
 /** `changes` to an entry, with any times that were typed or sent kept to the whole second. */

@@ -5,6 +5,7 @@ import {
   movesExpectedEnd,
   shiftsWorkedIn,
 } from '@punchwell/rules/overrun';
+import {shiftStart} from '@punchwell/rules/switches';
 
 // An entry carries its `scheduledEnd` and `overrunsAt`, so that whoever holds it can tell that it
 // has overrun, and a clock-out needs no query for that.
@@ -13,7 +14,8 @@ import {
 const LOOK_AHEAD_MS = 7 * DAY_MS;
 
 async function lookUp({tx}, entry) {
-  const {userId, clockIn} = entry;
+  const {userId} = entry;
+  const clockIn = shiftStart(entry);
   const shifts = await tx.list('shifts', {
     userId,
     start: {lt: addMs(clockIn, LOOK_AHEAD_MS)},

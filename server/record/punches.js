@@ -1,9 +1,11 @@
 import {applyPunch} from '@punchwell/rules/punch/apply';
 import {combine} from '@punchwell/rules/punch/effects';
-import {earlier, tappedBy} from '@punchwell/rules/punches';
+import {SWITCH, earlier, tappedBy} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
+import {partsFrom} from '@punchwell/rules/switches';
 import {KINDS} from '../http/kinds.js';
 import {proposeCorrection} from './corrections.js';
+import {readJobsAt} from './entryJobs.js';
 import {saveEntry} from './saveEntry.js';
 
 // An `arrival` is `{person, punch, sentBy, arrivedAt}`: who punched, as read in this write, their
@@ -57,19 +59,33 @@ async function load(w, {person, punch, arrivedAt: now}) {
   ]
     .filter(Boolean)
     .reduce(earlier);
+  const isSwitch = punch.kind === SWITCH;
   const nearby = await tx.list('entries', [
     {userId, clockOut: null},
     {userId, clockOut: {gte: since}},
+    ...(isSwitch ? [{userId, clientId: punch.clientId}] : []),
   ]);
+  const parts = entry ? partsFrom(entry, nearby) : [];
   const pending = {entryId: nearby.map(({id}) => id), status: 'pending'};
   return {
+    org: await w.org(),
     person,
     now,
+    ...(isSwitch && (await readJobsAt(w, userId, punch.at))),
     entries: nearby,
-    sites: await sitesOf(w, person, punch.siteId, entry?.siteId),
+    sites: await sitesOf(
+      w,
+      person,
+      punch.siteId,
+      ...parts.map(({siteId}) => siteId),
+    ),
     requests: nearby.length > 0 ? await tx.list('corrections', pending) : [],
     log: entry
-      ? await tx.list('punches', {entryId: entry.id}, {orderBy: ['revision']})
+      ? await tx.list(
+          'punches',
+          {entryId: parts.map(({id}) => id)},
+          {orderBy: ['revision']},
+        )
       : [],
   };
 }
@@ -90,6 +106,13 @@ const logPunch = (w, {person, punch, sentBy, arrivedAt}, entry, effect) =>
     },
   ]);
 
+/** Saves the entry that a Switch ends. */
+function saveEnded(w, {ended, changes: next}, by) {
+  const {entry, changes, raise, lower} = ended;
+  const staysOnClock = next.standing === 'counted' && !next.clockOut;
+  return saveEntry(w, entry, changes, {...by, raise, lower, staysOnClock});
+}
+
 /**
  * Applies, saves and logs a new punch, and answers with its entry. `verify(effect)` may refuse it,
  * or add the effect of a check that only the server can make. `newRequest` has fields for any
@@ -100,10 +123,20 @@ export async function savePunch(w, arrival, {verify, newRequest, logAs}) {
   const applied = applyPunch(await load(w, arrival), punch);
   const effect = combine(applied, await verify?.(applied));
   const {changes, raise, lower, proposal} = effect;
-  const options = {actorId: person.id, user: person, raise, lower};
-  const entry = await saveEntry(w, effect.entry, changes, options);
+  const by = {actorId: person.id, user: person};
+  const ended = effect.ended && (await saveEnded(w, effect, by));
+  const entry = await saveEntry(
+    w,
+    effect.entry,
+    {...changes, ...(ended && {continuesId: ended.id})},
+    {...by, raise, lower},
+  );
   if (proposal) {
-    const fields = {...newRequest, createdAt: arrivedAt};
+    const fields = {
+      ...newRequest,
+      ...(ended && {kind: 'clock_in', siteId: entry.siteId}),
+      createdAt: arrivedAt,
+    };
     await proposeCorrection(w, entry, proposal, fields);
   }
   await logPunch(w, {...arrival, punch: {...punch, ...logAs}}, entry, effect);

@@ -9,10 +9,12 @@ import {
 } from '@punchwell/rules/entryChecks';
 import {withTimeFlags} from '@punchwell/rules/flags';
 import {figuresOf} from '@punchwell/rules/overtime';
+import {NO_PLACE_OUT} from '@punchwell/rules/punch/positions';
 import {DECISIONS, EDITS, flagsAfter} from '@punchwell/rules/settling';
 import {stateOf} from '@punchwell/rules/workedTime';
 import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
+import {jobOfNewEntry} from './entryJobs.js';
 import {expectedEndAfter} from './expectedEnd.js';
 import {hoursIn, hoursOfSave} from './hours.js';
 import {ABSENT} from './leave.js';
@@ -20,15 +22,9 @@ import {dropPosition} from './livePosition.js';
 import {flagsAfterOwnEdit} from './ownEdits.js';
 import {followProvisional} from './provisional.js';
 import {restatePerson} from './restate.js';
+import {effectOnNextPart} from './switches.js';
 
 const isOnTheClock = entry => entry?.standing === 'counted' && !entry.clockOut;
-
-const NO_PLACE_OUT = {
-  outLat: null,
-  outLng: null,
-  outDistanceM: null,
-  outOnSite: null,
-};
 
 /** An entry before its first punch. */
 export const blankEntry = () => ({
@@ -36,7 +32,9 @@ export const blankEntry = () => ({
   userId: null,
   siteId: null,
   clientId: null,
+  jobId: null,
   continuesId: null,
+  firstClockIn: null,
   clockIn: null,
   clockOut: null,
   scheduledEnd: null,
@@ -107,8 +105,8 @@ async function afterRestating(w, stored, {userId}) {
  *
  * `stored` is the row as read in this write, or null for a new entry. `raise` lists flags to
  * put up for review, and `lower` those that have turned out untrue. `cause` is `punch`, `edit`,
- * `correction`, `accept`, `withdrawal`, `leave`, `deactivation` or `deletion`. `user`, the
- * entry's owner as read in this write, saves a query.
+ * `correction`, `accept`, `withdrawal`, `leave`, `switch`, `deactivation` or `deletion`. `user`, the
+ * entry's owner as read in this write, saves a query. `staysOnClock` says that a Switch ends it.
  */
 export async function saveEntry(w, stored, changes, options) {
   const {actorId, cause = 'punch', reason} = options;
@@ -119,6 +117,9 @@ export async function saveEntry(w, stored, changes, options) {
     ? withTimeFlags(stored, w.now)
     : (stored ?? blankEntry());
   const entry = withChanges(before, changes);
+  if (!stored && changes.jobId === undefined) {
+    entry.jobId = await jobOfNewEntry(w, entry, options.user);
+  }
   const {figures, knockOn} = await hoursOfSave(w, stored, entry, options.user);
   Object.assign(entry, figures, await expectedEndAfter(w, before, entry));
 
@@ -151,8 +152,18 @@ export async function saveEntry(w, stored, changes, options) {
   await w.tx.append('auditLog', audit);
   if (stored) await redateRequests(w, [{before, after: saved}, ...knockOn]);
   await followProvisional(w, before, saved, {actorId, cause, reason});
-  if (isOnTheClock(stored) && !isOnTheClock(saved)) {
+  if (isOnTheClock(stored) && !isOnTheClock(saved) && !options.staysOnClock) {
     await dropPosition(w, saved.userId);
+  }
+  const next = await effectOnNextPart(w, before, saved, cause);
+  if (next) {
+    const {raise, lower} = next;
+    await saveEntry(w, next.entry, next.changes, {
+      actorId,
+      cause: 'switch',
+      raise,
+      lower,
+    });
   }
   return saved;
 }

@@ -3,7 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {selectMe, selectSites, selectUsers} from './selectors';
 
 const collator = new Intl.Collator(undefined, {numeric: true});
-const byName = (a, b) => collator.compare(a.name, b.name);
+export const byName = (a, b) => collator.compare(a.name, b.name);
 
 const worksAcrossSites = person => reachOf(person, 'seeHours') === EVERYONE;
 

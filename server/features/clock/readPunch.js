@@ -5,9 +5,9 @@ const fixIn = ({lat, lng, accuracyM, mocked}) =>
 
 /** The punch in a request's body. A live one takes the time at which the request arrived. */
 export function readPunch(body, arrivedAt) {
-  const {clientId, siteId, queued, at, sentAt, clockChanged} = body;
+  const {clientId, siteId, jobId, queued, at, sentAt, clockChanged} = body;
   const timing = queued
     ? {queued, at: at ?? arrivedAt, sentAt: sentAt ?? arrivedAt, clockChanged}
     : {queued: false, at: arrivedAt, sentAt: arrivedAt};
-  return {clientId, siteId, fix: fixIn(body), ...timing};
+  return {clientId, siteId, jobId, fix: fixIn(body), ...timing};
 }

@@ -3,8 +3,10 @@ import {
   BREAK_START,
   CLOCK_IN,
   CLOCK_OUT,
+  SWITCH,
 } from '@punchwell/rules/punches';
-import {clientId, id, object, oneOf} from '../../http/schemas.js';
+import {extended} from '../../http/responses.js';
+import {clientId, id, nullable, object, oneOf} from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
 import {receipted, withReceipt} from '../../record/receipts.js';
 import faceRoutes from './faceRoutes.js';
@@ -18,6 +20,11 @@ const config = {allowDeactivated: true};
 const params = object({id: clientId});
 
 const PUNCHED = receipted(SHAPES.entries);
+const SWITCHED = receipted(
+  extended('SwitchedEntry', SHAPES.entries, {
+    previous: nullable(SHAPES.entries),
+  }),
+);
 const BREAKS = {start: BREAK_START, end: BREAK_END};
 
 export default async function clockRoutes(app, {ctx}) {
@@ -71,6 +78,32 @@ export default async function clockRoutes(app, {ctx}) {
       },
     },
     async request => (await take(request, BREAKS[request.body.action])).entry,
+  );
+
+  app.post(
+    '/entries/:id/switch',
+    {
+      config,
+      schema: {
+        summary: 'Changes job or site: ends the entry, and begins the next',
+        description:
+          'Unless `queued`, it needs a position at an assigned site, which becomes the new entry’s. It needs no selfie. With no `jobId`, the job stays. `previous` is the entry that it ended. A repeat gets 200.',
+        tags,
+        params,
+        body: punchBody({
+          optional: {...position, siteId: id, jobId: id},
+          live: ['lat', 'lng', 'accuracyM'],
+        }),
+        response: {200: SWITCHED, 201: SWITCHED},
+      },
+    },
+    async (request, reply) => {
+      const {entry, isRepeat} = await take(request, SWITCH);
+      const previous =
+        entry.continuesId &&
+        (await ctx.store.get('entries', {id: entry.continuesId}));
+      return reply.code(isRepeat ? 200 : 201).send({...entry, previous});
+    },
   );
 
   app.post(

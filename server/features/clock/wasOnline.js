@@ -1,9 +1,9 @@
 import {addMs, msBetween} from '@punchwell/rules/calendar';
-import {BREAK_END, CLOCK_IN, later} from '@punchwell/rules/punches';
+import {BREAK_END, CLOCK_IN, SWITCH, later} from '@punchwell/rules/punches';
 import {SEEN_STEP_MS} from '../../accounts/sessions.js';
 
-/** The punches that pay more by claiming an earlier time. */
-const STARTS_WORK = [CLOCK_IN, BREAK_END];
+/** The punches that may pay more by claiming an earlier time. */
+const STARTS_WORK = [CLOCK_IN, BREAK_END, SWITCH];
 /** A phone that has just lost or found its signal needs this long to deliver a punch. */
 const GRACE_MS = SEEN_STEP_MS;
 

@@ -22,6 +22,7 @@ async function readRows(db, {id: userId, orgId}) {
     user,
     organisation: inShape(SHAPES.orgs, await db.get('orgs', {id: orgId})),
     sites: await db.list('sites', {orgId}, {columns: ['id', 'name']}),
+    jobs: await db.list('jobs', {orgId}, {columns: ['id', 'name']}),
   };
   for (const kind of OWNED_KINDS) rows[kind] = await readKind(db, kind, userId);
   return {

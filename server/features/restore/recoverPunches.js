@@ -9,6 +9,7 @@ import {savePunch} from '../../record/punches.js';
 import {holderOf, openReceipt} from '../../record/receipts.js';
 import {noteLostMoment} from './lostSpans.js';
 import {FOLLOWING, recoverEntry} from './recoverEntry.js';
+import {recoverSwitch} from './recoverSwitch.js';
 
 /** Which of these punches of the person's the database doesn't have. */
 export async function missingPunches(db, person, clientIds) {
@@ -31,15 +32,22 @@ async function checkHolder(ctx, w, person, {holder, entry: {userId}}) {
   if (!isHeir) throw new Refusal('not_found');
 }
 
-/** A site that was added after the backup is gone too. */
-const withKnownSite = async (w, row) =>
-  row.siteId && !(await w.tx.get('sites', {id: row.siteId}))
-    ? {...row, siteId: null}
-    : row;
+/** A site or a job that was added after the backup is gone too. */
+async function withKnownIds({tx}, row) {
+  const known = {...row};
+  for (const [column, table] of Object.entries({
+    siteId: 'sites',
+    jobId: 'jobs',
+  })) {
+    if (row[column] && !(await tx.get(table, {id: row[column]})))
+      known[column] = null;
+  }
+  return known;
+}
 
 async function recoverRequest(w, entry, request) {
   const {id, orgId, revision, ...fields} = {
-    ...(await withKnownSite(w, request)),
+    ...(await withKnownIds(w, request)),
     userId: entry.userId,
     entryId: entry.id,
     workDate: entry.workDate,
@@ -75,7 +83,7 @@ async function takeAsLate(w, person, stored, logged) {
 }
 
 async function recoverLost(w, person, receipt, lost) {
-  const entry = await withKnownSite(w, receipt.entry);
+  const entry = await withKnownIds(w, receipt.entry);
   // A punch made since the restore may have begun the entry again, under the name that it gave.
   const names = [entry.id, ...receipt.punches.map(({clientId}) => clientId)];
   const stored =
@@ -101,7 +109,7 @@ async function recoverLost(w, person, receipt, lost) {
     w,
     person,
     stored,
-    {...receipt, entry},
+    {...receipt, entry: await recoverSwitch(w, person, entry, receipt)},
     endedAt,
   );
   for (const asked of receipt.requests) await recoverRequest(w, saved, asked);

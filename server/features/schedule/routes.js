@@ -5,6 +5,7 @@ import {
   id,
   idParams,
   instant,
+  nullable,
   object,
   pageQuery,
   text,
@@ -16,7 +17,7 @@ import {addShift, changeShift, removeShift} from './shifts.js';
 const tags = ['Schedule'];
 const config = {access: 'editSchedule'};
 const fields = {userId: id, siteId: id, start: instant, end: instant};
-const note = text(LIMITS.note);
+const options = {note: text(LIMITS.note), jobId: nullable(id)};
 
 export default async function scheduleRoutes(app, {ctx}) {
   app.get(
@@ -40,7 +41,7 @@ export default async function scheduleRoutes(app, {ctx}) {
       schema: {
         summary: 'Schedules a shift',
         tags,
-        body: object(fields, {note, clientId}),
+        body: object(fields, {...options, clientId}),
         response: {201: SHAPES.shifts},
       },
     },
@@ -58,7 +59,7 @@ export default async function scheduleRoutes(app, {ctx}) {
         summary: 'Changes a shift, or hands it to someone else',
         tags,
         params: idParams,
-        body: object({}, {...fields, note}),
+        body: object({}, {...fields, ...options}),
         response: {200: SHAPES.shifts},
       },
     },

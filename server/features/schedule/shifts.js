@@ -3,6 +3,7 @@ import {refuseProblem} from '@punchwell/rules/entryChecks';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
 import {shiftProblem, zoneOfShift} from '@punchwell/rules/shifts';
+import {checkJobs} from '../../record/entryJobs.js';
 import {followSchedule} from '../../record/expectedEnd.js';
 import {checkSite, findFor, findPersonFor} from '../../access/scope.js';
 import {saveOnce} from '../../saveOnce.js';
@@ -52,7 +53,8 @@ const findShift = (w, caller, id) =>
 
 async function insertShift(w, caller, fields) {
   await checkShift(w, caller, fields);
-  const shift = await w.insert('shifts', {note: '', ...fields});
+  await checkJobs(w, 'jobId', [fields.jobId]);
+  const shift = await w.insert('shifts', {note: '', jobId: null, ...fields});
   await followSchedule(w, [shift.userId]);
   return shift;
 }
@@ -61,6 +63,7 @@ async function updateShift(w, caller, id, changes) {
   const before = await findShift(w, caller, id);
   const after = {...before, ...changes};
   await checkShift(w, caller, after);
+  await checkJobs(w, 'jobId', [after.jobId], [before.jobId]);
   if (after.userId !== before.userId) {
     await w.removeFromPhones('shifts', before);
   }

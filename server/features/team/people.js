@@ -13,6 +13,7 @@ import {noteAccountChange} from '../../accounts/accessChanges.js';
 import {followActive} from '../../accounts/deactivation.js';
 import {cancelMails} from '../../mail/outbox.js';
 import {personRulesAfter} from '../../record/ruleStart.js';
+import {checkJobs} from '../../record/entryJobs.js';
 import {saveOnce} from '../../saveOnce.js';
 import {askToProveAddress, moveAccount} from './addresses.js';
 import {mailPerson} from './mails.js';
@@ -41,6 +42,9 @@ async function checkedChanges(w, before, asked) {
   const changes = {...asked};
   if (isActiveManager(before) && !isActiveManager(after)) {
     await refuseLastManager(w);
+  }
+  if (asked.jobIds) {
+    changes.jobIds = await checkJobs(w, 'jobIds', asked.jobIds, before.jobIds);
   }
   if (asked.siteIds) {
     changes.siteIds = await assignable(w, asked.siteIds, before.siteIds);
@@ -75,6 +79,7 @@ async function issueAccount(ctx, w, {locale}, fields) {
   const person = await insertUser(w, {
     ...fields,
     siteIds,
+    jobIds: await checkJobs(w, 'jobIds', fields.jobIds ?? []),
     locale,
     neverSignedIn: true,
   });

@@ -30,6 +30,7 @@ const PERSON = {
 const PERSON_OPTIONS = {
   role: oneOf(ROLES),
   ...OWN_RULES,
+  jobIds: list(id, LIMITS.jobIds),
   faceCheck: boolean,
   headTurn: boolean,
   active: boolean,

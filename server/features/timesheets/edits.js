@@ -1,11 +1,14 @@
 import {proposalFor, proposesNothing} from '@punchwell/rules/corrections';
 import {refuseProblem, timesProblem} from '@punchwell/rules/entryChecks';
 import {SINGLY, howToAccept, withTimeFlags} from '@punchwell/rules/flags';
+import {combine} from '@punchwell/rules/punch/effects';
 import {Refusal} from '@punchwell/rules/refusal';
 import {checkSite, findFor, findPersonFor} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
 import {inWholeSeconds} from '../../record/entries.js';
+import {checkJobs} from '../../record/entryJobs.js';
 import {blankEntry, saveEntry} from '../../record/saveEntry.js';
+import {effectOfEditedPart, movedSwitches} from '../../record/switches.js';
 import {saveOnce} from '../../saveOnce.js';
 
 function checkVersion(entry, version) {
@@ -23,13 +26,26 @@ export async function saveTyped(w, stored, typed, options) {
     refuseProblem(timesProblem(after, w.now));
   }
   await checkSite(w, changes.siteId);
+  await checkJobs(w, 'jobId', [changes.jobId], [before.jobId]);
 
   const user = await w.tx.get('users', {id: after.userId});
   // Someone who has left could never clock out.
   if (!user.active && !after.clockOut && after.standing !== 'void') {
     throw new Refusal('clock_out_required', {field: 'clockOut'});
   }
-  return saveEntry(w, stored, changes, {...options, user});
+
+  const {neighbours, breaks} = await movedSwitches(w, before, after);
+  for (const each of neighbours) {
+    await saveEntry(w, each.entry, each.changes, {...options, user});
+  }
+  const {changes: all, ...flags} = combine(
+    {changes: {...changes, breaks: [...after.breaks, ...breaks]}},
+    await effectOfEditedPart(w, before, after),
+  );
+  // Shortening a neighbour may have moved this entry's overtime.
+  const latest =
+    neighbours.length > 0 ? await w.tx.get('entries', {id: stored.id}) : stored;
+  return saveEntry(w, latest, all, {...options, ...flags, user});
 }
 
 /** Saves an entry's form once. `stored` is null for a new entry. */

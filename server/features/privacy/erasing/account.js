@@ -80,6 +80,7 @@ export async function eraseAccount(ctx, w, person, request) {
     active: false,
     role: 'employee',
     siteIds: [],
+    jobIds: [],
     faceCheck: true,
     headTurn: true,
     everEnrolled: false,

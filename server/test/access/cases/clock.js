@@ -39,5 +39,6 @@ export default {
   'POST /selfie': onceEnrolled(() => form({clientId, photo: fakePhoto()})),
   'POST /entries': onceEnrolled({clientId, ...ON_SITE}),
   'POST /entries/:id/break': onOpenEntry('break', {action: 'start'}),
+  'POST /entries/:id/switch': onOpenEntry('switch', ON_SITE),
   'POST /entries/:id/clock-out': onOpenEntry('clock-out'),
 };
