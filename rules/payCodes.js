@@ -2,11 +2,13 @@
 
 /**
  * Everything that payroll prices. `worked` time makes up an entry's `workedMin`, and what is also
- * `aboveRegular` its `overtimeMin`. `leave` codes come from approved leave.
+ * `aboveRegular` its `overtimeMin`. `leave` codes come from approved leave. Everyone knows the
+ * `basic` ones, so totals show them even at 0.
  */
 export const PAY_CODES = {
-  regular: {worked: true, name: {en: 'Regular', es: 'Ordinarias'}},
+  regular: {basic: true, worked: true, name: {en: 'Regular', es: 'Normales'}},
   overtime: {
+    basic: true,
     worked: true,
     aboveRegular: true,
     name: {en: 'Overtime', es: 'Horas extra'},
@@ -14,7 +16,7 @@ export const PAY_CODES = {
   double: {
     worked: true,
     aboveRegular: true,
-    name: {en: 'Double time', es: 'Horas dobles'},
+    name: {en: 'Double time', es: 'Tiempo doble'},
   },
   sick: {leave: true, name: {en: 'Sick leave', es: 'Enfermedad'}},
   vacation: {leave: true, name: {en: 'Vacation', es: 'Vacaciones'}},
@@ -51,6 +53,12 @@ export function sumHours(lines) {
     minutes: sums[code],
   }));
 }
+
+/** `hours` as a total lists them: with a line for each basic code too. */
+export const withBasicCodes = hours =>
+  CODES.map(code => ({code, minutes: minutesOf(hours, [code])})).filter(
+    ({code, minutes}) => minutes !== 0 || PAY_CODES[code].basic,
+  );
 
 /** The hours that `after` has more than `before`. Minutes are negative where it has less. */
 export const hoursDifference = (before, after) =>

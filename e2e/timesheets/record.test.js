@@ -38,7 +38,7 @@ test('acceptance 6: two hours after forty are 120 minutes of overtime', async ()
   await phone.checkAccessibility();
   await phone.tap(/2\sh overtime/);
   await phone.see('2 h past the weekly limit of 40 h');
-  await phone.see('The week already had 40 h of regular time');
+  await phone.see('It already had 40 h of regular time');
   await phone.checkAccessibility();
 
   const entries = await world.store.list(

@@ -17,6 +17,6 @@ export default {
   double_before_overtime: {
     status: 422,
     en: 'Double time must start later in the day than overtime does.',
-    es: 'Las horas dobles deben empezar más tarde en el día que las horas extra.',
+    es: 'El tiempo doble debe empezar más tarde en el día que las horas extra.',
   },
 };

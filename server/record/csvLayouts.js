@@ -1,7 +1,7 @@
 import {wallClock} from '@punchwell/rules/calendar';
-import {PAID_TYPES, isSickDay} from '@punchwell/rules/leave';
+import {isSickDay} from '@punchwell/rules/leave';
 import {addsUp} from '@punchwell/rules/overtime';
-import {minutesOf} from '@punchwell/rules/payCodes';
+import {PAY_CODES, minutesOf} from '@punchwell/rules/payCodes';
 import {leaveLines} from '@punchwell/rules/payLines';
 import {rulesOn} from '@punchwell/rules/payRules';
 import {decimalHours, totalsOf} from '@punchwell/rules/totals';
@@ -23,23 +23,27 @@ const FIGURES = {
   breakHours: hours('breakMin'),
 };
 
-/** A column of minutes and one of hours for a pay code that `FIGURES` lacks. */
-function codeColumns(code) {
-  function minutesIn({totals, day}) {
-    const lines = day ? leaveLines(day) : totals?.hours;
-    return lines && minutesOf(lines, [code]);
+/** Columns `{heading, cellOf}` of minutes and of hours, for a pay code that `FIGURES` lacks. */
+export function codeColumns(code, t) {
+  const {basic, aboveRegular} = PAY_CODES[code];
+  function column(unit, write) {
+    const heading = t(`timesheets.codeColumns.${unit}`, {
+      name: t(`payCodes.${code}`),
+    });
+    return {
+      heading: aboveRegular
+        ? t('timesheets.codeColumns.withinOvertime', {heading})
+        : heading,
+      cellOf({totals, day}) {
+        const lines = day ? leaveLines(day) : totals?.hours;
+        return lines && write(minutesOf(lines, [code]));
+      },
+    };
   }
-  function hoursIn(line) {
-    const minutes = minutesIn(line);
-    return minutes === undefined ? null : decimalHours(minutes);
-  }
-  return [
-    [`${code}Min`, minutesIn],
-    [`${code}Hours`, hoursIn],
-  ];
+  return basic
+    ? []
+    : [column('minutes', Number), column('hours', decimalHours)];
 }
-
-const BY_CODE = Object.fromEntries(PAID_TYPES.flatMap(codeColumns));
 
 const localTime =
   field =>
@@ -77,7 +81,6 @@ export const LAYOUTS = {
       editReason: ({entry}, sheet) => sheet.editReasons.get(entry?.id),
       timeZone: line => line.timeZone,
       entryId: ({entry}) => entry?.id,
-      ...BY_CODE,
     },
   },
 
@@ -93,7 +96,6 @@ export const LAYOUTS = {
       entries: count('entries'),
       open: ({entries}) => entries.filter(entry => !entry.clockOut).length,
       inReview: ({entries}) => entries.filter(entry => entry.inReview).length,
-      ...BY_CODE,
     },
   },
 };

@@ -2,7 +2,8 @@ import {daysBetween} from '@punchwell/rules/calendar';
 import {groupByPerson} from '@punchwell/rules/totals';
 import {stringify} from 'csv-stringify/sync';
 import {translator} from '../translations/index.js';
-import {LAYOUTS} from './csvLayouts.js';
+import {codesInUse} from './codesInUse.js';
+import {LAYOUTS, codeColumns} from './csvLayouts.js';
 import {within} from './entries.js';
 import {TAKEN} from './leave.js';
 
@@ -77,17 +78,23 @@ async function peopleByName(db, {whose, language}) {
  */
 export async function* timesheetCsv(db, request) {
   const {org, from, to, layout, language} = request;
-  const texts = translator(language)('timesheets', {returnObjects: true});
+  const t = translator(language);
+  const texts = t('timesheets', {returnObjects: true});
   const {columns, linesOf} = LAYOUTS[layout];
-  const headings = ['id', 'name', ...Object.keys(columns)].map(
-    key => texts.columns[key],
-  );
+  const codes = await codesInUse(db, org, request.whose);
+  const byCode = codes.flatMap(code => codeColumns(code, t));
+  const headings = ['id', 'name', ...Object.keys(columns)]
+    .map(key => texts.columns[key])
+    .concat(byCode.map(({heading}) => heading));
   // Without the byte order mark, Excel garbles accents.
   yield stringify([headings], {...FOR_SPREADSHEETS, bom: true});
 
   const sites = await db.list('sites', {orgId: org.id});
   const siteNames = new Map(sites.map(({id, name}) => [id, name]));
-  const cells = Object.values(columns);
+  const cells = [
+    ...Object.values(columns),
+    ...byCode.map(({cellOf}) => cellOf),
+  ];
   const waiting = await peopleByName(db, request);
   const perRead = Math.ceil(PERSON_DAYS_PER_READ / (daysBetween(from, to) + 1));
 

@@ -9,13 +9,18 @@ export const TONES = {
   slate: '#8A97A9',
 };
 
+/** The chart's colour for each pay code of worked time, in both themes. */
+export const CODE_COLORS = {
+  regular: '#2EA875',
+  overtime: '#9786EE',
+  double: '#D1479B',
+};
+
 const BOTH = {
   brand: '#006EC2',
   danger: '#D50A0A',
   onBrand: '#FFFFFF',
   onTone: '#2E2929',
-  chartRegular: '#2EA875',
-  chartOvertime: '#9786EE',
   siteArea: '#579DFF2E',
   white: '#FFFFFF',
   clear: 'transparent',

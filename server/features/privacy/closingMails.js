@@ -1,5 +1,5 @@
 import {addDays} from '@punchwell/rules/calendar';
-import {leaveHours} from '@punchwell/rules/leave';
+import {withBasicCodes} from '@punchwell/rules/payCodes';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {referenceOf} from '@punchwell/rules/privacy';
 import {totalsOf} from '@punchwell/rules/totals';
@@ -47,11 +47,7 @@ async function readHours(w, userId, range, language) {
     summary: {
       rows: [
         {label: t('privacy.mail.worked'), value: duration(totals.workedMin)},
-        {
-          label: t('privacy.mail.overtime'),
-          value: duration(totals.overtimeMin),
-        },
-        ...leaveHours(totals.hours).map(({code, minutes}) => ({
+        ...withBasicCodes(totals.hours).map(({code, minutes}) => ({
           label: t(`payCodes.${code}`),
           value: duration(minutes),
         })),

@@ -4,7 +4,7 @@ import {auditSteps} from '@punchwell/rules/audit';
 import {rulesOn} from '@punchwell/rules/payRules';
 import {minutesByCode} from '../../../rules/test/support/ruleSetCases.js';
 import {ok, refused} from '../support/index.js';
-import {NOW, at, day, newTeam, useServer} from './support.js';
+import {NOW, WEEK, at, csvRows, day, newTeam, useServer} from './support.js';
 
 const server = useServer();
 const MONTH = {from: day(-7), to: day(27)};
@@ -157,4 +157,26 @@ test('bad or contradicting rules are refused with their cause, and change nothin
     'field_not_allowed',
   );
   assert.deepEqual(await ok(manager.get('/org')), before);
+});
+
+test('both CSV layouts gain double time at their end, once anyone’s rules have it', async () => {
+  const {manager, employee, add} = await newTeam(server);
+  await add(day(0), '06:00-19:30');
+  const rows = () =>
+    Promise.all(
+      ['entries', 'totals'].map(
+        async layout => (await csvRows(manager, {...WEEK, layout}))[0],
+      ),
+    );
+  const before = await rows();
+  const change = {ruleSet: 'ca-bc', fromWeek: day(0), reason};
+  await ok(manager.put(`/people/${employee.id}/rules`, change));
+  assert.deepEqual(
+    (await rows()).map(Object.entries),
+    before.map(row => [
+      ...Object.entries(row),
+      ['Double time minutes (part of overtime)', '90'],
+      ['Double time hours (part of overtime)', '1.50'],
+    ]),
+  );
 });

@@ -17,7 +17,6 @@ export default {
     ownHours:
       'All your hours are attached. Keep the file: it can’t be sent again.',
     worked: 'Worked',
-    overtime: 'Of which overtime',
     sickDays: 'Approved sick days',
     file: 'hours.csv',
   },

@@ -28,12 +28,11 @@ export default {
     editReason: 'Reason for last edit',
     timeZone: 'Time zone',
     entryId: 'Entry ID',
-    sickMin: 'Sick leave minutes',
-    sickHours: 'Sick leave hours',
-    vacationMin: 'Vacation minutes',
-    vacationHours: 'Vacation hours',
-    holidayMin: 'Holiday minutes',
-    holidayHours: 'Holiday hours',
+  },
+  codeColumns: {
+    minutes: '{{name}} minutes',
+    hours: '{{name}} hours',
+    withinOvertime: '{{heading}} (part of overtime)',
   },
   statuses: {
     counted: 'Counted',

@@ -17,7 +17,6 @@ export default {
     ownHours:
       'Adjuntamos todas tus horas. Guarda el archivo: no se puede volver a enviar.',
     worked: 'Tiempo trabajado',
-    overtime: 'De eso, horas extra',
     sickDays: 'Días por enfermedad',
     file: 'horas.csv',
   },

@@ -29,12 +29,11 @@ export default {
     editReason: 'Motivo del último cambio',
     timeZone: 'Zona horaria',
     entryId: 'Código de registro',
-    sickMin: 'Minutos por enfermedad',
-    sickHours: 'Horas por enfermedad',
-    vacationMin: 'Minutos de vacaciones',
-    vacationHours: 'Horas de vacaciones',
-    holidayMin: 'Minutos de festivo',
-    holidayHours: 'Horas de festivo',
+  },
+  codeColumns: {
+    minutes: '{{name}} en minutos',
+    hours: '{{name}} en horas',
+    withinOvertime: '{{heading}} (parte de las horas extra)',
   },
   statuses: {
     counted: 'Contado',

@@ -1,10 +1,12 @@
-import {leaveHours} from '@punchwell/rules/leave';
+import {withBasicCodes} from '@punchwell/rules/payCodes';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Card from '@components/cards/Card';
 import Divider from '@components/layout/Divider';
 import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
+import UnconfirmedNote from '@components/text/UnconfirmedNote';
+import {CODE_COLORS} from '@constants/palette';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import {decimalText} from '@utils/wording';
@@ -18,7 +20,7 @@ function Part({label, value, dot}) {
       aria-label={`${label}: ${value}`}
       style={styles.part}>
       <Row gap="xs">
-        {dot ? <View style={[styles.dot, styles[dot]]} /> : null}
+        {dot ? <View style={[styles.dot, {backgroundColor: dot}]} /> : null}
         <Text variant="caption" color="secondary">
           {label}
         </Text>
@@ -51,31 +53,23 @@ export default function TotalsCard({label, totals, chart, notes = []}) {
       {chart}
       <Divider />
       <Row wrap style={styles.parts}>
-        <Part
-          dot={chart && 'regular'}
-          label={t('timesheets.regular')}
-          value={f.duration(totals.regularMin)}
-        />
-        <Part
-          dot={chart && 'overtime'}
-          label={t('timesheets.overtime')}
-          value={f.duration(totals.overtimeMin)}
-        />
-        <Part
-          label={t('timesheets.breaks')}
-          value={f.duration(totals.breakMin)}
-        />
-        {leaveHours(totals.hours).map(({code, minutes}) => (
+        {withBasicCodes(totals.hours).map(({code, minutes}) => (
           <Part
             key={code}
+            dot={chart && CODE_COLORS[code]}
             label={t(`payCodes.${code}`)}
             value={f.duration(minutes)}
           />
         ))}
+        <Part
+          label={t('timesheets.breaks')}
+          value={f.duration(totals.breakMin)}
+        />
         {totals.sickDays > 0 ? (
           <Part label={t('timesheets.sickDays')} value={totals.sickDays} />
         ) : null}
       </Row>
+      <UnconfirmedNote hours={totals.hours} />
       {notes.filter(Boolean).map(note => (
         <Text key={note} variant="caption" color="secondary">
           {note}
@@ -85,12 +79,10 @@ export default function TotalsCard({label, totals, chart, notes = []}) {
   );
 }
 
-const useStyles = makeStyles(({colors, space}) => ({
+const useStyles = makeStyles(({space}) => ({
   head: {alignItems: 'flex-end', rowGap: 0},
   decimal: {marginBottom: space.xs},
   parts: {alignItems: 'flex-start', columnGap: space.md},
   part: {flexGrow: 1},
   dot: {width: 8, height: 8, borderRadius: 4},
-  regular: {backgroundColor: colors.chartRegular},
-  overtime: {backgroundColor: colors.chartOvertime},
 }));

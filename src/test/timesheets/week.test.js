@@ -80,7 +80,7 @@ test('hours that wait on the phone are in the totals, and their entry stays open
   await seeLabel('Overtime: 1 h');
   await see(/still waiting on this phone/);
   await press(/Waiting to send/);
-  await see('The day already had 7 h before this shift.');
+  await see(/It already had 7 h before this shift/);
   expect(screen.queryByText('Ask for a correction')).toBeNull();
 
   await phone.goOnline();

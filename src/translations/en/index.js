@@ -3,6 +3,7 @@ import ask from './ask.json';
 import auth from './auth.json';
 import clock from './clock.json';
 import common from './common.json';
+import hours from './hours.json';
 import face from './face.json';
 import leave from './leave.json';
 import privacy from './privacy.json';
@@ -19,6 +20,7 @@ export default {
   auth,
   clock,
   common,
+  hours,
   face,
   leave,
   privacy: {...promises, ...privacy},

@@ -12,6 +12,7 @@ import useNow from '@hooks/useNow';
 import usePolicy from '@hooks/usePolicy';
 import {selectSites} from '@redux/selectors';
 import {selectSharingLocation} from '@redux/slices/liveLocation';
+import BreakPay from './BreakPay';
 import ShiftProgress from './ShiftProgress';
 import StatePill from './StatePill';
 import StatusLine from './StatusLine';
@@ -58,6 +59,7 @@ export default function OnClockStatus({entry, compact, brief}) {
         <Timer msAt={msAt} size={compact ? 28 : 48} />
       </View>
       {brief ? null : progress}
+      {state === 'onBreak' ? <BreakPay entry={entry} /> : null}
       {entry.standing === 'held' ? (
         <StatusLine icon="account-clock-outline">
           {t('clock.status.uncounted')}

@@ -1,12 +1,17 @@
 import {MINUTE_MS, SECOND_MS} from '@punchwell/rules/calendar';
 import {weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Chip from '@components/badges/Chip';
+import UnconfirmedNote from '@components/text/UnconfirmedNote';
+import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import {selectEntriesAround} from '@redux/homeSelectors';
 import {selectMe, selectOrg} from '@redux/selectors';
+import {extraTexts} from '@utils/hoursWording';
+import {joinFacts} from '@utils/wording';
 import Figures from './Figures';
 import {runningTotals} from './runningTotals';
 
@@ -14,6 +19,7 @@ import {runningTotals} from './runningTotals';
 export default function Totals({entry}) {
   const {t} = useTranslation();
   const f = useFormats();
+  const styles = useStyles();
   const now = useNow(entry ? SECOND_MS : MINUTE_MS);
   const org = useSelector(selectOrg);
   const me = useSelector(selectMe);
@@ -21,6 +27,7 @@ export default function Totals({entry}) {
   const date = entry?.workDate ?? today;
   const entries = useSelector(state => selectEntriesAround(state, date));
   const {day, week} = runningTotals({org, me, entries, date, now});
+  const extras = extraTexts(t, f, week.hours);
 
   const dayLabel =
     date < today
@@ -53,15 +60,21 @@ export default function Totals({entry}) {
           value: f.duration(week.workedMin),
         },
       ]}>
-      {week.overtimeMin > 0 ? (
-        <Chip
-          tone="violet"
-          label={t('clock.totals.overtime', {
-            week: weekLabel,
-            duration: f.duration(week.overtimeMin),
-          })}
-        />
+      {extras.length > 0 ? (
+        <View style={styles.extras}>
+          <Chip tone="violet" label={`${weekLabel}: ${joinFacts(...extras)}`} />
+          <UnconfirmedNote hours={week.hours} center />
+        </View>
       ) : null}
     </Figures>
   );
 }
+
+const useStyles = makeStyles(({space}) => ({
+  extras: {
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+  },
+}));

@@ -12,6 +12,7 @@ import NameLine from '@components/text/NameLine';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
+import {extraChips} from '@utils/hoursWording';
 import {joinFacts} from '@utils/wording';
 
 function PersonTotals({
@@ -19,7 +20,6 @@ function PersonTotals({
   date,
   entries,
   workedMin,
-  overtimeMin,
   hours = [],
   sickDays,
   isClockedIn,
@@ -53,12 +53,7 @@ function PersonTotals({
           </Text>
           <Chips
             chips={[
-              overtimeMin && {
-                tone: 'violet',
-                label: t('timesheets.amounts.overtime', {
-                  length: f.duration(overtimeMin),
-                }),
-              },
+              ...extraChips(t, f, hours),
               toReview && {
                 tone: 'yellow',
                 label: t('timesheets.team.toReview', {number: toReview}),

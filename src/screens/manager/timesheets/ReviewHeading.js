@@ -9,10 +9,9 @@ import {
   requestDates,
   requestTitle,
 } from '@screens/timesheets/requests/requestLooks';
+import {extraTexts} from '@utils/hoursWording';
 import {amountsText, joinFacts} from '@utils/wording';
 import TickRow from './TickRow';
-
-const AMOUNTS = ['worked', 'overtime', 'break'];
 
 /** Whose item it is, with its tick box. It opens the entry, or their week if there is none. */
 export default function ReviewHeading({item, ticked, onTick}) {
@@ -41,7 +40,12 @@ export default function ReviewHeading({item, ticked, onTick}) {
     <TickRow
       name={name}
       what={what}
-      more={joinFacts(amountsText(t, f, totals, AMOUNTS), site?.name)}
+      more={joinFacts(
+        amountsText(t, f, totals, ['worked']),
+        ...extraTexts(t, f, totals.hours),
+        amountsText(t, f, totals, ['break']),
+        site?.name,
+      )}
       ticked={ticked}
       onTick={acceptable && onTick}
       onPress={open}

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import Chips from '@components/badges/Chips';
 import useFormatsOn from '@hooks/useFormatsOn';
 import {selectRequestsOf} from '@redux/timesheetSelectors';
+import {extraChips} from '@utils/hoursWording';
 
 /** Whatever sets an entry apart from an ordinary finished shift. */
 export default function EntryChips({entry}) {
@@ -16,7 +17,7 @@ export default function EntryChips({entry}) {
         ({entryId}) => entryId === entry.id,
       )?.status,
   );
-  const {clockIn, clockOut, standing, overtimeMin} = entry;
+  const {clockIn, clockOut, standing} = entry;
   const isCounted = standing === 'counted';
   const provisional = isProvisional(entry);
   const chip = (name, tone) => ({tone, label: t(`timesheets.chips.${name}`)});
@@ -29,12 +30,7 @@ export default function EntryChips({entry}) {
         standing === 'held' && !provisional && chip('held', 'yellow'),
         isCounted && entry.state === 'open' && chip('open', 'blue'),
         isCounted && entry.state === 'onBreak' && chip('onBreak', 'orange'),
-        overtimeMin > 0 && {
-          tone: 'violet',
-          label: t('timesheets.amounts.overtime', {
-            length: f.duration(overtimeMin),
-          }),
-        },
+        ...extraChips(t, f, entry.hours),
         entry.waiting && chip('unsent', 'yellow'),
         entry.faceResult === 'fail' &&
           chip(

@@ -1,18 +1,19 @@
 import {addsUp} from '@punchwell/rules/overtime';
-import {totalsOf} from '@punchwell/rules/totals';
+import {withBasicCodes} from '@punchwell/rules/payCodes';
 import {useTranslation} from 'react-i18next';
 import FactRow from '@components/cards/FactRow';
-import Notice from '@components/feedback/Notice';
+import HoursByCode from '@components/cards/HoursByCode';
 import Divider from '@components/layout/Divider';
 import Text from '@components/text/Text';
+import UnconfirmedNote from '@components/text/UnconfirmedNote';
 import useFormats from '@hooks/useFormats';
+import OvertimeReasons from './OvertimeReasons';
 import Section from './Section';
 
 /** How the entry's worked time comes about, and why any of it is overtime. */
 export default function SumCard({entry, sum, rules}) {
   const {t} = useTranslation();
   const f = useFormats();
-  const {regularMin, overtimeMin} = totalsOf([entry]);
 
   const notes = [
     sum.paidBreakMin > 0 &&
@@ -41,38 +42,10 @@ export default function SumCard({entry, sum, rules}) {
         value={f.duration(sum.workedMin)}
       />
       {addsUp(entry) ? (
-        <>
-          <FactRow
-            label={t('timesheets.regular')}
-            value={f.duration(regularMin)}
-          />
-          <FactRow
-            label={t('timesheets.overtime')}
-            value={f.duration(overtimeMin)}
-          />
-        </>
+        <HoursByCode hours={withBasicCodes(entry.hours)} />
       ) : null}
-      {entry.overtimeReasons.map(reason => {
-        const values = {
-          length: f.duration(reason.minutes),
-          limit: f.duration(
-            reason.limitMin ?? Math.round(rules[`${reason.rule}Hours`] * 60),
-          ),
-          earlier: f.duration(reason.earlierMin ?? 0),
-        };
-        return (
-          <Notice
-            key={reason.rule}
-            tone="violet"
-            icon="clock-plus-outline"
-            title={t(`timesheets.sum.${reason.rule}`, values)}
-            text={
-              reason.earlierMin > 0 &&
-              t(`timesheets.sum.${reason.rule}Before`, values)
-            }
-          />
-        );
-      })}
+      <OvertimeReasons entry={entry} policy={rules} />
+      <UnconfirmedNote hours={entry.hours} />
       <Text variant="caption" color="secondary">
         {notes.filter(Boolean).join(' ')}
       </Text>

@@ -1,5 +1,5 @@
 import {proposedTimes} from '@punchwell/rules/corrections';
-import {withBreakEnded} from '@punchwell/rules/entryChecks';
+import {orderProblem, withBreakEnded} from '@punchwell/rules/entryChecks';
 import {isProvisional} from '@punchwell/rules/provisional';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -19,6 +19,7 @@ import {
 } from '@redux/timesheetSelectors';
 import {joinFacts} from '@utils/wording';
 import LeaveSummary from '../leave/LeaveSummary';
+import PayEffect from '../times/PayEffect';
 import Comparison from './Comparison';
 import {statusChip, statusOf} from './requestLooks';
 import Tries from './Tries';
@@ -37,15 +38,21 @@ const OBSTACLES = {
 function Proposal({request, brief}) {
   const entries = useSelector(state => selectEntriesOf(state, request.userId));
   const entry = entryOfRequest(request, entries);
+  const proposed = withBreakEnded(proposedTimes(entry, request));
   return (
-    <Comparison
-      userId={request.userId}
-      brief={brief}
-      // Nothing of a provisional shift is on the record until it is approved.
-      entry={isProvisional(entry) ? null : entry}
-      proposed={withBreakEnded(proposedTimes(entry, request))}
-      workDate={request.workDate}
-    />
+    <>
+      <Comparison
+        userId={request.userId}
+        brief={brief}
+        // Nothing of a provisional shift is on the record until it is approved.
+        entry={isProvisional(entry) ? null : entry}
+        proposed={proposed}
+        workDate={request.workDate}
+      />
+      {brief || !proposed.clockOut || orderProblem(proposed) ? null : (
+        <PayEffect userId={request.userId} entry={entry} times={proposed} />
+      )}
+    </>
   );
 }
 

@@ -9,6 +9,7 @@ import makeStyles from '@hooks/makeStyles';
 import useFormatsOn from '@hooks/useFormatsOn';
 import {selectScheduledShift} from '@redux/timesheetSelectors';
 import BreakField from './BreakField';
+import PayEffect from './PayEffect';
 import PunchField from './PunchField';
 import {blankTime, ordinaryEndDate, typedTime} from './typedTimes';
 import WorkedPreview from './WorkedPreview';
@@ -147,6 +148,13 @@ export default function TimesEditor({times, endOnly}) {
         />
       )}
       <WorkedPreview {...meaning} recordedMin={times.recordedMin} />
+      {meaning.problem || !meaning.times.clockOut ? null : (
+        <PayEffect
+          userId={times.userId}
+          entry={times.entry}
+          times={meaning.times}
+        />
+      )}
     </>
   );
 }

@@ -58,6 +58,7 @@ export default function useTimes({entry, userId, date, mayStayOpen}) {
 
   return {
     userId,
+    entry,
     scheduledEnd: entry?.scheduledEnd,
     endsWithinADay: Boolean(entry) && !isAcceptedLong(entry),
     recordedMin: entry && addsUp(entry) ? entry.workedMin : null,

@@ -1,7 +1,9 @@
+import {WORKED_CODES} from '@punchwell/rules/payCodes';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Text from '@components/text/Text';
+import {CODE_COLORS} from '@constants/palette';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import useTheme from '@hooks/useTheme';
@@ -17,16 +19,15 @@ const LEAST_TOP_MIN = 8 * 60;
 const hoursAndMinutes = minutes =>
   `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 
-function stacksOf({regularMin, overtimeMin}, colors, topMin) {
-  const stacks = [
-    {value: regularMin, color: colors.chartRegular},
-    {value: overtimeMin, color: colors.chartOvertime},
-  ].filter(({value}) => value > 0);
+function stacksOf({hours}, colors, topMin) {
+  const stacks = hours
+    .filter(({code}) => WORKED_CODES.includes(code))
+    .map(({code, minutes}) => ({value: minutes, color: CODE_COLORS[code]}));
   const stub = {value: (topMin * 4) / HEIGHT, color: colors.divider};
   return stacks.length > 0 ? stacks : [stub];
 }
 
-/** A bar for each day, with overtime stacked on regular hours. */
+/** A bar for each day, with its worked time stacked by pay code. */
 export default function HoursChart({days, today}) {
   const {t} = useTranslation();
   const {BarChart} = useDevice();

@@ -1,0 +1,21 @@
+import {PAY_CODES} from '@punchwell/rules/payCodes';
+
+/** A line of hours in words, such as "2 h overtime". `write` words its minutes. */
+export const lineText = (t, {code, minutes}, write) =>
+  t([`timesheets.amounts.${code}`, 'hours.amount'], {
+    length: write(minutes),
+    name: t(`payCodes.${code}`).toLowerCase(),
+  });
+
+/** Whether a line is paid on top of plain time: overtime, double time or a premium. */
+export function isExtra({code}) {
+  const {worked, aboveRegular, leave} = PAY_CODES[code];
+  return Boolean(aboveRegular) || !(worked || leave);
+}
+
+/** Each extra line of `hours`, in words. */
+export const extraTexts = (t, f, hours) =>
+  hours.filter(isExtra).map(line => lineText(t, line, f.duration));
+
+export const extraChips = (t, f, hours) =>
+  extraTexts(t, f, hours).map(label => ({tone: 'violet', label}));
