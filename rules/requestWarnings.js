@@ -2,7 +2,7 @@ import {DAY_MS, HOUR_MS, msBetween} from './calendar.js';
 import {proposedTimes} from './corrections.js';
 import {overlaps, withBreakEnded} from './entryChecks.js';
 import {FLAG_RULES, SINGLY, mergeFlags, timeFlags} from './flags.js';
-import {ABSENCES, isPaid} from './leave.js';
+import {ABSENCES, isDayOff, isPaid} from './leave.js';
 import {settles} from './settling.js';
 import {elapsedMs} from './workedTime.js';
 
@@ -88,6 +88,9 @@ function correctionWarnings(request, entries, now) {
   ];
 }
 
+const hasWeekOff = days =>
+  days.some((_, i) => days.slice(i, i + 7).filter(isDayOff).length === 7);
+
 function leaveWarnings({userId, type, days, minutes}, entries) {
   const dates = days
     .filter(({portion}) => portion === 'whole')
@@ -104,6 +107,7 @@ function leaveWarnings({userId, type, days, minutes}, entries) {
     // Any other type is refused on a worked date.
     !isUnderWay && work.length > 0 && !ABSENCES.includes(type) && 'also_worked',
     isPaid({type}) && minutes === 0 && 'no_hours',
+    isPaid({type}) && hasWeekOff(days) && 'unpaid_week',
   ];
 }
 

@@ -24,6 +24,11 @@ export default {
     en: 'Leave and work come to more than 24 hours on {{date}} for {{name}}.',
     es: 'La ausencia y el trabajo de {{name}} suman más de 24 horas el {{date}}.',
   },
+  leave_not_part: {
+    status: 422,
+    en: 'Those hours cover the whole shift. For part of the day, give fewer.',
+    es: 'Esas horas cubren todo el turno. Para parte del día, indica menos.',
+  },
   leave_date_outside: {
     status: 422,
     en: 'Hours are given for {{date}}, which is not a date of this leave.',

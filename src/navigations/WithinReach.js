@@ -4,13 +4,12 @@ import {useSelector, useStore} from 'react-redux';
 import EmptyState from '@components/feedback/EmptyState';
 import Screen from '@components/layout/Screen';
 import {selectUsers} from '@redux/selectors';
-import {selectRequestList} from '@redux/timesheetSelectors';
+import {selectRequest} from '@redux/timesheetSelectors';
 
 /** The id of the person whom a route is about, if any. */
 function personOf(state, {userId, entryId, shiftId, requestId} = {}) {
   const {entries, shifts} = state.records;
-  const request =
-    requestId && selectRequestList(state).find(({id}) => id === requestId);
+  const request = requestId && selectRequest(state, requestId);
   return userId ?? (entries[entryId] ?? shifts[shiftId] ?? request)?.userId;
 }
 

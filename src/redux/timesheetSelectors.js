@@ -44,6 +44,12 @@ export const datedWithin =
 
 const selectSyncedEntriesOf = perPerson(selectEntryList);
 
+/** A request by its id or, for leave, by that of any of its days. */
+export const selectRequest = (state, id) =>
+  selectRequestList(state).find(request =>
+    (request.days ?? [request]).some(each => each.id === id),
+  );
+
 export const selectRequestsOf = perPerson(selectRequestList);
 
 export const selectMyRequests = state =>

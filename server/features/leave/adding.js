@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {canReview} from '@punchwell/rules/access';
 import {datesIn} from '@punchwell/rules/calendar';
 import {refuseProblem} from '@punchwell/rules/entryChecks';
-import {rangeProblem} from '@punchwell/rules/leave';
+import {ABSENCES, rangeProblem} from '@punchwell/rules/leave';
 import {planLeave, statedMinutes} from '@punchwell/rules/leavePlan';
 import {LIMITS} from '@punchwell/rules/limits';
 import {workDateOf} from '@punchwell/rules/payRules';
@@ -53,6 +53,10 @@ function daysFor(w, actor, {person, isApproved}, fields, record) {
   const blank = datesIn(fields).map(date => ({type, date, portion}));
   const days = planLeave(blank, fields, record);
   checkPlan(days, record, person);
+  const hasWholeDay = days.some(day => day.portion === 'whole');
+  if (partDay && hasWholeDay && ABSENCES.includes(type)) {
+    throw new Refusal('leave_not_part');
+  }
 
   return days.map(day => {
     // Null leaves a date's hours to whatever is scheduled by the time it is approved.

@@ -1,5 +1,6 @@
 import {addDays} from '@punchwell/rules/calendar';
 import {excusesShifts, isDayOff} from '@punchwell/rules/leave';
+import {leaveLines} from '@punchwell/rules/payLines';
 import {firstOpenDay} from '@punchwell/rules/payPeriods';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {addUp} from '@punchwell/rules/periodPay';
@@ -16,6 +17,7 @@ export const WARNING_KINDS = [
   'entry_in_review',
   'pending_correction',
   'pending_leave',
+  'leave_after_leaving',
   'unworked_shift',
   'lost_in_restore',
   'old_sick_day',
@@ -49,6 +51,33 @@ async function unsettled(db, {org, period}) {
     }
   }
   return warnings;
+}
+
+/** Leave that was approved before someone left may or may not still be owed. */
+async function leaveAfterLeaving(db, {org, period}) {
+  const leavers = await db.list(
+    'users',
+    {orgId: org.id, deactivatedAt: {not: null}},
+    {columns: ['id', 'deactivatedAt']},
+  );
+  const lastDays = new Map(
+    leavers.map(({id, deactivatedAt}) => [id, workDateOf(org, deactivatedAt)]),
+  );
+  const days = await db.list(
+    'leave',
+    {userId: [...lastDays.keys()], date: within(period)},
+    {orderBy: ['date', 'id']},
+  );
+  return days
+    .filter(
+      day => day.date > lastDays.get(day.userId) && leaveLines(day).length > 0,
+    )
+    .map(({id, userId, date}) => ({
+      kind: 'leave_after_leaving',
+      userId,
+      id,
+      date,
+    }));
 }
 
 async function unworkedShifts(db, {org, period, now}) {
@@ -146,6 +175,7 @@ export async function warningsOf(db, about) {
   const warnings = [];
   for (const find of [
     unsettled,
+    leaveAfterLeaving,
     unworkedShifts,
     lostInRestore,
     oldSickDays,

@@ -48,6 +48,13 @@ test('leave can’t run past 24 hours in a day, alone or with work', async () =>
   assert.deepEqual(await listLeave(), asked);
 });
 
+test('part of a day can’t have all of its shift’s hours', async () => {
+  const {schedule, postLeave} = await leaveTeam(server);
+  await schedule(day(20), '09:00-17:00');
+  await refused(postLeave({from: day(20), partDay: true}), 'leave_not_part');
+  await ok(postLeave({from: day(20), partDay: true, minutes: 120}));
+});
+
 test('a 48-hour shift gives its date 24 hours', async () => {
   const {manager, employee, site, ask} = await leaveTeam(server);
   const [start, end] = [1, 3].map(offset => `${day(offset)}T15:00:00.000Z`);

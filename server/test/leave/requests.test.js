@@ -108,7 +108,7 @@ test('a bookkeeper sees the hours of leave and none of its words, which go with 
   assert.deepEqual(await seenBy(), Array(2).fill([480, '', null]));
 });
 
-test('a vacation months ahead is approved in bulk, but not one with no hours or a holiday that was worked', async () => {
+test('a vacation months ahead is approved in bulk, but not leave that lacks hours or a holiday that was worked', async () => {
   const {ask, decide, add} = await leaveTeam(server);
   const inBulk = async fields => decide(await ask(fields), {bulk: true});
   const warningsOf = async fields =>
@@ -118,9 +118,30 @@ test('a vacation months ahead is approved in bulk, but not one with no hours or 
   assert.deepEqual(await warningsOf({type: 'vacation', from: day(21)}), [
     'no_hours',
   ]);
+  const days = [{date: day(22), minutes: 480}];
+  assert.deepEqual(await warningsOf({from: day(22), to: day(29), days}), [
+    'unpaid_week',
+  ]);
   await add(day(1), '09:00-17:00');
   const holiday = {type: 'holiday', from: day(1), minutes: 480};
   assert.deepEqual(await warningsOf(holiday), ['also_worked']);
+});
+
+test('a pay period pays approved leave, and warns of any that falls after its person left', async () => {
+  const {manager, employee, enter} = await leaveTeam(server);
+  await ok(manager.patch('/org', {payEvery: 'week', payFrom: day(14)}));
+  await ok(enter({from: day(16), to: day(17), minutes: 480}));
+  await ok(employee.delete('/me'));
+
+  const {totals, warnings} = await ok(manager.get(`/pay-periods/${day(14)}`));
+  assert.deepEqual(
+    totals.map(({code, minutes}) => [code, minutes]),
+    [['vacation', 960]],
+  );
+  assert.deepEqual(
+    warnings.map(({kind, date}) => [kind, date]),
+    [['leave_after_leaving', day(17)]],
+  );
 });
 
 test('the sick-day routes and /sync show whole days of sick leave, which get their scheduled hours', async () => {

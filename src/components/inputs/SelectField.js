@@ -2,8 +2,14 @@ import OptionsSheet from '@components/sheets/OptionsSheet';
 import useFormField from '@hooks/useFormField';
 import SheetField from './SheetField';
 
-/** One of `options`, or with `multiple` an array of them. */
-export default function SelectField({options, multiple, emptyText, ...props}) {
+/** One of `options`, or with `multiple` an array of them. `summary` stands in for their labels. */
+export default function SelectField({
+  options,
+  multiple,
+  emptyText,
+  summary,
+  ...props
+}) {
   const {ref, value, error, setValue} = useFormField(props);
   const chosen = multiple ? value : [value];
   const text = options
@@ -16,7 +22,7 @@ export default function SelectField({options, multiple, emptyText, ...props}) {
       {...props}
       ref={ref}
       error={error}
-      text={text}>
+      text={summary ?? text}>
       {sheet => (
         <OptionsSheet
           {...sheet}

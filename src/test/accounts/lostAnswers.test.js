@@ -77,6 +77,18 @@ test('an entry is added once and edited once', async () => {
   ).toMatchObject([{...shift(9, '06:00', '08:00'), version: 2}]);
 });
 
+test('a range of leave keeps its hours, though its first try has since reached the phone', async () => {
+  const {employee} = await createTeam(world);
+  const phone = await openTimesheets(world, employee);
+  await press('Ask for time off');
+  await pick('Last day', '2027-06-10');
+  await fill('Hours for each working day', '8');
+  await saveTwice(phone, 'Send request');
+  expect(await world.store.list('leave', {userId: employee.id})).toMatchObject(
+    Array(2).fill({status: 'pending', minutes: 480}),
+  );
+});
+
 test('a sick day is asked for once', async () => {
   const {employee} = await createTeam(world);
   const phone = await openTimesheets(world, employee);

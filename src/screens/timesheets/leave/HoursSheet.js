@@ -1,4 +1,5 @@
 import {leaveMinutes} from '@punchwell/rules/leave';
+import {statedMinutes} from '@punchwell/rules/leavePlan';
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
@@ -8,8 +9,10 @@ import Text from '@components/text/Text';
 import useForm from '@hooks/useForm';
 import useFormats from '@hooks/useFormats';
 import DayHours from './DayHours';
-import {hoursOn, typedMinutes} from './typedHours';
-import {useDaysWithFacts} from './useLeaveRecords';
+import {statedDays} from './draft';
+import EachDayField from './EachDayField';
+import {hoursOfDay, hoursOn} from './typedHours';
+import useLeaveRecords, {useDayFacts} from './useLeaveRecords';
 
 /** Lets the approver change a request's hours. `onConfirm` gets `{date, minutes}` for every day. */
 export default function HoursSheet({
@@ -21,21 +24,33 @@ export default function HoursSheet({
 }) {
   const {t} = useTranslation();
   const f = useFormats();
-  const days = useDaysWithFacts(request);
-  const confirmed = ({hours}) =>
-    days.map(({date, minutes}) => ({
+  const [record] = useLeaveRecords(
+    [request.userId],
+    day => day.requestId !== request.requestId,
+  );
+  const factsOn = useDayFacts(record);
+  const dates = request.days.map(({date}) => date);
+
+  function confirmed(values) {
+    const days = statedDays(dates, values, record);
+    return request.days.map(({date, minutes}) => ({
       date,
-      minutes:
-        hours[date] === undefined ? minutes : (typedMinutes(hours[date]) ?? 0),
+      minutes: statedMinutes({days, minutes}, date),
     }));
+  }
+
   const form = useForm({
-    initialValues: {hours: {}},
-    schema: object({hours: hoursOn(days.map(({date}) => date))}),
+    initialValues: {each: '', hours: {}},
+    schema: object({each: hoursOfDay(), hours: hoursOn(dates)}),
     async onSubmit(values) {
       await onConfirm(confirmed(values));
       onClose();
     },
   });
+  const days = confirmed(form.values).map(day => ({
+    ...day,
+    facts: factsOn(day.date),
+  }));
 
   return (
     <Sheet
@@ -48,15 +63,18 @@ export default function HoursSheet({
           busy={form.isSubmitting}
           error={form.problem}
           confirmLabel={t('leave.approve', {
-            length: f.duration(leaveMinutes(confirmed(form.values))),
+            length: f.duration(leaveMinutes(days)),
           })}
           onCancel={onClose}
           onConfirm={form.submit}
         />
       }>
-      <Text color="secondary">{text}</Text>
+      <Text variant="note" color="secondary">
+        {text}
+      </Text>
       {children}
       <FormikProvider value={form}>
+        {days.length > 1 ? <EachDayField /> : null}
         <DayHours type={request.type} days={days} />
       </FormikProvider>
     </Sheet>

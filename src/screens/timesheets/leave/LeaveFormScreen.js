@@ -16,6 +16,7 @@ import useClientId from '@hooks/useClientId';
 import useSave from '@hooks/useSave';
 import useToday from '@hooks/useToday';
 import {useAddLeaveMutation} from '@redux/endpoints/leave';
+import {selectLeaveList} from '@redux/leaveSelectors';
 import {selectUserId} from '@redux/selectors';
 import {message, optionalText} from '@utils/schemas';
 import {toast} from '@utils/toast';
@@ -41,11 +42,11 @@ const schema = object({
 function Dates({form: {values, setFieldValue, setStatus}, problem}) {
   const {t} = useTranslation();
 
-  // One date stays one date, and a range never runs backwards.
+  // One date stays one date, with any hours typed for it, and a range never runs backwards.
   function followStart(from) {
-    if (values.to === values.from || values.to < from)
-      setFieldValue('to', from);
-    setFieldValue('partDay', null);
+    const isOneDay = values.to === values.from;
+    if (isOneDay) setFieldValue('hours', {[from]: values.hours[values.from]});
+    if (isOneDay || values.to < from) setFieldValue('to', from);
   }
 
   function setEnd(to) {
@@ -84,13 +85,20 @@ export default function LeaveFormScreen({route}) {
   const [clientId] = useClientId();
   const [addLeave] = useAddLeaveMutation();
   const [userIds, setUserIds] = useState(others ?? [myId]);
-  const records = useLeaveRecords(userIds);
+  // If a save's answer is lost, its days still arrive by sync, and mustn't pass for other leave.
+  const [idsBefore, setIdsBefore] = useState(null);
+  const allLeave = useSelector(selectLeaveList);
+  const records = useLeaveRecords(
+    userIds,
+    ({id}) => idsBefore?.has(id) ?? true,
+  );
   const purpose = others ? 'enter' : 'ask';
 
   async function submit(values) {
     refuseProblem(rangeProblem(values, today));
     const {plans, hours} = draftOf(values, records);
     const {from, to, note} = values;
+    setIdsBefore(idsBefore ?? new Set(allLeave.map(({id}) => id)));
     await save(
       addLeave({
         type: values.type,
@@ -102,7 +110,14 @@ export default function LeaveFormScreen({route}) {
         clientId,
       }),
     );
-    toast.success(t(`leave.${purpose}.done`));
+    toast.success(
+      plans.length < records.length
+        ? t('leave.enter.doneForSome', {
+            number: plans.length,
+            of: records.length,
+          })
+        : t(`leave.${purpose}.done`),
+    );
   }
 
   return (

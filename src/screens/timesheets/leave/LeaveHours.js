@@ -6,13 +6,13 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import FactRow from '@components/cards/FactRow';
 import Notice from '@components/feedback/Notice';
-import NumberField from '@components/inputs/NumberField';
 import SwitchField from '@components/inputs/SwitchField';
 import useFormats from '@hooks/useFormats';
 import useRecordRange from '@hooks/useRecordRange';
 import {selectUsers} from '@redux/selectors';
 import DayHours from './DayHours';
 import draftOf from './draft';
+import EachDayField from './EachDayField';
 import {countDays} from './leaveLooks';
 import {useDayFacts} from './useLeaveRecords';
 
@@ -62,14 +62,17 @@ export default function LeaveHours({records}) {
 
   return (
     <>
+      {[...groupBy(leftOut, plan => plan.problem.code)].map(([code, some]) => (
+        <PeopleNotice
+          key={code}
+          title={t(`leave.form.leftOut.${code}`)}
+          plans={some}
+        />
+      ))}
       {isRange ? (
-        <NumberField
-          name="each"
-          unit="h"
-          label={t('leave.form.each')}
+        <EachDayField
           placeholder={t('leave.form.asScheduled')}
-          hint={t(`leave.form.${forSeveral ? 'eachForAll' : 'eachHint'}`)}
-          onChange={() => setFieldValue('hours', {})}
+          {...(forSeveral && {hint: t('leave.form.eachForAll')})}
         />
       ) : null}
       <DayHours type={type} days={days} forSeveral={forSeveral} />
@@ -91,13 +94,6 @@ export default function LeaveHours({records}) {
           value={f.duration(leaveMinutes(planned))}
         />
       ) : null}
-      {[...groupBy(leftOut, plan => plan.problem.code)].map(([code, some]) => (
-        <PeopleNotice
-          key={code}
-          title={t(`leave.form.leftOut.${code}`)}
-          plans={some}
-        />
-      ))}
       {forSeveral && isPaid({type}) && withNone.length > 0 ? (
         <PeopleNotice title={t('leave.form.withNone')} plans={withNone} />
       ) : null}

@@ -9,21 +9,25 @@ import useFormats from '@hooks/useFormats';
 import useRecordRange from '@hooks/useRecordRange';
 import {joinFacts} from '@utils/wording';
 import {countDays, dayLength, hoursLabel} from './leaveLooks';
-import {useDaysWithFacts} from './useLeaveRecords';
+import useLeaveRecords, {useDayFacts} from './useLeaveRecords';
 
 /** The hours that approving a request confirms. Pressing it leads to changing them. */
 export function HoursToConfirm({request, ...row}) {
   const {t} = useTranslation();
   const f = useFormats();
   const styles = useStyles();
-  const {type, minutes, from, to, userId} = request;
+  const {type, minutes, from, to, userId, requestId, days} = request;
   useRecordRange({from, to, userId});
-  const days = useDaysWithFacts(request);
+  const [record] = useLeaveRecords(
+    [userId],
+    day => day.requestId !== requestId,
+  );
+  const factsOn = useDayFacts(record);
   const daysOff = days.filter(isDayOff).length;
   const label = `${hoursLabel(t, type)}: ${f.duration(minutes)}`;
   const detail =
     days.length === 1
-      ? days[0].facts
+      ? factsOn(from)
       : joinFacts(
           countDays(t, days),
           daysOff && t('leave.daysOff', {count: daysOff}),

@@ -9,6 +9,8 @@ import {selectRevieweeIds} from '@redux/accessSelectors';
 import {selectUserId} from '@redux/selectors';
 import {usesClock} from '@redux/teamSelectors';
 
+const MOST_NAMED = 3;
+
 /** The people whom leave is entered for. "Everyone" is those of them who clock in. */
 export default function PeopleField({onChange}) {
   const {t} = useTranslation();
@@ -37,6 +39,11 @@ export default function PeopleField({onChange}) {
         name="userIds"
         multiple
         label={t('leave.form.people')}
+        summary={
+          chosen.size > MOST_NAMED
+            ? t('leave.people', {count: chosen.size})
+            : null
+        }
         hint={isOwnWaiting ? t('leave.form.ownWaits') : null}
         options={options.filter(({value}) => offeredIds.has(value))}
         onChange={onChange}

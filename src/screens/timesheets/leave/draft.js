@@ -21,7 +21,7 @@ function workingDates(dates, {org, shifts}) {
 const NOBODY = {shifts: [], entries: [], leave: []};
 
 /** `{date, minutes}` for each date whose hours don't simply follow the schedule. */
-function statedDays(dates, {hours, each}, record) {
+export function statedDays(dates, {hours, each}, record) {
   const isRange = dates.length > 1;
   const working = isRange ? workingDates(dates, record) : [];
   function minutesOn(date) {

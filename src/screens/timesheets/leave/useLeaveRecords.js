@@ -13,8 +13,8 @@ import {joinFacts} from '@utils/wording';
 const useEach = (userIds, select) =>
   useSelector(state => userIds.map(id => select(state, id)), shallowEqual);
 
-/** For each of these people, the record that their leave is planned from. */
-export default function useLeaveRecords(userIds) {
+/** For each of these people, the record that their leave is planned from, with their days that are `isOther` leave. */
+export default function useLeaveRecords(userIds, isOther) {
   const org = useSelector(selectOrg);
   const now = useNow();
   const shifts = useEach(userIds, selectShiftsOf);
@@ -26,7 +26,7 @@ export default function useLeaveRecords(userIds) {
     now,
     shifts: shifts[i],
     entries: entries[i],
-    leave: leave[i],
+    leave: leave[i].filter(isOther),
   }));
 }
 
@@ -49,11 +49,4 @@ export function useDayFacts(record) {
       worked && t('leave.worked', {length: f.duration(worked)}),
     );
   };
-}
-
-/** A request's days, each with its `facts`. */
-export function useDaysWithFacts({userId, days}) {
-  const [record] = useLeaveRecords([userId]);
-  const factsOn = useDayFacts({...record, leave: []});
-  return days.map(day => ({...day, facts: factsOn(day.date)}));
 }

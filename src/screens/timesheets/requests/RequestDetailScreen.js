@@ -11,7 +11,7 @@ import {selectSites, selectUsers} from '@redux/selectors';
 import {
   entryOfRequest,
   selectEntriesOf,
-  selectRequestList,
+  selectRequest,
 } from '@redux/timesheetSelectors';
 import {joinFacts} from '@utils/wording';
 import EntryRow from '../entry/EntryRow';
@@ -53,7 +53,7 @@ export default function RequestDetailScreen({route}) {
   const {t} = useTranslation();
   const {sync} = useServices();
   const request = useSelector(state =>
-    selectRequestList(state).find(({id}) => id === route.params.requestId),
+    selectRequest(state, route.params.requestId),
   );
   return (
     <Screen
