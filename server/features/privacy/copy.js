@@ -33,12 +33,15 @@ async function readRows(db, {id: userId, orgId}) {
   };
 }
 
-async function unsealed(ctx, {photoName, template, ...row}) {
+async function unsealed(ctx, {photoName, template, fingerprint, ...row}) {
+  const opened = sealed =>
+    sealed && ctx.cipher.decrypt(sealed).toString('base64');
   const photo = photoName && (await readPhoto(ctx, photoName));
   return {
     ...row,
     photoJpegBase64: photo?.toString('base64') ?? null,
-    templateBase64: template && ctx.cipher.decrypt(template).toString('base64'),
+    templateBase64: opened(template),
+    fingerprintBase64: opened(fingerprint),
   };
 }
 

@@ -97,3 +97,22 @@ test('under the first consent a person clocks in, and nothing is learned until t
   assert.deepEqual(await flagsOfShift(person), []);
   assert.equal(await learned(person), 1);
 });
+
+test('what was learned, and each fingerprint, is sealed, in the data copy, and erased', async () => {
+  const {employee, rows} = await createCrew(server);
+  await learnedAfter(employee, at('09:00', 2), {picture: 'Tuesday'});
+  const [[face], [kept]] = [await rows('faces'), await rows('selfies')];
+  assert.ok(!face.template.includes('learned'));
+  assert.ok(!kept.fingerprint.includes('Tuesday'));
+
+  const {faces, selfies} = await ok(employee.get('/me/export'));
+  assert.match(atob(faces[0].templateBase64), /"learned":1/);
+  assert.match(atob(selfies[0].fingerprintBase64), /Tuesday/);
+
+  const {counts} = await ok(
+    employee.post('/deletion-requests', {scope: 'face'}),
+  );
+  assert.deepEqual([counts.learned, counts.fingerprints], [1, 2]);
+  assert.deepEqual([await rows('faces'), await rows('selfies')], [[], []]);
+  assert.equal((await ok(employee.get('/me'))).faceLearns, false);
+});
