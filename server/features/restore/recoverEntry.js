@@ -1,5 +1,6 @@
 import {overlaps} from '@punchwell/rules/entryChecks';
 import {HOLD_FLAGS} from '@punchwell/rules/flags';
+import {HOURS_FIELDS} from '@punchwell/rules/overtime';
 import {
   PROPOSED,
   combine,
@@ -20,7 +21,7 @@ import {blankEntry, saveEntry} from '../../record/saveEntry.js';
 /** The kinds of punch that follow the one that begins a shift. */
 export const FOLLOWING = [BREAK_START, BREAK_END, CLOCK_OUT];
 
-const OURS_TO_SET = ['id', 'userId', 'version'];
+const OURS_TO_SET = ['id', 'userId', 'version', ...HOURS_FIELDS];
 
 /** The effect that makes `stored` what the receipt says that it became. */
 function asOnReceipt(stored, entry) {
