@@ -10,7 +10,7 @@ async function loadTracer() {
   const models = '../../server/adapters/face/models';
   const {loadBlazeFace} = await import(`${models}/blazeFace.js`);
   const {loadFaceMesh, MESH_POINTS} = await import(`${models}/faceMesh.js`);
-  const findFaces = await loadBlazeFace();
+  const findFaces = await loadBlazeFace(256);
   const traceFace = await loadFaceMesh();
 
   async function trace(picture) {

@@ -1,13 +1,20 @@
+import {loadFinder} from './finder.js';
 import {fingerprintOf} from './fingerprint.js';
 import {decodeJpeg, encodeJpeg} from './image/jpeg.js';
-import {loadBlazeFace} from './models/blazeFace.js';
 import {loadDlib} from './models/dlib.js';
-import {loadFaceMesh} from './models/faceMesh.js';
 import {loadFaceres} from './models/faceres.js';
 import {framingProblem, pictureProblem} from './retakes.js';
-import {passes} from './scoring.js';
+import {isPlainMatch, passes} from './scoring.js';
 import {packTemplate} from './template.js';
 import {showsTurn} from './turn/headTurn.js';
+
+async function isSamePerson(later, first) {
+  return (
+    !later.problem &&
+    (isPlainMatch(later.short, first.short) ||
+      passes(await later.whole(), await first.whole()))
+  );
+}
 
 /**
  * Loads the four models and resolves to the matcher's `analyse`.
@@ -16,67 +23,64 @@ import {showsTurn} from './turn/headTurn.js';
 export async function loadPipeline() {
   const describeByDlib = await loadDlib();
   const describeByFaceres = await loadFaceres();
-  const traceFace = await loadFaceMesh();
-  const findFaces = await loadBlazeFace();
+  const findFace = await loadFinder();
 
   async function locate(jpeg) {
     const photo = await decodeJpeg(jpeg);
     if (!photo) {
       return {problem: 'unreadable'};
     }
-    const faces = await findFaces(photo);
-    const problem = framingProblem(faces);
-    if (problem) {
-      return {problem};
-    }
-    const mesh = await traceFace(photo, faces[0]);
-    return {photo, face: faces[0], mesh, landmarks: mesh.landmarks};
+    const found = await findFace(photo);
+    const problem = framingProblem(found.faces);
+    return problem
+      ? {problem}
+      : {photo, ...found, landmarks: found.mesh.landmarks};
   }
 
-  async function describe(still, {enrolling}) {
+  /** A still's `short` template, and `whole()` for the one that takes three times as long. */
+  async function describe(still, {enrolling} = {}) {
     const {photo, landmarks} = still;
-    const dlib = await describeByDlib(photo, landmarks);
-    const problem = pictureProblem({...still, ...dlib.quality}, {enrolling});
-    if (problem) {
-      return {problem};
-    }
-    const faceres = await describeByFaceres(photo, landmarks);
+    const {vector: dlib, quality} = await describeByDlib(photo, landmarks);
+    let whole;
     return {
-      template: packTemplate({dlib: dlib.vector, faceres: faceres.vector}),
+      problem: pictureProblem({...still, ...quality}, {enrolling}),
+      short: packTemplate({dlib}),
+      whole: async () =>
+        (whole ??= packTemplate({
+          dlib,
+          faceres: await describeByFaceres(photo, landmarks),
+        })),
     };
   }
 
-  async function turnsIn(jpegs, first, reference) {
+  async function turnsIn(jpegs, first, firstFace) {
     for (const jpeg of jpegs) {
       const later = await locate(jpeg);
-      if (!later.problem && showsTurn(first, later)) {
-        const {template} = await describe(later, {reference});
-        if (template && passes(template, reference)) {
-          return true;
-        }
+      if (
+        !later.problem &&
+        showsTurn(first, later) &&
+        (await isSamePerson(await describe(later), firstFace))
+      ) {
+        return true;
       }
     }
     return false;
   }
 
-  return async function analyse(jpeg, {turned = [], ...options}) {
+  return async function analyse(jpeg, {enrolling, turned = [], reference}) {
     const first = await locate(jpeg);
-    const {problem, template} = first.problem
-      ? first
-      : await describe(first, options);
-    if (problem) {
-      return {problem};
+    const face = first.problem ? first : await describe(first, {enrolling});
+    if (face.problem) {
+      return {problem: face.problem};
     }
     // sharp encodes on a thread of its own, so a spare core makes it free.
-    const [photo, hasTurned] = await Promise.all([
-      encodeJpeg(first.photo),
-      turnsIn(turned, first, template),
+    const [photo, hasTurned, fingerprint] = await Promise.all([
+      encodeJpeg(first.photo, first.quarters),
+      turnsIn(turned, first, face),
+      fingerprintOf(first.photo),
     ]);
-    return {
-      template,
-      photo,
-      fingerprint: fingerprintOf(first.photo),
-      hasTurned,
-    };
+    const isSettled = reference && isPlainMatch(face.short, reference);
+    const template = isSettled ? face.short : await face.whole();
+    return {template, photo, fingerprint, hasTurned};
   };
 }

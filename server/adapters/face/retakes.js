@@ -1,5 +1,4 @@
 const RIVAL_FACE_SIZE = 0.7;
-const MIN_MESH_CONFIDENCE = 0.5;
 // Darkness and blur make strangers look alike to the models, so such photos get no score.
 // The light limit hasn't been checked across skin tones: don't raise it.
 const MIN_LIGHT = 20;
@@ -19,10 +18,10 @@ export function framingProblem([largest, second]) {
 }
 
 /** Why the main face can't be scored, or can't serve as a reference when enrolling, or null. */
-export function pictureProblem({face, mesh, light, sharpness}, {enrolling}) {
-  if (mesh.confidence < MIN_MESH_CONFIDENCE) {
-    return 'no_face';
-  }
+export function pictureProblem(
+  {faces: [face], mesh, light, sharpness},
+  {enrolling},
+) {
   if (light < MIN_LIGHT) {
     return 'too_dark';
   }

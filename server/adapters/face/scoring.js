@@ -1,15 +1,17 @@
 import {averageOf, enrolledOf, learnedCount, withSelfie} from './reference.js';
-import {distanceBetween} from './template.js';
+import {distanceBetween, isWhole} from './template.js';
 
 // The distance that scores 0.80, by how many selfies the reference has learned. An average
 // lies nearer to everyone, strangers included, so each selfie tightens it.
-const PASS_DISTANCES = [0.58, 0.548, 0.539, 0.534, 0.53];
+const PASS_DISTANCES = [0.579, 0.541, 0.529, 0.524, 0.52];
 const MAX_LEARNED = PASS_DISTANCES.length - 1;
 
 // The score is a logistic curve, with odds of 4 to 1 at the pass distance.
 const PASS_ODDS = 4;
 const SOFTNESS = 0.04;
 
+// A short template that passes by this much would pass whole as well.
+const PLAIN_MATCH_MARGIN = 0.07;
 const LOOKALIKE_MARGIN = 0.02;
 
 /** How far beyond a reference's pass distance a selfie lies. It passes at 0 or less. */
@@ -21,6 +23,9 @@ function excessOf(selfie, reference) {
 }
 
 export const passes = (selfie, reference) => excessOf(selfie, reference) <= 0;
+
+export const isPlainMatch = (selfie, reference) =>
+  excessOf(selfie, reference) <= -PLAIN_MATCH_MARGIN;
 
 /** A selfie's template against a reference: from 0 to 1, unrounded. */
 export function score(selfie, reference) {
@@ -42,7 +47,9 @@ export const canLearn = reference => learnedCount(reference) < MAX_LEARNED;
  * a reference can't be walked towards someone else.
  */
 export function learn(reference, selfie) {
-  return canLearn(reference) && passes(selfie, enrolledOf(reference))
+  return canLearn(reference) &&
+    isWhole(selfie) &&
+    passes(selfie, enrolledOf(reference))
     ? withSelfie(reference, selfie)
     : null;
 }

@@ -4,7 +4,7 @@ import {AVERAGE_FACE} from './averageFace.js';
 const PIPELINE_VERSION = 1;
 
 // Little-endian: the version (uint32), then the rarity, dlib's 128 numbers and
-// faceres's 1,024 (float32).
+// faceres's 1,024 (float32). A short template ends after dlib's.
 const FLOAT_BYTES = 4;
 const RARITY_AT = 4;
 const DLIB_AT = 8;
@@ -13,6 +13,8 @@ export const TEMPLATE_BYTES = FACERES_AT + 1024 * FLOAT_BYTES;
 
 const FACERES_WEIGHT = 0.5;
 const USUAL_RARITY = 0.4;
+// For close matches, the whole distance is usually this many times that of dlib's numbers alone.
+const WHOLE_OVER_SHORT = 1.6;
 
 function viewOf(bytes) {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
@@ -23,13 +25,13 @@ function withLength(vector, length) {
   return vector.map(value => value * factor);
 }
 
-export function packTemplate({dlib, faceres}) {
+export function packTemplate({dlib, faceres = []}) {
   const unitDlib = withLength(dlib, 1);
   const vector = [...unitDlib, ...withLength(faceres, FACERES_WEIGHT)];
   const rarity = Math.hypot(
     ...AVERAGE_FACE.map((mean, i) => unitDlib[i] - mean),
   );
-  const template = Buffer.alloc(TEMPLATE_BYTES);
+  const template = Buffer.alloc(DLIB_AT + vector.length * FLOAT_BYTES);
   template.writeUInt32LE(PIPELINE_VERSION);
   template.writeFloatLE(rarity, RARITY_AT);
   vector.forEach((value, i) =>
@@ -51,16 +53,19 @@ export function unpackTemplate(template) {
   };
 }
 
+export const isWhole = template => template.length === TEMPLATE_BYTES;
+
 function isCurrent(view) {
   return (
-    view.byteLength === TEMPLATE_BYTES &&
+    [FACERES_AT, TEMPLATE_BYTES].includes(view.byteLength) &&
     view.getUint32(0, true) === PIPELINE_VERSION
   );
 }
 
 /**
  * How unlike two faces are. Faces far from the average face crowd together, so their
- * distance is stretched by their rarity. A template of another version matches nothing.
+ * distance is stretched by their rarity. For a short template it is an estimate.
+ * A template of another version matches nothing.
  */
 export function distanceBetween(templateA, templateB) {
   const a = viewOf(templateA);
@@ -68,12 +73,14 @@ export function distanceBetween(templateA, templateB) {
   if (!isCurrent(a) || !isCurrent(b)) {
     return Infinity;
   }
+  const end = Math.min(a.byteLength, b.byteLength);
   let squares = 0;
-  for (let at = DLIB_AT; at < TEMPLATE_BYTES; at += FLOAT_BYTES) {
+  for (let at = DLIB_AT; at < end; at += FLOAT_BYTES) {
     const gap = a.getFloat32(at, true) - b.getFloat32(at, true);
     squares += gap * gap;
   }
   const rarity =
     (a.getFloat32(RARITY_AT, true) + b.getFloat32(RARITY_AT, true)) / 2;
-  return Math.sqrt((squares * rarity) / USUAL_RARITY);
+  const distance = Math.sqrt((squares * rarity) / USUAL_RARITY);
+  return end === TEMPLATE_BYTES ? distance : distance * WHOLE_OVER_SHORT;
 }

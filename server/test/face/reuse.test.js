@@ -18,6 +18,7 @@ for (const [how, change] of Object.entries({
   'at an odd size': image => image.resize(371),
   enlarged: image => image.resize(1500),
   mirrored: image => image.flop(),
+  'on its side': image => image.rotate(270),
 })) {
   test(`an earlier photo is reused ${how}`, async () => {
     for (const {photo, fingerprint} of earlier) {
@@ -27,14 +28,17 @@ for (const [how, change] of Object.entries({
   });
 }
 
-test('no new take of the same pose in the same place is reused', async () => {
-  const seen = earlier.map(({fingerprint}) => fingerprint);
-  for (let take = 1; take <= 30; take++) {
-    const fingerprint = await fingerprintOf(await sampleStill('A2'));
-    assert.equal(matcher.isReused(fingerprint, seen), false, `take ${take}`);
-    seen.push(fingerprint);
-  }
-});
+for (const [light, gain] of Object.entries({good: 1, dim: 0.25})) {
+  test(`no new take of one pose in one place is reused, in ${light} light`, async () => {
+    const seen = [];
+    for (let take = 1; take <= 20; take++) {
+      const still = sharp(await sampleStill('A2', {take})).linear(gain, 0);
+      const fingerprint = await fingerprintOf(await still.toBuffer());
+      assert.equal(matcher.isReused(fingerprint, seen), false, `take ${take}`);
+      seen.push(fingerprint);
+    }
+  });
+}
 
 test('before a fixed camera, a head that has moved by two pixels is a new picture', async () => {
   const head = await sharp(await samplePhoto('A1'))

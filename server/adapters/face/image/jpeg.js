@@ -10,7 +10,7 @@ sharp.cache(false);
 sharp.block({operation: ['VipsForeignLoad']});
 sharp.unblock({operation: ['VipsForeignLoadJpegBuffer']});
 
-/** Resolves to upright sRGB pixels, or to null when the bytes aren't a whole JPEG of a usable size. */
+/** Resolves to sRGB pixels, or to null when the bytes aren't a whole JPEG of a usable size. */
 export async function decodeJpeg(bytes) {
   try {
     const {data, info} = await sharp(bytes, {
@@ -27,9 +27,13 @@ export async function decodeJpeg(bytes) {
   }
 }
 
-/** Made from the pixels alone, so nothing else in the upload can reach storage. */
-export function encodeJpeg({pixels, width, height}) {
+/**
+ * Made from the pixels alone, so nothing else in the upload can reach storage. They are
+ * turned anticlockwise by `quarters` of a turn.
+ */
+export function encodeJpeg({pixels, width, height}, quarters) {
   return sharp(pixels, {raw: {width, height, channels: 3}})
+    .rotate(-90 * quarters)
     .jpeg({quality: STORED_QUALITY, optimiseCoding: false})
     .toBuffer();
 }

@@ -3,14 +3,15 @@ const SAME_FACE_OVERLAP = 0.3;
 const ROW_LENGTH = 16;
 
 /** The boxes that one of BlazeFace's anchor grids is confident about, in chip pixels. */
-export function readGrid({logits, rows}, {cells, anchorsPerCell}, chipSize) {
+export function readGrid({logits, rows}, {stride, anchorsPerCell}, chipSize) {
+  const cells = chipSize / stride;
   const boxes = [];
   logits.forEach((logit, anchor) => {
     const confidence = 1 / (1 + Math.exp(-logit));
     if (confidence >= MIN_CONFIDENCE) {
       const cell = Math.floor(anchor / anchorsPerCell);
-      const anchorX = ((cell % cells) + 0.5) * (chipSize / cells);
-      const anchorY = (Math.floor(cell / cells) + 0.5) * (chipSize / cells);
+      const anchorX = ((cell % cells) + 0.5) * stride;
+      const anchorY = (Math.floor(cell / cells) + 0.5) * stride;
       const row = rows.subarray(anchor * ROW_LENGTH);
       const pointAt = i => ({x: anchorX + row[i], y: anchorY + row[i + 1]});
       boxes.push({

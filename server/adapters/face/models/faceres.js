@@ -31,6 +31,6 @@ export async function loadFaceres() {
   return async function describe(photo, landmarks) {
     warp(photo, align(landmarks, POSE), network.chip, LEVELS);
     const [vector] = await network.run();
-    return {vector};
+    return vector;
   };
 }

@@ -1,21 +1,30 @@
 import {faceWidth, noseOffset} from './axes.js';
-import {noseLikeness, nosePatch} from './nose.js';
+import {paperLikeness} from './paper.js';
+import {patchOf} from './patch.js';
 
 const MIN_FIRST_WIDTH = 1.1;
 const MIN_NOSE_MOVE = 0.08;
-const MAX_NOSE_LIKENESS = 0.9;
+const MAX_PAPER_LIKENESS = 0.8;
 
 /**
  * Whether the face in `later` is seen from another side than the one in `first`, as a picture
  * of a face can't be. Each is `{photo, landmarks}`. Whose faces they are isn't asked here.
  */
 export function showsTurn(first, later) {
-  const move = noseOffset(later.landmarks) - noseOffset(first.landmarks);
-  const patchOf = ({photo, landmarks}) => nosePatch(photo, landmarks);
-  return (
-    faceWidth(first.landmarks) >= MIN_FIRST_WIDTH &&
-    Math.abs(move) >= MIN_NOSE_MOVE &&
-    // The mesh invents depth on a bent print, so the pixels must agree with it.
-    noseLikeness(patchOf(first), patchOf(later)) <= MAX_NOSE_LIKENESS
+  const from = noseOffset(first.landmarks);
+  const to = noseOffset(later.landmarks);
+  if (
+    faceWidth(first.landmarks) < MIN_FIRST_WIDTH ||
+    Math.abs(to - from) < MIN_NOSE_MOVE
+  ) {
+    return false;
+  }
+
+  // The mesh invents depth on a bent print, so the pixels must agree with it.
+  const nearSide = Math.sign(from - to);
+  const mayBeMirrored = Math.abs(to + from) < MIN_NOSE_MOVE;
+  const before = patchOf(first, nearSide);
+  return (mayBeMirrored ? [nearSide, -nearSide] : [nearSide]).every(
+    side => paperLikeness(before, patchOf(later, side)) <= MAX_PAPER_LIKENESS,
   );
 }
