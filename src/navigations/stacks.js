@@ -29,7 +29,6 @@ const BY_ACTION = {
   seeSchedule: [ROUTES.PERSON_SCHEDULE],
   editHours: [ROUTES.ENTRY_FORM],
   editSchedule: [ROUTES.SHIFT_FORM],
-  runPayroll: [ROUTES.PAST_EXPORT],
   managePeople: [
     ROUTES.PERSON_FORM,
     ROUTES.CONFIRM_EMAIL,
