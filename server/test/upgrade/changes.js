@@ -103,6 +103,7 @@ export const ANSWER_BECOMES = {
   '/exports/:id': () => null,
   '/entries/:id': entry => withCodes(withCauses(entry)),
   '/org': withRuleSets,
+  '/people': ({users}) => ({users: users.map(withPastRules)}),
 };
 
 /** For a layout of the timesheet CSV, what a saved line has become. */
