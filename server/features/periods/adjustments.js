@@ -2,6 +2,7 @@ import {PAY_CODES, sumHours} from '@punchwell/rules/payCodes';
 import {addUp, isAdjustment} from '@punchwell/rules/periodPay';
 import {groupBy} from '@punchwell/rules/totals';
 import {STANDING, latestClosing} from '../../record/closings.js';
+import {readRecord} from '../../record/recordLines.js';
 
 const isLeave = ({code}) => Boolean(PAY_CODES[code].leave);
 
@@ -13,6 +14,16 @@ function lastChangeIn(audit) {
   );
   if (isVoided) return {cause: 'voided', auditId};
   return {cause: version === 1 && cause === 'edit' ? 'added' : cause, auditId};
+}
+
+/** Whether a row has been left as a restore made it, if that restore also put back the last closing. */
+async function restoreTest(db, {orgId, readRevision, revision}) {
+  if (readRevision !== null) return () => false;
+  const {sourceIds} = await readRecord(db, orgId, () => ({
+    revision: {gt: revision},
+  }));
+  const savedSince = new Set(sourceIds);
+  return sourceId => !savedSince.has(sourceId);
 }
 
 /** An open period's lines, with the `cause` and `auditId` of each adjustment. */
@@ -33,12 +44,12 @@ export async function withCauses(db, org, period, lines) {
     },
   );
   const changes = groupBy(audit, row => row.entryId);
-  const isRestored = last.readRevision === null;
+  const isAsRestored = await restoreTest(db, last);
 
   function causeOf(line) {
     if (changes.has(line.sourceId))
       return lastChangeIn(changes.get(line.sourceId));
-    if (isRestored) return {cause: 'restore'};
+    if (isAsRestored(line.sourceId)) return {cause: 'restore'};
     // With no change of its own, an entry's overtime has followed another in its week.
     return {cause: isLeave(line) ? 'leave' : 'knock_on'};
   }

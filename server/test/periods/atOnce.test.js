@@ -88,7 +88,7 @@ test('a close is refused whole if the schedule changes under it', async t => {
   assert.deepEqual(await stored(), [0, 0, 0]);
 });
 
-test('a server that dies midway has paid nothing, and its draft is swept up', async t => {
+test('a draft that is left behind pays nothing, and is swept up', async t => {
   const {manager, closeAs, gate, period, stored} = await setUp(t);
   gate.open();
   const before = await period(day(0));

@@ -29,6 +29,7 @@ export async function createWorkplace(server, seed) {
   );
   const staff = [team.employee, await team.addPerson()];
   const sites = [team.site, await team.addSite({name: 'Depot'})];
+  const jobs = [{id: null}, await ok(manager.post('/jobs', {name: 'Cook'}))];
   const [entries, leave] = [[], []];
 
   const upTo = (days, today) => addDays(today, -chance.between(0, days));
@@ -96,6 +97,7 @@ export async function createWorkplace(server, seed) {
           standing: standing === 'void' ? 'counted' : 'void',
         })),
     ],
+    [2, () => edit(() => ({jobId: chance.pick(jobs).id}))],
     [8, takeLeave],
     [
       2,

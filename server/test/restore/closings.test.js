@@ -16,7 +16,8 @@ const figuresOf = ({status, version, closedAt, totals}) => ({
 });
 
 test('periods closed or reopened after the backup stay so, and hours that it lost are named', async () => {
-  const {add, close, reopen, period} = await newPayroll(server);
+  const {manager, employee, add, close, reopen, period} =
+    await newPayroll(server);
   await add(day(0), '09:00-12:00');
   await add(day(7), '09:00-11:00');
   await ok(close(day(0)));
@@ -50,8 +51,10 @@ test('periods closed or reopened after the backup stay so, and hours that it los
     [['lost_in_restore', day(1)]],
   );
   await add(day(1), '09:00-10:00');
+  const holiday = {type: 'holiday', from: day(2), minutes: 240};
+  await ok(manager.post('/leave', {...holiday, userIds: [employee.id]}));
   const {totals, warningCount} = await ok(close(day(14)));
-  assert.deepEqual([totals, warningCount], [[], 0]);
+  assert.deepEqual([byCode(totals), warningCount], [{holiday: 240}, 0]);
 });
 
 test('so does the first period, when the backup had no schedule yet', async () => {
