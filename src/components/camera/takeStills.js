@@ -1,6 +1,6 @@
 /** How long after the camera is ready the first still is taken, and how long after that each later one. */
 export const PACES = {
-  usual: {lookMs: 500, turnMs: [800, 1400]},
+  usual: {lookMs: 400, turnMs: [800, 1400]},
   // Someone whose first try was no good needs time to find the light or the oval.
   retake: {lookMs: 1600, turnMs: [1200, 2200]},
   // A prompt takes longer to hear than to see.
