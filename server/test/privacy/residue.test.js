@@ -2,9 +2,11 @@ import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {test} from 'node:test';
+import {addDays} from '@punchwell/rules/calendar';
 import {createCipher} from '../../adapters/cipher.js';
 import {RETRY_MS} from '../../mail/outbox.js';
 import {punch} from '../clock/support.js';
+import {periodsFor} from '../periods/support.js';
 import {newEmail, ok, useTestServer} from '../support/index.js';
 import {createPhone} from '../support/phone.js';
 import {findTraces, readServer} from './residue.js';
@@ -185,4 +187,26 @@ test('a manager who moves an account to another address finds no face data in it
   assert.deepEqual(findTraces(await readServer(server.ctx), traces.face), {});
   const {counts} = await ok((await server.signIn(employee)).get('/me/data'));
   assert.equal(counts.faceScores, 0);
+});
+
+test('a closed period keeps no trace of a deleted person’s name or words', async () => {
+  const {employee, manager, open, traces} = await createFullLife(server);
+  const {close, post} = periodsFor(server, manager);
+  const payFrom = addDays(open.workDate, -20);
+  await ok(manager.patch('/org', {ruleSet: 'us', payEvery: 'week', payFrom}));
+  const note = `A shift is missing. ${employee.name}`;
+  await ok(
+    employee.post(`/pay-periods/${payFrom}/confirm`, {figures: [], note}),
+  );
+  for (const days of [0, 7, 14]) await ok(close(addDays(payFrom, days)));
+  await ok(
+    post(addDays(payFrom, 14), 'reopen', {reason: `${employee.name} asked`}),
+  );
+
+  await ok(employee.delete('/me'));
+  await server.ctx.jobs.idle();
+  assert.deepEqual(
+    findTraces(await everywhere(createPhone(manager)), traces.account),
+    {},
+  );
 });
