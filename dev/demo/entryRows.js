@@ -33,10 +33,10 @@ const position = (side, site, metres) => ({
   [`${side}OnSite`]: metres <= site.radiusM,
 });
 
-/** A person's entries for whole weeks of shifts. A shift may set any other column too. */
-export function entryRows(shifts, {org, user, site, now, random}) {
+/** A person's entries for whole weeks of shifts. A shift may set its own `site`, and any other column. */
+export function entryRows(shifts, {org, user, site: usual, now, random}) {
   const metres = () => Math.round(5 + random() * 40);
-  const rows = shifts.map(shift => {
+  const rows = shifts.map(({site = usual, ...shift}) => {
     const blank = blankEntry();
     const flags = mergeFlags(shift.flags ?? [], timeFlags(shift, now));
     return {
@@ -53,7 +53,7 @@ export function entryRows(shifts, {org, user, site, now, random}) {
       ...shift,
       breaks: shift.breaks.map(rest => ({
         id: randomUUID(),
-        entryId: blank.id,
+        entryId: shift.id ?? blank.id,
         ...rest,
       })),
       state: stateOf(shift),
@@ -68,7 +68,7 @@ export function entryRows(shifts, {org, user, site, now, random}) {
 
 /** The audit rows of an entry's punches. */
 export function auditOf(entry) {
-  const {id, orgId, userId, siteId} = entry;
+  const {id, orgId, userId, siteId, jobId} = entry;
   let before = {...blankEntry(), id, userId};
   return punchesOf(entry).flatMap(([kind, now], i) => {
     const after =
@@ -78,6 +78,7 @@ export function auditOf(entry) {
             ...before,
             ...punchChanges(before, kind, now),
             siteId,
+            jobId,
             version: i + 1,
           };
     const rows = auditRows({orgId, now}, before, after, {

@@ -6,7 +6,8 @@ import {
   toInstant,
 } from '@punchwell/rules/calendar';
 import {expectedEnd} from '@punchwell/rules/overrun';
-import {weekOf, workDateOf} from '@punchwell/rules/payRules';
+import {policyOn, weekOf, workDateOf} from '@punchwell/rules/payRules';
+import {partAfter} from '@punchwell/rules/switches';
 import {foundOrg, insertUser} from '../../server/accounts/users.js';
 import {createWrite} from '../../server/write.js';
 import {enrolAll} from './enrolment.js';
@@ -29,6 +30,7 @@ import {
   shiftFrom,
 } from './rota.js';
 import {MISHAPS, tellStories} from './stories.js';
+import {SWITCHES, switched} from './switches.js';
 
 const DAYS_BACK = 35;
 
@@ -58,8 +60,8 @@ function scheduleOf(key, org, now) {
   ];
 }
 
-async function hire(w, key, {sites, now, random}) {
-  const {name, role = 'employee', rota, sites: siteKeys} = STAFF[key];
+async function hire(w, key, {sites, jobs, now, random}) {
+  const {name, role = 'employee', sites: siteKeys} = STAFF[key];
   const org = await w.org();
   const site = sites[siteKeys[0]];
   const user = await insertUser(w, {
@@ -67,7 +69,9 @@ async function hire(w, key, {sites, now, random}) {
     role,
     email: emailOf(name),
     siteIds: siteKeys.map(each => sites[each].id),
+    jobIds: STAFF[key].jobs.map(each => jobs[each].id),
   });
+  const [jobId] = user.jobIds;
 
   const schedule = scheduleOf(key, org, now);
   const thisWeek = weekOf(org, workDateOf(org, now));
@@ -77,7 +81,8 @@ async function hire(w, key, {sites, now, random}) {
       ...shift,
       userId: user.id,
       siteId: site.id,
-      note: rota.note,
+      jobId,
+      note: '',
     });
   }
 
@@ -86,16 +91,35 @@ async function hire(w, key, {sites, now, random}) {
     .map(shift => punched(shift, now, random))
     .map((shift, i, {length}) => ({
       ...shift,
+      jobId,
       ...expectedEnd(shift, schedule, []),
       ...MISHAPS[key]?.[length - i]?.(shift),
-    }));
+    }))
+    .flatMap((shift, i, {length}) => {
+      const to = SWITCHES[key]?.[length - i];
+      if (!to) return [shift];
+      const changes = to.job
+        ? {jobId: jobs[to.job].id}
+        : {site: sites[to.site]};
+      return switched(
+        shift,
+        to.after,
+        changes,
+        policyOn(org, user, thisWeek.from),
+      );
+    });
   const entries = entryRows(
     past.filter(shift => !shift.missed),
     {org, user, site, now, random},
   );
   await w.insertMany('entries', entries);
   await w.tx.append('auditLog', entries.flatMap(auditOf));
-  return {user, entries, missed: past.filter(shift => shift.missed)};
+  const isWhole = entry => !entry.continuesId && !partAfter(entry, entries);
+  return {
+    user,
+    entries: entries.filter(isWhole),
+    missed: past.filter(shift => shift.missed),
+  };
 }
 
 async function hireStaff(w, now) {
@@ -103,10 +127,14 @@ async function hireStaff(w, now) {
   for (const [key, site] of Object.entries(SITES)) {
     sites[key] = await w.insert('sites', {...site, retired: false});
   }
+  const jobs = {};
+  for (const name of Object.values(STAFF).flatMap(person => person.jobs)) {
+    jobs[name] ??= await w.insert('jobs', {name, retired: false});
+  }
   const staff = {};
   const random = createRandom();
   for (const key of Object.keys(STAFF)) {
-    staff[key] = await hire(w, key, {sites, now, random});
+    staff[key] = await hire(w, key, {sites, jobs, now, random});
   }
   await insertUser(w, {...BOOKKEEPER, email: emailOf(BOOKKEEPER.name)});
   return staff;

@@ -50,6 +50,9 @@ test('the Dashboard, people, sites and the deletion register', async () => {
   await tap('Back');
   await tap('People');
   await check('Ana Duarte', ROUTES.TEAM);
+  await tap('Track hours by job');
+  await check('Who does it', ROUTES.JOB_FORM);
+  await tap('Back');
   await tap(/Ana Duarte/);
   await check('Edit person', ROUTES.PERSON_FORM);
   await tap('Erase their data');

@@ -25,7 +25,11 @@ export function entryNamed({entries, log}, name) {
 function punchWithoutClockIn(known, punch) {
   const {person, now} = known;
   const entry = {
-    ...newEntry(person, punch.entryName, earlier(punch.at, now)),
+    ...newEntry(
+      person,
+      punch.entryName,
+      keptTime(earlier(punch.at, now), known.entries),
+    ),
     siteId: person.siteIds[0] ?? null,
   };
   const raise = ['no_clock_in'];
@@ -89,5 +93,7 @@ const inWholeSeconds = (effect, entries) => ({
 export function applyPunch(known, punch) {
   const entry = entryNamed(known, punch.entryName) ?? null;
   const effect = combine({entry}, effectOf(known, punch, entry));
-  return inWholeSeconds(effect, known.entries);
+  // A new part begins exactly where the last one ends.
+  const ended = effect.ended ? [effect.ended.changes] : [];
+  return inWholeSeconds(effect, [...known.entries, ...ended]);
 }

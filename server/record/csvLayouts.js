@@ -45,6 +45,15 @@ export function codeColumns(code, t) {
     : [column('minutes', Number), column('hours', decimalHours)];
 }
 
+/** The column of each entry's job, for an organisation that has any `jobs`. */
+export function jobColumns(jobs, t) {
+  const names = new Map(jobs.map(({id, name}) => [id, name]));
+  const cellOf = ({entry}) => names.get(entry?.jobId);
+  return jobs.length > 0
+    ? [{heading: t('timesheets.columns.job'), cellOf}]
+    : [];
+}
+
 const localTime =
   field =>
   ({entry, timeZone}) =>

@@ -42,7 +42,8 @@ const SHAPING = ['clockIn', 'firstClockIn', 'clockOut', 'standing'];
 /** The `{entry, changes, raise, lower}` that a save brings to the part that follows it, or null. */
 export async function effectOnNextPart({tx}, before, saved, cause) {
   if (!before.clockOut) return null;
-  const proof = ['punch', 'switch'].includes(cause) && lateProof(before, saved);
+  const proof =
+    ['punch', 'restore', 'switch'].includes(cause) && lateProof(before, saved);
   if (!proof && SHAPING.every(name => before[name] === saved[name]))
     return null;
   const entry = await tx.get('entries', {

@@ -3,7 +3,7 @@ import {groupByPerson} from '@punchwell/rules/totals';
 import {stringify} from 'csv-stringify/sync';
 import {translator} from '../translations/index.js';
 import {codesInUse} from './codesInUse.js';
-import {LAYOUTS, codeColumns} from './csvLayouts.js';
+import {LAYOUTS, codeColumns, jobColumns} from './csvLayouts.js';
 import {within} from './entries.js';
 import {TAKEN} from './leave.js';
 
@@ -13,6 +13,7 @@ const ENTRY_COLUMNS = [
   'id',
   'userId',
   'siteId',
+  'jobId',
   'workDate',
   'clockIn',
   'clockOut',
@@ -82,19 +83,21 @@ export async function* timesheetCsv(db, request) {
   const texts = t('timesheets', {returnObjects: true});
   const {columns, linesOf} = LAYOUTS[layout];
   const codes = await codesInUse(db, org, request.whose);
-  const byCode = codes.flatMap(code => codeColumns(code, t));
+  const jobs =
+    layout === 'entries' ? await db.list('jobs', {orgId: org.id}) : [];
+  const inUse = [
+    ...codes.flatMap(code => codeColumns(code, t)),
+    ...jobColumns(jobs, t),
+  ];
   const headings = ['id', 'name', ...Object.keys(columns)]
     .map(key => texts.columns[key])
-    .concat(byCode.map(({heading}) => heading));
+    .concat(inUse.map(({heading}) => heading));
   // Without the byte order mark, Excel garbles accents.
   yield stringify([headings], {...FOR_SPREADSHEETS, bom: true});
 
   const sites = await db.list('sites', {orgId: org.id});
   const siteNames = new Map(sites.map(({id, name}) => [id, name]));
-  const cells = [
-    ...Object.values(columns),
-    ...byCode.map(({cellOf}) => cellOf),
-  ];
+  const cells = [...Object.values(columns), ...inUse.map(({cellOf}) => cellOf)];
   const waiting = await peopleByName(db, request);
   const perRead = Math.ceil(PERSON_DAYS_PER_READ / (daysBetween(from, to) + 1));
 

@@ -30,6 +30,7 @@ export const ROUTES = {
   ORGANISATION_SETTINGS: 'OrganisationSettings',
 
   PERSON_FORM: 'PersonForm',
+  JOB_FORM: 'JobForm',
   SITE_FORM: 'SiteForm',
   PERSON_SCHEDULE: 'PersonSchedule',
   SHIFT_FORM: 'ShiftForm',

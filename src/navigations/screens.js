@@ -11,6 +11,7 @@ import DashboardScreen from '@screens/manager/dashboard/DashboardScreen';
 import PersonScheduleScreen from '@screens/manager/schedule/PersonScheduleScreen';
 import ScheduleBuilderScreen from '@screens/manager/schedule/ScheduleBuilderScreen';
 import ShiftFormScreen from '@screens/manager/schedule/ShiftFormScreen';
+import JobFormScreen from '@screens/manager/team/jobs/JobFormScreen';
 import PersonFormScreen from '@screens/manager/team/people/PersonFormScreen';
 import SiteFormScreen from '@screens/manager/team/sites/SiteFormScreen';
 import TeamScreen from '@screens/manager/team/TeamScreen';
@@ -64,6 +65,7 @@ export const SCREENS = {
   [ROUTES.TEAM]: TeamScreen,
   [ROUTES.PERSON_FORM]: PersonFormScreen,
   [ROUTES.SITE_FORM]: SiteFormScreen,
+  [ROUTES.JOB_FORM]: JobFormScreen,
 
   [ROUTES.SCHEDULE]: ScheduleScreen,
   [ROUTES.SCHEDULE_BUILDER]: ScheduleBuilderScreen,

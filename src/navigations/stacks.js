@@ -31,6 +31,7 @@ const BY_ACTION = {
   editSchedule: [ROUTES.SHIFT_FORM],
   managePeople: [
     ROUTES.PERSON_FORM,
+    ROUTES.JOB_FORM,
     ROUTES.CONFIRM_EMAIL,
     ROUTES.DELETION_REGISTER,
   ],

@@ -4,6 +4,7 @@ import {excusesShifts, holdsDate} from '@punchwell/rules/leave';
 import {hasOverrun} from '@punchwell/rules/overrun';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {runningEntry} from '@punchwell/rules/provisional';
+import {shiftStart} from '@punchwell/rules/switches';
 import {groupBy} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectLeaveList} from './leaveSelectors';
@@ -52,8 +53,9 @@ const onTheClock = (latest, now) =>
       status: entry.state === 'onBreak' ? ON_BREAK : WORKING,
       userId: entry.userId,
       siteId: entry.siteId,
+      jobId: entry.jobId,
       entryId: entry.id,
-      since: entry.clockIn,
+      since: shiftStart(entry),
       breakSince: entry.breaks.find(rest => !rest.end)?.start,
       concern: concernOf(entry, now),
     }))
@@ -89,6 +91,7 @@ function notIn({latest, shifts, leave, users, org}, now) {
       status: ABSENT,
       userId: shift.userId,
       siteId: shift.siteId,
+      jobId: shift.jobId,
       since: shift.start,
       concern: leaveConcern(leaveFor(shift)),
     }))

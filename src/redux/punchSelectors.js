@@ -63,16 +63,17 @@ export const selectMyEntries = createSelector(
     selectOrg,
     selectMe,
     listOf('sites'),
+    listOf('jobs'),
     selectMySyncedEntries,
     selectMyPendingCorrections,
     selectMyShifts,
     selectItems,
   ],
-  (org, person, sites, entries, requests, shifts, items) => {
+  (org, person, sites, jobs, entries, requests, shifts, items) => {
     const queued = items.filter(
       ({status, kind}) => status === WAITING && kind !== ASK_END,
     );
-    const synced = {person, sites, entries, requests, shifts};
+    const synced = {person, sites, jobs, entries, requests, shifts};
     return org && queued.length > 0
       ? withQueuedPunches(org, synced, queued).sort(byClockIn)
       : entries;

@@ -1,7 +1,9 @@
 import {requestAfter} from '@punchwell/rules/corrections';
 import {previewSave} from '@punchwell/rules/hours/changes';
+import {likelyJobId} from '@punchwell/rules/jobs';
 import {expectedEnd, movesExpectedEnd} from '@punchwell/rules/overrun';
 import {applyPunch, entryNamed} from '@punchwell/rules/punch/apply';
+import {combine} from '@punchwell/rules/punch/effects';
 import {flagsAfter} from '@punchwell/rules/settling';
 
 /** How a stored punch names its entry: by id, or by the `clientId` of the punch that began it. */
@@ -21,8 +23,11 @@ const unsentEntry = (me, id) => ({
   onPhoneOnly: true,
 });
 
-function entryAfter({shifts, entries}, before, {changes, raise, lower}, now) {
+function entryAfter(known, before, {changes, raise, lower}, now) {
+  const {shifts, entries} = known;
   const entry = {...before, ...changes, waiting: true};
+  if (entry.jobId === undefined)
+    entry.jobId = likelyJobId(known, entry.clockIn);
   if (movesExpectedEnd(before, entry)) {
     Object.assign(entry, expectedEnd(entry, shifts, entries));
   }
@@ -36,6 +41,13 @@ function entriesAfter({org, person, entries}, changed) {
   const saved = [...knockOn.map(({after}) => after), entry];
   const ids = saved.map(({id}) => id);
   return [...entries.filter(({id}) => !ids.includes(id)), ...saved];
+}
+
+/** An effect's `entry`, named `newId` if it is new, and all of the `entries` after it. */
+function saved(known, effect, newId, now) {
+  const before = effect.entry ?? unsentEntry(known.person, newId);
+  const entry = entryAfter(known, before, effect, now);
+  return {entry, entries: entriesAfter(known, entry)};
 }
 
 function requestsAfter(requests, entry, proposal, createdAt) {
@@ -61,11 +73,18 @@ function withPunch(known, item) {
   };
   const effect = applyPunch({...known, now: at}, punch);
   const {proposal, outcome, recordedAt} = effect;
-  const before = effect.entry ?? unsentEntry(known.person, punch.entryName);
-  const entry = entryAfter(known, before, effect, at);
+  const last = effect.ended && saved(known, effect.ended, punch.entryName, at);
+  const {entry, entries} = last
+    ? saved(
+        {...known, entries: last.entries},
+        combine(effect, {changes: {continuesId: last.entry.id}}),
+        clientId,
+        at,
+      )
+    : saved(known, effect, punch.entryName, at);
   return {
     ...known,
-    entries: entriesAfter(known, entry),
+    entries,
     requests: proposal
       ? requestsAfter(known.requests, entry, proposal, at)
       : known.requests,
@@ -78,7 +97,7 @@ function withPunch(known, item) {
 
 /**
  * A person's entries as the server will have them once these queued punches arrive. `synced` is
- * `{person, sites, entries, requests}`, as `applyPunch` takes them, and the person's `shifts`.
+ * `{person, sites, jobs, shifts, entries, requests}`, as `applyPunch` takes them.
  */
 export function withQueuedPunches(org, synced, items) {
   // The punch log isn't synced, but a request tells which entry its "Ask my manager" went to.

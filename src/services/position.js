@@ -1,3 +1,4 @@
+import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
 import {checkSites} from '@punchwell/rules/geofence';
 import {REFUSALS, Refusal} from '@punchwell/rules/refusal';
 
@@ -7,6 +8,12 @@ const FRESH_WITHIN_MS = 30000;
 
 // A fix is within its accuracy only two times in three, and nearly always within this many times it.
 const SURE_ACCURACIES = 3;
+
+const CHECK_LIFE_MS = 2 * MINUTE_MS;
+
+/** Whether a site check still holds, after the person's time at the camera or over a choice. */
+export const isStillFresh = ({at}, now) =>
+  Math.abs(msBetween(at, now)) <= CHECK_LIFE_MS;
 
 const PERMISSION_REFUSALS = {
   approximate: 'location_approximate',

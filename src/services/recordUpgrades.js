@@ -22,6 +22,7 @@ const UPGRADES = {
     pastRules: org.pastRules.map(withDefaults),
   }),
   users: ({pastHourly = [], ...user}) => ({
+    jobIds: [],
     ruleSet: null,
     pastRules: pastHourly.map(past => ({...past, ruleSet: null})),
     headTurn: true,
@@ -30,7 +31,11 @@ const UPGRADES = {
   entries: entry =>
     entry.hours
       ? entry
-      : {...entry, ...figuresOf(entry.workedMin, reasonsOf(entry))},
+      : {
+          jobId: null,
+          ...entry,
+          ...figuresOf(entry.workedMin, reasonsOf(entry)),
+        },
   leave: day => ({
     requestId: day.id,
     type: 'sick',

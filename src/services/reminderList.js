@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {clockOutReminderAt} from '@punchwell/rules/overrun';
 import {zoneOfShift} from '@punchwell/rules/shifts';
+import {shiftStart} from '@punchwell/rules/switches';
 import {selectCurrentEntry} from '@redux/punchSelectors';
 import {selectMyShifts} from '@redux/scheduleSelectors';
 import {
@@ -27,7 +28,8 @@ function beforeShift({state, t, formatsAt}, {id, start, end, siteId}) {
 }
 
 function toClockOut({t, formatsAt}, entry) {
-  const {clockIn, scheduledEnd} = entry;
+  const {scheduledEnd} = entry;
+  const clockIn = shiftStart(entry);
   return {
     id: 'clock-out',
     at: Date.parse(clockOutReminderAt(entry)),

@@ -109,7 +109,10 @@ async function recoverLost(w, person, receipt, lost) {
     w,
     person,
     stored,
-    {...receipt, entry: await recoverSwitch(w, person, entry, receipt)},
+    {
+      ...receipt,
+      entry: await recoverSwitch(w, person, stored, {...receipt, entry}),
+    },
     endedAt,
   );
   for (const asked of receipt.requests) await recoverRequest(w, saved, asked);

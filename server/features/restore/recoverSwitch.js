@@ -1,8 +1,7 @@
 import {overlaps} from '@punchwell/rules/entryChecks';
-import {withStanding} from '@punchwell/rules/punch/effects';
 import {NO_PLACE_OUT} from '@punchwell/rules/punch/positions';
 import {DECISIONS} from '@punchwell/rules/settling';
-import {overlapping} from '../../record/entries.js';
+import {shiftStart} from '@punchwell/rules/switches';
 import {saveEntry} from '../../record/saveEntry.js';
 
 // A Switch is on the receipts of the entry that it began, and on none of the one that it ended.
@@ -17,21 +16,43 @@ const endBefore = ({breaks}, {clockIn}) => ({
   ...NO_PLACE_OUT,
 });
 
-/** Ends the part before `entry` once more. Any punches that it has taken since the restore are `entry`'s. */
-async function endPartBefore(w, person, entry, asOf) {
-  const id = entry.continuesId;
-  const last = id && (await w.tx.get('entries', {id, userId: person.id}));
-  if (!last || !runsInto(last, entry)) return entry;
-  const decided = {entryId: id, cause: DECISIONS, at: {gt: asOf}};
-  if (await w.tx.get('auditLog', decided)) return entry;
+/** The `last` and `next` parts beside `entry`, which is to have this `id`. Any between may still be lost. */
+async function partsBeside({tx}, {id: userId}, entry, id) {
+  const {continuesId, clockIn} = entry;
+  const start = shiftStart(entry);
+  const found = await tx.list(
+    'entries',
+    [
+      {id: [continuesId].filter(Boolean)},
+      {continuesId: id},
+      {firstClockIn: start},
+      {clockIn: start, clientId: {not: null}},
+    ].map(where => ({...where, userId, standing: {not: 'void'}})),
+    {orderBy: ['clockIn']},
+  );
+  const parts = found.filter(part => part.id !== id);
+  return {
+    last:
+      continuesId &&
+      (parts.find(part => part.id === continuesId) ??
+        parts.findLast(part => part.clockIn < clockIn)),
+    next:
+      parts.find(part => [id, entry.id].includes(part.continuesId)) ??
+      parts.find(
+        part =>
+          part.continuesId && part.id !== continuesId && part.clockIn > clockIn,
+      ),
+  };
+}
 
-  // While it seemed to run on, it may have been held for overlapping later entries.
-  const entries = await w.tx.list('entries', overlapping(last));
-  const {changes, lower} = withStanding({entries}, last, {
-    changes: endBefore(last, entry),
-  });
-  const options = {actorId: person.id, user: person, cause: 'restore', lower};
-  await saveEntry({...w, now: asOf}, last, changes, options);
+/** Ends `last` at the Switch once more. Any punches that it has taken since the restore are `entry`'s. */
+async function endAtSwitch(w, person, last, entry, asOf) {
+  const decided = {entryId: last.id, cause: DECISIONS, at: {gt: asOf}};
+  if (!runsInto(last, entry) || (await w.tx.get('auditLog', decided)))
+    return entry;
+
+  const options = {actorId: person.id, user: person, cause: 'restore'};
+  await saveEntry({...w, now: asOf}, last, endBefore(last, entry), options);
   if (entry.clockOut) return entry;
   const since = last.breaks.filter(
     ({start}) => start > asOf && entry.state === 'open',
@@ -43,14 +64,16 @@ async function endPartBefore(w, person, entry, asOf) {
   };
 }
 
-/** A receipt's entry, fitted to the parts of its shift that the database has. */
-export async function recoverSwitch(w, person, given, {asOf}) {
-  const entry = await endPartBefore(w, person, given, asOf);
-  const next = await w.tx.get('entries', {
-    continuesId: entry.id,
-    standing: {not: 'void'},
-  });
-  return next && runsInto(entry, next)
-    ? {...entry, ...endBefore(entry, next)}
+/** A receipt's entry, fitted between the parts of its shift that the database has. */
+export async function recoverSwitch(w, person, stored, {entry, asOf}) {
+  const {id} = stored ?? entry;
+  const {last, next} = await partsBeside(w, person, entry, id);
+  if (next && next.continuesId !== id)
+    await w.update('entries', next.id, {continuesId: id});
+  const joined = last
+    ? await endAtSwitch(w, person, last, {...entry, continuesId: last.id}, asOf)
     : entry;
+  return next && runsInto(joined, next)
+    ? {...joined, ...endBefore(joined, next)}
+    : joined;
 }

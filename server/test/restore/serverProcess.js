@@ -17,7 +17,11 @@ takeOrders(startRestorableServer('2027-01-01T00:00:00.000Z'), {
     const people = [employee];
     while (people.length < size) people.push(await addPerson());
     for (const person of people) await ok(enrol(person));
-    return {url: server.url, manager, site, people};
+    const giveTo = people.map(({id}) => id);
+    const jobs = [];
+    for (const name of ['Server', 'Host'])
+      jobs.push(await ok(manager.post('/jobs', {name, giveTo})));
+    return {url: server.url, manager, site, jobs, people};
   },
   errors: server =>
     server.allLogs().filter(line => JSON.parse(line).level >= ERROR_LEVEL),

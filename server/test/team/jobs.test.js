@@ -141,6 +141,23 @@ test('whatever had a job before it was retired can still be saved', async () => 
   assert.deepEqual(saved, [jobId, jobId, jobId]);
 });
 
+test('the entries CSV gains a last column for the job, only once there are jobs', async () => {
+  const linesOf = async ({manager}) => {
+    const text = await ok(
+      manager.get('/timesheets.csv', {from: '2027-03-01', to: '2027-03-01'}),
+    );
+    return String(text).trim().split('\r\n');
+  };
+  const [plain] = await linesOf(await server.createTeam());
+  const crew = await setUp();
+  await crew.jobWorkedOn(1);
+  await ok(crew.change(crew.jobs.server, {name: '=Server', retired: true}));
+
+  const [headings, row] = await linesOf(crew);
+  assert.equal(headings, `${plain},Job`);
+  assert.equal(row.split(',').at(-1), "'=Server");
+});
+
 test('a manager’s change of an entry’s job is audited', async () => {
   const {manager, jobs, live, edit} = await setUp();
   const entry = await live('in', '09:00');

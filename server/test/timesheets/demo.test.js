@@ -40,6 +40,13 @@ async function assertLivelyDemo(ctx) {
   );
   assert.ok(employee.enrolledAt && !newcomer.enrolledAt);
   assert.ok(open.every(({userId}) => userId !== employee.id));
+  const own = await store.list('entries', {userId: employee.id});
+  assert.deepEqual(
+    new Set(own.map(({jobId}) => jobId)),
+    new Set(employee.jobIds),
+  );
+  assert.ok(own.some(({overtimeMin}) => overtimeMin > 0));
+  assert.ok(open.some(({continuesId}) => continuesId));
   await assertSoundHours(ctx, manager.orgId);
 }
 

@@ -8,6 +8,7 @@ export default {
     date: 'Date',
     from: 'From',
     to: 'To',
+    job: 'Job',
     site: 'Site',
     clockIn: 'Clock in',
     clockOut: 'Clock out',

@@ -9,6 +9,7 @@ export default {
     date: 'Fecha',
     from: 'Desde',
     to: 'Hasta',
+    job: 'Puesto',
     site: 'Lugar de trabajo',
     clockIn: 'Entrada',
     clockOut: 'Salida',

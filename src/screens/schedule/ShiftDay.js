@@ -2,14 +2,13 @@ import {daysBetween} from '@punchwell/rules/calendar';
 import {scheduledMinutes} from '@punchwell/rules/shifts';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 import Chips from '@components/badges/Chips';
 import Card from '@components/cards/Card';
 import ListRow from '@components/cards/ListRow';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useFormatsOn from '@hooks/useFormatsOn';
-import {selectSites} from '@redux/selectors';
+import useWorkName from '@hooks/useWorkName';
 import {leaveTitle} from '@screens/timesheets/leave/leaveLooks';
 import {joinFacts} from '@utils/wording';
 import DateTile from './DateTile';
@@ -29,7 +28,7 @@ export default function ShiftDay({date, shifts, leave, now, onPress}) {
   const {t} = useTranslation();
   const f = useFormatsOn(date);
   const styles = useStyles();
-  const sites = useSelector(selectSites);
+  const nameOf = useWorkName();
   const daysAhead = daysBetween(f.dateOf(now), date);
   const what = leave && leaveTitle(t, leave.days);
 
@@ -51,7 +50,7 @@ export default function ShiftDay({date, shifts, leave, now, onPress}) {
             label={`${f.punchTime(shift.start)} – ${f.punchTime(shift.end)}`}
             detail={joinFacts(
               f.duration(scheduledMinutes([shift])),
-              sites[shift.siteId]?.name,
+              nameOf(shift),
             )}
             style={index > 0 && styles.ruled}
             onPress={onPress && (() => onPress(shift))}>

@@ -1,4 +1,3 @@
-import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
 import {mustTurn} from '@punchwell/rules/faceCheck';
 import {checkSites} from '@punchwell/rules/geofence';
 import {lockRefusal} from '@punchwell/rules/lockout';
@@ -12,11 +11,8 @@ import {
 import {selectMe, selectOrg} from '@redux/selectors';
 import {FAILED} from '@redux/slices/punches';
 import {selectLikelyStart} from '@redux/trySelectors';
-import {allowLocation, fixForSites} from '../position';
+import {allowLocation, fixForSites, isStillFresh} from '../position';
 import {sendRequest} from './sendRequest';
-
-/** After this long at the camera, the site is checked again. */
-const ATTEMPT_LIFE_MS = 2 * MINUTE_MS;
 
 /** The steps of clocking in, for the screens to call in turn. */
 export function createClockIn(parts) {
@@ -57,8 +53,7 @@ export function createClockIn(parts) {
   async function clockIn(attempt, stills = []) {
     try {
       checkPerson();
-      const isFresh =
-        Math.abs(msBetween(attempt.at, phoneNow())) <= ATTEMPT_LIFE_MS;
+      const isFresh = isStillFresh(attempt, phoneNow());
       const {at, fix, site} = isFresh ? attempt : await locate();
       const {startAt, tries} = likelyStart();
       const refused = tries.filter(({refusal}) => refusal);

@@ -4,6 +4,7 @@ import {
   BREAK_START,
   CLOCK_IN,
   CLOCK_OUT,
+  SWITCH,
 } from '@punchwell/rules/punches';
 import {selectMySyncedEntries} from '@redux/punchSelectors';
 import {isPunchOf} from '@redux/queuedEntries';
@@ -28,6 +29,10 @@ const CALLS = {
   }),
   [BREAK_START]: breakCall('start'),
   [BREAK_END]: breakCall('end'),
+  [SWITCH]: ({entryId, fix, siteId, jobId}) => ({
+    path: `/entries/${entryId}/switch`,
+    body: {...fix, siteId, jobId},
+  }),
   [CLOCK_OUT]: ({entryId, fix}) => ({
     path: `/entries/${entryId}/clock-out`,
     body: fix,
@@ -142,16 +147,21 @@ export function createCourier(parts) {
     if (kind === ASK_END) return sendRealEnd(item);
     const {path, body} = callFor(item, stamp(queued));
     const call = {path, body: {...body, withReceipt: true}};
-    const {receipt, ...record} = await post(call, 'id');
+    const {receipt, previous, ...record} = await post(call, 'id');
     // The server has the punch, so a full disk mustn't make it seem to have failed.
     if (receipt) await recovery.keep(item, receipt).catch(() => {});
     delivered.add(clientId);
     const rows =
       kind === ASK_MANAGER
         ? await withItsEntry(item, record)
-        : {entries: [record]};
+        : {entries: [previous, record].filter(Boolean)};
     store.dispatch(recordsReceived(rows));
-    if (kind !== ASK_MANAGER) dropLostCopy(item, record);
+    if (kind !== ASK_MANAGER) {
+      const named = rows.entries.find(entry => isPunchOf(entry, item));
+      if (named) dropLostCopy(item, named);
+      // It went to a part of the shift that this phone hadn't heard of.
+      else if (record.continuesId) services.sync.now();
+    }
     await services.cache.flush().catch(() => {});
 
     const latest = outbox.find(clientId);

@@ -13,6 +13,7 @@ import {createQueue} from './queue';
 import {askForEnd} from './realEnd';
 import {openReceipts} from './receipts';
 import {createRecovery} from './recovery';
+import {checkSwitch, switchTo} from './switching';
 import {createTaps} from './taps';
 import {followCircumstances} from './triggers';
 import {createTryLog} from './tryLog';
@@ -73,6 +74,8 @@ export function createPunchService(runtime) {
     startBreak: signedIn(({taps}) => taps.tap(BREAK_START)),
     endBreak: signedIn(({taps}) => taps.tap(BREAK_END)),
     clockOut: signedIn(({taps}) => taps.tap(CLOCK_OUT)),
+    checkSwitch: signedIn(checkSwitch),
+    switchTo: signedIn(switchTo),
     askManager: signedIn(({steps}, request) => steps.askManager(request)),
     askForEnd: signedIn(askForEnd),
     enrol: signedIn(enrol),

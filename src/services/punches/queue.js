@@ -1,4 +1,4 @@
-import {CLOCK_IN} from '@punchwell/rules/punches';
+import {CLOCK_IN, SWITCH} from '@punchwell/rules/punches';
 import {FAILED, REFUSED, SENT, WAITING} from '@redux/slices/punches';
 import {coalesce} from '@utils/coalesce';
 import {isFinal, plainError} from './errors';
@@ -19,7 +19,13 @@ const backoffMs = failures =>
   Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) *
   (0.5 + Math.random() / 2);
 
-const shiftOf = item => item.entryId ?? item.clientId;
+/** The names of an item's entry and, back through each Switch among `items`, of those before it. */
+function entryNamesOf({entryId, clientId}, items) {
+  const begun = items.find(
+    each => each.kind === SWITCH && each.clientId === entryId,
+  );
+  return [entryId ?? clientId, ...(begun ? entryNamesOf(begun, items) : [])];
+}
 
 // A failed clock-in would start a shift, so it waits for the person's choice.
 const isToSend = ({status, kind}) =>
@@ -31,6 +37,8 @@ export function createQueue({store, outbox, courier}) {
   let timer = null;
 
   const connection = () => store.getState().connection;
+  const namesOf = item => entryNamesOf(item, outbox.items());
+  const shiftOf = item => namesOf(item).at(-1);
 
   async function count(item, name) {
     const total = (item[name] ?? 0) + 1;
@@ -55,9 +63,10 @@ export function createQueue({store, outbox, courier}) {
     }
   }
 
-  /** A clock-in takes the rest of its shift with it, so that they can be sent together later. */
+  /** A clock-in or Switch takes the rest of its shift with it, so that they can be sent together later. */
   function setAside({clientId}, error) {
-    const isAffected = item => [item.clientId, item.entryId].includes(clientId);
+    const isAffected = item =>
+      [item.clientId, ...namesOf(item)].includes(clientId);
     return outbox.updateEach(isAffected, {
       status: REFUSED,
       error: plainError(error),

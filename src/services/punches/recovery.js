@@ -56,8 +56,8 @@ export function createRecovery(parts, userId) {
   /** A server that has lost its key too still takes one's own punch, on the phone's word. */
   async function doWithout(receipt) {
     if (!isOwn(receipt)) return receipts.keep({...receipt, holder: null});
-    const {clientId, kind, entryName, siteId, recordedAt: at} = receipt;
-    await enqueue({clientId, kind, entryId: entryName, siteId, at});
+    const {clientId, kind, entryName, siteId, jobId, recordedAt: at} = receipt;
+    await enqueue({clientId, kind, entryId: entryName, siteId, jobId, at});
     return receipts.remove([receipt]);
   }
 
@@ -141,8 +141,16 @@ export function createRecovery(parts, userId) {
       };
     },
 
-    keep: ({clientId, kind, entryId: entryName, siteId}, receipt) =>
-      receipts.keep({...receipt, userId, clientId, kind, entryName, siteId}),
+    keep: ({clientId, kind, entryId: entryName, siteId, jobId}, receipt) =>
+      receipts.keep({
+        ...receipt,
+        userId,
+        clientId,
+        kind,
+        entryName,
+        siteId,
+        jobId,
+      }),
 
     async stop() {
       cleanups.forEach(cleanup => cleanup());

@@ -2,6 +2,7 @@ import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
 import {isProvisional} from '@punchwell/rules/provisional';
 import {CLOCK_IN, CLOCK_OUT, wrongState} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
+import {partAt} from '@punchwell/rules/switches';
 import {
   selectCurrentEntry,
   selectFailedPunch,
@@ -83,11 +84,12 @@ export function createTaps(parts) {
     if (status === FAILED) queue.wakeAfterFailure();
     else queue.wake();
     const entries = selectMyEntries(store.getState());
+    const named = entries.find(entry => isPunchOf(entry, item));
     const stored = outbox.find(item.clientId);
     return {
       status: stored?.status === WAITING ? WAITING : status,
       clientId: item.clientId,
-      entry: entries.find(entry => isPunchOf(entry, item)) ?? null,
+      entry: named ? partAt(named, entries) : null,
       error: stored?.error ?? null,
     };
   }

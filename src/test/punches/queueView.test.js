@@ -29,12 +29,16 @@ const taps = fc.array(
       'break_start',
       'break_end',
       'clock_out',
+      'switch',
+      'switch',
     ),
     // Negative when the phone's clock was set back.
     gap: fc.oneof({arbitrary: gap, weight: 6}, fc.integer({min: -90, max: 0})),
     // How many entries back its own is. Past the first, its clock-in was lost.
     entriesBack: fc.constantFrom(0, 0, 0, 0, 1, 2),
     askedBack: fc.nat(90),
+    // Two of their own, one that isn't, or none.
+    job: fc.nat(3),
     northBy: fc.constantFrom(0, 0, 0.05, null),
   }),
   {minLength: 1, maxLength: 12, size: 'max'},
@@ -60,15 +64,15 @@ async function makeEdits({manager, employee}, list) {
   }
 }
 
-function queueOf(list, site, entries) {
+function queueOf(list, site, jobs, entries) {
   const names = entries.map(({id}) => id);
   let minutes = 0;
-  return list.map(({kind, gap, entriesBack, northBy, askedBack}, i) => {
+  return list.map(({kind, gap, entriesBack, northBy, askedBack, job}, i) => {
     const clientId = `tap-${i}`;
     const starts = ['clock_in', 'ask_manager'].includes(kind);
     const entryId = starts ? undefined : (names.at(-1 - entriesBack) ?? 'lost');
-    if (starts) names.push(clientId);
-    const hasFix = northBy !== null && kind.startsWith('clock');
+    if (starts || kind === 'switch') names.push(clientId);
+    const hasFix = northBy !== null && /clock|switch/.test(kind);
     const fix = {lat: site.lat + northBy, lng: site.lng, accuracyM: 10};
     const at = minute((minutes += gap));
     return {
@@ -78,6 +82,7 @@ function queueOf(list, site, entries) {
       at,
       startAt: minute(minutes - askedBack),
       siteId: site.id,
+      jobId: jobs[job]?.id,
       ...(hasFix && {fix}),
     };
   });
@@ -86,6 +91,7 @@ function queueOf(list, site, entries) {
 const FIELDS = [
   ...['clockIn', 'clockOut', 'state', 'standing', 'siteId', 'workDate'],
   ...['workedMin', 'overtimeMin', 'flags', 'openFlags'],
+  ...['jobId', 'firstClockIn', 'overrunsAt'],
   ...['inOnSite', 'inDistanceM', 'outOnSite', 'outDistanceM'],
 ];
 
@@ -103,6 +109,9 @@ const shown = entries =>
 test('the phone shows for its queue exactly what the server then stores', async () => {
   const {manager, site} = await world.createTeam();
   const org = await manager.api.get('/org');
+  const jobs = await Promise.all(
+    ['Server', 'Host', 'Chef'].map(name => manager.api.post('/jobs', {name})),
+  );
   const {clock} = world.ctx;
   const outcomes = new Set();
 
@@ -110,12 +119,13 @@ test('the phone shows for its queue exactly what the server then stores', async 
     clock.set(minute(2000));
     const employee = await world.addPerson(manager, {
       siteIds: [site.id],
+      jobIds: [jobs[0].id, jobs[1].id],
       faceCheck: false,
     });
     const stored = table => world.store.list(table, {userId: employee.id});
     await makeEdits({manager, employee}, editList);
     const entries = await stored('entries');
-    const items = queueOf(tapList, site, entries);
+    const items = queueOf(tapList, site, jobs, entries);
 
     for (const item of items) {
       clock.set(item.at);
@@ -125,6 +135,7 @@ test('the phone shows for its queue exactly what the server then stores', async 
     const synced = {
       person: employee,
       sites: [site],
+      jobs,
       entries,
       requests: [],
       shifts: [],
@@ -137,7 +148,7 @@ test('the phone shows for its queue exactly what the server then stores', async 
 
   await fc.assert(fc.asyncProperty(edits, taps, agrees), {
     seed: 2027,
-    numRuns: 80,
+    numRuns: Number(process.env.RUNS ?? 80),
     endOnFailure: true,
   });
   expect(outcomes).toEqual(

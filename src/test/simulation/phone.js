@@ -15,12 +15,13 @@ const FAIR_REFUSALS = [
   'already_on_break',
   'not_on_break',
   'shift_ended',
+  'nothing_to_switch',
 ];
 
 const CLOCK_INS = Array(4).fill('clock_in');
 const BUTTONS = {
   closed: [...CLOCK_INS, 'ask_manager'],
-  open: ['break_start', 'break_start', 'clock_out', 'clock_out', 'clock_out'],
+  open: ['break_start', 'switch', 'clock_out', 'clock_out'],
   onBreak: ['break_end', 'break_end', 'break_end', 'clock_out'],
 };
 
@@ -85,6 +86,11 @@ export async function createSimulatedPhone(world, {person, clockErrorMs = 0}) {
     if (kind === 'break_start') return punches.startBreak();
     if (kind === 'break_end') return punches.endBreak();
     if (kind === 'clock_out') return punches.clockOut();
+    if (kind === 'switch') {
+      const {jobId} = select(selectCurrentEntry);
+      const other = world.jobs.find(({id}) => id !== jobId);
+      return punches.switchTo(await punches.checkSwitch(), other.id);
+    }
     if (kind === 'ask_manager')
       return punches.askManager({startAt: tapping.at});
     const stills = cachedStills(device, {

@@ -1,6 +1,9 @@
 import {HOUR_MS, MINUTE_MS, toInstant} from '@punchwell/rules/calendar';
 import {withTimeFlags} from '@punchwell/rules/flags';
 import {isProvisional} from '@punchwell/rules/provisional';
+import {partAfter, partBefore} from '@punchwell/rules/switches';
+import {wholeSecond} from '@punchwell/rules/wholeSeconds';
+import {workedMs} from '@punchwell/rules/workedTime';
 import {selectMyEntries} from '@redux/punchSelectors';
 import {createChance} from '../../../dev/world/chance';
 import {startServerProcess} from '../support/serverProcess';
@@ -150,23 +153,51 @@ describe(`${PUNCHES} punches through faults, crashes, edits and a restore, with 
   test('undisturbed people’s entries all count, and hold exactly the times that they tapped', async () => {
     for (const person of people.slice(0, UNDISTURBED)) {
       const entries = await entriesOf(person);
-      const times = entries.flatMap(({clockIn, breaks, clockOut}) => [
-        clockIn,
-        ...breaks.flatMap(({start, end}) => [start, end]),
-        clockOut,
+      const times = entries.flatMap(entry => [
+        !entry.continuesId && entry.clockIn,
+        ...entry.breaks.flatMap(({start, end}) => [start, end]),
+        !partAfter(entry, entries) && entry.clockOut,
       ]);
       const taps = allTaps()
-        .filter(tap => tap.userId === person.id)
+        .filter(tap => tap.userId === person.id && tap.kind !== 'switch')
         // Once approved, a provisional shift starts at its request and not at a later clock-in.
         .filter(
           ({kind}, i, own) =>
             kind !== 'clock_in' || own[i - 1]?.kind !== 'ask_manager',
         );
       expect([...new Set(times)].filter(Boolean)).toEqual(
-        taps.map(tap => tap.at),
+        taps.map(tap => wholeSecond(tap.at)),
       );
       expect(entries.filter(entry => entry.standing !== 'counted')).toEqual([]);
     }
+  });
+
+  test('each of their Switches began an entry in the other job, where the last ended on a whole minute', async () => {
+    // One that reached a restored server before its clock-in had no minutes to count.
+    const held = await server.ask('list', 'punches', {
+      kind: 'switch',
+      outcome: 'held',
+    });
+    const wasHeld = ({id}) => held.some(({entryId}) => entryId === id);
+    for (const person of people.slice(0, UNDISTURBED)) {
+      const entries = await entriesOf(person);
+      const joins = entries
+        .filter(({continuesId}) => continuesId)
+        .map(next => {
+          const last = partBefore(next, entries);
+          tally('switches checked');
+          return [
+            last.clockOut === next.clockIn,
+            last.jobId === next.jobId,
+            wasHeld(next) ? 0 : workedMs(last, {}) % MINUTE_MS,
+          ];
+        });
+      const taps = allTaps().filter(
+        ({userId, kind}) => userId === person.id && kind === 'switch',
+      );
+      expect(joins).toEqual(taps.map(() => [true, false, 0]));
+    }
+    expect(figures['switches checked']).toBeGreaterThan(0);
   });
 
   test('every held entry is in the review list', async () => {

@@ -6,6 +6,7 @@ import common from './common.json';
 import hours from './hours.json';
 import face from './face.json';
 import leave from './leave.json';
+import jobs from './jobs.json';
 import privacy from './privacy.json';
 import restores from './restores.json';
 import roles from './roles.json';
@@ -20,6 +21,7 @@ export default {
   auth,
   clock,
   common,
+  jobs,
   hours,
   face,
   leave,

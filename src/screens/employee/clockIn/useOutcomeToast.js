@@ -1,14 +1,20 @@
 import {seemsForgotten} from '@punchwell/rules/flags';
 import {CLOCK_OUT, lastPunchAt} from '@punchwell/rules/punches';
+import {totalsOf} from '@punchwell/rules/totals';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'react-redux';
 import useFormats from '@hooks/useFormats';
+import useWorkName from '@hooks/useWorkName';
 import {FAILED, WAITING} from '@redux/slices/punches';
+import {selectMyPartsUpTo} from '@redux/switchSelectors';
 import {toast} from '@utils/toast';
 
 /** Gives the function that shows and speaks a punch's success, with the time that was recorded. */
 export default function useOutcomeToast() {
   const {t} = useTranslation();
   const f = useFormats();
+  const store = useStore();
+  const nameOf = useWorkName();
 
   return (kind, outcome) => {
     const {status, entry} = outcome ?? {};
@@ -18,9 +24,11 @@ export default function useOutcomeToast() {
     const isUnsettled =
       kind === CLOCK_OUT &&
       (entry.standing !== 'counted' || seemsForgotten(entry, at));
+    const parts = selectMyPartsUpTo(store.getState(), entry);
     const done = t(`clock.done.${isUnsettled ? 'unsettled' : kind}`, {
       time: f.time(at),
-      worked: f.duration(entry.workedMin),
+      worked: f.duration(totalsOf(parts).workedMin),
+      work: nameOf(entry),
     });
     const show = isUnsettled ? toast.info : toast.success;
     show(status === WAITING ? t('clock.done.saved', {done}) : done);

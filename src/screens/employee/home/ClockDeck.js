@@ -3,12 +3,14 @@ import {
   BREAK_START,
   CLOCK_IN,
   CLOCK_OUT,
+  SWITCH,
 } from '@punchwell/rules/punches';
 import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
 import makeStyles from '@hooks/makeStyles';
 import useAnnouncement from '@hooks/useAnnouncement';
 import useClockInLock from '../clockIn/useClockInLock';
+import SwitchButton from '../switching/SwitchButton';
 import ClockButton from './ClockButton';
 import OffClockStatus from './OffClockStatus';
 import OnClockStatus from './OnClockStatus';
@@ -65,7 +67,11 @@ export default function ClockDeck({entry, asking, undecided}) {
           styles.buttons,
           undecided && (isShort ? styles.gone : styles.dimmed),
         ]}>
-        <View style={styles.side} />
+        <View style={styles.side}>
+          {state === 'open' ? (
+            <SwitchButton {...button(SWITCH)} entry={entry} />
+          ) : null}
+        </View>
         <ClockButton
           {...button(main)}
           size={room.brief ? SMALLEST_BUTTON : buttonSize(height)}

@@ -10,9 +10,10 @@ import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import usePolicy from '@hooks/usePolicy';
-import {selectSites} from '@redux/selectors';
+import useWorkName from '@hooks/useWorkName';
 import {selectSharingLocation} from '@redux/slices/liveLocation';
 import BreakPay from './BreakPay';
+import {selectMyPartsUpTo, selectSwitchChoices} from '@redux/switchSelectors';
 import ShiftProgress from './ShiftProgress';
 import StatePill from './StatePill';
 import StatusLine from './StatusLine';
@@ -21,6 +22,7 @@ import StatusLine from './StatusLine';
 function useReading(entry, now) {
   const f = useFormats();
   const policy = usePolicy(entry.userId, entry.workDate);
+  const parts = useSelector(state => selectMyPartsUpTo(state, entry));
 
   if (entry.state === 'onBreak') {
     const start = lastPunchAt(entry);
@@ -30,9 +32,11 @@ function useReading(entry, now) {
       since: f.time(start),
     };
   }
-  const msAt = at => workedMs(entry, policy, at);
+  const msAt = at =>
+    parts.reduce((ms, part) => ms + workedMs(part, policy, at), 0);
   if (seemsForgotten(entry, now)) {
-    const since = `${f.time(entry.clockIn)}, ${f.dayMonth(entry.clockIn)}`;
+    const [{clockIn}] = parts;
+    const since = `${f.time(clockIn)}, ${f.dayMonth(clockIn)}`;
     return {state: 'overran', msAt, since};
   }
   return {state: entry.standing === 'held' ? 'held' : 'open', msAt};
@@ -43,7 +47,10 @@ export default function OnClockStatus({entry, compact, brief}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const now = useNow();
-  const site = useSelector(selectSites)[entry.siteId];
+  const work = useWorkName()(entry);
+  const maySwitch = useSelector(
+    state => selectSwitchChoices(state, now) !== null,
+  );
   const sharing = useSelector(selectSharingLocation);
   const {state, msAt, since} = useReading(entry, now);
 
@@ -55,9 +62,10 @@ export default function OnClockStatus({entry, compact, brief}) {
   return (
     <>
       <View style={compact ? styles.sideBySide : styles.stacked}>
-        <StatePill state={state} site={compact ? null : site?.name} />
+        <StatePill state={state} site={compact ? null : work} />
         <Timer msAt={msAt} size={compact ? 28 : 48} />
       </View>
+      {compact && maySwitch && !brief ? <StatusLine>{work}</StatusLine> : null}
       {brief ? null : progress}
       {state === 'onBreak' ? <BreakPay entry={entry} /> : null}
       {entry.standing === 'held' ? (

@@ -1,4 +1,5 @@
 import {msBetween} from '@punchwell/rules/calendar';
+import {shiftStart} from '@punchwell/rules/switches';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import makeStyles from '@hooks/makeStyles';
@@ -11,7 +12,8 @@ export default function ShiftProgress({entry, now, compact}) {
   const {t} = useTranslation();
   const f = useFormats();
   const styles = useStyles();
-  const {clockIn, scheduledEnd} = entry;
+  const {scheduledEnd} = entry;
+  const clockIn = shiftStart(entry);
   const since = t('clock.status.since', {time: f.time(clockIn)});
   if (!scheduledEnd) return <StatusLine>{since}</StatusLine>;
 

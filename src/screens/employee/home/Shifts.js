@@ -1,3 +1,4 @@
+import {totalsOf} from '@punchwell/rules/totals';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
@@ -7,9 +8,10 @@ import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
+import useWorkName from '@hooks/useWorkName';
 import {selectAskedEnd} from '@redux/leavingSelectors';
 import {selectLastEntry, selectNextShift} from '@redux/nextShiftSelectors';
-import {selectSites} from '@redux/selectors';
+import {selectMyPartsUpTo} from '@redux/switchSelectors';
 import {joinFacts} from '@utils/wording';
 
 // The screen width, at normal text size, that a shift's times need beside a disc.
@@ -28,11 +30,11 @@ function NextShift({now}) {
   const {t} = useTranslation();
   const f = useFormats();
   const {navigate} = useNavigation();
-  const sites = useSelector(selectSites);
+  const nameOf = useWorkName();
   const shift = useSelector(state => selectNextShift(state, now));
   if (!shift) return null;
 
-  const {start, end, siteId} = shift;
+  const {start, end} = shift;
   return (
     <ShiftRow
       icon="calendar-clock-outline"
@@ -41,7 +43,7 @@ function NextShift({now}) {
         t('clock.shifts.next'),
         f.relativeDay(start, f.dateOf(now)),
       )}
-      detail={joinFacts(f.timeRange(start, end), sites[siteId]?.name)}
+      detail={joinFacts(f.timeRange(start, end), nameOf(shift))}
       onPress={() => navigate(ROUTES.SCHEDULE)}
     />
   );
@@ -53,9 +55,10 @@ function LastShift({now}) {
   const {navigate} = useNavigation();
   const entry = useSelector(selectLastEntry);
   const askedEnd = useSelector(state => entry && selectAskedEnd(state, entry));
+  const parts = useSelector(state => selectMyPartsUpTo(state, entry));
   if (!entry) return null;
 
-  const {id, workDate, clockIn, clockOut, workedMin, standing} = entry;
+  const {id, workDate, clockOut, standing} = entry;
   // A night shift that has only just ended isn't "Yesterday".
   const day =
     f.dateOf(clockOut) === workDate
@@ -67,10 +70,10 @@ function LastShift({now}) {
       tone="slate"
       label={joinFacts(t('clock.shifts.last'), day)}
       detail={joinFacts(
-        f.timeRange(clockIn, clockOut),
+        f.timeRange(parts[0].clockIn, clockOut),
         standing === 'held'
           ? t('clock.shifts.uncounted')
-          : f.duration(workedMin),
+          : f.duration(totalsOf(parts).workedMin),
       )}
       onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: id})}>
       {askedEnd ? (

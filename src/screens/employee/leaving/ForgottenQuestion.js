@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {timesProblem} from '@punchwell/rules/entryChecks';
 import {hasOverrun} from '@punchwell/rules/overrun';
+import {shiftStart} from '@punchwell/rules/switches';
 import {elapsedMs} from '@punchwell/rules/workedTime';
 import {useTranslation} from 'react-i18next';
 import useAction from '@hooks/useAction';
@@ -19,7 +20,8 @@ export default function ForgottenQuestion({
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
   const askForEnd = useAskForEnd(entry);
-  const {clockIn, clockOut, scheduledEnd} = entry;
+  const {clockOut, scheduledEnd} = entry;
+  const clockIn = shiftStart(entry);
   const {run, busy} = useAction(() =>
     askForEnd({proposedOut: scheduledEnd}).catch(toast.error),
   );
@@ -43,7 +45,7 @@ export default function ForgottenQuestion({
     ? t('clock.left.wasDue', {day: f.day(scheduledEnd), time})
     : t(clockOut ? 'clock.left.ran' : 'clock.left.running', {
         day: f.dayMonth(clockIn),
-        length: f.duration(elapsedMs(entry, now) / MINUTE_MS),
+        length: f.duration(elapsedMs({clockIn, clockOut}, now) / MINUTE_MS),
       });
 
   return (

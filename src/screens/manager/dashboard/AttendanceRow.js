@@ -15,6 +15,7 @@ import Ticker from '@components/text/Ticker';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
+import useWorkName from '@hooks/useWorkName';
 import {isForgotten} from '@redux/dashboardSelectors';
 import {selectLivePosition} from '@redux/endpoints/live';
 import {selectSites, selectUsers} from '@redux/selectors';
@@ -52,6 +53,7 @@ function AttendanceRow({
   status,
   userId,
   siteId,
+  jobId,
   entryId,
   since,
   breakSince,
@@ -62,6 +64,7 @@ function AttendanceRow({
   const navigation = useNavigation();
   const user = useSelector(state => selectUsers(state)[userId]);
   const site = useSelector(state => selectSites(state)[siteId]);
+  const nameOf = useWorkName();
   const look = STATUS_LOOKS[status];
 
   const day = isForgotten({concern}) ? `${f.dayMonth(since)}, ` : '';
@@ -85,7 +88,7 @@ function AttendanceRow({
           ) : null}
         </NameLine>
         <Text variant="caption" color="secondary">
-          {joinFacts(when, site?.name)}
+          {joinFacts(when, nameOf({jobId, siteId}))}
         </Text>
         {/* Someone simply at work has no chip, so that the others stand out. */}
         <Row wrap gap="xs">

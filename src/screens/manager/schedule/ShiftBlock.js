@@ -8,7 +8,8 @@ import makeStyles from '@hooks/makeStyles';
 import useCan from '@hooks/useCan';
 import useFormatsOn from '@hooks/useFormatsOn';
 import useToday from '@hooks/useToday';
-import {selectOrg, selectSites} from '@redux/selectors';
+import useWorkName from '@hooks/useWorkName';
+import {selectOrg} from '@redux/selectors';
 import {BLOCK_HEIGHT} from './gridLayout';
 import GridText from './GridText';
 import {shortTime} from './shortTime';
@@ -23,7 +24,7 @@ export default function ShiftBlock({shift, person, ends = BOTH_ENDS, style}) {
   const {navigate} = useNavigation();
   const styles = useStyles();
   const date = workDateOf(useSelector(selectOrg), shift.start);
-  const site = useSelector(selectSites)[shift.siteId];
+  const nameOf = useWorkName();
   const f = useFormatsOn(date);
   const isToday = useToday() === date;
   const timeAt = end => shortTime(f, f.timeOf(shift[end]));
@@ -40,7 +41,7 @@ export default function ShiftBlock({shift, person, ends = BOTH_ENDS, style}) {
         f.name(person),
         f.longDay(date),
         BOTH_ENDS.map(timeAt).join(' – '),
-        site?.name,
+        nameOf(shift),
       ].join(', ')}
       style={[styles.block, isToday && styles.today, style]}>
       {ends.map(end => (

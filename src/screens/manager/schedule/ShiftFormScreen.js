@@ -11,6 +11,7 @@ import useClientId from '@hooks/useClientId';
 import useNow from '@hooks/useNow';
 import useSave from '@hooks/useSave';
 import {useSaveShiftMutation} from '@redux/endpoints/schedule';
+import {selectJobs} from '@redux/jobSelectors';
 import {selectShift, selectShiftsOf} from '@redux/scheduleSelectors';
 import {selectOrg, selectSites, selectUsers} from '@redux/selectors';
 import {changedFields} from '@utils/changedFields';
@@ -26,9 +27,12 @@ function draftOf(state, {shiftId, userId = null, date}) {
   const org = selectOrg(state);
   const shift = selectShift(state, shiftId);
   if (shift) {
-    const {siteId, note} = shift;
+    const {siteId, jobId = null, note} = shift;
     const times = typedTimesOf(shift, org);
-    return {shift, values: {userId: shift.userId, siteId, note, ...times}};
+    return {
+      shift,
+      values: {userId: shift.userId, siteId, jobId, note, ...times},
+    };
   }
   const last = selectShiftsOf(state, userId).findLast(
     ({start}) => workDateOf(org, start) < date,
@@ -38,7 +42,9 @@ function draftOf(state, {shiftId, userId = null, date}) {
   const times = last
     ? movedTo(typedTimesOf(last, org), date)
     : nineToFive(date);
-  return {values: {userId, siteId, note: last?.note ?? '', ...times}};
+  const lastJob = selectJobs(state)[last?.jobId];
+  const jobId = lastJob && !lastJob.retired ? lastJob.id : null;
+  return {values: {userId, siteId, jobId, note: last?.note ?? '', ...times}};
 }
 
 export default function ShiftFormScreen({navigation, route}) {

@@ -4,6 +4,7 @@ import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
+import JobField from '@components/inputs/JobField';
 import SelectField from '@components/inputs/SelectField';
 import usePeople from '@hooks/usePeople';
 import useSiteOptions from '@hooks/useSiteOptions';
@@ -20,7 +21,7 @@ export function siteFor(person, sitesById, siteId) {
   return site?.id ?? null;
 }
 
-/** The form's `userId` and `siteId`. */
+/** The form's `userId`, `siteId` and `jobId`. */
 export default function ShiftPlace({isNew}) {
   const {t} = useTranslation();
   const {values, initialValues, setFieldValue, setFieldError} =
@@ -37,7 +38,9 @@ export default function ShiftPlace({isNew}) {
   );
   const places = useSiteOptions(initialValues.siteId);
 
-  function suggestSite(userId) {
+  function suggestPlace(userId) {
+    if (!users[userId].jobIds.includes(values.jobId))
+      setFieldValue('jobId', null);
     setFieldValue('siteId', siteFor(users[userId], sites, values.siteId));
     setFieldError('siteId', undefined);
   }
@@ -49,7 +52,7 @@ export default function ShiftPlace({isNew}) {
         label={t('schedule.form.person')}
         options={people}
         // A shift that is handed to someone else still needs working where it is.
-        onChange={isNew ? suggestSite : undefined}
+        onChange={isNew ? suggestPlace : undefined}
       />
       <SelectField
         name="siteId"
@@ -66,6 +69,7 @@ export default function ShiftPlace({isNew}) {
           })}
         />
       ) : null}
+      <JobField person={person} noneLabel={t('jobs.usual')} />
     </>
   );
 }

@@ -3,6 +3,8 @@ import Segmented from '@components/controls/Segmented';
 import Screen from '@components/layout/Screen';
 import makeStyles from '@hooks/makeStyles';
 import {useServices} from '@providers/RuntimeProvider';
+import FirstJobLink from './jobs/FirstJobLink';
+import useJobsView from './jobs/useJobsView';
 import usePeopleView from './people/usePeopleView';
 import useSitesView from './sites/useSitesView';
 
@@ -10,9 +12,15 @@ export default function TeamScreen({navigation, route}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {sync} = useServices();
-  const views = {people: usePeopleView(), sites: useSitesView()};
+  const jobs = useJobsView();
+  const views = {
+    people: usePeopleView(),
+    sites: useSitesView(),
+    ...(jobs && {jobs}),
+  };
   const chosen = route.params?.view ?? 'people';
   const {add, search, heading, list} = views[chosen];
+  const offersJobs = !jobs && chosen === 'people';
 
   return (
     <Screen
@@ -22,7 +30,7 @@ export default function TeamScreen({navigation, route}) {
       actions={[add]}
       onRefresh={sync.now}
       contentStyle={styles.rows}
-      list={list}
+      list={offersJobs ? {ListFooterComponent: FirstJobLink, ...list} : list}
       top={
         <>
           <Segmented

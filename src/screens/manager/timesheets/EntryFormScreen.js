@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
 import FormScreen from '@components/forms/FormScreen';
+import JobField from '@components/inputs/JobField';
 import ReasonField from '@components/inputs/ReasonField';
 import SwitchField from '@components/inputs/SwitchField';
 import useClientId from '@hooks/useClientId';
@@ -77,12 +78,14 @@ function EntryForm({
       Boolean(!ending && clockIn && !isLongEntry({clockIn}, now)),
   });
 
-  async function submit({reason, siteId, counts, ...typed}) {
+  async function submit({reason, siteId, jobId, counts, ...typed}) {
     const body = {
       ...times.read(typed).times,
       reason,
       clientId,
       ...(siteId && {siteId}),
+      // Left out, the server gives a new entry its likely job.
+      ...((entry || jobId) && {jobId}),
     };
     const saved = await save(
       entry
@@ -108,6 +111,7 @@ function EntryForm({
         ...times.initialValues,
         ...(ending && withoutEnd(entry, times.initialValues)),
         siteId: entry ? entry.siteId : usualSiteId,
+        jobId: entry?.jobId ?? null,
         counts: isHeld,
         reason: ending ? t('timesheets.form.reasons.forgotOut') : firstReason,
       }}
@@ -128,6 +132,10 @@ function EntryForm({
           {pending ? <Notice text={t('timesheets.form.asked')} /> : null}
           <TimesEditor times={times} />
           <SiteField />
+          <JobField
+            person={person}
+            noneLabel={entry ? null : t('jobs.usual')}
+          />
           {isHeld ? (
             <SwitchField
               name="counts"

@@ -21,6 +21,7 @@ import {
   lastDateAsked,
   selectRequestList,
 } from '@redux/timesheetSelectors';
+import TeamShares from '@screens/timesheets/shares/TeamShares';
 import TotalsCard from '@screens/timesheets/TotalsCard';
 import PersonTotals from './PersonTotals';
 
@@ -34,6 +35,7 @@ function useTeamWeek({from, to}, userId) {
     const entries = allEntries.filter(isShown);
     const leave = allLeave.filter(isShown);
     return {
+      entries,
       totals: totalsOf(entries, leave),
       byPerson: totalsByPerson(entries, leave),
       clockedIn: groupByPerson(entries.filter(isRunning)),
@@ -55,7 +57,10 @@ export default function TeamHours({
   const {navigate} = useNavigation();
   const managesPeople = useCan('managePeople');
   const range = useRecordRange({...week, userId: userId ?? undefined});
-  const {totals, byPerson, clockedIn, lastAsked} = useTeamWeek(week, userId);
+  const {entries, totals, byPerson, clockedIn, lastAsked} = useTeamWeek(
+    week,
+    userId,
+  );
   const toReview = groupByPerson(
     items.filter(item => (item.entries ?? [item]).some(datedWithin(week))),
   );
@@ -117,6 +122,7 @@ export default function TeamHours({
           ]}
         />
       ) : null}
+      {isHere ? <TeamShares entries={entries} /> : null}
     </Screen>
   );
 }

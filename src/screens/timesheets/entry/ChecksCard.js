@@ -4,6 +4,7 @@ import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import useFormats from '@hooks/useFormats';
 import {selectSites} from '@redux/selectors';
+import {selectPartAfter} from '@redux/switchSelectors';
 import {joinFacts} from '@utils/wording';
 
 const FACE_TONES = {
@@ -19,7 +20,7 @@ const PLACES = {
 const NO_PLACE = {result: 'noPosition', tone: 'slate'};
 
 function faceOutcome({onPhoneOnly, faceResult, flags}) {
-  if (onPhoneOnly) {
+  if (onPhoneOnly && !faceResult) {
     return 'unsent';
   }
   return flags.includes('face_missing') ? 'missing' : (faceResult ?? 'none');
@@ -47,6 +48,7 @@ export default function ChecksCard({entry}) {
   const {t} = useTranslation();
   const f = useFormats();
   const site = useSelector(state => selectSites(state)[entry.siteId]);
+  const next = useSelector(state => selectPartAfter(state, entry));
   const face = faceOutcome(entry);
   const settled = entry.flags.filter(flag => !entry.openFlags.includes(flag));
 
@@ -63,7 +65,11 @@ export default function ChecksCard({entry}) {
         tone={FACE_TONES[face] ?? 'slate'}
         label={t(`timesheets.checks.faces.${face}`)}
         detail={joinFacts(
-          t('timesheets.checks.face'),
+          t(
+            entry.continuesId
+              ? 'jobs.parts.faceChecked'
+              : 'timesheets.checks.face',
+          ),
           entry.faceScore != null &&
             // Rounded down, so that a near miss doesn't read as the pass mark.
             t('timesheets.checks.score', {
@@ -72,11 +78,13 @@ export default function ChecksCard({entry}) {
         )}
       />
       <PlaceRow
-        label={t('timesheets.clockIn')}
+        label={t(
+          entry.continuesId ? 'jobs.parts.switch' : 'timesheets.clockIn',
+        )}
         onSite={entry.inOnSite}
         distanceM={entry.inDistanceM}
       />
-      {entry.clockOut && !entry.waiting ? (
+      {entry.clockOut && !entry.waiting && !next ? (
         <PlaceRow
           label={t('timesheets.clockOut')}
           onSite={entry.outOnSite}

@@ -27,6 +27,7 @@ import EntryDecisions from './EntryDecisions';
 import EntrySummary from './EntrySummary';
 import FlagNotices from './FlagNotices';
 import HistoryCard from './HistoryCard';
+import PartsCard from './PartsCard';
 import PunchesCard from './PunchesCard';
 import Section from './Section';
 import StandingSheet from './StandingSheet';
@@ -116,6 +117,7 @@ function Details({entry, requests, story, now}) {
       ) : null}
       <Requests requests={pending} />
       <TimesCard entry={entry} rules={rules} now={now} />
+      <PartsCard entry={entry} />
       <PunchesCard entry={entry} story={story} />
       <SumCard entry={entry} rules={rules} sum={sum} />
       <ChecksCard entry={entry} />

@@ -2,11 +2,10 @@ import {addsUp} from '@punchwell/rules/overtime';
 import {totalsOf} from '@punchwell/rules/totals';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
 import {ROUTES} from '@constants/routes';
 import useFormatsOn from '@hooks/useFormatsOn';
-import {selectSites} from '@redux/selectors';
+import useWorkName from '@hooks/useWorkName';
 import {joinFacts} from '@utils/wording';
 import EntryChips from './EntryChips';
 
@@ -14,7 +13,7 @@ export default function EntryRow({entry, withHours}) {
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
   const {navigate} = useNavigation();
-  const site = useSelector(state => selectSites(state)[entry.siteId]);
+  const nameOf = useWorkName();
   const {workedMin, breakMin} = totalsOf([entry]);
 
   return (
@@ -26,7 +25,7 @@ export default function EntryRow({entry, withHours}) {
           t('timesheets.amounts.worked', {length: f.duration(workedMin)}),
         breakMin &&
           t('timesheets.amounts.break', {length: f.duration(breakMin)}),
-        site?.name,
+        nameOf(entry),
       )}
       onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: entry.id})}>
       <EntryChips entry={entry} />

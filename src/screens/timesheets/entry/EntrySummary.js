@@ -10,7 +10,9 @@ import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useCan from '@hooks/useCan';
 import useFormatsOn from '@hooks/useFormatsOn';
+import {selectJobs} from '@redux/jobSelectors';
 import {selectUsers} from '@redux/selectors';
+import {joinFacts} from '@utils/wording';
 import EntryChips from './EntryChips';
 
 const CAVEATS = {
@@ -25,6 +27,7 @@ export default function EntrySummary({entry, sum}) {
   const styles = useStyles();
   const seesOthers = useCan('seeHours');
   const person = useSelector(state => selectUsers(state)[entry.userId]);
+  const job = useSelector(selectJobs)[entry.jobId];
   const isCounted = entry.standing === 'counted';
 
   return (
@@ -58,7 +61,7 @@ export default function EntrySummary({entry, sum}) {
           )}
         </Row>
         <Text variant="value">
-          {f.timeRange(entry.clockIn, entry.clockOut)}
+          {joinFacts(f.timeRange(entry.clockIn, entry.clockOut), job?.name)}
         </Text>
         <EntryChips entry={entry} />
       </View>

@@ -1,10 +1,12 @@
 import {auditSteps} from '@punchwell/rules/audit';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import LoadingState from '@components/feedback/LoadingState';
 import Text from '@components/text/Text';
 import useFormatsOn from '@hooks/useFormatsOn';
+import {selectPartAfter} from '@redux/switchSelectors';
 import HistoryStep from './HistoryStep';
 import {movesDate} from './historyWording';
 import Section from './Section';
@@ -12,6 +14,7 @@ import Section from './Section';
 export default function HistoryCard({entry, story}) {
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
+  const next = useSelector(state => selectPartAfter(state, entry));
   const {data, refetch} = story;
   const audit = data?.audit ?? entry.audit;
   const error = entry.audit ? null : story.error;
@@ -28,6 +31,7 @@ export default function HistoryCard({entry, story}) {
               step={step}
               workDate={entry.workDate}
               dated={dated}
+              switched={{in: Boolean(entry.continuesId), out: Boolean(next)}}
               isLast={step === steps.at(-1)}
             />
           ))}

@@ -8,6 +8,7 @@ import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useFormatsOn from '@hooks/useFormatsOn';
 import useTheme from '@hooks/useTheme';
+import {selectJobs} from '@redux/jobSelectors';
 import {selectSites} from '@redux/selectors';
 import {describeStep} from './historyWording';
 
@@ -43,16 +44,19 @@ function Change({label, from, to}) {
   );
 }
 
-export default function HistoryStep({step, workDate, dated, isLast}) {
+export default function HistoryStep({step, workDate, dated, switched, isLast}) {
   const {t} = useTranslation();
   const f = useFormatsOn(workDate);
   const {tones} = useTheme();
   const styles = useStyles();
   const sites = useSelector(selectSites);
+  const jobs = useSelector(selectJobs);
   const {title, byline, tone, changes, notes} = describeStep(step, {
     t,
     f,
     sites,
+    jobs,
+    switched,
     dated,
   });
 

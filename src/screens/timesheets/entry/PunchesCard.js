@@ -1,6 +1,6 @@
 import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
 import {CUT_SHORT, NOT_APPLIED, PROPOSED} from '@punchwell/rules/punch/effects';
-import {ASK_MANAGER} from '@punchwell/rules/punches';
+import {ASK_MANAGER, SWITCH} from '@punchwell/rules/punches';
 import {useTranslation} from 'react-i18next';
 import Chips from '@components/badges/Chips';
 import ListRow from '@components/cards/ListRow';
@@ -9,7 +9,11 @@ import useFormatsOn from '@hooks/useFormatsOn';
 
 const UNUSUAL_OUTCOMES = [CUT_SHORT, NOT_APPLIED, PROPOSED];
 
-const wasMoved = ({tappedAt, recordedAt}) => tappedAt !== recordedAt;
+// Every Switch moves back a few seconds, to a whole worked minute.
+const wasMoved = ({kind, tappedAt, recordedAt}) =>
+  kind === SWITCH
+    ? Math.abs(msBetween(recordedAt, tappedAt)) >= MINUTE_MS
+    : tappedAt !== recordedAt;
 
 function journeyOf({queued, tappedAt, arrivedAt}, t, f) {
   if (!queued) {

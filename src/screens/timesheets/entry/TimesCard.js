@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import useFormatsOn from '@hooks/useFormatsOn';
+import {selectPartAfter} from '@redux/switchSelectors';
 import {selectScheduledShift} from '@redux/timesheetSelectors';
 import {exactDuration, joinFacts} from '@utils/wording';
 
@@ -16,16 +17,20 @@ export default function TimesCard({entry, rules, now}) {
   const shift = useSelector(state =>
     selectScheduledShift(state, userId, workDate),
   );
+  const next = useSelector(state => selectPartAfter(state, entry));
   const changeMin = clockChangeMin(clockIn, clockOut ?? now, f.timeZone);
   const otherDay = instant => f.dateOf(instant) !== workDate && f.day(instant);
 
   return (
     <RowGroup title={t('timesheets.entry.times')}>
       <ListRow
-        icon="login"
+        icon={entry.continuesId ? 'swap-horizontal' : 'login'}
         tone="blue"
         label={f.exactTime(clockIn)}
-        detail={joinFacts(t('timesheets.clockIn'), otherDay(clockIn))}
+        detail={joinFacts(
+          t(entry.continuesId ? 'jobs.parts.switch' : 'timesheets.clockIn'),
+          otherDay(clockIn),
+        )}
       />
       {entry.breaks.map((rest, index) => (
         <ListRow
@@ -43,10 +48,13 @@ export default function TimesCard({entry, rules, now}) {
       ))}
       {clockOut ? (
         <ListRow
-          icon="logout"
+          icon={next ? 'swap-horizontal' : 'logout'}
           tone="slate"
           label={f.exactTime(clockOut)}
-          detail={joinFacts(t('timesheets.clockOut'), otherDay(clockOut))}
+          detail={joinFacts(
+            t(next ? 'jobs.parts.switch' : 'timesheets.clockOut'),
+            otherDay(clockOut),
+          )}
         />
       ) : (
         <ListRow

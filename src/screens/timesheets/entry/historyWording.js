@@ -4,19 +4,22 @@ import {joinFacts} from '@utils/wording';
 
 const PUNCH_TONES = {
   clockedIn: 'blue',
+  switchedIn: 'blue',
   asked: 'yellow',
   breakStarted: 'orange',
   breakEnded: 'orange',
 };
 
-function punchOf({clockIn, clockOut, breaks}, flags) {
+function punchOf({clockIn, clockOut, breaks}, flags, switched) {
   const start = flags.to.includes('provisional') ? 'asked' : 'clockedIn';
+  const end = switched.out ? 'switchedOut' : 'clockedOut';
   // An entry whose clock-in never came starts at the first punch that did.
   const hasStart = clockIn && !flags.to.includes('no_clock_in');
   const rest = breaks?.to.at(-1);
   return [
+    clockIn && switched.in && {name: 'switchedIn', at: clockIn.to},
     hasStart && {name: start, at: clockIn.to},
-    clockOut?.to && {name: 'clockedOut', at: clockOut.to},
+    clockOut?.to && {name: end, at: clockOut.to},
     rest?.end && {name: 'breakEnded', at: rest.end},
     rest && {name: 'breakStarted', at: rest.start},
   ].find(Boolean);
@@ -53,8 +56,9 @@ const codeChanges = ({from, to}, t, f) =>
 /**
  * One save from `auditSteps` as `{title, byline, tone, changes: [{label, from, to}], notes}`.
  * `dated` gives each time its date, for an entry that hasn't always been on the same one.
+ * `switched` says whether a Switch began the entry (`in`), and whether one ended it (`out`).
  */
-export function describeStep(step, {t, f, sites, dated}) {
+export function describeStep(step, {t, f, sites, jobs, dated, switched = {}}) {
   const none = t('timesheets.none');
   const withDate = instant => `${f.time(instant)} (${f.dayMonth(instant)})`;
   const exactTime = dated ? withDate : f.exactTime;
@@ -66,6 +70,7 @@ export function describeStep(step, {t, f, sites, dated}) {
     breaks: list =>
       list.map(({start, end}) => f.timeRange(start, end)).join(', ') || none,
     siteId: id => sites[id]?.name ?? t('timesheets.noSite'),
+    jobId: id => jobs[id]?.name ?? t('jobs.none'),
     standing: standing => t(`timesheets.history.standings.${standing}`),
     workDate: f.day,
     workedMin: f.duration,
@@ -83,7 +88,7 @@ export function describeStep(step, {t, f, sites, dated}) {
   };
 
   const isPunch = step.cause === 'punch';
-  const punch = isPunch && punchOf(fields, flags);
+  const punch = isPunch && punchOf(fields, flags, switched);
   const when = f.dateTime(step.at);
   const cameLater = !punch || msBetween(punch.at, step.at) > MINUTE_MS;
   const isRecovered = step.cause === 'restore';

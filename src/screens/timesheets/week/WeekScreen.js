@@ -14,6 +14,8 @@ import {useServices} from '@providers/RuntimeProvider';
 import {selectUserId} from '@redux/selectors';
 import {isRunning} from '@redux/timesheetSelectors';
 import RequestRow from '../requests/RequestRow';
+import ShareCards from '../shares/ShareCards';
+import useShares from '../shares/useShares';
 import TotalsCard from '../TotalsCard';
 import DayCard from './DayCard';
 import HoursChart from './HoursChart';
@@ -37,6 +39,7 @@ export default function WeekScreen({
     userId,
     date,
   );
+  const shares = useShares(entries);
 
   const {isHere} = range;
   const isCurrent = week.from <= today && today <= week.to;
@@ -88,6 +91,7 @@ export default function WeekScreen({
           {busyDays.map(day => (
             <DayCard key={day.date} day={day} isToday={day.date === today} />
           ))}
+          <ShareCards groups={shares} />
           {additions.length > 0 ? (
             <RowGroup>
               {additions.map(({open, ...row}, index) => (

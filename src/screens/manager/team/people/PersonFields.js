@@ -12,6 +12,7 @@ import Divider from '@components/layout/Divider';
 import useFormats from '@hooks/useFormats';
 import {selectOrg, selectUserId} from '@redux/selectors';
 import HourlyField from './HourlyField';
+import JobsField from './JobsField';
 import SitesField from './SitesField';
 
 function emailHint(user, {email}, isMe) {
@@ -49,6 +50,7 @@ export default function PersonFields({user}) {
         autoComplete="off"
       />
       <SitesField />
+      <JobsField />
       <SelectField
         name="role"
         label={t('team.person.role')}
