@@ -31,9 +31,11 @@ export function planLeave(days, stated, record) {
       scheduled - (portion === 'part' ? workedMinutesOn(date, record) : 0);
     const typed = statedMinutes(stated, date);
     const minutes = typed ?? day.minutes ?? Math.max(missed, 0);
+    // Confirming the hours of a whole day doesn't make them part of one, unless a shift is longer.
+    const mayBePart = typed > 0 && (typed !== day.minutes || scheduled > 0);
     const isBesideWork =
       portion === 'part' ||
-      (typed > 0 && workOn(date, record.entries).length > 0);
+      (mayBePart && workOn(date, record.entries).length > 0);
     const coversShifts = scheduled > 0 && minutes >= scheduled;
     const isPart = isBesideWork && !coversShifts && ABSENCES.includes(type);
     return {...day, minutes, portion: isPart ? 'part' : 'whole'};

@@ -2,7 +2,7 @@ import {DAY_MS, HOUR_MS, msBetween} from './calendar.js';
 import {proposedTimes} from './corrections.js';
 import {overlaps, withBreakEnded} from './entryChecks.js';
 import {FLAG_RULES, SINGLY, mergeFlags, timeFlags} from './flags.js';
-import {ABSENCES, isDayOff, isPaid} from './leave.js';
+import {isDayOff, isPaid} from './leave.js';
 import {settles} from './settling.js';
 import {elapsedMs} from './workedTime.js';
 
@@ -104,8 +104,7 @@ function leaveWarnings({userId, type, days, minutes}, entries) {
   const isUnderWay = work.some(({clockOut}) => !clockOut);
   return [
     isUnderWay && 'clocked_in',
-    // Any other type is refused on a worked date.
-    !isUnderWay && work.length > 0 && !ABSENCES.includes(type) && 'also_worked',
+    !isUnderWay && work.length > 0 && minutes > 0 && 'also_worked',
     isPaid({type}) && minutes === 0 && 'no_hours',
     isPaid({type}) && hasWeekOff(days) && 'unpaid_week',
   ];

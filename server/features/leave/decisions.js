@@ -52,7 +52,11 @@ async function approve(w, actor, asked, answer) {
   const days = planLeave(asked, answer, record);
   checkPlan(days, {...record, leave}, await w.tx.get('users', {id: userId}));
   const around = {...record, requests: leaveRequests(leave)};
-  checkWarnings(leaveRequest(days), around, answer);
+  // A whole day that has since been worked keeps its warning, though it now becomes part of one.
+  const asSeen = days.map((day, i) =>
+    day.portion === 'part' ? {...day, portion: asked[i].portion} : day,
+  );
+  checkWarnings(leaveRequest(asSeen), around, answer);
 
   await w.updateEach(
     'leave',

@@ -43,6 +43,20 @@ test('hours given for a worked date are part of it, with no schedule and before 
   assert.deepEqual((await read(open)).flags, []);
 });
 
+test('a whole day that was then worked isn’t paid on top just by confirming its hours', async () => {
+  const {schedule, add, ask, decide, paid} = await leaveTeam(server);
+  await schedule(day(2), '09:00-17:30');
+  for (const [from, code] of [
+    [day(1), 'leave_worked'],
+    [day(2), 'decide_singly'],
+  ]) {
+    const asked = await ask({from, minutes: 480});
+    await add(from, '09:00-17:30');
+    await refused(decide(asked, {minutes: 480, bulk: true}), code);
+  }
+  assert.deepEqual(await paid(), []);
+});
+
 test('a range is one request and one decision, and its days off aren’t paid', async () => {
   const {schedule, ask, decide, paid, manager} = await leaveTeam(server);
   await schedule(day(18), '09:00-17:00');

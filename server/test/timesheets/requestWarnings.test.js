@@ -60,8 +60,9 @@ const CASES = {
     return change(entry, {});
   },
   async clocked_in({punch, sick}) {
+    const asked = await sick(day(16));
     await punch(null, times(day(16), '09:00-'));
-    return sick(day(16));
+    return asked;
   },
   async rejected_before({sick, reject}) {
     await reject(await sick(day(2)));

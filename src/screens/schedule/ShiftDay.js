@@ -18,6 +18,7 @@ const BY_DAYS_AHEAD = [
   {tone: 'blue', text: 'common.today'},
   {tone: 'slate', text: 'common.tomorrow'},
 ];
+const PART_DAY = {tone: 'slate', text: 'leave.partDay'};
 const BY_LEAVE_STATUS = {
   pending: {tone: 'yellow', text: 'leave.chips.pending'},
   approved: {tone: 'green', text: 'leave.chips.approved'},
@@ -31,6 +32,9 @@ export default function ShiftDay({date, shifts, leave, now, onPress}) {
   const nameOf = useWorkName();
   const daysAhead = daysBetween(f.dateOf(now), date);
   const what = leave && leaveTitle(t, leave.days);
+  const isPartDay = leave?.days.some(
+    day => day.date === date && day.portion === 'part',
+  );
 
   const chipsOf = ({start, end}, isFirst) =>
     [
@@ -38,6 +42,7 @@ export default function ShiftDay({date, shifts, leave, now, onPress}) {
         ? UNDER_WAY
         : isFirst && BY_DAYS_AHEAD[daysAhead],
       isFirst && BY_LEAVE_STATUS[leave?.status],
+      isFirst && isPartDay && PART_DAY,
     ].map(chip => chip && {tone: chip.tone, label: t(chip.text, {what})});
 
   return (

@@ -1,3 +1,5 @@
+import {totalsOf} from '@punchwell/rules/totals';
+import {selectLeaveList, selectLeaveRequests} from '@redux/leaveSelectors';
 import {selectLockedUntil} from '@redux/punchSelectors';
 import {selectLikelyStart} from '@redux/trySelectors';
 import {createRuntime} from '@services/runtime';
@@ -114,4 +116,21 @@ test('a face lock still counts down, and the first try is remembered', async () 
   expect(phone.select(selectLikelyStart, at(9, '09:05')).startAt).toBe(
     at(9, '09:00'),
   );
+});
+
+test('a manager’s stored sick days open offline as leave, with no paid hours', async () => {
+  const {store} = await upgradePhone('noor', at(9, '16:00'));
+  const requests = selectLeaveRequests(store.getState());
+  expect(requests.map(({from, status}) => `${from} ${status}`).sort()).toEqual([
+    '2027-05-14 approved',
+    '2027-05-19 approved',
+    '2027-06-01 pending',
+    '2027-06-02 rejected',
+    '2027-06-03 withdrawn',
+    '2027-06-04 rejected',
+  ]);
+  expect(totalsOf([], selectLeaveList(store.getState()))).toMatchObject({
+    sickDays: 2,
+    hours: [],
+  });
 });

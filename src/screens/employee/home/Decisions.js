@@ -20,7 +20,10 @@ import {joinFacts} from '@utils/wording';
 const answerRow = (t, f, request) => ({
   icon: requestIcon(request),
   tone: statusChip(t, request).tone,
-  label: t(`clock.decided.${statusOf(request)}`),
+  label:
+    request.enteredBy && request.status === 'approved'
+      ? t('leave.added')
+      : t(`clock.decided.${statusOf(request)}`),
   detail: joinFacts(requestTitle(t, request), requestDates(f, request)),
   target: [ROUTES.REQUEST_DETAIL, {requestId: request.id}],
 });

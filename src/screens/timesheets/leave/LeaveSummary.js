@@ -46,7 +46,7 @@ export function HoursToConfirm({request, ...row}) {
 }
 
 /** A request's hours, day by day. */
-export default function LeaveSummary({request: {type, minutes, days}}) {
+export default function LeaveSummary({request: {type, status, minutes, days}}) {
   const {t} = useTranslation();
   const f = useFormats();
   const asked = days.reduce(
@@ -63,7 +63,11 @@ export default function LeaveSummary({request: {type, minutes, days}}) {
           value={dayLength(t, f, day) || f.duration(0)}
         />
       ))}
-      <FactRow strong label={hoursLabel(t, type)} value={f.duration(minutes)} />
+      <FactRow
+        strong
+        label={status === 'approved' ? hoursLabel(t, type) : t('leave.hours')}
+        value={f.duration(minutes)}
+      />
       {asked === minutes ? null : (
         <FactRow label={t('leave.askedFor')} value={f.duration(asked)} />
       )}
