@@ -1,6 +1,7 @@
 import {DAY_MS, addDays, datesIn, localDate, msBetween} from '../calendar.js';
 import {byClockIn} from '../overtime.js';
 import {MIDNIGHT, limitPeriod, policyOn, weekOf} from '../payRules.js';
+import {MOST_DAYS_CUT} from './pieces.js';
 
 // How much of a person's record has to be read to work out the hours around some dates. A week
 // isn't always enough: a night shift ties two weeks together, and so does a fortnight, and where
@@ -60,7 +61,10 @@ function tiesOf(org, person, given) {
   const periods = entries.flatMap(({from, to, policy}) =>
     from === to
       ? limitPeriod(policy, from)
-      : datesIn({from, to}).flatMap(date => [
+      : datesIn({
+          from,
+          to: earliest(to, addDays(from, 2 * MOST_DAYS_CUT)),
+        }).flatMap(date => [
           limitPeriod(policy, date),
           limitPeriod(policyOn(org, person, date), date),
         ]),
@@ -83,13 +87,12 @@ function tiesOf(org, person, given) {
 const wholeWeeks = (org, {from, to}) =>
   joined(weekOf(org, from), weekOf(org, to));
 
-/** The dates to read for a change within `dates`, as far as the entries read so far can tell. */
+/** The dates that matter to a change within `dates`, as far as the entries read so far can tell. */
 function datesNeeded(org, person, known, dates) {
   const {entries, periods, daysInARow} = tiesOf(org, person, known);
   const onward = {...grown(dates, entries), to: grown(dates, daysInARow).to};
   const changing = wholeWeeks(org, [periods, entries].reduce(grown, onward));
-  const needed = [entries, periods, daysInARow].reduce(grown, changing);
-  return padded(needed, DAYS_BEFORE, DAYS_AFTER);
+  return [entries, periods, daysInARow].reduce(grown, changing);
 }
 
 /**
@@ -98,12 +101,16 @@ function datesNeeded(org, person, known, dates) {
  * `unsaved` are entries as they are about to be.
  */
 export function* readingsAround(org, person, dates, unsaved = []) {
-  let needed = padded(wholeWeeks(org, dates), DAYS_BEFORE, DAYS_AFTER);
+  let needed = wholeWeeks(org, dates);
+  const isNeeded = entry =>
+    meet(datesOf(entry, policyOn(org, person, entry.workDate)), needed);
   for (let spare = SPARE_DAYS; ; spare *= 3) {
     const read = padded(needed, spare);
-    const entries = yield read;
+    const entries = yield padded(read, DAYS_BEFORE, DAYS_AFTER);
     needed = datesNeeded(org, person, [...entries, ...unsaved], dates);
-    if (read.from <= needed.from && needed.to <= read.to) return entries;
+    if (read.from <= needed.from && needed.to <= read.to) {
+      return entries.filter(isNeeded);
+    }
   }
 }
 

@@ -9,6 +9,9 @@ import {dayOf} from './days.js';
 /** A shift, or a run of work, goes on across a gap of up to this. */
 export const LONGEST_GAP_MS = 90 * MINUTE_MS;
 
+/** A wrong clock can make an entry last decades. All that follows this many days of one counts in the last. */
+export const MOST_DAYS_CUT = 31;
+
 /** The date on which a minute counts toward the week, and when that date starts and ends. */
 function dateAt(at, workDate, {wholeEntries, dayStartsAt, timeZone}) {
   if (wholeEntries) return {date: workDate, dateEnd: Infinity};
@@ -41,11 +44,13 @@ export function piecesOf(worked) {
   let day = null;
 
   function cut({entry, workDate, policy}, span) {
-    let [at, left] = [span.firstAt, span.minutes];
+    const lastCut = Date.parse(entry.clockIn) + MOST_DAYS_CUT * DAY_MS;
+    let [at, left] = [Math.min(span.firstAt, lastCut), span.minutes];
     while (left > 0) {
       const {date, dateStart, dateEnd} = dateAt(at, workDate, policy);
       day = dayOf(day, {at, date, dateStart, shift, policy});
-      const room = Math.ceil((Math.min(dateEnd, day.end) - at) / MINUTE_MS);
+      const end = Math.min(dateEnd, day.end);
+      const room = end > lastCut ? left : Math.ceil((end - at) / MINUTE_MS);
       const minutes = Math.min(left, room);
       const [dayStart, runStart] = [day.start, run.start];
       pieces.push({entry, policy, minutes, date, dayStart, runStart});

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {withHours} from '../overtime.js';
+import {minutesOf} from '../payCodes.js';
+import {RULE_SET_NAMES} from '../ruleSets.js';
 import {HOURLY, at, day, entry, entryOf, orgWith} from './support/hours.js';
 import {
   RULE_SET_CASES,
@@ -89,4 +91,17 @@ test('an entry that an edit has parted from its Switch takes its own date', () =
     day(0),
     day(1),
   ]);
+});
+
+test('an entry from a clock that fell back to 1970 keeps its minutes, and a short list of reasons', () => {
+  const endless = entry(day(0), '09:00-17:00', {
+    clockIn: '1970-01-01T00:00:00.000Z',
+  });
+  for (const ruleSet of RULE_SET_NAMES) {
+    const [{hours, overtimeReasons}] = withHours(orgWith({ruleSet}), HOURLY, [
+      endless,
+    ]);
+    assert.equal(minutesOf(hours), Date.parse(endless.clockOut) / 60_000);
+    assert.ok(overtimeReasons.length < 100);
+  }
 });

@@ -1,6 +1,13 @@
 import {applyPunch} from '@punchwell/rules/punch/apply';
 import {combine} from '@punchwell/rules/punch/effects';
-import {SWITCH, earlier, tappedBy} from '@punchwell/rules/punches';
+import {
+  BREAK_END,
+  BREAK_START,
+  CLOCK_OUT,
+  SWITCH,
+  earlier,
+  tappedBy,
+} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
 import {partsFrom} from '@punchwell/rules/switches';
 import {KINDS} from '../http/kinds.js';
@@ -45,11 +52,9 @@ async function findEntry({tx}, {id: userId}, {entryName, clientId}) {
   return joined && tx.get('entries', {id: joined.entryId});
 }
 
-/** What `applyPunch` needs to know. */
-async function load(w, {person, punch, arrivedAt: now}) {
-  const {tx} = w;
+/** The `entries` around a punch, their pending `requests`, and the `log` of its own shift. */
+async function readNearby({tx}, {person, punch, arrivedAt: now}, entry) {
   const userId = person.id;
-  const entry = await findEntry(w, person, punch);
   const since = [
     punch.at,
     punch.startAt,
@@ -59,26 +64,15 @@ async function load(w, {person, punch, arrivedAt: now}) {
   ]
     .filter(Boolean)
     .reduce(earlier);
-  const isSwitch = punch.kind === SWITCH;
   const nearby = await tx.list('entries', [
     {userId, clockOut: null},
     {userId, clockOut: {gte: since}},
-    ...(isSwitch ? [{userId, clientId: punch.clientId}] : []),
+    ...(punch.kind === SWITCH ? [{userId, clientId: punch.clientId}] : []),
   ]);
   const parts = entry ? partsFrom(entry, nearby) : [];
   const pending = {entryId: nearby.map(({id}) => id), status: 'pending'};
   return {
-    org: await w.org(),
-    person,
-    now,
-    ...(isSwitch && (await readJobsAt(w, userId, punch.at))),
     entries: nearby,
-    sites: await sitesOf(
-      w,
-      person,
-      punch.siteId,
-      ...parts.map(({siteId}) => siteId),
-    ),
     requests: nearby.length > 0 ? await tx.list('corrections', pending) : [],
     log: entry
       ? await tx.list(
@@ -87,6 +81,33 @@ async function load(w, {person, punch, arrivedAt: now}) {
           {orderBy: ['revision']},
         )
       : [],
+  };
+}
+
+/** Most punches are a break or clock-out of a running, counted entry, which no other entry affects. */
+const needsOnly = (entry, {kind, entryName}) =>
+  [BREAK_START, BREAK_END, CLOCK_OUT].includes(kind) &&
+  [entry.id, entry.clientId].includes(entryName) &&
+  entry.standing === 'counted' &&
+  !entry.clockOut;
+
+/** What `applyPunch` needs to know. */
+async function load(w, arrival) {
+  const {person, punch, arrivedAt: now} = arrival;
+  const entry = await findEntry(w, person, punch);
+  const nearby =
+    entry && needsOnly(entry, punch)
+      ? {entries: [entry], requests: [], log: []}
+      : await readNearby(w, arrival, entry);
+  const parts = entry ? partsFrom(entry, nearby.entries) : [];
+  const siteIds = [punch, ...parts].map(({siteId}) => siteId);
+  return {
+    ...nearby,
+    org: await w.org(),
+    person,
+    now,
+    ...(punch.kind === SWITCH && (await readJobsAt(w, person.id, punch.at))),
+    sites: await sitesOf(w, person, ...siteIds),
   };
 }
 
