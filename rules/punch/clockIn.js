@@ -22,8 +22,12 @@ const checksOf = (known, punch, recordedAt) =>
 
 /** The provisional entry becomes this clock-in's, and its request asks only for the time before. */
 function takeOverProvisional(known, start) {
-  const entry = runningEntry(known.entries);
-  if (!canBeVerified(entry, start)) return null;
+  // A later shift may have overtaken this clock-in on its way to the server.
+  const begunBefore = known.entries.filter(each => each.clockIn <= start);
+  const entry = [begunBefore, known.entries]
+    .map(runningEntry)
+    .find(running => canBeVerified(running, start));
+  if (!entry) return null;
   const asked = proposedTimes(entry, pendingFor(known, entry));
   const proposal = {clockIn: earlier(asked.clockIn, start)};
   return asked.clockOut ? null : {entry, lower: ['provisional'], proposal};

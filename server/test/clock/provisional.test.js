@@ -315,3 +315,16 @@ test('a manager sees the tries, and a bookkeeper doesn’t', async () => {
     assert.deepEqual([corrections[0].tries, requests[0].tries], [seen, seen]);
   }
 });
+
+test('a clock-in takes its provisional shift over even if a later shift arrived first', async () => {
+  const {ask, live, deliver, approve, rows} = await setUp();
+  const request = await ask('09:00');
+  await live('out', '21:00', (await live('in', '17:00')).id);
+  const {id} = await deliver('in', '09:30');
+  await deliver('out', '13:00', {entry: id});
+  await approve(request);
+  assert.deepEqual(
+    [id, (await rows('entries')).map(({workedMin}) => workedMin)],
+    [request.entryId, [240, 240]],
+  );
+});
