@@ -50,11 +50,28 @@ export function createSimulatedManager(world, people) {
     }
   }
 
+  async function approve({id, userId, proposedIn}) {
+    const send = more =>
+      api.patch(`/corrections/${id}`, {status: 'approved', ...more});
+    try {
+      await send();
+    } catch (error) {
+      if (error.code !== 'clock_out_required') throw error;
+      // A restore lost the request, and it came back after the clock-in that followed it.
+      const later = {userId, clockIn: {gt: proposedIn}};
+      const [next] = await server.ask('list', 'entries', later, {
+        orderBy: ['clockIn'],
+        limit: 1,
+      });
+      await send({clockOut: next.clockIn});
+    }
+  }
+
   return {
     async approveAll(askers) {
       const where = {userId: askers.map(({id}) => id), status: 'pending'};
-      for (const {id} of await server.ask('list', 'corrections', where)) {
-        await api.patch(`/corrections/${id}`, {status: 'approved'});
+      for (const request of await server.ask('list', 'corrections', where)) {
+        await approve(request);
       }
     },
 
