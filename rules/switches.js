@@ -33,3 +33,35 @@ export function partsFrom(entry, entries) {
 export const partAt = (entry, entries, at) =>
   partsFrom(entry, entries).findLast(({clockIn}) => !at || clockIn <= at) ??
   entry;
+
+const canEndAt = ({standing, clockIn, clockOut, breaks}, at) =>
+  standing === 'counted' &&
+  clockIn <= at &&
+  at <= (clockOut ?? at) &&
+  !breaks.some(({start, end}) => start < at && (!end || at < end));
+
+/**
+ * Lengthening one part into the next, or into the one before, moves the Switch between them.
+ * Answers with those `neighbours`, each as `{entry, changes}`, and the `breaks` that they hand over.
+ */
+export function movedSwitches(before, after, entries) {
+  const moved = {neighbours: [], breaks: []};
+  function shorten(entry, field, at, isKept) {
+    if (after.standing !== 'counted' || !canEndAt(entry, at)) return;
+    const changes = {[field]: at, breaks: entry.breaks.filter(isKept)};
+    moved.neighbours.push({entry, changes});
+    moved.breaks.push(...entry.breaks.filter(rest => !isKept(rest)));
+  }
+
+  const {clockIn, clockOut} = after;
+  const covers = at => clockIn <= at && at <= (clockOut ?? at);
+  const last = partBefore(before, entries);
+  if (last && covers(last.clockOut) && clockIn < last.clockOut) {
+    shorten(last, 'clockOut', clockIn, ({start}) => start < clockIn);
+  }
+  const next = partAfter(before, entries);
+  if (next && covers(next.clockIn) && clockOut > next.clockIn) {
+    shorten(next, 'clockIn', clockOut, ({start}) => start >= clockOut);
+  }
+  return moved;
+}

@@ -3,7 +3,7 @@ import {HOLD_FLAGS, SHIFT_FLAGS} from '@punchwell/rules/flags';
 import {LONGEST_GAP_MS} from '@punchwell/rules/hours/pieces';
 import {isProvisional} from '@punchwell/rules/provisional';
 import {combine, withStanding} from '@punchwell/rules/punch/effects';
-import {shiftStart} from '@punchwell/rules/switches';
+import {movedSwitches, shiftStart} from '@punchwell/rules/switches';
 import {overlapping} from './entries.js';
 
 // What a change to one part of a shift means for the parts beside it. See rules/switches.js.
@@ -65,49 +65,11 @@ export async function effectOfEditedPart({tx}, before, after) {
   return joinEffect(await tx.get('entries', {id: after.continuesId}), after);
 }
 
-/**
- * Lengthening one part into the next, or the one before, moves the Switch between them. Answers
- * with those `neighbours`, each as `{entry, changes}`, and the `breaks` that they hand over.
- */
-export async function movedSwitches({tx}, before, after) {
-  const moved = {neighbours: [], breaks: []};
-  if (after.standing !== 'counted' || !before.clockIn) return moved;
-
-  async function shorten(where, field, at, isKept) {
-    const entry = await tx.get('entries', {...where, standing: 'counted'});
-    const isWithin = (start, end) => start < at && !(end <= at);
-    const fits =
-      entry &&
-      entry.clockIn <= at &&
-      !(entry.clockOut < at) &&
-      !entry.breaks.some(({start, end}) => isWithin(start, end));
-    if (!fits) return;
-    const changes = {[field]: at, breaks: entry.breaks.filter(isKept)};
-    moved.neighbours.push({entry, changes});
-    moved.breaks.push(...entry.breaks.filter(rest => !isKept(rest)));
-  }
-
-  const {clockIn, clockOut} = after;
-  // Only a part that still reaches the Switch: one moved to another day takes nothing along.
-  if (
-    before.continuesId &&
-    clockIn < before.clockIn &&
-    !(clockOut < before.clockIn)
-  ) {
-    await shorten(
-      {id: before.continuesId},
-      'clockOut',
-      clockIn,
-      ({start}) => start < clockIn,
-    );
-  }
-  if (clockOut > before.clockOut && clockIn <= before.clockOut) {
-    await shorten(
-      {continuesId: before.id},
-      'clockIn',
-      clockOut,
-      ({start}) => start >= clockOut,
-    );
-  }
-  return moved;
+/** `movedSwitches`, for an entry's parts as they are stored. */
+export async function findMovedSwitches({tx}, before, after) {
+  const beside = await tx.list('entries', [
+    {id: [before.continuesId].filter(Boolean)},
+    {continuesId: before.id},
+  ]);
+  return movedSwitches(before, after, beside);
 }

@@ -15,7 +15,7 @@ import {insertCorrection, pendingCorrection} from '../../record/corrections.js';
 import {findCollision, overlapRefusal, startOf} from '../../record/entries.js';
 import {writeOwn} from '../../record/requests.js';
 import {blankEntry} from '../../record/saveEntry.js';
-import {movedSwitches} from '../../record/switches.js';
+import {findMovedSwitches} from '../../record/switches.js';
 import {askForClockIn} from './missedClockIn.js';
 import {joinNotes, requireNote} from './requests.js';
 
@@ -29,7 +29,7 @@ async function checkedProposal(w, entry, body, pending) {
     breaks: body.proposedBreaks ?? asked.breaks,
   };
   refuseProblem(timesProblem(wanted, w.now));
-  const {neighbours} = await movedSwitches(w, entry, wanted);
+  const {neighbours} = await findMovedSwitches(w, entry, wanted);
   const givingWay = neighbours.map(each => each.entry.id);
   const inTheWay = await findCollision(w.tx, wanted, givingWay);
   if (inTheWay) throw overlapRefusal(await w.org(), inTheWay);

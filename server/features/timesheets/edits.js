@@ -8,7 +8,7 @@ import {requireReason} from '../../record/audit.js';
 import {inWholeSeconds} from '../../record/entries.js';
 import {checkJobs} from '../../record/entryJobs.js';
 import {blankEntry, saveEntry} from '../../record/saveEntry.js';
-import {effectOfEditedPart, movedSwitches} from '../../record/switches.js';
+import {effectOfEditedPart, findMovedSwitches} from '../../record/switches.js';
 import {saveOnce} from '../../saveOnce.js';
 
 function checkVersion(entry, version) {
@@ -34,7 +34,7 @@ export async function saveTyped(w, stored, typed, options) {
     throw new Refusal('clock_out_required', {field: 'clockOut'});
   }
 
-  const {neighbours, breaks} = await movedSwitches(w, before, after);
+  const {neighbours, breaks} = await findMovedSwitches(w, before, after);
   for (const each of neighbours) {
     await saveEntry(w, each.entry, each.changes, {...options, user});
   }

@@ -1,17 +1,23 @@
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, View, useWindowDimensions} from 'react-native';
 import Touchable from '@components/buttons/Touchable';
 import Icon from '@components/icons/Icon';
 import Text from '@components/text/Text';
+import {TYPE} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 import useTheme from '@hooks/useTheme';
 import {PUNCH_LOOKS} from './punchLooks';
 
-/** The smaller punch, beside the clock button. */
+const LABEL_GROWTH = 1.3;
+
+/** A smaller punch, beside the clock button. */
 export default function SideButton({kind, label, busy, ...props}) {
   const {colors, tones, washes} = useTheme();
   const styles = useStyles();
   const {icon, tone} = PUNCH_LOOKS[kind];
   const paint = {borderColor: tones[tone], backgroundColor: washes[tone]};
+  // Room for two lines, so that the discs on either side stand level.
+  const scale = Math.min(useWindowDimensions().fontScale, LABEL_GROWTH);
+  const twoLines = {minHeight: 2 * TYPE.chip.lineHeight * scale};
   return (
     <Touchable
       {...props}
@@ -28,8 +34,8 @@ export default function SideButton({kind, label, busy, ...props}) {
       <Text
         variant="chip"
         center
-        maxFontSizeMultiplier={1.3}
-        style={styles.label}>
+        maxFontSizeMultiplier={LABEL_GROWTH}
+        style={[styles.label, twoLines]}>
         {label}
       </Text>
     </Touchable>

@@ -18,7 +18,7 @@ export default function TeamScreen({navigation, route}) {
     sites: useSitesView(),
     ...(jobs && {jobs}),
   };
-  const chosen = route.params?.view ?? 'people';
+  const chosen = views[route.params?.view] ? route.params.view : 'people';
   const {add, search, heading, list} = views[chosen];
   const offersJobs = !jobs && chosen === 'people';
 

@@ -20,6 +20,7 @@ import {
 import {joinFacts} from '@utils/wording';
 import LeaveSummary from '../leave/LeaveSummary';
 import PayEffect from '../times/PayEffect';
+import MovedSwitchNotice from '../times/MovedSwitchNotice';
 import Comparison from './Comparison';
 import {statusChip, statusOf} from './requestLooks';
 import Tries from './Tries';
@@ -49,6 +50,7 @@ function Proposal({request, brief}) {
         proposed={proposed}
         workDate={request.workDate}
       />
+      {entry ? <MovedSwitchNotice entry={entry} times={proposed} /> : null}
       {brief || !proposed.clockOut || orderProblem(proposed) ? null : (
         <PayEffect userId={request.userId} entry={entry} times={proposed} />
       )}

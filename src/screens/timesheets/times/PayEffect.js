@@ -1,6 +1,7 @@
 import {addDays} from '@punchwell/rules/calendar';
 import {payEffect} from '@punchwell/rules/hours/payEffect';
 import {weekOf, workDateOf} from '@punchwell/rules/payRules';
+import {movedSwitches} from '@punchwell/rules/switches';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
@@ -34,6 +35,9 @@ export default function PayEffect({userId, entry, times}) {
   if (!isHere) return null;
 
   const changed = {id: 'new', ...entry, ...times, standing: 'counted'};
+  // The other part would give up those minutes, which MovedSwitchNotice says.
+  if (entry && movedSwitches(entry, changed, entries).neighbours.length > 0)
+    return null;
   const {dates, wasOutdated} = payEffect(org, person, entries, changed);
   if (!wasOutdated && !dates.some(({hours}) => hours.some(isExtra)))
     return null;

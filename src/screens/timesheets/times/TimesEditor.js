@@ -10,6 +10,7 @@ import useFormatsOn from '@hooks/useFormatsOn';
 import {selectScheduledShift} from '@redux/timesheetSelectors';
 import BreakField from './BreakField';
 import PayEffect from './PayEffect';
+import MovedSwitchNotice from './MovedSwitchNotice';
 import PunchField from './PunchField';
 import {blankTime, ordinaryEndDate, typedTime} from './typedTimes';
 import WorkedPreview from './WorkedPreview';
@@ -148,6 +149,9 @@ export default function TimesEditor({times, endOnly}) {
         />
       )}
       <WorkedPreview {...meaning} recordedMin={times.recordedMin} />
+      {times.entry && !meaning.problem ? (
+        <MovedSwitchNotice entry={times.entry} times={meaning.times} />
+      ) : null}
       {meaning.problem || !meaning.times.clockOut ? null : (
         <PayEffect
           userId={times.userId}
