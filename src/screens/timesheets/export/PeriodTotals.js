@@ -1,4 +1,4 @@
-import {leaveHours} from '@punchwell/rules/leave';
+import {WORKED_CODES, withBasicCodes} from '@punchwell/rules/payCodes';
 import {totalsOf} from '@punchwell/rules/totals';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -12,6 +12,8 @@ import {selectMyEntries} from '@redux/punchSelectors';
 import {datedWithin} from '@redux/timesheetSelectors';
 import {decimalText} from '@utils/wording';
 
+const isWorked = ({code}) => WORKED_CODES.includes(code);
+
 /** My own hours between two dates, as a payslip lists them, once the phone holds them all. */
 export default function PeriodTotals({range}) {
   const {t} = useTranslation();
@@ -24,17 +26,12 @@ export default function PeriodTotals({range}) {
     entries.filter(datedWithin(range)),
     leave.filter(datedWithin(range)),
   );
+  const hours = withBasicCodes(totals.hours);
+  const format = minutes => decimalText(t, minutes);
 
   return (
     <Card outlined>
-      <FactRow
-        label={t('timesheets.regular')}
-        value={decimalText(t, totals.regularMin)}
-      />
-      <FactRow
-        label={t('timesheets.overtime')}
-        value={decimalText(t, totals.overtimeMin)}
-      />
+      <HoursByCode hours={hours.filter(isWorked)} format={format} />
       <Divider />
       <FactRow
         strong
@@ -42,8 +39,8 @@ export default function PeriodTotals({range}) {
         value={decimalText(t, totals.workedMin)}
       />
       <HoursByCode
-        hours={leaveHours(totals.hours)}
-        format={minutes => decimalText(t, minutes)}
+        hours={hours.filter(line => !isWorked(line))}
+        format={format}
       />
       {totals.sickDays > 0 ? (
         <FactRow label={t('timesheets.sickDays')} value={totals.sickDays} />
