@@ -29,6 +29,7 @@ export const PERMISSIONS = {
   seePositions: {own: true, supervisor: SITE_PEOPLE, manager: EVERYONE},
   seeFaceScores: {own: true, supervisor: SITE_EMPLOYEES, manager: EVERYONE},
   seeLeaveNotes: {own: true, supervisor: SITE_EMPLOYEES, manager: EVERYONE},
+  seePayrollIds: {own: true, bookkeeper: EVERYONE, manager: EVERYONE},
 
   editHours: {supervisor: SITE_EMPLOYEES, manager: EVERYONE},
   review: {supervisor: SITE_EMPLOYEES, manager: EVERYONE},

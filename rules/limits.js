@@ -1,6 +1,7 @@
 /** Field limits, read by the app's forms and the server's route schemas alike. */
 export const LIMITS = {
   name: {max: 100},
+  payrollId: {max: 40},
   email: {max: 254},
   note: {max: 1000},
   reason: {max: 500},

@@ -7,6 +7,8 @@ export const RETENTION_DAYS = {
   selfies: 30,
   faceAfterDeactivation: 30,
   unsentMail: 7,
+  payrollIdOncePaid: 30,
+  payrollIdAtMost: 90,
 };
 
 /** The kinds of data held about a person, each with the counts that describe it. */

@@ -24,6 +24,7 @@ export const RECORDS = {
     owner: 'id',
     seenWith: 'seePeople',
     order: ['name'],
+    personal: {payroll: ['payrollId']},
     ownOnly: ['reminderLeadMin', 'locale', 'faceLearns'],
   },
   sites: {synced: true, order: ['name']},
@@ -119,6 +120,7 @@ export const PERSONAL_DATA = {
   location: 'seePositions',
   face: 'seeFaceScores',
   health: 'seeLeaveNotes',
+  payroll: 'seePayrollIds',
 };
 
 /** The kinds that declare `property`. */

@@ -2,6 +2,7 @@ import auth from './refusals/auth.js';
 import clock from './refusals/clock.js';
 import common from './refusals/common.js';
 import leave from './refusals/leave.js';
+import payrollFiles from './refusals/payrollFiles.js';
 import periods from './refusals/periods.js';
 import jobs from './refusals/jobs.js';
 import privacy from './refusals/privacy.js';
@@ -20,6 +21,7 @@ export const REFUSAL_AREAS = [
   leave,
   rules,
   periods,
+  payrollFiles,
   schedule,
   privacy,
 ];

@@ -11,6 +11,7 @@ import sickDayRoutes, {
 import jobRoutes from './features/jobs/routes.js';
 import liveRoutes from './features/live/routes.js';
 import orgRoutes from './features/org/routes.js';
+import payrollFileRoutes from './features/payrollFiles/routes.js';
 import periodRoutes from './features/periods/routes.js';
 import privacyRoutes from './features/privacy/routes.js';
 import restoreRoutes from './features/restore/routes.js';
@@ -38,6 +39,7 @@ const FEATURES = [
   leaveRoutes,
   sickDayRoutes,
   periodRoutes,
+  payrollFileRoutes,
   scheduleRoutes,
   liveRoutes,
   syncRoutes,

@@ -241,6 +241,8 @@ export default {
     scheduleFrom: null,
     closedThrough: null,
     reopenedThrough: null,
+    payrollFormat: null,
+    fileSettings: {},
   },
   outbox: {
     id: null,
@@ -425,5 +427,9 @@ export default {
     headTurn: true,
     faceLearns: false,
     jobIds: [],
+    payrollId: null,
+    firstName: null,
+    lastName: null,
+    formerPayrollId: null,
   },
 };

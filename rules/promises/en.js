@@ -1,5 +1,6 @@
 import {RETENTION_DAYS as DAYS} from '../privacy.js';
 
+const PAYROLL_ID_STAYS = `Any payroll ID stays in payroll files until ${DAYS.payrollIdOncePaid} days after the last hours are closed, and for ${DAYS.payrollIdAtMost} days at most.`;
 const MAILS_WAIT = `Mail that can’t be sent waits, encrypted, for ${DAYS.unsentMail} days at most.`;
 
 /** What Punchwell promises about personal data, in the same words in the app, the web pages and mail. */
@@ -51,7 +52,7 @@ export default {
   },
   counts: {
     none: 'None',
-    profile: 'Name, email, role and sites',
+    profile: 'Name, email, role, sites and any payroll ID',
     references: '1 photo, with face measurements',
     learned_one: 'learned from 1 selfie',
     learned_other: 'learned from {{count}} selfies',
@@ -120,8 +121,7 @@ export default {
       title: 'Delete your account?',
       confirm: 'Delete',
       goes: 'Your name, email, face data, locations, notes, future shifts and passkeys.',
-      stays:
-        'For payroll: your hours and their edit history, past shifts, leave and requests, under “Former employee” and a number.',
+      stays: `For payroll: your hours and their edit history, past shifts, leave and requests, under “Former employee” and a number.\n${PAYROLL_ID_STAYS}`,
       follows: `You’re clocked out and signed out on every phone. We email you your hours.\nSo that you’re paid, managers get one email with your name, that number and your recent hours.\n${MAILS_WAIT}`,
       done: 'Your account is deleted',
     },
@@ -137,8 +137,7 @@ export default {
       title: 'Erase {{name}}?',
       confirm: 'Erase',
       goes: 'Their name, email, face data, locations, notes, future shifts and passkeys.',
-      stays:
-        'For payroll: their hours and edit history, past shifts, leave and requests, under “Former employee” and a number.',
+      stays: `For payroll: their hours and edit history, past shifts, leave and requests, under “Former employee” and a number.\n${PAYROLL_ID_STAYS}`,
       follows: `They can’t be reactivated. We email them their hours.\nManagers get one email with their name, that number and their recent hours.\n${MAILS_WAIT}`,
     },
   },

@@ -1,5 +1,6 @@
 import {RETENTION_DAYS as DAYS} from '../privacy.js';
 
+const PAYROLL_ID_STAYS = `El ID de nómina, si lo hay, sigue en los archivos de nómina hasta ${DAYS.payrollIdOncePaid} días después de cerrar las últimas horas, y ${DAYS.payrollIdAtMost} días como máximo.`;
 const MAILS_WAIT = `Si un correo no se puede enviar, espera cifrado ${DAYS.unsentMail} días como máximo.`;
 
 export default {
@@ -120,8 +121,7 @@ export default {
       title: '¿Eliminar tu cuenta?',
       confirm: 'Eliminar',
       goes: 'Tu nombre, correo, datos faciales, ubicaciones, notas, turnos futuros y llaves de acceso.',
-      stays:
-        'Para la nómina: tus horas y sus cambios, turnos pasados, ausencias y solicitudes, como “Exempleado” con un número.',
+      stays: `Para la nómina: tus horas y sus cambios, turnos pasados, ausencias y solicitudes, como “Exempleado” con un número.\n${PAYROLL_ID_STAYS}`,
       follows: `Se marca tu salida y se cierra tu sesión en todos los teléfonos. Te enviamos tus horas por correo.\nPara poder pagarte, los gerentes reciben un solo correo con tu nombre, ese número y tus horas recientes.\n${MAILS_WAIT}`,
       done: 'Se eliminó tu cuenta',
     },
@@ -137,8 +137,7 @@ export default {
       title: '¿Borrar a {{name}}?',
       confirm: 'Borrar',
       goes: 'Su nombre, correo, datos faciales, ubicaciones, notas, turnos futuros y llaves de acceso.',
-      stays:
-        'Para la nómina: sus horas y sus cambios, turnos pasados, ausencias y solicitudes, como “Exempleado” con un número.',
+      stays: `Para la nómina: sus horas y sus cambios, turnos pasados, ausencias y solicitudes, como “Exempleado” con un número.\n${PAYROLL_ID_STAYS}`,
       follows: `No se podrá reactivar. Le enviamos sus horas por correo.\nLos gerentes reciben un solo correo con su nombre, ese número y sus horas recientes.\n${MAILS_WAIT}`,
     },
   },

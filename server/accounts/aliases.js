@@ -1,3 +1,5 @@
+import {fullName} from '@punchwell/rules/names';
+
 // A person's `aliases` are their earlier names and addresses, oldest first, kept only so that
 // erasure can find them in what people wrote. Each is `{name, email}`, and has `renamedTo` if
 // someone else gave the name that followed.
@@ -19,16 +21,23 @@ export function withAlias({id, name, email, aliases}, changes, actor) {
 /**
  * Each name that a person has had. One that they gave themselves may be any phrase, so it
  * `isKnownAtWork` only while they have it. `trusted` are the first and the present one, if the
- * employer gave them.
+ * employer gave them, and the one that payroll knows.
  */
-export function namesOf({name: present, aliases}) {
+export function namesOf({name: present, aliases, ...person}) {
+  const onPayroll = fullName(person);
   const earlier = aliases ?? [];
-  const all = [...earlier.map(({name}) => name), present];
+  const all = [...earlier.map(({name}) => name), present, onPayroll].filter(
+    Boolean,
+  );
   const first = earlier.length < MOST_ALIASES && all[0];
-  const given = new Set([first, ...earlier.map(({renamedTo}) => renamedTo)]);
+  const given = new Set([
+    first,
+    onPayroll,
+    ...earlier.map(({renamedTo}) => renamedTo),
+  ]);
   return [...new Set(all)].map(name => ({
     name,
-    trusted: given.has(name) && [first, present].includes(name),
+    trusted: given.has(name) && [first, present, onPayroll].includes(name),
     isKnownAtWork: given.has(name) || name === present,
   }));
 }

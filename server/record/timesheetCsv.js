@@ -1,11 +1,14 @@
 import {daysBetween} from '@punchwell/rules/calendar';
 import {groupByPerson} from '@punchwell/rules/totals';
-import {stringify} from 'csv-stringify/sync';
 import {translator} from '../translations/index.js';
+import {auditLayout} from './auditLayout.js';
 import {codesInUse} from './codesInUse.js';
 import {LAYOUTS, codeColumns, jobColumns} from './csvLayouts.js';
 import {within} from './entries.js';
 import {TAKEN} from './leave.js';
+import {csvText} from './spreadsheetText.js';
+
+export const LAYOUT_NAMES = [...Object.keys(LAYOUTS), 'audit'];
 
 const PERSON_DAYS_PER_READ = 1500;
 
@@ -26,13 +29,6 @@ const ENTRY_COLUMNS = [
   'editedBy',
 ];
 
-const FOR_SPREADSHEETS = {
-  record_delimiter: 'windows',
-  escape_formulas: true,
-  // Excel also splits at a lone line feed and, in much of Europe, at a semicolon.
-  quoted_match: /[;\t\r\n]/,
-};
-
 /** By entry id, the reason for its latest edit. */
 async function editReasonsOf(db, entries) {
   const entryId = entries.filter(entry => entry.editedBy).map(({id}) => id);
@@ -40,8 +36,7 @@ async function editReasonsOf(db, entries) {
   return new Map(edits.map(row => [row.entryId, row.reason]));
 }
 
-async function readHours(db, people, range) {
-  const userId = people.map(({id}) => id);
+async function readHours(db, userId, range) {
   const entries = await db.list(
     'entries',
     {userId, workDate: within(range), standing: ['counted', 'held']},
@@ -73,13 +68,9 @@ async function peopleByName(db, {whose, language}) {
     .sort((a, b) => compare(a.name, b.name) || compare(a.id, b.id));
 }
 
-/**
- * A range's hours as pieces of CSV text, for those who have any of the people that meet `whose`.
- * It reads a few people at a time, so its memory doesn't grow with the team.
- */
-export async function* timesheetCsv(db, request) {
-  const {org, from, to, layout, language} = request;
-  const t = translator(language);
+/** A layout's `headings`, and `readRows(userIds)`, which gives a function from one of those ids to its rows. */
+async function hoursLayout(db, request, t) {
+  const {org, from, to, layout} = request;
   const texts = t('timesheets', {returnObjects: true});
   const {columns, linesOf} = LAYOUTS[layout];
   const codes = await codesInUse(db, org, request.whose);
@@ -89,30 +80,51 @@ export async function* timesheetCsv(db, request) {
     ...codes.flatMap(code => codeColumns(code, t)),
     ...jobColumns(jobs, t),
   ];
-  const headings = ['id', 'name', ...Object.keys(columns)]
+  const headings = Object.keys(columns)
     .map(key => texts.columns[key])
     .concat(inUse.map(({heading}) => heading));
-  // Without the byte order mark, Excel garbles accents.
-  yield stringify([headings], {...FOR_SPREADSHEETS, bom: true});
 
   const sites = await db.list('sites', {orgId: org.id});
   const siteNames = new Map(sites.map(({id, name}) => [id, name]));
   const cells = [...Object.values(columns), ...inUse.map(({cellOf}) => cellOf)];
-  const waiting = await peopleByName(db, request);
-  const perRead = Math.ceil(PERSON_DAYS_PER_READ / (daysBetween(from, to) + 1));
 
-  while (waiting.length > 0) {
-    const people = waiting.splice(0, perRead);
-    const {editReasons, ...hours} = await readHours(db, people, request);
+  async function readRows(userIds) {
+    const {editReasons, ...hours} = await readHours(db, userIds, request);
     const sheet = {from, to, siteNames, editReasons, statuses: texts.statuses};
-    for (const {id, name} of people) {
+    return id => {
       const entries = hours.entries.get(id) ?? [];
       const leave = hours.leave.get(id) ?? [];
-      if (entries.length + leave.length === 0) continue;
-      const rows = linesOf(org, entries, leave).map(line =>
-        [id, name].concat(cells.map(cellOf => cellOf(line, sheet))),
+      if (entries.length + leave.length === 0) return [];
+      return linesOf(org, entries, leave).map(line =>
+        cells.map(cellOf => cellOf(line, sheet)),
       );
-      yield stringify(rows, FOR_SPREADSHEETS);
+    };
+  }
+
+  return {headings, readRows};
+}
+
+/**
+ * A range's hours as pieces of CSV text, for those who have any of the people that meet `whose`.
+ * It reads a few people at a time, so its memory doesn't grow with the team.
+ */
+export async function* timesheetCsv(db, request) {
+  const {from, to, layout, language} = request;
+  const t = translator(language);
+  const readLayout = layout === 'audit' ? auditLayout : hoursLayout;
+  const {headings, readRows} = await readLayout(db, request, t);
+  const ofPerson = ['id', 'name'].map(key => t(`timesheets.columns.${key}`));
+  // Without the byte order mark, Excel garbles accents.
+  yield csvText([[...ofPerson, ...headings]], {bom: true});
+
+  const waiting = await peopleByName(db, request);
+  const perRead = Math.ceil(PERSON_DAYS_PER_READ / (daysBetween(from, to) + 1));
+  while (waiting.length > 0) {
+    const people = waiting.splice(0, perRead);
+    const rowsOf = await readRows(people.map(({id}) => id));
+    for (const {id, name} of people) {
+      const rows = rowsOf(id).map(row => [id, name, ...row]);
+      if (rows.length > 0) yield csvText(rows);
     }
   }
 }

@@ -2,10 +2,12 @@ import {payCodeNames} from '@punchwell/rules/payCodes';
 import {refusalTexts} from '@punchwell/rules/refusal';
 import {createInstance} from 'i18next';
 import enAuth from './en/auth.js';
+import * as enPayroll from './en/payroll.js';
 import enPrivacy from './en/privacy.js';
 import enTeam from './en/team.js';
 import enTimesheets from './en/timesheets.js';
 import esAuth from './es/auth.js';
+import * as esPayroll from './es/payroll.js';
 import esPrivacy from './es/privacy.js';
 import esTeam from './es/team.js';
 import esTimesheets from './es/timesheets.js';
@@ -13,6 +15,7 @@ import esTimesheets from './es/timesheets.js';
 export const TEXTS = {
   en: {
     auth: enAuth,
+    ...enPayroll,
     privacy: enPrivacy,
     team: enTeam,
     timesheets: enTimesheets,
@@ -21,6 +24,7 @@ export const TEXTS = {
   },
   es: {
     auth: esAuth,
+    ...esPayroll,
     privacy: esPrivacy,
     team: esTeam,
     timesheets: esTimesheets,

@@ -1,3 +1,4 @@
+import {namesAfter} from '@punchwell/rules/names';
 import {requirePermission} from '../../access/guard.js';
 import {withAlias} from '../../accounts/aliases.js';
 import {resendName} from '../../record/names.js';
@@ -11,7 +12,7 @@ export const changeProfile = (ctx, {user, session}, changes) =>
     const after = await w.update(
       'users',
       user.id,
-      withAlias(before, changes, before),
+      withAlias(before, {...changes, ...namesAfter(before, changes)}, before),
     );
     if (renames) await resendName(w, user.id);
     return after;

@@ -1,6 +1,7 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {RETENTION_DAYS} from '@punchwell/rules/privacy';
 import {PHOTO_FOLDER, removePhotos} from '../../faces/photos.js';
+import {eraseFormerPayrollIds} from './formerPayrollIds.js';
 import {carryOut, resumeRequests} from './progress.js';
 import {recordRequest} from './requests.js';
 import {eraseAgain} from './restore.js';
@@ -59,6 +60,7 @@ async function removeStrayPhotos(ctx) {
 const SWEEPS = {
   'erase old selfies': eraseOldSelfies,
   'erase deactivated faces': eraseDeactivatedFaces,
+  'erase former payroll ids': eraseFormerPayrollIds,
   'remove stray photos': removeStrayPhotos,
 };
 

@@ -17,12 +17,15 @@ import {checkJobs} from '../../record/entryJobs.js';
 import {saveOnce} from '../../saveOnce.js';
 import {askToProveAddress, moveAccount} from './addresses.js';
 import {mailPerson} from './mails.js';
+import {payrollFieldsAfter} from './payrollFields.js';
 import {assignable} from './sites.js';
 
-/** A write of one person, by someone who is still a manager when its turn comes. */
-function writePerson(ctx, {user, session}, work) {
+/** A write of one person, by someone who may still make these changes when its turn comes. */
+function writePerson(ctx, {user, session, body}, work) {
+  const isPayrollOnly = Object.keys(body).every(name => name === 'payrollId');
+  const action = isPayrollOnly ? 'runPayroll' : 'managePeople';
   return ctx.write(user.orgId, async w => {
-    const manager = await lockPermitted(ctx, w.tx, session, 'managePeople');
+    const manager = await lockPermitted(ctx, w.tx, session, action);
     return work(w, manager);
   });
 }
@@ -39,7 +42,7 @@ async function refuseLastManager(w) {
 /** The columns to store for what a manager asked. */
 async function checkedChanges(w, before, asked) {
   const after = {...before, ...asked};
-  const changes = {...asked};
+  const changes = {...asked, ...(await payrollFieldsAfter(w, before, asked))};
   if (isActiveManager(before) && !isActiveManager(after)) {
     await refuseLastManager(w);
   }
@@ -78,6 +81,7 @@ async function issueAccount(ctx, w, {locale}, fields) {
   const siteIds = await assignable(w, fields.siteIds);
   const person = await insertUser(w, {
     ...fields,
+    ...(await payrollFieldsAfter(w, null, fields)),
     siteIds,
     jobIds: await checkJobs(w, 'jobIds', fields.jobIds ?? []),
     locale,

@@ -10,6 +10,7 @@ import {
   integer,
   line,
   list,
+  nullable,
   number,
   object,
   oneOf,
@@ -21,13 +22,18 @@ import {addSite, changeSite, listSites} from './sites.js';
 
 const tags = ['People and sites'];
 
+const optionalLine = limits => nullable(line({min: 0, ...limits}));
+
 const PERSON = {
-  name: line(LIMITS.name),
   email,
   siteIds: list(id, LIMITS.siteIds),
 };
 
 const PERSON_OPTIONS = {
+  name: line(LIMITS.name),
+  firstName: optionalLine(LIMITS.name),
+  lastName: optionalLine(LIMITS.name),
+  payrollId: optionalLine(LIMITS.payrollId),
   role: oneOf(ROLES),
   ...OWN_RULES,
   jobIds: list(id, LIMITS.jobIds),
@@ -63,6 +69,8 @@ export default async function teamRoutes(app, {ctx}) {
       config: {access: 'managePeople'},
       schema: {
         summary: 'Issues an account and mails an invitation',
+        description:
+          'It needs a `name`, or the `firstName` and `lastName` that payroll knows, or all three.',
         tags,
         body: object(PERSON, {...PERSON_OPTIONS, clientId}),
         response: {201: SHAPES.users},
@@ -75,11 +83,11 @@ export default async function teamRoutes(app, {ctx}) {
   app.patch(
     '/people/:id',
     {
-      config: {access: 'managePeople'},
+      config: {access: 'runPayroll'},
       schema: {
         summary: 'Changes, deactivates or reactivates a person',
         description:
-          'Deactivating clocks them out. That, or a new address, signs them out everywhere. One’s own new address is only mailed a code, for `POST /me/email/verify`. Once they have hours, a change to `hourly` or `ruleSet` applies from next week.',
+          'A bookkeeper may change only `payrollId`. Deactivating clocks them out. That, or a new address, signs them out everywhere. One’s own new address is only mailed a code, for `POST /me/email/verify`. Once they have hours, a change to `hourly` or `ruleSet` applies from next week.',
         tags,
         params: idParams,
         body: object({}, {...PERSON, ...PERSON_OPTIONS}),

@@ -1,11 +1,11 @@
 import {media, whole} from '../../http/responses.js';
 import {object, oneOf, rangeQuery} from '../../http/schemas.js';
-import {LAYOUTS} from '../../record/csvLayouts.js';
+import {LAYOUT_NAMES} from '../../record/timesheetCsv.js';
 import {sendCsv} from './download.js';
 import {outstandingIn} from './reading.js';
 
 const tags = ['Export'];
-const layout = {...oneOf(Object.keys(LAYOUTS)), default: 'entries'};
+const layout = {...oneOf(LAYOUT_NAMES), default: 'entries'};
 
 const outstanding = object({
   entries: whole,
@@ -24,7 +24,7 @@ export default async function exportRoutes(app, {ctx}) {
       schema: {
         summary: 'Gives hours as CSV: the team’s, or an employee’s own',
         description:
-          'It is a plain read, and marks nothing as paid. The header `Punchwell-Revision` names the moment that the file shows.',
+          '`audit` has every original punch and every change. It is a plain read, and marks nothing as paid. The header `Punchwell-Revision` names the moment that the file shows.',
         tags,
         querystring: rangeQuery({layout}),
         response: {200: media('text/csv')},

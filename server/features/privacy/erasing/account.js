@@ -73,6 +73,10 @@ export async function eraseAccount(ctx, w, person, request) {
   await updateUser(w, person.id, {
     name: translator('en')('timesheets.formerEmployee', {number}),
     formerNumber: number,
+    firstName: null,
+    lastName: null,
+    payrollId: null,
+    formerPayrollId: person.payrollId,
     erasedAt: w.now,
     email: null,
     sharedEmail: null,

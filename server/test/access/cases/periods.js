@@ -45,6 +45,29 @@ export default {
     path,
     shows: person.id,
   })),
+  'GET /pay-periods/:from/file': inPeriod(OF_TEAM, ({path}) => ({
+    path: `${path}/file`,
+    shows: 'Last name',
+  })),
+  'GET /pay-periods/:from/file/check': inPeriod(
+    OF_TEAM,
+    ({path}, {person}) => ({
+      path: `${path}/file/check?format=paychex`,
+      shows: person.id,
+    }),
+  ),
+  'GET /payroll-formats/:format': {
+    outcomes: namingNobody(PAYROLL),
+    arrange: () => ({path: '/payroll-formats/adp-run', shows: 'REG'}),
+  },
+  'PUT /payroll-formats/:format': {
+    outcomes: namingNobody(PAYROLL),
+    arrange: () => ({
+      path: '/payroll-formats/adp-run',
+      body: {codes: {regular: 'HRLY'}},
+      shows: 'HRLY',
+    }),
+  },
   'POST /pay-periods/:from/close': inPeriod(OF_TEAM, ({path, closing}) => ({
     path: `${path}/close`,
     body: closing,
