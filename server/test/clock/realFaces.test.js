@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {DAY_MS} from '@punchwell/rules/calendar';
 import sharp from 'sharp';
 import {samplePhoto} from '../../../dev/face/samples.js';
 import {sampleStills} from '../../../dev/face/stills.js';
@@ -29,7 +30,7 @@ test('another photo of the same person clocks in, and someone who looks like her
   assert.deepEqual(entry.flags, []);
 });
 
-test('a printed photo is refused, however it is tilted', async () => {
+test('a printed photo that is tilted is refused', async () => {
   const print = await sampleStills('A2', {printed: true});
   await refused(selfie(await enrolled(), print), 'no_turn');
 });
@@ -48,6 +49,55 @@ test('the reference photo, or a selfie from the data copy, is flagged as reused'
   const replay = {...stills, photo: Buffer.from(photoJpegBase64, 'base64')};
   assert.deepEqual(await flagsOfShift(person, replay), ['face_reused']);
   assert.deepEqual(await flagsOfShift(person, await sampleStills('A2')), []);
+});
+
+test('a reference that has learned four selfies still takes its owner, and not her look-alike', async () => {
+  const person = await enrolled();
+  for (let day = 0; day < 5; day += 1) {
+    server.clock.advance(DAY_MS);
+    assert.deepEqual(await flagsOfShift(person, await sampleStills('A2')), []);
+  }
+  assert.equal((await ok(person.get('/me/data'))).counts.learned, 4);
+  const {faceResult} = await ok(selfie(person, await sampleStills('B')));
+  assert.equal(faceResult, 'fail');
+});
+
+const rolled = (jpeg, degrees) => sharp(jpeg).rotate(degrees).toBuffer();
+
+async function isUpright(person) {
+  const photo = sharp(await ok(person.get('/me/face')));
+  const {width, height} = await photo.metadata();
+  return height > width;
+}
+
+test('a phone that is held on its side or upside down enrols and clocks in', async () => {
+  const person = await enrolled(await rolled(await samplePhoto('A1'), 90));
+  assert.ok(await isUpright(person));
+  for (const degrees of [0, 90, 180, 270]) {
+    const taken = await sampleStills('A2');
+    const [photo, ...turned] = await Promise.all(
+      [taken.photo, ...taken.turned].map(still => rolled(still, degrees)),
+    );
+    assert.deepEqual(await flagsOfShift(person, {photo, turned}), []);
+  }
+});
+
+test('a reference that version 1.0 kept on its side is mended by the next clock-in', async () => {
+  const person = await enrolled();
+  const {cipher} = server.ctx;
+  // Its template was as good as a stranger's.
+  const {template} = await faceMatcher.analyse(await samplePhoto('D'));
+  const [{photoName}] = await server.store.update(
+    'faces',
+    {userId: person.id},
+    {template: cipher.encrypt(template), fingerprint: null, consentVersion: 1},
+  );
+  const photo = await rolled(await samplePhoto('A1'), 270);
+  await server.files.write(photoName, cipher.encrypt(photo));
+
+  assert.deepEqual(await flagsOfShift(person, await sampleStills('A2')), []);
+  assert.ok(await isUpright(person));
+  assert.ok((await flagsOfShift(person, {photo})).includes('face_reused'));
 });
 
 test('a bad upload gets a clear refusal, spends no try, and leaves the server working', async () => {
