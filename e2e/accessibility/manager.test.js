@@ -21,6 +21,10 @@ const createTeam = () => world.createTeam({employee: {faceCheck: false}});
 test('setting up an organisation', async () => {
   const {tap, check} = await openAs(await world.createOrg());
   await check('Get set up', ROUTES.DASHBOARD);
+  await tap('Start');
+  await tap(/^Kentucky/);
+  await check('isn’t legal advice', ROUTES.CONFIRM_RULES);
+  await tap('Confirm');
   await tap(/Your pay rules/);
   await check('changes apply at once', ROUTES.ORGANISATION_SETTINGS);
 });

@@ -28,6 +28,7 @@ test('acceptance 1: a new organisation adds a site and an employee, who can sign
   await manager.checkAccessibility();
   await manager.tap('Save');
   await manager.see('2 of 3');
+  assert.equal(manager.taps, 6);
 
   const site = await world.store.get('sites', {name: 'Pier 4'});
   const omar = await world.store.get('users', {email: 'omar@example.com'});
@@ -46,11 +47,14 @@ test('acceptance 1: a new organisation adds a site and an employee, who can sign
   await phone.see('Take photo');
 });
 
-test('the checklist ends with the pay rules, even if they are saved as they were', async () => {
+test('the checklist ends once the pay rules are confirmed, in three taps', async () => {
   const {manager} = await world.createTeam();
   const phone = await world.openPhone({as: manager});
-  await phone.tap('Check the pay rules');
-  await phone.tap('Save');
+  await phone.tap('Continue');
+  await phone.tap(/^Most US states/);
+  await phone.tap('Confirm');
+  await phone.see('Pay rules confirmed');
+  assert.equal(phone.taps, 3);
   await phone.see('Nobody is working right now');
   await phone.gone('Get set up');
 });

@@ -28,6 +28,7 @@ export const ROUTES = {
   PERSON_TIMESHEET: 'PersonTimesheet',
   EXPORT: 'Export',
   ORGANISATION_SETTINGS: 'OrganisationSettings',
+  CONFIRM_RULES: 'ConfirmRules',
 
   PERSON_FORM: 'PersonForm',
   JOB_FORM: 'JobForm',

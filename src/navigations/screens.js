@@ -18,6 +18,7 @@ import TeamScreen from '@screens/manager/team/TeamScreen';
 import EntryFormScreen from '@screens/manager/timesheets/EntryFormScreen';
 import PersonTimesheetScreen from '@screens/manager/timesheets/PersonTimesheetScreen';
 import TeamTimesheetsScreen from '@screens/manager/timesheets/TeamTimesheetsScreen';
+import ConfirmRulesScreen from '@screens/payRules/confirm/ConfirmRulesScreen';
 import ScheduleScreen from '@screens/schedule/ScheduleScreen';
 import FirstSyncScreen from '@screens/session/FirstSyncScreen';
 import ConfirmEmailScreen from '@screens/settings/ConfirmEmailScreen';
@@ -60,6 +61,7 @@ export const SCREENS = {
   [ROUTES.EXPORT]: ExportScreen,
   [ROUTES.PAYROLL]: ExportScreen,
   [ROUTES.ORGANISATION_SETTINGS]: OrganisationSettingsScreen,
+  [ROUTES.CONFIRM_RULES]: ConfirmRulesScreen,
 
   [ROUTES.DASHBOARD]: DashboardScreen,
   [ROUTES.TEAM]: TeamScreen,

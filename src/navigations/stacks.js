@@ -36,7 +36,7 @@ const BY_ACTION = {
     ROUTES.DELETION_REGISTER,
   ],
   manageSites: [ROUTES.SITE_FORM],
-  manageRules: [ROUTES.ORGANISATION_SETTINGS],
+  manageRules: [ROUTES.ORGANISATION_SETTINGS, ROUTES.CONFIRM_RULES],
 };
 
 const stackOf = role =>

@@ -117,16 +117,17 @@ export const selectAttendance = createSelector(
   ],
 );
 
+/** Whether a manager has said which rules apply, and when the organisation pays. */
+export function selectRulesAnswered(state) {
+  const {rulesConfirmedAt, payEvery} = selectOrg(state);
+  return Boolean(rulesConfirmedAt && payEvery);
+}
+
 /** Which set-up steps are done, or null once all are or the first hours are in. */
 export const selectSetUp = createSelector(
-  [selectOpenSites, selectTeam, selectOrg, selectLatestEntries],
-  (sites, team, org, latest) => {
-    const done = {
-      site: sites.length > 0,
-      person: team.length > 1,
-      // An organisation keeps its first revision until its settings are saved.
-      rules: org.revision > 1,
-    };
+  [selectOpenSites, selectTeam, selectRulesAnswered, selectLatestEntries],
+  (sites, team, rules, latest) => {
+    const done = {rules, site: sites.length > 0, person: team.length > 1};
     return latest.size > 0 || Object.values(done).every(Boolean) ? null : done;
   },
 );

@@ -29,28 +29,3 @@ export const decimalText = (t, minutes) =>
   t('timesheets.amounts.decimal', {
     hours: decimalHours(minutes).replace('.', t('common.formats.decimalMark')),
   });
-
-/** What a change does to pay, such as "+30 min regular · −30 min overtime". */
-export const payChangeText = (t, f, {workedMin, overtimeMin, sickDays}) =>
-  joinFacts(
-    workedMin !== overtimeMin &&
-      t('timesheets.amounts.regular', {
-        length: signedDuration(f, workedMin - overtimeMin),
-      }),
-    overtimeMin &&
-      t('timesheets.amounts.overtime', {
-        length: signedDuration(f, overtimeMin),
-      }),
-    sickDays &&
-      (sickDays > 0 ? '+' : '−') +
-        t('timesheets.amounts.sickDays', {count: Math.abs(sickDays)}),
-  );
-
-/** What several changes to pay come to. */
-export const netChange = changes =>
-  Object.fromEntries(
-    ['workedMin', 'overtimeMin', 'sickDays'].map(field => [
-      field,
-      changes.reduce((sum, change) => sum + change[field], 0),
-    ]),
-  );

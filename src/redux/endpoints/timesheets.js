@@ -1,6 +1,6 @@
 import {serverApi} from '../serverApi';
 
-// A year for a large team, or rules restated over one, on a slow connection.
+// A year for a large team, on a slow connection.
 const LONG_TIMEOUT_MS = 120000;
 
 export const {
@@ -12,9 +12,6 @@ export const {
   useWithdrawCorrectionMutation,
   useOutstandingQuery,
   useDownloadCsvMutation,
-  useRulesStartQuery,
-  usePreviewRulesMutation,
-  useSaveOrgMutation,
 } = serverApi.injectEndpoints({
   endpoints(build) {
     const write = (stores, method, pathOf, options) =>
@@ -28,12 +25,6 @@ export const {
         extraOptions: {stores},
       });
     const slow = {timeoutMs: LONG_TIMEOUT_MS};
-    const preview = body => ({
-      method: 'POST',
-      path: '/org/preview',
-      body,
-      ...slow,
-    });
 
     return {
       editEntry: write('entries', 'PATCH', id => `/entries/${id}`),
@@ -65,10 +56,6 @@ export const {
           ...slow,
         }),
       }),
-
-      rulesStart: build.query({query: () => preview({})}),
-      previewRules: build.mutation({query: preview}),
-      saveOrg: write('orgs', 'PATCH', () => '/org', slow),
     };
   },
 });

@@ -131,12 +131,15 @@ test('a change of hourly starts next week, and can be backdated after a preview'
   await press('Save');
 
   await press(/Sam Rivera/);
-  await see(/This applies from 14 Jun 2027/);
+  await see('From 14 Jun 2027');
+  await see('Paid by the hour: Off → On');
   await press('Apply to earlier weeks');
-  await see('Their overtime goes up by 2 h.');
-  expect(await overtime()).toBe(0);
   await fill('Reason', 'Set up as salaried by mistake');
-  await press('Apply');
-  await gone(/This applies from/);
+  await press('Save');
+  await see('Recalculate from 7 Jun 2027?');
+  await see('Hours change for 1 person');
+  expect(await overtime()).toBe(0);
+  await press('Recalculate');
+  await gone('Edit person');
   expect(await overtime()).toBe(120);
 });

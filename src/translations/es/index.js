@@ -7,6 +7,7 @@ import hours from './hours.json';
 import face from './face.json';
 import leave from './leave.json';
 import jobs from './jobs.json';
+import payRules from './payRules.json';
 import privacy from './privacy.json';
 import restores from './restores.json';
 import roles from './roles.json';
@@ -15,6 +16,7 @@ import session from './session.json';
 import settings from './settings.json';
 import team from './team.json';
 import timesheets from './timesheets.json';
+import zones from './zones.json';
 
 export default {
   ask,
@@ -25,6 +27,7 @@ export default {
   hours,
   face,
   leave,
+  payRules,
   privacy: {...promises, ...privacy},
   restores,
   roles,
@@ -33,4 +36,5 @@ export default {
   settings,
   team,
   timesheets,
+  zones,
 };

@@ -15,6 +15,7 @@ import useNow from '@hooks/useNow';
 import useTabs from '@hooks/useTabs';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectSetUp} from '@redux/dashboardSelectors';
+import ConfirmRulesNotice from '@screens/payRules/confirm/ConfirmRulesNotice';
 import AttendanceHeading from './AttendanceHeading';
 import AttendanceRow from './AttendanceRow';
 import LiveMap from './LiveMap';
@@ -77,7 +78,7 @@ export default function DashboardScreen() {
           ListFooterComponent: footer,
         }}>
         <RestoreNotices />
-        {setUp ? <SetUpCard done={setUp} /> : null}
+        {setUp ? <SetUpCard done={setUp} /> : <ConfirmRulesNotice />}
         {isFirstTab ? <MyClockRow /> : null}
         {sites.length > 0 || setsUp ? null : (
           <Notice tone="yellow" text={t('roles.noSiteToSupervise')} />

@@ -9,20 +9,26 @@ import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 
+// A step leads to its `route` until it is done, and then to what it made.
 const STEPS = [
+  {
+    name: 'rules',
+    icon: 'scale-balance',
+    route: ROUTES.CONFIRM_RULES,
+    made: [ROUTES.ORGANISATION_SETTINGS],
+  },
   {
     name: 'site',
     icon: 'map-marker-outline',
     route: ROUTES.SITE_FORM,
-    view: 'sites',
+    made: [ROUTES.TEAM, {view: 'sites'}],
   },
   {
     name: 'person',
     icon: 'account-plus-outline',
     route: ROUTES.PERSON_FORM,
-    view: 'people',
+    made: [ROUTES.TEAM, {view: 'people'}],
   },
-  {name: 'rules', icon: 'scale-balance', route: ROUTES.ORGANISATION_SETTINGS},
 ];
 
 /** Walks a new organisation to its first clock-in. `done` says which steps are behind it. */
@@ -44,25 +50,32 @@ export default function SetUpCard({done}) {
       </Row>
       <Text color="secondary">{t('team.setUp.text')}</Text>
       <View>
-        {STEPS.map(({name, icon, route, view}) => (
-          <ListRow
-            key={name}
-            icon={done[name] ? 'check' : icon}
-            tone={done[name] ? 'green' : 'blue'}
-            label={t(`team.setUp.${name}.title`)}
-            detail={
-              done[name] ? t('common.done') : t(`team.setUp.${name}.text`)
-            }
-            onPress={() =>
-              done[name] && view
-                ? navigation.navigate(ROUTES.TEAM, {view})
-                : navigation.navigate(route)
-            }
-          />
-        ))}
+        {STEPS.map(({name, icon, route, made}) =>
+          done[name] ? (
+            <ListRow
+              key={name}
+              icon="check"
+              tone="green"
+              label={t(`team.setUp.${name}.title`)}
+              detail={t('common.done')}
+              onPress={() => navigation.navigate(...made)}
+            />
+          ) : (
+            <ListRow
+              key={name}
+              icon={icon}
+              tone="blue"
+              label={t(`team.setUp.${name}.action`)}
+              detail={t(`team.setUp.${name}.text`)}
+              aria-label={t(`team.setUp.${name}.action`)}
+              accessibilityHint={t(`team.setUp.${name}.text`)}
+              onPress={() => navigation.navigate(route)}
+            />
+          ),
+        )}
       </View>
       <Button
-        label={t(`team.setUp.${next.name}.action`)}
+        label={t(count > 0 ? 'common.continue' : 'team.setUp.start')}
         onPress={() => navigation.navigate(next.route)}
       />
     </Card>

@@ -1,140 +1,162 @@
 import {LIMITS} from '@punchwell/rules/limits';
 import {
+  PAY_RULES,
   nextWeekStart,
   pickRules,
   rulesOn,
   workDateOf,
 } from '@punchwell/rules/payRules';
-import {useEffect, useState} from 'react';
+import {RULE_SET_NAMES} from '@punchwell/rules/ruleSets';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {object, string} from 'yup';
+import {object} from 'yup';
 import Notice from '@components/feedback/Notice';
 import FormScreen from '@components/forms/FormScreen';
 import HeadTurnField from '@components/inputs/HeadTurnField';
+import SelectField from '@components/inputs/SelectField';
 import TextField from '@components/inputs/TextField';
 import SectionTitle from '@components/text/SectionTitle';
 import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import useSave from '@hooks/useSave';
+import {useSaveOrgMutation} from '@redux/endpoints/payRules';
+import {selectOrg, selectUsers} from '@redux/selectors';
+import StartFields from '@screens/payRules/backdating/StartFields';
+import {START_FIELDS, startValues} from '@screens/payRules/backdating/timing';
+import usePreview from '@screens/payRules/backdating/usePreview';
+import ConfirmRulesNotice from '@screens/payRules/confirm/ConfirmRulesNotice';
+import RuleFields, {useFollowRuleSet} from '@screens/payRules/RuleFields';
+import RulesSentence from '@screens/payRules/RulesSentence';
 import {
-  usePreviewRulesMutation,
-  useRulesStartQuery,
-  useSaveOrgMutation,
-} from '@redux/endpoints/timesheets';
-import {selectEntryList, selectOrg} from '@redux/selectors';
+  LIMIT_FIELDS,
+  editedRules,
+  typedRules,
+} from '@screens/payRules/ruleValues';
+import {
+  ruleChanges,
+  ruleSetOption,
+  startsLaterText,
+} from '@screens/payRules/ruleWording';
+import ScheduleFields from '@screens/payRules/schedule/ScheduleFields';
+import {
+  scheduleOf,
+  scheduleValues,
+} from '@screens/payRules/schedule/scheduleValues';
+import useHasHours from '@screens/payRules/useHasHours';
 import {changedFields} from '@utils/changedFields';
-import {numberIn, reasonText, requiredText} from '@utils/schemas';
+import {requiredText} from '@utils/schemas';
 import {toast} from '@utils/toast';
-import BackdateRulesSheet from './BackdateRulesSheet';
-import RuleFields from './RuleFields';
-import {ruleChanges} from './ruleWording';
-import StartFields from './StartFields';
 
-const schema = object({
+const SCHEMA = object({
   name: requiredText(LIMITS.name),
-  overtimeDailyHours: numberIn(LIMITS.overtimeDailyHours),
-  overtimeWeeklyHours: numberIn(LIMITS.overtimeWeeklyHours),
-  paidBreakMaxMin: numberIn(LIMITS.paidBreakMaxMin, {integer: true}),
-  reason: string().when('backdated', {is: true, then: reasonText}),
+  ...LIMIT_FIELDS,
+  ...START_FIELDS,
 });
 
-const settingsOf = source => ({
-  name: source.name,
-  headTurn: source.headTurn,
-  ...pickRules(source),
-});
+const profileOf = ({name, headTurn}) => ({name, headTurn});
+
+function ComingRules({org, now}) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const present = rulesOn(org, workDateOf(org, now));
+  const coming = ruleChanges(t, f, [present], pickRules(org));
+  if (coming.length === 0) return null;
+  return (
+    <Notice
+      icon="calendar-arrow-right"
+      title={t('payRules.coming', {date: f.date(nextWeekStart(org, now))})}>
+      {coming.map(({label, value}) => (
+        <Text key={label} variant="note">
+          {label}: {value}
+        </Text>
+      ))}
+    </Notice>
+  );
+}
+
+function RuleSetField({values}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <SelectField
+        name="ruleSet"
+        label={t('payRules.labels.ruleSet')}
+        options={RULE_SET_NAMES.map(name => ruleSetOption(t, name))}
+        onChange={useFollowRuleSet()}
+      />
+      <RulesSentence rules={typedRules(values)} />
+    </>
+  );
+}
 
 export default function OrganisationSettingsScreen({navigation}) {
   const {t} = useTranslation();
   const f = useFormats();
   const now = useNow();
   const org = useSelector(selectOrg);
+  const people = Object.values(useSelector(selectUsers));
+  const today = workDateOf(org, now);
   const save = useSave();
   const [saveOrg] = useSaveOrgMutation();
-  const [previewRules] = usePreviewRulesMutation();
-  const holdsHours = useSelector(state => selectEntryList(state).length > 0);
-  const start = useRulesStartQuery(undefined, {skip: holdsHours});
-  const [opened] = useState(() => settingsOf(org));
-  const [proposal, setProposal] = useState(null);
-  const [saved, setSaved] = useState(false);
+  const preview = usePreview();
+  const {hasHours} = useHasHours();
+  const [opened] = useState(() => ({
+    ...profileOf(org),
+    ...pickRules(org),
+    ...scheduleValues(org),
+    ...startValues(today),
+  }));
+  const ownSets = people.map(({active, ruleSet}) => active && ruleSet);
 
-  const hasHours = holdsHours || Boolean(start.data?.from);
-  const today = workDateOf(org, now);
-  const nextWeek = nextWeekStart(org, now);
-  const coming = ruleChanges(t, f, [rulesOn(org, today)], org);
-
-  useEffect(() => {
-    if (saved) {
-      navigation.goBack();
-    }
-  }, [saved, navigation]);
-
-  async function apply(body) {
-    await save(saveOrg(body));
-    const startsLater =
-      hasHours &&
-      !body.fromWeek &&
-      ruleChanges(t, f, [org], {...org, ...body}).length > 0;
-    toast.success(
-      startsLater
-        ? t('timesheets.org.savedFrom', {date: f.date(nextWeek)})
-        : t('timesheets.org.saved'),
+  async function submit(values) {
+    const edited = changedFields(opened, values);
+    const typed = editedRules(opened, values);
+    const rules = values.backdated
+      ? await preview.backdate(org, PAY_RULES, typed, values)
+      : typed;
+    if (!rules) return false;
+    const schedule =
+      (edited.payEvery || edited.payFrom) && scheduleOf(org, values);
+    const saved = await save(
+      saveOrg({...profileOf(edited), ...rules, ...schedule}),
     );
-    setSaved(true);
-  }
-
-  async function submit({backdated, fromWeek, reason, ...values}) {
-    const edited = changedFields(opened, settingsOf(values));
-    if (!backdated) {
-      return apply(edited);
-    }
-    const rules = {...settingsOf(org), ...edited, fromWeek, reason};
-    const {people} = await previewRules(rules).unwrap();
-    setProposal({rules, people});
+    toast.success(
+      startsLaterText(t, f, saved, pickRules(rules), today) ??
+        t('payRules.saved'),
+    );
+    return true;
   }
 
   return (
     <FormScreen
       title={t('settings.organisationSettings')}
-      initialValues={{
-        ...opened,
-        backdated: false,
-        fromWeek: today,
-        reason: '',
-      }}
-      schema={schema}
-      guard={!saved}
+      initialValues={opened}
+      schema={SCHEMA}
       onSubmit={submit}
-      onSaved={() => {}}>
-      {coming.length > 0 ? (
-        <Notice
-          icon="calendar-arrow-right"
-          title={t('timesheets.org.coming', {date: f.date(nextWeek)})}>
-          {coming.map(({label, value}) => (
-            <Text key={label} variant="note">
-              {label}: {value}
-            </Text>
-          ))}
-        </Notice>
-      ) : null}
-      <RuleFields />
-      {hasHours ? (
-        <StartFields org={org} nextWeek={nextWeek} />
-      ) : (
-        start.data && <Notice text={t('timesheets.org.atOnce')} />
+      onSaved={isSaved => isSaved && navigation.goBack()}>
+      {({values}) => (
+        <>
+          <ConfirmRulesNotice instead />
+          <ComingRules org={org} now={now} />
+          <SectionTitle title={t('payRules.title')} />
+          {org.rulesConfirmedAt ? <RuleSetField values={values} /> : null}
+          <RuleFields otherSets={[...new Set(ownSets)].filter(Boolean)} />
+          {hasHours ? <StartFields owner={org} names={PAY_RULES} /> : null}
+          {hasHours === false ? <Notice text={t('payRules.atOnce')} /> : null}
+          {opened.payEvery ? (
+            <>
+              <SectionTitle title={t('payRules.schedule.title')} />
+              <ScheduleFields hasHours={hasHours} />
+            </>
+          ) : null}
+          <SectionTitle title={t('settings.organisation')} />
+          <TextField name="name" label={t('payRules.orgName')} />
+          <HeadTurnField whom="everyone" />
+          {preview.sheet}
+        </>
       )}
-      <SectionTitle title={t('settings.organisation')} />
-      <TextField name="name" label={t('timesheets.org.name')} />
-      <HeadTurnField whom="everyone" />
-      {proposal ? (
-        <BackdateRulesSheet
-          {...proposal}
-          onClose={() => setProposal(null)}
-          onConfirm={() => apply(proposal.rules)}
-        />
-      ) : null}
     </FormScreen>
   );
 }

@@ -11,8 +11,8 @@ import TextField from '@components/inputs/TextField';
 import Divider from '@components/layout/Divider';
 import useFormats from '@hooks/useFormats';
 import {selectOrg, selectUserId} from '@redux/selectors';
-import HourlyField from './HourlyField';
 import JobsField from './JobsField';
+import OwnRulesFields from './OwnRulesFields';
 import SitesField from './SitesField';
 
 function emailHint(user, {email}, isMe) {
@@ -62,7 +62,7 @@ export default function PersonFields({user}) {
         }))}
       />
       <View>
-        <HourlyField user={user} />
+        <OwnRulesFields user={user} />
         <Divider />
         <SwitchField
           name="faceCheck"

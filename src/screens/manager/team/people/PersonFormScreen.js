@@ -1,4 +1,5 @@
 import {LIMITS} from '@punchwell/rules/limits';
+import {PERSON_RULES, pickRules} from '@punchwell/rules/payRules';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -9,10 +10,19 @@ import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
 import useClientId from '@hooks/useClientId';
 import useFormats from '@hooks/useFormats';
+import useSave from '@hooks/useSave';
+import useToday from '@hooks/useToday';
+import {useSavePersonRulesMutation} from '@redux/endpoints/payRules';
 import {useSavePersonMutation} from '@redux/endpoints/team';
 import {selectUserId, selectUsers} from '@redux/selectors';
 import {selectOpenSites} from '@redux/teamSelectors';
 import {codeRequested} from '@screens/auth/codeRequest';
+import {
+  START_FIELDS,
+  startValues,
+  withoutStart,
+} from '@screens/payRules/backdating/timing';
+import usePreview from '@screens/payRules/backdating/usePreview';
 import {changedFields} from '@utils/changedFields';
 import {emailAddress, requiredText} from '@utils/schemas';
 import {toast} from '@utils/toast';
@@ -24,6 +34,7 @@ import RoleChangeSheet from './RoleChangeSheet';
 const SCHEMA = object({
   name: requiredText(LIMITS.name),
   email: emailAddress(),
+  ...START_FIELDS,
 });
 
 const newcomer = sites => ({
@@ -33,6 +44,7 @@ const newcomer = sites => ({
   jobIds: [],
   role: 'employee',
   hourly: true,
+  ruleSet: null,
   faceCheck: true,
 });
 
@@ -42,16 +54,16 @@ const valuesOf = ({
   siteIds,
   jobIds,
   role,
-  hourly,
   faceCheck,
   headTurn,
+  ...rest
 }) => ({
   name,
   email,
   siteIds,
   jobIds,
   role,
-  hourly,
+  ...pickRules(rest, PERSON_RULES),
   faceCheck,
   headTurn,
 });
@@ -70,9 +82,16 @@ export default function PersonFormScreen({navigation, route}) {
   const user = useSelector(state => selectUsers(state)[route.params?.userId]);
   const isMe = useSelector(selectUserId) === user?.id;
   const sites = useSelector(selectOpenSites);
-  const [initial] = useState(() => (user ? valuesOf(user) : newcomer(sites)));
+  const today = useToday();
+  const [initial] = useState(() => ({
+    ...(user ? valuesOf(user) : newcomer(sites)),
+    ...startValues(today),
+  }));
   const [clientId, renewClientId] = useClientId();
   const [savePerson] = useSavePersonMutation();
+  const [saveRules] = useSavePersonRulesMutation();
+  const saveAndSync = useSave();
+  const preview = usePreview();
   // While a new role waits to be confirmed: the `person` as typed, and how to `answer`.
   const [question, setQuestion] = useState(null);
 
@@ -91,13 +110,24 @@ export default function PersonFormScreen({navigation, route}) {
     return () => navigation.replace(ROUTES.CONFIRM_EMAIL, {email, doubt});
   }
 
+  /** Resolves with whether the manager went through with it. */
+  async function backdateRules(changes, values) {
+    const edited = pickRules(changes, PERSON_RULES);
+    const change = await preview.backdate(user, PERSON_RULES, edited, values);
+    return Boolean(change && (await saveAndSync(saveRules(change))));
+  }
+
   /** If it saved, gives the way to leave the form. */
   async function save(values) {
-    const changes = user ? changedFields(initial, values) : values;
+    const changes = withoutStart(
+      user ? changedFields(initial, values) : values,
+    );
     if (isMe && changes.email && changes.role) {
       throw t('auth.newEmail.beforeRole');
     }
     if (user && changes.role && !(await confirmRole(values))) return null;
+    if (values.backdated && !(await backdateRules(changes, values)))
+      return null;
     if (isMe && changes.email) return saveWithOwnEmail(changes);
     const {name, email} = await savePerson({
       id: user?.id,
@@ -130,6 +160,7 @@ export default function PersonFormScreen({navigation, route}) {
       {user ? <PersonSummary user={user} /> : null}
       <PersonFields user={user} />
       {user ? <DeactivateButton user={user} /> : null}
+      {preview.sheet}
       {question ? (
         <RoleChangeSheet
           person={question.person}

@@ -1,0 +1,122 @@
+import {pickRules} from '@punchwell/rules/payRules';
+import {RULE_SETS} from '@punchwell/rules/ruleSets';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {mixed, object} from 'yup';
+import NotLoaded from '@components/feedback/NotLoaded';
+import FormScreen from '@components/forms/FormScreen';
+import Screen from '@components/layout/Screen';
+import Text from '@components/text/Text';
+import useFormats from '@hooks/useFormats';
+import useSave from '@hooks/useSave';
+import useToday from '@hooks/useToday';
+import {useSaveOrgMutation} from '@redux/endpoints/payRules';
+import {selectOrg} from '@redux/selectors';
+import {requiredChoice} from '@utils/schemas';
+import {toast} from '@utils/toast';
+import usePreview from '../backdating/usePreview';
+import RuleFields from '../RuleFields';
+import RulesSentence from '../RulesSentence';
+import {LIMIT_FIELDS, editedRules, typedRules} from '../ruleValues';
+import {ruleChanges, startsLaterText} from '../ruleWording';
+import ScheduleFields from '../schedule/ScheduleFields';
+import {likelyStart, scheduleOf} from '../schedule/scheduleValues';
+import useHasHours from '../useHasHours';
+import {likelySchedule} from './likelyAnswers';
+import PlaceField from './PlaceField';
+
+const SCHEMA = object({
+  ruleSet: requiredChoice(),
+  ...LIMIT_FIELDS,
+  fortnightFrom: mixed()
+    .nullable()
+    .when('ruleSet', {
+      is: name => Boolean(RULE_SETS[name]?.fortnightHours),
+      then: requiredChoice,
+    }),
+  payFrom: requiredChoice(),
+});
+
+function likelyValues(org, hasHours, today) {
+  const payEvery = org.payEvery ?? likelySchedule(org.timeZone);
+  const start = hasHours ? null : likelyStart({...org, payEvery}, today);
+  return {
+    ...pickRules(org),
+    ruleSet: org.rulesConfirmedAt ? org.ruleSet : null,
+    payEvery,
+    payFrom: org.payFrom ?? start,
+  };
+}
+
+function Questions(props) {
+  const {t} = useTranslation();
+  const f = useFormats();
+  const today = useToday();
+  const org = useSelector(selectOrg);
+  const save = useSave();
+  const [saveOrg] = useSaveOrgMutation();
+  const preview = usePreview();
+  // Someone's first clock-in mustn't change the questions under the manager's hands.
+  const [hasHours] = useState(props.hasHours);
+  const [opened] = useState(() => likelyValues(org, hasHours, today));
+
+  async function isAgreed(answer) {
+    const effect = await preview.effectOf(answer);
+    const changes = ruleChanges(t, f, [org], pickRules(answer));
+    return effect.people.length === 0 || preview.ask({...effect, changes});
+  }
+
+  async function confirm(values) {
+    const answer = {
+      ...editedRules(opened, values),
+      ...scheduleOf(org, values),
+    };
+    if (!(await isAgreed(answer))) return false;
+    const saved = await save(saveOrg(answer));
+    toast.success(
+      startsLaterText(t, f, saved, pickRules(answer), today) ??
+        t('payRules.confirm.done'),
+    );
+    return true;
+  }
+
+  return (
+    <FormScreen
+      title={t('payRules.title')}
+      initialValues={opened}
+      schema={SCHEMA}
+      submitLabel={t('payRules.confirm.action')}
+      onSubmit={confirm}
+      onSaved={isSaved => isSaved && props.navigation.goBack()}>
+      {({values}) => (
+        <>
+          <PlaceField timeZone={org.timeZone} />
+          {values.ruleSet ? (
+            <>
+              <RulesSentence rules={typedRules(values)}>
+                <Text variant="caption">{t('payRules.confirm.notAdvice')}</Text>
+              </RulesSentence>
+              <RuleFields brief />
+            </>
+          ) : null}
+          <ScheduleFields hasHours={hasHours} />
+          {preview.sheet}
+        </>
+      )}
+    </FormScreen>
+  );
+}
+
+/** Set-up's first step: where the business is, how often it pays, and from which day. */
+export default function ConfirmRulesScreen({navigation}) {
+  const {t} = useTranslation();
+  const {hasHours, query} = useHasHours();
+  return hasHours === undefined ? (
+    <Screen title={t('payRules.title')}>
+      <NotLoaded query={query} />
+    </Screen>
+  ) : (
+    <Questions hasHours={hasHours} navigation={navigation} />
+  );
+}
