@@ -76,8 +76,8 @@ const inWholeSeconds = (effect, entries) => ({
  * @param {object} known.org
  * @param {object} known.person who punched, whoever sent it
  * @param {object[]} known.sites theirs, and any that the punch or its entry names
- * @param {object[]} known.jobs the organisation's, for a Switch
- * @param {object[]} known.shifts theirs around the punch, for a Switch
+ * @param {object[]} known.jobs the organisation's, if the punch names one
+ * @param {object[]} known.shifts theirs around the punch, if it names a job
  * @param {object[]} known.entries theirs: the punch's own, and all that end after it or that
  *   entry begins
  * @param {object[]} known.requests the pending corrections of those entries

@@ -3,6 +3,7 @@ import {overlaps} from '../entryChecks.js';
 import {canBeVerified, runningEntry} from '../provisional.js';
 import {earlier, queuedFlags} from '../punches.js';
 import {Refusal} from '../refusal.js';
+import {chosenJob} from './chosenJob.js';
 import {
   PROPOSED,
   combine,
@@ -46,6 +47,7 @@ function startEntry(known, punch) {
     {changes: entry},
     takeOverProvisional(known, start),
     checksOf(known, punch, start),
+    chosenJob(known, punch),
     endAtDeactivation(known, entry),
   );
 }
@@ -70,6 +72,7 @@ function arriveLast(known, punch, entry) {
       lower: ['no_clock_in'],
     },
     checks,
+    chosenJob(known, punch),
     endAtDeactivation(known, entry),
   );
 }

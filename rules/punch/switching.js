@@ -1,6 +1,5 @@
 import {SHIFT_FLAGS} from '../flags.js';
 import {distanceM} from '../geofence.js';
-import {switchableJobIds} from '../jobs.js';
 import {policyOn, workDateOf} from '../payRules.js';
 import {
   clampTime,
@@ -12,6 +11,7 @@ import {
 import {Refusal} from '../refusal.js';
 import {partAfter, shiftStart} from '../switches.js';
 import {stateOf} from '../workedTime.js';
+import {chosenJob} from './chosenJob.js';
 import {awaitsClockOut} from './closedEntry.js';
 import {cutOf} from './cut.js';
 import {
@@ -28,22 +28,15 @@ import {endAtDeactivation} from './starting.js';
 /** The flags that doubt an entry's clock-out, and so go where it goes. */
 const END_FLAGS = ['no_position', 'account_ended'];
 
-/** Refuses a live Switch to a job that the person may not take. A queued one is flagged. */
-function jobEffect(known, {jobId, at, queued}, entry) {
-  // An entry whose clock-in was lost has yet to be given its job.
-  const present = 'jobId' in entry ? {jobId: entry.jobId} : {};
-  if (!jobId || jobId === entry.jobId) {
-    const raise = entry.openFlags.filter(flag => flag === 'job_unassigned');
-    return {changes: present, raise};
-  }
-  if (switchableJobIds(known, at).includes(jobId)) return {changes: {jobId}};
-  const job = known.jobs.find(({id}) => id === jobId);
-  if (queued) {
-    return {changes: job ? {jobId} : present, raise: ['job_unassigned']};
-  }
-  if (!job) throw new Refusal('job_unknown', {field: 'jobId'});
-  const code = job.retired ? 'job_retired' : 'job_not_yours';
-  throw new Refusal(code, {field: 'jobId', job: job.name});
+function jobEffect(known, punch, {jobId, openFlags}) {
+  const isNew = punch.jobId && punch.jobId !== jobId;
+  return combine(
+    // An entry whose clock-in was lost has yet to be given its job.
+    jobId !== undefined && {changes: {jobId}},
+    isNew
+      ? chosenJob(known, punch)
+      : {raise: openFlags.filter(flag => flag === 'job_unassigned')},
+  );
 }
 
 /** Ends `entry` at or just before `at`, and gives the rest of it to a new part. */

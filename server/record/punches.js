@@ -106,7 +106,7 @@ async function load(w, arrival) {
     org: await w.org(),
     person,
     now,
-    ...(punch.kind === SWITCH && (await readJobsAt(w, person.id, punch.at))),
+    ...(punch.jobId && (await readJobsAt(w, person.id, punch.at))),
     sites: await sitesOf(w, person, ...siteIds),
   };
 }
@@ -155,7 +155,7 @@ export async function savePunch(w, arrival, {verify, newRequest, logAs}) {
   if (proposal) {
     const fields = {
       ...newRequest,
-      ...(ended && {kind: 'clock_in', siteId: entry.siteId}),
+      ...(ended && {kind: 'clock_in', source: 'person', siteId: entry.siteId}),
       createdAt: arrivedAt,
     };
     await proposeCorrection(w, entry, proposal, fields);

@@ -1,4 +1,4 @@
-import {switchableJobIds} from '@punchwell/rules/jobs';
+import {likelyJobId, switchableJobIds} from '@punchwell/rules/jobs';
 import {partAfter, partBefore, partsUpTo} from '@punchwell/rules/switches';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectJobList} from './jobSelectors';
@@ -10,6 +10,18 @@ import {
 import {selectMyShifts} from './scheduleSelectors';
 import {selectMe} from './selectors';
 import {selectEntriesOf} from './timesheetSelectors';
+
+/** The job that a clock-in of mine would take at `now`, or null. */
+export const selectLikelyJobId = (state, now) =>
+  likelyJobId(
+    {
+      person: selectMe(state),
+      jobs: selectJobList(state),
+      shifts: selectMyShifts(state),
+      entries: selectMyEntries(state),
+    },
+    now,
+  );
 
 /**
  * What my running shift could switch to at `now`: the `jobs` to choose from, with its own, and

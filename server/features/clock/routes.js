@@ -50,10 +50,10 @@ export default async function clockRoutes(app, {ctx}) {
       schema: {
         summary: 'Clocks in',
         description:
-          'Unless `queued`, it needs `lat`, `lng` and `accuracyM` at an assigned site and, if the person’s face check is on, a selfie that passed. A repeat gets 200.',
+          'Unless `queued`, it needs `lat`, `lng` and `accuracyM` at an assigned site and, if the person’s face check is on, a selfie that passed. With no `jobId`, it takes the scheduled job or the person’s last. A repeat gets 200.',
         tags,
         body: punchBody({
-          optional: {...position, siteId: id},
+          optional: {...position, siteId: id, jobId: id},
           live: ['lat', 'lng', 'accuracyM'],
         }),
         response: {200: PUNCHED, 201: PUNCHED},

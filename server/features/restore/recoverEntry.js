@@ -83,7 +83,7 @@ const holdIfOverlapping = ({changes: entry}, others) =>
   };
 
 /** A shift that was open in the backup held up every later one, until its end came back. */
-async function freeHeldEntries(w, stored, saved, others, options) {
+export async function freeHeldEntries(w, stored, saved, others, options) {
   const entries = [saved, ...others];
   for (const held of others) {
     if (held.standing !== 'held' || !overlaps(held, stored)) continue;

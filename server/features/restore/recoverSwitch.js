@@ -1,8 +1,11 @@
 import {overlaps} from '@punchwell/rules/entryChecks';
+import {withStanding} from '@punchwell/rules/punch/effects';
 import {NO_PLACE_OUT} from '@punchwell/rules/punch/positions';
 import {DECISIONS} from '@punchwell/rules/settling';
 import {shiftStart} from '@punchwell/rules/switches';
+import {overlapping} from '../../record/entries.js';
 import {saveEntry} from '../../record/saveEntry.js';
+import {freeHeldEntries} from './recoverEntry.js';
 
 // A Switch is on the receipts of the entry that it began, and on none of the one that it ended.
 
@@ -51,8 +54,24 @@ async function endAtSwitch(w, person, last, entry, asOf) {
   if (!runsInto(last, entry) || (await w.tx.get('auditLog', decided)))
     return entry;
 
-  const options = {actorId: person.id, user: person, cause: 'restore'};
-  await saveEntry({...w, now: asOf}, last, endBefore(last, entry), options);
+  // While it seemed to run on, either it or the entries after it were held for overlapping.
+  const later = await w.tx.list(
+    'entries',
+    {userId: person.id, clockIn: {gt: last.clockIn}},
+    {orderBy: ['clockIn']},
+  );
+  const entries = await w.tx.list('entries', overlapping(last));
+  const {changes, lower} = withStanding({entries}, last, {
+    changes: endBefore(last, entry),
+  });
+  const by = {actorId: person.id, user: person};
+  const saved = await saveEntry({...w, now: asOf}, last, changes, {
+    ...by,
+    cause: 'restore',
+    lower,
+  });
+  if (last.standing === 'counted')
+    await freeHeldEntries(w, last, saved, later, by);
   if (entry.clockOut) return entry;
   const since = last.breaks.filter(
     ({start}) => start > asOf && entry.state === 'open',

@@ -10,6 +10,7 @@ import {
 } from '@redux/punchSelectors';
 import {selectMe, selectOrg} from '@redux/selectors';
 import {FAILED} from '@redux/slices/punches';
+import {selectLikelyJobId} from '@redux/switchSelectors';
 import {selectLikelyStart} from '@redux/trySelectors';
 import {allowLocation, fixForSites, isStillFresh} from '../position';
 import {sendRequest} from './sendRequest';
@@ -58,10 +59,12 @@ export function createClockIn(parts) {
       const {startAt, tries} = likelyStart();
       const refused = tries.filter(({refusal}) => refusal);
       const wasDelayed = refused.some(each => each.at >= startAt);
+      const jobId = selectLikelyJobId(store.getState(), now());
       const outcome = await taps.tap(CLOCK_IN, {
         at,
         fix,
         siteId: site.id,
+        ...(jobId && {jobId}),
         stills,
       });
       if (outcome.status === FAILED) tryLog.stopped(outcome.error);

@@ -21,7 +21,11 @@ const breakCall = action => item => ({
 });
 
 const CALLS = {
-  [CLOCK_IN]: ({fix, siteId}) => ({path: '/entries', body: {...fix, siteId}}),
+  // A queued one keeps the job that the phone has been showing, whatever the schedule says by now.
+  [CLOCK_IN]: ({fix, siteId, jobId}, queued) => ({
+    path: '/entries',
+    body: {...fix, siteId, ...(queued && {jobId})},
+  }),
   // Version 1.0 stored the start as `at`.
   [ASK_MANAGER]: ({at, startAt = at, siteId, tries, refusal, note}) => ({
     path: '/corrections',
@@ -42,7 +46,7 @@ const CALLS = {
 /** The `{path, body}` that sends a stored punch. `queued` is its `{queued, sentAt}`, if it is. */
 export function callFor(item, queued) {
   const {kind, clientId, at, clockChanged} = item;
-  const {path, body} = CALLS[kind](item);
+  const {path, body} = CALLS[kind](item, queued);
   return {
     path,
     body: {clientId, ...body, ...(queued && {...queued, at, clockChanged})},

@@ -48,7 +48,7 @@ test('someone with one job and one site has nothing to switch to', async () => {
 test('offline, a shift takes its scheduled job, switches twice, and reaches the server as the phone showed it', async () => {
   const {phone, manager, employee, site, depot, jobs, switchTo, rows} =
     await setUp();
-  await manager.api.post('/shifts', {
+  const shift = await manager.api.post('/shifts', {
     userId: employee.id,
     siteId: site.id,
     jobId: jobs.host.id,
@@ -73,6 +73,7 @@ test('offline, a shift takes its scheduled job, switches twice, and reaches the 
     [jobs.server.id, depot.id, 180],
   ];
   expect(briefly(phone.entries())).toEqual(expected);
+  await manager.api.patch(`/shifts/${shift.id}`, {jobId: jobs.server.id});
   await phone.goOnline();
   await phone.emptied();
   expect(briefly(phone.entries())).toEqual(expected);

@@ -89,6 +89,7 @@ export async function createSimulatedPhone(world, {person, clockErrorMs = 0}) {
     if (kind === 'switch') {
       const {jobId} = select(selectCurrentEntry);
       const other = world.jobs.find(({id}) => id !== jobId);
+      tapping.jobId = other.id;
       return punches.switchTo(await punches.checkSwitch(), other.id);
     }
     if (kind === 'ask_manager')

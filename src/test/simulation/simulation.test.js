@@ -174,7 +174,7 @@ describe(`${PUNCHES} punches through faults, crashes, edits and a restore, with 
     }
   });
 
-  test('each of their Switches began an entry in the other job, where the last ended on a whole minute', async () => {
+  test('each of their Switches began an entry in its job, where the last ended on a whole minute', async () => {
     // One that reached a restored server before its clock-in had no minutes to count.
     const held = await server.ask('list', 'punches', {
       kind: 'switch',
@@ -190,14 +190,14 @@ describe(`${PUNCHES} punches through faults, crashes, edits and a restore, with 
           tally('switches checked');
           return [
             last.clockOut === next.clockIn,
-            last.jobId === next.jobId,
+            next.jobId,
             wasHeld(next) ? 0 : workedMs(last, {}) % MINUTE_MS,
           ];
         });
       const taps = allTaps().filter(
         ({userId, kind}) => userId === person.id && kind === 'switch',
       );
-      expect(joins).toEqual(taps.map(() => [true, false, 0]));
+      expect(joins).toEqual(taps.map(({jobId}) => [true, jobId, 0]));
     }
     expect(figures['switches checked']).toBeGreaterThan(0);
   });
