@@ -152,3 +152,19 @@ test('the database refuses any change to what a period paid', async () => {
     await assert.rejects(server.sql(sql), /never change/, sql);
   }
 });
+
+test('once anyone has a payroll id, those who have hours and none are named', async () => {
+  const {manager, employee, addPerson, add, period} = await newPayroll(server);
+  const other = await addPerson();
+  await add(day(0), '09:00-12:00');
+  const giveId = ({id}, payrollId) =>
+    ok(manager.patch(`/people/${id}`, {payrollId}));
+  const named = async () =>
+    (await period(day(0))).warnings.map(({kind, id}) => [kind, id]);
+
+  assert.deepEqual(await named(), []);
+  await giveId(other, '001');
+  assert.deepEqual(await named(), [['no_payroll_id', employee.id]]);
+  await giveId(employee, '002');
+  assert.deepEqual(await named(), []);
+});
