@@ -11,6 +11,8 @@ const MAX_LEAN = Math.PI / 3;
 const MIN_MESH_CONFIDENCE = 0.5;
 // Both models find a face of sorts in one that is upside down, but aren't this sure of it.
 const SURE = {face: 0.7, mesh: 0.999998};
+// This is enough for a photo that lies the way it was expected to.
+const FAIRLY_SURE = {face: 0.5, mesh: 0.9999};
 // Short of that, a photo is turned only if that leaves the mesh this many times less in doubt.
 const DOUBT_TO_TURN = 50;
 
@@ -50,8 +52,10 @@ function quartersOf({landmarks: {rightEye, leftEye}}, expected) {
     : Math.round(roll / QUARTER_TURN + 4) % 4;
 }
 
-const isSure = ({faces, mesh}) =>
-  faces[0].confidence >= SURE.face && mesh.confidence >= SURE.mesh;
+function isSure({faces, mesh, quarters}, expected) {
+  const least = quarters === expected ? FAIRLY_SURE : SURE;
+  return faces[0].confidence >= least.face && mesh.confidence >= least.mesh;
+}
 
 const doubtOf = ({mesh, quarters}) =>
   (1 - mesh.confidence) * (quarters === 0 ? 1 : DOUBT_TO_TURN);
@@ -60,6 +64,7 @@ const doubtOf = ({mesh, quarters}) =>
  * Resolves to `findFace(photo)`, which gives the photo's `faces`, the largest first, that one's
  * `mesh`, and the `quarters` of a turn by which the photo lies clockwise of upright. A phone
  * turns its photo by gravity, so one that is held flat or rolled sends it any way up.
+ * A second argument gives the `quarters` to expect, such as those of the still before.
  */
 export async function loadFinder() {
   const traceFace = await loadFaceMesh();
@@ -85,11 +90,11 @@ export async function loadFinder() {
     return isFace ? {faces, mesh, quarters: quartersOf(mesh, 0)} : null;
   }
 
-  return async function findFace(photo) {
+  return async function findFace(photo, expected) {
     const doubtful = [];
     for (const look of looks) {
       const found = await take(look, photo);
-      if (found && isSure(found)) {
+      if (found && isSure(found, expected)) {
         return found;
       }
       if (found) {

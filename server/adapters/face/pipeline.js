@@ -25,12 +25,12 @@ export async function loadPipeline() {
   const describeByFaceres = await loadFaceres();
   const findFace = await loadFinder();
 
-  async function locate(jpeg) {
+  async function locate(jpeg, expectedQuarters) {
     const photo = await decodeJpeg(jpeg);
     if (!photo) {
       return {problem: 'unreadable'};
     }
-    const found = await findFace(photo);
+    const found = await findFace(photo, expectedQuarters);
     const problem = framingProblem(found.faces);
     return problem
       ? {problem}
@@ -55,7 +55,7 @@ export async function loadPipeline() {
 
   async function turnsIn(jpegs, first, firstFace) {
     for (const jpeg of jpegs) {
-      const later = await locate(jpeg);
+      const later = await locate(jpeg, first.quarters);
       if (
         !later.problem &&
         showsTurn(first, later) &&

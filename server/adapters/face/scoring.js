@@ -3,7 +3,7 @@ import {distanceBetween, isWhole} from './template.js';
 
 // The distance that scores 0.80, by how many selfies the reference has learned. An average
 // lies nearer to everyone, strangers included, so each selfie tightens it.
-const PASS_DISTANCES = [0.579, 0.541, 0.529, 0.524, 0.52];
+const PASS_DISTANCES = [0.579, 0.541, 0.527, 0.52, 0.516];
 const MAX_LEARNED = PASS_DISTANCES.length - 1;
 
 // The score is a logistic curve, with odds of 4 to 1 at the pass distance.
