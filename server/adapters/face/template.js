@@ -1,6 +1,6 @@
 import {AVERAGE_FACE} from './averageFace.js';
 
-// Raise this with any change that moves the vectors: a model, a pose, the scaling.
+// Raise this when new vectors no longer compare with stored ones: another embedder, pose or scaling.
 const PIPELINE_VERSION = 1;
 
 // Little-endian: the version (uint32), then the rarity, dlib's 128 numbers and
