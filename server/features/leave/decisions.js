@@ -1,3 +1,4 @@
+import {canReview} from '@punchwell/rules/access';
 import {
   leaveRequest,
   leaveRequests,
@@ -18,15 +19,28 @@ import {checkPlan, checkStatedDates, readRecords} from './plans.js';
 // A `target` is `{id, from, to}`. The id of any day names one person's whole request, and the
 // dates, if given, narrow it. Each function answers with the days that it changed, in order.
 
-async function daysOf(w, {requestId, userId}, {from, to}) {
+const isTargeted =
+  ({from, to}) =>
+  ({date}) =>
+    (from ?? date) <= date && date <= (to ?? date);
+
+async function daysOf(w, {requestId, userId}, target) {
   const days = await w.tx.list(
     'leave',
     {requestId, userId},
     {orderBy: ['date']},
   );
-  return days.filter(
-    ({date}) => (from ?? date) <= date && date <= (to ?? date),
-  );
+  return days.filter(isTargeted(target));
+}
+
+/** The days of all who were given this leave together, and whose requests the caller decides. */
+async function daysOfEveryone(w, caller, {requestId}, target) {
+  const people = await w.tx.list('users', {orgId: w.orgId});
+  const actor = people.find(({id}) => id === caller.id);
+  const userId = people
+    .filter(person => canReview(actor, person, people))
+    .map(({id}) => id);
+  return daysOf(w, {requestId, userId}, target);
 }
 
 function pendingOf(days) {
@@ -90,7 +104,9 @@ export const cancelLeave = (ctx, actor, target, reason) =>
   ctx.write(actor.orgId, async w => {
     const day = await findFor(w.tx, actor, 'review', 'leave', target.id);
     requireReason(reason);
-    const days = await daysOf(w, day, target);
+    const days = target.forEveryone
+      ? await daysOfEveryone(w, actor, day, target)
+      : await daysOf(w, day, target);
     const approved = days.filter(({status}) => status === 'approved');
     if (approved.length === 0) throw new Refusal('leave_not_approved');
     return inOrder(await cancelDays(w, actor, approved, reason));

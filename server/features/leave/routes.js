@@ -111,14 +111,16 @@ export default async function leaveRoutes(app, {ctx}) {
       schema: {
         summary:
           'Takes back the approval of one person’s leave, or of its days between `from` and `to`. Needs a reason',
+        description:
+          '`forEveryone` does the same for all who were given it together, and whose requests the caller decides.',
         tags,
         params: idParams,
-        body: object({}, {reason, from: date, to: date}),
+        body: object({}, {reason, from: date, to: date, forEveryone: boolean}),
         response: {200: days},
       },
     },
     async ({user, params, body}) => {
-      const target = {id: params.id, from: body.from, to: body.to};
+      const target = {...body, id: params.id};
       return {leave: await cancelLeave(ctx, user, target, body.reason)};
     },
   );

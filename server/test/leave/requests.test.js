@@ -36,6 +36,25 @@ test('a holiday for several people is approved with each one’s hours, but a ma
   assert.deepEqual(await team.paid(), [[day(18), 'holiday', 240]]);
 });
 
+test('a holiday on the wrong date is cancelled for everyone whom the caller looks after', async () => {
+  const {manager, employee, addPerson, enter, paid} = await leaveTeam(server);
+  const supervisor = await addPerson({role: 'supervisor'});
+  const others = [await addPerson(), await addPerson({siteIds: []})];
+  const userIds = [employee, ...others, supervisor].map(({id}) => id);
+  const {leave} = await ok(
+    enter({type: 'holiday', from: day(18), minutes: 480, userIds}),
+  );
+  const path = `/leave/${byPerson(leave, 'id')[employee.id]}/cancel`;
+  const cancelledBy = async by =>
+    (await ok(by.post(path, {reason: 'Wrong date', forEveryone: true}))).leave
+      .map(({userId}) => userId)
+      .sort();
+
+  assert.deepEqual(await cancelledBy(supervisor), userIds.slice(0, 2).sort());
+  assert.deepEqual(await cancelledBy(manager), userIds.slice(2).sort());
+  assert.deepEqual(await paid(), []);
+});
+
 test('one person who is out of reach, has left or has leave stops the entry for all', async () => {
   const team = await leaveTeam(server);
   const {manager, employee, addPerson, enter, listLeave} = team;

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 import {setUpWorld} from '../support';
 import {
   at,
@@ -43,7 +43,7 @@ test('after going home ill, a sick day starts as the rest of the shift, and canâ
   ]);
 });
 
-test('a manager gives everyone a holiday, but for someone who is already on leave', async () => {
+test('a manager gives everyone a holiday, but for someone who is already on leave, and takes it back', async () => {
   const {manager, employee} = await createTeam(world);
   const add = name => world.addPerson(manager, {name, faceCheck: false});
   const [ana, ben] = [await add('Ana Duarte'), await add('Ben Okafor')];
@@ -65,4 +65,13 @@ test('a manager gives everyone a holiday, but for someone who is already on leav
   expect(await leaveOf(employee)).toMatchObject([holiday]);
   expect(await leaveOf(ana)).toMatchObject([holiday]);
   expect(await leaveOf(ben)).toMatchObject([{type: 'unpaid'}]);
+
+  await press(/Ana Duarte/);
+  await press(/Holiday/);
+  await press('Cancel leave');
+  await userEvent.press(await screen.findByText(/^For all 2 people/));
+  await fill('Reason', 'Wrong date');
+  await press('Cancel it');
+  await see('Cancelled');
+  expect(await leaveOf(employee)).toMatchObject([{status: 'rejected'}]);
 });
