@@ -8,6 +8,12 @@ const UNCOMPILED = [
   'immer',
   'react-redux',
   'yaml',
+  // The server writes workbooks with these.
+  'archiver-node',
+  'compress-commons',
+  'crc32-stream',
+  'is-stream',
+  'zip-stream',
 ];
 
 module.exports = {
