@@ -10,6 +10,7 @@ const RECORDED = {
   siteId: entry => entry.siteId,
   jobId: entry => entry.jobId ?? null,
   standing: entry => entry.standing,
+  mealDecision: entry => entry.mealDecision?.choice ?? null,
   flags: entry => JSON.stringify(entry.openFlags),
 };
 

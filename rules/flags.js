@@ -1,4 +1,5 @@
 import {HOUR_MS, MINUTE_MS} from './calendar.js';
+import {mealChoiceOf} from './meals.js';
 import {hasOverrun} from './overrun.js';
 import {shiftStart} from './switches.js';
 import {breakLengthMs, elapsedMs} from './workedTime.js';
@@ -47,6 +48,8 @@ const endsOffSite = ({inOnSite, outOnSite}) => [
  * - `holds(entry, now)`: for a flag that follows from the times. It comes and goes with them.
  * - `lengthMs(entry, now)`: the length that such a flag doubts, if not the whole entry's.
  *   Accepting vouches for that length, so the flag opens again when it grows.
+ * - `asks(entry)` and `answer(entry)`: for a flag that is a question about pay. It is open for as long
+ *   as it is asked and has no answer, and accepting the entry doesn't settle it.
  */
 export const FLAG_RULES = {
   overlap: {accept: SINGLY, settledBy: ['standing']},
@@ -67,6 +70,11 @@ export const FLAG_RULES = {
   face_lookalike: {accept: SINGLY},
   face_reused: {accept: SINGLY},
   mock_location: {accept: SINGLY},
+  meal_missed: {
+    accept: SINGLY,
+    asks: ({missedMeals}) => missedMeals?.length > 0,
+    answer: mealChoiceOf,
+  },
   out_of_order: {accept: IN_BULK, settledBy: ['breaks']},
   face_missing: {accept: IN_BULK},
   face_not_live: {accept: IN_BULK},
@@ -102,6 +110,13 @@ export const FORGOTTEN_FLAGS = ['over_16h', 'overran'];
 
 /** The flags that follow from an entry's times. */
 export const TIME_FLAGS = FLAGS.filter(flag => FLAG_RULES[flag].holds);
+
+/** The flags that take an answer of their own. */
+export const QUESTION_FLAGS = FLAGS.filter(flag => FLAG_RULES[flag].asks);
+
+/** The open flags that accepting an entry would settle. */
+export const acceptableFlags = ({openFlags}) =>
+  openFlags.filter(flag => !QUESTION_FLAGS.includes(flag));
 
 /** The flags of several lists, each once, the gravest first. */
 export const mergeFlags = (...lists) =>

@@ -1,6 +1,7 @@
 import {msBetween} from './calendar.js';
 import {OVERTIME_RULES, reasonsByEntry} from './hours/limits.js';
 import {LONGEST_GAP_MS, piecesOf} from './hours/pieces.js';
+import {MEAL_PREMIUM, mealChoiceOf, missedMealsByEntry} from './meals.js';
 import {minutesOf, sumHours} from './payCodes.js';
 import {policyOn, workDateOf} from './payRules.js';
 import {workedMinutes} from './workedTime.js';
@@ -12,10 +13,15 @@ export const HOURS_INPUTS = [
   'breaks',
   'standing',
   'continuesId',
+  'mealDecision',
 ];
 
-/** An entry's figures, from its worked minutes and the reasons that some are above regular. */
-export const figuresOf = (workedMin, reasons = []) => ({
+/** An entry's figures, from its worked minutes, the reasons that some are above regular, and its `meals`. */
+export const figuresOf = (
+  workedMin,
+  reasons = [],
+  meals = {missedMeals: []},
+) => ({
   workedMin,
   overtimeMin: minutesOf(reasons),
   dailyOvertimeMin: minutesOf(
@@ -24,8 +30,10 @@ export const figuresOf = (workedMin, reasons = []) => ({
   hours: sumHours([
     {code: 'regular', minutes: workedMin - minutesOf(reasons)},
     ...reasons,
+    ...(mealChoiceOf(meals) === 'pay' ? [MEAL_PREMIUM] : []),
   ]),
   overtimeReasons: reasons,
+  missedMeals: meals.missedMeals,
 });
 
 /** The fields of an entry that `withHours` works out. */
@@ -68,9 +76,13 @@ export function withHours(org, person, entries) {
   });
   const worked = all.filter(({entry}) => addsUp(entry));
   const reasons = reasonsByEntry(piecesOf(worked));
+  const missed = missedMealsByEntry(worked);
   return all.map(({entry, workDate, workedMin}) => ({
     ...entry,
     workDate,
-    ...figuresOf(workedMin, reasons.get(entry)),
+    ...figuresOf(workedMin, reasons.get(entry), {
+      missedMeals: missed.get(entry) ?? [],
+      mealDecision: entry.mealDecision,
+    }),
   }));
 }

@@ -23,7 +23,7 @@ export const DEFAULT_RULES = {
 export const PAY_RULES = ['timeZone', ...Object.keys(DEFAULT_RULES)];
 
 /** The rules on a person's. A `ruleSet` of null is the organisation's. */
-export const PERSON_RULES = ['hourly', 'ruleSet'];
+export const PERSON_RULES = ['hourly', 'ruleSet', 'mealWaiver'];
 
 /** Just those of the rules `names` that `source` has. */
 export const pickRules = (source, names = PAY_RULES) =>
@@ -35,7 +35,7 @@ export const pickRules = (source, names = PAY_RULES) =>
 export const rulesOn = (owner, date) =>
   owner.pastRules.find(({until}) => date <= until) ?? owner;
 
-const ANYONE = {hourly: true, ruleSet: null};
+const ANYONE = {hourly: true, ruleSet: null, mealWaiver: false};
 
 /**
  * All that decides what a person's minutes are worth on a work date: their row of `RULE_SETS`,
@@ -63,6 +63,7 @@ export function policyOn(org, person, date) {
     }),
     ruleSet,
     hourly: own.hourly,
+    mealWaiver: own.mealWaiver,
     timeZone: rules.timeZone,
     weekStartDay: set.weekStartDay ?? rules.weekStartDay,
     dayStartsAt: set.day === 'fixed' ? rules.dayStartsAt : MIDNIGHT,

@@ -1,7 +1,13 @@
 import {DAY_MS, HOUR_MS, msBetween} from './calendar.js';
 import {proposedTimes} from './corrections.js';
 import {overlaps, withBreakEnded} from './entryChecks.js';
-import {FLAG_RULES, SINGLY, mergeFlags, timeFlags} from './flags.js';
+import {
+  FLAG_RULES,
+  QUESTION_FLAGS,
+  SINGLY,
+  mergeFlags,
+  timeFlags,
+} from './flags.js';
 import {isDayOff, isPaid} from './leave.js';
 import {settles} from './settling.js';
 import {elapsedMs} from './workedTime.js';
@@ -64,7 +70,9 @@ function flagAtStake(entry, result, now) {
     flag =>
       !FLAG_RULES[flag]?.holds && settles('correction', flag, entry, result),
   );
-  return mergeFlags(timeFlags(result, now), settled).find(
+  // New times may end a question, and with it a premium that was already decided.
+  const asked = QUESTION_FLAGS.filter(flag => entry?.flags.includes(flag));
+  return mergeFlags(timeFlags(result, now), settled, asked).find(
     flag => FLAG_RULES[flag].accept === SINGLY,
   );
 }

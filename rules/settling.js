@@ -2,6 +2,7 @@ import {auditChanges} from './audit.js';
 import {
   FLAG_RULES,
   HOLD_FLAGS,
+  QUESTION_FLAGS,
   TIME_FLAGS,
   doubtedMs,
   mergeFlags,
@@ -43,6 +44,19 @@ const unanswered = ({standing, flags, openFlags}) =>
     ? flags.filter(flag => !HOLD_FLAGS.includes(flag))
     : openFlags;
 
+/** An entry's `{flags, openFlags, inReview}`, with the questions that its figures now ask. */
+export function flagsWithQuestions(entry) {
+  const asked = QUESTION_FLAGS.filter(flag => FLAG_RULES[flag].asks(entry));
+  const waiting = asked.filter(flag => !FLAG_RULES[flag].answer(entry));
+  const others = flags => flags.filter(flag => !QUESTION_FLAGS.includes(flag));
+  const openFlags = mergeFlags(others(entry.openFlags), waiting);
+  return {
+    flags: mergeFlags(others(entry.flags), asked),
+    openFlags,
+    inReview: openFlags.length > 0,
+  };
+}
+
 /**
  * The `{flags, openFlags, inReview}` of an entry after a change. `raise` lists flags to put up
  * for review, and `lower` those that have turned out untrue.
@@ -60,9 +74,6 @@ export function flagsAfter(
     flag => !settles(cause, flag, before, after),
   );
   const openFlags = after.standing === 'void' ? [] : mergeFlags(waiting, raise);
-  return {
-    flags: mergeFlags(before.flags.filter(isTrue), earned, raise),
-    openFlags,
-    inReview: openFlags.length > 0,
-  };
+  const flags = mergeFlags(before.flags.filter(isTrue), earned, raise);
+  return flagsWithQuestions({...after, flags, openFlags});
 }

@@ -156,6 +156,8 @@ export default {
     overtimeReasons: [],
     jobId: null,
     firstClockIn: null,
+    missedMeals: [],
+    mealDecision: null,
   },
   faces: {
     userId: null,
@@ -431,5 +433,6 @@ export default {
     firstName: null,
     lastName: null,
     formerPayrollId: null,
+    mealWaiver: false,
   },
 };

@@ -19,4 +19,14 @@ export default {
     en: 'Double time must start later in the day than overtime does.',
     es: 'El tiempo doble debe empezar más tarde en el día que las horas extra.',
   },
+  meal_undecided: {
+    status: 409,
+    en: 'A meal was missed. Choose whether to pay the premium.',
+    es: 'Faltó una comida. Elige si se paga la prima.',
+  },
+  no_meal_missed: {
+    status: 409,
+    en: 'This entry has no missed meal to decide.',
+    es: 'En este registro no falta ninguna comida.',
+  },
 };

@@ -26,6 +26,7 @@ export async function insertUser(w, {siteIds = [], ...fields}) {
     deactivatedAt: fields.active === false ? w.now : null,
     hourly: true,
     ruleSet: null,
+    mealWaiver: false,
     pastRules: [],
     faceCheck: true,
     enrolledAt: null,

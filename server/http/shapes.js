@@ -2,6 +2,7 @@ import {ROLES} from '@punchwell/rules/access';
 import {OVERTIME_RULES} from '@punchwell/rules/hours/limits';
 import {LEAVE_TYPES, PORTIONS} from '@punchwell/rules/leave';
 import {LANGUAGES} from '@punchwell/rules/limits';
+import {MEAL_CHOICES, MEAL_PROBLEMS} from '@punchwell/rules/meals';
 import {CODES} from '@punchwell/rules/payCodes';
 import {PAY_SCHEDULES} from '@punchwell/rules/payPeriods';
 import {SCOPES} from '@punchwell/rules/privacy';
@@ -36,6 +37,7 @@ const payRules = {
 export const OWN_RULES = {
   hourly: boolean,
   ruleSet: nullable(oneOf(RULE_SET_NAMES)),
+  mealWaiver: boolean,
 };
 
 const coded = {code: oneOf(CODES), minutes: whole};
@@ -171,6 +173,15 @@ export const SHAPES = {
         {...coded, rule: oneOf(Object.keys(OVERTIME_RULES))},
         {limitMin: whole, since: instant, earlierMin: whole},
       ),
+    ),
+    missedMeals: list(
+      object(
+        {meal: whole, problem: oneOf(MEAL_PROBLEMS), dueAt: instant},
+        {start: instant, minutes: whole},
+      ),
+    ),
+    mealDecision: nullable(
+      object({choice: oneOf(MEAL_CHOICES), meals: list(whole)}),
     ),
     flags: list(string),
     openFlags: list(string),

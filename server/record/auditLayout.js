@@ -49,6 +49,7 @@ function createWording({t, names}, timeZone) {
     siteId: id => names.get(id),
     jobId: id => names.get(id),
     standing: standing => t(`audit.standings.${standing}`),
+    mealDecision: choice => t(`audit.mealChoices.${choice}`),
     flags: listOf(String),
     hours: listOf(
       ({code, minutes}) => `${t(`payCodes.${code}`)} ${minutes} min`,

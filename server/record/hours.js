@@ -8,11 +8,18 @@ import {
 import {readingsAround} from '@punchwell/rules/hours/context';
 import {HOURS_FIELDS, addsUp, byClockIn} from '@punchwell/rules/overtime';
 import {workDateOf} from '@punchwell/rules/payRules';
+import {flagsWithQuestions} from '@punchwell/rules/settling';
 import {findCollision, overlapRefusal} from './entries.js';
 
 /** Just the computed columns of an entry. */
-export const hoursIn = entry =>
+const hoursIn = entry =>
   Object.fromEntries(HOURS_FIELDS.map(field => [field, entry[field]]));
+
+/** The columns of an entry whose figures were moved by something other than a save of its own. */
+export const knockOnIn = entry => ({
+  ...hoursIn(entry),
+  ...flagsWithQuestions(entry),
+});
 
 function countedDuring(userId, {from, to}) {
   const begun = {userId, standing: 'counted', clockIn: {lt: toInstant(to)}};

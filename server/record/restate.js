@@ -3,7 +3,7 @@ import {hoursAfterRules} from '@punchwell/rules/hours/changes';
 import {flagsAfter} from '@punchwell/rules/settling';
 import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
-import {hoursIn, readEntriesAround} from './hours.js';
+import {knockOnIn, readEntriesAround} from './hours.js';
 import {ABSENT} from './leave.js';
 
 // To restate a person's hours is to work them out afresh after a rule has been backdated.
@@ -30,7 +30,7 @@ async function saveFigures(w, changes, why) {
     const next = {...after, version: before.version + 1};
     const rows = auditRows(w, before, next, why);
     const {id, userId, version} = rows.length > 0 ? next : before;
-    figures.push({id, userId, version, ...hoursIn(after)});
+    figures.push({id, userId, version, ...knockOnIn(after)});
     audit.push(...rows);
   }
   await w.updateEach('entries', figures);

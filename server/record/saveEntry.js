@@ -16,7 +16,7 @@ import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
 import {jobOfNewEntry} from './entryJobs.js';
 import {expectedEndAfter} from './expectedEnd.js';
-import {hoursIn, hoursOfSave} from './hours.js';
+import {hoursOfSave, knockOnIn} from './hours.js';
 import {ABSENT} from './leave.js';
 import {dropPosition} from './livePosition.js';
 import {flagsAfterOwnEdit} from './ownEdits.js';
@@ -53,6 +53,7 @@ export const blankEntry = () => ({
   ...NO_PLACE_OUT,
   faceScore: null,
   faceResult: null,
+  mealDecision: null,
   workDate: null,
   ...figuresOf(0),
   editedBy: null,
@@ -105,7 +106,7 @@ async function afterRestating(w, stored, {userId}) {
  *
  * `stored` is the row as read in this write, or null for a new entry. `raise` lists flags to
  * put up for review, and `lower` those that have turned out untrue. `cause` is `punch`, `edit`,
- * `correction`, `accept`, `withdrawal`, `leave`, `switch`, `deactivation` or `deletion`. `user`, the
+ * `correction`, `accept`, `meal`, `withdrawal`, `leave`, `switch`, `deactivation` or `deletion`. `user`, the
  * entry's owner as read in this write, saves a query. `staysOnClock` says that a Switch ends it.
  */
 export async function saveEntry(w, stored, changes, options) {
@@ -141,7 +142,7 @@ export async function saveEntry(w, stored, changes, options) {
   if (auditChanges(before, entry, cause).length > 0) entry.version += 1;
 
   for (const change of knockOn) {
-    await w.update('entries', change.after.id, hoursIn(change.after));
+    await w.update('entries', change.after.id, knockOnIn(change.after));
   }
 
   const {id, orgId, revision, ...columns} = entry;

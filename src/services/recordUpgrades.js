@@ -6,6 +6,8 @@ import {DEFAULT_RULES} from '@punchwell/rules/payRules';
 
 const withDefaults = rules => ({...DEFAULT_RULES, ...rules});
 
+const NO_OWN_RULES = {ruleSet: null, mealWaiver: false};
+
 const reasonsOf = ({overtimeMin, dailyOvertimeMin}) =>
   Object.entries({
     weekly: overtimeMin - dailyOvertimeMin,
@@ -23,8 +25,8 @@ const UPGRADES = {
   }),
   users: ({pastHourly = [], ...user}) => ({
     jobIds: [],
-    ruleSet: null,
-    pastRules: pastHourly.map(past => ({...past, ruleSet: null})),
+    ...NO_OWN_RULES,
+    pastRules: pastHourly.map(past => ({...past, ...NO_OWN_RULES})),
     headTurn: true,
     ...user,
   }),
@@ -33,6 +35,7 @@ const UPGRADES = {
       ? entry
       : {
           jobId: null,
+          mealDecision: null,
           ...entry,
           ...figuresOf(entry.workedMin, reasonsOf(entry)),
         },

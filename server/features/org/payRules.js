@@ -18,11 +18,21 @@ import {translator} from '../../translations/index.js';
 
 // A `change` is one of the functions in plans.js.
 
-/** For each person whose figures a plan would move, the entries touched and the net minutes. */
+const missesMeal = ({missedMeals}) => missedMeals.length > 0;
+
+/**
+ * The `people` whose figures a plan would move, each with the entries touched and the net minutes,
+ * and the number of days, if any, on which it would find a missed meal.
+ */
 async function effectsOf(db, {org, people, from}) {
   const effects = [];
+  let mealDays = 0;
   for (const user of people) {
-    const changes = (await changesFrom(db, org, user, from)).filter(movesPay);
+    const all = await changesFrom(db, org, user, from);
+    mealDays += all.filter(
+      ({before, after}) => missesMeal(after) && !missesMeal(before),
+    ).length;
+    const changes = all.filter(movesPay);
     if (changes.length === 0) continue;
     const hours = hoursDifference(
       changes.flatMap(({before}) => before.hours),
@@ -36,14 +46,14 @@ async function effectsOf(db, {org, people, from}) {
       overtimeMin: minutesOf(hours, ABOVE_REGULAR_CODES),
     });
   }
-  return effects;
+  return {people: effects, ...(mealDays > 0 && {mealDays})};
 }
 
 export const previewChange = (ctx, manager, change) =>
   ctx.queues.reports(manager.id, () =>
     snapshotRestated(ctx, manager.orgId, async (db, org) => {
       const plan = await change(db, org, ctx.clock.now());
-      return {from: plan.from, people: await effectsOf(db, plan)};
+      return {from: plan.from, ...(await effectsOf(db, plan))};
     }),
   );
 

@@ -52,7 +52,7 @@ const orgBody = object(
 
 const PERSON_CHANGES = {
   rules: {
-    what: 'a person’s own rule set, or whether they earn overtime',
+    what: 'a person’s own rule set, their meal waiver, or whether they earn overtime',
     body: object({}, {...OWN_RULES, ...backdating}),
   },
   hourly: {
@@ -61,18 +61,22 @@ const PERSON_CHANGES = {
   },
 };
 
-const preview = named('RuleChangePreview', {
-  from: nullable(date),
-  people: list(
-    object({
-      userId: id,
-      entries: whole,
-      hours: HOURS,
-      workedMin: whole,
-      overtimeMin: whole,
-    }),
-  ),
-});
+const preview = named(
+  'RuleChangePreview',
+  {
+    from: nullable(date),
+    people: list(
+      object({
+        userId: id,
+        entries: whole,
+        hours: HOURS,
+        workedMin: whole,
+        overtimeMin: whole,
+      }),
+    ),
+  },
+  {mealDays: whole},
+);
 
 export default async function orgRoutes(app, {ctx}) {
   ctx.jobs.atStart('finish restating', () => resumeRestating(ctx));

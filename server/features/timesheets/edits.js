@@ -1,6 +1,11 @@
 import {proposalFor, proposesNothing} from '@punchwell/rules/corrections';
 import {refuseProblem, timesProblem} from '@punchwell/rules/entryChecks';
-import {SINGLY, howToAccept, withTimeFlags} from '@punchwell/rules/flags';
+import {
+  SINGLY,
+  acceptableFlags,
+  howToAccept,
+  withTimeFlags,
+} from '@punchwell/rules/flags';
 import {combine} from '@punchwell/rules/punch/effects';
 import {Refusal} from '@punchwell/rules/refusal';
 import {checkSite, findFor, findPersonFor} from '../../access/scope.js';
@@ -11,7 +16,7 @@ import {blankEntry, saveEntry} from '../../record/saveEntry.js';
 import {effectOfEditedPart, findMovedSwitches} from '../../record/switches.js';
 import {saveOnce} from '../../saveOnce.js';
 
-function checkVersion(entry, version) {
+export function checkVersion(entry, version) {
   if ((version ?? entry.version) !== entry.version) {
     throw new Refusal('entry_changed', {entryId: entry.id});
   }
@@ -80,6 +85,13 @@ function checkMayJoinOthers(entry, now) {
   }
 }
 
+/** Accepting an entry that waits only for a meal's decision would do nothing, and seem to have. */
+function checkHasAnythingToAccept(entry) {
+  if (entry.openFlags.length > 0 && acceptableFlags(entry).length === 0) {
+    throw new Refusal('meal_undecided', {entryId: entry.id});
+  }
+}
+
 /**
  * Takes entries off the review list, all or none. Accepting a held entry makes it count, so
  * that is refused for as long as it overlaps another.
@@ -96,6 +108,7 @@ export const acceptEntries = (ctx, actor, {ids, versions = [], bulk, reason}) =>
       const entry = await findFor(w.tx, actor, 'review', 'entries', id);
       checkVersion(entry, versions[ids.indexOf(id)]);
       if (bulk || distinct.size > 1) checkMayJoinOthers(entry, w.now);
+      checkHasAnythingToAccept(entry);
       const changes = entry.standing === 'held' ? {standing: 'counted'} : {};
       await saveTyped(w, entry, changes, options);
     }

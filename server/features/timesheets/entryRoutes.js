@@ -1,4 +1,5 @@
 import {LIMITS} from '@punchwell/rules/limits';
+import {MEAL_CHOICES} from '@punchwell/rules/meals';
 import {extended, named, pageOf, string} from '../../http/responses.js';
 import {
   boolean,
@@ -15,6 +16,7 @@ import {
 } from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
 import {acceptEntries, addEntry, editEntry} from './edits.js';
+import {decideMeals} from './meals.js';
 import {describeEntry, listEntries} from './reading.js';
 import {breaks, reason} from './schemas.js';
 
@@ -117,6 +119,30 @@ export default async function entryRoutes(app, {ctx}) {
       reply.code(201);
       return addEntry(ctx, user, params.id, body);
     },
+  );
+
+  app.put(
+    '/entries/:id/meal-decision',
+    {
+      config: {access: 'review'},
+      schema: {
+        summary: 'Decides whether an entry’s missed meals earn the premium',
+        description:
+          '`waive` says that they were offered or waived, and null takes the decision back. Nothing else settles `meal_missed`. `version` and `meals`, the numbers in `missedMeals`, are those seen.',
+        tags,
+        params: idParams,
+        body: object(
+          {choice: nullable(oneOf(MEAL_CHOICES))},
+          {
+            version: integer(),
+            meals: list(integer({min: 1, max: 2}), {max: 6}),
+            reason,
+          },
+        ),
+        response: {200: SHAPES.entries},
+      },
+    },
+    ({user, params, body}) => decideMeals(ctx, user, params.id, body),
   );
 
   app.post(

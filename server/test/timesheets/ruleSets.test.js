@@ -97,8 +97,8 @@ test('a person’s own set starts next week, and can be backdated apart from whe
   ]);
   const person = await ok(manager.put(`${path}/rules`, change));
   assert.deepEqual(person.pastRules, [
-    {hourly: true, ruleSet: null, until: day(6)},
-    {hourly: true, ruleSet: 'us-ca', until: day(20)},
+    {hourly: true, mealWaiver: false, ruleSet: null, until: day(6)},
+    {hourly: true, mealWaiver: false, ruleSet: 'us-ca', until: day(20)},
   ]);
   assert.deepEqual(minutesByCode(await list(MONTH)), {
     regular: 960,

@@ -95,7 +95,9 @@ for (const [flag, shift] of [
 }
 
 test('each flag is accepted in bulk only if its rule allows that', async () => {
-  const raised = FLAGS.filter(flag => !FLAG_RULES[flag].holds);
+  const raised = FLAGS.filter(
+    flag => !FLAG_RULES[flag].holds && !FLAG_RULES[flag].asks,
+  );
   const {punch, accept, read} = await setUp();
   for (const [index, flag] of raised.entries()) {
     const date = day(-index);

@@ -54,7 +54,11 @@ const withRuleSets = org => ({
 const withPastRules = ({pastHourly, ...user}) => ({
   ...user,
   ruleSet: null,
-  pastRules: pastHourly.map(past => ({...past, ruleSet: null})),
+  pastRules: pastHourly.map(past => ({
+    ...past,
+    ruleSet: null,
+    mealWaiver: false,
+  })),
 });
 
 const withCodes = entry => ({

@@ -1,5 +1,6 @@
-import {HOUR_MS, addMs} from '@punchwell/rules/calendar';
+import {DAY_MS, HOUR_MS, addMs} from '@punchwell/rules/calendar';
 import {LAYOUTS} from '../../../record/csvLayouts.js';
+import {addEntry} from '../../support/entries.js';
 import {DECIDE, HANDLE, OWNER_ONLY, SEE_HOURS} from '../outcomes.js';
 import {
   about,
@@ -20,6 +21,15 @@ const csvCases = layout =>
     SEE_HOURS,
     ({userId}) => ({shows: userId}),
   ).map(each => ({...each, title: `with the ${layout} ${each.title}`}));
+
+async function addMissedMeal({person}, server) {
+  await server.ctx.store.update('users', {id: person.id}, {ruleSet: 'us-ca'});
+  const clockIn = addMs(server.clock.now(), -2 * DAY_MS);
+  return addEntry(server, person, {
+    clockIn,
+    clockOut: addMs(clockIn, 6 * HOUR_MS),
+  });
+}
 
 export default {
   'GET /entries': rangeCases(
@@ -49,6 +59,10 @@ export default {
   })),
   'POST /entries/accept': about(addFlaggedEntry, DECIDE, ({id}) => ({
     body: {ids: [id]},
+  })),
+  'PUT /entries/:id/meal-decision': about(addMissedMeal, DECIDE, ({id}) => ({
+    path: `/entries/${id}/meal-decision`,
+    body: {choice: 'pay'},
   })),
   'POST /people/:id/entries': {
     outcomes: HANDLE,
