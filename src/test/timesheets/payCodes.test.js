@@ -29,7 +29,8 @@ test('overtime is provisional until the rules are confirmed, and then each code 
   await see(PROVISIONAL);
 
   await manager.api.patch('/org', {ruleSet: 'ca-bc', weekStartDay: 1});
-  await see(/: 5 h overtime · 2 h double time$/);
+  await see('This week: 5 h overtime');
+  await see('This week: 2 h double time');
   await gone(PROVISIONAL);
   await press('Timesheet', 'tab');
   await seeLabel('Double time: 2 h');

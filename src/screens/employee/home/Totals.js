@@ -11,7 +11,6 @@ import useNow from '@hooks/useNow';
 import {selectEntriesAround} from '@redux/homeSelectors';
 import {selectMe, selectOrg} from '@redux/selectors';
 import {extraTexts} from '@utils/hoursWording';
-import {joinFacts} from '@utils/wording';
 import Figures from './Figures';
 import {runningTotals} from './runningTotals';
 
@@ -62,7 +61,9 @@ export default function Totals({entry}) {
       ]}>
       {extras.length > 0 ? (
         <View style={styles.extras}>
-          <Chip tone="violet" label={`${weekLabel}: ${joinFacts(...extras)}`} />
+          {extras.map(text => (
+            <Chip key={text} tone="violet" label={`${weekLabel}: ${text}`} />
+          ))}
           <UnconfirmedNote hours={week.hours} center />
         </View>
       ) : null}

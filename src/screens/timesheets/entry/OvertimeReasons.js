@@ -9,10 +9,11 @@ export default function OvertimeReasons({entry, policy}) {
   const f = useFormatsOn(entry.workDate);
   const when = at => (f.timeOf(at) === MIDNIGHT ? f.day(at) : f.dayTime(at));
 
-  return entry.overtimeReasons.map(reason => {
+  return entry.overtimeReasons.map((reason, i, all) => {
     const {code, rule, minutes, since, earlierMin} = reason;
     // Version 1.0 recorded only which of its two limits was passed.
     const limitMin = reason.limitMin ?? Math.round(policy[`${rule}Hours`] * 60);
+    const isTold = all[i - 1]?.rule === rule && all[i - 1].since === since;
     const details = [
       since &&
         since !== entry.clockIn &&
@@ -29,7 +30,7 @@ export default function OvertimeReasons({entry, policy}) {
           length: f.duration(minutes),
           limit: f.duration(limitMin),
         })}
-        text={details.filter(Boolean).join(' ')}
+        text={!isTold && details.filter(Boolean).join(' ')}
       />
     );
   });
