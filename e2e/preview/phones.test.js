@@ -79,7 +79,7 @@ test('a shared file and a due reminder reach the test', async () => {
   const phone = await world.openPhone();
   await phone.page.evaluate(async () => {
     const {share, reminders, clock} = window.phone.device;
-    await share.file({name: 'hours.csv', type: 'text/csv', text: 'Zoë,8'});
+    await share.file({name: 'hours.csv', type: 'text/csv', content: 'Zoë,8'});
     await reminders.request();
     await reminders.replaceAll([
       {id: 'a', at: clock.now() + 300_000, title: 'Soon'},

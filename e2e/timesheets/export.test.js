@@ -42,7 +42,9 @@ test('a manager clears a fortnight and exports its totals', async () => {
   await phone.tap('Review them');
   await phone.tap('Select all: Leave');
   await phone.tap('Accept 2');
-  await phone.tap('Export for payroll');
+  await phone.tap('Go to Payroll');
+  await phone.see('No pay periods yet');
+  await phone.tap('Export hours');
   await chooseFortnight();
   await phone.see('2 entries, and nothing is open or waiting.');
   await phone.tap('Export CSV');

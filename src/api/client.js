@@ -1,4 +1,4 @@
-import {isAnswerOf, refusalIn} from './answers';
+import {fileIn, isAnswerOf, refusalIn} from './answers';
 import {createSocket} from './socket';
 
 const TIMEOUT_MS = 10000;
@@ -22,8 +22,8 @@ function queryString(params = {}) {
 
 /**
  * The one HTTP client and socket. A request resolves with the answer's JSON, or with what its own
- * `read(text, headers)` makes of its media `type`. It rejects with a plain
- * `{code, status, message, details}`.
+ * `read(text, headers)` makes of that. One that lists `fileTypes` resolves with a file of one of
+ * them, as `{name, type, content}`. It rejects with a plain `{code, status, message, details}`.
  */
 export function createApi({
   baseUrl,
@@ -56,15 +56,18 @@ export function createApi({
         },
         body: form ?? (body && JSON.stringify(body)),
         signal: deadline.signal,
+        binary: Boolean(call.fileTypes),
       });
       noteServerTime(response.headers.get('Server-Time'));
       if (!response.ok) {
         const fault = failure('server_error', Math.max(response.status, 500));
         return {error: (await refusalIn(response)) ?? fault};
       }
-      if (!isAnswerOf(call.type ?? 'application/json', response)) {
+      const types = call.fileTypes ?? ['application/json'];
+      if (!types.some(type => isAnswerOf(type, response))) {
         return {error: failure('offline')};
       }
+      if (call.fileTypes) return {data: await fileIn(response)};
       return {data: read(await response.text(), response.headers)};
     } catch {
       return {error: failure(deadline.signal.aborted ? 'timeout' : 'offline')};

@@ -27,6 +27,10 @@ export const ROUTES = {
   LEAVE_FORM: 'LeaveForm',
   PERSON_TIMESHEET: 'PersonTimesheet',
   EXPORT: 'Export',
+  PAYSLIP: 'Payslip',
+  PERSON_PAY: 'PersonPay',
+  PAYROLL_FILE: 'PayrollFile',
+  PAYROLL_PEOPLE: 'PayrollPeople',
   ORGANISATION_SETTINGS: 'OrganisationSettings',
   CONFIRM_RULES: 'ConfirmRules',
 

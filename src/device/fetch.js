@@ -1,18 +1,24 @@
 /* global XMLHttpRequest */
+import {Buffer} from 'buffer';
+
+const textOf = ({responseType, response}) =>
+  responseType === 'arraybuffer' ? Buffer.from(response).toString() : response;
 
 const responseTo = request => ({
   status: request.status,
   ok: request.status >= 200 && request.status < 300,
   headers: {get: name => request.getResponseHeader(name)},
-  text: async () => request.responseText,
-  json: async () => JSON.parse(request.responseText),
+  text: async () => textOf(request),
+  json: async () => JSON.parse(textOf(request)),
+  arrayBuffer: async () => request.response,
 });
 
 /**
  * As much of `fetch` as the app uses. React Native's own hands an answer over in a timer, and
  * Android runs none in the background: a clock-in would stop halfway once the phone is pocketed.
+ * An answer can be read as bytes only if it was asked for as `binary`.
  */
-export function fetch(url, {method, headers, body, signal}) {
+export function fetch(url, {method, headers, body, signal, binary}) {
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     const fail = () => reject(new TypeError('Network request failed'));
@@ -20,6 +26,7 @@ export function fetch(url, {method, headers, body, signal}) {
     request.onerror = request.ontimeout = request.onabort = fail;
     signal.addEventListener('abort', () => request.abort());
     request.open(method, url);
+    if (binary) request.responseType = 'arraybuffer';
     Object.entries(headers).forEach(([name, value]) =>
       request.setRequestHeader(name, value),
     );

@@ -1,3 +1,4 @@
+import {Buffer} from 'buffer';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
@@ -13,7 +14,10 @@ export const toUri = path =>
 export const toPath = uri => decodeURIComponent(uri.slice(SCHEME.length));
 
 export const exists = path => fs.exists(path);
-export const writeText = (path, text) => fs.writeFile(path, text, 'utf8');
+
+/** Writes a text or an ArrayBuffer. */
+export const write = (path, content) =>
+  fs.writeFile(path, Buffer.from(content).toString('base64'), 'base64');
 
 /** The names in a folder, or none if there is no such folder. */
 export async function list(folder) {

@@ -8,11 +8,11 @@ const FOLDER = `${files.CACHE}/exports`;
 const toFileName = name => name.replace(/[\s/\\:*?"<>|#%]+/g, '-');
 
 export const share = {
-  /** Offers text as a file in the share sheet. False if the person cancels. */
-  async file({name, type, text}) {
+  /** Offers a text or an ArrayBuffer as a file in the share sheet. False if the person cancels. */
+  async file({name, type, content}) {
     const path = `${FOLDER}/${toFileName(name)}`;
     await files.ensureFolder(FOLDER);
-    await files.writeText(path, text);
+    await files.write(path, content);
     const {success} = await Share.open({
       url: files.toUri(path),
       type,

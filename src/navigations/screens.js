@@ -19,6 +19,11 @@ import EntryFormScreen from '@screens/manager/timesheets/EntryFormScreen';
 import PersonTimesheetScreen from '@screens/manager/timesheets/PersonTimesheetScreen';
 import TeamTimesheetsScreen from '@screens/manager/timesheets/TeamTimesheetsScreen';
 import ConfirmRulesScreen from '@screens/payRules/confirm/ConfirmRulesScreen';
+import PayrollFileScreen from '@screens/payroll/file/PayrollFileScreen';
+import PayrollScreen from '@screens/payroll/PayrollScreen';
+import PayslipScreen from '@screens/payroll/payslip/PayslipScreen';
+import PayrollPeopleScreen from '@screens/payroll/people/PayrollPeopleScreen';
+import PersonPayScreen from '@screens/payroll/period/PersonPayScreen';
 import ScheduleScreen from '@screens/schedule/ScheduleScreen';
 import FirstSyncScreen from '@screens/session/FirstSyncScreen';
 import ConfirmEmailScreen from '@screens/settings/ConfirmEmailScreen';
@@ -59,9 +64,14 @@ export const SCREENS = {
   [ROUTES.PERSON_TIMESHEET]: PersonTimesheetScreen,
   [ROUTES.ENTRY_FORM]: EntryFormScreen,
   [ROUTES.EXPORT]: ExportScreen,
-  [ROUTES.PAYROLL]: ExportScreen,
   [ROUTES.ORGANISATION_SETTINGS]: OrganisationSettingsScreen,
   [ROUTES.CONFIRM_RULES]: ConfirmRulesScreen,
+
+  [ROUTES.PAYROLL]: PayrollScreen,
+  [ROUTES.PERSON_PAY]: PersonPayScreen,
+  [ROUTES.PAYROLL_FILE]: PayrollFileScreen,
+  [ROUTES.PAYROLL_PEOPLE]: PayrollPeopleScreen,
+  [ROUTES.PAYSLIP]: PayslipScreen,
 
   [ROUTES.DASHBOARD]: DashboardScreen,
   [ROUTES.TEAM]: TeamScreen,

@@ -34,7 +34,7 @@ export function createPrivacy({store, api, device, services}) {
       await device.share.file({
         name: 'punchwell-data.json',
         type: 'application/json',
-        text: await api.request(call),
+        content: await api.request(call),
       });
     },
 

@@ -27,5 +27,7 @@ export const amountsText = (t, f, totals, kinds) =>
 /** Minutes as a payslip writes them, such as "7.50 hours". */
 export const decimalText = (t, minutes) =>
   t('timesheets.amounts.decimal', {
-    hours: decimalHours(minutes).replace('.', t('common.formats.decimalMark')),
+    hours: decimalHours(minutes)
+      .replace('-', '−')
+      .replace('.', t('common.formats.decimalMark')),
   });

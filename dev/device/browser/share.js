@@ -2,8 +2,8 @@ const exported = [];
 
 /** The share sheet becomes a download. */
 export const share = {
-  async file({name, type, text}) {
-    const href = URL.createObjectURL(new Blob([text], {type}));
+  async file({name, type, content}) {
+    const href = URL.createObjectURL(new Blob([content], {type}));
     exported.push(href);
     Object.assign(document.createElement('a'), {href, download: name}).click();
     return true;

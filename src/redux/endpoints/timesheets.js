@@ -50,9 +50,7 @@ export const {
         query: params => ({
           path: '/timesheets.csv',
           params,
-          type: 'text/csv',
-          // Reading an answer as text may drop the byte order mark that Excel needs.
-          read: text => text.replace(/^\ufeff?/, '\ufeff'),
+          fileTypes: ['text/csv'],
           ...slow,
         }),
       }),

@@ -69,6 +69,35 @@ test('a refusal keeps its status and code', async () => {
   await expect(sent).rejects.toMatchObject({status: 404, code: 'not_found'});
 });
 
+describe('a file', () => {
+  const call = {
+    path: '/pay-periods/2027-05-24/file',
+    fileTypes: ['text/plain'],
+  };
+
+  test('arrives as bytes, under the server’s name', async () => {
+    const {native, request, answer} = setUp();
+    const bytes = Buffer.from('José Núñez', 'latin1');
+    const sent = request(call);
+    answer(200, bytes.toString('base64'), {
+      'Content-Type': 'text/plain; charset=windows-1252',
+      'Content-Disposition': 'attachment; filename="time.iif"',
+    });
+    const {content, ...file} = await sent;
+    expect(native.sendRequest.mock.calls[0][0].responseType).toBe('base64');
+    expect(file).toEqual({name: 'time.iif', type: 'text/plain'});
+    expect([...new Uint8Array(content)]).toEqual([...bytes]);
+  });
+
+  test('may be refused in words', async () => {
+    const {request, answer} = setUp();
+    const refusal = {code: 'file_incomplete', message: 'Código', details: {}};
+    const sent = request(call);
+    answer(422, Buffer.from(JSON.stringify(refusal)).toString('base64'));
+    await expect(sent).rejects.toMatchObject(refusal);
+  });
+});
+
 test('a broken connection is "offline"', async () => {
   const {request, end} = setUp();
   const sent = request({path: '/sync'});

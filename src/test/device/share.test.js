@@ -1,10 +1,11 @@
+import {readFileSync} from 'node:fs';
 import {mockDisk} from './support/phoneDisk';
 import {startPhone} from './support/startPhone';
 
 const CSV = {
   name: 'hours.csv',
   type: 'text/csv',
-  text: '\ufeffName\r\nJosé Núñez\r\n',
+  content: '\ufeffName\r\nJosé Núñez\r\n',
 };
 
 function setUp(os, result = {success: true, message: 'OK'}) {
@@ -21,8 +22,16 @@ describe.each(['ios', 'android'])('on %s', os => {
     expect(await share.file(CSV)).toBe(true);
     const [[{url, urls = [url], type}]] = open.mock.calls;
     expect(type).toBe('text/csv');
-    expect(urls.map(disk.read)).toEqual([CSV.text]);
+    expect(urls.map(disk.read)).toEqual([CSV.content]);
     expect(disk.files()).toEqual(['Caches/exports/hours.csv']);
+  });
+
+  test('bytes that are no text reach the sheet unchanged', async () => {
+    const {share, open} = setUp(os);
+    const bytes = Uint8Array.from({length: 256}, (_, value) => value);
+    await share.file({...CSV, content: bytes.buffer});
+    const [[{url, urls = [url]}]] = open.mock.calls;
+    expect([...readFileSync(new URL(urls[0]))]).toEqual([...bytes]);
   });
 
   test('cancelling is no error', async () => {

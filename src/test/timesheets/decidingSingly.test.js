@@ -160,5 +160,5 @@ test('one person’s entries with the same flag share a card that names it', asy
   await press(/^3 shifts/);
   await see(/1.1\skm from the centre/);
   await press('Accept 3 shifts');
-  expect(await screen.findByText('Export for payroll')).toBeOnTheScreen();
+  expect(await screen.findByText('Go to Payroll')).toBeOnTheScreen();
 });

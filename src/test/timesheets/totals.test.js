@@ -91,7 +91,10 @@ async function exportShownWeek(phone) {
   await press('Export hours');
   await press('Export CSV');
   await eventually(() => expect(phone.shared).toHaveLength(1));
-  return parse(phone.shared[0].text, {bom: true, columns: true});
+  return parse(Buffer.from(phone.shared[0].content), {
+    bom: true,
+    columns: true,
+  });
 }
 
 describe.each(WEEKS)(

@@ -8,6 +8,7 @@ import face from './face.json';
 import leave from './leave.json';
 import jobs from './jobs.json';
 import payRules from './payRules.json';
+import payroll from './payroll.json';
 import privacy from './privacy.json';
 import restores from './restores.json';
 import roles from './roles.json';
@@ -28,6 +29,7 @@ export default {
   face,
   leave,
   payRules,
+  payroll,
   privacy: {...promises, ...privacy},
   restores,
   roles,

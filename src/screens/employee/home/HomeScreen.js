@@ -10,6 +10,7 @@ import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectQuestion} from '@redux/leavingSelectors';
 import {selectCurrentEntry, selectFailedPunch} from '@redux/punchSelectors';
+import ConfirmPrompt from '@screens/payroll/payslip/ConfirmPrompt';
 import ForgottenQuestion from '../leaving/ForgottenQuestion';
 import LateClockOutQuestion from '../leaving/LateClockOutQuestion';
 import RealEndSheet from '../leaving/RealEndSheet';
@@ -70,6 +71,7 @@ export default function HomeScreen() {
         <News now={now} onSendEnd={setEnding} />
         <AskedNotice now={now} />
         <RestoreNotices />
+        {entry || failed || Question ? null : <ConfirmPrompt />}
         {/* A forgotten shift would fill them with hours that nobody worked. */}
         {Question && question.entry === entry ? null : <Totals entry={entry} />}
         <Decisions now={now} />

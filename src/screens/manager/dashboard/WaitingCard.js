@@ -4,9 +4,8 @@ import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import {ROUTES} from '@constants/routes';
-import useFormats from '@hooks/useFormats';
+import useFewNames from '@hooks/useFewNames';
 import {selectReviewItems} from '@redux/reviewSelectors';
-import {selectUsers} from '@redux/selectors';
 
 const ICONS = {
   corrections: 'clock-edit-outline',
@@ -14,7 +13,6 @@ const ICONS = {
   flagged: 'flag-outline',
   routine: 'playlist-check',
 };
-const NAMES_SHOWN = 2;
 
 const countOf = (group, items) =>
   (group === 'flagged' ? items.flatMap(item => item.entries) : items).length;
@@ -22,20 +20,11 @@ const countOf = (group, items) =>
 /** What is in the review list, by kind. */
 export default function WaitingCard({now}) {
   const {t} = useTranslation();
-  const f = useFormats();
+  const whose = useFewNames();
   const navigation = useNavigation();
-  const users = useSelector(selectUsers);
   const items = useSelector(state => selectReviewItems(state, now));
   const review = () =>
     navigation.navigate(ROUTES.TEAM_TIMESHEETS, {view: 'review'});
-
-  function whose(waiting) {
-    const ids = [...new Set(waiting.map(({userId}) => userId))];
-    const shown = ids.slice(0, NAMES_SHOWN);
-    const names = shown.map(id => f.name(users[id])).join(', ');
-    const more = ids.length - shown.length;
-    return more > 0 ? t('team.waiting.andMore', {names, more}) : names;
-  }
 
   return (
     <RowGroup title={t('team.waiting.title')}>

@@ -117,8 +117,9 @@ export default function ReviewList({frame, items}) {
             text={t('timesheets.review.emptyText')}
             action={
               runsPayroll && {
-                label: t('timesheets.review.export'),
-                onPress: () => navigate(ROUTES.EXPORT),
+                label: t('timesheets.review.payroll'),
+                onPress: () =>
+                  navigate(ROUTES.TEAM_TIMESHEETS, {view: 'payroll'}),
               }
             }
           />

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import RowGroup from '@components/cards/RowGroup';
 import WeekStepper from '@components/controls/WeekStepper';
 import EmptyState from '@components/feedback/EmptyState';
 import RestoreNotices from '@components/feedback/RestoreNotices';
@@ -21,6 +22,7 @@ import {
   lastDateAsked,
   selectRequestList,
 } from '@redux/timesheetSelectors';
+import ExportRow from '@screens/timesheets/export/ExportRow';
 import TeamShares from '@screens/timesheets/shares/TeamShares';
 import TotalsCard from '@screens/timesheets/TotalsCard';
 import PersonTotals from './PersonTotals';
@@ -123,6 +125,9 @@ export default function TeamHours({
         />
       ) : null}
       {isHere ? <TeamShares entries={entries} /> : null}
+      <RowGroup>
+        <ExportRow {...week} userId={userId} />
+      </RowGroup>
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import useSelectorInView from '@hooks/useSelectorInView';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectReviewItems, selectUndecidedItems} from '@redux/reviewSelectors';
 import {selectOrg, selectUsers} from '@redux/selectors';
+import PayrollView from '@screens/payroll/PayrollView';
 import ReviewList from './ReviewList';
 import TeamHours from './TeamHours';
 
@@ -24,6 +25,7 @@ export default function TeamTimesheetsScreen({navigation, route}) {
   const {sync} = useServices();
   const now = useNow();
   const reviews = useCan('review');
+  const runsPayroll = useCan('runPayroll');
   const org = useSelector(selectOrg);
   const person = useSelector(state => selectUsers(state)[chosenId]);
   const userId = person?.id ?? null;
@@ -39,8 +41,29 @@ export default function TeamTimesheetsScreen({navigation, route}) {
     item => !userId || item.userId === userId,
   );
 
+  const title = t('common.tabs.timesheets');
+  const views = reviews ? (
+    <Segmented
+      label={title}
+      options={[
+        {value: 'hours', label: t('timesheets.team.hours')},
+        {
+          value: 'review',
+          label: t('timesheets.team.review'),
+          badge: items.length,
+        },
+        runsPayroll && {value: 'payroll', label: t('roles.payroll')},
+      ].filter(Boolean)}
+      value={view}
+      onChange={next => navigation.setParams({view: next})}
+    />
+  ) : null;
+  if (view === 'payroll' && runsPayroll) {
+    return <PayrollView frame={{title, top: views}} />;
+  }
+
   const frame = {
-    title: t('common.tabs.timesheets'),
+    title,
     onRefresh: sync.now,
     actions: [
       reviews &&
@@ -59,33 +82,10 @@ export default function TeamTimesheetsScreen({navigation, route}) {
         label: t('timesheets.team.filter'),
         onPress: () => setFiltering(true),
       },
-      {
-        icon: 'tray-arrow-up',
-        label: t('timesheets.export.title'),
-        onPress: () =>
-          navigation.navigate(ROUTES.EXPORT, {
-            userId,
-            ...(view === 'hours' && week),
-          }),
-      },
     ],
     top: (reviews || person) && (
       <>
-        {reviews ? (
-          <Segmented
-            label={t('common.tabs.timesheets')}
-            options={[
-              {value: 'hours', label: t('timesheets.team.hours')},
-              {
-                value: 'review',
-                label: t('timesheets.team.review'),
-                badge: items.length,
-              },
-            ]}
-            value={view}
-            onChange={next => navigation.setParams({view: next})}
-          />
-        ) : null}
+        {views}
         {person ? (
           <Pill
             icon="close"

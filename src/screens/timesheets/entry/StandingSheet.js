@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import ClosedDateNotice from '@components/feedback/ClosedDateNotice';
 import ReasonSheet from '@components/sheets/ReasonSheet';
 import useClientId from '@hooks/useClientId';
 import useFormatsOn from '@hooks/useFormatsOn';
@@ -39,7 +40,8 @@ export default function StandingSheet({entry, onClose}) {
       onConfirm={async reason => {
         await save(editEntry({id, version, standing, reason, clientId}));
         toast.success(t(`timesheets.${action}.done`));
-      }}
-    />
+      }}>
+      <ClosedDateNotice dates={[entry.workDate]} />
+    </ReasonSheet>
   );
 }

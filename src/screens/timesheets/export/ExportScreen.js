@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
+import Cautions from '@components/feedback/Cautions';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import Notice from '@components/feedback/Notice';
 import SegmentedField from '@components/inputs/SegmentedField';
@@ -16,13 +17,11 @@ import usePeople from '@hooks/usePeople';
 import useToday from '@hooks/useToday';
 import {selectOrg} from '@redux/selectors';
 import {errorText} from '@utils/errors';
-import Cautions from './Cautions';
 import {periodsAround} from './periods';
-import PeriodTotals from './PeriodTotals';
 import RangeFields from './RangeFields';
 import useExport from './useExport';
 
-const LAYOUTS = ['totals', 'entries'];
+const LAYOUTS = ['totals', 'entries', 'audit'];
 
 function AllClear({count}) {
   const {t} = useTranslation();
@@ -34,10 +33,11 @@ function AllClear({count}) {
 }
 
 export default function ExportScreen({navigation, route}) {
-  const {from, to, userId: firstUserId = null, isPayslip} = route.params ?? {};
+  const {from, to, userId: firstUserId = null} = route.params ?? {};
   const {t} = useTranslation();
   const styles = useStyles();
-  const reviews = useCan('review') && !isPayslip;
+  const reviews = useCan('review');
+  const seesOthers = useCan('seeHours');
   const periods = periodsAround(useSelector(selectOrg), useToday());
   const {options} = usePeople();
   const [range, setRange] = useState(from ? {from, to} : periods.lastWeek);
@@ -88,16 +88,13 @@ export default function ExportScreen({navigation, route}) {
         error={rangeError}
         onChange={setRange}
       />
-      {isPayslip ? null : (
+      {seesOthers ? (
         <SelectField
           label={t('timesheets.export.people')}
           options={[{value: null, label: t('timesheets.everyone')}, ...options]}
           value={userId}
           onChange={setUserId}
         />
-      )}
-      {isPayslip && range.from <= range.to ? (
-        <PeriodTotals range={{...range, userId}} />
       ) : null}
       <SegmentedField
         label={t('timesheets.export.layout')}
@@ -112,7 +109,13 @@ export default function ExportScreen({navigation, route}) {
       {counts && cautions.length === 0 ? (
         <AllClear count={counts.entries} />
       ) : null}
-      <Cautions lines={cautions} onReview={canReview && review} />
+      <Cautions
+        title={t('timesheets.export.notFinal')}
+        lines={cautions}
+        action={
+          canReview && {label: t('timesheets.export.review'), onPress: review}
+        }
+      />
       <ConfirmSheet
         visible={asking}
         onClose={() => setAsking(false)}
@@ -121,7 +124,7 @@ export default function ExportScreen({navigation, route}) {
         confirmLabel={t('timesheets.export.confirm')}
         // Not awaited, so that this closes first: iOS can't close a sheet under the share sheet.
         onConfirm={() => void exporting.run({cautioned: true})}>
-        <Cautions lines={cautions} />
+        <Cautions title={t('timesheets.export.notFinal')} lines={cautions} />
       </ConfirmSheet>
     </Screen>
   );

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import useFormats from '@hooks/useFormats';
@@ -23,9 +22,7 @@ export default function useExport(wanted, layout) {
   const unsent = useSelector(selectMyEntries)
     .filter(datedWithin(wanted))
     .filter(entry => entry.waiting && (!person || person.id === entry.userId));
-  // As a tab the screen stays open for days, so it asks again whenever it comes into view.
-  const skip = !useIsFocused();
-  const outstanding = useOutstandingQuery(wanted, {skip});
+  const outstanding = useOutstandingQuery(wanted);
   const [download, {reset}] = useDownloadCsvMutation();
 
   const cautionsFor = counts =>
@@ -40,7 +37,7 @@ export default function useExport(wanted, layout) {
       cautionsFor(await outstanding.refetch().unwrap()).length > 0,
 
     async share() {
-      const text = await download({...wanted, layout})
+      const file = await download({...wanted, layout})
         .unwrap()
         .finally(reset);
       const kind = t(`timesheets.export.layouts.${layout}.file`);
@@ -50,9 +47,7 @@ export default function useExport(wanted, layout) {
         wanted.from,
         wanted.to,
       ].join('_');
-      if (
-        await device.share.file({name: `${name}.csv`, type: 'text/csv', text})
-      ) {
+      if (await device.share.file({...file, name: `${name}.csv`})) {
         toast.success(t('timesheets.export.done'));
       }
     },

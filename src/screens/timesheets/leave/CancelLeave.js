@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
+import ClosedDateNotice from '@components/feedback/ClosedDateNotice';
 import SelectField from '@components/inputs/SelectField';
 import SwitchField from '@components/inputs/SwitchField';
 import ReasonSheet from '@components/sheets/ReasonSheet';
@@ -68,6 +69,7 @@ export default function CancelLeave({request}) {
             onChange={setForEveryone}
           />
         ) : null}
+        <ClosedDateNotice dates={[from]} />
       </ReasonSheet>
     </>
   );

@@ -6,6 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {array, object} from 'yup';
+import ClosedDateNotice from '@components/feedback/ClosedDateNotice';
 import FormScreen from '@components/forms/FormScreen';
 import DateField from '@components/inputs/DateField';
 import Field from '@components/inputs/Field';
@@ -156,6 +157,7 @@ export default function LeaveFormScreen({route}) {
             {problem || records.length === 0 ? null : (
               <LeaveHours records={records} />
             )}
+            <ClosedDateNotice dates={[form.values.from]} />
             <TextField
               name="note"
               multiline

@@ -4,6 +4,7 @@ import {requestWarnings} from '@punchwell/rules/requestWarnings';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import ClosedDateNotice from '@components/feedback/ClosedDateNotice';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import ReasonSheet from '@components/sheets/ReasonSheet';
 import useAction from '@hooks/useAction';
@@ -72,6 +73,9 @@ export default function RequestDecisions({request, resting}) {
         <HoursToConfirm request={request} onPress={() => setSheet('hours')} />
       ) : null}
       <RequestWarnings request={request} warnings={warnings} />
+      <ClosedDateNotice
+        dates={[request.from, request.workDate, entry?.workDate]}
+      />
       <DecisionButtons
         resting={resting}
         error={approving.error}

@@ -5,6 +5,7 @@ import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
+import ClosedDateNotice from '@components/feedback/ClosedDateNotice';
 import makeStyles from '@hooks/makeStyles';
 import useFormatsOn from '@hooks/useFormatsOn';
 import {selectScheduledShift} from '@redux/timesheetSelectors';
@@ -159,6 +160,7 @@ export default function TimesEditor({times, endOnly}) {
           times={meaning.times}
         />
       )}
+      <ClosedDateNotice dates={[workDate, times.entry?.workDate]} />
     </>
   );
 }

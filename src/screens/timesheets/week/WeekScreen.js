@@ -11,8 +11,9 @@ import Screen from '@components/layout/Screen';
 import OptionsSheet from '@components/sheets/OptionsSheet';
 import {ROUTES} from '@constants/routes';
 import {useServices} from '@providers/RuntimeProvider';
-import {selectUserId} from '@redux/selectors';
+import {selectOrg, selectUserId} from '@redux/selectors';
 import {isRunning} from '@redux/timesheetSelectors';
+import ExportRow from '../export/ExportRow';
 import RequestRow from '../requests/RequestRow';
 import ShareCards from '../shares/ShareCards';
 import useShares from '../shares/useShares';
@@ -33,6 +34,7 @@ export default function WeekScreen({
   const {navigate} = useNavigation();
   const {sync} = useServices();
   const isMine = useSelector(selectUserId) === userId;
+  const {payEvery} = useSelector(selectOrg);
   const [date, setDate] = useState(startDate);
   const [choosing, setChoosing] = useState(false);
   const {week, today, range, entries, days, ...sheet} = usePersonWeek(
@@ -48,8 +50,8 @@ export default function WeekScreen({
   );
 
   const add = index => additions[index].open(isCurrent ? today : week.from);
-  const openExport = () =>
-    navigate(ROUTES.EXPORT, {...week, userId, isPayslip: isMine});
+  const openPayslip = () =>
+    navigate(ROUTES.PAYSLIP, payEvery ? {} : {dates: week});
 
   const summary =
     busyDays.length > 0 ? (
@@ -77,11 +79,6 @@ export default function WeekScreen({
           label: t('common.add'),
           onPress: () => (additions.length > 1 ? setChoosing(true) : add(0)),
         },
-        {
-          icon: 'tray-arrow-up',
-          label: t('timesheets.export.title'),
-          onPress: openExport,
-        },
       ]}
       top={<WeekStepper {...week} max={sheet.lastDate} onChange={setDate} />}
       onRefresh={sync.now}>
@@ -92,20 +89,19 @@ export default function WeekScreen({
             <DayCard key={day.date} day={day} isToday={day.date === today} />
           ))}
           <ShareCards groups={shares} />
-          {additions.length > 0 ? (
-            <RowGroup>
-              {additions.map(({open, ...row}, index) => (
-                <ListRow key={row.label} {...row} onPress={() => add(index)} />
-              ))}
-              {isMine ? (
-                <ListRow
-                  icon="file-document-check-outline"
-                  label={t('timesheets.week.payslip')}
-                  onPress={openExport}
-                />
-              ) : null}
-            </RowGroup>
-          ) : null}
+          <RowGroup>
+            {additions.map(({open, ...row}, index) => (
+              <ListRow key={row.label} {...row} onPress={() => add(index)} />
+            ))}
+            {isMine ? (
+              <ListRow
+                icon="file-document-check-outline"
+                label={t('timesheets.week.payslip')}
+                onPress={openPayslip}
+              />
+            ) : null}
+            <ExportRow {...week} userId={userId} />
+          </RowGroup>
         </>
       ) : (
         <WeekNotHere range={range} />

@@ -1,20 +1,14 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import Notice from '@components/feedback/Notice';
 import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
+import Notice from './Notice';
 
-export default function Cautions({lines, onReview}) {
-  const {t} = useTranslation();
+/** A warning that lists its `lines`. Draws nothing without any. */
+export default function Cautions({lines, ...notice}) {
   return lines.length > 0 ? (
-    <Notice
-      tone="yellow"
-      title={t('timesheets.export.notFinal')}
-      action={
-        onReview && {label: t('timesheets.export.review'), onPress: onReview}
-      }>
-      {lines.map(line => (
-        <Row key={line} style={styles.line}>
+    <Notice tone="yellow" {...notice}>
+      {lines.map((line, index) => (
+        <Row key={index} style={styles.line}>
           {lines.length > 1 ? (
             <Text aria-hidden variant="note">
               •

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import Card from '@components/cards/Card';
 import FactRow from '@components/cards/FactRow';
 import HoursByCode from '@components/cards/HoursByCode';
+import NotLoaded from '@components/feedback/NotLoaded';
 import Divider from '@components/layout/Divider';
 import useRecordRange from '@hooks/useRecordRange';
 import {selectMyLeave} from '@redux/leaveSelectors';
@@ -15,12 +16,12 @@ import {decimalText} from '@utils/wording';
 const isWorked = ({code}) => WORKED_CODES.includes(code);
 
 /** My own hours between two dates, as a payslip lists them, once the phone holds them all. */
-export default function PeriodTotals({range}) {
+export default function RangeTotals({range}) {
   const {t} = useTranslation();
   const entries = useSelector(selectMyEntries);
   const leave = useSelector(selectMyLeave);
-  const {isHere} = useRecordRange(range);
-  if (!isHere) return null;
+  const loading = useRecordRange(range);
+  if (!loading.isHere) return <NotLoaded query={loading} />;
 
   const totals = totalsOf(
     entries.filter(datedWithin(range)),

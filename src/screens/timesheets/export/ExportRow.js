@@ -1,0 +1,17 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import ListRow from '@components/cards/ListRow';
+import {ROUTES} from '@constants/routes';
+
+/** Opens Export, starting from these dates and this person if they are given. */
+export default function ExportRow({from, to, userId}) {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  return (
+    <ListRow
+      icon="tray-arrow-up"
+      label={t('timesheets.export.title')}
+      onPress={() => navigate(ROUTES.EXPORT, {from, to, userId})}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import {screen} from '@testing-library/react-native';
+import {setUpWorld} from '../support';
+import {at, fill, gone, press, see, shift} from '../timesheets/support';
+import {closePeriod, createPaidTeam, openPayroll, readPeriod} from './support';
+
+const world = setUpWorld();
+
+test('figures that changed are shown before they can be closed, and a lost answer is harmless', async () => {
+  const {manager, employee} = await createPaidTeam(world);
+  const phone = await openPayroll(world, manager);
+  await press('Close period');
+  await world.addEntry(manager, employee, shift(2, '09:00', '13:00'));
+  await press('Close it');
+  await see(/^The hours have changed/);
+  await see('13.00 hours');
+  expect((await readPeriod(manager)).status).toBe('open');
+
+  phone.intercept(async ({path}, send) => {
+    const answer = await send();
+    if (path.endsWith('/close')) throw new TypeError('Network request failed');
+    return answer;
+  });
+  await press('Close it');
+  await see('Share the file');
+  expect(await readPeriod(manager)).toMatchObject({
+    status: 'closed',
+    totals: [{minutes: 720}, {minutes: 60}],
+    superseded: [],
+  });
+});
+
+test('a doubt leads to its fix, and then leaves the list', async () => {
+  const {manager, employee} = await createPaidTeam(world);
+  await employee.api.post('/leave', {
+    type: 'sick',
+    from: '2027-06-03',
+    minutes: 480,
+  });
+  await openPayroll(world, manager);
+  await press(/^1 day of leave to answer/);
+  await press('Approve');
+  await see('Request approved');
+  await press('Back');
+  await see('17.00 hours');
+  await gone('Still in doubt');
+});
+
+test('a bookkeeper’s tab shows what came in meanwhile, and closes despite it', async () => {
+  const {manager, employee} = await createPaidTeam(world);
+  const bookkeeper = await world.addPerson(manager, {
+    name: 'Bea Okafor',
+    role: 'bookkeeper',
+  });
+  await world.renderApp({as: bookkeeper});
+  await press('Payroll', 'tab');
+  await see('Close period');
+  await press('Timesheets', 'tab');
+  await employee.api.post('/leave', {
+    type: 'sick',
+    from: '2027-06-03',
+    minutes: 480,
+  });
+  await press('Payroll', 'tab');
+  await press(/^1 day of leave to answer/);
+  await screen.findByRole('button', {name: 'Back'});
+  expect(screen.queryByText('Approve')).toBeNull();
+  await press('Back');
+  await press('Close period');
+  await press('Close anyway');
+  await see('1 thing was still in doubt then');
+});
+
+test('a change to a closed date says where it goes, and shows there with its cause', async () => {
+  const {manager, employee} = await createPaidTeam(world);
+  await closePeriod(manager);
+  await employee.api.post('/leave', {
+    type: 'sick',
+    from: '2027-06-03',
+    minutes: 480,
+  });
+  await openPayroll(world, manager);
+  await press(/^1 day of leave to answer/);
+  await see(/Any difference goes into 7 – 13\sJun\s2027/);
+  await press('Approve');
+  await see('Request approved');
+  await press('Back');
+  await see('Adjustment for Thu 3 Jun · Leave approved or cancelled');
+  await see(/^\+8\sh sick leave$/);
+});
+
+test('reopening takes a statement and a reason, and closing again shows the difference', async () => {
+  const {manager, entry} = await createPaidTeam(world);
+  await closePeriod(manager);
+  await manager.api.patch(`/entries/${entry.id}`, {
+    clockOut: at(1, '19:00'),
+    reason: 'Stayed late',
+  });
+  await openPayroll(world, manager);
+  await see('Close early');
+  await press('Previous period');
+  await press('Reopen this period');
+  await fill('Reason', 'Sam’s late hour');
+  expect(screen.getByRole('button', {name: 'Reopen'})).toBeDisabled();
+  await press(/^Payroll hasn’t run/, 'checkbox');
+  await press('Reopen');
+  await press('Close period');
+  await press('Close it');
+  await see('Share the file');
+  await see('Changed since the earlier closing');
+  await see(/^\+1\sh overtime$/);
+  await see('“Sam’s late hour”');
+});
