@@ -6,6 +6,11 @@ beforeEach(() =>
 );
 afterEach(() => jest.useRealTimers());
 
+const USUAL_HEADERS = {
+  'Content-Type': 'application/json',
+  'Server-Time': '2027-06-09T14:00:00.000Z',
+};
+
 function setUp() {
   const native = {
     ...emitter,
@@ -20,11 +25,16 @@ function setUp() {
     fetch: require('../../device/fetch').fetch,
     getToken: () => 'secret',
     getLanguage: () => 'es',
+    measureTime: () => () => {},
     onReachable() {},
   });
   const end = error => events.emit('didCompleteNetworkResponse', [1, error]);
   function answer(status, text, headers = {}) {
-    events.emit('didReceiveNetworkResponse', [1, status, headers]);
+    events.emit('didReceiveNetworkResponse', [
+      1,
+      status,
+      {...USUAL_HEADERS, ...headers},
+    ]);
     if (text) events.emit('didReceiveNetworkData', [1, text]);
     end(null);
   }
