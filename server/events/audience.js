@@ -20,8 +20,9 @@ export async function audienceFor(db, orgId, ownerIds) {
       const owner = byId.get(ownerId);
       // The write may have removed the whole organisation.
       if (!owner) return {viewers: []};
+      const {seenWith} = RECORDS[kind];
       const others = overseers.filter(
-        each => each !== owner && can(each, RECORDS[kind].seenWith, owner),
+        each => seenWith && each !== owner && can(each, seenWith, owner),
       );
       return {owner, viewers: [owner, ...others]};
     },
