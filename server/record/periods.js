@@ -4,6 +4,7 @@ import {LINE_FIELDS, addUp, negated} from '@punchwell/rules/periodPay';
 import {Refusal} from '@punchwell/rules/refusal';
 import {STANDING, latestClosing} from './closings.js';
 import {within} from './entries.js';
+import {ofPresentPeople} from './lostPeople.js';
 import {readRecord} from './recordLines.js';
 
 // A period is `{from, to, status, closing}`. Read its lines inside `snapshotRestated`.
@@ -71,7 +72,8 @@ async function stillOwed(db, {id: orgId}, period) {
   const {lines, sourceIds} = await readRecord(db, orgId, date =>
     since === null ? {} : [{[date]: within(period)}, {revision: {gt: since}}],
   );
-  const paid = await paidFor(db, orgId, since === null ? null : sourceIds);
+  const stored = await paidFor(db, orgId, since === null ? null : sourceIds);
+  const paid = await ofPresentPeople(db, orgId, stored);
   const due = lines.filter(({date}) => date <= period.to);
   return addUp([...due, ...negated(paid)], SOURCE_LINE_FIELDS);
 }
@@ -79,7 +81,12 @@ async function stillOwed(db, {id: orgId}, period) {
 /** What a period pays for each entry and day of leave. */
 export async function sourceLines(db, org, period) {
   if (period.closing) {
-    return db.list('payLines', {closingId: period.closing.id}, STORED);
+    const where = {closingId: period.closing.id};
+    return ofPresentPeople(
+      db,
+      org.id,
+      await db.list('payLines', where, STORED),
+    );
   }
   if (period.from === firstOpenDay(org)) return stillOwed(db, org, period);
   const ownDates = date => ({[date]: within(period)});

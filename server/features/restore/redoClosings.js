@@ -12,11 +12,26 @@ import {
   REOPENED,
   fileNameOf,
 } from '../../record/filedClosings.js';
+import {ofPresentPeople} from '../../record/lostPeople.js';
 import {storeOpeningBalance} from '../../record/openingBalance.js';
 import {readFiled} from '../../record/outsideLists.js';
 
 /** Rolls back a write that the database has moved past. */
 class TooLate extends Error {}
+
+/** A job or a site that was added after the backup is gone, as it is from the entries that return. */
+async function withoutLostIds(db, orgId, lines) {
+  const ids = table => db.list(table, {orgId}, {columns: ['id']});
+  const known = new Set(
+    [...(await ids('jobs')), ...(await ids('sites'))].map(({id}) => id),
+  );
+  const ifKnown = id => (known.has(id) ? id : null);
+  return lines.map(line => ({
+    ...line,
+    jobId: ifKnown(line.jobId),
+    siteId: ifKnown(line.siteId),
+  }));
+}
 
 async function closeAgain(ctx, org, name) {
   const {store, files, log} = ctx;
@@ -32,15 +47,14 @@ async function closeAgain(ctx, org, name) {
     );
   }
 
-  const people = await store.list('users', {orgId}, {columns: ['id']});
-  const known = new Set(people.map(({id}) => id));
-  const kept = lines.filter(({userId}) => known.has(userId));
-  if (kept.length < lines.length) {
+  const paid = await withoutLostIds(store, orgId, lines);
+  const shown = await ofPresentPeople(store, orgId, paid);
+  if (shown.length < paid.length) {
     log.warn({orgId, from}, 'A period paid people whom the restore has lost');
   }
   await storeClosing(ctx, {
     fields: {...closing, isFiled: true},
-    batches: [kept],
+    batches: [paid],
     after: await latestClosing(store, orgId),
     async finish(w, made) {
       // Another server may have been quicker, or a manager may have closed it while the folder was away.
@@ -53,7 +67,7 @@ async function closeAgain(ctx, org, name) {
       if (copies > 1 || firstOpenDay(await w.org()) !== from)
         throw new TooLate();
       await setSchedule(w);
-      await markClosed(w, made, kept);
+      await markClosed(w, made, shown);
     },
   });
 }

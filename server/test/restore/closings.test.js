@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {byCode, day, newPayroll, periodsFor} from '../periods/support.js';
+import {punch} from '../clock/support.js';
+import {at, byCode, day, newPayroll, periodsFor} from '../periods/support.js';
 import {ok} from '../support/index.js';
 import {NOW, newTeam} from '../timesheets/support.js';
 import {startRestorableServer} from './restorable.js';
@@ -72,3 +73,58 @@ test('so does the first period, when the backup had no schedule yet', async () =
   assert.deepEqual(figuresOf(await period(day(7))), figuresOf(closed));
   assert.deepEqual((await period(day(14))).totals, []);
 });
+
+/** Punches 09:00 to 12:00 on `day(0)`, and gives the last receipt. */
+async function workMorning(person) {
+  const [clockIn, clockOut] = ['09:00', '12:00'].map(time => at(day(0), time));
+  server.clock.set(clockIn);
+  const {id: entry} = await ok(punch(person, 'in'));
+  server.clock.set(clockOut);
+  const {receipt} = await ok(punch(person, 'out', {entry, withReceipt: true}));
+  server.clock.set(NOW);
+  return {sealed: receipt.sealed};
+}
+
+test('hours paid under a job and a site that the restore has lost are no adjustment', async () => {
+  const {manager, employee, addSite, close, period} = await newPayroll(server);
+  await server.backUp();
+  await ok(manager.post('/jobs', {name: 'Cook', giveTo: [employee.id]}));
+  const changes = {faceCheck: false, siteIds: [(await addSite()).id]};
+  await ok(manager.patch(`/people/${employee.id}`, changes));
+  const receipt = await workMorning(employee);
+  assert.ok((await ok(close(day(0)))).totals[0].jobId);
+
+  await server.restore();
+  await ok(employee.post('/punches/recover', receipt));
+  const {totals, adjustments} = await period(day(7));
+  assert.deepEqual([totals, adjustments], [[], []]);
+});
+
+for (const closedMeanwhile of [0, 1]) {
+  test(`someone whom the restore has lost isn’t paid again, ${closedMeanwhile} periods later`, async () => {
+    const {manager, addPerson, close, period} = await newPayroll(server);
+    await server.backUp();
+    const lost = await addPerson({faceCheck: false});
+    const receipt = await workMorning(lost);
+    await ok(close(day(0)));
+
+    await server.restore();
+    for (const from of [day(0), day(7)])
+      assert.deepEqual((await period(from)).totals, []);
+    if (closedMeanwhile) await ok(close(day(7)));
+    const {name, email} = lost;
+    const addedAgain = await server.signIn(
+      await ok(manager.post('/people', {name, email, siteIds: []})),
+    );
+    await ok(addedAgain.post('/punches/recover', receipt));
+
+    assert.deepEqual((await period(day(7 + 7 * closedMeanwhile))).totals, []);
+    assert.deepEqual(
+      (await period(day(0))).totals.map(({userId, minutes}) => [
+        userId,
+        minutes,
+      ]),
+      [[addedAgain.id, 180]],
+    );
+  });
+}
