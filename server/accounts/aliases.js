@@ -1,17 +1,26 @@
 import {fullName} from '@punchwell/rules/names';
 
 // A person's `aliases` are their earlier names and addresses, oldest first, kept only so that
-// erasure can find them in what people wrote. Each is `{name, email}`, and has `renamedTo` if
-// someone else gave the name that followed.
+// erasure can find them in what people wrote. Each is `{name, email}`. It has `renamedTo` if
+// someone else gave the name that followed, and `onPayroll` if they replaced payroll's name.
 
 const MOST_ALIASES = 20;
 
 /** `changes` by `actor` to a person, plus a note of any name or address that they replace. */
-export function withAlias({id, name, email, aliases}, changes, actor) {
-  const after = {name, email, ...changes};
-  if (after.name === name && after.email === email) return changes;
-  const isGiven = after.name !== name && actor.id !== id;
-  const alias = {name, email, ...(isGiven && {renamedTo: after.name})};
+export function withAlias(before, changes, actor) {
+  const {id, name, email, aliases} = before;
+  const after = {...before, ...changes};
+  const isByAnother = actor.id !== id;
+  const onPayroll =
+    isByAnother && fullName(after) !== fullName(before) && fullName(before);
+  if (after.name === name && after.email === email && !onPayroll)
+    return changes;
+  const alias = {
+    name,
+    email,
+    ...(isByAnother && after.name !== name && {renamedTo: after.name}),
+    ...(onPayroll && {onPayroll}),
+  };
   return {
     ...changes,
     aliases: [...(aliases ?? []), alias].slice(-MOST_ALIASES),
@@ -26,13 +35,16 @@ export function withAlias({id, name, email, aliases}, changes, actor) {
 export function namesOf({name: present, aliases, ...person}) {
   const onPayroll = fullName(person);
   const earlier = aliases ?? [];
-  const all = [...earlier.map(({name}) => name), present, onPayroll].filter(
-    Boolean,
-  );
+  const payrollNames = [...earlier.map(alias => alias.onPayroll), onPayroll];
+  const all = [
+    ...earlier.map(({name}) => name),
+    present,
+    ...payrollNames,
+  ].filter(Boolean);
   const first = earlier.length < MOST_ALIASES && all[0];
   const given = new Set([
     first,
-    onPayroll,
+    ...payrollNames,
     ...earlier.map(({renamedTo}) => renamedTo),
   ]);
   return [...new Set(all)].map(name => ({

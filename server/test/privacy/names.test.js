@@ -176,3 +176,54 @@ test('an upgrade takes the replies that version 1.0 left of deleted accounts, an
   assert.deepEqual(await gone.showsReply(), [false, false]);
   assert.deepEqual(await here.showsReply(), [true, true]);
 });
+
+const ANSWERS = {
+  'rejecting it': (manager, {id}) =>
+    manager.patch(`/corrections/${id}`, {status: 'rejected', reason: REPLY}),
+  'voiding its entry': (manager, {entryId}) =>
+    manager.patch(`/entries/${entryId}`, {standing: 'void', reason: REPLY}),
+  'accepting its entry': (manager, {entryId}) =>
+    manager.post('/entries/accept', {ids: [entryId], reason: REPLY}),
+};
+
+for (const [way, answer] of Object.entries(ANSWERS)) {
+  test(`a reply given to a provisional shift by ${way} goes, and the history stays true`, async () => {
+    const {manager, employee} = await createTeam('Priya Nair');
+    const asked = await ok(
+      employee.post('/corrections', {proposedIn: at(0, -1), note: 'No signal'}),
+    );
+    await ok(answer(manager, asked));
+    assert.equal((await ok(employee.delete('/me'))).counts.notes, 2);
+    const {audit, standing} = await ok(
+      manager.get(`/entries/${asked.entryId}`),
+    );
+    assert.deepEqual(
+      [...new Set(audit.flatMap(({reason}) => reason ?? []))],
+      standing === 'void' ? [] : ['Request approved'],
+    );
+  });
+}
+
+test('a job’s name, and a colleague’s name on payroll, stay', async () => {
+  const team = await createTeam('Robert Cook');
+  const {manager, employee, colleague} = team;
+  await ok(manager.post('/jobs', {name: 'Cook'}));
+  const names = {name: 'Bobby', firstName: 'Robert', lastName: 'Haddad'};
+  await ok(manager.patch(`/people/${colleague.id}`, names));
+  const text = 'Moved Robert Haddad to Cook, in place of';
+  const read = await write(team, manager, colleague, `${text} Robert Cook`);
+  await ok(employee.delete('/me'));
+  assert.deepEqual(await read(), both(`${text} […]`));
+});
+
+test('a name that payroll once had for them goes too', async () => {
+  const team = await createTeam('Pree');
+  const {manager, employee, colleague} = team;
+  for (const lastName of ['Nair', 'Menon']) {
+    const names = {name: 'Pree', firstName: 'Priya', lastName};
+    await ok(manager.patch(`/people/${employee.id}`, names));
+  }
+  const read = await write(team, manager, colleague, 'Covers for Priya Nair');
+  await ok(employee.delete('/me'));
+  assert.deepEqual(await read(), both('Covers for […]'));
+});

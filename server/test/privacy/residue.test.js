@@ -210,3 +210,24 @@ test('a closed period keeps no trace of a deleted person’s name or words', asy
     {},
   );
 });
+
+test('an organisation that has run payroll goes whole with its last person', async () => {
+  const {org, manager, employee, coworker, open} = await createFullLife(server);
+  const {close, reopen} = periodsFor(server, manager);
+  const payFrom = addDays(open.workDate, -1);
+  await ok(manager.patch('/org', {ruleSet: 'us', payEvery: 'week', payFrom}));
+  const traces = {org: org.id, job: 'Sommelier', payrollId: 'PAY-88213'};
+  await ok(manager.post('/jobs', {name: traces.job, giveTo: [employee.id]}));
+  const {payrollId} = traces;
+  await ok(manager.patch(`/people/${employee.id}`, {payrollId}));
+  await ok(manager.patch(`/people/${coworker.id}`, {role: 'bookkeeper'}));
+  for (const step of [close, reopen, close]) await ok(step(payFrom));
+
+  for (const person of [employee, coworker, manager]) {
+    traces[person.id] = person.id;
+    await ok(person.delete('/me'));
+  }
+  await server.ctx.jobs.idle();
+  const left = findTraces(await readServer(server.ctx), traces);
+  assert.deepEqual([...new Set(Object.values(left).flat())], ['erasures/']);
+});

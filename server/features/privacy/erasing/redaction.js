@@ -17,7 +17,6 @@ const JOINS = `(?!${UNSPACED})[\\p{L}\\p{N}]`;
 const ACCENTS = '\\p{M}*';
 const WORD_EDGE = `(?!\\p{M}|(?=${JOINS})(?<=${JOINS}${ACCENTS}))`;
 const GAP = '[^\\p{L}\\p{N}]{0,3}';
-const NOTHING = '(?!)';
 
 // A term is `{words, test}`. Its words go wherever `test({before, found, after})` says so.
 const always = () => true;
@@ -28,17 +27,16 @@ const wordsOf = text => fold(text ?? '').match(/[\p{L}\p{N}]+/gu) ?? [];
 const phraseOf = words =>
   words.map(word => [...word, ''].join(ACCENTS)).join(GAP);
 
+const patternOf = terms =>
+  `${WORD_EDGE}(?:${terms.map(({words}) => `(${phraseOf(words)})`).join('|')})${WORD_EDGE}`;
+
 /** Where terms overlap the longest decides, and of equals the first. */
 function redactorOf(allTerms) {
   const terms = allTerms
     .filter(({words}) => words.length > 0)
     .sort((a, b) => b.words.join().length - a.words.join().length);
   const sought = terms.filter(({test}) => test !== never);
-  const any = terms.map(({words}) => `(${phraseOf(words)})`).join('|');
-  const pattern = new RegExp(
-    `${WORD_EDGE}(?:${any || NOTHING})${WORD_EDGE}`,
-    'giu',
-  );
+  const patterns = new Map();
 
   return typed => {
     // Nearly every text is about someone else, and this is far quicker than the pattern.
@@ -46,12 +44,17 @@ function redactorOf(allTerms) {
     const isIn = ({words}) => words.every(word => plain.includes(word));
     if (!sought.some(isIn)) return typed;
 
+    // A pattern with every name of a large team would take seconds to compile.
+    const present = terms.filter(isIn);
+    const source = patternOf(present);
+    if (!patterns.has(source)) patterns.set(source, new RegExp(source, 'giu'));
+
     const text = typed.normalize('NFD');
-    const redacted = text.replace(pattern, (found, ...groups) => {
-      const at = groups[terms.length];
+    const redacted = text.replace(patterns.get(source), (found, ...groups) => {
+      const at = groups[present.length];
       const before = text.slice(0, at);
       const after = text.slice(at + found.length);
-      const {test} = terms[groups.indexOf(found)];
+      const {test} = present[groups.indexOf(found)];
       return test({before, found, after}) ? MARK : found;
     });
     return redacted === text ? typed : redacted.normalize();
@@ -101,12 +104,19 @@ export function createRedactors(person, {coworkers, places}) {
     .filter(({isKnownAtWork}) => isKnownAtWork)
     .flatMap(name => termsOf(name, {isOwnRecord: false}));
 
-  const kept = [...coworkers, ...places]
+  const ownWords = [...new Set(own.flatMap(({words}) => words))];
+  function sharesAWord({name}) {
+    const plain = fold(name);
+    return ownWords.some(word => plain.includes(word));
+  }
+  const alike = coworkers.filter(sharesAWord);
+
+  const kept = [...alike, ...places]
     .map(({name}) => ({words: wordsOf(name), test: never}))
     .filter(({words}) =>
       own.some(term => words.join().includes(term.words.join())),
     );
-  const taken = coworkers.flatMap(({name}) => [wordsOf(name), partsOf(name)]);
+  const taken = alike.flatMap(({name}) => [wordsOf(name), partsOf(name)]);
   const sharedOnly = test =>
     elsewhere.map(term =>
       taken.some(phrase => holds(phrase, term)) ? {...term, test} : term,

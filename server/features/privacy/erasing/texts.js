@@ -1,4 +1,5 @@
 import {LANGUAGES} from '@punchwell/rules/limits';
+import {fullName} from '@punchwell/rules/names';
 import {RECORDS, kindsWith} from '@punchwell/rules/records';
 import {groupBy} from '@punchwell/rules/totals';
 import {countNotes} from '../../../record/personalData.js';
@@ -10,10 +11,15 @@ const WRITTEN = {gt: ''};
 async function redactorsFor({tx, orgId}, person) {
   const names = {columns: ['name']};
   const others = {orgId, id: {not: person.id}, erasedAt: null};
+  const coworkers = await tx.list('users', others, {
+    columns: ['name', 'firstName', 'lastName'],
+  });
+  const onPayroll = coworkers.map(each => ({name: fullName(each)}));
   return createRedactors(person, {
-    coworkers: await tx.list('users', others, names),
+    coworkers: [...coworkers, ...onPayroll],
     places: [
       ...(await tx.list('sites', {orgId}, names)),
+      ...(await tx.list('jobs', {orgId}, names)),
       ...(await tx.list('orgs', {id: orgId}, names)),
     ],
   });
@@ -48,15 +54,24 @@ async function redactColumn(w, table, column, {personId, redactors}) {
   return changed.flat();
 }
 
-/** A manager's reply to a correction is also the reason for the edit that it made. */
+/** A manager's reply to a correction is also the reason for the change that came with it. */
 async function eraseReplies({tx}, {id: userId, locale}) {
   const plainIn = language =>
     translator(language)('timesheets.requestApproved');
-  const edits = await tx.list('auditLog', {userId, cause: 'correction'});
-  const id = edits
-    .filter(({reason}) => !LANGUAGES.map(plainIn).includes(reason))
-    .map(row => row.id);
-  await tx.update('auditLog', {id}, {reason: plainIn(locale)});
+  const own = {userId, reason: WRITTEN};
+  const keyOf = ({entryId, reason}) => entryId + reason;
+  const replies = new Set((await tx.list('corrections', own)).map(keyOf));
+  const audit = (await tx.list('auditLog', own))
+    .filter(row => row.cause === 'correction' || replies.has(keyOf(row)))
+    .filter(({reason}) => !LANGUAGES.map(plainIn).includes(reason));
+  for (const rows of groupBy(
+    audit,
+    row => row.entryId + row.version,
+  ).values()) {
+    const isRejection = rows.some(({newValue}) => newValue === 'void');
+    const reason = isRejection ? null : plainIn(locale);
+    await tx.update('auditLog', {id: rows.map(({id}) => id)}, {reason});
+  }
 }
 
 /**
@@ -67,6 +82,8 @@ export async function eraseTexts(w, person) {
   const whom = {personId: person.id, redactors: await redactorsFor(w, person)};
   const notes = await countNotes(w.tx, person.id);
 
+  // First, since it finds them by the text that is about to be blanked.
+  await eraseReplies(w, person);
   for (const table of kindsWith('notes')) {
     for (const [column, blank] of Object.entries(RECORDS[table].notes)) {
       const own = {[RECORDS[table].owner]: person.id, [column]: WRITTEN};
@@ -75,7 +92,6 @@ export async function eraseTexts(w, person) {
     }
   }
 
-  await eraseReplies(w, person);
   for (const table of kindsWith('reasons')) {
     for (const column of RECORDS[table].reasons) {
       const changed = await redactColumn(w, table, column, whom);
