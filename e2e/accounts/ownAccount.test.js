@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {setUpWorld} from '../support/index.js';
+import {ROUTES} from '../../src/constants/routes.js';
+import {createScreenAudit, setUpWorld} from '../support/index.js';
 
 const world = setUpWorld();
+const audit = createScreenAudit('account');
 
 test('a manager’s own new address waits for its code, and they stay signed in', async () => {
   const {manager} = await world.createTeam();
@@ -17,7 +19,7 @@ test('a manager’s own new address waits for its code, and they stay signed in'
   }
 
   await moveTo('mayaa@example.com');
-  await phone.checkAccessibility();
+  await audit.check(phone, ROUTES.CONFIRM_EMAIL);
   await phone.tap('Back');
   assert.equal(await stored(), manager.email);
 
@@ -47,9 +49,11 @@ test('someone with two employers picks one, and signs their other phone out', as
   await phone.tap('Settings');
   await phone.tap('Signed-in devices');
   await phone.see('Other devices');
-  await phone.checkAccessibility();
+  await audit.check(phone, ROUTES.SESSIONS);
   await phone.tap('Sign out: Unnamed device');
   await phone.tap('Yes, sign out');
   await phone.see('You aren’t signed in anywhere else.');
   await assert.rejects(employee.api.get('/me'), {code: 'signed_out'});
 });
+
+test('every screen was visited', audit.assertComplete);

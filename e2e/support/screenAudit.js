@@ -27,12 +27,16 @@ const EMPLOYEE = [
 
 const BOOKKEEPER = [ROUTES.PAYROLL];
 
+const ACCOUNT = [ROUTES.CONFIRM_EMAIL, ROUTES.SESSIONS];
+
 // A new route lands on the manager's side until it is listed above, so none goes unvisited.
 const SIDES = {
   employee: EMPLOYEE,
   bookkeeper: BOOKKEEPER,
+  account: ACCOUNT,
   manager: Object.values(ROUTES).filter(
-    route => ![ROUTES.TABS, ...EMPLOYEE, ...BOOKKEEPER].includes(route),
+    route =>
+      ![ROUTES.TABS, ...EMPLOYEE, ...BOOKKEEPER, ...ACCOUNT].includes(route),
   ),
 };
 
