@@ -22,8 +22,8 @@ async function readUpload(request) {
       const value = part.file ? await part.toBuffer() : part.value;
       const name = part.fieldname;
       const isList = declared[name]?.type === 'array';
-      if (part.file && !isList && fields.has(name))
-        throw new Refusal('body_unreadable');
+      const isExpected = isList || (declared[name] && !fields.has(name));
+      if (part.file && !isExpected) throw new Refusal('body_unreadable');
       fields.set(name, isList ? [...(fields.get(name) ?? []), value] : value);
     }
   } catch (error) {

@@ -39,13 +39,16 @@ async function setUp() {
         reason,
       }),
     async notYetReached() {
-      const [{userId}] = await rows('restatements');
-      return people.find(({id}) => id === userId);
+      const waiting = (await rows('restatements')).map(({userId}) => userId);
+      return people.find(({id}) => waiting.includes(id));
     },
     /** Asserts that everyone's Monday went through these amounts of overtime, each audited once. */
     async assertOvertimeWent(...steps) {
       const monday = {workDate: WEEK.from};
-      const audit = await rows('auditLog', {cause: 'rules'});
+      const audit = await rows('auditLog', {
+        cause: 'rules',
+        field: 'overtimeMin',
+      });
       const entries = await rows('entries', monday);
       assert.equal(entries.length, PEOPLE);
       for (const {id, overtimeMin} of entries) {

@@ -80,7 +80,10 @@ test('a download whose database goes midway breaks off, and the next one is whol
   t.after(gate.open);
   const slowed = db => ({
     ...db,
-    list: (...query) => gate.pass().then(() => db.list(...query)),
+    async list(table, ...query) {
+      if (table === 'entries') await gate.pass();
+      return db.list(table, ...query);
+    },
   });
   t.mock.method(server.store, 'snapshot', work =>
     snapshot(db => work(slowed(db))),
