@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {rename, rm, writeFile} from 'node:fs/promises';
 import {before, describe, test} from 'node:test';
 import {samplePhoto} from '../../../dev/face/samples.js';
+import {sampleStills} from '../../../dev/face/stills.js';
 import {cutConnections} from '../../../dev/server/database.js';
 import {eventually} from '../../../dev/world/eventually.js';
 import {codeIn} from '../../../dev/world/mailbox.js';
@@ -13,7 +14,8 @@ import {signUpTeam, useDeployment} from './deployment.js';
 import {ON_SITE, clockIn} from './punching.js';
 
 const deployment = useDeployment();
-const [reference, sameFace] = await Promise.all(['A1', 'A2'].map(samplePhoto));
+const reference = await samplePhoto('A1');
+const sameFace = await sampleStills('A2');
 
 /** Everyone clocks in and out without pause, and resends a punch until it is acknowledged. */
 function keepPunching(people) {
