@@ -140,6 +140,6 @@ for (const ruleSet of Object.keys(RULE_SETS)) {
         );
       },
     );
-    fc.assert(property, {seed: 2027, numRuns: Number(process.env.RUNS ?? 60)});
+    fc.assert(property, {seed: 2027, numRuns: 60});
   });
 }

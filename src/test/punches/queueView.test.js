@@ -148,7 +148,7 @@ test('the phone shows for its queue exactly what the server then stores', async 
 
   await fc.assert(fc.asyncProperty(edits, taps, agrees), {
     seed: 2027,
-    numRuns: Number(process.env.RUNS ?? 80),
+    numRuns: 80,
     endOnFailure: true,
   });
   expect(outcomes).toEqual(

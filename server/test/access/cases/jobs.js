@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
+import {ok} from '../../support/index.js';
 import {MANAGERS_ONLY, SHARED} from '../outcomes.js';
 
-const addJob = ({manager}) => manager.api.post('/jobs', {name: randomUUID()});
+const addJob = ({manager}) => ok(manager.post('/jobs', {name: randomUUID()}));
 
 export default {
   'GET /jobs': {

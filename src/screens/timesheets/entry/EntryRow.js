@@ -3,6 +3,7 @@ import {totalsOf} from '@punchwell/rules/totals';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import ListRow from '@components/cards/ListRow';
+import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import useFormatsOn from '@hooks/useFormatsOn';
 import useWorkName from '@hooks/useWorkName';
@@ -25,9 +26,10 @@ export default function EntryRow({entry, withHours}) {
           t('timesheets.amounts.worked', {length: f.duration(workedMin)}),
         breakMin &&
           t('timesheets.amounts.break', {length: f.duration(breakMin)}),
-        nameOf(entry),
+        !entry.jobId && nameOf(entry),
       )}
       onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: entry.id})}>
+      {entry.jobId ? <Text variant="caption">{nameOf(entry)}</Text> : null}
       <EntryChips entry={entry} />
     </ListRow>
   );
