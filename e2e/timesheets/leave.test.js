@@ -26,7 +26,7 @@ test('a sick night takes four taps and pays its 12 hours, and a vacation is one 
   assert.equal(phone.taps, 4);
 
   await phone.tap('Timesheet');
-  await phone.tap('Ask for time off');
+  await phone.tap('Ask for vacation or other leave');
   await pick(phone, 'First day', '2027-06-11');
   await pick(phone, 'Last day', '2027-06-13');
   await phone.see('No shift scheduled');

@@ -80,7 +80,7 @@ test('an entry is added once and edited once', async () => {
 test('a range of leave keeps its hours, though its first try has since reached the phone', async () => {
   const {employee} = await createTeam(world);
   const phone = await openTimesheets(world, employee);
-  await press('Ask for time off');
+  await press('Ask for vacation or other leave');
   await pick('Last day', '2027-06-10');
   await fill('Hours for each working day', '8');
   await saveTwice(phone, 'Send request');
