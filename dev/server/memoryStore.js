@@ -58,8 +58,8 @@ function operationsOn(tables, schema) {
       }
       return read(table, rows.slice(0, limit), columns);
     },
-    get: async (table, where) =>
-      (await tx.list(table, where, {limit: 1}))[0] ?? null,
+    get: async (table, where, {orderBy} = {}) =>
+      (await tx.list(table, where, {orderBy, limit: 1}))[0] ?? null,
     lock: (table, where) => tx.get(table, where),
     count: async (table, where) => rowsOf(table, where).length,
     countEach: async (table, where, filters) =>

@@ -16,10 +16,8 @@ export const STANDING = {...MADE, reopenedAt: null};
 const ABANDONED_AFTER_MS = HOUR_MS;
 
 /** Of an organisation's closings that meet `where`, the one made or reopened last, or null. */
-export async function latestClosing(db, orgId, where = MADE) {
-  const last = {orderBy: ['-revision'], limit: 1};
-  return (await db.list('closings', {orgId, ...where}, last))[0] ?? null;
-}
+export const latestClosing = (db, orgId, where = MADE) =>
+  db.get('closings', {orgId, ...where}, {orderBy: ['-revision']});
 
 /**
  * Stores a closing with the lines of `batches`, whole or not at all, and calls `finish(w, closing)`

@@ -34,8 +34,11 @@ export function operationsOn(db) {
   return {
     ...queriesOn(db),
 
-    get: async (table, where) =>
-      (await matching(table, where).first(fieldsOf(table))) ?? null,
+    /** One row or null: of several, the first in `orderBy`. */
+    get: async (table, where, {orderBy} = {}) =>
+      (await matching(table, where)
+        .orderBy(orderOf(orderBy))
+        .first(fieldsOf(table))) ?? null,
 
     /** Like `get`, and others who lock or change the row wait until the transaction ends. */
     lock: async (table, where) =>

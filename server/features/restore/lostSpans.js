@@ -1,7 +1,7 @@
 import {msBetween} from '@punchwell/rules/calendar';
 import {earlier, later} from '@punchwell/rules/punches';
 
-/** An organisation's writes take turns, so over a span it averages no more than one in this time. */
+/** The least time that a write takes on average, which bounds how many revisions a span used. */
 const WRITE_MS = 10;
 
 /** Tells an organisation's phones that what was saved in this span of time is gone. */
@@ -34,8 +34,7 @@ export async function noteLostMoment(w, lostAt) {
   const {id: orgId, restores} = await w.org();
   if (restores.some(({from, to}) => from <= lostAt && lostAt <= to)) return;
   const nearest = async (at, order) => {
-    const first = {orderBy: [order], limit: 1};
-    const [write] = await w.tx.list('revisions', {orgId, at}, first);
+    const write = await w.tx.get('revisions', {orgId, at}, {orderBy: [order]});
     return write?.at ?? lostAt;
   };
   await noteLostSpan(w, {

@@ -24,10 +24,10 @@ async function checkSiteInUse(w, siteId) {
 }
 
 async function checkFree(w, person, {id = null, start, end}) {
-  const [other] = await w.tx.list(
+  const other = await w.tx.get(
     'shifts',
     {userId: person.id, start: {lt: end}, end: {gt: start}, id: {not: id}},
-    {orderBy: ['start'], limit: 1},
+    {orderBy: ['start']},
   );
   if (!other) return;
   const org = await w.org();

@@ -12,9 +12,10 @@ import {FIRST_DATE, stepsOf} from './steps.js';
 /** A phone that stays away longer than this starts afresh. */
 const CURSOR_LIFE_DAYS = 45;
 
+const NEWEST = {orderBy: ['-revision']};
+
 async function latestRevision(tx, orgId) {
-  const newest = {orderBy: ['-revision'], limit: 1};
-  const [latest] = await tx.list('revisions', {orgId}, newest);
+  const latest = await tx.get('revisions', {orgId}, NEWEST);
   if (!latest) throw new Refusal('account_deleted');
   return {upTo: latest.revision, stamp: latest.stamp};
 }
@@ -89,8 +90,7 @@ export async function forgetOldRevisions({store, clock}) {
   const at = {lt: addMs(clock.now(), -CURSOR_LIFE_DAYS * DAY_MS)};
   const orgs = await store.list('orgs', {}, {columns: ['id']});
   for (const {id: orgId} of orgs) {
-    const newest = {orderBy: ['-revision'], limit: 1};
-    const [kept] = await store.list('revisions', {orgId, at}, newest);
+    const kept = await store.get('revisions', {orgId, at}, NEWEST);
     if (!kept) continue;
     await store.transaction(async tx => {
       const {revision} = kept;

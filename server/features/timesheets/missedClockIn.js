@@ -45,10 +45,8 @@ function triesAfter(request, {locationErasedAt}, added = []) {
   return tries.length > 0 ? tries.slice(0, LIMITS.tries.max) : null;
 }
 
-async function latestRequest({tx}, {entryId}) {
-  const latest = {orderBy: ['-createdAt'], limit: 1};
-  return (await tx.list('corrections', {entryId}, latest))[0];
-}
+const latestRequest = ({tx}, {entryId}) =>
+  tx.get('corrections', {entryId}, {orderBy: ['-createdAt']});
 
 /**
  * "Ask my manager": a punch that starts a provisional entry, or joins the entry that its shift

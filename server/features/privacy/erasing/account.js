@@ -47,10 +47,10 @@ async function eraseCredentials(ctx, w, person) {
 
 /** A request that is carried out again after a restore brings the number that it gave before. */
 async function numberFor(w, {formerNumber}) {
-  const [last] = await w.tx.list(
+  const last = await w.tx.get(
     'users',
     {orgId: w.orgId, formerNumber: {not: null}},
-    {orderBy: ['-formerNumber'], limit: 1},
+    {orderBy: ['-formerNumber']},
   );
   return Math.max(formerNumber ?? 0, (last?.formerNumber ?? 0) + 1);
 }
