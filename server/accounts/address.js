@@ -26,9 +26,7 @@ export async function moveAddress(ctx, w, person, email, {proved}) {
 /** The one way in which an account's address changes. */
 export async function changeAddress(ctx, w, person, email, {proved} = {}) {
   await refuseTakenEmail(w.tx, w.orgId, email);
-  const sealedEmail = ctx.cipher
-    .encrypt(JSON.stringify(email))
-    .toString('base64');
+  const sealedEmail = ctx.cipher.seal(email);
   await noteAccessChange(w, person.id, 'address', {sealedEmail, proved});
   return moveAddress(ctx, w, person, email, {proved});
 }

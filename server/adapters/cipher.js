@@ -18,23 +18,38 @@ export function createCipher(dataKey) {
   const encryptionKey = derive('encryption');
   const digestKey = derive('digest');
 
-  return {
-    /** Takes bytes or text. */
-    encrypt(plain) {
-      const iv = randomBytes(IV_BYTES);
-      const cipher = createCipheriv(ALGORITHM, encryptionKey, iv);
-      const body = [cipher.update(plain), cipher.final()];
-      return Buffer.concat([iv, ...body, cipher.getAuthTag()]);
-    },
+  /** Takes bytes or text. */
+  function encrypt(plain) {
+    const iv = randomBytes(IV_BYTES);
+    const cipher = createCipheriv(ALGORITHM, encryptionKey, iv);
+    const body = [cipher.update(plain), cipher.final()];
+    return Buffer.concat([iv, ...body, cipher.getAuthTag()]);
+  }
 
-    /** Throws if the bytes were altered, or sealed with another key. */
-    decrypt(sealed) {
-      const iv = sealed.subarray(0, IV_BYTES);
-      const decipher = createDecipheriv(ALGORITHM, encryptionKey, iv, {
-        authTagLength: TAG_BYTES,
-      }).setAuthTag(sealed.subarray(-TAG_BYTES));
-      const body = sealed.subarray(IV_BYTES, -TAG_BYTES);
-      return Buffer.concat([decipher.update(body), decipher.final()]);
+  /** Throws if the bytes were altered, or sealed with another key. */
+  function decrypt(sealed) {
+    const iv = sealed.subarray(0, IV_BYTES);
+    const decipher = createDecipheriv(ALGORITHM, encryptionKey, iv, {
+      authTagLength: TAG_BYTES,
+    }).setAuthTag(sealed.subarray(-TAG_BYTES));
+    const body = sealed.subarray(IV_BYTES, -TAG_BYTES);
+    return Buffer.concat([decipher.update(body), decipher.final()]);
+  }
+
+  return {
+    encrypt,
+    decrypt,
+
+    /** A JSON value as encrypted text, which fits in an address or a cookie. */
+    seal: value => encrypt(JSON.stringify(value)).toString('base64url'),
+
+    /** The value that `seal` was given, or null for any text that this key didn't seal. */
+    unseal(text) {
+      try {
+        return JSON.parse(decrypt(Buffer.from(text, 'base64url')));
+      } catch {
+        return null;
+      }
     },
 
     digest: text =>

@@ -1,4 +1,3 @@
-import {Buffer} from 'node:buffer';
 import {managersOf} from '../../access/scope.js';
 import {ACCESS_FOLDER} from '../../accounts/accessChanges.js';
 import {moveAddress} from '../../accounts/address.js';
@@ -27,18 +26,9 @@ async function setAccount(ctx, w, person, {details: {actorId, ...fields}}) {
   await followActive(w, person, after, actorId);
 }
 
-/** Null if the key has been lost. */
-function openAddress({cipher}, sealed) {
-  try {
-    return JSON.parse(cipher.decrypt(Buffer.from(sealed, 'base64')));
-  } catch {
-    return null;
-  }
-}
-
-/** Even if the new address can't be given, the old one must stop working. */
+/** The old address must stop working, even if the new one is taken or its key is lost. */
 async function setAddress(ctx, w, person, {details: {sealedEmail, proved}}) {
-  const email = openAddress(ctx, sealedEmail);
+  const email = ctx.cipher.unseal(sealedEmail);
   const isFree = email && !(await w.tx.get('users', {orgId: w.orgId, email}));
   await moveAddress(ctx, w, person, isFree ? email : null, {proved});
 }

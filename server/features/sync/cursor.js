@@ -1,5 +1,3 @@
-import {Buffer} from 'node:buffer';
-
 // A sync runs in rounds. The first sends what a phone should hold, and each later one what has
 // changed since. A cursor describes a round:
 //
@@ -12,15 +10,10 @@ import {Buffer} from 'node:buffer';
 //
 // It is sealed, so that its values can go into queries unchecked.
 
-export const writeCursor = ({cipher}, round) =>
-  cipher.encrypt(JSON.stringify(round)).toString('base64url');
+export const writeCursor = ({cipher}, round) => cipher.seal(round);
 
 /** The round that a cursor describes, or null unless it was made for this person. */
 export function readCursor({cipher}, user, cursor) {
-  try {
-    const round = JSON.parse(cipher.decrypt(Buffer.from(cursor, 'base64url')));
-    return round.view && round.userId === user.id ? round : null;
-  } catch {
-    return null;
-  }
+  const round = cipher.unseal(cursor);
+  return round?.view && round.userId === user.id ? round : null;
 }

@@ -5,7 +5,7 @@ import {toRefusal} from '../../../http/refusals.js';
 import {refusalText, translator} from '../../../translations/index.js';
 import {languageOf, sendPage} from './pages/render.js';
 import {readPage} from './steps.js';
-import {VISIT_MIN, seal, unseal} from './visits.js';
+import {VISIT_MIN} from './visits.js';
 
 // A browser can't go back to a page that answered a form, or reload it, without sending the form
 // again. So one that keeps cookies is redirected to each page, and a cookie holds what that page
@@ -23,15 +23,13 @@ const cookieOf = ({headers}) => parse(headers.cookie ?? '').visit;
 
 function remember(ctx, reply, visit) {
   const keptUntil = addMs(ctx.clock.now(), VISIT_MIN * MINUTE_MS);
+  const sealed = ctx.cipher.seal({visit, keptUntil});
   const secure = reply.request.protocol === 'https';
-  reply.header(
-    'set-cookie',
-    serialize('visit', seal(ctx, {visit, keptUntil}), {...COOKIE, secure}),
-  );
+  reply.header('set-cookie', serialize('visit', sealed, {...COOKIE, secure}));
 }
 
 function recall(ctx, request) {
-  const {visit, keptUntil} = unseal(ctx, cookieOf(request));
+  const {visit, keptUntil} = ctx.cipher.unseal(cookieOf(request)) ?? {};
   return keptUntil > ctx.clock.now() ? visit : {};
 }
 

@@ -1,4 +1,3 @@
-import {Buffer} from 'node:buffer';
 import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
 import {cancelCodesFor, checkCode, sendCode} from '../../../accounts/codes.js';
@@ -22,9 +21,6 @@ export async function invite(ctx, email, language) {
   }
 }
 
-export const seal = ({cipher}, visit) =>
-  cipher.encrypt(JSON.stringify(visit)).toString('base64url');
-
 /** A ticket to one of the address's accounts. `accountsOf` leads from there to the others. */
 export async function issueTicket(ctx, {email, code}, ip) {
   // The code isn't used up, so that sending its form twice works. It ends with the visit.
@@ -32,20 +28,12 @@ export async function issueTicket(ctx, {email, code}, ip) {
   const person = await ctx.store.get('users', {email});
   if (!person) throw new Refusal('code_expired');
   const until = addMs(ctx.clock.now(), VISIT_MIN * MINUTE_MS);
-  return seal(ctx, {purpose, id: person.id, email, until});
-}
-
-export function unseal({cipher}, ticket) {
-  try {
-    return JSON.parse(cipher.decrypt(Buffer.from(ticket, 'base64url')));
-  } catch {
-    return {};
-  }
+  return ctx.cipher.seal({purpose, id: person.id, email, until});
 }
 
 /** The `{id, email}` that a ticket was issued to, for as long as it lasts. */
 export function readTicket(ctx, ticket) {
-  const {id, email, ...visit} = unseal(ctx, ticket);
+  const {id, email, ...visit} = ctx.cipher.unseal(ticket) ?? {};
   const isGood = visit.purpose === purpose && visit.until > ctx.clock.now();
   if (!isGood) throw new Refusal('visit_expired');
   return {id, email};
@@ -53,7 +41,7 @@ export function readTicket(ctx, ticket) {
 
 /** A browser may put a typed code back on going Back, so the code mustn't outlast its visit. */
 export async function endVisit(ctx, ticket) {
-  const {email} = unseal(ctx, ticket);
+  const {email} = ctx.cipher.unseal(ticket) ?? {};
   if (email) await cancelCodesFor(ctx, {email, purpose});
 }
 
@@ -70,6 +58,6 @@ export async function accountsOf(ctx, ticket) {
   const users = await ctx.store.list('users', {email});
   return (await describeEmployers(ctx.store, users)).map(account => ({
     ...account,
-    ticket: seal(ctx, {...unseal(ctx, ticket), id: account.userId}),
+    ticket: ctx.cipher.seal({...ctx.cipher.unseal(ticket), id: account.userId}),
   }));
 }
