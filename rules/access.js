@@ -9,7 +9,7 @@ export const EVERYONE = 'everyone';
 /** The people who are assigned to one of the actor's sites. */
 export const SITE_PEOPLE = 'sitePeople';
 /** The employees among those, so never the actor, another supervisor or a manager. */
-export const SITE_EMPLOYEES = 'siteEmployees';
+const SITE_EMPLOYEES = 'siteEmployees';
 
 /** For each action, the roles that have it and how far. `own` gives it to everyone for themselves. */
 export const PERMISSIONS = {

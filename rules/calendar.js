@@ -7,6 +7,12 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Every date that the API takes lies between these. */
+export const FIRST_DATE = '1900-01-01';
+export const LAST_DATE = '2999-12-31';
+
+export const wholeMinutes = ms => Math.floor(ms / MINUTE_MS);
+
 /** The instant for epoch milliseconds, or for an ISO time with any offset. */
 export const toInstant = time => new Date(time).toISOString();
 

@@ -31,10 +31,6 @@ export const holdsDate = day =>
 export const excusesShifts = ({status, portion}) =>
   status === 'approved' && portion === 'whole';
 
-/** Of some hours by pay code, those that come from leave. */
-export const leaveHours = hours =>
-  hours.filter(({code}) => PAID_TYPES.includes(code));
-
 export const leaveMinutes = days =>
   days.reduce((sum, {minutes}) => sum + (minutes ?? 0), 0);
 

@@ -1,4 +1,11 @@
-import {HOUR_MS, MINUTE_MS, addMs, msBetween, toInstant} from './calendar.js';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  addMs,
+  msBetween,
+  toInstant,
+  wholeMinutes,
+} from './calendar.js';
 import {LONGEST_GAP_MS} from './hours/pieces.js';
 import {lastPunchAt} from './punches.js';
 import {workedSpans} from './workedTime.js';
@@ -21,8 +28,6 @@ const MEALS = [
 const RESTS = {paidBreakMaxMin: 20};
 /** After this long away, work on the same date is a new shift, with meals of its own. */
 const BETWEEN_SHIFTS_MS = 8 * HOUR_MS;
-
-const wholeMinutes = ms => Math.floor(ms / MINUTE_MS);
 
 export const checksMeals = ({meals, hourly}) => Boolean(meals && hourly);
 

@@ -1,5 +1,6 @@
 import {HOUR_MS, msBetween} from './calendar.js';
 import {byClockIn} from './overtime.js';
+import {isOnTheClock} from './standing.js';
 
 /** Tries, requests and clock-ins this close together are for the same shift. */
 const SAME_ARRIVAL_MS = HOUR_MS;
@@ -32,9 +33,7 @@ export function runningEntry(entries) {
     .filter(({clockOut}) => !clockOut)
     .map(each => each.continuesId ?? null);
   const live = kept.filter(({id}) => !ended.includes(id));
-  const counted = live.find(
-    ({standing, clockOut}) => standing === 'counted' && !clockOut,
-  );
+  const counted = live.find(isOnTheClock);
   if (counted && wasPunched(counted)) return counted;
   const latest = live.filter(wasPunched).sort(byClockIn).at(-1);
   return latest && !latest.clockOut ? latest : (counted ?? null);

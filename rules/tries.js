@@ -19,7 +19,7 @@ export function triesLeadingTo(tries, now) {
 const wasOffSite = ({refusal}) => refusal === 'outside_site';
 
 /** The tries from after the person had reached work, as far as their positions tell. */
-export function triesAtWork(tries) {
+function triesAtWork(tries) {
   const finalM = tries.at(-1)?.distanceM ?? 0;
   const onTheWay = tries.findLastIndex(
     each => wasOffSite(each) && each.distanceM - finalM > ON_THE_WAY_M,

@@ -1,10 +1,8 @@
-import {MINUTE_MS, msBetween} from './calendar.js';
+import {MINUTE_MS, msBetween, wholeMinutes} from './calendar.js';
 
 // `now` stands in for an end that hasn't come yet. A closed entry doesn't need it.
 
 const lengthMs = (start, end) => Math.max(0, msBetween(start, end));
-
-const wholeMinutes = ms => Math.floor(ms / MINUTE_MS);
 
 /** `open`, `onBreak` or `closed`, from the entry's times alone. */
 export function stateOf({clockOut, breaks}) {

@@ -1,6 +1,7 @@
 import {DAY_MS, addDays, datesIn, localDate, msBetween} from '../calendar.js';
 import {byClockIn} from '../overtime.js';
 import {MIDNIGHT, limitPeriod, policyOn, weekOf} from '../payRules.js';
+import {earlier, later} from '../punches.js';
 import {MOST_DAYS_CUT} from './pieces.js';
 
 // How much of a person's record has to be read to work out the hours around some dates. A week
@@ -14,12 +15,9 @@ const DAYS_AFTER = 16;
 // Read beyond what is known to be needed, so that one reading is nearly always enough.
 const SPARE_DAYS = 6;
 
-const earliest = (a, b) => (a < b ? a : b);
-const latest = (a, b) => (a > b ? a : b);
-
 const joined = (a, b) => ({
-  from: earliest(a.from, b.from),
-  to: latest(a.to, b.to),
+  from: earlier(a.from, b.from),
+  to: later(a.to, b.to),
 });
 
 const meet = (a, b) => a.from <= b.to && b.from <= a.to;
@@ -47,7 +45,7 @@ function chained(ranges, areTied, join = joined) {
 export function datesOf({workDate, clockIn, clockOut}, policy) {
   return {
     from: policy.dayStartsAt === MIDNIGHT ? workDate : addDays(workDate, -1),
-    to: latest(workDate, localDate(clockOut ?? clockIn, policy.timeZone)),
+    to: later(workDate, localDate(clockOut ?? clockIn, policy.timeZone)),
   };
 }
 
@@ -63,7 +61,7 @@ function tiesOf(org, person, given) {
       ? limitPeriod(policy, from)
       : datesIn({
           from,
-          to: earliest(to, addDays(from, 2 * MOST_DAYS_CUT)),
+          to: earlier(to, addDays(from, 2 * MOST_DAYS_CUT)),
         }).flatMap(date => [
           limitPeriod(policy, date),
           limitPeriod(policyOn(org, person, date), date),
@@ -79,7 +77,7 @@ function tiesOf(org, person, given) {
     daysInARow: chained(
       entries,
       (a, b) => msBetween(a.end, b.start) < DAY_MS,
-      (a, b) => ({...joined(a, b), end: latest(a.end, b.end)}),
+      (a, b) => ({...joined(a, b), end: later(a.end, b.end)}),
     ),
   };
 }

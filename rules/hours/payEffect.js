@@ -1,5 +1,6 @@
 import {overlaps} from '../entryChecks.js';
 import {hoursDifference} from '../payCodes.js';
+import {countedAmong} from '../standing.js';
 import {
   datesOfSave,
   hoursAfterRules,
@@ -13,7 +14,7 @@ import {entriesAround} from './context.js';
  * and whether any of that is because an earlier version's figure `wasOutdated`.
  */
 export function payEffect(org, person, entries, entry) {
-  const counted = entries.filter(({standing}) => standing === 'counted');
+  const counted = countedAmong(entries);
   const stored = counted.find(({id}) => id === entry.id);
   if (counted.some(other => other !== stored && overlaps(other, entry))) {
     return {dates: [], wasOutdated: false};

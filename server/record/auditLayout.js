@@ -4,6 +4,7 @@ import {rulesOn} from '@punchwell/rules/payRules';
 import {BREAK_END, BREAK_START, CLOCK_OUT} from '@punchwell/rules/punches';
 import {groupBy, groupByPerson} from '@punchwell/rules/totals';
 import {within} from './entries.js';
+import {namesById} from './namesById.js';
 
 // For each entry: its punches as they were tapped, each change that anyone made, and how it stands
 // now. It has no coordinates or face scores, so whoever sees the hours may have it.
@@ -113,11 +114,10 @@ function linesOf(sheet, entry, punches = [], audit = []) {
 
 /** The audit layout's `{headings, readRows}`, as timesheetCsv.js takes them. */
 export async function auditLayout(db, {org, ...range}, t) {
-  const named = [
-    ...(await db.list('sites', {orgId: org.id})),
-    ...(await db.list('jobs', {orgId: org.id})),
-  ];
-  const names = new Map(named.map(({id, name}) => [id, name]));
+  const names = new Map([
+    ...(await namesById(db, 'sites', org.id)),
+    ...(await namesById(db, 'jobs', org.id)),
+  ]);
   // A year for a large team asks for the same few words a million times.
   const words = new Map();
   const wordFor = (key, options) =>

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {HOUR_MS, addDays, addMs} from '@punchwell/rules/calendar';
 import {addUp} from '@punchwell/rules/periodPay';
-import {groupBy} from '@punchwell/rules/totals';
+import {groupByPerson} from '@punchwell/rules/totals';
 
 // A closing holds the lines that one period paid or, with no `from`, a part of the opening balance.
 // Storing them takes too long to keep punches waiting, so they are stored under a draft, which
@@ -61,7 +61,7 @@ export async function markClosed(
   {id: closingId, from, to, closedAt},
   lines,
 ) {
-  const payslips = [...groupBy(lines, line => line.userId)]
+  const payslips = [...groupByPerson(lines)]
     .map(([userId, own]) => ({
       userId,
       closingId,

@@ -1,8 +1,7 @@
+import {LAST_DATE} from '@punchwell/rules/calendar';
 import {CODES, codesThatAre} from '@punchwell/rules/payCodes';
 import {PERSON_RULES, policyOn} from '@punchwell/rules/payRules';
 import {TAKEN} from './leave.js';
-
-const LAST_DATE = '2999-12-31';
 
 const policiesOf = (org, person) =>
   [...org.pastRules, ...person.pastRules, {until: LAST_DATE}].map(({until}) =>

@@ -9,7 +9,8 @@ import {readingsAround} from '@punchwell/rules/hours/context';
 import {HOURS_FIELDS, addsUp, byClockIn} from '@punchwell/rules/overtime';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {flagsWithQuestions} from '@punchwell/rules/settling';
-import {findCollision, overlapRefusal} from './entries.js';
+import {isOnTheClock} from '@punchwell/rules/standing';
+import {findCollision, overlapRefusal, overlapping} from './entries.js';
 
 /** Just the computed columns of an entry. */
 const hoursIn = entry =>
@@ -21,13 +22,8 @@ export const knockOnIn = entry => ({
   ...flagsWithQuestions(entry),
 });
 
-function countedDuring(userId, {from, to}) {
-  const begun = {userId, standing: 'counted', clockIn: {lt: toInstant(to)}};
-  return [
-    {...begun, clockOut: null},
-    {...begun, clockOut: {gt: toInstant(from)}},
-  ];
-}
+const countedDuring = (userId, {from, to}) =>
+  overlapping({userId, clockIn: toInstant(from), clockOut: toInstant(to)});
 
 /** The counted entries that a change within `dates` can move, and those that they depend on. */
 export async function readEntriesAround(db, org, user, dates, unsaved) {
@@ -51,7 +47,7 @@ export async function hoursOfSave(w, stored, given, known) {
   const refuse = inTheWay => {
     if (inTheWay) throw overlapRefusal(org, inTheWay);
   };
-  if (entry.standing === 'counted' && !entry.clockOut) {
+  if (isOnTheClock(entry)) {
     refuse(await findCollision(w.tx, entry));
   }
   const hasHours = addsUp(entry) || (stored && addsUp(stored));

@@ -16,6 +16,12 @@ export function onDates(org, kind, range) {
   return date ? {[date]: within(range)} : {[instant]: startsWithin(org, range)};
 }
 
+/** The alternatives of a `where` for a kind's records that still need someone. */
+export const unsettled = kind =>
+  Object.entries(RECORDS[kind].unsettled ?? {}).map(([column, value]) => ({
+    [column]: value,
+  }));
+
 // Programs that count pages start at 0 or 1, and then follow `next`.
 const FIRST_PAGE = [undefined, '0', '1'];
 

@@ -9,6 +9,7 @@ import {
   tappedBy,
 } from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
+import {isOnTheClock} from '@punchwell/rules/standing';
 import {partsFrom} from '@punchwell/rules/switches';
 import {KINDS} from '../http/kinds.js';
 import {proposeCorrection} from './corrections.js';
@@ -130,7 +131,7 @@ const logPunch = (w, {person, punch, sentBy, arrivedAt}, entry, effect) =>
 /** Saves the entry that a Switch ends. */
 function saveEnded(w, {ended, changes: next}, by) {
   const {entry, changes, raise, lower} = ended;
-  const staysOnClock = next.standing === 'counted' && !next.clockOut;
+  const staysOnClock = isOnTheClock(next);
   return saveEntry(w, entry, changes, {...by, raise, lower, staysOnClock});
 }
 

@@ -1,6 +1,8 @@
 import {decimalHours} from '@punchwell/rules/totals';
 import {stringify} from 'csv-stringify/sync';
 
+export const CSV_TYPE = 'text/csv; charset=utf-8';
+
 const OPTIONS = {
   record_delimiter: 'windows',
   escape_formulas: true,

@@ -6,6 +6,7 @@ import {codesInUse} from './codesInUse.js';
 import {LAYOUTS, codeColumns, jobColumns} from './csvLayouts.js';
 import {within} from './entries.js';
 import {TAKEN} from './leave.js';
+import {namesById} from './namesById.js';
 import {csvText} from './spreadsheetText.js';
 
 export const LAYOUT_NAMES = [...Object.keys(LAYOUTS), 'audit'];
@@ -84,8 +85,7 @@ async function hoursLayout(db, request, t) {
     .map(key => texts.columns[key])
     .concat(inUse.map(({heading}) => heading));
 
-  const sites = await db.list('sites', {orgId: org.id});
-  const siteNames = new Map(sites.map(({id, name}) => [id, name]));
+  const siteNames = await namesById(db, 'sites', org.id);
   const cells = [...Object.values(columns), ...inUse.map(({cellOf}) => cellOf)];
 
   async function readRows(userIds) {

@@ -5,7 +5,7 @@ import {hasOverrun} from '@punchwell/rules/overrun';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {runningEntry} from '@punchwell/rules/provisional';
 import {shiftStart} from '@punchwell/rules/switches';
-import {groupBy} from '@punchwell/rules/totals';
+import {groupByPerson} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectLeaveList} from './leaveSelectors';
 import {selectShiftList} from './scheduleSelectors';
@@ -27,7 +27,7 @@ const lastEnded = entries =>
 /** By each person's id, the entry that they are working on or else the last that they ended. */
 const selectLatestEntries = createSelector([selectEntryList], entries => {
   const latest = new Map();
-  for (const [userId, own] of groupBy(entries, entry => entry.userId)) {
+  for (const [userId, own] of groupByPerson(entries)) {
     const entry = runningEntry(own) ?? lastEnded(own);
     if (entry) latest.set(userId, entry);
   }

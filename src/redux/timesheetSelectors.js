@@ -34,9 +34,6 @@ export const lastDateAsked = requests =>
 
 export const isPending = ({status}) => status === 'pending';
 
-export const isRunning = entry =>
-  entry.standing === 'counted' && !entry.clockOut;
-
 export const datedWithin =
   ({from, to}) =>
   ({date, workDate = date}) =>

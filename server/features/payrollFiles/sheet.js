@@ -2,6 +2,7 @@ import {fullName, payrollNames} from '@punchwell/rules/names';
 import {PAYROLL_FORMATS, fileSettings} from '@punchwell/rules/payrollFormats';
 import {addUp} from '@punchwell/rules/periodPay';
 import {groupBy} from '@punchwell/rules/totals';
+import {namesById} from '../../record/namesById.js';
 import {periodLines} from '../../record/periods.js';
 import {translator} from '../../translations/index.js';
 
@@ -34,9 +35,6 @@ async function readPeople(db, orgId, language) {
         compare(a.lastName, b.lastName) || compare(a.firstName, b.firstName),
     );
 }
-
-const namesById = async (db, table, orgId) =>
-  new Map((await db.list(table, {orgId})).map(({id, name}) => [id, name]));
 
 /** Whether a format can find a person by their payroll id. QuickBooks has no place for one. */
 export const hasUsableId = ({format, idPattern = /./}, {payrollId}) =>

@@ -5,20 +5,18 @@ import {
 } from '@punchwell/rules/confirmations';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
-import {groupBy} from '@punchwell/rules/totals';
+import {groupByPerson} from '@punchwell/rules/totals';
 import {findPersonFor} from '../../access/scope.js';
 import {within} from '../../record/entries.js';
 import {findPeriod} from '../../record/periods.js';
 import {readRecord} from '../../record/recordLines.js';
-
-const byPerson = rows => groupBy(rows, row => row.userId);
 
 /** The last answer that each person has given about a period. */
 async function latestAnswers(db, where) {
   const answers = await db.list('confirmations', where, {
     orderBy: ['revision'],
   });
-  return [...byPerson(answers).values()].map(own => own.at(-1));
+  return [...groupByPerson(answers).values()].map(own => own.at(-1));
 }
 
 /** Records that a person agrees with their hours or, with a `note`, what is wrong with them. */
@@ -65,7 +63,7 @@ export async function confirmationsOf(db, {id: orgId}, period) {
   const {lines} = await readRecord(db, orgId, date => ({
     [date]: within(period),
   }));
-  const record = byPerson(lines);
+  const record = groupByPerson(lines);
   return answers.map(answer => ({
     ...answer,
     status: confirmationStatus(

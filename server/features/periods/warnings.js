@@ -6,8 +6,10 @@ import {workDateOf} from '@punchwell/rules/payRules';
 import {addUp} from '@punchwell/rules/periodPay';
 import {RECORDS} from '@punchwell/rules/records';
 import {startsWithin} from '@punchwell/rules/shifts';
-import {groupBy} from '@punchwell/rules/totals';
+import {groupBy, groupByPerson} from '@punchwell/rules/totals';
 import {within} from '../../record/entries.js';
+import {unsettled} from '../../record/lists.js';
+import {and} from '../../store/where.js';
 
 // What is still doubtful about a period, each as `{kind, userId, id, date}`. `id` is the record to
 // open: an entry, a request, a shift or the person.
@@ -35,15 +37,13 @@ const UNSETTLED = {
 };
 
 /** The first open period would also pay for whatever still waits on earlier dates. */
-async function unsettled(db, {org, period}) {
+async function unsettledRecords(db, {org, period}) {
   const dates =
     period.from === firstOpenDay(org) ? {lte: period.to} : within(period);
   const warnings = [];
   for (const [table, kindOf] of Object.entries(UNSETTLED)) {
     const {date, order: orderBy} = RECORDS[table];
-    const where = Object.entries(RECORDS[table].unsettled).map(
-      ([column, value]) => ({orgId: org.id, [date]: dates, [column]: value}),
-    );
+    const where = and({orgId: org.id, [date]: dates}, unsettled(table));
     for (const row of await db.list(table, where, {orderBy})) {
       const kind = kindOf(row);
       if (kind)
@@ -94,7 +94,7 @@ async function unworkedShifts(db, {org, period, now}) {
     {orgId, workDate: within(around), standing: {not: 'void'}},
     {columns: ['userId', 'clockIn', 'clockOut']},
   );
-  const worked = groupBy(entries, entry => entry.userId);
+  const worked = groupByPerson(entries);
   const isWorked = ({userId, start, end}) =>
     worked
       .get(userId)
@@ -174,7 +174,7 @@ async function missingPayrollIds(db, {org, lines}) {
 export async function warningsOf(db, about) {
   const warnings = [];
   for (const find of [
-    unsettled,
+    unsettledRecords,
     leaveAfterLeaving,
     unworkedShifts,
     lostInRestore,

@@ -1,4 +1,4 @@
-import {addDays} from '@punchwell/rules/calendar';
+import {FIRST_DATE, LAST_DATE, addDays} from '@punchwell/rules/calendar';
 import {withBasicCodes} from '@punchwell/rules/payCodes';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {referenceOf} from '@punchwell/rules/privacy';
@@ -7,13 +7,14 @@ import {managersOf} from '../../access/scope.js';
 import {composeMail} from '../../mail/compose.js';
 import {within} from '../../record/entries.js';
 import {TAKEN, countPendingLeave} from '../../record/leave.js';
+import {CSV_TYPE} from '../../record/spreadsheetText.js';
 import {timesheetCsv} from '../../record/timesheetCsv.js';
 import {translator} from '../../translations/index.js';
 import {dateText, describeReceipt} from './wording.js';
 
 // Two monthly payrolls.
 const STATEMENT_DAYS = 62;
-const ALL_TIME = {from: '1900-01-01', to: '2999-12-31'};
+const ALL_TIME = {from: FIRST_DATE, to: LAST_DATE};
 
 const duration = min =>
   min < 60 ? `${min} min` : `${Math.floor(min / 60)} h ${min % 60} min`;
@@ -42,7 +43,6 @@ async function readHours(w, userId, range, language) {
   };
   let content = '';
   for await (const piece of timesheetCsv(w.tx, sheet)) content += piece;
-  const contentType = 'text/csv; charset=utf-8';
   return {
     summary: {
       rows: [
@@ -54,7 +54,9 @@ async function readHours(w, userId, range, language) {
         {label: t('privacy.mail.sickDays'), value: totals.sickDays},
       ],
     },
-    attachments: [{filename: t('privacy.mail.file'), contentType, content}],
+    attachments: [
+      {filename: t('privacy.mail.file'), contentType: CSV_TYPE, content},
+    ],
   };
 }
 

@@ -1,23 +1,20 @@
 import {can} from '@punchwell/rules/access';
-import {addDays} from '@punchwell/rules/calendar';
+import {FIRST_DATE, LAST_DATE, addDays} from '@punchwell/rules/calendar';
 import {DATED_KINDS, RECORDS, SYNCED_KINDS} from '@punchwell/rules/records';
 import {visibleTo} from '../../access/scope.js';
-import {onDates, orderColumns} from '../../record/lists.js';
+import {onDates, orderColumns, unsettled} from '../../record/lists.js';
 import {and} from '../../store/where.js';
 
 // A round is a list of steps, each `{table, where, orderBy}`. No row is in two of them, and each
 // follows an index, so a page costs the same wherever in the round it lies.
 
-export const FIRST_DATE = '1900-01-01';
-const LAST_DATE = '2999-12-31';
-
-const stateWhere = (kind, conditionOn) =>
-  Object.entries(RECORDS[kind].unsettled ?? {}).map(([column, value]) => ({
-    [column]: conditionOn(value),
-  }));
-
-const unsettled = kind => stateWhere(kind, value => value);
-const settled = kind => and(...stateWhere(kind, value => ({not: value})));
+const settled = kind =>
+  Object.fromEntries(
+    Object.entries(RECORDS[kind].unsettled ?? {}).map(([column, value]) => [
+      column,
+      {not: value},
+    ]),
+  );
 
 /** What the first screens need comes first: the caller's own, the last two days and the unsettled. */
 function firstSteps(actor, org, {from, today}) {

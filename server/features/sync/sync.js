@@ -1,5 +1,5 @@
 import {SITE_PEOPLE, can, reachOf} from '@punchwell/rules/access';
-import {DAY_MS, addDays, addMs} from '@punchwell/rules/calendar';
+import {DAY_MS, FIRST_DATE, addDays, addMs} from '@punchwell/rules/calendar';
 import {weeksSynced} from '@punchwell/rules/history';
 import {weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {SYNCED_KINDS} from '@punchwell/rules/records';
@@ -7,7 +7,7 @@ import {Refusal} from '@punchwell/rules/refusal';
 import {visibleTo} from '../../access/scope.js';
 import {readCursor, writeCursor} from './cursor.js';
 import {EMPTY_PAGE, readPage} from './page.js';
-import {FIRST_DATE, stepsOf} from './steps.js';
+import {stepsOf} from './steps.js';
 
 /** A phone that stays away longer than this starts afresh. */
 const CURSOR_LIFE_DAYS = 45;

@@ -1,6 +1,7 @@
 import {askedFor, checkRangeQuery} from '../../access/scope.js';
 import {sendDownload} from '../../http/downloads.js';
 import {snapshotRestated} from '../../record/restatements.js';
+import {CSV_TYPE} from '../../record/spreadsheetText.js';
 import {timesheetCsv} from '../../record/timesheetCsv.js';
 
 /** Answers with a CSV, all of which shows one moment. */
@@ -12,7 +13,7 @@ export async function sendCsv(ctx, {user, query, language}, reply) {
   const make = send =>
     snapshotRestated(ctx, user.orgId, (db, org) => {
       const headers = {
-        'content-type': 'text/csv; charset=utf-8',
+        'content-type': CSV_TYPE,
         'content-disposition': `attachment; filename="punchwell-${layout}-${from}-${to}.csv"`,
         'punchwell-revision': org.lastRevision,
       };

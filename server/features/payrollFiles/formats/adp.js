@@ -1,6 +1,6 @@
 import {daysBetween} from '@punchwell/rules/calendar';
-import {csvText} from '../../../record/spreadsheetText.js';
-import {CSV_TYPE, fileName, groupsOf, usDate} from './tables.js';
+import {CSV_TYPE, csvText} from '../../../record/spreadsheetText.js';
+import {fileName, groupsOf, usDate} from './tables.js';
 
 const WORKFORCE_NOW = [
   'Co Code',

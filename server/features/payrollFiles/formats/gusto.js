@@ -1,6 +1,6 @@
 import {CODES, WORKED_CODES, minutesOf} from '@punchwell/rules/payCodes';
-import {csvText} from '../../../record/spreadsheetText.js';
-import {CSV_TYPE, codesIn, fileName, groupsOf} from './tables.js';
+import {CSV_TYPE, csvText} from '../../../record/spreadsheetText.js';
+import {codesIn, fileName, groupsOf} from './tables.js';
 
 const PERSON = ['last_name', 'first_name', 'title', 'gusto_employee_id'];
 

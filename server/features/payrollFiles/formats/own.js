@@ -2,8 +2,8 @@ import {weekOf} from '@punchwell/rules/payRules';
 import {isAdjustment} from '@punchwell/rules/periodPay';
 import {decimalHours} from '@punchwell/rules/totals';
 import writeExcelFile from 'write-excel-file/node';
-import {csvText} from '../../../record/spreadsheetText.js';
-import {CSV_TYPE, fileName, ownTable} from './tables.js';
+import {CSV_TYPE, csvText} from '../../../record/spreadsheetText.js';
+import {fileName, ownTable} from './tables.js';
 
 export const XLSX_TYPE =
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

@@ -1,5 +1,5 @@
-import {csvText} from '../../../record/spreadsheetText.js';
-import {CSV_TYPE, fileName, groupsOf} from './tables.js';
+import {CSV_TYPE, csvText} from '../../../record/spreadsheetText.js';
+import {fileName, groupsOf} from './tables.js';
 
 // Rate stays empty, since any value there would override the one that Paychex holds.
 const COLUMNS = [

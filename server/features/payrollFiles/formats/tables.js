@@ -1,10 +1,8 @@
 import {PAY_CODES, CODES, minutesOf} from '@punchwell/rules/payCodes';
 import {addUp} from '@punchwell/rules/periodPay';
-import {groupBy} from '@punchwell/rules/totals';
+import {groupBy, groupByPerson} from '@punchwell/rules/totals';
 
 // Each format is a function of a `sheet` (see ../sheet.js), and gives `{name, type, content}`.
-
-export const CSV_TYPE = 'text/csv; charset=utf-8';
 
 export const fileName = ({format, period: {from, to}}, extension) =>
   `punchwell-${format === extension ? 'payroll' : format}-${from}-${to}.${extension}`;
@@ -15,7 +13,7 @@ export const usDate = date => date.replace(/(.+)-(.+)-(.+)/, '$2/$3/$1');
 /** The lines of each combination of `fields`, person by person in the order of their names. */
 export function groupsOf({people, lines}, fields) {
   const sums = addUp(lines, ['userId', ...fields, 'code']);
-  const byPerson = groupBy(sums, line => line.userId);
+  const byPerson = groupByPerson(sums);
   return people.flatMap(person => {
     const own = byPerson.get(person.id) ?? [];
     const groups = groupBy(own, line => fields.map(name => line[name]).join());

@@ -13,12 +13,12 @@ import {ROUTES} from '@constants/routes';
 import useCan from '@hooks/useCan';
 import useRecordRange from '@hooks/useRecordRange';
 import useSelectorInView from '@hooks/useSelectorInView';
+import {isOnTheClock} from '@punchwell/rules/standing';
 import {selectLeaveList} from '@redux/leaveSelectors';
 import {selectEntryList} from '@redux/selectors';
 import {usesClock} from '@redux/teamSelectors';
 import {
   datedWithin,
-  isRunning,
   lastDateAsked,
   selectRequestList,
 } from '@redux/timesheetSelectors';
@@ -40,7 +40,7 @@ function useTeamWeek({from, to}, userId) {
       entries,
       totals: totalsOf(entries, leave),
       byPerson: totalsByPerson(entries, leave),
-      clockedIn: groupByPerson(entries.filter(isRunning)),
+      clockedIn: groupByPerson(entries.filter(isOnTheClock)),
       lastAsked: lastDateAsked(requests),
     };
   }, [allEntries, allLeave, requests, from, to, userId]);

@@ -11,8 +11,8 @@ import Screen from '@components/layout/Screen';
 import OptionsSheet from '@components/sheets/OptionsSheet';
 import {ROUTES} from '@constants/routes';
 import {useServices} from '@providers/RuntimeProvider';
+import {isOnTheClock} from '@punchwell/rules/standing';
 import {selectOrg, selectUserId} from '@redux/selectors';
-import {isRunning} from '@redux/timesheetSelectors';
 import ExportRow from '../export/ExportRow';
 import RequestRow from '../requests/RequestRow';
 import ShareCards from '../shares/ShareCards';
@@ -62,7 +62,7 @@ export default function WeekScreen({
           sheet.totals.workedMin > 0 && <HoursChart days={days} today={today} />
         }
         notes={[
-          entries.some(isRunning) && t('timesheets.week.running'),
+          entries.some(isOnTheClock) && t('timesheets.week.running'),
           entries.some(entry => entry.waiting) && t('timesheets.week.queued'),
         ]}
       />

@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import useNow from '@hooks/useNow';
+import {isOnTheClock} from '@punchwell/rules/standing';
 import {useSavePersonMutation} from '@redux/endpoints/team';
 import {selectShiftsOf} from '@redux/scheduleSelectors';
 import {selectUserId} from '@redux/selectors';
-import {isRunning, selectEntriesOf} from '@redux/timesheetSelectors';
+import {selectEntriesOf} from '@redux/timesheetSelectors';
 import EndButton from '../EndButton';
 
 export default function DeactivateButton({user}) {
@@ -15,7 +16,7 @@ export default function DeactivateButton({user}) {
   const isMe = useSelector(selectUserId) === id;
   const shifts = useSelector(state => selectShiftsOf(state, id));
   const isClockedIn = useSelector(state =>
-    selectEntriesOf(state, id).some(isRunning),
+    selectEntriesOf(state, id).some(isOnTheClock),
   );
   if (isMe || !user.active) return null;
 
