@@ -5,8 +5,9 @@ import {
   weekOf,
   workDateOf,
 } from '@punchwell/rules/payRules';
+import {earlier} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
-import {changeRules} from '@punchwell/rules/ruleChanges';
+import {changeRules, withEarlierStart} from '@punchwell/rules/ruleChanges';
 import {rulesProblem} from '@punchwell/rules/ruleChecks';
 import {RULE_SETS} from '@punchwell/rules/ruleSets';
 import {findVisible} from '../../access/scope.js';
@@ -27,16 +28,25 @@ async function timing(db, {org, now, whose, fromWeek}) {
   };
 }
 
+const unpaidFrom = (org, payFrom, answeredAt) =>
+  payFrom ?? weekOf(org, workDateOf(org, answeredAt)).from;
+
 /** The first answer applies to all hours so far, except those that version 1.0 has had paid. */
 async function firstTiming(db, {org, now, whose, payFrom = org.payFrom}) {
-  const unpaidFrom = payFrom ?? weekOf(org, workDateOf(org, now)).from;
   return {
     from: org.predatesRuleSets
-      ? await startOfChange(db, whose, unpaidFrom)
+      ? await startOfChange(db, whose, unpaidFrom(org, payFrom, now))
       : null,
     isBackdated: true,
     isFirstAnswer: true,
   };
+}
+
+/** The organisation with its first answer taken back to an earlier `payFrom`, or null if it reaches that already. */
+function reachingBack(org, payFrom) {
+  if (!payFrom || !org.predatesRuleSets || !org.rulesConfirmedAt) return null;
+  const start = unpaidFrom(org, org.payFrom, org.rulesConfirmedAt);
+  return payFrom < start ? withEarlierStart(org, start, payFrom) : null;
 }
 
 /** The rules that a request sets. A newly chosen set brings its own first day of the week. */
@@ -68,17 +78,25 @@ export const orgChange =
         ? await firstTiming(db, {org, now, whose, payFrom: values.payFrom})
         : await timing(db, {org, now, whose, fromWeek});
     const asked = rulesAsked(org, values);
+    const extended = reachingBack(org, values.payFrom);
     const fields = {
       name: name ?? org.name,
       headTurn: headTurn ?? org.headTurn,
-      ...changeRules(org, asked, when.from),
+      ...changeRules(extended ?? org, asked, when.from),
       ...(confirms && {rulesConfirmedAt: now}),
     };
     refuseContradiction(fields, asked, when.from);
+    const reach = extended
+      ? {
+          from: when.from && earlier(when.from, values.payFrom),
+          isBackdated: true,
+          isFirstAnswer: !when.isBackdated,
+        }
+      : when;
     return {
-      ...when,
+      ...reach,
       org: {...org, ...fields},
-      people: when.isBackdated ? await db.list('users', whose) : [],
+      people: reach.isBackdated ? await db.list('users', whose) : [],
       save: w => w.update('orgs', org.id, fields),
     };
   };
