@@ -1,6 +1,7 @@
 import {addDays} from '@punchwell/rules/calendar';
 import {sumHours} from '@punchwell/rules/payCodes';
 import {entryLines} from '@punchwell/rules/payLines';
+import {workDateOf} from '@punchwell/rules/payRules';
 import {addUp, negated} from '@punchwell/rules/periodPay';
 import {earlier} from '@punchwell/rules/punches';
 import {STANDING, latestClosing, storeClosing} from './closings.js';
@@ -9,7 +10,8 @@ import {readRecord} from './recordLines.js';
 import {snapshotRestated} from './restatements.js';
 
 // The hours before `payFrom` are stored as if a period had paid them. Moving `payFrom` adds a part
-// for the dates between, so a change to any other date is still an adjustment.
+// for the dates between, so a change to any other date is still an adjustment. Days that are still
+// to come join it once they are over, and those that version 1.0 had exported did at the upgrade.
 
 // A whole history is read a few people at a time, so that other requests get their turn.
 const PEOPLE_AT_ONCE = 5;
@@ -27,20 +29,25 @@ const unpaidLines = async (db, where) =>
     entryLines(change).map(line => ({sourceId: change.entryId, ...line})),
   );
 
-/** The lines that take some people's opening balance from the organisation's `payFrom` to a new one. */
-async function linesToMove(db, org, userId, payFrom) {
-  const {id: orgId, payFrom: was} = org;
-  if (was && payFrom < was) {
-    const parts = await db.list('closings', {orgId, ...STANDING});
-    const closingId = parts.map(({id}) => id);
-    const paid = await db.list('payLines', {
-      userId,
-      closingId,
-      date: {gte: payFrom},
-    });
+/** The first day that the balance doesn't hold, or null if it has no part yet. */
+async function endOfBalance(db, orgId) {
+  const last = await latestClosing(db, orgId, STANDING);
+  return last && addDays(last.to, 1);
+}
+
+async function storedLines(db, orgId, where) {
+  const parts = await db.list('closings', {orgId, ...STANDING});
+  return db.list('payLines', {...where, closingId: parts.map(({id}) => id)});
+}
+
+/** The lines that make some people's opening balance stop short of the date `end`. */
+async function linesToMove(db, orgId, userId, end) {
+  const was = await endOfBalance(db, orgId);
+  if (was && end < was) {
+    const paid = await storedLines(db, orgId, {userId, date: {gte: end}});
     return addUp(negated(paid), SOURCE_LINE_FIELDS);
   }
-  const dates = {lt: payFrom, ...(was && {gte: was})};
+  const dates = {lt: end, ...(was && {gte: was})};
   const {lines} = await readRecord(db, orgId, date => ({
     userId,
     [date]: dates,
@@ -71,8 +78,8 @@ async function completeUpTo(db, org, now) {
 }
 
 /**
- * Stores the hours before `payFrom` as paid, and answers with what `save(w)` does in the same
- * write, or with null if a closing got there first.
+ * Stores the hours so far before `payFrom` as paid; with null, before the organisation's own. Answers
+ * with what `save(w)` does in the same write, or with null if a closing got there first.
  */
 export async function storeOpeningBalance(ctx, actor, payFrom, save) {
   const {id: closedBy, orgId} = actor;
@@ -86,33 +93,54 @@ export async function storeOpeningBalance(ctx, actor, payFrom, save) {
       read: await completeUpTo(db, found, now),
     }),
   );
+  if (org.closedThrough) return null;
+  const end = earlier(payFrom ?? org.payFrom, workDateOf(org, now));
   return storeClosing(ctx, {
-    fields: {orgId, to: addDays(payFrom, -1), closedBy, ...read},
+    fields: {orgId, to: addDays(end, -1), closedBy, ...read},
     batches: forEachFew(ctx, orgId, (db, userId) =>
-      linesToMove(db, org, userId, payFrom),
+      linesToMove(db, orgId, userId, end),
     ),
     after,
     finish: save,
   });
 }
 
+/** Adds the days that were still to come when `payFrom` was chosen, if it has come by `today`. */
+export async function completeOpeningBalance(ctx, org, today) {
+  const {id: orgId, payFrom, closedThrough} = org;
+  if (!payFrom || closedThrough || today < payFrom) return;
+  const last = await latestClosing(ctx.store, orgId, STANDING);
+  if (!last || addDays(last.to, 1) >= payFrom) return;
+  await storeOpeningBalance(ctx, {id: last.closedBy, orgId}, null, w =>
+    w.org(),
+  );
+}
+
+/** The same for every organisation, a day late so that the last night shift has ended. */
+export async function completeOpeningBalances(ctx) {
+  const waiting = {payFrom: {not: null}, closedThrough: null};
+  for (const org of await ctx.store.list('orgs', waiting)) {
+    const yesterday = addDays(workDateOf(org, ctx.clock.now()), -1);
+    await completeOpeningBalance(ctx, org, yesterday);
+  }
+}
+
 /**
  * The hours on each side of `payFrom`: those that would count as `paid`, those still `unpaid` from
- * that day on, and the earlier ones that version 1.0 listed as unpaid, which are `carried` over.
+ * that day on, and the changes to earlier ones since they were paid, which are `carried` over.
  */
 export async function previewOpeningBalance(ctx, orgId, payFrom) {
   const sides = {paid: [], unpaid: [], carried: []};
   const read = async (db, userId) => {
     const {lines} = await readRecord(db, orgId, () => ({userId}));
-    const carried = await unpaidLines(db, {
-      orgId,
-      userId,
-      workDate: {lt: payFrom},
-    });
+    const paid = [
+      ...(await storedLines(db, orgId, {userId})),
+      ...(await linesToMove(db, orgId, userId, payFrom)),
+    ];
     return {
-      paid: [...lines.filter(({date}) => date < payFrom), ...negated(carried)],
+      paid,
       unpaid: lines.filter(({date}) => date >= payFrom),
-      carried,
+      carried: [...lines.filter(({date}) => date < payFrom), ...negated(paid)],
     };
   };
   for await (const more of forEachFew(ctx, orgId, read)) {

@@ -67,14 +67,18 @@ async function paidFor(db, orgId, sourceIds) {
  * been saved since. A closing that was put back after a restore has no such revision.
  */
 async function stillOwed(db, {id: orgId}, period) {
-  const since =
-    (await latestClosing(db, orgId, STANDING))?.readRevision ?? null;
+  const last = await latestClosing(db, orgId, STANDING);
+  const since = last?.readRevision ?? null;
   const {lines, sourceIds} = await readRecord(db, orgId, date =>
     since === null ? {} : [{[date]: within(period)}, {revision: {gt: since}}],
   );
   const stored = await paidFor(db, orgId, since === null ? null : sourceIds);
   const paid = await ofPresentPeople(db, orgId, stored);
-  const due = lines.filter(({date}) => date <= period.to);
+  // Days between the last closing and this period have yet to join the opening balance.
+  const isPaidOtherwise = date => last?.to < date && date < period.from;
+  const due = lines.filter(
+    ({date}) => date <= period.to && !isPaidOtherwise(date),
+  );
   return addUp([...due, ...negated(paid)], SOURCE_LINE_FIELDS);
 }
 

@@ -1,4 +1,5 @@
 import {firstOpenPeriod} from '@punchwell/rules/payPeriods';
+import {workDateOf} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
 import {findPersonFor} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
@@ -9,6 +10,7 @@ import {
   storeClosing,
 } from '../../record/closings.js';
 import {fileClosings} from '../../record/filedClosings.js';
+import {completeOpeningBalance} from '../../record/openingBalance.js';
 import {findPeriod} from '../../record/periods.js';
 import {snapshotRestated} from '../../record/restatements.js';
 import {readPeriod} from './reading.js';
@@ -26,6 +28,8 @@ const fileAfterwards = ({orgId, afterCommit}) =>
 export async function closePeriod(ctx, actor, from, asked) {
   const {id: closedBy, orgId} = actor;
   const readAt = ctx.clock.now();
+  const present = await ctx.store.get('orgs', {id: orgId});
+  await completeOpeningBalance(ctx, present, workDateOf(present, readAt));
   const {period, latest, lines, version, blockedBy, warnings, readRevision} =
     await snapshotRestated(ctx, orgId, async (db, org) => ({
       ...(await readPeriod(db, org, from, readAt)),

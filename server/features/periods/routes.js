@@ -13,7 +13,10 @@ import {
 } from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
 import {removeAbandonedDrafts} from '../../record/closings.js';
-import {previewOpeningBalance} from '../../record/openingBalance.js';
+import {
+  completeOpeningBalances,
+  previewOpeningBalance,
+} from '../../record/openingBalance.js';
 import {listPeriods} from '../../record/periods.js';
 import {closePeriod, reopenPeriod} from './closing.js';
 import {confirmHours} from './confirming.js';
@@ -33,6 +36,9 @@ const figures = list(object({date, code: oneOf(CODES), minutes: integer()}), {
 export default async function periodRoutes(app, {ctx}) {
   ctx.jobs.every('remove draft closings', HOUR_MS, () =>
     removeAbandonedDrafts(ctx),
+  );
+  ctx.jobs.every('complete opening balances', HOUR_MS, () =>
+    completeOpeningBalances(ctx),
   );
 
   /** A handler that answers with the period, after doing `change` to it. */
@@ -71,7 +77,7 @@ export default async function periodRoutes(app, {ctx}) {
       schema: {
         summary: 'Gives the hours on each side of a possible `payFrom`',
         description:
-          'Those before it would count as `paid`, except for the changes that version 1.0 listed as unpaid, which are `carried` into the first period.',
+          'Those before it would count as `paid`, except for changes made since they were paid, which are `carried` into the first period.',
         tags,
         querystring: object({payFrom: date}),
         response: {200: openingBalance},

@@ -13,7 +13,10 @@ import {
   fileNameOf,
 } from '../../record/filedClosings.js';
 import {ofPresentPeople} from '../../record/lostPeople.js';
-import {storeOpeningBalance} from '../../record/openingBalance.js';
+import {
+  completeOpeningBalance,
+  storeOpeningBalance,
+} from '../../record/openingBalance.js';
 import {readFiled} from '../../record/outsideLists.js';
 
 /** Rolls back a write that the database has moved past. */
@@ -45,6 +48,8 @@ async function closeAgain(ctx, org, name) {
       schedule.payFrom,
       setSchedule,
     );
+  } else {
+    await completeOpeningBalance(ctx, org, from);
   }
 
   const paid = await withoutLostIds(store, orgId, lines);

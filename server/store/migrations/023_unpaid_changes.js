@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {addDays, daysBetween, localDate} from '@punchwell/rules/calendar';
 
 // Remembered exports go, and the changes that they listed as unpaid are kept for the opening
@@ -68,6 +69,39 @@ const KEEP = `
     "sickDays", revision, at
   from "payChanges" where id = any(?)`;
 
+const PAID = `
+  insert into "payLines" ("closingId", "userId", "sourceId", date, code, "siteId", minutes)
+  select :id, "userId", id, "workDate", code, "siteId", sum(sign * minutes)
+  from (
+    select "userId", id, "workDate", "siteId", hours, 1 as sign from entries where "orgId" = :orgId
+    union all
+    select "userId", "entryId", "workDate", "siteId", hours, -1 from "unpaidChanges" where "orgId" = :orgId
+  ) as rows, jsonb_to_recordset(hours) as lines (code text, minutes integer)
+  where "workDate" <= :to
+  group by "userId", id, "workDate", code, "siteId"
+  having sum(sign * minutes) <> 0`;
+
+/** Begins the opening balance with the days that had been exported, so that an edit to them stays owed. */
+async function beginBalance(db, org, standing) {
+  const [last] = standing
+    .filter(made => !made.userId && made.couldBePayroll)
+    .map(made => ({...made, to: [made.to, addDays(made.date, -1)].sort()[0]}))
+    .sort((a, b) => daysBetween(a.to, b.to));
+  if (!last) return;
+  const {to, createdAt, createdBy} = last;
+  const part = {id: randomUUID(), orgId: org.id, to};
+  await db('closings').insert({
+    ...part,
+    readRevision: org.lastRevision,
+    readAt: createdAt,
+    draftedAt: createdAt,
+    closedBy: createdBy,
+    revision: org.lastRevision,
+  });
+  await db.raw(PAID, part);
+  await db('closings').where({id: part.id}).update({closedAt: createdAt});
+}
+
 export async function up(db) {
   for (const org of await db('orgs').whereIn(
     'id',
@@ -79,6 +113,7 @@ export async function up(db) {
       .select('id', 'userId', 'workDate', 'revision');
     const unpaid = changes.filter(change => isUnpaid(change, standing));
     await db.raw(KEEP, [unpaid.map(({id}) => id)]);
+    await beginBalance(db, org, standing);
   }
   await db.raw('drop table exports, "payChanges"');
 }

@@ -57,6 +57,34 @@ test('payFrom can move either way until the first close, and keeps what is owed 
   assert.deepEqual(byCode((await period(day(7))).totals), {regular: 120});
 });
 
+test('with a payFrom still to come, the days until then are not paid again', async () => {
+  const {add, edit, entries, startOn, period} = await withHours();
+  const owed = async () => byCode((await period(day(21))).totals);
+  await ok(startOn(day(21)));
+  server.clock.set(at(day(21), '01:00'));
+  await server.ctx.jobs.run('complete opening balances');
+  server.clock.set(at(day(21), '06:00'));
+  const night = await add(day(20), '22:00-06:00');
+  await ok(edit(entries[0], {clockOut: at(day(0), '10:15')}));
+  assert.deepEqual(await owed(), {regular: 15});
+
+  server.clock.set(at(day(22), '01:00'));
+  await server.ctx.jobs.run('complete opening balances');
+  await ok(edit(night, {clockOut: at(day(21), '06:30')}));
+  assert.deepEqual(await owed(), {regular: 45});
+});
+
+test('closing the first period completes its opening balance', async () => {
+  const {add, edit, startOn, period, close} = await withHours();
+  await ok(startOn(day(21)));
+  server.clock.set(at(day(21), '12:00'));
+  const entry = await add(day(18), '09:00-17:00');
+  assert.deepEqual((await ok(close(day(21)))).totals, []);
+
+  await ok(edit(entry, {clockOut: at(day(18), '17:30')}));
+  assert.deepEqual(byCode((await period(day(28))).totals), {regular: 30});
+});
+
 test('two managers who set payFrom at once leave one opening balance', async () => {
   const {manager, addPerson, period} = await withHours();
   const other = await addPerson({role: 'manager'});
