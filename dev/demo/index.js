@@ -14,6 +14,7 @@ import {enrolAll} from './enrolment.js';
 import {auditOf, entryRows} from './entryRows.js';
 import {takeLeave} from './leave.js';
 import {emailOf} from './logins.js';
+import {runPayroll} from './payroll.js';
 import {
   AT_WORK_MIN,
   BOOKKEEPER,
@@ -162,5 +163,6 @@ export async function seedDemo(ctx) {
   );
   await takeLeave({at, now, org, manager, staff});
   await tellStories({at, now, org, manager, staff});
+  await runPayroll({at, now, org, manager, staff});
   return true;
 }

@@ -9,8 +9,8 @@ import {listOf, selectOrg, selectUsers} from './selectors';
 /** Payroll ids show only once somebody has one, or the organisation's payroll needs them. */
 export const selectUsesPayrollIds = createSelector(
   [selectOrg, selectUsers],
-  ({payrollFormat}, users) =>
-    PAYROLL_FORMATS[payrollFormat]?.knowsBy === 'id' ||
+  (org, users) =>
+    PAYROLL_FORMATS[org?.payrollFormat]?.knowsBy === 'id' ||
     Object.values(users).some(({payrollId}) => payrollId),
 );
 

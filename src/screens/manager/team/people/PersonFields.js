@@ -10,7 +10,9 @@ import SwitchField from '@components/inputs/SwitchField';
 import TextField from '@components/inputs/TextField';
 import Divider from '@components/layout/Divider';
 import useFormats from '@hooks/useFormats';
+import {selectUsesPayrollIds} from '@redux/payrollSelectors';
 import {selectOrg, selectUserId} from '@redux/selectors';
+import PayrollIdField from '@screens/payroll/people/PayrollIdField';
 import JobsField from './JobsField';
 import OwnRulesFields from './OwnRulesFields';
 import SitesField from './SitesField';
@@ -33,6 +35,7 @@ export default function PersonFields({user}) {
   const {values} = useFormikContext();
   const isMe = useSelector(selectUserId) === user?.id;
   const headTurn = useSelector(selectOrg)?.headTurn;
+  const usesPayrollIds = useSelector(selectUsesPayrollIds);
 
   return (
     <>
@@ -49,6 +52,7 @@ export default function PersonFields({user}) {
         hint={t(`team.person.emailHint.${emailHint(user, values, isMe)}`)}
         autoComplete="off"
       />
+      {usesPayrollIds ? <PayrollIdField /> : null}
       <SitesField />
       <JobsField />
       <SelectField

@@ -24,7 +24,7 @@ import {
 } from '@screens/payRules/backdating/timing';
 import usePreview from '@screens/payRules/backdating/usePreview';
 import {changedFields} from '@utils/changedFields';
-import {emailAddress, requiredText} from '@utils/schemas';
+import {emailAddress, optionalText, requiredText} from '@utils/schemas';
 import {toast} from '@utils/toast';
 import DeactivateButton from './DeactivateButton';
 import PersonFields from './PersonFields';
@@ -34,12 +34,14 @@ import RoleChangeSheet from './RoleChangeSheet';
 const SCHEMA = object({
   name: requiredText(LIMITS.name),
   email: emailAddress(),
+  payrollId: optionalText(LIMITS.payrollId),
   ...START_FIELDS,
 });
 
 const newcomer = sites => ({
   name: '',
   email: '',
+  payrollId: '',
   siteIds: sites.length === 1 ? [sites[0].id] : [],
   jobIds: [],
   role: 'employee',
@@ -51,6 +53,7 @@ const newcomer = sites => ({
 const valuesOf = ({
   name,
   email,
+  payrollId,
   siteIds,
   jobIds,
   role,
@@ -60,6 +63,7 @@ const valuesOf = ({
 }) => ({
   name,
   email,
+  payrollId: payrollId ?? '',
   siteIds,
   jobIds,
   role,
@@ -71,7 +75,13 @@ const valuesOf = ({
 /** A crew is usually alike, so the next person starts with the last one's sites and switches. */
 function startNext(_, form) {
   form.resetForm({
-    values: {...form.values, name: '', email: '', role: 'employee'},
+    values: {
+      ...form.values,
+      name: '',
+      email: '',
+      payrollId: '',
+      role: 'employee',
+    },
   });
   form.fields.get('name').current.focus();
 }
