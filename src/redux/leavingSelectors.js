@@ -5,7 +5,11 @@ import {
   seemsForgotten,
 } from '@punchwell/rules/flags';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectMyEntries, selectWaitingPunches} from './punchSelectors';
+import {
+  selectDismissed,
+  selectMyEntries,
+  selectWaitingPunches,
+} from './punchSelectors';
 import {isPunchOf} from './queuedEntries';
 import {ASK_END, WAITING} from './slices/punches';
 import {isPending, selectMyRequests} from './timesheetSelectors';
@@ -63,7 +67,7 @@ export const selectQuestion = createSelector(
     selectMyEntries,
     selectMyRequests,
     selectWaitingPunches,
-    state => state.punches.notes.dismissed,
+    selectDismissed,
     (state, now) => now,
   ],
   (entries, requests, unsent, dismissed, now) => {
@@ -80,7 +84,7 @@ export const selectQuestion = createSelector(
     const doubts = entries
       .filter(({standing}) => standing !== 'void')
       .map(entry => ({...doubtOf(entry, now), entry}))
-      .filter(({key}) => key && !dismissed?.includes(key))
+      .filter(({key}) => key && !dismissed.has(key))
       .filter(doubt => !doubt.at || (doubt.at > since && !isAnswered(doubt)));
     return doubts.pop() ?? null;
   },

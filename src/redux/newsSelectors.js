@@ -3,7 +3,11 @@ import {isLongBreak} from '@punchwell/rules/flags';
 import {isProvisional} from '@punchwell/rules/provisional';
 import {createSelector} from '@reduxjs/toolkit';
 import {askedEndOf, isFlaggedForgotten} from './leavingSelectors';
-import {selectMyEntries, selectWaitingPunches} from './punchSelectors';
+import {
+  selectDismissed,
+  selectMyEntries,
+  selectWaitingPunches,
+} from './punchSelectors';
 import {isPending, selectMyRequests} from './timesheetSelectors';
 
 const FACE_FLAGS = ['face_failed', 'face_missing'];
@@ -67,13 +71,11 @@ const unseen = list =>
         [selectMyEntries, selectMyRequests, selectWaitingPunches],
         list,
       ),
-      state => state.punches.notes.dismissed,
+      selectDismissed,
       (state, now) => now,
     ],
     (items, dismissed, now) =>
-      items.filter(
-        ({key, until}) => !dismissed?.includes(key) && !(until < now),
-      ),
+      items.filter(({key, until}) => !dismissed.has(key) && !(until < now)),
   );
 
 /** What needs attention about my punches, newest first: `{key, kind, entry}`. */

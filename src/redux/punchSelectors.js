@@ -33,6 +33,12 @@ export const selectWaitingPunches = createSelector([selectItems], items =>
   items.filter(({status}) => [WAITING, FAILED, REFUSED].includes(status)),
 );
 
+/** The keys of the notices that I have closed. */
+export const selectDismissed = createSelector(
+  [state => state.punches.notes.dismissed],
+  keys => new Set(keys),
+);
+
 /** What to add to the phone's clock. Queued punches have the phone's time, so timers do while any wait. */
 export const selectClockOffsetMs = state =>
   selectItems(state).some(({status}) => status === WAITING)

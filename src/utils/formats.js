@@ -145,6 +145,7 @@ export function createFormats({language, timeZone, uses24Hour, clock}) {
     time,
     dateTime: instant => `${dates.date(instant)}, ${time(instant)}`,
     dayTime: instant => `${dates.day(instant)}, ${time(instant)}`,
+    dayMonthTime: instant => `${dates.dayMonth(instant)}, ${time(instant)}`,
     timeRange(start, end) {
       if (!end) {
         return `${time(start)} – ${t('common.formats.now')}`;

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import useCan from '@hooks/useCan';
 import useFormats from '@hooks/useFormats';
 import {useServices} from '@providers/RuntimeProvider';
+import {selectDismissed} from '@redux/punchSelectors';
 import {selectOrg} from '@redux/selectors';
 import Notice from './Notice';
 
@@ -16,13 +17,12 @@ export default function RestoreNotices() {
   const f = useFormats();
   const {punches, time} = useServices();
   const spans = useSelector(state => selectOrg(state)?.restores) ?? [];
-  const dismissed = useSelector(state => state.punches.notes.dismissed) ?? [];
+  const dismissed = useSelector(selectDismissed);
   const advice = useCan('seeHours') ? 'restores.team' : 'restores.own';
-  const when = instant => `${f.dayMonth(instant)}, ${f.time(instant)}`;
 
   return spans
     .filter(({to}) => msBetween(to, time.now()) < RECEIPT_LIFE_MS)
-    .filter(span => !dismissed.includes(keyOf(span)))
+    .filter(span => !dismissed.has(keyOf(span)))
     .map(span => (
       <Notice
         key={keyOf(span)}
@@ -30,7 +30,10 @@ export default function RestoreNotices() {
         icon="history"
         title={t('restores.title')}
         onDismiss={() => punches.dismissNotice(keyOf(span))}
-        text={t(advice, {from: when(span.from), to: when(span.to)})}
+        text={t(advice, {
+          from: f.dayMonthTime(span.from),
+          to: f.dayMonthTime(span.to),
+        })}
       />
     ));
 }

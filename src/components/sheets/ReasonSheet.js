@@ -1,13 +1,11 @@
 import {LIMITS} from '@punchwell/rules/limits';
-import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import ReasonField from '@components/inputs/ReasonField';
 import Text from '@components/text/Text';
 import useForm from '@hooks/useForm';
 import {optionalText, reasonText} from '@utils/schemas';
-import Sheet from './Sheet';
-import SheetActions from './SheetActions';
+import FormSheet from './FormSheet';
 
 const REQUIRED = object({reason: reasonText()});
 const OPTIONAL = object({reason: optionalText(LIMITS.reason)});
@@ -35,34 +33,18 @@ function ReasonForm({
     },
   });
   return (
-    <Sheet
-      visible
-      onClose={onClose}
-      title={title}
-      locked={form.dirty || form.isSubmitting}
-      footer={
-        <SheetActions
-          {...actions}
-          busy={form.isSubmitting}
-          error={form.problem}
-          onCancel={onClose}
-          onConfirm={form.submit}
-        />
-      }>
+    <FormSheet {...actions} form={form} title={title} onClose={onClose}>
       {text ? <Text color="secondary">{text}</Text> : null}
       {children}
-      <FormikProvider value={form}>
-        <ReasonField
-          usual={usual}
-          label={
-            label ??
-            (optional ? t('common.reasonOptional') : t('common.reason'))
-          }
-          placeholder={placeholder}
-          hint={hint}
-        />
-      </FormikProvider>
-    </Sheet>
+      <ReasonField
+        usual={usual}
+        label={
+          label ?? (optional ? t('common.reasonOptional') : t('common.reason'))
+        }
+        placeholder={placeholder}
+        hint={hint}
+      />
+    </FormSheet>
   );
 }
 

@@ -2,7 +2,6 @@ import {addDays, msBetween} from '@punchwell/rules/calendar';
 import {LIMITS} from '@punchwell/rules/limits';
 import {instantsAt} from '@punchwell/rules/localTime';
 import {Refusal} from '@punchwell/rules/refusal';
-import {FormikProvider} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
@@ -10,8 +9,7 @@ import {object} from 'yup';
 import SelectField from '@components/inputs/SelectField';
 import TextField from '@components/inputs/TextField';
 import TimeField from '@components/inputs/TimeField';
-import Sheet from '@components/sheets/Sheet';
-import SheetActions from '@components/sheets/SheetActions';
+import FormSheet from '@components/sheets/FormSheet';
 import Text from '@components/text/Text';
 import useForm from '@hooks/useForm';
 import useFormats from '@hooks/useFormats';
@@ -78,39 +76,28 @@ export default function AskManagerSheet({lateStart, onAsked, onClose}) {
   });
 
   return (
-    <Sheet
-      visible
-      onClose={onClose}
+    <FormSheet
+      form={form}
       title={t('ask.title')}
-      locked={form.dirty || form.isSubmitting}
-      footer={
-        <SheetActions
-          busy={form.isSubmitting}
-          error={form.problem}
-          confirmLabel={t('ask.send')}
-          onCancel={onClose}
-          onConfirm={form.submit}
-        />
-      }>
+      confirmLabel={t('ask.send')}
+      onClose={onClose}>
       <Text color="secondary">
         {lateStart ? t('ask.earlierText') : t('ask.text')}
       </Text>
-      <FormikProvider value={form}>
-        <TimeField name="clockIn" label={t('ask.start')} />
-        {lateStart || sites.length === 0 ? null : (
-          <SelectField
-            name="siteId"
-            label={t('timesheets.site')}
-            options={sites}
-          />
-        )}
-        <TextField
-          name="note"
-          multiline
-          label={t('ask.note')}
-          placeholder={t('ask.placeholder')}
+      <TimeField name="clockIn" label={t('ask.start')} />
+      {lateStart || sites.length === 0 ? null : (
+        <SelectField
+          name="siteId"
+          label={t('timesheets.site')}
+          options={sites}
         />
-      </FormikProvider>
-    </Sheet>
+      )}
+      <TextField
+        name="note"
+        multiline
+        label={t('ask.note')}
+        placeholder={t('ask.placeholder')}
+      />
+    </FormSheet>
   );
 }

@@ -4,12 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
-import ButtonRow from '@components/buttons/ButtonRow';
 import TurnLesson from '@components/camera/TurnLesson';
-import ErrorNotice from '@components/feedback/ErrorNotice';
 import Verdict from '@components/feedback/Verdict';
 import Row from '@components/layout/Row';
 import Screen from '@components/layout/Screen';
+import SheetActions from '@components/sheets/SheetActions';
 import Text from '@components/text/Text';
 import useAction from '@hooks/useAction';
 import {useDevice, useServices} from '@providers/RuntimeProvider';
@@ -60,18 +59,14 @@ export default function ConsentStep({title, photo, onRetake, onClose}) {
   }
 
   const choice = (
-    <>
-      <ErrorNotice error={error} />
-      <ButtonRow>
-        <Button
-          kind="secondary"
-          label={t('clock.consent.decline')}
-          disabled={busy}
-          onPress={decline}
-        />
-        <Button label={t('clock.consent.agree')} busy={busy} onPress={run} />
-      </ButtonRow>
-    </>
+    <SheetActions
+      error={error}
+      busy={busy}
+      cancelLabel={t('clock.consent.decline')}
+      confirmLabel={t('clock.consent.agree')}
+      onCancel={decline}
+      onConfirm={run}
+    />
   );
   const done = <Button label={t('common.continue')} onPress={onClose} />;
 

@@ -16,7 +16,6 @@ export default function LateClockOutQuestion({entry, onDismiss}) {
       toast.error,
     ),
   );
-  const dated = at => `${f.dayMonth(at)}, ${f.time(at)}`;
 
   return (
     <ChoiceCard
@@ -24,8 +23,8 @@ export default function LateClockOutQuestion({entry, onDismiss}) {
       tone="blue"
       title={t(editedBy ? 'clock.late.byManager' : 'clock.late.title')}
       text={t('clock.late.text', {
-        end: dated(clockOut),
-        tapped: dated(lateClockOut),
+        end: f.dayMonthTime(clockOut),
+        tapped: f.dayMonthTime(lateClockOut),
       })}
       main={{
         label: t('clock.late.keep', {time: f.time(clockOut)}),

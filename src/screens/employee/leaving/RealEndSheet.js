@@ -1,9 +1,7 @@
 import {proposalFor} from '@punchwell/rules/corrections';
 import {Refusal} from '@punchwell/rules/refusal';
-import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
-import Sheet from '@components/sheets/Sheet';
-import SheetActions from '@components/sheets/SheetActions';
+import FormSheet from '@components/sheets/FormSheet';
 import Text from '@components/text/Text';
 import useForm from '@hooks/useForm';
 import useFormatsOn from '@hooks/useFormatsOn';
@@ -42,29 +40,19 @@ export default function RealEndSheet({entry, onClose}) {
   });
 
   return (
-    <Sheet
-      visible
-      onClose={onClose}
+    <FormSheet
+      form={form}
       title={t('clock.left.title')}
-      locked={form.isSubmitting}
-      footer={
-        <SheetActions
-          busy={form.isSubmitting}
-          error={form.problem}
-          confirmLabel={t('timesheets.ask.send')}
-          onCancel={onClose}
-          onConfirm={form.submit}
-        />
-      }>
+      locked={false}
+      confirmLabel={t('timesheets.ask.send')}
+      onClose={onClose}>
       <Text color="secondary">
         {t('clock.left.intro', {
           day: f.day(entry.clockIn),
           time: f.time(entry.clockIn),
         })}
       </Text>
-      <FormikProvider value={form}>
-        <TimesEditor endOnly times={times} />
-      </FormikProvider>
-    </Sheet>
+      <TimesEditor endOnly times={times} />
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import {weekOf} from '@punchwell/rules/payRules';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import useConfirmation from '@hooks/useConfirmation';
 import useFormats from '@hooks/useFormats';
 import {usePreviewRulesMutation} from '@redux/endpoints/payRules';
 import {selectOrg} from '@redux/selectors';
@@ -15,15 +15,9 @@ export default function usePreview() {
   const f = useFormats();
   const org = useSelector(selectOrg);
   const [previewRules] = usePreviewRulesMutation();
-  const [question, setQuestion] = useState(null);
+  const [question, ask] = useConfirmation();
 
   const effectOf = change => previewRules(change).unwrap();
-
-  /** Resolves with whether they agreed to what `PreviewSheet` showed them. */
-  const ask = shown =>
-    new Promise(answer => setQuestion({shown, answer})).finally(() =>
-      setQuestion(null),
-    );
 
   /** The backdated change that a form with `StartFields` asks for, or null if they think better of it. */
   async function backdate(owner, names, edited, values) {
@@ -41,12 +35,6 @@ export default function usePreview() {
     return isAgreed ? change : null;
   }
 
-  const sheet = question && (
-    <PreviewSheet
-      {...question.shown}
-      onConfirm={() => question.answer(true)}
-      onClose={() => question.answer(false)}
-    />
-  );
+  const sheet = question && <PreviewSheet {...question} />;
   return {effectOf, ask, backdate, sheet};
 }

@@ -1,15 +1,13 @@
 import {LIMITS} from '@punchwell/rules/limits';
 import {payrollNames} from '@punchwell/rules/names';
 import {PAYROLL_FORMATS} from '@punchwell/rules/payrollFormats';
-import {FormikProvider} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import FieldRow from '@components/inputs/FieldRow';
 import TextField from '@components/inputs/TextField';
-import Sheet from '@components/sheets/Sheet';
-import SheetActions from '@components/sheets/SheetActions';
+import FormSheet from '@components/sheets/FormSheet';
 import Text from '@components/text/Text';
 import useCan from '@hooks/useCan';
 import useForm from '@hooks/useForm';
@@ -67,20 +65,11 @@ export default function PayrollIdSheet({userIds, format, onClose}) {
   });
 
   return (
-    <Sheet
-      visible
-      onClose={onClose}
+    <FormSheet
+      form={form}
       title={f.name(person)}
-      locked={form.dirty || form.isSubmitting}
-      footer={
-        <SheetActions
-          busy={form.isSubmitting}
-          error={form.problem}
-          confirmLabel={next ? t('payroll.people.next') : t('common.save')}
-          onCancel={onClose}
-          onConfirm={form.submit}
-        />
-      }>
+      confirmLabel={next ? t('payroll.people.next') : t('common.save')}
+      onClose={onClose}>
       <Text variant="note" color="secondary">
         {joinFacts(
           userIds.length > 1 &&
@@ -88,22 +77,20 @@ export default function PayrollIdSheet({userIds, format, onClose}) {
           person.email,
         )}
       </Text>
-      <FormikProvider value={form}>
-        <PayrollIdField onSubmitEditing={form.submit} />
-        {setsNames ? (
-          <FieldRow>
-            {['firstName', 'lastName'].map(name => (
-              <TextField
-                key={name}
-                name={name}
-                label={t(`payroll.people.${name}`)}
-                autoCapitalize="words"
-                autoCorrect={false}
-              />
-            ))}
-          </FieldRow>
-        ) : null}
-      </FormikProvider>
-    </Sheet>
+      <PayrollIdField onSubmitEditing={form.submit} />
+      {setsNames ? (
+        <FieldRow>
+          {['firstName', 'lastName'].map(name => (
+            <TextField
+              key={name}
+              name={name}
+              label={t(`payroll.people.${name}`)}
+              autoCapitalize="words"
+              autoCorrect={false}
+            />
+          ))}
+        </FieldRow>
+      ) : null}
+    </FormSheet>
   );
 }

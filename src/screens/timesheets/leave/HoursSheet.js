@@ -1,10 +1,8 @@
 import {leaveMinutes} from '@punchwell/rules/leave';
 import {statedMinutes} from '@punchwell/rules/leavePlan';
-import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import Sheet from '@components/sheets/Sheet';
-import SheetActions from '@components/sheets/SheetActions';
+import FormSheet from '@components/sheets/FormSheet';
 import Text from '@components/text/Text';
 import useForm from '@hooks/useForm';
 import useFormats from '@hooks/useFormats';
@@ -53,30 +51,19 @@ export default function HoursSheet({
   }));
 
   return (
-    <Sheet
-      visible
-      onClose={onClose}
+    <FormSheet
+      form={form}
       title={t('leave.changeHours')}
-      locked={form.dirty || form.isSubmitting}
-      footer={
-        <SheetActions
-          busy={form.isSubmitting}
-          error={form.problem}
-          confirmLabel={t('leave.approve', {
-            length: f.duration(leaveMinutes(days)),
-          })}
-          onCancel={onClose}
-          onConfirm={form.submit}
-        />
-      }>
+      confirmLabel={t('leave.approve', {
+        length: f.duration(leaveMinutes(days)),
+      })}
+      onClose={onClose}>
       <Text variant="note" color="secondary">
         {text}
       </Text>
       {children}
-      <FormikProvider value={form}>
-        {days.length > 1 ? <EachDayField /> : null}
-        <DayHours type={request.type} days={days} />
-      </FormikProvider>
-    </Sheet>
+      {days.length > 1 ? <EachDayField /> : null}
+      <DayHours type={request.type} days={days} />
+    </FormSheet>
   );
 }

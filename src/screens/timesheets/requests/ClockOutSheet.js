@@ -1,8 +1,6 @@
 import {proposedTimes} from '@punchwell/rules/corrections';
-import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
-import Sheet from '@components/sheets/Sheet';
-import SheetActions from '@components/sheets/SheetActions';
+import FormSheet from '@components/sheets/FormSheet';
 import Text from '@components/text/Text';
 import useForm from '@hooks/useForm';
 import useFormatsOn from '@hooks/useFormatsOn';
@@ -29,29 +27,19 @@ export default function ClockOutSheet({request, entry, onClose, onConfirm}) {
   });
 
   return (
-    <Sheet
-      visible
-      onClose={onClose}
+    <FormSheet
+      form={form}
       title={t('timesheets.request.endTitle')}
-      locked={form.isSubmitting}
-      footer={
-        <SheetActions
-          busy={form.isSubmitting}
-          error={form.problem}
-          confirmLabel={t('timesheets.request.endConfirm')}
-          onCancel={onClose}
-          onConfirm={form.submit}
-        />
-      }>
+      locked={false}
+      confirmLabel={t('timesheets.request.endConfirm')}
+      onClose={onClose}>
       <Text color="secondary">
         {t('timesheets.request.endText', {
           day: f.day(workDate),
           time: f.time(proposedIn),
         })}
       </Text>
-      <FormikProvider value={form}>
-        <TimesEditor endOnly times={times} />
-      </FormikProvider>
-    </Sheet>
+      <TimesEditor endOnly times={times} />
+    </FormSheet>
   );
 }

@@ -1,0 +1,32 @@
+import {FormikProvider} from 'formik';
+import Sheet from './Sheet';
+import SheetActions from './SheetActions';
+
+/** A sheet with the fields of a `form` from `useForm`, which its action submits. */
+export default function FormSheet({
+  form,
+  title,
+  locked = form.dirty,
+  onClose,
+  children,
+  ...actions
+}) {
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      title={title}
+      locked={locked || form.isSubmitting}
+      footer={
+        <SheetActions
+          {...actions}
+          busy={form.isSubmitting}
+          error={form.problem}
+          onCancel={onClose}
+          onConfirm={form.submit}
+        />
+      }>
+      <FormikProvider value={form}>{children}</FormikProvider>
+    </Sheet>
+  );
+}
