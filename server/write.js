@@ -5,18 +5,11 @@ import {createWriter} from './writer.js';
 
 /** Locks the organisation's row until the transaction ends, so revisions commit in order. */
 async function takeRevision(tx, orgId, clock) {
-  const [org] = await tx.increment('orgs', {id: orgId}, 'lastRevision');
-  if (!org) throw new Refusal('not_found');
-  const now = clock.now();
   // A restored backup hands out the same numbers again. The stamp tells the two apart.
   const stamp = randomBytes(6).toString('hex');
-  await tx.insert('revisions', {
-    orgId,
-    revision: org.lastRevision,
-    stamp,
-    at: now,
-  });
-  return {org, now};
+  const org = await tx.nextRevision({orgId, stamp, at: clock.now()});
+  if (!org) throw new Refusal('not_found');
+  return {org, now: clock.now()};
 }
 
 /**

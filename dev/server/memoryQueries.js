@@ -66,6 +66,14 @@ export function queriesOn(tx) {
 
     databaseId: async () => 1,
 
+    async nextRevision({orgId, stamp, at}) {
+      const [org] = await tx.increment('orgs', {id: orgId}, 'lastRevision');
+      if (!org) return null;
+      const revision = org.lastRevision;
+      await tx.insert('revisions', {orgId, revision, stamp, at});
+      return org;
+    },
+
     async countHit({key, now, resetAt}) {
       const current = {key, resetAt: {gt: now}};
       const [counted] = await tx.increment('rateLimits', current, 'hits');

@@ -108,6 +108,7 @@ const WRITES = [
   'updateEach',
   'increment',
   'remove',
+  'nextRevision',
   'countHit',
 ];
 

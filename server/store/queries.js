@@ -47,6 +47,15 @@ const COUNT_HIT = `
     "resetAt" = case when counted."resetAt" > :now then counted."resetAt" else :resetAt end
   returning hits, "resetAt"`;
 
+const NEXT_REVISION = `
+  with org as (
+    update orgs set "lastRevision" = "lastRevision" + 1 where id = :orgId returning *
+  ), noted as (
+    insert into revisions ("orgId", revision, stamp, at)
+    select id, "lastRevision", :stamp, :at from org
+  )
+  select * from org`;
+
 const splitSession = ({
   sessionId: id,
   endCode,
@@ -89,6 +98,10 @@ export function queriesOn(db) {
     /** A number that changes when the database is made anew from a dump. */
     databaseId: async () =>
       (await rowsOf(`select 'heartbeat'::regclass::oid::bigint as id`))[0].id,
+
+    /** Counts the organisation's `lastRevision` up, notes that revision, and answers with its row or null. */
+    nextRevision: async revision =>
+      (await rowsOf(NEXT_REVISION, revision))[0] ?? null,
 
     /** Counts one hit on `key`, in a new window if the last one has ended. */
     countHit: async hit => (await rowsOf(COUNT_HIT, hit))[0],

@@ -67,7 +67,7 @@ test('joins give the right rows, and the same in PostgreSQL and in memory', asyn
     editReasons: [[entry.id]],
     payLinesOf: [[worked.id]],
   };
-  const {countHit, databaseId, ...reads} = queriesOn(null);
+  const {countHit, nextRevision, databaseId, ...reads} = queriesOn(null);
   assert.deepEqual(Object.keys(calls).sort(), Object.keys(reads).sort());
 
   const memory = await copyToMemory(store);
