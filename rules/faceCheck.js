@@ -21,7 +21,7 @@ export const mustTurn = (org, person) => org.headTurn && person.headTurn;
 export const MISSES_FLAGGED = 3;
 
 const LIVE_MISS_LIFE_MS = 12 * HOUR_MS;
-// No lock limits queued tries, so waiting mustn't hide them.
+// Queued tries have no lockout, so their misses are remembered for longer.
 const QUEUED_MISS_LIFE_MS = RETENTION_DAYS.selfies * DAY_MS;
 
 export const countMisses = (misses, now) =>
@@ -32,7 +32,7 @@ export const withMiss = (misses, {queued}, now) =>
     .sort()
     .slice(-MISSES_FLAGGED);
 
-// Two selfies either side of midnight are still one day's light and hair.
+// Selfies just before and after midnight look too alike to count as two days.
 const LEARNING_GAP_MS = 8 * HOUR_MS;
 
 /** Whether a selfie taken `at` is from another day than the reference's latest photo. */

@@ -97,7 +97,7 @@ function missedIn(shift) {
   });
 }
 
-/** The entry that answers for a date: one that has been decided, or else the one in which a meal first fell due. */
+/** The entry that carries a date's missed meals: one already decided, or else where a meal first fell due. */
 function answerable(entries, [{dueAt}]) {
   const decided = MEAL_CHOICES.map(choice =>
     entries.find(({mealDecision}) => mealDecision?.choice === choice),

@@ -70,7 +70,7 @@ function flagAtStake(entry, result, now) {
     flag =>
       !FLAG_RULES[flag]?.holds && settles('correction', flag, entry, result),
   );
-  // New times may end a question, and with it a premium that was already decided.
+  // New times may remove a missed meal, and with it a premium that was already decided.
   const asked = QUESTION_FLAGS.filter(flag => entry?.flags.includes(flag));
   return mergeFlags(timeFlags(result, now), settled, asked).find(
     flag => FLAG_RULES[flag].accept === SINGLY,

@@ -49,7 +49,7 @@ export function datesOf({workDate, clockIn, clockOut}, policy) {
   };
 }
 
-/** The ranges of dates that hang together, for each thing that ties them. */
+/** The ranges of dates whose hours depend on each other: by entry, by week or fortnight, and by days in a row. */
 function tiesOf(org, person, given) {
   const entries = [...given].sort(byClockIn).map(entry => {
     const policy = policyOn(org, person, entry.workDate);

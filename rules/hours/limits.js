@@ -100,7 +100,7 @@ function limitsOn(piece, earlier) {
   ].filter(Boolean);
 }
 
-/** Notes minutes past a limit among an entry's. Its first piece tells what had counted before it. */
+/** Adds `minutes` to the entry's tally for this limit, which keeps the `usedMin` of its first piece. */
 function notePassed(passed, limit, minutes) {
   const {code, rule, since} = limit;
   const known = passed.find(

@@ -137,7 +137,7 @@ function switchEnded(known, punch, entry, siteId) {
   );
 }
 
-/** The effect, or null if no new part can begin: a request for the entry's times would lose its meaning. */
+/** The effect, or null if the entry can't be divided, such as while a request for its times is pending. */
 function divided(known, punch, entry, {begun, siteId}) {
   if (begun) {
     const fits =

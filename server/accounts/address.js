@@ -8,8 +8,8 @@ import {revokeCredentials} from './credentials.js';
 import {refuseTakenEmail, updateUser} from './users.js';
 
 /**
- * Unless its owner has `proved` a new address, it may be anybody's, a manager's included, so
- * every way in and all face data go with the old.
+ * A new address that its owner hasn't `proved` could be anybody's, even the manager's. So it
+ * ends every session and passkey, and erases their face data.
  */
 export async function moveAddress(ctx, w, person, email, {proved}) {
   await cancelMails(w.tx, person.id);

@@ -323,7 +323,7 @@ export const RECORD_KIND = Symbol('record kind');
 Object.entries(SHAPES).forEach(([kind, shape]) => (shape[RECORD_KIND] = kind));
 
 /** A deletion request as the person whom it is about sees it. */
-export const RECEIPT = extended('Receipt', SHAPES.deletionRequests, {
+export const DELETION_RECEIPT = extended('Receipt', SHAPES.deletionRequests, {
   withOrg: boolean,
   formerNumber: nullable(whole),
   counts: nullable(mapOf(whole)),

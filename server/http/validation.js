@@ -75,7 +75,7 @@ export function createValidatorCompiler() {
   };
 }
 
-const CODES = {
+const REFUSALS_BY_KEYWORD = {
   required: 'field_required',
   minLength: 'field_required',
   minItems: 'field_required',
@@ -87,7 +87,7 @@ const CODES = {
   upload: 'field_not_file',
 };
 
-const CODES_BY_KIND = {
+const REFUSALS_BY_KIND = {
   text: 'field_not_text',
   line: 'field_not_text',
   string: 'field_not_text',
@@ -103,11 +103,12 @@ const CODES_BY_KIND = {
 };
 
 function codeOf({keyword, data, parentSchema}) {
-  if (keyword !== 'kind' && keyword !== 'type') return CODES[keyword];
+  if (keyword !== 'kind' && keyword !== 'type')
+    return REFUSALS_BY_KEYWORD[keyword];
   const isBlank = data === null || data === '';
   return isBlank
     ? 'field_required'
-    : CODES_BY_KIND[parentSchema.kind ?? parentSchema.type];
+    : REFUSALS_BY_KIND[parentSchema.kind ?? parentSchema.type];
 }
 
 /** The refusal for input that fails its schema, naming the field and the cause. */

@@ -2,21 +2,27 @@ import {randomUUID} from 'node:crypto';
 import {HOUR_MS, addDays, addMs} from '@punchwell/rules/calendar';
 import {addUp} from '@punchwell/rules/periodPay';
 import {groupByPerson} from '@punchwell/rules/totals';
+import {inTable} from '../store/where.js';
 
 // A closing holds the lines that one period paid or, with no `from`, a part of the opening balance.
 // Storing them takes too long to keep punches waiting, so they are stored under a draft, which
 // counts for nothing until one short write closes it.
 
 /** The `where` for closings that aren't drafts. */
-export const MADE = {closedAt: {not: null}};
+export const NOT_DRAFT = {closedAt: {not: null}};
 
 /** The `where` for closings whose lines count as paid. */
-export const STANDING = {...MADE, reopenedAt: null};
+export const IN_FORCE = {...NOT_DRAFT, reopenedAt: null};
+
+/** The `where` for the lines that an organisation has paid. */
+export const paidBy = orgId => ({
+  closingId: inTable('closings', 'id', {orgId, ...IN_FORCE}),
+});
 
 const ABANDONED_AFTER_MS = HOUR_MS;
 
 /** Of an organisation's closings that meet `where`, the one made or reopened last, or null. */
-export const latestClosing = (db, orgId, where = MADE) =>
+export const latestClosing = (db, orgId, where = NOT_DRAFT) =>
   db.get('closings', {orgId, ...where}, {orderBy: ['-revision']});
 
 /**
@@ -55,7 +61,7 @@ export const removeAbandonedDrafts = ({store, clock}) =>
     draftedAt: {lt: addMs(clock.now(), -ABANDONED_AFTER_MS)},
   });
 
-/** Tells phones that a period is closed, and each person's what it paid them. */
+/** Notes on the organisation that a period is closed, and gives each person their payslip. */
 export async function markClosed(
   w,
   {id: closingId, from, to, closedAt},

@@ -1,5 +1,5 @@
 import {gzipSync} from 'node:zlib';
-import {MADE} from './closings.js';
+import {NOT_DRAFT} from './closings.js';
 import {sourceLines} from './periods.js';
 
 // Wages may have been paid from a closing, so a restored backup must not undo it. Each one is also
@@ -44,7 +44,7 @@ async function writeFiles(db, files, closing) {
 
 /** Writes the files that are still missing, such as after a crash or a full disk. */
 export async function fileClosings({store, files}, where = {}) {
-  const unfiled = {...where, ...MADE, from: {not: null}, isFiled: false};
+  const unfiled = {...where, ...NOT_DRAFT, from: {not: null}, isFiled: false};
   for (const closing of await store.list('closings', unfiled)) {
     await writeFiles(store, files, closing);
     const {id, reopenedAt} = closing;

@@ -4,14 +4,14 @@ import {entryLines} from '@punchwell/rules/payLines';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {addUp, negated} from '@punchwell/rules/periodPay';
 import {earlier} from '@punchwell/rules/punches';
-import {STANDING, latestClosing, storeClosing} from './closings.js';
+import {IN_FORCE, latestClosing, paidBy, storeClosing} from './closings.js';
 import {SOURCE_LINE_FIELDS} from './periods.js';
-import {readRecord} from './recordLines.js';
+import {readPayLines} from './recordLines.js';
 import {snapshotRestated} from './restatements.js';
 
 // The hours before `payFrom` are stored as if a period had paid them. Moving `payFrom` adds a part
-// for the dates between, so a change to any other date is still an adjustment. Days that are still
-// to come join it once they are over, and those that version 1.0 had exported did at the upgrade.
+// for the dates between, so a change to any other date is still an adjustment. A day that is still
+// to come joins the balance once it is over. The upgrade from 1.0 adds the days that it had exported.
 
 // A whole history is read a few people at a time, so that other requests get their turn.
 const PEOPLE_AT_ONCE = 5;
@@ -31,14 +31,12 @@ const unpaidLines = async (db, where) =>
 
 /** The first day that the balance doesn't hold, or null if it has no part yet. */
 async function endOfBalance(db, orgId) {
-  const last = await latestClosing(db, orgId, STANDING);
+  const last = await latestClosing(db, orgId, IN_FORCE);
   return last && addDays(last.to, 1);
 }
 
-async function storedLines(db, orgId, where) {
-  const parts = await db.list('closings', {orgId, ...STANDING});
-  return db.list('payLines', {...where, closingId: parts.map(({id}) => id)});
-}
+const storedLines = (db, orgId, where) =>
+  db.list('payLines', {...where, ...paidBy(orgId)});
 
 /** The lines that make some people's opening balance stop short of the date `end`. */
 async function linesToMove(db, orgId, userId, end) {
@@ -48,7 +46,7 @@ async function linesToMove(db, orgId, userId, end) {
     return addUp(negated(paid), SOURCE_LINE_FIELDS);
   }
   const dates = {lt: end, ...(was && {gte: was})};
-  const {lines} = await readRecord(db, orgId, date => ({
+  const {lines} = await readPayLines(db, orgId, date => ({
     userId,
     [date]: dates,
   }));
@@ -69,7 +67,7 @@ async function completeUpTo(db, org, now) {
       readRevision: revision - 1,
       readAt: at,
     })),
-    await latestClosing(db, org.id, STANDING),
+    await latestClosing(db, org.id, IN_FORCE),
   ].filter(Boolean);
   return {
     readRevision: Math.min(...moments.map(each => each.readRevision)),
@@ -109,7 +107,7 @@ export async function storeOpeningBalance(ctx, actor, payFrom, save) {
 export async function completeOpeningBalance(ctx, org, today) {
   const {id: orgId, payFrom, closedThrough} = org;
   if (!payFrom || closedThrough || today < payFrom) return;
-  const last = await latestClosing(ctx.store, orgId, STANDING);
+  const last = await latestClosing(ctx.store, orgId, IN_FORCE);
   if (!last || addDays(last.to, 1) >= payFrom) return;
   await storeOpeningBalance(ctx, {id: last.closedBy, orgId}, null, w =>
     w.org(),
@@ -132,7 +130,7 @@ export async function completeOpeningBalances(ctx) {
 export async function previewOpeningBalance(ctx, orgId, payFrom) {
   const sides = {paid: [], unpaid: [], carried: []};
   const read = async (db, userId) => {
-    const {lines} = await readRecord(db, orgId, () => ({userId}));
+    const {lines} = await readPayLines(db, orgId, () => ({userId}));
     const paid = [
       ...(await storedLines(db, orgId, {userId})),
       ...(await linesToMove(db, orgId, userId, payFrom)),

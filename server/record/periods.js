@@ -2,10 +2,10 @@ import {firstOpenDay, openPeriods} from '@punchwell/rules/payPeriods';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {LINE_FIELDS, addUp, negated} from '@punchwell/rules/periodPay';
 import {Refusal} from '@punchwell/rules/refusal';
-import {STANDING, latestClosing} from './closings.js';
+import {IN_FORCE, latestClosing} from './closings.js';
 import {within} from './entries.js';
 import {ofPresentPeople} from './lostPeople.js';
-import {readRecord} from './recordLines.js';
+import {readPayLines} from './recordLines.js';
 
 // A period is `{from, to, status, closing}`. Read its lines inside `snapshotRestated`.
 
@@ -32,7 +32,7 @@ const stillOpen = (org, now) =>
 
 /** Every period so far, oldest first. */
 export async function listPeriods(db, org, now) {
-  const where = {orgId: org.id, from: {not: null}, ...STANDING};
+  const where = {orgId: org.id, from: {not: null}, ...IN_FORCE};
   const closings = await db.list('closings', where, {orderBy: ['from']});
   return [...closings.map(closedBy), ...stillOpen(org, now)];
 }
@@ -41,19 +41,19 @@ export async function listPeriods(db, org, now) {
 export async function findPeriod(db, org, from, now) {
   const open = stillOpen(org, now).find(period => period.from === from);
   if (open) return open;
-  const closing = await db.get('closings', {orgId: org.id, from, ...STANDING});
+  const closing = await db.get('closings', {orgId: org.id, from, ...IN_FORCE});
   if (!closing) throw new Refusal('not_found');
   return closedBy(closing);
 }
 
 /** What has been paid for some entries and days of leave or, with null, for all. */
 async function paidFor(db, orgId, sourceIds) {
-  const standing = await db.list(
+  const closings = await db.list(
     'closings',
-    {orgId, ...STANDING},
+    {orgId, ...IN_FORCE},
     {columns: ['id']},
   );
-  const closingId = standing.map(({id}) => id);
+  const closingId = closings.map(({id}) => id);
   if (!sourceIds) return db.list('payLines', {closingId}, STORED);
   const counts = new Set(closingId);
   return (await db.payLinesOf(sourceIds)).filter(line =>
@@ -67,9 +67,9 @@ async function paidFor(db, orgId, sourceIds) {
  * been saved since. A closing that was put back after a restore has no such revision.
  */
 async function stillOwed(db, {id: orgId}, period) {
-  const last = await latestClosing(db, orgId, STANDING);
+  const last = await latestClosing(db, orgId, IN_FORCE);
   const since = last?.readRevision ?? null;
-  const {lines, sourceIds} = await readRecord(db, orgId, date =>
+  const {lines, sourceIds} = await readPayLines(db, orgId, date =>
     since === null ? {} : [{[date]: within(period)}, {revision: {gt: since}}],
   );
   const stored = await paidFor(db, orgId, since === null ? null : sourceIds);
@@ -94,7 +94,7 @@ export async function sourceLines(db, org, period) {
   }
   if (period.from === firstOpenDay(org)) return stillOwed(db, org, period);
   const ownDates = date => ({[date]: within(period)});
-  return (await readRecord(db, org.id, ownDates)).lines;
+  return (await readPayLines(db, org.id, ownDates)).lines;
 }
 
 /** What a period pays: `{userId, date, code, jobId, siteId, minutes}`, in that order. */

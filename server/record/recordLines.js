@@ -17,7 +17,7 @@ const SOURCES = {
  * day of leave, and `sourceIds` also has those with no lines. `whereFor` is given the name of
  * each table's date column.
  */
-export async function readRecord(db, orgId, whereFor) {
+export async function readPayLines(db, orgId, whereFor) {
   const [lines, sourceIds] = [[], []];
   for (const [kind, {columns, linesOf}] of Object.entries(SOURCES)) {
     const where = [whereFor(RECORDS[kind].date)]

@@ -70,7 +70,7 @@ export function createPager({store, request, beforeShowing, watchRequest}) {
     if (page.reset) [waiting, shownCount, beforeReset] = [[], 0, before];
     waiting.push(page);
 
-    // Each showing costs as much as all the rows held, so it waits for as many pages again.
+    // Each update copies all the rows held, so the pages between updates double.
     const isDue = page.loading !== 'current' && waiting.length >= shownCount;
     if (isDue || !page.more) show();
     return page.more;

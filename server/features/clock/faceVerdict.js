@@ -39,7 +39,7 @@ export async function verdictOf(w, user, selfie, clockIn) {
   if (user.reenrolledAt && user.reenrolledAt <= clockIn) {
     await w.update('users', user.id, {reenrolledAt: null});
   }
-  // Only an entry tells a manager of misses, so a pass that starts no shift doesn't clear them.
+  // Misses are cleared only here, where an entry's flags show them to a manager.
   if (misses > 0 || faceResult === 'fail') {
     await w.tx.update('faces', {userId: user.id}, {misses: []});
   }

@@ -14,7 +14,7 @@ import {saveOnce} from '../../saveOnce.js';
 import {afterApproval, approval, cancelDays} from './effects.js';
 import {checkPlan, checkStatedDates, readRecords} from './plans.js';
 
-/** Each `person` whom the leave is for, and whether the actor's word approves it. */
+/** Each `person` whom the leave is for, and whether entering it also approves it. */
 async function takersOf(w, actor, {userIds, to}) {
   if (!userIds) return [{person: actor, isApproved: false}];
   requirePermission(actor, 'review');

@@ -1,8 +1,8 @@
 import {PAY_CODES, sumHours} from '@punchwell/rules/payCodes';
 import {addUp, isAdjustment} from '@punchwell/rules/periodPay';
 import {groupBy} from '@punchwell/rules/totals';
-import {STANDING, latestClosing} from '../../record/closings.js';
-import {readRecord} from '../../record/recordLines.js';
+import {IN_FORCE, latestClosing} from '../../record/closings.js';
+import {readPayLines} from '../../record/recordLines.js';
 
 const isLeave = ({code}) => Boolean(PAY_CODES[code].leave);
 
@@ -16,10 +16,10 @@ function lastChangeIn(audit) {
   return {cause: version === 1 && cause === 'edit' ? 'added' : cause, auditId};
 }
 
-/** Whether a row has been left as a restore made it, if that restore also put back the last closing. */
+/** Makes a test of whether a row is unchanged since a restore put the last closing back. */
 async function restoreTest(db, {orgId, readRevision, revision}) {
   if (readRevision !== null) return () => false;
-  const {sourceIds} = await readRecord(db, orgId, () => ({
+  const {sourceIds} = await readPayLines(db, orgId, () => ({
     revision: {gt: revision},
   }));
   const savedSince = new Set(sourceIds);
@@ -30,7 +30,7 @@ async function restoreTest(db, {orgId, readRevision, revision}) {
 export async function withCauses(db, org, period, lines) {
   const adjusting = lines.filter(line => isAdjustment(period, line));
   if (adjusting.length === 0) return lines;
-  const last = await latestClosing(db, org.id, STANDING);
+  const last = await latestClosing(db, org.id, IN_FORCE);
   const audit = await db.list(
     'auditLog',
     {

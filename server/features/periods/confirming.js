@@ -9,7 +9,7 @@ import {groupByPerson} from '@punchwell/rules/totals';
 import {findPersonFor} from '../../access/scope.js';
 import {within} from '../../record/entries.js';
 import {findPeriod} from '../../record/periods.js';
-import {readRecord} from '../../record/recordLines.js';
+import {readPayLines} from '../../record/recordLines.js';
 
 /** The last answer that each person has given about a period. */
 async function latestAnswers(db, where) {
@@ -32,7 +32,7 @@ export const confirmHours = (ctx, caller, from, {figures: seen, note = ''}) =>
     const period = await findPeriod(w.tx, org, from, w.now);
     if (workDateOf(org, w.now) <= period.to)
       throw new Refusal('period_not_ended');
-    const {lines} = await readRecord(w.tx, org.id, date => ({
+    const {lines} = await readPayLines(w.tx, org.id, date => ({
       userId,
       [date]: within(period),
     }));
@@ -60,7 +60,7 @@ export const confirmHours = (ctx, caller, from, {figures: seen, note = ''}) =>
 export async function confirmationsOf(db, {id: orgId}, period) {
   const answers = await latestAnswers(db, {orgId, from: period.from});
   if (answers.length === 0) return [];
-  const {lines} = await readRecord(db, orgId, date => ({
+  const {lines} = await readPayLines(db, orgId, date => ({
     [date]: within(period),
   }));
   const record = groupByPerson(lines);

@@ -1,22 +1,22 @@
 import {daysBetween} from '@punchwell/rules/calendar';
 import {addUp, negated} from '@punchwell/rules/periodPay';
 import {RETENTION_DAYS} from '@punchwell/rules/privacy';
-import {STANDING} from '../../record/closings.js';
-import {readRecord} from '../../record/recordLines.js';
+import {IN_FORCE} from '../../record/closings.js';
+import {readPayLines} from '../../record/recordLines.js';
 import {inTable} from '../../store/where.js';
 
 /** When the last of a deleted person's hours were closed, or null while any are still owed. */
 async function paidOffAt(db, {id: userId, orgId, erasedAt}) {
   const closings = await db.list(
     'closings',
-    {orgId, ...STANDING, id: inTable('payLines', 'closingId', {userId})},
+    {orgId, ...IN_FORCE, id: inTable('payLines', 'closingId', {userId})},
     {orderBy: ['closedAt']},
   );
   const paid = await db.list('payLines', {
     userId,
     closingId: closings.map(({id}) => id),
   });
-  const {lines} = await readRecord(db, orgId, () => ({userId}));
+  const {lines} = await readPayLines(db, orgId, () => ({userId}));
   const owed = addUp([...lines, ...negated(paid)], ['date', 'code']);
   return owed.length > 0 ? null : (closings.at(-1)?.closedAt ?? erasedAt);
 }

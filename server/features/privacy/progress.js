@@ -2,11 +2,11 @@ import {forgetAccessChanges} from '../../accounts/accessChanges.js';
 import {removePhotos} from '../../faces/photos.js';
 import {holdMails, releaseMails, startSending} from '../../mail/outbox.js';
 import {forgetClosings} from '../../record/filedClosings.js';
-import {prepareClosingMails} from './closingMails.js';
 import {eraseAccount} from './erasing/account.js';
 import {eraseFace} from './erasing/face.js';
 import {eraseLocation} from './erasing/location.js';
 import {addToErasureList} from './erasureList.js';
+import {prepareErasureMails} from './erasureMails.js';
 
 // A request is recorded, then its rows are erased in one transaction, then its files. Each step
 // can be repeated, by any server, so whichever finds a request pending simply carries on.
@@ -39,7 +39,7 @@ async function eraseRowsOnce(ctx, w, id) {
 
   const {userId, scope, withOrg} = request;
   const person = await w.tx.get('users', {id: userId});
-  const mailsFor = await prepareClosingMails(ctx, w, person, request);
+  const mailsFor = await prepareErasureMails(ctx, w, person, request);
   const outcome = await ERASERS[scope](ctx, w, person, request);
 
   const done = {rowsErasedAt: w.now, mailLanguage: null};

@@ -1,4 +1,4 @@
-import {RECEIPT, inShape} from '../../http/shapes.js';
+import {DELETION_RECEIPT, inShape} from '../../http/shapes.js';
 
 const listRequests = (db, where, limit) =>
   db.list('deletionRequests', where, {orderBy: ['-requestedAt', 'id'], limit});
@@ -8,7 +8,9 @@ export const latestRequest = async (db, where) =>
 
 /** A person's receipts, newest first. */
 export const listOwnRequests = async (db, userId) =>
-  (await listRequests(db, {userId})).map(request => inShape(RECEIPT, request));
+  (await listRequests(db, {userId})).map(request =>
+    inShape(DELETION_RECEIPT, request),
+  );
 
 /** An organisation's requests, newest first. */
 export const listRegister = (db, orgId) => listRequests(db, {orgId});

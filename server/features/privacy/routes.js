@@ -9,7 +9,7 @@ import {
   object,
   oneOf,
 } from '../../http/schemas.js';
-import {RECEIPT, SHAPES} from '../../http/shapes.js';
+import {DELETION_RECEIPT, SHAPES} from '../../http/shapes.js';
 import {sendCopy} from './copy.js';
 import {summarise} from './holdings.js';
 import {listRegister} from './register.js';
@@ -35,7 +35,7 @@ export default async function privacyRoutes(app, {ctx}) {
           200: object({
             counts: mapOf(whole),
             consent: nullable(object({version: whole, at: instant})),
-            requests: list(RECEIPT),
+            requests: list(DELETION_RECEIPT),
           }),
         },
       },
@@ -64,7 +64,7 @@ export default async function privacyRoutes(app, {ctx}) {
           'A request that is still `pending` finishes by itself. The last manager’s account is refused while other people exist. The only person’s takes the organisation along, or is refused with `keepOrganisation`.',
         tags,
         body: object({scope: oneOf(SCOPES)}, options),
-        response: {201: RECEIPT},
+        response: {201: DELETION_RECEIPT},
       },
     },
     async (request, reply) => {
@@ -81,7 +81,7 @@ export default async function privacyRoutes(app, {ctx}) {
         description: 'The same as a deletion request with scope `account`.',
         tags,
         querystring: object({}, options),
-        response: {200: RECEIPT},
+        response: {200: DELETION_RECEIPT},
       },
     },
     async request => {

@@ -22,7 +22,7 @@ export async function missingPunches(db, person, clientIds) {
   return clientIds.filter(clientId => !known.has(clientId));
 }
 
-/** A receipt is its puncher's or, if the restore lost that account, the same address's new one's. */
+/** Refuses someone else's receipt, unless the restore lost that account and `person` has its address. */
 async function checkHolder(ctx, w, person, {holder, entry: {userId}}) {
   if (person.erasedAt) throw new Refusal('account_deleted');
   if (userId === person.id) return;
@@ -69,7 +69,7 @@ const logAgain = (w, {id: entryId, userId}, logged) =>
     entryId,
   });
 
-/** A manager has dealt with the entry since the restore, so the punch asks as any late one does. */
+/** A manager has dealt with the entry since the restore, so the punch becomes a request. */
 async function takeAsLate(w, person, stored, logged) {
   const {kind, clientId, queued, tappedAt, recordedAt: at} = logged;
   if (!FOLLOWING.includes(kind)) {

@@ -1,7 +1,7 @@
 import {gunzipSync} from 'node:zlib';
 import {firstOpenDay} from '@punchwell/rules/payPeriods';
 import {
-  MADE,
+  NOT_DRAFT,
   latestClosing,
   markClosed,
   markReopened,
@@ -93,7 +93,7 @@ export async function redoClosings(ctx) {
   const {store, files, log} = ctx;
   const names = (await files.list(CLOSINGS_FOLDER)).map(({name}) => name);
   const done = new Set();
-  for (const closing of await store.list('closings', MADE)) {
+  for (const closing of await store.list('closings', NOT_DRAFT)) {
     done.add(fileNameOf(closing));
     if (closing.reopenedAt) done.add(fileNameOf(closing) + REOPENED);
   }

@@ -25,7 +25,7 @@ const tags = ['Requests'];
 const config = {access: 'review'};
 const status = oneOf(['approved', 'rejected']);
 
-const IN_BULK =
+const ABOUT_BULK =
   'Send `bulk` when approving requests without reading each: one that needs a closer look is then refused.';
 
 export default async function requestRoutes(app, {ctx}) {
@@ -108,7 +108,7 @@ export default async function requestRoutes(app, {ctx}) {
       schema: {
         summary:
           'Decides a correction request. `clockOut` ends a missed clock-in as a shift of its own',
-        description: `${IN_BULK} \`revision\` is the request’s and \`version\` its entry’s, as you saw them. Approving needs \`version\` if the entry was voided after the request was sent.`,
+        description: `${ABOUT_BULK} \`revision\` is the request’s and \`version\` its entry’s, as you saw them. Approving needs \`version\` if the entry was voided after the request was sent.`,
         tags,
         params: idParams,
         body: object(

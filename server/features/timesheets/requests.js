@@ -15,7 +15,7 @@ export const joinNotes = (...notes) =>
     .slice(0, LIMITS.note.max)
     .join('');
 
-/** A provisional entry stands or falls with its request. `why` is for `saveEntry`. */
+/** Voids the provisional entry of a request that is rejected or withdrawn. `why` is for `saveEntry`. */
 export async function voidIfProvisional(w, {entryId}, why) {
   const entry = entryId && (await w.tx.get('entries', {id: entryId}));
   if (isProvisional(entry)) await saveEntry(w, entry, {standing: 'void'}, why);

@@ -135,7 +135,7 @@ async function prepareStatement(w, {id, name}, {email, locale: language}) {
  * Reads what a request's mails need while it is still there: the person's receipt and, when they
  * leave, each manager's statement. Answers with a function from the erased request to the mails.
  */
-export async function prepareClosingMails(ctx, w, person, request) {
+export async function prepareErasureMails(ctx, w, person, request) {
   if (!request.mailLanguage) return () => [];
   const drafts = [await prepareReceipt(ctx, w, person, request)];
   if (request.scope === 'account') {
