@@ -29,14 +29,25 @@ const BOOKKEEPER = [ROUTES.PAYROLL];
 
 const ACCOUNT = [ROUTES.CONFIRM_EMAIL, ROUTES.SESSIONS];
 
-// A new route lands on the manager's side until it is listed above, so none goes unvisited.
-const SIDES = {
+const PAYROLL = [
+  ROUTES.PERSON_PAY,
+  ROUTES.PAYROLL_FILE,
+  ROUTES.PAYROLL_PEOPLE,
+  ROUTES.PAYSLIP,
+];
+
+const LISTED = {
   employee: EMPLOYEE,
   bookkeeper: BOOKKEEPER,
   account: ACCOUNT,
+  payroll: PAYROLL,
+};
+
+// A new route lands on the manager's side until it is listed above, so none goes unvisited.
+const SIDES = {
+  ...LISTED,
   manager: Object.values(ROUTES).filter(
-    route =>
-      ![ROUTES.TABS, ...EMPLOYEE, ...BOOKKEEPER, ...ACCOUNT].includes(route),
+    route => ![ROUTES.TABS, ...Object.values(LISTED).flat()].includes(route),
   ),
 };
 

@@ -92,13 +92,22 @@ test('a bookkeeper reads the history and exports, and their phone holds no posit
   await phone.tap('Back');
 
   await phone.tap('Payroll');
-  await phone.tap(/^Period:/);
-  await phone.tap(/^This week/);
+  await phone.see('once a manager has confirmed the pay rules');
   await audit.check(phone, ROUTES.PAYROLL);
   audit.assertComplete();
+  await phone.tap('Export hours');
+  await phone.tap(/^Period:/);
+  await phone.tap(/^This week/);
   await phone.tap('Export CSV');
   await phone.tap('Export anyway');
   assert.match((await phone.sharedFile()).text, /Sam Rivera.*,480,/);
+  for (const name of ['Audit', 'Export CSV', 'Export anyway']) {
+    await phone.tap(name);
+  }
+  assert.match(
+    (await phone.sharedFile()).text,
+    /Changed by.*Forgot to clock in/s,
+  );
 
   const {inLat, faceScore} = await world.store.get('entries', {id: entry.id});
   const traces = [

@@ -5,9 +5,13 @@ import Touchable from '@components/buttons/Touchable';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 
+// Three labels fit across a small phone only if they grow no more than this.
+const CROWDED_GROWTH = 1.25;
+
 export default function Segmented({label, options, value, onChange}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isCrowded = options.length > 2;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -26,12 +30,13 @@ export default function Segmented({label, options, value, onChange}) {
                 : option.label
             }
             onPress={() => onChange(option.value)}
-            style={styles.target}>
+            style={[styles.target, isCrowded ? styles.fitted : styles.even]}>
             <View style={[styles.segment, chosen && styles.chosen]}>
               <Text
                 variant="label"
                 color={chosen ? 'onBrand' : 'text'}
                 center
+                maxFontSizeMultiplier={isCrowded ? CROWDED_GROWTH : 2}
                 style={styles.label}>
                 {option.label}
               </Text>
@@ -50,7 +55,9 @@ const useStyles = makeStyles(({colors, washes, space, radius}) => ({
     borderRadius: radius.control,
     backgroundColor: washes.slate,
   },
-  target: {flex: 1, minHeight: space.touch, padding: space.xs},
+  target: {minHeight: space.touch, padding: space.xs},
+  even: {flex: 1},
+  fitted: {flexGrow: 1, flexShrink: 1},
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -5,7 +5,8 @@ import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import useFormats from '@hooks/useFormats';
 import {selectJobs} from '@redux/jobSelectors';
-import {hoursText} from './wording';
+import {joinFacts} from '@utils/wording';
+import {hoursTexts} from './wording';
 
 /** One person's `lines` by job, if they had more than one: each may have its own rate. */
 export default function JobHours({lines}) {
@@ -20,7 +21,7 @@ export default function JobHours({lines}) {
         <ListRow
           key={jobId}
           label={jobs[jobId]?.name ?? t('payroll.noJob')}
-          detail={hoursText(t, f, own)}
+          detail={joinFacts(...hoursTexts(t, f, own))}
         />
       ))}
     </RowGroup>

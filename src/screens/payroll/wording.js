@@ -3,17 +3,19 @@ import {PAYROLL_FORMATS} from '@punchwell/rules/payrollFormats';
 import {lineText} from '@utils/hoursWording';
 import {joinFacts, signedDuration} from '@utils/wording';
 
-/** Lines added up by code, such as "40 h regular · 2 h overtime". */
-export const hoursText = (t, f, lines) =>
-  joinFacts(...sumHours(lines).map(line => lineText(t, line, f.duration)));
+/** Lines added up by code, each in words such as "2 h overtime". */
+export const hoursTexts = (t, f, lines) =>
+  sumHours(lines).map(line => lineText(t, line, f.duration));
 
-/** The same with signs. Lines that cancel out have only moved between jobs or sites. */
+/** The same with signs. */
+export const changeTexts = (t, f, lines) =>
+  sumHours(lines).map(line =>
+    lineText(t, line, minutes => signedDuration(f, minutes)),
+  );
+
+/** Lines that cancel out have only moved between jobs or sites. */
 export const changeText = (t, f, lines) =>
-  joinFacts(
-    ...sumHours(lines).map(line =>
-      lineText(t, line, minutes => signedDuration(f, minutes)),
-    ),
-  ) || t('payroll.moved');
+  joinFacts(...changeTexts(t, f, lines)) || t('payroll.moved');
 
 export const causesText = (t, {causes}) =>
   joinFacts(

@@ -5,11 +5,11 @@ import Card from '@components/cards/Card';
 import Divider from '@components/layout/Divider';
 import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
+import TotalFigure from '@components/text/TotalFigure';
 import UnconfirmedNote from '@components/text/UnconfirmedNote';
 import {CODE_COLORS} from '@constants/palette';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
-import {decimalText} from '@utils/wording';
 
 function Part({label, value, dot}) {
   const styles = useStyles();
@@ -35,21 +35,10 @@ export default function TotalsCard({label, totals, chart, notes = []}) {
   const {t} = useTranslation();
   const f = useFormats();
   const styles = useStyles();
-  const worked = f.duration(totals.workedMin);
 
   return (
     <Card>
-      <Row wrap spread style={styles.head}>
-        <View accessible role="group" aria-label={`${label}: ${worked}`}>
-          <Text variant="caption" color="secondary">
-            {label}
-          </Text>
-          <Text variant="figure">{worked}</Text>
-        </View>
-        <Text variant="note" color="secondary" style={styles.decimal}>
-          {decimalText(t, totals.workedMin)}
-        </Text>
-      </Row>
+      <TotalFigure label={label} minutes={totals.workedMin} />
       {chart}
       <Divider />
       <Row wrap style={styles.parts}>
@@ -80,8 +69,6 @@ export default function TotalsCard({label, totals, chart, notes = []}) {
 }
 
 const useStyles = makeStyles(({space}) => ({
-  head: {alignItems: 'flex-end', rowGap: 0},
-  decimal: {marginBottom: space.xs},
   parts: {alignItems: 'flex-start', columnGap: space.md},
   part: {flexGrow: 1},
   dot: {width: 8, height: 8, borderRadius: 4},

@@ -67,7 +67,7 @@ test('a bookkeeper’s tab shows what came in meanwhile, and closes despite it',
   await press('Back');
   await press('Close period');
   await press('Close anyway');
-  await see('1 thing was still in doubt then');
+  await see('Closed despite 1 warning');
 });
 
 test('a change to a closed date says where it goes, and shows there with its cause', async () => {

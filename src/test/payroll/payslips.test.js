@@ -32,7 +32,7 @@ test('Home asks about the period that ended, and again once its hours change', a
   });
   await press(/^Your hours changed/);
   await see('10.00 hours');
-  await press('Confirm hours');
+  await press('Confirm');
   await see('You confirmed these hours on 9 Jun.');
   expect(await answers()).toMatchObject([{status: 'confirmed'}]);
 });

@@ -3,7 +3,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import RowGroup from '@components/cards/RowGroup';
 import WeekStepper from '@components/controls/WeekStepper';
 import EmptyState from '@components/feedback/EmptyState';
 import RestoreNotices from '@components/feedback/RestoreNotices';
@@ -124,10 +123,9 @@ export default function TeamHours({
           ]}
         />
       ) : null}
-      {isHere ? <TeamShares entries={entries} /> : null}
-      <RowGroup>
+      <TeamShares entries={isHere ? entries : []}>
         <ExportRow {...week} userId={userId} />
-      </RowGroup>
+      </TeamShares>
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ export default function FileRow({from}) {
     <ListRow
       icon="file-cog-outline"
       label={t('payroll.file.title')}
-      value={format && formatName(t, format)}
+      detail={format && formatName(t, format)}
       onPress={() => navigate(ROUTES.PAYROLL_FILE, {from, format})}
     />
   );

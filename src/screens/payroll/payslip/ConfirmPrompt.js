@@ -25,7 +25,7 @@ function Prompt({period}) {
         tone="yellow"
         label={t(`payroll.confirm.${answer ? 'promptAgain' : 'prompt'}`)}
         detail={joinFacts(
-          f.dateRange(period.from, period.to),
+          `${f.dayMonth(period.from)} – ${f.dayMonth(period.to)}`,
           f.duration(minutesOf(figures)),
         )}
         onPress={() => navigate(ROUTES.PAYSLIP, {from: period.from})}

@@ -13,7 +13,7 @@ import useToday from '@hooks/useToday';
 import {ANSWER_LOOKS} from '../answerLooks';
 import JobHours from '../JobHours';
 import PayCard from '../PayCard';
-import {changeText, hoursText} from '../wording';
+import {changeTexts, hoursTexts} from '../wording';
 import AnswerButtons from './AnswerButtons';
 import DayLines from './DayLines';
 import useMyPeriod from './useMyPeriod';
@@ -39,7 +39,6 @@ export default function PeriodPayslip({period, ...screen}) {
   const {lines} = isClosed ? period : record;
   const adjustments = lines.filter(line => isAdjustment(period, line));
   const ownDays = lines.filter(line => !isAdjustment(period, line));
-  const signed = own => changeText(t, f, own);
 
   return (
     <Screen
@@ -78,19 +77,19 @@ export default function PeriodPayslip({period, ...screen}) {
           title={t('payroll.payslip.changed')}
           note={t('payroll.payslip.changedNote')}
           lines={[...figures, ...negated(ownDays)]}
-          write={signed}
+          write={changeTexts}
         />
       ) : null}
       <DayLines
         title={t('payroll.adjustments')}
         note={t('payroll.payslip.adjustmentsNote')}
         lines={adjustments}
-        write={signed}
+        write={changeTexts}
       />
       <DayLines
         title={t('payroll.payslip.days')}
         lines={ownDays}
-        write={own => hoursText(t, f, own)}
+        write={hoursTexts}
       />
       <JobHours lines={lines} />
       <RowGroup>

@@ -1,5 +1,5 @@
 import {payrollNames} from '@punchwell/rules/names';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Avatar from '@components/badges/Avatar';
@@ -17,16 +17,22 @@ function lastNameFirst(person) {
   return [lastName, firstName].filter(Boolean).join(', ');
 }
 
-const wordsOf = person =>
-  [person.name, lastNameFirst(person), person.payrollId].join(' ');
+const wordsOf = ({name, label, payrollId}) =>
+  [name, label, payrollId].join(' ');
 
 /** Everyone as payroll files name them. */
 export default function PayrollPeopleScreen({route}) {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const {people} = usePeople();
   const [words, setWords] = useState('');
   const [editedId, setEditedId] = useState(null);
-  const known = people.filter(({erasedAt}) => !erasedAt);
+  const known = useMemo(() => {
+    const names = new Intl.Collator(i18n.language);
+    return people
+      .filter(({erasedAt}) => !erasedAt)
+      .map(person => ({...person, label: lastNameFirst(person)}))
+      .sort((a, b) => names.compare(a.label, b.label));
+  }, [people, i18n.language]);
 
   return (
     <>
@@ -41,7 +47,7 @@ export default function PayrollPeopleScreen({route}) {
           renderItem: ({item: person}) => (
             <ListRow
               left={<Avatar user={person} />}
-              label={lastNameFirst(person)}
+              label={person.label}
               value={person.payrollId ?? t('payroll.people.noId')}
               onPress={() => setEditedId(person.id)}
             />

@@ -30,7 +30,7 @@ const KINDS = {
   entry_in_review: {icon: 'flag-outline', route: entry},
   pending_correction: {icon: 'clock-edit-outline', route: request},
   pending_leave: {icon: 'calendar-account-outline', route: request},
-  leave_after_leaving: {icon: 'account-off-outline', route: week},
+  leave_after_leaving: {icon: 'account-off-outline', route: request},
   unworked_shift: {icon: 'calendar-remove-outline', route: newEntry},
   lost_in_restore: {icon: 'backup-restore', route: week},
   old_sick_day: {icon: 'history', route: week},

@@ -14,7 +14,7 @@ import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import {ANSWER_LOOKS} from '../answerLooks';
-import {causesText, changeText, hoursText} from '../wording';
+import {causesText, changeText, hoursTexts} from '../wording';
 
 const ADJUSTMENTS_SHOWN = 2;
 
@@ -33,9 +33,13 @@ function PersonPay({person, from, share: {totals, adjustments, answer}}) {
           <NameLine user={person}>
             <Text variant="strong">{f.duration(minutesOf(totals))}</Text>
           </NameLine>
-          <Text variant="caption" color="secondary">
-            {hoursText(t, f, totals) || t('timesheets.team.noHours')}
-          </Text>
+          <Row wrap gap="md" style={styles.codes}>
+            {hoursTexts(t, f, totals).map(text => (
+              <Text key={text} variant="caption" color="secondary">
+                {text}
+              </Text>
+            ))}
+          </Row>
           <Chips
             chips={[
               answer && {
@@ -77,4 +81,5 @@ export default memo(PersonPay);
 const styles = StyleSheet.create({
   top: {alignItems: 'flex-start'},
   texts: {flex: 1},
+  codes: {rowGap: 0},
 });
