@@ -24,6 +24,8 @@ test('setting up an organisation', async () => {
   await tap('Start');
   await tap(/^Kentucky/);
   await check('isn’t legal advice', ROUTES.CONFIRM_RULES);
+  await tap(/^How often/);
+  await tap(/^Every week/);
   await tap('Confirm');
   await tap(/Your pay rules/);
   await check('changes apply at once', ROUTES.ORGANISATION_SETTINGS);

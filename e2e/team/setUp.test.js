@@ -47,14 +47,16 @@ test('acceptance 1: a new organisation adds a site and an employee, who can sign
   await phone.see('Take photo');
 });
 
-test('the checklist ends once the pay rules are confirmed, in three taps', async () => {
+test('the checklist ends once the pay rules are confirmed, in five taps', async () => {
   const {manager} = await world.createTeam();
   const phone = await world.openPhone({as: manager});
   await phone.tap('Continue');
   await phone.tap(/^Most US states/);
+  await phone.tap(/^How often/);
+  await phone.tap(/Usual where you are/);
   await phone.tap('Confirm');
   await phone.see('Pay rules confirmed');
-  assert.equal(phone.taps, 3);
+  assert.equal(phone.taps, 5);
   await phone.see('Nobody is working right now');
   await phone.gone('Get set up');
 });

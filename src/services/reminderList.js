@@ -11,6 +11,7 @@ import {
   selectSites,
 } from '@redux/selectors';
 import {createFormats} from '@utils/formats';
+import {mealReminders} from './mealReminders';
 
 function beforeShift({state, t, formatsAt}, {id, start, end, siteId}) {
   const f = formatsAt(start);
@@ -40,7 +41,7 @@ function toClockOut({t, formatsAt}, entry) {
   };
 }
 
-/** The reminders still to come: one ahead of each shift, and one after the running shift should end. */
+/** The reminders still to come: one ahead of each shift and meal, and one after the running shift should end. */
 export function remindersOf(state, {clock, locale}, t) {
   const formatsAt = start =>
     createFormats({
@@ -52,6 +53,7 @@ export function remindersOf(state, {clock, locale}, t) {
   const entry = selectCurrentEntry(state);
   return [
     ...(entry?.overrunsAt ? [toClockOut(parts, entry)] : []),
+    ...mealReminders(parts),
     ...selectMyShifts(state).map(shift => beforeShift(parts, shift)),
   ].filter(({at}) => at > clock.now());
 }

@@ -21,7 +21,13 @@ import {blankEntry, saveEntry} from '../../record/saveEntry.js';
 /** The kinds of punch that follow the one that begins a shift. */
 export const FOLLOWING = [BREAK_START, BREAK_END, CLOCK_OUT];
 
-const OURS_TO_SET = ['id', 'userId', 'version', ...HOURS_FIELDS];
+const OURS_TO_SET = [
+  'id',
+  'userId',
+  'version',
+  'mealDecision',
+  ...HOURS_FIELDS,
+];
 
 /** The effect that makes `stored` what the receipt says that it became. */
 function asOnReceipt(stored, entry) {

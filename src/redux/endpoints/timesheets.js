@@ -7,6 +7,7 @@ export const {
   useEditEntryMutation,
   useAddEntryMutation,
   useAcceptEntriesMutation,
+  useDecideMealsMutation,
   useAskCorrectionMutation,
   useDecideCorrectionMutation,
   useWithdrawCorrectionMutation,
@@ -30,6 +31,11 @@ export const {
       editEntry: write('entries', 'PATCH', id => `/entries/${id}`),
       addEntry: write('entries', 'POST', id => `/people/${id}/entries`),
       acceptEntries: write('entries', 'POST', () => '/entries/accept', slow),
+      decideMeals: write(
+        'entries',
+        'PUT',
+        id => `/entries/${id}/meal-decision`,
+      ),
 
       askCorrection: write('corrections', 'POST', () => '/corrections'),
       decideCorrection: write(

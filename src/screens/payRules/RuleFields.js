@@ -66,9 +66,10 @@ export default function RuleFields({otherSets = [], brief}) {
   const byFortnight = policies.find(({fortnightHours}) => fortnightHours);
 
   const set = RULE_SETS[ruleSet];
+  // A rule that the set has a value for means something narrower.
   const rule = name => ({
     name,
-    label: t(`payRules.labels.${name}`),
+    label: t(`payRules.${name in set ? 'setLabels' : 'labels'}.${name}`),
     hint: t(`payRules.${name in set ? 'setHints' : 'hints'}.${name}`),
   });
 

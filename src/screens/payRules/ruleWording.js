@@ -52,7 +52,7 @@ export const ruleSetOption = (t, ruleSet) => ({
 });
 
 /** What `rules` would mean for an hourly employee, in a few sentences made from the set's own data. */
-export function rulesSentence(t, f, org, rules) {
+export function ruleSentences(t, f, org, rules) {
   const policy = policyOn({...org, ...rules, pastRules: []});
   const {dailyHours, runHours, seventhDay, paidBreakMaxMin} = policy;
   const say = (key, values) => t(`payRules.sentence.${key}`, values);
@@ -76,9 +76,7 @@ export function rulesSentence(t, f, org, rules) {
     past('paidBreaks', paidBreakMaxMin / 60) || say('unpaidBreaks'),
     policy.meals && say('meals'),
     policy.day === 'rolling' && say('lowerPaidOnly'),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ].filter(Boolean);
 }
 
 /** Says when the `rules` just saved will start, or gives null if they already govern `today`. */

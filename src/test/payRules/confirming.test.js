@@ -2,11 +2,8 @@ import {sumHours} from '@punchwell/rules/payCodes';
 import {DEFAULT_RULES} from '@punchwell/rules/payRules';
 import {REFUSALS} from '@punchwell/rules/refusal';
 import {screen} from '@testing-library/react-native';
-import {
-  likelyRuleSets,
-  likelySchedule,
-} from '@screens/payRules/confirm/likelyAnswers';
-import {rulesSentence} from '@screens/payRules/ruleWording';
+import {likelyRuleSets, likelySchedule} from '@screens/payRules/likelyAnswers';
+import {ruleSentences} from '@screens/payRules/ruleWording';
 import i18n from '@translations/i18n';
 import {createFormats} from '@utils/formats';
 import {search} from '@utils/search';
@@ -39,15 +36,16 @@ test('a Texas builder who skipped the settings is asked before paying, and owes 
   await see('Before anyone is paid');
   await press('Confirm your pay rules');
 
-  // Neither the law nor what has been paid is guessed.
+  // No answer is guessed.
   await press('Confirm');
-  expect(await screen.findAllByText('Choose one.')).toHaveLength(2);
+  expect(await screen.findAllByText('Choose one.')).toHaveLength(3);
 
   await press(/^Most US states/, 'radio');
-  await see(
-    'Overtime starts after 40 h in a week. Breaks of up to 20 min are paid.',
-  );
+  await see('Overtime starts after 40 h in a week.');
+  await see('Breaks of up to 20 min are paid.');
   expect(await see(/isn’t legal advice/)).toHaveLength(1);
+  await press(/^How often do you pay/);
+  await press(/^Every two weeks/, 'radio');
   await pick('Hours are already paid up to', '2027-06-06');
   await see('40 h');
   await see('10 h');
@@ -75,7 +73,7 @@ test('a new organisation finds a place outside its zone, and a failed save loses
   await fill('Search', 'quebec');
   await press(/^Your own limits/, 'radio');
   await fill('Daily overtime after', '0');
-  await see('Overtime starts after 40 h in a week. Breaks are unpaid.');
+  await see('Overtime starts after 40 h in a week.');
   await press(/^How often do you pay/);
   await press(/^Twice a month/, 'radio');
   await see(/1 – 15 Jun 2027, then 16 – 30 Jun 2027/);
@@ -115,7 +113,7 @@ test.each([
 ])('%s reads as a sentence', (ruleSet, expected) => {
   const f = createFormats({language: 'en', timeZone: 'UTC'});
   const t = i18n.getFixedT('en');
-  const sentence = rulesSentence(t, f, DEFAULT_RULES, {ruleSet});
+  const sentence = ruleSentences(t, f, DEFAULT_RULES, {ruleSet}).join(' ');
   expect(sentence.replace(/\s/g, ' ')).toMatch(expected);
 });
 

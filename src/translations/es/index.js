@@ -7,6 +7,7 @@ import hours from './hours.json';
 import face from './face.json';
 import leave from './leave.json';
 import jobs from './jobs.json';
+import meals from './meals.json';
 import payRules from './payRules.json';
 import payroll from './payroll.json';
 import privacy from './privacy.json';
@@ -28,6 +29,7 @@ export default {
   hours,
   face,
   leave,
+  meals,
   payRules,
   payroll,
   privacy: {...promises, ...privacy},

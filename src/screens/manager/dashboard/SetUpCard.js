@@ -66,9 +66,7 @@ export default function SetUpCard({done}) {
               icon={icon}
               tone="blue"
               label={t(`team.setUp.${name}.action`)}
-              detail={t(`team.setUp.${name}.text`)}
-              aria-label={t(`team.setUp.${name}.action`)}
-              accessibilityHint={t(`team.setUp.${name}.text`)}
+              detail={name === next.name && t(`team.setUp.${name}.text`)}
               onPress={() => navigation.navigate(route)}
             />
           ),

@@ -21,9 +21,8 @@ import RulesSentence from '../RulesSentence';
 import {LIMIT_FIELDS, editedRules, typedRules} from '../ruleValues';
 import {ruleChanges, startsLaterText} from '../ruleWording';
 import ScheduleFields from '../schedule/ScheduleFields';
-import {likelyStart, scheduleOf} from '../schedule/scheduleValues';
+import {scheduleOf, scheduleValues} from '../schedule/scheduleValues';
 import useHasHours from '../useHasHours';
-import {likelySchedule} from './likelyAnswers';
 import PlaceField from './PlaceField';
 
 const SCHEMA = object({
@@ -35,19 +34,16 @@ const SCHEMA = object({
       is: name => Boolean(RULE_SETS[name]?.fortnightHours),
       then: requiredChoice,
     }),
+  payEvery: requiredChoice(),
   payFrom: requiredChoice(),
 });
 
-function likelyValues(org, hasHours, today) {
-  const payEvery = org.payEvery ?? likelySchedule(org.timeZone);
-  const start = hasHours ? null : likelyStart({...org, payEvery}, today);
-  return {
-    ...pickRules(org),
-    ruleSet: org.rulesConfirmedAt ? org.ruleSet : null,
-    payEvery,
-    payFrom: org.payFrom ?? start,
-  };
-}
+// An answer that is filled in could be confirmed unseen, so the likely ones are only offered.
+const answersSoFar = org => ({
+  ...pickRules(org),
+  ...scheduleValues(org),
+  ruleSet: org.rulesConfirmedAt ? org.ruleSet : null,
+});
 
 function Questions(props) {
   const {t} = useTranslation();
@@ -59,12 +55,13 @@ function Questions(props) {
   const preview = usePreview();
   // Someone's first clock-in mustn't change the questions under the manager's hands.
   const [hasHours] = useState(props.hasHours);
-  const [opened] = useState(() => likelyValues(org, hasHours, today));
+  const [opened] = useState(() => answersSoFar(org));
 
   async function isAgreed(answer) {
     const effect = await preview.effectOf(answer);
     const changes = ruleChanges(t, f, [org], pickRules(answer));
-    return effect.people.length === 0 || preview.ask({...effect, changes});
+    const movesNothing = effect.people.length === 0 && !effect.mealDays;
+    return movesNothing || preview.ask({...effect, changes});
   }
 
   async function confirm(values) {

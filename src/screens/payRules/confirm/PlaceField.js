@@ -9,9 +9,9 @@ import Divider from '@components/layout/Divider';
 import OptionRow from '@components/sheets/OptionRow';
 import OptionsSheet from '@components/sheets/OptionsSheet';
 import useFormField from '@hooks/useFormField';
+import {likelyRuleSets} from '../likelyAnswers';
 import {useFollowRuleSet} from '../RuleFields';
 import {ruleSetOption} from '../ruleWording';
-import {likelyRuleSets} from './likelyAnswers';
 
 /** Chooses the rule set by where the business is. The places in its `timeZone` take one tap. */
 export default function PlaceField({timeZone}) {

@@ -14,6 +14,8 @@ import useFormField from '@hooks/useFormField';
 import useFormats from '@hooks/useFormats';
 import useToday from '@hooks/useToday';
 import {selectOrg} from '@redux/selectors';
+import {joinFacts} from '@utils/wording';
+import {likelySchedule} from '../likelyAnswers';
 import PaidSides from './PaidSides';
 import {likelyStart, scheduleOf} from './scheduleValues';
 
@@ -54,8 +56,10 @@ export default function ScheduleFields({hasHours}) {
   const f = useFormats();
   const today = useToday();
   const org = useSelector(selectOrg);
-  const {values, initialValues, setFieldValue} = useFormikContext();
+  const {values, initialValues, setFieldValue, setFieldError} =
+    useFormikContext();
   const periods = periodsText(t, f, org, values);
+  const usual = likelySchedule(org.timeZone);
   // Which hours were paid is a fact that only the manager knows, so no day is suggested for it.
   const asksWhatIsPaid = hasHours && !org.closedThrough;
 
@@ -64,6 +68,7 @@ export default function ScheduleFields({hasHours}) {
     const isAsItWas = payEvery === initialValues.payEvery;
     const likely = likelyStart({...values, payEvery}, today);
     setFieldValue('payFrom', isAsItWas ? initialValues.payFrom : likely);
+    setFieldError('payFrom', undefined);
   }
 
   return (
@@ -71,10 +76,13 @@ export default function ScheduleFields({hasHours}) {
       <SelectField
         name="payEvery"
         label={t('payRules.schedule.payEvery')}
-        options={PAY_SCHEDULES.map(value => ({
+        options={[...new Set([usual, ...PAY_SCHEDULES])].map(value => ({
           value,
           label: t(`payRules.schedule.every.${value}`),
-          detail: t(`payRules.schedule.details.${value}`),
+          detail: joinFacts(
+            t(`payRules.schedule.details.${value}`),
+            value === usual && t('payRules.schedule.usual'),
+          ),
         }))}
         onChange={suggestStart}
       />

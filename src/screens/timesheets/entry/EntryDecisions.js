@@ -18,6 +18,7 @@ import {
 import {toast} from '@utils/toast';
 import DecisionButtons from '../DecisionButtons';
 import StandingSheet from './StandingSheet';
+import useMealDecision from './useMealDecision';
 
 /** What a manager most likely wants to do with the entry, the likeliest last. */
 function choicesFor(entry, isBlocked, hasRequest) {
@@ -32,6 +33,9 @@ function choicesFor(entry, isBlocked, hasRequest) {
   }
   if (entry.openFlags.some(flag => FORGOTTEN_FLAGS.includes(flag))) {
     return [entry.clockOut ? 'accept' : 'leaveOpen', 'end'];
+  }
+  if (entry.openFlags[0] === 'meal_missed') {
+    return isBlocked ? ['edit'] : ['waive', 'pay'];
   }
   const change = entry.clockOut ? 'edit' : 'close';
   if (entry.openFlags.length === 0) {
@@ -48,6 +52,7 @@ export default function EntryDecisions({entry, resting}) {
   const inTheWay = useSelector(state => selectEntryInTheWay(state, entry));
   const canReview = useSelector(state => selectCanReview(state, entry.userId));
   const request = useSelector(state => selectPendingRequestFor(state, entry));
+  const meals = useMealDecision(entry);
   const [seen, setSeen] = useState(null);
 
   const accepting = useAction(async () => {
@@ -60,6 +65,10 @@ export default function EntryDecisions({entry, resting}) {
     onPress: () => navigate(ROUTES.ENTRY_FORM, {entryId: entry.id, ...params}),
   });
   const restore = {onPress: () => setSeen(entry)};
+  const answer = choice => ({
+    busy: meals.isSending(choice),
+    onPress: () => meals.decide(choice),
+  });
   const buttons = {
     accept,
     count: accept,
@@ -67,6 +76,8 @@ export default function EntryDecisions({entry, resting}) {
     edit: edit(),
     close: edit(),
     end: edit({ending: true}),
+    waive: answer('waive'),
+    pay: answer('pay'),
     restore,
     void: {...restore, kind: 'dangerOutline'},
   };
@@ -77,12 +88,12 @@ export default function EntryDecisions({entry, resting}) {
 
   return (
     <>
-      {choices.includes('count') ? (
+      {choices.includes('count') || choices.includes('pay') ? (
         <ClosedDateNotice dates={[entry.workDate]} />
       ) : null}
       <DecisionButtons
         resting={resting}
-        error={accepting.error}
+        error={accepting.error ?? meals.error}
         buttons={choices.map(name => ({
           label: t(`timesheets.actions.${name}`),
           ...buttons[name],

@@ -1,4 +1,5 @@
 import {withTimeFlags} from '@punchwell/rules/flags';
+import {mealChoiceOf} from '@punchwell/rules/meals';
 import {addsUp} from '@punchwell/rules/overtime';
 import {recordedSum, workedSum} from '@punchwell/rules/workedTime';
 import {useNavigation} from '@react-navigation/native';
@@ -27,6 +28,7 @@ import EntryDecisions from './EntryDecisions';
 import EntrySummary from './EntrySummary';
 import FlagNotices from './FlagNotices';
 import HistoryCard from './HistoryCard';
+import MealNotice from './MealNotice';
 import PartsCard from './PartsCard';
 import PunchesCard from './PunchesCard';
 import Section from './Section';
@@ -106,6 +108,7 @@ function Details({entry, requests, story, now}) {
         />
       ) : null}
       <FlagNotices entry={entry} />
+      {mealChoiceOf(entry) ? <MealNotice entry={entry} /> : null}
       {!canReview && entry.inReview && entry.standing === 'counted' ? (
         <Notice
           text={t(

@@ -7,6 +7,7 @@ import Notice from '@components/feedback/Notice';
 import {ROUTES} from '@constants/routes';
 import useFormatsOn from '@hooks/useFormatsOn';
 import {selectEntryInTheWay} from '@redux/timesheetSelectors';
+import MealNotice from './MealNotice';
 
 const LOOKS = {
   overlap: {icon: 'call-merge'},
@@ -25,6 +26,7 @@ const LOOKS = {
   face_retried: {icon: 'camera-retake-outline'},
   face_reenrolled: {icon: 'account-sync-outline'},
   mock_location: {icon: 'map-marker-question-outline', tone: 'coral'},
+  meal_missed: {icon: 'silverware-fork-knife'},
   outside_site: {icon: 'map-marker-off-outline'},
   over_16h: {icon: 'timer-alert-outline'},
   overran: {icon: 'timer-alert-outline'},
@@ -60,6 +62,9 @@ function OverlapNotice({entry, ...look}) {
   );
 }
 
+/** The flags that have more to say, or to do, than a text. */
+const OWN_NOTICES = {overlap: OverlapNotice, meal_missed: MealNotice};
+
 /** Flags by name alone. */
 export function FlagChips({flags}) {
   const {t} = useTranslation();
@@ -92,9 +97,10 @@ export default function FlagNotices({entry, flags = entry.openFlags}) {
     outside_site: ['in', 'out'].map(awayAt).filter(Boolean).join(' '),
   };
 
-  return flags.map(flag =>
-    flag === 'overlap' ? (
-      <OverlapNotice key={flag} tone="yellow" {...LOOKS[flag]} entry={entry} />
+  return flags.map(flag => {
+    const Own = OWN_NOTICES[flag];
+    return Own ? (
+      <Own key={flag} tone="yellow" {...LOOKS[flag]} entry={entry} />
     ) : (
       <Notice
         key={flag}
@@ -103,6 +109,6 @@ export default function FlagNotices({entry, flags = entry.openFlags}) {
         title={t(`timesheets.flags.${flag}.title`)}
         text={details[flag] || t(`timesheets.flags.${flag}.text`)}
       />
-    ),
-  );
+    );
+  });
 }

@@ -72,6 +72,7 @@ export function describeStep(step, {t, f, sites, jobs, dated, switched = {}}) {
     siteId: id => sites[id]?.name ?? t('timesheets.noSite'),
     jobId: id => jobs[id]?.name ?? t('jobs.none'),
     standing: standing => t(`timesheets.history.standings.${standing}`),
+    mealDecision: choice => t(`meals.choices.${choice ?? 'none'}`),
     workDate: f.day,
     workedMin: f.duration,
     overtimeMin: f.duration,

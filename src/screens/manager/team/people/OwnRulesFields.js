@@ -1,6 +1,6 @@
 import {addDays} from '@punchwell/rules/calendar';
 import {PERSON_RULES, pickRules} from '@punchwell/rules/payRules';
-import {RULE_SET_NAMES} from '@punchwell/rules/ruleSets';
+import {RULE_SETS, RULE_SET_NAMES} from '@punchwell/rules/ruleSets';
 import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -93,7 +93,7 @@ export default function OwnRulesFields({user}) {
   const styles = useStyles();
   const org = useSelector(selectOrg);
   const {values, initialValues} = useFormikContext();
-  const {hourly, ruleSet, backdated} = values;
+  const {hourly, ruleSet, mealWaiver, backdated} = values;
   const isChanging =
     backdated ||
     PERSON_RULES.some(name => values[name] !== initialValues[name]);
@@ -113,6 +113,16 @@ export default function OwnRulesFields({user}) {
       ) : null}
       {hourly && ruleSet ? (
         <RulesSentence rules={{ruleSet}} style={styles.sentence} />
+      ) : null}
+      {hourly && RULE_SETS[ruleSet ?? org.ruleSet].meals ? (
+        <>
+          <Divider />
+          <SwitchField
+            name="mealWaiver"
+            label={t('payRules.labels.mealWaiver')}
+            hint={t(mealWaiver ? 'meals.waiver.on' : 'meals.waiver.off')}
+          />
+        </>
       ) : null}
       {user && isChanging ? <Start user={user} /> : null}
       {user?.pastRules.length > 0 && !isChanging ? (
