@@ -111,9 +111,13 @@ function answerable(entries, [{dueAt}]) {
 export function missedMealsByEntry(work) {
   const found = new Map();
   if (!work.some(({policy}) => checksMeals(policy))) return found;
-  const shifts = shiftsOf(work).filter(([{policy}]) => checksMeals(policy));
-  for (const date of new Set(shifts.map(([{workDate}]) => workDate))) {
-    const ofDate = shifts.filter(([{workDate}]) => workDate === date);
+  const byDate = new Map();
+  for (const shift of shiftsOf(work)) {
+    const [{workDate: date, policy}] = shift;
+    if (checksMeals(policy))
+      byDate.set(date, [...(byDate.get(date) ?? []), shift]);
+  }
+  for (const [date, ofDate] of byDate) {
     const missed = ofDate.flatMap(missedIn);
     if (missed.length === 0) continue;
     const entries = ofDate
