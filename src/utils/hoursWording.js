@@ -1,4 +1,5 @@
-import {PAY_CODES} from '@punchwell/rules/payCodes';
+import {PAY_CODES, sumHours} from '@punchwell/rules/payCodes';
+import {signedDuration} from './wording';
 
 /** A line of hours in words, such as "2 h overtime". `write` words its minutes. */
 export const lineText = (t, {code, minutes}, write) =>
@@ -6,6 +7,12 @@ export const lineText = (t, {code, minutes}, write) =>
     length: write(minutes),
     name: t(`payCodes.${code}`).toLowerCase(),
   });
+
+/** Changed lines added up by code, each in words such as "+2 h overtime". */
+export const changeTexts = (t, f, lines) =>
+  sumHours(lines).map(line =>
+    lineText(t, line, minutes => signedDuration(f, minutes)),
+  );
 
 /** Whether a line is paid on top of plain time: overtime, double time or a premium. */
 export function isExtra({code}) {

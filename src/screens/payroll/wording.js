@@ -1,17 +1,11 @@
 import {sumHours} from '@punchwell/rules/payCodes';
 import {PAYROLL_FORMATS} from '@punchwell/rules/payrollFormats';
-import {lineText} from '@utils/hoursWording';
-import {joinFacts, signedDuration} from '@utils/wording';
+import {changeTexts, lineText} from '@utils/hoursWording';
+import {joinFacts} from '@utils/wording';
 
 /** Lines added up by code, each in words such as "2 h overtime". */
 export const hoursTexts = (t, f, lines) =>
   sumHours(lines).map(line => lineText(t, line, f.duration));
-
-/** The same with signs. */
-export const changeTexts = (t, f, lines) =>
-  sumHours(lines).map(line =>
-    lineText(t, line, minutes => signedDuration(f, minutes)),
-  );
 
 /** Lines that cancel out have only moved between jobs or sites. */
 export const changeText = (t, f, lines) =>

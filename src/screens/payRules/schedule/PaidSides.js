@@ -7,8 +7,8 @@ import ErrorNotice from '@components/feedback/ErrorNotice';
 import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
 import {useOpeningBalanceQuery} from '@redux/endpoints/payRules';
-import {lineText} from '@utils/hoursWording';
-import {joinFacts, signedDuration} from '@utils/wording';
+import {changeTexts} from '@utils/hoursWording';
+import {joinFacts} from '@utils/wording';
 
 /** The total on each side of `payFrom`, so that a wrong day shows before anyone is paid twice, or never. */
 export default function PaidSides({payFrom}) {
@@ -20,9 +20,7 @@ export default function PaidSides({payFrom}) {
 
   const total = side =>
     sides ? f.duration(minutesOf(sides[side])) : t('common.loading');
-  const carried = sides?.carried.map(line =>
-    lineText(t, line, minutes => signedDuration(f, minutes)),
-  );
+  const carried = sides && joinFacts(...changeTexts(t, f, sides.carried));
   return (
     <Card outlined>
       <FactRow
@@ -36,9 +34,9 @@ export default function PaidSides({payFrom}) {
         label={t('payRules.paid.after', {date: f.dayMonth(payFrom)})}
         value={total('unpaid')}
       />
-      {carried?.length > 0 ? (
+      {carried ? (
         <Text variant="caption" color="secondary">
-          {t('payRules.paid.carried', {hours: joinFacts(...carried)})}
+          {t('payRules.paid.carried', {hours: carried})}
         </Text>
       ) : null}
     </Card>

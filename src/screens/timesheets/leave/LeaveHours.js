@@ -3,13 +3,12 @@ import {statedMinutes} from '@punchwell/rules/leavePlan';
 import {groupBy} from '@punchwell/rules/totals';
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import FactRow from '@components/cards/FactRow';
 import Notice from '@components/feedback/Notice';
 import SwitchField from '@components/inputs/SwitchField';
+import useFewNames from '@hooks/useFewNames';
 import useFormats from '@hooks/useFormats';
 import useRecordRange from '@hooks/useRecordRange';
-import {selectUsers} from '@redux/selectors';
 import DayHours from './DayHours';
 import draftOf from './draft';
 import EachDayField from './EachDayField';
@@ -19,19 +18,8 @@ import {useDayFacts} from './useLeaveRecords';
 const NAMES_SHOWN = 5;
 
 function PeopleNotice({title, plans}) {
-  const {t} = useTranslation();
-  const f = useFormats();
-  const users = useSelector(selectUsers);
-  const shown = plans.slice(0, NAMES_SHOWN);
-  const names = shown.map(({userId}) => f.name(users[userId])).join(', ');
-  const more = plans.length - shown.length;
-  return (
-    <Notice
-      tone="yellow"
-      title={title}
-      text={more > 0 ? t('team.waiting.andMore', {names, more}) : names}
-    />
-  );
+  const whose = useFewNames(NAMES_SHOWN);
+  return <Notice tone="yellow" title={title} text={whose(plans)} />;
 }
 
 /** The leave form's hours for each date, and what they come to. */

@@ -10,8 +10,8 @@ import useFormats from '@hooks/useFormats';
 import useRecordRange from '@hooks/useRecordRange';
 import {selectOrg, selectUsers} from '@redux/selectors';
 import {selectEntriesOf} from '@redux/timesheetSelectors';
-import {isExtra, lineText} from '@utils/hoursWording';
-import {joinFacts, signedDuration} from '@utils/wording';
+import {changeTexts, isExtra} from '@utils/hoursWording';
+import {joinFacts} from '@utils/wording';
 
 // A fortnight's limit reaches this far from a week.
 const DAYS_AROUND = 14;
@@ -41,14 +41,12 @@ export default function PayEffect({userId, entry, times}) {
   const {dates, wasOutdated} = payEffect(org, person, entries, changed);
   if (!wasOutdated && !dates.some(({hours}) => hours.some(isExtra)))
     return null;
-  const signed = line =>
-    lineText(t, line, minutes => signedDuration(f, minutes));
 
   return (
     <Notice tone="violet" icon="scale-balance" title={t('hours.effect.title')}>
       {dates.map(({date, hours}) => (
         <Text key={date} variant="note">
-          {`${f.day(date)}: ${joinFacts(...hours.map(signed))}`}
+          {`${f.day(date)}: ${joinFacts(...changeTexts(t, f, hours))}`}
         </Text>
       ))}
       {wasOutdated ? (

@@ -9,6 +9,7 @@ import FormScreen from '@components/forms/FormScreen';
 import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
 import useClientId from '@hooks/useClientId';
+import useConfirmation from '@hooks/useConfirmation';
 import useFormats from '@hooks/useFormats';
 import useSave from '@hooks/useSave';
 import useToday from '@hooks/useToday';
@@ -102,13 +103,8 @@ export default function PersonFormScreen({navigation, route}) {
   const [saveRules] = useSavePersonRulesMutation();
   const saveAndSync = useSave();
   const preview = usePreview();
-  // While a new role waits to be confirmed: the `person` as typed, and how to `answer`.
-  const [question, setQuestion] = useState(null);
-
-  const confirmRole = values =>
-    new Promise(answer =>
-      setQuestion({person: {...user, ...values}, answer}),
-    ).finally(() => setQuestion(null));
+  const [roleChange, ask] = useConfirmation();
+  const confirmRole = values => ask({person: {...user, ...values}});
 
   /** The address goes by itself, so that a slow mail leaves no doubt about the other changes. */
   async function saveWithOwnEmail({email, ...changes}) {
@@ -171,13 +167,7 @@ export default function PersonFormScreen({navigation, route}) {
       <PersonFields user={user} />
       {user ? <DeactivateButton user={user} /> : null}
       {preview.sheet}
-      {question ? (
-        <RoleChangeSheet
-          person={question.person}
-          onConfirm={() => question.answer(true)}
-          onClose={() => question.answer(false)}
-        />
-      ) : null}
+      {roleChange ? <RoleChangeSheet {...roleChange} /> : null}
     </FormScreen>
   );
 }
