@@ -3,11 +3,11 @@ import {overlaps} from '../entryChecks.js';
 import {canBeVerified, runningEntry} from '../provisional.js';
 import {earlier, queuedFlags} from '../punches.js';
 import {Refusal} from '../refusal.js';
+import {countedAmong} from '../standing.js';
 import {chosenJob} from './chosenJob.js';
 import {
   PROPOSED,
   combine,
-  countedAmong,
   newEntry,
   pendingFor,
   withStanding,

@@ -1,6 +1,7 @@
 import {overlaps} from '../entryChecks.js';
 import {HOLD_FLAGS} from '../flags.js';
 import {CLOCK_IN, punchChanges} from '../punches.js';
+import {countedAmong} from '../standing.js';
 
 // An effect is any part of what `applyPunch` answers. These are its outcomes.
 
@@ -35,9 +36,6 @@ export const newEntry = (person, clientId, clockIn) => ({
   standing: 'held',
   ...punchChanges(null, CLOCK_IN, clockIn),
 });
-
-export const countedAmong = entries =>
-  entries.filter(({standing}) => standing === 'counted');
 
 export const pendingFor = ({requests}, entry) =>
   requests.find(({entryId}) => entryId === entry.id);

@@ -1,6 +1,7 @@
 import {msBetween} from '../calendar.js';
 import {SKEW_LIMIT_MS, clampTime, earlier, later} from '../punches.js';
-import {CUT_SHORT, countedAmong} from './effects.js';
+import {countedAmong} from '../standing.js';
+import {CUT_SHORT} from './effects.js';
 
 // What a clock-in and "Ask my manager" have in common.
 

@@ -3,7 +3,6 @@ import {
   FLAGS,
   ROUTINE,
   SINGLY,
-  TIME_FLAGS,
   howToAccept,
   withTimeFlags,
 } from '@punchwell/rules/flags';
@@ -19,10 +18,6 @@ import {
   isPending,
   selectRequestList,
 } from './timesheetSelectors';
-
-/** Whether a punch was probably forgotten, so that accepting the entry would pay the wrong hours. */
-export const isForgotten = entry =>
-  entry.openFlags.some(flag => TIME_FLAGS.includes(flag));
 
 const gravity = ({group, entries}) =>
   group === 'routine' ? FLAGS.length : FLAGS.indexOf(entries[0].openFlags[0]);

@@ -1,12 +1,7 @@
 import {overlaps} from '@punchwell/rules/entryChecks';
 import {HOLD_FLAGS} from '@punchwell/rules/flags';
 import {HOURS_FIELDS} from '@punchwell/rules/overtime';
-import {
-  PROPOSED,
-  combine,
-  countedAmong,
-  withStanding,
-} from '@punchwell/rules/punch/effects';
+import {PROPOSED, combine, withStanding} from '@punchwell/rules/punch/effects';
 import {
   BREAK_END,
   BREAK_START,
@@ -15,6 +10,7 @@ import {
   punchChanges,
   wrongState,
 } from '@punchwell/rules/punches';
+import {countedAmong} from '@punchwell/rules/standing';
 import {wholeSecond} from '@punchwell/rules/wholeSeconds';
 import {blankEntry, saveEntry} from '../../record/saveEntry.js';
 
@@ -80,7 +76,7 @@ const endAt = ({changes: entry}, deactivatedAt) =>
     raise: ['account_ended'],
   };
 
-// Such as the same shift, typed in by a manager before this phone came back.
+// A manager may have typed in the same shift before this phone came back.
 const holdIfOverlapping = ({changes: entry}, others) =>
   entry.standing === 'counted' &&
   countedAmong(others).some(other => overlaps(other, entry)) && {
@@ -88,7 +84,7 @@ const holdIfOverlapping = ({changes: entry}, others) =>
     raise: ['overlap'],
   };
 
-/** A shift that was open in the backup held up every later one, until its end came back. */
+/** Counts the later entries that were held only because `stored` was still open in the backup. */
 export async function freeHeldEntries(w, stored, saved, others, options) {
   const entries = [saved, ...others];
   for (const held of others) {

@@ -76,8 +76,10 @@ test('a manager doesn’t get a person’s own settings, and nobody gets bookkee
   const {employee, manager} = await server.createTeam();
   const {changes} = await ok(manager.get('/sync'));
   const shown = person => changes.users.find(({id}) => id === person.id);
-  const {reminderLeadMin, locale, ...shared} = await ok(employee.get('/me'));
-  assert.deepEqual([reminderLeadMin, locale], [30, 'en']);
+  const {reminderLeadMin, locale, faceLearns, ...shared} = await ok(
+    employee.get('/me'),
+  );
+  assert.deepEqual([reminderLeadMin, locale, faceLearns], [30, 'en', false]);
   assert.deepEqual(shown(employee), shared);
   assert.deepEqual(shown(manager), await ok(manager.get('/me')));
   assert.ok(!('lastRevision' in changes.orgs[0]));

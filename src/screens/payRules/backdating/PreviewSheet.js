@@ -1,4 +1,3 @@
-import {sumHours} from '@punchwell/rules/payCodes';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -10,8 +9,8 @@ import Notice from '@components/feedback/Notice';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import useFormats from '@hooks/useFormats';
 import {selectUsers} from '@redux/selectors';
-import {lineText} from '@utils/hoursWording';
-import {joinFacts, signedDuration} from '@utils/wording';
+import {changeTexts} from '@utils/hoursWording';
+import {joinFacts} from '@utils/wording';
 
 /** Shows what `changes` of rules would do to the hours recorded since `from`, before anything is saved. */
 export default function PreviewSheet({
@@ -26,9 +25,7 @@ export default function PreviewSheet({
   const users = useSelector(selectUsers);
   const nameOf = ({userId}) => f.name(users[userId]);
   const byName = [...people].sort((a, b) => nameOf(a).localeCompare(nameOf(b)));
-  const signed = minutes => signedDuration(f, minutes);
-  const difference = hours =>
-    joinFacts(...hours.map(line => lineText(t, line, signed)));
+  const difference = hours => joinFacts(...changeTexts(t, f, hours));
 
   return (
     <ConfirmSheet
@@ -51,7 +48,7 @@ export default function PreviewSheet({
         <Notice
           tone="yellow"
           title={t('payRules.preview.affected', {count: people.length})}
-          text={difference(sumHours(people.flatMap(({hours}) => hours)))}
+          text={difference(people.flatMap(({hours}) => hours))}
         />
       ) : (
         <Notice tone="green" text={t('payRules.preview.unaffected')} />

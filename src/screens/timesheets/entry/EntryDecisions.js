@@ -1,4 +1,3 @@
-import {FORGOTTEN_FLAGS} from '@punchwell/rules/flags';
 import {isProvisional} from '@punchwell/rules/provisional';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
@@ -10,7 +9,7 @@ import useAction from '@hooks/useAction';
 import useSave from '@hooks/useSave';
 import {selectCanReview} from '@redux/accessSelectors';
 import {useAcceptEntriesMutation} from '@redux/endpoints/timesheets';
-import {isForgotten} from '@redux/reviewSelectors';
+import {isFlaggedForgotten} from '@redux/leavingSelectors';
 import {
   selectEntryInTheWay,
   selectPendingRequestFor,
@@ -31,7 +30,7 @@ function choicesFor(entry, isBlocked, hasRequest) {
   if (entry.standing === 'held') {
     return ['void', isBlocked ? 'edit' : 'count'];
   }
-  if (entry.openFlags.some(flag => FORGOTTEN_FLAGS.includes(flag))) {
+  if (isFlaggedForgotten(entry)) {
     return [entry.clockOut ? 'accept' : 'leaveOpen', 'end'];
   }
   if (entry.openFlags[0] === 'meal_missed') {
@@ -41,7 +40,9 @@ function choicesFor(entry, isBlocked, hasRequest) {
   if (entry.openFlags.length === 0) {
     return [change];
   }
-  return isForgotten(entry) ? ['accept', change] : [change, 'accept'];
+  return entry.openFlags.includes('long_break')
+    ? ['accept', change]
+    : [change, 'accept'];
 }
 
 export default function EntryDecisions({entry, resting}) {
