@@ -30,20 +30,20 @@ function replaces(later, made) {
   return hasPerson(later, made) && (isRedo || finishesIt);
 }
 
-function isUnpaid(change, standing) {
+function isUnpaid(change, inForce) {
   const isPaidLater = made =>
     change.workDate >= made.date &&
     made.date < made.to &&
-    standing.some(
+    inForce.some(
       later =>
         later.couldBePayroll && holds(later, change) && hasPerson(later, made),
     );
-  return standing.some(
+  return inForce.some(
     made => covers(made, change) && !holds(made, change) && !isPaidLater(made),
   );
 }
 
-async function standingExports(db, org) {
+async function exportsInForce(db, org) {
   const rows = await db('exports')
     .where({orgId: org.id})
     .orderBy(['revision', 'createdAt', 'id']);
@@ -82,8 +82,8 @@ const PAID = `
   having sum(sign * minutes) <> 0`;
 
 /** Begins the opening balance with the days that had been exported, so that an edit to them stays owed. */
-async function beginBalance(db, org, standing) {
-  const [last] = standing
+async function beginBalance(db, org, inForce) {
+  const [last] = inForce
     .filter(made => !made.userId && made.couldBePayroll)
     .map(made => ({...made, to: [made.to, addDays(made.date, -1)].sort()[0]}))
     .sort((a, b) => daysBetween(a.to, b.to));
@@ -107,13 +107,13 @@ export async function up(db) {
     'id',
     db('exports').select('orgId'),
   )) {
-    const standing = await standingExports(db, org);
+    const inForce = await exportsInForce(db, org);
     const changes = await db('payChanges')
       .where({orgId: org.id, settledAt: null})
       .select('id', 'userId', 'workDate', 'revision');
-    const unpaid = changes.filter(change => isUnpaid(change, standing));
+    const unpaid = changes.filter(change => isUnpaid(change, inForce));
     await db.raw(KEEP, [unpaid.map(({id}) => id)]);
-    await beginBalance(db, org, standing);
+    await beginBalance(db, org, inForce);
   }
   await db.raw('drop table exports, "payChanges"');
 }
