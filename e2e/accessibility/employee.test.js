@@ -119,7 +119,7 @@ test('settings, privacy and deleting the account', async () => {
   await check(ROUTES.PASSKEYS, 'No passkeys yet');
   await phone.tap('Back');
   await phone.tap('Privacy and data');
-  await check(ROUTES.PRIVACY, 'Name, email, role and sites');
+  await check(ROUTES.PRIVACY, 'Name, email, role, sites and any payroll ID');
 
   await phone.tap(/^Delete account/);
   await check(ROUTES.PRIVACY, 'What stays');
