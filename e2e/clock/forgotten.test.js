@@ -19,7 +19,7 @@ test('a forgotten clock-out is reminded of, put right offline, approved and paid
   await world.setTime(at(9, '16:55'));
   const phone = await world.openPhone({as: employee});
   await phone.see(/Shift starts in \d\smin/);
-  await world.setTime(at(9, '16:59'));
+  await world.setTime(at(9, '16:59:01'));
   await phone.tap('Clock In');
   await phone.see('Until 10:00 PM');
   await eventually(async () =>
