@@ -17,10 +17,10 @@ function useIsStacked() {
   return width / fontScale < THREE_COLUMNS;
 }
 
-function Line({label, recorded, proposed, changed, note}) {
+function Line({label, recorded, proposed, changed, note, alone}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const stacked = useIsStacked();
+  const stacked = useIsStacked() && !alone;
   const none = t('timesheets.none');
   return (
     <View
@@ -35,14 +35,16 @@ function Line({label, recorded, proposed, changed, note}) {
       <Text
         variant="caption"
         color="secondary"
-        style={[styles.label, stacked && styles.above]}>
+        style={[styles.label, stacked && styles.above, alone && styles.wide]}>
         {label}
       </Text>
-      <View style={styles.cell}>
-        <Text variant="label" color="secondary">
-          {recorded || '—'}
-        </Text>
-      </View>
+      {alone ? null : (
+        <View style={styles.cell}>
+          <Text variant="label" color="secondary">
+            {recorded || '—'}
+          </Text>
+        </View>
+      )}
       <View style={[styles.cell, changed && styles.changed]}>
         <Text
           variant="label"
@@ -93,18 +95,20 @@ export default function Comparison({entry, proposed, userId, workDate, brief}) {
 
   return (
     <View style={styles.table}>
-      <View aria-hidden style={[styles.line, styles.head]}>
-        {stacked ? null : <View style={styles.label} />}
-        {['recorded', 'proposed'].map(side => (
-          <View key={side} style={styles.cell}>
-            <Text variant="caption" color="secondary">
-              {t(`timesheets.compare.${side}`)}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {entry ? (
+        <View aria-hidden style={[styles.line, styles.head]}>
+          {stacked ? null : <View style={styles.label} />}
+          {['recorded', 'proposed'].map(side => (
+            <View key={side} style={styles.cell}>
+              <Text variant="caption" color="secondary">
+                {t(`timesheets.compare.${side}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      ) : null}
       {shown.map(line => (
-        <Line key={line.label} {...line} />
+        <Line key={line.label} {...line} alone={!entry} />
       ))}
       {proposed.clockOut ? (
         <Line
@@ -112,6 +116,7 @@ export default function Comparison({entry, proposed, userId, workDate, brief}) {
           recorded={entry?.clockOut && f.duration(entry.workedMin)}
           proposed={f.duration(workedMin)}
           changed={gainMin !== 0}
+          alone={!entry}
           note={entry?.clockOut && gainMin !== 0 && signedDuration(f, gainMin)}
         />
       ) : null}
@@ -128,7 +133,8 @@ const useStyles = makeStyles(({colors, washes, fonts, space, radius}) => ({
   },
   line: {flexDirection: 'row', flexWrap: 'wrap'},
   head: {backgroundColor: colors.inset},
-  ruled: {borderTopWidth: 1, borderTopColor: colors.divider},
+  // With no heading, the first line's rule hides under the table's border.
+  ruled: {marginTop: -1, borderTopWidth: 1, borderTopColor: colors.divider},
   label: {width: '30%', paddingLeft: space.sm, paddingVertical: 6},
   cell: {
     flexBasis: '34%',
@@ -137,6 +143,7 @@ const useStyles = makeStyles(({colors, washes, fonts, space, radius}) => ({
     paddingRight: 2,
     paddingVertical: 6,
   },
+  wide: {width: '38%'},
   above: {width: '100%', paddingBottom: 0},
   changed: {backgroundColor: washes.blue},
   bold: {fontFamily: fonts.semiBold},
