@@ -32,6 +32,7 @@ test('asking starts a shift from the first try, which runs on once it is approve
   await tap('Send request');
   await see(UNAPPROVED);
   expect(screen.queryByText(/Clocked in at/)).toBeNull();
+  expect(screen.queryByText('This week')).toBeNull();
   await punch('Start Break');
   await see('On break');
 
@@ -46,6 +47,7 @@ test('asking starts a shift from the first try, which runs on once it is approve
   await gone(UNAPPROVED);
   await gone('Waiting for your manager');
   await see('On break');
+  await see('This week');
 });
 
 test('the time and the site can be changed, but not to a time still to come', async () => {

@@ -25,6 +25,22 @@ test('a clock-out away from the site gets the offer, which stays closed once dis
   expect(screen.queryByText('Did you leave earlier?')).toBeNull();
 });
 
+test('notices of one kind come one at a time, newest first', async () => {
+  const {employee, phone} = await workFor({hours: 2}, {position: 'away'});
+  const awayAt = time => `Your ${time} clock-out was made away from the site.`;
+  await tap('Clock Out');
+  await see(awayAt('11:00 AM'));
+  await later(world, phone, {hours: 1});
+  await world.clockIn(employee);
+  await later(world, phone, {hours: 2});
+  await punch('Clock Out');
+  await see(awayAt('2:00 PM'));
+  expect(screen.queryByText(awayAt('11:00 AM'))).toBeNull();
+
+  await tap('Dismiss: Did you leave earlier?');
+  await see(awayAt('11:00 AM'));
+});
+
 test('a very long break gets the offer for a day', async () => {
   const {phone} = await workFor({hours: 3});
   await tap('Start Break');
@@ -58,7 +74,7 @@ test('a queued selfie that failed is told until a manager has reviewed it', asyn
   await gone('A face check didn’t pass');
 });
 
-test('a queued shift that collided is said to wait for the manager', async () => {
+test('a queued shift that collided runs on, and is said to wait for the manager', async () => {
   const {manager, employee} = await world.createTeam();
   const phone = await world.renderApp({as: employee});
   await see('Clocked out');
@@ -73,7 +89,8 @@ test('a queued shift that collided is said to wait for the manager', async () =>
 
   await phone.goOnline();
   await see('A shift is waiting for your manager');
-  await see('Clocked out');
+  await see('Clocked in');
+  await see('Counts once your manager approves');
   await tap('See the shift');
   await gone('A shift is waiting for your manager');
 });

@@ -4,7 +4,6 @@ import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
 import {ROUTES} from '@constants/routes';
 import {selectMySites, selectNeedsEnrolment} from '@redux/punchSelectors';
-import LearningOffer from './LearningOffer';
 
 /** Whatever stands between the person and a right punch just now. */
 export default function Guidance({entry}) {
@@ -33,7 +32,6 @@ export default function Guidance({entry}) {
           text={t('refusals.no_site')}
         />
       )}
-      {hasSite && !entry ? <LearningOffer /> : null}
     </>
   );
 }

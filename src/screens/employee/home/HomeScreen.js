@@ -19,6 +19,7 @@ import ClockDeck from './ClockDeck';
 import Decisions from './Decisions';
 import FailedPunchCard from './FailedPunchCard';
 import Guidance from './Guidance';
+import LearningOffer from './LearningOffer';
 import LockNotice from './LockNotice';
 import News from './News';
 import Shifts from './Shifts';
@@ -47,6 +48,11 @@ export default function HomeScreen() {
   const {height, fontScale} = useWindowDimensions();
   const cramped = height / fontScale < CRAMPED_HEIGHT;
   const greeting = useGreeting(now);
+  const isIdle = !entry && !failed && !Question;
+  // A forgotten shift would fill the totals with hours that nobody worked, and beside the
+  // timer of one that doesn't count yet they would stand still.
+  const showsTotals =
+    !(Question && question.entry === entry) && entry?.standing !== 'held';
 
   return (
     <Screen
@@ -71,11 +77,11 @@ export default function HomeScreen() {
         <News now={now} onSendEnd={setEnding} />
         <AskedNotice now={now} />
         <RestoreNotices />
-        {entry || failed || Question ? null : <ConfirmPrompt />}
-        {/* A forgotten shift would fill them with hours that nobody worked. */}
-        {Question && question.entry === entry ? null : <Totals entry={entry} />}
+        {isIdle ? <ConfirmPrompt /> : null}
+        {showsTotals ? <Totals entry={entry} /> : null}
         <Decisions now={now} />
         <Shifts entry={entry} now={now} />
+        {isIdle ? <LearningOffer /> : null}
       </ScreenBody>
       <ClockDeck
         entry={entry}

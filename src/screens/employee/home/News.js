@@ -56,16 +56,24 @@ function Item({kind, entry, rest, onSendEnd, onDismiss}) {
   );
 }
 
-/** What has become of recent punches, and offers to put a doubtful time right. */
+const isNewestOfItsKind = ({kind}, index, news) =>
+  news.findIndex(each => each.kind === kind) === index;
+
+/**
+ * What has become of recent punches, and offers to put a doubtful time right. After a week with
+ * no signal there may be many alike, so each waits until the newer one has gone.
+ */
 export default function News({now, onSendEnd}) {
   const {punches} = useServices();
   const news = useSelector(state => selectNews(state, now));
-  return news.map(({key, ...item}) => (
-    <Item
-      key={key}
-      {...item}
-      onSendEnd={onSendEnd}
-      onDismiss={() => punches.dismissNotice(key)}
-    />
-  ));
+  return news
+    .filter(isNewestOfItsKind)
+    .map(({key, ...item}) => (
+      <Item
+        key={key}
+        {...item}
+        onSendEnd={onSendEnd}
+        onDismiss={() => punches.dismissNotice(key)}
+      />
+    ));
 }
