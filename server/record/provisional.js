@@ -3,8 +3,24 @@ import {
   proposedTimes,
   proposesNothing,
 } from '@punchwell/rules/corrections';
-import {isProvisional} from '@punchwell/rules/provisional';
+import {isProvisional, isSameArrival} from '@punchwell/rules/provisional';
 import {pendingCorrection} from './corrections.js';
+
+/** The running provisional entry that a manager means by adding an open one with these fields, if any. */
+export async function provisionalMeantBy(
+  {tx},
+  {userId, clockIn, clockOut, breaks},
+) {
+  if (clockOut || breaks?.length > 0) return null;
+  const running = {userId, standing: 'held', clockOut: null};
+  const latest = {orderBy: ['-clockIn'], limit: 1};
+  const [entry] = await tx.list('entries', running, latest);
+  const isMeant =
+    isProvisional(entry) &&
+    (clockIn < entry.clockIn || isSameArrival(clockIn, entry.clockIn)) &&
+    entry.breaks.every(({start}) => clockIn <= start);
+  return isMeant ? entry : null;
+}
 
 /** How a manager has answered a request by counting or voiding its entry, if they have. */
 function answerGiven(entry, request) {

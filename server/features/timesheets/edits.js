@@ -12,6 +12,7 @@ import {checkSite, findFor, findPersonFor} from '../../access/scope.js';
 import {requireReason} from '../../record/audit.js';
 import {inWholeSeconds} from '../../record/entries.js';
 import {checkJobs} from '../../record/entryJobs.js';
+import {provisionalMeantBy} from '../../record/provisional.js';
 import {blankEntry, saveEntry} from '../../record/saveEntry.js';
 import {effectOfEditedPart, findMovedSwitches} from '../../record/switches.js';
 import {saveOnce} from '../../saveOnce.js';
@@ -53,6 +54,13 @@ export async function saveTyped(w, stored, typed, options) {
   return saveEntry(w, latest, all, {...options, ...flags, user});
 }
 
+/** Clocking in by hand someone who has asked their manager counts the shift that they are on. */
+async function saveNew(w, fields, options) {
+  const asked = await provisionalMeantBy(w, fields);
+  const counted = asked && {standing: 'counted', breaks: asked.breaks};
+  return saveTyped(w, asked, {...fields, ...counted}, options);
+}
+
 /** Saves an entry's form once. `stored` is null for a new entry. */
 function saveForm(w, actor, stored, body) {
   const scope = [actor.id, stored?.id ?? body.userId];
@@ -62,7 +70,9 @@ function saveForm(w, actor, stored, body) {
     requireReason(reason);
     if (entry) checkVersion(entry, ownVersion ?? version);
     const options = {actorId: actor.id, cause: 'edit', reason};
-    return saveTyped(w, entry, changes, options);
+    return entry
+      ? saveTyped(w, entry, changes, options)
+      : saveNew(w, changes, options);
   });
 }
 

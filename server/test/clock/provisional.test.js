@@ -328,3 +328,22 @@ test('a clock-in takes its provisional shift over even if a later shift arrived 
     [request.entryId, [240, 240]],
   );
 });
+
+test('a manager who clocks them in by hand counts that shift, and starts no second one', async () => {
+  const {ask, live, record, statuses, manager, employee, site} = await setUp();
+  const {entryId} = await ask('09:00');
+  await live('start', '10:00', entryId);
+  await live('end', '10:30', entryId);
+  const form = {
+    siteId: site.id,
+    clockIn: at('08:55'),
+    breaks: [],
+    reason: 'Saw them arrive',
+    clientId: randomUUID(),
+  };
+  const add = () => ok(manager.post(`/people/${employee.id}/entries`, form));
+  assert.deepEqual([(await add()).id, (await add()).id], [entryId, entryId]);
+  await live('out', '13:00', entryId);
+  assert.deepEqual(await record(), ['08:55-13:00 counted 215']);
+  assert.deepEqual(await statuses(), ['approved']);
+});
