@@ -12,7 +12,12 @@ import {workDateOf} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
 import {checkSite, find} from '../../access/scope.js';
 import {insertCorrection, pendingCorrection} from '../../record/corrections.js';
-import {findCollision, overlapRefusal, startOf} from '../../record/entries.js';
+import {
+  findCollision,
+  inWholeSeconds,
+  overlapRefusal,
+  startOf,
+} from '../../record/entries.js';
 import {writeOwn} from '../../record/requests.js';
 import {blankEntry} from '../../record/saveEntry.js';
 import {findMovedSwitches} from '../../record/switches.js';
@@ -22,12 +27,12 @@ import {joinNotes, requireNote} from './requests.js';
 /** What the request would change in `entry`. Refuses now whatever approving it would be refused for. */
 async function checkedProposal(w, entry, body, pending) {
   const asked = proposedTimes(entry, pending);
-  const wanted = {
-    ...entry,
+  const times = await inWholeSeconds(w.tx, entry, {
     clockIn: body.proposedIn ?? asked.clockIn,
     clockOut: body.proposedOut ?? asked.clockOut,
     breaks: body.proposedBreaks ?? asked.breaks,
-  };
+  });
+  const wanted = {...entry, ...times};
   refuseProblem(timesProblem(wanted, w.now));
   const {neighbours} = await findMovedSwitches(w, entry, wanted);
   const givingWay = neighbours.map(each => each.entry.id);

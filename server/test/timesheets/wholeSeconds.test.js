@@ -46,3 +46,17 @@ test('a fraction that version 1.0 kept survives an edit, and another entry can s
   const next = await ok(post({clockIn: clockOut, clockOut: monday('11:00')}));
   assert.equal(next.clockIn, clockOut);
 });
+
+test('a missed shift that is sent again with other fractions is one request', async () => {
+  const {employee} = await newTeam(server);
+  const ask = ms =>
+    ok(
+      employee.post('/corrections', {
+        proposedIn: monday('07:00', ms),
+        proposedOut: monday('10:00'),
+        note: 'Flat phone',
+      }),
+    );
+  const [first, second] = [await ask(900), await ask(100)];
+  assert.deepEqual([second.id, second.proposedIn], [first.id, monday('07:00')]);
+});
