@@ -2,6 +2,7 @@ import {
   ABSENCES,
   holdsDate,
   isDayOff,
+  isPaid,
   leaveMinutes,
   workOn,
   workedMinutesOn,
@@ -13,6 +14,10 @@ import {groupBy} from './totals.js';
 // A `record` is `{org, shifts, entries, leave, now}`, with one person's rows on the dates at hand.
 
 const DAY_MIN = LIMITS.leaveMinutes.max;
+/** What a working day is taken to be at most, where no shift says. */
+const UNSCHEDULED_MIN = 12 * 60;
+/** People come a little early, and leave a little late. */
+const SPARE_MIN = 30;
 
 /**
  * Gives each day of one person's leave its `minutes` and `portion`. `stated` is what was typed:
@@ -68,6 +73,16 @@ export const leaveProblem = (days, record) =>
     .filter(day => !isDayOff(day))
     .map(day => ({code: dayProblem(day, record), date: day.date}))
     .find(({code}) => code) ?? null;
+
+/** Whether work on a day of absence is doubtful: any on a whole day, and on part of one, work that the leave also pays for. */
+export function clashesWithWork(day, {org, shifts, entries}) {
+  const {date, portion, minutes} = day;
+  if (portion === 'whole') return true;
+  const scheduled = scheduledMinutes(shiftsByDate(org, shifts).get(date) ?? []);
+  const closed = {entries: entries.filter(entry => entry.clockOut)};
+  const together = minutes + workedMinutesOn(date, closed);
+  return isPaid(day) && together > (scheduled || UNSCHEDULED_MIN) + SPARE_MIN;
+}
 
 /** The days of one request as one thing, which has the `id` of its first. */
 export function leaveRequest(rows) {

@@ -9,6 +9,7 @@ import {
 } from '@punchwell/rules/entryChecks';
 import {withTimeFlags} from '@punchwell/rules/flags';
 import {figuresOf} from '@punchwell/rules/overtime';
+import {combine} from '@punchwell/rules/punch/effects';
 import {NO_PLACE_OUT} from '@punchwell/rules/punch/positions';
 import {DECISIONS, EDITS, flagsAfter} from '@punchwell/rules/settling';
 import {stateOf} from '@punchwell/rules/workedTime';
@@ -17,7 +18,7 @@ import {redateRequests} from './corrections.js';
 import {jobOfNewEntry} from './entryJobs.js';
 import {expectedEndAfter} from './expectedEnd.js';
 import {hoursOfSave, knockOnIn} from './hours.js';
-import {ABSENT} from './leave.js';
+import {leaveFlagAfter} from './leave.js';
 import {dropPosition} from './livePosition.js';
 import {flagsAfterOwnEdit} from './ownEdits.js';
 import {followProvisional} from './provisional.js';
@@ -80,16 +81,6 @@ function withChanges(before, changes) {
   };
 }
 
-/** The `{raise, lower}` of a save, with `on_leave` looked up afresh if the entry is new to its date. */
-async function flagChanges(w, before, entry, {raise = [], lower = []}) {
-  const {userId, workDate: date, standing} = entry;
-  const wasThere = before.workDate === date && before.standing === standing;
-  if (standing !== 'counted' || wasThere) return {raise, lower};
-  return (await w.tx.count('leave', {userId, date, ...ABSENT})) > 0
-    ? {raise: [...raise, 'on_leave'], lower}
-    : {raise, lower: [...lower, 'on_leave']};
-}
-
 /**
  * `stored`, once a backdated rule that is still on its way to this person has reached them. The
  * hours that it moves are then put down to the rule, and not to this save.
@@ -124,10 +115,13 @@ export async function saveEntry(w, stored, changes, options) {
   const {figures, knockOn} = await hoursOfSave(w, stored, entry, options.user);
   Object.assign(entry, figures, await expectedEndAfter(w, before, entry));
 
-  const flags = await flagChanges(w, before, entry, options);
+  const {raise, lower} = combine(
+    options,
+    await leaveFlagAfter(w, before, entry),
+  );
   Object.assign(
     entry,
-    flagsAfter(before, entry, {...flags, cause, now: w.now}),
+    flagsAfter(before, entry, {raise, lower, cause, now: w.now}),
   );
   if (isDeepStrictEqual(entry, {...before})) return stored;
   if (EDITS.includes(cause)) {

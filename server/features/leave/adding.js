@@ -94,7 +94,7 @@ async function saveDays(w, actor, fields, earlier) {
     .map((day, i) => ({...day, requestId, id: i ? randomUUID() : requestId}));
   await w.insertMany('leave', days);
   const approved = days.filter(({status}) => status === 'approved');
-  if (approved.length > 0) await afterApproval(w, actor, approved);
+  if (approved.length > 0) await afterApproval(w, actor, approved, recordOf);
   return days[0];
 }
 

@@ -77,7 +77,7 @@ async function approve(w, actor, asked, answer) {
     days.map(({id, minutes, portion}) => ({id, userId, minutes, portion})),
   );
   const approved = await updateAll(w, days, approval(w, actor, answer.reason));
-  await afterApproval(w, actor, approved);
+  await afterApproval(w, actor, approved, () => record);
   return approved;
 }
 

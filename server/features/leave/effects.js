@@ -1,13 +1,14 @@
-import {ABSENCES} from '@punchwell/rules/leave';
+import {ABSENCES, isDayOff} from '@punchwell/rules/leave';
+import {clashesWithWork} from '@punchwell/rules/leavePlan';
 import {decision} from '../../record/requests.js';
 import {saveEntry} from '../../record/saveEntry.js';
 
 // What follows from approving days of leave, and from taking that back.
 
-/** Saves, with `options`, each entry that meets `where` on a whole day of absence. */
+/** Saves, with `options`, each entry that meets `where` on a day of absence. */
 async function reflagEntries(w, days, where, options) {
   const absent = days.filter(
-    ({type, portion}) => portion === 'whole' && ABSENCES.includes(type),
+    day => !isDayOff(day) && ABSENCES.includes(day.type),
   );
   const keys = new Set(absent.map(day => day.userId + day.date));
   const entries = await w.tx.list('entries', {
@@ -29,9 +30,12 @@ export const approval = (w, actor, reason) => ({
   approvedAt: w.now,
 });
 
-export async function afterApproval(w, actor, days) {
+export async function afterApproval(w, actor, days, recordOf) {
   const why = {actorId: actor.id, cause: 'leave', raise: ['on_leave']};
-  await reflagEntries(w, days, {standing: 'counted'}, why);
+  const clashing = days.filter(day =>
+    clashesWithWork(day, recordOf(day.userId)),
+  );
+  await reflagEntries(w, clashing, {standing: 'counted'}, why);
 }
 
 /** Cancelled days are `rejected`, and their `approvedAt` tells them from those never approved. */
