@@ -9,7 +9,7 @@ import {breakLengthMs, elapsedMs} from './workedTime.js';
 /** Accepting it unseen could pay the wrong hours, so its entry is decided by itself. */
 export const SINGLY = 'singly';
 /** Its entry has a card of its own in Review, and can be accepted along with others. */
-export const IN_BULK = 'inBulk';
+const IN_BULK = 'inBulk';
 /** It is nearly always harmless, so a person's entries share one card. */
 export const ROUTINE = 'routine';
 

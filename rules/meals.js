@@ -13,7 +13,7 @@ import {workedSpans} from './workedTime.js';
 // The meal breaks of a rule set that has `meals`. Everything here takes one person's work as
 // `{entry, workDate, policy}`, in clock-in order.
 
-export const MEAL_MIN = 30;
+const MEAL_MIN = 30;
 export const MEAL_PREMIUM = {code: 'meal_premium', minutes: 60};
 export const MEAL_CHOICES = ['pay', 'waive'];
 export const MEAL_PROBLEMS = ['missed', 'short', 'late'];
@@ -29,7 +29,7 @@ const RESTS = {paidBreakMaxMin: 20};
 /** After this long away, work on the same date is a new shift, with meals of its own. */
 const BETWEEN_SHIFTS_MS = 8 * HOUR_MS;
 
-export const checksMeals = ({meals, hourly}) => Boolean(meals && hourly);
+const checksMeals = ({meals, hourly}) => Boolean(meals && hourly);
 
 /** Work in the groups that are read together, across a Switch or a clock-out for a meal. */
 function shiftsOf(work) {

@@ -1,6 +1,6 @@
 import {msBetween} from './calendar.js';
 import {OVERTIME_RULES, reasonsByEntry} from './hours/limits.js';
-import {LONGEST_GAP_MS, piecesOf} from './hours/pieces.js';
+import {followsOn, piecesOf} from './hours/pieces.js';
 import {MEAL_PREMIUM, mealChoiceOf, missedMealsByEntry} from './meals.js';
 import {minutesOf, sumHours} from './payCodes.js';
 import {policyOn, workDateOf} from './payRules.js';
@@ -52,9 +52,7 @@ const byTimes = (a, b) =>
 /** The entry that a Switch ended to begin this one, unless an edit has since parted them. */
 function switchedFrom(entry, entriesById) {
   const last = entriesById.get(entry.continuesId);
-  if (!last || !addsUp(last)) return null;
-  const gap = msBetween(last.clockOut, entry.clockIn);
-  return gap >= 0 && gap <= LONGEST_GAP_MS ? last : null;
+  return last && addsUp(last) && followsOn(last, entry) ? last : null;
 }
 
 function dateOf(org, entry, entriesById) {

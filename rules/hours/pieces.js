@@ -1,4 +1,4 @@
-import {DAY_MS, MINUTE_MS, addDays, msAtLocal} from '../calendar.js';
+import {DAY_MS, MINUTE_MS, addDays, msAtLocal, msBetween} from '../calendar.js';
 import {MIDNIGHT} from '../payRules.js';
 import {workedSpans} from '../workedTime.js';
 import {dayOf} from './days.js';
@@ -8,6 +8,12 @@ import {dayOf} from './days.js';
 
 /** A shift, or a run of work, goes on across a gap of up to this. */
 export const LONGEST_GAP_MS = 90 * MINUTE_MS;
+
+/** Whether `next` begins soon enough after the closed entry `last` to be the same shift. */
+export function followsOn(last, next) {
+  const gap = msBetween(last.clockOut, next.clockIn);
+  return gap >= 0 && gap <= LONGEST_GAP_MS;
+}
 
 /** A wrong clock can make an entry last decades. All that follows this many days of one counts in the last. */
 export const MOST_DAYS_CUT = 31;

@@ -10,7 +10,7 @@ import {NOT_APPLIED, combine, withStanding} from './effects.js';
 import {clockOutPosition} from './positions.js';
 
 // The person worked on after a manager had voided the entry, so the manager should look again.
-const BACK_TO_REVIEW = {
+export const BACK_TO_REVIEW = {
   changes: {standing: 'held'},
   raise: ['voided_while_open'],
 };

@@ -22,6 +22,7 @@ import {
   pendingFor,
   withStanding,
 } from './effects.js';
+import {BACK_TO_REVIEW} from './openEntry.js';
 import {NO_PLACE_OUT, clockInPosition} from './positions.js';
 import {endAtDeactivation} from './starting.js';
 
@@ -69,13 +70,11 @@ const alsoEnded = ({ended}, ...effects) => ({
 function switchRunning(known, punch, entry) {
   const at = clampTime(entry, punch.at, known.now);
   const effect = divide(known, punch, entry, at);
-  // They worked on after a manager had voided the entry, so the manager should look again.
-  const raise = ['voided_while_open'];
   return combine(
     effect,
     entry.standing === 'void' && {
-      raise,
-      ...alsoEnded(effect, {changes: {standing: 'held'}, raise}),
+      raise: BACK_TO_REVIEW.raise,
+      ...alsoEnded(effect, BACK_TO_REVIEW),
     },
     endAtDeactivation(known, effect.changes),
   );

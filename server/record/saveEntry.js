@@ -12,6 +12,7 @@ import {figuresOf} from '@punchwell/rules/overtime';
 import {combine} from '@punchwell/rules/punch/effects';
 import {NO_PLACE_OUT} from '@punchwell/rules/punch/positions';
 import {DECISIONS, EDITS, flagsAfter} from '@punchwell/rules/settling';
+import {isOnTheClock} from '@punchwell/rules/standing';
 import {stateOf} from '@punchwell/rules/workedTime';
 import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
@@ -24,8 +25,6 @@ import {flagsAfterOwnEdit} from './ownEdits.js';
 import {followProvisional} from './provisional.js';
 import {restatePerson} from './restate.js';
 import {effectOnNextPart} from './switches.js';
-
-const isOnTheClock = entry => entry?.standing === 'counted' && !entry.clockOut;
 
 /** An entry before its first punch. */
 export const blankEntry = () => ({

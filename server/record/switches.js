@@ -1,6 +1,5 @@
-import {msBetween} from '@punchwell/rules/calendar';
 import {HOLD_FLAGS, SHIFT_FLAGS} from '@punchwell/rules/flags';
-import {LONGEST_GAP_MS} from '@punchwell/rules/hours/pieces';
+import {followsOn} from '@punchwell/rules/hours/pieces';
 import {isProvisional} from '@punchwell/rules/provisional';
 import {combine, withStanding} from '@punchwell/rules/punch/effects';
 import {movedSwitches, shiftStart} from '@punchwell/rules/switches';
@@ -10,8 +9,7 @@ import {overlapping} from './entries.js';
 
 /** The effect on `next` of being, or no longer being, one shift with `last`. */
 function joinEffect(last, next) {
-  const gap = last?.clockOut ? msBetween(last.clockOut, next.clockIn) : -1;
-  if (gap >= 0 && gap <= LONGEST_GAP_MS && last.standing !== 'void') {
+  if (last?.clockOut && followsOn(last, next) && last.standing !== 'void') {
     return {changes: {firstClockIn: shiftStart(last)}, lower: ['lone_switch']};
   }
   // It is left with no clock-in, and so no face check, of its own.

@@ -23,7 +23,7 @@ export function checkVersion(entry, version) {
   }
 }
 
-/** `saveEntry` for values that a person typed, which are held to more than punches are. */
+/** `saveEntry` for values that a person typed, which get stricter checks than punches do. */
 export async function saveTyped(w, stored, typed, options) {
   const before = stored ?? blankEntry();
   const changes = await inWholeSeconds(w.tx, before, typed);

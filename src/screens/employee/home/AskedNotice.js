@@ -14,7 +14,7 @@ import {
 import {selectPendingRequestFor} from '@redux/timesheetSelectors';
 import usePunch from './usePunch';
 
-function selectAskedEnd(state, start) {
+function selectProposedEnd(state, start) {
   const entry = selectMyEntries(state).find(
     each => isProvisional(each) && each.clockIn === start,
   );
@@ -29,7 +29,7 @@ export default function AskedNotice({now}) {
   const {t} = useTranslation();
   const f = useFormats();
   const asked = useSelector(selectAskedClockIn);
-  const end = useSelector(state => selectAskedEnd(state, asked));
+  const end = useSelector(state => selectProposedEnd(state, asked));
   const mayRetry = useSelector(
     state =>
       canBeVerified(selectCurrentEntry(state), now) &&

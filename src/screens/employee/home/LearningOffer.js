@@ -6,14 +6,14 @@ import Notice from '@components/feedback/Notice';
 import NewConsentSheet from '@components/sheets/NewConsentSheet';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectCouldLearn} from '@redux/faceSelectors';
-import {selectMySites} from '@redux/punchSelectors';
+import {selectDismissed, selectMySites} from '@redux/punchSelectors';
 
 const KEY = `consent/${CONSENT_VERSION}`;
 
 const selectIsOffered = state =>
   selectCouldLearn(state) &&
   selectMySites(state).length > 0 &&
-  !state.punches.notes.dismissed?.includes(KEY);
+  !selectDismissed(state).has(KEY);
 
 /** Offers the new consent until it is answered or closed. After that it waits in Settings. */
 export default function LearningOffer() {
