@@ -10,11 +10,17 @@ export async function takeLeave({at, now, org, manager, staff}) {
   const day = offset => addDays(week.from, offset);
   const hoursAgo = hours => at(addMs(now, -hours * HOUR_MS));
 
+  const holiday = day(-7);
+  // A missed shift may become a sick day, which can't share its date.
+  const wasIn = ({missed}) =>
+    missed.every(({clockIn}) => workDateOf(org, clockIn) !== holiday);
   await addLeave(hoursAgo(400), manager, {
     type: 'holiday',
-    from: day(-7),
+    from: holiday,
     minutes: 240,
-    userIds: Object.values(regulars).map(({user}) => user.id),
+    userIds: Object.values(regulars)
+      .filter(wasIn)
+      .map(({user}) => user.id),
   });
 
   const [vacation] = await addLeave(hoursAgo(130), staff.employee.user, {

@@ -64,6 +64,14 @@ test('the demo can be made at any hour, across a new week and a clock change', a
   }
 });
 
+test('the demo can be made on any day of the week', async () => {
+  for (let days = 0; days < 7; days++) {
+    const {ctx} = buildWithStandIns();
+    ctx.clock.set(addMs('2027-01-04T05:45:00.000Z', days * 24 * HOUR_MS));
+    await assertLivelyDemo(ctx);
+  }
+});
+
 test('a generated history has five sound shifts a week for each person', async () => {
   server.clock.set('2026-04-27T17:00:00Z');
   const {org} = await seedHistory(server.ctx, {people: 4, days: 21});
