@@ -24,7 +24,7 @@ export default function PayslipScreen({navigation, route}) {
     <PeriodPayslip
       title={title}
       period={period}
-      top={
+      stepper={
         <PeriodStepper
           periods={periods}
           period={period}

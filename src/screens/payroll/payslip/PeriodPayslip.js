@@ -20,7 +20,7 @@ import DayLines from './DayLines';
 import useMyPeriod from './useMyPeriod';
 
 /** What a closed period paid me, or what an open one has so far. */
-export default function PeriodPayslip({period, ...screen}) {
+export default function PeriodPayslip({period, stepper, ...screen}) {
   const {t} = useTranslation();
   const f = useFormats();
   const {push} = useNavigation();
@@ -32,6 +32,7 @@ export default function PeriodPayslip({period, ...screen}) {
   if (!isClosed && !range.isHere) {
     return (
       <Screen {...screen}>
+        {stepper}
         <NotLoaded query={range} />
       </Screen>
     );
@@ -54,6 +55,7 @@ export default function PeriodPayslip({period, ...screen}) {
           />
         ) : null
       }>
+      {stepper}
       {hasUnsent ? (
         <Notice tone="yellow" text={t('payroll.payslip.unsent')} />
       ) : null}

@@ -2,7 +2,7 @@ import {minutesOf} from '@punchwell/rules/payCodes';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Avatar from '@components/badges/Avatar';
 import Chips from '@components/badges/Chips';
 import Card from '@components/cards/Card';
@@ -12,6 +12,7 @@ import NameLine from '@components/text/NameLine';
 import Quote from '@components/text/Quote';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
+import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import {ANSWER_LOOKS} from '../answerLooks';
 import {causesText, changeText, hoursTexts} from '../wording';
@@ -21,6 +22,7 @@ const ADJUSTMENTS_SHOWN = 2;
 function PersonPay({person, from, share: {totals, adjustments, answer}}) {
   const {t} = useTranslation();
   const f = useFormats();
+  const styles = useStyles();
   const {navigate} = useNavigation();
   const more = adjustments.length - ADJUSTMENTS_SHOWN;
 
@@ -33,13 +35,13 @@ function PersonPay({person, from, share: {totals, adjustments, answer}}) {
           <NameLine user={person}>
             <Text variant="strong">{f.duration(minutesOf(totals))}</Text>
           </NameLine>
-          <Row wrap gap="md" style={styles.codes}>
+          <View style={styles.codes}>
             {hoursTexts(t, f, totals).map(text => (
               <Text key={text} variant="caption" color="secondary">
                 {text}
               </Text>
             ))}
-          </Row>
+          </View>
           <Chips
             chips={[
               answer && {
@@ -78,8 +80,8 @@ function PersonPay({person, from, share: {totals, adjustments, answer}}) {
 
 export default memo(PersonPay);
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({space}) => ({
   top: {alignItems: 'flex-start'},
   texts: {flex: 1},
-  codes: {rowGap: 0},
-});
+  codes: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md},
+}));
