@@ -32,7 +32,7 @@ const isToSend = ({status, kind}) =>
   status === WAITING || (status === FAILED && kind !== CLOCK_IN);
 
 /** Sends what waits in the outbox, in order, until it has all gone. */
-export function createQueue({store, outbox, courier}) {
+export function createQueue({store, outbox, courier, recovery}) {
   let failures = 0;
   let timer = null;
 
@@ -114,6 +114,8 @@ export function createQueue({store, outbox, courier}) {
   }
 
   async function sendInOrder() {
+    // These punches may follow on from some that a restore has lost.
+    if (nextItem()) await recovery.run();
     const stuckShifts = [];
     let item;
     while (outbox.isOpen() && (item = nextItem(stuckShifts))) {

@@ -1,3 +1,4 @@
+import {wholeSecond} from '@punchwell/rules/wholeSeconds';
 import {selectFailedPunch} from '@redux/punchSelectors';
 import {eventually, setUpWorld, useFakeTimers} from '../support/world';
 import {
@@ -33,7 +34,9 @@ test('a server fault keeps the state, and "Save and send later" keeps the time',
   await phone.punches().saveForLater();
   expect(phone.state()).toBe('out');
   await phone.emptied();
-  expect(await rows('entries')).toMatchObject([{clockOut: failed.at}]);
+  expect(await rows('entries')).toMatchObject([
+    {clockOut: wholeSecond(failed.at)},
+  ]);
 });
 
 test.each([
@@ -61,7 +64,9 @@ test.each([
     await jest.advanceTimersByTimeAsync(4000);
     await phone.emptied();
     expect(phone.state()).toBe(after);
-    expect((await rows('punches')).pop()).toMatchObject({recordedAt: at});
+    expect((await rows('punches')).pop()).toMatchObject({
+      recordedAt: wholeSecond(at),
+    });
   },
 );
 
@@ -168,7 +173,7 @@ test.each([{minutes: 3}, {hours: 8}])(
 
     await phone.emptied();
     expect(await rows('entries')).toMatchObject([
-      {clockIn: attempt.at, faceResult: 'pass'},
+      {clockIn: wholeSecond(attempt.at), faceResult: 'pass'},
     ]);
   },
 );

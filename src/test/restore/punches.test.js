@@ -154,6 +154,27 @@ test('a queue that gets through ahead of the receipts gives the same hours', asy
   await bothHave(employee, phone, [VERIFIED]);
 });
 
+test('receipts go ahead of the queue, however slow the server is to ask for them', async () => {
+  const {phone} = await startWork();
+  await world.backUp();
+  await phone.work(7, {clockIn: '09:00'});
+  await phone.goOffline();
+  await world.setTime(at(7, '17:00'));
+  await phone.punches().clockOut();
+  await world.restore();
+
+  phone.requests.length = 0;
+  phone.fail('/missing', async (call, send) => {
+    await new Promise(resolve => setTimeout(resolve, 200));
+    return send();
+  });
+  await phone.goOnline();
+  await phone.emptied();
+  expect(phone.requests.find(call => /recover|clock-out/.test(call))).toBe(
+    'POST /punches/recover',
+  );
+});
+
 test('someone hired after the backup gets their punches back when they are added again', async () => {
   const {manager, site} = await world.createTeam();
   const fields = {
