@@ -98,7 +98,7 @@ function linesOf(sheet, entry, punches = [], audit = []) {
         field: word('fields', field),
         from: textOf(field, from),
         to: textOf(field, to),
-        by: step.actorName,
+        by: sheet.names.get(step.actorId) ?? step.actorName,
         reason: step.reason,
       })),
     );
@@ -114,7 +114,12 @@ function linesOf(sheet, entry, punches = [], audit = []) {
 
 /** The audit layout's `{headings, readRows}`, as timesheetCsv.js takes them. */
 export async function auditLayout(db, {org, ...range}, t) {
+  const erased = await db.list('users', {orgId: org.id, erasedAt: {not: null}});
   const names = new Map([
+    ...erased.map(({id, formerNumber: number}) => [
+      id,
+      t('timesheets.formerEmployee', {number}),
+    ]),
     ...(await namesById(db, 'sites', org.id)),
     ...(await namesById(db, 'jobs', org.id)),
   ]);

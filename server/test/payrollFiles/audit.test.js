@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {translator} from '../../translations/index.js';
 import {ok} from '../support/index.js';
 import {
   WEEK,
@@ -60,4 +61,22 @@ test('the audit file has each punch as it was tapped, every change, and void ent
     'As it stands|Flags|sent_late',
   ]);
   assert.deepEqual(await csvRows(employee, {...WEEK, layout: 'audit'}), rows);
+});
+
+test('a deleted manager’s changes are signed in the file’s language', async () => {
+  const {manager, add, addPerson} = await newTeam(server);
+  const heir = await addPerson({role: 'manager'});
+  await add(day(0), '08:00-09:00');
+  await ok(manager.delete('/me'));
+  const file = await ok(
+    heir.get(
+      '/timesheets.csv',
+      {...WEEK, layout: 'audit'},
+      {'accept-language': 'es'},
+    ),
+  );
+  assert.ok(
+    file.includes(translator('es')('timesheets.formerEmployee', {number: 1})),
+  );
+  assert.doesNotMatch(file, /Former employee/);
 });
