@@ -140,9 +140,9 @@ const refusalRows = () =>
   Object.entries(REFUSALS)
     .filter(([, {status}]) => status > 0)
     .sort(([, a], [, b]) => a.status - b.status)
-    .map(([code, {status, en}]) => [
+    .map(([code, {status, sentAs, en}]) => [
       status,
-      quoted(code),
+      quoted(sentAs ?? code),
       en.replace(/\{\{(\w+).*?\}\}/g, '`$1`'),
     ]);
 

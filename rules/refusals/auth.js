@@ -61,6 +61,7 @@ export default {
   },
   long_code_needed: {
     status: 422,
+    sentAs: 'code_expired',
     en: 'Too many wrong codes were tried. Enter the long code from the end of the email.',
     es: 'Se probaron demasiados códigos incorrectos. Escribe el código largo del final del correo.',
   },

@@ -125,18 +125,21 @@ function guessLimits({email, purpose, ip}, alive) {
   ];
 }
 
+const longCodeNeeded = () =>
+  new Refusal('long_code_needed', {longCodeNeeded: true});
+
 async function countGuess(ctx, limits) {
   let attemptsLeft = Infinity;
   for (const limit of limits) {
     attemptsLeft = Math.min(attemptsLeft, (await countUse(ctx, ...limit)).left);
   }
   // This rolls the counts back, so a network that is over its limit can't use up the address's.
-  if (attemptsLeft < 0) throw new Refusal('long_code_needed');
+  if (attemptsLeft < 0) throw longCodeNeeded();
   return attemptsLeft;
 }
 
 function wrongCode(attemptsLeft) {
-  if (attemptsLeft === 0) return new Refusal('long_code_needed');
+  if (attemptsLeft === 0) return longCodeNeeded();
   return attemptsLeft === Infinity
     ? new Refusal('long_code_wrong', {field: 'code'})
     : new Refusal('code_wrong', {field: 'code', attemptsLeft});

@@ -1,4 +1,4 @@
-import {Refusal} from '@punchwell/rules/refusal';
+import {REFUSALS, Refusal} from '@punchwell/rules/refusal';
 import {refusalText} from '../translations/index.js';
 import {BODY_LIMIT_KB} from './bodies.js';
 import {refusalOfInput} from './validation.js';
@@ -18,7 +18,9 @@ export function toRefusal(error, log) {
 }
 
 export function sendRefusal(reply, refusal, language) {
-  const {status, code, details} = refusal;
+  const {status, details} = refusal;
+  // One case of a refusal may have a text of its own, and still go out under that refusal's code.
+  const code = REFUSALS[refusal.code].sentAs ?? refusal.code;
   if (details.retryAfterSec) reply.header('retry-after', details.retryAfterSec);
   return reply
     .code(status)

@@ -78,7 +78,7 @@ async function applyChanges(ctx, w, manager, before, {email, ...asked}) {
 }
 
 async function issueAccount(ctx, w, {locale}, fields) {
-  const siteIds = await assignable(w, fields.siteIds);
+  const siteIds = await assignable(w, fields.siteIds ?? []);
   const person = await insertUser(w, {
     ...fields,
     ...(await payrollFieldsAfter(w, null, fields)),

@@ -24,17 +24,13 @@ const tags = ['People and sites'];
 
 const optionalLine = limits => nullable(line({min: 0, ...limits}));
 
-const PERSON = {
-  email,
-  siteIds: list(id, LIMITS.siteIds),
-};
-
 const PERSON_OPTIONS = {
   name: line(LIMITS.name),
   firstName: optionalLine(LIMITS.name),
   lastName: optionalLine(LIMITS.name),
   payrollId: optionalLine(LIMITS.payrollId),
   role: oneOf(ROLES),
+  siteIds: list(id, LIMITS.siteIds),
   ...OWN_RULES,
   jobIds: list(id, LIMITS.jobIds),
   faceCheck: boolean,
@@ -72,7 +68,7 @@ export default async function teamRoutes(app, {ctx}) {
         description:
           'It needs a `name`, or the `firstName` and `lastName` that payroll knows, or all three.',
         tags,
-        body: object(PERSON, {...PERSON_OPTIONS, clientId}),
+        body: object({email}, {...PERSON_OPTIONS, clientId}),
         response: {201: SHAPES.users},
       },
     },
@@ -90,7 +86,7 @@ export default async function teamRoutes(app, {ctx}) {
           'A bookkeeper may change only `payrollId`. Deactivating clocks them out. That, or a new address, signs them out everywhere. One’s own new address is only mailed a code, for `POST /me/email/verify`. Once they have hours, a change to `hourly` or `ruleSet` applies from next week.',
         tags,
         params: idParams,
-        body: object({}, {...PERSON, ...PERSON_OPTIONS}),
+        body: object({}, {email, ...PERSON_OPTIONS}),
         response: {200: SHAPES.users},
       },
     },

@@ -54,7 +54,7 @@ test('one network gets ten guesses at a code and twenty a day, and uses up nobod
   // The tenth is looked at too, and answered like those after it.
   assert.deepEqual(heard, [9, 9, 0, 0, 0]);
   const code = await server.codeFor(email);
-  await refused(stranger.verify(code), 'long_code_needed');
+  await refused(stranger.verify(code), 'code_expired');
   await ok(owner.verify(code));
 });
 
@@ -62,7 +62,12 @@ test('many networks together get 150 chances a day, and the owner then gets in w
   const {email, owner, stranger} = await setUp();
   await times(5, () => ok(stranger.ask()));
   await times(30, (_, i) => caller(10 + i, email).verify(wrongCode()));
-  await refused(owner.verify(await server.codeFor(email)), 'long_code_needed');
+  const {message, details} = await refused(
+    owner.verify(await server.codeFor(email)),
+    'code_expired',
+  );
+  assert.deepEqual(details, {longCodeNeeded: true});
+  assert.match(message, /Enter the long code/);
 
   await times(20, () =>
     refused(stranger.verify('AAAA-AAAA-AAAA'), 'long_code_wrong'),

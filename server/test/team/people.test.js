@@ -108,3 +108,9 @@ test('an erased person can’t be changed', async () => {
   await refused(change(manager, stub, {active: true}), 'person_erased');
   await refused(stub.get('/me'), 'account_deleted');
 });
+
+test('a name and an address are enough to add a person', async () => {
+  const {manager} = await server.createTeam();
+  const {siteIds} = await ok(add(manager, {siteIds: undefined}));
+  assert.deepEqual(siteIds, []);
+});

@@ -40,7 +40,7 @@ export default function CodeEntry({email, doubt, onCode, onResend, children}) {
       await onCode(isLong ? lettersOf(typed) : typed);
     } catch (error) {
       if (isRefusal(error) && !isLong) setCode('');
-      if (error.code === 'long_code_needed') setIsLong(true);
+      if (error.details?.longCodeNeeded) setIsLong(true);
       throw error;
     }
   });
