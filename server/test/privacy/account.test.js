@@ -98,7 +98,7 @@ test('the person gets all their hours, and each manager one named statement', as
   );
 });
 
-test('a closing mail is tried for seven days and then dropped', async t => {
+test('an erasure’s mail is tried for seven days and then dropped', async t => {
   const {employee} = await createFullLife(server);
   t.after(() => (server.mailer.isDown = false));
   server.mailer.isDown = true;

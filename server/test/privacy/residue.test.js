@@ -59,7 +59,7 @@ test('a name and an address that were changed before the erasure leave no trace 
   assert.deepEqual(findTraces(places, traces.account), {});
 });
 
-test('while mail is down, all that is left of an account is its encrypted closing mails', async t => {
+test('while mail is down, all that is left of an account is its encrypted last mails', async t => {
   const {employee, manager, traces} = await createFullLife(server);
   const phone = createPhone(manager);
   t.after(() => (server.mailer.isDown = false));
