@@ -143,3 +143,14 @@ test('a change of hourly starts next week, and can be backdated after a preview'
   await gone('Edit person');
   expect(await overtime()).toBe(120);
 });
+
+test('a new person is offered overtime rules of their own only where rules could differ', async () => {
+  const team = await world.createTeam();
+  await openPeople(team);
+  await press('Add a person');
+  await see('Paid by the hour');
+  expect(screen.queryByText('Overtime rules')).toBeNull();
+
+  await world.addSite(team.manager, {name: 'Reno', lat: 39.5, lng: -119.8});
+  await see('Overtime rules');
+});

@@ -6,18 +6,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
 import {object} from 'yup';
-import SelectField from '@components/inputs/SelectField';
 import TextField from '@components/inputs/TextField';
 import TimeField from '@components/inputs/TimeField';
 import FormSheet from '@components/sheets/FormSheet';
 import Text from '@components/text/Text';
 import useForm from '@hooks/useForm';
 import useFormats from '@hooks/useFormats';
-import useSiteOptions from '@hooks/useSiteOptions';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectCurrentEntry} from '@redux/punchSelectors';
 import {WAITING} from '@redux/slices/punches';
 import {selectLikelyStart} from '@redux/trySelectors';
+import SiteField from '@screens/timesheets/times/SiteField';
 import {optionalText} from '@utils/schemas';
 import {toast} from '@utils/toast';
 
@@ -49,7 +48,6 @@ export default function AskManagerSheet({lateStart, onAsked, onClose}) {
       ? {...lateStart, siteId: running?.siteId}
       : selectLikelyStart(store.getState(), time.now()),
   );
-  const sites = useSiteOptions(offered.siteId);
 
   const form = useForm({
     initialValues: {
@@ -85,13 +83,7 @@ export default function AskManagerSheet({lateStart, onAsked, onClose}) {
         {lateStart ? t('ask.earlierText') : t('ask.text')}
       </Text>
       <TimeField name="clockIn" label={t('ask.start')} />
-      {lateStart || sites.length === 0 ? null : (
-        <SelectField
-          name="siteId"
-          label={t('timesheets.site')}
-          options={sites}
-        />
-      )}
+      {lateStart ? null : <SiteField />}
       <TextField
         name="note"
         multiline

@@ -8,10 +8,18 @@ import RequestSummary from '@screens/timesheets/requests/RequestSummary';
 import EntryGroup from './EntryGroup';
 import ReviewHeading from './ReviewHeading';
 
+/** "Over 16 hours" already says that a shift is longer than expected. */
+function flagsOf(entry) {
+  const flags = entry?.openFlags ?? [];
+  return flags.includes('over_16h')
+    ? flags.filter(flag => flag !== 'overran')
+    : flags;
+}
+
 function Asked({item: {request, entry, warnings}, refusal, resting}) {
-  const flags = (entry?.openFlags ?? []).filter(
-    flag => !warnings.includes(flag),
-  );
+  // The heading of a provisional shift already says "Missed clock-in".
+  const said = ['provisional', ...warnings];
+  const flags = flagsOf(entry).filter(flag => !said.includes(flag));
   return (
     <>
       <RequestSummary brief request={request} />
@@ -23,7 +31,7 @@ function Asked({item: {request, entry, warnings}, refusal, resting}) {
 }
 
 function Flagged({item: {entry}, resting}) {
-  const [gravest, ...lesser] = entry.openFlags;
+  const [gravest, ...lesser] = flagsOf(entry);
   return (
     <>
       <FlagNotices entry={entry} flags={[gravest]} />

@@ -62,7 +62,9 @@ export default function HoursSheet({
         {text}
       </Text>
       {children}
-      {days.length > 1 ? <EachDayField /> : null}
+      {days.length > 1 ? (
+        <EachDayField placeholder={t('leave.form.asBelow')} />
+      ) : null}
       <DayHours type={request.type} days={days} />
     </FormSheet>
   );

@@ -16,7 +16,8 @@ import makeStyles from '@hooks/makeStyles';
 import useFormField from '@hooks/useFormField';
 import useFormats from '@hooks/useFormats';
 import {useRulesStartQuery} from '@redux/endpoints/payRules';
-import {selectOrg} from '@redux/selectors';
+import {selectOrg, selectUsers} from '@redux/selectors';
+import {selectOpenSites} from '@redux/teamSelectors';
 import StartFields from '@screens/payRules/backdating/StartFields';
 import RulesSentence from '@screens/payRules/RulesSentence';
 import {
@@ -24,6 +25,15 @@ import {
   ruleSetOption,
   ruleText,
 } from '@screens/payRules/ruleWording';
+
+// These sets suit only some of an organisation's people.
+const PERSONAL_SETS = ['us-8-80', 'us-nv'];
+
+/** Whether a new person could well need other rules than everyone's. At one site under one law, they don't. */
+const selectRulesVary = state =>
+  selectOpenSites(state).length > 1 ||
+  PERSONAL_SETS.includes(selectOrg(state).ruleSet) ||
+  Object.values(selectUsers(state)).some(({ruleSet}) => ruleSet);
 
 function RuleSetRow({org}) {
   const {t} = useTranslation();
@@ -92,6 +102,7 @@ export default function OwnRulesFields({user}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const org = useSelector(selectOrg);
+  const rulesVary = useSelector(selectRulesVary);
   const {values, initialValues} = useFormikContext();
   const {hourly, ruleSet, mealWaiver, backdated} = values;
   const isChanging =
@@ -105,7 +116,7 @@ export default function OwnRulesFields({user}) {
         label={t('payRules.labels.hourly')}
         hint={t(hourly ? 'payRules.own.hourly' : 'payRules.own.salaried')}
       />
-      {hourly || ruleSet ? (
+      {ruleSet || (hourly && (user || rulesVary)) ? (
         <>
           <Divider />
           <RuleSetRow org={org} />
