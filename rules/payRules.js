@@ -37,6 +37,38 @@ export const rulesOn = (owner, date) =>
 
 const ANYONE = {hourly: true, ruleSet: null, mealWaiver: false};
 
+const startOfFortnight = (date, fortnightFrom) =>
+  addDays(
+    fortnightFrom,
+    14 * Math.floor(daysBetween(fortnightFrom, date) / 14),
+  );
+
+function fortnightFromOn(org, date) {
+  const {fortnightFrom, timeZone, weekStartDay} = rulesOn(org, date);
+  return (
+    fortnightFrom ??
+    startOfWeek(localDate(org.createdAt, timeZone), weekStartDay)
+  );
+}
+
+const ruleSetOn = (org, person, date) =>
+  (person && rulesOn(person, date).ruleSet) ?? rulesOn(org, date).ruleSet;
+
+/** The first day of a date's fortnight, or null if the person's rules then count in weeks. */
+export const fortnightOn = (org, person, date) =>
+  RULE_SETS[ruleSetOn(org, person, date)].fortnightHours
+    ? startOfFortnight(date, fortnightFromOn(org, date))
+    : null;
+
+/** Whether a change of rules cuts a date's fortnight short, so that each week has half of its limit. */
+function isPartFortnight(org, person, date) {
+  const start = fortnightOn(org, person, date);
+  return [...org.pastRules, ...(person?.pastRules ?? [])]
+    .filter(({until}) => start <= until && until < addDays(start, 13))
+    .flatMap(({until}) => [until, addDays(until, 1)])
+    .some(each => fortnightOn(org, person, each) !== start);
+}
+
 /**
  * All that decides what a person's minutes are worth on a work date: their row of `RULE_SETS`,
  * filled in from the organisation's rules. With no person, it is that of any hourly employee.
@@ -44,7 +76,7 @@ const ANYONE = {hourly: true, ruleSet: null, mealWaiver: false};
 export function policyOn(org, person, date) {
   const rules = rulesOn(org, date);
   const own = person ? rulesOn(person, date) : ANYONE;
-  const ruleSet = own.ruleSet ?? rules.ruleSet;
+  const ruleSet = ruleSetOn(org, person, date);
   const set = RULE_SETS[ruleSet];
   return {
     ...set,
@@ -54,12 +86,8 @@ export function policyOn(org, person, date) {
       weeklyHours: rules.overtimeWeeklyHours,
     }),
     ...(set.fortnightHours && {
-      fortnightFrom:
-        rules.fortnightFrom ??
-        startOfWeek(
-          localDate(org.createdAt, rules.timeZone),
-          rules.weekStartDay,
-        ),
+      fortnightFrom: fortnightFromOn(org, date),
+      isPartFortnight: isPartFortnight(org, person, date),
     }),
     ruleSet,
     hourly: own.hourly,
@@ -86,14 +114,12 @@ export const startOfWeek = (date, weekStartDay) =>
   addDays(date, -((weekdayOf(date) - weekStartDay + 7) % 7));
 
 /** The week or fortnight `{from, to}` whose hours count toward a policy's limit on `date`. */
-export function limitPeriod({fortnightFrom, weekStartDay}, date) {
-  const from = fortnightFrom
-    ? addDays(
-        fortnightFrom,
-        14 * Math.floor(daysBetween(fortnightFrom, date) / 14),
-      )
-    : startOfWeek(date, weekStartDay);
-  return {from, to: addDays(from, fortnightFrom ? 13 : 6)};
+export function limitPeriod(policy, date) {
+  const isFortnight = policy.fortnightFrom && !policy.isPartFortnight;
+  const from = isFortnight
+    ? startOfFortnight(date, policy.fortnightFrom)
+    : startOfWeek(date, policy.weekStartDay);
+  return {from, to: addDays(from, isFortnight ? 13 : 6)};
 }
 
 /**

@@ -1,6 +1,12 @@
 import {addDays} from '../calendar.js';
 import {HOURS_FIELDS, HOURS_INPUTS, addsUp, withHours} from '../overtime.js';
-import {limitPeriod, policyOn, weekOf, workDateOf} from '../payRules.js';
+import {
+  fortnightOn,
+  limitPeriod,
+  policyOn,
+  weekOf,
+  workDateOf,
+} from '../payRules.js';
 import {datesOf, entriesAround} from './context.js';
 
 // Which stored figures a change replaces. The rest stay as they are, even those that an earlier
@@ -91,9 +97,16 @@ function looksAheadTo(date, entry, policy) {
   return datesOf(entry, policy).to >= shared.from;
 }
 
+/** The first date that a change of rules from a date reaches: it may cut short a fortnight that has begun. */
+export function firstDateReached(org, person, from) {
+  const start = from && fortnightOn(org, person, addDays(from, -1));
+  return start && from < addDays(start, 14) ? start : from;
+}
+
 /** The changes to a person's entries once rules have changed from a date, or from null for always. */
-export const hoursAfterRules = (org, person, entries, from) =>
-  afresh(org, person, entries)
+export function hoursAfterRules(org, person, entries, start) {
+  const from = firstDateReached(org, person, start);
+  return afresh(org, person, entries)
     .filter(isChange)
     .filter(
       ({before}) =>
@@ -101,3 +114,4 @@ export const hoursAfterRules = (org, person, entries, from) =>
         before.workDate >= from ||
         looksAheadTo(from, before, policyOn(org, person, before.workDate)),
     );
+}

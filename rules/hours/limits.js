@@ -74,6 +74,9 @@ function limitsOn(piece, earlier) {
     usedMin: total(earlier, 'regularMin'),
     since: msAtLocal(period.from, policy.dayStartsAt, policy.timeZone),
   };
+  const weeklyHours = policy.isPartFortnight
+    ? policy.fortnightHours / 2
+    : policy.weeklyHours;
   const isSeventh = isSeventhDay(piece, earlier);
   const limit = (code, rule, count, hours, applies = true) =>
     hours > 0 && {code, rule, ...count, hours, applies};
@@ -95,7 +98,7 @@ function limitsOn(piece, earlier) {
     },
     limit('overtime', 'daily', day, policy.dailyHours, !runsGiveMore),
     limit('overtime', 'run', run, policy.runHours, runsGiveMore),
-    limit('overtime', 'weekly', week, policy.weeklyHours),
+    limit('overtime', 'weekly', week, weeklyHours),
     limit('overtime', 'fortnight', week, policy.fortnightHours),
   ].filter(Boolean);
 }

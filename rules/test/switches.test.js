@@ -117,8 +117,11 @@ const hoursByDate = entries =>
     sumHours(lines),
   ]);
 
+const mealsMissedIn = entries =>
+  entries.flatMap(({missedMeals}) => missedMeals);
+
 for (const ruleSet of Object.keys(RULE_SETS)) {
-  test(`under ${ruleSet}, Switches change no date’s minutes of any code`, () => {
+  test(`under ${ruleSet}, Switches change no date’s minutes of any code, and no missed meal`, () => {
     const org = {
       ...DEFAULT_RULES,
       ruleSet,
@@ -134,10 +137,9 @@ for (const ruleSet of Object.keys(RULE_SETS)) {
         const plain = punches.filter(({kind}) => kind !== 'switch');
         const parts = entriesFrom(org, punches);
         assert.equal(parts.length, list.length + punches.length - plain.length);
-        assert.deepEqual(
-          hoursByDate(parts),
-          hoursByDate(entriesFrom(org, plain)),
-        );
+        const whole = entriesFrom(org, plain);
+        assert.deepEqual(hoursByDate(parts), hoursByDate(whole));
+        assert.deepEqual(mealsMissedIn(parts), mealsMissedIn(whole));
       },
     );
     fc.assert(property, {seed: 2027, numRuns: 60});

@@ -1,5 +1,8 @@
 import {addDays} from '@punchwell/rules/calendar';
-import {hoursAfterRules} from '@punchwell/rules/hours/changes';
+import {
+  firstDateReached,
+  hoursAfterRules,
+} from '@punchwell/rules/hours/changes';
 import {flagsAfter} from '@punchwell/rules/settling';
 import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
@@ -20,9 +23,12 @@ async function entriesFrom(db, org, user, from) {
   return [...around.filter(({workDate}) => workDate < from), ...later];
 }
 
-/** `{before, after}` for each of a person's entries that these rules would restate. */
-export const changesFrom = async (db, org, user, from) =>
-  hoursAfterRules(org, user, await entriesFrom(db, org, user, from), from);
+/** The `entries` that rules from a date reach, and `changes`: `{before, after}` for those that they move. */
+export async function changesFrom(db, org, user, start) {
+  const from = firstDateReached(org, user, start);
+  const entries = await entriesFrom(db, org, user, from);
+  return {entries, changes: hoursAfterRules(org, user, entries, start)};
+}
 
 async function saveFigures(w, changes, why) {
   const [figures, audit] = [[], []];
@@ -55,20 +61,22 @@ async function flagLeave(w, changes, {userId, actorId}) {
   }
 }
 
-/**
- * Carries out a person's waiting restatement, if they have one, with audit rows.
- * Answers with the number of entries that it read.
- */
+/** Restates a person's hours from a date, with audit rows. Answers with the number of entries read. */
+export async function restate(w, user, {from, actorId, reason}) {
+  const {entries, changes} = await changesFrom(w.tx, await w.org(), user, from);
+  await saveFigures(w, changes, {
+    actorId,
+    reason: reason || null,
+    cause: 'rules',
+  });
+  await redateRequests(w, changes);
+  await flagLeave(w, changes, {userId: user.id, actorId});
+  return entries.length;
+}
+
+/** Carries out a person's waiting restatement, if they have one. */
 export async function restatePerson(w, userId) {
   const [waiting] = await w.tx.remove('restatements', {userId});
   if (!waiting) return 0;
-  const {from, actorId, reason} = waiting;
-  const org = await w.org();
-  const user = await w.tx.get('users', {id: userId});
-  const entries = await entriesFrom(w.tx, org, user, from);
-  const changes = hoursAfterRules(org, user, entries, from);
-  await saveFigures(w, changes, {actorId, reason, cause: 'rules'});
-  await redateRequests(w, changes);
-  await flagLeave(w, changes, waiting);
-  return entries.length;
+  return restate(w, await w.tx.get('users', {id: userId}), waiting);
 }

@@ -4,6 +4,7 @@ import {
   pickRules,
 } from '@punchwell/rules/payRules';
 import {changeRules} from '@punchwell/rules/ruleChanges';
+import {restate} from './restate.js';
 
 /** `from`, or null if `whose` entries all lie after it, so that no earlier rules need keeping. */
 export async function startOfChange(tx, whose, from) {
@@ -13,14 +14,16 @@ export async function startOfChange(tx, whose, from) {
 
 /**
  * The columns to store for any of a person's rules that `asked` changes: from next week, or at
- * once if they have no entries yet.
+ * once if they have no entries yet. A fortnight that this cuts short is restated.
  */
-export async function personRulesAfter(w, user, asked) {
+export async function personRulesAfter(w, user, asked, actorId) {
   const names = PERSON_RULES.filter(
     name => name in asked && asked[name] !== user[name],
   );
   if (names.length === 0) return {};
   const nextWeek = nextWeekStart(await w.org(), w.now);
   const from = await startOfChange(w.tx, {userId: user.id}, nextWeek);
-  return changeRules(user, pickRules(asked, names), from);
+  const rules = changeRules(user, pickRules(asked, names), from);
+  await restate(w, {...user, ...rules}, {from, actorId});
+  return rules;
 }

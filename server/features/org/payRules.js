@@ -28,7 +28,7 @@ async function effectsOf(db, {org, people, from}) {
   const effects = [];
   let mealDays = 0;
   for (const user of people) {
-    const all = await changesFrom(db, org, user, from);
+    const {changes: all} = await changesFrom(db, org, user, from);
     mealDays += all.filter(
       ({before, after}) => missesMeal(after) && !missesMeal(before),
     ).length;
@@ -69,7 +69,7 @@ export async function makeChange(ctx, manager, change, givenReason) {
     if (isBackdated) requireReason(reason);
     const row = await save(w);
     await redateMissedTime(w, org);
-    await startRestating(w, people, {from, actorId, reason});
+    await startRestating(w, people, {from, actorId, reason: reason ?? ''});
     return row;
   });
   await finishRestating(ctx, orgId);

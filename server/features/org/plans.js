@@ -1,3 +1,4 @@
+import {firstDateReached} from '@punchwell/rules/hours/changes';
 import {
   PERSON_RULES,
   nextWeekStart,
@@ -49,6 +50,12 @@ function reachingBack(org, payFrom) {
   return payFrom < start ? withEarlierStart(org, start, payFrom) : null;
 }
 
+/** Those of `people` whose recorded hours a change can move. */
+const reachedBy = ({from, isBackdated}, org, people) =>
+  people.filter(
+    person => isBackdated || firstDateReached(org, person, from) !== from,
+  );
+
 /** The rules that a request sets. A newly chosen set brings its own first day of the week. */
 function rulesAsked(org, values) {
   const isNewSet = values.ruleSet && values.ruleSet !== org.ruleSet;
@@ -86,6 +93,8 @@ export const orgChange =
       ...(confirms && {rulesConfirmedAt: now}),
     };
     refuseContradiction(fields, asked, when.from);
+    const setsRules = extended || Object.keys(asked).length > 0;
+    const people = setsRules ? await db.list('users', whose) : [];
     const reach = extended
       ? {
           from: when.from && earlier(when.from, values.payFrom),
@@ -96,7 +105,7 @@ export const orgChange =
     return {
       ...reach,
       org: {...org, ...fields},
-      people: reach.isBackdated ? await db.list('users', whose) : [],
+      people: reachedBy(reach, org, people),
       save: w => w.update('orgs', org.id, fields),
     };
   };
@@ -111,7 +120,7 @@ export const personChange =
     return {
       ...when,
       org,
-      people: when.isBackdated ? [{...user, ...fields}] : [],
+      people: reachedBy(when, org, [{...user, ...fields}]),
       save: w => w.update('users', userId, fields),
     };
   };

@@ -40,7 +40,7 @@ async function refuseLastManager(w) {
 }
 
 /** The columns to store for what a manager asked. */
-async function checkedChanges(w, before, asked) {
+async function checkedChanges(w, manager, before, asked) {
   const after = {...before, ...asked};
   const changes = {...asked, ...(await payrollFieldsAfter(w, before, asked))};
   if (isActiveManager(before) && !isActiveManager(after)) {
@@ -52,7 +52,7 @@ async function checkedChanges(w, before, asked) {
   if (asked.siteIds) {
     changes.siteIds = await assignable(w, asked.siteIds, before.siteIds);
   }
-  Object.assign(changes, await personRulesAfter(w, before, asked));
+  Object.assign(changes, await personRulesAfter(w, before, asked, manager.id));
   if (after.active !== before.active) {
     changes.deactivatedAt = after.active ? null : w.now;
   }
@@ -62,7 +62,7 @@ async function checkedChanges(w, before, asked) {
 async function applyChanges(ctx, w, manager, before, {email, ...asked}) {
   const {id} = before;
   if (before.erasedAt) throw new Refusal('person_erased');
-  const changes = await checkedChanges(w, before, asked);
+  const changes = await checkedChanges(w, manager, before, asked);
   const leaves = before.active && asked.active === false;
   if (leaves) await cancelMails(w.tx, id);
   let person = await updateUser(w, id, withAlias(before, changes, manager));
