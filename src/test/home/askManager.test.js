@@ -1,7 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {setUpWorld, useFakeTimers} from '../support';
 import {pick} from '../timesheets/support';
-import {ASK, at, gone, punch, see, takeSelfie, tap} from './support';
+import {ASK, at, gone, hear, punch, see, takeSelfie, tap} from './support';
 
 const world = setUpWorld();
 beforeEach(() => void useFakeTimers());
@@ -85,7 +85,7 @@ test('a real clock-in soon after takes the provisional shift over', async () => 
   await world.advance({minutes: 7});
   await phone.set({position: 'onSite'});
   await takeSelfie('Try again');
-  await see(/Clocked in at 9:12/);
+  await hear('Clocked in at 9:12');
   await gone(UNAPPROVED);
   await see('Start time requested: Today, 9:00 AM');
   expect(await mine('entries')).toMatchObject([
