@@ -66,6 +66,7 @@ test('nothing is taken until a slow camera is ready', async () => {
   });
   await open({device: {Camera}});
   await takeSelfie();
+  await jest.advanceTimersByTimeAsync(2000);
   expect(capture).not.toHaveBeenCalled();
 
   await act(async () => Camera.mock.lastCall[0].onReady());

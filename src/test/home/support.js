@@ -30,7 +30,8 @@ export async function later(world, phone, time) {
 export async function takeSelfie(name = 'Clock In') {
   await tap(name);
   await see('Look at the camera');
-  await jest.advanceTimersByTimeAsync(4000);
+  // Only the head turn, so that the message after it is still up.
+  await jest.advanceTimersByTimeAsync(1800);
 }
 
 /** Taps a clock button once the last change of state has settled. */

@@ -1,3 +1,4 @@
+import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import i18n from '@translations/i18n';
 import {fill, press, see} from '../kit/steps';
@@ -39,7 +40,8 @@ test('an erasure whose answer is lost is tried again, and shows what the first t
   await press('Erase');
 
   await see('Your face data is erased');
-  await see('1');
+  // The reference photo and its thumbnail.
+  expect(screen.getAllByText('1')).toHaveLength(2);
   expect(
     await world.store.count('deletionRequests', {userId: employee.id}),
   ).toBe(1);
