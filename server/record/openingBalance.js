@@ -75,6 +75,10 @@ async function completeUpTo(db, org, now) {
   };
 }
 
+/** A payroll that runs past today hasn't been paid yet, so today's hours may still grow. */
+const endOfPaidDays = (payFrom, today) =>
+  payFrom > addDays(today, 1) ? today : payFrom;
+
 /**
  * Stores the hours so far before `payFrom` as paid; with null, before the organisation's own. Answers
  * with what `save(w)` does in the same write, or with null if a closing got there first.
@@ -92,7 +96,7 @@ export async function storeOpeningBalance(ctx, actor, payFrom, save) {
     }),
   );
   if (org.closedThrough) return null;
-  const end = earlier(payFrom ?? org.payFrom, workDateOf(org, now));
+  const end = endOfPaidDays(payFrom ?? org.payFrom, workDateOf(org, now));
   return storeClosing(ctx, {
     fields: {orgId, to: addDays(end, -1), closedBy, ...read},
     batches: forEachFew(ctx, orgId, (db, userId) =>
