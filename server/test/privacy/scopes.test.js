@@ -67,7 +67,9 @@ test('the export has every table that is about a person, and nobody else’s dat
   ]);
 
   const text = JSON.stringify(copy, (key, value) =>
-    key.endsWith('Base64') ? Buffer.from(value, 'base64').toString() : value,
+    value && key.endsWith('Base64')
+      ? Buffer.from(value, 'base64').toString()
+      : value,
   );
   assert.deepEqual(
     Object.keys(findTraces({text}, traces.account)),

@@ -70,6 +70,6 @@ test('a selfie that couldn’t be used isn’t said to have failed, or never to 
   await openEntry(team, /9:00/);
 
   await see('No usable selfie');
-  await see(/too dark, showed no face, or was lost/);
+  await see(/too dark, too old, showed no face, or was lost/);
   expect(screen.queryByText('Face check failed')).toBeNull();
 });
