@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '@punchwell/rules/calendar';
-import {clockOutReminderAt} from '@punchwell/rules/overrun';
+import {clockOutReminderAt, shiftsWorkedIn} from '@punchwell/rules/overrun';
 import {zoneOfShift} from '@punchwell/rules/shifts';
 import {shiftStart} from '@punchwell/rules/switches';
 import {selectCurrentEntry} from '@redux/punchSelectors';
@@ -51,9 +51,13 @@ export function remindersOf(state, {clock, locale}, t) {
     });
   const parts = {state, t, formatsAt};
   const entry = selectCurrentEntry(state);
+  const shifts = selectMyShifts(state);
+  const [clockedInFor] = entry ? shiftsWorkedIn(entry, shifts) : [];
   return [
     ...(entry?.overrunsAt ? [toClockOut(parts, entry)] : []),
     ...mealReminders(parts),
-    ...selectMyShifts(state).map(shift => beforeShift(parts, shift)),
+    ...shifts
+      .filter(shift => shift !== clockedInFor)
+      .map(shift => beforeShift(parts, shift)),
   ].filter(({at}) => at > clock.now());
 }

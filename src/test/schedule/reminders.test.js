@@ -15,8 +15,8 @@ const expectDue = (phone, ...instants) =>
     ),
   );
 
-async function startReminded() {
-  const team = await createTeam(world);
+async function startReminded(options) {
+  const team = await createTeam(world, options);
   const path = `/shifts/${(await team.schedule()).id}`;
   const phone = await world.startRuntime({as: team.employee});
   await expectDue(phone, at(10, '08:30'));
@@ -85,6 +85,20 @@ test.each([
   const reminded = await startReminded();
   await act(reminded);
   await expectDue(reminded.phone);
+});
+
+test('clocking in early drops that shift’s reminder, and leaving again brings it back', async () => {
+  const {employee, schedule, phone} = await startReminded({
+    employee: {faceCheck: false},
+  });
+  await schedule({start: at(10, '19:00'), end: at(10, '22:00')});
+  await world.setTime(at(10, '08:00'));
+  const entry = await world.clockIn(employee);
+  await expectDue(phone, at(10, '17:15'), at(10, '18:30'));
+
+  await world.setTime(at(10, '08:10'));
+  await world.clockOut(employee, entry);
+  await expectDue(phone, at(10, '08:30'), at(10, '18:30'));
 });
 
 test('it arrives once, with the app closed', async () => {
