@@ -6,7 +6,6 @@ import SheetActions from './SheetActions';
 export default function FormSheet({
   form,
   title,
-  locked = form.dirty,
   onClose,
   children,
   ...actions
@@ -16,7 +15,7 @@ export default function FormSheet({
       visible
       onClose={onClose}
       title={title}
-      locked={locked || form.isSubmitting}
+      locked={form.dirty || form.isSubmitting}
       footer={
         <SheetActions
           {...actions}

@@ -1,5 +1,5 @@
 import {toInstant} from '@punchwell/rules/calendar';
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {eventually, setUpWorld, useFakeTimers} from '../support';
 import {fill, pick} from '../timesheets/support';
 import {at, failWith500, gone, later, punch, see, tap} from './support';
@@ -154,6 +154,23 @@ test.each([
     await expectRequest({proposedIn: null, proposedOut});
   },
 );
+
+test('the phone’s Back button closes "Another time" only while it is untouched', async () => {
+  const {expectRequest} = await forget();
+  const pressBack = () =>
+    fireEvent(screen.getByText('Send request'), 'requestClose');
+  await tap('Another time');
+  await see('Send request');
+  await pressBack();
+  await gone('Send request');
+
+  await tap('Another time');
+  await pick('Clock-out time', '22:30');
+  await pressBack();
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  await tap('Send request');
+  await expectRequest({proposedOut: at(9, '22:30')});
+});
 
 test('the full correction form also moves the date with the time', async () => {
   const {phone, expectRequest} = await forget();

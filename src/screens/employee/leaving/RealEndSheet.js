@@ -43,7 +43,6 @@ export default function RealEndSheet({entry, onClose}) {
     <FormSheet
       form={form}
       title={t('clock.left.title')}
-      locked={false}
       confirmLabel={t('timesheets.ask.send')}
       onClose={onClose}>
       <Text color="secondary">

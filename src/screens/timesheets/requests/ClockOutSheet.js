@@ -30,7 +30,6 @@ export default function ClockOutSheet({request, entry, onClose, onConfirm}) {
     <FormSheet
       form={form}
       title={t('timesheets.request.endTitle')}
-      locked={false}
       confirmLabel={t('timesheets.request.endConfirm')}
       onClose={onClose}>
       <Text color="secondary">
