@@ -1,6 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {setUpWorld} from '../support';
-import {at, fill, gone, press, see, shift} from '../timesheets/support';
+import {
+  at,
+  fill,
+  gone,
+  openReview,
+  press,
+  see,
+  shift,
+} from '../timesheets/support';
 import {closePeriod, createPaidTeam, openPayroll, readPeriod} from './support';
 
 const world = setUpWorld();
@@ -86,6 +94,21 @@ test('a change to a closed date says where it goes, and shows there with its cau
   await press('Back');
   await see('Adjustment for Thu 3 Jun · Leave approved or cancelled');
   await see(/^\+8\sh sick leave$/);
+});
+
+test('deciding a meal of a closed date says where the premium goes, and so does taking it back', async () => {
+  const {manager} = await createPaidTeam(world, {ruleSet: 'us-ca'});
+  const notice = /Any difference goes into 7 – 13\sJun\s2027/;
+  await closePeriod(manager);
+  await openReview(world, manager);
+  await see(notice);
+  await press(/Sam Rivera/);
+  await see('How it adds up');
+  await see(notice);
+  await press('Pay the premium');
+  await see('Decide again');
+  await gone('Pay the premium');
+  expect(await see(notice)).toHaveLength(1);
 });
 
 test('reopening takes a statement and a reason, and closing again shows the difference', async () => {

@@ -4,11 +4,11 @@ export const LAST_WEEK = '2027-05-31';
 export const THIS_WEEK = '2027-06-07';
 
 /** A team that is paid weekly. Its employee worked 9 hours last week, which is the period due. */
-export async function createPaidTeam(world) {
+export async function createPaidTeam(world, {ruleSet = 'standard'} = {}) {
   const team = await createTeam(world);
   const {manager, employee} = team;
   await manager.api.patch('/org', {
-    ruleSet: 'standard',
+    ruleSet,
     payEvery: 'week',
     payFrom: LAST_WEEK,
   });
