@@ -71,5 +71,5 @@ test('a selfie that couldn’t be used isn’t said to have failed, or never to 
 
   await see('No usable selfie');
   await see(/too dark, too old, showed no face, or was lost/);
-  expect(screen.queryByText('Face check failed')).toBeNull();
+  expect(screen.queryByText('Face didn’t match')).toBeNull();
 });

@@ -114,9 +114,9 @@ test('a queued selfie that failed is shown to its owner, and the hours stay', as
 
   await openTimesheets(world, employee);
   await seeLabel('Worked: 3 h');
-  await press(/Face check failed/);
-  await see('Selfie didn’t match');
+  await press(/Face didn’t match/);
   await see('Face check · score 0.79');
+  expect(await see('Face didn’t match')).toHaveLength(3);
   await see('These hours count while your manager looks at them.');
 });
 
