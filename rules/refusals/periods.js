@@ -47,6 +47,6 @@ export default {
   period_not_latest: {
     status: 409,
     en: 'Only the period that was closed last can be reopened. Changes to this one are paid as adjustments.',
-    es: 'Solo se puede reabrir el último periodo que se cerró. Los cambios en este se pagan como ajustes.',
+    es: 'Solo se puede reabrir el último periodo que se cerró. Los cambios en este se pagan como regularizaciones.',
   },
 };

@@ -12,9 +12,9 @@ export const payroll = {
     totals: 'Totales',
     weeks: 'Por semana',
     sites: 'Por lugar',
-    adjustments: 'Ajustes',
+    adjustments: 'Regularizaciones',
   },
-  adjusted: 'Incluye un ajuste de periodos anteriores',
+  adjusted: 'Incluye una regularización de periodos anteriores',
   settings: {
     companyCode: 'el código de la empresa',
     companyId: 'el ID de la empresa',
