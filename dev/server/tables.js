@@ -217,6 +217,12 @@ export default {
     accuracyM: null,
     updatedAt: null,
   },
+  lostPeople: {
+    id: null,
+    orgId: null,
+    lostAt: null,
+    heirId: null,
+  },
   orgs: {
     id: null,
     name: null,

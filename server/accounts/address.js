@@ -1,6 +1,7 @@
 import {eraseFaceRows} from '../faces/erasure.js';
 import {removePhotos} from '../faces/photos.js';
 import {cancelMails} from '../mail/outbox.js';
+import {inheritPay} from '../record/heirs.js';
 import {noteAccessChange} from './accessChanges.js';
 import {withAlias} from './aliases.js';
 import {cancelCodes} from './codes.js';
@@ -28,5 +29,6 @@ export async function changeAddress(ctx, w, person, email, {proved} = {}) {
   await refuseTakenEmail(w.tx, w.orgId, email);
   const sealedEmail = ctx.cipher.seal(email);
   await noteAccessChange(w, person.id, 'address', {sealedEmail, proved});
+  await inheritPay(ctx, w, {...person, email});
   return moveAddress(ctx, w, person, email, {proved});
 }

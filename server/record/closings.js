@@ -19,6 +19,9 @@ export const paidBy = orgId => ({
   closingId: inTable('closings', 'id', {orgId, ...IN_FORCE}),
 });
 
+/** Where in `FILES_DIR` closings are kept from a restore. */
+export const CLOSINGS_FOLDER = 'closings';
+
 const ABANDONED_AFTER_MS = HOUR_MS;
 
 /** Of an organisation's closings that meet `where`, the one made or reopened last, or null. */
@@ -61,8 +64,8 @@ export const removeAbandonedDrafts = ({store, clock}) =>
     draftedAt: {lt: addMs(clock.now(), -ABANDONED_AFTER_MS)},
   });
 
-/** Notes on the organisation that a period is closed, and gives each person their payslip. */
-export async function markClosed(
+/** Gives each person on some lines their share of a closing. */
+export async function givePayslips(
   w,
   {id: closingId, from, to, closedAt},
   lines,
@@ -78,7 +81,15 @@ export async function markClosed(
     }))
     .filter(payslip => payslip.lines.length > 0);
   await w.insertMany('payslips', payslips);
-  await w.update('orgs', w.orgId, {closedThrough: to, reopenedThrough: null});
+}
+
+/** Notes on the organisation that a period is closed, and gives each person their payslip. */
+export async function markClosed(w, closing, lines) {
+  await givePayslips(w, closing, lines);
+  await w.update('orgs', w.orgId, {
+    closedThrough: closing.to,
+    reopenedThrough: null,
+  });
 }
 
 /** Supersedes the latest closing, which stays on record with its lines. */

@@ -4,7 +4,7 @@ import {LINE_FIELDS, addUp, negated} from '@punchwell/rules/periodPay';
 import {Refusal} from '@punchwell/rules/refusal';
 import {IN_FORCE, latestClosing} from './closings.js';
 import {within} from './entries.js';
-import {ofPresentPeople} from './lostPeople.js';
+import {ofPresentPeople, paidToLost} from './lostPeople.js';
 import {readPayLines} from './recordLines.js';
 
 // A period is `{from, to, status, closing}`. Read its lines inside `snapshotRestated`.
@@ -64,15 +64,27 @@ async function paidFor(db, orgId, sourceIds) {
 /**
  * The record up to the first open period's last day, less all that has been paid. The last closing
  * left nothing owed for earlier dates as of its `readRevision`, so of those it reads only what has
- * been saved since. A closing that was put back after a restore has no such revision.
+ * been saved since. A closing that was put back after a restore has no such revision. What lost
+ * people were paid is always read, since their heirs may have come after the last closing.
  */
 async function stillOwed(db, {id: orgId}, period) {
   const last = await latestClosing(db, orgId, IN_FORCE);
   const since = last?.readRevision ?? null;
-  const {lines, sourceIds} = await readPayLines(db, orgId, date =>
-    since === null ? {} : [{[date]: within(period)}, {revision: {gt: since}}],
+  const inherited = (await paidToLost(db, orgId, {heirId: {not: null}})).map(
+    ({sourceId}) => sourceId,
   );
-  const stored = await paidFor(db, orgId, since === null ? null : sourceIds);
+  const changed = [
+    {revision: {gt: since}},
+    ...(inherited.length > 0 ? [{id: inherited}] : []),
+  ];
+  const {lines, sourceIds} = await readPayLines(db, orgId, date =>
+    since === null ? {} : [{[date]: within(period)}, ...changed],
+  );
+  const stored = await paidFor(
+    db,
+    orgId,
+    since === null ? null : [...new Set([...sourceIds, ...inherited])],
+  );
   const paid = await ofPresentPeople(db, orgId, stored);
   // Days between the last closing and this period have yet to join the opening balance.
   const isPaidOtherwise = date => last?.to < date && date < period.from;

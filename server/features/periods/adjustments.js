@@ -16,11 +16,11 @@ function lastChangeIn(audit) {
   return {cause: version === 1 && cause === 'edit' ? 'added' : cause, auditId};
 }
 
-/** Makes a test of whether a row is unchanged since a restore put the last closing back. */
-async function restoreTest(db, {orgId, readRevision, revision}) {
-  if (readRevision !== null) return () => false;
+/** Makes a test of whether one of the rows `ids` is gone, or unchanged since a restore put the last closing back. */
+async function restoreTest(db, {orgId, readRevision, revision}, ids) {
   const {sourceIds} = await readPayLines(db, orgId, () => ({
-    revision: {gt: revision},
+    id: ids,
+    ...(readRevision === null && {revision: {gt: revision}}),
   }));
   const savedSince = new Set(sourceIds);
   return sourceId => !savedSince.has(sourceId);
@@ -31,10 +31,11 @@ export async function withCauses(db, org, period, lines) {
   const adjusting = lines.filter(line => isAdjustment(period, line));
   if (adjusting.length === 0) return lines;
   const last = await latestClosing(db, org.id, IN_FORCE);
+  const sourceIds = [...new Set(adjusting.map(line => line.sourceId))];
   const audit = await db.list(
     'auditLog',
     {
-      entryId: [...new Set(adjusting.map(line => line.sourceId))],
+      entryId: sourceIds,
       field: {not: 'flags'},
       at: {gte: last.readAt},
     },
@@ -44,7 +45,7 @@ export async function withCauses(db, org, period, lines) {
     },
   );
   const changes = groupBy(audit, row => row.entryId);
-  const isAsRestored = await restoreTest(db, last);
+  const isAsRestored = await restoreTest(db, last, sourceIds);
 
   function causeOf(line) {
     if (changes.has(line.sourceId))

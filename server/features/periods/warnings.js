@@ -9,6 +9,7 @@ import {startsWithin} from '@punchwell/rules/shifts';
 import {groupBy, groupByPerson} from '@punchwell/rules/totals';
 import {within} from '../../record/entries.js';
 import {unsettled} from '../../record/lists.js';
+import {paidToNobody} from '../../record/lostPeople.js';
 import {and} from '../../store/where.js';
 
 // What is still doubtful about a period, each as `{kind, userId, id, date}`. `id` is the record to
@@ -22,6 +23,7 @@ export const WARNING_KINDS = [
   'leave_after_leaving',
   'unworked_shift',
   'lost_in_restore',
+  'maybe_paid',
   'old_sick_day',
   'no_payroll_id',
 ];
@@ -135,6 +137,30 @@ function lostInRestore(db, {lines}) {
   }));
 }
 
+/** Someone added since a restore may be a person whom it lost, at another address. */
+async function maybePaid(db, {org: {id: orgId}, lines}) {
+  const paid = addUp(await paidToNobody(db, orgId), ['date']);
+  if (paid.length === 0) return [];
+  const dates = new Set(paid.map(({date}) => date));
+  const {lostAt} = await db.get(
+    'lostPeople',
+    {orgId, heirId: null},
+    {orderBy: ['lostAt']},
+  );
+  const added = await db.list(
+    'users',
+    {orgId, createdAt: {gte: lostAt}},
+    {columns: ['id']},
+  );
+  const newcomers = new Set(added.map(({id}) => id));
+  return addUp(lines, ['date', 'userId'])
+    .filter(
+      ({userId, date, minutes}) =>
+        minutes > 0 && dates.has(date) && newcomers.has(userId),
+    )
+    .map(({userId, date}) => ({kind: 'maybe_paid', userId, id: userId, date}));
+}
+
 /** Version 1.0 counted sick days without hours, so those that it listed as unpaid make no lines. */
 async function oldSickDays(db, {org, period}) {
   if (period.from !== org.payFrom) return [];
@@ -178,6 +204,7 @@ export async function warningsOf(db, about) {
     leaveAfterLeaving,
     unworkedShifts,
     lostInRestore,
+    maybePaid,
     oldSickDays,
     missingPayrollIds,
   ]) {

@@ -2,6 +2,7 @@ import {forgetAccessChanges} from '../../accounts/accessChanges.js';
 import {removePhotos} from '../../faces/photos.js';
 import {holdMails, releaseMails, startSending} from '../../mail/outbox.js';
 import {forgetClosings} from '../../record/filedClosings.js';
+import {forgetPaidPerson} from '../../record/heirs.js';
 import {eraseAccount} from './erasing/account.js';
 import {eraseFace} from './erasing/face.js';
 import {eraseLocation} from './erasing/location.js';
@@ -72,7 +73,10 @@ async function complete(ctx, request) {
   const {id, orgId, userId, scope} = request;
   await removePhotos(ctx, request.photoNames);
   await addToErasureList(ctx, request);
-  if (scope === 'account') await forgetAccessChanges(ctx, {userId});
+  if (scope === 'account') {
+    await forgetAccessChanges(ctx, {userId});
+    await forgetPaidPerson(ctx, orgId, userId);
+  }
   if (request.withOrg) await forgetClosings(ctx, orgId);
 
   const completedAt = ctx.clock.now();

@@ -1,18 +1,15 @@
 import {gunzipSync} from 'node:zlib';
 import {firstOpenDay} from '@punchwell/rules/payPeriods';
 import {
+  CLOSINGS_FOLDER,
   NOT_DRAFT,
   latestClosing,
   markClosed,
   markReopened,
   storeClosing,
 } from '../../record/closings.js';
-import {
-  CLOSINGS_FOLDER,
-  REOPENED,
-  fileNameOf,
-} from '../../record/filedClosings.js';
-import {ofPresentPeople} from '../../record/lostPeople.js';
+import {REOPENED, fileNameOf} from '../../record/filedClosings.js';
+import {noteLostPeople, ofPresentPeople} from '../../record/lostPeople.js';
 import {
   completeOpeningBalance,
   storeOpeningBalance,
@@ -54,9 +51,6 @@ async function closeAgain(ctx, org, name) {
 
   const paid = await withoutLostIds(store, orgId, lines);
   const shown = await ofPresentPeople(store, orgId, paid);
-  if (shown.length < paid.length) {
-    log.warn({orgId, from}, 'A period paid people whom the restore has lost');
-  }
   await storeClosing(ctx, {
     fields: {...closing, isFiled: true},
     batches: [paid],
@@ -73,6 +67,12 @@ async function closeAgain(ctx, org, name) {
         throw new TooLate();
       await setSchedule(w);
       await markClosed(w, made, shown);
+      if ((await noteLostPeople(w, paid)) > 0) {
+        log.warn(
+          {orgId, from},
+          'A period paid people whom the restore has lost',
+        );
+      }
     },
   });
 }

@@ -14,6 +14,7 @@ import {followActive} from '../../accounts/deactivation.js';
 import {cancelMails} from '../../mail/outbox.js';
 import {personRulesAfter} from '../../record/ruleStart.js';
 import {checkJobs} from '../../record/entryJobs.js';
+import {inheritPay} from '../../record/heirs.js';
 import {saveOnce} from '../../saveOnce.js';
 import {askToProveAddress, moveAccount} from './addresses.js';
 import {mailPerson} from './mails.js';
@@ -87,6 +88,7 @@ async function issueAccount(ctx, w, {locale}, fields) {
     locale,
     neverSignedIn: true,
   });
+  await inheritPay(ctx, w, person);
   if (person.active) await mailPerson(ctx, w, 'invitation', person);
   return person;
 }

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {holderOf} from '../../record/receipts.js';
 import {punch} from '../clock/support.js';
 import {at, byCode, day, newPayroll, periodsFor} from '../periods/support.js';
-import {ok} from '../support/index.js';
+import {findTraces, readServer} from '../privacy/residue.js';
+import {newEmail, ok} from '../support/index.js';
+import {createPhone} from '../support/phone.js';
 import {NOW, newTeam} from '../timesheets/support.js';
 import {startRestorableServer} from './restorable.js';
 
@@ -128,3 +131,88 @@ for (const closedMeanwhile of [0, 1]) {
     );
   });
 }
+
+/** Enters three hours on `day(0)`, and four of holiday on `day(1)`. */
+async function enterHours({manager, add}, {id}) {
+  await add(day(0), '09:00-12:00', {id});
+  const holiday = {type: 'holiday', from: day(1), minutes: 240};
+  await ok(manager.post('/leave', {...holiday, userIds: [id]}));
+}
+
+const ENTERED = {regular: 180, holiday: 240};
+const onBothDays = kind => [day(0), day(1)].map(date => [kind, date]);
+const owedIn = ({totals, warnings}) => [
+  byCode(totals),
+  warnings.map(({kind, date}) => [kind, date]),
+];
+const addAt = (manager, email) =>
+  ok(manager.post('/people', {name: 'Ana Roig', email, siteIds: []}));
+
+/** A restored team whose first period paid `lost`, who was added after the backup. */
+async function losePaidPerson() {
+  const team = await newPayroll(server);
+  await server.backUp();
+  const lost = await addAt(team.manager, newEmail());
+  await enterHours(team, lost);
+  await ok(team.close(day(0)));
+  await server.restore();
+  return {...team, lost, enter: person => enterHours(team, person)};
+}
+
+for (const closedMeanwhile of [0, 1]) {
+  test(`nor are hours and leave that are entered again for them, ${closedMeanwhile} periods later`, async () => {
+    const {manager, lost, enter, close, period} = await losePaidPerson();
+    if (closedMeanwhile) await ok(close(day(7)));
+    const next = 7 + 7 * closedMeanwhile;
+    const heir = await addAt(manager, lost.email);
+    assert.deepEqual(
+      owedIn(await period(day(next)))[1],
+      onBothDays('lost_in_restore'),
+    );
+
+    await enter(heir);
+    assert.deepEqual(owedIn(await period(day(next))), [{}, []]);
+    const more = {type: 'holiday', from: day(2), minutes: 60};
+    await ok(manager.post('/leave', {...more, userIds: [heir.id]}));
+    assert.deepEqual(owedIn(await ok(close(day(next)))), [{holiday: 60}, []]);
+    assert.deepEqual(owedIn(await period(day(next + 7))), [{}, []]);
+
+    const phone = createPhone(await server.signIn(heir));
+    await phone.sync();
+    const payslip = phone.rows('payslips').find(({from}) => from === day(0));
+    assert.deepEqual(byCode(payslip.lines), ENTERED);
+  });
+}
+
+test('at another address their hours are owed and doubted, until it is put right', async () => {
+  const {manager, lost, enter, add, period} = await losePaidPerson();
+  const added = await addAt(manager, newEmail());
+  await enter(added);
+  assert.deepEqual(owedIn(await period(day(7))), [
+    ENTERED,
+    onBothDays('maybe_paid'),
+  ]);
+
+  await add(day(0), '09:00-10:00');
+  assert.equal((await period(day(7))).warnings.length, 2);
+  await ok(manager.patch(`/people/${added.id}`, {email: lost.email}));
+  assert.deepEqual(owedIn(await period(day(7))), [{regular: 60}, []]);
+});
+
+test('deleting their new account removes the hash that they were known by, and owes nothing', async () => {
+  const {manager, lost, enter, close, period} = await losePaidPerson();
+  const heir = await addAt(manager, lost.email);
+  await enter(heir);
+  await ok(close(day(7)));
+  const stored = await server.store.get('users', {id: heir.id});
+  const found = async () =>
+    findTraces(await readServer(server.ctx), {
+      hash: holderOf(server.ctx, stored),
+    });
+  assert.deepEqual(await found(), {hash: ['closings/']});
+
+  await ok((await server.signIn(heir)).delete('/me'));
+  await server.ctx.jobs.idle();
+  assert.deepEqual(await found(), {});
+  assert.deepEqual(owedIn(await period(day(14))), [{}, []]);
+});

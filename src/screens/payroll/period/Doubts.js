@@ -33,6 +33,7 @@ const KINDS = {
   leave_after_leaving: {icon: 'account-off-outline', route: request},
   unworked_shift: {icon: 'calendar-remove-outline', route: newEntry},
   lost_in_restore: {icon: 'backup-restore', route: week},
+  maybe_paid: {icon: 'backup-restore', route: week},
   old_sick_day: {icon: 'history', route: week},
   no_payroll_id: {icon: 'card-account-details-outline'},
 };
