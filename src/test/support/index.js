@@ -22,30 +22,33 @@ function reportLooseText(node) {
   }
 }
 
+/** Shows the whole app on `device`, and gives its `close`. */
+export async function showApp(device, apiUrl) {
+  let view = null;
+  view = render(
+    <Profiler id="app" onRender={() => reportLooseText(view?.toJSON())}>
+      <App device={device} apiUrl={apiUrl} />
+    </Profiler>,
+  );
+  // Nothing is drawn until the platform has reported the safe area.
+  fireEvent(view.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
+    nativeEvent: SCREEN,
+  });
+  await eventually(() => view.getAllByText(/./));
+  return {
+    async close() {
+      view.unmount();
+      // The services finish writing to the phone's disk just after.
+      await nextTurn();
+    },
+  };
+}
+
 /** Adds `renderApp`, which shows the whole app on a new phone. */
 export function setUpWorld() {
   const world = setUpWithoutScreens();
 
   world.renderApp = options =>
-    world.startPhone(options, async ({device}) => {
-      let view = null;
-      view = render(
-        <Profiler id="app" onRender={() => reportLooseText(view?.toJSON())}>
-          <App device={device} apiUrl={world.url} />
-        </Profiler>,
-      );
-      // Nothing is drawn until the platform has reported the safe area.
-      fireEvent(view.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
-        nativeEvent: SCREEN,
-      });
-      await eventually(() => view.getAllByText(/./));
-      return {
-        async close() {
-          view.unmount();
-          // The services finish writing to the phone's disk just after.
-          await nextTurn();
-        },
-      };
-    });
+    world.startPhone(options, ({device}) => showApp(device, world.url));
   return world;
 }
