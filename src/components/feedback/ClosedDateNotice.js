@@ -12,11 +12,11 @@ export default function ClosedDateNotice({dates}) {
   const org = useSelector(selectOrg);
   if (!dates.some(date => date && isClosedDate(org, date))) return null;
 
-  const {from, to} = firstOpenPeriod(org);
+  const {from} = firstOpenPeriod(org);
   return (
     <Notice
       icon="calendar-lock-outline"
-      text={t('payroll.closedDate', {range: f.dateRange(from, to)})}
+      text={t('payroll.closedDate', {date: f.dayMonth(from)})}
     />
   );
 }

@@ -56,6 +56,7 @@ test('every download lists what is left to enter by hand, and none is a gatewayâ
 
   await press('Share Gusto file');
   await see(byHand);
+  await see('A file for Gusto canâ€™t carry a negative total.');
   await press('Share the rest');
   await see('File shared');
   expect(textOf(phone.shared[0])).toContain('Rivera,Sam');

@@ -1,6 +1,7 @@
 import Card from '@components/cards/Card';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import makeStyles from '@hooks/makeStyles';
+import ClosedEntryNotice from '@screens/timesheets/entry/ClosedEntryNotice';
 import EntryDecisions from '@screens/timesheets/entry/EntryDecisions';
 import FlagNotices, {FlagChips} from '@screens/timesheets/entry/FlagNotices';
 import RequestDecisions from '@screens/timesheets/requests/RequestDecisions';
@@ -36,6 +37,7 @@ function Flagged({item: {entry}, resting}) {
     <>
       <FlagNotices entry={entry} flags={[gravest]} />
       <FlagChips flags={lesser} />
+      <ClosedEntryNotice entry={entry} />
       <EntryDecisions entry={entry} resting={resting} />
     </>
   );

@@ -50,6 +50,7 @@ export default function ShareFile({from}) {
   }
 
   const {run, busy, error} = useAction((step, format) => step(format));
+  const onlyNegatives = leftOut?.byHand.every(({minutes}) => minutes < 0);
 
   return (
     <>
@@ -77,7 +78,7 @@ export default function ShareFile({from}) {
           onClose={() => setLeftOut(null)}
           icon="tray-arrow-up"
           title={t('payroll.byHand.before')}
-          text={t('payroll.byHand.text', {
+          text={t(`payroll.byHand.${onlyNegatives ? 'negativeText' : 'text'}`, {
             format: formatName(t, leftOut.format),
           })}
           confirmLabel={t('payroll.byHand.confirm')}

@@ -3,7 +3,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import ClosedDateNotice from '@components/feedback/ClosedDateNotice';
 import {ROUTES} from '@constants/routes';
 import useAction from '@hooks/useAction';
 import useSave from '@hooks/useSave';
@@ -89,9 +88,6 @@ export default function EntryDecisions({entry, resting}) {
 
   return (
     <>
-      {choices.includes('count') || choices.includes('pay') ? (
-        <ClosedDateNotice dates={[entry.workDate]} />
-      ) : null}
       <DecisionButtons
         resting={resting}
         error={accepting.error ?? meals.error}

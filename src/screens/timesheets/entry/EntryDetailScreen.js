@@ -24,6 +24,7 @@ import RequestActions from '../requests/RequestActions';
 import RequestSummary from '../requests/RequestSummary';
 import {requestTitle} from '../requests/requestLooks';
 import ChecksCard from './ChecksCard';
+import ClosedEntryNotice from './ClosedEntryNotice';
 import EntryDecisions from './EntryDecisions';
 import EntrySummary from './EntrySummary';
 import FlagNotices from './FlagNotices';
@@ -109,6 +110,8 @@ function Details({entry, requests, story, now}) {
       ) : null}
       <FlagNotices entry={entry} />
       {mealChoiceOf(entry) ? <MealNotice entry={entry} /> : null}
+      {/* A waiting request has this notice above its own buttons. */}
+      {pending.length === 0 ? <ClosedEntryNotice entry={entry} /> : null}
       {!canReview && entry.inReview && entry.standing === 'counted' ? (
         <Notice
           text={t(

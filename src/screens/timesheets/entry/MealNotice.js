@@ -2,7 +2,6 @@ import {mealChoiceOf} from '@punchwell/rules/meals';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import ClosedDateNotice from '@components/feedback/ClosedDateNotice';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import Notice from '@components/feedback/Notice';
 import Text from '@components/text/Text';
@@ -48,10 +47,6 @@ export default function MealNotice({entry}) {
           <Text variant="caption">{t('meals.guidance')}</Text>
         ) : null}
       </Notice>
-      {/* Deciding again takes the premium back at once. */}
-      {canReview && choice === 'pay' ? (
-        <ClosedDateNotice dates={[entry.workDate]} />
-      ) : null}
       <ErrorNotice error={error} />
     </>
   );
