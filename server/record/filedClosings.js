@@ -1,17 +1,27 @@
 import {gzipSync} from 'node:zlib';
+import {addUp} from '@punchwell/rules/periodPay';
+import {inTable} from '../store/where.js';
 import {CLOSINGS_FOLDER, NOT_DRAFT} from './closings.js';
 import {filePaidPeople} from './heirs.js';
-import {sourceLines} from './periods.js';
+import {SOURCE_LINE_FIELDS, sourceLines} from './periods.js';
 
 // Wages may have been paid from a closing, so a restored backup must not undo it. Each one is also
 // written to a file outside the database, with ids and minutes but no name or reason. Its
-// reopening is a second, small file beside that.
+// reopening is a second, small file beside that. The file of a part of the opening balance holds
+// the whole balance so far, so that it fits any backup.
 
 export const REOPENED = '.reopened';
 
 /** Names sort in the order of closing, and stay the same when a closing is put back. */
-export const fileNameOf = ({orgId, closedAt, from, version}) =>
-  `${CLOSINGS_FOLDER}/${orgId}/${Date.parse(closedAt)}_${from}_${version}`;
+export const fileNameOf = ({orgId, closedAt, from, to, version}) =>
+  `${CLOSINGS_FOLDER}/${orgId}/${Date.parse(closedAt)}_${from ?? 0}_${version ?? to}`;
+
+/** The lines of the opening balance, up to and with one of its parts. */
+export async function balanceAsOf(db, {orgId, revision}) {
+  const parts = {orgId, ...NOT_DRAFT, from: null, revision: {lte: revision}};
+  const closingId = inTable('closings', 'id', parts);
+  return addUp(await db.list('payLines', {closingId}), SOURCE_LINE_FIELDS);
+}
 
 async function writeFiles(ctx, closing) {
   const {store: db, files} = ctx;
@@ -19,6 +29,8 @@ async function writeFiles(ctx, closing) {
   const {closedAt, closedBy, reopenedAt, reopenedBy} = closing;
   const org = await db.get('orgs', {id: orgId});
   const {payEvery, payFrom, scheduleFrom} = org;
+  // The part that the upgrade from 1.0 stored is in the backup, or is stored again.
+  if (!payFrom) return;
   const contents = {
     closing: {
       orgId,
@@ -31,7 +43,9 @@ async function writeFiles(ctx, closing) {
       closedBy,
     },
     schedule: {payEvery, payFrom, scheduleFrom},
-    lines: await sourceLines(db, org, {closing}),
+    lines: from
+      ? await sourceLines(db, org, {closing})
+      : await balanceAsOf(db, closing),
   };
   await filePaidPeople(ctx, contents.lines);
   const name = fileNameOf(closing);
@@ -47,13 +61,19 @@ async function writeFiles(ctx, closing) {
 /** Writes the files that are still missing, such as after a crash or a full disk. */
 export async function fileClosings(ctx, where = {}) {
   const {store} = ctx;
-  const unfiled = {...where, ...NOT_DRAFT, from: {not: null}, isFiled: false};
-  for (const closing of await store.list('closings', unfiled)) {
+  const unfiled = {...where, ...NOT_DRAFT, isFiled: false};
+  for (const closing of await store.list('closings', unfiled, {
+    orderBy: ['closedAt', 'revision'],
+  })) {
     await writeFiles(ctx, closing);
     const {id, reopenedAt} = closing;
     await store.update('closings', {id, reopenedAt}, {isFiled: true});
   }
 }
+
+/** Files what a write has closed or reopened, before that write returns. */
+export const fileAfterwards = ({orgId, afterCommit}) =>
+  afterCommit(ctx => fileClosings(ctx, {orgId}));
 
 /** For an organisation that has been removed. */
 export async function forgetClosings({files}, orgId) {

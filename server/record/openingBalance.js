@@ -5,6 +5,7 @@ import {workDateOf} from '@punchwell/rules/payRules';
 import {addUp, negated} from '@punchwell/rules/periodPay';
 import {earlier} from '@punchwell/rules/punches';
 import {IN_FORCE, latestClosing, paidBy, storeClosing} from './closings.js';
+import {fileAfterwards} from './filedClosings.js';
 import {SOURCE_LINE_FIELDS} from './periods.js';
 import {readPayLines} from './recordLines.js';
 import {snapshotRestated} from './restatements.js';
@@ -16,8 +17,12 @@ import {snapshotRestated} from './restatements.js';
 // A whole history is read a few people at a time, so that other requests get their turn.
 const PEOPLE_AT_ONCE = 5;
 
-async function* forEachFew(ctx, orgId, read) {
-  const people = await ctx.store.list('users', {orgId}, {columns: ['id']});
+/** `whichLost` picks those of the people whom a restore has lost who are read too. */
+async function* forEachFew(ctx, orgId, read, whichLost = {}) {
+  const people = [
+    ...(await ctx.store.list('users', {orgId}, {columns: ['id']})),
+    ...(await ctx.store.list('lostPeople', {orgId, ...whichLost})),
+  ];
   while (people.length > 0) {
     const userId = people.splice(0, PEOPLE_AT_ONCE).map(({id}) => id);
     yield snapshotRestated(ctx, orgId, db => read(db, userId));
@@ -69,8 +74,9 @@ async function completeUpTo(db, org, now) {
     })),
     await latestClosing(db, org.id, IN_FORCE),
   ].filter(Boolean);
+  const revisions = moments.map(each => each.readRevision);
   return {
-    readRevision: Math.min(...moments.map(each => each.readRevision)),
+    readRevision: revisions.includes(null) ? null : Math.min(...revisions),
     readAt: moments.map(each => each.readAt).reduce(earlier),
   };
 }
@@ -103,7 +109,10 @@ export async function storeOpeningBalance(ctx, actor, payFrom, save) {
       linesToMove(db, orgId, userId, end),
     ),
     after,
-    finish: save,
+    finish(w) {
+      fileAfterwards(w);
+      return save(w);
+    },
   });
 }
 
@@ -145,7 +154,9 @@ export async function previewOpeningBalance(ctx, orgId, payFrom) {
       carried: [...lines.filter(({date}) => date < payFrom), ...negated(paid)],
     };
   };
-  for await (const more of forEachFew(ctx, orgId, read)) {
+  for await (const more of forEachFew(ctx, orgId, read, {
+    heirId: {not: null},
+  })) {
     for (const side of Object.keys(sides)) {
       sides[side] = sumHours([...sides[side], ...more[side]]);
     }

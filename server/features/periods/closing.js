@@ -9,7 +9,7 @@ import {
   markReopened,
   storeClosing,
 } from '../../record/closings.js';
-import {fileClosings} from '../../record/filedClosings.js';
+import {fileAfterwards} from '../../record/filedClosings.js';
 import {completeOpeningBalance} from '../../record/openingBalance.js';
 import {findPeriod} from '../../record/periods.js';
 import {snapshotRestated} from '../../record/restatements.js';
@@ -17,9 +17,6 @@ import {readPeriod} from './reading.js';
 
 const checkRole = (w, actor) =>
   findPersonFor(w.tx, actor, 'runPayroll', actor.id);
-
-const fileAfterwards = ({orgId, afterCommit}) =>
-  afterCommit(ctx => fileClosings(ctx, {orgId}));
 
 /**
  * Closes a period with the record as it stood at one moment, when its figures were `version`.

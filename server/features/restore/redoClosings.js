@@ -1,5 +1,6 @@
 import {gunzipSync} from 'node:zlib';
 import {firstOpenDay} from '@punchwell/rules/payPeriods';
+import {addUp, negated} from '@punchwell/rules/periodPay';
 import {
   CLOSINGS_FOLDER,
   NOT_DRAFT,
@@ -8,13 +9,10 @@ import {
   markReopened,
   storeClosing,
 } from '../../record/closings.js';
-import {REOPENED, fileNameOf} from '../../record/filedClosings.js';
+import {REOPENED, balanceAsOf, fileNameOf} from '../../record/filedClosings.js';
 import {noteLostPeople, ofPresentPeople} from '../../record/lostPeople.js';
-import {
-  completeOpeningBalance,
-  storeOpeningBalance,
-} from '../../record/openingBalance.js';
 import {readFiled} from '../../record/outsideLists.js';
+import {SOURCE_LINE_FIELDS} from '../../record/periods.js';
 
 /** Rolls back a write that the database has moved past. */
 class TooLate extends Error {}
@@ -33,25 +31,42 @@ async function withoutLostIds(db, orgId, lines) {
   }));
 }
 
+/** Adds the part that makes the opening balance what it was, and sets `payFrom` again. */
+async function storeBalanceAgain(ctx, org, {closing, schedule, lines}) {
+  const {store} = ctx;
+  const after = await latestClosing(store, org.id);
+  const isOvertaken =
+    org.payFrom &&
+    (after.closedAt > closing.closedAt ||
+      fileNameOf(after) === fileNameOf(closing));
+  if (org.closedThrough || isOvertaken) throw new TooLate();
+
+  const paid = await withoutLostIds(store, org.id, lines);
+  const stored = after ? await balanceAsOf(store, after) : [];
+  await storeClosing(ctx, {
+    fields: {...closing, isFiled: true},
+    batches: [addUp([...paid, ...negated(stored)], SOURCE_LINE_FIELDS)],
+    after,
+    async finish(w) {
+      // Another server may have been quicker.
+      if (firstOpenDay(await w.org()) !== firstOpenDay(org))
+        throw new TooLate();
+      await w.update('orgs', org.id, {...schedule, reopenedThrough: null});
+      await noteLostPeople(w, paid);
+    },
+  });
+}
+
 async function closeAgain(ctx, org, name) {
   const {store, files, log} = ctx;
-  const {closing, schedule, lines} = await readFiled(files, name, gunzipSync);
-  const {orgId, from, version, closedAt, closedBy} = closing;
-  const setSchedule = w => w.update('orgs', orgId, schedule);
-  if (org.payFrom !== schedule.payFrom && !org.closedThrough) {
-    await storeOpeningBalance(
-      ctx,
-      {id: closedBy, orgId},
-      schedule.payFrom,
-      setSchedule,
-    );
-  } else {
-    await completeOpeningBalance(ctx, org, from);
-  }
+  const filed = await readFiled(files, name, gunzipSync);
+  const {closing, schedule, lines} = filed;
+  if (!closing.from) return storeBalanceAgain(ctx, org, filed);
+  const {orgId, from, version, closedAt} = closing;
 
   const paid = await withoutLostIds(store, orgId, lines);
   const shown = await ofPresentPeople(store, orgId, paid);
-  await storeClosing(ctx, {
+  return storeClosing(ctx, {
     fields: {...closing, isFiled: true},
     batches: [paid],
     after: await latestClosing(store, orgId),
@@ -65,7 +80,7 @@ async function closeAgain(ctx, org, name) {
       });
       if (copies > 1 || firstOpenDay(await w.org()) !== from)
         throw new TooLate();
-      await setSchedule(w);
+      await w.update('orgs', orgId, schedule);
       await markClosed(w, made, shown);
       if ((await noteLostPeople(w, paid)) > 0) {
         log.warn(

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {holderOf} from '../../record/receipts.js';
 import {punch} from '../clock/support.js';
 import {at, byCode, day, newPayroll, periodsFor} from '../periods/support.js';
@@ -215,4 +216,63 @@ test('deleting their new account removes the hash that they were known by, and o
   await server.ctx.jobs.idle();
   assert.deepEqual(await found(), {});
   assert.deepEqual(owedIn(await period(day(14))), [{}, []]);
+});
+
+const startOn = ({manager}, payFrom) => {
+  server.clock.advance(MINUTE_MS);
+  return ok(
+    manager.patch('/org', {ruleSet: 'standard', payEvery: 'week', payFrom}),
+  );
+};
+
+/** A team that was backed up before it had any hours or pay periods. */
+async function backedUpTeam() {
+  const team = await newTeam(server);
+  await ok(
+    team.manager.patch(`/people/${team.employee.id}`, {faceCheck: false}),
+  );
+  await server.backUp();
+  return {...team, ...periodsFor(server, team.manager)};
+}
+
+for (const closed of [0, 1]) {
+  test(`lost hours from before a payFrom set after the backup stay paid, with ${closed} periods closed`, async () => {
+    const team = await backedUpTeam();
+    const {employee, add, close, period} = team;
+    const receipt = await workMorning(employee);
+    await add(day(1), '09:00-11:00');
+    await startOn(team, day(14));
+    await startOn(team, day(7));
+    if (closed) await ok(close(day(7)));
+
+    await server.restore();
+    await server.restart();
+    await startOn(team, day(7));
+    const next = day(7 + 7 * closed);
+    const [, doubts] = owedIn(await period(next));
+    await ok(employee.post('/punches/recover', receipt));
+    await add(day(1), '09:00-11:00');
+    await add(day(2), '09:00-10:00');
+    assert.deepEqual(owedIn(await period(next)), [{regular: 60}, []]);
+    assert.deepEqual(doubts, onBothDays('lost_in_restore'));
+  });
+}
+
+test('payFrom can still be moved either way over the hours of someone whom the restore lost', async () => {
+  const team = await backedUpTeam();
+  const {manager, period} = team;
+  const lost = await addAt(manager, newEmail());
+  await enterHours(team, lost);
+  await startOn(team, day(7));
+
+  await server.restore();
+  await startOn(team, day(14));
+  await enterHours(team, await addAt(manager, lost.email));
+  assert.deepEqual(owedIn(await period(day(14))), [{}, []]);
+  const sides = await ok(
+    manager.get('/pay-periods/opening', {payFrom: day(7)}),
+  );
+  assert.deepEqual([byCode(sides.paid), sides.carried], [ENTERED, []]);
+  await startOn(team, day(0));
+  assert.deepEqual(owedIn(await period(day(0))), [ENTERED, []]);
 });

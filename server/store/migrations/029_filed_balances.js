@@ -1,0 +1,5 @@
+export const up = db =>
+  db.raw(`
+    drop index "closings_closedAt_idx";
+    create index on closings ("closedAt") where not "isFiled";
+  `);
