@@ -41,3 +41,7 @@ export function namesAfter(before, asked) {
     lastName: given.lastName || null,
   };
 }
+
+/** Payrolls pad an id with zeros, and ignore its letter case. */
+export const comparableId = payrollId =>
+  payrollId.toLowerCase().replace(/^0+/, '');

@@ -1,4 +1,4 @@
-import {fullName, payrollNames} from '@punchwell/rules/names';
+import {comparableId, fullName, payrollNames} from '@punchwell/rules/names';
 import {PAYROLL_FORMATS, fileSettings} from '@punchwell/rules/payrollFormats';
 import {addUp} from '@punchwell/rules/periodPay';
 import {groupBy} from '@punchwell/rules/totals';
@@ -9,18 +9,23 @@ import {translator} from '../../translations/index.js';
 /** Everyone as payroll knows them, by last name. */
 async function readPeople(db, orgId, language) {
   const t = translator(language);
+  const users = await db.list('users', {orgId}, {orderBy: ['createdAt', 'id']});
+  const idOf = user =>
+    comparableId(user.payrollId ?? user.formerPayrollId ?? '');
+  // Under an id that someone else has been given, a deleted person's hours would be paid to them.
+  const holders = groupBy(users, idOf);
+  const ownFormerId = user =>
+    holders.get(idOf(user)).length === 1 ? user.formerPayrollId : null;
   const asKnown = ({formerNumber: number, ...user}) =>
     number
       ? {
           ...user,
-          payrollId: user.formerPayrollId,
+          payrollId: ownFormerId(user),
           firstName: '',
           lastName: t('timesheets.formerEmployee', {number}),
         }
       : {...user, ...payrollNames(user)};
-  const people = (
-    await db.list('users', {orgId}, {orderBy: ['createdAt', 'id']})
-  ).map(asKnown);
+  const people = users.map(asKnown);
 
   const nameKey = person => fullName(person).toLowerCase();
   const namesakes = groupBy(people, nameKey);

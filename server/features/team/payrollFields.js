@@ -1,9 +1,6 @@
 import {LIMITS} from '@punchwell/rules/limits';
-import {namesAfter} from '@punchwell/rules/names';
+import {comparableId, namesAfter} from '@punchwell/rules/names';
 import {Refusal} from '@punchwell/rules/refusal';
-
-// Payrolls pad an id with zeros, and ignore its letter case.
-const comparable = payrollId => payrollId.toLowerCase().replace(/^0+/, '');
 
 async function checkedPayrollId(w, personId, payrollId) {
   if (!payrollId) return null;
@@ -13,7 +10,7 @@ async function checkedPayrollId(w, personId, payrollId) {
     {columns: ['name', 'payrollId']},
   );
   const holder = others.find(
-    other => comparable(other.payrollId) === comparable(payrollId),
+    other => comparableId(other.payrollId) === comparableId(payrollId),
   );
   if (holder)
     throw new Refusal('payroll_id_taken', {

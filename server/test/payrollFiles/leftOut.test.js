@@ -140,3 +140,25 @@ test('it goes after 90 days even if its hours are never closed', async () => {
   assert.equal(await idAfter(89), 'ZQ991');
   assert.equal(await idAfter(1), '');
 });
+
+test('once someone else is given that id, the deleted person’s hours aren’t written under it', async () => {
+  const {rows, check, add, close, change, addPerson, employee} =
+    await withLeaver();
+  const next = await addPerson({name: 'Ana Roig'});
+  await ok(change(next, {payrollId: '0zq991'}));
+  await add(day(2), '08:00-09:00', next);
+  await ok(close(FIRST));
+
+  assert.deepEqual((await rows('gusto')).slice(1), [
+    'Roig|Ana||0zq991|1.00|0.00|0.00',
+  ]);
+  assert.match((await rows('csv'))[1], /^\|Former employee 1\|/);
+  assert.deepEqual(
+    (await check('gusto')).byHand.map(({userId, minutes, cause}) => [
+      userId,
+      minutes,
+      cause,
+    ]),
+    [[employee.id, 240, 'deleted']],
+  );
+});
