@@ -12,6 +12,7 @@ import {
 } from '@punchwell/rules/punches';
 import {countedAmong} from '@punchwell/rules/standing';
 import {wholeSecond} from '@punchwell/rules/wholeSeconds';
+import {overlapping} from '../../record/entries.js';
 import {blankEntry, saveEntry} from '../../record/saveEntry.js';
 
 /** The kinds of punch that follow the one that begins a shift. */
@@ -85,13 +86,16 @@ const holdIfOverlapping = ({changes: entry}, others) =>
   };
 
 /** Counts the later entries that were held only because `stored` was still open in the backup. */
-export async function freeHeldEntries(w, stored, saved, others, options) {
-  const entries = [saved, ...others];
-  for (const held of others) {
-    if (held.standing !== 'held' || !overlaps(held, stored)) continue;
-    const {changes, lower} = withStanding({entries}, held);
-    if (changes.standing !== 'counted') continue;
-    entries.push(await saveEntry(w, held, changes, {...options, lower}));
+export async function freeHeldEntries(w, stored, options) {
+  const around = entry =>
+    w.tx.list('entries', overlapping(entry), {orderBy: ['clockIn']});
+  for (const {id} of await around(stored)) {
+    // Counting one part of a shift may have changed the next.
+    const held = await w.tx.get('entries', {id});
+    if (id === stored.id || held.standing !== 'held') continue;
+    const {changes, lower} = withStanding({entries: await around(held)}, held);
+    if (changes.standing === 'counted')
+      await saveEntry(w, held, changes, {...options, lower});
   }
 }
 
@@ -136,7 +140,7 @@ export async function recoverEntry(w, person, stored, receipt, deactivatedAt) {
     {...options, cause: 'restore', raise, lower},
   );
   if (stored?.standing === 'counted') {
-    await freeHeldEntries(w, stored, saved, others, options);
+    await freeHeldEntries(w, stored, options);
   }
   return saved;
 }

@@ -55,23 +55,18 @@ async function endAtSwitch(w, person, last, entry, asOf) {
     return entry;
 
   // While it seemed to run on, either it or the entries after it were held for overlapping.
-  const later = await w.tx.list(
-    'entries',
-    {userId: person.id, clockIn: {gt: last.clockIn}},
-    {orderBy: ['clockIn']},
-  );
   const entries = await w.tx.list('entries', overlapping(last));
   const {changes, lower} = withStanding({entries}, last, {
     changes: endBefore(last, entry),
   });
   const by = {actorId: person.id, user: person};
-  const saved = await saveEntry({...w, now: asOf}, last, changes, {
+  await saveEntry({...w, now: asOf}, last, changes, {
     ...by,
     cause: 'restore',
     lower,
   });
   if (last.standing === 'counted')
-    await freeHeldEntries(w, last, saved, later, by);
+    await freeHeldEntries(w, last, by);
   if (entry.clockOut) return entry;
   const since = last.breaks.filter(
     ({start}) => start > asOf && entry.state === 'open',

@@ -175,12 +175,13 @@ describe(`${PUNCHES} punches through faults, crashes, edits and a restore, with 
   });
 
   test('each of their Switches began an entry in its job, where the last ended on a whole minute', async () => {
-    // One that reached a restored server before its clock-in had no minutes to count.
-    const held = await server.ask('list', 'punches', {
-      kind: 'switch',
-      outcome: 'held',
-    });
-    const wasHeld = ({id}) => held.some(({entryId}) => entryId === id);
+    const log = await server.ask('list', 'punches', {});
+    const punchOn = ({id}, kind) =>
+      log.find(punch => punch.entryId === id && punch.kind === kind);
+    // Its clock-in came back after a restore, or an earlier start was approved, only later.
+    const startCameLater = (last, next) =>
+      punchOn(next, 'switch').outcome === 'held' ||
+      punchOn(last, 'clock_in')?.recordedAt > last.clockIn;
     for (const person of people.slice(0, UNDISTURBED)) {
       const entries = await entriesOf(person);
       const joins = entries
@@ -191,7 +192,7 @@ describe(`${PUNCHES} punches through faults, crashes, edits and a restore, with 
           return [
             last.clockOut === next.clockIn,
             next.jobId,
-            wasHeld(next) ? 0 : workedMs(last, {}) % MINUTE_MS,
+            startCameLater(last, next) ? 0 : workedMs(last, {}) % MINUTE_MS,
           ];
         });
       const taps = allTaps().filter(
