@@ -41,13 +41,15 @@ function startEntry(known, punch) {
   if (!punch.queued && others.some(other => overlaps(other, entry))) {
     throw new Refusal('already_clocked_in');
   }
+  const takeover = takeOverProvisional(known, start);
   return withStanding(
     known,
     entry,
     {changes: entry},
-    takeOverProvisional(known, start),
+    takeover,
     checksOf(known, punch, start),
-    chosenJob(known, punch),
+    // A job that the person switched to outweighs their phone's guess.
+    takeover?.entry.continuesId ? null : chosenJob(known, punch),
     endAtDeactivation(known, entry),
   );
 }

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import {addDays, datesIn} from '../calendar.js';
 import {withHours} from '../overtime.js';
 import {sumHours} from '../payCodes.js';
-import {weekAfter, weekOf, workDateOf} from '../payRules.js';
+import {policyOn, weekAfter, weekOf, workDateOf} from '../payRules.js';
 import {changeRules} from '../ruleChanges.js';
 import {daysOf, totalsOf} from '../totals.js';
 import {payRules, shifts} from './support/arbitraries.js';
@@ -38,14 +38,16 @@ test('the days of a range add up to its total', () => {
   });
 });
 
-test('a change of rules leaves every earlier week as it was', () => {
+test('a change of rules leaves every earlier week as it was, unless it cuts a fortnight short', () => {
   const change = fc.tuple(payRules, fc.nat(28));
   holds(orgs, entryLists, ruleChanges, change, (first, list, past, next) => {
     const org = afterChanges(first, past, list);
     const date = addDays(workDateOf(org, list[0].clockIn), next[1]);
     const {from} = weekOf(org, date);
+    const {ruleSet} = policyOn(org, HOURLY, addDays(from, -1));
+    const end = ruleSet === 'us-8-80' ? addDays(from, -14) : from;
     const earlier = rules =>
-      withHours(rules, HOURLY, list).filter(each => each.workDate < from);
+      withHours(rules, HOURLY, list).filter(each => each.workDate < end);
     assert.deepEqual(earlier(changeRules(org, next[0], from)), earlier(org));
   });
 });

@@ -213,3 +213,21 @@ test('someone who tapped Switch late asks for the right time, and no total chang
     '10:00-17:00 counted 390',
   ]);
 });
+
+test('a queued clock-in that takes a provisional shift over keeps the job that it switched to', async () => {
+  const {employee, site, jobs, queued, live} = await setUp();
+  const asked = await ok(
+    employee.post('/corrections', {
+      clientId: 'ask',
+      siteId: site.id,
+      proposedIn: at('09:00'),
+      ...queued('09:00'),
+    }),
+  );
+  const second = await live('switch', '09:05', {id: asked.entryId});
+  const entry = await live('in', '09:10', null, {
+    ...queued('09:10'),
+    jobId: jobs.server.id,
+  });
+  assert.deepEqual([entry.id, entry.jobId], [second.id, jobs.host.id]);
+});
