@@ -87,13 +87,16 @@ const holdIfOverlapping = ({changes: entry}, others) =>
 
 /** Counts the later entries that were held only because `stored` was still open in the backup. */
 export async function freeHeldEntries(w, stored, options) {
-  const around = entry =>
-    w.tx.list('entries', overlapping(entry), {orderBy: ['clockIn']});
-  for (const {id} of await around(stored)) {
+  const candidates = await w.tx.list(
+    'entries',
+    {userId: stored.userId, id: {not: stored.id}, standing: 'held'},
+    {orderBy: ['clockIn']},
+  );
+  for (const {id} of candidates.filter(each => overlaps(each, stored))) {
     // Counting one part of a shift may have changed the next.
     const held = await w.tx.get('entries', {id});
-    if (id === stored.id || held.standing !== 'held') continue;
-    const {changes, lower} = withStanding({entries: await around(held)}, held);
+    const entries = await w.tx.list('entries', overlapping(held));
+    const {changes, lower} = withStanding({entries}, held);
     if (changes.standing === 'counted')
       await saveEntry(w, held, changes, {...options, lower});
   }

@@ -65,8 +65,7 @@ async function endAtSwitch(w, person, last, entry, asOf) {
     cause: 'restore',
     lower,
   });
-  if (last.standing === 'counted')
-    await freeHeldEntries(w, last, by);
+  if (last.standing === 'counted') await freeHeldEntries(w, last, by);
   if (entry.clockOut) return entry;
   const since = last.breaks.filter(
     ({start}) => start > asOf && entry.state === 'open',
