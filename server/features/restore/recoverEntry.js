@@ -2,6 +2,7 @@ import {overlaps} from '@punchwell/rules/entryChecks';
 import {HOLD_FLAGS} from '@punchwell/rules/flags';
 import {HOURS_FIELDS} from '@punchwell/rules/overtime';
 import {PROPOSED, combine, withStanding} from '@punchwell/rules/punch/effects';
+import {NO_PLACE_OUT} from '@punchwell/rules/punch/positions';
 import {
   BREAK_END,
   BREAK_START,
@@ -68,6 +69,18 @@ function withLaterPunches(effect, stored, punches) {
   }, start);
 }
 
+/** The effect that ends `last` where the part `next` begins, if it runs into it. */
+export const endBefore = (last, {clockIn}) =>
+  last.clockIn <= clockIn &&
+  overlaps(last, {clockIn}) && {
+    changes: {
+      state: 'closed',
+      clockOut: clockIn,
+      breaks: last.breaks.filter(({end}) => end && end <= clockIn),
+      ...NO_PLACE_OUT,
+    },
+  };
+
 const endAt = ({changes: entry}, deactivatedAt) =>
   deactivatedAt &&
   !entry.clockOut && {
@@ -107,7 +120,7 @@ export async function freeHeldEntries(w, stored, options) {
  * `deactivatedAt` is when a deactivation has ended it since, if one has.
  */
 export async function recoverEntry(w, person, stored, receipt, deactivatedAt) {
-  const {entry, punches, asOf} = receipt;
+  const {entry, next, punches, asOf} = receipt;
   const before = stored ?? {...blankEntry(), id: entry.id};
   const nearby = await w.tx.list(
     'entries',
@@ -132,6 +145,7 @@ export async function recoverEntry(w, person, stored, receipt, deactivatedAt) {
     before,
     laterPunches,
   );
+  effect = combine(effect, next && endBefore(effect.changes, next));
   effect = combine(effect, endAt(effect, deactivatedAt));
   effect = combine(effect, holdIfOverlapping(effect, others));
   const {changes, raise, lower} = effect;

@@ -111,7 +111,7 @@ async function recoverLost(w, person, receipt, lost) {
     stored,
     {
       ...receipt,
-      entry: await recoverSwitch(w, person, stored, {...receipt, entry}),
+      ...(await recoverSwitch(w, person, stored, {...receipt, entry})),
     },
     endedAt,
   );

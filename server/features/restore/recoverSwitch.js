@@ -1,23 +1,11 @@
-import {overlaps} from '@punchwell/rules/entryChecks';
 import {withStanding} from '@punchwell/rules/punch/effects';
-import {NO_PLACE_OUT} from '@punchwell/rules/punch/positions';
 import {DECISIONS} from '@punchwell/rules/settling';
 import {shiftStart} from '@punchwell/rules/switches';
 import {overlapping} from '../../record/entries.js';
 import {saveEntry} from '../../record/saveEntry.js';
-import {freeHeldEntries} from './recoverEntry.js';
+import {endBefore, freeHeldEntries} from './recoverEntry.js';
 
 // A Switch is on the receipts of the entry that it began, and on none of the one that it ended.
-
-const runsInto = (last, next) =>
-  last.clockIn <= next.clockIn && overlaps(last, {clockIn: next.clockIn});
-
-const endBefore = ({breaks}, {clockIn}) => ({
-  state: 'closed',
-  clockOut: clockIn,
-  breaks: breaks.filter(({end}) => end && end <= clockIn),
-  ...NO_PLACE_OUT,
-});
 
 /** The `last` and `next` parts beside `entry`, which is to have this `id`. Any between may still be lost. */
 async function partsBeside({tx}, {id: userId}, entry, id) {
@@ -51,14 +39,12 @@ async function partsBeside({tx}, {id: userId}, entry, id) {
 /** Ends `last` at the Switch once more. Any punches that it has taken since the restore are `entry`'s. */
 async function endAtSwitch(w, person, last, entry, asOf) {
   const decided = {entryId: last.id, cause: DECISIONS, at: {gt: asOf}};
-  if (!runsInto(last, entry) || (await w.tx.get('auditLog', decided)))
-    return entry;
+  const ending = endBefore(last, entry);
+  if (!ending || (await w.tx.get('auditLog', decided))) return entry;
 
   // While it seemed to run on, either it or the entries after it were held for overlapping.
   const entries = await w.tx.list('entries', overlapping(last));
-  const {changes, lower} = withStanding({entries}, last, {
-    changes: endBefore(last, entry),
-  });
+  const {changes, lower} = withStanding({entries}, last, ending);
   const by = {actorId: person.id, user: person};
   await saveEntry({...w, now: asOf}, last, changes, {
     ...by,
@@ -77,7 +63,7 @@ async function endAtSwitch(w, person, last, entry, asOf) {
   };
 }
 
-/** A receipt's entry, fitted between the parts of its shift that the database has. */
+/** A receipt's `entry`, joined to the parts of its shift that the database has, and the `next` of them. */
 export async function recoverSwitch(w, person, stored, {entry, asOf}) {
   const {id} = stored ?? entry;
   const {last, next} = await partsBeside(w, person, entry, id);
@@ -86,7 +72,5 @@ export async function recoverSwitch(w, person, stored, {entry, asOf}) {
   const joined = last
     ? await endAtSwitch(w, person, last, {...entry, continuesId: last.id}, asOf)
     : entry;
-  return next && runsInto(joined, next)
-    ? {...joined, ...endBefore(joined, next)}
-    : joined;
+  return {entry: joined, next};
 }

@@ -74,3 +74,18 @@ test('a clock-out made since the restore ends the recovered part, whose job the 
   ]);
   assert.equal((await crew.entries())[1].jobId, null);
 });
+
+test('a break whose start returns after its end and a Switch have arrived is whole', async () => {
+  const crew = await createSwitchingCrew(server);
+  const {live, queued} = crew;
+  const first = await live('in', '09:00');
+  await server.backUp();
+  const begun = await live('start', '10:00', first, {withReceipt});
+  await server.restore();
+  await live('end', '10:45', first, queued('10:45'));
+  await live('switch', '11:00', first);
+  await handBack(crew, [begun]);
+
+  const [{breaks, clockOut, workedMin}] = await crew.entries();
+  assert.deepEqual([breaks.length, clockOut, workedMin], [1, at('11:00'), 75]);
+});
