@@ -78,7 +78,9 @@ export function policyOn(org, person, date) {
   const own = person ? rulesOn(person, date) : ANYONE;
   const ruleSet = ruleSetOn(org, person, date);
   const set = RULE_SETS[ruleSet];
+  // V8 builds this several times faster when a spread doesn't come first.
   return {
+    ruleSet,
     ...set,
     ...(set.ownLimits && {
       dailyHours: rules.overtimeDailyHours,
@@ -89,7 +91,6 @@ export function policyOn(org, person, date) {
       fortnightFrom: fortnightFromOn(org, date),
       isPartFortnight: isPartFortnight(org, person, date),
     }),
-    ruleSet,
     hourly: own.hourly,
     mealWaiver: own.mealWaiver,
     timeZone: rules.timeZone,

@@ -34,6 +34,10 @@ export const movesPay = ({before, after}) =>
 export const canMoveHours = (stored, entry) =>
   !stored || differIn(HOURS_INPUTS, stored, entry);
 
+/** Whether a save's figures need the entries around it. Those of a shift that is just running don't. */
+export const needsNeighbours = (stored, entry) =>
+  addsUp(entry) || Boolean(entry.continuesId || (stored && addsUp(stored)));
+
 const byId = entries => new Map(entries.map(entry => [entry.id, entry]));
 
 function afresh(org, person, entries) {
@@ -82,6 +86,8 @@ export function hoursAfterSave(org, person, others, stored, entry) {
 export function previewSave(org, person, entries, entry) {
   const stored = entries.find(({id}) => id === entry.id) ?? null;
   if (!canMoveHours(stored, entry)) return {entry, knockOn: []};
+  if (!needsNeighbours(stored, entry))
+    return hoursAfterSave(org, person, [], stored, entry);
   const dates = datesOfSave(org, stored, entry);
   const unsaved = [{...entry, workDate: workDateOf(org, entry.clockIn)}];
   const others = entriesAround(org, person, entries, dates, unsaved).filter(

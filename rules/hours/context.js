@@ -54,7 +54,7 @@ function tiesOf(org, person, given) {
   const entries = [...given].sort(byClockIn).map(entry => {
     const policy = policyOn(org, person, entry.workDate);
     const [start, end] = [entry.clockIn, entry.clockOut ?? entry.clockIn];
-    return {...datesOf(entry, policy), start, end, policy};
+    return {start, end, policy, ...datesOf(entry, policy)};
   });
   const periods = entries.flatMap(({from, to, policy}) =>
     from === to

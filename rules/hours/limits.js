@@ -38,7 +38,7 @@ function counted(pieces) {
       const byDay = pastLimit(minutes, dayMin, policy.dailyHours);
       tally(runLead, period.from, byRun - byDay);
     }
-    return {...piece, period, dayMin, runMin, regularMin: minutes};
+    return {period, dayMin, runMin, regularMin: minutes, ...piece};
   });
   for (const row of rows) {
     row.wholeDayMin = days.get(row.dayStart);
@@ -110,7 +110,7 @@ function notePassed(passed, limit, minutes) {
     each => each.code === code && each.rule === rule && each.since === since,
   );
   if (known) known.minutes += minutes;
-  else passed.unshift({...limit, minutes});
+  else passed.unshift({minutes, ...limit});
 }
 
 const asReasons = passed =>

@@ -4,6 +4,7 @@ import {
   canMoveHours,
   datesOfSave,
   hoursAfterSave,
+  needsNeighbours,
 } from '@punchwell/rules/hours/changes';
 import {readingsAround} from '@punchwell/rules/hours/context';
 import {HOURS_FIELDS, addsUp, byClockIn} from '@punchwell/rules/overtime';
@@ -50,8 +51,7 @@ export async function hoursOfSave(w, stored, given, known) {
   if (isOnTheClock(entry)) {
     refuse(await findCollision(w.tx, entry));
   }
-  const hasHours = addsUp(entry) || (stored && addsUp(stored));
-  if (!hasHours && !entry.continuesId) {
+  if (!needsNeighbours(stored, entry)) {
     return {figures: hoursIn(entry), knockOn: []};
   }
 
