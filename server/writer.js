@@ -9,6 +9,7 @@ import {and} from './store/where.js';
  */
 export function createWriter(tx, {org, now}, {changes, callbacks}) {
   const {id: orgId, lastRevision: revision} = org;
+  const locks = new Map();
 
   const inOrg = (kind, where) =>
     and(kind === 'orgs' ? {id: orgId} : {orgId}, where);
@@ -53,6 +54,12 @@ export function createWriter(tx, {org, now}, {changes, callbacks}) {
     tx,
     removeFromPhones,
     org: async () => org,
+
+    /** Locks a person's row until the write ends. Answers with it as it was when first locked. */
+    lockUser(id) {
+      if (!locks.has(id)) locks.set(id, tx.lock('users', {id, orgId}));
+      return locks.get(id);
+    },
 
     /** Calls `callback(ctx)` once the write has committed and been announced. */
     afterCommit: callback => void callbacks.push(callback),

@@ -45,7 +45,7 @@ async function repeatPunch(w, {person, punch, arrivedAt: now}, logged) {
  */
 export const takePunch = (ctx, caller, {userId, punch, arrivedAt, session}) =>
   ctx.write(caller.orgId, async w => {
-    const person = await w.tx.get('users', {id: userId, orgId: w.orgId});
+    const person = await w.lockUser(userId);
     const arrival = {person, punch, sentBy: caller.id, arrivedAt};
     checkMayPunch(person, punch, arrivedAt);
 
