@@ -62,8 +62,10 @@ export const fortnightOn = (org, person, date) =>
 
 /** Whether a change of rules cuts a date's fortnight short, so that each week has half of its limit. */
 function isPartFortnight(org, person, date) {
+  const changes = [...org.pastRules, ...(person?.pastRules ?? [])];
+  if (changes.length === 0) return false;
   const start = fortnightOn(org, person, date);
-  return [...org.pastRules, ...(person?.pastRules ?? [])]
+  return changes
     .filter(({until}) => start <= until && until < addDays(start, 13))
     .flatMap(({until}) => [until, addDays(until, 1)])
     .some(each => fortnightOn(org, person, each) !== start);
@@ -71,7 +73,8 @@ function isPartFortnight(org, person, date) {
 
 /**
  * All that decides what a person's minutes are worth on a work date: their row of `RULE_SETS`,
- * filled in from the organisation's rules. With no person, it is that of any hourly employee.
+ * filled in from the organisation's rules. With no person, it is that of any hourly employee. Rules
+ * that have no past need no date.
  */
 export function policyOn(org, person, date) {
   const rules = rulesOn(org, date);
