@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import closeWithGrace from 'close-with-grace';
 import {createFaceMatcher} from './adapters/face/matcher.js';
+import {PlatformError} from './adapters/face/platform.js';
 import {createFiles} from './adapters/files.js';
 import {createMailer} from './adapters/mail.js';
 import {buildServer} from './app.js';
@@ -74,6 +75,8 @@ async function start() {
 try {
   await start();
 } catch (error) {
-  console.error(error instanceof SettingsError ? error.message : error);
+  const isPlain =
+    error instanceof SettingsError || error instanceof PlatformError;
+  console.error(isPlain ? error.message : error);
   process.exit(1);
 }

@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {Refusal} from '@punchwell/rules/refusal';
-import {announce, earlyAudience} from './events/announce.js';
+import {announce} from './events/announce.js';
 import {createWriter} from './writer.js';
 
 /** Locks the organisation's row until the transaction ends, so revisions commit in order. */
@@ -21,19 +21,15 @@ export const createWrite = ctx =>
   async function write(orgId, work, {before} = {}) {
     const {store, clock, queues, log} = ctx;
     const done = {changes: new Map(), callbacks: []};
-    const changes = () => [...done.changes.values()];
-    let audience;
     const transact = () =>
       store.transaction(async tx => {
         await before?.(tx);
-        const answer = await work(
+        return work(
           createWriter(tx, await takeRevision(tx, orgId, clock), done),
         );
-        audience = earlyAudience(store, orgId, changes());
-        return answer;
       });
     const result = await queues.writes(orgId, transact);
-    const tell = () => announce(ctx, orgId, changes(), audience);
+    const tell = () => announce(ctx, orgId, [...done.changes.values()]);
     for (const callback of [tell, ...done.callbacks]) {
       try {
         await callback(ctx);

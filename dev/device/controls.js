@@ -11,7 +11,16 @@ const DEFAULTS = {
 };
 
 const CHOICES = {
-  position: ['onSite', 'away', 'weak', 'approximate', 'noFix', 'off', 'denied'],
+  position: [
+    'onSite',
+    'away',
+    'weak',
+    'approximate',
+    'noFix',
+    'off',
+    'denied',
+    'restricted',
+  ],
   camera: [
     'enrolled',
     'other',
@@ -20,6 +29,7 @@ const CHOICES = {
     'webcam',
     'broken',
     'denied',
+    'restricted',
   ],
   notifications: ['unasked', 'granted', 'denied'],
 };

@@ -1,4 +1,8 @@
-const REFUSALS = {denied: 'blocked', approximate: 'approximate'};
+const REFUSALS = {
+  denied: 'blocked',
+  restricted: 'unavailable',
+  approximate: 'approximate',
+};
 
 const statusOf = (kind, {camera, position}) =>
   REFUSALS[kind === 'camera' ? camera : position] ?? 'granted';

@@ -216,6 +216,7 @@ export default {
     lng: null,
     accuracyM: null,
     updatedAt: null,
+    mocked: false,
   },
   lostPeople: {
     id: null,

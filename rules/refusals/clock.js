@@ -17,8 +17,13 @@ export default {
   },
   location_denied: {
     status: 0,
-    en: 'Punchwell needs your location to confirm that you are at work. Allow it in your phone’s settings.',
-    es: 'Punchwell necesita tu ubicación para confirmar que estás en el trabajo. Permítela en los ajustes del teléfono.',
+    en: 'Punchwell needs your location to confirm that you are at work. In your phone’s settings, turn location on and allow it for Punchwell.',
+    es: 'Punchwell necesita tu ubicación para confirmar que estás en el trabajo. En los ajustes del teléfono, activa la ubicación y permítela para Punchwell.',
+  },
+  location_restricted: {
+    status: 0,
+    en: 'This phone keeps apps from using its location. Screen Time, or whoever manages the phone, can lift that.',
+    es: 'Este teléfono impide que las apps usen su ubicación. Se cambia en Tiempo en pantalla, o lo cambia quien administra el teléfono.',
   },
   location_approximate: {
     status: 0,
@@ -39,6 +44,11 @@ export default {
     status: 0,
     en: 'Punchwell needs the camera to confirm that it is you. Allow it in your phone’s settings.',
     es: 'Punchwell necesita la cámara para confirmar que eres tú. Permítela en los ajustes del teléfono.',
+  },
+  camera_restricted: {
+    status: 0,
+    en: 'This device has no camera that apps may use. If it has one, Screen Time or whoever manages the device can allow it.',
+    es: 'Este dispositivo no tiene una cámara que las apps puedan usar. Si tiene una, se permite en Tiempo en pantalla, o la permite quien lo administra.',
   },
   camera_failed: {
     status: 0,

@@ -36,26 +36,16 @@ function askToSync(events, audience, orgId, changes) {
 const ownersIn = changes => [...new Set(changes.map(({ownerId}) => ownerId))];
 
 /**
- * A write of entries alone changes nobody's access, so its audience can be looked up while it
- * commits. For any other write, and if that fails, `announce` looks it up afterwards.
- */
-export const earlyAudience = (store, orgId, changes) =>
-  changes.length > 0 && changes.every(({kind}) => kind === 'entries')
-    ? audienceFor(store, orgId, ownersIn(changes)).catch(() => null)
-    : null;
-
-/**
  * Tells phones about the changes that one write has committed. Each is `{kind, ownerId}`, with the
  * `row` if it was saved by itself.
  */
-export async function announce({store, events}, orgId, changes, early) {
+export async function announce({store, events}, orgId, changes) {
   if (changes.length === 0) return;
 
   // First, so that someone who just lost their access hears nothing more.
   await events.recheck(ownersIn(changes.filter(({kind}) => kind === 'users')));
 
-  const audience =
-    (await early) ?? (await audienceFor(store, orgId, ownersIn(changes)));
+  const audience = await audienceFor(store, orgId, ownersIn(changes));
   const entries = changes.filter(({kind, row}) => kind === 'entries' && row);
   const sent = entries.length > MOST_ENTRY_EVENTS ? [] : entries;
   // Running entries first, so that nobody seems to leave the clock at a Switch.

@@ -2,6 +2,9 @@ import {createAdapter} from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import {connectionOptions} from '../store/connection.js';
 
+// NOTIFY takes fewer than 8,000 bytes. The adapter's own threshold lets exactly 8,000 through.
+const payloadThreshold = 7999;
+
 /** Shares live events among the servers on one database. `adapter` is socket.io's. */
 export function createPostgresRelay({url, log}) {
   const options = connectionOptions(url);
@@ -29,7 +32,7 @@ export function createPostgresRelay({url, log}) {
     // socket.io calls this with `new`.
     adapter: function (nsp) {
       namespace = nsp;
-      return createAdapter(connections, {errorHandler})(nsp);
+      return createAdapter(connections, {errorHandler, payloadThreshold})(nsp);
     },
 
     async close() {

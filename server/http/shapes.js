@@ -288,6 +288,7 @@ export const SHAPES = {
     lat: decimal,
     lng: decimal,
     accuracyM: decimal,
+    mocked: boolean,
     updatedAt: instant,
   }),
 

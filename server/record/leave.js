@@ -2,9 +2,6 @@ import {ABSENCES} from '@punchwell/rules/leave';
 import {clashesWithWork} from '@punchwell/rules/leavePlan';
 import {startsWithin} from '@punchwell/rules/shifts';
 
-/** The `where` for the days of leave on which any work is flagged `on_leave`. */
-export const ABSENT = {status: 'approved', portion: 'whole', type: ABSENCES};
-
 /** The `where` for the days of leave that show in totals and files. */
 export const TAKEN = {status: 'approved', portion: ['whole', 'part']};
 
@@ -24,7 +21,7 @@ export async function leaveFlagAfter(w, before, entry) {
   if (standing !== 'counted' || (!isNew && workedMin === before.workedMin)) {
     return null;
   }
-  const day = await w.tx.get('leave', {userId, date, ...ABSENT, ...TAKEN});
+  const day = await w.tx.get('leave', {userId, date, type: ABSENCES, ...TAKEN});
   if (!isNew && day?.portion !== 'part') return null;
   if (!day || !clashesWithWork(day, await recordWith(w, entry))) {
     return {lower: ['on_leave']};

@@ -7,7 +7,7 @@ import {flagsAfter} from '@punchwell/rules/settling';
 import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
 import {knockOnIn, readEntriesAround} from './hours.js';
-import {ABSENT} from './leave.js';
+import {leaveFlagAfter} from './leave.js';
 
 // To restate a person's hours is to work them out afresh after a rule has been backdated.
 
@@ -43,16 +43,15 @@ async function saveFigures(w, changes, why) {
   await w.tx.append('auditLog', audit);
 }
 
-/** A new time zone may move an entry onto a day of leave. */
-async function flagLeave(w, changes, {userId, actorId}) {
-  const id = changes
-    .filter(({before, after}) => before.workDate !== after.workDate)
-    .map(({after}) => after.id);
-  if (id.length === 0) return;
-  const days = await w.tx.list('leave', {userId, ...ABSENT});
-  const where = {id, standing: 'counted', workDate: days.map(day => day.date)};
-  const why = {actorId, cause: 'leave', raise: ['on_leave'], now: w.now};
-  for (const before of await w.tx.list('entries', where)) {
+/** A new time zone may move an entry onto a day of leave, or off one. */
+async function flagLeave(w, changes, actorId) {
+  for (const change of changes) {
+    if (change.before.workDate === change.after.workDate) continue;
+    const flag = await leaveFlagAfter(w, change.before, change.after);
+    if (!flag?.raise && !(flag && change.after.flags.includes('on_leave')))
+      continue;
+    const why = {actorId, cause: 'leave', now: w.now, ...flag};
+    const before = await w.tx.get('entries', {id: change.after.id});
     const after = await w.update('entries', before.id, {
       ...flagsAfter(before, before, why),
       version: before.version + 1,
@@ -70,7 +69,7 @@ export async function restate(w, user, {from, actorId, reason}) {
     cause: 'rules',
   });
   await redateRequests(w, changes);
-  await flagLeave(w, changes, {userId: user.id, actorId});
+  await flagLeave(w, changes, actorId);
   return entries.length;
 }
 

@@ -23,11 +23,12 @@ function timeLocale(locale) {
   return region ? `${language}-${region}` : locale;
 }
 
-/** Inline wheels for a `YYYY-MM-DD` date or an `HH:mm` time, with no zone. */
+/** Inline wheels for a `YYYY-MM-DD` date or an `HH:mm` time, with no zone. Only Android's call `onSpin`. */
 export default function DatePicker({
   mode,
   value,
   onChange,
+  onSpin,
   locale,
   dark,
   label,
@@ -38,6 +39,7 @@ export default function DatePicker({
       mode={mode}
       date={toDate(value)}
       onDateChange={date => onChange(toValue(date))}
+      onStateChange={state => onSpin(state === 'spinning')}
       timeZoneOffsetInMinutes={0}
       locale={mode === 'time' ? timeLocale(locale) : locale}
       is24hourSource="device"

@@ -107,6 +107,7 @@ export default function SiteMap({
           key={`${person.id} ${person.color}`}
           coordinate={toCoordinate(person)}
           title={person.name}
+          description={person.warning}
           pinColor={person.color}
           zIndex={1}
         />

@@ -64,8 +64,9 @@ function createPublisher(store, request) {
 
   function send(fix) {
     if (fix !== newest || selectOffline(store.getState())) return undefined;
-    const body = fix && {lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM};
-    const call = body ? {method: 'PUT', body} : {method: 'DELETE'};
+    const {lat, lng, accuracyM, mocked} = fix ?? {};
+    const body = {lat, lng, accuracyM, mocked};
+    const call = fix ? {method: 'PUT', body} : {method: 'DELETE'};
     // Nothing is retried: another position follows, and the server lets an old one lapse.
     return request({path: '/live-position', ...call}).catch(() => {});
   }

@@ -17,7 +17,7 @@ export const isStillFresh = ({at}, now) =>
 
 const PERMISSION_REFUSALS = {
   approximate: 'location_approximate',
-  unavailable: 'location_off',
+  unavailable: 'location_restricted',
 };
 
 /** Asks for precise location if need be, and refuses without it. */

@@ -1,6 +1,7 @@
 import fastq from 'fastq';
 import {busyError, failedError} from './errors.js';
 import {isReused} from './fingerprint.js';
+import {checkPlatform} from './platform.js';
 import {createProcessPool} from './processPool.js';
 import {learnedCount} from './reference.js';
 import {canLearn, isCloserToAnother, learn, score} from './scoring.js';
@@ -24,6 +25,7 @@ export function createFaceMatcher({
   timeoutMs = TIMEOUT_MS,
   log,
 } = {}) {
+  checkPlatform();
   const pool = createProcessPool({processes, timeoutMs, log});
   const queue = fastq.promise(run, processes);
   let hasStarted = false;

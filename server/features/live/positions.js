@@ -17,7 +17,9 @@ export async function sharePosition(ctx, session, fix) {
     const {id: userId, orgId} = await lockCaller(ctx, tx, session);
     if (!(await openEntryOf(tx, userId))) throw new Refusal('not_clocked_in');
     const from = {userId, orgId, sessionId: session.id, updatedAt: clock.now()};
-    return tx.upsert('livePositions', {...fix, ...from}, ['userId']);
+    return tx.upsert('livePositions', {mocked: false, ...fix, ...from}, [
+      'userId',
+    ]);
   });
   await announcePosition(ctx, stored, stored);
   // A removal just after the commit may have been announced first.

@@ -1,6 +1,6 @@
 import {LIMITS} from '@punchwell/rules/limits';
 import {nothing} from '../../http/responses.js';
-import {list, number, object} from '../../http/schemas.js';
+import {boolean, list, number, object} from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
 import {
   listPositions,
@@ -30,11 +30,14 @@ export default async function liveRoutes(app, {ctx}) {
         description:
           'Only the latest position is kept. It goes when the entry closes, when this session’s socket drops, or after 2.5 minutes.',
         tags,
-        body: object({
-          lat: number(LIMITS.lat),
-          lng: number(LIMITS.lng),
-          accuracyM: number({min: 0}),
-        }),
+        body: object(
+          {
+            lat: number(LIMITS.lat),
+            lng: number(LIMITS.lng),
+            accuracyM: number({min: 0}),
+          },
+          {mocked: boolean},
+        ),
         response: {200: SHAPES.livePositions},
       },
     },

@@ -16,6 +16,7 @@ test('only the latest position is kept, and it takes no revision', async () => {
 
   assert.deepEqual(position, {
     ...AWAY,
+    mocked: false,
     userId: employee.id,
     orgId: org.id,
     updatedAt: at('09:01'),

@@ -138,6 +138,24 @@ test('mending the time zone flags an entry that lands on a sick day, and moves r
   assert.equal(waiting.corrections, 1);
 });
 
+test('mending the time zone flags work that lands on paid leave for part of a day, and unflags it when it moves off', async () => {
+  const {manager, employee, add, read} = await newTeam(server);
+  const entry = await add(day(2), '00:30-08:30');
+  const leave = {type: 'vacation', partDay: true, minutes: 360};
+  const userIds = [employee.id];
+  await ok(
+    manager.post('/leave', {...leave, userIds, from: day(1), to: day(1)}),
+  );
+
+  for (const [timeZone, flags] of [
+    ['America/Los_Angeles', ['on_leave']],
+    ['America/New_York', []],
+  ]) {
+    await ok(manager.patch('/org', {timeZone, fromWeek: day(0), reason}));
+    assert.deepEqual((await read(entry)).openFlags, flags);
+  }
+});
+
 test('across a moved week start, an edit in the old week reaches the new one', async () => {
   const {manager, add, edit, list, overtime} = await newTeam(server);
   for (const i of [3, 4, 5, 6, 7, 8]) await add(day(i), '09:00-17:00');

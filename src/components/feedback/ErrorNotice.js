@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import useAnnouncement from '@hooks/useAnnouncement';
 import {errorText} from '@utils/errors';
 import Notice from './Notice';
 
@@ -7,7 +6,6 @@ import Notice from './Notice';
 export default function ErrorNotice({error, onRetry}) {
   const {t} = useTranslation();
   const text = error && errorText(error);
-  useAnnouncement(text);
 
   return text ? (
     <Notice

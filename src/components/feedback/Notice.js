@@ -6,6 +6,7 @@ import Icon from '@components/icons/Icon';
 import IconDisc from '@components/icons/IconDisc';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
+import useAnnouncement from '@hooks/useAnnouncement';
 import useTheme from '@hooks/useTheme';
 
 const ICONS = {
@@ -14,7 +15,10 @@ const ICONS = {
   coral: 'exclamation-thick',
 };
 
-/** A tinted message in the flow of a screen, with at most one way to act on it. */
+/**
+ * A tinted message in the flow of a screen, with at most one way to act on it. With a `role`,
+ * alert or status, it is also spoken: a phone's screen reader ignores the role itself.
+ */
 export default function Notice({
   tone = 'blue',
   icon = ICONS[tone] ?? 'information-variant',
@@ -29,6 +33,7 @@ export default function Notice({
   const {t} = useTranslation();
   const {washes} = useTheme();
   const styles = useStyles();
+  useAnnouncement(props.role && [title, text].filter(Boolean).join('. '));
   return (
     <View
       style={[

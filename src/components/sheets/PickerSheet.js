@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '@components/buttons/Button';
 import ButtonRow from '@components/buttons/ButtonRow';
@@ -11,11 +11,19 @@ function Wheels({onClose, title, mode, value, shortcut, onPick}) {
   const {DatePicker} = useDevice();
   const {dark} = useTheme();
   const [draft, setDraft] = useState(value);
+  const [isSpinning, setIsSpinning] = useState(false);
+  const [isDone, setIsDone] = useState(false);
 
   function pick(picked) {
     onClose();
     onPick(picked);
   }
+
+  // Android gives a wheel's value only once it has stopped, so Done waits for that.
+  const finish = useEffectEvent(() => pick(draft));
+  useEffect(() => {
+    if (isDone && !isSpinning) finish();
+  }, [isDone, isSpinning]);
 
   return (
     <Sheet
@@ -32,13 +40,18 @@ function Wheels({onClose, title, mode, value, shortcut, onPick}) {
               onPress={() => pick(shortcut.value)}
             />
           ) : null}
-          <Button label={t('common.done')} onPress={() => pick(draft)} />
+          <Button
+            label={t('common.done')}
+            busy={isDone}
+            onPress={() => setIsDone(true)}
+          />
         </ButtonRow>
       }>
       <DatePicker
         mode={mode}
         value={draft}
         onChange={setDraft}
+        onSpin={setIsSpinning}
         locale={i18n.language}
         dark={dark}
         label={mode === 'date' ? t('common.pickDate') : t('common.pickTime')}

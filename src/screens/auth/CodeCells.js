@@ -18,6 +18,8 @@ export default function CodeCells({value, onChange, invalid}) {
       cellCount={CODE_LENGTH}
       // A pasted code may come with spaces, or with the words around it.
       maxLength={undefined}
+      // A field with no caret has no Paste menu.
+      caretHidden={false}
       onChangeText={typed =>
         onChange(typed.replace(/\D/g, '').slice(0, CODE_LENGTH))
       }

@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import Notice from '@components/feedback/Notice';
-import useAnnouncement from '@hooks/useAnnouncement';
 import {useServices} from '@providers/RuntimeProvider';
 import {errorText} from '@utils/errors';
 import {toast} from '@utils/toast';
@@ -14,7 +13,6 @@ export function SignedOutNotice({code}) {
   const {t} = useTranslation();
   const {privacy} = useServices();
   const text = errorText({code});
-  useAnnouncement(text);
   const action = DEACTIVATED.includes(code) && {
     label: t('privacy.dataPage'),
     onPress: () => Linking.openURL(privacy.dataPageUrl()).catch(toast.error),

@@ -5,9 +5,9 @@ import {photoForm} from './courier';
 
 /** Asks for the camera if need be, and refuses without it. */
 export async function allowCamera(device) {
-  if ((await device.permissions.request('camera')) !== 'granted') {
-    throw new Refusal('camera_denied');
-  }
+  const answer = await device.permissions.request('camera');
+  if (answer === 'unavailable') throw new Refusal('camera_restricted');
+  if (answer !== 'granted') throw new Refusal('camera_denied');
 }
 
 /** Sends the reference photo of a person who has agreed. After a failure the photo is still there. */

@@ -35,6 +35,13 @@ test.each([
   },
 );
 
+test('the wheels say when they spin and when they have stopped', () => {
+  const onSpin = jest.fn();
+  const {onStateChange} = wheels({mode: 'time', value: '09:00', onSpin});
+  ['spinning', 'idle'].forEach(state => onStateChange(state));
+  expect(onSpin.mock.calls).toEqual([[true], [false]]);
+});
+
 test.each([
   ['en', true, 'en-GB'],
   ['en', false, 'en-US'],

@@ -86,8 +86,12 @@ test('a form hands over the clean value of each kind of field', async () => {
   await press('Date: Choose');
   await press('Done');
   await press('Start: 12:00 PM');
-  await fill('Pick a time', '13:15');
+  // Done, tapped while a wheel still spins, takes the time at which it stops.
+  const wheels = screen.getByLabelText('Pick a time');
+  fireEvent(wheels, 'spin', true);
   await press('Done');
+  await fill('Pick a time', '13:15');
+  fireEvent(wheels, 'spin', false);
   await press('Save');
 
   await see('12:00 PM');

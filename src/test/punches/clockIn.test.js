@@ -47,12 +47,15 @@ test('each way of not being on site has its own refusal, offline too', async () 
     noFix: 'location_timeout',
     off: 'location_off',
     denied: 'location_denied',
+    restricted: 'location_restricted',
   })) {
     await phone.set({position});
     await refusedWith(phone.punches().checkSite(), code);
   }
   await phone.set({camera: 'denied'});
   await refusedWith(phone.punches().allowCamera(), 'camera_denied');
+  await phone.set({camera: 'restricted'});
+  await refusedWith(phone.punches().allowCamera(), 'camera_restricted');
 });
 
 test('yesterday’s position on site is not used', async () => {

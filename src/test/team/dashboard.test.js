@@ -138,6 +138,10 @@ test('the street map gets sites and people, and gives way to the list without ti
     people: [{name: 'Sam Rivera', ...away}],
   });
 
+  await employee.api.put('/live-position', {...away, mocked: true});
+  await see('Simulated position');
+  expect(streetMap().people).toMatchObject([{warning: 'Simulated position'}]);
+
   act(() => streetMap().onFail());
   await see(/The map didn’t load/);
   await see('Sam Rivera');

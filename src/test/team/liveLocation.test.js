@@ -45,6 +45,19 @@ test('a position is shared from clock-in, through a break, to clock-out', async 
   await isShownAt(null);
 });
 
+test('a simulated position is shared as one, until a real one follows', async () => {
+  const {phone, site, stored, walkTo, isShownAt} = await startShift();
+  await isShownAt(30);
+  await phone.set({
+    position: {lat: site.lat + 0.001, lng: site.lng, mocked: true},
+  });
+  await isShownAt(111);
+  expect((await stored()).mocked).toBe(true);
+  await walkTo(20);
+  await isShownAt(20);
+  expect((await stored()).mocked).toBe(false);
+});
+
 test('it is sent again after 50 m, or else after a minute', async () => {
   useFakeTimers();
   const {sent, walkTo, isShownAt} = await startShift();

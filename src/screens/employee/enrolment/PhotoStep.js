@@ -14,9 +14,10 @@ import {useDevice} from '@providers/RuntimeProvider';
 import {errorText} from '@utils/errors';
 import useCameraAccess from './useCameraAccess';
 
-function CameraDenied({title, onRetry}) {
+function CameraDenied({title, isRestricted, onRetry}) {
   const {t} = useTranslation();
   const {permissions} = useDevice();
+  const code = isRestricted ? 'camera_restricted' : 'camera_denied';
   return (
     <Screen
       plain
@@ -38,8 +39,8 @@ function CameraDenied({title, onRetry}) {
       <Verdict
         icon="camera-off-outline"
         tone="coral"
-        title={t('clock.refused.camera_denied')}
-        text={t('clock.enrol.cameraDenied')}
+        title={t(`clock.refused.${code}`)}
+        text={isRestricted ? errorText({code}) : t('clock.enrol.cameraDenied')}
       />
     </Screen>
   );
@@ -58,7 +59,7 @@ export default function PhotoStep({
   const navigation = useNavigation();
   const styles = useStyles();
   const {photos} = useDevice();
-  const {allowed, askAgain} = useCameraAccess();
+  const {allowed, isRestricted, askAgain} = useCameraAccess();
   const camera = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const hint = problem && errorText(problem);
@@ -70,7 +71,13 @@ export default function PhotoStep({
   });
 
   if (allowed === false) {
-    return <CameraDenied title={title} onRetry={askAgain} />;
+    return (
+      <CameraDenied
+        title={title}
+        isRestricted={isRestricted}
+        onRetry={askAgain}
+      />
+    );
   }
   return (
     <CameraScreen

@@ -21,5 +21,9 @@ export default function useCameraAccess() {
     );
   }, [allowed, appState, permissions]);
 
-  return {allowed, askAgain: () => setStatus(null)};
+  return {
+    allowed,
+    isRestricted: status === 'unavailable',
+    askAgain: () => setStatus(null),
+  };
 }

@@ -34,10 +34,19 @@ function BreakChip({since, ...look}) {
   return <Chip {...look} label={t('team.dashboard.breakFor', {length})} />;
 }
 
-function OffSiteChip({userId, site}) {
+function PositionChip({userId, site}) {
   const {t} = useTranslation();
   const f = useFormats();
   const position = useSelector(state => selectLivePosition(state, userId));
+  if (position?.mocked) {
+    return (
+      <Chip
+        tone="coral"
+        icon="map-marker-question-outline"
+        label={t('team.map.mocked')}
+      />
+    );
+  }
   if (!position || isOnSite(position, [site]) !== false) return null;
   const distance = f.distance(distanceM(position, site));
   return (
@@ -102,7 +111,9 @@ function AttendanceRow({
               label={t(`team.concern.${concern}`)}
             />
           ) : null}
-          {entryId && site ? <OffSiteChip userId={userId} site={site} /> : null}
+          {entryId && site ? (
+            <PositionChip userId={userId} site={site} />
+          ) : null}
         </Row>
       </View>
     </Card>

@@ -40,6 +40,10 @@ export default function LiveMap({site, rows, hidden, onSitePress}) {
       id: userId,
       name: users[userId]?.name,
       color: tones[STATUS_LOOKS[status].tone],
+      ...(currentData[userId].mocked && {
+        color: tones.coral,
+        warning: t('team.map.mocked'),
+      }),
     }));
 
   if (hidden || offline || sites.length + people.length === 0) return null;

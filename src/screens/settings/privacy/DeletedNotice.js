@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import Notice from '@components/feedback/Notice';
 import {ROUTES} from '@constants/routes';
-import useAnnouncement from '@hooks/useAnnouncement';
 import {receiptDropped} from '@redux/slices/privacy';
 import {verdictOf} from './looks';
 
@@ -20,7 +19,6 @@ export default function DeletedNotice({receipt, handedOn}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const verdict = verdictOf(t, receipt);
-  useAnnouncement(verdict.title);
 
   const dispatch = useDispatch();
   const isTheirs = useIsFocused() && !handedOn;
