@@ -66,6 +66,9 @@ export function can(actor, action, person) {
   return Boolean(reach) && COVERS[reach](actor, person);
 }
 
+/** An employee can do everything at a kiosk. Every other role has to sign in. */
+export const needsEmail = role => role !== 'employee';
+
 export const isActiveManager = ({active, role}) => active && role === 'manager';
 
 /** Whether `people` hold an active manager other than this person. */

@@ -4,6 +4,11 @@ export default {
     en: 'The organisation needs an active manager. Make someone else a manager first.',
     es: 'La organización necesita un gerente activo. Primero nombra gerente a otra persona.',
   },
+  email_needed: {
+    status: 400,
+    en: 'Only an employee can be without an email address. Every other role signs in with one.',
+    es: 'Solo un empleado puede no tener correo. Los demás roles inician sesión con uno.',
+  },
   person_erased: {
     status: 409,
     en: 'This person’s account was deleted, so it can’t be changed.',

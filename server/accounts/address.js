@@ -24,7 +24,7 @@ export async function moveAddress(ctx, w, person, email, {proved}) {
   return updateUser(w, person.id, withAlias(person, {email}, person));
 }
 
-/** The one way in which an account's address changes. */
+/** The one way in which an account's address changes. Either address may be null. */
 export async function changeAddress(ctx, w, person, email, {proved} = {}) {
   await refuseTakenEmail(w.tx, w.orgId, email);
   const sealedEmail = ctx.cipher.seal(email);

@@ -193,6 +193,6 @@ export const newEmailPurpose = user => `new_email ${user.id}`;
 export async function cancelCodes(ctx, tx, user) {
   const {id, email} = user;
   await tx.remove('codes', {purpose: newEmailPurpose(user)});
-  if (await tx.get('users', {email, id: {not: id}})) return;
+  if (!email || (await tx.get('users', {email, id: {not: id}}))) return;
   await tx.remove('codes', {emailHash: emailHashOf(ctx, email)});
 }

@@ -4,7 +4,7 @@ import {Refusal} from '@punchwell/rules/refusal';
 
 /** An address is unique within an organisation. Other organisations are never looked at. */
 export async function refuseTakenEmail(db, orgId, email) {
-  if (await db.get('users', {orgId, email})) {
+  if (email && (await db.get('users', {orgId, email}))) {
     throw new Refusal('email_taken', {field: 'email'});
   }
 }
@@ -17,10 +17,11 @@ async function assignSites({tx}, userId, siteIds) {
   );
 }
 
-/** Issues an account. `fields` holds at least `name` and `email`. */
+/** Issues an account. `fields` holds at least `name`. */
 export async function insertUser(w, {siteIds = [], ...fields}) {
   await refuseTakenEmail(w.tx, w.orgId, fields.email);
   const user = await w.insert('users', {
+    email: null,
     role: 'employee',
     active: true,
     deactivatedAt: fields.active === false ? w.now : null,

@@ -9,17 +9,19 @@ const TABLE = 'outbox';
 
 export const RETRY_MS = 5 * MINUTE_MS;
 
-/** Stores mails that wait for `releaseMails`. */
+/** Stores mails that wait for `releaseMails`. One for a person with no address is dropped. */
 export const holdMails = ({cipher}, w, aboutId, mails) =>
   w.tx.insert(
     TABLE,
-    mails.map(mail => ({
-      id: randomUUID(),
-      aboutId,
-      sealed: cipher.encrypt(JSON.stringify(mail)),
-      createdAt: w.now,
-      sendAt: null,
-    })),
+    mails
+      .filter(({to}) => to)
+      .map(mail => ({
+        id: randomUUID(),
+        aboutId,
+        sealed: cipher.encrypt(JSON.stringify(mail)),
+        createdAt: w.now,
+        sendAt: null,
+      })),
   );
 
 export const releaseMails = (tx, aboutId, now) =>

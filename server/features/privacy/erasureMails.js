@@ -106,17 +106,28 @@ async function countUnsettled(tx, userId) {
   );
 }
 
-async function prepareStatement(w, {id, name}, {email, locale: language}) {
+async function prepareStatement(w, person, {email, locale: language}) {
+  const {id, name} = person;
   const t = translator(language);
   const to = workDateOf(await w.org(), w.now);
   const from = addDays(to, 1 - STATEMENT_DAYS);
   const hours = await readHours(w, id, {from, to}, language);
+  // Someone with no address can be given their own record only by a manager.
+  const toHandOver = person.email
+    ? null
+    : await readHours(w, id, ALL_TIME, language);
   const count = await countUnsettled(w.tx, id);
   const period = {from: dateText(from, language), to: dateText(to, language)};
 
   return erased => ({
     to: email,
-    attachments: hours?.attachments,
+    attachments: [
+      ...(hours?.attachments ?? []),
+      ...(toHandOver?.attachments ?? []).map(file => ({
+        ...file,
+        filename: t('privacy.statement.handOverFile'),
+      })),
+    ],
     ...composeMail({
       language,
       subject: t('privacy.statement.subject', {name}),
@@ -124,6 +135,10 @@ async function prepareStatement(w, {id, name}, {email, locale: language}) {
         t('privacy.statement.what', {name, number: erased.formerNumber}),
         t(`privacy.statement.${hours ? 'hours' : 'noHours'}`, period),
         hours?.summary,
+        toHandOver &&
+          t('privacy.statement.handOver', {
+            file: t('privacy.statement.handOverFile'),
+          }),
         count > 0 && t('privacy.statement.unsettled', {count}),
       ].filter(Boolean),
       footnote: t('privacy.statement.once', {reference: referenceOf(erased)}),
@@ -137,7 +152,9 @@ async function prepareStatement(w, {id, name}, {email, locale: language}) {
  */
 export async function prepareErasureMails(ctx, w, person, request) {
   if (!request.mailLanguage) return () => [];
-  const drafts = [await prepareReceipt(ctx, w, person, request)];
+  const drafts = person.email
+    ? [await prepareReceipt(ctx, w, person, request)]
+    : [];
   if (request.scope === 'account') {
     for (const manager of await w.tx.list('users', managersOf(w.orgId))) {
       drafts.push(await prepareStatement(w, person, manager));

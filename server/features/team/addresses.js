@@ -4,10 +4,10 @@ import {lockCaller} from '../../accounts/sessions.js';
 import {RATES, checkRateLimit} from '../../rateLimits.js';
 import {mailPerson} from './mails.js';
 
-/** Moves an account for someone else, tells the old address with `notice`, and invites the new. */
+/** Moves an account for someone else, tells any old address with `notice`, and invites any new one. */
 export async function moveAccount(ctx, w, before, email, notice) {
   const person = await changeAddress(ctx, w, before, email);
-  await mailPerson(ctx, w, notice, before);
+  await mailPerson(ctx, w, email ? notice : 'addressRemoved', before);
   if (person.active) await mailPerson(ctx, w, 'invitation', person);
   return person;
 }

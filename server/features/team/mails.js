@@ -23,6 +23,7 @@ async function hasHadEnough(ctx, kind, {id, orgId, email}) {
 /** Mails a person an `invitation`, or word of a changed address. Their account works whether or not it arrives. */
 export async function mailPerson(ctx, w, kind, person) {
   const {id, name, email, locale} = person;
+  if (!email) return;
   const counting = {...ctx, store: w.tx};
   await checkRateLimit(counting, RATES.invitations, w.orgId);
   if (await hasHadEnough(counting, kind, person)) return;

@@ -1,4 +1,4 @@
-import {isActiveManager} from '@punchwell/rules/access';
+import {isActiveManager, needsEmail} from '@punchwell/rules/access';
 import {Refusal} from '@punchwell/rules/refusal';
 import {lockPermitted} from '../../access/guard.js';
 import {
@@ -40,6 +40,12 @@ async function refuseLastManager(w) {
   }
 }
 
+function checkHasEmail({role = 'employee', email}) {
+  if (needsEmail(role) && !email) {
+    throw new Refusal('email_needed', {field: 'email'});
+  }
+}
+
 /** The columns to store for what a manager asked. */
 async function checkedChanges(w, manager, before, asked) {
   const after = {...before, ...asked};
@@ -60,16 +66,21 @@ async function checkedChanges(w, manager, before, asked) {
   return changes;
 }
 
-async function applyChanges(ctx, w, manager, before, {email, ...asked}) {
+async function applyChanges(ctx, w, manager, before, fields) {
   const {id} = before;
+  const {email = before.email, ...asked} = fields;
   if (before.erasedAt) throw new Refusal('person_erased');
+  if ('role' in fields || 'email' in fields) {
+    // One's own address stays until a code proves another, so it is never cleared.
+    checkHasEmail({...before, ...(id !== manager.id && asked), email});
+  }
   const changes = await checkedChanges(w, manager, before, asked);
   const leaves = before.active && asked.active === false;
   if (leaves) await cancelMails(w.tx, id);
   let person = await updateUser(w, id, withAlias(before, changes, manager));
 
   if (person.name !== before.name) await resendName(w, id);
-  if (email && email !== before.email) {
+  if (email !== before.email) {
     if (id === manager.id) await refuseTakenEmail(w.tx, w.orgId, email);
     else person = await moveAccount(ctx, w, person, email, 'addressChanged');
   }
@@ -79,6 +90,7 @@ async function applyChanges(ctx, w, manager, before, {email, ...asked}) {
 }
 
 async function issueAccount(ctx, w, {locale}, fields) {
+  checkHasEmail(fields);
   const siteIds = await assignable(w, fields.siteIds ?? []);
   const person = await insertUser(w, {
     ...fields,

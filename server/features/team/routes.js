@@ -25,6 +25,7 @@ const tags = ['People and sites'];
 const optionalLine = limits => nullable(line({min: 0, ...limits}));
 
 const PERSON_OPTIONS = {
+  email: nullable(email),
   name: line(LIMITS.name),
   firstName: optionalLine(LIMITS.name),
   lastName: optionalLine(LIMITS.name),
@@ -66,9 +67,9 @@ export default async function teamRoutes(app, {ctx}) {
       schema: {
         summary: 'Issues an account and mails an invitation',
         description:
-          'It needs a `name`, or the `firstName` and `lastName` that payroll knows, or all three.',
+          'It needs a `name`, or the `firstName` and `lastName` that payroll knows, or all three. An employee may have no `email`, and then uses a kiosk.',
         tags,
-        body: object({email}, {...PERSON_OPTIONS, clientId}),
+        body: object({}, {...PERSON_OPTIONS, clientId}),
         response: {201: SHAPES.users},
       },
     },
@@ -83,10 +84,10 @@ export default async function teamRoutes(app, {ctx}) {
       schema: {
         summary: 'Changes, deactivates or reactivates a person',
         description:
-          'A bookkeeper may change only `payrollId`. Deactivating clocks them out. That, or a new address, signs them out everywhere. One’s own new address is only mailed a code, for `POST /me/email/verify`. Once they have hours, a change to `hourly` or `ruleSet` applies from next week.',
+          'A bookkeeper may change only `payrollId`. Deactivating clocks them out. That signs them out everywhere. So does giving, changing or clearing their `email`, which also erases their face data. One’s own new address is only mailed a code, for `POST /me/email/verify`. Once they have hours, a change to `hourly` or `ruleSet` applies from next week.',
         tags,
         params: idParams,
-        body: object({}, {email, ...PERSON_OPTIONS}),
+        body: object({}, PERSON_OPTIONS),
         response: {200: SHAPES.users},
       },
     },

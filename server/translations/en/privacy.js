@@ -30,6 +30,9 @@ export default {
       '1 of their entries or requests is waiting for review in Timesheets, and may change what they are owed.',
     unsettled_other:
       '{{count}} of their entries or requests are waiting for review in Timesheets, and may change what they are owed.',
+    handOver:
+      'They have no email address, so please give them {{file}}, which holds all of their hours.',
+    handOverFile: 'all-hours.csv',
     once: 'Punchwell no longer holds their name, so this can’t be sent again. Keep it only as long as payroll needs it. Reference {{reference}}.',
   },
   web: {

@@ -11,6 +11,12 @@ export default {
     what: 'A manager at {{org}} has moved your Punchwell account to another email address. {{email}} no longer signs in to it. Any face photos have been erased, so that nobody else can see them.',
     next: 'If you didn’t expect this, talk to your manager.',
   },
+  addressRemoved: {
+    subject: 'Your Punchwell address was removed',
+    heading: 'Your sign-in address was removed',
+    what: 'A manager at {{org}} has taken {{email}} off your Punchwell account, so it no longer signs in. Your hours are kept, and you can clock in at a kiosk. Any face photos have been erased.',
+    next: 'If you didn’t expect this, talk to your manager.',
+  },
   ownAddressChanged: {
     subject: 'Your Punchwell address was changed',
     heading: 'You changed your sign-in address',

@@ -30,6 +30,9 @@ export default {
       '1 de sus registros o solicitudes espera revisión en Horas y puede cambiar lo que se le debe.',
     unsettled_other:
       '{{count}} de sus registros o solicitudes esperan revisión en Horas y pueden cambiar lo que se le debe.',
+    handOver:
+      'No tiene correo, así que entrégale {{file}}, que contiene todas sus horas.',
+    handOverFile: 'todas-las-horas.csv',
     once: 'Punchwell ya no guarda su nombre, así que este correo no se puede volver a enviar. Consérvalo solo mientras lo necesite la nómina. Referencia {{reference}}.',
   },
   web: {

@@ -11,6 +11,12 @@ export default {
     what: 'Un gerente de {{org}} pasó tu cuenta de Punchwell a otro correo. {{email}} ya no sirve para iniciar sesión. Tus fotos del rostro se borraron para que nadie más pueda verlas.',
     next: 'Si no lo esperabas, habla con tu gerente.',
   },
+  addressRemoved: {
+    subject: 'Se quitó tu correo de Punchwell',
+    heading: 'Se quitó el correo con el que inicias sesión',
+    what: 'Un gerente de {{org}} quitó {{email}} de tu cuenta de Punchwell, así que ya no sirve para iniciar sesión. Tus horas se conservan y puedes marcar en un quiosco. Tus fotos del rostro se borraron.',
+    next: 'Si no lo esperabas, habla con tu gerente.',
+  },
   ownAddressChanged: {
     subject: 'Tu correo de Punchwell cambió',
     heading: 'Cambiaste el correo con el que inicias sesión',
