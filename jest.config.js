@@ -4,6 +4,7 @@ const {availableParallelism} = require('node:os');
 const UNCOMPILED = [
   '@?react-native',
   '@react-navigation',
+  '@sayem314',
   'gifted-charts-core',
   'immer',
   'react-redux',

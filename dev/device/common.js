@@ -17,6 +17,7 @@ export function createCommonParts({
   onOpenSettings,
 }) {
   const keychain = createKeychain(disk);
+  let wakeLocks = 0;
   const network = {
     async fetch(url, init) {
       if (controls.get().offline) {
@@ -51,5 +52,10 @@ export function createCommonParts({
     photos: createPhotos({disk, network}),
     reminders: createReminders({controls, disk, clock, onNotification}),
     push: createPushGateway(),
+    keepAwake() {
+      wakeLocks += 1;
+      return () => void (wakeLocks -= 1);
+    },
+    isKeptAwake: () => wakeLocks > 0,
   };
 }

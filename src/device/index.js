@@ -1,3 +1,5 @@
+// Hermes has no `crypto.getRandomValues`, which a kiosk needs to seal a PIN.
+import 'react-native-get-random-values';
 import {Platform} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
 import {appState} from './appState';
@@ -5,6 +7,7 @@ import Camera from './Camera';
 import {clock} from './clock';
 import DatePicker from './DatePicker';
 import {info} from './info';
+import {keepAwake} from './keepAwake';
 import {keychain} from './keychain';
 import {locale} from './locale';
 import {location} from './location';
@@ -24,6 +27,7 @@ export function createDevice({hasGoogleMapsKey}) {
     appState,
     clock,
     info,
+    keepAwake,
     keychain,
     locale,
     location,

@@ -202,3 +202,14 @@ test("the icon suits the App Store, and the launch screen's pictures exist", asy
   const [{width, height, hasAlpha}] = await picturesIn('AppIcon.appiconset');
   assert.deepEqual([width, height, hasAlpha], [1024, 1024, false]);
 });
+
+test('an iPhone stays upright, and an iPad turns every way', () => {
+  assert.deepEqual(info.UISupportedInterfaceOrientations, [
+    'UIInterfaceOrientationPortrait',
+  ]);
+  assert.equal(new Set(info['UISupportedInterfaceOrientations~ipad']).size, 4);
+  const {buildConfigurations} = objects[target.buildConfigurationList];
+  for (const {buildSettings} of follow(buildConfigurations)) {
+    assert.equal(buildSettings.TARGETED_DEVICE_FAMILY, '"1,2"');
+  }
+});

@@ -16,6 +16,7 @@ test.each([
   (os, hasGoogleMapsKey, name) => {
     startPhone(os, {
       NotifeeApiModule: emitter,
+      ReactNativeKCKeepAwake: {},
       RNCGeolocation: {...emitter, setConfiguration() {}},
       RNCNetInfo: {...emitter, configure() {}},
       RNKeychainManager: {},
