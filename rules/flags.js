@@ -83,6 +83,7 @@ export const FLAG_RULES = {
   lone_switch: {accept: IN_BULK},
   job_unassigned: {accept: IN_BULK, settledBy: ['jobId']},
   outside_site: {accept: IN_BULK, settledBy: endsOffSite},
+  from_browser: {accept: IN_BULK},
   was_online: {accept: IN_BULK},
   clock_skew: {accept: IN_BULK, settledBy: ['clockIn', 'clockOut']},
   no_position: {accept: ROUTINE, settledBy: ['clockOut']},

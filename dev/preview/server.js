@@ -82,7 +82,8 @@ export async function startPreview({
     retryMethods: [],
     replyOptions: {
       getUpstream: () => api().url,
-      rewriteRequestHeaders: (request, headers) => ({
+      // The preview's phone counts as a phone, and a phone sends no `Origin`.
+      rewriteRequestHeaders: (request, {origin, ...headers}) => ({
         ...headers,
         ...apiHeaders,
       }),

@@ -158,6 +158,7 @@ export default {
     firstClockIn: null,
     missedMeals: [],
     mealDecision: null,
+    source: null,
   },
   faces: {
     userId: null,
@@ -252,6 +253,7 @@ export default {
     reopenedThrough: null,
     payrollFormat: null,
     fileSettings: {},
+    browserClockIn: true,
   },
   outbox: {
     id: null,
@@ -307,6 +309,7 @@ export default {
     outcome: null,
     revision: null,
     sentBy: null,
+    source: 'phone',
   },
   rateLimits: {
     key: null,

@@ -13,6 +13,7 @@ import {clockIn} from './clockIn.js';
 import {punchClosedEntry} from './closedEntry.js';
 import {combine, newEntry} from './effects.js';
 import {punchOpenEntry} from './openEntry.js';
+import {sourceEffect} from './source.js';
 import {switchPart} from './switching.js';
 
 /** The entry with this id, or that the punch with this `clientId` went to. */
@@ -84,7 +85,7 @@ const inWholeSeconds = (effect, entries) => ({
  * @param {object[]} known.log the earlier punches of its entry's shift, in order of arrival
  * @param {string} known.now when the punch reached the server
  * @param {object} punch `{kind, clientId, entryName, queued, at, sentAt, clockChanged, fix,
- *   siteId, jobId}`. `entryName` is an entry's id or the `clientId` of the punch that began it.
+ *   siteId, jobId, source}`. `entryName` is an entry's id or the `clientId` of the punch that began it.
  * @returns `{entry, changes, raise, lower, proposal, outcome, recordedAt}`: the entry as it was
  *   (null for a new one), its changed fields, the flags to raise and lower, any times to ask a
  *   manager for, and what the punch log should say. A Switch also has `ended`, the same for
@@ -92,7 +93,11 @@ const inWholeSeconds = (effect, entries) => ({
  */
 export function applyPunch(known, punch) {
   const entry = entryNamed(known, punch.entryName) ?? null;
-  const effect = combine({entry}, effectOf(known, punch, entry));
+  const applied = combine({entry}, effectOf(known, punch, entry));
+  const effect = combine(
+    applied,
+    sourceEffect(known.org, punch, applied.entry),
+  );
   // A new part begins exactly where the last one ends.
   const ended = effect.ended ? [effect.ended.changes] : [];
   return inWholeSeconds(effect, [...known.entries, ...ended]);

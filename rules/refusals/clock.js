@@ -5,6 +5,11 @@ export default {
     en: 'You have no work site yet. Ask your manager to assign you one.',
     es: 'Aún no tienes un lugar de trabajo. Pide a tu gerente que te asigne uno.',
   },
+  browser_not_allowed: {
+    status: 403,
+    en: 'Your employer doesn’t take clock-ins from a browser. Use the phone app, or ask your manager to record your start.',
+    es: 'Tu empresa no acepta entradas desde un navegador. Usa la app del teléfono o pide a tu gerente que registre tu inicio.',
+  },
   outside_site: {
     status: 422,
     en: 'You are {{distance}} from {{site}}. Move within {{radiusM}} m to clock in.',

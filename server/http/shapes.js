@@ -6,6 +6,7 @@ import {MEAL_CHOICES, MEAL_PROBLEMS} from '@punchwell/rules/meals';
 import {CODES} from '@punchwell/rules/payCodes';
 import {PAY_SCHEDULES} from '@punchwell/rules/payPeriods';
 import {SCOPES} from '@punchwell/rules/privacy';
+import {SOURCES} from '@punchwell/rules/punch/source';
 import {RULE_SET_NAMES} from '@punchwell/rules/ruleSets';
 import {decimal, extended, mapOf, named, string, whole} from './responses.js';
 import {
@@ -77,6 +78,7 @@ export const SHAPES = {
     ...payRules,
     pastRules: list(object({...payRules, until: date})),
     headTurn: boolean,
+    browserClockIn: boolean,
     rulesConfirmedAt: nullable(instant),
     payEvery: nullable(oneOf(PAY_SCHEDULES)),
     payFrom: nullable(date),
@@ -155,6 +157,7 @@ export const SHAPES = {
     userId: id,
     siteId: nullable(id),
     clientId: nullable(string),
+    source: nullable(oneOf(SOURCES)),
     jobId: nullable(id),
     continuesId: nullable(id),
     firstClockIn: nullable(instant),

@@ -26,6 +26,7 @@ const COLUMNS = [
   'by',
   'reason',
   'timeZone',
+  'source',
 ];
 
 const FINAL_FIELDS = [
@@ -86,6 +87,7 @@ function linesOf(sheet, entry, punches = [], audit = []) {
     recordedAt: time(punch.recordedAt),
     arrivedAt: time(punch.arrivedAt),
     sent: word('sent', punch.queued ? 'queued' : 'live'),
+    source: word('sources', punch.source),
     outcome: word('outcomes', punch.outcome),
     ...checksOf(t, entry, punch),
   }));

@@ -120,6 +120,7 @@ const logPunch = (w, {person, punch, sentBy, arrivedAt}, entry, effect) =>
       entryId: entry.id,
       kind: punch.kind,
       queued: punch.queued,
+      source: punch.source ?? 'phone',
       tappedAt: punch.at,
       recordedAt: effect.recordedAt,
       outcome: effect.outcome,

@@ -32,6 +32,7 @@ export const blankEntry = () => ({
   userId: null,
   siteId: null,
   clientId: null,
+  source: null,
   jobId: null,
   continuesId: null,
   firstClockIn: null,

@@ -42,7 +42,10 @@ export async function createOrg(ctx, {org, manager, clientId}) {
   const save = saveOf(manager.email, clientId);
   const earlier = await earlierSave(ctx.store, save);
   if (earlier) return earlier.record;
-  const founded = await foundOrg(ctx, org, manager, {
+  // Where the phone app can be had, people use that unless set-up says otherwise.
+  const {IOS_APP_URL, ANDROID_APP_URL} = ctx.settings;
+  const browserClockIn = !IOS_APP_URL && !ANDROID_APP_URL;
+  const founded = await foundOrg(ctx, {...org, browserClockIn}, manager, {
     onlyFirst: !ctx.settings.ALLOW_NEW_ORGS,
     alsoWrite: (w, founder) => rememberSave(w, save, founder),
   });

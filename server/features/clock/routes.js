@@ -8,6 +8,7 @@ import {
 import {extended} from '../../http/responses.js';
 import {clientId, id, nullable, object, oneOf} from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
+import {sourceOf} from '../../http/source.js';
 import {receipted, withReceipt} from '../../record/receipts.js';
 import faceRoutes from './faceRoutes.js';
 import {readPunch} from './readPunch.js';
@@ -31,9 +32,11 @@ export default async function clockRoutes(app, {ctx}) {
   app.register(faceRoutes, {ctx});
 
   // On these routes people punch for themselves.
-  async function take({user, session, params, body, arrivedAt}, kind) {
+  async function take(request, kind) {
+    const {user, session, params, body, arrivedAt} = request;
+    const source = sourceOf(request);
     const entryName = params.id ?? body.clientId;
-    const punch = {kind, entryName, ...readPunch(body, arrivedAt)};
+    const punch = {kind, entryName, source, ...readPunch(body, arrivedAt)};
     const taken = await takePunch(ctx, user, {
       userId: user.id,
       punch,

@@ -76,7 +76,7 @@ function refuseContradiction(changed, asked, from) {
 }
 
 export const orgChange =
-  ({name, headTurn, fromWeek, ...values}) =>
+  ({name, headTurn, browserClockIn, fromWeek, ...values}) =>
   async (db, org, now) => {
     const whose = {orgId: org.id};
     const confirms = Boolean(values.ruleSet) && !org.rulesConfirmedAt;
@@ -89,6 +89,7 @@ export const orgChange =
     const fields = {
       name: name ?? org.name,
       headTurn: headTurn ?? org.headTurn,
+      browserClockIn: browserClockIn ?? org.browserClockIn,
       ...changeRules(extended ?? org, asked, when.from),
       ...(confirms && {rulesConfirmedAt: now}),
     };

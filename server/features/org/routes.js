@@ -34,6 +34,7 @@ const orgBody = object(
   {
     name: line(LIMITS.name),
     headTurn: boolean,
+    browserClockIn: boolean,
     timeZone,
     ruleSet: oneOf(RULE_SET_NAMES),
     weekStartDay: integer({max: 6}),

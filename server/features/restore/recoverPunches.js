@@ -71,7 +71,7 @@ const logAgain = (w, {id: entryId, userId}, logged) =>
 
 /** A manager has dealt with the entry since the restore, so the punch becomes a request. */
 async function takeAsLate(w, person, stored, logged) {
-  const {kind, clientId, queued, tappedAt, recordedAt: at} = logged;
+  const {kind, clientId, queued, source, tappedAt, recordedAt: at} = logged;
   if (!FOLLOWING.includes(kind)) {
     if (at < stored.clockIn) await proposeCorrection(w, stored, {clockIn: at});
     return logAgain(w, stored, logged);
@@ -79,7 +79,7 @@ async function takeAsLate(w, person, stored, logged) {
   const sending = {queued: true, sentAt: w.now};
   const punch = {kind, clientId, entryName: stored.id, at, ...sending};
   const arrival = {person, punch, sentBy: person.id, arrivedAt: w.now};
-  return savePunch(w, arrival, {logAs: {queued, at: tappedAt}});
+  return savePunch(w, arrival, {logAs: {queued, source, at: tappedAt}});
 }
 
 async function recoverLost(w, person, receipt, lost) {

@@ -13,7 +13,7 @@ import {checkMayPunch, findRepeat, savePunch} from '../../record/punches.js';
 import {joinNotes, requireNote} from './requests.js';
 
 function punchIn(body, arrivedAt) {
-  const {clientId = randomUUID(), proposedIn, siteId} = body;
+  const {clientId = randomUUID(), proposedIn, siteId, source} = body;
   const queued = Boolean(body.queued);
   return {
     kind: ASK_MANAGER,
@@ -24,6 +24,7 @@ function punchIn(body, arrivedAt) {
     sentAt: body.sentAt ?? arrivedAt,
     startAt: proposedIn,
     siteId,
+    source,
     breaks: queued ? [] : plainBreaks(body.proposedBreaks ?? []),
   };
 }

@@ -14,6 +14,7 @@ import {
   pageQuery,
 } from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
+import {sourceOf} from '../../http/source.js';
 import {listPage} from '../../record/lists.js';
 import {receipted, withReceipt} from '../../record/receipts.js';
 import {decideCorrection} from './approvals.js';
@@ -89,11 +90,12 @@ export default async function requestRoutes(app, {ctx}) {
         response: {200: asked, 201: asked},
       },
     },
-    async ({user, body, arrivedAt}, reply) => {
+    async (request, reply) => {
+      const {user, body, arrivedAt} = request;
       const {correction, isRepeat} = await askForCorrection(
         ctx,
         user,
-        body,
+        {...body, source: sourceOf(request)},
         arrivedAt,
       );
       const answer = await withReceipt(ctx, user, body, correction);

@@ -49,7 +49,9 @@ export const audit = {
     by: 'Changed by',
     reason: 'Reason',
     timeZone: 'Time zone',
+    source: 'Came from',
   },
+  sources: {phone: 'Phone', browser: 'Browser', kiosk: 'Kiosk'},
   punches: {
     clock_in: 'Clock in',
     break_start: 'Break start',

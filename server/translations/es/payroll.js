@@ -49,7 +49,9 @@ export const audit = {
     by: 'Cambiado por',
     reason: 'Motivo',
     timeZone: 'Zona horaria',
+    source: 'Origen',
   },
+  sources: {phone: 'Teléfono', browser: 'Navegador', kiosk: 'Quiosco'},
   punches: {
     clock_in: 'Entrada',
     break_start: 'Inicio de descanso',

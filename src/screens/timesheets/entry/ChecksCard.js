@@ -17,6 +17,7 @@ const PLACES = {
   true: {result: 'onSite', tone: 'green'},
   false: {result: 'offSite', tone: 'coral'},
 };
+const SOURCE_ICONS = {phone: 'cellphone', browser: 'web', kiosk: 'tablet'};
 const NO_PLACE = {result: 'noPosition', tone: 'slate'};
 
 function faceOutcome({onPhoneOnly, faceResult, flags}) {
@@ -89,6 +90,14 @@ export default function ChecksCard({entry}) {
           label={t('timesheets.clockOut')}
           onSite={entry.outOnSite}
           distanceM={entry.outDistanceM}
+        />
+      ) : null}
+      {entry.source ? (
+        <ListRow
+          icon={SOURCE_ICONS[entry.source]}
+          tone="slate"
+          label={t(`timesheets.checks.sources.${entry.source}`)}
+          detail={t('timesheets.checks.source')}
         />
       ) : null}
       {settled.map(flag => (

@@ -32,6 +32,7 @@ const LOOKS = {
   overran: {icon: 'timer-alert-outline'},
   no_position: {icon: 'crosshairs-question'},
   long_break: {icon: 'coffee-outline'},
+  from_browser: {icon: 'web'},
   was_online: {icon: 'wifi-alert'},
   clock_skew: {icon: 'clock-alert-outline'},
   sent_late: {icon: 'cloud-clock-outline'},
