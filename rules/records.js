@@ -5,6 +5,7 @@
  * - `synced`: phones hold it, and it changes only through the server's writer.
  * - `owner`: the column with the person whom it is about. With none, the organisation shares it.
  * - `seenWith`: the action (see access.js) that shows it. With none, only its owner sees it.
+ * - `draftsWith`: the action that shows a row while its `draft` is true. Owning it isn't enough.
  * - `order`: the columns that it is listed by.
  * - `date` or `instant`: the column that puts it on a day.
  * - `path`: the route that lists a range of days.
@@ -33,6 +34,7 @@ export const RECORDS = {
     synced: true,
     owner: 'userId',
     seenWith: 'seeSchedule',
+    draftsWith: 'editSchedule',
     order: ['start'],
     instant: 'start',
     path: '/shifts',
@@ -134,6 +136,9 @@ export const DATED_KINDS = kindsWith('path');
 
 /** The id of the person whom a row is about, or null if the organisation shares it. */
 export const ownerOf = (kind, row) => row[RECORDS[kind].owner] ?? null;
+
+export const isDraft = (kind, row) =>
+  Boolean(RECORDS[kind].draftsWith && row.draft);
 
 export const isUnsettled = (kind, row) =>
   Object.entries(RECORDS[kind].unsettled ?? {}).some(

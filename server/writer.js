@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {RECORDS, ownerOf} from '@punchwell/rules/records';
+import {RECORDS, isDraft, ownerOf} from '@punchwell/rules/records';
 import {Refusal} from '@punchwell/rules/refusal';
 import {and} from './store/where.js';
 
@@ -24,25 +24,38 @@ export function createWriter(tx, {org, now}, {changes, callbacks}) {
   function noteOne(kind, row) {
     if (!row) throw new Refusal('not_found');
     if (kind === 'orgs') org = row;
-    changes.set(row.id, {kind, ownerId: ownerOf(kind, row), row});
+    changes.set(row.id, {
+      kind,
+      ownerId: ownerOf(kind, row),
+      draft: isDraft(kind, row),
+      row,
+    });
     return row;
   }
 
   function noteMany(kind, rows) {
     if (!RECORDS[kind].synced) return;
     for (const row of rows) {
-      const ownerId = ownerOf(kind, row);
+      const [ownerId, draft] = [ownerOf(kind, row), isDraft(kind, row)];
       // Whatever was noted of this row earlier in the write is out of date.
       changes.delete(row.id);
-      changes.set(`${kind} ${ownerId}`, {kind, ownerId});
+      changes.set(`${kind} ${ownerId} ${draft}`, {kind, ownerId, draft});
     }
   }
 
-  /** Takes a row off the phones that no longer see it, because it is gone or is now someone else's. */
-  async function removeFromPhones(kind, row) {
-    const deletion = {id: row.id, userId: ownerOf(kind, row), kind, at: now};
-    await tx.insert('syncDeletions', {...deletion, orgId, revision});
-    noteMany(kind, [row]);
+  /** Takes rows off the phones that no longer see them, because they are gone or are now someone else's. */
+  async function removeFromPhones(kind, rows) {
+    const deletions = rows.map(row => ({
+      id: row.id,
+      userId: ownerOf(kind, row),
+      draft: isDraft(kind, row),
+      kind,
+      at: now,
+      orgId,
+      revision,
+    }));
+    await tx.append('syncDeletions', deletions);
+    noteMany(kind, rows);
   }
 
   const update = (kind, where, fields) =>
@@ -72,24 +85,31 @@ export function createWriter(tx, {org, now}, {changes, callbacks}) {
 
     async remove(kind, id) {
       const row = noteOne(kind, (await tx.remove(kind, inOrg(kind, {id})))[0]);
-      await removeFromPhones(kind, row);
+      await removeFromPhones(kind, [row]);
       return row;
     },
 
-    /** Inserts any number of rows in one statement, and reads none back. */
+    /** Inserts any number of rows in one statement. It answers with them as given and stamped, reading none back. */
     async insertMany(kind, rows) {
       const stamped = rows.map(fields => newRow(kind, fields));
       await tx.append(kind, stamped);
       noteMany(kind, stamped);
+      return stamped;
     },
 
     /** Gives each row its own values in one statement. Each has its `id` and its owner. */
     async updateEach(kind, rows) {
-      await tx.updateEach(
-        kind,
-        rows.map(row => ({...row, revision})),
-      );
-      noteMany(kind, rows);
+      const stamped = rows.map(row => ({...row, revision}));
+      await tx.updateEach(kind, stamped);
+      noteMany(kind, stamped);
+      return stamped;
+    },
+
+    /** Removes every row that meets `where`, and answers with those rows. */
+    async removeWhere(kind, where) {
+      const rows = await tx.remove(kind, inOrg(kind, where));
+      await removeFromPhones(kind, rows);
+      return rows;
     },
 
     /** Gives the same values to every row that meets `where`, and answers with those rows. */

@@ -374,6 +374,7 @@ export default {
     note: null,
     revision: null,
     jobId: null,
+    draft: false,
   },
   sites: {
     id: null,
@@ -392,6 +393,7 @@ export default {
     kind: null,
     revision: null,
     at: null,
+    draft: false,
   },
   unpaidChanges: {
     orgId: null,

@@ -14,6 +14,16 @@ export default {
     en: 'This overlaps a shift that {{name}} already has, from {{time}} on {{date}} until {{endTime}}.',
     es: 'Se superpone con un turno que {{name}} ya tiene ({{date}}, de {{time}} a {{endTime}}).',
   },
+  changed_meanwhile: {
+    status: 409,
+    en: 'Someone else changed this while you had it open, so nothing was saved. Check what it is now, then save again.',
+    es: 'Otra persona lo cambió mientras lo tenías abierto, así que no se guardó nada. Revisa cómo está ahora y vuelve a guardar.',
+  },
+  shift_published: {
+    status: 409,
+    en: 'This shift is published, so it can’t become a draft again. Change it or delete it.',
+    es: 'Este turno ya está publicado y no puede volver a ser un borrador. Cámbialo o elimínalo.',
+  },
   shift_person_inactive: {
     status: 409,
     en: '{{name}} is deactivated. Reactivate them or choose someone else.',

@@ -14,6 +14,16 @@ import {and, inTable} from '../store/where.js';
 /** The `where` for an organisation's active managers. */
 export const managersOf = orgId => ({orgId, role: 'manager', active: true});
 
+/** Of the records of the people whom `actor` sees, the `where` that leaves out the drafts that they may not. */
+function draftsVisibleTo(actor, kind, owner) {
+  const {draftsWith} = RECORDS[kind];
+  const reach = draftsWith && reachOf(actor, draftsWith);
+  if (!draftsWith || reach === EVERYONE) return {};
+  if (!reach) return {draft: false};
+  const employees = {orgId: actor.orgId, role: 'employee'};
+  return [{draft: false}, {[owner]: inTable('users', 'id', employees)}];
+}
+
 /**
  * The `where` for the records of a kind that `actor` may see. `owner` names the column with the
  * person, for a table that only points at such records.
@@ -28,7 +38,7 @@ export function visibleTo(actor, kind, owner = RECORDS[kind].owner) {
     reach === SITE_PEOPLE && siteIds.length > 0
       ? inTable('userSites', 'userId', {siteId: siteIds})
       : id;
-  return and({orgId, [owner]: people});
+  return and({orgId, [owner]: people}, draftsVisibleTo(actor, kind, owner));
 }
 
 export async function find(db, table, where) {

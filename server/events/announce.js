@@ -24,7 +24,9 @@ function askToSync(events, audience, orgId, changes) {
     return;
   }
   const people = new Set(
-    changes.flatMap(({kind, ownerId}) => audience.of(kind, ownerId).viewers),
+    changes.flatMap(
+      ({kind, ownerId, draft}) => audience.of(kind, ownerId, draft).viewers,
+    ),
   );
   // A supervisor must also hear of a person whom they have just stopped seeing.
   if (changes.some(({kind}) => kind === 'users')) {
@@ -36,7 +38,7 @@ function askToSync(events, audience, orgId, changes) {
 const ownersIn = changes => [...new Set(changes.map(({ownerId}) => ownerId))];
 
 /**
- * Tells phones about the changes that one write has committed. Each is `{kind, ownerId}`, with the
+ * Tells phones about the changes that one write has committed. Each is `{kind, ownerId, draft}`, with the
  * `row` if it was saved by itself.
  */
 export async function announce({store, events}, orgId, changes) {

@@ -15,12 +15,16 @@ export async function audienceFor(db, orgId, ownerIds) {
     /** Everyone whose role sees other people. */
     overseers,
 
-    /** `{owner, viewers}` for a record of this kind and person. The owner is a viewer too. */
-    of(kind, ownerId) {
+    /** `{owner, viewers}` for a record of this kind and person. The owner is a viewer too, except of a draft. */
+    of(kind, ownerId, isDraft) {
       const owner = byId.get(ownerId);
       // The write may have removed the whole organisation.
       if (!owner) return {viewers: []};
-      const {seenWith} = RECORDS[kind];
+      const {seenWith, draftsWith} = RECORDS[kind];
+      if (isDraft) {
+        const viewers = overseers.filter(each => can(each, draftsWith, owner));
+        return {owner, viewers};
+      }
       const others = overseers.filter(
         each => seenWith && each !== owner && can(each, seenWith, owner),
       );

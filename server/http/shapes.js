@@ -148,6 +148,7 @@ export const SHAPES = {
     start: instant,
     end: instant,
     note: string,
+    draft: boolean,
     revision: whole,
   }),
 

@@ -1,6 +1,7 @@
 import {DAY_MS, addMs} from '@punchwell/rules/calendar';
 import {likelyJobId} from '@punchwell/rules/jobs';
 import {Refusal} from '@punchwell/rules/refusal';
+import {listPublishedShifts} from './publishedShifts.js';
 
 /** `ids` without repeats. Refuses a job that is foreign or retired, unless the record `had` it already. */
 export async function checkJobs(w, field, ids, had = []) {
@@ -18,7 +19,10 @@ export async function checkJobs(w, field, ids, had = []) {
 export async function readJobsAt({tx, orgId}, userId, at) {
   const jobs = await tx.list('jobs', {orgId});
   const near = {userId, end: {gt: at}, start: {lt: addMs(at, DAY_MS)}};
-  return {jobs, shifts: jobs.length > 0 ? await tx.list('shifts', near) : []};
+  return {
+    jobs,
+    shifts: jobs.length > 0 ? await listPublishedShifts(tx, near) : [],
+  };
 }
 
 /** The job for a new entry that was given none. `known`, its owner, saves a query. */

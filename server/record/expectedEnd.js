@@ -6,6 +6,8 @@ import {
   shiftsWorkedIn,
 } from '@punchwell/rules/overrun';
 import {shiftStart} from '@punchwell/rules/switches';
+import {groupByPerson} from '@punchwell/rules/totals';
+import {listPublishedShifts} from './publishedShifts.js';
 
 // An entry carries its `scheduledEnd` and `overrunsAt`, so that whoever holds it can tell that it
 // has overrun, and a clock-out needs no query for that.
@@ -13,14 +15,17 @@ import {shiftStart} from '@punchwell/rules/switches';
 // Further than any run of back-to-back shifts goes.
 const LOOK_AHEAD_MS = 7 * DAY_MS;
 
+const shiftsAround = (tx, userId, first, last = first) =>
+  listPublishedShifts(tx, {
+    userId,
+    start: {lt: addMs(last, LOOK_AHEAD_MS)},
+    end: {gt: first},
+  });
+
 async function lookUp({tx}, entry) {
   const {userId} = entry;
   const clockIn = shiftStart(entry);
-  const shifts = await tx.list('shifts', {
-    userId,
-    start: {lt: addMs(clockIn, LOOK_AHEAD_MS)},
-    end: {gt: clockIn},
-  });
+  const shifts = await shiftsAround(tx, userId, clockIn);
   const isScheduled = shiftsWorkedIn(entry, shifts).length > 0;
   const entries = isScheduled
     ? []
@@ -37,11 +42,22 @@ export const expectedEndAfter = async (w, before, entry) =>
 
 /** Moves the expected end of these people's running entries, after a change to their schedule. */
 export async function followSchedule(w, userIds) {
+  if (userIds.length === 0) return;
   const running = await w.tx.list('entries', {userId: userIds, clockOut: null});
+  if (running.length === 0) return;
+  const starts = running.map(shiftStart).sort();
+  const atWork = running.map(({userId}) => userId);
+  const shifts = groupByPerson(
+    await shiftsAround(w.tx, atWork, starts[0], starts.at(-1)),
+  );
   for (const entry of running) {
-    const expected = await lookUp(w, entry);
-    if (expected.scheduledEnd !== entry.scheduledEnd) {
-      await w.update('entries', entry.id, expected);
+    const {scheduledEnd} = expectedEnd(
+      entry,
+      shifts.get(entry.userId) ?? [],
+      [],
+    );
+    if (scheduledEnd !== entry.scheduledEnd) {
+      await w.update('entries', entry.id, await lookUp(w, entry));
     }
   }
 }

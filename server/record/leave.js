@@ -1,6 +1,7 @@
 import {ABSENCES} from '@punchwell/rules/leave';
 import {clashesWithWork} from '@punchwell/rules/leavePlan';
 import {startsWithin} from '@punchwell/rules/shifts';
+import {listPublishedShifts} from './publishedShifts.js';
 
 /** The `where` for the days of leave that show in totals and files. */
 export const TAKEN = {status: 'approved', portion: ['whole', 'part']};
@@ -10,7 +11,7 @@ async function recordWith(w, entry) {
   const org = await w.org();
   const start = startsWithin(org, {from: workDate, to: workDate});
   const others = await w.tx.list('entries', {userId, workDate, id: {not: id}});
-  const shifts = await w.tx.list('shifts', {userId, start});
+  const shifts = await listPublishedShifts(w.tx, {userId, start});
   return {org, shifts, entries: [...others, entry]};
 }
 

@@ -30,6 +30,7 @@ const UPGRADES = {
     headTurn: true,
     ...user,
   }),
+  shifts: shift => ({jobId: null, draft: false, ...shift}),
   entries: entry =>
     entry.hours
       ? entry

@@ -64,7 +64,7 @@ export function createPager({store, request, beforeShowing, watchRequest}) {
     const before = records();
     const since = (waiting.at(-1) ?? before).cursor;
     const lackedPunches = watchRequest();
-    const page = await request({path: '/sync', params: {since}});
+    const page = await request({path: '/sync', params: {since, drafts: true}});
     // After a restore, the phone shows the server's records only once they have its punches again.
     if (page.reset && (await lackedPunches?.())) return true;
     if (page.reset) [waiting, shownCount, beforeReset] = [[], 0, before];

@@ -8,6 +8,7 @@ import {RECORDS} from '@punchwell/rules/records';
 import {startsWithin} from '@punchwell/rules/shifts';
 import {groupBy, groupByPerson} from '@punchwell/rules/totals';
 import {within} from '../../record/entries.js';
+import {listPublishedShifts} from '../../record/publishedShifts.js';
 import {unsettled} from '../../record/lists.js';
 import {paidToNobody} from '../../record/lostPeople.js';
 import {and} from '../../store/where.js';
@@ -84,8 +85,8 @@ async function leaveAfterLeaving(db, {org, period}) {
 
 async function unworkedShifts(db, {org, period, now}) {
   const orgId = org.id;
-  const shifts = await db.list(
-    'shifts',
+  const shifts = await listPublishedShifts(
+    db,
     {orgId, start: startsWithin(org, period), end: {lte: now}},
     {orderBy: ['start', 'id']},
   );

@@ -1,6 +1,7 @@
 import {LIMITS} from '@punchwell/rules/limits';
 import {pageOf} from '../../http/responses.js';
 import {
+  boolean,
   clientId,
   id,
   idParams,
@@ -18,6 +19,7 @@ const tags = ['Schedule'];
 const config = {access: 'editSchedule'};
 const fields = {userId: id, siteId: id, start: instant, end: instant};
 const options = {note: text(LIMITS.note), jobId: nullable(id)};
+const was = object({}, {...fields, ...options});
 
 export default async function scheduleRoutes(app, {ctx}) {
   app.get(
@@ -41,7 +43,7 @@ export default async function scheduleRoutes(app, {ctx}) {
       schema: {
         summary: 'Schedules a shift',
         tags,
-        body: object(fields, {...options, clientId}),
+        body: object(fields, {...options, draft: boolean, clientId}),
         response: {201: SHAPES.shifts},
       },
     },
@@ -59,7 +61,7 @@ export default async function scheduleRoutes(app, {ctx}) {
         summary: 'Changes a shift, or hands it to someone else',
         tags,
         params: idParams,
-        body: object({}, {...fields, ...options}),
+        body: object({}, {...fields, ...options, draft: boolean, was}),
         response: {200: SHAPES.shifts},
       },
     },

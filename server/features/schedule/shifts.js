@@ -4,7 +4,8 @@ import {workDateOf} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
 import {shiftProblem, zoneOfShift} from '@punchwell/rules/shifts';
 import {checkJobs} from '../../record/entryJobs.js';
-import {followSchedule} from '../../record/expectedEnd.js';
+import {checkUnchanged} from '../../record/conflicts.js';
+import {newShift, saveShifts} from '../../record/saveShifts.js';
 import {checkSite, findFor, findPersonFor} from '../../access/scope.js';
 import {saveOnce} from '../../saveOnce.js';
 
@@ -51,25 +52,23 @@ async function checkShift(w, caller, shift) {
 const findShift = (w, caller, id) =>
   findFor(w.tx, caller, 'editSchedule', 'shifts', id);
 
+const saveOne = async (w, caller, change) =>
+  (await saveShifts(w, [change], {actorId: caller.id, cause: 'edit'}))[0];
+
 async function insertShift(w, caller, fields) {
   await checkShift(w, caller, fields);
   await checkJobs(w, 'jobId', [fields.jobId]);
-  const shift = await w.insert('shifts', {note: '', jobId: null, ...fields});
-  await followSchedule(w, [shift.userId]);
-  return shift;
+  return saveOne(w, caller, {after: newShift(fields)});
 }
 
-async function updateShift(w, caller, id, changes) {
+async function updateShift(w, caller, id, {was, ...changes}) {
   const before = await findShift(w, caller, id);
+  checkUnchanged(before, was, changes);
+  if (changes.draft && !before.draft) throw new Refusal('shift_published');
   const after = {...before, ...changes};
   await checkShift(w, caller, after);
   await checkJobs(w, 'jobId', [after.jobId], [before.jobId]);
-  if (after.userId !== before.userId) {
-    await w.removeFromPhones('shifts', before);
-  }
-  const shift = await w.update('shifts', id, changes);
-  await followSchedule(w, [before.userId, shift.userId]);
-  return shift;
+  return saveOne(w, caller, {before, after});
 }
 
 export const addShift = (ctx, caller, body) =>
@@ -93,8 +92,7 @@ export const changeShift = (ctx, caller, id, changes) =>
 
 export const removeShift = (ctx, caller, id) =>
   ctx.write(caller.orgId, async w => {
-    const {userId} = await findShift(w, caller, id);
-    const shift = await w.remove('shifts', id);
-    await followSchedule(w, [userId]);
-    return shift;
+    const before = await findShift(w, caller, id);
+    await saveOne(w, caller, {before});
+    return before;
   });

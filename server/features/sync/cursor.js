@@ -2,6 +2,7 @@
 // changed since. A cursor describes a round:
 //
 //   userId, view   whose it is, and a digest of what they could see
+//   drafts         whether they asked for the drafts that they may see
 //   userRevision   the revision of their own row that this was worked out from
 //   upTo, stamp    the last revision that the round covers, and that revision's stamp
 //   since          in a later round, the revision that the one before it ended at

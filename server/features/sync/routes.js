@@ -39,12 +39,12 @@ export default async function syncRoutes(app, {ctx}) {
       schema: {
         summary: 'Gives what has changed since a cursor',
         description:
-          'Pass `cursor` back as `since`, unchanged, and ask again while `more` is true. `reset: true` means that the caller must drop what it holds: the answers then start afresh, with every record dated `completeFrom` or later and every older one that is unsettled. Until all of that has come, `loading` says what is next: the `current` records (people, sites, the caller’s own, the last two days and the unsettled), and then the team’s `history`. Everyone gets what their role lets them see, and starts afresh when that changes.',
+          'Pass `cursor` back as `since`, unchanged, and ask again while `more` is true. `reset: true` means that the caller must drop what it holds: the answers then start afresh, with every record dated `completeFrom` or later and every older one that is unsettled. Until all of that has come, `loading` says what is next: the `current` records (people, sites, the caller’s own, the last two days and the unsettled), and then the team’s `history`. Everyone gets what their role lets them see, and starts afresh when that changes. Draft shifts come only with `drafts=true`.',
         tags: ['Sync'],
-        querystring: object({}, {since: text({max: 2000})}),
+        querystring: object({}, {since: text({max: 2000}), drafts: boolean}),
         response: {200: page},
       },
     },
-    ({user, query}) => sync(ctx, user, query.since),
+    ({user, query}) => sync(ctx, user, query),
   );
 }

@@ -16,8 +16,14 @@ const settled = kind =>
     ]),
   );
 
+const sentTo = (actor, {drafts}, kind, owner) => ({
+  ...visibleTo(actor, kind, owner),
+  ...(RECORDS[kind].draftsWith && !drafts && {draft: false}),
+});
+
 /** What the first screens need comes first: the caller's own, the last two days and the unsettled. */
-function firstSteps(actor, org, {from, today}) {
+function firstSteps(actor, org, round) {
+  const {from, today} = round;
   const dated = (kind, first, last) =>
     onDates(org, kind, {from: first, to: last});
   const current = kind => dated(kind, addDays(today, -1), today);
@@ -31,7 +37,7 @@ function firstSteps(actor, org, {from, today}) {
 
   const step = (kind, ...wheres) => ({
     table: kind,
-    where: and(visibleTo(actor, kind), ...wheres),
+    where: and(sentTo(actor, round, kind), ...wheres),
     orderBy: orderColumns(kind),
     loading: 'current',
   });
@@ -60,7 +66,8 @@ function firstSteps(actor, org, {from, today}) {
   ];
 }
 
-function laterSteps(actor, {since, upTo}) {
+function laterSteps(actor, round) {
+  const {since, upTo} = round;
   const step = (table, visible) => ({
     table,
     where: and(visible, {revision: {gt: since, lte: upTo}}),
@@ -68,10 +75,10 @@ function laterSteps(actor, {since, upTo}) {
   });
   const deletions = SYNCED_KINDS.map(kind => ({
     kind,
-    ...visibleTo(actor, kind, 'userId'),
+    ...sentTo(actor, round, kind, 'userId'),
   }));
   return [
-    ...SYNCED_KINDS.map(kind => step(kind, visibleTo(actor, kind))),
+    ...SYNCED_KINDS.map(kind => step(kind, sentTo(actor, round, kind))),
     step('syncDeletions', and({orgId: actor.orgId}, deletions)),
   ];
 }

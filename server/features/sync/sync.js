@@ -24,13 +24,13 @@ async function latestRevision(tx, orgId) {
  * A digest of what `actor` sees. When it changes, their phone starts afresh, and so drops whatever
  * they no longer may.
  */
-async function viewOf({cipher}, tx, actor) {
+async function viewOf({cipher}, tx, actor, drafts) {
   const listing = {columns: ['id', 'role'], orderBy: ['id']};
   const people =
     reachOf(actor, 'seePeople') === SITE_PEOPLE &&
     (await tx.list('users', visibleTo(actor, 'users'), listing));
   const seen = JSON.stringify([SYNCED_KINDS, actor.role, people]);
-  return cipher.digest(`view ${seen}`).slice(0, 16);
+  return cipher.digest(`view ${seen}${drafts ? ' drafts' : ''}`).slice(0, 16);
 }
 
 /** False for a cursor from long ago, or from writes that a restore undid. */
@@ -45,10 +45,10 @@ async function firstRound(tx, actor, org, now) {
   return {from: weekOf(org, addDays(today, -7 * weeks)).from, today};
 }
 
-async function nextPage(ctx, tx, actor, last) {
+async function nextPage(ctx, tx, actor, last, drafts) {
   const {id: userId, orgId} = actor;
-  const view = await viewOf(ctx, tx, actor);
-  const latest = {userId, view, ...(await latestRevision(tx, orgId))};
+  const view = await viewOf(ctx, tx, actor, drafts);
+  const latest = {userId, view, drafts, ...(await latestRevision(tx, orgId))};
   const org = await tx.get('orgs', {id: orgId});
   const reset = last?.view !== view || !(await isOnRecord(tx, orgId, last));
 
@@ -77,12 +77,14 @@ async function isUpToDate({store}, user, last) {
   return last.upTo === upTo && last.stamp === stamp;
 }
 
-export async function sync(ctx, user, cursor) {
+export async function sync(ctx, user, {since: cursor, ...asked}) {
   const last = readCursor(ctx, user, cursor);
-  if (await isUpToDate(ctx, user, last)) {
+  // A program that doesn't know of drafts would take them for planned work.
+  const drafts = Boolean(asked.drafts) && can(user, 'editSchedule');
+  if (Boolean(last?.drafts) === drafts && (await isUpToDate(ctx, user, last))) {
     return {cursor, more: false, ...EMPTY_PAGE};
   }
-  return ctx.store.snapshot(tx => nextPage(ctx, tx, user, last));
+  return ctx.store.snapshot(tx => nextPage(ctx, tx, user, last, drafts));
 }
 
 /** Drops old revisions, and with them the deletions that only their cursors could ask for. */

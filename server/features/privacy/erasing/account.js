@@ -5,6 +5,7 @@ import {endSessions} from '../../../accounts/sessions.js';
 import {updateUser} from '../../../accounts/users.js';
 import {cancelMails} from '../../../mail/outbox.js';
 import {closeOpenEntry} from '../../../record/closeOpenEntry.js';
+import {saveShifts} from '../../../record/saveShifts.js';
 import {translator} from '../../../translations/index.js';
 import {eraseFace} from './face.js';
 import {eraseLocation} from './location.js';
@@ -29,7 +30,8 @@ export async function shutOut(w, person, {requestedAt, requestedBy}) {
 
 async function removeShiftsAfter(w, userId, at) {
   const shifts = await w.tx.list('shifts', {userId, end: {gt: at}});
-  for (const {id} of shifts) await w.remove('shifts', id);
+  const removals = shifts.map(before => ({before}));
+  await saveShifts(w, removals, {actorId: null, cause: 'erasure'});
   return shifts.length;
 }
 

@@ -1,0 +1,56 @@
+import {randomUUID} from 'node:crypto';
+import {followSchedule} from './expectedEnd.js';
+
+const published = shift => (shift && !shift.draft ? shift : null);
+
+/** The changes as their people see them: publishing a draft adds a shift, and any other change to one is none. */
+const seenByPeople = changes =>
+  changes
+    .map(({before, after}) => ({
+      before: published(before),
+      after: published(after),
+    }))
+    .filter(({before, after}) => before || after);
+
+/** A whole shift, from the fields of a new one. */
+export const newShift = fields => ({
+  id: randomUUID(),
+  jobId: null,
+  note: '',
+  draft: false,
+  ...fields,
+});
+
+/**
+ * Every change to the schedule is saved here, after its checks. Each of `changes` is
+ * `{before, after}`, both whole shifts, with no `before` for a new one and no `after` for one that
+ * goes. Answers with the shifts that were added or changed.
+ *
+ * `by` is `{actorId, cause}`. The cause is `edit`, `copy`, `publish`, `discard`, `time_zone` or
+ * `erasure`.
+ */
+// eslint-disable-next-line no-unused-vars
+export async function saveShifts(w, changes, by) {
+  const gone = changes.filter(({after}) => !after);
+  const added = changes.filter(({before}) => !before);
+  const edited = changes.filter(({before, after}) => before && after);
+  const handedOver = edited.filter(
+    ({before, after}) => before.userId !== after.userId,
+  );
+  const befores = some => some.map(({before}) => before);
+  const afters = some => some.map(({after}) => after);
+
+  if (gone.length > 0) {
+    await w.removeWhere('shifts', {id: gone.map(({before}) => before.id)});
+  }
+  await w.removeFromPhones('shifts', befores(handedOver));
+  const saved = [
+    ...(await w.updateEach('shifts', afters(edited))),
+    ...(await w.insertMany('shifts', afters(added))),
+  ];
+
+  const seen = seenByPeople(changes);
+  const shifts = [...befores(seen), ...afters(seen)].filter(Boolean);
+  await followSchedule(w, [...new Set(shifts.map(({userId}) => userId))]);
+  return saved;
+}
