@@ -5,6 +5,7 @@ import envSchema from 'env-schema';
 import {proxyTest} from './http/https.js';
 
 const FINGERPRINT = '([0-9A-Fa-f]{2}:){31}[0-9A-Fa-f]{2}';
+const STORE_LINK = '^(https://\\S+)?$';
 
 const text = (description, rest) => ({type: 'string', description, ...rest});
 
@@ -43,6 +44,12 @@ const SETTINGS = {
     description: 'true or false',
     default: false,
   },
+  IOS_APP_URL: text('the https:// address where iPhones get the app', {
+    pattern: STORE_LINK,
+  }),
+  ANDROID_APP_URL: text('the https:// address where Android gets the app', {
+    pattern: STORE_LINK,
+  }),
   IOS_APP_ID: text('like ABCDE12345.app.punchwell', {
     pattern: '^([A-Z0-9]{10}\\.[\\w.-]+)?$',
   }),

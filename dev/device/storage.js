@@ -15,9 +15,10 @@ export function createStorage(disk) {
 }
 
 /** Stands in for the platform's keychain. */
-export function createKeychain(disk) {
-  const folder = openFolder(disk, 'keychain');
+export function createKeychain(disk, path = 'keychain') {
+  const folder = openFolder(disk, path);
   return {
+    of: name => createKeychain(disk, `${path}/${name}`),
     read: async () => folder.read('session'),
     write: async ({userId, token}) => folder.write('session', {userId, token}),
     clear: async () => folder.remove('session'),

@@ -1,35 +1,60 @@
-import {createContext, useContext, useEffect, useState} from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import {Provider} from 'react-redux';
-import {createRuntime} from '@services/runtime';
+import {holdEmployers} from '@services/employers';
 
+const EmployersContext = createContext(null);
 const RuntimeContext = createContext(null);
 
-/** The adapters that the entry point handed in. */
+/** The adapters that the entry point handed in, as the employer that is showing may use them. */
 export const useDevice = () => useContext(RuntimeContext).device;
 
 export const useServices = () => useContext(RuntimeContext).services;
 
-/** Starts the store and services, and shows its children once what is stored has loaded. */
+function useCurrent(employers) {
+  const current = useSyncExternalStore(employers.subscribe, employers.get);
+  return {...employers, ...current};
+}
+
+/** The employer that is `showing`, those `listed`, and the ways to change them. */
+export const useEmployers = () => useCurrent(useContext(EmployersContext));
+
+function ShowingEmployer({children}) {
+  const {id, runtime} = useEmployers().showing;
+  return (
+    // A new key drops every screen, so that none outlives its employer.
+    <RuntimeContext.Provider key={id} value={runtime}>
+      <Provider store={runtime.store}>{children}</Provider>
+    </RuntimeContext.Provider>
+  );
+}
+
+/** Starts each employer's store and services, and shows its children once what is stored has loaded. */
 export default function RuntimeProvider({device, apiUrl, children}) {
-  const [{runtime, error}, setOutcome] = useState({});
+  const [{employers, error}, setOutcome] = useState({});
 
   useEffect(() => {
-    const starting = createRuntime({device, apiUrl});
+    const {employers: starting, release} = holdEmployers({device, apiUrl});
     starting.ready.then(
-      () => setOutcome({runtime: starting}),
+      () => setOutcome({employers: starting}),
       failure => setOutcome({error: failure}),
     );
     return () => {
-      starting.close();
+      release();
     };
   }, [device, apiUrl]);
 
   if (error) {
     throw error;
   }
-  return runtime ? (
-    <RuntimeContext.Provider value={runtime}>
-      <Provider store={runtime.store}>{children}</Provider>
-    </RuntimeContext.Provider>
+  return employers ? (
+    <EmployersContext.Provider value={employers}>
+      <ShowingEmployer>{children}</ShowingEmployer>
+    </EmployersContext.Provider>
   ) : null;
 }

@@ -10,6 +10,8 @@ const KEY = 'language';
 const UNSAVED_KEY = 'language.unsaved';
 
 const selectUnsaved = ({preferences}) => preferences.languageUnsaved;
+const selectLanguageShown = state =>
+  state.connection.showing ? selectLanguage(state) : null;
 const selectAccountLanguage = state => selectMe(state)?.locale;
 
 // Null during a sync, so that the end of each one is another try.
@@ -19,6 +21,7 @@ const selectLanguageToSave = state =>
     : null;
 
 const firstSpoken = wanted => wanted.find(each => LANGUAGES.includes(each));
+const speak = language => language && i18n.changeLanguage(language);
 
 /**
  * The app speaks the account's language, and with nobody signed in, the one it spoke last or else
@@ -57,12 +60,12 @@ export function createLanguage({store, api, device}) {
       ]);
       const restored = stored[UNSAVED_KEY] ? languageChosen : languageFollowed;
       store.dispatch(restored(language));
-      await i18n.changeLanguage(language);
+      await speak(selectLanguageShown(store.getState()));
 
-      watch(store, selectLanguage, chosen => {
-        i18n.changeLanguage(chosen);
-        device.storage.setItem(KEY, chosen);
-      });
+      watch(store, selectLanguageShown, speak);
+      watch(store, selectLanguage, chosen =>
+        device.storage.setItem(KEY, chosen),
+      );
       watch(store, selectUnsaved, unsaved =>
         unsaved
           ? device.storage.setItem(UNSAVED_KEY, '1')

@@ -29,8 +29,11 @@ const SERVICES = {
   privacy: createPrivacy,
 };
 
-/** Everything that runs behind the screens. `ready` resolves once what is stored has loaded. */
-export function createRuntime({device, apiUrl}) {
+/**
+ * Everything that runs behind one employer's screens. `ready` resolves once what is stored has
+ * loaded. One that isn't `showing` works as the app does in the background.
+ */
+export function createRuntime({device, apiUrl, showing = true, beforeSignIn}) {
   const services = {};
   const report = change => store.dispatch(connectionChanged(change));
   const api = createApi({
@@ -43,15 +46,25 @@ export function createRuntime({device, apiUrl}) {
     onTokenRefused: code => services.session.refused(code),
   });
   const store = createStore({api, device});
+  report({showing});
   for (const [name, create] of Object.entries(SERVICES)) {
-    services[name] = create({store, api, device, services});
+    services[name] = create({store, api, device, services, beforeSignIn});
+  }
+
+  let isAppOpen = true;
+  const isShowing = () => store.getState().connection.showing;
+  const setShowing = isSo =>
+    report({showing: isSo, foreground: isSo && isAppOpen});
+  function followApp(isOpen) {
+    isAppOpen = isOpen;
+    setShowing(isShowing());
   }
 
   const {onOffline, onOnline} = serverApi.internalActions;
   const cleanups = [
     services.signOuts.close,
     device.network.subscribe(online => report({online})),
-    device.appState.subscribe(foreground => report({foreground})),
+    device.appState.subscribe(followApp),
     watch(store, selectOffline, offline =>
       store.dispatch(offline ? onOffline() : onOnline()),
     ),
@@ -61,6 +74,8 @@ export function createRuntime({device, apiUrl}) {
     store,
     services,
     device,
+    apiUrl,
+    setShowing,
     ready: services.language.load().then(services.session.resume),
 
     /** Ends all timers and connections, and keeps what is stored. */

@@ -20,7 +20,7 @@ const selectMayLeave = state =>
  * `start(userId)`, `stop()`, then `signOut(userId)` to drop what it cached, and
  * `forget(userId)` to drop everything else once the account is deleted.
  */
-export function createSession({store, device, services}) {
+export function createSession({store, device, services, beforeSignIn}) {
   let token = null;
 
   const runExclusive = createMutex();
@@ -89,6 +89,7 @@ export function createSession({store, device, services}) {
       runExclusive(async () => {
         await finish({revoke: true});
         const credentials = {userId: answer.user.id, token: answer.token};
+        await beforeSignIn?.(credentials.userId);
         await forgetEnding();
         await device.keychain.write(credentials);
         services.language.greet(answer);

@@ -7,6 +7,9 @@ const slice = createSlice({
     online: true,
     // Whether our last request got through.
     reachable: true,
+    // Whether this employer is the one that the screens show.
+    showing: true,
+    // Whether it is, and the app is open too.
     foreground: true,
     syncing: false,
     syncError: null,

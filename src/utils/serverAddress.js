@@ -1,0 +1,2 @@
+/** The host, and any port, of a server's address. */
+export const hostOf = url => url.replace(/^https?:\/\//, '').split('/')[0];
