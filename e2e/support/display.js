@@ -3,6 +3,9 @@ const SIZES = {
   medium: {width: 375, height: 812, top: 47, bottom: 34},
   standard: {width: 390, height: 844, top: 47, bottom: 34},
   large: {width: 430, height: 932, top: 59, bottom: 34},
+  desk: {width: 1440, height: 900, top: 0, bottom: 0},
+  // On its side, which is the least room that the desk layout gets.
+  tablet: {width: 1024, height: 768, top: 24, bottom: 20},
   // No real phone: shows a scrolling screen whole.
   tall: {width: 375, height: 1500, top: 47, bottom: 34},
 };

@@ -14,6 +14,8 @@ const LOOKS = [
   {textScale: 1.4},
 ];
 
+const DESK_LOOKS = [{}, {size: 'tablet', theme: 'dark', language: 'es'}];
+
 async function dress(phone, {language, ...look}) {
   await phone.show(look);
   await phone.speak(language);
@@ -45,7 +47,8 @@ export async function withDemo(folder, script) {
   async function shoot({language = 'en', ...options}, steps) {
     try {
       const phone = await world.openPhone({language, ...options});
-      await steps(phone, async (name, looks = LOOKS) => {
+      const usual = options.size === 'desk' ? DESK_LOOKS : LOOKS;
+      await steps(phone, async (name, looks = usual) => {
         const pictures = [];
         await phone.waitForAnswers();
         for (const look of looks) {

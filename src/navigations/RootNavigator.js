@@ -1,5 +1,4 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {StatusBar} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -7,13 +6,14 @@ import {ROUTES} from '@constants/routes';
 import useTheme from '@hooks/useTheme';
 import {selectNeedsEnrolment} from '@redux/punchSelectors';
 import {selectSession} from '@redux/selectors';
+import createPaneNavigator from './panes/createPaneNavigator';
 import {ROLE_TABS} from './roleTabs';
 import {SCREENS} from './screens';
 import {STACKS, selectStackName} from './stacks';
 import Tabs from './Tabs';
 import WithinReach from './WithinReach';
 
-const Stack = createNativeStackNavigator();
+const Stack = createPaneNavigator();
 
 const COMPONENTS = {...SCREENS, [ROUTES.TABS]: Tabs};
 

@@ -1,44 +1,50 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
+import {useNavigationState} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
 import TabBar from '@components/navigation/TabBar';
-import {ROUTES} from '@constants/routes';
-import useNow from '@hooks/useNow';
-import {selectCan, selectHasClock} from '@redux/accessSelectors';
-import {selectReviewCount} from '@redux/reviewSelectors';
-import {selectMe} from '@redux/selectors';
-import {ROLE_TABS} from './roleTabs';
+import usePane, {PaneContext} from '@hooks/usePane';
+import useWide from '@hooks/useWide';
 import {SCREENS} from './screens';
+import useRoleTabs from './useRoleTabs';
 
 const Tab = createBottomTabNavigator();
 
+const NOWHERE = {};
+
+/** A tab that isn't chosen stays in a browser's page, where it must take no focus. */
+function Scene({route, children}) {
+  const pane = usePane();
+  const chosen = useNavigationState(
+    ({routes, index}) => routes[index].key === route.key,
+  );
+  return (
+    <View inert={!chosen} style={styles.scene}>
+      <PaneContext value={chosen ? pane : NOWHERE}>{children}</PaneContext>
+    </View>
+  );
+}
+
+const screenLayout = props => <Scene {...props} />;
 const renderTabBar = props => <TabBar {...props} />;
+const renderNothing = () => null;
 
 export default function Tabs() {
-  const {t} = useTranslation();
-  const role = useSelector(state => selectMe(state)?.role);
-  const hasClock = useSelector(selectHasClock);
-  const tabs = ROLE_TABS[role].filter(tab => hasClock || !tab.needsClock);
-  const now = useNow();
-  const toReview = useSelector(state =>
-    selectCan(state, 'review') ? selectReviewCount(state, now) : 0,
-  );
-  const badges = {[ROUTES.TEAM_TIMESHEETS]: toReview};
-
+  const tabs = useRoleTabs();
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-      {tabs.map(({name, label, icon}) => (
+    <Tab.Navigator
+      tabBar={useWide() ? renderNothing : renderTabBar}
+      screenLayout={screenLayout}
+      screenOptions={{headerShown: false}}>
+      {tabs.map(({name, title, icon, badge}) => (
         <Tab.Screen
           key={name}
           name={name}
           component={SCREENS[name]}
-          options={{
-            title: t(label),
-            tabBarIconName: icon,
-            tabBarBadge: badges[name],
-          }}
+          options={{title, tabBarIconName: icon, tabBarBadge: badge}}
         />
       ))}
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({scene: {flex: 1}});

@@ -60,6 +60,7 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.control,
+    outlineOffset: 2,
   },
   primary: {backgroundColor: colors.brand},
   secondary: {borderWidth: 1.5, borderColor: colors.brandText},

@@ -23,12 +23,13 @@ export default function IconButton({
   );
 }
 
-const useStyles = makeStyles(({space}) => ({
+const useStyles = makeStyles(({space, radius}) => ({
   button: {
     width: space.touch,
     height: space.touch,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: radius.control,
   },
   disabled: {opacity: 0.3},
 }));

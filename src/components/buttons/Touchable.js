@@ -1,14 +1,38 @@
-import {Pressable, StyleSheet} from 'react-native';
+import {Pressable} from 'react-native';
+import makeStyles from '@hooks/makeStyles';
 
-/** Whatever can be tapped: a button to screen readers, and dimmed while it is pressed. */
-export default function Touchable({style, ...props}) {
+/** A browser presses only buttons with Space, which must also work a checkbox, a radio button or a tab. */
+const pressWithSpace = onPress => event => {
+  if (event.key === ' ' && event.target === event.currentTarget) {
+    event.preventDefault();
+    if (!event.repeat) onPress(event);
+  }
+};
+
+/** Whatever can be tapped: a button to screen readers, tinted under a pointer and dimmed while it is pressed. */
+export default function Touchable({role = 'button', style, ...props}) {
+  const styles = useStyles();
+  const needsSpace = role !== 'button' && !props.disabled;
   return (
     <Pressable
-      role="button"
-      style={({pressed}) => [style, pressed && styles.pressed]}
+      role={role}
+      onKeyDown={needsSpace ? pressWithSpace(props.onPress) : undefined}
+      style={({pressed, hovered}) => [
+        styles.ring,
+        style,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+      ]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({pressed: {opacity: 0.65}});
+const useStyles = makeStyles(({colors}) => ({
+  ring: {outlineColor: colors.brandText},
+  // Only a browser reports a pointer. The tint lies over whatever colour is there.
+  hovered: {
+    backgroundImage: `linear-gradient(${colors.hover}, ${colors.hover})`,
+  },
+  pressed: {opacity: 0.65},
+}));

@@ -32,7 +32,9 @@ export default function ListRow({
   );
   const Surface = props.onPress ? Touchable : View;
   return (
-    <Surface style={[styles.row, style]} {...props}>
+    <Surface
+      style={[styles.row, props.onPress && styles.pressable, style]}
+      {...props}>
       {left}
       {icon && tone ? <IconDisc icon={icon} tone={tone} /> : null}
       {icon && !tone ? (
@@ -59,13 +61,20 @@ export default function ListRow({
   );
 }
 
-const useStyles = makeStyles(({space}) => ({
+const useStyles = makeStyles(({space, radius}) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     minHeight: 54,
     paddingVertical: 10,
+  },
+  // Leaves room round the content for the tint and the focus ring.
+  pressable: {
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+    outlineOffset: -2,
   },
   texts: {flex: 1},
   value: {maxWidth: '45%', textAlign: 'right'},

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import CountBadge from '@components/badges/CountBadge';
 import Touchable from '@components/buttons/Touchable';
+import {useToolbarSize} from '@components/layout/Toolbar';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 
@@ -11,9 +12,10 @@ const CROWDED_GROWTH = 1.25;
 export default function Segmented({label, options, value, onChange}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const size = useToolbarSize();
   const isCrowded = options.length > 2;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, size]}>
       {options.map(option => {
         const chosen = option.value === value;
         return (
@@ -55,7 +57,11 @@ const useStyles = makeStyles(({colors, washes, space, radius}) => ({
     borderRadius: radius.control,
     backgroundColor: washes.slate,
   },
-  target: {minHeight: space.touch, padding: space.xs},
+  target: {
+    minHeight: space.touch,
+    padding: space.xs,
+    borderRadius: radius.control,
+  },
   even: {flex: 1},
   fitted: {flexGrow: 1, flexShrink: 1},
   segment: {

@@ -3,6 +3,7 @@ import IconButton from '@components/buttons/IconButton';
 import Touchable from '@components/buttons/Touchable';
 import Icon from '@components/icons/Icon';
 import Row from '@components/layout/Row';
+import {useToolbarSize} from '@components/layout/Toolbar';
 import Text from '@components/text/Text';
 import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
@@ -10,8 +11,9 @@ import makeStyles from '@hooks/makeStyles';
 /** A range of dates between two arrows. `previous`, `next` and `jump` each have a `label` and `onPress`. */
 export default function Stepper({range, caption, previous, next, jump}) {
   const styles = useStyles();
+  const size = useToolbarSize();
   return (
-    <View style={styles.stepper}>
+    <View style={[styles.stepper, size]}>
       <IconButton icon="chevron-left" {...previous} />
       <Touchable
         aria-label={[range, caption, jump.label].filter(Boolean).join('. ')}

@@ -3,14 +3,17 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import IconDisc from '@components/icons/IconDisc';
 import Text from '@components/text/Text';
+import {WIDTHS} from '@constants/layout';
 import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 import useTheme from '@hooks/useTheme';
+import useWide from '@hooks/useWide';
 
 function Message({icon, tone, text1, isVisible}) {
   const styles = useStyles();
+  const wide = useWide();
   return isVisible ? (
-    <View role="status" style={styles.toast}>
+    <View role="status" style={[styles.toast, wide && styles.centred]}>
       <IconDisc icon={icon} tone={tone} size={28} />
       <Text
         variant="note"
@@ -50,5 +53,6 @@ const useStyles = makeStyles(({colors, space, radius, shadow}) => ({
     borderRadius: radius.control,
     backgroundColor: colors.text,
   },
+  centred: {alignSelf: 'center', width: WIDTHS.narrow},
   text: {flex: 1},
 }));

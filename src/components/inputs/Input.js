@@ -12,6 +12,7 @@ export default function Input({
   right,
   invalid,
   disabled,
+  boxStyle,
   ...props
 }) {
   const {colors} = useTheme();
@@ -25,6 +26,7 @@ export default function Input({
         focused && box.focused,
         invalid && box.invalid,
         disabled && box.disabled,
+        boxStyle,
       ]}>
       {icon ? (
         <Icon name={icon} size={20} color="placeholder" style={styles.icon} />

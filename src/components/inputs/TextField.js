@@ -1,4 +1,7 @@
+import {FormikContext} from 'formik';
+import {useContext} from 'react';
 import useFormField from '@hooks/useFormField';
+import useWide from '@hooks/useWide';
 import Field from './Field';
 import Input from './Input';
 
@@ -13,6 +16,9 @@ export default function TextField({
   ...props
 }) {
   const field = useFormField({name, value, error, onChange});
+  const form = useContext(FormikContext);
+  // On a phone, the same key only puts the keyboard away.
+  const enterSubmits = useWide() && name && !props.multiline;
   return (
     <Field label={label} hint={hint} error={field.error} style={style}>
       <Input
@@ -21,6 +27,10 @@ export default function TextField({
         value={String(field.value ?? '')}
         onChangeText={field.setValue}
         invalid={Boolean(field.error)}
+        {...(enterSubmits && {
+          onSubmitEditing: () => form.submit(),
+          blurOnSubmit: false,
+        })}
         {...props}
       />
     </Field>

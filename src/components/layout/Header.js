@@ -5,10 +5,16 @@ import {
 import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import Button from '@components/buttons/Button';
 import IconButton from '@components/buttons/IconButton';
 import Text from '@components/text/Text';
 import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
+import usePane from '@hooks/usePane';
+import useWide from '@hooks/useWide';
+
+// From this width of pane on, an action shows its label.
+const LABELS_FROM = 700;
 
 /** The way back, for a screen that lies on top of another in a stack. */
 function useGoBack() {
@@ -24,9 +30,20 @@ export default function Header({title, subtitle, onBack, actions = []}) {
   const styles = useStyles();
   const goBack = useGoBack();
   const back = onBack === undefined ? goBack : onBack;
+  const wide = useWide();
+  const {width, closes} = usePane();
+  const isClose = closes && onBack === undefined;
+  const hasArrow = back && !isClose;
+  const shown = actions.filter(Boolean);
+  const hasLabels = wide && width >= LABELS_FROM;
   return (
-    <View style={styles.header}>
-      {back ? (
+    <View
+      style={[
+        styles.header,
+        wide && styles.tall,
+        hasLabels && styles.labelled,
+      ]}>
+      {hasArrow ? (
         <IconButton
           icon="chevron-left"
           size={30}
@@ -34,7 +51,7 @@ export default function Header({title, subtitle, onBack, actions = []}) {
           onPress={back}
         />
       ) : null}
-      <View style={[styles.titles, !back && styles.first]}>
+      <View style={[styles.titles, !hasArrow && styles.first]}>
         {title ? (
           <Text variant="title" role="heading" numberOfLines={2}>
             {title}
@@ -50,9 +67,21 @@ export default function Header({title, subtitle, onBack, actions = []}) {
           </Text>
         ) : null}
       </View>
-      {actions.filter(Boolean).map(action => (
-        <IconButton key={action.label} {...action} />
-      ))}
+      {shown.map(action =>
+        hasLabels ? (
+          <Button key={action.label} kind="link" {...action} />
+        ) : (
+          <IconButton key={action.label} {...action} />
+        ),
+      )}
+      {isClose ? (
+        <IconButton
+          icon="close"
+          color="secondary"
+          label={t('common.close')}
+          onPress={back}
+        />
+      ) : null}
     </View>
   );
 }
@@ -65,6 +94,8 @@ const useStyles = makeStyles(({space}) => ({
     paddingLeft: space.xs,
     paddingRight: space.sm,
   },
+  tall: {minHeight: 72},
+  labelled: {columnGap: space.sm},
   titles: {flex: 1, paddingVertical: space.sm, paddingRight: space.sm},
   first: {paddingLeft: space.gutter - space.xs},
 }));

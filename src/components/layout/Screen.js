@@ -3,12 +3,20 @@ import {useContext} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import OfflineStrip from '@components/feedback/OfflineStrip';
+import {WIDTHS} from '@constants/layout';
 import makeStyles from '@hooks/makeStyles';
+import useWide from '@hooks/useWide';
 import {toast} from '@utils/toast';
+import Aside from './Aside';
 import Header from './Header';
 import ScreenBody from './ScreenBody';
+import {ToolbarContext} from './Toolbar';
 
-/** The frame of every screen: header, offline strip, body and pinned footer. */
+/**
+ * The frame of every screen: header, offline strip, body and pinned footer. They keep to a readable
+ * width, or a `narrow` one. On a wide window a `broad` screen fills its pane instead: `top` becomes
+ * a toolbar, a `table` takes the place of the `list`, and an `aside` stands to their right.
+ */
 export default function Screen({
   title,
   subtitle,
@@ -18,14 +26,22 @@ export default function Screen({
   footer,
   plain,
   offlineText,
+  narrow,
+  table,
+  aside,
+  asideShare,
+  broad = Boolean(table || aside),
   ...body
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = aboveTabs ? 0 : insets.bottom;
+  const wide = useWide();
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = inTabs && !wide ? 0 : insets.bottom;
   const sides = {paddingLeft: insets.left, paddingRight: insets.right};
   const surface = plain ? styles.plain : styles.card;
+  const fills = wide && broad;
+  const column = !fills && [styles.column, narrow && styles.narrow];
 
   return (
     // Android draws edge to edge, so there too the keyboard covers the window and needs the padding.
@@ -34,21 +50,40 @@ export default function Screen({
       keyboardVerticalOffset={-paddingBottom}
       onStartShouldSetResponderCapture={toast.makeWay}
       style={[styles.screen, plain && styles.plain, sides]}>
-      <View style={[surface, {paddingTop: insets.top}]}>
-        {title === undefined ? null : (
-          <Header
-            title={title}
-            subtitle={subtitle}
-            onBack={onBack}
-            actions={actions}
-          />
-        )}
-        {top ? <View style={styles.top}>{top}</View> : null}
+      <View
+        style={[
+          surface,
+          wide && title !== undefined && styles.ruled,
+          {paddingTop: insets.top},
+        ]}>
+        <View style={column}>
+          {title === undefined ? null : (
+            <Header
+              title={title}
+              subtitle={subtitle}
+              onBack={onBack}
+              actions={actions}
+            />
+          )}
+          {top ? (
+            <View style={[styles.top, fills && styles.toolbar]}>
+              <ToolbarContext value={fills}>{top}</ToolbarContext>
+            </View>
+          ) : null}
+        </View>
       </View>
       {offlineText === null ? null : <OfflineStrip text={offlineText} />}
-      <ScreenBody {...body} />
-      <View style={[footer ? surface : null, {paddingBottom}]}>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View style={styles.middle}>
+        <ScreenBody {...body} table={wide && table} column={column} />
+        {wide && aside ? <Aside share={asideShare}>{aside}</Aside> : null}
+      </View>
+      <View
+        style={[footer ? [surface, styles.footing] : null, {paddingBottom}]}>
+        {footer ? (
+          <View style={[styles.footer, column, fills && styles.corner]}>
+            {footer}
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -58,16 +93,26 @@ const useStyles = makeStyles(({colors, space}) => ({
   screen: {flex: 1, backgroundColor: colors.page},
   plain: {backgroundColor: colors.plain},
   card: {backgroundColor: colors.card},
+  column: {alignSelf: 'center', width: '100%', maxWidth: WIDTHS.readable},
+  narrow: {maxWidth: WIDTHS.narrow},
+  ruled: {borderBottomWidth: 1, borderBottomColor: colors.divider},
   top: {
     gap: space.sm,
     paddingHorizontal: space.gutter,
     paddingBottom: space.md,
   },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  middle: {flex: 1, flexDirection: 'row'},
+  footing: {borderTopWidth: 1, borderTopColor: colors.divider},
   footer: {
     gap: space.sm,
     paddingHorizontal: space.gutter,
     paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
   },
+  corner: {alignSelf: 'flex-end', width: WIDTHS.aside + space.gutter},
 }));

@@ -1,4 +1,5 @@
 import {FlatList, RefreshControl, SectionList, View} from 'react-native';
+import Table from '@components/table/Table';
 import makeStyles from '@hooks/makeStyles';
 import useAction from '@hooks/useAction';
 import useTheme from '@hooks/useTheme';
@@ -6,6 +7,8 @@ import Scroller from './Scroller';
 
 export default function ScreenBody({
   list,
+  table,
+  column,
   scroll = true,
   onRefresh,
   contentStyle,
@@ -19,7 +22,7 @@ export default function ScreenBody({
     tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     style: styles.fill,
-    contentContainerStyle: [styles.content, contentStyle],
+    contentContainerStyle: [styles.content, column, contentStyle],
     refreshControl: onRefresh && (
       <RefreshControl
         refreshing={refresh.busy}
@@ -31,6 +34,14 @@ export default function ScreenBody({
     ),
   };
 
+  if (table) {
+    return (
+      <View style={[styles.fill, styles.content]}>
+        {children}
+        <Table {...table} />
+      </View>
+    );
+  }
   if (list) {
     const List = list.sections ? SectionList : FlatList;
     return (
@@ -49,12 +60,16 @@ export default function ScreenBody({
   return scroll ? (
     <Scroller {...scrolling}>{children}</Scroller>
   ) : (
-    <View style={[styles.fill, styles.content, contentStyle]}>{children}</View>
+    <View style={styles.fill}>
+      <View style={[styles.fill, styles.content, column, contentStyle]}>
+        {children}
+      </View>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({space}) => ({
-  fill: {flex: 1},
+  fill: {flex: 1, outlineOffset: -2},
   content: {
     flexGrow: 1,
     gap: space.md,

@@ -1,4 +1,11 @@
 import {format} from 'node:util';
+import {Dimensions} from 'react-native';
+
+// Jest's own screen is as large as a tablet's, which would have no phone's stack.
+Dimensions.set({
+  window: Dimensions.get('window'),
+  screen: {...Dimensions.get('screen'), width: 390, height: 844},
+});
 
 const errors = [];
 
