@@ -27,9 +27,15 @@ const DEVICE_LIBRARIES = [
 ];
 
 const APP = ['index.js', 'App.js', 'src/**'];
-const SHIPPED = [...APP, 'rules/**', 'server/**'];
+const SHIPPED = [...APP, 'web/**', 'rules/**', 'server/**'];
 const TESTS = ['**/test/**'];
-const BROWSER = ['dev/preview/**', 'dev/device/**', 'e2e/**', 'bench/**'];
+const BROWSER = [
+  'web/**',
+  'dev/preview/**',
+  'dev/device/**',
+  'e2e/**',
+  'bench/**',
+];
 
 const features = readdirSync(`${__dirname}/server/features`, {
   withFileTypes: true,
@@ -46,7 +52,12 @@ const ZONES = [
     './src/device',
     'Only index.js imports the adapters. Use useDevice().',
   ),
-  forbid(['./src', './rules'], './server', 'Share code through rules/.'),
+  forbid(['./App.js', './src', './server'], './web', 'Use useDevice().'),
+  forbid(
+    ['./src', './web', './rules'],
+    './server',
+    'Share code through rules/.',
+  ),
   forbid(['./server', './rules'], './src', 'Share code through rules/.'),
   forbid('./src/components', './src/screens', ONE_WAY),
   forbid(UI, './src/api', ONE_WAY),
@@ -100,10 +111,13 @@ module.exports = [
       'react/jsx-uses-vars': 'error',
     },
   },
-  {ignores: [...APP, 'rules/**'], languageOptions: {globals: globals.node}},
+  {
+    ignores: [...APP, 'web/**', 'rules/**'],
+    languageOptions: {globals: globals.node},
+  },
   {files: BROWSER, languageOptions: {globals: globals.browser}},
   {
-    files: [...APP, 'dev/preview/**', 'dev/device/**'],
+    files: [...APP, 'web/**', 'dev/preview/**', 'dev/device/**'],
     plugins: {'react-hooks': reactHooks},
     rules: {
       'react-hooks/rules-of-hooks': 'error',

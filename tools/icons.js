@@ -1,10 +1,11 @@
-// Draws every icon and launch picture of both native projects from the logo.
+// Draws every icon and launch picture of both native projects, and the browser's icons, from the logo.
 const {mkdir, writeFile} = require('node:fs/promises');
 const path = require('node:path');
 const sharp = require('sharp');
 
 const RES = path.join(__dirname, '../android/app/src/main/res');
 const CATALOG = path.join(__dirname, '../ios/Punchwell/Images.xcassets');
+const WEB = path.join(__dirname, '../web/public');
 
 const BLUE = '#006EC2';
 const LETTER = 'M26 44a24 24 0 1 1 24 24H38v6a6 6 0 0 1-12 0Z';
@@ -61,6 +62,14 @@ const IOS_ICONS = [
   {look: 'tinted', art: tile({fill: '#000'}), opaque: true},
 ];
 
+// A home screen cuts the square ones to its own shape.
+const WEB_ICONS = [
+  {name: '180', pixels: 180, art: tile({}), opaque: true},
+  {name: '192', pixels: 192, art: LAUNCH_LOGO.art},
+  {name: '512', pixels: 512, art: LAUNCH_LOGO.art},
+  {name: 'maskable', pixels: 512, art: tile({}), opaque: true},
+];
+
 async function draw(file, pixels, {art, opaque}) {
   const image = sharp(
     Buffer.from(
@@ -93,6 +102,9 @@ async function main() {
         art,
       });
     }
+  }
+  for (const {name, pixels, ...picture} of WEB_ICONS) {
+    await draw(`${WEB}/icon-${name}.png`, pixels, picture);
   }
   // Xcode makes the smaller sizes from these.
   await drawSet(

@@ -1,6 +1,6 @@
 import Metro from 'metro';
+import config from '../../tools/web/metro.config.cjs';
 import {fetchBundle} from './fetchBundle.js';
-import config from './metro.config.cjs';
 
 const ENTRY = 'dev/preview/entry';
 

@@ -8,6 +8,7 @@ import faceRoutes from './faces.js';
 import fontRoutes from './fonts.js';
 
 const PAGE = fileURLToPath(new URL('page', import.meta.url));
+const WEB = fileURLToPath(new URL('../../web', import.meta.url));
 const LOOPBACK = ['localhost', '127.0.0.1'];
 
 const showBuildError = ({message}) =>
@@ -51,6 +52,12 @@ export async function startPreview({
   app.register(faceRoutes, {prefix: '/preview/faces'});
   app.register(fontRoutes, {prefix: '/preview/fonts'});
   app.get('/', (request, reply) => reply.sendFile('index.html'));
+  app.get('/preview/web.css', (request, reply) =>
+    reply.sendFile('app.css', WEB),
+  );
+  app.get('/app/icon.svg', (request, reply) =>
+    reply.sendFile('public/icon.svg', WEB),
+  );
   app.get('/app', (request, reply) => reply.sendFile('app.html'));
 
   app.get('/preview/bundle.js', async (request, reply) => {

@@ -6,9 +6,9 @@ import {
   useSyncExternalStore,
 } from 'react';
 import {View} from 'react-native';
+import Webcam from '../../../web/device/Webcam.js';
 import {deviceError} from '../deviceError.js';
 import Sample from './Sample.js';
-import Webcam from './Webcam.js';
 
 // The demo's employees enrol with A1, which is another photo of the person in A2.
 const SAMPLES = {enrolled: 'A2', other: 'C', printed: 'A2', noFace: 'empty'};

@@ -1,19 +1,15 @@
+import {showBanner} from '../../../web/device/banner.js';
+import DatePicker from '../../../web/device/DatePicker.js';
+import {locale} from '../../../web/device/locale.js';
+import {passkeys} from '../../../web/device/passkeys.js';
+import {share} from '../../../web/device/share.js';
 import {createCommonParts} from '../common.js';
 import {openControls} from '../controls.js';
-import {showBanner} from './banner.js';
 import {loadBarChart} from './barChart.js';
 import {createCamera} from './Camera.js';
-import DatePicker from './DatePicker.js';
-import {passkeys} from './passkeys.js';
-import {share} from './share.js';
 import {openTabStorage} from './storage.js';
 
 const REMINDER_TICK_MS = 500;
-
-const timeFormat = () =>
-  new Intl.DateTimeFormat(navigator.language, {
-    hour: 'numeric',
-  }).resolvedOptions();
 
 async function findSites(userId) {
   const query = userId ? `?userId=${userId}` : '';
@@ -44,11 +40,7 @@ export function createBrowserPhone() {
   const device = {
     ...common,
     storage: openTabStorage(),
-    locale: {
-      language: () => navigator.language.split('-')[0],
-      timeZone: () => timeFormat().timeZone,
-      uses24Hour: () => !timeFormat().hour12,
-    },
+    locale,
     share,
     passkeys,
     Camera: createCamera({controls, photos: common.photos}),

@@ -8,6 +8,7 @@
     <title>Punchwell</title>
     <link rel="icon" href="/preview/icon.svg" />
     <link rel="stylesheet" href="/preview/fonts/all.css" />
+    <link rel="stylesheet" href="/preview/web.css" />
     <link rel="stylesheet" href="/preview/app.css" />
   </head>
   <body>

@@ -13,8 +13,8 @@ export default function DatePicker({
       type={mode}
       lang={locale}
       aria-label={label}
-      value={value}
-      // A phone's wheels can't be emptied.
+      defaultValue={value}
+      // One that is half typed reads as empty, and the last whole value stands.
       onChange={({target}) => target.value && onChange(target.value)}
       style={{colorScheme: dark ? 'dark' : 'light'}}
     />

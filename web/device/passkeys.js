@@ -1,4 +1,4 @@
-import {deviceError} from '../deviceError.js';
+import {failure} from '../../src/device/failure';
 
 async function ask(method, publicKey) {
   try {
@@ -7,7 +7,7 @@ async function ask(method, publicKey) {
     if (error.name === 'NotAllowedError') {
       return null;
     }
-    throw deviceError('passkey_failed');
+    throw failure('passkey_failed', error);
   }
 }
 

@@ -1,0 +1,50 @@
+// The app keeps its punch queue and records in memory as well as on disk, so one tab runs it at a
+// time: the one last opened or looked at. The other restarts, as an app that was closed would.
+
+const TURN = 'punchwell: the tab that runs the app';
+const HELD = 'punchwell: that tab has unsaved work';
+
+// What the next load of this tab is for.
+const NEXT = 'next';
+const STAND_BY = 'standBy';
+const INSIST = 'insist';
+
+/** Keeps other tabs from taking over unasked, until the returned function is called. */
+export function holdTurn() {
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  navigator.locks.request(HELD, {mode: 'shared'}, () => released);
+  return release;
+}
+
+export async function isTurnHeld() {
+  const {held} = await navigator.locks.query();
+  return held.some(({name}) => name === HELD);
+}
+
+/** Says whether this tab may run the app. If it may, `restart` is called when another takes over. */
+export async function takeTurn(restart) {
+  const next = sessionStorage.getItem(NEXT);
+  sessionStorage.removeItem(NEXT);
+  if (next === STAND_BY) return false;
+  const steal = next === INSIST || !(document.hidden || (await isTurnHeld()));
+
+  return new Promise(resolve => {
+    const options = steal ? {steal} : {ifAvailable: true};
+    navigator.locks
+      .request(TURN, options, lock => {
+        resolve(Boolean(lock));
+        return lock && new Promise(() => {});
+      })
+      .catch(() => {
+        sessionStorage.setItem(NEXT, STAND_BY);
+        restart();
+      });
+  });
+}
+
+/** Takes over, even from a tab that has unsaved work. */
+export function insistOnTurn() {
+  sessionStorage.setItem(NEXT, INSIST);
+  location.reload();
+}
