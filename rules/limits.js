@@ -10,7 +10,7 @@ export const LIMITS = {
   radiusM: {min: 50, max: 2000},
   siteIds: {max: 200},
   jobIds: {max: 100},
-  jobPeople: {max: 1000},
+  holders: {max: 20000},
   breaks: {max: 50},
   tries: {max: 20},
   overtimeDailyHours: {min: 0, max: 24},

@@ -123,6 +123,7 @@ export default {
       goes: 'Your name, email, face data, locations, notes, future shifts and passkeys.',
       stays: `For payroll: your hours and their edit history, past shifts, leave and requests, under “Former employee” and a number.\n${PAYROLL_ID_STAYS}`,
       follows: `You’re clocked out and signed out on every phone. We email you your hours.\nSo that you’re paid, managers get one email with your name, that number and your recent hours.\n${MAILS_WAIT}`,
+      follows_noEmail: `You’re clocked out.\nSo that you’re paid, managers get one email with your name, that number and your hours. Ask them for a copy.\n${MAILS_WAIT}`,
       done: 'Your account is deleted',
     },
     organisation: {
@@ -139,6 +140,7 @@ export default {
       goes: 'Their name, email, face data, locations, notes, future shifts and passkeys.',
       stays: `For payroll: their hours and edit history, past shifts, leave and requests, under “Former employee” and a number.\n${PAYROLL_ID_STAYS}`,
       follows: `They can’t be reactivated. We email them their hours.\nManagers get one email with their name, that number and their recent hours.\n${MAILS_WAIT}`,
+      follows_noEmail: `They can’t be reactivated.\nManagers get one email with their name, that number and their hours, with a copy to give them.\n${MAILS_WAIT}`,
     },
   },
   receipt: {
@@ -148,10 +150,13 @@ export default {
     completed: 'Completed',
     erased: 'What was erased',
     mailed: 'A copy of this receipt goes to your email.',
+    mailed_noEmail:
+      'Note the reference, since there is no email to send this receipt to.',
     automatic: `Erased automatically, ${DAYS.faceAfterDeactivation} days after your account was deactivated.`,
     pendingTitle: 'Your request is recorded',
     pending:
       'Erasing hasn’t finished yet. It carries on by itself, and you’ll get an email when it’s done.',
+    pending_noEmail: 'Erasing hasn’t finished yet. It carries on by itself.',
     former: 'Your hours stay for payroll under “Former employee {{number}}”.',
     counts: {
       profile: 'Profile, with name and email',

@@ -123,6 +123,7 @@ export default {
       goes: 'Tu nombre, correo, datos faciales, ubicaciones, notas, turnos futuros y llaves de acceso.',
       stays: `Para la nómina: tus horas y sus cambios, turnos pasados, ausencias y solicitudes, como “Exempleado” con un número.\n${PAYROLL_ID_STAYS}`,
       follows: `Se marca tu salida y se cierra tu sesión en todos los teléfonos. Te enviamos tus horas por correo.\nPara poder pagarte, los gerentes reciben un solo correo con tu nombre, ese número y tus horas recientes.\n${MAILS_WAIT}`,
+      follows_noEmail: `Se marca tu salida.\nPara poder pagarte, los gerentes reciben un solo correo con tu nombre, ese número y tus horas. Pídeles una copia.\n${MAILS_WAIT}`,
       done: 'Se eliminó tu cuenta',
     },
     organisation: {
@@ -139,6 +140,7 @@ export default {
       goes: 'Su nombre, correo, datos faciales, ubicaciones, notas, turnos futuros y llaves de acceso.',
       stays: `Para la nómina: sus horas y sus cambios, turnos pasados, ausencias y solicitudes, como “Exempleado” con un número.\n${PAYROLL_ID_STAYS}`,
       follows: `No se podrá reactivar. Le enviamos sus horas por correo.\nLos gerentes reciben un solo correo con su nombre, ese número y sus horas recientes.\n${MAILS_WAIT}`,
+      follows_noEmail: `No se podrá reactivar.\nLos gerentes reciben un solo correo con su nombre, ese número y sus horas, con una copia para entregarle.\n${MAILS_WAIT}`,
     },
   },
   receipt: {
@@ -148,10 +150,13 @@ export default {
     completed: 'Completada',
     erased: 'Qué se borró',
     mailed: 'Se envía una copia de este comprobante a tu correo.',
+    mailed_noEmail:
+      'Anota la referencia, ya que no hay un correo al que enviar este comprobante.',
     automatic: `Se borraron automáticamente ${DAYS.faceAfterDeactivation} días después de desactivarse tu cuenta.`,
     pendingTitle: 'Tu solicitud quedó registrada',
     pending:
       'El borrado aún no termina. Continúa automáticamente y recibirás un correo cuando esté listo.',
+    pending_noEmail: 'El borrado aún no termina. Continúa automáticamente.',
     former:
       'Tus horas se conservan para la nómina como “Exempleado {{number}}”.',
     counts: {

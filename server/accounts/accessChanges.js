@@ -11,6 +11,8 @@ export const ACCESS_FOLDER = 'access';
 
 const TABLE = 'accessChanges';
 
+const MOST_AWAITED = 50;
+
 const ACCOUNT_FIELDS = [
   'role',
   'active',
@@ -33,23 +35,48 @@ export async function fileAccessChanges({store, files}, where = {}) {
   }
 }
 
-/** Puts a change on record in the write that makes it. Its file follows before the write returns. */
-export async function noteAccessChange(w, userId, kind, details) {
+/**
+ * Puts changes on record in the write that makes them. Their files follow before the write returns,
+ * unless they are so many that nobody should wait.
+ */
+async function noteChanges(w, changes) {
+  if (changes.length === 0) return;
   const {id: orgId, lastRevision: revision} = await w.org();
-  const id = randomUUID();
-  const change = {id, orgId, userId, kind, details, at: w.now, revision};
-  await w.tx.insert(TABLE, {...change, isFiled: false});
-  w.afterCommit(ctx => fileAccessChanges(ctx, {id}));
+  const shared = {orgId, at: w.now, revision, isFiled: false};
+  const rows = changes.map(change => ({
+    id: randomUUID(),
+    ...change,
+    ...shared,
+  }));
+  await w.tx.append(TABLE, rows);
+  w.afterCommit(ctx => {
+    const file = () => fileAccessChanges(ctx, {id: rows.map(({id}) => id)});
+    return rows.length > MOST_AWAITED
+      ? ctx.jobs.background('file access changes', file)
+      : file();
+  });
 }
 
-/** Notes what a change to a person's row does to their access, if anything. */
-export async function noteAccountChange(w, before, after, actorId) {
-  const [was, is] = [before, after].map(user =>
-    JSON.stringify(user, ACCOUNT_FIELDS),
+export const noteAccessChange = (w, userId, kind, details) =>
+  noteChanges(w, [{userId, kind, details}]);
+
+const accountOf = user => JSON.stringify(user, ACCOUNT_FIELDS);
+
+/** Notes what changes to people's rows, each `{before, after}`, do to their access, if anything. */
+export const noteAccountChanges = (w, changes, actorId) =>
+  noteChanges(
+    w,
+    changes
+      .filter(({before, after}) => accountOf(before) !== accountOf(after))
+      .map(({after}) => ({
+        userId: after.id,
+        kind: 'account',
+        details: {...JSON.parse(accountOf(after)), actorId},
+      })),
   );
-  if (was === is) return;
-  await noteAccessChange(w, after.id, 'account', {...JSON.parse(is), actorId});
-}
+
+export const noteAccountChange = (w, before, after, actorId) =>
+  noteAccountChanges(w, [{before, after}], actorId);
 
 /** Removes some of a person's `sessions` or `passkeys` for good, and answers with their rows. */
 export async function removeForGood(ctx, table, {userId, id}) {

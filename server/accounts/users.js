@@ -9,44 +9,61 @@ export async function refuseTakenEmail(db, orgId, email) {
   }
 }
 
-async function assignSites({tx}, userId, siteIds) {
-  await tx.remove('userSites', {userId});
+async function assignSites({tx}, people) {
+  if (people.length === 0) return;
+  await tx.remove('userSites', {userId: people.map(({id}) => id)});
   await tx.append(
     'userSites',
-    siteIds.map((siteId, position) => ({userId, siteId, position})),
+    people.flatMap(({id: userId, siteIds}) =>
+      siteIds.map((siteId, position) => ({userId, siteId, position})),
+    ),
   );
 }
+
+const newUser = (w, fields) => ({
+  email: null,
+  role: 'employee',
+  active: true,
+  deactivatedAt: fields.active === false ? w.now : null,
+  hourly: true,
+  ruleSet: null,
+  mealWaiver: false,
+  pastRules: [],
+  faceCheck: true,
+  enrolledAt: null,
+  lockedUntil: null,
+  reminderLeadMin: 30,
+  locale: 'en',
+  erasedAt: null,
+  formerNumber: null,
+  createdAt: w.now,
+  ...fields,
+});
 
 /** Issues an account. `fields` holds at least `name`. */
 export async function insertUser(w, {siteIds = [], ...fields}) {
   await refuseTakenEmail(w.tx, w.orgId, fields.email);
-  const user = await w.insert('users', {
-    email: null,
-    role: 'employee',
-    active: true,
-    deactivatedAt: fields.active === false ? w.now : null,
-    hourly: true,
-    ruleSet: null,
-    mealWaiver: false,
-    pastRules: [],
-    faceCheck: true,
-    enrolledAt: null,
-    lockedUntil: null,
-    reminderLeadMin: 30,
-    locale: 'en',
-    erasedAt: null,
-    formerNumber: null,
-    createdAt: w.now,
-    ...fields,
-  });
-  await assignSites(w, user.id, siteIds);
+  const user = await w.insert('users', newUser(w, fields));
+  await assignSites(w, [{id: user.id, siteIds}]);
   return {...user, siteIds};
 }
 
 /** Changes a person, and their sites too if `siteIds` is given. */
 export async function updateUser(w, id, {siteIds, ...fields}) {
-  if (siteIds) await assignSites(w, id, siteIds);
+  if (siteIds) await assignSites(w, [{id, siteIds}]);
   return w.update('users', id, fields);
+}
+
+/** The same for any number of people at once. Each row has its `id`, and all have the same fields. */
+export async function updateUsers(w, rows) {
+  await assignSites(
+    w,
+    rows.filter(({siteIds}) => siteIds),
+  );
+  await w.updateEach(
+    'users',
+    rows.map(({siteIds, ...fields}) => fields),
+  );
 }
 
 const FIRST_ORG = {founded: true};

@@ -6,6 +6,9 @@ import {Refusal} from '@punchwell/rules/refusal';
 
 export const BODY_LIMIT_KB = 64;
 
+/** For a body that may name everyone in a large organisation. */
+export const HOLDERS_BODY_BYTES = 1024 * 1024;
+
 const UPLOAD_LIMITS = {
   fileSize: LIMITS.photoBytes.max,
   files: 1 + MOST_TURNED_STILLS,

@@ -69,6 +69,12 @@ export const object = (required, optional) => ({
   additionalProperties: false,
 });
 
+/** Who is to have a site or a job, and who no longer. Everyone else stays as they are. */
+export const holderChanges = {
+  giveTo: list(id, LIMITS.holders),
+  takeFrom: list(id, LIMITS.holders),
+};
+
 export const idParams = object({id});
 
 export const rangeQuery = more =>

@@ -16,12 +16,16 @@ export const requiredText = (limit, whenBlank = REQUIRED) =>
 export const reasonText = () =>
   requiredText(LIMITS.reason, message('common.form.reasonRequired'));
 
-export const emailAddress = () =>
-  requiredText(LIMITS.email, message('common.form.email'))
+export const optionalEmail = () =>
+  optionalText(LIMITS.email)
     .lowercase()
     .matches(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, {
+      excludeEmptyString: true,
       message: message('common.form.email'),
     });
+
+export const emailAddress = () =>
+  optionalEmail().required(message('common.form.email'));
 
 export const requiredChoice = () =>
   yup.mixed().required(message('common.form.choose'));

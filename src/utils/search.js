@@ -1,18 +1,21 @@
-const fold = text =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[_/]/g, ' ')
-    .toLowerCase();
+import {plainWords} from '@punchwell/rules/words';
 
-/** The items whose text holds every typed word, whatever the letter case or accents. */
+/** Whether words hold a term as it was typed, or run together from the start of one: "oneil". */
+const holds = (words, term) =>
+  words.join(' ').includes(term.join(' ')) ||
+  words.some((_, at) => words.slice(at).join('').startsWith(term.join('')));
+
+/** The items whose text holds every typed word, whatever the letter case, accents or punctuation. */
 export function search(items, query, textOf) {
-  const words = fold(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) {
+  const terms = query
+    .split(/\s+/)
+    .map(plainWords)
+    .filter(term => term.length > 0);
+  if (terms.length === 0) {
     return items;
   }
   return items.filter(item => {
-    const text = fold(textOf(item));
-    return words.every(word => text.includes(word));
+    const words = plainWords(textOf(item));
+    return terms.every(term => holds(words, term));
   });
 }

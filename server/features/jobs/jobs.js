@@ -1,5 +1,7 @@
 import {Refusal} from '@punchwell/rules/refusal';
 import {find} from '../../access/scope.js';
+import {holdersAfter} from '../../accounts/holders.js';
+import {updateUsers} from '../../accounts/users.js';
 import {saveOnce} from '../../saveOnce.js';
 
 const names = new Intl.Collator('en', {sensitivity: 'accent'});
@@ -18,23 +20,15 @@ async function refuseTakenName(w, name, ownId) {
   throw new Refusal(code, {field: 'name', job: other.name});
 }
 
-async function changeHolders(w, job, {giveTo = [], takeFrom = []}) {
-  const ids = [...new Set([...giveTo, ...takeFrom])];
-  if (ids.length === 0) return;
-  if (job.retired && giveTo.length > 0) {
+async function changeHolders(w, job, asked) {
+  if (job.retired && asked.giveTo?.length > 0) {
     throw new Refusal('job_retired', {job: job.name});
   }
-  const people = await w.tx.list('users', {orgId: w.orgId, id: ids});
-  if (people.length < ids.length) throw new Refusal('not_found');
-  const changed = people
-    .filter(({erasedAt}) => !erasedAt)
-    .map(({id, jobIds}) => ({
-      id,
-      jobIds: giveTo.includes(id)
-        ? [...new Set([...jobIds, job.id])]
-        : jobIds.filter(each => each !== job.id),
-    }));
-  await w.updateEach('users', changed);
+  const changes = await holdersAfter(w, 'jobIds', job.id, asked);
+  await updateUsers(
+    w,
+    changes.map(({after: {id, jobIds}}) => ({id, jobIds})),
+  );
 }
 
 async function saveJob(w, before, {giveTo, takeFrom, ...fields}) {

@@ -1,8 +1,9 @@
 import {LIMITS} from '@punchwell/rules/limits';
+import {HOLDERS_BODY_BYTES} from '../../http/bodies.js';
 import {
   boolean,
   clientId,
-  id,
+  holderChanges,
   idParams,
   line,
   list,
@@ -14,7 +15,6 @@ import {addJob, changeJob, listJobs} from './jobs.js';
 const tags = ['Jobs'];
 const config = {access: 'managePeople'};
 const name = line(LIMITS.name);
-const people = list(id, LIMITS.jobPeople);
 
 export default async function jobRoutes(app, {ctx}) {
   app.get(
@@ -33,10 +33,11 @@ export default async function jobRoutes(app, {ctx}) {
     '/jobs',
     {
       config,
+      bodyLimit: HOLDERS_BODY_BYTES,
       schema: {
         summary: 'Names a job, and gives it to the people in `giveTo`',
         tags,
-        body: object({name}, {giveTo: people, takeFrom: people, clientId}),
+        body: object({name}, {...holderChanges, clientId}),
         response: {201: SHAPES.jobs},
       },
     },
@@ -48,16 +49,14 @@ export default async function jobRoutes(app, {ctx}) {
     '/jobs/:id',
     {
       config,
+      bodyLimit: HOLDERS_BODY_BYTES,
       schema: {
         summary: 'Renames, retires or restores a job, or changes who has it',
         description:
           'No new entry or shift takes a retired job. Its hours stay, and so do its people, for when it is restored.',
         tags,
         params: idParams,
-        body: object(
-          {},
-          {name, retired: boolean, giveTo: people, takeFrom: people},
-        ),
+        body: object({}, {name, retired: boolean, ...holderChanges}),
         response: {200: SHAPES.jobs},
       },
     },

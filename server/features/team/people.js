@@ -12,6 +12,7 @@ import {findVisible, managersOf, visibleTo} from '../../access/scope.js';
 import {noteAccountChange} from '../../accounts/accessChanges.js';
 import {followActive} from '../../accounts/deactivation.js';
 import {cancelMails} from '../../mail/outbox.js';
+import {checkUnchanged} from '../../record/conflicts.js';
 import {personRulesAfter} from '../../record/ruleStart.js';
 import {checkJobs} from '../../record/entryJobs.js';
 import {inheritPay} from '../../record/heirs.js';
@@ -23,7 +24,9 @@ import {assignable} from './sites.js';
 
 /** A write of one person, by someone who may still make these changes when its turn comes. */
 function writePerson(ctx, {user, session, body}, work) {
-  const isPayrollOnly = Object.keys(body).every(name => name === 'payrollId');
+  const isPayrollOnly = Object.keys({...body, ...body.was}).every(name =>
+    ['payrollId', 'was'].includes(name),
+  );
   const action = isPayrollOnly ? 'runPayroll' : 'managePeople';
   return ctx.write(user.orgId, async w => {
     const manager = await lockPermitted(ctx, w.tx, session, action);
@@ -115,9 +118,13 @@ export const addPerson = (ctx, caller, body) =>
   );
 
 /** A manager's own new address isn't stored here. It is mailed a code, to prove it with. */
-export async function changePerson(ctx, caller, id, asked) {
+export async function changePerson(ctx, caller, id, {was, ...asked}) {
   const person = await writePerson(ctx, caller, async (w, manager) => {
     const before = await findVisible(w.tx, manager, 'users', id);
+    checkUnchanged(before, was, {
+      ...asked,
+      ...(asked.payrollId === '' && {payrollId: null}),
+    });
     return applyChanges(ctx, w, manager, before, asked);
   });
   if (person.active && asked.email && asked.email !== person.email) {

@@ -1,10 +1,12 @@
 import {ROLES} from '@punchwell/rules/access';
 import {LIMITS} from '@punchwell/rules/limits';
+import {HOLDERS_BODY_BYTES} from '../../http/bodies.js';
 import {
   boolean,
   clientId,
   code,
   email,
+  holderChanges,
   id,
   idParams,
   integer,
@@ -84,10 +86,10 @@ export default async function teamRoutes(app, {ctx}) {
       schema: {
         summary: 'Changes, deactivates or reactivates a person',
         description:
-          'A bookkeeper may change only `payrollId`. Deactivating clocks them out. That signs them out everywhere. So does giving, changing or clearing their `email`, which also erases their face data. One’s own new address is only mailed a code, for `POST /me/email/verify`. Once they have hours, a change to `hourly` or `ruleSet` applies from next week.',
+          'A bookkeeper may change only `payrollId`. Deactivating clocks them out. That signs them out everywhere. So does giving, changing or clearing their `email`, which also erases their face data. One’s own new address is only mailed a code, for `POST /me/email/verify`. Once they have hours, a change to `hourly` or `ruleSet` applies from next week. `was` holds the values that are being replaced: if someone has changed one since, the answer is `changed_meanwhile`.',
         tags,
         params: idParams,
-        body: object({}, PERSON_OPTIONS),
+        body: object({}, {...PERSON_OPTIONS, was: object({}, PERSON_OPTIONS)}),
         response: {200: SHAPES.users},
       },
     },
@@ -124,10 +126,11 @@ export default async function teamRoutes(app, {ctx}) {
     '/sites',
     {
       config: {access: 'manageSites'},
+      bodyLimit: HOLDERS_BODY_BYTES,
       schema: {
-        summary: 'Adds a work site',
+        summary: 'Adds a work site, and gives it to the people in `giveTo`',
         tags,
-        body: object(SITE, {clientId}),
+        body: object(SITE, {giveTo: holderChanges.giveTo, clientId}),
         response: {201: SHAPES.sites},
       },
     },
@@ -139,12 +142,18 @@ export default async function teamRoutes(app, {ctx}) {
     '/sites/:id',
     {
       config: {access: 'manageSites'},
+      bodyLimit: HOLDERS_BODY_BYTES,
       schema: {
-        summary: 'Changes, retires or restores a work site',
-        description: 'Nobody can clock in at a retired site. Its hours stay.',
+        summary:
+          'Changes, retires or restores a work site, or changes who works there',
+        description:
+          'Nobody can clock in at a retired site. Its hours stay. `was` works as it does for a person.',
         tags,
         params: idParams,
-        body: object({}, {...SITE, retired: boolean}),
+        body: object(
+          {},
+          {...SITE, retired: boolean, ...holderChanges, was: object({}, SITE)},
+        ),
         response: {200: SHAPES.sites},
       },
     },

@@ -45,3 +45,60 @@ test('bad input names its field and its cause', async () => {
   }
   await refused(manager.patch('/sites/not-an-id', SITE), 'not_found');
 });
+
+test('a site is given to people and taken from them, which leaves their other sites and everyone else alone', async () => {
+  const {manager, employee, site: first, addPerson} = await server.createTeam();
+  const [other, stranger] = [
+    await addPerson(),
+    (await server.createTeam()).employee,
+  ];
+  const sitesOf = async ({id}) =>
+    (await server.store.get('users', {id})).siteIds;
+  const add = giveTo =>
+    manager.post('/sites', {...SITE, clientId: 'a', giveTo});
+
+  await refused(add([stranger.id]), 'not_found');
+  // The first answer was lost, and the choice was changed before the second try.
+  await ok(add([manager.id]));
+  const {id} = await ok(add([employee.id, other.id]));
+  assert.deepEqual(await sitesOf(manager), []);
+  await ok(manager.patch(`/sites/${id}`, {takeFrom: [other.id]}));
+  assert.deepEqual(await sitesOf(employee), [first.id, id]);
+  assert.deepEqual(await sitesOf(other), [first.id]);
+
+  const noted = await server.store.list(
+    'accessChanges',
+    {userId: other.id},
+    {orderBy: ['revision']},
+  );
+  assert.deepEqual(
+    noted.map(({details, isFiled}) => [details.siteIds, isFiled]),
+    [
+      [[first.id, id], true],
+      [[first.id], true],
+    ],
+  );
+  await ok(manager.patch(`/sites/${id}`, {retired: true}));
+  await refused(
+    manager.patch(`/sites/${id}`, {giveTo: [other.id]}),
+    'site_retired',
+  );
+});
+
+test('a change to a person or a site that has since moved on is refused, but a retry isn’t', async () => {
+  const {manager, employee, site, addSite} = await server.createTeam();
+  const {id} = await addSite({name: 'Depot'});
+  const person = `/people/${employee.id}`;
+  const was = {siteIds: [site.id]};
+  await ok(manager.patch(person, {siteIds: [], was}));
+  await ok(manager.patch(person, {siteIds: [], was}));
+  await refused(
+    manager.patch(person, {siteIds: [site.id, id], was}),
+    'changed_meanwhile',
+  );
+
+  const widen = radiusM =>
+    manager.patch(`/sites/${id}`, {radiusM, was: {radiusM: 100}});
+  await ok(widen(200));
+  await refused(widen(300), 'changed_meanwhile');
+});

@@ -12,10 +12,15 @@ import makeStyles from '@hooks/makeStyles';
 import useForm from '@hooks/useForm';
 import {toast} from '@utils/toast';
 import DiscardGuard from './DiscardGuard';
+import useLatestValues from './useLatestValues';
 
-/** A screen that is one form. Once `onSubmit` has resolved it calls `onSaved`, or else goes back. */
+/**
+ * A screen that is one form. Once `onSubmit` has resolved it calls `onSaved`, or else goes back.
+ * With `latestValues`, it follows what others do to its record meanwhile.
+ */
 export default function FormScreen({
   initialValues,
+  latestValues,
   schema,
   onSubmit,
   onSaved,
@@ -49,6 +54,8 @@ export default function FormScreen({
       }
     },
   });
+
+  useLatestValues(form, latestValues);
 
   async function save(button, then = () => navigation.goBack()) {
     if (afterSave.current) {

@@ -11,9 +11,9 @@ export default function SelectField({
   ...props
 }) {
   const {ref, value, error, setValue} = useFormField(props);
-  const chosen = multiple ? value : [value];
+  const chosen = new Set(multiple ? value : [value]);
   const text = options
-    .filter(option => chosen.includes(option.value))
+    .filter(option => chosen.has(option.value))
     .map(option => option.label)
     .join(', ');
   return (

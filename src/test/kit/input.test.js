@@ -44,6 +44,29 @@ test('a search ignores letter case, accents and word order', () => {
 });
 
 test.each([
+  ["o'neil", 'Seán O’Neil'],
+  ['ONeil sean', 'Seán O’Neil'],
+  ['O´Neil', 'Seán O’Neil'],
+  ['d’arcy', "Mary–Jane D'Arcy"],
+  ['mary-jane', "Mary–Jane D'Arcy"],
+  ['maryjane', "Mary–Jane D'Arcy"],
+  ['mary\u00a0jane', "Mary–Jane D'Arcy"],
+  ['soren weiss', 'Søren Weiß'],
+  ['delapena', 'Ana de la Peña'],
+  ['ana', 'Ana de la Peña'],
+])('a search for %s finds only %s', (query, name) => {
+  const names = [
+    'Seán O’Neil',
+    'Neil Young',
+    "Mary–Jane D'Arcy",
+    'Søren Weiß',
+    'Ana de la Peña',
+    'Juan Arce',
+  ];
+  expect(search(names, query, each => each)).toEqual([name]);
+});
+
+test.each([
   [{code: 'newer_than_this_app', status: 409, message: 'Not now.'}, 'Not now.'],
   [{code: 'offline', status: 0, message: 'offline'}, 'No connection.'],
   [new Refusal('code_wrong', {attemptsLeft: 2}), 'Tries left: 2.'],

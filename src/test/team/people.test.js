@@ -154,3 +154,74 @@ test('a new person is offered overtime rules of their own only where rules could
   await world.addSite(team.manager, {name: 'Reno', lat: 39.5, lng: -119.8});
   await see('Overtime rules');
 });
+
+test('someone with no email can be added, but only as an employee', async () => {
+  const team = await world.createTeam();
+  await openPeople(team);
+  await press('Add a person');
+  await fill('Full name', 'Noor Haddad');
+  await press('Role: Employee');
+  await press(/^Supervisor/, 'radio');
+  await press('Save');
+  await see(/^Only an employee can be without an email/);
+  await press('Role: Supervisor');
+  await press(/^Employee/, 'radio');
+  await press('Save');
+  await see('Noor Haddad was added, with no email');
+
+  const where = {orgId: team.manager.orgId, name: 'Noor Haddad'};
+  expect((await stored(where)).email).toBeNull();
+  await press(/Noor Haddad/);
+  await fill('Email', 'noor@example.com');
+  await press('Save');
+  await see('Changes saved');
+  expect((await stored(where)).email).toBe('noor@example.com');
+});
+
+test('when two managers edit one person’s sites, the second is told and a removed site stays removed', async () => {
+  const team = await world.createTeam();
+  const {id} = team.employee;
+  const depot = await world.addSite(team.manager, {name: 'Depot'});
+  const phone = await openPeople(team);
+  await press(/Sam Rivera/);
+  await press(/^Work sites/);
+  await press('Depot', 'checkbox');
+  await press('Done');
+  // The other manager's save arrives just before this one.
+  phone.intercept(async ({method}, send) => {
+    if (method === 'PATCH') {
+      phone.intercept(null);
+      await team.manager.api.patch(`/people/${id}`, {siteIds: []});
+    }
+    return send();
+  });
+  await press('Save');
+  await see(/The form now has their changes and yours/);
+  expect((await stored({id})).siteIds).toEqual([]);
+
+  await press('Save');
+  await see('Changes saved');
+  expect((await stored({id})).siteIds).toEqual([depot.id]);
+});
+
+test('a site that is added from a person’s form is chosen there, and can take everyone', async () => {
+  const team = await world.createTeam();
+  await openPeople(team);
+  await press('Add a person');
+  await fill('Full name', 'Bo Chen');
+  await press('Add a site');
+  await fill('Site name', 'Depot');
+  await fill('Coordinates or map link', '41.9, -87.6');
+  await press('Choose everyone (1)');
+  await press('Save');
+  await screen.findByRole('button', {name: /^Work sites: Depot, Riverside/});
+  await press('Save');
+  await see('All · 3');
+
+  const {orgId} = team.manager;
+  const depot = await world.store.get('sites', {orgId, name: 'Depot'});
+  for (const name of ['Bo Chen', 'Sam Rivera']) {
+    const {siteIds} = await stored({orgId, name});
+    expect(siteIds).toEqual([team.site.id, depot.id]);
+  }
+});

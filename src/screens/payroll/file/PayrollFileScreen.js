@@ -15,6 +15,7 @@ import {
   useFileSettingsQuery,
   useSaveFileSettingsMutation,
 } from '@redux/endpoints/payroll';
+import {changedFields} from '@utils/changedFields';
 import {optionalText, requiredText} from '@utils/schemas';
 import {toast} from '@utils/toast';
 import useKeptFresh from '../useKeptFresh';
@@ -73,8 +74,14 @@ export default function PayrollFileScreen({navigation, route}) {
       key={format}
       title={t('payroll.file.title')}
       {...formFor(format, saved.currentData, missing)}
-      onSubmit={async values => {
-        await save(saveSettings({format, ...values}));
+      onSubmit={async ({settings, codes}, {initialValues: before}) => {
+        await save(
+          saveSettings({
+            format,
+            settings: changedFields(before.settings, settings),
+            codes: changedFields(before.codes, codes),
+          }),
+        );
         toast.success(t('payroll.file.saved'));
       }}>
       <SelectField

@@ -128,7 +128,10 @@ export default function RegisterScreen({route}) {
         <ErasureSheet
           scope="account"
           wording="person"
-          values={{name: erasing.name}}
+          values={{
+            name: erasing.name,
+            context: erasing.email ? undefined : 'noEmail',
+          }}
           onConfirm={erase}
           onClose={() => setErasing(null)}
         />

@@ -5,22 +5,20 @@ import {useSelector, useStore} from 'react-redux';
 import {object} from 'yup';
 import Notice from '@components/feedback/Notice';
 import FormScreen from '@components/forms/FormScreen';
-import SelectField from '@components/inputs/SelectField';
+import PeopleField from '@components/inputs/PeopleField';
 import TextField from '@components/inputs/TextField';
 import useClientId from '@hooks/useClientId';
 import useSave from '@hooks/useSave';
 import {useSaveJobMutation} from '@redux/endpoints/jobs';
 import {selectHolderIds, selectJobList, selectJobs} from '@redux/jobSelectors';
 import {selectTeam} from '@redux/teamSelectors';
-import {changedFields} from '@utils/changedFields';
+import {changedFields, holderChanges} from '@utils/changedFields';
 import {requiredText} from '@utils/schemas';
 import {toast} from '@utils/toast';
 import EndButton from '../EndButton';
 import UndoNotice from '../UndoNotice';
 
 const SCHEMA = object({name: requiredText(LIMITS.name)});
-
-const without = (ids, others) => ids.filter(id => !others.includes(id));
 
 const draftOf = (state, id) => ({
   isFirst: selectJobList(state).length === 0,
@@ -48,8 +46,7 @@ export default function JobFormScreen({route}) {
         id,
         clientId,
         ...changedFields(initial, fields),
-        giveTo: without(userIds, initial.userIds),
-        takeFrom: without(initial.userIds, userIds),
+        ...holderChanges(initial.userIds, userIds),
       }),
     );
     toast.success(t(job ? 'team.saved' : 'jobs.form.added', {name}));
@@ -77,12 +74,10 @@ export default function JobFormScreen({route}) {
         autoCapitalize="sentences"
       />
       {job?.retired ? null : (
-        <SelectField
-          name="userIds"
-          multiple
+        <PeopleField
           label={t('jobs.form.who')}
           placeholder={t('jobs.nobody')}
-          options={team.map(user => ({value: user.id, label: user.name}))}
+          people={team}
         />
       )}
       {job && !job.retired ? (

@@ -18,9 +18,13 @@ import OwnRulesFields from './OwnRulesFields';
 import SitesField from './SitesField';
 
 function emailHint(user, {email}, isMe) {
-  if (!user) return 'invited';
-  if (email.trim().toLowerCase() === user.email) return 'same';
-  return isMe ? 'ownChanged' : 'changed';
+  const typed = email.trim().toLowerCase() || null;
+  if (!user) return typed ? 'invited' : 'none';
+  if (typed === user.email) return typed ? 'same' : 'none';
+  if (isMe) return 'ownChanged';
+  if (!typed) return 'removed';
+  if (user.email) return 'changed';
+  return user.enrolledAt ? 'firstEnrolled' : 'invited';
 }
 
 function faceHint(user, {faceCheck}) {

@@ -1,3 +1,4 @@
+import {needsEmail} from '@punchwell/rules/access';
 import {LIMITS} from '@punchwell/rules/limits';
 import {PERSON_RULES, pickRules} from '@punchwell/rules/payRules';
 import {useState} from 'react';
@@ -24,8 +25,13 @@ import {
   withoutStart,
 } from '@screens/payRules/backdating/timing';
 import usePreview from '@screens/payRules/backdating/usePreview';
-import {changedFields} from '@utils/changedFields';
-import {emailAddress, optionalText, requiredText} from '@utils/schemas';
+import {changedFields, replacing} from '@utils/changedFields';
+import {
+  message,
+  optionalEmail,
+  optionalText,
+  requiredText,
+} from '@utils/schemas';
 import {toast} from '@utils/toast';
 import DeactivateButton from './DeactivateButton';
 import PersonFields from './PersonFields';
@@ -34,7 +40,10 @@ import RoleChangeSheet from './RoleChangeSheet';
 
 const SCHEMA = object({
   name: requiredText(LIMITS.name),
-  email: emailAddress(),
+  email: optionalEmail().when('role', {
+    is: needsEmail,
+    then: email => email.required(message('refusals.email_needed')),
+  }),
   payrollId: optionalText(LIMITS.payrollId),
   ...START_FIELDS,
 });
@@ -63,7 +72,7 @@ const valuesOf = ({
   ...rest
 }) => ({
   name,
-  email,
+  email: email ?? '',
   payrollId: payrollId ?? '',
   siteIds,
   jobIds,
@@ -111,7 +120,7 @@ export default function PersonFormScreen({navigation, route}) {
     const {id} = user;
     const doubt = await codeRequested(savePerson({id, email}));
     if (Object.keys(changes).length > 0) {
-      await savePerson({id, ...changes}).unwrap();
+      await saveAndSync(savePerson({id, ...replacing(user, changes)}));
     }
     return () => navigation.replace(ROUTES.CONFIRM_EMAIL, {email, doubt});
   }
@@ -124,10 +133,11 @@ export default function PersonFormScreen({navigation, route}) {
   }
 
   /** If it saved, gives the way to leave the form. */
-  async function save(values) {
+  async function save(values, {initialValues}) {
     const changes = withoutStart(
-      user ? changedFields(initial, values) : values,
+      user ? changedFields(initialValues, values) : values,
     );
+    if (changes.email === '') changes.email = null;
     if (isMe && changes.email && changes.role) {
       throw t('auth.newEmail.beforeRole');
     }
@@ -135,13 +145,16 @@ export default function PersonFormScreen({navigation, route}) {
     if (values.backdated && !(await backdateRules(changes, values)))
       return null;
     if (isMe && changes.email) return saveWithOwnEmail(changes);
-    const {name, email} = await savePerson({
-      id: user?.id,
-      clientId,
-      ...changes,
-    }).unwrap();
+    const {name, email} = await saveAndSync(
+      savePerson(
+        user
+          ? {id: user.id, ...replacing(user, changes)}
+          : {clientId, ...changes},
+      ),
+    );
     renewClientId();
-    toast.success(t(user ? 'team.saved' : 'team.person.added', {name, email}));
+    const added = email ? 'team.person.added' : 'team.person.addedNoEmail';
+    toast.success(t(user ? 'team.saved' : added, {name, email}));
     return navigation.goBack;
   }
 
@@ -157,6 +170,7 @@ export default function PersonFormScreen({navigation, route}) {
     <FormScreen
       title={user ? t('team.person.edit') : t('team.people.add')}
       initialValues={initial}
+      latestValues={user && valuesOf(user)}
       schema={SCHEMA}
       onSubmit={save}
       onSaved={leave => leave?.()}

@@ -1,12 +1,15 @@
-import {useState} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import FormScreen from '@components/forms/FormScreen';
+import PeopleField from '@components/inputs/PeopleField';
 import TextField from '@components/inputs/TextField';
 import useClientId from '@hooks/useClientId';
+import useSave from '@hooks/useSave';
 import {useSaveSiteMutation} from '@redux/endpoints/team';
 import {selectSites} from '@redux/selectors';
-import {changedFields} from '@utils/changedFields';
+import {selectTeam} from '@redux/teamSelectors';
+import {changedFields, holderChanges, replacing} from '@utils/changedFields';
 import {toast} from '@utils/toast';
 import UndoNotice from '../UndoNotice';
 import PlaceFields from './PlaceFields';
@@ -15,21 +18,34 @@ import {SITE_SCHEMA, fieldsOf, valuesOf} from './siteValues';
 
 export default function SiteFormScreen({route}) {
   const {t} = useTranslation();
-  const site = useSelector(state => selectSites(state)[route.params?.siteId]);
-  const [initial] = useState(() => valuesOf(site));
+  const {siteId, addedFor} = route.params ?? {};
+  const site = useSelector(state => selectSites(state)[siteId]);
+  const team = useSelector(selectTeam);
+  const people = useMemo(() => team.filter(({active}) => active), [team]);
+  const latest = useMemo(() => valuesOf(site, people), [site, people]);
   const [clientId] = useClientId();
-  const [saveSite] = useSaveSiteMutation();
+  // The person's form that opened this one reads the answer under this key.
+  const [saveSite] = useSaveSiteMutation({fixedCacheKey: addedFor});
+  const saveAndSync = useSave();
 
-  async function save(values) {
-    const fields = fieldsOf(site ? changedFields(initial, values) : values);
-    const {name} = await saveSite({id: site?.id, clientId, ...fields}).unwrap();
+  async function save({userIds, ...values}, {initialValues: before}) {
+    const fields = site
+      ? {
+          id: siteId,
+          ...replacing(site, fieldsOf(changedFields(before, values))),
+        }
+      : {clientId, ...fieldsOf(values)};
+    const {name} = await saveAndSync(
+      saveSite({...fields, ...holderChanges(before.userIds, userIds)}),
+    );
     toast.success(t(site ? 'team.saved' : 'team.site.added', {name}));
   }
 
   return (
     <FormScreen
       title={site ? t('team.site.edit') : t('team.sites.add')}
-      initialValues={initial}
+      initialValues={latest}
+      latestValues={latest}
       schema={SITE_SCHEMA}
       onSubmit={save}>
       {site?.retired ? (
@@ -46,6 +62,13 @@ export default function SiteFormScreen({route}) {
         autoCapitalize="words"
       />
       <PlaceFields />
+      {site?.retired || people.length === 1 ? null : (
+        <PeopleField
+          label={t('team.site.people')}
+          placeholder={t('team.picker.nobody')}
+          people={people}
+        />
+      )}
       {site && !site.retired ? <RetireButton site={site} /> : null}
     </FormScreen>
   );

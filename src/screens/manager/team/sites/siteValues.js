@@ -18,7 +18,10 @@ export const SITE_SCHEMA = object({
 });
 
 /** The form's values for a site, or for a new one. */
-export const valuesOf = site => ({
+export const valuesOf = (site, people) => ({
+  userIds: people
+    .filter(({siteIds}) => siteIds.includes(site?.id))
+    .map(({id}) => id),
   name: site?.name ?? '',
   coordinates: site ? formatCoordinates(site) : '',
   radiusM: site?.radiusM ?? USUAL_RADIUS_M,
