@@ -375,6 +375,7 @@ export default {
     revision: null,
     jobId: null,
     draft: false,
+    copiedFrom: null,
   },
   sites: {
     id: null,

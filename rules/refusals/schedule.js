@@ -24,6 +24,21 @@ export default {
     en: 'This shift is published, so it can’t become a draft again. Change it or delete it.',
     es: 'Este turno ya está publicado y no puede volver a ser un borrador. Cámbialo o elimínalo.',
   },
+  copy_same_week: {
+    status: 422,
+    en: 'Choose two different weeks.',
+    es: 'Elige dos semanas distintas.',
+  },
+  drafts_changed: {
+    status: 409,
+    en: 'Someone has just changed these drafts, so nothing was done. Check them and try again.',
+    es: 'Alguien acaba de cambiar estos borradores, así que no se hizo nada. Revísalos y vuelve a intentarlo.',
+  },
+  shifts_collide: {
+    status: 409,
+    en: 'In that time zone, a shift that {{name}} has on {{date}} would no longer fit. Move or delete it first.',
+    es: 'En esa zona horaria, un turno de {{name}} del {{date}} ya no encajaría. Muévelo o elimínalo primero.',
+  },
   shift_person_inactive: {
     status: 409,
     en: '{{name}} is deactivated. Reactivate them or choose someone else.',

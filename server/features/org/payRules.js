@@ -15,6 +15,7 @@ import {
   writeRestated,
 } from '../../record/restatements.js';
 import {translator} from '../../translations/index.js';
+import {keepShiftHours} from './shiftHours.js';
 
 // A `change` is one of the functions in plans.js.
 
@@ -61,7 +62,8 @@ export const previewChange = (ctx, manager, change) =>
 export async function makeChange(ctx, manager, change, givenReason) {
   const {id: actorId, orgId, locale} = manager;
   const saved = await writeRestated(ctx, orgId, async w => {
-    const plan = await change(w.tx, await w.org(), w.now);
+    const before = await w.org();
+    const plan = await change(w.tx, before, w.now);
     const {org, people, from, isBackdated, isFirstAnswer, save} = plan;
     const reason = isFirstAnswer
       ? givenReason || translator(locale)('timesheets.rulesConfirmed')
@@ -69,6 +71,7 @@ export async function makeChange(ctx, manager, change, givenReason) {
     if (isBackdated) requireReason(reason);
     const row = await save(w);
     await redateMissedTime(w, org);
+    await keepShiftHours(w, before, actorId);
     await startRestating(w, people, {from, actorId, reason: reason ?? ''});
     return row;
   });

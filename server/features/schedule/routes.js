@@ -6,6 +6,7 @@ import {
   id,
   idParams,
   instant,
+  list,
   nullable,
   object,
   pageQuery,
@@ -13,27 +14,38 @@ import {
 } from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
 import {listPage} from '../../record/lists.js';
-import {addShift, changeShift, removeShift} from './shifts.js';
+import {addShifts, changeShift, moveShifts, removeShift} from './shifts.js';
+import weekRoutes from './weekRoutes.js';
 
 const tags = ['Schedule'];
 const config = {access: 'editSchedule'};
 const fields = {userId: id, siteId: id, start: instant, end: instant};
 const options = {note: text(LIMITS.note), jobId: nullable(id)};
+const newShift = object(fields, {...options, draft: boolean, clientId});
+const shiftList = object({shifts: list(SHAPES.shifts)});
 const was = object({}, {...fields, ...options});
 
 export default async function scheduleRoutes(app, {ctx}) {
+  app.register(weekRoutes, {ctx});
+
   app.get(
     '/shifts',
     {
       schema: {
         summary:
           'Lists the shifts that start in a range of dates, a page at a time',
+        description:
+          'Whoever may change a person’s shifts also gets their drafts, unless `draft` is false.',
         tags,
-        querystring: pageQuery,
+        querystring: {
+          ...pageQuery,
+          properties: {...pageQuery.properties, draft: boolean},
+        },
         response: {200: pageOf('shifts', SHAPES.shifts)},
       },
     },
-    ({user, query}) => listPage(ctx, user, 'shifts', query),
+    ({user, query: {draft, ...query}}) =>
+      listPage(ctx, user, 'shifts', query, draft === undefined ? {} : {draft}),
   );
 
   app.post(
@@ -41,16 +53,49 @@ export default async function scheduleRoutes(app, {ctx}) {
     {
       config,
       schema: {
-        summary: 'Schedules a shift',
+        summary:
+          'Schedules a shift, which is published at once unless it is a `draft`',
         tags,
-        body: object(fields, {...options, draft: boolean, clientId}),
+        body: newShift,
         response: {201: SHAPES.shifts},
       },
     },
-    ({user, body}, reply) => {
+    async ({user, body}, reply) => {
       reply.code(201);
-      return addShift(ctx, user, body);
+      return (await addShifts(ctx, user, [body]))[0];
     },
+  );
+
+  app.post(
+    '/shifts/batch',
+    {
+      config,
+      schema: {
+        summary: 'Schedules several shifts: all of them, or none',
+        tags,
+        body: object({shifts: list(newShift, {min: 1, max: 31})}),
+        response: {201: shiftList},
+      },
+    },
+    async ({user, body}, reply) => {
+      reply.code(201);
+      return {shifts: await addShifts(ctx, user, body.shifts)};
+    },
+  );
+
+  app.post(
+    '/shifts/move',
+    {
+      config,
+      schema: {
+        summary:
+          'Moves the shifts that are still to come at one site to another, for everyone or one person',
+        tags,
+        body: object({fromSiteId: id, siteId: id}, {userId: id}),
+        response: {200: shiftList},
+      },
+    },
+    async ({user, body}) => ({shifts: await moveShifts(ctx, user, body)}),
   );
 
   app.patch(
@@ -59,6 +104,8 @@ export default async function scheduleRoutes(app, {ctx}) {
       config,
       schema: {
         summary: 'Changes a shift, or hands it to someone else',
+        description:
+          '`was` holds values as they were last read. If someone has changed any of them since, the answer is `changed_meanwhile`. `draft: false` publishes a draft.',
         tags,
         params: idParams,
         body: object({}, {...fields, ...options, draft: boolean, was}),

@@ -8,6 +8,7 @@ import {checkUnchanged} from '../../record/conflicts.js';
 import {newShift, saveShifts} from '../../record/saveShifts.js';
 import {checkSite, findFor, findPersonFor} from '../../access/scope.js';
 import {saveOnce} from '../../saveOnce.js';
+import {selectShifts} from './selection.js';
 
 async function checkPerson(w, caller, userId) {
   const person = await findPersonFor(w.tx, caller, 'editSchedule', userId);
@@ -71,20 +72,43 @@ async function updateShift(w, caller, id, {was, ...changes}) {
   return saveOne(w, caller, {before, after});
 }
 
-export const addShift = (ctx, caller, body) =>
+async function addOnce(w, caller, body) {
+  const {id} = await saveOnce(
+    w,
+    'shifts',
+    [caller.id],
+    body,
+    (fields, earlier) =>
+      earlier
+        ? updateShift(w, caller, earlier.id, fields)
+        : insertShift(w, caller, fields),
+  );
+  // Since an earlier try, it may have been handed to someone out of the caller's reach.
+  return findShift(w, caller, id);
+}
+
+/** Adds all of the shifts, or none. */
+export const addShifts = (ctx, caller, bodies) =>
   ctx.write(caller.orgId, async w => {
-    const {id} = await saveOnce(
+    const shifts = [];
+    for (const body of bodies) shifts.push(await addOnce(w, caller, body));
+    return shifts;
+  });
+
+/** Moves the shifts that are still to come at one site to another. */
+export const moveShifts = (ctx, caller, {fromSiteId, siteId, userId}) =>
+  ctx.write(caller.orgId, async w => {
+    const {shifts} = await selectShifts(
       w,
-      'shifts',
-      [caller.id],
-      body,
-      (fields, earlier) =>
-        earlier
-          ? updateShift(w, caller, earlier.id, fields)
-          : insertShift(w, caller, fields),
+      caller,
+      {siteId: fromSiteId, userId},
+      {end: {gt: w.now}},
     );
-    // Since an earlier try, it may have been handed to someone out of the caller's reach.
-    return findShift(w, caller, id);
+    await checkSiteInUse(w, siteId);
+    const changes = shifts
+      .filter(shift => shift.siteId !== siteId)
+      .map(before => ({before, after: {...before, siteId}}));
+    return saveShifts(w, changes, {actorId: caller.id, cause: 'edit'});
   });
 
 export const changeShift = (ctx, caller, id, changes) =>

@@ -1,13 +1,15 @@
 import {SYNCED_KINDS} from '@punchwell/rules/records';
 import {ok} from './assertions.js';
 
-/** Keeps what `/sync` sends a person, as their phone does. */
-export function createPhone(person) {
+/** Keeps what `/sync` sends a person, as their phone does. `asking` is added to its query. */
+export function createPhone(person, {asking} = {}) {
   const records = new Map(SYNCED_KINDS.map(kind => [kind, new Map()]));
   let since;
 
   async function page(client = person) {
-    const answer = await ok(client.get('/sync', since && {since}));
+    const answer = await ok(
+      client.get('/sync', {...asking, ...(since && {since})}),
+    );
     for (const [kind, rows] of records) {
       if (answer.reset) rows.clear();
       answer.changes[kind].forEach(row => rows.set(row.id, row));

@@ -1,0 +1,94 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  addDays,
+  addMs,
+  daysBetween,
+} from '@punchwell/rules/calendar';
+import {LIMITS} from '@punchwell/rules/limits';
+import {atSameHours, obstacleTo, overlap} from '@punchwell/rules/planning';
+import {Refusal} from '@punchwell/rules/refusal';
+import {shiftProblem, startsWithin} from '@punchwell/rules/shifts';
+import {groupByPerson} from '@punchwell/rules/totals';
+import {newShift, saveShifts} from '../../record/saveShifts.js';
+import {readTeam, selectShifts, skipping} from './selection.js';
+
+const weekFrom = from => ({from, to: addDays(from, 6)});
+
+function checkWeeks({from, to}, now) {
+  if (Math.abs(daysBetween(from, to)) < 7) {
+    throw new Refusal('copy_same_week', {field: 'to'});
+  }
+  if (Math.abs(daysBetween(now, to)) + 7 > LIMITS.rangeDays.max) {
+    throw new Refusal('date_too_far', {field: 'to'});
+  }
+}
+
+/** Every shift that a copy into the week could overlap. */
+function shiftsNear({tx, orgId}, {gte, lt}) {
+  const lastEnd = addMs(lt, LIMITS.shiftHours.max * HOUR_MS + DAY_MS);
+  return tx.list('shifts', {orgId, end: {gt: gte}, start: {lt: lastEnd}});
+}
+
+const isSame = (a, b) =>
+  a.start === b.start && a.end === b.end && a.siteId === b.siteId;
+
+/** Copies a week's shifts to another as drafts. Answers with those `shifts`, and what was `skipped`. */
+export const copyWeek = (ctx, caller, asked) =>
+  ctx.write(caller.orgId, async w => {
+    checkWeeks(asked, w.now);
+    const org = await w.org();
+    const days = daysBetween(asked.from, asked.to);
+    const target = startsWithin(org, weekFrom(asked.to));
+    const {shifts: originals, users} = await selectShifts(w, caller, asked, {
+      start: startsWithin(org, weekFrom(asked.from)),
+    });
+    const team = await readTeam(w, users, weekFrom(asked.to));
+    const near = await shiftsNear(w, target);
+    const taken = groupByPerson(near);
+    // An earlier copy still counts once it has been moved or handed to someone else.
+    const copied = new Set(
+      near
+        .filter(({start}) => target.gte <= start && start < target.lt)
+        .map(({copiedFrom}) => copiedFrom),
+    );
+
+    function reasonToSkip(copy, theirs) {
+      if (
+        copied.has(copy.copiedFrom) ||
+        theirs.some(own => isSame(own, copy))
+      ) {
+        return 'already_there';
+      }
+      if (asked.skipPast && copy.end <= w.now) return 'past';
+      if (shiftProblem(copy, w.now)) return 'clock_change';
+      return (
+        obstacleTo(copy, team) ??
+        (theirs.some(own => overlap(own, copy)) ? 'overlap' : null)
+      );
+    }
+
+    const [changes, skipped] = [[], []];
+    for (const original of originals) {
+      const {id, userId, siteId, jobId, note} = original;
+      const copy = newShift({
+        userId,
+        siteId,
+        jobId,
+        note,
+        ...atSameHours(original, org, days),
+        draft: true,
+        copiedFrom: id,
+      });
+      const theirs = taken.get(userId) ?? [];
+      const reason = reasonToSkip(copy, theirs);
+      if (reason) {
+        skipped.push(skipping(id, copy, reason));
+      } else {
+        taken.set(userId, [...theirs, copy]);
+        changes.push({after: copy});
+      }
+    }
+    const by = {actorId: caller.id, cause: 'copy'};
+    return {shifts: await saveShifts(w, changes, by), skipped};
+  });
