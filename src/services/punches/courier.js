@@ -10,10 +10,8 @@ import {selectMySyncedEntries} from '@redux/punchSelectors';
 import {isPunchOf} from '@redux/queuedEntries';
 import {ASK_END, SENT} from '@redux/slices/punches';
 import {recordsReceived, recordsRemoved} from '@redux/slices/records';
+import {createCarrier} from './carrier';
 import {isFinal} from './errors';
-
-// Nobody is waiting on a queued selfie, and one bar of signal needs the time.
-const QUEUED_UPLOAD_MS = 60000;
 
 const breakCall = action => item => ({
   path: `/entries/${item.entryId}/break`,
@@ -53,45 +51,11 @@ export function callFor(item, queued) {
   };
 }
 
-/** A multipart body with these fields and stills, the first of which faces the camera. */
-export async function photoForm(device, fields, [photo, ...turned]) {
-  const form = new FormData();
-  Object.entries(fields).forEach(([name, value]) =>
-    form.append(name, String(value)),
-  );
-  form.append('photo', await device.photos.uploadPart(photo));
-  for (const still of turned)
-    form.append('turned', await device.photos.uploadPart(still));
-  return form;
-}
-
 /** Carries one punch or selfie to the server, live or queued, as the person who tapped it. */
 export function createCourier(parts) {
-  const {store, device, services, request, outbox, recovery, phoneNow} = parts;
+  const {store, services, request, outbox, recovery} = parts;
   const delivered = new Set();
-  const stamp = queued => (queued ? {queued, sentAt: phoneNow()} : null);
-
-  // A Wi-Fi portal or proxy can answer 200 for a request that it never passed on.
-  async function post(call, expectedField) {
-    const answer = await request({method: 'POST', ...call});
-    if (!answer?.[expectedField])
-      throw new Error('The answer is not the server’s');
-    return answer;
-  }
-
-  /** Answers with the face check's result, or null if the photo is lost or unreadable. */
-  async function sendSelfie({clientId, at}, {queued}) {
-    const fields = {clientId, ...(queued && {at, ...stamp(queued)})};
-    const form = await outbox
-      .findSelfie(clientId)
-      .then(stills => stills && photoForm(device, fields, stills))
-      .catch(() => null);
-    const timeoutMs = queued ? QUEUED_UPLOAD_MS : undefined;
-    const result =
-      form && (await post({path: '/selfie', form, timeoutMs}, 'faceResult'));
-    await outbox.update(clientId, {selfie: false});
-    return result;
-  }
+  const {post, stamp, sendSelfie} = createCarrier(parts, '/selfie');
 
   async function sendRealEnd(item) {
     const {clientId, at: proposedOut, proposedBreaks, note} = item;

@@ -1,7 +1,7 @@
 import {CONSENT_VERSION} from '@punchwell/rules/faceCheck';
 import {Refusal} from '@punchwell/rules/refusal';
 import {recordsReceived} from '@redux/slices/records';
-import {photoForm} from './courier';
+import {photoForm} from './carrier';
 
 /** Asks for the camera if need be, and refuses without it. */
 export async function allowCamera(device) {

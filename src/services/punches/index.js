@@ -2,7 +2,7 @@ import {toInstant} from '@punchwell/rules/calendar';
 import {BREAK_END, BREAK_START, CLOCK_OUT} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
 import {selectWaitingPunches} from '@redux/punchSelectors';
-import {FAILED, REFUSED, WAITING} from '@redux/slices/punches';
+import {FAILED, REFUSED, WAITING, punchesChanged} from '@redux/slices/punches';
 import {createClockIn} from './clockIn';
 import {createClockWatch} from './clockWatch';
 import {createCourier} from './courier';
@@ -28,7 +28,9 @@ async function assemble(runtime, userId) {
     now: runtime.services.time.now,
     // Stamps a punch and its sending, so that the server can see a wrong clock.
     phoneNow: () => toInstant(runtime.device.clock.now()),
-    outbox: await openOutbox(runtime, userId),
+    outbox: await openOutbox(runtime.device, userId, changes =>
+      runtime.store.dispatch(punchesChanged(changes)),
+    ),
   };
   parts.clockWatch = createClockWatch(parts);
   parts.recovery = createRecovery(parts, userId);

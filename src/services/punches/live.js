@@ -7,7 +7,12 @@ import {isFinal, isUnreached, plainError} from './errors';
 // Longer than a request may take, so the phone was asleep.
 const ASLEEP_MS = 20 * SECOND_MS;
 
-const WRONG_STATES = ['already_clocked_in', 'already_on_break', 'not_on_break'];
+export const WRONG_STATES = [
+  'already_clocked_in',
+  'already_on_break',
+  'not_on_break',
+  'shift_ended',
+];
 
 /** Whether a punch was refused only because a restore had lost earlier ones. */
 async function isDueToRestore({code}, lackedPunches) {
@@ -43,8 +48,9 @@ export function createLiveSender(parts) {
     if (refusal instanceof Refusal) return refusal;
     // The phone thought that this would pass, so its records may be behind.
     services.sync.now();
-    const {lockedUntil} = refusal.details;
-    return lockedUntil ? noteLock(lockedUntil) : refusal;
+    return refusal.code === 'face_locked'
+      ? noteLock(refusal.details.lockedUntil)
+      : refusal;
   }
 
   return async function sendLive(clientId) {

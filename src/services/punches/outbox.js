@@ -1,5 +1,5 @@
 import {Refusal} from '@punchwell/rules/refusal';
-import {REFUSED, SENDING, WAITING, punchesChanged} from '@redux/slices/punches';
+import {REFUSED, SENDING, WAITING} from '@redux/slices/punches';
 import {createMutex} from '@utils/mutex';
 import {openDisk} from './disk';
 
@@ -8,10 +8,10 @@ const resumed = item =>
   [SENDING, REFUSED].includes(item.status) ? {...item, status: WAITING} : item;
 
 /**
- * A person's unsent punches, and a few notes about their clocking, kept on disk and shown in the
- * store. Once closed it changes neither, so a late answer can't reach the next person.
+ * A person's unsent punches, and a few notes about their clocking, kept on disk and told to
+ * `onChange`. Once closed it does neither, so a late answer can't reach the next person.
  */
-export async function openOutbox({store, device}, userId) {
+export async function openOutbox(device, userId, onChange) {
   const disk = openDisk(device, userId);
   const stored = await disk.load().catch(() => ({items: [], notes: {}}));
   let held = {items: stored.items.map(resumed), notes: stored.notes};
@@ -21,7 +21,7 @@ export async function openOutbox({store, device}, userId) {
   function show(changes) {
     if (!isOpen) return;
     held = {...held, ...changes};
-    store.dispatch(punchesChanged(changes));
+    onChange(changes);
   }
 
   const writeWhileOpen = write =>

@@ -31,8 +31,14 @@ function entryNamesOf({entryId, clientId}, items) {
 const isToSend = ({status, kind}) =>
   status === WAITING || (status === FAILED && kind !== CLOCK_IN);
 
-/** Sends what waits in the outbox, in order, until it has all gone. */
-export function createQueue({store, outbox, courier, recovery}) {
+/**
+ * Sends what waits in the outbox, in order, until it has all gone. Where several queues share one
+ * connection, `inTurn(round)` says when each may use it.
+ */
+export function createQueue(
+  {store, outbox, courier, recovery},
+  {inTurn = round => round(), selfieFaults = SELFIE_FAULTS} = {},
+) {
   let failures = 0;
   let timer = null;
 
@@ -54,10 +60,7 @@ export function createQueue({store, outbox, courier, recovery}) {
       await courier.sendSelfie(item, {queued: true});
     } catch (error) {
       if (isFinal(error)) return outbox.update(item.clientId, {selfie: false});
-      if (
-        !wasReachable ||
-        (await count(item, 'selfieFaults')) < SELFIE_FAULTS
-      ) {
+      if (!wasReachable || (await count(item, 'selfieFaults')) < selfieFaults) {
         throw error;
       }
     }
@@ -127,7 +130,7 @@ export function createQueue({store, outbox, courier, recovery}) {
   async function run() {
     clearTimeout(timer);
     // Whatever went wrong, the punch is still in the outbox for the next round.
-    await sendInOrder().catch(() => {});
+    await inTurn(sendInOrder).catch(() => {});
     if (!nextItem()) {
       failures = 0;
     } else if (outbox.isOpen()) {

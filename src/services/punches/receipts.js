@@ -1,4 +1,5 @@
 import {msBetween} from '@punchwell/rules/calendar';
+import {MOST_PUNCHES_CHECKED, RECEIPT_LIFE_MS} from '@punchwell/rules/restores';
 
 const FORMAT_VERSION = 1;
 const PREFIX = 'receipts/';
@@ -15,6 +16,21 @@ function read(text) {
   } catch {
     return [];
   }
+}
+
+export const isExpired = ({arrivedAt}, now) =>
+  msBetween(arrivedAt, now) > RECEIPT_LIFE_MS;
+
+/** Puts these receipts' names to `ask`, in batches. Gives its last answer, with all that are `missing` as a set. */
+export async function askMissing(ask, receipts) {
+  const unchecked = receipts.map(({clientId}) => clientId);
+  const missing = new Set();
+  let answer;
+  do {
+    answer = await ask(unchecked.splice(0, MOST_PUNCHES_CHECKED));
+    answer.missing.forEach(clientId => missing.add(clientId));
+  } while (unchecked.length > 0);
+  return {...answer, missing};
 }
 
 /** The server's receipts for the punches of everyone who has used this phone. */

@@ -1,18 +1,8 @@
-import {msBetween} from '@punchwell/rules/calendar';
-import {MOST_PUNCHES_CHECKED, RECEIPT_LIFE_MS} from '@punchwell/rules/restores';
-import {groupBy} from '@punchwell/rules/totals';
 import {WAITING} from '@redux/slices/punches';
-import {watch} from '@redux/watch';
-import {coalesce} from '@utils/coalesce';
 import {openDisk} from './disk';
-import {isFinal, isUnreached} from './errors';
-import {openReceipts} from './receipts';
-
-const RETRY_MS = 30000;
-/** After this many fruitless rounds, the rest of the app stops waiting. The rounds go on. */
-const MOST_FAILURES = 5;
-
-const selectReachable = state => state.connection.reachable;
+import {isFinal} from './errors';
+import {askMissing, isExpired, openReceipts} from './receipts';
+import {createRecoveryRounds} from './recoveryRounds';
 
 /** Keeps the receipts of a person's punches, and hands back those that a restore has lost. */
 export function createRecovery(parts, userId) {
@@ -20,24 +10,23 @@ export function createRecovery(parts, userId) {
   const receipts = openReceipts(device);
   const post = (path, body) => request({method: 'POST', path, body});
   const isOwn = receipt => receipt.userId === userId;
-  let recovered = 0;
-  let failures = 0;
-  let timer = null;
 
-  async function findLost(all) {
-    const unchecked = all.filter(isOwn).map(({clientId}) => clientId);
-    const missing = [];
-    let answer;
-    do {
-      const clientIds = unchecked.splice(0, MOST_PUNCHES_CHECKED);
-      answer = await post('/punches/missing', {clientIds});
-      missing.push(...answer.missing);
-    } while (unchecked.length > 0);
-    return all.filter(receipt =>
-      isOwn(receipt)
-        ? missing.includes(receipt.clientId)
-        : receipt.holder === answer.holder,
+  async function findLost() {
+    const all = await receipts.list();
+    if (all.length === 0) return [];
+    const {missing, holder} = await askMissing(
+      clientIds => post('/punches/missing', {clientIds}),
+      all.filter(isOwn),
     );
+    const lost = all.filter(receipt =>
+      isOwn(receipt)
+        ? missing.has(receipt.clientId)
+        : receipt.holder === holder,
+    );
+    // Only now is the time known to be the server's.
+    const old = all.filter(receipt => isExpired(receipt, now()));
+    if (lost.length === 0 && old.length > 0) await receipts.remove(old);
+    return lost;
   }
 
   const enqueue = item =>
@@ -71,75 +60,21 @@ export function createRecovery(parts, userId) {
       if (!isFinal(error)) throw error;
       for (const receipt of ofOneEntry) await doWithout(receipt);
     }
-    recovered += 1;
-    failures = 0;
   }
 
-  /** Oldest first. An entry that the server fails on holds up no other. */
-  async function handBackAll(lost) {
-    let fault = null;
-    for (const ofOneEntry of groupBy(lost, each => each.entryId).values()) {
-      await handBack(ofOneEntry).catch(error => (fault = error));
-      if (fault && isUnreached(fault)) break;
-    }
-    if (fault) throw fault;
-    services.sync.now();
-    parts.queue.wake();
-  }
-
-  async function recover(lostBefore = Infinity) {
-    const all = await receipts.list();
-    if (all.length === 0) return;
-    const lost = await findLost(all);
-    if (lost.length >= lostBefore) throw new Error('Punches are still lost');
-    if (lost.length > 0) {
-      await handBackAll(lost);
-      await recover(lost.length);
-      return;
-    }
-    // Only now is the time known to be the server's.
-    const old = all.filter(
-      ({arrivedAt}) => msBetween(arrivedAt, now()) > RECEIPT_LIFE_MS,
-    );
-    if (old.length > 0) await receipts.remove(old);
-  }
-
-  /** Resolves with the error of a round that failed. */
-  const {run} = coalesce(async () => {
-    clearTimeout(timer);
-    try {
-      await recover();
-      failures = 0;
-      return null;
-    } catch (error) {
-      if (!isUnreached(error)) failures += 1;
-      if (outbox.isOpen()) timer = setTimeout(run, RETRY_MS);
-      return error;
-    }
+  const rounds = createRecoveryRounds(store, {
+    findLost,
+    handBack,
+    onRecovered() {
+      services.sync.now();
+      parts.queue.wake();
+    },
   });
-
-  // A restore cuts every connection, so each new one may be to a server that has lost something.
-  const cleanups = [
-    api.socket.on('connect', run),
-    watch(store, selectReachable, isReachable => isReachable && run()),
-  ];
+  const stopListening = api.socket.on('connect', rounds.run);
 
   return {
-    run,
-
-    /**
-     * Called as a request leaves. Gives a function that hands back whatever is lost, and says
-     * whether the server lacked any punches when it answered. That rejects if it can't tell yet.
-     */
-    watchRequest() {
-      const recoveredBefore = recovered;
-      return async () => {
-        const error = await run();
-        if (recovered > recoveredBefore) return true;
-        if (error && failures < MOST_FAILURES) throw error;
-        return false;
-      };
-    },
+    run: rounds.run,
+    watchRequest: rounds.watchRequest,
 
     keep: ({clientId, kind, entryId: entryName, siteId, jobId}, receipt) =>
       receipts.keep({
@@ -153,10 +88,11 @@ export function createRecovery(parts, userId) {
       }),
 
     async stop() {
-      cleanups.forEach(cleanup => cleanup());
+      stopListening();
+      rounds.stop();
       // Someone who has been deactivated can't sign in again to do this.
-      if (store.getState().session.ended === 'account_deactivated') await run();
-      clearTimeout(timer);
+      if (store.getState().session.ended === 'account_deactivated')
+        await rounds.run();
     },
   };
 }

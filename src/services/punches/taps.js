@@ -12,10 +12,10 @@ import {
 import {isPunchOf} from '@redux/queuedEntries';
 import {selectOffline} from '@redux/selectors';
 import {FAILED, SENDING, SENT, WAITING} from '@redux/slices/punches';
-import uuid from 'react-native-uuid';
 import {createMutex} from '@utils/mutex';
 import {fixForSites} from '../position';
 import {createLiveSender} from './live';
+import {writePunch} from './write';
 
 /** A live punch takes the server's time, so an older one is queued, to keep its own. */
 const LIVE_RETRY_MS = MINUTE_MS;
@@ -53,29 +53,12 @@ export function createTaps(parts) {
     return entry;
   }
 
-  async function write(fields, stills = []) {
-    const selfie = stills.length > 0;
-    const clientId = uuid.v4();
-    const status = fields.status ?? (mustQueue() ? WAITING : SENDING);
-    const item = {
-      ...fields,
-      clientId,
-      status,
-      clockChanged: clockWatch.check(),
-    };
-    try {
-      if (selfie) {
-        await outbox.keepSelfie(clientId, stills).catch(error => {
-          if (status === SENDING) throw error;
-        });
-      }
-      await outbox.add({...item, selfie});
-    } catch {
-      await outbox.remove(clientId);
-      throw new Refusal('punch_not_saved');
-    }
-    return item;
-  }
+  const write = (fields, stills) =>
+    writePunch(
+      parts,
+      {status: mustQueue() ? WAITING : SENDING, ...fields},
+      stills,
+    );
 
   async function dispatch(item) {
     const status =
