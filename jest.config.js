@@ -7,6 +7,7 @@ const UNCOMPILED = [
   '@sayem314',
   'gifted-charts-core',
   'immer',
+  'qr/',
   'react-redux',
   'yaml',
   // The server writes workbooks with these.

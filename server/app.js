@@ -9,6 +9,7 @@ import sickDayRoutes, {
   addSickDaysToAnswers,
 } from './features/leave/sickDays.js';
 import jobRoutes from './features/jobs/routes.js';
+import joinRoutes from './features/join/routes.js';
 import liveRoutes from './features/live/routes.js';
 import orgRoutes from './features/org/routes.js';
 import payrollFileRoutes from './features/payrollFiles/routes.js';
@@ -17,6 +18,7 @@ import privacyRoutes from './features/privacy/routes.js';
 import restoreRoutes from './features/restore/routes.js';
 import scheduleRoutes from './features/schedule/routes.js';
 import syncRoutes from './features/sync/routes.js';
+import invitationRoutes from './features/team/invitationRoutes.js';
 import teamRoutes from './features/team/routes.js';
 import timesheetsRoutes from './features/timesheets/routes.js';
 import {createHttp} from './http/createHttp.js';
@@ -33,6 +35,8 @@ const FEATURES = [
   authRoutes,
   orgRoutes,
   teamRoutes,
+  invitationRoutes,
+  joinRoutes,
   jobRoutes,
   clockRoutes,
   timesheetsRoutes,

@@ -51,6 +51,15 @@ export async function checkRateLimit(ctx, rate, subject) {
   if (left < 0) throw tooOften(waitMs);
 }
 
+/** Whether each of `subjects` has had all that `rate` allows. It counts nothing. */
+export async function areUsedUp(ctx, rate, subjects) {
+  const keys = subjects.map(subject => keyOf(ctx, rate, subject));
+  const spent = {hits: {gte: rate.max}, resetAt: {gt: ctx.clock.now()}};
+  const rows = await ctx.store.list('rateLimits', {key: keys, ...spent});
+  const usedUp = new Set(rows.map(({key}) => key));
+  return keys.map(key => usedUp.has(key));
+}
+
 /** Takes back one use that came to nothing. */
 export async function refundRateLimit(ctx, rate, subject) {
   const where = {key: keyOf(ctx, rate, subject), hits: {gt: 0}};

@@ -437,7 +437,7 @@ export default {
     locationErasedAt: null,
     aliases: null,
     sharedEmail: null,
-    neverSignedIn: null,
+    neverSignedIn: false,
     ruleSet: null,
     headTurn: true,
     faceLearns: false,
@@ -447,5 +447,7 @@ export default {
     lastName: null,
     formerPayrollId: null,
     mealWaiver: false,
+    invitedAt: null,
+    invitationDue: false,
   },
 };

@@ -110,6 +110,8 @@ export const SHAPES = {
       pastRules: list(object({...OWN_RULES, until: date})),
       faceCheck: boolean,
       headTurn: boolean,
+      neverSignedIn: boolean,
+      invitedAt: nullable(instant),
       enrolledAt: nullable(instant),
       lockedUntil: nullable(instant),
       erasedAt: nullable(instant),

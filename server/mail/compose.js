@@ -26,6 +26,8 @@ const renderHtml = Handlebars.compile(`<!doctype html>
       </tr>
       {{/each}}
     </table>
+    {{else if url}}
+    <p style="margin:20px 0"><a href="{{url}}" style="display:block;padding:14px;background:#006EC2;border-radius:11px;color:#FFFFFF;font-weight:700;text-align:center;text-decoration:none">{{label}}</a></p>
     {{else}}
     <p style="margin:0 0 12px;white-space:pre-line">{{this}}</p>
     {{/if}}
@@ -38,13 +40,17 @@ const renderHtml = Handlebars.compile(`<!doctype html>
 </html>`);
 
 function asText(paragraph) {
-  const {title, rows} = paragraph;
+  const {title, rows, url} = paragraph;
+  if (url) return `${paragraph.label}: ${url}`;
   if (!rows) return paragraph;
   const lines = rows.map(({label, value}) => `${label}: ${value}`);
   return [title, ...lines].filter(Boolean).join('\n');
 }
 
-/** A mail's `{subject, text, html}`. A paragraph is plain text, or a table: `{title, rows: [{label, value}]}`. */
+/**
+ * A mail's `{subject, text, html}`. A paragraph is plain text, a button, `{label, url}`, or a
+ * table, `{title, rows: [{label, value}]}`.
+ */
 export function composeMail(content) {
   const {subject, heading = subject, code, paragraphs, footnote} = content;
   return {

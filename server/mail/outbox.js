@@ -45,7 +45,8 @@ async function send({store, mailer, cipher, clock, jobs}, {id, createdAt}) {
   await store.remove(TABLE, {id});
 }
 
-async function sendDue(ctx, where) {
+/** Tries the mails that are due among those that meet `where`. */
+export async function sendDue(ctx, where) {
   const due = {...where, sendAt: {lte: ctx.clock.now()}};
   const columns = ['id', 'createdAt'];
   for (const mail of await ctx.store.list(TABLE, due, {columns})) {

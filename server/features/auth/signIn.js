@@ -27,10 +27,19 @@ export async function admit({clock}, tx, where, device) {
   const user = await tx.lock('users', where);
   activeAmong(user ? [user] : []);
   const token = await startSession(tx, user.id, clock.now(), device);
-  const firstSignIn = Boolean(user.neverSignedIn);
-  if (firstSignIn) await tx.update('users', where, {neverSignedIn: false});
-  return {token, user, firstSignIn};
+  return {token, user, firstSignIn: false};
 }
+
+/** A first sign-in is a write, so that managers' lists show it. */
+const admitNewcomer = (ctx, {id, orgId, email}, device) =>
+  ctx.write(orgId, async w => {
+    const {token, user} = await admit(ctx, w.tx, {id, email}, device);
+    return {
+      token,
+      firstSignIn: user.neverSignedIn,
+      user: await w.update('users', id, {neverSignedIn: false}),
+    };
+  });
 
 async function chosenAccount({store}, {email, orgId, userId}) {
   const where = {email, ...(orgId && {orgId}), ...(userId && {id: userId})};
@@ -53,6 +62,7 @@ export async function verifyCode(
   const founding = signInOnly ? null : payload;
   const existing = founding ? null : await chosenAccount(ctx, account);
   await use();
+  if (existing?.neverSignedIn) return admitNewcomer(ctx, existing, device);
   const {id} = existing ?? (await createOrg(ctx, founding));
   return ctx.store.transaction(tx => admit(ctx, tx, {id, email}, device));
 }

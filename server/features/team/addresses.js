@@ -2,14 +2,14 @@ import {changeAddress} from '../../accounts/address.js';
 import {newEmailPurpose, redeemCode, sendCode} from '../../accounts/codes.js';
 import {lockCaller} from '../../accounts/sessions.js';
 import {RATES, checkRateLimit} from '../../rateLimits.js';
+import {invitePerson} from './invitations.js';
 import {mailPerson} from './mails.js';
 
 /** Moves an account for someone else, tells any old address with `notice`, and invites any new one. */
 export async function moveAccount(ctx, w, before, email, notice) {
   const person = await changeAddress(ctx, w, before, email);
   await mailPerson(ctx, w, email ? notice : 'addressRemoved', before);
-  if (person.active) await mailPerson(ctx, w, 'invitation', person);
-  return person;
+  return invitePerson(ctx, w, person);
 }
 
 /** Mails the code that `confirmOwnAddress` needs, so that a slip of the thumb locks nobody out. */

@@ -3,16 +3,16 @@ import {composeMail} from '../../mail/compose.js';
 import {queueMail} from '../../mail/outbox.js';
 import {translator} from '../../translations/index.js';
 
+/** The subject of `RATES.orgMailsTo`. */
+export const countedAs = (kind, {orgId, email}) => `${kind} ${orgId} ${email}`;
+
 /**
  * Counts a mail, and says whether its address has had enough for today. The mail is then dropped
  * in silence, since a refusal would tell one employer of another's invitations.
  */
-async function hasHadEnough(ctx, kind, {id, orgId, email}) {
-  const own = await countUse(
-    ctx,
-    RATES.orgMailsTo,
-    `${kind} ${orgId} ${email}`,
-  );
+async function hasHadEnough(ctx, kind, person) {
+  const {id, email} = person;
+  const own = await countUse(ctx, RATES.orgMailsTo, countedAs(kind, person));
   if (own.left < 0) return true;
   // Other organisations can't crowd out word about an account that is in use.
   if (await ctx.store.get('sessions', {userId: id})) return false;
@@ -20,27 +20,38 @@ async function hasHadEnough(ctx, kind, {id, orgId, email}) {
   return (await countUse(ctx, RATES.mailsTo, mailbox)).left < 0;
 }
 
-/** Mails a person an `invitation`, or word of a changed address. Their account works whether or not it arrives. */
-export async function mailPerson(ctx, w, kind, person) {
-  const {id, name, email, locale} = person;
-  if (!email) return;
-  const counting = {...ctx, store: w.tx};
-  await checkRateLimit(counting, RATES.invitations, w.orgId);
-  if (await hasHadEnough(counting, kind, person)) return;
-  const org = await w.org();
-  const t = translator(locale);
-  const values = {name, email, org: org.name, url: ctx.settings.PUBLIC_URL};
-  await queueMail(ctx, w, id, {
+/** A mail about a person's account, or null if their address has had enough. It is counted in `ctx.store`. */
+export async function accountMail(ctx, kind, person, org) {
+  if (await hasHadEnough(ctx, kind, person)) return null;
+  const {name, email, locale} = person;
+  const url = ctx.settings.PUBLIC_URL;
+  const values = {name, email, org: org.name, url, host: new URL(url).host};
+  const t = key => translator(locale)(`team.${key}`, values);
+  const button = {
+    label: t('invitation.join'),
+    url: `${url}/join?lang=${locale}`,
+  };
+  return {
     to: email,
     ...composeMail({
       language: locale,
-      subject: t(`team.${kind}.subject`, values),
-      heading: t(`team.${kind}.heading`, values),
+      subject: t(`${kind}.subject`),
+      heading: t(`${kind}.heading`),
       paragraphs: [
-        t(`team.${kind}.what`, values),
-        t(`team.${kind}.next`, values),
+        t(`${kind}.what`),
+        ...(kind === 'invitation' ? [button] : []),
+        t(`${kind}.next`),
       ],
-      footnote: t('team.privacy', values),
+      footnote: t('privacy'),
     }),
-  });
+  };
+}
+
+/** Mails a person word of a changed address. The change holds whether or not it arrives. */
+export async function mailPerson(ctx, w, kind, person) {
+  if (!person.email) return;
+  const counting = {...ctx, store: w.tx};
+  await checkRateLimit(counting, RATES.invitations, w.orgId);
+  const mail = await accountMail(counting, kind, person, await w.org());
+  if (mail) await queueMail(ctx, w, person.id, mail);
 }

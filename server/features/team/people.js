@@ -18,7 +18,7 @@ import {checkJobs} from '../../record/entryJobs.js';
 import {inheritPay} from '../../record/heirs.js';
 import {saveOnce} from '../../saveOnce.js';
 import {askToProveAddress, moveAccount} from './addresses.js';
-import {mailPerson} from './mails.js';
+import {invitePerson} from './invitations.js';
 import {payrollFieldsAfter} from './payrollFields.js';
 import {assignable} from './sites.js';
 
@@ -73,14 +73,16 @@ async function applyChanges(ctx, w, manager, before, fields) {
   const {id} = before;
   const {email = before.email, ...asked} = fields;
   if (before.erasedAt) throw new Refusal('person_erased');
+  // From their first sign-in, the language is their own choice.
+  if (!before.neverSignedIn) delete asked.locale;
   if ('role' in fields || 'email' in fields) {
     // One's own address stays until a code proves another, so it is never cleared.
     checkHasEmail({...before, ...(id !== manager.id && asked), email});
   }
   const changes = await checkedChanges(w, manager, before, asked);
-  const leaves = before.active && asked.active === false;
-  if (leaves) await cancelMails(w.tx, id);
   let person = await updateUser(w, id, withAlias(before, changes, manager));
+  // Only now that their row is locked can no invitation be on its way to the outbox.
+  if (before.active && !person.active) await cancelMails(w.tx, id);
 
   if (person.name !== before.name) await resendName(w, id);
   if (email !== before.email) {
@@ -100,12 +102,11 @@ async function issueAccount(ctx, w, {locale}, fields) {
     ...(await payrollFieldsAfter(w, null, fields)),
     siteIds,
     jobIds: await checkJobs(w, 'jobIds', fields.jobIds ?? []),
-    locale,
+    locale: fields.locale ?? locale,
     neverSignedIn: true,
   });
   await inheritPay(ctx, w, person);
-  if (person.active) await mailPerson(ctx, w, 'invitation', person);
-  return person;
+  return invitePerson(ctx, w, person);
 }
 
 export const addPerson = (ctx, caller, body) =>

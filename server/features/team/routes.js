@@ -1,5 +1,5 @@
 import {ROLES} from '@punchwell/rules/access';
-import {LIMITS} from '@punchwell/rules/limits';
+import {LANGUAGES, LIMITS} from '@punchwell/rules/limits';
 import {HOLDERS_BODY_BYTES} from '../../http/bodies.js';
 import {
   boolean,
@@ -69,9 +69,12 @@ export default async function teamRoutes(app, {ctx}) {
       schema: {
         summary: 'Issues an account and mails an invitation',
         description:
-          'It needs a `name`, or the `firstName` and `lastName` that payroll knows, or all three. An employee may have no `email`, and then uses a kiosk.',
+          'It needs a `name`, or the `firstName` and `lastName` that payroll knows, or all three. `locale` is the invitation’s language, and by default the caller’s. An employee may have no `email`, and then uses a kiosk.',
         tags,
-        body: object({}, {...PERSON_OPTIONS, clientId}),
+        body: object(
+          {},
+          {...PERSON_OPTIONS, locale: oneOf(LANGUAGES), clientId},
+        ),
         response: {201: SHAPES.users},
       },
     },

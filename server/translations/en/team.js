@@ -3,7 +3,30 @@ export default {
     subject: 'Your Punchwell account is ready',
     heading: 'Welcome, {{name}}',
     what: '{{org}} has given you an account on Punchwell, where you clock in and see your hours and schedule.',
-    next: 'Open the Punchwell app and sign in with {{email}}. There is no password: we email you a code. If you don’t have the app yet, ask your manager for it.',
+    join: 'Get started',
+    next: 'Sign in with {{email}}. There is no password: we email you a code. If the app asks for your employer’s address, it is {{host}}',
+  },
+  join: {
+    title: 'Join your team on Punchwell',
+    intro: 'Clock in with one tap, and see your hours and schedule.',
+    withApp: 'With the phone app',
+    get: 'Install Punchwell.',
+    ios: 'Get it for iPhone',
+    android: 'Get it for Android',
+    comeBack: 'Come back to this page and open it.',
+    open: 'Open in the app',
+    orType: 'Or type this address in the app:',
+    inBrowser: 'In this browser',
+    nothingToInstall:
+      'There is nothing to install. You can add it to your home screen.',
+    useBrowser: 'Continue in the browser',
+    haveApp: 'Already have the phone app?',
+    signIn:
+      'Sign in with the email address that your manager has for you. There is no password: we email you a code.',
+  },
+  poster: {
+    title: 'Clock in with Punchwell',
+    text: 'Scan this with your phone’s camera, then sign in with the email address that your manager has for you.',
   },
   addressChanged: {
     subject: 'Your Punchwell address was changed',

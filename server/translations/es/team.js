@@ -3,7 +3,30 @@ export default {
     subject: 'Tu cuenta de Punchwell está lista',
     heading: 'Te damos la bienvenida, {{name}}',
     what: '{{org}} te dio una cuenta en Punchwell, donde marcas tu entrada y ves tus horas y tu horario.',
-    next: 'Abre la app Punchwell e inicia sesión con {{email}}. No hay contraseña: te enviamos un código por correo. Si aún no tienes la app, pídesela a tu gerente.',
+    join: 'Empezar',
+    next: 'Inicia sesión con {{email}}. No hay contraseña: te enviamos un código por correo. Si la app te pide la dirección de tu empleador, es {{host}}',
+  },
+  join: {
+    title: 'Únete a tu equipo en Punchwell',
+    intro: 'Marca tu entrada con un toque y consulta tus horas y tu horario.',
+    withApp: 'Con la app del teléfono',
+    get: 'Instala Punchwell.',
+    ios: 'Descargar para iPhone',
+    android: 'Descargar para Android',
+    comeBack: 'Vuelve a esta página y ábrela.',
+    open: 'Abrir en la app',
+    orType: 'O escribe esta dirección en la app:',
+    inBrowser: 'En este navegador',
+    nothingToInstall:
+      'No hay que instalar nada. Puedes agregarla a tu pantalla de inicio.',
+    useBrowser: 'Continuar en el navegador',
+    haveApp: '¿Ya tienes la app del teléfono?',
+    signIn:
+      'Inicia sesión con el correo que le diste a tu gerente. No hay contraseña: te enviamos un código por correo.',
+  },
+  poster: {
+    title: 'Marca tu entrada con Punchwell',
+    text: 'Escanea esto con la cámara de tu teléfono e inicia sesión con el correo que le diste a tu gerente.',
   },
   addressChanged: {
     subject: 'Tu correo de Punchwell cambió',

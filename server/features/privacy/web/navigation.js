@@ -3,7 +3,8 @@ import {Refusal} from '@punchwell/rules/refusal';
 import {parse, serialize} from 'cookie';
 import {toRefusal} from '../../../http/refusals.js';
 import {refusalText, translator} from '../../../translations/index.js';
-import {languageOf, sendPage} from './pages/render.js';
+import {languageOf} from '../../../pages/compile.js';
+import {sendPage} from './pages/render.js';
 import {readPage} from './steps.js';
 import {VISIT_MIN} from './visits.js';
 

@@ -1,10 +1,11 @@
 import {DATA_KINDS, SCOPES} from '@punchwell/rules/privacy';
 import {media, nothing} from '../../../http/responses.js';
 import {code, email, object, oneOf, text} from '../../../http/schemas.js';
+import {languageOf} from '../../../pages/compile.js';
+import {FONT_FILES} from '../../../pages/styles.js';
 import {sendCopy} from '../copy.js';
 import {START, leadTo, showRefusal, showStart, showStep} from './navigation.js';
-import {languageOf, sendPage} from './pages/render.js';
-import {FONT_FILES} from './pages/styles.js';
+import {sendPage} from './pages/render.js';
 import {erase} from './steps.js';
 import {
   accountsOf,

@@ -20,6 +20,12 @@ export default {
       body: {role: person.role === 'manager' ? 'employee' : 'manager'},
     }),
   },
+  'POST /invitations': {
+    outcomes: MANAGERS_ONLY,
+    arrange: ({person}) => ({body: {userId: person.id}}),
+  },
+  'GET /join': {public: true},
+  'GET /join/poster': {outcomes: namingNobody(MANAGERS_ONLY)},
   'GET /sites': {outcomes: SHARED, arrange: ({site}) => ({shows: site.id})},
   'POST /sites': {
     outcomes: namingNobody(MANAGERS_ONLY),

@@ -71,11 +71,18 @@ main > .disc { align-self: center; width: 68px; height: 68px; }
 .check { display: flex; align-items: center; gap: 12px; min-height: 48px; }
 .check input { flex: none; width: 22px; height: 22px; accent-color: var(--brand); }
 
-button { min-height: 50px; padding: 8px 16px; border: 1.5px solid transparent; border-radius: 11px; background: var(--brand); color: #FFFFFF; font: 600 .875rem var(--heading); cursor: pointer; }
-button:active { opacity: .7; }
+.steps { display: grid; gap: 20px; padding: 0; list-style: none; counter-reset: step; }
+.steps li { display: grid; grid-template-columns: 28px minmax(0, 1fr); gap: 8px 12px; align-items: center; }
+.steps li::before { counter-increment: step; content: counter(step); align-self: start; border-radius: 50%; background: var(--blue); color: #2E2929; font: 600 .875rem/28px var(--heading); text-align: center; }
+.steps li > * { grid-column: 2; }
+.host { color: var(--text); overflow-wrap: anywhere; user-select: all; }
+
+.button { display: grid; place-items: center; text-align: center; text-decoration: none; }
+button, .button { min-height: 50px; padding: 8px 16px; border: 1.5px solid transparent; border-radius: 11px; background: var(--brand); color: #FFFFFF; font: 600 .875rem var(--heading); cursor: pointer; }
+button:active, .button:active { opacity: .7; }
 button.danger { background: var(--danger); }
-button.outline, button.link { background: none; color: var(--link); }
-button.outline { border-color: var(--link); }
+.outline, button.link { background: none; color: var(--link); }
+.outline { border-color: var(--link); }
 .choices { gap: 0; padding-block: 4px; }
 button.choice { display: grid; grid-template-columns: 1fr auto; align-items: center; column-gap: 12px; padding: 10px 4px 10px 0; border-width: 1px 0 0; border-radius: 0; background: none; color: var(--error); font: inherit; text-align: left; }
 button.account { color: inherit; }
