@@ -4,6 +4,9 @@ export const WIDE_FROM = 1000;
 /** From here on, the side navigation has room for its labels beside their icons. */
 export const ROOMY_FROM = 1280;
 
+/** How much of the room beside the navigation a detail takes, within limits. */
+export const DETAIL = {share: 0.42, min: 420, max: 600};
+
 export const WIDTHS = {
   rail: 92,
   sideBar: 224,

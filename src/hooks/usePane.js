@@ -4,7 +4,8 @@ import {shallowEqual} from 'react-redux';
 
 /**
  * Where a screen stands on a wide window. A list has `detail`, the route that it has opened
- * beside itself, and that route's screen has `closes`. Both have their pane's `width`.
+ * beside itself, and that route's screen has `closes`. A screen is `alone` where there are no tabs,
+ * as at sign-in. Each has its pane's `width`.
  */
 export const PaneContext = createContext({});
 

@@ -32,3 +32,12 @@ export const saveIn =
     id
       ? {method: 'PATCH', path: `${path}/${id}`, body}
       : {method: 'POST', path, body};
+
+/** When a call that changes something was last answered. */
+export const selectLastSavedAt = ({server}) =>
+  Math.max(
+    0,
+    ...Object.values(server.mutations).map(
+      call => call.fulfilledTimeStamp ?? 0,
+    ),
+  );

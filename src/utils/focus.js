@@ -37,6 +37,26 @@ export function rememberFocus() {
     });
 }
 
+let handedOn = null;
+
+/**
+ * For an effect in a `view` that may be replaced by its like, as a header is when its own control
+ * changes the screen. The focus passes to the control of the same name in the new one.
+ */
+export function takeOverFocus(view) {
+  if (!page) return undefined;
+  if (handedOn) {
+    const named = [...view.querySelectorAll('[aria-label]')];
+    focus(named.find(control => control.ariaLabel === handedOn));
+  }
+  return () => {
+    if (view.contains(page.activeElement)) {
+      handedOn = page.activeElement.ariaLabel;
+      Promise.resolve().then(() => (handedOn = null));
+    }
+  };
+}
+
 /** Whether a key was pressed in the view that handles it, rather than in a dialog that it has opened. */
 export const isOwnKey = ({currentTarget, target}) =>
   currentTarget.contains(target);

@@ -24,10 +24,12 @@ export const amountsText = (t, f, totals, kinds) =>
     }),
   );
 
+/** Minutes as decimal hours, such as "7.50". */
+export const decimalFigure = (t, minutes) =>
+  decimalHours(minutes)
+    .replace('-', '−')
+    .replace('.', t('common.formats.decimalMark'));
+
 /** Minutes as a payslip writes them, such as "7.50 hours". */
 export const decimalText = (t, minutes) =>
-  t('timesheets.amounts.decimal', {
-    hours: decimalHours(minutes)
-      .replace('-', '−')
-      .replace('.', t('common.formats.decimalMark')),
-  });
+  t('timesheets.amounts.decimal', {hours: decimalFigure(t, minutes)});

@@ -20,6 +20,7 @@ export default function Touchable({role = 'button', style, ...props}) {
       style={({pressed, hovered}) => [
         styles.ring,
         style,
+        props['aria-current'] && styles.current,
         hovered && styles.hovered,
         pressed && styles.pressed,
       ]}
@@ -28,8 +29,9 @@ export default function Touchable({role = 'button', style, ...props}) {
   );
 }
 
-const useStyles = makeStyles(({colors}) => ({
+const useStyles = makeStyles(({colors, washes}) => ({
   ring: {outlineColor: colors.brandText},
+  current: {backgroundColor: washes.blue},
   // Only a browser reports a pointer. The tint lies over whatever colour is there.
   hovered: {
     backgroundImage: `linear-gradient(${colors.hover}, ${colors.hover})`,

@@ -4,18 +4,18 @@ import makeStyles from '@hooks/makeStyles';
 import usePane from '@hooks/usePane';
 import Scroller from './Scroller';
 
-// A pane is narrower than this only beside a detail, which then stands where the aside did.
+// Beside a detail, a pane narrower than this gives up its aside.
 const ROOM = 900;
 
-/** The column to the right of a broad screen's list. With a `share`, it takes that much of the pane. */
+/** The column to the right of a broad screen's list. One with a `share` of the pane gives way to any detail. */
 export default function Aside({share, children}) {
   const styles = useStyles();
-  const {width} = usePane();
+  const {width, detail} = usePane();
   return (
     <View
       style={[
         {width: share ? `${share * 100}%` : WIDTHS.aside},
-        width < ROOM && styles.hidden,
+        detail && (share || width < ROOM) && styles.hidden,
       ]}>
       <Scroller
         keyboardShouldPersistTaps="handled"

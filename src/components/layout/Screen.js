@@ -1,11 +1,13 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext} from 'react';
+import {useContext, useLayoutEffect, useRef} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import OfflineStrip from '@components/feedback/OfflineStrip';
 import {WIDTHS} from '@constants/layout';
 import makeStyles from '@hooks/makeStyles';
+import usePane from '@hooks/usePane';
 import useWide from '@hooks/useWide';
+import {takeOverFocus} from '@utils/focus';
 import {toast} from '@utils/toast';
 import Aside from './Aside';
 import Header from './Header';
@@ -14,8 +16,8 @@ import {ToolbarContext} from './Toolbar';
 
 /**
  * The frame of every screen: header, offline strip, body and pinned footer. They keep to a readable
- * width, or a `narrow` one. On a wide window a `broad` screen fills its pane instead: `top` becomes
- * a toolbar, a `table` takes the place of the `list`, and an `aside` stands to their right.
+ * width. On a wide window a `broad` screen fills its pane instead: `top` becomes
+ * a toolbar, a `table` shows the rows of the `list`, and an `aside` stands to their right.
  */
 export default function Screen({
   title,
@@ -26,7 +28,6 @@ export default function Screen({
   footer,
   plain,
   offlineText,
-  narrow,
   table,
   aside,
   asideShare,
@@ -36,12 +37,15 @@ export default function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useWide();
+  const {alone} = usePane();
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = inTabs && !wide ? 0 : insets.bottom;
   const sides = {paddingLeft: insets.left, paddingRight: insets.right};
   const surface = plain ? styles.plain : styles.card;
   const fills = wide && broad;
-  const column = !fills && [styles.column, narrow && styles.narrow];
+  const column = !fills && [styles.column, alone && styles.narrow];
+  const head = useRef(null);
+  useLayoutEffect(() => takeOverFocus(head.current), []);
 
   return (
     // Android draws edge to edge, so there too the keyboard covers the window and needs the padding.
@@ -56,7 +60,7 @@ export default function Screen({
           wide && title !== undefined && styles.ruled,
           {paddingTop: insets.top},
         ]}>
-        <View style={column}>
+        <View ref={head} style={column}>
           {title === undefined ? null : (
             <Header
               title={title}

@@ -37,8 +37,9 @@ export default function ScreenBody({
   if (table) {
     return (
       <View style={[styles.fill, styles.content]}>
-        {children}
-        <Table {...table} />
+        {children ? <View style={styles.above}>{children}</View> : null}
+        <Table rows={list?.data} empty={list?.ListEmptyComponent} {...table} />
+        {list?.ListFooterComponent}
       </View>
     );
   }

@@ -8,5 +8,5 @@ export const ToolbarContext = createContext(false);
 export const useToolbarSize = () => useContext(ToolbarContext) && styles.shared;
 
 const styles = StyleSheet.create({
-  shared: {flexGrow: 1, flexBasis: 220, maxWidth: 320},
+  shared: {flexGrow: 1, flexBasis: 260, maxWidth: 320},
 });

@@ -36,7 +36,7 @@ function useSorted(rows, columns, initialSort) {
  * - `width` (its least), `grow` and `style`; `figure` to set it right, `strong`, and a drawn `heading`
  * - `sortBy(row)`, a number or text
  * - `total`, for the last row
- * - `optional`, a number: where the columns don't fit, the highest go first.
+ * - `optional`, a number: where not all columns fit, the lowest numbers have the first claim.
  *
  * With `routeOf(row)`, which gives `[name, params]`, a row opens that screen and is marked while it
  * is open. With `fitRows`, each row is as tall as its content.

@@ -1,6 +1,5 @@
 import {memo, useEffect, useRef} from 'react';
 import {Pressable, View} from 'react-native';
-import Touchable from '@components/buttons/Touchable';
 import makeStyles from '@hooks/makeStyles';
 import Cell from './Cell';
 
@@ -12,7 +11,8 @@ function Opener({isStop, focusAsked, onFocus, ...props}) {
     if (focusAsked) button.current.focus();
   }, [focusAsked]);
   return (
-    <Touchable
+    <Pressable
+      role="button"
       ref={button}
       tabIndex={isStop ? 0 : -1}
       onFocus={onFocus}
@@ -95,6 +95,7 @@ const useStyles = makeStyles(({colors, washes, space, radius}) => ({
     marginHorizontal: -space.md,
     paddingHorizontal: space.md,
     borderRadius: radius.control,
+    outlineColor: colors.brandText,
     outlineOffset: -3,
   },
 }));

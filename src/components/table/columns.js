@@ -1,22 +1,43 @@
 const USUAL_WIDTH = 96;
+const DIGIT_WIDTH = 8.5;
+const PADDING = 24;
 
 export const widthOfAll = columns =>
   columns.reduce((sum, {width}) => sum + width, 0);
 
-/** The columns that fit in `room` at this text size. Those with the highest `optional` go first. */
+/**
+ * The columns that fit in `room` at this text size. The optional ones are added from the lowest
+ * number up, and those that share a number come together or not at all.
+ */
 export function fitColumns(columns, room, fontScale) {
-  let fitted = columns.map(({width = USUAL_WIDTH, ...column}) => ({
-    ...column,
+  const sized = columns.map(({width = USUAL_WIDTH, optional = 0, ...rest}) => ({
+    ...rest,
+    optional,
     width: width * fontScale,
   }));
-  const spare = fitted
-    .filter(({optional}) => optional)
-    .sort((a, b) => a.optional - b.optional);
-  while (spare.length > 0 && widthOfAll(fitted) > room) {
-    const dropped = spare.pop();
-    fitted = fitted.filter(column => column !== dropped);
+  const having = ranks =>
+    sized.filter(({optional}) => ranks.includes(optional));
+  const offered = new Set(sized.map(({optional}) => optional));
+  const taken = [0];
+  for (const rank of [...offered].sort((a, b) => a - b)) {
+    if (widthOfAll(having([...taken, rank])) <= room) taken.push(rank);
   }
-  return fitted;
+  return having(taken);
+}
+
+/** A sortable column of numbers over their `sum`, which is the widest. `write` words each, and a dash stands for 0. */
+export function figureColumn({valueOf, sum, write, least = 88, ...column}) {
+  const total = write(sum);
+  const sortBy = row => valueOf(row) ?? 0;
+  const cell = value => (value ? write(value) : '–');
+  return {
+    ...column,
+    figure: true,
+    width: Math.max(least, total.length * DIGIT_WIDTH + PADDING),
+    total,
+    sortBy,
+    cell: row => cell(valueOf(row)),
+  };
 }
 
 /** A column is at least its `width`, and takes `grow` shares of what is left over. */

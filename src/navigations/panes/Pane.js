@@ -8,6 +8,7 @@ import {focusInto, isOwnKey, rememberFocus} from '@utils/focus';
 export default function Pane({
   shown,
   width,
+  alone,
   beside,
   closes,
   detail,
@@ -19,8 +20,8 @@ export default function Pane({
   const view = useRef(null);
   const [restoreFocus] = useState(rememberFocus);
   const place = useMemo(
-    () => ({width, beside, closes, detail}),
-    [width, beside, closes, detail],
+    () => ({width, alone, closes, detail}),
+    [width, alone, closes, detail],
   );
 
   useEffect(() => {

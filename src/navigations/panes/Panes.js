@@ -1,14 +1,12 @@
 import {StackActions} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import {ROOMY_FROM, WIDTHS} from '@constants/layout';
+import {DETAIL, ROOMY_FROM, WIDTHS} from '@constants/layout';
 import {ROUTES} from '@constants/routes';
 import useWide from '@hooks/useWide';
 import Pane from './Pane';
 import {hasTabs, isSplit} from './paneRouter';
 import SideNavigation from './SideNavigation';
-
-const DETAIL = {share: 0.42, min: 420, max: 600};
 
 /** The chosen tab's route, once one has been chosen. */
 const tabOf = ({state}) => state?.routes[state.index ?? 0];
@@ -48,7 +46,7 @@ export default function Panes({state, descriptors, navigation}) {
 
   function placeOf(index) {
     const isTop = index === state.index;
-    if (!split) return {shown: isTop, width: room};
+    if (!split) return {shown: isTop, width: room, alone: !hasTabs(state)};
     return index === 0
       ? {shown: true, width: room - detailWidth, detail}
       : {shown: isTop, width: detailWidth, beside: true, closes: index === 1};

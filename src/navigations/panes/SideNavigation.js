@@ -26,7 +26,7 @@ function Item({tab: {title, icon, badge}, chosen, isRail, onPress}) {
         badge ? t('common.withWaiting', {label: title, number: badge}) : title
       }
       onPress={onPress}
-      style={[styles.item, isRail && styles.stacked, chosen && styles.chosen]}>
+      style={[styles.item, isRail && styles.stacked]}>
       <Icon name={icon} size={22} color={chosen ? 'brandText' : 'secondary'} />
       <Text
         variant={isRail ? 'small' : 'value'}
@@ -108,7 +108,7 @@ export default function SideNavigation({width, current, onOpen}) {
   );
 }
 
-const useStyles = makeStyles(({colors, washes, space, radius}) => ({
+const useStyles = makeStyles(({colors, space, radius}) => ({
   bar: {
     borderRightWidth: 1,
     borderRightColor: colors.divider,
@@ -133,6 +133,5 @@ const useStyles = makeStyles(({colors, washes, space, radius}) => ({
     paddingHorizontal: 0,
     paddingVertical: space.sm,
   },
-  chosen: {backgroundColor: washes.blue},
   corner: {position: 'absolute', top: space.xs, left: '50%', marginLeft: 6},
 }));

@@ -13,7 +13,7 @@ export default function NoSchedule({frame}) {
   const setsRules = useCan('manageRules');
 
   return (
-    <Screen {...frame}>
+    <Screen {...frame} broad>
       <EmptyState
         title={t('payroll.noSchedule.title')}
         text={t(`payroll.noSchedule.${setsRules ? 'text' : 'askManager'}`)}

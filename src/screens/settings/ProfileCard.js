@@ -8,11 +8,11 @@ import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
 import {selectOrg} from '@redux/selectors';
 
-export default function ProfileCard({me, onPress}) {
+export default function ProfileCard({me, ...opener}) {
   const {t} = useTranslation();
   const org = useSelector(selectOrg);
   return (
-    <Card onPress={onPress} accessibilityHint={t('settings.profile.title')}>
+    <Card {...opener} accessibilityHint={t('settings.profile.title')}>
       <Row gap="md">
         <Avatar user={me} size={56} />
         <View style={styles.texts}>

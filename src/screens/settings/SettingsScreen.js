@@ -7,6 +7,7 @@ import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
 import useAuthOptions from '@hooks/useAuthOptions';
 import useCan from '@hooks/useCan';
+import usePane from '@hooks/usePane';
 import {selectHasClock} from '@redux/accessSelectors';
 import {selectMyShifts} from '@redux/scheduleSelectors';
 import {selectMe} from '@redux/selectors';
@@ -25,7 +26,11 @@ export default function SettingsScreen({navigation}) {
   const hasClock = useSelector(selectHasClock);
   const hasShifts = useSelector(selectMyShifts).length > 0;
   const {passkeys} = useAuthOptions();
-  const open = route => () => navigation.navigate(route);
+  const {detail} = usePane();
+  const opens = route => ({
+    onPress: () => navigation.navigate(route),
+    'aria-current': detail?.name === route || undefined,
+  });
 
   if (!me) {
     return null;
@@ -33,7 +38,7 @@ export default function SettingsScreen({navigation}) {
 
   return (
     <Screen title={t('common.tabs.settings')}>
-      <ProfileCard me={me} onPress={open(ROUTES.PROFILE)} />
+      <ProfileCard me={me} {...opens(ROUTES.PROFILE)} />
 
       <MyHoursRows />
 
@@ -43,12 +48,12 @@ export default function SettingsScreen({navigation}) {
             icon="office-building-outline"
             label={t('settings.organisationSettings')}
             detail={t('settings.organisationDetail')}
-            onPress={open(ROUTES.ORGANISATION_SETTINGS)}
+            {...opens(ROUTES.ORGANISATION_SETTINGS)}
           />
           <ListRow
             icon="clipboard-text-outline"
             label={t('settings.deletionRegister')}
-            onPress={open(ROUTES.DELETION_REGISTER)}
+            {...opens(ROUTES.DELETION_REGISTER)}
           />
         </RowGroup>
       ) : null}
@@ -64,18 +69,18 @@ export default function SettingsScreen({navigation}) {
           <ListRow
             icon="account-key-outline"
             label={t('settings.passkeys.title')}
-            onPress={open(ROUTES.PASSKEYS)}
+            {...opens(ROUTES.PASSKEYS)}
           />
         ) : null}
         <ListRow
           icon="devices"
           label={t('auth.sessions.title')}
-          onPress={open(ROUTES.SESSIONS)}
+          {...opens(ROUTES.SESSIONS)}
         />
         <ListRow
           icon="shield-lock-outline"
           label={t('settings.privacy')}
-          onPress={open(ROUTES.PRIVACY)}
+          {...opens(ROUTES.PRIVACY)}
         />
       </RowGroup>
 

@@ -3,6 +3,7 @@ import ask from './ask.json';
 import auth from './auth.json';
 import clock from './clock.json';
 import common from './common.json';
+import desk from './desk.json';
 import hours from './hours.json';
 import face from './face.json';
 import leave from './leave.json';
@@ -25,6 +26,7 @@ export default {
   auth,
   clock,
   common,
+  desk,
   jobs,
   hours,
   face,

@@ -7,12 +7,14 @@ import Notice from '@components/feedback/Notice';
 import RestoreNotices from '@components/feedback/RestoreNotices';
 import Screen from '@components/layout/Screen';
 import OptionsSheet from '@components/sheets/OptionsSheet';
+import {DETAIL} from '@constants/layout';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 import useCan from '@hooks/useCan';
 import useGreeting from '@hooks/useGreeting';
 import useNow from '@hooks/useNow';
 import useTabs from '@hooks/useTabs';
+import useWide from '@hooks/useWide';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectSetUp} from '@redux/dashboardSelectors';
 import ConfirmRulesNotice from '@screens/payRules/confirm/ConfirmRulesNotice';
@@ -42,6 +44,7 @@ export default function DashboardScreen() {
   const attendance = useAttendance(now);
   const {rows, total, sites, site, setSiteId, atSite, showAll} = attendance;
   const [choosingSite, setChoosingSite] = useState(false);
+  const wide = useWide();
 
   if (setUp && !(setUp.site && setUp.person)) {
     return (
@@ -61,9 +64,10 @@ export default function DashboardScreen() {
           onPress={showAll}
         />
       ) : null}
-      <WaitingCard now={now} />
+      {wide ? null : <WaitingCard now={now} />}
     </View>
   );
+  const map = {site, rows: atSite, onSitePress: setSiteId};
 
   return (
     <>
@@ -71,6 +75,15 @@ export default function DashboardScreen() {
         {...frame}
         offlineText={t('team.dashboard.offline')}
         contentStyle={styles.close}
+        aside={
+          <>
+            <View style={styles.level}>
+              <WaitingCard now={now} />
+            </View>
+            <LiveMap {...map} fills />
+          </>
+        }
+        asideShare={DETAIL.share}
         list={{
           data: rows,
           renderItem,
@@ -84,13 +97,13 @@ export default function DashboardScreen() {
           <Notice tone="yellow" text={t('roles.noSiteToSupervise')} />
         )}
         <StatStrip {...attendance} onChooseSite={() => setChoosingSite(true)} />
-        <LiveMap
-          // The people asked for belong right under the tiles, clear of the keyboard.
-          hidden={attendance.status !== null || attendance.query !== ''}
-          site={site}
-          rows={atSite}
-          onSitePress={setSiteId}
-        />
+        {wide ? null : (
+          <LiveMap
+            {...map}
+            // The people asked for belong right under the tiles, clear of the keyboard.
+            hidden={attendance.status !== null || attendance.query !== ''}
+          />
+        )}
         <AttendanceHeading {...attendance} />
       </Screen>
       <OptionsSheet
@@ -108,4 +121,7 @@ export default function DashboardScreen() {
   );
 }
 
-const useStyles = makeStyles(({space}) => ({close: {gap: space.sm}}));
+const useStyles = makeStyles(({space}) => ({
+  close: {gap: space.sm},
+  level: {marginTop: -space.sm},
+}));

@@ -19,7 +19,7 @@ const RELOAD_MS = 60000;
 const selectIsLive = state => selectForeground(state) && !selectOffline(state);
 
 /** Sites, and the people among `rows` who are sharing where they are. Without it, the list stands alone. */
-export default function LiveMap({site, rows, hidden, onSitePress}) {
+export default function LiveMap({site, rows, hidden, fills, onSitePress}) {
   const {t} = useTranslation();
   const {tones} = useTheme();
   const styles = useStyles();
@@ -60,13 +60,13 @@ export default function LiveMap({site, rows, hidden, onSitePress}) {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, fills && styles.fill]}>
       <PlaceMap
         sites={sites}
         people={people}
         onSitePress={sites.length > 1 ? onSitePress : undefined}
         onFail={() => setTilesFailed(true)}
-        style={styles.map}
+        style={[styles.map, fills && styles.fill]}
       />
       <Text variant="caption" color="secondary" style={styles.caption}>
         {people.length > 0
@@ -79,6 +79,7 @@ export default function LiveMap({site, rows, hidden, onSitePress}) {
 
 const useStyles = makeStyles(({space}) => ({
   card: {padding: space.sm},
+  fill: {flexGrow: 1},
   map: {minHeight: 180},
   caption: {paddingHorizontal: space.sm, paddingBottom: 2},
 }));

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import Segmented from '@components/controls/Segmented';
+import NothingOpen from '@components/feedback/NothingOpen';
 import Screen from '@components/layout/Screen';
+import {DETAIL} from '@constants/layout';
 import makeStyles from '@hooks/makeStyles';
 import {useServices} from '@providers/RuntimeProvider';
 import FirstJobLink from './jobs/FirstJobLink';
@@ -19,7 +21,7 @@ export default function TeamScreen({navigation, route}) {
     ...(jobs && {jobs}),
   };
   const chosen = views[route.params?.view] ? route.params.view : 'people';
-  const {add, search, heading, list} = views[chosen];
+  const {add, search, heading, list, table, aside} = views[chosen];
   const offersJobs = !jobs && chosen === 'people';
 
   return (
@@ -30,7 +32,12 @@ export default function TeamScreen({navigation, route}) {
       actions={[add]}
       onRefresh={sync.now}
       contentStyle={styles.rows}
-      list={offersJobs ? {ListFooterComponent: FirstJobLink, ...list} : list}
+      list={
+        offersJobs ? {ListFooterComponent: <FirstJobLink />, ...list} : list
+      }
+      table={table}
+      aside={table ? null : (aside ?? <NothingOpen />)}
+      asideShare={DETAIL.share}
       top={
         <>
           <Segmented

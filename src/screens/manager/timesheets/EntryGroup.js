@@ -1,6 +1,5 @@
 import {mergeFlags} from '@punchwell/rules/flags';
 import {totalsOf} from '@punchwell/rules/totals';
-import {useNavigation} from '@react-navigation/native';
 import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,6 +10,7 @@ import Divider from '@components/layout/Divider';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import useFormatsOn from '@hooks/useFormatsOn';
+import useOpener from '@hooks/useOpener';
 import {selectUsers} from '@redux/selectors';
 import DecisionButtons from '@screens/timesheets/DecisionButtons';
 import {FlagChips} from '@screens/timesheets/entry/FlagNotices';
@@ -31,7 +31,7 @@ const offSiteM = entry =>
 function EntryLine({entry, entries}) {
   const {t} = useTranslation();
   const f = useFormatsOn(entry.workDate);
-  const {navigate} = useNavigation();
+  const opener = useOpener(ROUTES.ENTRY_DETAIL, {entryId: entry.id});
   const distanceM = offSiteM(entry);
   const ownFlags = entry.openFlags.filter(flag =>
     entries.some(other => !other.openFlags.includes(flag)),
@@ -46,7 +46,7 @@ function EntryLine({entry, entries}) {
         ...titlesOf(t, ownFlags),
       )}
       value={entry.clockOut && f.duration(entry.workedMin)}
-      onPress={() => navigate(ROUTES.ENTRY_DETAIL, {entryId: entry.id})}
+      {...opener}
     />
   );
 }

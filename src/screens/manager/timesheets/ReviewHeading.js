@@ -1,9 +1,9 @@
 import {totalsOf} from '@punchwell/rules/totals';
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ROUTES} from '@constants/routes';
 import useFormatsOn from '@hooks/useFormatsOn';
+import useOpener from '@hooks/useOpener';
 import {selectSites, selectUsers} from '@redux/selectors';
 import {
   requestDates,
@@ -18,7 +18,6 @@ export default function ReviewHeading({item, ticked, onTick}) {
   const {request, entry, userId, workDate, acceptable} = item;
   const {t} = useTranslation();
   const f = useFormatsOn(workDate);
-  const {navigate} = useNavigation();
   const name = f.name(useSelector(state => selectUsers(state)[userId]));
   const site = useSelector(
     state => selectSites(state)[(request ?? entry).siteId],
@@ -31,10 +30,10 @@ export default function ReviewHeading({item, ticked, onTick}) {
       : f.timeRange(entry.clockIn, entry.clockOut),
   );
   const totals = totalsOf(request ? [] : [entry]);
-  const open = () =>
-    entry
-      ? navigate(ROUTES.ENTRY_DETAIL, {entryId: entry.id})
-      : navigate(ROUTES.PERSON_TIMESHEET, {userId, date: workDate});
+  const opener = useOpener(
+    entry ? ROUTES.ENTRY_DETAIL : ROUTES.PERSON_TIMESHEET,
+    entry ? {entryId: entry.id} : {userId, date: workDate},
+  );
 
   return (
     <TickRow
@@ -48,7 +47,7 @@ export default function ReviewHeading({item, ticked, onTick}) {
       )}
       ticked={ticked}
       onTick={acceptable && onTick}
-      onPress={open}
+      {...opener}
     />
   );
 }

@@ -6,9 +6,11 @@ import Button from '@components/buttons/Button';
 import ButtonRow from '@components/buttons/ButtonRow';
 import EmptyState from '@components/feedback/EmptyState';
 import ErrorNotice from '@components/feedback/ErrorNotice';
+import NothingOpen from '@components/feedback/NothingOpen';
 import Screen from '@components/layout/Screen';
 import SectionTitle from '@components/text/SectionTitle';
 import Text from '@components/text/Text';
+import {DETAIL} from '@constants/layout';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 import useCan from '@hooks/useCan';
@@ -85,6 +87,9 @@ export default function ReviewList({frame, items}) {
   return (
     <Screen
       {...frame}
+      broad
+      aside={items.length > 0 && <NothingOpen />}
+      asideShare={DETAIL.share}
       footer={(count > 0 || accepting.error) && footer}
       list={{
         sections: GROUPS.filter(key => groups.has(key)).map(key => ({

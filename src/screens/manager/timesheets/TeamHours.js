@@ -2,16 +2,22 @@ import {groupByPerson, totalsByPerson, totalsOf} from '@punchwell/rules/totals';
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import WeekStepper from '@components/controls/WeekStepper';
 import EmptyState from '@components/feedback/EmptyState';
 import RestoreNotices from '@components/feedback/RestoreNotices';
 import WeekNotHere from '@components/feedback/WeekNotHere';
+import Row from '@components/layout/Row';
 import Screen from '@components/layout/Screen';
+import SectionTitle from '@components/text/SectionTitle';
+import Text from '@components/text/Text';
+import UnconfirmedNote from '@components/text/UnconfirmedNote';
 import {ROUTES} from '@constants/routes';
 import useCan from '@hooks/useCan';
 import useRecordRange from '@hooks/useRecordRange';
 import useSelectorInView from '@hooks/useSelectorInView';
+import useWide from '@hooks/useWide';
 import {isOnTheClock} from '@punchwell/rules/standing';
 import {selectLeaveList} from '@redux/leaveSelectors';
 import {selectEntryList} from '@redux/selectors';
@@ -25,6 +31,7 @@ import ExportRow from '@screens/timesheets/export/ExportRow';
 import TeamShares from '@screens/timesheets/shares/TeamShares';
 import TotalsCard from '@screens/timesheets/TotalsCard';
 import PersonTotals from './PersonTotals';
+import useHoursTable from './useHoursTable';
 
 function useTeamWeek({from, to}, userId) {
   const allEntries = useSelectorInView(selectEntryList);
@@ -37,6 +44,7 @@ function useTeamWeek({from, to}, userId) {
     const leave = allLeave.filter(isShown);
     return {
       entries,
+      leave,
       totals: totalsOf(entries, leave),
       byPerson: totalsByPerson(entries, leave),
       clockedIn: groupByPerson(entries.filter(isOnTheClock)),
@@ -58,13 +66,17 @@ export default function TeamHours({
   const {navigate} = useNavigation();
   const managesPeople = useCan('managePeople');
   const range = useRecordRange({...week, userId: userId ?? undefined});
-  const {entries, totals, byPerson, clockedIn, lastAsked} = useTeamWeek(
-    week,
-    userId,
-  );
-  const toReview = groupByPerson(
-    items.filter(item => (item.entries ?? [item]).some(datedWithin(week))),
-  );
+  const team = useTeamWeek(week, userId);
+  const {entries, totals, byPerson, clockedIn, lastAsked} = team;
+  const {from, to} = week;
+  const toReview = useMemo(() => {
+    const inWeek = datedWithin({from, to});
+    return groupByPerson(
+      items.filter(item => (item.entries ?? [item]).some(inWeek)),
+    );
+  }, [items, from, to]);
+  const wide = useWide();
+  const table = useHoursTable(week, team, toReview);
   const {isHere} = range;
 
   const listed = userId
@@ -90,9 +102,66 @@ export default function TeamHours({
     />
   );
 
+  const stepper = (
+    <WeekStepper
+      {...week}
+      max={lastAsked > today ? lastAsked : today}
+      onChange={onWeek}
+    />
+  );
+  const exporting = {
+    icon: 'tray-arrow-up',
+    label: t('timesheets.export.title'),
+    onPress: () => navigate(ROUTES.EXPORT, {from, to, userId}),
+  };
+  const desk = wide && {
+    table,
+    actions: [...frame.actions, exporting],
+    top: (
+      <>
+        {frame.top}
+        {stepper}
+      </>
+    ),
+  };
+
+  const running =
+    clockedIn.size > 0 && t('timesheets.team.running', {count: clockedIn.size});
+  const hasRows = isHere && listed.length > 0;
+  const overTable = hasRows ? (
+    <Row gap="md" style={styles.line}>
+      <View style={styles.titles}>
+        <SectionTitle title={table.label} />
+        {running ? (
+          <Text variant="caption" color="secondary">
+            {running}
+          </Text>
+        ) : null}
+        <UnconfirmedNote hours={totals.hours} />
+      </View>
+      <TeamShares entries={entries} />
+    </Row>
+  ) : null;
+  const overCards = (
+    <>
+      {stepper}
+      {hasRows ? (
+        <TotalsCard
+          label={userId ? t('timesheets.worked') : t('timesheets.team.total')}
+          totals={totals}
+          notes={[running]}
+        />
+      ) : null}
+      <TeamShares entries={isHere ? entries : []}>
+        <ExportRow {...week} userId={userId} />
+      </TeamShares>
+    </>
+  );
+
   return (
     <Screen
       {...frame}
+      {...desk}
       list={{
         data: isHere ? listed : [],
         windowSize: 7,
@@ -108,24 +177,12 @@ export default function TeamHours({
         ListEmptyComponent: isHere ? noTeam : <WeekNotHere range={range} />,
       }}>
       <RestoreNotices />
-      <WeekStepper
-        {...week}
-        max={lastAsked > today ? lastAsked : today}
-        onChange={onWeek}
-      />
-      {isHere && listed.length > 0 ? (
-        <TotalsCard
-          label={userId ? t('timesheets.worked') : t('timesheets.team.total')}
-          totals={totals}
-          notes={[
-            clockedIn.size > 0 &&
-              t('timesheets.team.running', {count: clockedIn.size}),
-          ]}
-        />
-      ) : null}
-      <TeamShares entries={isHere ? entries : []}>
-        <ExportRow {...week} userId={userId} />
-      </TeamShares>
+      {wide ? overTable : overCards}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {marginVertical: -8, minHeight: 48},
+  titles: {flex: 1},
+});

@@ -1,5 +1,5 @@
 import {weekOf, workDateOf} from '@punchwell/rules/payRules';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Pill from '@components/buttons/Pill';
@@ -37,8 +37,10 @@ export default function TeamTimesheetsScreen({navigation, route}) {
   const week = weekOf(org, date ?? today);
   // A bookkeeper decides nothing, but must see whose hours may still change.
   const selectItems = reviews ? selectReviewItems : selectUndecidedItems;
-  const items = useSelectorInView(state => selectItems(state, now)).filter(
-    item => !userId || item.userId === userId,
+  const allItems = useSelectorInView(state => selectItems(state, now));
+  const items = useMemo(
+    () => allItems.filter(item => !userId || item.userId === userId),
+    [allItems, userId],
   );
 
   const title = t('common.tabs.timesheets');

@@ -9,6 +9,7 @@ import Screen from '@components/layout/Screen';
 import SectionTitle from '@components/text/SectionTitle';
 import useFormats from '@hooks/useFormats';
 import usePeople from '@hooks/usePeople';
+import useWide from '@hooks/useWide';
 import {useServices} from '@providers/RuntimeProvider';
 import {usePayPeriodQuery} from '@redux/endpoints/payroll';
 import ExportRow from '@screens/timesheets/export/ExportRow';
@@ -25,6 +26,7 @@ import PersonPay from './PersonPay';
 import Reopenings from './Reopenings';
 import ReopenRow from './ReopenRow';
 import {sharesOf} from './shares';
+import usePayTable from './usePayTable';
 
 const MOST_WITHOUT_SEARCH = 15;
 
@@ -38,6 +40,8 @@ export default function PeriodView({frame, periods, shown, onChoose}) {
   const {currentData: period, error, isFetching, refetch} = query;
   const shares = useMemo(() => period && sharesOf(period), [period]);
   const [words, setWords] = useState('');
+  const wide = useWide();
+  const table = usePayTable(period, shares);
 
   const paid = people.filter(({id}) => shares?.has(id));
   const stepper = (
@@ -48,10 +52,24 @@ export default function PeriodView({frame, periods, shown, onChoose}) {
     />
   );
 
+  const searchField =
+    paid.length > MOST_WITHOUT_SEARCH || words ? (
+      <SearchField value={words} onChange={setWords} />
+    ) : null;
+  const top = wide ? (
+    <>
+      {frame.top}
+      {stepper}
+      {searchField}
+    </>
+  ) : (
+    frame.top
+  );
+
   if (!period) {
     return (
-      <Screen {...frame} offlineText={t('common.form.offline')}>
-        {stepper}
+      <Screen {...frame} broad top={top} offlineText={t('common.form.offline')}>
+        {wide ? null : stepper}
         <NotLoaded query={query} />
       </Screen>
     );
@@ -69,9 +87,25 @@ export default function PeriodView({frame, periods, shown, onChoose}) {
       />
     );
 
+  const summary = (
+    <>
+      <PeriodSummary period={period} headCount={shares.size} />
+      <Doubts period={period} onFixed={refetch} />
+      <Reopenings period={period} />
+      <RowGroup>
+        <FileRow from={period.from} />
+        <ExportRow from={period.from} to={period.to} />
+        {period.canReopen ? <ReopenRow period={period} /> : null}
+      </RowGroup>
+    </>
+  );
+
   return (
     <Screen
       {...frame}
+      top={top}
+      table={table}
+      aside={summary}
       onRefresh={() => Promise.all([sync.now(), refetch()])}
       footer={period.blockedBy ? null : footer}
       list={{
@@ -92,21 +126,14 @@ export default function PeriodView({frame, periods, shown, onChoose}) {
           />
         ),
       }}>
-      {stepper}
+      {wide ? null : stepper}
       <ErrorNotice error={!isFetching && error} onRetry={refetch} />
       <Obstacle period={period} onChoose={onChoose} />
-      <PeriodSummary period={period} headCount={shares.size} />
-      <Doubts period={period} onFixed={refetch} />
-      <Reopenings period={period} />
-      <RowGroup>
-        <FileRow from={period.from} />
-        <ExportRow from={period.from} to={period.to} />
-        {period.canReopen ? <ReopenRow period={period} /> : null}
-      </RowGroup>
-      {paid.length > 0 ? <SectionTitle title={t('payroll.byPerson')} /> : null}
-      {paid.length > MOST_WITHOUT_SEARCH || words ? (
-        <SearchField value={words} onChange={setWords} />
+      {wide ? null : summary}
+      {paid.length > 0 ? (
+        <SectionTitle title={t(wide ? 'desk.pay.label' : 'payroll.byPerson')} />
       ) : null}
+      {wide ? null : searchField}
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
-import {ANSWER_LOOKS} from '../answerLooks';
+import {shareChips} from '../answerLooks';
 import {causesText, changeText, hoursTexts} from '../wording';
 
 const ADJUSTMENTS_SHOWN = 2;
@@ -42,18 +42,7 @@ function PersonPay({person, from, share: {totals, adjustments, answer}}) {
               </Text>
             ))}
           </View>
-          <Chips
-            chips={[
-              answer && {
-                ...ANSWER_LOOKS[answer.status],
-                label: t(`payroll.answers.${answer.status}`),
-              },
-              totals.some(({minutes}) => minutes < 0) && {
-                tone: 'coral',
-                label: t('payroll.byHand.negative'),
-              },
-            ]}
-          />
+          <Chips chips={shareChips(t, {totals, answer})} />
         </View>
       </Row>
       <Quote text={answer?.status === 'disputed' && answer.note} />

@@ -1,14 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import {ROUTES} from '@constants/routes';
+import useOpener from '@hooks/useOpener';
 import {selectHolderIds} from '@redux/jobSelectors';
 
 export default function JobRow({job: {id, name, retired}}) {
   const {t} = useTranslation();
-  const {navigate} = useNavigation();
+  const opener = useOpener(ROUTES.JOB_FORM, {jobId: id});
   const count = useSelector(state => selectHolderIds(state, id).length);
   const people = count ? t('jobs.people', {count}) : t('jobs.nobody');
   return (
@@ -18,7 +18,7 @@ export default function JobRow({job: {id, name, retired}}) {
         tone={retired ? 'slate' : 'blue'}
         label={name}
         detail={retired ? t('jobs.retired') : people}
-        onPress={() => navigate(ROUTES.JOB_FORM, {jobId: id})}
+        {...opener}
       />
     </RowGroup>
   );

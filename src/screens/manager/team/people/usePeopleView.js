@@ -11,6 +11,7 @@ import {search} from '@utils/search';
 import FilterPills from './FilterPills';
 import PersonRow from './PersonRow';
 import {PERSON_TAGS} from './personTags';
+import usePeopleTable from './usePeopleTable';
 
 const renderItem = ({item}) => <PersonRow user={item} />;
 
@@ -33,6 +34,7 @@ export default function usePeopleView() {
   const sites = useSelector(selectSiteList);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('all');
+  const table = usePeopleTable();
 
   const add = {
     icon: 'account-plus-outline',
@@ -50,6 +52,7 @@ export default function usePeopleView() {
     );
     return {
       add,
+      table,
       list: {data: team, renderItem, ListFooterComponent: invitation},
     };
   }
@@ -64,6 +67,7 @@ export default function usePeopleView() {
 
   return {
     add,
+    table,
     search: (
       <SearchField
         label={t('team.people.search')}

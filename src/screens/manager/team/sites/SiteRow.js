@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -7,12 +6,13 @@ import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
+import useOpener from '@hooks/useOpener';
 import {selectHeadcounts} from '@redux/teamSelectors';
 
 export default function SiteRow({site: {id, name, radiusM, retired}}) {
   const {t} = useTranslation();
   const f = useFormats();
-  const navigation = useNavigation();
+  const opener = useOpener(ROUTES.SITE_FORM, {siteId: id});
   const count = useSelector(state => selectHeadcounts(state)[id] ?? 0);
   return (
     <RowGroup>
@@ -21,7 +21,7 @@ export default function SiteRow({site: {id, name, radiusM, retired}}) {
         tone={retired ? 'slate' : 'blue'}
         label={name}
         detail={t('team.sites.detail', {count, radius: f.distance(radiusM)})}
-        onPress={() => navigation.navigate(ROUTES.SITE_FORM, {siteId: id})}>
+        {...opener}>
         {retired ? (
           <Chip label={t('team.sites.retired')} style={styles.chip} />
         ) : null}

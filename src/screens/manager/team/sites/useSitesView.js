@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import SearchField from '@components/controls/SearchField';
 import EmptyState from '@components/feedback/EmptyState';
 import {ROUTES} from '@constants/routes';
+import useWide from '@hooks/useWide';
 import {selectSiteList} from '@redux/teamSelectors';
 import {search} from '@utils/search';
 import SiteRow from './SiteRow';
@@ -20,6 +21,7 @@ export default function useSitesView() {
   const navigation = useNavigation();
   const sites = useSelector(selectSiteList);
   const [query, setQuery] = useState('');
+  const wide = useWide();
 
   const add = {
     icon: 'map-marker-plus-outline',
@@ -42,7 +44,8 @@ export default function useSitesView() {
     search: sites.length > SEARCH_ABOVE && (
       <SearchField value={query} onChange={setQuery} />
     ),
-    heading: query ? null : <SitesMap />,
+    heading: query || wide ? null : <SitesMap />,
+    aside: <SitesMap fills />,
     list: {
       data: search(sites, query, ({name}) => name),
       renderItem,
