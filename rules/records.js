@@ -1,3 +1,5 @@
+import {MAIL_TOPICS} from './mail.js';
+
 /**
  * Each kind of record, by the name of its table. Lookups, lists, sync, live events, the phone's
  * copy, a person's data copy and erasure all read this, and name no kind themselves.
@@ -26,7 +28,7 @@ export const RECORDS = {
     seenWith: 'seePeople',
     order: ['name'],
     personal: {payroll: ['payrollId']},
-    ownOnly: ['reminderLeadMin', 'locale', 'faceLearns'],
+    ownOnly: ['reminderLeadMin', 'locale', 'faceLearns', ...MAIL_TOPICS],
   },
   sites: {synced: true, order: ['name']},
   jobs: {synced: true, order: ['name']},
@@ -38,6 +40,7 @@ export const RECORDS = {
     order: ['start'],
     instant: 'start',
     path: '/shifts',
+    unsettled: {attendance: 'missed'},
     notes: {note: ''},
   },
   entries: {
@@ -111,6 +114,7 @@ export const RECORDS = {
     seenWith: 'seePositions',
     personal: {location: [['lat', 'lng', 'accuracyM']]},
   },
+  notices: {owner: 'userId', order: ['revision']},
   sessions: {owner: 'userId', secrets: ['tokenHash']},
   passkeys: {owner: 'userId', secrets: ['publicKey', 'counter']},
   deviceTokens: {owner: 'userId'},

@@ -2,6 +2,7 @@ import {guardRoutes} from './access/guard.js';
 import {hideFieldsInAnswers} from './access/hiddenFields.js';
 import {createCipher} from './adapters/cipher.js';
 import {createEvents} from './events/events.js';
+import attendanceRoutes from './features/attendance/routes.js';
 import authRoutes from './features/auth/routes.js';
 import clockRoutes from './features/clock/routes.js';
 import leaveRoutes from './features/leave/routes.js';
@@ -11,6 +12,7 @@ import sickDayRoutes, {
 import jobRoutes from './features/jobs/routes.js';
 import joinRoutes from './features/join/routes.js';
 import liveRoutes from './features/live/routes.js';
+import noticeRoutes from './features/notices/routes.js';
 import orgRoutes from './features/org/routes.js';
 import payrollFileRoutes from './features/payrollFiles/routes.js';
 import periodRoutes from './features/periods/routes.js';
@@ -45,6 +47,8 @@ const FEATURES = [
   periodRoutes,
   payrollFileRoutes,
   scheduleRoutes,
+  attendanceRoutes,
+  noticeRoutes,
   liveRoutes,
   syncRoutes,
   privacyRoutes,

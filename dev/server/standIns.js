@@ -10,6 +10,7 @@ import {createTestClock} from './testClock.js';
 export const DEV_SETTINGS = {
   ...DEFAULT_SETTINGS,
   PUBLIC_URL: 'http://localhost',
+  MAIL_FROM: 'Punchwell <clock@example.com>',
   DATA_KEY: 'de'.repeat(32),
   ALLOW_NEW_ORGS: true,
   IOS_APP_ID: 'DEVELOPERS.app.punchwell',

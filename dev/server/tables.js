@@ -225,6 +225,18 @@ export default {
     lostAt: null,
     heirId: null,
   },
+  notices: {
+    id: null,
+    orgId: null,
+    userId: null,
+    kind: null,
+    recordId: null,
+    before: null,
+    isPublish: null,
+    at: null,
+    dueAt: null,
+    revision: null,
+  },
   orgs: {
     id: null,
     name: null,
@@ -376,6 +388,9 @@ export default {
     jobId: null,
     draft: false,
     copiedFrom: null,
+    attendance: null,
+    absentBy: null,
+    absentAt: null,
   },
   sites: {
     id: null,
@@ -449,5 +464,9 @@ export default {
     mealWaiver: false,
     invitedAt: null,
     invitationDue: false,
+    mailSchedule: true,
+    mailAnswers: true,
+    mailWaiting: true,
+    waitingMailedOn: null,
   },
 };

@@ -39,6 +39,11 @@ export default {
     en: 'In that time zone, a shift that {{name}} has on {{date}} would no longer fit. Move or delete it first.',
     es: 'En esa zona horaria, un turno de {{name}} del {{date}} ya no encajaría. Muévelo o elimínalo primero.',
   },
+  shift_not_over: {
+    status: 409,
+    en: 'This shift hasn’t ended, so the person may still come.',
+    es: 'Este turno aún no termina, así que la persona todavía puede llegar.',
+  },
   shift_person_inactive: {
     status: 409,
     en: '{{name}} is deactivated. Reactivate them or choose someone else.',

@@ -1,7 +1,9 @@
 import {ROLES} from '@punchwell/rules/access';
+import {ATTENDANCE} from '@punchwell/rules/attendance';
 import {OVERTIME_RULES} from '@punchwell/rules/hours/limits';
 import {LEAVE_TYPES, PORTIONS} from '@punchwell/rules/leave';
 import {LANGUAGES} from '@punchwell/rules/limits';
+import {MAIL_TOPICS} from '@punchwell/rules/mail';
 import {MEAL_CHOICES, MEAL_PROBLEMS} from '@punchwell/rules/meals';
 import {CODES} from '@punchwell/rules/payCodes';
 import {PAY_SCHEDULES} from '@punchwell/rules/payPeriods';
@@ -40,6 +42,11 @@ export const OWN_RULES = {
   ruleSet: nullable(oneOf(RULE_SET_NAMES)),
   mealWaiver: boolean,
 };
+
+/** Which mail a person wants. */
+export const MAIL_SETTINGS = Object.fromEntries(
+  MAIL_TOPICS.map(topic => [topic, boolean]),
+);
 
 const coded = {code: oneOf(CODES), minutes: whole};
 
@@ -119,7 +126,12 @@ export const SHAPES = {
       createdAt: instant,
       revision: whole,
     },
-    {reminderLeadMin: whole, locale: oneOf(LANGUAGES), faceLearns: boolean},
+    {
+      reminderLeadMin: whole,
+      locale: oneOf(LANGUAGES),
+      faceLearns: boolean,
+      ...MAIL_SETTINGS,
+    },
   ),
 
   sites: named('Site', {
@@ -151,6 +163,9 @@ export const SHAPES = {
     end: instant,
     note: string,
     draft: boolean,
+    attendance: nullable(oneOf(ATTENDANCE)),
+    absentBy: nullable(id),
+    absentAt: nullable(instant),
     revision: whole,
   }),
 

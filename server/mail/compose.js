@@ -33,7 +33,7 @@ const renderHtml = Handlebars.compile(`<!doctype html>
     {{/if}}
     {{/each}}
     {{#if footnote}}
-    <p style="margin:20px 0 0;color:#5E5E5E;font-size:13px">{{footnote}}</p>
+    <p style="margin:20px 0 0;color:#5E5E5E;font-size:13px">{{footnote}}{{#with footLink}} <a href="{{url}}" style="color:#006EC2">{{label}}</a>{{/with}}</p>
     {{/if}}
   </div>
 </body>
@@ -49,14 +49,15 @@ function asText(paragraph) {
 
 /**
  * A mail's `{subject, text, html}`. A paragraph is plain text, a button, `{label, url}`, or a
- * table, `{title, rows: [{label, value}]}`.
+ * table, `{title, rows: [{label, value}]}`. A `footLink`, `{label, url}`, follows the footnote.
  */
 export function composeMail(content) {
   const {subject, heading = subject, code, paragraphs, footnote} = content;
   return {
     subject,
-    text: [heading, code, ...paragraphs.map(asText), footnote]
+    text: [heading, code, ...paragraphs, footnote, content.footLink]
       .filter(Boolean)
+      .map(asText)
       .join('\n\n'),
     html: renderHtml({...content, heading}),
   };

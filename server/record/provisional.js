@@ -4,6 +4,7 @@ import {
   proposesNothing,
 } from '@punchwell/rules/corrections';
 import {isProvisional, isSameArrival} from '@punchwell/rules/provisional';
+import {noteAnswers} from '../mail/notices.js';
 import {pendingCorrection} from './corrections.js';
 
 /** The running provisional entry that a manager means by adding an open one with these fields, if any. */
@@ -44,7 +45,12 @@ export async function followProvisional(w, before, saved, why) {
     };
     const status = answerGiven(saved, {...request, ...times});
     const answer = {status, reason, decidedBy: actorId, decidedAt: w.now};
-    await w.update('corrections', request.id, status ? answer : times);
+    const row = await w.update(
+      'corrections',
+      request.id,
+      status ? answer : times,
+    );
+    await noteAnswers(w, 'corrections', [row]);
   } else if (saved.clockOut !== before.clockOut) {
     // A new revision, so that a manager who saw it running doesn't approve its end unseen.
     await w.update('corrections', request.id, {});

@@ -14,6 +14,7 @@ import {NO_PLACE_OUT} from '@punchwell/rules/punch/positions';
 import {DECISIONS, EDITS, flagsAfter} from '@punchwell/rules/settling';
 import {isOnTheClock} from '@punchwell/rules/standing';
 import {stateOf} from '@punchwell/rules/workedTime';
+import {attendanceAfterEntry} from './attendance.js';
 import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
 import {jobOfNewEntry} from './entryJobs.js';
@@ -147,6 +148,7 @@ export async function saveEntry(w, stored, changes, options) {
   await w.tx.append('auditLog', audit);
   if (stored) await redateRequests(w, [{before, after: saved}, ...knockOn]);
   await followProvisional(w, before, saved, {actorId, cause, reason});
+  await attendanceAfterEntry(w, stored, saved);
   if (isOnTheClock(stored) && !isOnTheClock(saved) && !options.staysOnClock) {
     await dropPosition(w, saved.userId);
   }

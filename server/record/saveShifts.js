@@ -1,4 +1,6 @@
 import {randomUUID} from 'node:crypto';
+import {noteShiftChanges} from '../mail/notices.js';
+import {changesWithAttendance} from './attendance.js';
 import {followSchedule} from './expectedEnd.js';
 
 const published = shift => (shift && !shift.draft ? shift : null);
@@ -22,15 +24,15 @@ export const newShift = fields => ({
 });
 
 /**
- * Every change to the schedule is saved here, after its checks. Each of `changes` is
+ * Every change to the schedule is saved here, after its checks. Each change is
  * `{before, after}`, both whole shifts, with no `before` for a new one and no `after` for one that
  * goes. Answers with the shifts that were added or changed.
  *
  * `by` is `{actorId, cause}`. The cause is `edit`, `copy`, `publish`, `discard`, `time_zone` or
  * `erasure`.
  */
-// eslint-disable-next-line no-unused-vars
-export async function saveShifts(w, changes, by) {
+export async function saveShifts(w, given, by) {
+  const changes = await changesWithAttendance(w, given);
   const gone = changes.filter(({after}) => !after);
   const added = changes.filter(({before}) => !before);
   const edited = changes.filter(({before, after}) => before && after);
@@ -52,5 +54,6 @@ export async function saveShifts(w, changes, by) {
   const seen = seenByPeople(changes);
   const shifts = [...befores(seen), ...afters(seen)].filter(Boolean);
   await followSchedule(w, [...new Set(shifts.map(({userId}) => userId))]);
+  await noteShiftChanges(w, seen, by);
   return saved;
 }

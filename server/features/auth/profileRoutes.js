@@ -1,7 +1,7 @@
 import {LANGUAGES, LIMITS, REMINDER_LEADS_MIN} from '@punchwell/rules/limits';
 import {nothing} from '../../http/responses.js';
 import {line, object, oneOf} from '../../http/schemas.js';
-import {SHAPES} from '../../http/shapes.js';
+import {MAIL_SETTINGS, SHAPES} from '../../http/shapes.js';
 import {changeProfile, removeDeviceToken, saveDeviceToken} from './profile.js';
 import {PLATFORMS} from './relyingParty.js';
 
@@ -26,7 +26,7 @@ export default async function profileRoutes(app, {ctx}) {
     {
       schema: {
         summary:
-          'Changes their reminder lead or language, or a manager’s own name',
+          'Changes their reminder lead, language or mail settings, or a manager’s own name',
         tags,
         body: object(
           {},
@@ -34,6 +34,7 @@ export default async function profileRoutes(app, {ctx}) {
             name: line(LIMITS.name),
             reminderLeadMin: oneOf(REMINDER_LEADS_MIN),
             locale: oneOf(LANGUAGES),
+            ...MAIL_SETTINGS,
           },
         ),
         response: {200: SHAPES.users},

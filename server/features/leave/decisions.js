@@ -6,6 +6,7 @@ import {
 } from '@punchwell/rules/leavePlan';
 import {Refusal} from '@punchwell/rules/refusal';
 import {find, findFor} from '../../access/scope.js';
+import {noteAnswers} from '../../mail/notices.js';
 import {requireReason} from '../../record/audit.js';
 import {
   checkPending,
@@ -85,9 +86,11 @@ export const decideLeave = (ctx, actor, target, answer) =>
   ctx.write(actor.orgId, async w => {
     const day = await findFor(w.tx, actor, 'review', 'leave', target.id);
     const asked = pendingOf(await daysOf(w, day, target));
-    return answer.status === 'approved'
+    const decided = await (answer.status === 'approved'
       ? approve(w, actor, asked, answer)
-      : updateAll(w, asked, decision(w, actor, answer));
+      : updateAll(w, asked, decision(w, actor, answer)));
+    await noteAnswers(w, 'leave', decided);
+    return decided;
   });
 
 export const withdrawLeave = (ctx, {id: userId, orgId}, target) =>
@@ -109,5 +112,7 @@ export const cancelLeave = (ctx, actor, target, reason) =>
       : await daysOf(w, day, target);
     const approved = days.filter(({status}) => status === 'approved');
     if (approved.length === 0) throw new Refusal('leave_not_approved');
-    return inOrder(await cancelDays(w, actor, approved, reason));
+    const cancelled = await cancelDays(w, actor, approved, reason);
+    await noteAnswers(w, 'leave', cancelled);
+    return inOrder(cancelled);
   });

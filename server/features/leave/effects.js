@@ -1,5 +1,6 @@
 import {ABSENCES, isDayOff} from '@punchwell/rules/leave';
 import {clashesWithWork} from '@punchwell/rules/leavePlan';
+import {attendanceAfterLeave} from '../../record/attendance.js';
 import {decision} from '../../record/requests.js';
 import {saveEntry} from '../../record/saveEntry.js';
 
@@ -36,6 +37,7 @@ export async function afterApproval(w, actor, days, recordOf) {
     clashesWithWork(day, recordOf(day.userId)),
   );
   await reflagEntries(w, clashing, {standing: 'counted'}, why);
+  await attendanceAfterLeave(w, days);
 }
 
 /** Cancelled days are `rejected`, and their `approvedAt` tells them from those never approved. */
@@ -48,5 +50,6 @@ export async function cancelDays(w, actor, days, reason) {
   const cause = 'leave_cancelled';
   const why = {actorId: actor.id, cause, lower: ['on_leave']};
   await reflagEntries(w, days, {}, why);
+  await attendanceAfterLeave(w, days);
   return cancelled;
 }

@@ -1,12 +1,12 @@
-import {addDays} from '@punchwell/rules/calendar';
-import {excusesShifts, isDayOff} from '@punchwell/rules/leave';
+import {isDayOff} from '@punchwell/rules/leave';
 import {leaveLines} from '@punchwell/rules/payLines';
 import {firstOpenDay} from '@punchwell/rules/payPeriods';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {addUp} from '@punchwell/rules/periodPay';
 import {RECORDS} from '@punchwell/rules/records';
 import {startsWithin} from '@punchwell/rules/shifts';
-import {groupBy, groupByPerson} from '@punchwell/rules/totals';
+import {groupBy} from '@punchwell/rules/totals';
+import {withAttendance} from '../../record/attendance.js';
 import {within} from '../../record/entries.js';
 import {listPublishedShifts} from '../../record/publishedShifts.js';
 import {unsettled} from '../../record/lists.js';
@@ -83,41 +83,24 @@ async function leaveAfterLeaving(db, {org, period}) {
     }));
 }
 
+/** The missed shifts of Review, and any that have ended too lately to be there yet. */
 async function unworkedShifts(db, {org, period, now}) {
-  const orgId = org.id;
   const shifts = await listPublishedShifts(
     db,
-    {orgId, start: startsWithin(org, period), end: {lte: now}},
+    and({orgId: org.id, start: startsWithin(org, period), end: {lte: now}}, [
+      {attendance: 'missed'},
+      {attendance: null},
+    ]),
     {orderBy: ['start', 'id']},
   );
-  if (shifts.length === 0) return [];
-  const around = {from: addDays(period.from, -1), to: addDays(period.to, 1)};
-  const entries = await db.list(
-    'entries',
-    {orgId, workDate: within(around), standing: {not: 'void'}},
-    {columns: ['userId', 'clockIn', 'clockOut']},
-  );
-  const worked = groupByPerson(entries);
-  const isWorked = ({userId, start, end}) =>
-    worked
-      .get(userId)
-      ?.some(
-        ({clockIn, clockOut}) => clockIn < end && (clockOut ?? now) > start,
-      );
-  const leave = await db.list('leave', {orgId, date: within(period)});
-  const excused = new Set(
-    leave.filter(excusesShifts).map(({userId, date}) => userId + date),
-  );
-
-  return shifts
-    .filter(shift => !isWorked(shift))
+  return (await withAttendance(db, {org, now}, shifts))
+    .filter(({attendance}) => attendance === 'missed')
     .map(({id, userId, start}) => ({
       kind: 'unworked_shift',
       userId,
       id,
       date: workDateOf(org, start),
-    }))
-    .filter(({userId, date}) => !excused.has(userId + date));
+    }));
 }
 
 /** Paid hours that a restored backup lacks would be taken back, unless someone enters them again. */

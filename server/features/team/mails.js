@@ -1,6 +1,7 @@
 import {RATES, checkRateLimit, countUse} from '../../rateLimits.js';
 import {composeMail} from '../../mail/compose.js';
 import {queueMail} from '../../mail/outbox.js';
+import {isStrangerFlooded} from '../../mail/strangers.js';
 import {translator} from '../../translations/index.js';
 
 /** The subject of `RATES.orgMailsTo`. */
@@ -11,13 +12,8 @@ export const countedAs = (kind, {orgId, email}) => `${kind} ${orgId} ${email}`;
  * in silence, since a refusal would tell one employer of another's invitations.
  */
 async function hasHadEnough(ctx, kind, person) {
-  const {id, email} = person;
   const own = await countUse(ctx, RATES.orgMailsTo, countedAs(kind, person));
-  if (own.left < 0) return true;
-  // Other organisations can't crowd out word about an account that is in use.
-  if (await ctx.store.get('sessions', {userId: id})) return false;
-  const mailbox = email.replace(/\+.*@/, '@');
-  return (await countUse(ctx, RATES.mailsTo, mailbox)).left < 0;
+  return own.left < 0 || isStrangerFlooded(ctx, person);
 }
 
 /** A mail about a person's account, or null if their address has had enough. It is counted in `ctx.store`. */

@@ -2,6 +2,7 @@ import {needsClockOut, proposedTimes} from '@punchwell/rules/corrections';
 import {isProvisional} from '@punchwell/rules/provisional';
 import {Refusal} from '@punchwell/rules/refusal';
 import {findFor} from '../../access/scope.js';
+import {noteAnswers} from '../../mail/notices.js';
 import {checkPending, checkWarnings, decision} from '../../record/requests.js';
 import {translator} from '../../translations/index.js';
 import {saveTyped} from './edits.js';
@@ -81,8 +82,10 @@ export const decideCorrection = (ctx, actor, id, answer) =>
     if (isApproval) await checkSeen(w, request, answer);
     else await voidIfProvisional(w, request, rejection(actor, answer));
     const entry = isApproval && (await carryOut(w, actor, request, answer));
-    return w.update('corrections', id, {
+    const decided = await w.update('corrections', id, {
       ...decision(w, actor, answer),
       ...(entry && {entryId: entry.id, workDate: entry.workDate}),
     });
+    await noteAnswers(w, 'corrections', [decided]);
+    return decided;
   });

@@ -1,8 +1,10 @@
 import {DAY_MS, addMs} from '@punchwell/rules/calendar';
+import {MAIL_TOPICS} from '@punchwell/rules/mail';
 import {revokeCredentials} from '../../../accounts/credentials.js';
 import {resendName} from '../../../record/names.js';
 import {endSessions} from '../../../accounts/sessions.js';
 import {updateUser} from '../../../accounts/users.js';
+import {dropNotices} from '../../../mail/notices.js';
 import {cancelMails} from '../../../mail/outbox.js';
 import {closeOpenEntry} from '../../../record/closeOpenEntry.js';
 import {saveShifts} from '../../../record/saveShifts.js';
@@ -71,6 +73,7 @@ export async function eraseAccount(ctx, w, person, request) {
   };
   await resendName(w, person.id);
   await cancelMails(w.tx, person.id);
+  await dropNotices(w.tx, person.id);
   const number = await numberFor(w, request);
   await updateUser(w, person.id, {
     name: translator('en')('timesheets.formerEmployee', {number}),
@@ -93,6 +96,8 @@ export async function eraseAccount(ctx, w, person, request) {
     lockedUntil: null,
     reminderLeadMin: 30,
     locale: 'en',
+    ...Object.fromEntries(MAIL_TOPICS.map(topic => [topic, true])),
+    waitingMailedOn: null,
   });
   return {counts, formerNumber: number, photoNames: face.photoNames};
 }

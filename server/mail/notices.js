@@ -1,0 +1,58 @@
+import {randomUUID} from 'node:crypto';
+import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
+
+// A notice says that a record has changed and its owner hasn't been mailed yet. The write that
+// makes the change leaves it, and features/notices/ later turns a person's notices into one mail.
+
+/** How long a person's records must be left alone before they are mailed. */
+export const QUIET_MS = 5 * MINUTE_MS;
+
+/** What a mail tells of a shift. */
+export const toldOf = ({id, start, end, siteId, jobId, note}) => ({
+  id,
+  start,
+  end,
+  siteId,
+  jobId,
+  note,
+});
+
+const leaveNotices = (w, notices) =>
+  w.insertMany(
+    'notices',
+    notices.map(notice => ({
+      id: randomUUID(),
+      before: null,
+      isPublish: false,
+      at: w.now,
+      dueAt: addMs(w.now, QUIET_MS),
+      ...notice,
+    })),
+  );
+
+/** Takes `{before, after}` of published shifts. One that changes hands is news to both people. */
+export function noteShiftChanges(w, changes, {cause}) {
+  const notices = changes.flatMap(({before, after}) => {
+    const shifts = [before, after].filter(Boolean);
+    if (shifts.every(({end}) => end <= w.now)) return [];
+    return [...new Set(shifts.map(({userId}) => userId))].map(userId => ({
+      userId,
+      kind: 'shifts',
+      recordId: shifts[0].id,
+      before: before?.userId === userId ? toldOf(before) : null,
+      isPublish: cause === 'publish',
+    }));
+  });
+  return leaveNotices(w, notices);
+}
+
+/** Takes corrections, or days of leave, that have just been saved with an answer. */
+export const noteAnswers = (w, kind, rows) =>
+  leaveNotices(
+    w,
+    rows
+      .filter(({userId, decidedBy}) => decidedBy && decidedBy !== userId)
+      .map(({id, userId}) => ({userId, kind, recordId: id})),
+  );
+
+export const dropNotices = (tx, userId) => tx.remove('notices', {userId});

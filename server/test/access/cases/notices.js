@@ -1,0 +1,4 @@
+export default {
+  'GET /mail/stop': {public: true},
+  'POST /mail/stop': {public: true},
+};
