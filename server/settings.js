@@ -34,6 +34,10 @@ const SETTINGS = {
     pattern: '^[0-9A-Fa-f]{64}$',
   }),
   FILES_DIR: text('the folder that holds face photos', {minLength: 1}),
+  WEB_APP_DIR: text('the folder that `npm run build:web` made', {
+    minLength: 1,
+    default: 'build/web',
+  }),
   HOST: text('the address to listen on', {minLength: 1, default: '0.0.0.0'}),
   PORT: whole(0, 65535, 8443),
   TLS_CERT_FILE: text('a PEM certificate chain that can be read'),

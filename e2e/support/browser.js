@@ -18,10 +18,10 @@ function findChromium() {
   return found;
 }
 
-export const launchBrowser = async () =>
+export const launchBrowser = async (args = []) =>
   chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic'],
+    args: ['--disable-gpu', '--disable-quic', ...args],
   });
 
 /** Adds each uncaught error and `console.error` of a context's pages to `errors`. */

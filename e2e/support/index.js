@@ -10,7 +10,7 @@ export {createScreenAudit} from './screenAudit.js';
 
 const FAILURES = join(import.meta.dirname, '../../build/e2e');
 
-async function saveScreens(pages, testName) {
+export async function saveScreens(pages, testName) {
   const name = testName.replace(/\W+/g, '-').slice(0, 80);
   for (const [index, page] of pages.entries()) {
     const path = join(FAILURES, `${name}-${index + 1}.png`);

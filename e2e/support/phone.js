@@ -15,6 +15,13 @@ const PLATFORM_AUTHENTICATOR = {
   isUserVerified: true,
 };
 
+export async function addAuthenticator(devTools) {
+  await devTools.send('WebAuthn.enable');
+  await devTools.send('WebAuthn.addVirtualAuthenticator', {
+    options: PLATFORM_AUTHENTICATOR,
+  });
+}
+
 // The store announces itself to the Redux DevTools extension, whose place this takes.
 function catchStore() {
   window.__REDUX_DEVTOOLS_EXTENSION_COMPOSE__ =
@@ -123,12 +130,7 @@ export async function startPhone(context, world, {as, controls, ...look}) {
       page.evaluate(() => window.phone.device.reminders.scheduled()),
     disk: () => readDisk(page),
 
-    async addAuthenticator() {
-      await devTools.send('WebAuthn.enable');
-      await devTools.send('WebAuthn.addVirtualAuthenticator', {
-        options: PLATFORM_AUTHENTICATOR,
-      });
-    },
+    addAuthenticator: () => addAuthenticator(devTools),
     checkAccessibility: () => checkAccessibility(page),
 
     /** Changes the size, theme or text scale; what isn't given goes back to how it began. */

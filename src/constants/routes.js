@@ -5,6 +5,7 @@ export const ROUTES = {
 
   FIRST_SYNC: 'FirstSync',
   TABS: 'Tabs',
+  NOT_FOUND: 'NotFound',
   HOME: 'Home',
   SCHEDULE: 'Schedule',
   TIMESHEET: 'Timesheet',

@@ -6,16 +6,22 @@ import {ROUTES} from '@constants/routes';
 import useTheme from '@hooks/useTheme';
 import {selectNeedsEnrolment} from '@redux/punchSelectors';
 import {selectSession} from '@redux/selectors';
+import NotFoundScreen from './NotFoundScreen';
 import createPaneNavigator from './panes/createPaneNavigator';
 import {ROLE_TABS} from './roleTabs';
 import {SCREENS} from './screens';
 import {STACKS, selectStackName} from './stacks';
 import Tabs from './Tabs';
+import useAddresses from './useAddresses';
 import WithinReach from './WithinReach';
 
 const Stack = createPaneNavigator();
 
-const COMPONENTS = {...SCREENS, [ROUTES.TABS]: Tabs};
+const COMPONENTS = {
+  ...SCREENS,
+  [ROUTES.TABS]: Tabs,
+  [ROUTES.NOT_FOUND]: NotFoundScreen,
+};
 
 // Someone who is clocking in shouldn't wait for a screen to slide.
 const OPTIONS = {[ROUTES.CLOCK_IN]: {animation: 'none'}};
@@ -47,6 +53,7 @@ const navigationTheme = ({dark, colors}) => ({
 /** Picks the stack from who is signed in. */
 export default function RootNavigator() {
   const theme = useTheme();
+  const addresses = useAddresses();
   const stack = useSelector(selectStackName);
   const opensOnEnrolment = useSelector(selectOpensOnEnrolment);
 
@@ -55,7 +62,7 @@ export default function RootNavigator() {
     <NavigationContainer
       key={stack}
       theme={useMemo(() => navigationTheme(theme), [theme])}
-      documentTitle={{enabled: false}}
+      {...addresses}
       initialState={opensOnEnrolment ? ENROLMENT_OVER_HOME : undefined}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator

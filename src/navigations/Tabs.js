@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import TabBar from '@components/navigation/TabBar';
 import usePane, {PaneContext} from '@hooks/usePane';
 import useWide from '@hooks/useWide';
+import {usePage} from '@providers/RuntimeProvider';
 import {SCREENS} from './screens';
 import useRoleTabs from './useRoleTabs';
 
@@ -32,6 +33,8 @@ export default function Tabs() {
   const tabs = useRoleTabs();
   return (
     <Tab.Navigator
+      // A browser's Back retraces each step, and Android's leads to the first tab.
+      backBehavior={usePage() ? 'fullHistory' : 'firstRoute'}
       tabBar={useWide() ? renderNothing : renderTabBar}
       screenLayout={screenLayout}
       screenOptions={{headerShown: false}}>

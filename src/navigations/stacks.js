@@ -5,6 +5,7 @@ import {ROLE_TABS} from './roleTabs';
 
 const SIGNED_IN = [
   ROUTES.TABS,
+  ROUTES.NOT_FOUND,
   ROUTES.HOME,
   ROUTES.SCHEDULE,
   ROUTES.TIMESHEET,

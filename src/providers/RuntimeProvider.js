@@ -14,6 +14,9 @@ const RuntimeContext = createContext(null);
 /** The adapters that the entry point handed in, as the employer that is showing may use them. */
 export const useDevice = () => useContext(RuntimeContext).device;
 
+/** The browser's page that the app is in. A phone has none. */
+export const usePage = () => useContext(RuntimeContext)?.device.page;
+
 export const useServices = () => useContext(RuntimeContext).services;
 
 function useCurrent(employers) {

@@ -16,10 +16,26 @@ const reasonsOf = ({overtimeMin, dailyOvertimeMin}) =>
     .filter(([, minutes]) => minutes > 0)
     .map(([rule, minutes]) => ({code: 'overtime', rule, minutes}));
 
+const withHours = entry =>
+  entry.hours
+    ? entry
+    : {
+        jobId: null,
+        mealDecision: null,
+        ...entry,
+        ...figuresOf(entry.workedMin, reasonsOf(entry)),
+      };
+
+const withSource = entry =>
+  'source' in entry
+    ? entry
+    : {...entry, source: entry.clientId ? 'phone' : null};
+
 const UPGRADES = {
   orgs: org => ({
     rulesConfirmedAt: null,
     headTurn: true,
+    browserClockIn: false,
     ...withDefaults(org),
     pastRules: org.pastRules.map(withDefaults),
   }),
@@ -31,15 +47,7 @@ const UPGRADES = {
     ...user,
   }),
   shifts: shift => ({jobId: null, draft: false, ...shift}),
-  entries: entry =>
-    entry.hours
-      ? entry
-      : {
-          jobId: null,
-          mealDecision: null,
-          ...entry,
-          ...figuresOf(entry.workedMin, reasonsOf(entry)),
-        },
+  entries: entry => withSource(withHours(entry)),
   leave: day => ({
     requestId: day.id,
     type: 'sick',

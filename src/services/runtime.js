@@ -4,6 +4,7 @@ import {serverApi} from '@redux/serverApi';
 import {connectionChanged} from '@redux/slices/connection';
 import {createStore} from '@redux/store';
 import {watch} from '@redux/watch';
+import {createBrowserTraces} from './browserTraces';
 import {createLanguage} from './language';
 import {createPrivacy} from './privacy';
 import {createLiveLocation} from './liveLocation';
@@ -27,6 +28,7 @@ const SERVICES = {
   reminders: createReminders,
   liveLocation: createLiveLocation,
   privacy: createPrivacy,
+  browserTraces: createBrowserTraces,
 };
 
 /**

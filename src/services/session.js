@@ -17,7 +17,7 @@ const selectMayLeave = state =>
 
 /**
  * Who is signed in. Each other service may have any of four hooks, called in order:
- * `start(userId)`, `stop()`, then `signOut(userId)` to drop what it cached, and
+ * `start(userId)`, `stop()`, then `signOut(userId, {byChoice})` to drop what it cached, and
  * `forget(userId)` to drop everything else once the account is deleted.
  */
 export function createSession({store, device, services, beforeSignIn}) {
@@ -38,8 +38,8 @@ export function createSession({store, device, services, beforeSignIn}) {
     device.storage.removeItem(ENDED_KEY).catch(() => {});
 
   // One service's failure must not keep the others from cleaning up.
-  const tellAll = (hook, userId) =>
-    Promise.allSettled(others().map(async each => each[hook]?.(userId)));
+  const tellAll = (hook, ...input) =>
+    Promise.allSettled(others().map(async each => each[hook]?.(...input)));
 
   async function finish({notice, deleted, revoke}) {
     const userId = selectUserId(store.getState());
@@ -51,7 +51,7 @@ export function createSession({store, device, services, beforeSignIn}) {
       await services.signOuts.add(token);
     }
     token = null;
-    await tellAll('signOut', userId);
+    await tellAll('signOut', userId, {byChoice: Boolean(revoke)});
     if (deleted) {
       await tellAll('forget', userId);
     }

@@ -1,18 +1,17 @@
-const SESSION = 'session';
-
 /** The signed-in person's token, on a shelf of the database. */
-export function createKeychain(shelf) {
+export function createKeychain(shelf, key = 'session') {
   // A computer may be shared, so these are never written down. One that is lost can't be used.
   let signedOut = [];
 
   return {
-    read: () => shelf.getItem(SESSION),
+    of: name => createKeychain(shelf, `${key}.${name}`),
+    read: () => shelf.getItem(key),
     async write({userId, token}) {
-      await shelf.setItem(SESSION, {userId, token});
+      await shelf.setItem(key, {userId, token});
       // Otherwise a browser that is short of space may drop unsent punches.
       navigator.storage.persist().catch(() => {});
     },
-    clear: () => shelf.removeItem(SESSION),
+    clear: () => shelf.removeItem(key),
     readSignedOut: async () => signedOut,
     writeSignedOut: async tokens => void (signedOut = tokens),
   };

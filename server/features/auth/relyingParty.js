@@ -5,9 +5,10 @@ export const PLATFORMS = ['ios', 'android'];
 const fingerprintsOf = ({ANDROID_CERT_SHA256 = ''}) =>
   ANDROID_CERT_SHA256.toUpperCase().split(/[ ,]+/).filter(Boolean);
 
-/** A phone uses passkeys only for an app that this server vouches for. */
+/** A phone uses passkeys only for an app that this server vouches for. A browser needs no such word. */
 export function passkeysWorkOn(settings, platform) {
   const works = {
+    web: true,
     ios: Boolean(settings.IOS_APP_ID),
     android: fingerprintsOf(settings).length > 0,
   };

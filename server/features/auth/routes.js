@@ -35,7 +35,7 @@ export default async function authRoutes(app, {ctx}) {
       schema: {
         summary: 'Says which ways in this server offers',
         tags,
-        querystring: object({}, {platform: oneOf(PLATFORMS)}),
+        querystring: object({}, {platform: oneOf([...PLATFORMS, 'web'])}),
         response: {200: object({passkeys: boolean, createOrg: boolean})},
       },
     },

@@ -1,4 +1,10 @@
 export default {
+  notBuilt: {
+    title: 'Punchwell isn’t ready for browsers here',
+    text: 'The phone app works as usual. To use a browser, tell whoever runs this server.',
+    operator:
+      'If that is you: run this in a full install, and put the folder that it makes where WEB_APP_DIR says. No restart is needed.',
+  },
   subject: '{{code}} is your Punchwell code',
   signIn: {
     heading: 'Your sign-in code',

@@ -1,4 +1,10 @@
 export default {
+  notBuilt: {
+    title: 'Aquí Punchwell aún no está listo para navegadores',
+    text: 'La app del teléfono funciona como siempre. Para usar un navegador, avisa a quien administra este servidor.',
+    operator:
+      'Si eres tú: ejecuta esto en una instalación completa y pon la carpeta que crea donde indica WEB_APP_DIR. No hace falta reiniciar.',
+  },
   subject: '{{code}} es tu código de Punchwell',
   signIn: {
     heading: 'Tu código para iniciar sesión',

@@ -5,7 +5,7 @@ import {useDevice, useServices} from '@providers/RuntimeProvider';
 import {toast} from '@utils/toast';
 import Notice from './Notice';
 
-/** Says when the phone's settings keep reminders from arriving, and leads to the fix. */
+/** Says when the phone's settings, or being a browser, keep reminders from arriving, and leads to the fix. */
 export default function ReminderNotice() {
   const {t} = useTranslation();
   const {appState, reminders, permissions} = useDevice();
@@ -28,15 +28,26 @@ export default function ReminderNotice() {
     onPress: () => permissions.openSettings(page).catch(toast.error),
   });
 
+  const allow = {
+    label: t('settings.reminder.allow'),
+    onPress: () => requestPermission().then(setStatus, toast.error),
+  };
+
+  if (status.onlyWhileOpen) {
+    return (
+      <Notice
+        icon="bell-sleep-outline"
+        text={t('web.onlyWhileOpen')}
+        action={status.notifications === 'unasked' ? allow : undefined}
+      />
+    );
+  }
   if (status.notifications === 'unasked') {
     return (
       <Notice
         icon="bell-ring-outline"
         text={t('settings.reminder.unasked')}
-        action={{
-          label: t('settings.reminder.allow'),
-          onPress: () => requestPermission().then(setStatus, toast.error),
-        }}
+        action={allow}
       />
     );
   }

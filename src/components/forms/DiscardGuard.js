@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import useHoldPage from '@hooks/useHoldPage';
 
 /** Asks before a screen with unsaved changes is left, by any way back. */
 export default function DiscardGuard({dirty, mayLeave}) {
@@ -9,6 +10,7 @@ export default function DiscardGuard({dirty, mayLeave}) {
   const navigation = useNavigation();
   const [held, setHeld] = useState(null);
 
+  useHoldPage(dirty);
   usePreventRemove(dirty, ({data: {action}}) =>
     mayLeave?.() ? navigation.dispatch(action) : setHeld(action),
   );

@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import IconButton from '@components/buttons/IconButton';
@@ -7,7 +8,9 @@ import Scroller from '@components/layout/Scroller';
 import {ToolbarContext} from '@components/layout/Toolbar';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
+import useHoldPage from '@hooks/useHoldPage';
 import useWide, {useHeldLayout} from '@hooks/useWide';
+import {usePage} from '@providers/RuntimeProvider';
 import Dialog from './Dialog';
 import Drawer from './Drawer';
 
@@ -35,6 +38,19 @@ function Body({children}) {
   );
 }
 
+/** A browser has ways out that go round a sheet: Back, a reload and another tab. */
+function useLockPage(locked) {
+  const page = usePage();
+  const navigation = useContext(NavigationContext);
+  useHoldPage(locked);
+  useEffect(() => {
+    if (!locked || !page) return;
+    return navigation?.addListener('beforeRemove', event => {
+      if (page.isGoingBack()) event.preventDefault();
+    });
+  }, [locked, navigation, page]);
+}
+
 function OpenSheet({
   onClose,
   title,
@@ -49,6 +65,7 @@ function OpenSheet({
   const styles = useStyles();
   const Frame = useWide() ? Dialog : Drawer;
   useHeldLayout();
+  useLockPage(locked);
 
   return (
     <Frame label={label} locked={locked} tall={tall} onClose={onClose}>

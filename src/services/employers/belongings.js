@@ -1,6 +1,6 @@
 // What outlasts a sign-out: a person's unsent punches, their selfies, and their receipts.
 
-const UNSENT = /^punches\/[^/]+\/(?!notes$)/;
+export const UNSENT = /^punches\/[^/]+\/(?!notes$)/;
 // What a runtime stores although nobody has signed in to it.
 const PREFERENCE = /^language/;
 

@@ -1,6 +1,7 @@
 import {mustTurn} from '@punchwell/rules/faceCheck';
 import {checkSites} from '@punchwell/rules/geofence';
 import {lockRefusal} from '@punchwell/rules/lockout';
+import {mayClockInFrom} from '@punchwell/rules/punch/source';
 import {ASK_MANAGER, CLOCK_IN} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
 import {
@@ -23,6 +24,9 @@ export function createClockIn(parts) {
 
   function checkPerson() {
     const state = store.getState();
+    if (device.page && !mayClockInFrom(selectOrg(state), 'browser')) {
+      throw new Refusal('browser_not_allowed');
+    }
     const lockedUntil = selectLockedUntil(state, now());
     if (lockedUntil) throw lockRefusal(lockedUntil, now());
     if (selectNeedsEnrolment(state)) throw new Refusal('face_not_enrolled');

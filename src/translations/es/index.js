@@ -19,6 +19,7 @@ import session from './session.json';
 import settings from './settings.json';
 import team from './team.json';
 import timesheets from './timesheets.json';
+import web from './web.json';
 import zones from './zones.json';
 
 export default {
@@ -42,5 +43,6 @@ export default {
   settings,
   team,
   timesheets,
+  web,
   zones,
 };

@@ -60,7 +60,7 @@ export default function RefusalStep({
   }, [overtaken]);
 
   const remedies = {
-    [SETTINGS]: {
+    [SETTINGS]: permissions.openSettings && {
       label: t('common.openSettings'),
       onPress: permissions.openSettings,
     },

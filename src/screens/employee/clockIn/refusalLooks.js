@@ -9,6 +9,7 @@ const look = (icon, tone, remedy) => ({icon, tone, remedy});
 // Yellow where trying again is likely to work, coral where something was refused.
 const LOOKS = {
   no_site: look('map-marker-question-outline', 'coral'),
+  browser_not_allowed: look('web-off', 'coral'),
   outside_site: look('map-marker-distance', 'coral'),
   weak_fix: look('crosshairs-question', 'yellow'),
   location_denied: look('map-marker-off-outline', 'coral', SETTINGS),

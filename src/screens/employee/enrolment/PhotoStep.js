@@ -25,10 +25,12 @@ function CameraDenied({title, isRestricted, onRetry}) {
       offlineText={null}
       footer={
         <>
-          <Button
-            label={t('common.openSettings')}
-            onPress={permissions.openSettings}
-          />
+          {permissions.openSettings ? (
+            <Button
+              label={t('common.openSettings')}
+              onPress={permissions.openSettings}
+            />
+          ) : null}
           <Button
             kind="secondary"
             label={t('common.tryAgain')}

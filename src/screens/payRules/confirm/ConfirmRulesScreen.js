@@ -6,6 +6,7 @@ import {useSelector} from 'react-redux';
 import {mixed, object} from 'yup';
 import NotLoaded from '@components/feedback/NotLoaded';
 import FormScreen from '@components/forms/FormScreen';
+import BrowserClockInField from '@components/inputs/BrowserClockInField';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import useFormats from '@hooks/useFormats';
@@ -42,6 +43,7 @@ const SCHEMA = object({
 const answersSoFar = org => ({
   ...pickRules(org),
   ...scheduleValues(org),
+  browserClockIn: org.browserClockIn,
   ruleSet: org.rulesConfirmedAt ? org.ruleSet : null,
 });
 
@@ -68,6 +70,7 @@ function Questions(props) {
     const answer = {
       ...editedRules(opened, values),
       ...scheduleOf(org, values),
+      browserClockIn: values.browserClockIn,
     };
     if (!(await isAgreed(answer))) return false;
     const saved = await save(saveOrg(answer));
@@ -98,6 +101,7 @@ function Questions(props) {
             </>
           ) : null}
           <ScheduleFields hasHours={hasHours} />
+          <BrowserClockInField />
           {preview.sheet}
         </>
       )}
@@ -105,7 +109,7 @@ function Questions(props) {
   );
 }
 
-/** Set-up's first step: where the business is, how often it pays, and from which day. */
+/** Set-up's first step: where the business is, how often it pays and from which day, and whether browsers may clock in. */
 export default function ConfirmRulesScreen({navigation}) {
   const {t} = useTranslation();
   const {hasHours, query} = useHasHours();

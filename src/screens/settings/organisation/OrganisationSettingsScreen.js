@@ -13,6 +13,7 @@ import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import Notice from '@components/feedback/Notice';
 import FormScreen from '@components/forms/FormScreen';
+import BrowserClockInField from '@components/inputs/BrowserClockInField';
 import HeadTurnField from '@components/inputs/HeadTurnField';
 import SelectField from '@components/inputs/SelectField';
 import TextField from '@components/inputs/TextField';
@@ -55,7 +56,11 @@ const SCHEMA = object({
   ...START_FIELDS,
 });
 
-const profileOf = ({name, headTurn}) => ({name, headTurn});
+const profileOf = ({name, headTurn, browserClockIn}) => ({
+  name,
+  headTurn,
+  browserClockIn,
+});
 
 function ComingRules({org, now}) {
   const {t} = useTranslation();
@@ -154,6 +159,7 @@ export default function OrganisationSettingsScreen({navigation}) {
           <SectionTitle title={t('settings.organisation')} />
           <TextField name="name" label={t('payRules.orgName')} />
           <HeadTurnField whom="everyone" />
+          <BrowserClockInField />
           {preview.sheet}
         </>
       )}

@@ -35,7 +35,7 @@ export default function MyLocationButton({onFound}) {
   const problem = NOT_ALLOWED.includes(error?.code)
     ? {
         text: t('team.site.notAllowed'),
-        action: {
+        action: device.permissions.openSettings && {
           label: t('common.openSettings'),
           onPress: device.permissions.openSettings,
         },
