@@ -40,6 +40,7 @@ export const ROUTES = {
   SITE_FORM: 'SiteForm',
   PERSON_SCHEDULE: 'PersonSchedule',
   SHIFT_FORM: 'ShiftForm',
+  SHIFTS_TO_FIX: 'ShiftsToFix',
 
   PROFILE: 'Profile',
   CONFIRM_EMAIL: 'ConfirmEmail',

@@ -69,7 +69,8 @@ export const ADDRESSES = [
   at(ROUTES.SCHEDULE_BUILDER, 'schedule', 'common.tabs.schedule'),
   at(ROUTES.PERSON_SCHEDULE, 'schedule/:userId?date', 'common.tabs.schedule', SCHEDULE),
   at(ROUTES.SHIFT_FORM, 'shifts/:shiftId', 'schedule.form.edit', SCHEDULE),
-  at(ROUTES.SHIFT_FORM, 'shifts/new?date&userId', 'schedule.form.add', SCHEDULE),
+  at(ROUTES.SHIFT_FORM, 'shifts/new?date&userId&siteId', 'schedule.form.add', SCHEDULE),
+  at(ROUTES.SHIFTS_TO_FIX, 'shifts/to-fix', 'schedule.fix.title', SCHEDULE),
 
   at(ROUTES.TEAM, 'team?view', 'common.tabs.team'),
   at(ROUTES.PERSON_FORM, 'people/:userId', 'team.person.edit', TEAM),

@@ -11,6 +11,7 @@ import DashboardScreen from '@screens/manager/dashboard/DashboardScreen';
 import PersonScheduleScreen from '@screens/manager/schedule/PersonScheduleScreen';
 import ScheduleBuilderScreen from '@screens/manager/schedule/ScheduleBuilderScreen';
 import ShiftFormScreen from '@screens/manager/schedule/ShiftFormScreen';
+import ShiftsToFixScreen from '@screens/manager/schedule/ShiftsToFixScreen';
 import JobFormScreen from '@screens/manager/team/jobs/JobFormScreen';
 import PersonFormScreen from '@screens/manager/team/people/PersonFormScreen';
 import SiteFormScreen from '@screens/manager/team/sites/SiteFormScreen';
@@ -83,6 +84,7 @@ export const SCREENS = {
   [ROUTES.SCHEDULE_BUILDER]: ScheduleBuilderScreen,
   [ROUTES.PERSON_SCHEDULE]: PersonScheduleScreen,
   [ROUTES.SHIFT_FORM]: ShiftFormScreen,
+  [ROUTES.SHIFTS_TO_FIX]: ShiftsToFixScreen,
 
   [ROUTES.SETTINGS]: SettingsScreen,
   [ROUTES.PROFILE]: ProfileScreen,

@@ -1,22 +1,54 @@
 import {saveIn, serverApi} from '../serverApi';
 import {recordsRemoved} from '../slices/records';
 
-export const {useSaveShiftMutation, useDeleteShiftMutation} =
-  serverApi.injectEndpoints({
-    endpoints: build => ({
-      saveShift: build.mutation({
-        query: saveIn('/shifts'),
-        extraOptions: {stores: 'shifts'},
+const post = path => body => ({method: 'POST', path, body});
+const extraOptions = {stores: 'shifts'};
+
+export const {
+  useSaveShiftMutation,
+  useAddShiftsMutation,
+  useCopyWeekMutation,
+  usePublishDraftsMutation,
+  useMoveShiftsMutation,
+  useDiscardDraftsMutation,
+  useDeleteShiftMutation,
+} = serverApi.injectEndpoints({
+  endpoints: build => ({
+    saveShift: build.mutation({query: saveIn('/shifts'), extraOptions}),
+    addShifts: build.mutation({query: post('/shifts/batch'), extraOptions}),
+    copyWeek: build.mutation({
+      query: post('/shifts/copy'),
+      transformResponse: ({shifts, skipped}) => ({
+        count: shifts.length,
+        skipped,
       }),
-      deleteShift: build.mutation({
-        async queryFn(id, {dispatch}, options, send) {
-          const {error} = await send({method: 'DELETE', path: `/shifts/${id}`});
-          if (error && error.code !== 'not_found') {
-            return {error};
-          }
-          dispatch(recordsRemoved({shifts: [id]}));
-          return {data: null};
-        },
-      }),
+      extraOptions,
     }),
-  });
+    publishDrafts: build.mutation({
+      query: post('/shifts/publish'),
+      transformResponse: () => null,
+      extraOptions,
+    }),
+    moveShifts: build.mutation({query: post('/shifts/move'), extraOptions}),
+    discardDrafts: build.mutation({
+      async queryFn(body, {dispatch}, options, send) {
+        const {data, error} = await send(post('/shifts/discard')(body));
+        if (error) {
+          return {error};
+        }
+        dispatch(recordsRemoved({shifts: data.ids}));
+        return {data: null};
+      },
+    }),
+    deleteShift: build.mutation({
+      async queryFn(id, {dispatch}, options, send) {
+        const {error} = await send({method: 'DELETE', path: `/shifts/${id}`});
+        if (error && error.code !== 'not_found') {
+          return {error};
+        }
+        dispatch(recordsRemoved({shifts: [id]}));
+        return {data: null};
+      },
+    }),
+  }),
+});

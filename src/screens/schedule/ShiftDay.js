@@ -8,6 +8,7 @@ import ListRow from '@components/cards/ListRow';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useFormatsOn from '@hooks/useFormatsOn';
+import useTrouble from '@hooks/useTrouble';
 import useWorkName from '@hooks/useWorkName';
 import {leaveTitle} from '@screens/timesheets/leave/leaveLooks';
 import {joinFacts} from '@utils/wording';
@@ -18,6 +19,7 @@ const BY_DAYS_AHEAD = [
   {tone: 'blue', text: 'common.today'},
   {tone: 'slate', text: 'common.tomorrow'},
 ];
+const DRAFT = {tone: 'slate', text: 'schedule.draft'};
 const PART_DAY = {tone: 'slate', text: 'leave.partDay'};
 const BY_LEAVE_STATUS = {
   pending: {tone: 'yellow', text: 'leave.chips.pending'},
@@ -30,15 +32,26 @@ export default function ShiftDay({date, shifts, leave, now, onPress}) {
   const f = useFormatsOn(date);
   const styles = useStyles();
   const nameOf = useWorkName();
+  const troubleWith = useTrouble();
   const daysAhead = daysBetween(f.dateOf(now), date);
   const what = leave && leaveTitle(t, leave.days);
   const isPartDay = leave?.days.some(
     day => day.date === date && day.portion === 'part',
   );
 
-  const chipsOf = ({start, end}, isFirst) =>
+  // Its owner already sees their leave, and finding cover isn't their task.
+  const troubleChip = trouble =>
+    trouble &&
+    !(leave && trouble === 'leave') && {
+      tone: 'coral',
+      text: `schedule.trouble.${trouble}`,
+    };
+
+  const chipsOf = (shift, isFirst) =>
     [
-      start <= now && now < end
+      shift.draft && DRAFT,
+      troubleChip(troubleWith(shift)),
+      !shift.draft && shift.start <= now && now < shift.end
         ? UNDER_WAY
         : isFirst && BY_DAYS_AHEAD[daysAhead],
       isFirst && BY_LEAVE_STATUS[leave?.status],

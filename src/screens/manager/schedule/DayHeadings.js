@@ -1,40 +1,68 @@
-import {datesIn} from '@punchwell/rules/calendar';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import Icon from '@components/icons/Icon';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import useToday from '@hooks/useToday';
 import GridText from './GridText';
 
-/** The heads of a grid's seven columns. Screen readers get each date from its cells instead. */
-export default function DayHeadings({week, style}) {
+/** The head of a grid's column, with its `headcount` if it has one. A `roomy` one is a single line. */
+export function DayHeading({date, headcount, roomy}) {
+  const {t} = useTranslation();
   const f = useFormats();
-  const today = useToday();
+  const isToday = useToday() === date;
+  const styles = useStyles();
+  const counts = headcount !== undefined;
+  // Without a headcount, screen readers get each date from its cells.
+  const spoken = counts
+    ? {
+        accessible: true,
+        role: 'img',
+        'aria-label': t('schedule.headcount', {
+          day: f.longDay(date),
+          count: headcount,
+        }),
+      }
+    : {'aria-hidden': true};
+  return (
+    <View {...spoken} style={[styles.day, roomy && styles.roomy]}>
+      <View style={[styles.date, roomy && styles.line]}>
+        <GridText variant="small" color={isToday ? 'brandText' : 'secondary'}>
+          {f.weekday(date)}
+        </GridText>
+        <View style={[styles.disc, isToday && styles.today]}>
+          <GridText variant="strong" color={isToday ? 'onBrand' : 'text'}>
+            {Number(date.slice(-2))}
+          </GridText>
+        </View>
+      </View>
+      {counts ? (
+        <View style={styles.line}>
+          <Icon name="account-outline" size={14} color="secondary" />
+          <GridText color="secondary">{headcount}</GridText>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+export default function DayHeadings({week, headcounts, style}) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.row, style]}>
-      {datesIn(week).map(date => (
-        <View key={date} style={styles.day}>
-          <GridText
-            variant="small"
-            color={date === today ? 'brandText' : 'secondary'}>
-            {f.weekday(date)}
-          </GridText>
-          <View style={[styles.disc, date === today && styles.today]}>
-            <GridText
-              variant="strong"
-              color={date === today ? 'onBrand' : 'text'}>
-              {Number(date.slice(-2))}
-            </GridText>
-          </View>
-        </View>
+    <View style={[styles.row, style]}>
+      {week.dates.map(date => (
+        <DayHeading key={date} date={date} headcount={headcounts?.[date]} />
       ))}
     </View>
   );
 }
 
-const useStyles = makeStyles(({colors, radius}) => ({
+const useStyles = makeStyles(({colors, radius, space}) => ({
   row: {flexDirection: 'row'},
   day: {flex: 1, alignItems: 'center'},
+  roomy: {flexBasis: 'auto', paddingVertical: space.xs},
+  date: {alignItems: 'center'},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 2},
   disc: {
     justifyContent: 'center',
     minWidth: 28,

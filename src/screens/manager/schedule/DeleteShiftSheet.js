@@ -35,7 +35,7 @@ export default function DeleteShiftSheet({shift, onClose, onDeleted}) {
       confirmLabel={t('common.delete')}
       onConfirm={confirm}
       onClose={onClose}>
-      {isAhead && person.active ? (
+      {isAhead && person.active && !shift.draft ? (
         <Notice text={t('schedule.delete.notice')} />
       ) : null}
     </ConfirmSheet>

@@ -5,20 +5,26 @@ import Text from '@components/text/Text';
 const TIGHT_WIDTH = 340;
 const MOST_GROWTH = 1.2;
 
-/** One line in a column a seventh of the screen wide. It grows with the text size while it fits. */
-export default function GridText({style, ...props}) {
+/**
+ * One line in a column a seventh of the screen wide. It grows with the text size while it fits. A
+ * name is cut short rather than shrunk.
+ */
+export default function GridText({isName, style, ...props}) {
   const room = useWindowDimensions().width / TIGHT_WIDTH;
   return (
     <Text
       center
-      variant="chip"
+      variant={isName ? 'caption' : 'chip'}
       numberOfLines={1}
-      adjustsFontSizeToFit
+      adjustsFontSizeToFit={!isName}
       maxFontSizeMultiplier={Math.min(Math.max(room, 1), MOST_GROWTH)}
-      style={[styles.tight, style]}
+      style={[styles.tight, isName && styles.name, style]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({tight: {letterSpacing: -0.3}});
+const styles = StyleSheet.create({
+  tight: {letterSpacing: -0.3},
+  name: {paddingHorizontal: 1, fontSize: 12, lineHeight: 15},
+});

@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import useTheme from '@hooks/useTheme';
-import {selectShiftsOf} from '@redux/scheduleSelectors';
+import {selectPlanOf} from '@redux/scheduleSelectors';
 import {selectOrg} from '@redux/selectors';
 import DayHeadings from './DayHeadings';
 import {
@@ -39,7 +39,7 @@ export default function HoursGrid({person, week, onAdd}) {
   const {colors} = useTheme();
   const styles = useStyles();
   const org = useSelector(selectOrg);
-  const shifts = useSelector(state => selectShiftsOf(state, person.id));
+  const shifts = useSelector(state => selectPlanOf(state, person.id));
   const layout = gridLayout(org, week.from, shifts);
   const rowHeight = GRID_HEIGHT / (layout.maxHour + 1 - layout.minHour);
 
@@ -113,6 +113,7 @@ const useStyles = makeStyles(({colors, space}) => ({
     right: 0,
     justifyContent: 'space-between',
     minHeight: 0,
+    paddingVertical: 0,
   },
   fromYesterday: {
     justifyContent: 'flex-end',

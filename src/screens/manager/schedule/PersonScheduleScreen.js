@@ -13,7 +13,9 @@ import {useServices} from '@providers/RuntimeProvider';
 import {selectOrg, selectUsers} from '@redux/selectors';
 import ShiftDay from '@screens/schedule/ShiftDay';
 import HoursGrid from './HoursGrid';
+import OvertimeChip from './OvertimeChip';
 import useScheduleWeek from './useScheduleWeek';
+import useWeekActions from './week/useWeekActions';
 
 export default function PersonScheduleScreen({navigation: {navigate}, route}) {
   const {userId} = route.params;
@@ -23,8 +25,9 @@ export default function PersonScheduleScreen({navigation: {navigate}, route}) {
   const now = useNow();
   const org = useSelector(selectOrg);
   const person = useSelector(selectUsers)[userId];
-  const {week, goTo, range, isHere, likelyDate, shifts, summary} =
-    useScheduleWeek(route.params);
+  const shown = useScheduleWeek(route.params);
+  const {week, goTo, range, isHere, likelyDate, shifts, summary} = shown;
+  const {copy, footer, sheets} = useWeekActions(shown, f.name(person));
   const canEdit = useCan('editSchedule', userId);
   const canAdd = canEdit && person.active;
   const add = date => navigate(ROUTES.SHIFT_FORM, {userId, date});
@@ -36,37 +39,42 @@ export default function PersonScheduleScreen({navigation: {navigate}, route}) {
   };
 
   return (
-    <Screen
-      title={f.name(person)}
-      subtitle={summary}
-      actions={canAdd ? [addAction] : []}
-      top={<WeekStepper from={week.from} onChange={goTo} />}
-      onRefresh={sync.now}>
-      {isHere ? (
-        <>
-          <HoursGrid
-            person={person}
-            week={week}
-            onAdd={canAdd ? add : undefined}
-          />
-          {[...shiftsByDate(org, shifts)].map(([date, ofDay]) => (
-            <ShiftDay
-              key={date}
-              date={date}
-              shifts={ofDay}
-              now={now}
-              onPress={canEdit ? edit : undefined}
+    <>
+      <Screen
+        title={f.name(person)}
+        subtitle={summary}
+        actions={canAdd ? [copy, addAction] : []}
+        footer={canEdit && footer}
+        top={<WeekStepper from={week.from} onChange={goTo} />}
+        onRefresh={sync.now}>
+        {isHere ? (
+          <>
+            <HoursGrid
+              person={person}
+              week={week}
+              onAdd={canAdd ? add : undefined}
             />
-          ))}
-          {shifts.length === 0 && canAdd ? (
-            <Text color="secondary" center>
-              {t('schedule.tapToAdd')}
-            </Text>
-          ) : null}
-        </>
-      ) : (
-        <WeekNotHere range={range} />
-      )}
-    </Screen>
+            <OvertimeChip person={person} week={week} />
+            {[...shiftsByDate(org, shifts)].map(([date, ofDay]) => (
+              <ShiftDay
+                key={date}
+                date={date}
+                shifts={ofDay}
+                now={now}
+                onPress={canEdit ? edit : undefined}
+              />
+            ))}
+            {shifts.length === 0 && canAdd ? (
+              <Text color="secondary" center>
+                {t('schedule.tapToAdd')}
+              </Text>
+            ) : null}
+          </>
+        ) : (
+          <WeekNotHere range={range} />
+        )}
+      </Screen>
+      {sheets}
+    </>
   );
 }

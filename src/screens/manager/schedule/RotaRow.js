@@ -1,67 +1,58 @@
-import {datesIn} from '@punchwell/rules/calendar';
-import {scheduledMinutes, shiftsByDate} from '@punchwell/rules/shifts';
+import {scheduledMinutes} from '@punchwell/rules/shifts';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Avatar from '@components/badges/Avatar';
-import Touchable from '@components/buttons/Touchable';
 import ListRow from '@components/cards/ListRow';
-import Icon from '@components/icons/Icon';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
-import useCan from '@hooks/useCan';
 import useFormats from '@hooks/useFormats';
-import {selectShiftsOf} from '@redux/scheduleSelectors';
-import {selectOrg} from '@redux/selectors';
-import ShiftBlock, {CELL} from './ShiftBlock';
+import {selectPlanOf} from '@redux/scheduleSelectors';
+import {joinFacts} from '@utils/wording';
+import DayCell from './DayCell';
+import OvertimeChip from './OvertimeChip';
 
-/** One person's week in the team's grid. A free day offers a shift to whoever may add one. */
-function RotaRow({person, week}) {
+/** A person's name and their week's hours at every site. It opens their week. */
+export function RotaName({person, week, roomy}) {
   const {t} = useTranslation();
   const f = useFormats();
   const {navigate} = useNavigation();
   const styles = useStyles();
-  const {id: userId, active} = person;
-  const canEdit = useCan('editSchedule', userId);
-  const name = f.name(person);
-  const shifts = useSelector(state => selectShiftsOf(state, userId)).filter(
-    week.holds,
+  const {id: userId, active, erasedAt} = person;
+  const minutes = useSelector(state =>
+    scheduledMinutes(selectPlanOf(state, userId).filter(week.holds)),
   );
-  const days = shiftsByDate(useSelector(selectOrg), shifts);
+  const length = minutes > 0 ? f.duration(minutes) : null;
+  return (
+    <ListRow
+      left={<Avatar user={person} size={30} />}
+      label={f.name(person)}
+      detail={joinFacts(
+        roomy && length,
+        !active && !erasedAt && t('schedule.deactivated'),
+      )}
+      value={roomy ? null : length}
+      chevron={!roomy}
+      onPress={() =>
+        navigate(ROUTES.PERSON_SCHEDULE, {userId, date: week.from})
+      }
+      style={styles.person}>
+      <OvertimeChip person={person} week={week} />
+    </ListRow>
+  );
+}
 
-  const freeDay = date =>
-    active && canEdit ? (
-      <Touchable
-        aria-label={t('schedule.addFor', {name, day: f.longDay(date)})}
-        onPress={() => navigate(ROUTES.SHIFT_FORM, {userId, date})}
-        style={styles.free}>
-        <Icon name="plus" size={16} color="border" />
-      </Touchable>
-    ) : null;
-
+/** One person's week in the team's grid, on a phone. */
+function RotaRow({person, week, siteId}) {
+  const styles = useStyles();
   return (
     <View style={styles.row}>
-      <ListRow
-        left={<Avatar user={person} size={30} />}
-        label={name}
-        detail={!active && !person.erasedAt && t('schedule.deactivated')}
-        value={shifts.length > 0 ? f.duration(scheduledMinutes(shifts)) : null}
-        onPress={() =>
-          navigate(ROUTES.PERSON_SCHEDULE, {userId, date: week.from})
-        }
-        style={styles.person}
-      />
+      <RotaName person={person} week={week} />
       <View style={styles.days}>
-        {datesIn(week).map(date => (
-          <View key={date} style={styles.day}>
-            {days
-              .get(date)
-              ?.map(shift => (
-                <ShiftBlock key={shift.id} shift={shift} person={person} />
-              )) ?? freeDay(date)}
-          </View>
+        {week.dates.map(date => (
+          <DayCell key={date} {...{person, date, week, siteId}} />
         ))}
       </View>
     </View>
@@ -84,6 +75,4 @@ const useStyles = makeStyles(({colors, space}) => ({
     paddingHorizontal: space.sm,
   },
   days: {flexDirection: 'row', paddingHorizontal: space.xs},
-  day: {flex: 1, gap: 2, paddingHorizontal: 1},
-  free: {...CELL, alignItems: 'center', borderColor: colors.divider},
 }));

@@ -1,5 +1,6 @@
 import {workDateOf} from '@punchwell/rules/payRules';
 import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Touchable from '@components/buttons/Touchable';
@@ -7,8 +8,14 @@ import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 import useCan from '@hooks/useCan';
 import useFormatsOn from '@hooks/useFormatsOn';
+import {useIsOpen} from '@hooks/usePane';
 import useToday from '@hooks/useToday';
+import useTrouble from '@hooks/useTrouble';
 import useWorkName from '@hooks/useWorkName';
+import {
+  selectHasSeveralJobs,
+  selectHasSeveralSites,
+} from '@redux/planSelectors';
 import {selectOrg} from '@redux/selectors';
 import {BLOCK_HEIGHT} from './gridLayout';
 import GridText from './GridText';
@@ -16,23 +23,50 @@ import {shortTime} from './shortTime';
 
 const BOTH_ENDS = ['start', 'end'];
 
+/** A shift's job and site, each only where there are several to tell apart. */
+function useDetails({jobId, siteId}, shownSiteId) {
+  const nameOf = useWorkName();
+  const hasJobs = useSelector(selectHasSeveralJobs);
+  const hasSites = useSelector(selectHasSeveralSites);
+  return [
+    hasJobs && nameOf({jobId}),
+    hasSites && siteId !== shownSiteId && nameOf({siteId}),
+  ].filter(Boolean);
+}
+
 /**
- * A shift in a grid, which opens its form for whoever may edit it. A part of an overnight one
- * shows only its own `ends`.
+ * A shift in a grid, which opens its form for whoever may edit it. With `ends`, it shows only those
+ * times. A `roomy` one has both on one line. One that isn't at the grid's `siteId` is greyed.
  */
-export default function ShiftBlock({shift, person, ends = BOTH_ENDS, style}) {
+export default function ShiftBlock({
+  shift,
+  person,
+  ends,
+  roomy,
+  siteId,
+  style,
+}) {
+  const {t} = useTranslation();
   const {navigate} = useNavigation();
   const styles = useStyles();
   const date = workDateOf(useSelector(selectOrg), shift.start);
   const nameOf = useWorkName();
   const f = useFormatsOn(date);
+  const trouble = useTrouble()(shift);
+  const details = useDetails(shift, siteId);
+  const route = [ROUTES.SHIFT_FORM, {shiftId: shift.id}];
+  const isOpen = useIsOpen(...route);
+  const isElsewhere = Boolean(siteId) && shift.siteId !== siteId;
   const isToday = useToday() === date;
+  const isFilled = isToday && !shift.draft && !trouble && !isElsewhere;
   const timeAt = end => shortTime(f, f.timeOf(shift[end]));
+  const times = BOTH_ENDS.map(timeAt).join(' – ');
   const canEdit = useCan('editSchedule', shift.userId);
   const Surface = canEdit ? Touchable : View;
   const use = canEdit
-    ? {onPress: () => navigate(ROUTES.SHIFT_FORM, {shiftId: shift.id})}
+    ? {onPress: () => navigate(...route)}
     : {accessible: true, role: 'group'};
+  const color = isFilled ? 'onBrand' : 'text';
 
   return (
     <Surface
@@ -40,15 +74,43 @@ export default function ShiftBlock({shift, person, ends = BOTH_ENDS, style}) {
       aria-label={[
         f.name(person),
         f.longDay(date),
-        BOTH_ENDS.map(timeAt).join(' – '),
+        times,
         nameOf(shift),
-      ].join(', ')}
-      style={[styles.block, isToday && styles.today, style]}>
-      {ends.map(end => (
-        <GridText key={end} color={isToday ? 'onBrand' : 'text'}>
-          {timeAt(end)}
+        shift.draft && t('schedule.draft'),
+        trouble && t(`schedule.trouble.${trouble}`),
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      style={[
+        styles.block,
+        isFilled && styles.today,
+        isElsewhere && styles.elsewhere,
+        shift.draft && styles.draft,
+        trouble && styles.trouble,
+        isOpen && styles.open,
+        style,
+      ]}>
+      {(roomy ? [times] : (ends ?? BOTH_ENDS).map(timeAt)).map((text, line) => (
+        <GridText key={line} color={color}>
+          {text}
         </GridText>
       ))}
+      {(ends ? [] : details).map((name, line) => (
+        <GridText key={line} isName color={isFilled ? color : 'secondary'}>
+          {name}
+        </GridText>
+      ))}
+      {trouble && !ends ? (
+        <View style={styles.mark}>
+          <GridText color="onTone">
+            {t(
+              roomy
+                ? `schedule.trouble.${trouble}`
+                : `schedule.mark.${trouble}`,
+            )}
+          </GridText>
+        </View>
+      ) : null}
     </Surface>
   );
 }
@@ -56,6 +118,7 @@ export default function ShiftBlock({shift, person, ends = BOTH_ENDS, style}) {
 export const CELL = {
   justifyContent: 'center',
   minHeight: BLOCK_HEIGHT,
+  paddingVertical: 2,
   borderWidth: 1,
   borderRadius: 8,
 };
@@ -63,4 +126,19 @@ export const CELL = {
 const useStyles = makeStyles(({colors, tones, washes}) => ({
   block: {...CELL, borderColor: tones.blue, backgroundColor: washes.blue},
   today: {borderColor: colors.brand, backgroundColor: colors.brand},
+  elsewhere: {borderColor: washes.slate, backgroundColor: washes.slate},
+  draft: {
+    borderStyle: 'dashed',
+    borderColor: colors.brandText,
+    backgroundColor: colors.card,
+  },
+  trouble: {borderColor: tones.coral, backgroundColor: washes.coral},
+  open: {boxShadow: `0px 0px 0px 2px ${colors.text}`},
+  mark: {
+    marginTop: 2,
+    marginBottom: -2,
+    borderBottomLeftRadius: 6,
+    borderBottomRightRadius: 6,
+    backgroundColor: tones.coral,
+  },
 }));

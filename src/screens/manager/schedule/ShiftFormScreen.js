@@ -1,65 +1,60 @@
-import {LIMITS} from '@punchwell/rules/limits';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
-import {object} from 'yup';
 import Notice from '@components/feedback/Notice';
 import FormScreen from '@components/forms/FormScreen';
 import TextField from '@components/inputs/TextField';
+import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import useClientId from '@hooks/useClientId';
+import useConfirmation from '@hooks/useConfirmation';
+import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import useSave from '@hooks/useSave';
-import {useSaveShiftMutation} from '@redux/endpoints/schedule';
-import {selectJobs} from '@redux/jobSelectors';
-import {selectShift, selectShiftsOf} from '@redux/scheduleSelectors';
-import {selectOrg, selectSites, selectUsers} from '@redux/selectors';
-import {changedFields} from '@utils/changedFields';
-import {message, optionalText, requiredChoice} from '@utils/schemas';
+import {
+  useAddShiftsMutation,
+  useSaveShiftMutation,
+} from '@redux/endpoints/schedule';
+import {selectShift} from '@redux/scheduleSelectors';
+import {selectOrg} from '@redux/selectors';
 import {toast} from '@utils/toast';
 import DeleteShiftSheet from './DeleteShiftSheet';
-import ShiftPlace, {siteFor} from './ShiftPlace';
+import ShiftDays from './ShiftDays';
+import {ChangedNotice, DraftField, LeaveNotice} from './ShiftNotices';
+import ShiftPlace from './ShiftPlace';
 import ShiftTimes from './ShiftTimes';
-import {movedTo, nineToFive, readShift, typedTimesOf} from './typedShift';
+import {
+  datesOf,
+  editOf,
+  newValues,
+  oddnessOf,
+  shiftSchema,
+  shiftsOf,
+  valuesOf,
+} from './shiftValues';
+import {readShift} from './typedShift';
+import {weekAround} from './useScheduleWeek';
 
-/** The `shift` to edit, if any, and the form's first values. A new one repeats the person's last. */
-function draftOf(state, {shiftId, userId = null, date}) {
-  const org = selectOrg(state);
-  const shift = selectShift(state, shiftId);
-  if (shift) {
-    const {siteId, jobId = null, note} = shift;
-    const times = typedTimesOf(shift, org);
-    return {
-      shift,
-      values: {userId: shift.userId, siteId, jobId, note, ...times},
-    };
-  }
-  const last = selectShiftsOf(state, userId).findLast(
-    ({start}) => workDateOf(org, start) < date,
-  );
-  const person = selectUsers(state)[userId];
-  const siteId = siteFor(person, selectSites(state), last?.siteId);
-  const times = last
-    ? movedTo(typedTimesOf(last, org), date)
-    : nineToFive(date);
-  const lastJob = selectJobs(state)[last?.jobId];
-  const jobId = lastJob && !lastJob.retired ? lastJob.id : null;
-  return {values: {userId, siteId, jobId, note: last?.note ?? '', ...times}};
-}
-
-export default function ShiftFormScreen({navigation, route}) {
+export default function ShiftFormScreen({navigation, route: {params = {}}}) {
   const {t} = useTranslation();
+  const f = useFormats();
   const store = useStore();
   const now = useNow();
   const org = useSelector(selectOrg);
+  const today = workDateOf(org, now);
   const save = useSave();
   const [clientId] = useClientId();
   const [saveShift] = useSaveShiftMutation();
-  const [{shift, values}] = useState(() =>
-    draftOf(store.getState(), {date: workDateOf(org, now), ...route.params}),
+  const [addShifts] = useAddShiftsMutation();
+  const shift = useSelector(state => selectShift(state, params.shiftId));
+  const [opened] = useState(shift);
+  const [values] = useState(() =>
+    shift
+      ? valuesOf(shift, org)
+      : newValues(store.getState(), {date: today, ...params}),
   );
-  const exists = useSelector(state => Boolean(selectShift(state, shift?.id)));
-  const [confirming, setConfirming] = useState(false);
+  const [question, ask] = useConfirmation();
+  const [deleting, setDeleting] = useState(null);
   const [deleted, setDeleted] = useState(false);
 
   useEffect(() => {
@@ -68,65 +63,94 @@ export default function ShiftFormScreen({navigation, route}) {
     }
   }, [deleted, navigation]);
 
-  const schema = object({
-    userId: requiredChoice(),
-    siteId: requiredChoice(),
-    note: optionalText(LIMITS.note),
-  }).test((typed, {createError}) => {
-    const {code, field, max} = readShift(typed, org, now).problem ?? {};
-    return (
-      !code ||
-      createError({path: field, message: message(`refusals.${code}`, {max})})
-    );
-  });
+  const confirmDate = (date, oddness) =>
+    ask({
+      icon: 'calendar-question',
+      tone: 'yellow',
+      title: t('schedule.form.odd.title', {date: f.fullDate(date)}),
+      text: t(`schedule.form.odd.${oddness}`),
+      cancelLabel: t('schedule.form.odd.change'),
+      confirmLabel: t('schedule.form.odd.confirm'),
+    });
 
+  /** Says whether it saved. */
   async function submit(typed) {
-    const fields = {...typed, ...readShift(typed, org, now).times};
-    await save(
-      saveShift(
-        exists
-          ? {id: shift.id, ...changedFields(shift, fields)}
-          : {...fields, clientId},
-      ),
+    const {date} = typed.times.start;
+    const hasMoved = !weekAround(org, values.times.start.date).dates.includes(
+      date,
     );
-    toast.success(t('schedule.form.saved'));
+    const oddness = (hasMoved || !opened) && oddnessOf(date, today);
+    if (oddness && !(await confirmDate(date, oddness))) return false;
+
+    const shifts = shiftsOf(typed, org, now, clientId);
+    // A draft that was deleted meanwhile comes back as a draft.
+    const draft = opened ? opened.draft : typed.draft;
+    await save(
+      shift
+        ? saveShift(editOf(shift, shifts[0]))
+        : addShifts({shifts: shifts.map(each => ({...each, draft}))}),
+    );
+    toast.success(
+      t(hasMoved ? 'schedule.form.savedFor' : 'schedule.form.saved', {
+        count: shifts.length,
+        day: f.day(date),
+      }),
+    );
+    return true;
   }
 
   const deleteAction = {
     icon: 'trash-can-outline',
     label: t('schedule.delete.action'),
-    onPress: () => setConfirming(true),
+    onPress: () => setDeleting(shift),
   };
+
+  function renderFields({values: typed, isSubmitting}) {
+    const week = weekAround(org, typed.times.start.date);
+    const dates = datesOf(typed, org);
+    const isLeaving =
+      isSubmitting || deleting || deleted || !navigation.isFocused();
+    return (
+      <>
+        {opened && !isLeaving ? (
+          <ChangedNotice opened={opened} shift={shift} />
+        ) : null}
+        {shift?.draft ? (
+          <Notice icon="pencil-outline" text={t('schedule.form.isDraft')} />
+        ) : null}
+        <ShiftPlace isNew={!opened} hasPickedSite={Boolean(params.siteId)} />
+        <LeaveNotice userId={typed.userId} dates={dates} />
+        <ShiftTimes meaning={readShift(typed.times, org, now)} />
+        {opened ? null : <ShiftDays week={week} dates={dates} />}
+        <TextField
+          name="note"
+          multiline
+          label={t('schedule.form.note')}
+          placeholder={t('schedule.form.noteExample')}
+        />
+        {opened ? null : <DraftField week={week} isOn={typed.draft} />}
+      </>
+    );
+  }
 
   return (
     <>
       <FormScreen
-        title={shift ? t('schedule.form.edit') : t('schedule.form.add')}
-        actions={exists ? [deleteAction] : []}
+        title={opened ? t('schedule.form.edit') : t('schedule.form.add')}
+        actions={shift ? [deleteAction] : []}
         initialValues={values}
-        schema={schema}
+        latestValues={shift && valuesOf(shift, org)}
+        schema={shiftSchema(org, now, f)}
         guard={!deleted}
-        onSubmit={submit}>
-        {form => (
-          <>
-            {shift && !exists && !confirming && !deleted ? (
-              <Notice tone="yellow" text={t('schedule.form.gone')} />
-            ) : null}
-            <ShiftPlace isNew={!shift} />
-            <ShiftTimes meaning={readShift(form.values, org, now)} />
-            <TextField
-              name="note"
-              multiline
-              label={t('schedule.form.note')}
-              placeholder={t('schedule.form.noteExample')}
-            />
-          </>
-        )}
+        onSubmit={submit}
+        onSaved={isSaved => isSaved && navigation.goBack()}>
+        {renderFields}
       </FormScreen>
-      {confirming ? (
+      <ConfirmSheet visible={Boolean(question)} {...question} />
+      {deleting ? (
         <DeleteShiftSheet
-          shift={shift}
-          onClose={() => setConfirming(false)}
+          shift={deleting}
+          onClose={() => setDeleting(null)}
           onDeleted={() => setDeleted(true)}
         />
       ) : null}

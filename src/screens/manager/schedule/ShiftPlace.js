@@ -1,6 +1,7 @@
 import {can} from '@punchwell/rules/access';
 import {assignedSites} from '@punchwell/rules/geofence';
 import {useFormikContext} from 'formik';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
@@ -21,11 +22,12 @@ export function siteFor(person, sitesById, siteId) {
   return site?.id ?? null;
 }
 
-/** The form's `userId`, `siteId` and `jobId`. */
-export default function ShiftPlace({isNew}) {
+/** The form's `userId`, `siteId` and `jobId`. A new shift's site follows its person until one is picked. */
+export default function ShiftPlace({isNew, hasPickedSite}) {
   const {t} = useTranslation();
   const {values, initialValues, setFieldValue, setFieldError} =
     useFormikContext();
+  const [isPicked, setPicked] = useState(hasPickedSite);
   const me = useSelector(selectMe);
   const users = useSelector(selectUsers);
   const sites = useSelector(selectSites);
@@ -41,6 +43,7 @@ export default function ShiftPlace({isNew}) {
   function suggestPlace(userId) {
     if (!users[userId].jobIds.includes(values.jobId))
       setFieldValue('jobId', null);
+    if (isPicked) return;
     setFieldValue('siteId', siteFor(users[userId], sites, values.siteId));
     setFieldError('siteId', undefined);
   }
@@ -58,9 +61,19 @@ export default function ShiftPlace({isNew}) {
         name="siteId"
         label={t('schedule.form.site')}
         options={places}
+        onChange={() => setPicked(true)}
         emptyText={t('schedule.noSite')}
       />
-      {person?.active && site && !person.siteIds.includes(site.id) ? (
+      {site?.retired ? (
+        <Notice
+          tone="yellow"
+          text={t('schedule.form.retired', {site: site.name})}
+        />
+      ) : null}
+      {person?.active &&
+      site &&
+      !site.retired &&
+      !person.siteIds.includes(site.id) ? (
         <Notice
           tone="yellow"
           text={t('schedule.form.notAssigned', {

@@ -36,14 +36,17 @@ function Length({times, points, timeZone}) {
   );
 }
 
-/** The form's `start` and `end`, given what `readShift` makes of them. */
+/** The form's `times`, given what `readShift` makes of them. */
 export default function ShiftTimes({meaning}) {
   const {t} = useTranslation();
   const form = useFormikContext();
 
   function change(typed) {
-    form.setValues(before => ({...before, ...withChange(before, typed)}));
-    ENDS.forEach(name => form.setFieldError(name, undefined));
+    form.setValues(before => ({
+      ...before,
+      times: withChange(before.times, typed),
+    }));
+    ['times', 'days'].forEach(name => form.setFieldError(name, undefined));
     form.setStatus(undefined);
   }
 
@@ -52,7 +55,7 @@ export default function ShiftTimes({meaning}) {
       {ENDS.map(name => (
         <PunchField
           key={name}
-          name={name}
+          name={`times.${name}`}
           labels={{
             field: t(`schedule.form.${name}`),
             date: t(`schedule.form.${name}Date`),

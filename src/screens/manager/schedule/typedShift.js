@@ -7,7 +7,8 @@ import {
   typedTime,
 } from '@screens/timesheets/times/typedTimes';
 
-// The form holds `start` and `end` as typed times (see typedTimes.js).
+// The form holds `start` and `end` as typed times (see typedTimes.js). They are one value, `times`,
+// so that one manager's start is never joined to another's end.
 
 const onDate = ({time}, date) => ({...blankTime(date), time});
 

@@ -1,0 +1,89 @@
+import {addDays} from '@punchwell/rules/calendar';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import WeekStepper from '@components/controls/WeekStepper';
+import Notice from '@components/feedback/Notice';
+import WeekNotHere from '@components/feedback/WeekNotHere';
+import Field from '@components/inputs/Field';
+import Sheet from '@components/sheets/Sheet';
+import SheetActions from '@components/sheets/SheetActions';
+import useAction from '@hooks/useAction';
+import useSave from '@hooks/useSave';
+import useToday from '@hooks/useToday';
+import {useCopyWeekMutation} from '@redux/endpoints/schedule';
+import {toast} from '@utils/toast';
+import {joinFacts} from '@utils/wording';
+import {useWeekOfShifts} from '../useScheduleWeek';
+
+/** An empty or a future `week` is offered a copy of the one before. Any other is copied to the next. */
+export default function CopySheet({
+  week,
+  scope,
+  whose,
+  isEmpty,
+  onCopied,
+  onClose,
+}) {
+  const {t} = useTranslation();
+  const save = useSave();
+  const today = useToday();
+  const [copyWeek] = useCopyWeekMutation();
+  const fills = isEmpty || week.from > today;
+  const [fromDate, setFromDate] = useState(addDays(week.from, fills ? -7 : 0));
+  const [toDate, setToDate] = useState(addDays(week.from, fills ? 0 : 7));
+  const source = useWeekOfShifts(fromDate, scope);
+  const target = useWeekOfShifts(toDate, scope);
+  const [from, to] = [source.week.from, target.week.from];
+  const count = source.editable.length;
+  const problem =
+    (from === to && 'refusals.copy_same_week') ||
+    (target.week.to < today && 'schedule.copy.over') ||
+    (count === 0 && 'schedule.copy.nothing');
+
+  const {run, busy, error} = useAction(async () => {
+    const result = await save(copyWeek({from, to, ...scope, skipPast: true}));
+    if (result.skipped.length === 0) {
+      toast.success(t('schedule.copy.done', {count: result.count}));
+    }
+    onCopied(to, result);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      title={joinFacts(t('schedule.copy.title'), whose)}
+      locked={busy}
+      footer={
+        <SheetActions
+          busy={busy}
+          error={error}
+          disabled={Boolean(problem) || !source.isHere}
+          confirmLabel={
+            problem
+              ? t('schedule.copy.plain')
+              : t('schedule.copy.action', {count})
+          }
+          onCancel={onClose}
+          onConfirm={run}
+        />
+      }>
+      <Field label={t('schedule.copy.from')}>
+        <WeekStepper from={from} onChange={setFromDate} />
+      </Field>
+      <Field label={t('schedule.copy.to')}>
+        <WeekStepper from={to} onChange={setToDate} />
+      </Field>
+      {source.isHere ? (
+        <Notice
+          aria-live="polite"
+          tone={problem ? 'yellow' : 'blue'}
+          text={t(problem || 'schedule.copy.text')}
+        />
+      ) : (
+        <WeekNotHere range={source.range} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,81 @@
+import {useTranslation} from 'react-i18next';
+import Cautions from '@components/feedback/Cautions';
+import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import useFormats from '@hooks/useFormats';
+import useNow from '@hooks/useNow';
+import useSave from '@hooks/useSave';
+import useTrouble from '@hooks/useTrouble';
+import {
+  useDiscardDraftsMutation,
+  usePublishDraftsMutation,
+} from '@redux/endpoints/schedule';
+import {toast} from '@utils/toast';
+import {joinFacts} from '@utils/wording';
+
+/** What both sheets say about their drafts, and the way to send `count` of them to the server. */
+function useDrafts({week: {from, to}, scope, whose}, count, mutate) {
+  const f = useFormats();
+  const save = useSave();
+  return {
+    which: joinFacts(f.dateRange(from, to), whose),
+    send: () => save(mutate({from, to, ...scope, count})),
+  };
+}
+
+/** Of a week's `drafts`, those that are `ready` can be worked. */
+export function PublishSheet({drafts, ready, onClose, ...about}) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const troubleWith = useTrouble();
+  const count = ready.length;
+  const {which, send} = useDrafts(about, count, usePublishDraftsMutation()[0]);
+  const people = new Set(ready.map(({userId}) => userId)).size;
+  const cautions = Object.entries({
+    held: drafts.length - count,
+    unassigned: ready.filter(troubleWith).length,
+    over: ready.filter(({end}) => end <= now).length,
+  })
+    .filter(([, number]) => number > 0)
+    .map(([key, number]) => t(`schedule.publish.${key}`, {count: number}));
+
+  async function publish() {
+    await send();
+    toast.success(t('schedule.publish.done', {count}));
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      icon="calendar-check-outline"
+      title={t('schedule.publish.title', {count})}
+      text={`${which}\n${t('schedule.publish.text', {count: people})}`}
+      confirmLabel={t('schedule.publish.confirm')}
+      onConfirm={publish}
+      onClose={onClose}>
+      <Cautions lines={cautions} />
+    </ConfirmSheet>
+  );
+}
+
+export function DiscardSheet({drafts: {length: count}, onClose, ...about}) {
+  const {t} = useTranslation();
+  const {which, send} = useDrafts(about, count, useDiscardDraftsMutation()[0]);
+
+  async function discard() {
+    await send();
+    toast.success(t('schedule.discard.done', {count}));
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      danger
+      icon="trash-can-outline"
+      title={t('schedule.discard.title', {count})}
+      text={`${which}\n${t('schedule.discard.text')}`}
+      confirmLabel={t('schedule.discard.confirm')}
+      onConfirm={discard}
+      onClose={onClose}
+    />
+  );
+}
