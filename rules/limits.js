@@ -11,6 +11,8 @@ export const LIMITS = {
   siteIds: {max: 200},
   jobIds: {max: 100},
   holders: {max: 20000},
+  importRows: {max: 20000},
+  importBytes: {max: 10 * 1024 * 1024},
   breaks: {max: 50},
   tries: {max: 20},
   overtimeDailyHours: {min: 0, max: 24},

@@ -66,6 +66,7 @@ export function buildServer({
   faceMatcher,
   files,
   fonts,
+  readStaffList,
   socketAdapter,
   clock,
   tls,
@@ -75,6 +76,7 @@ export function buildServer({
   const app = createHttp({settings, tls, log, clock, isSecure});
 
   const ctx = {settings, store, mailer, faceMatcher, files, fonts, clock, log};
+  ctx.readStaffList = readStaffList;
   ctx.cipher = createCipher(settings.DATA_KEY);
   ctx.jobs = createJobs(log);
   ctx.queues = createQueues(settings);

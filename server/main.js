@@ -4,6 +4,7 @@ import {createFaceMatcher} from './adapters/face/matcher.js';
 import {PlatformError} from './adapters/face/platform.js';
 import {createFiles} from './adapters/files.js';
 import {createMailer} from './adapters/mail.js';
+import {readStaffListInThread} from './adapters/staffList/thread.js';
 import {buildServer} from './app.js';
 import {createPostgresRelay} from './events/postgresRelay.js';
 import {createLog} from './log.js';
@@ -50,6 +51,7 @@ async function start() {
     faceMatcher,
     files,
     fonts,
+    readStaffList: readStaffListInThread,
     socketAdapter: relay.adapter,
     clock: {now: () => new Date().toISOString()},
     tls: settings.TLS_CERT_FILE ? readTls(settings) : undefined,

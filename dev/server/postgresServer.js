@@ -1,4 +1,5 @@
 import {createFiles} from '../../server/adapters/files.js';
+import {readStaffListInThread} from '../../server/adapters/staffList/thread.js';
 import {createPostgresRelay} from '../../server/events/postgresRelay.js';
 import {createLog} from '../../server/log.js';
 import {fonts} from '../../server/features/privacy/web/pages/fonts.js';
@@ -29,6 +30,7 @@ export async function startPostgresServer({
     const server = await startMemoryServer({
       files: FILES_DIR && createFiles(FILES_DIR),
       fonts,
+      readStaffList: readStaffListInThread,
       socketAdapter: relay?.adapter,
       ...parts,
       settings,

@@ -1,3 +1,4 @@
+import {readStaffList} from '../../server/adapters/staffList/read.js';
 import {buildServer} from '../../server/app.js';
 import {DEFAULT_SETTINGS} from '../../server/settings.js';
 import {createFakeMatcher} from '../face/fakeMatcher.js';
@@ -39,6 +40,7 @@ export function buildWithStandIns({
     faceMatcher,
     files,
     fonts,
+    readStaffList,
     ...parts,
   });
   checkResponses(app);

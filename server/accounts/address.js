@@ -29,6 +29,6 @@ export async function changeAddress(ctx, w, person, email, {proved} = {}) {
   await refuseTakenEmail(w.tx, w.orgId, email);
   const sealedEmail = ctx.cipher.seal(email);
   await noteAccessChange(w, person.id, 'address', {sealedEmail, proved});
-  await inheritPay(ctx, w, {...person, email});
+  await inheritPay(ctx, w, [{...person, email}]);
   return moveAddress(ctx, w, person, email, {proved});
 }

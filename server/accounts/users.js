@@ -9,15 +9,18 @@ export async function refuseTakenEmail(db, orgId, email) {
   }
 }
 
-async function assignSites({tx}, people) {
-  if (people.length === 0) return;
-  await tx.remove('userSites', {userId: people.map(({id}) => id)});
-  await tx.append(
+const addSites = ({tx}, people) =>
+  tx.append(
     'userSites',
     people.flatMap(({id: userId, siteIds}) =>
       siteIds.map((siteId, position) => ({userId, siteId, position})),
     ),
   );
+
+async function assignSites(w, people) {
+  if (people.length === 0) return;
+  await w.tx.remove('userSites', {userId: people.map(({id}) => id)});
+  await addSites(w, people);
 }
 
 const newUser = (w, fields) => ({
@@ -46,6 +49,17 @@ export async function insertUser(w, {siteIds = [], ...fields}) {
   const user = await w.insert('users', newUser(w, fields));
   await assignSites(w, [{id: user.id, siteIds}]);
   return {...user, siteIds};
+}
+
+/** Issues any number of accounts at once, with addresses that are known to be free. */
+export async function insertUsers(w, people) {
+  const users = people.map(fields => newUser(w, {id: randomUUID(), ...fields}));
+  await w.insertMany(
+    'users',
+    users.map(({siteIds, ...fields}) => fields),
+  );
+  await addSites(w, users);
+  return users;
 }
 
 /** Changes a person, and their sites too if `siteIds` is given. */

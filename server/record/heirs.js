@@ -34,11 +34,17 @@ export async function forgetPaidPerson({store, files}, orgId, id) {
 }
 
 /** Someone added since a restore, at a lost person's address, takes over their pay and payslips. */
-export async function inheritPay(ctx, w, person) {
-  const {id: heirId, orgId, createdAt} = person;
-  const waiting = {orgId, heirId: null, lostAt: {lte: createdAt}};
-  for (const lost of await w.tx.list('lostPeople', waiting)) {
-    if ((await filedHolder(ctx, lost)) !== holderOf(ctx, person)) continue;
+export async function inheritPay(ctx, w, people) {
+  const {orgId} = w;
+  const waiting = await w.tx.list('lostPeople', {orgId, heirId: null});
+  if (waiting.length === 0) return;
+  const byHolder = new Map(
+    people.map(each => [holderOf(ctx, {...each, orgId}), each]),
+  );
+  for (const lost of waiting) {
+    const heir = byHolder.get(await filedHolder(ctx, lost));
+    if (!heir || heir.createdAt < lost.lostAt) continue;
+    const heirId = heir.id;
     await w.tx.update('lostPeople', {id: lost.id}, {heirId});
     const paid = await paidToLost(w.tx, orgId, {id: lost.id});
     const own = paid.map(line => ({...line, userId: heirId}));

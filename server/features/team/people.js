@@ -105,7 +105,7 @@ async function issueAccount(ctx, w, {locale}, fields) {
     locale: fields.locale ?? locale,
     neverSignedIn: true,
   });
-  await inheritPay(ctx, w, person);
+  await inheritPay(ctx, w, [person]);
   return invitePerson(ctx, w, person);
 }
 

@@ -19,6 +19,7 @@ import {
 } from '../../http/schemas.js';
 import {OWN_RULES, SHAPES} from '../../http/shapes.js';
 import {confirmOwnAddress} from './addresses.js';
+import importRoutes from './import/routes.js';
 import {addPerson, changePerson, listPeople} from './people.js';
 import {addSite, changeSite, listSites} from './sites.js';
 
@@ -49,6 +50,8 @@ const SITE = {
 };
 
 export default async function teamRoutes(app, {ctx}) {
+  app.register(importRoutes, {ctx});
+
   app.get(
     '/people',
     {

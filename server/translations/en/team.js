@@ -52,5 +52,33 @@ export default {
     what: 'Whoever runs {{url}} has moved your account at {{org}} to another email address. {{email}} no longer signs in to it. Any face photos have been erased, so that nobody else can see them.',
     next: 'If you didn’t ask for this, tell them.',
   },
+  import: {
+    skipped: {
+      not_a_person: 'A total, a heading or a note.',
+      left: 'They no longer work here.',
+      no_name: 'It has no name.',
+      bad_name:
+        'The name is too long, has no letters, or has characters that can’t be read.',
+      bad_email: '“{{value}}” isn’t an email address.',
+      bad_payroll_id:
+        '“{{value}}” isn’t a payroll ID. Format that column as text.',
+      id_repeated: 'Row {{other}} gives this payroll ID to someone else.',
+      email_repeated:
+        'Row {{other}} gives this email to someone else. Each person needs their own, or none.',
+      id_taken: 'This payroll ID belongs to {{name}}.',
+      email_taken: 'This email belongs to {{name}}.',
+      id_elsewhere:
+        'The payroll ID that {{name}} has now is on another row. Check that the columns line up.',
+      listed_twice: 'Row {{other}} is already {{name}}.',
+      name_shared:
+        'Several people have this name. Add a payroll ID or an email to tell them apart.',
+      deactivated: 'Their account is deactivated. Reactivate it on their page.',
+    },
+    notes: {
+      email_kept:
+        'The list has another email, which isn’t used. Change it on their page.',
+      namesake: 'Someone else has the same name.',
+    },
+  },
   privacy: 'What Punchwell keeps, and who can see it: {{url}}/privacy',
 };

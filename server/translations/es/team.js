@@ -52,5 +52,33 @@ export default {
     what: 'Quien administra {{url}} pasó tu cuenta en {{org}} a otro correo. {{email}} ya no sirve para iniciar sesión. Tus fotos del rostro se borraron para que nadie más pueda verlas.',
     next: 'Si no lo pediste, avísale.',
   },
+  import: {
+    skipped: {
+      not_a_person: 'Es un total, un encabezado o una nota.',
+      left: 'Ya no trabaja aquí.',
+      no_name: 'No tiene nombre.',
+      bad_name:
+        'El nombre es demasiado largo, no tiene letras o tiene caracteres ilegibles.',
+      bad_email: '“{{value}}” no es una dirección de correo.',
+      bad_payroll_id:
+        '“{{value}}” no es un ID de nómina. Da formato de texto a esa columna.',
+      id_repeated: 'La fila {{other}} da este ID de nómina a otra persona.',
+      email_repeated:
+        'La fila {{other}} da este correo a otra persona. Cada quien necesita el suyo, o ninguno.',
+      id_taken: 'Este ID de nómina es de {{name}}.',
+      email_taken: 'Este correo es de {{name}}.',
+      id_elsewhere:
+        'El ID de nómina que {{name}} tiene ahora está en otra fila. Revisa que las columnas coincidan.',
+      listed_twice: 'La fila {{other}} ya corresponde a {{name}}.',
+      name_shared:
+        'Varias personas tienen este nombre. Agrega un ID de nómina o un correo para distinguirlas.',
+      deactivated: 'Su cuenta está desactivada. Reactívala en su página.',
+    },
+    notes: {
+      email_kept:
+        'La lista tiene otro correo, que no se usa. Cámbialo en su página.',
+      namesake: 'Otra persona tiene el mismo nombre.',
+    },
+  },
   privacy: 'Qué guarda Punchwell y quién puede verlo: {{url}}/privacy',
 };

@@ -1,4 +1,4 @@
-import {newEmail} from '../../support/index.js';
+import {form, newEmail} from '../../support/index.js';
 import {MANAGERS_ONLY, SEE_HOURS, SHARED, namingNobody} from '../outcomes.js';
 import {about, addRecords} from '../records.js';
 
@@ -11,6 +11,12 @@ export default {
     outcomes: {...MANAGERS_ONLY, outsider: {employee: 'site_unknown'}},
     arrange: ({site}) => ({
       body: {name: 'Luis', email: newEmail(), siteIds: [site.id]},
+    }),
+  },
+  'POST /people/import': {
+    outcomes: {...MANAGERS_ONLY, outsider: {employee: 'site_unknown'}},
+    arrange: ({site}) => ({
+      body: form({text: `Name,Email\nLuis,${newEmail()}`, siteIds: site.id}),
     }),
   },
   'PATCH /people/:id': {

@@ -1,0 +1,121 @@
+import {workDateOf} from '@punchwell/rules/payRules';
+import {hasNames} from '@punchwell/rules/peopleImport';
+import {Refusal} from '@punchwell/rules/refusal';
+import {lockPermitted} from '../../../access/guard.js';
+import {noteAccountChanges} from '../../../accounts/accessChanges.js';
+import {withAlias} from '../../../accounts/aliases.js';
+import {insertUsers, updateUsers} from '../../../accounts/users.js';
+import {inheritPay} from '../../../record/heirs.js';
+import {resendName} from '../../../record/names.js';
+import {invitePeople} from '../invitations.js';
+import {assignable} from '../sites.js';
+import {describeImport} from './answer.js';
+import {planImport} from './plan.js';
+
+const CHANGEABLE = [
+  'id',
+  'name',
+  'firstName',
+  'lastName',
+  'payrollId',
+  'aliases',
+  'siteIds',
+  'jobIds',
+];
+
+async function readList(
+  ctx,
+  {id, orgId},
+  {file, text, sheet, hasHeadings, columns},
+) {
+  if (!file && !text) throw new Refusal('field_required', {field: 'file'});
+  const org = await ctx.store.get('orgs', {id: orgId});
+  const today = workDateOf(org, ctx.clock.now());
+  const usesJobs = await ctx.store.get('jobs', {orgId, retired: false});
+  const leftOut = usesJobs ? [] : ['jobs'];
+  return ctx.queues.reports(id, () =>
+    ctx.readStaffList({
+      file,
+      text,
+      sheet,
+      hasHeadings,
+      columns,
+      today,
+      leftOut,
+    }),
+  );
+}
+
+const planFor = async ({tx, orgId}, {rows}, {siteIds = []}) =>
+  planImport(rows, {
+    siteIds: await assignable({tx, orgId}, siteIds),
+    users: await tx.list('users', {orgId, erasedAt: null}),
+    sites: await tx.list('sites', {orgId}),
+    jobs: await tx.list('jobs', {orgId}),
+  });
+
+async function saveChanges(w, manager, people) {
+  const changes = people
+    .filter(({user, fields}) => user && Object.keys(fields).length > 0)
+    .map(({user, fields}) => ({
+      before: user,
+      after: {...user, ...withAlias(user, fields, manager)},
+    }));
+  await updateUsers(
+    w,
+    changes.map(({after}) =>
+      Object.fromEntries(CHANGEABLE.map(name => [name, after[name]])),
+    ),
+  );
+  await noteAccountChanges(w, changes, manager.id);
+  const renamed = changes.filter(
+    ({before, after}) => before.name !== after.name,
+  );
+  if (renamed.length > 0)
+    await resendName(
+      w,
+      renamed.map(({after}) => after.id),
+    );
+}
+
+async function saveNew(ctx, w, people, {locale, invite}) {
+  const added = people.filter(({user}) => !user);
+  const users = await insertUsers(
+    w,
+    added.map(({fields}) => ({...fields, locale, neverSignedIn: true})),
+  );
+  added.forEach((person, at) => (person.id = users[at].id));
+  await inheritPay(ctx, w, users);
+  return invite ? (await invitePeople(ctx, w, users)).length : 0;
+}
+
+/**
+ * Previews a staff list, or saves it in one write. That write makes its own plan, so a retry or a
+ * second manager finds the people already there.
+ */
+export async function importPeople(ctx, {user, session, language}, asked) {
+  const list = await readList(ctx, user, asked);
+  const {orgId} = user;
+  if (asked.preview) {
+    const plan = await ctx.store.snapshot(tx =>
+      planFor({tx, orgId}, list, asked),
+    );
+    return describeImport(list, plan, language);
+  }
+  if (list.isGuess) throw new Refusal('import_no_headings');
+
+  const saved = await ctx.write(orgId, async w => {
+    const manager = await lockPermitted(ctx, w.tx, session, 'managePeople');
+    const plan = await planFor(w, list, asked);
+    if (plan.people.length === 0 && !hasNames(list.columns)) {
+      throw new Refusal('import_no_headings');
+    }
+    await saveChanges(w, manager, plan.people);
+    const {locale = manager.locale, invite} = asked;
+    return {
+      ...plan,
+      invited: await saveNew(ctx, w, plan.people, {locale, invite}),
+    };
+  });
+  return describeImport(list, saved, language);
+}

@@ -1,0 +1,114 @@
+import {fullName} from '@punchwell/rules/names';
+import {plainWords} from '@punchwell/rules/words';
+import {
+  MOST_NAMESAKES,
+  addTo,
+  areApart,
+  haveOtherIds,
+  idKey,
+  isWithin,
+  nameKey,
+} from './merging.js';
+
+const namesOf = user => [user.name, fullName(user)].filter(Boolean);
+
+const sharesWord = (a, b) =>
+  plainWords(a).some(word => plainWords(b).includes(word));
+
+/** A family may share a mailbox, so the first names must be alike: "Sam" and "Samuel". */
+function sharesFirstName(a, b) {
+  const [[x = ''], [y = '']] = [a, b].map(plainWords);
+  return x.startsWith(y) || y.startsWith(x);
+}
+
+const couldBe = (listed, user, test) =>
+  !listed.name ||
+  namesOf(user).some(
+    name =>
+      test(listed.name, name) ||
+      isWithin(listed.name, name) ||
+      isWithin(name, listed.name),
+  );
+
+const skip = (reason, details) => ({skip: {reason, details}});
+
+/**
+ * Finds each listed person among the `users`: by payroll id, then address, then a name that nobody
+ * shares. Gives each a `user`, a `skip`, or neither if they are new.
+ *
+ * Hours follow an account, so a row that may be someone else's never changes one.
+ */
+export function matchPeople(listedPeople, users) {
+  const indexOn = keyOf =>
+    new Map(users.filter(keyOf).map(user => [keyOf(user), user]));
+  const [byId, byEmail] = [indexOn(idKey), indexOn(user => user.email)];
+  const listedIds = new Set(listedPeople.map(idKey).filter(Boolean));
+  const claims = new Map();
+
+  function claim(listed, user) {
+    if (claims.has(user))
+      return skip('listed_twice', {
+        name: user.name,
+        other: claims.get(user).rows[0],
+      });
+    claims.set(user, listed);
+    return user.active ? {user} : skip('deactivated');
+  }
+
+  function byIdentifiers(listed) {
+    const [withId, withEmail] = [
+      byId.get(idKey(listed)),
+      byEmail.get(listed.email),
+    ];
+    if (withId && withId === withEmail) return claim(listed, withId);
+    if (withId) {
+      if (!couldBe(listed, withId, sharesWord))
+        return skip('id_taken', {name: withId.name});
+      return withEmail
+        ? skip('email_taken', {name: withEmail.name})
+        : claim(listed, withId);
+    }
+    if (!withEmail) return null;
+    if (!couldBe(listed, withEmail, sharesFirstName))
+      return skip('email_taken', {name: withEmail.name});
+    const isMixedUp =
+      haveOtherIds(listed, withEmail) && listedIds.has(idKey(withEmail));
+    return isMixedUp
+      ? skip('id_elsewhere', {name: withEmail.name})
+      : claim(listed, withEmail);
+  }
+
+  const found = listedPeople.map(byIdentifiers);
+
+  const [unclaimed, unmatched] = [new Map(), new Map()];
+  for (const user of users.filter(each => !claims.has(each))) {
+    new Set(namesOf(user).map(nameKey)).forEach(key =>
+      addTo(unclaimed, key, user),
+    );
+  }
+  listedPeople.forEach(
+    (listed, at) => found[at] || addTo(unmatched, nameKey(listed.name), listed),
+  );
+
+  function byName(listed) {
+    if (!listed.name) return skip('no_name');
+    const key = nameKey(listed.name);
+    const namesakes = unclaimed.get(key) ?? [];
+    if (namesakes.length === 1 && unmatched.get(key).length === 1) {
+      const [user] = namesakes;
+      return haveOtherIds(listed, user)
+        ? {hasNamesake: true}
+        : claim(listed, user);
+    }
+    if (
+      namesakes.slice(0, MOST_NAMESAKES).some(user => !areApart(listed, user))
+    )
+      return skip('name_shared');
+    return {hasNamesake: namesakes.length > 0 || unmatched.get(key).length > 1};
+  }
+
+  return listedPeople.map((listed, at) => ({
+    listed,
+    ...(found[at] ?? byName(listed)),
+  }));
+}

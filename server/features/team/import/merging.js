@@ -1,0 +1,104 @@
+import {comparableId} from '@punchwell/rules/names';
+import {plainWords} from '@punchwell/rules/words';
+
+/** A name's words in order of the alphabet, so that "Ruiz Ana" is "Ana Ruiz". */
+export const nameKey = name =>
+  plainWords(name.replace(/['’ʼ]/g, '')).sort().join(' ');
+
+export const idKey = ({payrollId}) =>
+  payrollId ? comparableId(payrollId) : null;
+
+const differ = (a, b) => Boolean(a && b) && a !== b;
+
+export const haveOtherIds = (a, b) => differ(idKey(a), idKey(b));
+
+/** Whether a payroll id or an address shows that these are two people. */
+export const areApart = (a, b) =>
+  haveOtherIds(a, b) || differ(a.email, b.email);
+
+/** Whether every word of one name is in the other, as "Ana" is in "Ana Ruiz". */
+export function isWithin(name, other) {
+  const words = nameKey(other).split(' ');
+  return nameKey(name)
+    .split(' ')
+    .every(word => words.includes(word));
+}
+
+export function addTo(index, key, item) {
+  if (index.has(key)) index.get(key).push(item);
+  else index.set(key, [item]);
+}
+
+const areAlike = (a, b) =>
+  !a.name || !b.name || isWithin(a.name, b.name) || isWithin(b.name, a.name);
+
+// Keeps a list quick in which thousands have one name.
+export const MOST_NAMESAKES = 20;
+
+/**
+ * Joins the rows of each person. Answers with `people`, each a row with the `rows` that it stands
+ * for, and with the rows that have a `skip`.
+ */
+export function mergeRows(rows) {
+  const [byId, byEmail, byName] = [new Map(), new Map(), new Map()];
+  const people = [];
+  const skipped = rows.filter(({skip}) => skip);
+
+  /** The person of an earlier row, a reason to skip this one, or nothing if it is someone new. */
+  function place(row) {
+    const [withId, withEmail] = [byId.get(idKey(row)), byEmail.get(row.email)];
+    const taken = (reason, {rows: [other]}) => ({
+      skip: {reason, details: {other}},
+    });
+    if (withId && !areAlike(row, withId)) return taken('id_repeated', withId);
+    if (withEmail && withEmail !== withId) {
+      const isSame =
+        !withId && areAlike(row, withEmail) && !haveOtherIds(row, withEmail);
+      if (!isSame) return taken('email_repeated', withEmail);
+    }
+    if (withId ?? withEmail) return {person: withId ?? withEmail};
+
+    const namesakes = (byName.get(nameKey(row.name)) ?? [])
+      .slice(0, MOST_NAMESAKES)
+      .filter(
+        each => !areApart(row, each) && !differ(row.initial, each.initial),
+      );
+    if (namesakes.length < 2) return {person: namesakes[0]};
+    return row.email || row.payrollId ? {} : {skip: {reason: 'name_shared'}};
+  }
+
+  // Rows that say who they are go first, so that the order of the list makes no difference.
+  const certainty = ({payrollId, email}) =>
+    2 * Boolean(payrollId) + Boolean(email);
+  const usable = rows
+    .filter(({skip}) => !skip)
+    .sort((a, b) => certainty(b) - certainty(a));
+  for (const row of usable) {
+    const {skip, person = {...row, rows: [], sites: [], jobs: []}} = place(row);
+    if (skip) {
+      skipped.push({...row, skip});
+      continue;
+    }
+    if (person.rows.length === 0) {
+      people.push(person);
+      if (row.name) addTo(byName, nameKey(row.name), person);
+    }
+    person.rows.push(row.row);
+    person.sites.push(...row.sites);
+    person.jobs.push(...row.jobs);
+    person.email ??= row.email;
+    person.payrollId ??= row.payrollId;
+    if (
+      row.name.length > person.name.length &&
+      nameKey(row.name) !== nameKey(person.name)
+    ) {
+      const {name, firstName, lastName} = row;
+      Object.assign(person, {name, firstName, lastName});
+      addTo(byName, nameKey(name), person);
+    }
+    if (person.payrollId) byId.set(idKey(person), person);
+    if (person.email) byEmail.set(person.email, person);
+  }
+  people.forEach(person => person.rows.sort((a, b) => a - b));
+  return {people: people.sort((a, b) => a.rows[0] - b.rows[0]), skipped};
+}
