@@ -8,6 +8,13 @@ export function createReminders({controls, disk, clock, onNotification}) {
   const scheduled = () => folder.read('scheduled') ?? [];
   const delivered = () => folder.read('delivered') ?? [];
 
+  function deliver(due) {
+    if (controls.get().notifications === 'granted') {
+      folder.write('delivered', [...delivered(), ...due]);
+      due.forEach(reminder => onNotification(reminder));
+    }
+  }
+
   function fireDue() {
     const now = clock.now();
     const due = scheduled().filter(({at}) => at <= now);
@@ -15,10 +22,7 @@ export function createReminders({controls, disk, clock, onNotification}) {
       return;
     }
     folder.write('scheduled', scheduled().slice(due.length));
-    if (controls.get().notifications === 'granted') {
-      folder.write('delivered', [...delivered(), ...due]);
-      due.forEach(reminder => onNotification(reminder));
-    }
+    deliver(due);
   }
 
   async function status() {
@@ -42,6 +46,7 @@ export function createReminders({controls, disk, clock, onNotification}) {
         .slice(0, MAX_SCHEDULED);
       folder.write('scheduled', nearest);
     },
+    show: async reminder => deliver([reminder]),
     async cancelAll() {
       fireDue();
       folder.remove('scheduled');

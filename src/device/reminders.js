@@ -42,27 +42,44 @@ const asText = text =>
     ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;')
     : text;
 
-async function schedule({id, at, title, body}, exactAlarms) {
+const notificationOf = ({id, title, body}) => ({
+  id,
+  title: asText(title),
+  body: asText(body),
+  android: {
+    channelId: CHANNEL_ID,
+    smallIcon: 'ic_notification',
+    pressAction: {id: 'default'},
+  },
+  ios: {sound: 'default'},
+});
+
+const createChannel = name =>
+  notifee.createChannel({
+    id: CHANNEL_ID,
+    name,
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+
+async function show(reminder, {channelName}) {
+  await createChannel(channelName);
+  await notifee.displayNotification(notificationOf(reminder));
+}
+
+async function schedule(reminder, exactAlarms) {
+  const {at} = reminder;
   // One that is about to fire is left as it was scheduled before.
   if (at <= Date.now() + MARGIN_MS) return;
   // Without the permission Android drops an exact alarm silently. Late is better.
   const type = exactAlarms
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
-  await notifee.createTriggerNotification(
-    {
-      id,
-      title: asText(title),
-      body: asText(body),
-      android: {
-        channelId: CHANNEL_ID,
-        smallIcon: 'ic_notification',
-        pressAction: {id: 'default'},
-      },
-      ios: {sound: 'default'},
-    },
-    {type: TriggerType.TIMESTAMP, timestamp: at, alarmManager: {type}},
-  );
+  await notifee.createTriggerNotification(notificationOf(reminder), {
+    type: TriggerType.TIMESTAMP,
+    timestamp: at,
+    alarmManager: {type},
+  });
 }
 
 async function replaceAll(all, {channelName}) {
@@ -77,12 +94,7 @@ async function replaceAll(all, {channelName}) {
     }
   }
 
-  await notifee.createChannel({
-    id: CHANNEL_ID,
-    name: channelName,
-    importance: AndroidImportance.HIGH,
-    sound: 'default',
-  });
+  await createChannel(channelName);
   // Each is set again, since a force-stop kills alarms but leaves their ids listed.
   const {exactAlarms} = await status();
   const errors = [];
@@ -95,7 +107,7 @@ async function replaceAll(all, {channelName}) {
 // A sync that is still scheduling must not undo the cancelling at sign-out.
 const runExclusive = createMutex();
 
-/** Local notifications. `replaceAll` leaves exactly the nearest future ones scheduled. */
+/** Local notifications. `replaceAll` leaves exactly the nearest future ones scheduled, and `show` rings now. */
 export const reminders = {
   status,
   async request() {
@@ -104,5 +116,6 @@ export const reminders = {
     return status();
   },
   replaceAll: (all, options) => runExclusive(() => replaceAll(all, options)),
+  show: (reminder, options) => runExclusive(() => show(reminder, options)),
   cancelAll: () => runExclusive(() => notifee.cancelAllNotifications()),
 };

@@ -1,3 +1,8 @@
+import {
+  isWorked,
+  minutesLate,
+  shiftArrivedFor,
+} from '@punchwell/rules/attendance';
 import {msBetween} from '@punchwell/rules/calendar';
 import {isLongBreak, isLongEntry} from '@punchwell/rules/flags';
 import {excusesShifts, holdsDate} from '@punchwell/rules/leave';
@@ -16,23 +21,24 @@ export const WORKING = 'working';
 export const ON_BREAK = 'onBreak';
 export const ABSENT = 'absent';
 
-const lastEnded = entries =>
-  entries
-    .filter(({standing, clockOut}) => standing !== 'void' && clockOut)
-    .reduce(
-      (last, entry) => (last?.clockOut > entry.clockOut ? last : entry),
-      null,
-    );
+const selectEntriesByPerson = createSelector([selectEntryList], groupByPerson);
 
-/** By each person's id, the entry that they are working on or else the last that they ended. */
-const selectLatestEntries = createSelector([selectEntryList], entries => {
-  const latest = new Map();
-  for (const [userId, own] of groupByPerson(entries)) {
-    const entry = runningEntry(own) ?? lastEnded(own);
-    if (entry) latest.set(userId, entry);
-  }
-  return latest;
-});
+const selectShiftsByPerson = createSelector([selectShiftList], groupByPerson);
+
+const selectRunningEntries = createSelector([selectEntriesByPerson], entries =>
+  [...entries.values()].map(runningEntry).filter(Boolean),
+);
+
+/** Gives the day of leave, pending or approved, on the date of a shift. */
+const selectLeaveFinder = createSelector(
+  [selectLeaveList, selectOrg],
+  (leave, org) => {
+    const days = new Map(
+      leave.filter(holdsDate).map(day => [day.userId + day.date, day]),
+    );
+    return ({userId, start}) => days.get(userId + workDateOf(org, start)) ?? {};
+  },
+);
 
 function concernOf(entry, now) {
   if (isLongEntry(entry, now)) return 'longEntry';
@@ -46,9 +52,17 @@ function concernOf(entry, now) {
 export const isForgotten = ({concern}) =>
   ['longEntry', 'overran'].includes(concern);
 
-const onTheClock = (latest, now) =>
-  [...latest.values()]
-    .filter(entry => !entry.clockOut)
+function lateMinOf(entry, {entries, shifts, leaveFor}) {
+  const shift = shiftArrivedFor(entry, {
+    entries: entries.get(entry.userId),
+    shifts: shifts.get(entry.userId) ?? [],
+  });
+  const isExpected = shift && leaveFor(shift).status !== 'approved';
+  return isExpected ? minutesLate(shift, shiftStart(entry)) : 0;
+}
+
+const onTheClock = (records, now) =>
+  records.running
     .map(entry => ({
       status: entry.state === 'onBreak' ? ON_BREAK : WORKING,
       userId: entry.userId,
@@ -58,6 +72,7 @@ const onTheClock = (latest, now) =>
       since: shiftStart(entry),
       breakSince: entry.breaks.find(rest => !rest.end)?.start,
       concern: concernOf(entry, now),
+      lateMin: lateMinOf(entry, records),
     }))
     .sort(
       (a, b) => isForgotten(b) - isForgotten(a) || msBetween(a.since, b.since),
@@ -75,17 +90,11 @@ function leaveConcern({status, type}) {
   return null;
 }
 
-function notIn({latest, shifts, leave, users, org}, now) {
-  const days = new Map(
-    leave.filter(holdsDate).map(day => [day.userId + day.date, day]),
-  );
-  const leaveFor = ({userId, start}) =>
-    days.get(userId + workDateOf(org, start)) ?? {};
-  const cameFor = ({userId, start}) =>
-    latest.has(userId) && (latest.get(userId).clockOut ?? now) >= start;
-
-  return shifts
-    .filter(shift => users[shift.userId]?.active && !cameFor(shift))
+function notIn({running, entries, underWay, leaveFor, users}, now) {
+  const atWork = new Set(running.map(({userId}) => userId));
+  return underWay
+    .filter(({userId}) => users[userId]?.active && !atWork.has(userId))
+    .filter(shift => !isWorked(shift, entries.get(shift.userId) ?? [], now))
     .filter(shift => !excusesShifts(leaveFor(shift)))
     .map(shift => ({
       status: ABSENT,
@@ -94,6 +103,7 @@ function notIn({latest, shifts, leave, users, org}, now) {
       jobId: shift.jobId,
       since: shift.start,
       concern: leaveConcern(leaveFor(shift)),
+      lateMin: leaveFor(shift).status ? 0 : minutesLate(shift, now),
     }))
     .sort((a, b) => msBetween(b.since, a.since));
 }
@@ -104,17 +114,18 @@ function notIn({latest, shifts, leave, users, org}, now) {
  */
 export const selectAttendance = createSelector(
   [
-    selectLatestEntries,
+    selectRunningEntries,
+    selectEntriesByPerson,
+    selectShiftsByPerson,
     selectShiftsUnderWay,
-    selectLeaveList,
+    selectLeaveFinder,
     selectUsers,
-    selectOrg,
     (state, now) => now,
   ],
-  (latest, shifts, leave, users, org, now) => [
-    ...onTheClock(latest, now),
-    ...notIn({latest, shifts, leave, users, org}, now),
-  ],
+  (running, entries, shifts, underWay, leaveFor, users, now) => {
+    const records = {running, entries, shifts, underWay, leaveFor, users};
+    return [...onTheClock(records, now), ...notIn(records, now)];
+  },
 );
 
 /** Whether a manager has said which rules apply, and when the organisation pays. */
@@ -125,9 +136,10 @@ export function selectRulesAnswered(state) {
 
 /** Which set-up steps are done, or null once all are or the first hours are in. */
 export const selectSetUp = createSelector(
-  [selectOpenSites, selectTeam, selectRulesAnswered, selectLatestEntries],
-  (sites, team, rules, latest) => {
+  [selectOpenSites, selectTeam, selectRulesAnswered, selectEntryList],
+  (sites, team, rules, entries) => {
     const done = {rules, site: sites.length > 0, person: team.length > 1};
-    return latest.size > 0 || Object.values(done).every(Boolean) ? null : done;
+    const hasHours = entries.some(({standing}) => standing !== 'void');
+    return hasHours || Object.values(done).every(Boolean) ? null : done;
   },
 );

@@ -1,15 +1,10 @@
-import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
-import {excusesShifts} from '@punchwell/rules/leave';
+import {isExcused, isWorked} from '@punchwell/rules/attendance';
 import {shiftsWorkedIn} from '@punchwell/rules/overrun';
-import {workDateOf} from '@punchwell/rules/payRules';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectMyLeave} from './leaveSelectors';
 import {selectCurrentEntry, selectMyEntries} from './punchSelectors';
 import {selectMyShifts} from './scheduleSelectors';
 import {selectOrg} from './selectors';
-
-/** Staying this far into a scheduled shift is only finishing the one before. */
-const HANDOVER_MS = 30 * MINUTE_MS;
 
 /** The last entry that I finished, or null. */
 export const selectLastEntry = state =>
@@ -23,21 +18,18 @@ export const selectNextShift = createSelector(
     selectOrg,
     selectMyShifts,
     selectCurrentEntry,
-    selectLastEntry,
+    selectMyEntries,
     selectMyLeave,
     (state, now) => now,
   ],
-  (org, shifts, current, last, leave, now) => {
+  (org, shifts, current, entries, leave, now) => {
     const running = current ? shiftsWorkedIn(current, shifts) : [];
-    const isWorked = shift =>
+    const isBegun = shift =>
       current
         ? running.includes(shift) || shift.start <= now
-        : last && msBetween(shift.start, last.clockOut) > HANDOVER_MS;
-    const excused = leave.filter(excusesShifts).map(({date}) => date);
+        : isWorked(shift, entries, now);
     const isDue = shift =>
-      shift.end > now &&
-      !isWorked(shift) &&
-      !excused.includes(workDateOf(org, shift.start));
+      shift.end > now && !isBegun(shift) && !isExcused(org, shift, leave);
     return shifts.find(isDue) ?? null;
   },
 );

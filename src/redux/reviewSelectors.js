@@ -1,3 +1,4 @@
+import {isAskedAbout} from '@punchwell/rules/attendance';
 import {needsClockOut} from '@punchwell/rules/corrections';
 import {
   FLAGS,
@@ -7,11 +8,14 @@ import {
   withTimeFlags,
 } from '@punchwell/rules/flags';
 import {byClockIn} from '@punchwell/rules/overtime';
+import {workDateOf} from '@punchwell/rules/payRules';
 import {requestWarnings} from '@punchwell/rules/requestWarnings';
-import {groupBy} from '@punchwell/rules/totals';
+import {groupBy, groupByPerson} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectRevieweeIds} from './accessSelectors';
-import {selectEntryList, selectUsers} from './selectors';
+import {selectLeaveList} from './leaveSelectors';
+import {selectShiftList} from './scheduleSelectors';
+import {listOf, selectEntryList, selectOrg, selectUsers} from './selectors';
 import {
   entryOfRequest,
   isLeave,
@@ -70,15 +74,49 @@ function entriesItem([id, entries]) {
   };
 }
 
+/** An item for each person with shifts that nobody worked. Accepting it marks them absent. */
+const selectMissedItems = createSelector(
+  [selectShiftList, listOf('corrections'), selectLeaveList, selectOrg],
+  (allShifts, corrections, leave, org) => {
+    const pending = {
+      corrections: groupByPerson(corrections.filter(isPending)),
+      leave: groupByPerson(leave.filter(isPending)),
+    };
+    const askedBy = ({userId}) => ({
+      corrections: pending.corrections.get(userId) ?? [],
+      leave: pending.leave.get(userId) ?? [],
+    });
+    const missed = allShifts
+      .filter(({attendance}) => attendance === 'missed')
+      .filter(shift => !isAskedAbout(org, shift, askedBy(shift)))
+      .map(shift => ({...shift, workDate: workDateOf(org, shift.start)}))
+      .sort((a, b) => (a.start < b.start ? -1 : 1));
+    return [...groupByPerson(missed)].map(([userId, shifts]) => ({
+      id: `${userId}/missed`,
+      edition: shifts.map(({id, revision}) => [id, revision]).join(),
+      group: 'missed',
+      userId,
+      shifts,
+      acceptable: true,
+    }));
+  },
+);
+
 /**
- * All that waits for a decision at `now`. An item has a `request` or some `entries`, and an
- * `entry` if it is about one alone. An entry that a request is about is listed only with the
- * request. `edition` changes whenever the item does. Those that are `acceptable` along with others
- * come last.
+ * All that waits for a decision at `now`. An item has a `request`, some `shifts` or some `entries`,
+ * and an `entry` if it is about one alone. An entry or a shift that a request is about is left to
+ * the request. `edition` changes whenever the item does. Those that are `acceptable` along with
+ * others come last.
  */
 export const selectUndecidedItems = createSelector(
-  [selectEntryList, selectRequestList, selectUsers, (state, now) => now],
-  (entries, requests, users, now) => {
+  [
+    selectEntryList,
+    selectRequestList,
+    selectMissedItems,
+    selectUsers,
+    (state, now) => now,
+  ],
+  (entries, requests, missed, users, now) => {
     const nameOf = ({userId}) => users[userId]?.name ?? '';
     const asked = requests
       .filter(isPending)
@@ -93,7 +131,9 @@ export const selectUndecidedItems = createSelector(
       .sort(
         (a, b) => gravity(a) - gravity(b) || nameOf(a).localeCompare(nameOf(b)),
       );
-    return [...asked, ...items].sort((a, b) => a.acceptable - b.acceptable);
+    return [...asked, ...items, ...missed].sort(
+      (a, b) => a.acceptable - b.acceptable,
+    );
   },
 );
 

@@ -1,7 +1,9 @@
+import {isExcused} from '@punchwell/rules/attendance';
 import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {clockOutReminderAt, shiftsWorkedIn} from '@punchwell/rules/overrun';
 import {zoneOfShift} from '@punchwell/rules/shifts';
 import {shiftStart} from '@punchwell/rules/switches';
+import {selectMyLeave} from '@redux/leaveSelectors';
 import {selectCurrentEntry} from '@redux/punchSelectors';
 import {selectMyShifts} from '@redux/scheduleSelectors';
 import {
@@ -18,6 +20,7 @@ function beforeShift({state, t, formatsAt}, {id, start, end, siteId}) {
   const time = f.time(start);
   return {
     id,
+    startsAt: Date.parse(start),
     at: Date.parse(start) - selectMe(state).reminderLeadMin * MINUTE_MS,
     // Spanish counts the hour: "a la 1", "a las 2".
     title: t('schedule.reminder.title', {time, count: parseInt(time, 10)}),
@@ -41,7 +44,10 @@ function toClockOut({t, formatsAt}, entry) {
   };
 }
 
-/** The reminders still to come: one ahead of each shift and meal, and one after the running shift should end. */
+/**
+ * The reminders that are wanted: one ahead of each shift and meal, and one after the running shift
+ * should end. Only a shift's, which has its `startsAt`, is still wanted once its time has passed.
+ */
 export function remindersOf(state, {clock, locale}, t) {
   const formatsAt = start =>
     createFormats({
@@ -57,7 +63,11 @@ export function remindersOf(state, {clock, locale}, t) {
     ...(entry?.overrunsAt ? [toClockOut(parts, entry)] : []),
     ...mealReminders(parts),
     ...shifts
+      .filter(({start}) => Date.parse(start) > clock.now())
       .filter(shift => shift !== clockedInFor)
+      .filter(
+        shift => !isExcused(selectOrg(state), shift, selectMyLeave(state)),
+      )
       .map(shift => beforeShift(parts, shift)),
-  ].filter(({at}) => at > clock.now());
+  ].filter(({at, startsAt = at}) => startsAt > clock.now());
 }

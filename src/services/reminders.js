@@ -1,3 +1,4 @@
+import {selectMyLeave} from '@redux/leaveSelectors';
 import {selectCurrentEntry, selectNeedsEnrolment} from '@redux/punchSelectors';
 import {selectMyShifts} from '@redux/scheduleSelectors';
 import {
@@ -9,6 +10,7 @@ import {
 import {watch} from '@redux/watch';
 import i18n from '@translations/i18n';
 import {remindersOf} from './reminderList';
+import {createReminderLog} from './reminderLog';
 
 const selectSyncing = state => state.connection.syncing;
 const selectEnded = state => state.session.ended;
@@ -16,7 +18,9 @@ const selectLeadMin = state => selectMe(state)?.reminderLeadMin;
 
 /** Keeps the person's reminders scheduled as local notifications. */
 export function createReminders({store, device}) {
+  const log = createReminderLog(device);
   let handedOver = null;
+  let underWay = Promise.resolve();
   let hasAsked = false;
   let cleanups = [];
 
@@ -38,6 +42,13 @@ export function createReminders({store, device}) {
     }
   }
 
+  async function showOverdue(wanted, asking, options) {
+    for (const reminder of await log.overdueAmong(wanted)) {
+      await asking;
+      if (cleanups.length > 0) await device.reminders.show(reminder, options);
+    }
+  }
+
   function schedule() {
     const state = store.getState();
     if (cleanups.length === 0 || !selectHasSynced(state)) {
@@ -46,17 +57,19 @@ export function createReminders({store, device}) {
     const t = i18n.getFixedT(selectLanguage(state));
     const wanted = selectEnded(state) ? [] : remindersOf(state, device, t);
     const channelName = t('schedule.reminder.channel');
-    const summary = JSON.stringify([wanted, channelName]);
+    const coming = wanted.filter(({at}) => at > device.clock.now());
+    const summary = JSON.stringify([coming, channelName]);
     // What fails is tried again after the next sync.
-    if (summary !== handedOver) {
-      handedOver = summary;
+    const replacing =
+      summary !== handedOver &&
       device.reminders
-        .replaceAll(wanted, {channelName})
+        .replaceAll(coming, {channelName})
         .catch(() => (handedOver = null));
-    }
-    if (wanted.length > 0) {
-      askIfDue(state).catch(() => (hasAsked = false));
-    }
+    handedOver = summary;
+    const asking =
+      wanted.length > 0 && askIfDue(state).catch(() => (hasAsked = false));
+    const showing = showOverdue(wanted, asking, {channelName}).catch(() => {});
+    underWay = Promise.all([underWay, replacing, showing]).then(() => {});
   }
 
   /** While the app is away, the phone can lose alarms, or change its zone or its permissions. */
@@ -67,12 +80,19 @@ export function createReminders({store, device}) {
 
   return {
     requestPermission,
-    start() {
+    /** Sets them all again, and resolves once the phone has them. */
+    renew() {
+      scheduleAfresh();
+      return underWay;
+    },
+    async start() {
+      await log.load();
       cleanups = [
         watch(store, selectForeground, isBack => isBack && scheduleAfresh()),
         watch(store, selectSyncing, syncing => syncing || schedule()),
         ...[
           selectMyShifts,
+          selectMyLeave,
           selectCurrentEntry,
           selectLeadMin,
           selectLanguage,
@@ -82,6 +102,6 @@ export function createReminders({store, device}) {
       scheduleAfresh();
     },
     stop: () => cleanups.splice(0).forEach(cleanup => cleanup()),
-    signOut: () => device.reminders.cancelAll(),
+    signOut: () => Promise.all([device.reminders.cancelAll(), log.clear()]),
   };
 }

@@ -53,6 +53,7 @@ export function createReminders() {
       ringDue();
       waiting = all.filter(({at}) => at > Date.now());
     },
+    show: ring,
     async cancelAll() {
       waiting = [];
       const shown = await (await worker())?.getNotifications?.();

@@ -76,9 +76,11 @@ test('a manager doesn’t get a person’s own settings, and nobody gets bookkee
   const {employee, manager} = await server.createTeam();
   const {changes} = await ok(manager.get('/sync'));
   const shown = person => changes.users.find(({id}) => id === person.id);
-  const {reminderLeadMin, locale, faceLearns, ...shared} = await ok(
+  const {reminderLeadMin, locale, faceLearns, ...rest} = await ok(
     employee.get('/me'),
   );
+  const {mailSchedule, mailAnswers, mailWaiting, ...shared} = rest;
+  assert.ok(mailSchedule && mailAnswers && mailWaiting);
   assert.deepEqual([reminderLeadMin, locale, faceLearns], [30, 'en', false]);
   assert.deepEqual(shown(employee), shared);
   assert.deepEqual(shown(manager), await ok(manager.get('/me')));

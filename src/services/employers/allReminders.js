@@ -35,6 +35,10 @@ export function joinReminders(reminders, {loaded, labelOf}) {
         options = given;
         return handOver();
       },
+      async show(reminder, given) {
+        await loaded();
+        await reminders.show(marked([employerId, [reminder]])[0], given);
+      },
       async cancelAll() {
         wanted.delete(employerId);
         await reminders.cancelAll();

@@ -2,6 +2,7 @@ import uuid from 'react-native-uuid';
 import {selectOrg, selectSession, selectUserId} from '@redux/selectors';
 import {languageChosen, languageFollowed} from '@redux/slices/preferences';
 import {watch} from '@redux/watch';
+import {createHolder} from '@utils/holder';
 import {createMutex} from '@utils/mutex';
 import {createRuntime} from '../runtime';
 import {employerOfReminder, joinReminders} from './allReminders';
@@ -19,7 +20,7 @@ const userOf = employer => selectUserId(stateOf(employer));
  * Every employer on this phone, each `{id, url, runtime}`, and which of them is showing. `preset`
  * is the server that the build names, if any. docs/architecture.md describes what they share.
  */
-export function createEmployers({device, preset = null}) {
+export function createEmployers({device, preset = null, after}) {
   const listeners = new Set();
   const runExclusive = createMutex();
   let all = [];
@@ -147,6 +148,7 @@ export function createEmployers({device, preset = null}) {
       .forEach(({runtime}) => runtime.services.sync.now());
 
   async function load() {
+    await after;
     stored = await device.storage.getItem(LIST_KEY);
     const saved = JSON.parse(stored ?? '{}');
     showingId = saved.showingId ?? FIRST;
@@ -200,25 +202,15 @@ export function createEmployers({device, preset = null}) {
   };
 }
 
-const held = new WeakMap();
+const hold = createHolder(({device, apiUrl}, after) =>
+  createEmployers({device, preset: apiUrl, after}),
+);
 
 /**
  * Gives `{employers, release}`. The screens and a background task share one set for as long as
  * either holds it, since two would each send the same queue.
  */
-export function holdEmployers({device, apiUrl}) {
-  if (!held.has(device)) {
-    const employers = createEmployers({device, preset: apiUrl});
-    held.set(device, {employers, holders: 0});
-  }
-  const shared = held.get(device);
-  shared.holders += 1;
-  return {
-    employers: shared.employers,
-    async release() {
-      if (--shared.holders > 0) return;
-      held.delete(device);
-      await shared.employers.close();
-    },
-  };
+export function holdEmployers(parts) {
+  const {held, release} = hold(parts);
+  return {employers: held, release};
 }

@@ -92,6 +92,9 @@ export function createPunchService(runtime) {
       }
     }),
 
+    /** One round of the queue, whatever the phone last said about its network. */
+    sendWaiting: signedIn(({queue}) => queue.send()),
+
     /** Answers `{left}`, the number of punches that are still only on this phone. */
     sendNow: signedIn(sendNow),
 

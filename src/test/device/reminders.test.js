@@ -28,6 +28,7 @@ function setUp(os, {authorizationStatus = 1, alarm = 1} = {}) {
     ANDROID_API_LEVEL: 35,
     getNotificationSettings: settings,
     requestPermission: settings,
+    displayNotification: jest.fn(async () => {}),
     createChannel: jest.fn(async () => {}),
     createTriggerNotification: jest.fn(async (notification, trigger) => {
       scheduled.set(notification.id, {notification, trigger});
@@ -51,6 +52,14 @@ function setUp(os, {authorizationStatus = 1, alarm = 1} = {}) {
 }
 
 describe.each(['ios', 'android'])('on %s', os => {
+  test('one that is overdue is shown at once', async () => {
+    const {reminders, native} = setUp(os);
+    await reminders.show(reminder('late', -MINUTE), {channelName: 'Shifts'});
+    expect(native.displayNotification).toHaveBeenCalledWith(
+      expect.objectContaining({id: 'late', title: 'Shift at 10:00'}),
+    );
+  });
+
   test('a moved shift moves its reminder, and a deleted one loses it', async () => {
     const {replace, scheduled, ids} = setUp(os);
     await replace(

@@ -74,6 +74,15 @@ test.each([
     'the shift goes to someone else',
     ({manager, path}) => manager.api.patch(path, {userId: manager.id}),
   ],
+  [
+    'a sick day is approved',
+    ({manager, employee}) =>
+      manager.api.post('/leave', {
+        type: 'sick',
+        from: '2027-06-10',
+        userIds: [employee.id],
+      }),
+  ],
   ['they sign out', ({phone}) => phone.services.session.signOut()],
   ['their account is deleted', ({employee}) => employee.api.delete('/me')],
   [
@@ -108,8 +117,36 @@ test('it arrives once, with the app closed', async () => {
   expect(phone.device.reminders.delivered()).toHaveLength(1);
 
   await phone.restart();
+  await phone.services.reminders.renew();
   await world.advance({hours: 1});
   expect(phone.device.reminders.delivered()).toHaveLength(1);
+});
+
+test.each([
+  [
+    'the shift is moved to 25 minutes ahead',
+    ({manager, path}) => manager.api.patch(path, {start: at(10, '08:35')}),
+  ],
+  [
+    'the lead is lengthened past it',
+    ({employee}) => employee.api.patch('/me', {reminderLeadMin: 60}),
+  ],
+  [
+    'a shift is added at short notice',
+    ({schedule}) => schedule({start: at(10, '08:20'), end: at(10, '08:50')}),
+  ],
+])('it comes now, and only once, when %s', async (_, act) => {
+  const reminded = await startReminded();
+  const {phone} = reminded;
+  const delivered = () => phone.device.reminders.delivered();
+  await world.setTime(at(10, '08:10'));
+  await act(reminded);
+  await eventually(() => expect(delivered()).toHaveLength(1));
+
+  await phone.restart();
+  await phone.services.sync.now();
+  await phone.services.reminders.renew();
+  expect(delivered()).toHaveLength(1);
 });
 
 test('alarms that the phone lost are set again when the app opens, offline too', async () => {

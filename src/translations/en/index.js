@@ -1,5 +1,6 @@
 import promises from '@punchwell/rules/promises/en';
 import ask from './ask.json';
+import attendance from './attendance.json';
 import auth from './auth.json';
 import clock from './clock.json';
 import common from './common.json';
@@ -24,6 +25,7 @@ import zones from './zones.json';
 
 export default {
   ask,
+  attendance,
   auth,
   clock,
   common,

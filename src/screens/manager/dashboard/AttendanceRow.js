@@ -67,6 +67,7 @@ function AttendanceRow({
   since,
   breakSince,
   concern,
+  lateMin,
 }) {
   const {t} = useTranslation();
   const f = useFormats();
@@ -105,6 +106,13 @@ function AttendanceRow({
           {entryId ? null : (
             <Chip {...look} label={t(`team.status.${status}`)} />
           )}
+          {lateMin > 0 ? (
+            <Chip
+              tone="yellow"
+              icon="clock-alert-outline"
+              label={t('attendance.late', {length: f.duration(lateMin)})}
+            />
+          ) : null}
           {concern ? (
             <Chip
               {...CONCERN_LOOKS[concern]}

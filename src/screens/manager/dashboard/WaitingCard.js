@@ -11,11 +11,14 @@ const ICONS = {
   corrections: 'clock-edit-outline',
   leave: 'calendar-account-outline',
   flagged: 'flag-outline',
+  missed: 'calendar-remove-outline',
   routine: 'playlist-check',
 };
 
 const countOf = (group, items) =>
-  (group === 'flagged' ? items.flatMap(item => item.entries) : items).length;
+  items.flatMap(item =>
+    group === 'flagged' ? item.entries : (item.shifts ?? item),
+  ).length;
 
 /** What is in the review list, by kind. */
 export default function WaitingCard({now}) {

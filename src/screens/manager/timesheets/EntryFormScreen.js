@@ -16,6 +16,7 @@ import {
   useAddEntryMutation,
   useEditEntryMutation,
 } from '@redux/endpoints/timesheets';
+import {selectShift} from '@redux/scheduleSelectors';
 import {selectUsers} from '@redux/selectors';
 import {selectEntry, selectPendingRequestFor} from '@redux/timesheetSelectors';
 import SiteField, {useUsualSiteId} from '@screens/timesheets/times/SiteField';
@@ -53,6 +54,7 @@ function EntryForm({
   entry,
   userId,
   date,
+  shift,
   ending,
   reason: firstReason,
   onReload,
@@ -72,6 +74,7 @@ function EntryForm({
     entry,
     userId,
     date,
+    shift,
     // An entry left open clocks its owner in, which makes sense only for a shift under way.
     mayStayOpen: ({clockIn}, now) =>
       purpose === 'close' ||
@@ -110,8 +113,8 @@ function EntryForm({
       initialValues={{
         ...times.initialValues,
         ...(ending && withoutEnd(entry, times.initialValues)),
-        siteId: entry ? entry.siteId : usualSiteId,
-        jobId: entry?.jobId ?? null,
+        siteId: entry ? entry.siteId : (shift?.siteId ?? usualSiteId),
+        jobId: (entry ?? shift)?.jobId ?? null,
         counts: isHeld,
         reason: ending ? t('timesheets.form.reasons.forgotOut') : firstReason,
       }}
@@ -158,10 +161,12 @@ function EntryForm({
 
 /**
  * Adds an entry, or edits one as it was when the manager opened it, so that nobody's change is
- * overwritten unseen. `ending` asks for the time of a forgotten clock-out.
+ * overwritten unseen. `ending` asks for the time of a forgotten clock-out. A new entry for a
+ * `shiftId` starts out as that shift was scheduled.
  */
 export default function EntryFormScreen({route}) {
-  const {entryId, userId, date, ending} = route.params;
+  const {entryId, userId, date, ending, shiftId} = route.params;
+  const shift = useSelector(state => selectShift(state, shiftId));
   const latest = useSelector(state => selectEntry(state, entryId));
   const [draft, setDraft] = useState({entry: latest, ending, reason: ''});
   const isStale = useIsFocused() && latest?.version !== draft.entry?.version;
@@ -172,6 +177,7 @@ export default function EntryFormScreen({route}) {
       {...draft}
       userId={draft.entry?.userId ?? userId}
       date={date}
+      shift={shift}
       onReload={isStale && (reason => setDraft({entry: latest, reason}))}
     />
   );

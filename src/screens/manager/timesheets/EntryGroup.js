@@ -1,11 +1,10 @@
 import {mergeFlags} from '@punchwell/rules/flags';
 import {totalsOf} from '@punchwell/rules/totals';
-import {Fragment, useState} from 'react';
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
-import Icon from '@components/icons/Icon';
 import Divider from '@components/layout/Divider';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
@@ -15,7 +14,7 @@ import {selectUsers} from '@redux/selectors';
 import DecisionButtons from '@screens/timesheets/DecisionButtons';
 import {FlagChips} from '@screens/timesheets/entry/FlagNotices';
 import {amountsText, joinFacts} from '@utils/wording';
-import TickRow from './TickRow';
+import FoldingGroup from './FoldingGroup';
 
 const titlesOf = (t, flags) =>
   flags.map(flag => t(`timesheets.flags.${flag}.title`));
@@ -61,60 +60,44 @@ export default function EntryGroup({
 }) {
   const {t} = useTranslation();
   const f = useFormats();
-  const [unfolded, setUnfolded] = useState(false);
   const person = useSelector(state => selectUsers(state)[userId]);
   const totals = totalsOf(entries);
   const flags = mergeFlags(...entries.map(({openFlags}) => openFlags));
   const isRoutine = group === 'routine';
 
   return (
-    <>
-      <TickRow
-        ticked={ticked}
-        onTick={onTick}
-        name={f.name(person)}
-        what={joinFacts(
-          t('timesheets.amounts.shifts', {count: entries.length}),
-          f.dateRange(entries[0].workDate, entries.at(-1).workDate),
-        )}
-        more={joinFacts(
-          amountsText(t, f, totals, ['worked']),
-          ...titlesOf(t, isRoutine ? flags : []),
-        )}
-        chevron={false}
-        right={
-          <Icon
-            name={unfolded ? 'chevron-up' : 'chevron-down'}
-            color="placeholder"
-          />
-        }
-        aria-expanded={unfolded}
-        onPress={() => setUnfolded(!unfolded)}
+    <FoldingGroup
+      ticked={ticked}
+      onTick={onTick}
+      name={f.name(person)}
+      what={joinFacts(
+        t('timesheets.amounts.shifts', {count: entries.length}),
+        f.dateRange(entries[0].workDate, entries.at(-1).workDate),
+      )}
+      more={joinFacts(
+        amountsText(t, f, totals, ['worked']),
+        ...titlesOf(t, isRoutine ? flags : []),
+      )}
+      summary={isRoutine ? null : <FlagChips flags={flags} />}>
+      <View>
+        {entries.map(entry => (
+          <Fragment key={entry.id}>
+            <Divider />
+            <EntryLine entry={entry} entries={entries} />
+          </Fragment>
+        ))}
+      </View>
+      <DecisionButtons
+        resting={resting}
+        buttons={[
+          {
+            label: t('timesheets.review.acceptShifts', {
+              count: entries.length,
+            }),
+            onPress: onAccept,
+          },
+        ]}
       />
-      {isRoutine ? null : <FlagChips flags={flags} />}
-      {unfolded ? (
-        <View>
-          {entries.map(entry => (
-            <Fragment key={entry.id}>
-              <Divider />
-              <EntryLine entry={entry} entries={entries} />
-            </Fragment>
-          ))}
-        </View>
-      ) : null}
-      {unfolded ? (
-        <DecisionButtons
-          resting={resting}
-          buttons={[
-            {
-              label: t('timesheets.review.acceptShifts', {
-                count: entries.length,
-              }),
-              onPress: onAccept,
-            },
-          ]}
-        />
-      ) : null}
-    </>
+    </FoldingGroup>
   );
 }

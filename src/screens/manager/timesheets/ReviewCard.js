@@ -7,6 +7,7 @@ import FlagNotices, {FlagChips} from '@screens/timesheets/entry/FlagNotices';
 import RequestDecisions from '@screens/timesheets/requests/RequestDecisions';
 import RequestSummary from '@screens/timesheets/requests/RequestSummary';
 import EntryGroup from './EntryGroup';
+import MissedShifts from './MissedShifts';
 import ReviewHeading from './ReviewHeading';
 
 /** "Over 16 hours" already says that a shift is longer than expected. */
@@ -55,12 +56,13 @@ function Single({ticked, onTick, ...props}) {
 export default function ReviewCard(props) {
   const {item, ticked} = props;
   const styles = useStyles();
+  const Group = item.shifts ? MissedShifts : EntryGroup;
   return (
     <Card style={[styles.card, ticked && styles.ticked]}>
       {item.request || item.entry ? (
         <Single {...props} />
       ) : (
-        <EntryGroup {...props} />
+        <Group {...props} />
       )}
     </Card>
   );

@@ -18,7 +18,7 @@ import useJustChanged from '@hooks/useJustChanged';
 import ReviewCard from './ReviewCard';
 import useSelection from './useSelection';
 
-const GROUPS = ['corrections', 'leave', 'flagged', 'routine'];
+const GROUPS = ['corrections', 'leave', 'flagged', 'missed', 'routine'];
 const REST_MS = 500;
 
 function GroupTitle({group, items, selection}) {
@@ -43,9 +43,9 @@ function GroupTitle({group, items, selection}) {
           }
         }
       />
-      {group === 'routine' ? (
+      {['missed', 'routine'].includes(group) ? (
         <Text variant="caption" color="secondary">
-          {t('timesheets.review.routineText')}
+          {t(`timesheets.review.${group}Text`)}
         </Text>
       ) : null}
     </View>
@@ -75,7 +75,7 @@ export default function ReviewList({frame, items}) {
           }}
         />
         <Button
-          label={t('timesheets.review.acceptSome', {number: count})}
+          label={selection.label}
           busy={accepting.busy}
           disabled={count === 0}
           onPress={accepting.run}

@@ -6,7 +6,6 @@ import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import OptionsSheet from '@components/sheets/OptionsSheet';
 import {ROUTES} from '@constants/routes';
-import useCan from '@hooks/useCan';
 import useFewNames from '@hooks/useFewNames';
 import useFormats from '@hooks/useFormats';
 import {selectUsers} from '@redux/selectors';
@@ -18,10 +17,6 @@ const entry = ({id}) => [ROUTES.ENTRY_DETAIL, {entryId: id}];
 const request = ({id}) => [ROUTES.REQUEST_DETAIL, {requestId: id}];
 const week = ({userId, date}) => [ROUTES.PERSON_TIMESHEET, {userId, date}];
 const pay = ({userId}, {from}) => [ROUTES.PERSON_PAY, {userId, from}];
-const newEntry = ({userId, date}, {editsHours}) => [
-  editsHours ? ROUTES.ENTRY_FORM : ROUTES.PERSON_TIMESHEET,
-  {userId, date},
-];
 
 /** Each kind's icon, and the route on which it is settled. */
 const KINDS = {
@@ -31,7 +26,7 @@ const KINDS = {
   pending_correction: {icon: 'clock-edit-outline', route: request},
   pending_leave: {icon: 'calendar-account-outline', route: request},
   leave_after_leaving: {icon: 'account-off-outline', route: request},
-  unworked_shift: {icon: 'calendar-remove-outline', route: newEntry},
+  unworked_shift: {icon: 'calendar-remove-outline', route: week},
   lost_in_restore: {icon: 'backup-restore', route: week},
   maybe_paid: {icon: 'backup-restore', route: week},
   old_sick_day: {icon: 'history', route: week},
@@ -44,7 +39,6 @@ export default function Doubts({period, onFixed}) {
   const f = useFormats();
   const {navigate} = useNavigation();
   const users = useSelector(selectUsers);
-  const editsHours = useCan('editHours');
   const whose = useFewNames();
   const [listed, setListed] = useState(null);
   const [withoutId, setWithoutId] = useState(null);
@@ -53,10 +47,7 @@ export default function Doubts({period, onFixed}) {
   const titleOf = doubts =>
     t(`payroll.doubts.${doubts[0].kind}`, {count: doubts.length});
   const dayOf = ({date}) => date && f.day(date);
-  const settle = doubt =>
-    navigate(
-      ...KINDS[doubt.kind].route(doubt, {from: period.from, editsHours}),
-    );
+  const settle = doubt => navigate(...KINDS[doubt.kind].route(doubt, period));
 
   function open(kind, doubts) {
     if (kind === 'no_payroll_id') setWithoutId(doubts.map(({id}) => id));

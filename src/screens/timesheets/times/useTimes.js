@@ -13,10 +13,11 @@ const isAcceptedLong = ({flags = [], openFlags}) =>
   flags.includes('over_16h') && !openFlags.includes('over_16h');
 
 /**
- * What a form needs in order to hold a `TimesEditor`, for `entry` or for new times on `date`.
- * `mayStayOpen(times, now)` says whether the clock-out can be left empty.
+ * What a form needs in order to hold a `TimesEditor`, for `entry` or for new times on `date`,
+ * which start as a `shift`'s if one is given. `mayStayOpen(times, now)` says whether the clock-out
+ * can be left empty.
  */
-export default function useTimes({entry, userId, date, mayStayOpen}) {
+export default function useTimes({entry, userId, date, shift, mayStayOpen}) {
   const org = useSelector(selectOrg);
   const person = useSelector(state => selectUsers(state)[userId]);
   const {time} = useServices();
@@ -63,7 +64,7 @@ export default function useTimes({entry, userId, date, mayStayOpen}) {
     endsWithinADay: Boolean(entry) && !isAcceptedLong(entry),
     recordedMin: entry && addsUp(entry) ? entry.workedMin : null,
     initialValues: typedTimes(
-      entry,
+      entry ?? (shift && {clockIn: shift.start, clockOut: shift.end}),
       firstDate,
       rulesOn(org, firstDate).timeZone,
     ),

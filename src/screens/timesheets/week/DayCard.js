@@ -6,6 +6,7 @@ import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import EntryRow from '../entry/EntryRow';
+import MissedShiftRow from '../missed/MissedShiftRow';
 import RequestRow from '../requests/RequestRow';
 
 export default function DayCard({day, isToday}) {
@@ -31,6 +32,9 @@ export default function DayCard({day, isToday}) {
           entry={entry}
           withHours={day.entries.length > 1}
         />
+      ))}
+      {day.missed.map(shift => (
+        <MissedShiftRow key={shift.id} shift={shift} />
       ))}
       {day.requests.map(request => (
         <RequestRow key={request.id} request={request} date={day.date} />

@@ -46,7 +46,7 @@ export default function WeekScreen({
   const {isHere} = range;
   const isCurrent = week.from <= today && today <= week.to;
   const busyDays = days.filter(
-    day => day.entries.length + day.requests.length > 0,
+    day => day.entries.length + day.requests.length + day.missed.length > 0,
   );
 
   const add = index => additions[index].open(isCurrent ? today : week.from);

@@ -1,13 +1,16 @@
+import {isWorked} from '@punchwell/rules/attendance';
 import {addMs} from '@punchwell/rules/calendar';
 import {withTimeFlags} from '@punchwell/rules/flags';
 import {isDayOff} from '@punchwell/rules/leave';
 import {weekOf, workDateOf} from '@punchwell/rules/payRules';
+import {shiftsByDate} from '@punchwell/rules/shifts';
 import {daysOf, totalsOf} from '@punchwell/rules/totals';
 import {useSelector} from 'react-redux';
 import useNow from '@hooks/useNow';
 import useRecordRange from '@hooks/useRecordRange';
 import {selectLeaveOf} from '@redux/leaveSelectors';
 import {FRESH_ANSWER_MS} from '@redux/newsSelectors';
+import {selectShiftsOf} from '@redux/scheduleSelectors';
 import {selectOrg} from '@redux/selectors';
 import {
   datedWithin,
@@ -38,6 +41,15 @@ export default function usePersonWeek(userId, date) {
   const leave = useSelector(state => selectLeaveOf(state, userId)).filter(
     inWeek,
   );
+  const missed = shiftsByDate(
+    org,
+    useSelector(state => selectShiftsOf(state, userId)).filter(
+      // Its punches may still be waiting on this phone.
+      shift =>
+        ['missed', 'absent'].includes(shift.attendance) &&
+        !isWorked(shift, entries, now),
+    ),
+  );
   const isNews = request =>
     isPending(request) || request.decidedAt > addMs(now, -FRESH_ANSWER_MS);
 
@@ -50,6 +62,7 @@ export default function usePersonWeek(userId, date) {
     // A request about an entry is shown by that entry.
     days: daysOf(week, entries, leave).map(day => ({
       ...day,
+      missed: missed.get(day.date) ?? [],
       requests: requests.filter(
         each => datesOf(each).includes(day.date) && !each.entryId,
       ),
