@@ -27,12 +27,18 @@ const countedDuring = (userId, {from, to}) =>
   overlapping({userId, clockIn: toInstant(from), clockOut: toInstant(to)});
 
 /** The counted entries that a change within `dates` can move, and those that they depend on. */
-export async function readEntriesAround(db, org, user, dates, unsaved) {
+export async function readEntriesAround(
+  db,
+  org,
+  user,
+  dates,
+  {unsaved, columns},
+) {
   const readings = readingsAround(org, user, dates, unsaved);
   let step = readings.next();
   while (!step.done) {
     const where = countedDuring(user.id, step.value);
-    step = readings.next(await db.list('entries', where));
+    step = readings.next(await db.list('entries', where, {columns}));
   }
   return step.value;
 }
@@ -57,7 +63,9 @@ export async function hoursOfSave(w, stored, given, known) {
 
   const user = known ?? (await w.tx.get('users', {id: entry.userId}));
   const dates = datesOfSave(org, stored, entry);
-  const around = await readEntriesAround(w.tx, org, user, dates, [entry]);
+  const around = await readEntriesAround(w.tx, org, user, dates, {
+    unsaved: [entry],
+  });
   const others = around.filter(({id}) => id !== entry.id).sort(byClockIn);
   if (addsUp(entry)) refuse(others.find(other => overlaps(other, entry)));
   const saved = hoursAfterSave(org, user, others, stored, entry);

@@ -3,6 +3,7 @@ import {
   firstDateReached,
   hoursAfterRules,
 } from '@punchwell/rules/hours/changes';
+import {HOURS_FIELDS, HOURS_INPUTS} from '@punchwell/rules/overtime';
 import {flagsAfter} from '@punchwell/rules/settling';
 import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
@@ -11,15 +12,22 @@ import {leaveFlagAfter} from './leave.js';
 
 // To restate a person's hours is to work them out afresh after a rule has been backdated.
 
+const columns = [
+  ...HOURS_INPUTS,
+  ...HOURS_FIELDS,
+  ...['id', 'userId', 'version', 'flags', 'openFlags'],
+];
+
 /** A person's entries from a date, or all of them for null, and the earlier ones that they depend on. */
 async function entriesFrom(db, org, user, from) {
-  const later = await db.list('entries', {
-    userId: user.id,
-    ...(from && {workDate: {gte: from}}),
-  });
+  const later = await db.list(
+    'entries',
+    {userId: user.id, ...(from && {workDate: {gte: from}})},
+    {columns},
+  );
   if (!from || later.length === 0) return later;
   const dates = {from: addDays(from, -1), to: from};
-  const around = await readEntriesAround(db, org, user, dates);
+  const around = await readEntriesAround(db, org, user, dates, {columns});
   return [...around.filter(({workDate}) => workDate < from), ...later];
 }
 
