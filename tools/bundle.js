@@ -5,16 +5,7 @@ const {checkApiUrl} = require('../src/device/apiUrl');
 const {appSettings} = require('./appSettings');
 const {PLATFORMS, bundlePath, reactNative} = require('./reactNative');
 
-const EXAMPLE_URL = 'https://clock.example.com';
-
-function releaseApiUrl() {
-  const {apiUrl} = appSettings().release;
-  if (apiUrl) return checkApiUrl(apiUrl, {release: true});
-  console.log(`API_URL isn't set, so these bundles point at ${EXAMPLE_URL}.`);
-  return EXAMPLE_URL;
-}
-
-function bundle(platform, apiUrl) {
+function bundle(platform) {
   const file = bundlePath(platform);
   const folder = path.dirname(file);
   rmSync(folder, {recursive: true, force: true});
@@ -30,13 +21,13 @@ function bundle(platform, apiUrl) {
       `--sourcemap-output=${file}.map`,
       `--assets-dest=${folder}`,
     ],
-    {stdio: 'inherit', env: {...process.env, API_URL: apiUrl}},
+    {stdio: 'inherit'},
   );
 }
 
 try {
-  const apiUrl = releaseApiUrl();
-  PLATFORMS.forEach(platform => bundle(platform, apiUrl));
+  checkApiUrl(appSettings().release.apiUrl, {release: true});
+  PLATFORMS.forEach(bundle);
 } catch (error) {
   console.error(`error: ${error.message}`);
   process.exitCode = 1;

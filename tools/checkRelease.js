@@ -12,7 +12,8 @@ function checkPasskeyDomain(domain, host) {
 
 try {
   const apiUrl = checkApiUrl(appSettings().release.apiUrl, {release: true});
-  checkPasskeyDomain(process.env.PASSKEY_DOMAIN, new URL(apiUrl).hostname);
+  if (apiUrl)
+    checkPasskeyDomain(process.env.PASSKEY_DOMAIN, new URL(apiUrl).hostname);
 } catch (error) {
   console.error(`error: ${error.message}`);
   process.exitCode = 1;

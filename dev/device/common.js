@@ -1,4 +1,5 @@
 import {createAppState} from './appState.js';
+import {createLinks} from './links.js';
 import {createLocation} from './location.js';
 import {createPermissions} from './permissions.js';
 import {createPhotos} from './photos.js';
@@ -33,6 +34,8 @@ export function createCommonParts({
     storage: createStorage(disk),
     keychain,
     network,
+    links: createLinks(),
+    readQrCode: async () => controls.get().qrCode,
     appState: createAppState(controls),
     clock,
     info: {

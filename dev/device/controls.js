@@ -4,6 +4,7 @@ const DEFAULTS = {
   position: 'onSite',
   site: null,
   camera: 'enrolled',
+  qrCode: null,
   offline: false,
   background: false,
   notifications: 'unasked',
@@ -50,7 +51,7 @@ function check(changes) {
 /**
  * The circumstances that the stand-ins report, kept on the phone's disk.
  * `position` may also be `{lat, lng, accuracyM, mocked}`, or a list of those that arrive in turn.
- * `site` names the site that a named position is measured from.
+ * `site` names the site that a named position is measured from. `qrCode` is the text of one that the camera sees.
  */
 export function openControls(disk) {
   const folder = openFolder(disk, 'controls');

@@ -1,4 +1,5 @@
 import {openFolder} from './disk.js';
+import {createLinks} from './links.js';
 
 const MAX_SCHEDULED = 25;
 
@@ -7,6 +8,8 @@ export function createReminders({controls, disk, clock, onNotification}) {
   const folder = openFolder(disk, 'reminders');
   const scheduled = () => folder.read('scheduled') ?? [];
   const delivered = () => folder.read('delivered') ?? [];
+
+  const taps = createLinks();
 
   function deliver(due) {
     if (controls.get().notifications === 'granted') {
@@ -32,6 +35,7 @@ export function createReminders({controls, disk, clock, onNotification}) {
 
   return {
     status,
+    onOpen: taps.subscribe,
     async request() {
       if (controls.get().notifications === 'unasked') {
         controls.set({notifications: 'granted'});
@@ -54,6 +58,7 @@ export function createReminders({controls, disk, clock, onNotification}) {
 
     // For the preview and for tests.
     fireDue,
+    tap: ({id}) => taps.open(id),
     scheduled() {
       fireDue();
       return scheduled();

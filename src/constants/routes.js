@@ -1,4 +1,7 @@
 export const ROUTES = {
+  CONNECT: 'Connect',
+  SCAN_CODE: 'ScanCode',
+  EMPLOYERS: 'Employers',
   SIGN_IN: 'SignIn',
   ENTER_CODE: 'EnterCode',
   CREATE_ORGANISATION: 'CreateOrganisation',
@@ -36,6 +39,7 @@ export const ROUTES = {
   CONFIRM_RULES: 'ConfirmRules',
 
   PERSON_FORM: 'PersonForm',
+  INVITATIONS: 'Invitations',
   JOB_FORM: 'JobForm',
   SITE_FORM: 'SiteForm',
   PERSON_SCHEDULE: 'PersonSchedule',

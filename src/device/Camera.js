@@ -18,11 +18,11 @@ const WARM_UP_MS = 400;
 const LONGEST_WAIT_MS = 5000;
 
 /**
- * The front camera's preview; after `onReady`, `ref.current.capture()` takes a selfie.
+ * A camera's preview; after `onReady`, `ref.current.capture()` takes a small photo.
  * Mount it only once the camera is permitted. Face and barcode detection stay off: they
  * are Google's ML Kit, which reports to Google, and the manifest doesn't start it.
  */
-export default function Camera({ref, style, onReady, onError}) {
+export default function Camera({ref, style, facing, onReady, onError}) {
   const camera = useRef(null);
   const [isBound, setIsBound] = useState(false);
 
@@ -44,7 +44,7 @@ export default function Camera({ref, style, onReady, onError}) {
       <CameraKit
         ref={camera}
         style={style}
-        cameraType={CameraType.Front}
+        cameraType={facing === 'back' ? CameraType.Back : CameraType.Front}
         flashMode="off"
         zoomMode="off"
         resizeMode="cover"

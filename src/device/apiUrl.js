@@ -1,14 +1,15 @@
 const ADDRESS = /^(https?):\/\/([^\s/?#@]+(?:\/[^\s?#]*)?)$/i;
 
 /**
- * The server's address without a trailing slash. Throws if it is missing or
- * malformed, or if a release build would send anything to it unencrypted.
+ * The preset server's address without a trailing slash, or null if the build has none. Throws if
+ * it is malformed, or if a release build would send anything to it unencrypted.
  */
 export function checkApiUrl(value, {release}) {
-  const match = ADDRESS.exec(value?.trim() ?? '');
+  if (!value?.trim()) return null;
+  const match = ADDRESS.exec(value.trim());
   if (!match) {
     throw new Error(
-      "Set API_URL in .env to the server's address, such as https://clock.example.com.",
+      "Set API_URL in .env to the server's address, such as https://clock.example.com, or leave it out.",
     );
   }
   const scheme = match[1].toLowerCase();

@@ -15,6 +15,9 @@ export const toPath = uri => decodeURIComponent(uri.slice(SCHEME.length));
 
 export const exists = path => fs.exists(path);
 
+export const read = async path =>
+  Buffer.from(await fs.readFile(path, 'base64'), 'base64');
+
 /** Writes a text or an ArrayBuffer. */
 export const write = (path, content) =>
   fs.writeFile(path, Buffer.from(content).toString('base64'), 'base64');

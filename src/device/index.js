@@ -9,6 +9,7 @@ import DatePicker from './DatePicker';
 import {info} from './info';
 import {keepAwake} from './keepAwake';
 import {keychain} from './keychain';
+import {links} from './links';
 import {locale} from './locale';
 import {location} from './location';
 import {network} from './network';
@@ -16,6 +17,7 @@ import {passkeys} from './passkeys';
 import {permissions} from './permissions';
 import {photos} from './photos';
 import {push} from './push';
+import {readQrCode} from './readQrCode';
 import {reminders} from './reminders';
 import {share} from './share';
 import SiteMap from './SiteMap';
@@ -29,6 +31,7 @@ export function createDevice({hasGoogleMapsKey}) {
     info,
     keepAwake,
     keychain,
+    links,
     locale,
     location,
     network,
@@ -36,6 +39,7 @@ export function createDevice({hasGoogleMapsKey}) {
     permissions,
     photos,
     push,
+    readQrCode,
     reminders,
     share,
     storage,

@@ -3,6 +3,7 @@ import notifee, {
   AndroidImportance,
   AndroidNotificationSetting,
   AuthorizationStatus,
+  EventType,
   TriggerType,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
@@ -17,8 +18,28 @@ const MAX_REMINDERS = 25;
 // Notifee throws on a time that has passed by the moment it checks.
 const MARGIN_MS = 1000;
 
-// A tap just opens the app, but Notifee wants a handler to wake.
-notifee.onBackgroundEvent(async () => {});
+let tapListener = null;
+
+async function hear({type, detail}) {
+  if (type === EventType.PRESS) tapListener?.(detail.notification.id);
+}
+
+// Android tells this of a tap while the app is in the background.
+notifee.onBackgroundEvent(hear);
+
+/** Tells `listener` the id of each reminder that is tapped, beginning with any that started the app. */
+function onOpen(listener) {
+  tapListener = listener;
+  notifee.getInitialNotification().then(
+    initial => initial && tapListener?.(initial.notification.id),
+    () => {},
+  );
+  const unsubscribe = notifee.onForegroundEvent(hear);
+  return () => {
+    tapListener = null;
+    unsubscribe();
+  };
+}
 
 async function permissionFrom(authorization) {
   if (authorization === AuthorizationStatus.NOT_DETERMINED) return 'unasked';
@@ -110,6 +131,7 @@ const runExclusive = createMutex();
 /** Local notifications. `replaceAll` leaves exactly the nearest future ones scheduled, and `show` rings now. */
 export const reminders = {
   status,
+  onOpen,
   async request() {
     await notifee.requestPermission();
     await storage.setItem(ASKED, '1');

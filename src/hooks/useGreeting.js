@@ -1,20 +1,31 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {selectMe} from '@redux/selectors';
+import {selectMe, selectOrg} from '@redux/selectors';
 import useFormats from './useFormats';
+import useSwitchEmployer from './useSwitchEmployer';
 
 function partOfDay(time) {
   if (time < '04:00' || time >= '18:00') return 'evening';
   return time < '12:00' ? 'morning' : 'afternoon';
 }
 
-/** The `title` and `subtitle` of a first screen: hello by name, and the day. */
-export default function useGreeting(now) {
+/**
+ * The header of a first screen: hello by name and the day, or when `brief` only where they are.
+ * Someone with several employers is always told which this is, and can switch.
+ */
+export default function useGreeting(now, {brief} = {}) {
   const {t} = useTranslation();
   const f = useFormats();
   const [name] = f.name(useSelector(selectMe)).split(' ');
-  return {
-    title: t(`clock.greeting.${partOfDay(f.timeOf(now))}`, {name}),
-    subtitle: f.longDay(now),
-  };
+  const org = useSelector(selectOrg);
+  const switching = useSwitchEmployer();
+  const employer = switching && org?.name;
+  const actions = [switching];
+  return brief
+    ? {title: employer ?? t('common.tabs.home'), actions}
+    : {
+        title: t(`clock.greeting.${partOfDay(f.timeOf(now))}`, {name}),
+        subtitle: [employer, f.longDay(now)].filter(Boolean).join(' · '),
+        actions,
+      };
 }

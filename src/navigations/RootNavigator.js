@@ -4,8 +4,10 @@ import {StatusBar} from 'react-native';
 import {useSelector} from 'react-redux';
 import {ROUTES} from '@constants/routes';
 import useTheme from '@hooks/useTheme';
+import {useEmployers} from '@providers/RuntimeProvider';
 import {selectNeedsEnrolment} from '@redux/punchSelectors';
 import {selectSession} from '@redux/selectors';
+import LinkPrompt from '@screens/employers/LinkPrompt';
 import NotFoundScreen from './NotFoundScreen';
 import createPaneNavigator from './panes/createPaneNavigator';
 import {ROLE_TABS} from './roleTabs';
@@ -54,7 +56,9 @@ const navigationTheme = ({dark, colors}) => ({
 export default function RootNavigator() {
   const theme = useTheme();
   const addresses = useAddresses();
-  const stack = useSelector(selectStackName);
+  const visitor = useSelector(selectStackName);
+  const {url} = useEmployers().showing;
+  const stack = visitor === 'signedOut' && !url ? 'noServer' : visitor;
   const opensOnEnrolment = useSelector(selectOpensOnEnrolment);
 
   return (
@@ -77,6 +81,7 @@ export default function RootNavigator() {
           />
         ))}
       </Stack.Navigator>
+      <LinkPrompt />
     </NavigationContainer>
   );
 }

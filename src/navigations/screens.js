@@ -7,11 +7,15 @@ import FaceEnrolmentScreen from '@screens/employee/enrolment/FaceEnrolmentScreen
 import HomeScreen from '@screens/employee/home/HomeScreen';
 import SessionEndedScreen from '@screens/employee/waiting/SessionEndedScreen';
 import WaitingPunchesScreen from '@screens/employee/waiting/WaitingPunchesScreen';
+import ConnectScreen from '@screens/employers/ConnectScreen';
+import EmployersScreen from '@screens/employers/EmployersScreen';
+import ScanCodeScreen from '@screens/employers/ScanCodeScreen';
 import DashboardScreen from '@screens/manager/dashboard/DashboardScreen';
 import PersonScheduleScreen from '@screens/manager/schedule/PersonScheduleScreen';
 import ScheduleBuilderScreen from '@screens/manager/schedule/ScheduleBuilderScreen';
 import ShiftFormScreen from '@screens/manager/schedule/ShiftFormScreen';
 import ShiftsToFixScreen from '@screens/manager/schedule/ShiftsToFixScreen';
+import InvitationsScreen from '@screens/manager/team/invitations/InvitationsScreen';
 import JobFormScreen from '@screens/manager/team/jobs/JobFormScreen';
 import PersonFormScreen from '@screens/manager/team/people/PersonFormScreen';
 import SiteFormScreen from '@screens/manager/team/sites/SiteFormScreen';
@@ -45,6 +49,9 @@ import TimesheetScreen from '@screens/timesheets/week/TimesheetScreen';
 
 /** Each screen by its route name. */
 export const SCREENS = {
+  [ROUTES.CONNECT]: ConnectScreen,
+  [ROUTES.SCAN_CODE]: ScanCodeScreen,
+  [ROUTES.EMPLOYERS]: EmployersScreen,
   [ROUTES.SIGN_IN]: SignInScreen,
   [ROUTES.ENTER_CODE]: EnterCodeScreen,
   [ROUTES.CREATE_ORGANISATION]: CreateOrganisationScreen,
@@ -77,6 +84,7 @@ export const SCREENS = {
   [ROUTES.DASHBOARD]: DashboardScreen,
   [ROUTES.TEAM]: TeamScreen,
   [ROUTES.PERSON_FORM]: PersonFormScreen,
+  [ROUTES.INVITATIONS]: InvitationsScreen,
   [ROUTES.SITE_FORM]: SiteFormScreen,
   [ROUTES.JOB_FORM]: JobFormScreen,
 

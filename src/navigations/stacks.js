@@ -3,6 +3,9 @@ import {ROUTES} from '@constants/routes';
 import {selectHasSynced, selectMe, selectSession} from '@redux/selectors';
 import {ROLE_TABS} from './roleTabs';
 
+// Every stack has these, so that trouble with one employer never blocks the way to another.
+const EMPLOYERS = [ROUTES.CONNECT, ROUTES.SCAN_CODE, ROUTES.EMPLOYERS];
+
 const SIGNED_IN = [
   ROUTES.TABS,
   ROUTES.NOT_FOUND,
@@ -23,6 +26,7 @@ const SIGNED_IN = [
   ROUTES.PASSKEYS,
   ROUTES.PRIVACY,
   ROUTES.DELETION_RECEIPT,
+  ...EMPLOYERS,
 ];
 
 /** The further routes that each action of `rules/access.js` opens. */
@@ -34,6 +38,7 @@ const BY_ACTION = {
   runPayroll: [ROUTES.PERSON_PAY, ROUTES.PAYROLL_FILE, ROUTES.PAYROLL_PEOPLE],
   managePeople: [
     ROUTES.PERSON_FORM,
+    ROUTES.INVITATIONS,
     ROUTES.JOB_FORM,
     ROUTES.CONFIRM_EMAIL,
     ROUTES.DELETION_REGISTER,
@@ -52,14 +57,16 @@ const stackOf = role =>
 
 /** The routes that each kind of visitor can reach. A stack opens on its first. */
 export const STACKS = {
+  noServer: EMPLOYERS,
   signedOut: [
     ROUTES.SIGN_IN,
     ROUTES.ENTER_CODE,
     ROUTES.CREATE_ORGANISATION,
     ROUTES.DELETION_RECEIPT,
+    ...EMPLOYERS,
   ],
-  firstSync: [ROUTES.FIRST_SYNC],
-  ended: [ROUTES.SESSION_ENDED],
+  firstSync: [ROUTES.FIRST_SYNC, ...EMPLOYERS],
+  ended: [ROUTES.SESSION_ENDED, ...EMPLOYERS],
   ...Object.fromEntries(ROLES.map(role => [role, stackOf(role)])),
 };
 

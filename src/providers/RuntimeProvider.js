@@ -28,10 +28,11 @@ function useCurrent(employers) {
 export const useEmployers = () => useCurrent(useContext(EmployersContext));
 
 function ShowingEmployer({children}) {
-  const {id, runtime} = useEmployers().showing;
+  const {showing, visit} = useEmployers();
+  const {id, runtime} = showing;
   return (
     // A new key drops every screen, so that none outlives its employer.
-    <RuntimeContext.Provider key={id} value={runtime}>
+    <RuntimeContext.Provider key={id + visit} value={runtime}>
       <Provider store={runtime.store}>{children}</Provider>
     </RuntimeContext.Provider>
   );
@@ -51,6 +52,8 @@ export default function RuntimeProvider({device, apiUrl, children}) {
       release();
     };
   }, [device, apiUrl]);
+
+  useEffect(() => employers?.followTaps(), [employers]);
 
   if (error) {
     throw error;

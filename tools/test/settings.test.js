@@ -54,7 +54,7 @@ test('the bundle and the native build read the same settings, and no secret', t 
   assert.match(stderr, /"DATA_KEY" was not present in allowlist/);
 });
 
-test("a release needs an https address, within the passkeys' domain", () => {
+test("a release's address, if it has one, is https and within the passkeys' domain", () => {
   const check = (API_URL, PASSKEY_DOMAIN) => {
     const {status, stderr} = node([inRoot('tools/checkRelease.js')], {
       env: {API_URL, PASSKEY_DOMAIN},
@@ -62,6 +62,7 @@ test("a release needs an https address, within the passkeys' domain", () => {
     return status === 0 ? 'accepted' : stderr;
   };
   const address = 'https://clock.example.org';
+  assert.equal(check('', 'clock.example.com'), 'accepted');
   assert.equal(check(address), 'accepted');
   assert.equal(check(address, 'Clock.example.org'), 'accepted');
   assert.equal(check(address, 'example.org'), 'accepted');

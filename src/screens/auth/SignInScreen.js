@@ -6,8 +6,6 @@ import {object} from 'yup';
 import Button from '@components/buttons/Button';
 import Logo from '@components/icons/Logo';
 import EmailField from '@components/inputs/EmailField';
-import Divider from '@components/layout/Divider';
-import Row from '@components/layout/Row';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
@@ -17,11 +15,13 @@ import useForm from '@hooks/useForm';
 import {useRequestCodeMutation} from '@redux/endpoints/auth';
 import {selectSession} from '@redux/selectors';
 import {selectAccountReceipt} from '@redux/slices/privacy';
+import ServerLine from '@screens/employers/ServerLine';
 import DeletedNotice from '@screens/settings/privacy/DeletedNotice';
 import {emailAddress} from '@utils/schemas';
 import AuthIntro from './AuthIntro';
+import AuthTop from './AuthTop';
 import {codeRequested} from './codeRequest';
-import LanguageButton from './LanguageButton';
+import OrRule from './OrRule';
 import SignInProblem, {SignedOutNotice} from './SignInProblem';
 import usePasskeySignIn from './usePasskeySignIn';
 
@@ -60,13 +60,14 @@ export default function SignInScreen({navigation}) {
 
   return (
     <Screen plain offlineText={null} contentStyle={styles.page}>
-      <LanguageButton style={styles.language} />
+      <AuthTop />
       <View style={styles.middle}>
         <AuthIntro
           picture={<Logo />}
           title={t('auth.signIn.title')}
           text={t('auth.signIn.text')}
         />
+        <ServerLine />
         {receipt ? (
           <DeletedNotice
             receipt={receipt}
@@ -95,13 +96,7 @@ export default function SignInScreen({navigation}) {
         />
         {options.passkeys ? (
           <>
-            <Row gap="md">
-              <Divider style={styles.rule} />
-              <Text variant="caption" color="secondary">
-                {t('auth.signIn.or')}
-              </Text>
-              <Divider style={styles.rule} />
-            </Row>
+            <OrRule />
             <Button
               kind="secondary"
               icon="account-key-outline"
@@ -134,14 +129,12 @@ export default function SignInScreen({navigation}) {
 
 const useStyles = makeStyles(({space}) => ({
   page: {gap: 0, paddingVertical: space.xs},
-  language: {alignSelf: 'flex-end', marginRight: -space.sm},
   middle: {
     flexGrow: 1,
     justifyContent: 'center',
     gap: space.md,
     paddingBottom: space.lg,
   },
-  rule: {flex: 1},
   create: {
     flexDirection: 'row',
     flexWrap: 'wrap',

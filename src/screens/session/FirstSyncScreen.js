@@ -5,6 +5,7 @@ import ErrorState from '@components/feedback/ErrorState';
 import LoadingState from '@components/feedback/LoadingState';
 import Screen from '@components/layout/Screen';
 import {useServices} from '@providers/RuntimeProvider';
+import SwitchEmployerButton from '@screens/employers/SwitchEmployerButton';
 
 const OFFLINE = {code: 'offline'};
 
@@ -17,15 +18,18 @@ export default function FirstSyncScreen() {
   const {session, sync} = useServices();
   const failure = useSelector(selectFailure);
 
-  const signOut = (
-    <Button
-      kind="link"
-      label={t('session.signOut')}
-      onPress={session.signOut}
-    />
+  const waysOut = (
+    <>
+      <SwitchEmployerButton />
+      <Button
+        kind="link"
+        label={t('session.signOut')}
+        onPress={session.signOut}
+      />
+    </>
   );
   return (
-    <Screen plain offlineText={null} footer={failure ? signOut : null}>
+    <Screen plain offlineText={null} footer={failure ? waysOut : null}>
       {failure ? (
         <ErrorState error={failure} onRetry={sync.now} />
       ) : (

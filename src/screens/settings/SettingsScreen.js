@@ -73,6 +73,11 @@ export default function SettingsScreen({navigation}) {
           />
         ) : null}
         <ListRow
+          icon="swap-horizontal"
+          label={t('employers.title')}
+          {...opens(ROUTES.EMPLOYERS)}
+        />
+        <ListRow
           icon="devices"
           label={t('auth.sessions.title')}
           {...opens(ROUTES.SESSIONS)}

@@ -4,9 +4,11 @@ import {languageChosen, languageFollowed} from '@redux/slices/preferences';
 import {watch} from '@redux/watch';
 import {createHolder} from '@utils/holder';
 import {createMutex} from '@utils/mutex';
+import {hostOf, readAddress} from '@utils/serverAddress';
 import {createRuntime} from '../runtime';
 import {employerOfReminder, joinReminders} from './allReminders';
 import {holdsThingsOf, leftOn, moveThingsOf} from './belongings';
+import {problemWith} from './checkServer';
 import {FIRST, LIST_KEY, ownDevice} from './ownDevice';
 
 const FORMAT_VERSION = 1;
@@ -25,9 +27,12 @@ export function createEmployers({device, preset = null, after}) {
   const runExclusive = createMutex();
   let all = [];
   let showingId = FIRST;
+  let offered = null;
+  // Counts the choices of a server. Each starts Sign In afresh, even for the one that is showing.
+  let visit = 0;
   let snapshot = null;
   let stored = null;
-  let cleanups = [];
+  let stopSyncing = null;
 
   const find = id => all.find(each => each.id === id);
   const signedIn = () => all.filter(userOf);
@@ -40,7 +45,12 @@ export function createEmployers({device, preset = null, after}) {
   function publish() {
     const isListed = each =>
       userOf(each) || each.unsent > 0 || selectSession(stateOf(each)).notice;
-    snapshot = {showing: find(showingId), listed: all.filter(isListed)};
+    snapshot = {
+      showing: find(showingId),
+      listed: all.filter(isListed),
+      offered,
+      visit,
+    };
     listeners.forEach(listener => listener());
   }
 
@@ -160,21 +170,43 @@ export function createEmployers({device, preset = null, after}) {
     const isIdle = !userOf(find(showingId));
     // A full disk mustn't keep the app from opening.
     await switchTo(working && isIdle ? working.id : showingId).catch(publish);
-    cleanups = [
-      device.appState.subscribe(isOpen => isOpen && syncHidden()),
-      device.reminders.onOpen?.(id => show(employerOfReminder(id))),
-    ];
+    stopSyncing = device.appState.subscribe(isOpen => isOpen && syncHidden());
   }
 
   const ready = runExclusive(load);
   const show = id => runExclusive(() => switchTo(id));
+
+  const signInAt = url =>
+    runExclusive(async () => {
+      const free = [find(showingId), ...all].find(
+        each => each.url === url && !userOf(each),
+      );
+      const {id} = free ?? (await add(url));
+      offered = null;
+      visit += 1;
+      await switchTo(id);
+    });
+
+  function offer(url) {
+    // A preset's address may have a path, which no link or person would give.
+    const isPreset = url && preset && hostOf(url) === hostOf(preset);
+    offered = isPreset ? preset : url;
+    publish();
+  }
+
+  function followLink(link) {
+    const {url} = readAddress(link);
+    const showing = find(showingId);
+    const isThere = showing.url && url && hostOf(showing.url) === hostOf(url);
+    if (url && (userOf(showing) || !isThere)) offer(url);
+  }
 
   return {
     ready,
     preset,
     show,
 
-    /** `{showing, listed}`. Those listed are signed in, or have something to tell. */
+    /** `{showing, listed, offered}`. Those listed are signed in, or have something to tell. */
     get: () => snapshot,
     subscribe(listener) {
       listeners.add(listener);
@@ -184,19 +216,35 @@ export function createEmployers({device, preset = null, after}) {
     /** The runtimes that someone is signed in to, showing or not. */
     runtimes: () => signedIn().map(({runtime}) => runtime),
 
-    /** Shows Sign In for the server at `url`, which the person has agreed to. */
-    signInAt: url =>
-      runExclusive(async () => {
-        const free = [find(showingId), ...all].find(
-          each => each.url === url && !userOf(each),
-        );
-        await switchTo((free ?? (await add(url))).id);
-      }),
+    /** Shows Sign In for a server that the person has agreed to before. */
+    signInAt,
+
+    /** Has the screens ask about the server at `url`. It is sent nothing until `connect`. */
+    offer,
+    decline: () => offer(null),
+
+    /** Shows Sign In for the server that was offered, or gives what is wrong with it. */
+    async connect(url) {
+      const problem = await problemWith(url, device);
+      if (!problem) await signInAt(url);
+      return problem;
+    },
+
+    /** Follows the links and reminders that open the app. Returns the function that stops it. */
+    followTaps() {
+      const cleanups = [
+        device.links?.subscribe(followLink),
+        device.reminders.onOpen?.(id =>
+          show(employerOfReminder(id)).catch(() => {}),
+        ),
+      ];
+      return () => cleanups.forEach(cleanup => cleanup?.());
+    },
 
     /** Ends all timers and connections, and keeps what is stored. */
     close: () =>
       runExclusive(() => {
-        cleanups.forEach(cleanup => cleanup?.());
+        stopSyncing?.();
         return Promise.all(all.map(({runtime}) => runtime.close()));
       }),
   };

@@ -8,6 +8,10 @@ test.each([
   expect(checkApiUrl(typed, {release: true})).toBe(address);
 });
 
+test.each([undefined, '', ' '])('%j is no preset', typed => {
+  expect(checkApiUrl(typed, {release: true})).toBeNull();
+});
+
 test('only a debug build accepts plain HTTP', () => {
   const address = 'http://localhost:3000';
   expect(checkApiUrl(address, {release: false})).toBe(address);
@@ -17,8 +21,6 @@ test('only a debug build accepts plain HTTP', () => {
 });
 
 test.each([
-  undefined,
-  '',
   'clock.example.com',
   'https://',
   'ftp://example.com',

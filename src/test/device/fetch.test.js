@@ -115,6 +115,34 @@ test('a broken connection is "offline"', async () => {
   await expect(sent).rejects.toMatchObject({code: 'offline'});
 });
 
+test.each([
+  [
+    'java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.',
+    'bad_certificate',
+  ],
+  ['Hostname ssl.example.com not verified:', 'bad_certificate'],
+  ['The certificate for this server is invalid.', 'bad_certificate'],
+  ['El certificado de este servidor no es válido.', 'bad_certificate'],
+  [
+    'Unable to resolve host "ssl.example.com": No address associated with hostname',
+    undefined,
+  ],
+  ['A server with the specified hostname could not be found.', undefined],
+])('the failure %j has the code %s', async (words, code) => {
+  const {end} = setUp();
+  const {signal} = new AbortController();
+  const sent = require('../../device/fetch').fetch(
+    'https://ssl.example.com/a',
+    {
+      method: 'GET',
+      headers: {},
+      signal,
+    },
+  );
+  end(words);
+  await expect(sent).rejects.toHaveProperty('code', code);
+});
+
 test('ten seconds of silence cancel the request', async () => {
   const {native, request} = setUp();
   const sent = request({path: '/sync'});

@@ -5,9 +5,11 @@ import auth from './auth.json';
 import clock from './clock.json';
 import common from './common.json';
 import desk from './desk.json';
+import employers from './employers.json';
 import hours from './hours.json';
 import face from './face.json';
 import leave from './leave.json';
+import invitations from './invitations.json';
 import jobs from './jobs.json';
 import meals from './meals.json';
 import payRules from './payRules.json';
@@ -30,6 +32,8 @@ export default {
   clock,
   common,
   desk,
+  employers,
+  invitations,
   jobs,
   hours,
   face,

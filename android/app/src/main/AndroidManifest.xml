@@ -57,6 +57,13 @@
                 <action android:name="android.intent.action.MAIN" />
                 <category android:name="android.intent.category.LAUNCHER" />
             </intent-filter>
+            <!-- The /join page's "Open in the app". One build can't claim every employer's domain. -->
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="punchwell" android:host="join" />
+            </intent-filter>
         </activity>
 
         <!-- Empty in a build without a key, which mounts no Google map. -->

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import RestoreNotices from '@components/feedback/RestoreNotices';
@@ -10,6 +9,7 @@ import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectQuestion} from '@redux/leavingSelectors';
 import {selectCurrentEntry, selectFailedPunch} from '@redux/punchSelectors';
+import UnknownServerNotice from '@screens/employers/UnknownServerNotice';
 import ConfirmPrompt from '@screens/payroll/payslip/ConfirmPrompt';
 import ForgottenQuestion from '../leaving/ForgottenQuestion';
 import LateClockOutQuestion from '../leaving/LateClockOutQuestion';
@@ -36,7 +36,6 @@ const QUESTIONS = {
 
 /** The day so far scrolls. The clock is pinned under it, so the thumb always finds the button. */
 export default function HomeScreen() {
-  const {t} = useTranslation();
   const now = useNow();
   const {sync, punches} = useServices();
   const entry = useSelector(selectCurrentEntry);
@@ -47,7 +46,7 @@ export default function HomeScreen() {
   const [ending, setEnding] = useState(null);
   const {height, fontScale} = useWindowDimensions();
   const cramped = height / fontScale < CRAMPED_HEIGHT;
-  const greeting = useGreeting(now);
+  const greeting = useGreeting(now, {brief: cramped});
   const isIdle = !entry && !failed && !Question;
   // A forgotten shift would fill the totals with hours that nobody worked, and beside the
   // timer of one that doesn't count yet they would stand still.
@@ -56,7 +55,7 @@ export default function HomeScreen() {
 
   return (
     <Screen
-      {...(cramped ? {title: t('common.tabs.home')} : greeting)}
+      {...greeting}
       offlineText={null}
       scroll={false}
       contentStyle={styles.edgeToEdge}>
@@ -72,6 +71,7 @@ export default function HomeScreen() {
             onDismiss={() => punches.dismissNotice(question.key)}
           />
         ) : null}
+        <UnknownServerNotice />
         <LockNotice />
         <Guidance entry={entry} />
         <News now={now} onSendEnd={setEnding} />

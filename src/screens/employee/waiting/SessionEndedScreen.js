@@ -10,6 +10,7 @@ import {useServices} from '@providers/RuntimeProvider';
 import {selectWaitingPunches} from '@redux/punchSelectors';
 import {selectSession} from '@redux/selectors';
 import {WAITING} from '@redux/slices/punches';
+import SwitchEmployerButton from '@screens/employers/SwitchEmployerButton';
 import PunchList from './PunchList';
 import SendNowButton from './SendNowButton';
 
@@ -35,6 +36,7 @@ export default function SessionEndedScreen() {
             label={t('clock.ended.leave')}
             onPress={() => setLeaving(true)}
           />
+          <SwitchEmployerButton />
         </>
       }>
       <Verdict

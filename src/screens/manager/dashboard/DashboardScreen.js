@@ -17,6 +17,7 @@ import useTabs from '@hooks/useTabs';
 import useWide from '@hooks/useWide';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectSetUp} from '@redux/dashboardSelectors';
+import UnknownServerNotice from '@screens/employers/UnknownServerNotice';
 import ConfirmRulesNotice from '@screens/payRules/confirm/ConfirmRulesNotice';
 import AttendanceHeading from './AttendanceHeading';
 import AttendanceRow from './AttendanceRow';
@@ -49,6 +50,7 @@ export default function DashboardScreen() {
   if (setUp && !(setUp.site && setUp.person)) {
     return (
       <Screen {...frame}>
+        <UnknownServerNotice />
         <RestoreNotices />
         <SetUpCard done={setUp} />
       </Screen>
@@ -90,6 +92,7 @@ export default function DashboardScreen() {
           keyExtractor,
           ListFooterComponent: footer,
         }}>
+        <UnknownServerNotice />
         <RestoreNotices />
         {setUp ? <SetUpCard done={setUp} /> : <ConfirmRulesNotice />}
         {isFirstTab ? <MyClockRow /> : null}

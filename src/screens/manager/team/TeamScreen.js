@@ -3,6 +3,7 @@ import Segmented from '@components/controls/Segmented';
 import NothingOpen from '@components/feedback/NothingOpen';
 import Screen from '@components/layout/Screen';
 import {DETAIL} from '@constants/layout';
+import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 import {useServices} from '@providers/RuntimeProvider';
 import FirstJobLink from './jobs/FirstJobLink';
@@ -23,13 +24,18 @@ export default function TeamScreen({navigation, route}) {
   const chosen = views[route.params?.view] ? route.params.view : 'people';
   const {add, search, heading, list, table, aside} = views[chosen];
   const offersJobs = !jobs && chosen === 'people';
+  const qrCode = {
+    icon: 'qrcode',
+    label: t('invitations.open'),
+    onPress: () => navigation.navigate(ROUTES.INVITATIONS),
+  };
 
   return (
     <Screen
       // Each list opens at its top.
       key={chosen}
       title={t('common.tabs.team')}
-      actions={[add]}
+      actions={[chosen === 'people' && qrCode, add]}
       onRefresh={sync.now}
       contentStyle={styles.rows}
       list={

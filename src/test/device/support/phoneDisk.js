@@ -20,6 +20,7 @@ export function mockDisk() {
       dirs,
       exists: async file => fs.existsSync(file),
       ls: async folder => fs.readdirSync(folder),
+      readFile: async (...args) => fs.readFileSync(...args),
       writeFile: async (...args) => fs.writeFileSync(...args),
       unlink: jest.fn(async file => fs.rmSync(file, {recursive: true})),
       mkdir: async folder => fs.mkdirSync(folder),

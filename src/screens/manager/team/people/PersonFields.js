@@ -13,6 +13,7 @@ import useFormats from '@hooks/useFormats';
 import {selectUsesPayrollIds} from '@redux/payrollSelectors';
 import {selectOrg, selectUserId} from '@redux/selectors';
 import PayrollIdField from '@screens/payroll/people/PayrollIdField';
+import InvitationLanguageField from '../invitations/InvitationLanguageField';
 import JobsField from './JobsField';
 import OwnRulesFields from './OwnRulesFields';
 import SitesField from './SitesField';
@@ -56,6 +57,7 @@ export default function PersonFields({user}) {
         hint={t(`team.person.emailHint.${emailHint(user, values, isMe)}`)}
         autoComplete="off"
       />
+      {!user && values.email.trim() ? <InvitationLanguageField /> : null}
       {usesPayrollIds ? <PayrollIdField /> : null}
       <SitesField />
       <JobsField />

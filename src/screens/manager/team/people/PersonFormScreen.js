@@ -48,9 +48,10 @@ const SCHEMA = object({
   ...START_FIELDS,
 });
 
-const newcomer = sites => ({
+const newcomer = (sites, locale) => ({
   name: '',
   email: '',
+  locale,
   payrollId: '',
   siteIds: sites.length === 1 ? [sites[0].id] : [],
   jobIds: [],
@@ -97,14 +98,14 @@ function startNext(_, form) {
 }
 
 export default function PersonFormScreen({navigation, route}) {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const f = useFormats();
   const user = useSelector(state => selectUsers(state)[route.params?.userId]);
   const isMe = useSelector(selectUserId) === user?.id;
   const sites = useSelector(selectOpenSites);
   const today = useToday();
   const [initial] = useState(() => ({
-    ...(user ? valuesOf(user) : newcomer(sites)),
+    ...(user ? valuesOf(user) : newcomer(sites, i18n.language)),
     ...startValues(today),
   }));
   const [clientId, renewClientId] = useClientId();

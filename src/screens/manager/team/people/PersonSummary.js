@@ -8,6 +8,8 @@ import Divider from '@components/layout/Divider';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import {useSavePersonMutation} from '@redux/endpoints/team';
+import InvitationRow from '../invitations/InvitationRow';
+import {awaitsSignIn} from '../invitations/useInvite';
 import UndoNotice from '../UndoNotice';
 import PersonChips from './PersonChips';
 
@@ -28,6 +30,12 @@ export default function PersonSummary({user}) {
           detail={t('team.person.since', {date: f.date(user.createdAt)})}>
           <PersonChips user={user} />
         </ListRow>
+        {awaitsSignIn(user) ? (
+          <>
+            <Divider />
+            <InvitationRow user={user} />
+          </>
+        ) : null}
         <Divider />
         <ListRow
           icon="chart-box-outline"

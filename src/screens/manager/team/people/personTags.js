@@ -1,5 +1,6 @@
 import {assignedSites} from '@punchwell/rules/geofence';
 import {usesClock} from '@redux/teamSelectors';
+import {awaitsSignIn} from '../invitations/useInvite';
 
 const roleTag = role => ({
   look: {tone: 'slate'},
@@ -8,6 +9,10 @@ const roleTag = role => ({
 
 /** What a manager should know about someone, each with its test and its chip's look. */
 export const PERSON_TAGS = {
+  neverSignedIn: {
+    look: {tone: 'yellow', icon: 'email-outline'},
+    holds: awaitsSignIn,
+  },
   notEnrolled: {
     look: {tone: 'yellow', icon: 'face-recognition'},
     holds: user => usesClock(user) && user.faceCheck && !user.enrolledAt,

@@ -8,6 +8,7 @@ import EmptyState from '@components/feedback/EmptyState';
 import {ROUTES} from '@constants/routes';
 import {selectSiteList, selectTeam} from '@redux/teamSelectors';
 import {search} from '@utils/search';
+import InviteAllNotice from '../invitations/InviteAllNotice';
 import FilterPills from './FilterPills';
 import PersonRow from './PersonRow';
 import {PERSON_TAGS} from './personTags';
@@ -76,14 +77,17 @@ export default function usePeopleView() {
       />
     ),
     heading: (
-      <FilterPills
-        value={group.value}
-        onChange={setFilter}
-        options={groups.map(({value, people}) => ({
-          value,
-          label: `${t(`team.people.filters.${value}`)} · ${people.length}`,
-        }))}
-      />
+      <>
+        <FilterPills
+          value={group.value}
+          onChange={setFilter}
+          options={groups.map(({value, people}) => ({
+            value,
+            label: `${t(`team.people.filters.${value}`)} · ${people.length}`,
+          }))}
+        />
+        {group.value === 'neverSignedIn' ? <InviteAllNotice /> : null}
+      </>
     ),
     list: {
       data: search(group.people, query, textOf),
