@@ -3,6 +3,7 @@ const {availableParallelism} = require('node:os');
 // These ship their code as ES modules, JSX or Flow.
 const UNCOMPILED = [
   '@?react-native',
+  '@noble',
   '@react-navigation',
   '@sayem314',
   'gifted-charts-core',

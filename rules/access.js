@@ -40,8 +40,9 @@ export const PERMISSIONS = {
   manageRules: {manager: EVERYONE},
 };
 
-/** How far the actor's role has an action, or undefined if it hasn't. */
-export const reachOf = (actor, action) => PERMISSIONS[action][actor.role];
+/** How far the actor's role has an action, or undefined if it hasn't. At a kiosk no role has any. */
+export const reachOf = ({role, atKiosk}, action) =>
+  atKiosk ? undefined : PERMISSIONS[action][role];
 
 export const rolesThatCan = action => ROLES.filter(role => can({role}, action));
 

@@ -5,9 +5,10 @@ import {isLongEntry} from './flags.js';
 function withLaterPunches({proposedBreaks, createdAt}, punched) {
   const isProposed = rest => proposedBreaks.some(b => b.start === rest.start);
   const later = punched.filter(b => b.start >= createdAt && !isProposed(b));
-  const running = punched.find(b => !later.includes(b) && b.end >= createdAt);
+  const running = punched.filter(b => !later.includes(b) && b.end >= createdAt);
+  const endOf = ({start, end}) => end ?? running.find(b => b.end >= start)?.end;
   return [
-    ...proposedBreaks.map(rest => ({...rest, end: rest.end ?? running?.end})),
+    ...proposedBreaks.map(rest => ({...rest, end: endOf(rest)})),
     ...later,
   ];
 }
@@ -33,12 +34,16 @@ export const proposalFor = (entry, {clockIn, clockOut, breaks}) => ({
   proposedBreaks: sameBreaks(breaks, entry.breaks) ? null : plainBreaks(breaks),
 });
 
-export const proposesNothing = ({proposedIn, proposedOut, proposedBreaks}) =>
-  !proposedIn && !proposedOut && !proposedBreaks;
+export const proposesNothing = request =>
+  !request.proposedIn &&
+  !request.proposedOut &&
+  !request.proposedBreaks &&
+  !request.proposedSwitches;
 
 /**
- * An entry's `pending` request, or a new one, with `times` (any of `clockIn`, `clockOut` and
- * `breaks`) merged in. Null if only punches asked for anything, and they now agree with the entry.
+ * An entry's `pending` request, or a new one, with `times` (any of `clockIn`, `clockOut`, `breaks`
+ * and `switches`, and whether they are `unproved`) merged in. Null if only punches asked for
+ * anything, and they now agree with the entry.
  */
 export function requestAfter(entry, pending, times) {
   const wanted = {...proposedTimes(entry, pending), ...times};
@@ -46,6 +51,8 @@ export function requestAfter(entry, pending, times) {
     ...proposalFor(entry, wanted),
     // A provisional entry's request asks for the very start that the entry has.
     proposedIn: times.clockIn ?? pending?.proposedIn ?? null,
+    proposedSwitches: times.switches ?? pending?.proposedSwitches ?? null,
+    unproved: Boolean(times.unproved || pending?.unproved),
   };
   if (!proposesNothing(proposal)) return {...pending, ...proposal};
   return pending?.source === 'person' ? pending : null;

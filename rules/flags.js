@@ -13,7 +13,7 @@ const IN_BULK = 'inBulk';
 /** It is nearly always harmless, so a person's entries share one card. */
 export const ROUTINE = 'routine';
 
-const LONG_ENTRY_MS = 16 * HOUR_MS;
+export const LONG_ENTRY_MS = 16 * HOUR_MS;
 const LONG_BREAK_MS = 90 * MINUTE_MS;
 /** Accepting a shift or a break while it runs vouches for this much more of it. */
 const STILL_RUNNING_MS = 8 * HOUR_MS;
@@ -66,6 +66,7 @@ export const FLAG_RULES = {
   account_ended: {accept: SINGLY, settledBy: ['clockOut']},
   on_leave: {accept: SINGLY},
   own_edit: {accept: SINGLY},
+  unproved: {accept: SINGLY},
   face_failed: {accept: SINGLY},
   face_lookalike: {accept: SINGLY},
   face_reused: {accept: SINGLY},
@@ -77,6 +78,7 @@ export const FLAG_RULES = {
   },
   out_of_order: {accept: IN_BULK, settledBy: ['breaks']},
   face_missing: {accept: IN_BULK},
+  pin_only: {accept: IN_BULK},
   face_not_live: {accept: IN_BULK},
   face_retried: {accept: IN_BULK},
   face_reenrolled: {accept: IN_BULK},
@@ -84,6 +86,7 @@ export const FLAG_RULES = {
   job_unassigned: {accept: IN_BULK, settledBy: ['jobId']},
   outside_site: {accept: IN_BULK, settledBy: endsOffSite},
   from_browser: {accept: IN_BULK},
+  kiosk_moved: {accept: IN_BULK},
   was_online: {accept: IN_BULK},
   clock_skew: {accept: IN_BULK, settledBy: ['clockIn', 'clockOut']},
   no_position: {accept: ROUTINE, settledBy: ['clockOut']},
@@ -104,6 +107,8 @@ export const HOLD_FLAGS = [
 export const SHIFT_FLAGS = [
   ...HOLD_FLAGS.filter(flag => flag !== 'overlap'),
   ...FLAGS.filter(flag => flag.startsWith('face_')),
+  'unproved',
+  'pin_only',
 ];
 
 /** The flags of a clock-out that was probably forgotten. */

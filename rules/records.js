@@ -117,6 +117,7 @@ export const RECORDS = {
   notices: {owner: 'userId', order: ['revision']},
   sessions: {owner: 'userId', secrets: ['tokenHash']},
   passkeys: {owner: 'userId', secrets: ['publicKey', 'counter']},
+  pins: {owner: 'userId', secrets: ['hash']},
   deviceTokens: {owner: 'userId'},
   accessChanges: {owner: 'userId', order: ['at', 'revision']},
 };

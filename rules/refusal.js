@@ -1,6 +1,7 @@
 import auth from './refusals/auth.js';
 import clock from './refusals/clock.js';
 import common from './refusals/common.js';
+import kiosks from './refusals/kiosks.js';
 import leave from './refusals/leave.js';
 import payrollFiles from './refusals/payrollFiles.js';
 import periods from './refusals/periods.js';
@@ -17,6 +18,7 @@ export const REFUSAL_AREAS = [
   team,
   jobs,
   clock,
+  kiosks,
   timesheets,
   leave,
   rules,

@@ -125,6 +125,7 @@ function leaveWarnings({userId, type, days, minutes}, entries) {
  */
 export const requestWarnings = (request, {entries, requests, now}) =>
   [
+    request.unproved && 'not_proved',
     isFarOff(request) && 'far_date',
     ...(request.kind === 'leave' ? leaveWarnings : correctionWarnings)(
       request,

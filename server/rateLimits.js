@@ -19,6 +19,8 @@ export const RATES = {
   mailsTo: {name: 'mailsTo', max: 20, windowMs: DAY_MS},
   newOrgs: {name: 'newOrgs', max: 300, windowMs: HOUR_MS},
   invitations: {name: 'invitations', max: 5000, windowMs: DAY_MS},
+  pairings: {name: 'pairings', max: 20, windowMs: HOUR_MS},
+  pins: {name: 'pins', max: 20, windowMs: DAY_MS},
   erasures: {name: 'erasures', max: 20, windowMs: DAY_MS},
   copies: {name: 'copies', max: 30, windowMs: HOUR_MS},
 };

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import {createBuilders} from './builders.js';
+import {createKioskBuilders} from './kiosks.js';
 import {waitForCode, waitForMail} from './mailbox.js';
 
 /** 09:00 on a Wednesday in the builders' zone, far from midnight and from a week's end. */
@@ -44,5 +45,9 @@ export function createWorld({
         clock.advance(moment.duration(duration).asMilliseconds()),
       ),
   };
-  return Object.assign(world, createBuilders(world, photos));
+  return Object.assign(
+    world,
+    createBuilders(world, photos),
+    createKioskBuilders(world, photos),
+  );
 }

@@ -122,7 +122,7 @@ export function punchClosedEntry(known, punch, entry) {
     const changes = kind === CLOCK_OUT ? {lateClockOut: at} : {};
     return {changes, outcome: NOT_APPLIED, recordedAt: at};
   }
-  return at <= entry.clockOut && awaitsClockOut(entry, log)
+  return !punch.unproved && at <= entry.clockOut && awaitsClockOut(entry, log)
     ? applyBeforeDeactivation(known, punch, entry, log)
     : addToRequest(known, punch, entry, log);
 }

@@ -5,6 +5,7 @@ import {
   isNearSite,
   isOnSite,
 } from '../geofence.js';
+import {isAway} from '../kiosks.js';
 import {tappedBy} from '../punches.js';
 import {Refusal} from '../refusal.js';
 import {combine} from './effects.js';
@@ -41,8 +42,40 @@ function recorded(known, punch, side, {site, onSite}) {
   };
 }
 
+/** A kiosk is at its site, unless its tablet says otherwise. Only then is a position kept. */
+function atKiosk(known, punch, side) {
+  const {person, sites} = known;
+  const site = sites.find(({id}) => id === punch.siteId);
+  const isAllowed =
+    side === 'out' || assignedSites(person, sites).includes(site);
+  const hasMoved = isAway(punch.fix, site);
+  const {changes} = recorded(
+    known,
+    {...punch, fix: hasMoved ? punch.fix : null},
+    side,
+    {site, onSite: isAllowed && !hasMoved},
+  );
+  return {changes, raise: isAllowed ? [] : ['outside_site']};
+}
+
+/** The flags that a kiosk's position brings to any of its punches. */
+export function tabletPosition({sites}, {source, siteId, fix}) {
+  if (source !== 'kiosk' || !fix) return null;
+  const site = sites.find(({id}) => id === siteId);
+  const raise = [
+    isAway(fix, site) && 'kiosk_moved',
+    fix.mocked && 'mock_location',
+  ];
+  return {raise: raise.filter(Boolean)};
+}
+
 /** Refuses a live clock-in that is off site. A queued one keeps the site that the phone matched. */
 export function clockInPosition(known, punch) {
+  if (punch.source === 'kiosk') {
+    const site = known.sites.find(({id}) => id === punch.siteId);
+    const changes = {siteId: site?.id ?? null};
+    return combine(atKiosk(known, punch, 'in'), {changes});
+  }
   const {person, sites} = known;
   const assigned = assignedSites(person, sites);
   const check = punch.fix
@@ -62,6 +95,7 @@ export function clockInPosition(known, punch) {
 
 /** Never refuses. Leaving from any of the person's sites counts as on site. */
 export function clockOutPosition(known, punch, entry) {
+  if (punch.source === 'kiosk') return atKiosk(known, punch, 'out');
   const {person, sites} = known;
   if (!punch.fix) return {changes: {}, raise: ['no_position']};
   const site = sites.find(({id}) => id === entry.siteId);

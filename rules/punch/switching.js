@@ -68,7 +68,8 @@ const alsoEnded = ({ended}, ...effects) => ({
 });
 
 function switchRunning(known, punch, entry) {
-  const at = clampTime(entry, punch.at, known.now);
+  // One that waited for a manager's approval may have been followed by breaks.
+  const at = punch.approved ? punch.at : clampTime(entry, punch.at, known.now);
   const effect = divide(known, punch, entry, at);
   return combine(
     effect,

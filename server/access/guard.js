@@ -3,8 +3,10 @@ import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
 import {checkRateLimit} from '../rateLimits.js';
 import {authenticate, lockCaller} from '../accounts/sessions.js';
+import {authenticateKiosk, isKioskToken} from '../kiosks/tokens.js';
+import {authenticateVisit, isVisitToken} from '../kiosks/visits.js';
 
-const ACCESS_LEVELS = ['public', 'user', ...Object.keys(PERMISSIONS)];
+const ACCESS_LEVELS = ['public', 'user', 'kiosk', ...Object.keys(PERMISSIONS)];
 
 const tokenOf = ({headers}) =>
   headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
@@ -20,9 +22,26 @@ export async function lockPermitted(ctx, tx, session, action) {
   return actor;
 }
 
+/** Who is calling: a `{kiosk}`, or a `{user, session}`. Refuses a token of the wrong kind for the route. */
+async function identify(ctx, request) {
+  const {config, url} = request.routeOptions;
+  const token = tokenOf(request);
+  const isForKiosks = config.access === 'kiosk';
+  if (isKioskToken(token)) {
+    const kiosk = await authenticateKiosk(ctx, token, config);
+    if (!isForKiosks) throw new Refusal('not_for_kiosks');
+    return {kiosk};
+  }
+  const caller = isVisitToken(token)
+    ? await authenticateVisit(ctx, token, `${request.method} ${url}`)
+    : await authenticate(ctx, token, config);
+  if (isForKiosks) throw new Refusal('kiosks_only');
+  return caller;
+}
+
 /**
- * Makes every route private. Its `config.access` may say `public` instead, or name the action that
- * the caller's role must have. Runs before a body is read.
+ * Makes every route private, and closed to kiosks. Its `config.access` may say `public` or `kiosk`
+ * instead, or name the action that the caller's role must have. Runs before a body is read.
  */
 export function guardRoutes(app, ctx) {
   const max = ctx.settings.REQUESTS_PER_MINUTE;
@@ -30,6 +49,7 @@ export function guardRoutes(app, ctx) {
 
   app.decorateRequest('user', null);
   app.decorateRequest('session', null);
+  app.decorateRequest('kiosk', null);
 
   app.addHook('onRoute', ({url, config: {access = 'user'} = {}}) => {
     if (!ACCESS_LEVELS.includes(access)) {
@@ -38,16 +58,15 @@ export function guardRoutes(app, ctx) {
   });
 
   app.addHook('onRequest', async request => {
-    const {access, allowDeactivated, unlimited} = request.routeOptions.config;
+    const {access, unlimited} = request.routeOptions.config;
     if (request.is404) return;
     if (access === 'public') {
       if (!unlimited) await checkRateLimit(ctx, requests, request.ip);
       return;
     }
-    const token = tokenOf(request);
-    const {user, session} = await authenticate(ctx, token, {allowDeactivated});
-    await checkRateLimit(ctx, requests, user.id);
-    if (access in PERMISSIONS) requirePermission(user, access);
-    Object.assign(request, {user, session});
+    const caller = await identify(ctx, request);
+    await checkRateLimit(ctx, requests, (caller.kiosk ?? caller.user).id);
+    if (access in PERMISSIONS) requirePermission(caller.user, access);
+    Object.assign(request, caller);
   });
 }

@@ -56,10 +56,10 @@ export const findVisible = (db, actor, kind, id) =>
  * since a role or a site may have changed while the request waited for its write.
  */
 export async function findPeopleFor(db, caller, action, userIds) {
-  const {id, orgId} = caller;
+  const {id, orgId, atKiosk} = caller;
   const found = await db.list('users', {orgId, id: [id, ...userIds]});
   const byId = new Map(found.map(user => [user.id, user]));
-  const actor = byId.get(id);
+  const actor = Object.assign(byId.get(id), {atKiosk});
   const people = [...new Set(userIds)].map(userId => byId.get(userId));
   if (!people.every(person => person && can(actor, 'seePeople', person))) {
     throw new Refusal('not_found');

@@ -3,9 +3,10 @@ import {randomUUID} from 'node:crypto';
 // Each change to who can get in is also written to a small file, outside the database, so that a
 // server on a restored backup can make it again. A change has a `kind` and its `details`:
 //
-// - `sessions`, `passkeys` or `faces`: `{ids}` of the rows that were removed from that table
+// - `sessions`, `passkeys`, `pins` or `faces`: `{ids}` of the rows that were removed from that table
 // - `account`: the person's `ACCOUNT_FIELDS` as they now are, and `actorId`
 // - `address`: `{sealedEmail, proved}`
+// - `kiosk`: the `{id}` of one that was ended. It has no person
 
 export const ACCESS_FOLDER = 'access';
 

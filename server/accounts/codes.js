@@ -1,4 +1,4 @@
-import {randomInt, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import {MINUTE_MS, addMs, msBetween} from '@punchwell/rules/calendar';
 import {CODE_LENGTH, LONG_CODE} from '@punchwell/rules/limits';
 import {Refusal} from '@punchwell/rules/refusal';
@@ -11,6 +11,7 @@ import {
   resetRateLimit,
   tooOften,
 } from '../rateLimits.js';
+import {inFours, randomDigits, randomLetters} from './tokens.js';
 
 // An emailed code proves an address for one `purpose`, and is worthless for any other.
 //
@@ -26,9 +27,6 @@ const emailHashOf = ({cipher}, email) => cipher.digest(`email ${email}`);
 
 const codeHashOf = ({cipher}, {email, purpose}, code) =>
   cipher.digest(`code ${purpose} ${email} ${code}`);
-
-const randomText = (symbols, length) =>
-  Array.from({length}, () => symbols[randomInt(symbols.length)]).join('');
 
 /** An address's codes that still work, the newest first. */
 const liveCodes = (ctx, email, where) =>
@@ -57,7 +55,7 @@ function codeMail({code, longCode}, {language, texts, values}) {
       t('auth.expiry', {minutes: CODE_LIFE_MIN}),
     ],
     footnote: [
-      t('auth.longCode', {longCode: longCode.match(/.{4}/g).join('-')}),
+      t('auth.longCode', {longCode: inFours(longCode)}),
       t('auth.notYou'),
     ].join(' '),
   });
@@ -89,8 +87,8 @@ async function noteFailedMail(ctx, {email, purpose}, id) {
  */
 export async function sendCode(ctx, {email, purpose, payload, ...wording}) {
   const asked = {email, purpose};
-  const code = randomText('0123456789', CODE_LENGTH);
-  const longCode = randomText(LONG_CODE.letters, LONG_CODE.length);
+  const code = randomDigits(CODE_LENGTH);
+  const longCode = randomLetters(LONG_CODE.length);
   const {id} = await inTransaction(ctx, async locked => {
     await refuseIfEnoughSent(locked, asked);
     return locked.store.insert('codes', {

@@ -1,16 +1,16 @@
-import {createHash, randomBytes, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import {DAY_MS, MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {later} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
+import {visitorOf} from '../kiosks/visits.js';
 import {removeForGood} from './accessChanges.js';
+import {hashOfToken, newToken} from './tokens.js';
 
 /** A session ends after this long without use. */
 export const SESSION_LIFE_MS = 90 * DAY_MS;
 
 /** A session notes its last two uses that were more than this far apart. */
 export const SEEN_STEP_MS = 3 * MINUTE_MS;
-
-const hashOf = token => createHash('sha256').update(token).digest('base64url');
 
 function endCodeOf(session, user, now) {
   if (!session) return 'signed_out';
@@ -21,11 +21,11 @@ function endCodeOf(session, user, now) {
 
 /** Starts a session and gives its token, of which only a hash is kept. */
 export async function startSession(tx, userId, now, device = null) {
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await tx.insert('sessions', {
     id: randomUUID(),
     userId,
-    tokenHash: hashOf(token),
+    tokenHash: hashOfToken(token),
     device,
     endCode: null,
     createdAt: now,
@@ -50,7 +50,7 @@ async function noteUse(store, {id, seenAt = null, expiresAt}, now) {
 /** The `{user, session}` behind a token. Refuses with the reason why there is none. */
 export async function authenticate({store, clock}, token, options = {}) {
   if (typeof token !== 'string') throw new Refusal('signed_out');
-  const {session, user} = (await store.findSession(hashOf(token))) ?? {};
+  const {session, user} = (await store.findSession(hashOfToken(token))) ?? {};
   const now = clock.now();
   const code = endCodeOf(session, user, now);
   if (code === 'account_deactivated' && options.allowDeactivated) {
@@ -66,9 +66,12 @@ export async function authenticate({store, clock}, token, options = {}) {
  * The caller as they are now, locked until `tx` ends. For changes that must not slip in
  * behind a deactivation or an erasure that committed since the request arrived.
  */
-export async function lockCaller({clock}, tx, {id, userId}) {
+export async function lockCaller(ctx, tx, session) {
+  const {id, userId, visitId} = session;
   const user = await tx.lock('users', {id: userId});
-  const code = endCodeOf(await tx.get('sessions', {id}), user, clock.now());
+  if (visitId) return visitorOf(ctx, tx, session, user);
+  const now = ctx.clock.now();
+  const code = endCodeOf(await tx.get('sessions', {id}), user, now);
   if (code) throw new Refusal(code);
   return user;
 }

@@ -40,6 +40,9 @@ export function createCipher(dataKey) {
     encrypt,
     decrypt,
 
+    /** The secret half of the key to which kiosks seal PINs. */
+    pinKey: derive('sealed pins'),
+
     /** A JSON value as encrypted text, which fits in an address or a cookie. */
     seal: value => encrypt(JSON.stringify(value)).toString('base64url'),
 

@@ -18,5 +18,5 @@ export async function readPhoto({files, cipher}, name) {
 }
 
 export async function removePhotos({files}, names) {
-  for (const name of names) await files.remove(name);
+  for (const name of names.filter(Boolean)) await files.remove(name);
 }

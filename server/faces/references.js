@@ -46,7 +46,9 @@ export async function saveReference(
   consentVersion,
 ) {
   const sealed = {
-    photoName: await savePhoto(ctx, photo),
+    // Whoever can reset a PIN or change an address could otherwise get at the photo.
+    photoName: caller.atKiosk ? null : await savePhoto(ctx, photo),
+    kioskId: caller.atKiosk ?? null,
     template: ctx.cipher.encrypt(template),
     fingerprint: ctx.cipher.encrypt(fingerprint),
   };
@@ -76,5 +78,5 @@ export const renewConsent = (ctx, {id: userId, orgId}, consentVersion) =>
 /** A person's reference JPEG, or null. */
 export async function readReference(ctx, userId) {
   const face = await ctx.store.get('faces', {userId});
-  return face && readPhoto(ctx, face.photoName);
+  return face?.photoName ? readPhoto(ctx, face.photoName) : null;
 }

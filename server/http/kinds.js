@@ -1,5 +1,6 @@
 import {domainToUnicode} from 'node:url';
 import {findTimeZone, toInstant} from '@punchwell/rules/calendar';
+import {PAIRING_CODE_LENGTH, PIN_LENGTH} from '@punchwell/rules/kiosks';
 import {CODE_LENGTH, LONG_CODE} from '@punchwell/rules/limits';
 
 // Each kind turns input, as people type it, into its one stored form, or gives null.
@@ -8,7 +9,6 @@ const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const DATE = /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const TIME = /^T([01]\d|2[0-3]):\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/;
 const TIME_OF_DAY = /^([01]?\d|2[0-3]):([0-5]\d)(?::00)?$/;
-const CODE = new RegExp(`^(\\d{${CODE_LENGTH}}|[A-Z]{${LONG_CODE.length}})$`);
 const CONTROL = /(?![\t\n\r])\p{Cc}/u;
 // More accents on one letter than any language has. Putting them in order takes quadratic time.
 const PILED_MARKS = /\p{M}{31}/u;
@@ -56,19 +56,28 @@ function timeOfDay(typed) {
   return hours ? `${hours.padStart(2, '0')}:${minutes}` : null;
 }
 
+/** A code in any letter case, with any spaces and dashes. */
+function codeLike(pattern) {
+  const whole = new RegExp(`^(${pattern})$`);
+  return typed =>
+    ifLike(
+      whole,
+      typed
+        .normalize('NFKC')
+        .replace(/[\s\p{Pd}]/gu, '')
+        .toUpperCase(),
+    );
+}
+
 export const KINDS = {
   text,
   line: typed => text(typed)?.replace(/\s+/g, ' ') ?? null,
   email,
   id: typed => ifLike(UUID, typed.trim().toLowerCase()),
-  code: typed =>
-    ifLike(
-      CODE,
-      typed
-        .normalize('NFKC')
-        .replace(/[\s\p{Pd}]/gu, '')
-        .toUpperCase(),
-    ),
+  code: codeLike(`\\d{${CODE_LENGTH}}|[A-Z]{${LONG_CODE.length}}`),
+  pairingCode: codeLike(`[A-Z]{${PAIRING_CODE_LENGTH}}`),
+  dataCode: codeLike(`[A-Z]{${LONG_CODE.length}}`),
+  pin: codeLike(`\\d{${PIN_LENGTH}}`),
   date,
   instant,
   timeOfDay,

@@ -37,6 +37,7 @@ function standard({kind, upload, nullable, properties, items, ...part}) {
 
 function whoMayCall({access = 'user'} = {}) {
   if (access === 'public') return {security: []};
+  if (access === 'kiosk') return {'x-roles': ['kiosk']};
   return {'x-roles': access in PERMISSIONS ? rolesThatCan(access) : ROLES};
 }
 

@@ -8,6 +8,9 @@ export const date = {type: 'string', kind: 'date'};
 export const timeOfDay = {type: 'string', kind: 'timeOfDay'};
 export const timeZone = {type: 'string', kind: 'zone'};
 export const code = {type: 'string', kind: 'code'};
+export const pairingCode = {type: 'string', kind: 'pairingCode'};
+export const dataCode = {type: 'string', kind: 'dataCode'};
+export const pin = {type: 'string', kind: 'pin'};
 export const boolean = {type: 'boolean'};
 
 export const email = {

@@ -1,6 +1,7 @@
 import {ROLES} from '@punchwell/rules/access';
 import {ATTENDANCE} from '@punchwell/rules/attendance';
 import {OVERTIME_RULES} from '@punchwell/rules/hours/limits';
+import {PIN_STATES} from '@punchwell/rules/kiosks';
 import {LEAVE_TYPES, PORTIONS} from '@punchwell/rules/leave';
 import {LANGUAGES} from '@punchwell/rules/limits';
 import {MAIL_TOPICS} from '@punchwell/rules/mail';
@@ -121,6 +122,9 @@ export const SHAPES = {
       invitedAt: nullable(instant),
       enrolledAt: nullable(instant),
       lockedUntil: nullable(instant),
+      pin: oneOf(PIN_STATES),
+      pinIssuedAt: nullable(instant),
+      pinIssuedBy: nullable(id),
       erasedAt: nullable(instant),
       formerNumber: nullable(whole),
       createdAt: instant,
@@ -262,6 +266,10 @@ export const SHAPES = {
     proposedIn: nullable(instant),
     proposedOut: nullable(instant),
     proposedBreaks: nullable(list(object(breakTimes))),
+    proposedSwitches: nullable(
+      list(object({at: instant, jobId: nullable(id), siteId: nullable(id)})),
+    ),
+    unproved: boolean,
   }),
 
   leave: request('LeaveDay', {

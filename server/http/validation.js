@@ -99,6 +99,9 @@ const REFUSALS_BY_KIND = {
   timeOfDay: 'field_not_time',
   email: 'email_invalid',
   code: 'code_invalid',
+  pairingCode: 'pairing_code_invalid',
+  dataCode: 'data_code_wrong',
+  pin: 'pin_invalid',
   zone: 'time_zone_unknown',
 };
 

@@ -26,7 +26,10 @@ export async function provisionalMeantBy(
 /** How a manager has answered a request by counting or voiding its entry, if they have. */
 function answerGiven(entry, request) {
   if (entry.standing === 'void') return 'rejected';
-  const left = proposalFor(entry, proposedTimes(entry, request));
+  const left = {
+    ...request,
+    ...proposalFor(entry, proposedTimes(entry, request)),
+  };
   return entry.standing === 'counted' && proposesNothing(left) && 'approved';
 }
 

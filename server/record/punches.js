@@ -12,7 +12,7 @@ import {Refusal} from '@punchwell/rules/refusal';
 import {isOnTheClock} from '@punchwell/rules/standing';
 import {partsFrom} from '@punchwell/rules/switches';
 import {KINDS} from '../http/kinds.js';
-import {proposeCorrection} from './corrections.js';
+import {pendingCorrection, proposeCorrection} from './corrections.js';
 import {readJobsAt} from './entryJobs.js';
 import {saveEntry} from './saveEntry.js';
 
@@ -40,7 +40,8 @@ export async function findRepeat(w, {person, punch: {clientId, kind}}) {
   return logged;
 }
 
-async function findEntry({tx}, {id: userId}, {entryName, clientId}) {
+/** The person's entry that a punch names, if there is one. */
+export async function findEntry({tx}, {id: userId}, {entryName, clientId}) {
   const found = await tx.list('entries', [
     {userId, clientId: entryName},
     {id: [KINDS.id(entryName)].filter(Boolean)},
@@ -92,13 +93,19 @@ const needsOnly = (entry, {kind, entryName}) =>
   entry.standing === 'counted' &&
   !entry.clockOut;
 
+const readAlone = async ({tx}, entry) => ({
+  entries: [entry],
+  requests: [await pendingCorrection(tx, entry.id)].filter(Boolean),
+  log: [],
+});
+
 /** What `applyPunch` needs to know. */
 async function load(w, arrival) {
   const {person, punch, arrivedAt: now} = arrival;
   const entry = await findEntry(w, person, punch);
   const nearby =
     entry && needsOnly(entry, punch)
-      ? {entries: [entry], requests: [], log: []}
+      ? await readAlone(w, entry)
       : await readNearby(w, arrival, entry);
   const parts = entry ? partsFrom(entry, nearby.entries) : [];
   const siteIds = [punch, ...parts].map(({siteId}) => siteId);
@@ -136,6 +143,21 @@ function saveEnded(w, {ended, changes: next}, by) {
   return saveEntry(w, entry, changes, {...by, raise, lower, staysOnClock});
 }
 
+export const effectOfPunch = async (w, arrival) =>
+  applyPunch(await load(w, arrival), arrival.punch);
+
+/** Saves what an effect does to its entry, and to any that it ends. `by` is for `saveEntry`. */
+export async function saveEffect(w, effect, by) {
+  const {changes, raise, lower} = effect;
+  const ended = effect.ended && (await saveEnded(w, effect, by));
+  return saveEntry(
+    w,
+    effect.entry,
+    {...changes, ...(ended && {continuesId: ended.id})},
+    {...by, raise, lower},
+  );
+}
+
 /**
  * Applies, saves and logs a new punch, and answers with its entry. `verify(effect)` may refuse it,
  * or add the effect of a check that only the server can make. `newRequest` has fields for any
@@ -143,17 +165,10 @@ function saveEnded(w, {ended, changes: next}, by) {
  */
 export async function savePunch(w, arrival, {verify, newRequest, logAs}) {
   const {person, punch, arrivedAt} = arrival;
-  const applied = applyPunch(await load(w, arrival), punch);
+  const applied = await effectOfPunch(w, arrival);
   const effect = combine(applied, await verify?.(applied));
-  const {changes, raise, lower, proposal} = effect;
-  const by = {actorId: person.id, user: person};
-  const ended = effect.ended && (await saveEnded(w, effect, by));
-  const entry = await saveEntry(
-    w,
-    effect.entry,
-    {...changes, ...(ended && {continuesId: ended.id})},
-    {...by, raise, lower},
-  );
+  const {ended, proposal} = effect;
+  const entry = await saveEffect(w, effect, {actorId: person.id, user: person});
   if (proposal) {
     const fields = {
       ...newRequest,

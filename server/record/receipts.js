@@ -2,6 +2,7 @@ import {Buffer} from 'node:buffer';
 import {deflateSync, inflateSync} from 'node:zlib';
 import {RECORDS} from '@punchwell/rules/records';
 import {Refusal} from '@punchwell/rules/refusal';
+import {comparable} from '@punchwell/rules/words';
 import {named, string, whole} from '../http/responses.js';
 import {id, instant} from '../http/schemas.js';
 
@@ -38,9 +39,9 @@ function withoutPersonal(kind, row) {
   );
 }
 
-/** Names a person by their address, which stays the same if a lost account is added again. */
-export const holderOf = ({cipher}, {id, orgId, email}) =>
-  cipher.digest(`receipts ${orgId} ${email ?? id}`);
+/** Names a person by what stays the same if a lost account is added again: their address, or else their name. */
+export const holderOf = ({cipher}, {orgId, email, name}) =>
+  cipher.digest(`receipts ${orgId} ${email ?? comparable(name)}`);
 
 async function receiptFor(ctx, person, entryId, clientId) {
   const {store, cipher, clock} = ctx;

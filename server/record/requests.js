@@ -41,5 +41,5 @@ export const writeOwn = (ctx, caller, work) =>
   ctx.write(caller.orgId, async w => {
     const user = await w.tx.get('users', {id: caller.id});
     if (user.erasedAt) throw new Refusal('account_deleted');
-    return work(w, user);
+    return work(w, {...user, atKiosk: caller.atKiosk});
   });

@@ -2,11 +2,13 @@ import {payCodeNames} from '@punchwell/rules/payCodes';
 import {refusalTexts} from '@punchwell/rules/refusal';
 import {createInstance} from 'i18next';
 import enAuth from './en/auth.js';
+import enKiosks from './en/kiosks.js';
 import * as enPayroll from './en/payroll.js';
 import enPrivacy from './en/privacy.js';
 import enTeam from './en/team.js';
 import enTimesheets from './en/timesheets.js';
 import esAuth from './es/auth.js';
+import esKiosks from './es/kiosks.js';
 import * as esPayroll from './es/payroll.js';
 import esPrivacy from './es/privacy.js';
 import esTeam from './es/team.js';
@@ -15,6 +17,7 @@ import esTimesheets from './es/timesheets.js';
 export const TEXTS = {
   en: {
     auth: enAuth,
+    kiosks: enKiosks,
     ...enPayroll,
     privacy: enPrivacy,
     team: enTeam,
@@ -24,6 +27,7 @@ export const TEXTS = {
   },
   es: {
     auth: esAuth,
+    kiosks: esKiosks,
     ...esPayroll,
     privacy: esPrivacy,
     team: esTeam,

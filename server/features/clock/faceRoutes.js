@@ -1,18 +1,14 @@
-import {MOST_TURNED_STILLS} from '@punchwell/rules/faceCheck';
 import {Refusal} from '@punchwell/rules/refusal';
 import {readReference} from '../../faces/references.js';
 import {media} from '../../http/responses.js';
-import {clientId, file, integer, list, object} from '../../http/schemas.js';
+import {file, integer, object} from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
 import {agreeAgain, enrol} from './enrolment.js';
-import {queuedFields} from './schemas.js';
-import {createSelfieCheck} from './selfies.js';
+import {selfieBody} from './schemas.js';
 
 const tags = ['Face check'];
 
-export default async function faceRoutes(app, {ctx}) {
-  const checkSelfie = createSelfieCheck(ctx);
-
+export default async function faceRoutes(app, {ctx, checkSelfie}) {
   app.put(
     '/me/face',
     {
@@ -67,10 +63,7 @@ export default async function faceRoutes(app, {ctx}) {
         description:
           '`photo` faces the camera, and up to two `turned` files show the head turned. A face that fails to match is a result, not a refusal. The right face that didn’t turn is refused with `no_turn`; if it is queued or has no `turned`, its entry is flagged instead. A `clientId` keeps its first result, so try again under a new one.',
         tags,
-        body: object(
-          {clientId, photo: file},
-          {turned: list(file, {max: MOST_TURNED_STILLS}), ...queuedFields},
-        ),
+        body: selfieBody(),
         response: {200: SHAPES.selfies},
       },
     },

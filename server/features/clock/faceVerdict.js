@@ -49,21 +49,26 @@ export async function verdictOf(w, user, selfie, clockIn) {
   };
 }
 
-function checkLivePass(user, selfie, now) {
-  if (isLocked(user.lockedUntil, now)) throw lockRefusal(user.lockedUntil, now);
-  if (!user.enrolledAt) throw new Refusal('face_not_enrolled');
-  // A queued selfie spends no try, so it can't stand in for a live one.
-  const isGood =
-    selfie?.faceResult === 'pass' &&
-    !selfie.queued &&
-    msBetween(selfie.checkedAt, now) <= PASS_LIFE_MS;
-  if (!isGood) throw new Refusal('face_check_needed');
-}
-
 // Queueing a clock-in mustn't let a pass from some earlier time vouch for it.
 const hadExpired = ({faceResult, checkedAt}, punch, now) =>
   faceResult === 'pass' &&
   !tappedBy(addMs(checkedAt, PASS_LIFE_MS), punch, now);
+
+/** Whether a selfie, if there is one, passed in time for this punch. */
+export const vouchesFor = (selfie, punch, now) =>
+  selfie?.faceResult === 'pass' &&
+  // A queued selfie spends no try, so it can't stand in for a live one.
+  (punch.queued
+    ? !hadExpired(selfie, punch, now)
+    : !selfie.queued && msBetween(selfie.checkedAt, now) <= PASS_LIFE_MS);
+
+function checkLivePass(user, selfie, punch, now) {
+  if (punch.source !== 'kiosk' && isLocked(user.lockedUntil, now)) {
+    throw lockRefusal(user.lockedUntil, now);
+  }
+  if (!user.enrolledAt) throw new Refusal('face_not_enrolled');
+  if (!vouchesFor(selfie, punch, now)) throw new Refusal('face_check_needed');
+}
 
 /** The verdict on a clock-in. Refuses a live one that has no fresh pass of its own. */
 export async function judgeFace(w, arrival, clockIn) {
@@ -71,7 +76,7 @@ export async function judgeFace(w, arrival, clockIn) {
   if (!user.faceCheck) return EXEMPT;
   const key = {userId: user.id, clientId: punch.clientId};
   const selfie = await w.tx.get('selfies', key);
-  if (!punch.queued) checkLivePass(user, selfie, arrivedAt);
+  if (!punch.queued) checkLivePass(user, selfie, punch, arrivedAt);
   if (!selfie || hadExpired(selfie, punch, arrivedAt)) return MISSING;
 
   if (punch.queued && tappedBy(user.faceErasedAt, punch, arrivedAt)) {

@@ -1,7 +1,4 @@
-const fixIn = ({lat, lng, accuracyM, mocked}) =>
-  lat == null || lng == null
-    ? null
-    : {lat, lng, accuracyM: accuracyM ?? 0, mocked};
+import {fixIn} from '../../http/position.js';
 
 /** The punch in a request's body. A live one takes the time at which the request arrived. */
 export function readPunch(body, arrivedAt) {

@@ -5,14 +5,17 @@ import {
   CLOCK_OUT,
   SWITCH,
 } from '@punchwell/rules/punches';
+import {position} from '../../http/position.js';
 import {extended} from '../../http/responses.js';
 import {clientId, id, nullable, object, oneOf} from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
 import {sourceOf} from '../../http/source.js';
 import {receipted, withReceipt} from '../../record/receipts.js';
 import faceRoutes from './faceRoutes.js';
+import kioskRoutes from './kioskRoutes.js';
 import {readPunch} from './readPunch.js';
-import {position, punchBody} from './schemas.js';
+import {punchBody} from './schemas.js';
+import {createSelfieCheck} from './selfies.js';
 import {takePunch} from './takePunch.js';
 
 const tags = ['Clock'];
@@ -29,7 +32,9 @@ const SWITCHED = receipted(
 const BREAKS = {start: BREAK_START, end: BREAK_END};
 
 export default async function clockRoutes(app, {ctx}) {
-  app.register(faceRoutes, {ctx});
+  const checkSelfie = createSelfieCheck(ctx);
+  app.register(faceRoutes, {ctx, checkSelfie});
+  app.register(kioskRoutes, {ctx, checkSelfie});
 
   // On these routes people punch for themselves.
   async function take(request, kind) {

@@ -1,20 +1,20 @@
-import {LIMITS} from '@punchwell/rules/limits';
+import {MOST_TURNED_STILLS} from '@punchwell/rules/faceCheck';
 import {
   boolean,
   clientId,
+  file,
   instant,
-  number,
+  list,
   object,
 } from '../../http/schemas.js';
 
-export const position = {
-  lat: number(LIMITS.lat),
-  lng: number(LIMITS.lng),
-  accuracyM: number({min: 0}),
-  mocked: boolean,
-};
-
 export const queuedFields = {queued: boolean, at: instant, sentAt: instant};
+
+export const selfieBody = required =>
+  object(
+    {...required, clientId, photo: file},
+    {turned: list(file, {max: MOST_TURNED_STILLS}), ...queuedFields},
+  );
 
 /** A punch's body. A queued one must have `at`, and a live one the fields in `live`. */
 export const punchBody = ({required, optional, live = []}) => ({

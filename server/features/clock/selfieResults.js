@@ -50,12 +50,14 @@ async function storeResult(ctx, tx, check, now) {
   const {userId, clientId, queued} = selfie;
   const face = await lockReference(tx, check.face);
 
-  const rows = await tx.list('selfies', [
+  const recent = await tx.list('selfies', [
     {userId, clientId},
     {userId, checkedAt: {gt: addMs(now, -FAILURE_WINDOW_MS)}},
   ]);
-  const repeat = rows.find(row => row.clientId === clientId);
+  const repeat = recent.find(row => row.clientId === clientId);
   if (repeat) return repeat;
+  // Anyone can fail under this name at a kiosk, so kiosks have a lock apart from the person's phone.
+  const rows = recent.filter(row => !row.kioskId === !selfie.kioskId);
   const lock = rows.find(row => isLocked(row.lockedUntil, now));
   if (lock && !queued) throw lockRefusal(lock.lockedUntil, now);
 
@@ -99,7 +101,10 @@ async function completeEntry(w, selfie) {
     actorId: userId,
     user,
     raise: isLate ? [...raise, 'sent_late'] : raise,
-    lower: ['face_missing'],
+    lower: [
+      'face_missing',
+      ...(selfie.faceResult === 'pass' ? ['unproved'] : []),
+    ],
   });
 }
 
@@ -122,8 +127,8 @@ export function keepResult(ctx, check) {
   }
   return ctx.write(face.orgId, async w => {
     const stored = await storeResult(ctx, w.tx, check, w.now);
-    const {userId, lockedUntil} = stored;
-    if (lockedUntil) await w.update('users', userId, {lockedUntil});
+    const {userId, lockedUntil, kioskId} = stored;
+    if (lockedUntil && !kioskId) await w.update('users', userId, {lockedUntil});
     if (selfie.queued) await completeEntry(w, stored);
     return stored;
   });

@@ -15,7 +15,7 @@ import {keepMissedTurn, keepResult} from './selfieResults.js';
 const shown = score => Math.floor(score * 1000 + 1e-9) / 1000;
 
 function checkMayMatch(user, face, tap, now) {
-  if (!tap.queued && isLocked(user.lockedUntil, now))
+  if (!tap.queued && !user.atKiosk && isLocked(user.lockedUntil, now))
     throw lockRefusal(user.lockedUntil, now);
   if (tap.queued && tappedBy(user.faceErasedAt, tap, now))
     throw new Refusal('face_erased');
@@ -50,7 +50,9 @@ export function createSelfieCheck(ctx) {
     });
 
   async function keep(check) {
-    const photoName = check.mayKeep ? await keepPhoto(check.found.photo) : null;
+    // A kiosk's photo may show a colleague, and whoever can reset a PIN could get at it.
+    const keepsPhoto = check.mayKeep && !check.user.atKiosk;
+    const photoName = keepsPhoto ? await keepPhoto(check.found.photo) : null;
     let stored;
     try {
       const selfie = {...check.selfie, photoName};
@@ -83,7 +85,8 @@ export function createSelfieCheck(ctx) {
       await keepMissedTurn(ctx, face);
       throw new Refusal('no_turn');
     }
-    const selfie = {userId: user.id, clientId, queued, lacksTurn, ...result};
+    const sent = {userId: user.id, kioskId: user.atKiosk ?? null, clientId};
+    const selfie = {...sent, queued, lacksTurn, ...result};
     return keep({...check, found, mayKeep, mayTeach, selfie});
   }
 

@@ -7,6 +7,7 @@ import {
   savePunch,
   sitesOf,
 } from '../../record/punches.js';
+import {entryAwaiting} from '../../record/runningEntries.js';
 import {saveEntry} from '../../record/saveEntry.js';
 import {judgeFace} from './faceVerdict.js';
 import {checkWasOffline} from './wasOnline.js';
@@ -39,24 +40,40 @@ async function repeatPunch(w, {person, punch, arrivedAt: now}, logged) {
   });
 }
 
+/** Saves a punch that its person has sent themselves. */
+function saveOwn(w, arrival, session) {
+  const verify = async ({recordedAt}) =>
+    combine(
+      arrival.punch.kind === CLOCK_IN &&
+        (await judgeFace(w, arrival, recordedAt)),
+      await checkWasOffline(w, arrival, session),
+    );
+  return savePunch(w, arrival, {verify});
+}
+
+/** A clock-in joins the rest of its shift, if a kiosk has delivered that first. */
+async function withItsEntry(w, arrival) {
+  const {person, punch} = arrival;
+  const begun =
+    punch.kind === CLOCK_IN && (await entryAwaiting(w, person, punch));
+  return begun ? {...arrival, punch: {...punch, entryName: begun.id}} : arrival;
+}
+
 /**
  * Takes a punch exactly once, and answers `{entry, isRepeat}`. `userId` is the person who punched.
  * The route must have made sure that `caller` may send it for them. `session` is the caller's.
+ * A kiosk has checks of its own, so it gives `save(w, arrival)`.
  */
-export const takePunch = (ctx, caller, {userId, punch, arrivedAt, session}) =>
+export const takePunch = (ctx, caller, sending) =>
   ctx.write(caller.orgId, async w => {
+    const {userId, punch, arrivedAt, session, save = saveOwn} = sending;
     const person = await w.lockUser(userId);
     const arrival = {person, punch, sentBy: caller.id, arrivedAt};
     checkMayPunch(person, punch, arrivedAt);
 
     const logged = await findRepeat(w, arrival);
-    const verify = async ({recordedAt}) =>
-      combine(
-        punch.kind === CLOCK_IN && (await judgeFace(w, arrival, recordedAt)),
-        await checkWasOffline(w, arrival, session),
-      );
     const entry = logged
       ? await repeatPunch(w, arrival, logged)
-      : await savePunch(w, arrival, {verify});
+      : await save(w, await withItsEntry(w, arrival), session);
     return {entry, isRepeat: Boolean(logged)};
   });

@@ -34,8 +34,11 @@ async function readRows(db, {id: userId, orgId}) {
 }
 
 async function unsealed(ctx, {photoName, template, fingerprint, ...row}) {
+  // The caller may be a manager who has reset the PIN or changed the address of a kiosk's user.
   const opened = sealed =>
-    sealed && ctx.cipher.decrypt(sealed).toString('base64');
+    sealed && !row.kioskId
+      ? ctx.cipher.decrypt(sealed).toString('base64')
+      : null;
   const photo = photoName && (await readPhoto(ctx, photoName));
   return {
     ...row,

@@ -77,7 +77,10 @@ async function complete(ctx, request) {
     await forgetAccessChanges(ctx, {userId});
     await forgetPaidPerson(ctx, orgId, userId);
   }
-  if (request.withOrg) await forgetClosings(ctx, orgId);
+  if (request.withOrg) {
+    await forgetAccessChanges(ctx, {orgId});
+    await forgetClosings(ctx, orgId);
+  }
 
   const completedAt = ctx.clock.now();
   const done = {status: 'completed', completedAt, photoNames: []};

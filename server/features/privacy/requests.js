@@ -5,6 +5,7 @@ import {lockPermitted} from '../../access/guard.js';
 import {RATES, checkRateLimit} from '../../rateLimits.js';
 import {findVisible} from '../../access/scope.js';
 import {lockCaller} from '../../accounts/sessions.js';
+import {issueDataCode} from './dataCodes.js';
 import {shutOut} from './erasing/account.js';
 import {holdsAnyOf} from './holdings.js';
 import {ERASERS, carryOut, insertRequest} from './progress.js';
@@ -69,10 +70,23 @@ export async function eraseOwn(ctx, {id, orgId}, asked, identify) {
   return carryOut(ctx, request);
 }
 
-export const eraseFromApp = (ctx, {user, session, language}, asked) =>
-  eraseOwn(ctx, user, {...asked, source: 'app', mailLanguage: language}, tx =>
-    lockCaller(ctx, tx, session),
+/** Someone who can't be mailed their receipt gets a code that opens it. A kiosk never deletes the organisation. */
+export async function eraseFromApp(ctx, {user, session, language}, asked) {
+  const request = await eraseOwn(
+    ctx,
+    user,
+    {
+      ...asked,
+      ...(user.atKiosk && {keepOrganisation: true}),
+      source: 'app',
+      mailLanguage: language,
+    },
+    tx => lockCaller(ctx, tx, session),
   );
+  return asked.scope === 'account' && !user.email
+    ? {...request, dataCode: await issueDataCode(ctx, user)}
+    : request;
+}
 
 /** A manager deletes the account of someone who can no longer sign in. */
 export async function eraseDeactivated(ctx, {user, session}, id) {

@@ -1,5 +1,5 @@
 import {SCOPES} from '@punchwell/rules/privacy';
-import {mapOf, media, whole} from '../../http/responses.js';
+import {mapOf, media, named, string, whole} from '../../http/responses.js';
 import {
   boolean,
   idParams,
@@ -11,6 +11,7 @@ import {
 } from '../../http/schemas.js';
 import {DELETION_RECEIPT, SHAPES} from '../../http/shapes.js';
 import {sendCopy} from './copy.js';
+import {issueDataCode} from './dataCodes.js';
 import {summarise} from './holdings.js';
 import {listRegister} from './register.js';
 import {eraseDeactivated, eraseFromApp} from './requests.js';
@@ -19,6 +20,17 @@ import webRoutes from './web/routes.js';
 
 const tags = ['Privacy'];
 const options = {keepOrganisation: boolean};
+
+const dataCode = named('DataCode', {
+  code: string,
+  expiresAt: instant,
+  url: string,
+});
+const NEW_RECEIPT = {
+  ...DELETION_RECEIPT,
+  title: 'NewReceipt',
+  properties: {...DELETION_RECEIPT.properties, dataCode},
+};
 
 export default async function privacyRoutes(app, {ctx}) {
   app.register(webRoutes, {ctx});
@@ -56,6 +68,21 @@ export default async function privacyRoutes(app, {ctx}) {
   );
 
   app.post(
+    '/me/data-code',
+    {
+      schema: {
+        summary: 'Gives someone with no email a code for the web page',
+        description:
+          'For 7 days it opens their copy and their receipts at `url`, on any device.',
+        tags,
+        response: {201: dataCode},
+      },
+    },
+    async ({user}, reply) =>
+      reply.code(201).send(await issueDataCode(ctx, user)),
+  );
+
+  app.post(
     '/deletion-requests',
     {
       schema: {
@@ -64,7 +91,7 @@ export default async function privacyRoutes(app, {ctx}) {
           'A request that is still `pending` finishes by itself. The last manager’s account is refused while other people exist. The only person’s takes the organisation along, or is refused with `keepOrganisation`.',
         tags,
         body: object({scope: oneOf(SCOPES)}, options),
-        response: {201: DELETION_RECEIPT},
+        response: {201: NEW_RECEIPT},
       },
     },
     async (request, reply) => {
@@ -81,7 +108,7 @@ export default async function privacyRoutes(app, {ctx}) {
         description: 'The same as a deletion request with scope `account`.',
         tags,
         querystring: object({}, options),
-        response: {200: DELETION_RECEIPT},
+        response: {200: NEW_RECEIPT},
       },
     },
     async request => {

@@ -1,3 +1,4 @@
+import {PROPOSED} from '@punchwell/rules/punch/effects';
 import {Refusal} from '@punchwell/rules/refusal';
 import {DECISIONS} from '@punchwell/rules/settling';
 import {
@@ -22,14 +23,25 @@ export async function missingPunches(db, person, clientIds) {
   return clientIds.filter(clientId => !known.has(clientId));
 }
 
-/** Refuses someone else's receipt, unless the restore lost that account and `person` has its address. */
-async function checkHolder(ctx, w, person, {holder, entry: {userId}}) {
-  if (person.erasedAt) throw new Refusal('account_deleted');
-  if (userId === person.id) return;
+/** Refuses someone else's receipt, unless the restore lost that account and the caller has its address. */
+async function asHolder(ctx, w, {id}, {holder, entry: {userId}}) {
+  const person = await w.tx.get('users', {id});
+  if (userId === id || person.erasedAt) return person;
   const isHeir =
     holder === holderOf(ctx, person) &&
     !(await w.tx.get('users', {id: userId}));
   if (!isHeir) throw new Refusal('not_found');
+  return person;
+}
+
+/** A receipt's person or, if the restore lost them, the one account that has taken their place since. */
+async function findHolder(ctx, {tx, orgId}, {holder, entry, asOf}) {
+  const own = await tx.get('users', {id: entry.userId, orgId});
+  if (own) return own;
+  const added = await tx.list('users', {orgId, createdAt: {gte: asOf}});
+  const heirs = added.filter(person => holderOf(ctx, person) === holder);
+  if (heirs.length !== 1) throw new Refusal('not_found');
+  return heirs[0];
 }
 
 /** A site or a job that was added after the backup is gone too. */
@@ -76,7 +88,8 @@ async function takeAsLate(w, person, stored, logged) {
     if (at < stored.clockIn) await proposeCorrection(w, stored, {clockIn: at});
     return logAgain(w, stored, logged);
   }
-  const sending = {queued: true, sentAt: w.now};
+  const unproved = source === 'kiosk' && logged.outcome === PROPOSED;
+  const sending = {queued: true, sentAt: w.now, unproved};
   const punch = {kind, clientId, entryName: stored.id, at, ...sending};
   const arrival = {person, punch, sentBy: person.id, arrivedAt: w.now};
   return savePunch(w, arrival, {logAs: {queued, source, at: tappedAt}});
@@ -120,11 +133,11 @@ async function recoverLost(w, person, receipt, lost) {
 }
 
 /** Puts back those punches on a receipt that the database doesn't have. */
-export async function recoverPunches(ctx, caller, sealed) {
+async function recover(ctx, orgId, sealed, findPerson) {
   const receipt = openReceipt(ctx, sealed);
-  await ctx.write(caller.orgId, async w => {
-    const person = await w.tx.get('users', {id: caller.id});
-    await checkHolder(ctx, w, person, receipt);
+  await ctx.write(orgId, async w => {
+    const person = await findPerson(w, receipt);
+    if (person.erasedAt) throw new Refusal('account_deleted');
     const clientIds = receipt.punches.map(({clientId}) => clientId);
     const missing = await missingPunches(w.tx, person, clientIds);
     const lost = receipt.punches.filter(({clientId}) =>
@@ -135,3 +148,11 @@ export async function recoverPunches(ctx, caller, sealed) {
     await recoverLost(w, person, receipt, lost);
   });
 }
+
+export const recoverPunches = (ctx, caller, sealed) =>
+  recover(ctx, caller.orgId, sealed, (w, receipt) =>
+    asHolder(ctx, w, caller, receipt),
+  );
+
+export const recoverForKiosk = (ctx, {orgId}, sealed) =>
+  recover(ctx, orgId, sealed, (w, receipt) => findHolder(ctx, w, receipt));

@@ -17,6 +17,12 @@ async function removeReference(ctx, w, person, change) {
   w.afterCommit(() => removePhotos(ctx, [face.photoName]));
 }
 
+/** The newer PIN was lost with the database, so the person needs a one-time one. */
+async function removePin(ctx, w, person, change) {
+  const [removed] = await removeRows(ctx, w, person, change);
+  if (removed) await w.update('users', person.id, {pin: 'none'});
+}
+
 async function setAccount(ctx, w, person, {details: {actorId, ...fields}}) {
   const sites = await w.tx.list('sites', {orgId: w.orgId, id: fields.siteIds});
   const siteIds = fields.siteIds.filter(id =>
@@ -36,6 +42,7 @@ async function setAddress(ctx, w, person, {details: {sealedEmail, proved}}) {
 const REDO = {
   sessions: removeRows,
   passkeys: removeRows,
+  pins: removePin,
   faces: removeReference,
   account: setAccount,
   address: setAddress,
@@ -53,6 +60,15 @@ async function redo(ctx, w, change) {
   await w.tx.insert('accessChanges', change);
 }
 
+const endKioskAgain = ({store}, change) =>
+  store.transaction(async tx => {
+    const {id} = change.details;
+    const kiosk = await tx.lock('kiosks', {id});
+    if (!kiosk || (await tx.get('accessChanges', {id: change.id}))) return;
+    await tx.update('kiosks', {id}, {endedAt: change.at});
+    await tx.insert('accessChanges', change);
+  });
+
 /** Makes again, in order, the changes to people's access that a restore has undone. */
 export async function redoAccessChanges(ctx) {
   const {store, files, log} = ctx;
@@ -61,7 +77,9 @@ export async function redoAccessChanges(ctx) {
   const orgIds = new Set();
   for (const change of undone) {
     const person = await store.get('users', {id: change.userId});
-    if (person?.erasedAt) {
+    if (change.kind === 'kiosk') {
+      await endKioskAgain(ctx, change);
+    } else if (person?.erasedAt) {
       await files.remove(`${ACCESS_FOLDER}/${change.id}`);
     } else if (person) {
       await ctx.write(person.orgId, w => redo(ctx, w, change));

@@ -1,19 +1,19 @@
 import {HOUR_MS, MINUTE_MS, addMs} from '@punchwell/rules/calendar';
-import {LIMITS} from '@punchwell/rules/limits';
-import {MOST_PUNCHES_CHECKED} from '@punchwell/rules/restores';
 import {
   fileAccessChanges,
   forgetAccessChanges,
 } from '../../accounts/accessChanges.js';
 import {SESSION_LIFE_MS} from '../../accounts/sessions.js';
 import {nothing, string} from '../../http/responses.js';
-import {line, list, object} from '../../http/schemas.js';
+import {list, object} from '../../http/schemas.js';
 import {holderOf} from '../../record/receipts.js';
 import {fileClosings} from '../../record/filedClosings.js';
 import {beat, noticeRestore} from './heartbeat.js';
+import kioskRoutes from './kioskRoutes.js';
 import {missingPunches, recoverPunches} from './recoverPunches.js';
 import {redoAccessChanges} from './redoAccess.js';
 import {redoClosings} from './redoClosings.js';
+import {missingBody, recoverBody} from './schemas.js';
 
 const tags = ['Clock'];
 const config = {allowDeactivated: true};
@@ -26,6 +26,7 @@ const forgetOldSignOuts = ctx =>
   });
 
 export default async function restoreRoutes(app, {ctx}) {
+  app.register(kioskRoutes, {ctx});
   const {jobs} = ctx;
   jobs.atStart('notice a restore', () => noticeRestore(ctx));
   jobs.atStart('redo access changes', () => redoAccessChanges(ctx));
@@ -44,9 +45,7 @@ export default async function restoreRoutes(app, {ctx}) {
         description:
           'A receipt that has your `holder` but was given to another account is yours too: the restore lost that account.',
         tags,
-        body: object({
-          clientIds: list(line(LIMITS.clientId), {max: MOST_PUNCHES_CHECKED}),
-        }),
+        body: missingBody,
         response: {200: object({missing: list(string), holder: string})},
       },
     },
@@ -65,7 +64,7 @@ export default async function restoreRoutes(app, {ctx}) {
         description:
           'A punch that says `withReceipt` is answered with one. An entry’s last receipt brings back all of it; send the oldest entry’s first. A punch that isn’t lost is left alone.',
         tags,
-        body: object({sealed: line({max: 60_000})}),
+        body: recoverBody,
         response: {204: nothing},
       },
     },

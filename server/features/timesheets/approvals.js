@@ -3,6 +3,7 @@ import {isProvisional} from '@punchwell/rules/provisional';
 import {Refusal} from '@punchwell/rules/refusal';
 import {findFor} from '../../access/scope.js';
 import {noteAnswers} from '../../mail/notices.js';
+import {makeSwitches} from '../../record/approvedSwitches.js';
 import {checkPending, checkWarnings, decision} from '../../record/requests.js';
 import {translator} from '../../translations/index.js';
 import {saveTyped} from './edits.js';
@@ -19,16 +20,17 @@ async function checkHasEnd(w, request) {
   }
 }
 
+const approval = (actor, {reason}) => ({
+  actorId: actor.id,
+  cause: 'correction',
+  // Never the person's note: that goes with their account, while audit rows stay.
+  reason: reason || translator(actor.locale)('timesheets.requestApproved'),
+});
+
 /** Makes the audited edit that a request asks for, and gives the entry. */
 async function carryOut(w, actor, request, answer) {
   const save = (entry, changes) =>
-    saveTyped(w, entry, changes, {
-      actorId: actor.id,
-      cause: 'correction',
-      // Never the person's note: that goes with their account, while audit rows stay.
-      reason:
-        answer.reason || translator(actor.locale)('timesheets.requestApproved'),
-    });
+    saveTyped(w, entry, changes, approval(actor, answer));
 
   const {userId, entryId, kind} = request;
   const stored = entryId && (await w.tx.get('entries', {id: entryId}));
@@ -86,6 +88,10 @@ export const decideCorrection = (ctx, actor, id, answer) =>
       ...decision(w, actor, answer),
       ...(entry && {entryId: entry.id, workDate: entry.workDate}),
     });
+    // Only now, since an entry with a pending request can't be divided.
+    const switches = isApproval && request.proposedSwitches;
+    if (switches)
+      await makeSwitches(w, entry, switches, approval(actor, answer));
     await noteAnswers(w, 'corrections', [decided]);
     return decided;
   });

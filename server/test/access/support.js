@@ -11,6 +11,31 @@ export function privateValuesOf({id}) {
   };
 }
 
+/** What a PIN opens at a kiosk. A one-time PIN opens the first three, and a leaver's the first seven. */
+export const VISITOR_ROUTES = [
+  'GET /me',
+  'PATCH /me',
+  'PUT /me/pin',
+  'GET /me/data',
+  'POST /me/data-code',
+  'POST /deletion-requests',
+  'DELETE /me',
+  'PUT /me/face',
+  'PUT /me/face/consent',
+  'GET /sync',
+  'GET /org',
+  'GET /entries',
+  'GET /entries/:id',
+  'GET /shifts',
+  'GET /corrections',
+  'POST /corrections',
+  'POST /corrections/:id/withdraw',
+  'GET /leave',
+  'POST /leave',
+  'POST /leave/:id/withdraw',
+  'POST /pay-periods/:from/confirm',
+];
+
 /** One query for an organisation's rows in every table, found from the catalogue. */
 async function ownedRowsQuery(pool) {
   const {rows: columns} = await pool.query(

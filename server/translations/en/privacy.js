@@ -42,6 +42,10 @@ export default {
       'You don’t need the app, and it works if your account was deactivated. We email you a code to confirm that it’s you.',
     email: 'Email of your Punchwell account',
     sendCode: 'Get a code',
+    noEmail: 'I have no email address',
+    kioskText:
+      'With your PIN, a kiosk at work gives you a code for this page, even if you have left. It works for 7 days.',
+    dataCode: 'Code from the kiosk',
     codeTitle: 'Check your email',
     codeText:
       'If {{email}} has an account here, we have sent it a 6-digit code.',
@@ -65,6 +69,7 @@ export default {
     faulty: {
       email: 'Enter your email address, like name@example.com.',
       code: 'Enter the code from the email.',
+      dataCode: 'Enter the code from the kiosk.',
       scope: 'Choose what to erase.',
     },
     refused: 'That couldn’t be done',

@@ -42,6 +42,10 @@ export default {
       'No necesitas la app, y funciona aunque tu cuenta esté desactivada. Te enviamos un código por correo para confirmar que eres tú.',
     email: 'Correo de tu cuenta de Punchwell',
     sendCode: 'Recibir un código',
+    noEmail: 'No tengo correo',
+    kioskText:
+      'Con tu PIN, un quiosco de tu trabajo te da un código para esta página, aunque ya no trabajes ahí. Sirve por 7 días.',
+    dataCode: 'Código del quiosco',
     codeTitle: 'Revisa tu correo',
     codeText:
       'Si {{email}} tiene una cuenta aquí, le enviamos un código de 6 dígitos.',
@@ -63,6 +67,7 @@ export default {
     back: 'Volver a tus datos',
     finish: 'Cerrar sesión',
     faulty: {
+      dataCode: 'Escribe el código del quiosco.',
       email: 'Escribe tu correo, como nombre@ejemplo.com.',
       code: 'Escribe el código que viene en el correo.',
       scope: 'Elige qué quieres borrar.',

@@ -41,6 +41,7 @@ async function eraseCredentials(ctx, w, person) {
   const own = {userId: person.id};
   const passkeys = await w.tx.count('passkeys', own);
   await revokeCredentials(ctx, w.tx, person, 'account_deleted');
+  await w.tx.remove('pins', own);
   await w.tx.update('sessions', own, {
     userId: null,
     device: null,
@@ -94,6 +95,9 @@ export async function eraseAccount(ctx, w, person, request) {
     headTurn: true,
     everEnrolled: false,
     lockedUntil: null,
+    pin: 'none',
+    pinIssuedAt: null,
+    pinIssuedBy: null,
     reminderLeadMin: 30,
     locale: 'en',
     ...Object.fromEntries(MAIL_TOPICS.map(topic => [topic, true])),

@@ -93,6 +93,7 @@ function placeOfRefusal({code}, typed) {
     typeof typed[field] === 'string' ? typed[field].slice(0, most) : '',
   );
   if (ticket && code !== 'visit_expired') return {page: 'refused', ticket};
+  if (typed.dataCode !== undefined) return {page: 'kiosk'};
   // A mail that seemed to fail may still arrive.
   const mayHaveCode = typed.code !== undefined || code === 'mail_failed';
   const isLong =

@@ -1,6 +1,13 @@
 import {DATA_KINDS, SCOPES} from '@punchwell/rules/privacy';
 import {media, nothing} from '../../../http/responses.js';
-import {code, email, object, oneOf, text} from '../../../http/schemas.js';
+import {
+  code,
+  dataCode,
+  email,
+  object,
+  oneOf,
+  text,
+} from '../../../http/schemas.js';
 import {languageOf} from '../../../pages/compile.js';
 import {FONT_FILES} from '../../../pages/styles.js';
 import {sendCopy} from '../copy.js';
@@ -12,6 +19,7 @@ import {
   endVisit,
   invite,
   issueTicket,
+  ticketForDataCode,
   visitorOf,
 } from './visits.js';
 
@@ -67,6 +75,15 @@ async function deleteMyDataRoutes(app, {ctx}) {
       const {length} = await accountsOf(ctx, issued);
       const page = length > 1 ? 'employers' : 'choices';
       return leadTo(ctx, reply, {page, ticket: issued});
+    },
+  );
+
+  app.post(
+    `${START}/kiosk`,
+    form('Takes the code from a kiosk and shows the choices', {dataCode}),
+    async ({body}, reply) => {
+      const issued = await ticketForDataCode(ctx, body.dataCode);
+      return leadTo(ctx, reply, {page: 'choices', ticket: issued});
     },
   );
 

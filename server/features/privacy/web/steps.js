@@ -66,6 +66,7 @@ async function receipt(ctx, {ticket, scope}, language) {
     request && {
       ...describeReceipt(request, await orgOf(ctx, request), language),
       others: await othersOf(ctx, ticket),
+      isMailed: Boolean(readTicket(ctx, ticket).email),
       isPending: request.status === 'pending',
       hasAccount: scope !== 'account',
     }
@@ -93,7 +94,7 @@ async function readWithTicket(ctx, place, language) {
 export async function readPage(ctx, place, language) {
   const {page, email, ticket, problem} = place;
   const needsNoMore =
-    page === 'address' ||
+    ['address', 'kiosk'].includes(page) ||
     (page === 'code' && email) ||
     (page === 'refused' && problem);
   if (needsNoMore) return place;

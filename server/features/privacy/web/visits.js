@@ -2,6 +2,7 @@ import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {Refusal} from '@punchwell/rules/refusal';
 import {cancelCodesFor, checkCode, sendCode} from '../../../accounts/codes.js';
 import {describeEmployers} from '../../../accounts/employers.js';
+import {holderOfDataCode} from '../dataCodes.js';
 
 // A visitor proves their address with a code, and gets a sealed ticket that the page's forms pass
 // along. Neither is a session, and no other route takes them.
@@ -21,15 +22,23 @@ export async function invite(ctx, email, language) {
   }
 }
 
+function ticketFor({cipher, clock}, id, email) {
+  const until = addMs(clock.now(), VISIT_MIN * MINUTE_MS);
+  return cipher.seal({purpose, id, email, until});
+}
+
 /** A ticket to one of the address's accounts. `accountsOf` leads from there to the others. */
 export async function issueTicket(ctx, {email, code}, ip) {
   // The code isn't used up, so that sending its form twice works. It ends with the visit.
   await checkCode(ctx, {email, purpose, code, ip});
   const person = await ctx.store.get('users', {email});
   if (!person) throw new Refusal('code_expired');
-  const until = addMs(ctx.clock.now(), VISIT_MIN * MINUTE_MS);
-  return ctx.cipher.seal({purpose, id: person.id, email, until});
+  return ticketFor(ctx, person.id, email);
 }
+
+/** The ticket of someone with no email, for the code that a kiosk gave them. */
+export const ticketForDataCode = async (ctx, code) =>
+  ticketFor(ctx, await holderOfDataCode(ctx, code), null);
 
 /** The `{id, email}` that a ticket was issued to, for as long as it lasts. */
 export function readTicket(ctx, ticket) {
@@ -47,7 +56,10 @@ export async function endVisit(ctx, ticket) {
 
 /** The person behind a ticket, as long as the address is still theirs. */
 export async function visitorOf(ctx, ticket, db = ctx.store) {
-  const person = await db.get('users', readTicket(ctx, ticket));
+  const person = await db.get('users', {
+    ...readTicket(ctx, ticket),
+    erasedAt: null,
+  });
   if (!person) throw new Refusal('visit_expired');
   return person;
 }
@@ -55,6 +67,7 @@ export async function visitorOf(ctx, ticket, db = ctx.store) {
 /** Each account at a ticket's address, with a ticket of its own that ends at the same time. */
 export async function accountsOf(ctx, ticket) {
   const {email} = readTicket(ctx, ticket);
+  if (!email) return [];
   const users = await ctx.store.list('users', {email});
   return (await describeEmployers(ctx.store, users)).map(account => ({
     ...account,

@@ -35,6 +35,21 @@ export const address = `
     </div>
     <button>{{t 'web.sendCode'}}</button>
   </form>
+  <p class="centred"><a href="{{link '/delete-my-data/kiosk'}}">{{t 'web.noEmail'}}</a></p>
+{{/layout}}`;
+
+export const kiosk = `
+{{#> layout heading=(t 'web.title') path='/delete-my-data/kiosk'}}
+  <h1>{{t 'web.title'}}</h1>
+  <p class="quiet">{{t 'web.kioskText'}}</p>
+  <form class="card" method="post" action="{{link '/delete-my-data/kiosk'}}">
+    <div class="field">
+      <label for="dataCode">{{t 'web.dataCode'}}</label>
+      <input id="dataCode" name="dataCode" autocapitalize="characters" autocomplete="off" spellcheck="false" required ${INVALID}>
+      ${PROBLEM}
+    </div>
+    <button>{{t 'web.continue'}}</button>
+  </form>
 {{/layout}}`;
 
 export const code = `
@@ -117,7 +132,7 @@ export const receipt = `
   {{else}}
     ${disc('stays')}
     <h1 class="centred">{{title}}</h1>
-    <p class="quiet centred">{{former}} {{t 'receipt.mailed'}}</p>
+    <p class="quiet centred">{{former}} {{#if isMailed}}{{t 'receipt.mailed'}}{{/if}}</p>
   {{/if}}
   <div class="card">{{> rows rows=facts}}</div>
   {{#unless isPending}}
