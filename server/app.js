@@ -23,6 +23,7 @@ import syncRoutes from './features/sync/routes.js';
 import invitationRoutes from './features/team/invitationRoutes.js';
 import teamRoutes from './features/team/routes.js';
 import timesheetsRoutes from './features/timesheets/routes.js';
+import webAppRoutes from './features/webApp/routes.js';
 import {createHttp} from './http/createHttp.js';
 import healthRoutes from './http/health.js';
 import {secureTest} from './http/https.js';
@@ -54,6 +55,7 @@ const FEATURES = [
   privacyRoutes,
   // After privacy: at start, erased people must have given up their addresses first.
   restoreRoutes,
+  webAppRoutes,
   healthRoutes,
   openApiRoutes,
 ];
