@@ -13,6 +13,8 @@ const STEPS = [
 ];
 
 const PAGES = [
+  'GET /app',
+  'GET /app/*',
   'GET /privacy',
   'GET /fonts/:name',
   'GET /delete-my-data',
