@@ -5,6 +5,7 @@ import {createEvents} from './events/events.js';
 import attendanceRoutes from './features/attendance/routes.js';
 import authRoutes from './features/auth/routes.js';
 import clockRoutes from './features/clock/routes.js';
+import kioskRoutes from './features/kiosks/routes.js';
 import leaveRoutes from './features/leave/routes.js';
 import sickDayRoutes, {
   addSickDaysToAnswers,
@@ -42,6 +43,7 @@ const FEATURES = [
   joinRoutes,
   jobRoutes,
   clockRoutes,
+  kioskRoutes,
   timesheetsRoutes,
   leaveRoutes,
   sickDayRoutes,
