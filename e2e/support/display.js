@@ -1,4 +1,4 @@
-const SIZES = {
+export const SIZES = {
   small: {width: 320, height: 568, top: 20, bottom: 0},
   medium: {width: 375, height: 812, top: 47, bottom: 34},
   standard: {width: 390, height: 844, top: 47, bottom: 34},

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {ROUTES} from '../../src/constants/routes.js';
+import {checkAtDeskSize} from './accessibility.js';
 
 const EMPLOYEE = [
   ROUTES.SIGN_IN,
@@ -51,13 +52,15 @@ const SIDES = {
   ),
 };
 
-/** Runs axe on one side's screens, and keeps track of those still to visit. */
+/** Runs axe on one side's screens, on a phone and at a desk, and keeps track of those still to visit. */
 export function createScreenAudit(side) {
   const unvisited = new Set(SIDES[side]);
   return {
-    check(phone, route) {
+    async check(phone, route) {
       unvisited.delete(route);
-      return phone.checkAccessibility();
+      await phone.checkAccessibility();
+      // An open sheet holds the phone's layout, so only a screen is widened.
+      if (route) await checkAtDeskSize(phone.page);
     },
     assertComplete: () => assert.deepEqual([...unvisited], []),
   };

@@ -1,5 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {useNavigationState} from '@react-navigation/native';
+import {createContext, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import TabBar from '@components/navigation/TabBar';
 import usePane, {PaneContext} from '@hooks/usePane';
@@ -10,14 +10,13 @@ import useRoleTabs from './useRoleTabs';
 
 const Tab = createBottomTabNavigator();
 
+const ChosenContext = createContext(null);
 const NOWHERE = {};
 
 /** A tab that isn't chosen stays in a browser's page, where it must take no focus. */
 function Scene({route, children}) {
   const pane = usePane();
-  const chosen = useNavigationState(
-    ({routes, index}) => routes[index].key === route.key,
-  );
+  const chosen = useContext(ChosenContext) === route.key;
   return (
     <View inert={!chosen} style={styles.scene}>
       <PaneContext value={chosen ? pane : NOWHERE}>{children}</PaneContext>
@@ -25,6 +24,11 @@ function Scene({route, children}) {
   );
 }
 
+const layout = ({state, children}) => (
+  <ChosenContext value={state.routes[state.index].key}>
+    {children}
+  </ChosenContext>
+);
 const screenLayout = props => <Scene {...props} />;
 const renderTabBar = props => <TabBar {...props} />;
 const renderNothing = () => null;
@@ -36,6 +40,7 @@ export default function Tabs() {
       // A browser's Back retraces each step, and Android's leads to the first tab.
       backBehavior={usePage() ? 'fullHistory' : 'firstRoute'}
       tabBar={useWide() ? renderNothing : renderTabBar}
+      layout={layout}
       screenLayout={screenLayout}
       screenOptions={{headerShown: false}}>
       {tabs.map(({name, title, icon, badge}) => (

@@ -17,6 +17,7 @@
         <h1>Punchwell preview</h1>
         <p>Pick a test login, then tap Clock In.</p>
       </div>
+      <button id="desk" aria-pressed="false">Desk size</button>
       <button id="drawer" aria-expanded="false" aria-controls="panel">
         Panel
       </button>

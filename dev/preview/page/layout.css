@@ -141,6 +141,71 @@ small {
   overflow-wrap: anywhere;
 }
 
+#desk {
+  flex: none;
+  min-height: 36px;
+  margin-left: auto;
+  padding: 0 14px;
+}
+
+#desk[aria-pressed='true'] {
+  border-color: var(--brand);
+  background: var(--wash);
+}
+
+/* At desk size the app fills the page under the header, and the panel opens over its corner. */
+body.desk {
+  grid-template: 'header' auto 'phone' minmax(0, 1fr) / minmax(0, 1fr);
+  height: 100dvh;
+  padding: 0;
+
+  header {
+    margin: 6px 0;
+  }
+
+  #drawer {
+    display: block;
+    min-width: 72px;
+    min-height: 36px;
+  }
+
+  .phone {
+    align-self: stretch;
+    padding: 0;
+    border-radius: 0;
+    box-shadow: 0 0 0 1px var(--line);
+  }
+
+  #app {
+    width: 100%;
+    height: 100%;
+    border-radius: 0;
+  }
+
+  aside {
+    display: none;
+    z-index: 1;
+    grid-area: phone;
+    justify-self: end;
+    width: min(524px, 100%);
+    overflow: auto;
+    padding: 12px;
+    background: var(--page);
+    box-shadow: -12px 12px 32px #0003;
+  }
+
+  &:has(#drawer[aria-expanded='true']) aside {
+    display: grid;
+  }
+}
+
+/* The desk layout starts at this width. */
+@media (width < 1000px) {
+  body:not(.desk) #desk {
+    display: none;
+  }
+}
+
 /* In a narrow window the app fills the page, and the panel opens over it. */
 @media (width < 780px) {
   body {

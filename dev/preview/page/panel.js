@@ -51,6 +51,14 @@ const showMail = whenChanged(mail => {
 
 const runVersion = whenChanged(() => (starting = restartApp()));
 
+/** Gives the app the whole window, where it has its desk layout, or puts it back in the phone. */
+function setDesk(on) {
+  sessionStorage.desk = on ? 'yes' : '';
+  byId('desk').ariaPressed = String(on);
+  document.body.classList.toggle('desk', on);
+  setDrawer(false);
+}
+
 async function reset({target: button}) {
   const question =
     'Erase everything in the development database, and start again with the demo team?';
@@ -82,6 +90,8 @@ byId('restart').onclick = () => {
 };
 byId('drawer').onclick = ({target}) =>
   setDrawer(target.ariaExpanded !== 'true');
+byId('desk').onclick = () => setDesk(!sessionStorage.desk);
+setDesk(Boolean(sessionStorage.desk));
 setDrawer(!sessionStorage['keychain/session']);
 
 connectControls(byId('app'));

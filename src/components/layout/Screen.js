@@ -78,7 +78,7 @@ export default function Screen({
       </View>
       {offlineText === null ? null : <OfflineStrip text={offlineText} />}
       <View style={styles.middle}>
-        <ScreenBody {...body} table={wide && table} column={column} />
+        <ScreenBody {...body} table={table} column={column} />
         {wide && aside ? <Aside share={asideShare}>{aside}</Aside> : null}
       </View>
       <View

@@ -1,8 +1,11 @@
-import {FlatList, RefreshControl, SectionList, View} from 'react-native';
+import {useRef} from 'react';
+import {RefreshControl, SectionList, View} from 'react-native';
 import Table from '@components/table/Table';
 import makeStyles from '@hooks/makeStyles';
 import useAction from '@hooks/useAction';
 import useTheme from '@hooks/useTheme';
+import useWide from '@hooks/useWide';
+import RowList from './RowList';
 import Scroller from './Scroller';
 
 export default function ScreenBody({
@@ -17,6 +20,8 @@ export default function ScreenBody({
   const {colors} = useTheme();
   const styles = useStyles();
   const refresh = useAction(onRefresh);
+  const wide = useWide();
+  const placeRef = useRef(null);
 
   const scrolling = {
     tabIndex: 0,
@@ -34,20 +39,26 @@ export default function ScreenBody({
     ),
   };
 
-  if (table) {
+  if (wide && table) {
     return (
       <View style={[styles.fill, styles.content]}>
         {children ? <View style={styles.above}>{children}</View> : null}
-        <Table rows={list?.data} empty={list?.ListEmptyComponent} {...table} />
+        <Table
+          placeRef={placeRef}
+          rows={list?.data}
+          empty={list?.ListEmptyComponent}
+          {...table}
+        />
         {list?.ListFooterComponent}
       </View>
     );
   }
   if (list) {
-    const List = list.sections ? SectionList : FlatList;
+    const List = list.sections ? SectionList : RowList;
     return (
       <List
         {...scrolling}
+        placeRef={placeRef}
         stickySectionHeadersEnabled={false}
         // Android would detach a map or a focused field that has scrolled out of sight.
         removeClippedSubviews={false}

@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, ScrollView, View, useWindowDimensions} from 'react-native';
+import {ScrollView, View, useWindowDimensions} from 'react-native';
+import RowList from '@components/layout/RowList';
 import makeStyles from '@hooks/makeStyles';
 import usePane, {isSameRoute} from '@hooks/usePane';
 import useWidth from '@hooks/useWidth';
@@ -14,9 +15,9 @@ import useRowCursor from './useRowCursor';
 const ROW_HEIGHT = 48;
 const SCROLL_BAR = 16;
 
-function useSorted(rows, columns, initialSort) {
+function useSorted(rows, columns) {
   const {language} = useTranslation().i18n;
-  const [sort, setSort] = useState(initialSort);
+  const [sort, setSort] = useState(null);
   const column = columns.find(({key}) => key === sort?.key);
   const sorted = useMemo(
     () => (column ? sortRows(rows, column, sort.descending, language) : rows),
@@ -47,9 +48,9 @@ export default function Table({
   rows,
   keyOf,
   routeOf,
-  initialSort,
   fitRows,
   empty,
+  placeRef,
 }) {
   const styles = useStyles();
   const {navigate} = useNavigation();
@@ -60,18 +61,17 @@ export default function Table({
   const [rowWidth, setRowWidth] = useState();
   const list = useRef(null);
 
-  const {sorted, sort, onSort} = useSorted(rows, columns, initialSort);
+  const {sorted, sort, onSort} = useSorted(rows, columns);
   const shown = useMemo(
     () => fitColumns(columns, room - SCROLL_BAR, fontScale),
     [columns, room, fontScale],
   );
   const height = fitRows ? undefined : Math.round(ROW_HEIGHT * fontScale);
-  const cursor = useRowCursor(
-    sorted.length,
-    index =>
-      height &&
-      list.current.scrollToIndex({index, viewPosition: 0.5, animated: false}),
-  );
+  const cursor = useRowCursor(sorted.length, index => {
+    // The row with the focus may go before the wanted one is drawn, and keys must still arrive.
+    list.current.getScrollableNode().focus();
+    list.current.scrollToIndex({index, viewPosition: 0.5, animated: false});
+  });
   const open = useCallback(
     row => navigate(...routeOf(row)),
     [navigate, routeOf],
@@ -101,7 +101,8 @@ export default function Table({
           <HeaderRow columns={shown} sort={sort} onSort={sortBy} />
         </View>
       </View>
-      <FlatList
+      <RowList
+        placeRef={placeRef}
         ref={list}
         role="rowgroup"
         data={sorted}
@@ -116,7 +117,7 @@ export default function Table({
         onContentSizeChange={next => next > 0 && setRowWidth(next)}
         onKeyDown={routeOf && cursor.onKeyDown}
         onScroll={routeOf && height && onScroll}
-        tabIndex={routeOf ? undefined : 0}
+        tabIndex={routeOf ? -1 : 0}
         keyboardShouldPersistTaps="handled"
         renderItem={({item, index}) => (
           <TableRow

@@ -42,7 +42,6 @@ export default function Pane({
   return (
     <View
       ref={view}
-      role={beside ? 'complementary' : 'main'}
       tabIndex={-1}
       aria-hidden={!shown}
       onKeyUp={onKeyUp}

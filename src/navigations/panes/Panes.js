@@ -66,15 +66,17 @@ export default function Panes({state, descriptors, navigation}) {
           onOpen={openTab}
         />
       ) : null}
-      {state.routes.map(({key}, index) => (
-        <Pane
-          key={key}
-          {...placeOf(index)}
-          isFirst={index === 0}
-          onEscape={descriptors[key].navigation.goBack}>
-          {descriptors[key].render()}
-        </Pane>
-      ))}
+      <View role="main" style={styles.window}>
+        {state.routes.map(({key}, index) => (
+          <Pane
+            key={key}
+            {...placeOf(index)}
+            isFirst={index === 0}
+            onEscape={descriptors[key].navigation.goBack}>
+            {descriptors[key].render()}
+          </Pane>
+        ))}
+      </View>
     </View>
   );
 }
