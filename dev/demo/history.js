@@ -65,7 +65,8 @@ export async function seedHistory(ctx, {people, days}) {
       const planned = plannedShifts(rotaOf(i), week, org.timeZone);
       const whose = {userId: user.id, siteId: site.id};
       for (const times of planned) {
-        shifts.push({...whose, ...times, note: ''});
+        const attendance = isOver(times) ? 'worked' : null;
+        shifts.push({...whose, ...times, note: '', attendance});
       }
       const worked = planned
         .filter(isOver)

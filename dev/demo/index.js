@@ -9,6 +9,7 @@ import {expectedEnd} from '@punchwell/rules/overrun';
 import {policyOn, weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {partAfter} from '@punchwell/rules/switches';
 import {foundOrg, insertUser} from '../../server/accounts/users.js';
+import {findMissedShifts} from '../../server/features/attendance/missedShifts.js';
 import {createWrite} from '../../server/write.js';
 import {enrolAll} from './enrolment.js';
 import {auditOf, entryRows} from './entryRows.js';
@@ -164,5 +165,8 @@ export async function seedDemo(ctx) {
   await takeLeave({at, now, org, manager, staff});
   await tellStories({at, now, org, manager, staff});
   await runPayroll({at, now, org, manager, staff});
+  await findMissedShifts(ctx);
+  // The stories' answers are old news.
+  await ctx.store.remove('notices', {orgId: org.id});
   return true;
 }

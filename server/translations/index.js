@@ -3,12 +3,14 @@ import {refusalTexts} from '@punchwell/rules/refusal';
 import {createInstance} from 'i18next';
 import enAuth from './en/auth.js';
 import enKiosks from './en/kiosks.js';
+import enNotices from './en/notices.js';
 import * as enPayroll from './en/payroll.js';
 import enPrivacy from './en/privacy.js';
 import enTeam from './en/team.js';
 import enTimesheets from './en/timesheets.js';
 import esAuth from './es/auth.js';
 import esKiosks from './es/kiosks.js';
+import esNotices from './es/notices.js';
 import * as esPayroll from './es/payroll.js';
 import esPrivacy from './es/privacy.js';
 import esTeam from './es/team.js';
@@ -18,6 +20,7 @@ export const TEXTS = {
   en: {
     auth: enAuth,
     kiosks: enKiosks,
+    notices: enNotices,
     ...enPayroll,
     privacy: enPrivacy,
     team: enTeam,
@@ -28,6 +31,7 @@ export const TEXTS = {
   es: {
     auth: esAuth,
     kiosks: esKiosks,
+    notices: esNotices,
     ...esPayroll,
     privacy: esPrivacy,
     team: esTeam,

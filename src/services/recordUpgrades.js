@@ -1,3 +1,4 @@
+import {MAIL_TOPICS} from '@punchwell/rules/mail';
 import {figuresOf} from '@punchwell/rules/overtime';
 import {DEFAULT_RULES} from '@punchwell/rules/payRules';
 
@@ -7,6 +8,8 @@ import {DEFAULT_RULES} from '@punchwell/rules/payRules';
 const withDefaults = rules => ({...DEFAULT_RULES, ...rules});
 
 const NO_OWN_RULES = {ruleSet: null, mealWaiver: false};
+
+const ALL_MAIL = Object.fromEntries(MAIL_TOPICS.map(topic => [topic, true]));
 
 const reasonsOf = ({overtimeMin, dailyOvertimeMin}) =>
   Object.entries({
@@ -44,9 +47,17 @@ const UPGRADES = {
     ...NO_OWN_RULES,
     pastRules: pastHourly.map(past => ({...past, ...NO_OWN_RULES})),
     headTurn: true,
+    ...('locale' in user && ALL_MAIL),
     ...user,
   }),
-  shifts: shift => ({jobId: null, draft: false, ...shift}),
+  shifts: shift => ({
+    jobId: null,
+    draft: false,
+    attendance: null,
+    absentBy: null,
+    absentAt: null,
+    ...shift,
+  }),
   entries: entry => withSource(withHours(entry)),
   leave: day => ({
     requestId: day.id,

@@ -17,6 +17,13 @@ const isRemoved = ({node}) => node === 'remove';
 const shortNames = elements =>
   elements.map(({name}) => name.split('.').pop()).sort();
 
+test('no library can take exact reminders from Android 14 and later', () => {
+  const {remove} = manifest['uses-permission'].find(({name}) =>
+    name.endsWith('SCHEDULE_EXACT_ALARM'),
+  );
+  assert.equal(remove, 'android:maxSdkVersion');
+});
+
 test('the app asks only for the permissions that it uses', () => {
   const asked = manifest['uses-permission'].filter(each => !isRemoved(each));
   assert.deepEqual(shortNames(asked), [

@@ -13,6 +13,7 @@ import {selectMyShifts} from '@redux/scheduleSelectors';
 import {selectMe} from '@redux/selectors';
 import AboutApp from './AboutApp';
 import LanguageRow from './LanguageRow';
+import MailRow from './MailRow';
 import MyHoursRows from './MyHoursRows';
 import DeleteAccountRow from './privacy/DeleteAccountRow';
 import ProfileCard from './ProfileCard';
@@ -61,6 +62,7 @@ export default function SettingsScreen({navigation}) {
       <RowGroup title={t('settings.preferences')}>
         <LanguageRow />
         <ReminderRow leadMin={me.reminderLeadMin} />
+        <MailRow me={me} />
       </RowGroup>
       {hasClock || hasShifts ? <ReminderNotice /> : null}
 
