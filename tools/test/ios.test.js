@@ -100,11 +100,21 @@ test('every permission is explained in each language', () => {
 });
 
 test('nothing can ask for location in the background', () => {
-  assert.equal(info.UIBackgroundModes, undefined);
+  assert.deepEqual(info.UIBackgroundModes, ['fetch']);
   assert.equal(info.NSLocationAlwaysUsageDescription, undefined);
   assert.match(
     read('ios/Podfile'),
     /^setup_permissions\(\['Camera', 'LocationAccuracy', 'LocationWhenInUse'\]\)$/m,
+  );
+});
+
+test('a background refresh may launch the app, and starts its JavaScript', () => {
+  assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, [
+    'com.transistorsoft.fetch',
+  ]);
+  assert.match(
+    read('ios/Punchwell/AppDelegate.swift'),
+    /addListener\([^}]*initializeReactHost\([^}]*finish\(/,
   );
 });
 

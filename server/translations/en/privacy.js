@@ -121,7 +121,7 @@ export default {
         'The app has no advertising, analytics or tracking. It sends your data only to this server, encrypted in transit.',
         'When a manager or supervisor opens a map, the map’s provider sees their IP address, details of their device and the area viewed. That is Apple on an iPhone, and Google on Android if the app was built with Google Maps. Names and markers are drawn on the phone.',
         'The page for downloading or erasing your data sets one cookie, only to keep your place. It also works without it.',
-        'Codes, receipts and statements of hours travel through the mail service that this server is set up with.',
+        'Codes, receipts, statements of hours, your schedule and the answers to your requests travel through the mail service that this server is set up with.',
       ],
     },
     rights: {

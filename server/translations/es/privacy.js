@@ -121,7 +121,7 @@ export default {
         'La app no tiene publicidad, analítica ni rastreo. Envía tus datos solo a este servidor, cifrados en tránsito.',
         'Cuando un gerente o supervisor abre un mapa, el proveedor del mapa ve su dirección IP, datos de su dispositivo y la zona que mira. Es Apple en un iPhone, y Google en Android si la app se compiló con Google Maps. Los nombres y marcadores se dibujan en el teléfono.',
         'La página para descargar o borrar tus datos usa una cookie, solo para recordar por dónde vas. También funciona sin ella.',
-        'Los códigos, comprobantes y resúmenes de horas pasan por el servicio de correo configurado en este servidor.',
+        'Los códigos, comprobantes y resúmenes de horas, tu horario y las respuestas a tus solicitudes pasan por el servicio de correo configurado en este servidor.',
       ],
     },
     rights: {

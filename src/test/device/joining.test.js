@@ -39,6 +39,18 @@ test('a QR code is read from a photo, with no TextDecoder', async () => {
   jest.restoreAllMocks();
 });
 
+test('a link that opens an app which a background refresh had started is kept for the screens', () => {
+  const {Linking} = startPhone('ios');
+  Linking.getInitialURL.mockResolvedValue(null);
+  Linking.addEventListener.mockReturnValue({remove() {}});
+  const {links} = require('../../device/links');
+  Linking.addEventListener.mock.lastCall[1]({url: LINK});
+  const heard = jest.fn();
+  links.subscribe(heard)();
+  links.subscribe(heard)();
+  expect(heard.mock.calls).toEqual([[LINK]]);
+});
+
 test('links are heard, beginning with the one that started the app', async () => {
   const {Linking} = startPhone('android');
   const remove = jest.fn();
@@ -49,7 +61,7 @@ test('links are heard, beginning with the one that started the app', async () =>
     heard.push(url),
   );
   await Linking.getInitialURL();
-  Linking.addEventListener.mock.calls[0][1]({
+  Linking.addEventListener.mock.lastCall[1]({
     url: 'punchwell://join/b.example.com',
   });
   stop();
