@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import Button from '@components/buttons/Button';
 import ButtonRow from '@components/buttons/ButtonRow';
 import useTheme from '@hooks/useTheme';
@@ -25,6 +26,14 @@ function Wheels({onClose, title, mode, value, shortcut, onPick}) {
     if (isDone && !isSpinning) finish();
   }, [isDone, isSpinning]);
 
+  function onKeyDown(event) {
+    if (event.key === 'Enter') {
+      // Or the same key would press the field that gets the focus back.
+      event.preventDefault();
+      setIsDone(true);
+    }
+  }
+
   return (
     <Sheet
       visible
@@ -47,15 +56,17 @@ function Wheels({onClose, title, mode, value, shortcut, onPick}) {
           />
         </ButtonRow>
       }>
-      <DatePicker
-        mode={mode}
-        value={draft}
-        onChange={setDraft}
-        onSpin={setIsSpinning}
-        locale={i18n.language}
-        dark={dark}
-        label={mode === 'date' ? t('common.pickDate') : t('common.pickTime')}
-      />
+      <View onKeyDown={onKeyDown}>
+        <DatePicker
+          mode={mode}
+          value={draft}
+          onChange={setDraft}
+          onSpin={setIsSpinning}
+          locale={i18n.language}
+          dark={dark}
+          label={mode === 'date' ? t('common.pickDate') : t('common.pickTime')}
+        />
+      </View>
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import {memo, useEffect, useRef} from 'react';
+import {memo, useEffect, useRef, useState} from 'react';
 import {Pressable, View} from 'react-native';
 import makeStyles from '@hooks/makeStyles';
 import Cell from './Cell';
@@ -33,6 +33,8 @@ function TableRow({
   ...cursor
 }) {
   const styles = useStyles();
+  // Pressable's own `hovered` ends over the button inside it.
+  const [hovered, setHovered] = useState(false);
   const cells = (
     <>
       <Cell column={first} role="rowheader">
@@ -64,7 +66,9 @@ function TableRow({
       tabIndex={-1}
       onPress={() => onOpen(item)}
       onFocus={() => onFocus(index, {hand: true})}
-      style={({hovered, pressed}) => [
+      onPointerEnter={() => setHovered(true)}
+      onPointerLeave={() => setHovered(false)}
+      style={({pressed}) => [
         styles.row,
         {height},
         (hovered || pressed) && styles.hovered,

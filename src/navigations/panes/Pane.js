@@ -33,7 +33,7 @@ export default function Pane({
 
   // Dialogs close as the key comes up. Were this on its way down, it would close the question that it raises.
   function onKeyUp(event) {
-    if (event.key === 'Escape' && !isFirst && isOwnKey(event)) {
+    if (event.key === 'Escape' && beside && isOwnKey(event)) {
       event.stopPropagation();
       onEscape();
     }

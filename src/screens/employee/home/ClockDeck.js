@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
 import makeStyles from '@hooks/makeStyles';
 import useAnnouncement from '@hooks/useAnnouncement';
+import useWide from '@hooks/useWide';
 import useClockInLock from '../clockIn/useClockInLock';
 import SwitchButton from '../switching/SwitchButton';
 import ClockButton from './ClockButton';
@@ -35,6 +36,7 @@ export default function ClockDeck({entry, asking, undecided}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {height, fontScale} = useWindowDimensions();
+  const wide = useWide();
   const lockedUntil = useClockInLock();
   const state = entry?.state ?? 'closed';
   const {punch, underWay, locating, settling, succeeded} = usePunch(state);
@@ -54,7 +56,12 @@ export default function ClockDeck({entry, asking, undecided}) {
   });
 
   return (
-    <View style={[styles.deck, room.compact && styles.compact]}>
+    <View
+      style={[
+        styles.deck,
+        room.compact && styles.compact,
+        wide && styles.card,
+      ]}>
       <View style={styles.status}>
         {entry ? (
           <OnClockStatus entry={entry} {...room} />
@@ -89,7 +96,7 @@ export default function ClockDeck({entry, asking, undecided}) {
   );
 }
 
-const useStyles = makeStyles(({colors, space, radius}) => ({
+const useStyles = makeStyles(({colors, space, radius, shadow}) => ({
   deck: {
     gap: space.md,
     paddingVertical: space.gutter,
@@ -97,6 +104,12 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
     borderTopRightRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: `0px -4px 14px ${colors.shadow}`,
+  },
+  card: {
+    ...shadow,
+    marginHorizontal: space.gutter,
+    marginBottom: space.lg,
+    borderRadius: radius.card,
   },
   compact: {gap: space.xs, paddingVertical: 10},
   status: {alignItems: 'center', gap: 2, paddingHorizontal: space.md},

@@ -1,6 +1,5 @@
 import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
 import {distanceM, isOnSite} from '@punchwell/rules/geofence';
-import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -15,6 +14,7 @@ import Ticker from '@components/text/Ticker';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
+import useOpener from '@hooks/useOpener';
 import useWorkName from '@hooks/useWorkName';
 import {isForgotten} from '@redux/dashboardSelectors';
 import {selectLivePosition} from '@redux/endpoints/live';
@@ -71,7 +71,6 @@ function AttendanceRow({
 }) {
   const {t} = useTranslation();
   const f = useFormats();
-  const navigation = useNavigation();
   const user = useSelector(state => selectUsers(state)[userId]);
   const site = useSelector(state => selectSites(state)[siteId]);
   const nameOf = useWorkName();
@@ -81,13 +80,13 @@ function AttendanceRow({
   const when = t(entryId ? 'team.dashboard.in' : 'team.dashboard.due', {
     time: day + f.time(since),
   });
-  const open = () =>
-    entryId
-      ? navigation.navigate(ROUTES.ENTRY_DETAIL, {entryId})
-      : navigation.navigate(ROUTES.PERSON_TIMESHEET, {userId});
+  const opener = useOpener(
+    entryId ? ROUTES.ENTRY_DETAIL : ROUTES.PERSON_TIMESHEET,
+    entryId ? {entryId} : {userId},
+  );
 
   return (
-    <Card onPress={open} style={styles.card}>
+    <Card {...opener} style={styles.card}>
       <Avatar user={user} />
       <View style={styles.texts}>
         <NameLine user={user}>
