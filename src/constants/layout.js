@@ -16,3 +16,6 @@ export const WIDTHS = {
   readable: 720,
   narrow: 480,
 };
+
+/** The least height of a screen's header. */
+export const HEADER_HEIGHTS = {phone: 56, wide: 72};

@@ -4,14 +4,22 @@ import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useTheme from '@hooks/useTheme';
 
+/** A state in a word. A slate one is outlined, since a solid grey would look disabled. */
 export default function Chip({label, tone = 'slate', icon, style}) {
   const {tones} = useTheme();
   const styles = useStyles();
+  const isPlain = tone === 'slate';
+  const ink = isPlain ? 'text' : 'onTone';
   return (
     <View style={[styles.slot, style]}>
-      <View style={[styles.chip, {backgroundColor: tones[tone]}]}>
-        {icon ? <Icon name={icon} size={14} color="onTone" /> : null}
-        <Text variant="chip" color="onTone" style={styles.label}>
+      <View
+        style={[
+          styles.chip,
+          {borderColor: tones[tone]},
+          !isPlain && {backgroundColor: tones[tone]},
+        ]}>
+        {icon ? <Icon name={icon} size={14} color={ink} /> : null}
+        <Text variant="chip" color={ink} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -27,8 +35,9 @@ const useStyles = makeStyles(({space, radius}) => ({
     alignItems: 'center',
     flexShrink: 1,
     gap: space.xs,
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
+    paddingHorizontal: space.sm - 1,
+    paddingVertical: 1,
+    borderWidth: 1,
     borderRadius: radius.chip,
   },
   label: {flexShrink: 1},

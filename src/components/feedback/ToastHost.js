@@ -3,7 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import IconDisc from '@components/icons/IconDisc';
 import Text from '@components/text/Text';
-import {WIDTHS} from '@constants/layout';
+import {HEADER_HEIGHTS, WIDTHS} from '@constants/layout';
 import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 import useTheme from '@hooks/useTheme';
@@ -35,13 +35,20 @@ const KINDS = {
 export default function ToastHost() {
   const {top} = useSafeAreaInsets();
   const {space} = useTheme();
-  return <Toast config={KINDS} topOffset={top + space.xs} swipeable={false} />;
+  const header = HEADER_HEIGHTS[useWide() ? 'wide' : 'phone'];
+  return (
+    <Toast
+      config={KINDS}
+      topOffset={top + header + space.xs}
+      swipeable={false}
+    />
+  );
 }
 
 const useStyles = makeStyles(({colors, space, radius, shadow}) => ({
   toast: {
     ...shadow,
-    // It lies over the header, whose buttons must keep working.
+    // What it lies over must keep working.
     pointerEvents: 'none',
     alignSelf: 'stretch',
     flexDirection: 'row',

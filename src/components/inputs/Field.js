@@ -4,15 +4,22 @@ import {RevealContext} from '@components/layout/Scroller';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 
-/** A label above a control, and its error or hint below. `ref.focus()` brings it into view. */
+/** A label above a control, and its error or hint below. `ref.reveal()` brings it into view, and `ref.focus()` also puts the keyboard away. */
 export default function Field({ref, label, hint, error, style, children}) {
   const styles = useStyles();
   const reveal = useContext(RevealContext);
   const view = useRef(null);
+  // A form points to a field before its error is drawn, which may then fall under the footer.
+  const awaitsError = useRef(false);
+  function show() {
+    awaitsError.current = !error;
+    reveal(view.current);
+  }
   useImperativeHandle(ref, () => ({
+    reveal: show,
     focus() {
       Keyboard.dismiss();
-      reveal(view.current);
+      show();
     },
   }));
 
@@ -21,7 +28,11 @@ export default function Field({ref, label, hint, error, style, children}) {
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {error ? (
-        <Text role="alert" variant="note" color="error">
+        <Text
+          role="alert"
+          variant="note"
+          color="error"
+          onLayout={() => awaitsError.current && show()}>
           {error}
         </Text>
       ) : null}

@@ -1,11 +1,12 @@
 import {FormikContext} from 'formik';
-import {useContext} from 'react';
+import {useContext, useImperativeHandle, useRef} from 'react';
 import useFormField from '@hooks/useFormField';
 import useWide from '@hooks/useWide';
 import Field from './Field';
 import Input from './Input';
 
 export default function TextField({
+  ref,
   name,
   value,
   error,
@@ -19,10 +20,24 @@ export default function TextField({
   const form = useContext(FormikContext);
   // On a phone, the same key only puts the keyboard away.
   const enterSubmits = useWide() && name && !props.multiline;
+  const frame = useRef(null);
+  const input = useRef(null);
+  useImperativeHandle(ref ?? field.ref, () => ({
+    focus() {
+      input.current.focus();
+      frame.current.reveal();
+    },
+  }));
+
   return (
-    <Field label={label} hint={hint} error={field.error} style={style}>
+    <Field
+      ref={frame}
+      label={label}
+      hint={hint}
+      error={field.error}
+      style={style}>
       <Input
-        ref={field.ref}
+        ref={input}
         aria-label={label}
         value={String(field.value ?? '')}
         onChangeText={field.setValue}

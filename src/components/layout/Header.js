@@ -8,6 +8,7 @@ import {View} from 'react-native';
 import Button from '@components/buttons/Button';
 import IconButton from '@components/buttons/IconButton';
 import Text from '@components/text/Text';
+import {HEADER_HEIGHTS} from '@constants/layout';
 import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 import usePane from '@hooks/usePane';
@@ -90,11 +91,11 @@ const useStyles = makeStyles(({space}) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 56,
+    minHeight: HEADER_HEIGHTS.phone,
     paddingLeft: space.xs,
     paddingRight: space.sm,
   },
-  tall: {minHeight: 72},
+  tall: {minHeight: HEADER_HEIGHTS.wide},
   labelled: {columnGap: space.sm},
   titles: {flex: 1, paddingVertical: space.sm, paddingRight: space.sm},
   first: {paddingLeft: space.gutter - space.xs},

@@ -8,13 +8,23 @@ import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
-import {selectWaitingPunches} from '@redux/punchSelectors';
+import {
+  selectMySites,
+  selectNeedsEnrolment,
+  selectWaitingPunches,
+  selectCurrentEntry,
+} from '@redux/punchSelectors';
 import {selectOffline} from '@redux/selectors';
 import {FAILED} from '@redux/slices/punches';
 
 // A failed punch has a card of its own.
 const selectCount = state =>
   selectWaitingPunches(state).filter(({status}) => status !== FAILED).length;
+
+// Enrolling needs a connection, and so does learning of a first site.
+const selectCanPunchOffline = state =>
+  Boolean(selectCurrentEntry(state)) ||
+  (!selectNeedsEnrolment(state) && selectMySites(state).length > 0);
 
 /** The offline strip, which counts the waiting punches and leads to their list. */
 export default function WaitingStrip({brief}) {
@@ -23,10 +33,13 @@ export default function WaitingStrip({brief}) {
   const styles = useStyles();
   const offline = useSelector(selectOffline);
   const count = useSelector(selectCount);
+  const canPunch = useSelector(selectCanPunchOffline);
   if (count === 0) {
     return (
       <OfflineStrip
-        text={brief ? t('clock.strip.brief') : t('clock.strip.offline')}
+        text={
+          brief || !canPunch ? t('clock.strip.brief') : t('clock.strip.offline')
+        }
       />
     );
   }
