@@ -1,3 +1,4 @@
+import {stripVTControlCharacters} from 'node:util';
 import {LIMITS} from '@punchwell/rules/limits';
 import {comparableId, fullName} from '@punchwell/rules/names';
 import {comparable} from '@punchwell/rules/words';
@@ -14,6 +15,8 @@ export class Skip {
 const NOTHING =
   /^([-–—.?\s]*|#?n\/?[ad]|none|null|nil|unknown|tbd|no( e-?mail)?|sin (correo|e-?mail)|no tiene|ninguno|#(ref|value|name)[!?])$/i;
 const SUFFIX = /^(jr|sr|ii|iii|iv|hijo|md|rn|lpn|cna|cpa|phd)\.?$/i;
+// What is left of an accent that was read in the wrong encoding.
+const GARBLED = /\ufffd|[ÃÂ][\u00a1-\u00bf]|â€/;
 const ADDRESS_IN_NAME = /[<(]?[^\s<(]+@[^\s>)]+[>)]?/;
 
 const shortened = text => text.slice(0, LIMITS.name.max);
@@ -21,14 +24,14 @@ const shortened = text => text.slice(0, LIMITS.name.max);
 /** A cell as one line, less invisible marks and what a spreadsheet puts round a text to keep it one. */
 const lineOf = cell =>
   KINDS.line(
-    cell
+    stripVTControlCharacters(cell)
       .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
       .replace(/^="(.*)"$|^'(?=[\d=+@-])|^"(.*)"$/, '$1$2'),
   );
 
 function namePart(cell) {
   const text = cell.length <= 4 * LIMITS.name.max ? lineOf(cell) : null;
-  if (text === null || text.includes('\ufffd')) throw new Skip('bad_name');
+  if (text === null || GARBLED.test(text)) throw new Skip('bad_name');
   return /^([-–—.?\s]*|#?n\/a)$/i.test(text) ? '' : text;
 }
 
@@ -110,8 +113,10 @@ const GONE =
   /^(terminat|inactiv|deactivat|archiv|former|retired|deceased|resign|dismiss|separated|left$|leaver|baja$|cesad|despedid|jubilad|exemplead|(no|n|t|false|falso|0)$)/;
 const PRESENT = /^(activ|employed|current|alta$|(yes|y|si|true|verdadero|1)$)/;
 
-/** The dates that a text may mean, such as both readings of 03/04/2027. */
+/** The dates that a text may mean, such as both readings of 03/04/2027. Five digits are a spreadsheet's count of days. */
 function datesIn(text) {
+  if (/^\d{5}([.,]\d+)?$/.test(text))
+    return [Date.UTC(1899, 11, 30 + parseInt(text, 10))];
   const [, a, b, c] = /^(\d{1,4})[-/.](\d{1,2})[-/.](\d{1,4})/.exec(text) ?? [];
   if (!a) return [Date.parse(`${text} UTC`)];
   const year = c.length === 2 ? `20${c}` : c;

@@ -1,16 +1,29 @@
 import {Buffer} from 'node:buffer';
 import {LIMITS} from '@punchwell/rules/limits';
 import {Refusal} from '@punchwell/rules/refusal';
-import chardet from 'chardet';
 import {parse} from 'csv-parse/sync';
 import {unzipSync} from 'fflate';
 import iconv from 'iconv-lite';
+import {chardet} from 'jschardet';
 import readWorkbook from 'read-excel-file/universal';
 import {findHeadings} from './columns.js';
 
-// A sheet is `{name, rows}`, and a row is `{number, cells}`, with texts as cells. Empty rows are left out.
+// A sheet is `{name, rows}`, and a row is `{number, cells}`, with texts as cells. Rows
+// with no letter or digit are left out.
 
 const MOST_UNPACKED_BYTES = 50 * 1024 * 1024;
+// What spreadsheets save in English and Spanish. Among more, "Peña" is often read as "Peńa".
+const DETECTION = {
+  includeEncodings: [
+    'utf-8',
+    'utf-8-sig',
+    'utf-16',
+    'utf-16-le',
+    'utf-16-be',
+    'windows-1252',
+  ],
+  maxBytes: LIMITS.importBytes.max,
+};
 const SEPARATORS = ['\t', ';', ',', '|'];
 /** How far down the headings may be. */
 export const TOP_ROWS = 50;
@@ -23,9 +36,9 @@ const SIGNATURES = Object.entries({
 });
 const ZIP = /^504b0[35]/;
 /** Web pages, JSON, rich text, address cards, and whatever isn't text at all. */
-const NO_TABLE = /^\s*(<[!?]|<\w+[\s>]|\[?\s*\{|BEGIN:VCARD)|\0/i;
+const NO_TABLE = /^\s*(<[!?]|<\w+[\s>]|\[?\s*\{|BEGIN:VCARD|.*\0)/i;
 
-const isFilled = ({cells}) => cells.some(Boolean);
+const isFilled = ({cells}) => cells.some(cell => /[\p{L}\p{N}]/u.test(cell));
 
 /** The first `most` rows of a text. */
 function rowsOfText(text, delimiter, most) {
@@ -115,5 +128,7 @@ export async function sheetsOfFile(file) {
   const [refusal] = SIGNATURES.find(([, sign]) => sign.test(start)) ?? [];
   if (refusal) throw new Refusal(refusal);
   if (ZIP.test(start)) return sheetsOfWorkbook(bytes);
-  return sheetsOfText(iconv.decode(bytes, chardet.detect(bytes)));
+  const {encoding} = chardet.detect(bytes, DETECTION);
+  if (!encoding) throw new Refusal('import_not_table');
+  return sheetsOfText(iconv.decode(bytes, encoding.replace(/-sig$/i, '')));
 }

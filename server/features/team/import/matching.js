@@ -12,20 +12,17 @@ import {
 
 const namesOf = user => [user.name, fullName(user)].filter(Boolean);
 
-const sharesWord = (a, b) =>
-  plainWords(a).some(word => plainWords(b).includes(word));
-
-/** A family may share a mailbox, so the first names must be alike: "Sam" and "Samuel". */
+/** A family may share a last name and a mailbox, so the first names must be alike: "Sam" and "Samuel". */
 function sharesFirstName(a, b) {
   const [[x = ''], [y = '']] = [a, b].map(plainWords);
   return x.startsWith(y) || y.startsWith(x);
 }
 
-const couldBe = (listed, user, test) =>
+const couldBe = (listed, user) =>
   !listed.name ||
   namesOf(user).some(
     name =>
-      test(listed.name, name) ||
+      sharesFirstName(listed.name, name) ||
       isWithin(listed.name, name) ||
       isWithin(name, listed.name),
   );
@@ -62,14 +59,14 @@ export function matchPeople(listedPeople, users) {
     ];
     if (withId && withId === withEmail) return claim(listed, withId);
     if (withId) {
-      if (!couldBe(listed, withId, sharesWord))
+      if (!couldBe(listed, withId))
         return skip('id_taken', {name: withId.name});
       return withEmail
         ? skip('email_taken', {name: withEmail.name})
         : claim(listed, withId);
     }
     if (!withEmail) return null;
-    if (!couldBe(listed, withEmail, sharesFirstName))
+    if (!couldBe(listed, withEmail))
       return skip('email_taken', {name: withEmail.name});
     const isMixedUp =
       haveOtherIds(listed, withEmail) && listedIds.has(idKey(withEmail));
@@ -80,21 +77,19 @@ export function matchPeople(listedPeople, users) {
 
   const found = listedPeople.map(byIdentifiers);
 
-  const [unclaimed, unmatched] = [new Map(), new Map()];
+  const [unclaimed, inList] = [new Map(), new Map()];
   for (const user of users.filter(each => !claims.has(each))) {
     new Set(namesOf(user).map(nameKey)).forEach(key =>
       addTo(unclaimed, key, user),
     );
   }
-  listedPeople.forEach(
-    (listed, at) => found[at] || addTo(unmatched, nameKey(listed.name), listed),
-  );
+  listedPeople.forEach(listed => addTo(inList, nameKey(listed.name), listed));
 
   function byName(listed) {
     if (!listed.name) return skip('no_name');
     const key = nameKey(listed.name);
     const namesakes = unclaimed.get(key) ?? [];
-    if (namesakes.length === 1 && unmatched.get(key).length === 1) {
+    if (namesakes.length === 1 && inList.get(key).length === 1) {
       const [user] = namesakes;
       return haveOtherIds(listed, user)
         ? {hasNamesake: true}
@@ -104,7 +99,7 @@ export function matchPeople(listedPeople, users) {
       namesakes.slice(0, MOST_NAMESAKES).some(user => !areApart(listed, user))
     )
       return skip('name_shared');
-    return {hasNamesake: namesakes.length > 0 || unmatched.get(key).length > 1};
+    return {hasNamesake: namesakes.length > 0 || inList.get(key).length > 1};
   }
 
   return listedPeople.map((listed, at) => ({
