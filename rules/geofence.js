@@ -33,12 +33,12 @@ const measure = (fix, sites) =>
 const least = (measured, key) =>
   [...measured].sort((a, b) => a[key] - b[key])[0];
 
-const spell = metres =>
+const inMetres = metres =>
   metres < 10000
     ? `${Math.round(metres)} m`
     : `${Math.round(metres / 1000)} km`;
 
-function refusalFor(fix, closest) {
+function refusalFor(fix, closest, spell) {
   if (!closest) {
     return {code: 'no_site', details: {}};
   }
@@ -49,6 +49,7 @@ function refusalFor(fix, closest) {
     site: closest.site.name,
     radiusM: closest.site.radiusM,
     distanceM: Math.round(closest.metres),
+    radius: spell(closest.site.radiusM),
     distance: spell(closest.metres),
   };
   return {code: 'outside_site', details};
@@ -56,9 +57,9 @@ function refusalFor(fix, closest) {
 
 /**
  * The clock-in's location check, as `{passed, site, distanceM, refusal}`. `site`
- * is the nearest that passes or, when none does, the one whose edge is closest.
+ * is the nearest that passes or, when none does, the one whose edge is closest. `spell` words a distance.
  */
-export function checkSites(fix, sites) {
+export function checkSites(fix, sites, spell = inMetres) {
   const measured = measure(fix, sites);
   const allowanceM = Math.min(fix.accuracyM, MAX_ALLOWANCE_M);
   const passing = measured.filter(
@@ -71,7 +72,7 @@ export function checkSites(fix, sites) {
     passed,
     site: best?.site ?? null,
     distanceM: best ? Math.round(best.metres) : null,
-    refusal: passed ? null : refusalFor(fix, best),
+    refusal: passed ? null : refusalFor(fix, best, spell),
   };
 }
 

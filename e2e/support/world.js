@@ -12,7 +12,7 @@ import {collectErrors, launchBrowser} from './browser.js';
 import {startPhone} from './phone.js';
 
 const TIMEOUT_MS = 20_000;
-const LOCALES = {en: 'en-US', es: 'es-MX'};
+const LOCALES = {en: 'en-AU', es: 'es-MX'};
 
 async function loadBundle() {
   if (process.env.E2E_BUNDLE) {

@@ -12,8 +12,13 @@ export default {
   },
   outside_site: {
     status: 422,
-    en: 'You are {{distance}} from {{site}}. Move within {{radiusM}} m to clock in.',
-    es: 'Estás a {{distance}} de {{site}}. Acércate a menos de {{radiusM}} m para marcar la entrada.',
+    en: 'You are {{distance}} from {{site}}. Move within {{radius}} to clock in.',
+    es: 'Estás a {{distance}} de {{site}}. Acércate a menos de {{radius}} para marcar la entrada.',
+  },
+  site_not_yours: {
+    status: 0,
+    en: 'You are at {{site}}, which isn’t one of your sites. Ask your manager to add it.',
+    es: 'Estás en {{site}}, que no es uno de tus lugares de trabajo. Pide a tu gerente que lo añada.',
   },
   weak_fix: {
     status: 422,

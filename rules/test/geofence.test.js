@@ -39,6 +39,7 @@ test('a refusal says how far, and from which site', () => {
     site: 'Depot',
     radiusM: 100,
     distanceM: 800,
+    radius: '100 m',
     distance: '800 m',
   });
   assert.equal(details(42300).distance, '42 km');

@@ -8,8 +8,9 @@ import i18n from '@translations/i18n';
 import {createFormats} from '@utils/formats';
 import useFormats from './useFormats';
 
-const inZone = weakMapMemoize(({language, uses24Hour, clock}, timeZone) =>
-  createFormats({language, uses24Hour, clock, timeZone}),
+const inZone = weakMapMemoize(
+  ({language, country, uses24Hour, clock}, timeZone) =>
+    createFormats({language, country, uses24Hour, clock, timeZone}),
 );
 
 const forDate = weakMapMemoize((f, workDate) => {

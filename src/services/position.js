@@ -1,6 +1,9 @@
 import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
 import {checkSites} from '@punchwell/rules/geofence';
 import {REFUSALS, Refusal} from '@punchwell/rules/refusal';
+import {selectMySites} from '@redux/punchSelectors';
+import {selectSites} from '@redux/selectors';
+import {distanceText} from '@utils/formats';
 
 const FIX_TIMEOUT_MS = 12000;
 // Earlier is a remembered position. Later, the app was put away and may have woken anywhere.
@@ -51,3 +54,19 @@ export const fixForSites = (device, sites) =>
       distanceM > site.radiusM + SURE_ACCURACIES * fix.accuracyM
     );
   });
+
+/** Finds the phone and checks it against the person's sites, as `{fix, site, distanceM, refusal}`. */
+export async function checkMySites({store, device}) {
+  await allowLocation(device);
+  const fix = await fixForSites(device, selectMySites(store.getState()));
+  const state = store.getState();
+  const spell = metres => distanceText(metres, device.locale.country());
+  const check = checkSites(fix, selectMySites(state), spell);
+  if (check.refusal?.code !== 'outside_site') return {fix, ...check};
+
+  const open = Object.values(selectSites(state)).filter(site => !site.retired);
+  const {passed, site, distanceM} = checkSites(fix, open);
+  if (!passed) return {fix, ...check};
+  const refusal = {code: 'site_not_yours', details: {site: site.name}};
+  return {fix, site, distanceM, refusal};
+}

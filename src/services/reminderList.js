@@ -53,6 +53,7 @@ export function remindersOf(state, {clock, locale}, t) {
     createFormats({
       language: selectLanguage(state),
       timeZone: zoneOfShift(selectOrg(state), {start}),
+      country: locale.country(),
       uses24Hour: locale.uses24Hour(),
     });
   const parts = {state, t, formatsAt};

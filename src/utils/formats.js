@@ -8,6 +8,7 @@ import {
 import moment from 'moment';
 import 'moment/locale/es';
 import i18n from '@translations/i18n';
+import {inUnit, unitFor} from './distance';
 
 // Loading a locale also makes it the default for everyone who uses moment.
 moment.locale('en');
@@ -25,7 +26,28 @@ const unbroken = text => text.replace(/ /g, '\u00a0');
 const twoDigits = number => String(number).padStart(2, '0');
 const capitalise = text => text[0].toUpperCase() + text.slice(1);
 
-function dateFormats({t, language, dateOf, clock}) {
+const dayFirst = t => ({
+  date: 'D MMM YYYY',
+  fullDate: 'ddd D MMM YYYY',
+  dayMonth: 'D MMM',
+  day: 'ddd D MMM',
+  longDay: t('common.formats.longDay'),
+  longDate: t('common.formats.longDate'),
+});
+
+const MONTH_FIRST = {
+  date: 'MMM D, YYYY',
+  fullDate: 'ddd, MMM D, YYYY',
+  dayMonth: 'MMM D',
+  day: 'ddd, MMM D',
+  longDay: 'dddd, MMMM D',
+  longDate: 'dddd, MMMM D, YYYY',
+};
+
+function dateFormats({t, language, country, dateOf, clock}) {
+  const isMonthFirst = language === 'en' && country === 'US';
+  const patterns = isMonthFirst ? MONTH_FIRST : dayFirst(t);
+
   /** A list shows the same few dates on many rows, so each is worded once. */
   function format(pattern) {
     const known = new Map();
@@ -45,10 +67,10 @@ function dateFormats({t, language, dateOf, clock}) {
   const brief = (short, full) => when =>
     (isThisYear(when) ? short : full)(when);
 
-  const date = format('D MMM YYYY');
-  const fullDate = format('ddd D MMM YYYY');
-  const dayMonth = format('D MMM');
-  const day = brief(format('ddd D MMM'), fullDate);
+  const date = format(patterns.date);
+  const fullDate = format(patterns.fullDate);
+  const dayMonth = format(patterns.dayMonth);
+  const day = brief(format(patterns.day), fullDate);
 
   return {
     date,
@@ -56,10 +78,7 @@ function dateFormats({t, language, dateOf, clock}) {
     dayMonth: brief(dayMonth, date),
     fullDate,
     shortDay: brief(day, date),
-    longDay: brief(
-      format(t('common.formats.longDay')),
-      format(t('common.formats.longDate')),
-    ),
+    longDay: brief(format(patterns.longDay), format(patterns.longDate)),
     weekday: format('ddd'),
     weekdayName: index =>
       capitalise(moment.localeData(language).weekdays()[index]),
@@ -74,7 +93,10 @@ function dateFormats({t, language, dateOf, clock}) {
         return end;
       }
       if (share('YYYY-MM'.length)) {
-        return `${Number(from.slice(-2))} – ${end}`;
+        const dayOf = each => Number(each.slice(-2));
+        return isMonthFirst
+          ? `${unbroken(dayMonth(from))} – ${unbroken(`${dayOf(to)}, ${yearOf(to)}`)}`
+          : `${dayOf(from)} – ${end}`;
       }
       const start = share('YYYY'.length) ? dayMonth(from) : date(from);
       return `${unbroken(start)} – ${end}`;
@@ -82,13 +104,21 @@ function dateFormats({t, language, dateOf, clock}) {
   };
 }
 
-function amountFormats(t) {
-  const decimalMark = t('common.formats.decimalMark');
-  const number = (value, maxDecimals = 2) =>
-    String(Number(value.toFixed(maxDecimals))).replace('.', decimalMark);
+const numberText = (t, value, maxDecimals = 2) =>
+  String(Number(value.toFixed(maxDecimals))).replace(
+    '.',
+    t('common.formats.decimalMark'),
+  );
 
+/** A distance in a country's own units. */
+export function distanceText(metres, country, t = i18n.t) {
+  const unit = unitFor(country, metres);
+  return withUnit(numberText(t, inUnit(metres, unit)), unit.name);
+}
+
+function amountFormats(t, country) {
   return {
-    number,
+    number: (value, maxDecimals) => numberText(t, value, maxDecimals),
     duration(minutes) {
       const whole = Math.trunc(Math.abs(minutes));
       const [h, min] = [Math.floor(whole / 60), whole % 60];
@@ -103,10 +133,7 @@ function amountFormats(t) {
       const minutes = Math.floor(seconds / 60);
       return `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}:${twoDigits(seconds % 60)}`;
     },
-    distance: metres =>
-      Math.round(metres) < 1000
-        ? withUnit(Math.round(metres), 'm')
-        : withUnit(number(metres / 1000, 1), 'km'),
+    distance: metres => distanceText(metres, country, t),
   };
 }
 
@@ -114,7 +141,13 @@ function amountFormats(t) {
  * How times, dates, amounts and names are written. A date format also takes an instant, and
  * reads `clock` to know which year it is.
  */
-export function createFormats({language, timeZone, uses24Hour, clock}) {
+export function createFormats({
+  language,
+  country,
+  timeZone,
+  uses24Hour,
+  clock,
+}) {
   const t = i18n.getFixedT(language);
   const halves = [t('common.formats.am'), t('common.formats.pm')];
 
@@ -130,12 +163,13 @@ export function createFormats({language, timeZone, uses24Hour, clock}) {
   }
 
   const time = instant => clockTime(timeOf(instant));
-  const dates = dateFormats({t, language, dateOf, clock});
+  const dates = dateFormats({t, language, country, dateOf, clock});
 
   return {
     ...dates,
-    ...amountFormats(t),
+    ...amountFormats(t, country),
     language,
+    country,
     timeZone,
     uses24Hour,
     clock,

@@ -11,6 +11,7 @@ export const locale = {
     const codes = navigator.languages.map(tag => tag.split('-')[0]);
     return codes.find(code => LANGUAGES.includes(code)) ?? codes[0];
   },
+  country: () => new Intl.Locale(navigator.language).region,
   timeZone: () => timeFormat().timeZone,
   uses24Hour: () => !timeFormat().hour12,
 };

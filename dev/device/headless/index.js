@@ -47,6 +47,7 @@ function BarChart(props) {
 /** A phone for Jest, with lists of the files it shared and the settings pages it opened. */
 export function createHeadlessPhone({
   language = 'en',
+  country = 'GB',
   timeZone = 'UTC',
   uses24Hour = false,
   clock,
@@ -71,6 +72,7 @@ export function createHeadlessPhone({
     ...common,
     locale: {
       language: () => language,
+      country: () => country,
       timeZone: () => timeZone,
       uses24Hour: () => uses24Hour,
     },

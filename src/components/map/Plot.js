@@ -26,7 +26,11 @@ export default function Plot({sites, people = [], onPick, onSitePress}) {
   const [pin] = sites;
   const isMoved = move && distanceM(move.to, pin) < SAME_PLACE_M;
   const from = isMoved && move.from.radiusM === pin.radiusM ? move.from : null;
-  const view = viewAround(from ? [from] : [...sites, ...people], size);
+  const view = viewAround(
+    from ? [from] : [...sites, ...people],
+    size,
+    f.country,
+  );
 
   function pick({nativeEvent: {locationX: x, locationY: y}}) {
     const to = view.placeAt({x, y});

@@ -1,3 +1,5 @@
+import {unitFor} from '@utils/distance';
+
 const METRES_PER_DEGREE = 111195;
 const MIN_REACH_M = 50;
 // Room for a pin above the places, a name under them, and the scale.
@@ -24,9 +26,9 @@ function roundDown(most) {
 
 /**
  * A flat, north-up view of `width` by `height` that holds every `{lat, lng, radiusM?}` whole.
- * `stepM` is a round distance for its grid and scale.
+ * `stepM` is a distance for its grid and scale, which is round in a `country`'s units.
  */
-export function viewAround(places, {width, height}) {
+export function viewAround(places, {width, height}, country) {
   const [origin] = places;
   const metresPerLng =
     METRES_PER_DEGREE * Math.max(Math.cos((origin.lat * Math.PI) / 180), 0.01);
@@ -38,11 +40,13 @@ export function viewAround(places, {width, height}) {
     east.span / (width - 2 * MARGIN.x),
     north.span / (height - 2 * MARGIN.y),
   );
+  const longestM = LONGEST_STEP * metresPerPoint;
+  const unitM = unitFor(country, longestM).metres;
 
   return {
     width,
     height,
-    stepM: roundDown(LONGEST_STEP * metresPerPoint),
+    stepM: roundDown(longestM / unitM) * unitM,
     lengthOf: metres => metres / metresPerPoint,
     pointOf: place => ({
       x: width / 2 + (eastOf(place) - east.middle) / metresPerPoint,

@@ -1,5 +1,4 @@
 import {mustTurn} from '@punchwell/rules/faceCheck';
-import {checkSites} from '@punchwell/rules/geofence';
 import {lockRefusal} from '@punchwell/rules/lockout';
 import {mayClockInFrom} from '@punchwell/rules/punch/source';
 import {ASK_MANAGER, CLOCK_IN} from '@punchwell/rules/punches';
@@ -13,7 +12,7 @@ import {selectMe, selectOrg} from '@redux/selectors';
 import {FAILED} from '@redux/slices/punches';
 import {selectLikelyJobId} from '@redux/switchSelectors';
 import {selectLikelyStart} from '@redux/trySelectors';
-import {allowLocation, fixForSites, isStillFresh} from '../position';
+import {checkMySites, isStillFresh} from '../position';
 import {sendRequest} from './sendRequest';
 
 /** The steps of clocking in, for the screens to call in turn. */
@@ -36,9 +35,7 @@ export function createClockIn(parts) {
   async function locate() {
     const at = phoneNow();
     checkPerson();
-    await allowLocation(device);
-    const fix = await fixForSites(device, mySites());
-    const {site, distanceM, refusal} = checkSites(fix, mySites());
+    const {fix, site, distanceM, refusal} = await checkMySites({store, device});
     if (refusal?.code !== 'weak_fix') {
       tryLog.addToLast({siteId: site?.id, distanceM: distanceM ?? undefined});
     }

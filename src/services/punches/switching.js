@@ -1,16 +1,12 @@
-import {checkSites} from '@punchwell/rules/geofence';
 import {SWITCH} from '@punchwell/rules/punches';
 import {Refusal} from '@punchwell/rules/refusal';
-import {selectCurrentEntry, selectMySites} from '@redux/punchSelectors';
-import {allowLocation, fixForSites, isStillFresh} from '../position';
+import {selectCurrentEntry} from '@redux/punchSelectors';
+import {checkMySites, isStillFresh} from '../position';
 
 /** A Switch's site check, as `{at, fix, site}`. Rejects unless the phone is at one of the person's sites. */
 export async function checkSwitch({store, device, phoneNow}) {
   const at = phoneNow();
-  const sites = selectMySites(store.getState());
-  await allowLocation(device);
-  const fix = await fixForSites(device, sites);
-  const {site, refusal} = checkSites(fix, sites);
+  const {fix, site, refusal} = await checkMySites({store, device});
   if (!refusal) return {at, fix, site};
   const {code, details} = refusal;
   throw new Refusal(

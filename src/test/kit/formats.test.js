@@ -121,3 +121,28 @@ test('a timer counts whole seconds, past a day and never below zero', () => {
 test('Spanish dates leave moment in English for everyone else', () => {
   expect(moment.locale()).toBe('en');
 });
+
+test('a US phone has the month first in English, and feet and miles in both languages', () => {
+  const inUs = language => createFormats({...place, language, country: 'US'});
+  const us = inUs('en');
+  const texts = [
+    us.date('2027-06-09'),
+    us.fullDate('2027-06-09'),
+    us.dateRange('2027-06-07', '2027-06-13'),
+    us.dateRange('2027-05-31', '2027-06-06'),
+    us.distance(100),
+    us.distance(800),
+    inUs('es').date('2027-06-09'),
+    inUs('es').distance(2400),
+  ];
+  expect(texts.map(text => text.replace(/\s/g, ' '))).toEqual([
+    'Jun 9, 2027',
+    'Wed, Jun 9, 2027',
+    'Jun 7 – 13, 2027',
+    'May 31 – Jun 6, 2027',
+    '330 ft',
+    '0.5 mi',
+    '9 jun 2027',
+    '1,5 mi',
+  ]);
+});

@@ -1,5 +1,6 @@
 import {HOUR_MS} from '@punchwell/rules/calendar';
 import {selectLockedUntil, selectNeedsEnrolment} from '@redux/punchSelectors';
+import {errorText} from '@utils/errors';
 import {fakePhoto} from '../../../dev/face/fakeMatcher';
 import {eventually, setUpWorld} from '../support/world';
 import {refusedWith, startShiftPhone, withSteps} from './support';
@@ -56,6 +57,22 @@ test('each way of not being on site has its own refusal, offline too', async () 
   await refusedWith(phone.punches().allowCamera(), 'camera_denied');
   await phone.set({camera: 'restricted'});
   await refusedWith(phone.punches().allowCamera(), 'camera_restricted');
+});
+
+test('a refusal names the site that the phone is at, and distances in the phone’s own units', async () => {
+  const {manager, employee, site} = await world.createTeam();
+  const at = northM => ({lat: site.lat + northM / 111195, lng: site.lng});
+  await world.addSite(manager, {name: 'Yard', ...at(17_000)});
+  const phone = await world.startRuntime({as: employee, country: 'US'});
+  const refusalAt = async northM => {
+    await phone.set({position: at(northM)});
+    const refusal = await phone.services.punches.checkSite().catch(no => no);
+    return errorText(refusal).replace(/\s/g, ' ');
+  };
+  expect(await refusalAt(17_000)).toMatch(/^You are at Yard, which isn’t/);
+  expect(await refusalAt(8_000)).toBe(
+    'You are 5 mi from Riverside. Move within 330 ft to clock in.',
+  );
 });
 
 test('yesterday’s position on site is not used', async () => {

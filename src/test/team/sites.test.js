@@ -66,6 +66,20 @@ test('"Use my location" explains a refusal, and takes only a precise position', 
   await screen.findByDisplayValue('51.500729, -0.124625');
 });
 
+test('on a US phone the radius is read and typed in feet, and kept in metres', async () => {
+  const {manager} = await world.createTeam();
+  await openSites(manager, {country: 'US'});
+  await press(/330 ft radius/);
+  expect(await screen.findByLabelText('Radius')).toHaveDisplayValue('330');
+  await fill('Radius', '100');
+  await press('Save');
+  await see(/165 to 6560\.$/);
+  await fill('Radius', '500');
+  await press('Save');
+  await see('1 person · 500 ft radius');
+  expect((await siteOf(manager)).radiusM).toBe(152);
+});
+
 test('the street map moves the pin, and our own plot takes over when its tiles fail', async () => {
   const {manager} = await world.createTeam();
   await openSites(manager, {device: {Map: StreetMap}});

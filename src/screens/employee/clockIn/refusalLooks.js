@@ -11,6 +11,7 @@ const LOOKS = {
   no_site: look('map-marker-question-outline', 'coral'),
   browser_not_allowed: look('web-off', 'coral'),
   outside_site: look('map-marker-distance', 'coral'),
+  site_not_yours: look('map-marker-question-outline', 'coral'),
   weak_fix: look('crosshairs-question', 'yellow'),
   location_denied: look('map-marker-off-outline', 'coral', SETTINGS),
   location_restricted: look('map-marker-off-outline', 'coral'),

@@ -1,10 +1,8 @@
-import {LIMITS} from '@punchwell/rules/limits';
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Picture from '@components/feedback/Picture';
 import Field from '@components/inputs/Field';
-import NumberField from '@components/inputs/NumberField';
 import TextField from '@components/inputs/TextField';
 import PlaceMap from '@components/map/PlaceMap';
 import Text from '@components/text/Text';
@@ -12,6 +10,7 @@ import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import {formatCoordinates} from './coordinates';
 import MyLocationButton from './MyLocationButton';
+import RadiusField from './RadiusField';
 import {draftOf} from './siteValues';
 
 /** A site's radius and its centre, which is set on the map, from the phone's position, or as text. */
@@ -58,13 +57,7 @@ export default function PlaceFields() {
         />
       </Field>
       <MyLocationButton onFound={place} />
-      <NumberField
-        name="radiusM"
-        integer
-        unit="m"
-        label={t('team.site.radius')}
-        hint={t('team.site.radiusHint', LIMITS.radiusM)}
-      />
+      <RadiusField />
       <TextField
         name="coordinates"
         label={t('team.site.coordinates')}
