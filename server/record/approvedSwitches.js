@@ -27,6 +27,8 @@ export async function makeSwitches(w, entry, switches, why) {
     const effect = await effectOfPunch(w, {person, punch, arrivedAt: w.now});
     if (!effect.ended) continue;
     const raise = effect.raise.filter(flag => !OF_BEING_LATE.includes(flag));
-    await saveEffect(w, {...effect, raise}, {...why, user: person});
+    // A late Switch would wait for a manager if its entry had been edited.
+    const changes = {...effect.changes, standing: 'counted'};
+    await saveEffect(w, {...effect, changes, raise}, {...why, user: person});
   }
 }

@@ -5,6 +5,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {DAY_MS, HOUR_MS, addMs} from '@punchwell/rules/calendar';
 import {clockIn, enrol, punch, selfie} from '../clock/support.js';
+import {OWN_PIN, addTablet, issuePin} from '../kiosks/support.js';
 import {addPasskey} from '../support/authenticator.js';
 import {ok} from '../support/index.js';
 
@@ -132,6 +133,16 @@ async function writeNotes(server, life, said) {
   });
 }
 
+/** The employee gets a PIN, and shows their face to a kiosk. Gives the PIN's hash. */
+async function useKiosk(server, team, {face}) {
+  const {manager, employee} = team;
+  const tablet = await addTablet(server, team);
+  const visit = await tablet.visit(employee, await issuePin(manager, employee));
+  await ok(visit.put('/me/pin', {pin: OWN_PIN}));
+  await tablet.tap(employee, 'break_start', {face: {tag: face.selfie}});
+  return (await server.store.get('pins', {userId: employee.id})).hash;
+}
+
 /** A team whose employee has every kind of data, and has been clocked in for two hours. */
 export async function createFullLife(server) {
   server.clock.set(START);
@@ -150,6 +161,10 @@ export async function createFullLife(server) {
   await ok(server.anonymous.post('/auth/code/request', {email}));
   const {passkey} = await addPasskey(team.employee);
   const {credentialId} = await server.store.get('passkeys', {id: passkey.id});
-  Object.assign(traces.account, traces.face, traces.location, {credentialId});
+  const pinHash = await useKiosk(server, team, traces);
+  Object.assign(traces.account, traces.face, traces.location, {
+    credentialId,
+    pinHash,
+  });
   return {...life, traces};
 }

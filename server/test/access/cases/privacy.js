@@ -5,6 +5,7 @@ import {addRecords} from '../records.js';
 const STEPS = [
   'code',
   'verify',
+  'kiosk',
   'choices',
   'download',
   'confirm',
