@@ -3,7 +3,9 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import ErrorBoundary from '@components/feedback/ErrorBoundary';
 import ToastHost from '@components/feedback/ToastHost';
+import KioskNavigator from '@navigations/KioskNavigator';
 import RootNavigator from '@navigations/RootNavigator';
+import KioskGate from '@providers/KioskGate';
 import RuntimeProvider from '@providers/RuntimeProvider';
 
 /** The whole app. Everything native comes in through `device`. */
@@ -12,10 +14,12 @@ export default function App({device, apiUrl}) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ErrorBoundary>
-          <RuntimeProvider device={device} apiUrl={apiUrl}>
-            <RootNavigator />
-            <ToastHost />
-          </RuntimeProvider>
+          <KioskGate device={device} apiUrl={apiUrl} kiosk={<KioskNavigator />}>
+            <RuntimeProvider device={device} apiUrl={apiUrl}>
+              <RootNavigator />
+              <ToastHost />
+            </RuntimeProvider>
+          </KioskGate>
         </ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>

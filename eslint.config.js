@@ -13,6 +13,7 @@ const DEVICE_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   '@react-native-community/geolocation',
   '@react-native-community/netinfo',
+  '@sayem314/react-native-keep-awake',
   'react-native-blob-util',
   'react-native-camera-kit',
   'react-native-date-picker',
@@ -135,6 +136,8 @@ module.exports = [
         clearInterval: 'readonly',
         clearTimeout: 'readonly',
         console: 'readonly',
+        // Only `getRandomValues`, which src/device/ adds.
+        crypto: 'readonly',
         fetch: 'readonly',
         performance: 'readonly',
         require: 'readonly',

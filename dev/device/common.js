@@ -7,6 +7,10 @@ import {createPushGateway} from './push.js';
 import {createReminders} from './reminders.js';
 import {createKeychain, createStorage} from './storage.js';
 
+/** The id of the kiosk that this device is, or of whoever is signed in. */
+const ownerOf = async keychain =>
+  ((await keychain.of('kiosk').read()) ?? (await keychain.read()))?.userId;
+
 /** The stand-ins that are the same in a browser and in Jest. */
 export function createCommonParts({
   controls,
@@ -50,7 +54,7 @@ export function createCommonParts({
     location: createLocation({
       controls,
       clock,
-      findSites: async () => findSites((await keychain.read())?.userId),
+      findSites: async () => findSites(await ownerOf(keychain)),
     }),
     photos: createPhotos({disk, network}),
     reminders: createReminders({controls, disk, clock, onNotification}),

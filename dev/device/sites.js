@@ -1,9 +1,12 @@
 /**
  * The sites that someone can be placed at: their own or, if they have none,
- * their organisation's. Runs beside the server, on its store.
+ * their organisation's. A kiosk's id gives its site. Runs beside the server, on its store.
  */
 export async function sitesOf(store, userId) {
-  const user = userId && (await store.get('users', {id: userId}));
+  const kiosk = userId && (await store.get('kiosks', {id: userId}));
+  const user = kiosk
+    ? {...kiosk, siteIds: [kiosk.siteId]}
+    : userId && (await store.get('users', {id: userId}));
   if (!user) {
     return [];
   }

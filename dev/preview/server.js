@@ -2,6 +2,7 @@ import {fileURLToPath} from 'node:url';
 import proxy from '@fastify/http-proxy';
 import serveFiles from '@fastify/static';
 import Fastify from 'fastify';
+import {makeDemoKiosk} from '../demo/kiosk.js';
 import {sitesOf} from '../device/sites.js';
 import {codeIn} from '../world/mailbox.js';
 import faceRoutes from './faces.js';
@@ -76,6 +77,7 @@ export async function startPreview({
       mail: to && {id: sent.length, to, subject, text, code: codeIn({subject})},
     };
   });
+  app.put('/preview/kiosk', () => makeDemoKiosk(api().ctx));
   app.delete('/preview/data', async (request, reply) => {
     await reset();
     return reply.code(204).send();

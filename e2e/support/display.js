@@ -6,6 +6,7 @@ export const SIZES = {
   desk: {width: 1440, height: 900, top: 0, bottom: 0},
   // On its side, which is the least room that the desk layout gets.
   tablet: {width: 1024, height: 768, top: 24, bottom: 20},
+  upright: {width: 768, height: 1024, top: 24, bottom: 20},
   // No real phone: shows a scrolling screen whole.
   tall: {width: 375, height: 1500, top: 47, bottom: 34},
 };

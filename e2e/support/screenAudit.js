@@ -37,7 +37,10 @@ const PAYROLL = [
   ROUTES.PAYSLIP,
 ];
 
+const KIOSK = [ROUTES.PAIR_KIOSK, ROUTES.KIOSK_VISIT, ROUTES.KIOSK_PIN];
+
 const LISTED = {
+  kiosk: KIOSK,
   employee: EMPLOYEE,
   bookkeeper: BOOKKEEPER,
   account: ACCOUNT,

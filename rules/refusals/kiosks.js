@@ -14,6 +14,11 @@ export default {
     en: 'This kiosk has a tablet already. End it, and add another.',
     es: 'Este quiosco ya tiene una tableta. Dalo de baja y agrega otro.',
   },
+  kiosk_of_another: {
+    status: 409,
+    en: 'That code is another employer’s, and this device still holds unsent punches.',
+    es: 'Ese código es de otro empleador, y este dispositivo aún tiene marcaciones sin enviar.',
+  },
   kiosks_only: {
     status: 403,
     en: 'Only a kiosk can do that.',
@@ -63,6 +68,11 @@ export default {
     status: 422,
     en: 'Choose a PIN that your manager doesn’t know.',
     es: 'Elige un PIN que tu gerente no conozca.',
+  },
+  pins_differ: {
+    status: 422,
+    en: 'Those two didn’t match. Start again.',
+    es: 'Los dos no coinciden. Empieza de nuevo.',
   },
   pin_wrong: {
     status: 422,

@@ -6,6 +6,10 @@ export const ROUTES = {
   ENTER_CODE: 'EnterCode',
   CREATE_ORGANISATION: 'CreateOrganisation',
 
+  PAIR_KIOSK: 'PairKiosk',
+  KIOSK_VISIT: 'KioskVisit',
+  KIOSK_PIN: 'KioskPin',
+
   FIRST_SYNC: 'FirstSync',
   TABS: 'Tabs',
   NOT_FOUND: 'NotFound',

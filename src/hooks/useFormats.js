@@ -3,6 +3,7 @@ import {rulesOn, workDateOf} from '@punchwell/rules/payRules';
 import {createSelector} from '@reduxjs/toolkit';
 import {useSelector} from 'react-redux';
 import {useDevice} from '@providers/RuntimeProvider';
+import {selectKiosk} from '@redux/kioskSelectors';
 import {selectForeground, selectLanguage, selectOrg} from '@redux/selectors';
 import {createFormats} from '@utils/formats';
 
@@ -11,7 +12,7 @@ function selectZone(state, {clock}) {
   const org = selectOrg(state);
   return org?.pastRules.length
     ? rulesOn(org, workDateOf(org, toInstant(clock.now()))).timeZone
-    : org?.timeZone;
+    : (org ?? selectKiosk(state)?.org)?.timeZone;
 }
 
 const selectFormats = createSelector(
@@ -27,6 +28,7 @@ const selectFormats = createSelector(
       language,
       timeZone: timeZone ?? locale.timeZone(),
       uses24Hour: locale.uses24Hour(),
+      country: locale.country(),
       clock,
     }),
 );

@@ -1,9 +1,7 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {NavigationContainer} from '@react-navigation/native';
 import {StatusBar} from 'react-native';
 import {useSelector} from 'react-redux';
 import {ROUTES} from '@constants/routes';
-import useTheme from '@hooks/useTheme';
 import {useEmployers} from '@providers/RuntimeProvider';
 import {selectNeedsEnrolment} from '@redux/punchSelectors';
 import {selectSession} from '@redux/selectors';
@@ -15,6 +13,7 @@ import {SCREENS} from './screens';
 import {STACKS, selectStackName} from './stacks';
 import Tabs from './Tabs';
 import useAddresses from './useAddresses';
+import useNavigationTheme from './useNavigationTheme';
 import WithinReach from './WithinReach';
 
 const Stack = createPaneNavigator();
@@ -39,22 +38,9 @@ const selectOpensOnEnrolment = state =>
 
 const screenLayout = props => <WithinReach {...props} />;
 
-const navigationTheme = ({dark, colors}) => ({
-  ...DefaultTheme,
-  dark,
-  colors: {
-    primary: colors.brandText,
-    background: colors.page,
-    card: colors.card,
-    text: colors.text,
-    border: colors.divider,
-    notification: colors.danger,
-  },
-});
-
 /** Picks the stack from who is signed in. */
 export default function RootNavigator() {
-  const theme = useTheme();
+  const theme = useNavigationTheme();
   const addresses = useAddresses();
   const visitor = useSelector(selectStackName);
   const {url} = useEmployers().showing;
@@ -65,7 +51,7 @@ export default function RootNavigator() {
     // A new key drops the history, so no screen outlives the stack that it was opened in.
     <NavigationContainer
       key={stack}
-      theme={useMemo(() => navigationTheme(theme), [theme])}
+      theme={theme}
       {...addresses}
       initialState={opensOnEnrolment ? ENROLMENT_OVER_HOME : undefined}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />

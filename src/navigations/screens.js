@@ -10,6 +10,7 @@ import WaitingPunchesScreen from '@screens/employee/waiting/WaitingPunchesScreen
 import ConnectScreen from '@screens/employers/ConnectScreen';
 import EmployersScreen from '@screens/employers/EmployersScreen';
 import ScanCodeScreen from '@screens/employers/ScanCodeScreen';
+import PairKioskScreen from '@screens/kiosk/PairKioskScreen';
 import DashboardScreen from '@screens/manager/dashboard/DashboardScreen';
 import PersonScheduleScreen from '@screens/manager/schedule/PersonScheduleScreen';
 import ScheduleBuilderScreen from '@screens/manager/schedule/ScheduleBuilderScreen';
@@ -55,6 +56,7 @@ export const SCREENS = {
   [ROUTES.SIGN_IN]: SignInScreen,
   [ROUTES.ENTER_CODE]: EnterCodeScreen,
   [ROUTES.CREATE_ORGANISATION]: CreateOrganisationScreen,
+  [ROUTES.PAIR_KIOSK]: PairKioskScreen,
   [ROUTES.FIRST_SYNC]: FirstSyncScreen,
 
   [ROUTES.HOME]: HomeScreen,

@@ -27,14 +27,22 @@ function useCurrent(employers) {
 /** The employer that is `showing`, those `listed`, and the ways to change them. */
 export const useEmployers = () => useCurrent(useContext(EmployersContext));
 
-function ShowingEmployer({children}) {
-  const {showing, visit} = useEmployers();
-  const {id, runtime} = showing;
+/** Gives its children one runtime's store, services and device. */
+export function ProvideRuntime({runtime, children}) {
   return (
-    // A new key drops every screen, so that none outlives its employer.
-    <RuntimeContext.Provider key={id + visit} value={runtime}>
+    <RuntimeContext.Provider value={runtime}>
       <Provider store={runtime.store}>{children}</Provider>
     </RuntimeContext.Provider>
+  );
+}
+
+function ShowingEmployer({children}) {
+  const {id, runtime} = useEmployers().showing;
+  return (
+    // A new key drops every screen, so that none outlives its employer.
+    <ProvideRuntime key={id} runtime={runtime}>
+      {children}
+    </ProvideRuntime>
   );
 }
 

@@ -1,6 +1,6 @@
 import {datesIn} from '@punchwell/rules/calendar';
 import {groupByPerson} from '@punchwell/rules/totals';
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 
 export const selectSession = state => state.session;
 export const selectUserId = state => state.session.userId;
@@ -23,7 +23,17 @@ export function perPerson(selectList) {
 
 export const selectEntryList = listOf('entries');
 
-export const selectMe = state => state.records.users[state.session.userId];
+/** Whether these are the screens of someone's visit to a kiosk. */
+export const selectAtKiosk = state => Boolean(state.kiosk?.isVisit);
+
+const asEmployee = weakMapMemoize(me => ({...me, role: 'employee'}));
+
+/** At a kiosk everyone has their own records and no more, whatever their role. */
+export function selectMe(state) {
+  const me = state.records.users[state.session.userId];
+  return me && selectAtKiosk(state) ? asEmployee(me) : me;
+}
+
 export const selectOrg = state => state.records.orgs[selectMe(state)?.orgId];
 
 export const selectHasSynced = state =>

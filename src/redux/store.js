@@ -1,6 +1,7 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {serverApi} from './serverApi';
 import connection from './slices/connection';
+import kiosk from './slices/kiosk';
 import liveLocation from './slices/liveLocation';
 import preferences from './slices/preferences';
 import privacy from './slices/privacy';
@@ -12,6 +13,7 @@ export const createStore = ({api, device}) =>
   configureStore({
     reducer: {
       connection,
+      kiosk,
       liveLocation,
       preferences,
       privacy,

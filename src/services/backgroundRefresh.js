@@ -1,4 +1,6 @@
 import {holdEmployers} from './employers';
+import {holdDoor} from './kiosk/door';
+import {readPairing} from './kiosk/pairing';
 
 async function refreshEmployer({services}) {
   const {punches, sync, reminders, cache} = services;
@@ -8,12 +10,25 @@ async function refreshEmployer({services}) {
   await cache.flush();
 }
 
+async function refreshKiosk(device, pairing) {
+  const {held: door, release} = holdDoor({device, pairing});
+  try {
+    await door.ready;
+    await door.services.punches.sendNow();
+    await door.services.sync.now();
+  } finally {
+    await release();
+  }
+}
+
 /**
  * What a closed app does when the phone wakes it: for each employer, it sends the waiting punches,
  * syncs, and renews the reminders. It works through the open app's runtimes if there are any. Those
- * read a position only in the foreground.
+ * read a position only in the foreground. A kiosk sends its punches, and checks in.
  */
 export async function refreshInBackground(parts) {
+  const pairing = await readPairing(parts.device, parts.apiUrl);
+  if (pairing) return refreshKiosk(parts.device, pairing);
   const {employers, release} = holdEmployers(parts);
   try {
     await employers.ready;

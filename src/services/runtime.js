@@ -33,9 +33,16 @@ const SERVICES = {
 
 /**
  * Everything that runs behind one employer's screens. `ready` resolves once what is stored has
- * loaded. One that isn't `showing` works as the app does in the background.
+ * loaded. One that isn't `showing` works as the app does in the background. A kiosk names the
+ * `makers` of its own services.
  */
-export function createRuntime({device, apiUrl, showing = true, beforeSignIn}) {
+export function createRuntime({
+  device,
+  apiUrl,
+  showing = true,
+  beforeSignIn,
+  makers = SERVICES,
+}) {
   const services = {};
   const report = change => store.dispatch(connectionChanged(change));
   const api = createApi({
@@ -49,7 +56,7 @@ export function createRuntime({device, apiUrl, showing = true, beforeSignIn}) {
   });
   const store = createStore({api, device});
   report({showing});
-  for (const [name, create] of Object.entries(SERVICES)) {
+  for (const [name, create] of Object.entries(makers)) {
     services[name] = create({store, api, device, services, beforeSignIn});
   }
 
@@ -64,7 +71,7 @@ export function createRuntime({device, apiUrl, showing = true, beforeSignIn}) {
 
   const {onOffline, onOnline} = serverApi.internalActions;
   const cleanups = [
-    services.signOuts.close,
+    () => services.signOuts?.close(),
     device.network.subscribe(online => report({online})),
     device.appState.subscribe(followApp),
     watch(store, selectOffline, offline =>

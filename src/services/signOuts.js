@@ -57,6 +57,12 @@ export function createSignOuts({store, api, device: {keychain}}) {
       }
     },
 
+    /** One last try, for a device that is to keep no token. */
+    async finish() {
+      await sendAll();
+      await change(() => []);
+    },
+
     close() {
       isClosed = true;
       clearTimeout(timer);

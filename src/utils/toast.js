@@ -18,6 +18,7 @@ export const toast = {
   success: text => show('success', text),
   info: text => show('info', text),
   error: error => show('error', errorText(error)),
+  hide: () => Toast.hide(),
   /** Uncovers the header for someone who has moved on. An error stays its full time. */
   makeWay() {
     if (lastType !== 'error') {

@@ -15,7 +15,7 @@
       <img src="/preview/icon.svg" alt="" width="40" height="40" />
       <div>
         <h1>Punchwell preview</h1>
-        <p>Pick a test login, then tap Clock In.</p>
+        <p id="advice">Pick a test login, then tap Clock In.</p>
       </div>
       <button id="desk" aria-pressed="false">Desk size</button>
       <button id="drawer" aria-expanded="false" aria-controls="panel">
@@ -35,6 +35,7 @@
           <small id="hint" role="status">Click one to sign in</small>
         </h2>
         <div id="logins"></div>
+        <button id="kiosk" hidden>Open a demo kiosk</button>
         <p id="no-logins" hidden>
           This database has no demo team. Sign in with any address that it
           knows.

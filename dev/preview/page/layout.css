@@ -141,6 +141,10 @@ small {
   overflow-wrap: anywhere;
 }
 
+#kiosk {
+  min-height: 36px;
+}
+
 #desk {
   flex: none;
   min-height: 36px;

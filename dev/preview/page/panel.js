@@ -1,8 +1,15 @@
 import {connectControls} from './controls.js';
 import {byId, getJson, poll, setDrawer, whenChanged} from './dom.js';
-import {enterCode, restartApp, signIn} from './signIn.js';
+import {enterCode, openKiosk, restartApp, signIn} from './signIn.js';
 
 let starting;
+
+const ADVICE = byId('advice').textContent;
+
+function advise(text = '') {
+  sessionStorage.advice = text;
+  byId('advice').textContent = text || ADVICE;
+}
 
 async function signInAs({name, email}) {
   const hint = byId('hint');
@@ -11,12 +18,26 @@ async function signInAs({name, email}) {
   byId('logins').inert = true;
   try {
     await starting;
+    if (sessionStorage.advice) setDesk(false);
+    advise();
     await signIn(email);
     hint.textContent = 'Click one to switch';
   } catch {
     hint.textContent = 'That didn’t work. The phone says why.';
   }
   byId('logins').inert = false;
+}
+
+async function showKiosk({target: button}) {
+  button.disabled = true;
+  try {
+    await starting;
+    setDesk(true);
+    advise(await openKiosk());
+  } catch ({message}) {
+    advise(message);
+  }
+  button.disabled = false;
 }
 
 function loginButton(login) {
@@ -30,6 +51,7 @@ function loginButton(login) {
 
 const showLogins = whenChanged(logins => {
   byId('logins').replaceChildren(...logins.map(loginButton));
+  byId('kiosk').hidden = logins.length === 0;
   byId('no-logins').hidden = logins.length > 0;
 });
 
@@ -83,6 +105,8 @@ async function reset({target: button}) {
   }
 }
 
+advise(sessionStorage.advice);
+byId('kiosk').onclick = showKiosk;
 byId('reset').onclick = reset;
 byId('restart').onclick = () => {
   setDrawer(false);
@@ -92,7 +116,7 @@ byId('drawer').onclick = ({target}) =>
   setDrawer(target.ariaExpanded !== 'true');
 byId('desk').onclick = () => setDesk(!sessionStorage.desk);
 setDesk(Boolean(sessionStorage.desk));
-setDrawer(!sessionStorage['keychain/session']);
+setDrawer(!sessionStorage['keychain/session'] && !sessionStorage.advice);
 
 connectControls(byId('app'));
 poll(async () => {

@@ -2,6 +2,8 @@ import {byId, getJson} from './dom.js';
 
 const EMAIL_FIELD = 'input[inputmode=email]';
 const CODE_FIELD = 'input[autocomplete=one-time-code]';
+const KIOSK_LINK = '[data-testid=pair-kiosk]';
+const PAIRING_FIELD = 'input[placeholder=XXXX-XXXX]';
 const WAIT_MS = 12_000;
 
 const app = () => byId('app').contentWindow;
@@ -35,13 +37,33 @@ export const restartApp = () =>
     app().location.replace('/app');
   });
 
+/** Takes the app back to Sign In, from a session or from being a kiosk. */
+async function startAfresh() {
+  const {device, controls} = app().phone;
+  const {keychain, storage} = device;
+  controls.set({offline: false, background: false});
+  await Promise.all([keychain.clear(), keychain.of('kiosk').clear()]);
+  const keys = await storage.getAllKeys();
+  await storage.removeMany(
+    keys.filter(key => key.startsWith('employers/kiosk/')),
+  );
+  await restartApp();
+}
+
+/** Pairs the app with a new kiosk of the demo's, through its own screens. Gives a hint about the PINs. */
+export async function openKiosk() {
+  const making = fetch('/preview/kiosk', {method: 'PUT'}).then(answer =>
+    answer.json(),
+  );
+  const [{code, hint}] = await Promise.all([making, startAfresh()]);
+  (await waitFor(KIOSK_LINK)).click();
+  type(await waitFor(PAIRING_FIELD), code);
+  return hint;
+}
+
 /** Signs in through the app's own screens: types the address, then the code that is mailed to it. */
 export async function signIn(email) {
-  const {device, controls} = app().phone;
-  controls.set({offline: false, background: false});
-  await device.keychain.clear();
-  await restartApp();
-
+  await startAfresh();
   const field = await waitFor(EMAIL_FIELD);
   type(field, email);
   await pause();

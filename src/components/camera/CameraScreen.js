@@ -3,6 +3,7 @@ import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Touchable from '@components/buttons/Touchable';
 import Text from '@components/text/Text';
+import {WIDTHS} from '@constants/layout';
 import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 
@@ -24,14 +25,16 @@ export default function CameraScreen({
         <Text variant="title" color="onTone" role="heading" style={styles.fill}>
           {title}
         </Text>
-        <Touchable onPress={() => onClose()} style={styles.close}>
-          <Text
-            variant="strong"
-            color="brand"
-            maxFontSizeMultiplier={PINNED_GROWTH}>
-            {closeLabel ?? t('common.cancel')}
-          </Text>
-        </Touchable>
+        {onClose ? (
+          <Touchable onPress={() => onClose()} style={styles.close}>
+            <Text
+              variant="strong"
+              color="brand"
+              maxFontSizeMultiplier={PINNED_GROWTH}>
+              {closeLabel ?? t('common.cancel')}
+            </Text>
+          </Touchable>
+        ) : null}
       </View>
       <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
         {children}
@@ -41,9 +44,12 @@ export default function CameraScreen({
   );
 }
 
+const COLUMN = {alignSelf: 'center', width: '100%', maxWidth: WIDTHS.readable};
+
 const useStyles = makeStyles(({colors, space}) => ({
   screen: {flex: 1, backgroundColor: colors.white},
   header: {
+    ...COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 56,
@@ -63,5 +69,9 @@ const useStyles = makeStyles(({colors, space}) => ({
     paddingHorizontal: space.gutter,
     paddingBottom: space.sm,
   },
-  footer: {paddingHorizontal: space.gutter, paddingVertical: space.md},
+  footer: {
+    ...COLUMN,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+  },
 }));

@@ -123,6 +123,13 @@ export default function SignInScreen({navigation}) {
           />
         </View>
       ) : null}
+      <Button
+        kind="link"
+        icon="tablet"
+        testID="pair-kiosk"
+        label={t('kiosk.pair.link')}
+        onPress={() => navigation.navigate(ROUTES.PAIR_KIOSK)}
+      />
     </Screen>
   );
 }

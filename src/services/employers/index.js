@@ -216,6 +216,15 @@ export function createEmployers({device, preset = null, after}) {
     /** The runtimes that someone is signed in to, showing or not. */
     runtimes: () => signedIn().map(({runtime}) => runtime),
 
+    /** Leaves no token on the device, not even one that waits to be revoked. */
+    signOutAll: () =>
+      Promise.all(
+        all.map(async ({runtime: {services}}) => {
+          await services.session.signOut();
+          await services.signOuts.finish();
+        }),
+      ),
+
     /** Shows Sign In for a server that the person has agreed to before. */
     signInAt,
 

@@ -3,6 +3,17 @@ const NOTES = 'notes';
 // A selfie is a still of the face and, unless it is from version 1.0 or excused, two of a head turn.
 const STILL_ENDINGS = ['', '_turned1', '_turned2'];
 
+export const isPunchKey = key => key.startsWith('punches/');
+
+/** The ids of the people who have a punch, a note or a selfie on this device. */
+export async function ownersOn({storage, photos}) {
+  const keys = (await storage.getAllKeys()).filter(isPunchKey);
+  return new Set([
+    ...keys.map(key => key.split('/')[1]),
+    ...(await photos.names()).map(name => name.split('_')[0]),
+  ]);
+}
+
 /**
  * One person's punches on this phone. Each has a key of its own, so a damaged one costs no
  * other, and none is ever written over by a list that failed to load.

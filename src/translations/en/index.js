@@ -8,6 +8,7 @@ import desk from './desk.json';
 import employers from './employers.json';
 import hours from './hours.json';
 import face from './face.json';
+import kiosk from './kiosk.json';
 import leave from './leave.json';
 import invitations from './invitations.json';
 import jobs from './jobs.json';
@@ -37,6 +38,7 @@ export default {
   jobs,
   hours,
   face,
+  kiosk,
   leave,
   meals,
   payRules,

@@ -9,8 +9,8 @@ import {PUNCH_LOOKS} from './punchLooks';
 
 const LABEL_GROWTH = 1.3;
 
-/** A smaller punch, beside the clock button. */
-export default function SideButton({kind, label, busy, ...props}) {
+/** A smaller punch, beside the clock button. It is `large` on a kiosk. */
+export default function SideButton({kind, label, busy, large, ...props}) {
   const {colors, tones, washes} = useTheme();
   const styles = useStyles();
   const {icon, tone} = PUNCH_LOOKS[kind];
@@ -24,18 +24,18 @@ export default function SideButton({kind, label, busy, ...props}) {
       aria-label={label}
       aria-busy={busy}
       style={styles.button}>
-      <View style={[styles.disc, paint]}>
+      <View style={[styles.disc, large && styles.largeDisc, paint]}>
         {busy ? (
           <ActivityIndicator aria-hidden color={colors.text} />
         ) : (
-          <Icon name={icon} size={26} />
+          <Icon name={icon} size={large ? 38 : 26} />
         )}
       </View>
       <Text
-        variant="chip"
+        variant={large ? 'section' : 'chip'}
         center
         maxFontSizeMultiplier={LABEL_GROWTH}
-        style={[styles.label, twoLines]}>
+        style={[styles.label, large && styles.largeLabel, twoLines]}>
         {label}
       </Text>
     </Touchable>
@@ -45,6 +45,8 @@ export default function SideButton({kind, label, busy, ...props}) {
 const useStyles = makeStyles(({space, radius}) => ({
   button: {alignItems: 'center', gap: space.xs},
   label: {maxWidth: 80},
+  largeLabel: {maxWidth: 120},
+  largeDisc: {width: 88, height: 88},
   disc: {
     width: 58,
     height: 58,

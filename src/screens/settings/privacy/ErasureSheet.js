@@ -10,6 +10,7 @@ import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import {selectOffline} from '@redux/selectors';
 import {SCOPE_ICONS} from './looks';
+import useMailContext from './useMailContext';
 
 const POINTS = {
   goes: {icon: 'trash-can-outline', tone: 'coral'},
@@ -32,8 +33,10 @@ export default function ErasureSheet({
   const styles = useStyles();
   const offline = useSelector(selectOffline);
   const [understood, setUnderstood] = useState(false);
+  const context = useMailContext();
   const needsTick = scope === 'account';
-  const say = key => t(`privacy.erasures.${wording}.${key}`, values);
+  const say = key =>
+    t(`privacy.erasures.${wording}.${key}`, {context, ...values});
 
   const condition = offline ? (
     <Notice

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import Card from '@components/cards/Card';
 import Icon from '@components/icons/Icon';
@@ -10,17 +11,19 @@ import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import {useReferencePhotoQuery} from '@redux/endpoints/privacy';
+import {selectAtKiosk} from '@redux/selectors';
 
 const SIZE = 72;
 
 /** A person's reference photo and their consent to it. */
-export default function FaceCard({me: {enrolledAt, faceCheck}}) {
+export default function FaceCard({me: {enrolledAt, faceCheck, active}}) {
   const {t} = useTranslation();
   const f = useFormats();
   const styles = useStyles();
   const navigation = useNavigation();
+  const atKiosk = useSelector(selectAtKiosk);
   const {currentData: photo, error} = useReferencePhotoQuery(enrolledAt, {
-    skip: !enrolledAt,
+    skip: !enrolledAt || atKiosk,
   });
   const unenrolled = faceCheck ? 'missing' : 'exempt';
   const state = enrolledAt ? 'enrolled' : unenrolled;
@@ -58,7 +61,7 @@ export default function FaceCard({me: {enrolledAt, faceCheck}}) {
           {t('privacy.face.notLoaded')}
         </Text>
       ) : null}
-      {state === 'exempt' ? null : (
+      {state === 'exempt' || !active ? null : (
         <Button
           kind="secondary"
           icon="camera-outline"

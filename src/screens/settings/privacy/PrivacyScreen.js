@@ -13,9 +13,10 @@ import useTheme from '@hooks/useTheme';
 import {useServices} from '@providers/RuntimeProvider';
 import {useMyDataQuery} from '@redux/endpoints/privacy';
 import {selectCouldLearn} from '@redux/faceSelectors';
-import {selectMe, selectOffline} from '@redux/selectors';
+import {selectAtKiosk, selectMe, selectOffline} from '@redux/selectors';
 import {toast} from '@utils/toast';
 import ConsentRow from './ConsentRow';
+import {CopyElsewhereRow, NoticeElsewhereRow} from './DataCode';
 import DeleteAccountRow from './DeleteAccountRow';
 import EraseRow from './EraseRow';
 import FaceCard from './FaceCard';
@@ -29,6 +30,15 @@ function Documents({children}) {
   const {colors} = useTheme();
   const {privacy} = useServices();
   const download = useAction(() => privacy.download().catch(toast.error));
+  if (useSelector(selectAtKiosk)) {
+    return (
+      <RowGroup>
+        <CopyElsewhereRow />
+        {children}
+        <NoticeElsewhereRow />
+      </RowGroup>
+    );
+  }
   return (
     <RowGroup>
       <ListRow

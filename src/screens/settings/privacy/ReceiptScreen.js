@@ -9,13 +9,16 @@ import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import {useMyDataQuery} from '@redux/endpoints/privacy';
+import {DataCodeCard} from './DataCode';
 import {verdictOf} from './looks';
+import useMailContext from './useMailContext';
 
 export default function ReceiptScreen({navigation, route}) {
   const {t} = useTranslation();
   const f = useFormats();
   const styles = useStyles();
   const {receipt: given, isNew} = route.params;
+  const context = useMailContext(given);
   // The privacy screen, under this one, follows a pending request. A deleted account can't ask.
   const {data} = useMyDataQuery(undefined, {
     skip: given.status !== 'pending' || given.scope === 'account',
@@ -29,7 +32,8 @@ export default function ReceiptScreen({navigation, route}) {
       title={t('privacy.receipt.title')}
       offlineText={null}
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
-      <Verdict {...verdictOf(t, receipt)} style={styles.verdict} />
+      <Verdict {...verdictOf(t, receipt, context)} style={styles.verdict} />
+      {given.dataCode ? <DataCodeCard dataCode={given.dataCode} /> : null}
       <Card>
         <FactRow
           label={t('privacy.receipt.reference')}

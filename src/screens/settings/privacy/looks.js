@@ -5,7 +5,7 @@ export const SCOPE_ICONS = {
 };
 
 /** How a request stands, as `{icon, tone, title, text}`. */
-export function verdictOf(t, {status, scope, source, withOrg}) {
+export function verdictOf(t, {status, scope, source, withOrg}, context) {
   return status === 'completed'
     ? {
         icon: 'check-bold',
@@ -13,12 +13,13 @@ export function verdictOf(t, {status, scope, source, withOrg}) {
         title: t(`privacy.erasures.${withOrg ? 'organisation' : scope}.done`),
         text: t(
           `privacy.receipt.${source === 'retention' ? 'automatic' : 'mailed'}`,
+          {context},
         ),
       }
     : {
         icon: 'timer-sand',
         tone: 'yellow',
         title: t('privacy.receipt.pendingTitle'),
-        text: t('privacy.receipt.pending'),
+        text: t('privacy.receipt.pending', {context}),
       };
 }

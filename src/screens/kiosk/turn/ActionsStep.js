@@ -1,0 +1,154 @@
+import {
+  BREAK_END,
+  BREAK_START,
+  CLOCK_IN,
+  CLOCK_OUT,
+  SWITCH,
+} from '@punchwell/rules/punches';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import Button from '@components/buttons/Button';
+import Notice from '@components/feedback/Notice';
+import Row from '@components/layout/Row';
+import OptionsSheet from '@components/sheets/OptionsSheet';
+import {selectKiosk} from '@redux/kioskSelectors';
+import {selectOffline} from '@redux/selectors';
+import ClockButton from '@screens/employee/home/ClockButton';
+import {PUNCH_LOOKS} from '@screens/employee/home/punchLooks';
+import SideButton from '@screens/employee/home/SideButton';
+import StatePill from '@screens/employee/home/StatePill';
+import {errorText} from '@utils/errors';
+import Settling from '../Settling';
+import LeftAtQuestion from './LeftAtQuestion';
+import {pinStep, proofStep} from './steps';
+import TurnScreen from './TurnScreen';
+
+const PILLS = {out: 'closed', in: 'open', onBreak: 'onBreak'};
+const ALL = [CLOCK_IN, BREAK_START, BREAK_END, CLOCK_OUT];
+
+/** The likeliest punch first, as on Home. */
+function kindsFor({state, endAsked}, {maySwitch, showsAll}) {
+  if (state === 'in')
+    return [CLOCK_OUT, BREAK_START, ...(maySwitch ? [SWITCH] : [])];
+  if (state === 'onBreak') return [BREAK_END, CLOCK_OUT];
+  if (showsAll) return [CLOCK_OUT, BREAK_START, BREAK_END];
+  return endAsked ? [CLOCK_IN, CLOCK_OUT] : [CLOCK_IN];
+}
+
+/** The jobs that a Switch here could go to. From another site, their present one is among them. */
+function useSwitchChoices({jobId, jobIds, isElsewhere}) {
+  const {jobs} = useSelector(selectKiosk);
+  return jobs.filter(({id}) =>
+    id === jobId ? isElsewhere : jobIds.includes(id),
+  );
+}
+
+/** What someone who is on the clock can do next. `showsAll` is for one whom the list wrongly has as out. */
+export default function ActionsStep({
+  door,
+  person,
+  refusal,
+  showsAll,
+  go,
+  leave,
+}) {
+  const {t} = useTranslation();
+  const offline = useSelector(selectOffline);
+  const jobs = useSwitchChoices(person);
+  const [sheet, setSheet] = useState(null);
+  const [isStillWorking, setIsStillWorking] = useState(false);
+  const maySwitch = jobs.length > 0 || person.isElsewhere;
+  const [main, ...sides] = kindsFor(person, {maySwitch, showsAll});
+
+  const begin = (kind, fields) => go(proofStep(door, person, kind, fields));
+  function press(kind) {
+    if (kind !== SWITCH) return begin(kind);
+    return jobs.length > 1
+      ? setSheet('jobs')
+      : begin(SWITCH, {jobId: jobs[0]?.id});
+  }
+  const button = kind => ({
+    kind,
+    label: t(`clock.action.${kind}`),
+    onPress: () => press(kind),
+  });
+
+  const notice =
+    (refusal && errorText(refusal)) ||
+    (person.isElsewhere && t('kiosk.actions.elsewhere')) ||
+    (person.endAsked && t('kiosk.actions.endAsked'));
+  const message = (
+    <>
+      {showsAll && person.state === 'out' ? null : (
+        <StatePill state={PILLS[person.state]} />
+      )}
+      {notice ? (
+        <Notice role="status" tone="yellow" text={notice} style={styles.wide} />
+      ) : null}
+    </>
+  );
+
+  return (
+    <Settling>
+      <TurnScreen person={person} message={message} onCancel={leave}>
+        {person.forgottenSince && !isStillWorking ? (
+          <LeftAtQuestion
+            since={person.forgottenSince}
+            onAnswer={leftAt => begin(CLOCK_OUT, {leftAt})}
+            onStillWorking={() => setIsStillWorking(true)}
+          />
+        ) : (
+          <>
+            <ClockButton {...button(main)} size={232} />
+            <Row gap="xl" style={styles.sides}>
+              {sides.map(kind => (
+                <SideButton key={kind} large {...button(kind)} />
+              ))}
+            </Row>
+          </>
+        )}
+        {offline ? (
+          <Button
+            kind="link"
+            label={t('kiosk.actions.other')}
+            onPress={() => setSheet('kinds')}
+          />
+        ) : (
+          <Button
+            kind="link"
+            icon="chart-box-outline"
+            label={t('kiosk.list.modes.hours')}
+            onPress={() => go(pinStep(door, person))}
+          />
+        )}
+      </TurnScreen>
+      <OptionsSheet
+        visible={sheet === 'jobs'}
+        title={t('jobs.switch.titles.job')}
+        options={jobs.map(({id, name}) => ({value: id, label: name}))}
+        onSelect={jobId => begin(SWITCH, {jobId})}
+        onClose={() => setSheet(null)}
+      />
+      <OptionsSheet
+        visible={sheet === 'kinds'}
+        title={t('kiosk.actions.other')}
+        options={ALL.filter(kind => ![main, ...sides].includes(kind)).map(
+          kind => ({
+            ...PUNCH_LOOKS[kind],
+            value: kind,
+            label: t(`clock.action.${kind}`),
+          }),
+        )}
+        onSelect={kind => begin(kind)}
+        onClose={() => setSheet(null)}
+      />
+    </Settling>
+  );
+}
+
+const styles = StyleSheet.create({
+  wide: {alignSelf: 'stretch'},
+  sides: {alignItems: 'flex-start', marginTop: 8},
+});

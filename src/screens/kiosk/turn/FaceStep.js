@@ -1,0 +1,53 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Chip from '@components/badges/Chip';
+import CameraScreen from '@components/camera/CameraScreen';
+import FaceCheck from '@components/camera/FaceCheck';
+import Text from '@components/text/Text';
+import {useDevice} from '@providers/RuntimeProvider';
+import {PUNCH_LOOKS} from '@screens/employee/home/punchLooks';
+import {allowCamera} from '@services/punches/enrolment';
+import {missed, stepAfter} from './steps';
+import usePunchName from './usePunchName';
+
+/** Takes the selfie by itself, and makes the punch with it. */
+export default function FaceStep({door, person, punch, retake, go, leave}) {
+  const {t} = useTranslation();
+  const device = useDevice();
+  const [isAllowed, setIsAllowed] = useState(false);
+  const [isSent, setIsSent] = useState(false);
+  const fail = refusal => go(missed(punch, refusal));
+
+  const onDenied = useEffectEvent(fail);
+  useEffect(() => {
+    allowCamera(device).then(
+      () => setIsAllowed(true),
+      refusal => onDenied(refusal),
+    );
+  }, [device]);
+
+  async function send(stills) {
+    setIsSent(true);
+    go(await stepAfter(door, person.id, punch, {stills}));
+  }
+
+  return (
+    // Once the punch has left it can't be cancelled, and its result mustn't be missed.
+    <CameraScreen
+      title={t('clock.selfie.title')}
+      onClose={isSent ? null : leave}>
+      <Text variant="figure" color="onTone" center>
+        {person.name}
+      </Text>
+      <Chip {...PUNCH_LOOKS[punch.kind]} label={usePunchName(punch)} />
+      {isAllowed ? (
+        <FaceCheck
+          withTurn={person.headTurn}
+          retake={retake}
+          onStills={send}
+          onError={fail}
+        />
+      ) : null}
+    </CameraScreen>
+  );
+}
