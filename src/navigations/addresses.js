@@ -55,7 +55,7 @@ export const ADDRESSES = [
   at(ROUTES.EXPORT, 'hours/export?from&to&userId', 'timesheets.export.title', HOURS),
   at(ROUTES.ENTRY_DETAIL, 'entries/:entryId', 'timesheets.entry.title', HOURS),
   at(ROUTES.ENTRY_FORM, 'entries/:entryId/edit', 'timesheets.form.edit', HOURS, {allows: mayEdit}),
-  at(ROUTES.ENTRY_FORM, 'hours/:userId/add/:date', 'timesheets.form.add', HOURS, {allows: mayEdit}),
+  at(ROUTES.ENTRY_FORM, 'hours/:userId/add/:date?shiftId', 'timesheets.form.add', HOURS, {allows: mayEdit}),
   at(ROUTES.CORRECTION_REQUEST, 'entries/:entryId/correct', 'timesheets.ask.correction', MY_HOURS, {allows: isMyEntry}),
   at(ROUTES.CORRECTION_REQUEST, 'my/missed-shift/:date', 'timesheets.ask.missedShift', MY_HOURS),
   at(ROUTES.REQUEST_DETAIL, 'requests/:requestId', 'web.titles.request', HOURS, {view: 'review'}),

@@ -30,7 +30,7 @@ export function calendarFiles({settings}, now, method, events) {
     {
       filename,
       contentType: `text/calendar; charset=utf-8; method=${method}`,
-      content: calendar.toString(),
+      content: `${calendar}\r\n`,
     },
   ];
 }
