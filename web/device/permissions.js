@@ -32,7 +32,10 @@ const KINDS = {
 const allowedThisVisit = new Set();
 
 async function check(kind) {
-  const {state} = await navigator.permissions.query({name: KINDS[kind].name});
+  // Older Firefox has no name for the camera.
+  const {state} = await navigator.permissions
+    .query({name: KINDS[kind].name})
+    .catch(() => ({state: 'prompt'}));
   if (state === 'denied') return 'blocked';
   return state === 'granted' || allowedThisVisit.has(kind)
     ? 'granted'
