@@ -3,7 +3,10 @@ import {weekOf, workDateOf} from '@punchwell/rules/payRules';
 import {addLeave} from '../../server/features/leave/adding.js';
 import {decideLeave} from '../../server/features/leave/decisions.js';
 
-/** A paid holiday last week, and two vacations next week: one approved, and one that waits. */
+/**
+ * A paid holiday last week, and two vacations next week: one approved, and one that waits. A third
+ * lies in the first week with no schedule, so that a copy into it has something to skip.
+ */
 export async function takeLeave({at, now, org, manager, staff}) {
   const {newcomer, ...regulars} = staff;
   const week = weekOf(org, workDateOf(org, now));
@@ -30,6 +33,14 @@ export async function takeLeave({at, now, org, manager, staff}) {
     note: 'My sister’s wedding.',
   });
   await decideLeave(hoursAgo(120), manager, vacation, {status: 'approved'});
+
+  await addLeave(hoursAgo(100), manager, {
+    type: 'vacation',
+    from: day(14),
+    to: day(15),
+    minutes: 480,
+    userIds: [staff.marcus.user.id],
+  });
 
   await addLeave(hoursAgo(5), staff.hannah.user, {
     type: 'vacation',

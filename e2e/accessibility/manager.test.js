@@ -86,6 +86,13 @@ test('the schedule', async () => {
   await check('Edit shift', ROUTES.SHIFT_FORM);
   await tap('Delete shift');
   await check('Delete this shift?');
+  for (const name of ['Cancel', 'Back', 'Back']) await tap(name);
+  await manager.api.patch(`/sites/${site.id}`, {retired: true});
+  await check('2 shifts need fixing');
+  await tap('2 shifts need fixing');
+  await check('Retired site', ROUTES.SHIFTS_TO_FIX);
+  await tap('Move all');
+  await check('Move 2 shifts');
 });
 
 test('hours and review', async () => {

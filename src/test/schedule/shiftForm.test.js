@@ -1,3 +1,4 @@
+import {fireEvent, screen} from '@testing-library/react-native';
 import {setUpWorld} from '../support';
 import {
   at,
@@ -110,6 +111,84 @@ test('handing a shift over keeps what another manager changed meanwhile', async 
   await saveAndExpect(team, [
     {id: shift.id, userId: manager.id, note: 'Bar', end},
   ]);
+});
+
+test('a move and another manager’s new end are never joined, heard of or not', async () => {
+  const team = await editShift();
+  const {manager, phone, path} = team;
+  const moveTo = day =>
+    manager.api.patch(path, {start: at(day, '09:00'), end: at(day, '17:00')});
+  await pick('End time', '18:00');
+  await moveTo(8);
+  await see(/^Sam Rivera · Tue 8 Jun/);
+  await see(/^Someone else changed this/);
+  await see('9 h shift');
+
+  let isFirst = true;
+  phone.intercept(async ({method}, send) => {
+    if (method === 'PATCH' && isFirst) {
+      isFirst = false;
+      await moveTo(7);
+    }
+    return send();
+  });
+  await press('Save');
+  await see(/^Sam Rivera · Mon 7 Jun/);
+  expect(await team.stored()).toMatchObject([
+    {start: at(7, '09:00'), note: ''},
+  ]);
+  await saveAndExpect(team, [
+    {start: at(10, '09:00'), end: at(10, '18:00'), note: 'Bar'},
+  ]);
+});
+
+test('one form saves several days, as drafts if the week has some', async () => {
+  const team = await createTeam(world);
+  await team.schedule({
+    userId: team.manager.id,
+    draft: true,
+    start: at(10, '08:00'),
+  });
+  await startShiftOn('Friday 11 June', team);
+  await pick('Start time', '22:00');
+  await pick('End time', '06:00');
+  for (const day of [
+    'Wednesday 9',
+    'Saturday 12',
+    'Sunday 13',
+    'Wednesday 9',
+  ]) {
+    await press(`${day} June`, 'checkbox');
+  }
+  fireEvent(screen.getByLabelText('Keep as a draft'), 'valueChange', true);
+  const nights = [11, 12, 13].map(day => ({
+    start: at(day, '22:00'),
+    end: at(day + 1, '06:00'),
+    draft: true,
+  }));
+  await saveAndExpect(team, [{}, ...nights]);
+});
+
+test('a site that was picked stays, with a warning, and a date last year is asked about', async () => {
+  const team = await createTeam(world);
+  const depot = await world.addSite(team.manager, {name: 'Depot'});
+  await openSchedule(world, team.manager);
+  await press('Add a shift');
+  await press(/^Site:/);
+  await press('Depot', 'radio');
+  await press(/^Person:/);
+  await press('Sam Rivera', 'radio');
+  await see(/Sam Rivera can’t clock in at Depot/);
+
+  await pick('Start date', '2026-06-09');
+  await press('Save');
+  await see('Save it for Tue 9 Jun 2026?');
+  await press('Change the date');
+  expect(await team.stored()).toEqual([]);
+  await press('Save');
+  await press('Keep this date');
+  await see('Shift saved for Tue 9 Jun 2026');
+  expect(await team.stored()).toMatchObject([{siteId: depot.id}]);
 });
 
 test('a shift that was deleted meanwhile can be scheduled again', async () => {

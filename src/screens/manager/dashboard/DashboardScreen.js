@@ -18,6 +18,7 @@ import useWide from '@hooks/useWide';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectSetUp} from '@redux/dashboardSelectors';
 import UnknownServerNotice from '@screens/employers/UnknownServerNotice';
+import ScheduleNotices from '@screens/manager/schedule/ScheduleNotices';
 import ConfirmRulesNotice from '@screens/payRules/confirm/ConfirmRulesNotice';
 import AttendanceHeading from './AttendanceHeading';
 import AttendanceRow from './AttendanceRow';
@@ -95,6 +96,7 @@ export default function DashboardScreen() {
         <UnknownServerNotice />
         <RestoreNotices />
         {setUp ? <SetUpCard done={setUp} /> : <ConfirmRulesNotice />}
+        <ScheduleNotices />
         {isFirstTab ? <MyClockRow /> : null}
         {sites.length > 0 || setsUp ? null : (
           <Notice tone="yellow" text={t('roles.noSiteToSupervise')} />

@@ -38,7 +38,7 @@ export function RotaName({person, week, roomy}) {
       onPress={() =>
         navigate(ROUTES.PERSON_SCHEDULE, {userId, date: week.from})
       }
-      style={styles.person}>
+      style={[styles.person, !roomy && styles.inset]}>
       <OvertimeChip person={person} week={week} />
     </ListRow>
   );
@@ -74,5 +74,6 @@ const useStyles = makeStyles(({colors, space}) => ({
     paddingVertical: space.xs,
     paddingHorizontal: space.sm,
   },
+  inset: {marginHorizontal: 0},
   days: {flexDirection: 'row', paddingHorizontal: space.xs},
 }));

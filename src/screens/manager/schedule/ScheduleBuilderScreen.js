@@ -83,7 +83,7 @@ function Rota({navigation, route}) {
           onPress={() => setSheet('site')}
         />
       ) : null}
-      <Pill {...copy} />
+      <Pill {...copy} label={t('schedule.copy.short')} />
     </Row>
   );
   const empty = shown.isHere ? (

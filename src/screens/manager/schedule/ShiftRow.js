@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import Avatar from '@components/badges/Avatar';
 import Chips from '@components/badges/Chips';
 import ListRow from '@components/cards/ListRow';
+import Text from '@components/text/Text';
 import useFormatsOn from '@hooks/useFormatsOn';
 import useWorkName from '@hooks/useWorkName';
 import {selectOrg, selectUsers} from '@redux/selectors';
@@ -20,12 +21,11 @@ export default function ShiftRow({shift, ...props}) {
     <ListRow
       left={<Avatar user={person} size={36} />}
       label={f.name(person)}
-      detail={joinFacts(
-        f.day(date),
-        f.timeRange(shift.start, shift.end),
-        nameOf(shift),
-      )}
+      detail={joinFacts(f.day(date), f.timeRange(shift.start, shift.end))}
       {...props}>
+      <Text variant="caption" color="secondary">
+        {nameOf(shift)}
+      </Text>
       <Chips chips={[shift.draft && {label: t('schedule.draft')}]} />
     </ListRow>
   );

@@ -3,28 +3,16 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {object} from 'yup';
 import Card from '@components/cards/Card';
 import EmptyState from '@components/feedback/EmptyState';
-import SelectField from '@components/inputs/SelectField';
 import Screen from '@components/layout/Screen';
-import FormSheet from '@components/sheets/FormSheet';
 import SectionTitle from '@components/text/SectionTitle';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
-import useForm from '@hooks/useForm';
 import useNow from '@hooks/useNow';
-import useSave from '@hooks/useSave';
-import useSiteOptions from '@hooks/useSiteOptions';
-import {useMoveShiftsMutation} from '@redux/endpoints/schedule';
-import {
-  selectPlanTeam,
-  selectShiftsToCome,
-  selectShiftsToFix,
-} from '@redux/planSelectors';
-import {requiredChoice} from '@utils/schemas';
-import {toast} from '@utils/toast';
+import {selectPlanTeam, selectShiftsToFix} from '@redux/planSelectors';
+import MoveSheet from './MoveSheet';
 import ShiftRow from './ShiftRow';
 
 /** Shifts that share a cause. Where another site would mend them, `move` is what the server takes. */
@@ -34,51 +22,6 @@ function groupOf({trouble, siteId, userId}) {
     not_assigned: {fromSiteId: siteId, userId},
   }[trouble];
   return {trouble, move, key: [trouble, ...Object.values(move ?? {})].join()};
-}
-
-const MOVE_SCHEMA = object({siteId: requiredChoice()});
-
-function MoveSheet({move, onClose}) {
-  const {t} = useTranslation();
-  const now = useNow();
-  const save = useSave();
-  const [moveShifts] = useMoveShiftsMutation();
-  const {users} = useSelector(selectPlanTeam);
-  const shifts = useSelector(state => selectShiftsToCome(state, now)).filter(
-    ({siteId, userId}) =>
-      siteId === move.fromSiteId && [undefined, userId].includes(move.userId),
-  );
-  const options = useSiteOptions().filter(
-    ({value}) => value !== move.fromSiteId,
-  );
-  const suitsAll = ({value}) =>
-    shifts.every(({userId}) => users[userId].siteIds.includes(value));
-  const form = useForm({
-    initialValues: {
-      siteId: useState(() => options.find(suitsAll)?.value ?? null)[0],
-    },
-    schema: MOVE_SCHEMA,
-    async onSubmit({siteId}) {
-      await save(moveShifts({...move, siteId}));
-      toast.success(t('schedule.fix.moved', {count: shifts.length}));
-      onClose();
-    },
-  });
-
-  return (
-    <FormSheet
-      form={form}
-      title={t('schedule.fix.moveTitle', {count: shifts.length})}
-      confirmLabel={t('schedule.fix.moveConfirm')}
-      onClose={onClose}>
-      <SelectField
-        name="siteId"
-        label={t('schedule.fix.moveTo')}
-        options={options}
-        emptyText={t('schedule.noSite')}
-      />
-    </FormSheet>
-  );
 }
 
 /** Every shift to come that can't be worked as it is planned, by cause. */

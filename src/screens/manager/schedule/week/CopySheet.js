@@ -1,4 +1,3 @@
-import {addDays} from '@punchwell/rules/calendar';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import WeekStepper from '@components/controls/WeekStepper';
@@ -15,22 +14,14 @@ import {toast} from '@utils/toast';
 import {joinFacts} from '@utils/wording';
 import {useWeekOfShifts} from '../useScheduleWeek';
 
-/** An empty or a future `week` is offered a copy of the one before. Any other is copied to the next. */
-export default function CopySheet({
-  week,
-  scope,
-  whose,
-  isEmpty,
-  onCopied,
-  onClose,
-}) {
+/** Opens on the `likely` weeks, as `{from, to}`. */
+export default function CopySheet({likely, scope, whose, onCopied, onClose}) {
   const {t} = useTranslation();
   const save = useSave();
   const today = useToday();
   const [copyWeek] = useCopyWeekMutation();
-  const fills = isEmpty || week.from > today;
-  const [fromDate, setFromDate] = useState(addDays(week.from, fills ? -7 : 0));
-  const [toDate, setToDate] = useState(addDays(week.from, fills ? 0 : 7));
+  const [fromDate, setFromDate] = useState(likely.from);
+  const [toDate, setToDate] = useState(likely.to);
   const source = useWeekOfShifts(fromDate, scope);
   const target = useWeekOfShifts(toDate, scope);
   const [from, to] = [source.week.from, target.week.from];

@@ -15,18 +15,30 @@ import CopySheet from './CopySheet';
 import {DiscardSheet, PublishSheet} from './DraftSheets';
 import SkippedSheet from './SkippedSheet';
 
-/** Whether the week on show is an empty one, still to come, after one that has shifts. */
-function useInvitesCopy({week, shifts, isHere, scope}) {
+/** Gives the function that counts the shifts in a date's week, of the site or the person on show. */
+function useWeekCount(scope) {
   const org = useSelector(selectOrg);
   const all = useSelector(selectPlanList);
-  const today = useToday();
-  if (!isHere || shifts.length > 0 || week.to < today) return false;
-  const before = weekAround(org, addDays(week.from, -7));
   const isInScope = shift =>
     ['userId', 'siteId'].every(name =>
       [undefined, shift[name]].includes(scope[name]),
     );
-  return all.some(shift => before.holds(shift) && isInScope(shift));
+  return date => {
+    const {holds} = weekAround(org, date);
+    return all.filter(shift => holds(shift) && isInScope(shift)).length;
+  };
+}
+
+/**
+ * The copy that is most likely wanted: to the first week, from the one on show, that isn't over and
+ * has under half the shifts of the week before. It is of that week, or of the one on show if it is over.
+ */
+function likelyCopy(week, today, countIn) {
+  const isPlanned = from =>
+    countIn(from) > 0 && 2 * countIn(from) >= countIn(addDays(from, -7));
+  let to = week.from;
+  while (addDays(to, 6) < today || isPlanned(to)) to = addDays(to, 7);
+  return {from: week.to < today ? week.from : addDays(to, -7), to};
 }
 
 /**
@@ -38,7 +50,13 @@ export default function useWeekActions(shown, whose) {
   const styles = useStyles();
   const {week, editable, scope, goTo} = shown;
   const team = useSelector(selectPlanTeam);
-  const invitesCopy = useInvitesCopy(shown);
+  const today = useToday();
+  const countIn = useWeekCount(scope);
+  const invitesCopy =
+    shown.isHere &&
+    shown.shifts.length === 0 &&
+    week.to >= today &&
+    countIn(addDays(week.from, -7)) > 0;
   const [sheet, setSheet] = useState(null);
   const [copied, setCopied] = useState(null);
   const drafts = useMemo(() => editable.filter(({draft}) => draft), [editable]);
@@ -92,7 +110,7 @@ export default function useWeekActions(shown, whose) {
         {sheet === 'copy' ? (
           <CopySheet
             {...about}
-            isEmpty={editable.length === 0}
+            likely={likelyCopy(week, today, countIn)}
             onCopied={onCopied}
           />
         ) : null}

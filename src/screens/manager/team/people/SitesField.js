@@ -1,5 +1,5 @@
 import {assignedSites} from '@punchwell/rules/geofence';
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {useFormikContext} from 'formik';
 import {useEffect, useId} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +11,8 @@ import SelectField from '@components/inputs/SelectField';
 import {ROUTES} from '@constants/routes';
 import {useSaveSiteMutation} from '@redux/endpoints/team';
 import {selectSiteList} from '@redux/teamSelectors';
+import {holderChanges} from '@utils/changedFields';
+import ShiftsLeftBehind from '../ShiftsLeftBehind';
 
 /** Gives the way to the site form. The site that is added there joins this form's `siteIds`. */
 function useAddSite() {
@@ -38,6 +40,7 @@ export default function SitesField() {
   const {t} = useTranslation();
   const add = {label: t('team.sites.add'), onPress: useAddSite()};
   const {values, initialValues} = useFormikContext();
+  const userId = useRoute().params?.userId;
   const sites = useSelector(selectSiteList).filter(
     ({id, retired}) => !retired || initialValues.siteIds.includes(id),
   );
@@ -61,6 +64,10 @@ export default function SitesField() {
         }))}
       />
       <Pill {...add} icon="plus" />
+      <ShiftsLeftBehind
+        userIds={[userId]}
+        siteIds={holderChanges(initialValues.siteIds, values.siteIds).takeFrom}
+      />
     </View>
   );
 }

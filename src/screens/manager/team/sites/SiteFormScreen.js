@@ -1,3 +1,4 @@
+import {useFormikContext} from 'formik';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -11,10 +12,17 @@ import {selectSites} from '@redux/selectors';
 import {selectTeam} from '@redux/teamSelectors';
 import {changedFields, holderChanges, replacing} from '@utils/changedFields';
 import {toast} from '@utils/toast';
+import ShiftsLeftBehind from '../ShiftsLeftBehind';
 import UndoNotice from '../UndoNotice';
 import PlaceFields from './PlaceFields';
 import RetireButton from './RetireButton';
 import {SITE_SCHEMA, fieldsOf, valuesOf} from './siteValues';
+
+function TakenFrom({site}) {
+  const {initialValues, values} = useFormikContext();
+  const {takeFrom} = holderChanges(initialValues.userIds, values.userIds);
+  return <ShiftsLeftBehind userIds={takeFrom} siteIds={[site.id]} />;
+}
 
 export default function SiteFormScreen({route}) {
   const {t} = useTranslation();
@@ -69,6 +77,7 @@ export default function SiteFormScreen({route}) {
           people={people}
         />
       )}
+      {site ? <TakenFrom site={site} /> : null}
       {site && !site.retired ? <RetireButton site={site} /> : null}
     </FormScreen>
   );
