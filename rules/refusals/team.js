@@ -33,6 +33,11 @@ export default {
     en: '{{site}} is retired. Restore it or choose another site.',
     es: '{{site}} está retirado. Restáuralo o elige otro lugar de trabajo.',
   },
+  file_unreadable: {
+    status: 0,
+    en: 'That file couldn’t be opened. Save a copy on this device, and choose that.',
+    es: 'No se pudo abrir ese archivo. Guarda una copia en este dispositivo y elígela.',
+  },
   import_too_large: {
     status: 413,
     en: `That list is over ${MOST_MB} MB. Split it, or take out the columns that you don’t need.`,

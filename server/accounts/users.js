@@ -51,9 +51,9 @@ export async function insertUser(w, {siteIds = [], ...fields}) {
   return {...user, siteIds};
 }
 
-/** Issues any number of accounts at once, with addresses that are known to be free. */
+/** Issues any number of accounts at once, each with its `id` and an address that is known to be free. */
 export async function insertUsers(w, people) {
-  const users = people.map(fields => newUser(w, {id: randomUUID(), ...fields}));
+  const users = people.map(fields => newUser(w, fields));
   await w.insertMany(
     'users',
     users.map(({siteIds, ...fields}) => fields),

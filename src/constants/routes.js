@@ -45,6 +45,7 @@ export const ROUTES = {
   PERSON_FORM: 'PersonForm',
   INVITATIONS: 'Invitations',
   JOB_FORM: 'JobForm',
+  IMPORT_PEOPLE: 'ImportPeople',
   SITE_FORM: 'SiteForm',
   PERSON_SCHEDULE: 'PersonSchedule',
   SHIFT_FORM: 'ShiftForm',

@@ -6,6 +6,7 @@ import {appState} from './appState';
 import Camera from './Camera';
 import {clock} from './clock';
 import DatePicker from './DatePicker';
+import {documents} from './documents';
 import {info} from './info';
 import {keepAwake} from './keepAwake';
 import {keychain} from './keychain';
@@ -28,6 +29,7 @@ export function createDevice({hasGoogleMapsKey}) {
   return {
     appState,
     clock,
+    documents,
     info,
     keepAwake,
     keychain,

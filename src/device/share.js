@@ -3,15 +3,15 @@ import * as files from './files';
 
 // Android lets other apps read from the cache only. They may do so well after
 // the sheet closes, so a file stays until `clear()`.
-const FOLDER = `${files.CACHE}/exports`;
+export const SHARED_FOLDER = `${files.CACHE}/exports`;
 
 const toFileName = name => name.replace(/[\s/\\:*?"<>|#%]+/g, '-');
 
 export const share = {
   /** Offers a text or an ArrayBuffer as a file in the share sheet. False if the person cancels. */
   async file({name, type, content}) {
-    const path = `${FOLDER}/${toFileName(name)}`;
-    await files.ensureFolder(FOLDER);
+    const path = `${SHARED_FOLDER}/${toFileName(name)}`;
+    await files.ensureFolder(SHARED_FOLDER);
     await files.write(path, content);
     const {success} = await Share.open({
       url: files.toUri(path),
@@ -21,5 +21,5 @@ export const share = {
     return success;
   },
 
-  clear: () => files.remove(FOLDER),
+  clear: () => files.remove(SHARED_FOLDER),
 };

@@ -75,6 +75,7 @@ export const ADDRESSES = [
   at(ROUTES.TEAM, 'team?view', 'common.tabs.team'),
   at(ROUTES.PERSON_FORM, 'people/:userId', 'team.person.edit', TEAM),
   at(ROUTES.PERSON_FORM, 'people/new', 'team.people.add', TEAM),
+  at(ROUTES.IMPORT_PEOPLE, 'people/import', 'peopleImport.title', TEAM),
   at(ROUTES.INVITATIONS, 'people/invitations', 'invitations.title', TEAM),
   at(ROUTES.SITE_FORM, 'sites/:siteId', 'team.site.edit', TEAM, {view: 'sites'}),
   at(ROUTES.SITE_FORM, 'sites/new', 'team.sites.add', TEAM, {view: 'sites'}),

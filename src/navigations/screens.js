@@ -17,6 +17,7 @@ import ScheduleBuilderScreen from '@screens/manager/schedule/ScheduleBuilderScre
 import ShiftFormScreen from '@screens/manager/schedule/ShiftFormScreen';
 import ShiftsToFixScreen from '@screens/manager/schedule/ShiftsToFixScreen';
 import InvitationsScreen from '@screens/manager/team/invitations/InvitationsScreen';
+import ImportPeopleScreen from '@screens/manager/team/import/ImportPeopleScreen';
 import JobFormScreen from '@screens/manager/team/jobs/JobFormScreen';
 import PersonFormScreen from '@screens/manager/team/people/PersonFormScreen';
 import SiteFormScreen from '@screens/manager/team/sites/SiteFormScreen';
@@ -87,6 +88,7 @@ export const SCREENS = {
   [ROUTES.TEAM]: TeamScreen,
   [ROUTES.PERSON_FORM]: PersonFormScreen,
   [ROUTES.INVITATIONS]: InvitationsScreen,
+  [ROUTES.IMPORT_PEOPLE]: ImportPeopleScreen,
   [ROUTES.SITE_FORM]: SiteFormScreen,
   [ROUTES.JOB_FORM]: JobFormScreen,
 

@@ -6,7 +6,9 @@ import Camera from './Camera';
 import {appState, network} from './circumstances';
 import {openDatabase} from './database';
 import DatePicker from './DatePicker';
+import {documents} from './documents';
 import {info} from './info';
+import {keepAwake} from './keepAwake';
 import {createKeychain} from './keychain';
 import {locale} from './locale';
 import {page} from './page';
@@ -23,7 +25,9 @@ export async function createDevice() {
   return {
     appState,
     clock,
+    documents,
     info,
+    keepAwake,
     keychain: createKeychain(database.keychain),
     locale,
     location: createLocation({permissions, listenForPositions}),

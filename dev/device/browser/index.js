@@ -1,5 +1,6 @@
 import {showBanner} from '../../../web/device/banner.js';
 import DatePicker from '../../../web/device/DatePicker.js';
+import {documents} from '../../../web/device/documents.js';
 import {locale} from '../../../web/device/locale.js';
 import {passkeys} from '../../../web/device/passkeys.js';
 import {share} from '../../../web/device/share.js';
@@ -40,6 +41,7 @@ export function createBrowserPhone() {
   const device = {
     ...common,
     storage: openTabStorage(),
+    documents,
     locale,
     share,
     passkeys,

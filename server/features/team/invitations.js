@@ -63,21 +63,37 @@ export async function sendDueInvitations(ctx) {
   }
 }
 
-/**
- * Invites those of `people` who are active and have an address, in the order of their addresses,
- * and answers with their changed rows. An account works whether or not its invitation arrives.
- */
-export async function invitePeople(ctx, w, people, changes) {
+const marksOf = w => ({invitedAt: w.now, invitationDue: true});
+
+/** Once the write has committed, mails those of `people` who can be invited, in the order of their addresses. Answers with their ids. */
+function sendAfterCommit(ctx, w, people) {
   const ids = people
     .filter(canBeInvited)
     .toSorted((a, b) => (a.email < b.email ? -1 : 1))
     .map(({id}) => id);
-  if (ids.length === 0) return [];
   w.afterCommit(() =>
     ctx.jobs.background('send invitations', () => send(ctx, w.orgId, ids)),
   );
-  const marks = {...changes, invitedAt: w.now, invitationDue: true};
-  return w.updateWhere('users', {id: ids}, marks);
+  return ids;
+}
+
+/**
+ * Invites those of `people` who are active and have an address, and answers with their changed
+ * rows. An account works whether or not its invitation arrives.
+ */
+export async function invitePeople(ctx, w, people, changes) {
+  if (!people.some(canBeInvited)) return [];
+  const id = sendAfterCommit(ctx, w, people);
+  return w.updateWhere('users', {id}, {...changes, ...marksOf(w)});
+}
+
+/** The same for rows that this write is about to insert, which spares it writing each twice. */
+export function invitedAsAdded(ctx, w, rows) {
+  sendAfterCommit(ctx, w, rows);
+  return rows.map(row => ({
+    ...row,
+    ...(canBeInvited(row) ? marksOf(w) : {invitationDue: false}),
+  }));
 }
 
 /** The same for one person. It answers with them as they now are. */

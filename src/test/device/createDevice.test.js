@@ -19,6 +19,7 @@ test.each([
       ReactNativeKCKeepAwake: {},
       RNCGeolocation: {...emitter, setConfiguration() {}},
       RNCNetInfo: {...emitter, configure() {}},
+      RNDocumentPicker: {},
       RNKeychainManager: {},
       RNLocalize: {},
       RNShare: {getConstants: () => ({})},

@@ -15,6 +15,7 @@ import jobs from './jobs.json';
 import meals from './meals.json';
 import payRules from './payRules.json';
 import payroll from './payroll.json';
+import peopleImport from './peopleImport.json';
 import privacy from './privacy.json';
 import restores from './restores.json';
 import roles from './roles.json';
@@ -43,6 +44,7 @@ export default {
   meals,
   payRules,
   payroll,
+  peopleImport,
   privacy: {...promises, ...privacy},
   restores,
   roles,

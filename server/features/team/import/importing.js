@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {hasNames} from '@punchwell/rules/peopleImport';
 import {Refusal} from '@punchwell/rules/refusal';
@@ -7,7 +8,7 @@ import {withAlias} from '../../../accounts/aliases.js';
 import {insertUsers, updateUsers} from '../../../accounts/users.js';
 import {inheritPay} from '../../../record/heirs.js';
 import {resendName} from '../../../record/names.js';
-import {invitePeople} from '../invitations.js';
+import {invitedAsAdded} from '../invitations.js';
 import {assignable} from '../sites.js';
 import {describeImport} from './answer.js';
 import {planImport} from './plan.js';
@@ -46,13 +47,26 @@ async function readList(
   );
 }
 
-const planFor = async ({tx, orgId}, {rows}, {siteIds = []}) =>
-  planImport(rows, {
+const PLANNED_ON = ['users', 'sites', 'jobs'];
+
+/** The plan for a list, with the `revision` of the organisation that it holds for. */
+async function planFor({tx, orgId}, {rows}, {siteIds = []}) {
+  const {lastRevision: revision} = await tx.get('orgs', {id: orgId});
+  const plan = planImport(rows, {
     siteIds: await assignable({tx, orgId}, siteIds),
     users: await tx.list('users', {orgId, erasedAt: null}),
     sites: await tx.list('sites', {orgId}),
     jobs: await tx.list('jobs', {orgId}),
   });
+  return {...plan, revision};
+}
+
+async function isOutdated({tx, orgId}, {revision}) {
+  for (const kind of PLANNED_ON) {
+    if (await tx.get(kind, {orgId, revision: {gt: revision}})) return true;
+  }
+  return false;
+}
 
 async function saveChanges(w, manager, people) {
   const changes = people
@@ -78,38 +92,42 @@ async function saveChanges(w, manager, people) {
     );
 }
 
+/** Gives each new person their `id`, and answers with how many were invited. */
 async function saveNew(ctx, w, people, {locale, invite}) {
   const added = people.filter(({user}) => !user);
+  const rows = added.map(person => {
+    person.id = randomUUID();
+    const {id, fields} = person;
+    return {id, ...fields, active: true, locale, neverSignedIn: true};
+  });
   const users = await insertUsers(
     w,
-    added.map(({fields}) => ({...fields, locale, neverSignedIn: true})),
+    invite ? invitedAsAdded(ctx, w, rows) : rows,
   );
-  added.forEach((person, at) => (person.id = users[at].id));
   await inheritPay(ctx, w, users);
-  return invite ? (await invitePeople(ctx, w, users)).length : 0;
+  return users.filter(({invitationDue}) => invitationDue).length;
 }
 
 /**
- * Previews a staff list, or saves it in one write. That write makes its own plan, so a retry or a
- * second manager finds the people already there.
+ * Previews a staff list, or saves it in one write. Punches wait for that write, so the plan is made
+ * beforehand. It is made again if the team has changed since, such as by a second manager's import.
  */
 export async function importPeople(ctx, {user, session, language}, asked) {
   const list = await readList(ctx, user, asked);
   const {orgId} = user;
-  if (asked.preview) {
-    const plan = await ctx.store.snapshot(tx =>
-      planFor({tx, orgId}, list, asked),
-    );
-    return describeImport(list, plan, language);
+  const early = await ctx.store.snapshot(tx =>
+    planFor({tx, orgId}, list, asked),
+  );
+  if (asked.preview) return describeImport(list, early, language);
+  if (list.isGuess || (early.people.length === 0 && !hasNames(list.columns))) {
+    throw new Refusal('import_no_headings');
   }
-  if (list.isGuess) throw new Refusal('import_no_headings');
 
   const saved = await ctx.write(orgId, async w => {
     const manager = await lockPermitted(ctx, w.tx, session, 'managePeople');
-    const plan = await planFor(w, list, asked);
-    if (plan.people.length === 0 && !hasNames(list.columns)) {
-      throw new Refusal('import_no_headings');
-    }
+    const plan = (await isOutdated(w, early))
+      ? await planFor(w, list, asked)
+      : early;
     await saveChanges(w, manager, plan.people);
     const {locale = manager.locale, invite} = asked;
     return {

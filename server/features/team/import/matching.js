@@ -22,8 +22,8 @@ const couldBe = (listed, user) =>
   !listed.name ||
   namesOf(user).some(
     name =>
-      sharesFirstName(listed.name, name) ||
       isWithin(listed.name, name) ||
+      sharesFirstName(listed.name, name) ||
       isWithin(name, listed.name),
   );
 
@@ -83,11 +83,11 @@ export function matchPeople(listedPeople, users) {
       addTo(unclaimed, key, user),
     );
   }
-  listedPeople.forEach(listed => addTo(inList, nameKey(listed.name), listed));
+  listedPeople.forEach(listed => addTo(inList, listed.key, listed));
 
   function byName(listed) {
     if (!listed.name) return skip('no_name');
-    const key = nameKey(listed.name);
+    const {key} = listed;
     const namesakes = unclaimed.get(key) ?? [];
     if (namesakes.length === 1 && inList.get(key).length === 1) {
       const [user] = namesakes;

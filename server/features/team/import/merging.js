@@ -18,6 +18,7 @@ export const areApart = (a, b) =>
 
 /** Whether every word of one name is in the other, as "Ana" is in "Ana Ruiz". */
 export function isWithin(name, other) {
+  if (name === other) return true;
   const words = nameKey(other).split(' ');
   return nameKey(name)
     .split(' ')
@@ -36,8 +37,8 @@ const areAlike = (a, b) =>
 export const MOST_NAMESAKES = 20;
 
 /**
- * Joins the rows of each person. Answers with `people`, each a row with the `rows` that it stands
- * for, and with the rows that have a `skip`.
+ * Joins the rows of each person. Answers with `people`, each a row with its name's `key` and the
+ * `rows` that it stands for, and with the rows that have a `skip`.
  */
 export function mergeRows(rows) {
   const [byId, byEmail, byName] = [new Map(), new Map(), new Map()];
@@ -58,7 +59,7 @@ export function mergeRows(rows) {
     }
     if (withId ?? withEmail) return {person: withId ?? withEmail};
 
-    const namesakes = (byName.get(nameKey(row.name)) ?? [])
+    const namesakes = (byName.get(row.key) ?? [])
       .slice(0, MOST_NAMESAKES)
       .filter(
         each => !areApart(row, each) && !differ(row.initial, each.initial),
@@ -72,6 +73,7 @@ export function mergeRows(rows) {
     2 * Boolean(payrollId) + Boolean(email);
   const usable = rows
     .filter(({skip}) => !skip)
+    .map(row => ({...row, key: nameKey(row.name)}))
     .sort((a, b) => certainty(b) - certainty(a));
   for (const row of usable) {
     const {skip, person = {...row, rows: [], sites: [], jobs: []}} = place(row);
@@ -81,20 +83,17 @@ export function mergeRows(rows) {
     }
     if (person.rows.length === 0) {
       people.push(person);
-      if (row.name) addTo(byName, nameKey(row.name), person);
+      if (row.name) addTo(byName, row.key, person);
     }
     person.rows.push(row.row);
     person.sites.push(...row.sites);
     person.jobs.push(...row.jobs);
     person.email ??= row.email;
     person.payrollId ??= row.payrollId;
-    if (
-      row.name.length > person.name.length &&
-      nameKey(row.name) !== nameKey(person.name)
-    ) {
-      const {name, firstName, lastName} = row;
-      Object.assign(person, {name, firstName, lastName});
-      addTo(byName, nameKey(name), person);
+    if (row.name.length > person.name.length && row.key !== person.key) {
+      const {name, firstName, lastName, key} = row;
+      Object.assign(person, {name, firstName, lastName, key});
+      addTo(byName, key, person);
     }
     if (person.payrollId) byId.set(idKey(person), person);
     if (person.email) byEmail.set(person.email, person);

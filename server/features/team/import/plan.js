@@ -39,8 +39,8 @@ const givenNames = ({name, firstName, lastName}) =>
 /** A name that says no more than the one they have, in whatever letter case, changes nothing. */
 function newNames(user, listed) {
   const saysMore = name =>
-    comparable(name) !== comparable(listed.name) &&
-    !isWithin(listed.name, name);
+    !isWithin(listed.name, name) &&
+    comparable(name) !== comparable(listed.name);
   const isNew = listed.name && [user.name, fullName(user)].every(saysMore);
   return isNew ? namesAfter(user, givenNames(listed)) : {};
 }

@@ -29,13 +29,18 @@ export default function TeamScreen({navigation, route}) {
     label: t('invitations.open'),
     onPress: () => navigation.navigate(ROUTES.INVITATIONS),
   };
+  const importList = {
+    icon: 'file-import-outline',
+    label: t('peopleImport.title'),
+    onPress: () => navigation.navigate(ROUTES.IMPORT_PEOPLE),
+  };
 
   return (
     <Screen
       // Each list opens at its top.
       key={chosen}
       title={t('common.tabs.team')}
-      actions={[chosen === 'people' && qrCode, add]}
+      actions={chosen === 'people' ? [qrCode, importList, add] : [add]}
       onRefresh={sync.now}
       contentStyle={styles.rows}
       list={

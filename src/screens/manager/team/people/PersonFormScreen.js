@@ -5,6 +5,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
+import Pill from '@components/buttons/Pill';
 import EmptyState from '@components/feedback/EmptyState';
 import FormScreen from '@components/forms/FormScreen';
 import Screen from '@components/layout/Screen';
@@ -178,7 +179,15 @@ export default function PersonFormScreen({navigation, route}) {
       secondary={
         user ? null : {label: t('team.person.saveAndAdd'), onSaved: startNext}
       }>
-      {user ? <PersonSummary user={user} /> : null}
+      {user ? (
+        <PersonSummary user={user} />
+      ) : (
+        <Pill
+          icon="file-import-outline"
+          label={t('peopleImport.offer')}
+          onPress={() => navigation.replace(ROUTES.IMPORT_PEOPLE)}
+        />
+      )}
       <PersonFields user={user} />
       {user ? <DeactivateButton user={user} /> : null}
       {preview.sheet}
