@@ -286,6 +286,7 @@ export default {
     payrollFormat: null,
     fileSettings: {},
     browserClockIn: true,
+    usesKiosks: false,
   },
   outbox: {
     id: null,

@@ -87,6 +87,7 @@ export const SHAPES = {
     pastRules: list(object({...payRules, until: date})),
     headTurn: boolean,
     browserClockIn: boolean,
+    usesKiosks: boolean,
     rulesConfirmedAt: nullable(instant),
     payEvery: nullable(oneOf(PAY_SCHEDULES)),
     payFrom: nullable(date),

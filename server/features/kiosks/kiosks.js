@@ -69,6 +69,9 @@ export const addKiosk = (ctx, caller, body) =>
   writeKiosk(ctx, caller, async w => {
     const save = (fields, earlier) => saveKiosk(w, fields, earlier);
     const kiosk = await saveOnce(w, 'kiosks', [caller.user.id], body, save);
+    if (!(await w.org()).usesKiosks) {
+      await w.update('orgs', w.orgId, {usesKiosks: true});
+    }
     return withNewCode(ctx, w, kiosk);
   });
 

@@ -12,6 +12,7 @@ import {findPeriod, sourceLines} from '../../record/periods.js';
 import {snapshotRestated} from '../../record/restatements.js';
 import {adjustmentsIn, withCauses} from './adjustments.js';
 import {confirmationsOf} from './confirming.js';
+import {quietKiosks} from './quietKiosks.js';
 import {warningsOf} from './warnings.js';
 
 /** It also changes with each reopening, so that a late copy of an old request closes nothing. */
@@ -94,6 +95,7 @@ export const describePeriod = (ctx, orgId, from) =>
       totals,
       negativeTotals: totals.filter(({minutes}) => minutes < 0),
       adjustments: await adjustmentsIn(db, period, lines),
+      quietKiosks: await quietKiosks(db, org, period, ctx.clock.now()),
       confirmations: await confirmationsOf(db, org, period),
       ...(await supersededIn(db, org, period, lines)),
     };

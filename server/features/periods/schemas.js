@@ -65,6 +65,7 @@ export const period = extended('PayPeriod', listedPeriod, {
     }),
   ),
   warningCount: whole,
+  quietKiosks: list(object({id, name: string, seenAt: instant, unsent: whole})),
   confirmations: list(
     named('PeriodAnswer', {
       userId: id,

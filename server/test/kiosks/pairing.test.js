@@ -125,3 +125,19 @@ test('the list has the site’s active people and their published shifts there, 
   await ok(tablet.punch(noor, 'clock_in', {face: {}}));
   assert.equal((await since())[0].state, 'in');
 });
+
+test('an open period names the kiosks that may still hold its punches', async () => {
+  const {tablet, manager} = await createKioskCrew(server);
+  const payFrom = '2027-03-01';
+  await ok(manager.patch('/org', {ruleSet: 'us', payEvery: 'week', payFrom}));
+  const named = async () =>
+    (await ok(manager.get(`/pay-periods/${payFrom}`))).quietKiosks.length;
+  const report = status => ok(tablet.put('/kiosk/status', status));
+  assert.equal(await named(), 0);
+  server.clock.set(at('12:00', 8));
+  assert.equal(await named(), 1);
+  await report({unsent: 2, oldestUnsentAt: at('12:00', 7)});
+  assert.equal(await named(), 1);
+  await report({unsent: 1, oldestUnsentAt: at('11:00', 8)});
+  assert.equal(await named(), 0);
+});

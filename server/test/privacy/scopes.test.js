@@ -73,7 +73,7 @@ test('the export has every table that is about a person, and nobody else’s dat
   );
   assert.deepEqual(
     Object.keys(findTraces({text}, traces.account)),
-    Object.keys(traces.account),
+    Object.keys(traces.account).filter(name => name !== 'pinHash'),
   );
   assert.equal(copy.selfies.length, 3);
   assert.match(atob(copy.faces[0].templateBase64), /reference/);

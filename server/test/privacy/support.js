@@ -4,7 +4,7 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {DAY_MS, HOUR_MS, addMs} from '@punchwell/rules/calendar';
-import {clockIn, enrol, punch, selfie} from '../clock/support.js';
+import {clockIn, enrol, punch} from '../clock/support.js';
 import {OWN_PIN, addTablet, issuePin} from '../kiosks/support.js';
 import {addPasskey} from '../support/authenticator.js';
 import {ok} from '../support/index.js';
@@ -75,7 +75,6 @@ async function workTwoShifts(server, {employee}, {face, location}) {
     ok(clockIn(employee, {photo: {tag: face.selfie}, ...place('in')}));
 
   await ok(enrol(employee, {tag: face.reference}));
-  await ok(selfie(employee, {tag: face.selfie, score: 0.2}));
   const closed = await arrive();
   for (const [hours, kind] of [
     [4, 'start'],
@@ -133,13 +132,15 @@ async function writeNotes(server, life, said) {
   });
 }
 
-/** The employee gets a PIN, and shows their face to a kiosk. Gives the PIN's hash. */
+/** The employee gets a PIN, and fails a face check at a kiosk. Gives the PIN's hash. */
 async function useKiosk(server, team, {face}) {
   const {manager, employee} = team;
   const tablet = await addTablet(server, team);
   const visit = await tablet.visit(employee, await issuePin(manager, employee));
   await ok(visit.put('/me/pin', {pin: OWN_PIN}));
-  await tablet.tap(employee, 'break_start', {face: {tag: face.selfie}});
+  await tablet.tap(employee, 'break_start', {
+    face: {tag: face.selfie, score: 0.2},
+  });
   return (await server.store.get('pins', {userId: employee.id})).hash;
 }
 
