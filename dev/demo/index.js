@@ -70,6 +70,7 @@ async function hire(w, key, {sites, jobs, now, random}) {
     name,
     role,
     email: emailOf(name),
+    ...(key === 'newcomer' && {neverSignedIn: true, invitedAt: now}),
     siteIds: siteKeys.map(each => sites[each].id),
     jobIds: STAFF[key].jobs.map(each => jobs[each].id),
   });

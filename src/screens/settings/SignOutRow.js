@@ -4,14 +4,28 @@ import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
 import Notice from '@components/feedback/Notice';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
-import {useServices} from '@providers/RuntimeProvider';
+import {useEmployers, usePage, useServices} from '@providers/RuntimeProvider';
 import {selectWaitingPunches} from '@redux/punchSelectors';
 
 export default function SignOutRow() {
   const {t} = useTranslation();
   const {session} = useServices();
-  const count = useSelector(selectWaitingPunches).length;
+  const {showing, runtimes} = useEmployers();
+  const others = runtimes().filter(runtime => runtime !== showing.runtime);
+  // A computer may be shared, so nobody stays signed in to it.
+  const leavesAll = Boolean(usePage());
+  const alsoLeaving = leavesAll ? others : [];
+  const count = [
+    useSelector(selectWaitingPunches),
+    ...alsoLeaving.map(({store}) => selectWaitingPunches(store.getState())),
+  ].flat().length;
   const [open, setOpen] = useState(false);
+
+  async function signOut() {
+    for (const {services} of alsoLeaving) await services.session.signOut();
+    await session.signOut();
+  }
+
   return (
     <>
       <ListRow
@@ -28,7 +42,10 @@ export default function SignOutRow() {
         title={t('settings.signOut.title')}
         text={t('settings.signOut.text')}
         confirmLabel={t('settings.signOut.confirm')}
-        onConfirm={session.signOut}>
+        onConfirm={signOut}>
+        {others.length > 0 ? (
+          <Notice text={t(`employers.signOut.${leavesAll ? 'all' : 'one'}`)} />
+        ) : null}
         {count > 0 ? (
           <Notice tone="yellow" text={t('settings.signOut.waiting', {count})} />
         ) : null}

@@ -4,15 +4,14 @@ import {hostOf} from '@utils/serverAddress';
 /** The employer whose things have no prefix, as they had before a phone could hold several. */
 export const FIRST = 'first';
 
-/** The key of the list of employers, and the start of every further employer's keys. */
+/** The key of the list of employers, and the start of every further employer's keys and photos. */
 export const LIST_KEY = 'employers';
-const PHOTO_MARK = 'employer-';
 
-/** Maps names into and out of one employer's part of a store, where others' begin with `mark`. */
-function namespace(id, mark, separator) {
-  const prefix = id === FIRST ? '' : mark + id + separator;
+/** Maps names into and out of one employer's part of a store. */
+function namespace(id, separator) {
+  const prefix = id === FIRST ? '' : [LIST_KEY, id, ''].join(separator);
   const isOwn = name =>
-    prefix ? name.startsWith(prefix) : !name.startsWith(mark);
+    prefix ? name.startsWith(prefix) : !name.startsWith(LIST_KEY);
   return {
     full: name => prefix + name,
     own: names => names.filter(isOwn).map(name => name.slice(prefix.length)),
@@ -20,7 +19,7 @@ function namespace(id, mark, separator) {
 }
 
 function ownStorage(storage, id) {
-  const {full, own} = namespace(id, `${LIST_KEY}/`, '/');
+  const {full, own} = namespace(id, '/');
   return {
     getItem: key => storage.getItem(full(key)),
     setItem: (key, value) => storage.setItem(full(key), value),
@@ -35,7 +34,7 @@ function ownStorage(storage, id) {
 }
 
 function ownPhotos(photos, id) {
-  const {full, own} = namespace(id, PHOTO_MARK, '_');
+  const {full, own} = namespace(id, '_');
   return {
     keep: (photo, name) => photos.keep(photo, full(name)),
     find: name => photos.find(full(name)),

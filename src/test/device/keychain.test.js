@@ -39,6 +39,20 @@ test('a session survives a restart, until it is cleared', async () => {
   expect(await keychain.read()).toBeNull();
 });
 
+test('each employer has an item of its own, and the first keeps the one it always had', async () => {
+  const {native, stored} = await signedIn();
+  const {keychain} = launch(native, stored);
+  const second = {userId: 'ana2', token: 'other'};
+  await keychain.of('b').write(second);
+  expect(await keychain.of('c').read()).toBeNull();
+  expect([...native.items.keys()]).toEqual([
+    'app.punchwell.session',
+    'app.punchwell.session.b',
+  ]);
+  await keychain.clear();
+  expect(await keychain.of('b').read()).toEqual(second);
+});
+
 test('the token is for this phone only, and never in plain storage', async () => {
   const {native, stored} = await signedIn();
   expect(native.setGenericPasswordForOptions.mock.calls[0][0]).toMatchObject({

@@ -172,3 +172,22 @@ test.each([
   const {reminders} = setUp('ios', {authorizationStatus});
   expect(await reminders.status()).toEqual({notifications, exactAlarms: true});
 });
+
+test('a tapped reminder is heard, whether it starts the app or finds it running', async () => {
+  const {native, reminders} = setUp('android');
+  const {DeviceEventEmitter} = require('react-native');
+  native.getInitialNotification = async () => ({notification: {id: 'first'}});
+  const heard = [];
+  const stop = reminders.onOpen(id => heard.push(id));
+  await jest.advanceTimersByTimeAsync(0);
+  const emit = (type, id) =>
+    DeviceEventEmitter.emit('app.notifee.notification-event', {
+      type,
+      detail: {notification: {id}},
+    });
+  emit(3, 'only delivered');
+  emit(1, 'second');
+  stop();
+  emit(1, 'too late');
+  expect(heard).toEqual(['first', 'second']);
+});

@@ -2,7 +2,7 @@ import {totalsOf} from '@punchwell/rules/totals';
 import {selectLeaveList, selectLeaveRequests} from '@redux/leaveSelectors';
 import {selectLockedUntil} from '@redux/punchSelectors';
 import {selectLikelyStart} from '@redux/trySelectors';
-import {createRuntime} from '@services/runtime';
+import {createEmployers} from '@services/employers';
 import SAVED from '../../../server/test/upgrade/1.0/names.json';
 import PHONES from '../../../server/test/upgrade/1.0/phones.json';
 import {withSteps} from '../punches/support';
@@ -37,10 +37,10 @@ async function upgradePhone(name, time) {
     await device.photos.keep(photo, file);
   }
 
-  const app = createRuntime({device, apiUrl: await server.ask('url')});
+  const app = createEmployers({device, preset: await server.ask('url')});
   phones.push(app);
   await app.ready;
-  return withSteps({...phone, ...app});
+  return withSteps({...phone, ...app.get().showing.runtime, device});
 }
 
 const rowsOf = (name, table, orderBy) =>
