@@ -12,7 +12,7 @@ import SheetActions from '@components/sheets/SheetActions';
 import Text from '@components/text/Text';
 import useAction from '@hooks/useAction';
 import {useDevice, useServices} from '@providers/RuntimeProvider';
-import {selectMe, selectOrg} from '@redux/selectors';
+import {selectAtKiosk, selectMe, selectOrg} from '@redux/selectors';
 import {toast} from '@utils/toast';
 import ConsentText from './ConsentText';
 import PhotoRing from './PhotoRing';
@@ -52,9 +52,10 @@ export default function ConsentStep({title, photo, onRetake, onClose}) {
   const {t} = useTranslation();
   const {run, busy, error, enrolled} = useEnrol(photo, onRetake);
   const turns = useSelector(selectMustTurn);
+  const where = {context: useSelector(selectAtKiosk) ? 'kiosk' : undefined};
 
   function decline() {
-    toast.info(t('clock.consent.declined'));
+    toast.info(t('clock.consent.declined', where));
     onClose();
   }
 
@@ -86,7 +87,7 @@ export default function ConsentStep({title, photo, onRetake, onClose}) {
         {enrolled ? null : (
           <View style={styles.caption}>
             <Text variant="note" color="secondary">
-              {t('clock.consent.staysHere')}
+              {t('clock.consent.staysHere', where)}
             </Text>
             <Button
               kind="link"
@@ -102,7 +103,11 @@ export default function ConsentStep({title, photo, onRetake, onClose}) {
       {enrolled ? (
         <Verdict
           title={t('clock.enrol.doneTitle')}
-          text={turns ? t('face.lesson.intro') : t('clock.enrol.doneText')}
+          text={
+            turns
+              ? t('face.lesson.intro', where)
+              : t('clock.enrol.doneText', where)
+          }
           style={styles.verdict}
         />
       ) : (

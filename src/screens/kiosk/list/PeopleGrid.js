@@ -17,7 +17,7 @@ export default function PeopleGrid({people, onChoose, empty}) {
   const now = useNow();
   const {bottom} = useSafeAreaInsets();
   const {width, height, fontScale} = useWindowDimensions();
-  const tileWidth = LEAST_TILE_WIDTH * Math.max(1, Math.min(fontScale, 1.6));
+  const tileWidth = LEAST_TILE_WIDTH * Math.max(1, Math.min(fontScale, 1.25));
   const columns = Math.max(1, Math.floor(width / tileWidth));
   const cell = [styles.cell, {width: `${100 / columns}%`}];
 

@@ -1,6 +1,9 @@
+import {CLOCK_IN} from '@punchwell/rules/punches';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import Chip from '@components/badges/Chip';
+import Touchable from '@components/buttons/Touchable';
 import CameraScreen from '@components/camera/CameraScreen';
 import FaceCheck from '@components/camera/FaceCheck';
 import Text from '@components/text/Text';
@@ -48,6 +51,21 @@ export default function FaceStep({door, person, punch, retake, go, leave}) {
           onError={fail}
         />
       ) : null}
+      {/* A clock-in by PIN goes to a manager's review, so there it is offered only after a miss. */}
+      {person.pin === 'own' && punch.kind !== CLOCK_IN ? (
+        <Touchable
+          disabled={isSent}
+          onPress={() => go({step: 'pin', punch})}
+          style={styles.link}>
+          <Text variant="strong" color="brand">
+            {t('kiosk.turn.usePin')}
+          </Text>
+        </Touchable>
+      ) : null}
     </CameraScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  link: {justifyContent: 'center', minHeight: 48, paddingHorizontal: 24},
+});

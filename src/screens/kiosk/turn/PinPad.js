@@ -26,11 +26,11 @@ export default function PinPad({onPin, busy}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
-  const {height} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
   const typed = useRef('');
   const pad = useRef(null);
   const [count, setCount] = useState(0);
-  const side = height < 700 ? 60 : 84;
+  const side = height < (width > height ? 700 : 900) ? 60 : 84;
   const size = {width: side, height: side};
 
   // For a kiosk that has a keyboard.

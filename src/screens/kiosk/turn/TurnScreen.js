@@ -7,7 +7,7 @@ import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 
 const LEAST_WIDTH_FOR_TWO = 700;
-const LEAST_HEIGHT_FOR_AVATAR = 700;
+const LEAST_HEIGHT_FOR_AVATAR = 900;
 
 /**
  * The frame of a step: whose turn it is, a `message`, and the controls as its children. They
