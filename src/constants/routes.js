@@ -43,6 +43,8 @@ export const ROUTES = {
   CONFIRM_RULES: 'ConfirmRules',
 
   PERSON_FORM: 'PersonForm',
+  KIOSK_FORM: 'KioskForm',
+  KIOSK_DETAIL: 'KioskDetail',
   INVITATIONS: 'Invitations',
   JOB_FORM: 'JobForm',
   IMPORT_PEOPLE: 'ImportPeople',

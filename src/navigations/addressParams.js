@@ -27,6 +27,7 @@ export const PARAMS = {
   format: plain(text => Object.keys(PAYROLL_FORMATS).includes(text)),
   // An old entry is fetched when it is opened.
   entryId: ID,
+  kioskId: ID,
   userId: idOf('users'),
   siteId: idOf('sites'),
   jobId: idOf('jobs'),

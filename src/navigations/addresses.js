@@ -81,6 +81,8 @@ export const ADDRESSES = [
   at(ROUTES.SITE_FORM, 'sites/new', 'team.sites.add', TEAM, {view: 'sites'}),
   at(ROUTES.JOB_FORM, 'jobs/:jobId', 'jobs.form.edit', TEAM, {view: 'jobs'}),
   at(ROUTES.JOB_FORM, 'jobs/new', 'jobs.add', TEAM),
+  at(ROUTES.KIOSK_DETAIL, 'kiosks/:kioskId', 'kiosks.title', TEAM, {view: 'kiosks'}),
+  at(ROUTES.KIOSK_FORM, 'kiosks/new', 'kiosks.add', TEAM, {view: 'kiosks'}),
 
   at(ROUTES.SETTINGS, 'settings', 'common.tabs.settings'),
   at(ROUTES.PROFILE, 'settings/profile', 'settings.profile.title', SETTINGS),

@@ -19,6 +19,8 @@ import ShiftsToFixScreen from '@screens/manager/schedule/ShiftsToFixScreen';
 import InvitationsScreen from '@screens/manager/team/invitations/InvitationsScreen';
 import ImportPeopleScreen from '@screens/manager/team/import/ImportPeopleScreen';
 import JobFormScreen from '@screens/manager/team/jobs/JobFormScreen';
+import KioskDetailScreen from '@screens/manager/team/kiosks/KioskDetailScreen';
+import KioskFormScreen from '@screens/manager/team/kiosks/KioskFormScreen';
 import PersonFormScreen from '@screens/manager/team/people/PersonFormScreen';
 import SiteFormScreen from '@screens/manager/team/sites/SiteFormScreen';
 import TeamScreen from '@screens/manager/team/TeamScreen';
@@ -87,6 +89,8 @@ export const SCREENS = {
   [ROUTES.DASHBOARD]: DashboardScreen,
   [ROUTES.TEAM]: TeamScreen,
   [ROUTES.PERSON_FORM]: PersonFormScreen,
+  [ROUTES.KIOSK_FORM]: KioskFormScreen,
+  [ROUTES.KIOSK_DETAIL]: KioskDetailScreen,
   [ROUTES.INVITATIONS]: InvitationsScreen,
   [ROUTES.IMPORT_PEOPLE]: ImportPeopleScreen,
   [ROUTES.SITE_FORM]: SiteFormScreen,

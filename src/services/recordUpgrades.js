@@ -39,11 +39,15 @@ const UPGRADES = {
     rulesConfirmedAt: null,
     headTurn: true,
     browserClockIn: false,
+    usesKiosks: false,
     ...withDefaults(org),
     pastRules: org.pastRules.map(withDefaults),
   }),
   users: ({pastHourly = [], ...user}) => ({
     jobIds: [],
+    pin: 'none',
+    pinIssuedAt: null,
+    pinIssuedBy: null,
     ...NO_OWN_RULES,
     pastRules: pastHourly.map(past => ({...past, ...NO_OWN_RULES})),
     headTurn: true,
@@ -59,6 +63,11 @@ const UPGRADES = {
     ...shift,
   }),
   entries: entry => withSource(withHours(entry)),
+  corrections: request => ({
+    unproved: false,
+    proposedSwitches: null,
+    ...request,
+  }),
   leave: day => ({
     requestId: day.id,
     type: 'sick',

@@ -10,12 +10,13 @@ import useCan from '@hooks/useCan';
 import usePane from '@hooks/usePane';
 import {selectHasClock} from '@redux/accessSelectors';
 import {selectMyShifts} from '@redux/scheduleSelectors';
-import {selectMe} from '@redux/selectors';
+import {selectMe, selectOrg} from '@redux/selectors';
 import AboutApp from './AboutApp';
 import LanguageRow from './LanguageRow';
 import MailRow from './MailRow';
 import MyHoursRows from './MyHoursRows';
 import DeleteAccountRow from './privacy/DeleteAccountRow';
+import PinRow from './PinRow';
 import ProfileCard from './ProfileCard';
 import ReminderRow from './ReminderRow';
 import SignOutRow from './SignOutRow';
@@ -26,6 +27,7 @@ export default function SettingsScreen({navigation}) {
   const managesOrg = useCan('manageRules');
   const hasClock = useSelector(selectHasClock);
   const hasShifts = useSelector(selectMyShifts).length > 0;
+  const usesKiosks = useSelector(selectOrg)?.usesKiosks;
   const {passkeys} = useAuthOptions();
   const {detail} = usePane();
   const opens = route => ({
@@ -74,6 +76,7 @@ export default function SettingsScreen({navigation}) {
             {...opens(ROUTES.PASSKEYS)}
           />
         ) : null}
+        {usesKiosks && hasClock ? <PinRow me={me} /> : null}
         <ListRow
           icon="swap-horizontal"
           label={t('employers.title')}

@@ -9,6 +9,7 @@ import employers from './employers.json';
 import hours from './hours.json';
 import face from './face.json';
 import kiosk from './kiosk.json';
+import kiosks from './kiosks.json';
 import leave from './leave.json';
 import invitations from './invitations.json';
 import jobs from './jobs.json';
@@ -40,6 +41,7 @@ export default {
   hours,
   face,
   kiosk,
+  kiosks,
   leave,
   meals,
   payRules,

@@ -8,6 +8,7 @@ import makeStyles from '@hooks/makeStyles';
 import {useServices} from '@providers/RuntimeProvider';
 import FirstJobLink from './jobs/FirstJobLink';
 import useJobsView from './jobs/useJobsView';
+import useKiosksView from './kiosks/useKiosksView';
 import usePeopleView from './people/usePeopleView';
 import useSitesView from './sites/useSitesView';
 
@@ -16,10 +17,12 @@ export default function TeamScreen({navigation, route}) {
   const styles = useStyles();
   const {sync} = useServices();
   const jobs = useJobsView();
+  const kiosks = useKiosksView({isChosen: route.params?.view === 'kiosks'});
   const views = {
     people: usePeopleView(),
     sites: useSitesView(),
     ...(jobs && {jobs}),
+    ...(kiosks && {kiosks}),
   };
   const chosen = views[route.params?.view] ? route.params.view : 'people';
   const {add, search, heading, list, table, aside} = views[chosen];
@@ -41,7 +44,7 @@ export default function TeamScreen({navigation, route}) {
       key={chosen}
       title={t('common.tabs.team')}
       actions={chosen === 'people' ? [qrCode, importList, add] : [add]}
-      onRefresh={sync.now}
+      onRefresh={views[chosen].refresh ?? sync.now}
       contentStyle={styles.rows}
       list={
         offersJobs ? {ListFooterComponent: <FirstJobLink />, ...list} : list

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
+import Notice from '@components/feedback/Notice';
 import OptionsSheet from '@components/sheets/OptionsSheet';
 import {ROUTES} from '@constants/routes';
 import useFewNames from '@hooks/useFewNames';
@@ -57,6 +58,15 @@ export default function Doubts({period, onFixed}) {
 
   return (
     <>
+      {period.quietKiosks.map(({id, name, seenAt}) => (
+        <Notice
+          key={id}
+          tone="yellow"
+          icon="tablet"
+          title={t('kiosks.mayHold.title', {name})}
+          text={t('kiosks.mayHold.text', {when: f.dayMonthTime(seenAt)})}
+        />
+      ))}
       {groups.length > 0 ? (
         <RowGroup title={t('payroll.doubts.title')}>
           {groups.map(([kind, doubts]) => (

@@ -10,6 +10,7 @@ import Row from '@components/layout/Row';
 import Quote from '@components/text/Quote';
 import Text from '@components/text/Text';
 import useFormatsOn from '@hooks/useFormatsOn';
+import useWorkName from '@hooks/useWorkName';
 import {selectUsers} from '@redux/selectors';
 import {
   entryOfRequest,
@@ -79,6 +80,19 @@ function Asked({request: {workDate, proposedIn, proposedOut, proposedBreaks}}) {
     ));
 }
 
+function Switches({request: {workDate, proposedSwitches}}) {
+  const {t} = useTranslation();
+  const f = useFormatsOn(workDate);
+  const workName = useWorkName();
+  return proposedSwitches.map((asked, index) => (
+    <FactRow
+      key={index}
+      label={t('kiosks.switchAsked', {time: f.punchTime(asked.at)})}
+      value={workName(asked)}
+    />
+  ));
+}
+
 function Status({request}) {
   const {t} = useTranslation();
   const f = useFormatsOn(request.workDate);
@@ -117,7 +131,7 @@ export default function RequestSummary({request, withStatus, brief}) {
   const {t} = useTranslation();
   const Times = isPending(request) ? Proposal : Asked;
   const origin =
-    request.source === 'punches'
+    request.source === 'punches' && !request.unproved
       ? 'punches'
       : OBSTACLES[request.refusal?.split('_')[0]];
   return (
@@ -132,6 +146,7 @@ export default function RequestSummary({request, withStatus, brief}) {
         <LeaveSummary request={request} />
       ) : null}
       {isLeave(request) ? null : <Times request={request} brief={brief} />}
+      {request.proposedSwitches ? <Switches request={request} /> : null}
       <Quote text={request.note} />
       {withStatus ? (
         <>

@@ -10,6 +10,7 @@ import useFormats from '@hooks/useFormats';
 import {useSavePersonMutation} from '@redux/endpoints/team';
 import InvitationRow from '../invitations/InvitationRow';
 import {awaitsSignIn} from '../invitations/useInvite';
+import PersonPinRow from '../kiosks/PersonPinRow';
 import UndoNotice from '../UndoNotice';
 import PersonChips from './PersonChips';
 
@@ -36,6 +37,7 @@ export default function PersonSummary({user}) {
             <InvitationRow user={user} />
           </>
         ) : null}
+        <PersonPinRow user={user} />
         <Divider />
         <ListRow
           icon="chart-box-outline"
