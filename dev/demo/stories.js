@@ -11,7 +11,7 @@ import {roundTime} from './rota.js';
 export const MISHAPS = {
   employee: {9: () => ({missed: true})},
   priya: {4: () => ({missed: true})},
-  dmitri: {2: () => ({missed: true})},
+  tomas: {2: () => ({missed: true})},
   hannah: {
     2: () => ({
       faceResult: 'fail',

@@ -13,7 +13,7 @@ const FILES = {
 export function calendarFiles({settings}, now, method, events) {
   if (events.length === 0) return [];
   const {filename, status} = FILES[method];
-  const [email] = settings.MAIL_FROM.match(/[^\s<]+@[^\s>]+(?=>?\s*$)/);
+  const email = settings.MAIL_FROM.match(/[^\s<]*@[^\s>]*/g).at(-1);
   const calendar = ical({
     method,
     prodId: {company: 'Punchwell', product: 'Schedule'},

@@ -95,15 +95,15 @@ async function contentOf(ctx, w, person, {changes, shifts}) {
   const file = (method, some) =>
     calendarFiles(ctx, w.now, method, some.map(eventOf));
 
-  const days = [...new Set(changes.map(shiftOf).map(dayOf))];
+  const days = changes.map(each => workDateOf(org, shiftOf(each).start));
+  const words = `notices.schedule.${weeks ? 'week' : 'change'}`;
   return {
-    subject: weeks
-      ? t('notices.schedule.published', {dates: dates(weeks)})
-      : t('notices.schedule.subject', {count: days.length, day: days[0]}),
+    subject: t(`${words}.subject`, {
+      dates: dates(weeks || {from: days[0], to: days.at(-1)}),
+    }),
+    heading: t(`${words}.heading`),
     paragraphs: [
-      t(`notices.schedule.${weeks ? 'introPublished' : 'intro'}`, {
-        org: org.name,
-      }),
+      t(`${words}.intro`, {org: org.name}),
       ...tables,
       t('notices.schedule.calendar'),
     ],

@@ -137,7 +137,7 @@ test('a change further off is mailed three days ahead, with all that follow it',
   server.clock.set(june(12, '08:50'));
   assert.deepEqual(await pass(), []);
   assert.deepEqual(subjects(await pass()), [
-    'Your schedule changed on 2 days, from Tue 15 Jun',
+    'Your schedule changed: Tue 15 Jun – Wed 16 Jun',
   ]);
   assert.deepEqual(await pass(2 * 24 * 60), []);
 });

@@ -6,11 +6,16 @@ export default {
   footnote:
     'Sent for {{org}}. You can turn these emails off in the app, under Settings → Emails.',
   schedule: {
-    published: 'Your schedule for {{dates}}',
-    subject_one: 'Your schedule changed: {{day}}',
-    subject_other: 'Your schedule changed on {{count}} days, from {{day}}',
-    introPublished: '{{org}} has published your schedule.',
-    intro: '{{org}} has changed your schedule.',
+    week: {
+      subject: 'Your schedule for {{dates}}',
+      heading: 'Your schedule is ready',
+      intro: '{{org}} has published your schedule.',
+    },
+    change: {
+      subject: 'Your schedule changed: {{dates}}',
+      heading: 'Your schedule changed',
+      intro: '{{org}} has changed your schedule.',
+    },
     listed: 'Your shifts',
     added: 'New',
     changed: 'Changed',

@@ -6,11 +6,16 @@ export default {
   footnote:
     'Enviado de parte de {{org}}. Puedes desactivar estos correos en la app, en Ajustes → Correos.',
   schedule: {
-    published: 'Tu horario: {{dates}}',
-    subject_one: 'Tu horario cambió: {{day}}',
-    subject_other: 'Tu horario cambió en {{count}} días, desde el {{day}}',
-    introPublished: '{{org}} publicó tu horario.',
-    intro: '{{org}} cambió tu horario.',
+    week: {
+      subject: 'Tu horario: {{dates}}',
+      heading: 'Tu horario está listo',
+      intro: '{{org}} publicó tu horario.',
+    },
+    change: {
+      subject: 'Tu horario cambió: {{dates}}',
+      heading: 'Tu horario cambió',
+      intro: '{{org}} cambió tu horario.',
+    },
     listed: 'Tus turnos',
     added: 'Nuevos',
     changed: 'Con cambios',

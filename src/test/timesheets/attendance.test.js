@@ -73,7 +73,7 @@ test('shifts that nobody worked wait in Review until they are punched or marked 
   await plan(ivy, 8);
   await ivy.api.post('/leave', {type: 'sick', from: '2027-06-08'});
   await openReview(world, manager);
-  await see('Shifts not worked (3)');
+  await see('Shifts not worked (4)');
 
   await press(/^Ana, 2 shifts/, 'checkbox');
   await press(/^Ben, /, 'checkbox');

@@ -34,7 +34,7 @@ function GroupTitle({group, items, selection}) {
   return (
     <View style={styles.title}>
       <SectionTitle
-        title={`${title} (${items.length})`}
+        title={`${title} (${items.flatMap(item => item.shifts ?? item).length})`}
         action={
           choosable.length > 1 && {
             label,
