@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {addMs} from '@punchwell/rules/calendar';
 import {screen} from '@testing-library/react-native';
 import {setUpWorld} from '../support';
 import {
@@ -26,11 +27,13 @@ test('a manager sees when each punch was tapped, when it arrived and what became
   for (const [action, time] of [
     ['end', '08:50'],
     ['start', '08:30'],
+    // Losing a fraction of a second is no move.
+    ['end', '08:55'],
   ]) {
     await team.employee.api.post(`/entries/${id}/break`, {
       clientId: randomUUID(),
       queued: true,
-      at: at(9, time),
+      at: addMs(at(9, time), 400),
       action,
     });
   }
@@ -40,7 +43,7 @@ test('a manager sees when each punch was tapped, when it arrived and what became
   await see(/^8:50\sAM$/);
   await see('Not applied');
   await see(/^8:30\sAM$/);
-  expect(screen.getByText(/Moved to 8:46\sAM/)).toBeOnTheScreen();
+  expect(screen.getByText(/Moved to/)).toHaveTextContent(/8:46\sAM/);
 });
 
 test('a restore and a moved date read as what they were', async () => {

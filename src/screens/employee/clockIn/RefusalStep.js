@@ -34,7 +34,8 @@ export default function RefusalStep({
   const hasAsked = isProvisional(entry);
   const lockedUntil = useClockInLock(selectLockedUntil);
   const [tries, setTries] = useState(0);
-  const {remedy} = lookOf(refusal);
+  const {remedy, name} = lookOf(refusal);
+  const isAskingBest = Boolean(lockedUntil) || name === 'browser_not_allowed';
 
   function nextTry() {
     if (failedId) return stepAfter(punches.tryAgain());
@@ -92,7 +93,7 @@ export default function RefusalStep({
         <>
           {best ? <Button {...best} /> : null}
           <Button
-            kind={best || lockedUntil ? 'secondary' : 'primary'}
+            kind={best || isAskingBest ? 'secondary' : 'primary'}
             label={t('common.tryAgain')}
             busy={retry.busy}
             disabled={Boolean(lockedUntil)}
@@ -104,7 +105,7 @@ export default function RefusalStep({
             </Text>
           ) : null}
           <AskManagerButton
-            kind={(best && 'link') || (lockedUntil ? 'primary' : 'secondary')}
+            kind={(best && 'link') || (isAskingBest ? 'primary' : 'secondary')}
             hidden={hasAsked}
             disabled={retry.busy}
             onAsked={onAsked}

@@ -1,6 +1,7 @@
 import {MINUTE_MS, msBetween} from '@punchwell/rules/calendar';
 import {CUT_SHORT, NOT_APPLIED, PROPOSED} from '@punchwell/rules/punch/effects';
 import {ASK_MANAGER, SWITCH} from '@punchwell/rules/punches';
+import {wholeSecond} from '@punchwell/rules/wholeSeconds';
 import {useTranslation} from 'react-i18next';
 import Chips from '@components/badges/Chips';
 import ListRow from '@components/cards/ListRow';
@@ -13,7 +14,7 @@ const UNUSUAL_OUTCOMES = [CUT_SHORT, NOT_APPLIED, PROPOSED];
 const wasMoved = ({kind, tappedAt, recordedAt}) =>
   kind === SWITCH
     ? Math.abs(msBetween(recordedAt, tappedAt)) >= MINUTE_MS
-    : tappedAt !== recordedAt;
+    : wholeSecond(tappedAt) !== wholeSecond(recordedAt);
 
 function journeyOf({queued, tappedAt, arrivedAt}, t, f) {
   if (!queued) {
