@@ -11,7 +11,7 @@ function partOfDay(time) {
 
 /**
  * The header of a first screen: hello by name and the day, or when `brief` only where they are.
- * Someone with several employers is always told which this is, and can switch.
+ * Someone with several employers is told which this is in place of the day, and can switch.
  */
 export default function useGreeting(now, {brief} = {}) {
   const {t} = useTranslation();
@@ -25,7 +25,7 @@ export default function useGreeting(now, {brief} = {}) {
     ? {title: employer ?? t('common.tabs.home'), actions}
     : {
         title: t(`clock.greeting.${partOfDay(f.timeOf(now))}`, {name}),
-        subtitle: [employer, f.longDay(now)].filter(Boolean).join(' · '),
+        subtitle: employer ?? f.longDay(now),
         actions,
       };
 }

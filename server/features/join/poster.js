@@ -5,7 +5,7 @@ import {translator} from '../../translations/index.js';
 
 // In points, on a Letter page. It all lies within A4's width too.
 const PAGE = {size: 'LETTER', margin: 72};
-const CODE_SIDE = 300;
+const CODE_SIDE = 380;
 const [TEXT, QUIET, BRAND] = ['#2E2929', '#5E5E5E', '#006EC2'];
 
 function drawCode(doc, link) {

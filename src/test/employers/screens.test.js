@@ -94,7 +94,7 @@ test('a link adds a second employer once it is agreed to, and Home says which is
   phone.device.links.open(link);
   await press('Connect');
   await signIn(depot, two.employee);
-  await see(/^Dock Depot · /);
+  await see('Dock Depot');
   await see('Clock In');
   phone.device.links.open(link);
   await see('You’re signed in to Dock Depot');
@@ -103,8 +103,8 @@ test('a link adds a second employer once it is agreed to, and Home says which is
   await press('Switch employer');
   await see('Clocked in');
   await press(/Juniper Kitchen/, 'radio');
-  await see(/^Juniper Kitchen · /);
   await see('Clock Out');
+  await see('Juniper Kitchen');
 });
 
 test('a released phone in a build with no preset opens on its hours, and asks for the address', async () => {

@@ -94,6 +94,8 @@ export async function eraseAccount(ctx, w, person, request) {
     faceCheck: true,
     headTurn: true,
     everEnrolled: false,
+    neverSignedIn: false,
+    invitedAt: null,
     lockedUntil: null,
     pin: 'none',
     pinIssuedAt: null,
