@@ -1,0 +1,230 @@
+import assert from 'node:assert/strict';
+import {readFile, rm, writeFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import {test} from 'node:test';
+import {checkAccessibility, eventually} from '../support/index.js';
+import {addAuthenticator} from '../support/phone.js';
+import {setUpSite} from './support.js';
+
+const site = setUpSite();
+
+const NO_FACE = {employee: {faceCheck: false}};
+
+const punchesOf = ({id}) =>
+  site.deployment.sql(
+    'select kind, source, queued from punches where "userId" = $1 order by revision',
+    [id],
+  );
+
+async function openAs({email}) {
+  const tab = await site.openBrowser('/app');
+  await tab.signIn(email);
+  await tab.see(/Clock In|Get set up/);
+  await tab.isInstalled();
+  return tab;
+}
+
+async function signOut(tab) {
+  await tab.tap('Settings');
+  await tab.tap('Sign out');
+  await tab.see('Sign out of this browser?');
+  await tab.tap('Yes, sign out');
+  await tab.see('Sign in to Punchwell');
+}
+
+test('the build holds only what ships, and can be added to a home screen', async () => {
+  const sources = JSON.parse(await readFile(`${process.env.E2E_WEB}.json`));
+  const SHIPPED =
+    /^(App\.js$|(src(?!\/test)|web|rules|node_modules)\/|__prelude__|require-)/;
+  assert.ok(sources.includes('web/device/Camera.js'));
+  assert.deepEqual(
+    sources.filter(path => !SHIPPED.test(path)),
+    [],
+  );
+
+  const tab = await site.openBrowser('/app');
+  await tab.isInstalled();
+  const devTools = await tab.page.context().newCDPSession(tab.page);
+  const {installabilityErrors} = await devTools.send(
+    'Page.getInstallabilityErrors',
+  );
+  // A test's browser is always a private window.
+  assert.deepEqual(
+    installabilityErrors.filter(({errorId}) => errorId !== 'in-incognito'),
+    [],
+  );
+});
+
+test('with no signal it opens and takes punches, which two tabs neither lose nor double', async () => {
+  const {employee} = await site.createTeam();
+  const first = await openAs(employee);
+
+  await site.whileDown(async () => {
+    await first.open('/app/clock');
+    await first.tap('Clock In');
+    await first.see('1 punch is waiting');
+
+    // Forward mustn't open the camera again, which would clock in by itself.
+    await first.page.goForward();
+    await first.see('Start Break');
+    await first.page.locator('video').waitFor({state: 'detached'});
+
+    const second = await first.newTab('/app');
+    await first.see('Punchwell is open in another tab');
+    await checkAccessibility(first.page);
+    await second.tap('Start Break');
+    await second.see('2 punches are waiting');
+    await first.tap('Use it here');
+    await first.tap('End Break');
+    await first.see('3 punches are waiting');
+    await second.see('Punchwell is open in another tab');
+  });
+
+  await first.page.reload();
+  await first.see('Start Break');
+  await first.gone(/waiting/);
+  assert.deepEqual(
+    await punchesOf(employee),
+    ['clock_in', 'break_start', 'break_end'].map(kind => ({
+      kind,
+      source: 'browser',
+      queued: true,
+    })),
+  );
+  assert.deepEqual(
+    await site.deployment.sql(
+      'select "faceResult", flags from entries where "userId" = $1',
+      [employee.id],
+    ),
+    [{faceResult: 'pass', flags: []}],
+  );
+});
+
+test('a new tab asks before it takes over from typed text', async () => {
+  const {manager} = await site.createTeam(NO_FACE);
+  const first = await openAs(manager);
+  await first.open('/app/people/new');
+  await first.fill('Full name', 'Omar');
+
+  const second = await first.newTab('/app/team');
+  await second.see('That tab has changes that aren’t saved.');
+  assert.equal(await first.field('Full name').inputValue(), 'Omar');
+  await second.tap('Lose them and use it here');
+  await second.see('Sam Rivera');
+  await first.see('Punchwell is open in another tab');
+});
+
+test('signing out leaves nothing but unsent punches, which the next person doesn’t see', async () => {
+  const team = await site.createTeam(NO_FACE);
+  const {manager, employee} = team;
+  const siteIds = employee.siteIds;
+  const next = await team.addPerson(manager, {
+    name: 'Lena Fox',
+    faceCheck: false,
+    siteIds,
+  });
+  const tab = await openAs(employee);
+  const leftBehind = async () =>
+    Object.keys(await tab.stored()).filter(
+      name => !/^(turn turn|cache \/app\/(assets\/)?[\w-]+\.\w+)$/.test(name),
+    );
+
+  await tab.tap('Clock In');
+  await tab.see('Clocked in at');
+  await site.whileDown(async () => {
+    await tab.tap('Start Break');
+    await tab.see('1 punch is waiting');
+    await signOut(tab);
+    const [punch, ...others] = await leftBehind();
+    assert.match(
+      punch,
+      new RegExp(`^storage punches/${employee.id}/[\\w-]{36}$`),
+    );
+    assert.deepEqual(others, []);
+    assert.equal(tab.path(), '/app');
+  });
+
+  await tab.signIn(next.email);
+  await tab.see('Clock In');
+  await tab.open('/app/clock/waiting');
+  await tab.see('This browser has no punches left to send.');
+  await tab.tap('Back');
+  await signOut(tab);
+  assert.equal((await punchesOf(employee)).length, 1);
+
+  await tab.signIn(employee.email);
+  await tab.see('End Break');
+  await tab.gone(/waiting/);
+  await tab.tap('Settings');
+  await tab.see('only while Punchwell is open');
+  await signOut(tab);
+  assert.equal((await punchesOf(employee)).length, 2);
+  assert.deepEqual(await leftBehind(), []);
+});
+
+test('where browsers may not clock in, or may not use the camera, the start is still recorded', async () => {
+  const {manager, employee} = await site.createTeam();
+  const tab = await site.openBrowser('/app', {permissions: ['geolocation']});
+  await tab.signIn(employee.email);
+  await tab.tap('Clock In');
+  await tab.see('Allow it in this site’s settings');
+  await tab.tap('Back');
+
+  await manager.api.patch('/org', {browserClockIn: false});
+  await eventually(async () => {
+    assert.match(JSON.stringify(await tab.stored()), /browserClockIn\\":false/);
+  });
+  await tab.tap('Clock In');
+  await tab.see('Your employer doesn’t take clock-ins from a browser.');
+  await tab.tap(/^Ask my manager/);
+  await tab.tap('Send request');
+  await tab.see('Start Break');
+  assert.deepEqual(await punchesOf(employee), [
+    {kind: 'ask_manager', source: 'browser', queued: true},
+  ]);
+});
+
+test('a passkey made in the browser signs in there', async () => {
+  const {employee} = await site.createTeam(NO_FACE);
+  const tab = await openAs(employee);
+  await addAuthenticator(await tab.page.context().newCDPSession(tab.page));
+  await tab.open('/app/settings/passkeys');
+  await tab.tap('Add a passkey');
+  await tab.see('Passkey added');
+  await tab.tap('Back');
+  await signOut(tab);
+  await tab.tap('Use a passkey');
+  await tab.see('Clock In');
+});
+
+test('a new version waits for typed text, and takes over at the next start', async () => {
+  const {manager} = await site.createTeam(NO_FACE);
+  const tab = await openAs(manager);
+  const build = () => tab.page.locator('html').getAttribute('data-build');
+  const before = await build();
+  await tab.open('/app/people/new');
+  await tab.fill('Full name', 'Omar');
+
+  for (const [name, old, fresh] of [
+    ['index.html', before, 'upgraded'],
+    ['serviceWorker.js', /(?<=index\.html",revision:")\w+/, 'upgraded'],
+  ]) {
+    const path = join(site.webDir, name);
+    await writeFile(path, (await readFile(path, 'utf8')).replace(old, fresh));
+    await Promise.all(['br', 'gz'].map(ending => rm(`${path}.${ending}`)));
+  }
+  await eventually(async () =>
+    assert.ok(
+      await tab.page.evaluate(async () =>
+        Boolean((await (await navigator.serviceWorker.ready).update()).waiting),
+      ),
+    ),
+  );
+  assert.equal(await build(), before);
+  assert.equal(await tab.field('Full name').inputValue(), 'Omar');
+
+  await tab.fill('Full name', '');
+  await tab.page.reload({waitUntil: 'commit'});
+  await tab.page.locator('html[data-build=upgraded]').waitFor();
+  await tab.see('Add a person');
+});
