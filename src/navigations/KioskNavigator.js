@@ -13,7 +13,7 @@ import KioskStack from './KioskStack';
 import VisitNavigator from './VisitNavigator';
 
 function Door() {
-  const {turn, listKey, begin, go, leave, activity} = useTurn();
+  const {turn, key, begin, go, leave, activity} = useTurn();
 
   return (
     <View style={styles.fill} {...activity}>
@@ -24,9 +24,9 @@ function Door() {
       ) : (
         <KioskStack>
           {turn ? (
-            <Turn key={turn.key} turn={turn} go={go} leave={leave} />
+            <Turn key={key} turn={turn} go={go} leave={leave} />
           ) : (
-            <DoorScreen key={listKey} onBegin={begin} />
+            <DoorScreen key={key} onBegin={begin} />
           )}
         </KioskStack>
       )}

@@ -33,7 +33,7 @@ export default function useTurn() {
     const nextKey = ++latestKey.current;
     isListUsed.current = false;
     Keyboard.dismiss();
-    setShown({key: nextKey, turn: next && {...next, key: nextKey}});
+    setShown({key: nextKey, turn: next});
   }
 
   function leave() {
@@ -100,5 +100,5 @@ export default function useTurn() {
     [visits, language],
   );
 
-  return {turn, listKey: key, begin, go, leave, activity};
+  return {turn, key, begin, go, leave, activity};
 }

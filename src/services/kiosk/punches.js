@@ -130,7 +130,8 @@ export function createKioskPunches(runtime) {
       return [...new Set([...outboxes.owners(), ...gone])];
     },
 
-    recover: () => outboxes.recovery.run(),
+    /** Hands back what a restore has lost. Rejects while the list might still be without it. */
+    recover: () => outboxes.recovery.watchRequest()(),
 
     async start() {
       await device.photos.clearCache().catch(() => {});

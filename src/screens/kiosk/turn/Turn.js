@@ -23,11 +23,7 @@ const STEPS = {
 };
 
 /** Draws the step that a person's turn is at. Each step may `go` to another, or `leave` for the list. */
-export default function Turn({
-  turn: {key, step, userId, ...fields},
-  go,
-  leave,
-}) {
+export default function Turn({turn: {step, userId, ...fields}, go, leave}) {
   const door = {store: useStore(), services: useServices()};
   const listed = useSelector(
     state => selectKioskPerson(state, userId),
