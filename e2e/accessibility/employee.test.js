@@ -112,6 +112,9 @@ test('settings, privacy and deleting the account', async () => {
   await phone.tap(/Shift reminder/);
   await check(ROUTES.SETTINGS, 'How long before each shift?');
   await phone.tap('Cancel');
+  await phone.tap(/Emails/);
+  await check(ROUTES.SETTINGS, 'Answers to my requests');
+  await phone.tap('Cancel');
   await phone.tap(/Sam Rivera/);
   await check(ROUTES.PROFILE, 'Shown to managers');
   await phone.tap('Back');

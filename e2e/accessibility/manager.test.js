@@ -96,7 +96,13 @@ test('the schedule', async () => {
 });
 
 test('hours and review', async () => {
-  const {manager, employee} = await createTeam();
+  const {manager, employee, site} = await createTeam();
+  await manager.api.post('/shifts', {
+    userId: employee.id,
+    siteId: site.id,
+    start: at(7, '19:00'),
+    end: at(7, '22:00'),
+  });
   const {id} = await world.addEntry(
     manager,
     employee,
