@@ -164,6 +164,22 @@ test('a form beside its list keeps what was typed, whatever is clicked or resize
   await keys.isOn(/^Sites$/);
 });
 
+test('the arrows cross the schedule, and Tab leaves it', async () => {
+  const {manager} = await createTeam(['Ana Duarte', 'Ben Okoro']);
+  const {desk, keys} = await openDesk(manager);
+  await desk.tap('Schedule');
+  await desk.see('Ana Duarte');
+  await keys.tabTo(/Ana Duarte/);
+  for (const key of ['Right', 'Right', 'Down']) await keys.press(`Arrow${key}`);
+  await keys.isOn(/Ben Okoro.*Tue/);
+  await keys.press('Enter');
+  await desk.see('New shift');
+  await keys.press('Escape');
+  await keys.isOn(/Ben Okoro.*Tue/);
+  const passed = await keys.tabTo(/^Dashboard/);
+  assert.ok(passed.length <= 1, passed.join());
+});
+
 test('a dialog keeps what was typed when a tablet is turned', async () => {
   const {manager, people} = await createTeam(['Ana Duarte']);
   await payWeekly(manager);

@@ -6,6 +6,7 @@ const page = Platform.OS === 'web' ? globalThis.document : null;
 const CONTROLS = 'button:enabled, input:enabled, [tabindex="0"]';
 const FIELDS = 'input:read-write, textarea:read-write';
 
+const isLost = () => page.activeElement === page.body;
 const focus = element => element?.focus({preventScroll: true});
 
 /** Moves the focus to `view`, unless it is inside it already. */
@@ -28,7 +29,6 @@ export function rememberFocus() {
   for (; element && element !== page.body; element = element.parentElement) {
     trail.push(element);
   }
-  const isLost = () => page.activeElement === page.body;
   return () =>
     trail.forEach((each, depth) => {
       if (isLost() && each.isConnected) {
@@ -37,22 +37,24 @@ export function rememberFocus() {
     });
 }
 
-let handedOn = null;
+let dropped = null;
 
 /**
- * For an effect in a `view` that may be replaced by its like, as a header is when its own control
- * changes the screen. The focus passes to the control of the same name in the new one.
+ * For an effect in the `header` of a screen, which may take another's place in its pane, as when a
+ * control changes the view. The focus passes to the control of the same name, or else to the pane.
  */
-export function takeOverFocus(view) {
-  if (!page) return undefined;
-  if (handedOn) {
-    const named = [...view.querySelectorAll('[aria-label]')];
-    focus(named.find(control => control.ariaLabel === handedOn));
+export function takeOverFocus(header) {
+  const pane = page && header.closest('[tabindex="-1"]');
+  if (!pane) return undefined;
+  if (dropped?.pane === pane && isLost()) {
+    const named = [...header.querySelectorAll('[aria-label]')];
+    focus(named.find(({ariaLabel}) => ariaLabel === dropped.name));
+    if (isLost()) focus(pane);
   }
   return () => {
-    if (view.contains(page.activeElement)) {
-      handedOn = page.activeElement.ariaLabel;
-      Promise.resolve().then(() => (handedOn = null));
+    if (pane.contains(page.activeElement)) {
+      dropped = {pane, name: page.activeElement.ariaLabel};
+      Promise.resolve().then(() => (dropped = null));
     }
   };
 }

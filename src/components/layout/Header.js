@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native';
 import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import Button from '@components/buttons/Button';
 import IconButton from '@components/buttons/IconButton';
 import Text from '@components/text/Text';
@@ -33,10 +33,11 @@ export default function Header({title, subtitle, onBack, actions = []}) {
   const back = onBack === undefined ? goBack : onBack;
   const wide = useWide();
   const {width, closes} = usePane();
+  const {fontScale} = useWindowDimensions();
   const isClose = closes && onBack === undefined;
   const hasArrow = back && !isClose;
   const shown = actions.filter(Boolean);
-  const hasLabels = wide && width >= LABELS_FROM;
+  const hasLabels = wide && width / fontScale >= LABELS_FROM;
   return (
     <View
       style={[

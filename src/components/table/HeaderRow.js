@@ -58,7 +58,7 @@ export default function HeaderRow({columns, sort, onSort}) {
   );
 }
 
-const useStyles = makeStyles(({space}) => ({
+const useStyles = makeStyles(({space, radius}) => ({
   row: {flexDirection: 'row', minHeight: space.touch},
   title: {flexShrink: 1},
   right: {textAlign: 'right'},
@@ -70,6 +70,7 @@ const useStyles = makeStyles(({space}) => ({
     minHeight: space.touch,
     marginHorizontal: -space.md,
     paddingHorizontal: space.md,
+    borderRadius: radius.control,
     outlineOffset: -3,
   },
   reversed: {flexDirection: 'row-reverse', paddingLeft: 0},

@@ -7,6 +7,7 @@ import makeStyles from '@hooks/makeStyles';
 import usePane, {isSameRoute} from '@hooks/usePane';
 import useWidth from '@hooks/useWidth';
 import Cell from './Cell';
+import {moveAmongCells} from './cellKeys';
 import {fitColumns, sortRows, widthOfAll} from './columns';
 import HeaderRow from './HeaderRow';
 import TableRow from './TableRow';
@@ -60,6 +61,7 @@ export default function Table({
   // Narrower than the table by a scroll bar, which the headings and totals must allow for.
   const [rowWidth, setRowWidth] = useState();
   const list = useRef(null);
+  const exit = useRef(null);
 
   const {sorted, sort, onSort} = useSorted(rows, columns);
   const shown = useMemo(
@@ -115,7 +117,11 @@ export default function Table({
           ((_, index) => ({index, length: height, offset: height * index}))
         }
         onContentSizeChange={next => next > 0 && setRowWidth(next)}
-        onKeyDown={routeOf && cursor.onKeyDown}
+        onKeyDown={
+          routeOf
+            ? cursor.onKeyDown
+            : event => moveAmongCells(event, exit.current)
+        }
         onScroll={routeOf && height && onScroll}
         tabIndex={routeOf ? -1 : 0}
         keyboardShouldPersistTaps="handled"
@@ -163,6 +169,7 @@ export default function Table({
       ) : (
         <ScrollView horizontal>{room > 0 ? table : null}</ScrollView>
       )}
+      <View ref={exit} tabIndex={-1} />
     </View>
   );
 }
