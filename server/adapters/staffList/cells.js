@@ -147,4 +147,6 @@ export function hasLeft({status, leftOn}, today) {
 
 /** A cell of sites or jobs, as a list that the cells of a person's other rows can join. */
 export const readList = cell =>
-  NOTHING.test(cell) ? [] : [lineOf(cell.slice(0, 1000))].filter(Boolean);
+  NOTHING.test(cell)
+    ? []
+    : [lineOf(cell.slice(0, 4 * LIMITS.name.max))].filter(Boolean);

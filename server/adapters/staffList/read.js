@@ -13,7 +13,6 @@ import {
 import {columnsOf, findHeadings, guessColumns} from './columns.js';
 import {TOP_ROWS, sheetsOfFile, sheetsOfText} from './sheets.js';
 
-const MOST_COLUMNS = 300;
 const TOTAL = /^((grand|sub|gran) ?)?total(s|es)?( |$)| totals?$/;
 const NOTE =
   /^(generated|exported|printed|created|report|page|pagina|end of|source|notes?|confidential|generado|exportado|impreso|informe|fuente|notas?|fin del?) .*\d|^\d+ (rows|records|employees|people|filas|registros|empleados|personas)\b/;
@@ -122,7 +121,7 @@ export async function readStaffList({
     sheet: sheet.name,
     hasHeadings,
     isGuess: !isKnown && !asked.columns,
-    headings: Array.from({length: Math.min(width, MOST_COLUMNS)}, (_, at) =>
+    headings: Array.from({length: width}, (_, at) =>
       ((top ?? rows[0]).cells[at] ?? '').slice(0, LIMITS.name.max),
     ),
     columns: numbers,

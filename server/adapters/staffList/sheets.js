@@ -24,6 +24,7 @@ const DETECTION = {
   ],
   maxBytes: LIMITS.importBytes.max,
 };
+const MOST_COLUMNS = 300;
 const SEPARATORS = ['\t', ';', ',', '|'];
 /** How far down the headings may be. */
 export const TOP_ROWS = 50;
@@ -47,7 +48,7 @@ function rowsOfText(text, delimiter, most) {
   function keep(record, {records, empty_lines: emptyLines}) {
     const row = {
       number: records + emptyLines,
-      cells: record.map(cell => cell.trim()),
+      cells: record.slice(0, MOST_COLUMNS).map(cell => cell.trim()),
     };
     if (isFilled(row) && rows.push(row) === most) throw enough;
   }
@@ -81,8 +82,10 @@ function separatorOf(text) {
   return SEPARATORS[scores.indexOf(Math.max(...scores))];
 }
 
-export function sheetsOfText(text) {
-  if (NO_TABLE.test(text)) throw new Refusal('import_not_table');
+export function sheetsOfText(saved) {
+  if (NO_TABLE.test(saved)) throw new Refusal('import_not_table');
+  // A spreadsheet may save a million rows of separators, which are quicker to pass as empty lines.
+  const text = saved.replace(/^[ \t,;|]+$/gm, '');
   const most = LIMITS.importRows.max + TOP_ROWS + 1;
   const {rows, brokenAt} = rowsOfText(text, separatorOf(text), most);
   if (brokenAt) throw new Refusal('import_open_quote', {row: brokenAt});
@@ -111,10 +114,14 @@ async function sheetsOfWorkbook(bytes) {
     return (await readWorkbook(bytes)).map(({sheet, data}) => ({
       name: sheet,
       rows: data
-        .map((cells, index) => ({
-          number: index + 1,
-          cells: cells.map(cellText),
-        }))
+        .flatMap((cells, index) =>
+          cells.some(cell => cell !== null)
+            ? {
+                number: index + 1,
+                cells: cells.slice(0, MOST_COLUMNS).map(cellText),
+              }
+            : [],
+        )
         .filter(isFilled),
     }));
   } catch (error) {

@@ -1,4 +1,3 @@
-import {fireEvent, screen} from '@testing-library/react-native';
 import {setUpWorld} from '../support';
 import {fill, gone, press, see} from './support';
 
@@ -48,7 +47,8 @@ test('a file is previewed row by row, and is imported once though its first answ
   await gone('Bo Chen');
   expect(await namesIn(manager)).toHaveLength(2);
 
-  await press('Español', 'radio');
+  await press(/^Invite 1 person/);
+  await press('Now, in Spanish', 'radio');
   phone.intercept(async ({path}, send) => {
     const answer = await send();
     if (path !== '/people/import') return answer;
@@ -82,7 +82,9 @@ test('pasted rows have their columns corrected, aren’t lost without a question
   await press('Preview');
   await see('Ruiz Ana');
   await press('Back');
+  await press('Back');
   await press('Keep editing');
+  await press('Preview');
 
   await press('Check the columns');
   for (const [field, column] of [
@@ -95,11 +97,8 @@ test('pasted rows have their columns corrected, aren’t lost without a question
   }
   await press('Done');
   await see('No email · ID 32');
-  fireEvent(
-    screen.getByRole('switch', {name: 'Invite them now'}),
-    'valueChange',
-    false,
-  );
+  await press(/^Invite 1 person/);
+  await press('Later, from People', 'radio');
   await press('Import 2 people');
   await see('All · 3');
 

@@ -59,7 +59,7 @@ export default function ColumnsStep({list, onDone}) {
     <Screen
       plain
       title={t('peopleImport.columns.title')}
-      onBack={apply.run}
+      onBack={apply.error ? onDone : apply.run}
       offlineText={t('peopleImport.offline')}
       footer={
         <>

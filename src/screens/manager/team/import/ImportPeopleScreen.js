@@ -39,7 +39,7 @@ export default function ImportPeopleScreen({navigation}) {
       <PreviewStep
         list={list}
         invitation={invitation}
-        onInvitation={changes => setInvitation({...invitation, ...changes})}
+        onInvitation={setInvitation}
         onColumns={() => setChoosing(true)}
         onDone={leave}
       />

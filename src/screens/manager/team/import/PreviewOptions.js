@@ -1,14 +1,12 @@
 import {LANGUAGES} from '@punchwell/rules/limits';
 import {IMPORT_FIELDS, hasNames} from '@punchwell/rules/peopleImport';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import Card from '@components/cards/Card';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import Notice from '@components/feedback/Notice';
-import SegmentedField from '@components/inputs/SegmentedField';
-import SelectField from '@components/inputs/SelectField';
-import SwitchField from '@components/inputs/SwitchField';
+import OptionsSheet from '@components/sheets/OptionsSheet';
 import {selectOpenSites} from '@redux/teamSelectors';
 import {joinFacts} from '@utils/wording';
 
@@ -37,7 +35,76 @@ function Doubts({answer, onColumns}) {
   );
 }
 
-/** Above a preview's rows: what was read and how, where the people work, and whether to invite them. */
+const LATER = 'later';
+
+/** A row that says what is chosen, and opens the choices. */
+function ChoiceRow({icon, label, detail, ...choice}) {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        label={label}
+        detail={detail}
+        onPress={() => setOpen(true)}
+      />
+      <OptionsSheet
+        {...choice}
+        title={label}
+        visible={isOpen}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
+
+function SitesRow({sites, people, siteIds, onChange}) {
+  const {t} = useTranslation();
+  const chosen = sites.filter(({id}) => siteIds.includes(id));
+  const count = people.filter(
+    each => each.outcome === 'new' && each.siteIds.length === 0,
+  ).length;
+  const unchosen =
+    count > 0
+      ? t('peopleImport.sites.lacking', {count})
+      : t('peopleImport.sites.asListed');
+  return (
+    <ChoiceRow
+      multiple
+      icon="map-marker-outline"
+      label={t('peopleImport.sites.label')}
+      detail={chosen.map(({name}) => name).join(', ') || unchosen}
+      options={sites.map(({id, name}) => ({value: id, label: name}))}
+      value={siteIds}
+      onSelect={onChange}
+    />
+  );
+}
+
+function InvitationRow({count, invitation: {invite, locale}, onChange}) {
+  const {t} = useTranslation();
+  const options = [...LANGUAGES, LATER].map(value => ({
+    value,
+    label: t(`peopleImport.invite.${value}`),
+  }));
+  const value = invite ? locale : LATER;
+  return (
+    <ChoiceRow
+      icon="email-outline"
+      label={t('peopleImport.invite.label', {count})}
+      detail={t(`peopleImport.invite.${value}`)}
+      options={options}
+      value={value}
+      onSelect={chosen =>
+        onChange(
+          chosen === LATER ? {invite: false} : {invite: true, locale: chosen},
+        )
+      }
+    />
+  );
+}
+
+/** Above a preview's rows: how the list was read, where its people work, and when to invite them. */
 export default function PreviewOptions({
   list,
   invitation,
@@ -47,7 +114,7 @@ export default function PreviewOptions({
 }) {
   const {t} = useTranslation();
   const sites = useSelector(selectOpenSites);
-  const {source, answer, choices} = list;
+  const {answer, choices} = list;
   const {columns, people, sheet, sheets} = answer;
   const count = people.filter(
     ({outcome, email}) => outcome === 'new' && email,
@@ -58,15 +125,7 @@ export default function PreviewOptions({
     <>
       <RowGroup>
         <ListRow
-          icon="file-table-outline"
-          label={source.document?.name ?? t('peopleImport.pasted')}
-          detail={t(
-            source.document ? 'peopleImport.another' : 'peopleImport.edit',
-          )}
-          onPress={list.startAgain}
-        />
-        <ListRow
-          icon="table-column"
+          icon="view-column-outline"
           label={t('peopleImport.columns.title')}
           detail={joinFacts(
             sheets.length > 1 &&
@@ -75,51 +134,23 @@ export default function PreviewOptions({
           )}
           onPress={onColumns}
         />
+        {sites.length > 0 ? (
+          <SitesRow
+            sites={sites}
+            people={people}
+            siteIds={choices.siteIds}
+            onChange={onSites}
+          />
+        ) : null}
+        {count > 0 ? (
+          <InvitationRow
+            count={count}
+            invitation={invitation}
+            onChange={onInvitation}
+          />
+        ) : null}
       </RowGroup>
       <Doubts answer={answer} onColumns={onColumns} />
-      {sites.length > 0 || count > 0 ? (
-        <Card>
-          {sites.length > 0 ? (
-            <SelectField
-              multiple
-              label={t('peopleImport.sites')}
-              hint={
-                people.some(
-                  ({outcome, siteIds}) =>
-                    outcome === 'new' && siteIds.length === 0,
-                )
-                  ? t('team.person.needsSite')
-                  : null
-              }
-              options={sites.map(({id, name}) => ({value: id, label: name}))}
-              value={choices.siteIds}
-              onChange={onSites}
-            />
-          ) : null}
-          {count > 0 ? (
-            <SwitchField
-              label={t('peopleImport.invite.label')}
-              hint={t(
-                `peopleImport.invite.${invitation.invite ? 'now' : 'later'}`,
-                {count},
-              )}
-              value={invitation.invite}
-              onChange={invite => onInvitation({invite})}
-            />
-          ) : null}
-          {count > 0 && invitation.invite ? (
-            <SegmentedField
-              label={t('peopleImport.invite.language')}
-              options={LANGUAGES.map(value => ({
-                value,
-                label: t('common.languageName', {lng: value}),
-              }))}
-              value={invitation.locale}
-              onChange={locale => onInvitation({locale})}
-            />
-          ) : null}
-        </Card>
-      ) : null}
     </>
   );
 }

@@ -7,7 +7,6 @@ import Text from '@components/text/Text';
 import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
 import useAction from '@hooks/useAction';
-import useFormats from '@hooks/useFormats';
 import {toast} from '@utils/toast';
 import {joinFacts} from '@utils/wording';
 import FilterPills from '../people/FilterPills';
@@ -38,7 +37,6 @@ function groupsOf({people, skipped}) {
 /** Shows what each row of a staff list would do, and saves them all. */
 export default function PreviewStep({list, onDone, ...options}) {
   const {t} = useTranslation();
-  const f = useFormats();
   const styles = useStyles();
   const {answer} = list;
   const groups = useMemo(() => groupsOf(answer), [answer]);
@@ -46,7 +44,6 @@ export default function PreviewStep({list, onDone, ...options}) {
   const present = Object.keys(groups).filter(name => groups[name].length > 0);
   const shown = present.includes(filter) ? filter : 'all';
   const count = groups.new.length + groups.changed.length;
-  const number = f.number(count);
 
   const save = useAction(async () => {
     const saved = await list.save(options.invitation);
@@ -55,19 +52,20 @@ export default function PreviewStep({list, onDone, ...options}) {
       setFilter('skipped');
       throw t('peopleImport.moreSkipped');
     }
-    toast.success(t('peopleImport.done', {count, number}));
+    toast.success(t('peopleImport.done', {count}));
     onDone();
   });
 
   const counted = name =>
     t(`peopleImport.counts.${name}`, {
       count: groups[name].length,
-      number: f.number(groups[name].length),
     });
 
   return (
     <Screen
       title={t('peopleImport.title')}
+      subtitle={list.source.document?.name}
+      onBack={list.startAgain}
       offlineText={t('peopleImport.offline')}
       contentStyle={styles.rows}
       list={{
@@ -94,7 +92,7 @@ export default function PreviewStep({list, onDone, ...options}) {
             kind={count > 0 ? 'primary' : 'secondary'}
             label={
               count > 0
-                ? t('peopleImport.save', {count, number})
+                ? t('peopleImport.save', {count})
                 : t('peopleImport.nothing')
             }
             busy={save.busy || list.isReading}
@@ -113,7 +111,7 @@ export default function PreviewStep({list, onDone, ...options}) {
           onChange={setFilter}
           options={present.map(value => ({
             value,
-            label: `${t(`peopleImport.filters.${value}`)} · ${f.number(groups[value].length)}`,
+            label: `${t(`peopleImport.filters.${value}`)} · ${groups[value].length}`,
           }))}
         />
       ) : null}

@@ -8,14 +8,12 @@ import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useAction from '@hooks/useAction';
-import useFormats from '@hooks/useFormats';
 import {useDevice} from '@providers/RuntimeProvider';
 import {errorText} from '@utils/errors';
 
 /** Takes a file, or pasted rows. */
 export default function SourceStep({text, onText, onRead}) {
   const {t} = useTranslation();
-  const f = useFormats();
   const styles = useStyles();
   const {documents} = useDevice();
 
@@ -60,7 +58,7 @@ export default function SourceStep({text, onText, onRead}) {
       <ErrorNotice error={pick.error} />
       <Text variant="caption" color="secondary" center>
         {t('peopleImport.source.limits', {
-          rows: f.number(LIMITS.importRows.max),
+          rows: LIMITS.importRows.max,
           megabytes: LIMITS.importBytes.max / 2 ** 20,
         })}
       </Text>

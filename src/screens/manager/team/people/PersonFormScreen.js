@@ -183,7 +183,7 @@ export default function PersonFormScreen({navigation, route}) {
         <PersonSummary user={user} />
       ) : (
         <Pill
-          icon="file-import-outline"
+          icon="account-multiple-plus-outline"
           label={t('peopleImport.offer')}
           onPress={() => navigation.replace(ROUTES.IMPORT_PEOPLE)}
         />
