@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {MAIL_TOPICS} from '@punchwell/rules/mail';
 
 // Each change to who can get in is also written to a small file, outside the database, so that a
 // server on a restored backup can make it again. A change has a `kind` and its `details`:
@@ -6,6 +7,7 @@ import {randomUUID} from 'node:crypto';
 // - `sessions`, `passkeys`, `pins` or `faces`: `{ids}` of the rows that were removed from that table
 // - `account`: the person's `ACCOUNT_FIELDS` as they now are, and `actorId`
 // - `address`: `{sealedEmail, proved}`
+// - `mail`: their `MAIL_TOPICS` as they now are, since mail that was refused must not start again
 // - `kiosk`: the `{id}` of one that was ended. It has no person
 
 export const ACCESS_FOLDER = 'access';
@@ -78,6 +80,15 @@ export const noteAccountChanges = (w, changes, actorId) =>
 
 export const noteAccountChange = (w, before, after, actorId) =>
   noteAccountChanges(w, [{before, after}], actorId);
+
+const mailSettingsOf = user => JSON.stringify(user, MAIL_TOPICS);
+
+/** Notes what a change to a person's row does to the mail that they take, if anything. */
+export async function noteMailChange(w, before, after) {
+  const settings = mailSettingsOf(after);
+  if (settings === mailSettingsOf(before)) return;
+  await noteAccessChange(w, after.id, 'mail', JSON.parse(settings));
+}
 
 /** Removes some of a person's `sessions` or `passkeys` for good, and answers with their rows. */
 export async function removeForGood(ctx, table, {userId, id}) {

@@ -1,5 +1,6 @@
 import {namesAfter} from '@punchwell/rules/names';
 import {requirePermission} from '../../access/guard.js';
+import {noteMailChange} from '../../accounts/accessChanges.js';
 import {withAlias} from '../../accounts/aliases.js';
 import {resendName} from '../../record/names.js';
 import {lockCaller} from '../../accounts/sessions.js';
@@ -15,6 +16,7 @@ export const changeProfile = (ctx, {user, session}, changes) =>
       withAlias(before, {...changes, ...namesAfter(before, changes)}, before),
     );
     if (renames) await resendName(w, user.id);
+    await noteMailChange(w, before, after);
     return after;
   });
 

@@ -1,4 +1,5 @@
 import {Refusal} from '@punchwell/rules/refusal';
+import {noteMailChange} from '../../accounts/accessChanges.js';
 
 // The link in a mail turns that topic off for its person, with no sign-in. It holds a keyed hash of
 // the address, so it can do nothing else and stops working once the account has another.
@@ -20,8 +21,12 @@ export function stopAddress(ctx, person, topic) {
 }
 
 /** The person whom a link was mailed to. */
-export async function addresseeOf(ctx, {person: id, topic, key}) {
-  const person = await ctx.store.get('users', {id});
+export async function addresseeOf(
+  ctx,
+  {person: id, topic, key},
+  db = ctx.store,
+) {
+  const person = await db.get('users', {id});
   if (!person?.email || key !== keyOf(ctx, person, topic)) {
     throw new Refusal('not_found');
   }
@@ -31,5 +36,10 @@ export async function addresseeOf(ctx, {person: id, topic, key}) {
 export async function stopMail(ctx, link) {
   const {id, orgId, [link.topic]: isOn} = await addresseeOf(ctx, link);
   if (!isOn) return;
-  await ctx.write(orgId, w => w.update('users', id, {[link.topic]: false}));
+  await ctx.write(orgId, async w => {
+    // The account may have been erased meanwhile.
+    const before = await addresseeOf(ctx, link, w.tx);
+    const after = await w.update('users', id, {[link.topic]: false});
+    await noteMailChange(w, before, after);
+  });
 }

@@ -46,6 +46,7 @@ const REDO = {
   faces: removeReference,
   account: setAccount,
   address: setAddress,
+  mail: (ctx, w, {id}, {details}) => w.update('users', id, details),
 };
 
 async function redo(ctx, w, change) {

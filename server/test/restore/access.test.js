@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {DAY_MS, HOUR_MS} from '@punchwell/rules/calendar';
+import {stopAddress} from '../../features/notices/stopping.js';
 import {at, clockIn, createCrew, enrol} from '../clock/support.js';
 import {findTraces, readServer} from '../privacy/residue.js';
 import {assertHas, deactivate} from '../privacy/support.js';
@@ -117,6 +118,23 @@ test('roles, sites and exemptions are as they last were, after a handover and a 
   assertHas(await rowOf(manager), {role: 'employee'});
   await refused(employee.get('/me'), 'signed_out');
   await ok(askForCode(employee.email));
+});
+
+test('mail that someone turned off, in Settings or by its link, stays off', async () => {
+  const {employee} = await createCrew(server);
+  await ok(employee.patch('/me', {mailWaiting: false}));
+  await server.backUp();
+  await ok(employee.patch('/me', {mailAnswers: false, mailWaiting: true}));
+  const {pathname, search} = new URL(
+    stopAddress(server.ctx, employee, 'mailSchedule'),
+  );
+  await ok(server.anonymous.post(pathname + search));
+  await server.restore();
+  assertHas(await rowOf(employee), {
+    mailSchedule: false,
+    mailAnswers: false,
+    mailWaiting: true,
+  });
 });
 
 test('a change whose file could not be written gets one later', async t => {

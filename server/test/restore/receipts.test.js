@@ -145,6 +145,37 @@ test('a shift that a manager has typed in again is not paid twice', async () => 
   });
 });
 
+test('a shift that was held behind one left open by the restore counts once that has its end, unless it does overlap', async () => {
+  const crew = await createCrew(server);
+  const [entry] = await work(crew, {in: '09:00'});
+  await server.backUp();
+  const answers = await work(crew, {out: '17:00'}, {entry});
+  await restore();
+  for (const [from, to, day] of [
+    ['16:00', '18:00', 1],
+    ['09:00', '13:00', 2],
+  ]) {
+    const held = await crew.deliver('in', from, {day});
+    assertHas(await crew.deliver('out', to, {day, entry: held.id}), {
+      standing: 'held',
+    });
+  }
+
+  await handBack(crew, answers);
+  assert.deepEqual(
+    (await entriesOf(crew)).map(each => [
+      each.standing,
+      each.workedMin,
+      each.openFlags.includes('overlap'),
+    ]),
+    [
+      ['counted', 480, false],
+      ['held', 0, true],
+      ['counted', 240, false],
+    ],
+  );
+});
+
 test('a manager’s edit since the restore stands, and the lost break becomes a request', async () => {
   const crew = await createCrew(server);
   const [entry] = await work(crew, {in: '09:00'});
