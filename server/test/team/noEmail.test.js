@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {fakePhoto} from '../../../dev/face/fakeMatcher.js';
 import {addEntry} from '../support/entries.js';
-import {newEmail, ok, refused, useTestServer} from '../support/index.js';
+import {form, newEmail, ok, refused, useTestServer} from '../support/index.js';
 
 const server = useTestServer();
 
@@ -56,6 +57,18 @@ test('a first address is invited, and a cleared one is told and signed out', asy
   const notice = mails.find(({to}) => to === employee.email);
   assert.equal(notice.subject, 'Your Punchwell address was removed');
   await refused(employee.get('/me'), 'email_changed');
+});
+
+test('a first address may be the manager’s own mailbox, so it opens no face photo', async () => {
+  const {manager, addPerson} = await server.createTeam();
+  const person = await addPerson({email: null});
+  await ok(
+    person.put('/me/face', form({consentVersion: 2, photo: fakePhoto()})),
+  );
+  const moved = await ok(change(manager, person, {email: newEmail()}));
+  const asThem = await server.signIn(moved);
+  await refused(asThem.get('/me/face'), 'not_found');
+  assert.deepEqual((await ok(asThem.get('/me/export'))).faces, []);
 });
 
 test('when someone with no address is erased, managers get all their hours to hand over', async () => {
