@@ -20,7 +20,7 @@ export const DATA_KINDS = {
   location: ['positions'],
   hours: ['entries', 'leave', 'corrections', 'shifts'],
   notes: ['notes'],
-  signIn: ['sessions', 'passkeys'],
+  signIn: ['sessions', 'passkeys', 'pins'],
 };
 
 const FACE_COUNTS = [

@@ -67,6 +67,22 @@ test('the Dashboard, people, sites and the deletion register', async () => {
   await check('Themselves, in the app', ROUTES.DELETION_REGISTER);
 });
 
+test('kiosks and PINs', async () => {
+  const {manager} = await createTeam();
+  const {tap, fill, check} = await openAs(manager);
+  for (const name of ['Team', 'Sites', /Add a kiosk/]) await tap(name);
+  await fill('Name', 'Front door');
+  await check('shared tablet', ROUTES.KIOSK_FORM);
+  await tap('Get a pairing code');
+  await check('Works once', ROUTES.KIOSK_DETAIL);
+  for (const name of ['Back', 'Kiosks']) await tap(name);
+  await check('No tablet yet', ROUTES.TEAM);
+  for (const name of ['People', /Sam Rivera/, /^Kiosk PIN/, 'Make a PIN']) {
+    await tap(name);
+  }
+  await check('One-time PIN for Sam Rivera');
+});
+
 test('the schedule', async () => {
   const {manager, employee, site} = await createTeam();
   for (const day of [9, 10]) {

@@ -11,7 +11,7 @@ export default {
   kinds: {
     profile: {
       title: 'Profile',
-      who: 'You, managers, bookkeepers and your sites’ supervisors',
+      who: 'You, managers, bookkeepers and your sites’ supervisors. A kiosk at your site shows your name, and whether you are due or clocked in',
       kept: 'Until your account is deleted',
     },
     reference: {
@@ -76,6 +76,7 @@ export default {
     notes_other: '{{count}} notes',
     sessions_one: '1 sign-in',
     sessions_other: '{{count}} sign-ins',
+    pins: 'a kiosk PIN',
     passkeys_one: '1 passkey',
     passkeys_other: '{{count}} passkeys',
   },

@@ -10,7 +10,7 @@ export default {
   kinds: {
     profile: {
       title: 'Perfil',
-      who: 'Tú, los gerentes, los contadores y los supervisores de tus lugares',
+      who: 'Tú, los gerentes, los contadores y los supervisores de tus lugares. Un quiosco de tu lugar muestra tu nombre, y si tienes turno o estás trabajando',
       kept: 'Hasta que se elimine tu cuenta',
     },
     reference: {
@@ -75,6 +75,7 @@ export default {
     notes_other: '{{count}} notas',
     sessions_one: '1 sesión',
     sessions_other: '{{count}} sesiones',
+    pins: 'un PIN de quiosco',
     passkeys_one: '1 llave de acceso',
     passkeys_other: '{{count}} llaves de acceso',
   },

@@ -78,7 +78,7 @@ function effectOf(known, punch, named) {
   if (!punch.queued) checkLive(entry, request, punch);
   if (!entry) return punchWithoutClockIn(known, punch);
   if (isRunning && (punch.unproved || request)) {
-    return {...punchWithRequest(known, punch, entry), entry};
+    return {entry, ...punchWithRequest(known, punch, entry)};
   }
   if (punch.kind === SWITCH && punch.unproved) {
     return {...askForSwitch(known, punch, entry), entry};

@@ -1,5 +1,6 @@
 import {proposedTimes} from '../corrections.js';
 import {seemsForgotten} from '../flags.js';
+import {LIMITS} from '../limits.js';
 import {
   BREAK_START,
   CLOCK_OUT,
@@ -16,6 +17,7 @@ import {chosenJob} from './chosenJob.js';
 import {NOT_APPLIED, PROPOSED, combine, pendingFor} from './effects.js';
 import {punchOpenEntry} from './openEntry.js';
 import {clockInPosition} from './positions.js';
+import {switchPart} from './switching.js';
 
 // At a kiosk anyone can tap anyone's name. So a break, Switch or clock-out that is `unproved`
 // changes no entry: it goes into the entry's request. While that waits, the person's proved punches
@@ -70,8 +72,18 @@ export function askForSwitch(known, punch, entry) {
   const at = wholeSecond(earlier(punch.at, known.now));
   const asked = {at, jobId: changes.jobId, siteId: changes.siteId};
   const before = pendingFor(known, entry)?.proposedSwitches ?? [];
-  const switches = [...before, asked].sort((a, b) => a.at.localeCompare(b.at));
+  const switches = [...before, asked]
+    .sort((a, b) => a.at.localeCompare(b.at))
+    .slice(-LIMITS.breaks.max);
   return {proposal: {switches}, outcome: PROPOSED, recordedAt: at};
+}
+
+/** A proved Switch that leaves nothing to ask for is made as usual, and ends the request. */
+function switchInstead(known, punch, entry) {
+  const effect = switchPart(known, punch, entry);
+  const {ended} = effect;
+  const proposal = {clockOut: ended?.changes.clockOut};
+  return {...effect, ended: ended && {...ended, proposal}};
 }
 
 /** A punch for a running entry, where it or an earlier one is unproved. */
@@ -83,10 +95,15 @@ export function punchWithRequest(known, punch, entry) {
   if (!applies && wrongState(withAskedBreaks(entry, request), kind)) {
     return {raise: ['out_of_order'], outcome: NOT_APPLIED, recordedAt};
   }
+  const times = timesAfter(entry, request, punch, known.now);
+  const asksMore =
+    times.clockOut || request?.proposedBreaks || request?.proposedSwitches;
+  if (kind === SWITCH && !unproved && !asksMore) {
+    return switchInstead(known, punch, entry);
+  }
   let effect = {outcome: PROPOSED, recordedAt};
   if (applies) effect = punchOpenEntry(known, punch, entry);
   if (kind === SWITCH) effect = askForSwitch(known, punch, entry);
-  const times = timesAfter(entry, request, punch, known.now);
   return {...effect, proposal: {...times, ...effect.proposal}};
 }
 

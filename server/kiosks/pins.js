@@ -1,7 +1,12 @@
 import {Buffer} from 'node:buffer';
 import {randomUUID, scrypt, timingSafeEqual} from 'node:crypto';
 import {promisify} from 'node:util';
-import {MINUTE_MS, addMs, msBetween} from '@punchwell/rules/calendar';
+import {
+  MINUTE_MS,
+  SECOND_MS,
+  addMs,
+  msBetween,
+} from '@punchwell/rules/calendar';
 import {PIN_LOCK_MS, PIN_TRIES} from '@punchwell/rules/kiosks';
 import {isLocked} from '@punchwell/rules/lockout';
 import {Refusal} from '@punchwell/rules/refusal';
@@ -43,7 +48,9 @@ export async function savePin(w, {expiresAt = null, ...row}, userChanges) {
 function lockRefusal(lockedUntil, now) {
   const remainingMs = msBetween(now, lockedUntil);
   const minutes = Math.ceil(remainingMs / MINUTE_MS);
-  return new Refusal('pin_locked', {lockedUntil, remainingMs, minutes});
+  const retryAfterSec = Math.ceil(remainingMs / SECOND_MS);
+  const details = {lockedUntil, remainingMs, minutes, retryAfterSec};
+  return new Refusal('pin_locked', details);
 }
 
 /** A try is counted before it is looked at, so tries sent at once get no more. */

@@ -169,6 +169,10 @@ export async function savePunch(w, arrival, {verify, newRequest, logAs}) {
   const effect = combine(applied, await verify?.(applied));
   const {ended, proposal} = effect;
   const entry = await saveEffect(w, effect, {actorId: person.id, user: person});
+  if (ended?.proposal) {
+    const last = await w.tx.get('entries', {id: entry.continuesId});
+    await proposeCorrection(w, last, ended.proposal);
+  }
   if (proposal) {
     const fields = {
       ...newRequest,

@@ -34,6 +34,7 @@ export const summarise = ({store, clock}, userId) =>
         notes: await countNotes(db, userId),
         sessions: await count('sessions', live),
         passkeys: await count('passkeys'),
+        pins: await count('pins'),
       },
       consent: face && {version: face.consentVersion, at: face.consentAt},
       requests: await listOwnRequests(db, userId),

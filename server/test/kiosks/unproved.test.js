@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
+import fc from 'fast-check';
 import {fakeStills} from '../../../dev/face/fakeStills.js';
 import {at, punch, timesOf} from '../clock/support.js';
 import {form, ok, refused, useTestServer} from '../support/index.js';
@@ -75,6 +77,9 @@ test('nobody can cut a colleague’s shift short, and the request that they leav
   await tap('13:00', 'break_start', ASK);
   await tap('14:00', 'break_start', PIN);
   await tap('14:10', 'break_end', PIN);
+  await tap('14:20', 'clock_out', ASK);
+  assert.equal((await tap('14:30', 'switch', PIN)).result, 'recorded');
+  assert.deepEqual([(await entries()).length, await pending()], [2, null]);
   await tap('15:00', 'clock_out', ASK);
   assert.equal((await tap('17:00', 'clock_out', FACE)).todayMin, 440);
   assert.equal(await pending(), null);
@@ -117,6 +122,57 @@ test('a day of asked and proved punches, some from her phone, is exactly that da
       false,
     ],
   );
+});
+
+const DAY = [
+  ['10:00', 'break_start'],
+  ['10:30', 'break_end'],
+  ['12:00', 'break_start'],
+  ['12:20', 'break_end'],
+  ['15:00', 'clock_out'],
+];
+const forEachTap = arbitrary => fc.tuple(...DAY.map(() => arbitrary));
+const forAll = (arbitrary, check) =>
+  fc.assert(fc.asyncProperty(arbitrary, check), {seed: 18, numRuns: 12});
+
+async function assertWorkedTheDay({entries}) {
+  const [{clockOut, breaks}, ...others] = await entries();
+  assert.deepEqual(
+    [clockOut, timesOf(breaks), others],
+    [at('15:00'), [span('10:00', '10:30'), span('12:00', '12:20')], []],
+  );
+}
+
+test('whichever of her queued taps are unproved, approving gives her day', () =>
+  forAll(forEachTap(fc.constantFrom(FACE, {})), async proofs => {
+    const crew = await onShift();
+    setTime('16:00');
+    for (const [i, [time, kind]] of DAY.entries()) {
+      await crew.tablet.deliver(crew.noor, kind, time, proofs[i]);
+    }
+    const request = await crew.pending();
+    if (request) await ok(crew.approve(request));
+    await assertWorkedTheDay(crew);
+  }));
+
+test('whatever others tap under her name, her proved taps alone make her day', () => {
+  const kinds = fc.constantFrom(
+    'break_start',
+    'break_end',
+    'switch',
+    'clock_out',
+  );
+  return forAll(forEachTap(fc.array(kinds, {maxLength: 2})), async forged => {
+    const crew = await onShift();
+    for (const [i, [time, kind]] of DAY.entries()) {
+      server.clock.set(addMs(at(time), -5 * MINUTE_MS));
+      for (const each of forged[i]) {
+        await ok(crew.tablet.punch(crew.noor, each, {queued: true}));
+      }
+      await crew.tap(time, kind, FACE);
+    }
+    await assertWorkedTheDay(crew);
+  });
 });
 
 test('after an unproved clock-out her next shift starts with one tap, and the manager still decides the last', async () => {

@@ -27,6 +27,7 @@ test('the summary has real counts, the consent and past requests', async () => {
     notes: 5,
     sessions: 1,
     passkeys: 1,
+    pins: 1,
   };
   assert.deepEqual(await ok(employee.get('/me/data')), {
     counts,

@@ -46,7 +46,7 @@ test('a manager makes a kiosk for someone with no email, sees it pair, gives a P
   expect(visit.allows).toBe('choose_pin');
   await press('Done');
   await gone(pin);
-  await see(/Last one-time PIN: .*, from Maya Okafor/);
+  await see(/Issued by Maya Okafor/);
 
   await press('Back');
   await press('Kiosks', 'radio');
@@ -75,7 +75,7 @@ test('someone with a phone sets their own PIN', async () => {
   await save('123456');
   await see(/too easy to guess/);
   await save('482913');
-  await see('Chosen');
+  await see('Own PIN chosen');
   const asked = {userId: employee.id, pin: '482913'};
   expect((await kiosk.api.post('/kiosk/visits', asked)).allows).toBe(
     'everything',

@@ -17,10 +17,11 @@ export const REQUEST_ICONS = {
 export const requestIcon = ({kind, type}) =>
   REQUEST_ICONS[kind] ?? LEAVE_ICONS[type];
 
-export const requestTitle = (t, {kind, source, days}) =>
-  days
-    ? leaveTitle(t, days)
-    : t(`timesheets.kinds.${source === 'punches' ? source : kind}`);
+export function requestTitle(t, {kind, source, unproved, days}) {
+  if (days) return leaveTitle(t, days);
+  const ofPunches = unproved ? 'unproved' : 'punches';
+  return t(`timesheets.kinds.${source === 'punches' ? ofPunches : kind}`);
+}
 
 /** A request's date, or the first and last of a range of leave. */
 export const requestDates = (f, {workDate, to = workDate}) =>

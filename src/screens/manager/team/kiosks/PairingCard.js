@@ -25,16 +25,6 @@ export default function PairingCard({kioskId, added}) {
       <Text variant="section" role="heading" aria-level={2}>
         {t('kiosks.pairing.title')}
       </Text>
-      <Consequences
-        lines={[
-          {
-            icon: 'numeric-1-circle-outline',
-            text: t('kiosks.pairing.open', {url: `${url}/app`}),
-          },
-          {icon: 'numeric-2-circle-outline', text: t('kiosks.pairing.choose')},
-          {icon: 'numeric-3-circle-outline', text: t('kiosks.pairing.type')},
-        ]}
-      />
       {works ? (
         <ShownCode
           code={given.code}
@@ -43,6 +33,18 @@ export default function PairingCard({kioskId, added}) {
           })}
         />
       ) : null}
+      <Consequences
+        lines={[
+          {
+            icon: 'numeric-1-circle-outline',
+            text: url
+              ? t('kiosks.pairing.open', {url: `${url}/app`})
+              : t('kiosks.pairing.openApp'),
+          },
+          {icon: 'numeric-2-circle-outline', text: t('kiosks.pairing.choose')},
+          {icon: 'numeric-3-circle-outline', text: t('kiosks.pairing.type')},
+        ]}
+      />
       <Button
         kind={works ? 'link' : 'primary'}
         label={t('kiosks.pairing.renew')}
