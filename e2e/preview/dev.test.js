@@ -116,6 +116,24 @@ test('npm run dev takes a newcomer from no database to clocked in', async t => {
     await button('Clock Out').waitFor();
   });
 
+  await t.test(
+    'one click opens a demo kiosk, and a login leaves it',
+    async () => {
+      const tab = await context.newPage();
+      await tab.goto(url);
+      await tab.getByRole('button', {name: 'Open a demo kiosk'}).click();
+      const kiosk = tab.frameLocator('#app');
+      await kiosk.getByRole('button', {name: /^Rosa Quintero/}).click();
+      await kiosk.getByText(/^Entrada: /).waitFor();
+      await tab.getByText(/Every PIN is \d{6}/).waitFor();
+
+      await tab.getByRole('button', {name: 'Panel'}).click();
+      await tab.getByRole('button', {name: login('manager').name}).click();
+      await kiosk.getByRole('tab', {name: /Settings/}).waitFor();
+      await tab.close();
+    },
+  );
+
   await t.test('a reset brings back the demo as it began', async () => {
     page.once('dialog', dialog => dialog.accept());
     await page.getByRole('button', {name: 'Reset the demo'}).click();

@@ -14,8 +14,8 @@ async function refreshKiosk(device, pairing) {
   const {held: door, release} = holdDoor({device, pairing});
   try {
     await door.ready;
-    await door.services.punches.sendNow();
     await door.services.sync.now();
+    await door.services.punches.sendNow();
   } finally {
     await release();
   }
@@ -24,7 +24,7 @@ async function refreshKiosk(device, pairing) {
 /**
  * What a closed app does when the phone wakes it: for each employer, it sends the waiting punches,
  * syncs, and renews the reminders. It works through the open app's runtimes if there are any. Those
- * read a position only in the foreground. A kiosk sends its punches, and checks in.
+ * read a position only in the foreground. A kiosk checks in, and sends its punches.
  */
 export async function refreshInBackground(parts) {
   const pairing = await readPairing(parts.device, parts.apiUrl);

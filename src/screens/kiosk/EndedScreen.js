@@ -2,40 +2,18 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
-import ListRow from '@components/cards/ListRow';
-import RowGroup from '@components/cards/RowGroup';
 import Verdict from '@components/feedback/Verdict';
 import Screen from '@components/layout/Screen';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import useAction from '@hooks/useAction';
-import useFormats from '@hooks/useFormats';
 import {useKioskGate} from '@providers/KioskGate';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectKioskEnding, selectKioskUnsent} from '@redux/kioskSelectors';
 import {REFUSED} from '@redux/slices/punches';
-import {PUNCH_LOOKS} from '@screens/employee/home/punchLooks';
-import {joinFacts} from '@utils/wording';
 import PairingForm from './PairingForm';
+import UnsentList from './UnsentList';
 
 const VERDICT = {flexGrow: 0, paddingVertical: 24};
-
-function UnsentList({punches}) {
-  const {t} = useTranslation();
-  const f = useFormats();
-  const people = useSelector(state => state.kiosk.people);
-  return (
-    <RowGroup title={t('kiosk.ended.unsent', {count: punches.length})}>
-      {punches.map(({clientId, userId, kind, at}) => (
-        <ListRow
-          key={clientId}
-          {...PUNCH_LOOKS[kind]}
-          label={f.name(people[userId])}
-          detail={joinFacts(t(`clock.punch.${kind}`), f.dayTime(at))}
-        />
-      ))}
-    </RowGroup>
-  );
-}
 
 function ClearButton({count}) {
   const {t} = useTranslation();

@@ -43,11 +43,10 @@ export default function useTurn() {
     show(null);
   }
 
-  /** Says whether it could: a step that was left meanwhile, or already moved on, goes nowhere. */
+  /** A step that was left meanwhile goes nowhere, but whoever left it is told if their punch failed. */
   function go(next) {
-    if (key !== latestKey.current) return false;
-    show({userId: turn.userId, ...next});
-    return true;
+    if (key === latestKey.current) show({userId: turn.userId, ...next});
+    else if (next.wasSent) toast.error(t('kiosk.missed.title'));
   }
 
   function begin(first, locale) {

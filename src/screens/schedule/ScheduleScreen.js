@@ -17,7 +17,7 @@ import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectMyShifts} from '@redux/scheduleSelectors';
-import {selectOrg} from '@redux/selectors';
+import {selectAtKiosk, selectOrg} from '@redux/selectors';
 import {selectMyRequests} from '@redux/timesheetSelectors';
 import useLeaveChoices from '@screens/timesheets/leave/useLeaveChoices';
 import ShiftDay from './ShiftDay';
@@ -53,6 +53,7 @@ export default function ScheduleScreen({navigation: {navigate}}) {
   const {t} = useTranslation();
   const f = useFormats();
   const {sync} = useServices();
+  const atKiosk = useSelector(selectAtKiosk);
   const styles = useStyles();
   const now = useNow();
   const org = useSelector(selectOrg);
@@ -74,7 +75,7 @@ export default function ScheduleScreen({navigation: {navigate}}) {
         : setChosenDate(date);
     return (
       <View style={styles.item}>
-        {index === 0 ? <ReminderNotice /> : null}
+        {index === 0 && !atKiosk ? <ReminderNotice /> : null}
         {index === 0 || days[index - 1][0] < week.from ? (
           <WeekTitle
             week={week}

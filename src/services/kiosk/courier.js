@@ -33,9 +33,9 @@ export function createKioskCourier(parts, userId) {
   async function sendPunch(item, {queued}) {
     const {clientId} = item;
     const call = {path: '/kiosk/punches', body: bodyOf(item, queued)};
-    const answer = await post(call, 'result').catch(async error => {
-      // They have been deleted, or had left by then. No manager could use it, and it is their data.
-      if (error.code === 'not_at_kiosk') await outbox.remove(clientId);
+    const answer = await post(call, 'result').catch(error => {
+      // If that is because they were erased, a check-in says so, and their punches go.
+      if (error.code === 'not_at_kiosk') services.sync.now();
       throw error;
     });
     const {receipt, person, ...outcome} = answer;

@@ -41,12 +41,14 @@ export function createKioskPunches(runtime) {
     const {outbox, queue, courier, clockWatch} = parts;
     const {kind, at} = punch;
     const clientId = uuid.v4();
-    const {entryId} = selectKioskPerson(store.getState(), userId) ?? {};
+    const {name, entryId} = selectKioskPerson(store.getState(), userId) ?? {};
     const item = await writePunch(
       parts,
       {
         ...punch,
         clientId,
+        // For a punch that is refused, after its person has left the list.
+        name,
         ...(kind !== CLOCK_IN && entryId && {entryId}),
         ...(pin && {sealedPin: seal(pin, {userId, clientId, kind, at})}),
         fix: services.position.fix(),
@@ -109,6 +111,15 @@ export function createKioskPunches(runtime) {
         ? [await outboxes.of(userId)]
         : (outboxes?.all() ?? []);
       await Promise.all(wanted.map(sendNow));
+    },
+
+    /** Drops these punches, if they are still refused. One that is queued can't be dropped. */
+    async discard(items) {
+      for (const {userId, clientId} of items) {
+        const {outbox} = await outboxes.of(userId);
+        if (outbox.find(clientId)?.status === REFUSED)
+          await outbox.remove(clientId);
+      }
     },
 
     /** Drops what an erasure made `at` covers. Punches outlast all but that of the account. */

@@ -215,6 +215,12 @@ test('a PIN opens their hours and requests, even a manager’s no more, and noth
     payFrom: '2027-05-31',
   });
   await world.addEntry(manager, ana, shift(1, '09:00', '18:00'));
+  await manager.api.post('/shifts', {
+    userId: ana.id,
+    siteId: site.id,
+    start: at(11, '09:00'),
+    end: at(11, '17:00'),
+  });
   await manager.api.patch(`/people/${manager.id}`, {siteIds: [site.id]});
   await manager.api.put('/me/pin', {pin: '592817'});
   await world.addEntry(
@@ -232,6 +238,9 @@ test('a PIN opens their hours and requests, even a manager’s no more, and noth
   await press(/^Are your hours right/);
   await press('Confirm');
   await see('You confirmed these hours on 9 Jun.');
+  await press('Back');
+  await press('My schedule');
+  await see(/^9:00\sAM – 5:00\sPM/);
   await press('Back');
   await press('Ask for a sick day');
   await fill('Paid hours', '6');
@@ -345,6 +354,30 @@ test('a screen that is left alone, put away or backed out of returns to the list
   await goBack();
   await see(LIST);
   jest.restoreAllMocks();
+});
+
+test('a punch that was tapped after a deactivation is shown until a manager has noted it', async () => {
+  const {manager, kiosk, crew} = await createCrew(world, {
+    ...ANA,
+    faceCheck: false,
+  });
+  const [ana] = crew;
+  const tablet = await showKiosk(kiosk);
+  await tablet.goOffline();
+  await manager.api.patch(`/people/${ana.id}`, {active: false});
+  await world.advance({hours: 1});
+  await choose(ana);
+  await typePin(ana.ownPin);
+  await press('Done');
+  await tablet.goOnline();
+
+  await see('Nobody works here yet');
+  await press('See which');
+  await see('Ana Sol');
+  await press('A manager has noted these times', 'checkbox');
+  await press('Remove');
+  await gone('1 punch wasn’t accepted');
+  expect(JSON.stringify(tablet.disk)).not.toContain('Ana Sol');
 });
 
 test('an ended kiosk shows what it can no longer deliver, until it is cleared', async () => {

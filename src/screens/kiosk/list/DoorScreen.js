@@ -23,6 +23,7 @@ import Settling from '../Settling';
 import {firstStep} from '../turn/steps';
 import DoorHeader from './DoorHeader';
 import PeopleGrid from './PeopleGrid';
+import RefusedNotice from './RefusedNotice';
 
 const MOST_WITHOUT_SEARCH = 12;
 // Narrower or lower than this, the kiosk is a phone.
@@ -134,6 +135,7 @@ function List({onBegin}) {
         <LanguageButton style={styles.language} />
       </DoorHeader>
       <Strip />
+      <RefusedNotice />
       <PeopleGrid
         people={search(people, query, ({name}) => name)}
         onChoose={choose}

@@ -25,13 +25,9 @@ export default memo(function PersonTile({person, now, onChoose}) {
   const shift =
     !chip && person.shifts.find(each => isDue({shifts: [each]}, now));
   const times = shift && f.timeRange(shift.start, shift.end);
-  const detail = chip?.label ?? times;
 
   return (
-    <Card
-      aria-label={detail ? `${person.name}, ${detail}` : person.name}
-      onPress={() => onChoose(person.id)}
-      style={styles.tile}>
+    <Card onPress={() => onChoose(person.id)} style={styles.tile}>
       <Avatar user={person} size={52} />
       <View style={styles.texts}>
         <Text variant="title">{person.name}</Text>

@@ -6,6 +6,8 @@ import {WRONG_STATES} from '@services/punches/live';
 // A turn at the door is always at one `step`, which Turn.js draws. Those that lead to a punch
 // carry it as `punch`, with the time at which it was first tapped.
 
+const SEND_BEFORE_VISIT_MS = 3000;
+
 export const missed = (punch, refusal) => ({step: 'missed', punch, refusal});
 
 /** Their PIN, or why they can't use one. A one-time PIN only opens their first use. */
@@ -57,7 +59,8 @@ export async function stepAfter({services}, userId, punch, {ask, ...proof}) {
     );
     return {step: 'result', punch, outcome, wasAsked: Boolean(ask)};
   } catch (refusal) {
-    if (!WRONG_STATES.includes(refusal.code)) return missed(punch, refusal);
+    if (!WRONG_STATES.includes(refusal.code))
+      return {...missed(punch, refusal), wasSent: true};
     // They have punched somewhere else since the list was fetched.
     await services.sync.now();
     return {step: 'actions', refusal};
@@ -68,7 +71,11 @@ export async function stepAfter({services}, userId, punch, {ask, ...proof}) {
 export async function visitStep({services}, {user, allows}, punch) {
   services.language.speak(user.locale);
   if (allows === 'choose_pin') return {step: 'setUp', user, punch};
-  await services.punches.sendNow(user.id);
+  // Their hours should include what they have just tapped, if that can be sent quickly.
+  await Promise.race([
+    services.punches.sendNow(user.id),
+    new Promise(resolve => setTimeout(resolve, SEND_BEFORE_VISIT_MS)),
+  ]);
   return {step: 'visit', user, allows, runtime: await services.visits.enter()};
 }
 

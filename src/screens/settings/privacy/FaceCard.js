@@ -56,7 +56,8 @@ export default function FaceCard({me: {enrolledAt, faceCheck, active}}) {
           </Text>
         </View>
       </Row>
-      {enrolledAt && error && !photo ? (
+      {/* Someone who enrolled at a kiosk has no photo. */}
+      {enrolledAt && error && error.code !== 'not_found' && !photo ? (
         <Text variant="caption" color="secondary">
           {t('privacy.face.notLoaded')}
         </Text>
