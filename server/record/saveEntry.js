@@ -25,7 +25,7 @@ import {dropPosition} from './livePosition.js';
 import {flagsAfterOwnEdit} from './ownEdits.js';
 import {followProvisional} from './provisional.js';
 import {restatePerson} from './restate.js';
-import {effectOnNextPart} from './switches.js';
+import {cutAgain, effectOnNextPart} from './switches.js';
 
 /** An entry before its first punch. */
 export const blankEntry = () => ({
@@ -109,7 +109,10 @@ export async function saveEntry(w, stored, changes, options) {
   const before = isSeen
     ? withTimeFlags(stored, w.now)
     : (stored ?? blankEntry());
-  const entry = withChanges(before, changes);
+  const asked = withChanges(before, changes);
+  // A receipt's times are put back as they were.
+  const cut = cause === 'restore' ? null : await cutAgain(w, before, asked);
+  const entry = {...asked, ...cut?.changes};
   if (!stored && changes.jobId === undefined) {
     entry.jobId = await jobOfNewEntry(w, entry, options.user);
   }
@@ -120,9 +123,11 @@ export async function saveEntry(w, stored, changes, options) {
     options,
     await leaveFlagAfter(w, before, entry),
   );
+  // Nobody chose the end that a new cut gives, so it settles no flag.
+  const decided = {...entry, clockOut: asked.clockOut};
   Object.assign(
     entry,
-    flagsAfter(before, entry, {raise, lower, cause, now: w.now}),
+    flagsAfter(before, decided, {raise, lower, cause, now: w.now}),
   );
   if (isDeepStrictEqual(entry, {...before})) return stored;
   if (EDITS.includes(cause)) {
@@ -152,7 +157,7 @@ export async function saveEntry(w, stored, changes, options) {
   if (isOnTheClock(stored) && !isOnTheClock(saved) && !options.staysOnClock) {
     await dropPosition(w, saved.userId);
   }
-  const next = await effectOnNextPart(w, before, saved, cause);
+  const next = await effectOnNextPart(w, before, saved, {cause, cut});
   if (next) {
     const {raise, lower} = next;
     await saveEntry(w, next.entry, next.changes, {

@@ -1,6 +1,9 @@
+import {isDeepStrictEqual} from 'node:util';
 import {HOLD_FLAGS, SHIFT_FLAGS} from '@punchwell/rules/flags';
 import {followsOn} from '@punchwell/rules/hours/pieces';
+import {policyOn, workDateOf} from '@punchwell/rules/payRules';
 import {isProvisional} from '@punchwell/rules/provisional';
+import {cutOf} from '@punchwell/rules/punch/cut';
 import {combine, withStanding} from '@punchwell/rules/punch/effects';
 import {movedSwitches, shiftStart} from '@punchwell/rules/switches';
 import {overlapping} from './entries.js';
@@ -35,21 +38,53 @@ function lateProof(before, saved) {
     : null;
 }
 
+const nextPart = (tx, {id}) =>
+  tx.get('entries', {continuesId: id, standing: {not: 'void'}});
+
+/**
+ * A new start or new breaks leave a part with odd seconds, which rounding would cost the shift. So
+ * the Switch that ended it is cut again. Answers with the `changes` to it and to the `next`, or null.
+ */
+export async function cutAgain(w, before, after) {
+  const {clockOut, standing, userId} = after;
+  const isReshaped =
+    after.clockIn !== before.clockIn ||
+    !isDeepStrictEqual(after.breaks, before.breaks);
+  const keepsEnd = clockOut && clockOut === before.clockOut;
+  if (!keepsEnd || !isReshaped || standing === 'void') return null;
+  const next = await nextPart(w.tx, after);
+  // A provisional part's request names its start.
+  if (next?.clockIn !== clockOut || isProvisional(next)) return null;
+
+  const org = await w.org();
+  const person = await w.tx.get('users', {id: userId});
+  const policy = policyOn(org, person, workDateOf(org, shiftStart(after)));
+  const {at, kept, moved} = cutOf(after, clockOut, policy);
+  return {
+    changes: {clockOut: at, breaks: kept},
+    next: {clockIn: at, breaks: [...moved, ...next.breaks]},
+  };
+}
+
 const SHAPING = ['clockIn', 'firstClockIn', 'clockOut', 'standing'];
 
-/** The `{entry, changes, raise, lower}` that a save brings to the part that follows it, or null. */
-export async function effectOnNextPart({tx}, before, saved, cause) {
+/**
+ * The `{entry, changes, raise, lower}` that a save brings to the part that follows it, or null.
+ * `cut` is what `cutAgain` gave.
+ */
+export async function effectOnNextPart({tx}, before, saved, {cause, cut}) {
   if (!before.clockOut) return null;
   const proof =
     ['punch', 'restore', 'switch'].includes(cause) && lateProof(before, saved);
-  if (!proof && SHAPING.every(name => before[name] === saved[name]))
+  if (!proof && !cut && SHAPING.every(name => before[name] === saved[name]))
     return null;
-  const entry = await tx.get('entries', {
-    continuesId: saved.id,
-    standing: {not: 'void'},
-  });
+  const entry = await nextPart(tx, saved);
   if (!entry) return null;
-  const effect = combine({entry}, joinEffect(saved, entry), proof);
+  const effect = combine(
+    {entry, changes: cut?.next},
+    joinEffect(saved, {...entry, ...cut?.next}),
+    proof,
+  );
   if (!effect.lower.includes('no_clock_in')) return effect;
   const entries = await tx.list('entries', overlapping(entry));
   return withStanding({entries}, entry, effect);

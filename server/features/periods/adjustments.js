@@ -13,6 +13,7 @@ function lastChangeIn(audit) {
     row => row.version === version && row.newValue === 'void',
   );
   if (isVoided) return {cause: 'voided', auditId};
+  if (cause === 'switch') return {cause: 'knock_on', auditId};
   return {cause: version === 1 && cause === 'edit' ? 'added' : cause, auditId};
 }
 

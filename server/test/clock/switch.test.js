@@ -38,6 +38,41 @@ test('three sites in one day share its 10 hours, and each journey stays with the
   ]);
 });
 
+test('a change to an earlier part costs the shift no minute in rounding, and settles none of its flags', async () => {
+  const {live, edit, sendSwitch, queued, entries, record} = await setUp();
+  const first = await live('in', '09:00:20');
+  server.clock.set(at('12:41'));
+  const second = await ok(
+    sendSwitch(first.id, {...queued('12:40:55'), ...AWAY}),
+  );
+  await live(
+    'out',
+    '17:00',
+    await live('switch', '15:00:30', second, AT_DEPOT),
+  );
+
+  await edit(first, {clockIn: at('08:30')});
+  assert.deepEqual(await record(), [
+    '08:30-12:40 counted 250',
+    '12:40-15:00 counted 140 outside_site',
+    '15:00-17:00 counted 120',
+  ]);
+
+  // The last whole minute now ends before this break, which goes to the next part.
+  const rest = {start: at('12:10:20'), end: at('12:39:50')};
+  await edit(first, {breaks: [rest]});
+  const parts = await entries();
+  assert.deepEqual(
+    parts.map(each => [each.clockIn, timesOf(each.breaks), each.workedMin]),
+    [
+      [at('08:30'), [], 220],
+      [at('12:10'), timesOf([rest]), 140],
+      [at('14:59:30'), [], 120],
+    ],
+  );
+  assert.equal(parts[2].firstClockIn, at('08:30'));
+});
+
 test('a live Switch is refused off site, to a job that is retired, foreign or not theirs, and after the shift', async () => {
   const {live, sendSwitch, manager, jobs, addJob, record} = await setUp();
   const foreign = (await setUp()).jobs.host;
@@ -213,10 +248,10 @@ for (const order of [
     const {sendSwitch, queued, deliver, jobs, entries} = await setUp();
     server.clock.set(at('17:00'));
     const send = {
-      in: () => deliver('in', '09:00', {clientId: 'in'}),
+      in: () => deliver('in', '08:59:40', {clientId: 'in'}),
       switch: () =>
         ok(sendSwitch('in', {...queued('12:00'), clientId: 'switch'})),
-      out: () => deliver('out', '17:00', {entry: 'switch'}),
+      out: () => deliver('out', '16:59:40', {entry: 'switch'}),
     };
     for (const kind of order.split(' ')) await send[kind]();
 
@@ -229,7 +264,7 @@ for (const order of [
       ]),
       [
         ['counted', 180, jobs.server.id, null],
-        ['counted', 300, jobs.host.id, at('09:00')],
+        ['counted', 300, jobs.host.id, at('08:59:40')],
       ],
     );
   });
