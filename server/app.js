@@ -7,9 +7,7 @@ import authRoutes from './features/auth/routes.js';
 import clockRoutes from './features/clock/routes.js';
 import kioskRoutes from './features/kiosks/routes.js';
 import leaveRoutes from './features/leave/routes.js';
-import sickDayRoutes, {
-  addSickDaysToAnswers,
-} from './features/leave/sickDays.js';
+import sickDayRoutes from './features/leave/sickDays.js';
 import jobRoutes from './features/jobs/routes.js';
 import joinRoutes from './features/join/routes.js';
 import liveRoutes from './features/live/routes.js';
@@ -95,7 +93,6 @@ export function buildServer({
 
   guardRoutes(app, ctx);
   hideFieldsInAnswers(app, ctx);
-  addSickDaysToAnswers(app, ctx);
   collectRoutes(app);
   FEATURES.forEach(feature => app.register(feature, {ctx}));
 

@@ -6,6 +6,9 @@ import {listPublishedShifts} from './publishedShifts.js';
 /** The `where` for the days of leave that show in totals and files. */
 export const TAKEN = {status: 'approved', portion: ['whole', 'part']};
 
+/** The `where` for the days of leave that the API also shows as "sick days". */
+export const SICK_DAYS = {type: 'sick', portion: 'whole'};
+
 async function recordWith(w, entry) {
   const {id, userId, workDate} = entry;
   const org = await w.org();

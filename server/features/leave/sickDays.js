@@ -1,29 +1,25 @@
-import {isSickDay} from '@punchwell/rules/leave';
 import {LIMITS} from '@punchwell/rules/limits';
 import {Refusal} from '@punchwell/rules/refusal';
-import {askedFor, find, visibleTo} from '../../access/scope.js';
-import {pageOf, whole} from '../../http/responses.js';
+import {find, visibleTo} from '../../access/scope.js';
+import {pageOf} from '../../http/responses.js';
 import {
   boolean,
   clientId,
   date,
-  id,
   idParams,
-  list,
   object,
   oneOf,
   pageQuery,
   text,
 } from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
-import {within} from '../../record/entries.js';
+import {SICK_DAYS} from '../../record/leave.js';
 import {listPage} from '../../record/lists.js';
 import {addLeave} from './adding.js';
 import {cancelLeave, decideLeave, withdrawLeave} from './decisions.js';
 
 // The API's "sick days" are a view of leave: its whole days of the type `sick`, one at a time.
 
-const SICK_DAYS = {type: 'sick', portion: 'whole'};
 const REFUSED_AS = {
   leave_overlap: ['sick_day_exists', {field: 'date'}],
   leave_worked: ['sick_day_worked', {field: 'date'}],
@@ -126,61 +122,4 @@ export default async function sickDayRoutes(app, {ctx}) {
     },
     request => change(cancelLeave, request, request.body.reason),
   );
-}
-
-const withFields = (schema, fields) => ({
-  ...schema,
-  properties: {...schema.properties, ...fields},
-  required: [...new Set([...schema.required, ...Object.keys(fields)])],
-});
-
-/** For each other route that answers with `sickDays`, how its schema and its answer gain them. */
-const ADDITIONS = {
-  '/sync': {
-    schema: page =>
-      withFields(page, {
-        changes: withFields(page.properties.changes, {
-          sickDays: list(SHAPES.leave),
-        }),
-        deleted: withFields(page.properties.deleted, {sickDays: list(id)}),
-      }),
-    answer({changes, deleted, ...page}) {
-      const sick = changes.leave.filter(({type}) => type === 'sick');
-      // An approver may turn a whole day into part of one, which takes it out of the view.
-      const gone = sick.filter(day => !isSickDay(day)).map(day => day.id);
-      return {
-        ...page,
-        changes: {...changes, sickDays: sick.filter(isSickDay)},
-        deleted: {...deleted, sickDays: gone},
-      };
-    },
-  },
-
-  '/timesheets/outstanding': {
-    schema: counts => withFields(counts, {sickDays: whole}),
-    answer: async (counts, {user, query}, {store}) => ({
-      ...counts,
-      sickDays: await store.count('leave', {
-        ...askedFor(user, 'leave', query),
-        ...SICK_DAYS,
-        date: within(query),
-        status: 'pending',
-      }),
-    }),
-  },
-};
-
-export function addSickDaysToAnswers(app, ctx) {
-  app.addHook('onRoute', route => {
-    const {method, url, schema, handler} = route;
-    const addition = method === 'GET' && ADDITIONS[url];
-    if (!addition) return;
-    const {response} = schema;
-    route.schema = {
-      ...schema,
-      response: {...response, 200: addition.schema(response[200])},
-    };
-    route.handler = async (request, reply) =>
-      addition.answer(await handler(request, reply), request, ctx);
-  });
 }

@@ -1,3 +1,4 @@
+import {isSickDay} from '@punchwell/rules/leave';
 import {SYNCED_KINDS, neededRecords} from '@punchwell/rules/records';
 import {groupBy} from '@punchwell/rules/totals';
 import {visibleTo} from '../../access/scope.js';
@@ -7,7 +8,21 @@ export const PAGE_ROWS = 500;
 const listPerKind = () =>
   Object.fromEntries(SYNCED_KINDS.map(kind => [kind, []]));
 
-export const EMPTY_PAGE = {changes: listPerKind(), deleted: listPerKind()};
+/** Adds the view of leave that has only its whole sick days. */
+function withSickDays({changes, deleted}) {
+  const sick = changes.leave.filter(({type}) => type === 'sick');
+  // An approver may turn a whole day into part of one, which takes it out of the view.
+  const gone = sick.filter(day => !isSickDay(day)).map(({id}) => id);
+  return {
+    changes: {...changes, sickDays: sick.filter(isSickDay)},
+    deleted: {...deleted, sickDays: gone},
+  };
+}
+
+export const EMPTY_PAGE = withSickDays({
+  changes: listPerKind(),
+  deleted: listPerKind(),
+});
 
 /** Up to a page of rows by table, and where the `next` page starts if this one is full. */
 async function readRows(tx, steps, start = {step: 0}) {
@@ -63,5 +78,6 @@ export async function readPage(tx, actor, steps, start) {
   const {rows, next} = await readRows(tx, steps, start);
   const {syncDeletions, ...changes} = rows;
   await addNeeded(tx, actor, changes);
-  return {changes, deleted: await deletedFor(tx, actor, syncDeletions), next};
+  const deleted = await deletedFor(tx, actor, syncDeletions);
+  return {...withSickDays({changes, deleted}), next};
 }

@@ -14,9 +14,10 @@ import {SHAPES} from '../../http/shapes.js';
 import {forgetOldRevisions, sync} from './sync.js';
 
 const listsByKind = itemOf =>
-  object(
-    Object.fromEntries(SYNCED_KINDS.map(kind => [kind, list(itemOf(kind))])),
-  );
+  object({
+    ...Object.fromEntries(SYNCED_KINDS.map(kind => [kind, list(itemOf(kind))])),
+    sickDays: list(itemOf('leave')),
+  });
 
 const page = object(
   {

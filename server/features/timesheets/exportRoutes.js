@@ -14,6 +14,7 @@ const outstanding = object({
   held: whole,
   corrections: whole,
   leave: whole,
+  sickDays: whole,
 });
 
 export default async function exportRoutes(app, {ctx}) {

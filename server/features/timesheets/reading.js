@@ -1,7 +1,7 @@
 import {byAuditOrder} from '@punchwell/rules/audit';
 import {withTimeFlags} from '@punchwell/rules/flags';
 import {RECORDS} from '@punchwell/rules/records';
-import {countPendingLeave} from '../../record/leave.js';
+import {SICK_DAYS, countPendingLeave} from '../../record/leave.js';
 import {listPage} from '../../record/lists.js';
 import {askedFor, checkRangeQuery, findVisible} from '../../access/scope.js';
 import {within} from '../../record/entries.js';
@@ -60,6 +60,11 @@ export async function outstandingIn({store, clock}, caller, query) {
         status: 'pending',
       }),
       leave: await countPendingLeave(db, inRange('leave')),
+      sickDays: await db.count('leave', {
+        ...inRange('leave'),
+        ...SICK_DAYS,
+        status: 'pending',
+      }),
     };
   });
 }
