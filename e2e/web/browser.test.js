@@ -114,6 +114,31 @@ test('a new tab asks before it takes over from typed text', async () => {
   await first.see('Punchwell is open in another tab');
 });
 
+test('two employers take turns in a browser, and one sign-out leaves neither', async () => {
+  const cafe = await site.createTeam(NO_FACE);
+  const depot = await site.createTeam({...NO_FACE, org: {name: 'Dock Depot'}});
+  const tab = await openAs(cafe.employee);
+  const before = Object.keys(await tab.stored()).filter(name =>
+    /^(turn|cache) /.test(name),
+  );
+  await tab.tap('Settings');
+  await tab.tap('Employers');
+  await tab.tap('Add an employer');
+  await tab.signIn(depot.employee.email);
+  await tab.open('/app');
+  await tab.see('Dock Depot');
+  await tab.tap('Switch employer');
+  await tab.tap(/Juniper Kitchen/);
+  await tab.tap('Switch employer');
+  await tab.tap(/Dock Depot/);
+  await tab.see('Clock In');
+
+  await signOut(tab);
+  await eventually(async () =>
+    assert.deepEqual(Object.keys(await tab.stored()), before),
+  );
+});
+
 test('signing out leaves nothing but unsent punches, which the next person doesn’t see', async () => {
   const team = await site.createTeam(NO_FACE);
   const {manager, employee} = team;

@@ -10,7 +10,7 @@ import {selectWaitingPunches} from '@redux/punchSelectors';
 export default function SignOutRow() {
   const {t} = useTranslation();
   const {session} = useServices();
-  const {showing, runtimes} = useEmployers();
+  const {showing, runtimes, leaveBrowser} = useEmployers();
   const others = runtimes().filter(runtime => runtime !== showing.runtime);
   // A computer may be shared, so nobody stays signed in to it.
   const leavesAll = Boolean(usePage());
@@ -20,11 +20,6 @@ export default function SignOutRow() {
     ...alsoLeaving.map(({store}) => selectWaitingPunches(store.getState())),
   ].flat().length;
   const [open, setOpen] = useState(false);
-
-  async function signOut() {
-    for (const {services} of alsoLeaving) await services.session.signOut();
-    await session.signOut();
-  }
 
   return (
     <>
@@ -42,7 +37,7 @@ export default function SignOutRow() {
         title={t('settings.signOut.title')}
         text={t('settings.signOut.text')}
         confirmLabel={t('settings.signOut.confirm')}
-        onConfirm={signOut}>
+        onConfirm={leavesAll ? leaveBrowser : session.signOut}>
         {others.length > 0 ? (
           <Notice text={t(`employers.signOut.${leavesAll ? 'all' : 'one'}`)} />
         ) : null}

@@ -228,6 +228,15 @@ export function createEmployers({device, preset = null, after}) {
     /** Shows Sign In for a server that the person has agreed to before. */
     signInAt,
 
+    /** Signs out of each without waiting for a server. Nothing stays but unsent punches, not even the list. */
+    async leaveBrowser() {
+      const others = signedIn().filter(({id}) => id !== showingId);
+      for (const {runtime} of [...others, find(showingId)]) {
+        await runtime.services.session.signOut();
+      }
+      await show(FIRST);
+    },
+
     /** Has the screens ask about the server at `url`. It is sent nothing until `connect`. */
     offer,
     decline: () => offer(null),

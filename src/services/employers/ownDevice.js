@@ -79,6 +79,7 @@ export function ownDevice(device, {id, url, isPreset, isShowing, reminders}) {
     keychain: id === FIRST ? device.keychain : device.keychain.of(id),
     photos: withOwn(device.photos, {
       ...ownPhotos(device.photos, id),
+      ...(!url && {fromServer: () => Promise.reject(new Refusal('offline'))}),
       clearCache: ifShowing(() => device.photos.clearCache()),
     }),
     share: withOwn(device.share, {
