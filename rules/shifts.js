@@ -2,6 +2,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   addDays,
+  addMs,
   daysBetween,
   msAtLocal,
   msBetween,
@@ -21,6 +22,12 @@ const startOfWorkDate = (org, date) =>
 export const startsWithin = (org, {from, to}) => ({
   gte: startOfWorkDate(org, from),
   lt: startOfWorkDate(org, addDays(to, 1)),
+});
+
+/** The shifts that end after an instant. Their bounded `start` lets an index skip the years before. */
+export const endingAfter = instant => ({
+  start: {gt: addMs(instant, -LIMITS.shiftHours.max * HOUR_MS)},
+  end: {gt: instant},
 });
 
 export const shiftsByDate = (org, shifts) =>

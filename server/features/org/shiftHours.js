@@ -2,7 +2,7 @@ import {DAY_MS, addMs} from '@punchwell/rules/calendar';
 import {rulesOn, workDateOf} from '@punchwell/rules/payRules';
 import {atSameHours} from '@punchwell/rules/planning';
 import {Refusal} from '@punchwell/rules/refusal';
-import {zoneOfShift} from '@punchwell/rules/shifts';
+import {endingAfter, zoneOfShift} from '@punchwell/rules/shifts';
 import {saveShifts} from '../../record/saveShifts.js';
 
 const zonesOf = org => [...org.pastRules, org].map(({timeZone}) => timeZone);
@@ -28,7 +28,7 @@ export async function keepShiftHours(w, oldOrg, actorId) {
   // No two zones are two days apart, so no earlier shift can be in the way.
   const shifts = await w.tx.list(
     'shifts',
-    {orgId: org.id, end: {gt: addMs(w.now, -2 * DAY_MS)}},
+    {orgId: org.id, ...endingAfter(addMs(w.now, -2 * DAY_MS))},
     {orderBy: ['start']},
   );
   const moves = shift =>

@@ -8,8 +8,9 @@ import {
 import {LIMITS} from '@punchwell/rules/limits';
 import {atSameHours, obstacleTo, overlap} from '@punchwell/rules/planning';
 import {Refusal} from '@punchwell/rules/refusal';
-import {shiftProblem, startsWithin} from '@punchwell/rules/shifts';
+import {endingAfter, shiftProblem, startsWithin} from '@punchwell/rules/shifts';
 import {groupByPerson} from '@punchwell/rules/totals';
+import {and} from '../../store/where.js';
 import {newShift, saveShifts} from '../../record/saveShifts.js';
 import {readTeam, selectShifts, skipping} from './selection.js';
 
@@ -27,7 +28,23 @@ function checkWeeks({from, to}, now) {
 /** Every shift that a copy into the week could overlap. */
 function shiftsNear({tx, orgId}, {gte, lt}) {
   const lastEnd = addMs(lt, LIMITS.shiftHours.max * HOUR_MS + DAY_MS);
-  return tx.list('shifts', {orgId, end: {gt: gte}, start: {lt: lastEnd}});
+  return tx.list(
+    'shifts',
+    and({orgId, start: {lt: lastEnd}}, endingAfter(gte)),
+    {
+      columns: ['userId', 'siteId', 'start', 'end', 'copiedFrom'],
+    },
+  );
+}
+
+/** `atSameHours`, worked out once for all the shifts that share their times. */
+function createMover(org, days) {
+  const known = new Map();
+  return shift => {
+    const key = shift.start + shift.end;
+    if (!known.has(key)) known.set(key, atSameHours(shift, org, days));
+    return known.get(key);
+  };
 }
 
 const isSame = (a, b) =>
@@ -38,7 +55,7 @@ export const copyWeek = (ctx, caller, asked) =>
   ctx.write(caller.orgId, async w => {
     checkWeeks(asked, w.now);
     const org = await w.org();
-    const days = daysBetween(asked.from, asked.to);
+    const timesOf = createMover(org, daysBetween(asked.from, asked.to));
     const target = startsWithin(org, weekFrom(asked.to));
     const {shifts: originals, users} = await selectShifts(w, caller, asked, {
       start: startsWithin(org, weekFrom(asked.from)),
@@ -76,7 +93,7 @@ export const copyWeek = (ctx, caller, asked) =>
         siteId,
         jobId,
         note,
-        ...atSameHours(original, org, days),
+        ...timesOf(original),
         draft: true,
         copiedFrom: id,
       });

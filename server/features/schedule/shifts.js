@@ -2,7 +2,7 @@ import {wallClock} from '@punchwell/rules/calendar';
 import {refuseProblem} from '@punchwell/rules/entryChecks';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {Refusal} from '@punchwell/rules/refusal';
-import {shiftProblem, zoneOfShift} from '@punchwell/rules/shifts';
+import {endingAfter, shiftProblem, zoneOfShift} from '@punchwell/rules/shifts';
 import {checkJobs} from '../../record/entryJobs.js';
 import {checkUnchanged} from '../../record/conflicts.js';
 import {newShift, saveShifts} from '../../record/saveShifts.js';
@@ -102,7 +102,7 @@ export const moveShifts = (ctx, caller, {fromSiteId, siteId, userId}) =>
       w,
       caller,
       {siteId: fromSiteId, userId},
-      {end: {gt: w.now}},
+      endingAfter(w.now),
     );
     await checkSiteInUse(w, siteId);
     const changes = shifts

@@ -45,7 +45,7 @@ test('a copy says what it skipped, can be discarded, and is nobody’s shift mea
   await see(/^Fri 18 Jun/);
   await press('Done');
   await seeLabel('Sam Rivera, Thursday 17 June, 9a – 5p, Riverside, Draft');
-  await seeLabel('Add a shift for Sam Rivera, Friday 18 June, Vacation');
+  await seeLabel('Add a shift for Sam Rivera, Friday 18 June, Leave, Vacation');
   expect(phone.device.reminders.scheduled()).toHaveLength(1);
 
   await press('Discard drafts');
@@ -93,7 +93,7 @@ test('overtime counts the hours worked so far, and a sick day takes a shift out 
 
   await giveLeave(team, 'sick', 10);
   await seeLabel(
-    'Sam Rivera, Thursday 10 June, 9a – 5p, Riverside, Needs cover',
+    'Sam Rivera, Thursday 10 June, 9a – 5p, Cover, Riverside, Needs cover',
   );
   await seeLabel('Thursday 10 June: 0 people');
   await gone('3 h overtime');
@@ -108,13 +108,15 @@ test('retiring a site counts its shifts, marks them, and moves them in one go', 
   await world.renderApp({as: manager});
   await press('Team', 'tab');
   await press('Sites', 'radio');
-  await press(/Depot.*1 person/);
+  await press(/1 person/);
   await press('Retire site');
   await see(/^2 shifts are still planned here/);
   await press('Retire');
 
   await press('Schedule', 'tab');
-  await seeLabel('Ana Silva, Thursday 10 June, 9a – 5p, Depot, Site retired');
+  await seeLabel(
+    'Ana Silva, Thursday 10 June, 9a – 5p, Site?, Depot, Site retired',
+  );
   await press('2 shifts need fixing');
   await press('Move all');
   await press('Move');
@@ -138,5 +140,7 @@ test('taking a site from a person counts their shifts there, and marks them', as
   await see(/^1 planned shift would be at a site/);
   await press('Save');
   await press('Schedule', 'tab');
-  await seeLabel('Ana Silva, Thursday 10 June, 9a – 5p, Depot, Not their site');
+  await seeLabel(
+    'Ana Silva, Thursday 10 June, 9a – 5p, Depot, Site?, Not their site',
+  );
 });

@@ -39,13 +39,13 @@ export default function DayCell({person, date, week, siteId, roomy}) {
   const isPart = leave?.portion === 'part';
   const away =
     leave && joinFacts(typeName(t, leave.type), isPart && t('leave.partDay'));
+  const brief =
+    leave && t(isPart ? 'schedule.mark.part' : 'schedule.mark.away');
   const isFree = canAdd && shifts.length === 0;
   const leaveMark = leave && (
     <>
       <Icon name={LEAVE_ICONS[leave.type]} size={16} />
-      <GridText isName>
-        {roomy ? away : t(isPart ? 'schedule.mark.part' : 'schedule.mark.away')}
-      </GridText>
+      <GridText isName>{roomy ? away : brief}</GridText>
     </>
   );
 
@@ -60,7 +60,7 @@ export default function DayCell({person, date, week, siteId, roomy}) {
       ))}
       {isFree ? (
         <Touchable
-          aria-label={[t('schedule.addFor', whose), away]
+          aria-label={[t('schedule.addFor', whose), !roomy && brief, away]
             .filter(Boolean)
             .join(', ')}
           onPress={() =>

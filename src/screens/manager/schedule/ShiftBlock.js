@@ -23,15 +23,16 @@ import {shortTime} from './shortTime';
 
 const BOTH_ENDS = ['start', 'end'];
 
-/** A shift's job and site, each only where there are several to tell apart. */
+/** A shift's job and site, as those `shown` and the `rest`. Each shows only where there are several. */
 function useDetails({jobId, siteId}, shownSiteId) {
   const nameOf = useWorkName();
   const hasJobs = useSelector(selectHasSeveralJobs);
-  const hasSites = useSelector(selectHasSeveralSites);
-  return [
-    hasJobs && nameOf({jobId}),
-    hasSites && siteId !== shownSiteId && nameOf({siteId}),
-  ].filter(Boolean);
+  const hasSites = useSelector(selectHasSeveralSites) && siteId !== shownSiteId;
+  const [job, site] = [nameOf({jobId}), nameOf({siteId})];
+  return {
+    shown: [hasJobs && job, hasSites && site].filter(Boolean),
+    rest: [!hasJobs && job, !hasSites && site],
+  };
 }
 
 /**
@@ -50,7 +51,6 @@ export default function ShiftBlock({
   const {navigate} = useNavigation();
   const styles = useStyles();
   const date = workDateOf(useSelector(selectOrg), shift.start);
-  const nameOf = useWorkName();
   const f = useFormatsOn(date);
   const trouble = useTrouble()(shift);
   const details = useDetails(shift, siteId);
@@ -67,20 +67,25 @@ export default function ShiftBlock({
     ? {onPress: () => navigate(...route)}
     : {accessible: true, role: 'group'};
   const color = isFilled ? 'onBrand' : 'text';
+  const problem = trouble && t(`schedule.trouble.${trouble}`);
+  const mark =
+    trouble && !ends && (roomy ? problem : t(`schedule.mark.${trouble}`));
+  // Voice control needs what is written to come in one run.
+  const spoken = [
+    f.name(person),
+    f.longDay(date),
+    times,
+    ...details.shown,
+    mark,
+    ...details.rest,
+    shift.draft && t('schedule.draft'),
+    problem !== mark && problem,
+  ];
 
   return (
     <Surface
       {...use}
-      aria-label={[
-        f.name(person),
-        f.longDay(date),
-        times,
-        nameOf(shift),
-        shift.draft && t('schedule.draft'),
-        trouble && t(`schedule.trouble.${trouble}`),
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={spoken.filter(Boolean).join(', ')}
       style={[
         styles.block,
         isFilled && styles.today,
@@ -95,20 +100,14 @@ export default function ShiftBlock({
           {text}
         </GridText>
       ))}
-      {(ends ? [] : details).map((name, line) => (
+      {(ends ? [] : details.shown).map((name, line) => (
         <GridText key={line} isName color={isFilled ? color : 'secondary'}>
           {name}
         </GridText>
       ))}
-      {trouble && !ends ? (
+      {mark ? (
         <View style={styles.mark}>
-          <GridText color="onTone">
-            {t(
-              roomy
-                ? `schedule.trouble.${trouble}`
-                : `schedule.mark.${trouble}`,
-            )}
-          </GridText>
+          <GridText color="onTone">{mark}</GridText>
         </View>
       ) : null}
     </Surface>
