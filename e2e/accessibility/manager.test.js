@@ -83,6 +83,27 @@ test('kiosks and PINs', async () => {
   await check('One-time PIN for Sam Rivera');
 });
 
+test('importing people, through the browser’s own file picker', async () => {
+  const {tap, check, page} = await openAs((await createTeam()).manager);
+  const buffer = Buffer.from(
+    'Nombre;Correo\r\nInés Peña;\r\nBo Chen;bo@',
+    'latin1',
+  );
+  page.on('filechooser', chooser =>
+    chooser.setFiles({name: 'staff.csv', mimeType: 'text/csv', buffer}),
+  );
+  await tap('Team');
+  await tap('Import people');
+  await check('Add everyone at once', ROUTES.IMPORT_PEOPLE);
+  await tap('Choose a file');
+  await check('Inés Peña', ROUTES.IMPORT_PEOPLE);
+  await tap(/^Columns/);
+  await check('The list has headings', ROUTES.IMPORT_PEOPLE);
+  await tap('Done');
+  await tap('Import 1 person');
+  await check('Inés Peña', ROUTES.TEAM);
+});
+
 test('the schedule', async () => {
   const {manager, employee, site} = await createTeam();
   for (const day of [9, 10]) {
