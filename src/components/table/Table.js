@@ -47,7 +47,6 @@ export default function Table({
   label,
   columns,
   rows,
-  keyOf,
   routeOf,
   fitRows,
   empty,
@@ -108,7 +107,6 @@ export default function Table({
         ref={list}
         role="rowgroup"
         data={sorted}
-        keyExtractor={keyOf}
         initialNumToRender={16}
         maxToRenderPerBatch={20}
         windowSize={5}

@@ -15,6 +15,9 @@ import useWide from '@hooks/useWide';
 
 const isWorked = ({code}) => PAY_CODES[code].worked;
 
+/** Overtime has the first claim to room, and then regular time. */
+const rankOf = ({aboveRegular, worked}) => (aboveRegular ? 3 : worked ? 4 : 5);
+
 const hoursAndMinutes = minutes =>
   `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 
@@ -64,7 +67,7 @@ function columnsOf(t, f, week, team, toReview) {
     length({
       key: code,
       title: t(`payCodes.${code}`),
-      optional: PAY_CODES[code].aboveRegular ? 3 : 4,
+      optional: rankOf(PAY_CODES[code]),
       sum: minutes,
       valueOf: ({id}) => minutesOf(byPerson[id]?.hours ?? [], [code]),
     });
@@ -85,7 +88,7 @@ function columnsOf(t, f, week, team, toReview) {
       key: 'breaks',
       title: t('timesheets.breaks'),
       least: 96,
-      optional: 5,
+      optional: 6,
       sum: totals.breakMin,
       valueOf: ({id}) => byPerson[id]?.breakMin,
     }),
