@@ -1,5 +1,3 @@
-import {StyleSheet} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import ErrorBoundary from '@components/feedback/ErrorBoundary';
 import ToastHost from '@components/feedback/ToastHost';
@@ -11,21 +9,15 @@ import RuntimeProvider from '@providers/RuntimeProvider';
 /** The whole app. Everything native comes in through `device`. */
 export default function App({device, apiUrl}) {
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <ErrorBoundary>
-          <KioskGate device={device} apiUrl={apiUrl} kiosk={<KioskNavigator />}>
-            <RuntimeProvider device={device} apiUrl={apiUrl}>
-              <RootNavigator />
-              <ToastHost />
-            </RuntimeProvider>
-          </KioskGate>
-        </ErrorBoundary>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <ErrorBoundary>
+        <KioskGate device={device} apiUrl={apiUrl} kiosk={<KioskNavigator />}>
+          <RuntimeProvider device={device} apiUrl={apiUrl}>
+            <RootNavigator />
+            <ToastHost />
+          </RuntimeProvider>
+        </KioskGate>
+      </ErrorBoundary>
+    </SafeAreaProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  root: {flex: 1},
-});

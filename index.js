@@ -1,5 +1,6 @@
 import {API_URL, GOOGLE_MAPS_API_KEY} from '@env';
 import {AppRegistry} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {refreshInBackground} from '@services/backgroundRefresh';
 import App from './App';
 import {name} from './app.json';
@@ -11,7 +12,11 @@ const apiUrl = checkApiUrl(API_URL, {release: !__DEV__});
 const device = createDevice({hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY)});
 
 function Root() {
-  return <App device={device} apiUrl={apiUrl} />;
+  return (
+    <GestureHandlerRootView>
+      <App device={device} apiUrl={apiUrl} />
+    </GestureHandlerRootView>
+  );
 }
 
 AppRegistry.registerComponent(name, () => Root);

@@ -145,8 +145,8 @@ test('a newcomer on a small phone enrols at first sign-in and clocks in, never s
   await phone.set({camera: 'enrolled'});
   await phone.tap('Clock In');
   await phone.see('Clocked in at');
-  const [{faceResult, flags}] = await entriesOf(employee);
-  assert.deepEqual([faceResult, flags], ['pass', []]);
+  const [{faceResult, flags, source}] = await entriesOf(employee);
+  assert.deepEqual([faceResult, flags, source], ['pass', [], 'phone']);
 
   await phone.goOffline();
   await phone.tap('Start Break');

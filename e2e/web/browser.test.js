@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
-import {readFile, rm, writeFile} from 'node:fs/promises';
+import {readFile, readdir, rm, stat, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {test} from 'node:test';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+  toInstant,
+} from '@punchwell/rules/calendar';
 import {checkAccessibility, eventually} from '../support/index.js';
 import {addAuthenticator} from '../support/phone.js';
 import {setUpSite} from './support.js';
@@ -24,6 +30,15 @@ async function openAs({email}) {
   return tab;
 }
 
+/** As when a person goes to another tab and comes back. A test's tabs are otherwise all in view. */
+const turnTo = ({page}) =>
+  page.evaluate(() => {
+    for (const value of [true, false]) {
+      Object.defineProperty(document, 'hidden', {value, configurable: true});
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+
 async function signOut(tab) {
   await tab.tap('Settings');
   await tab.tap('Sign out');
@@ -32,7 +47,7 @@ async function signOut(tab) {
   await tab.see('Sign in to Punchwell');
 }
 
-test('the build holds only what ships, and can be added to a home screen', async () => {
+test('the build holds only what ships, is light, and can be added to a home screen', async () => {
   const sources = JSON.parse(await readFile(`${process.env.E2E_WEB}.json`));
   const SHIPPED =
     /^(App\.js$|(src(?!\/test)|web|rules|node_modules)\/|__prelude__|require-)/;
@@ -41,6 +56,15 @@ test('the build holds only what ships, and can be added to a home screen', async
     sources.filter(path => !SHIPPED.test(path)),
     [],
   );
+
+  const names = await readdir(site.webDir, {recursive: true});
+  const sent = names.filter(name => /\.(br|png|woff2)$/.test(name));
+  const files = await Promise.all(
+    sent.map(name => stat(join(site.webDir, name))),
+  );
+  const bytes = files.reduce((sum, {size}) => sum + size, 0);
+  // Headers and TLS take the rest of 1.2 MB.
+  assert.ok(bytes < 1_160_000, `A first load is ${bytes} bytes`);
 
   const tab = await site.openBrowser('/app');
   await tab.isInstalled();
@@ -74,7 +98,7 @@ test('with no signal it opens and takes punches, which two tabs neither lose nor
     await checkAccessibility(first.page);
     await second.tap('Start Break');
     await second.see('2 punches are waiting');
-    await first.tap('Use it here');
+    await turnTo(first);
     await first.tap('End Break');
     await first.see('3 punches are waiting');
     await second.see('Punchwell is open in another tab');
@@ -98,6 +122,36 @@ test('with no signal it opens and takes punches, which two tabs neither lose nor
     ),
     [{faceResult: 'pass', flags: []}],
   );
+});
+
+test('a tab that hasn’t yet heard of losing its turn writes nothing', async () => {
+  const {employee} = await site.createTeam(NO_FACE);
+  const tab = await openAs(employee);
+  await tab.page.evaluate(async () => {
+    const opening = indexedDB.open('punchwell');
+    await new Promise(resolve => (opening.onsuccess = resolve));
+    const tx = opening.result.transaction('turn', 'readwrite');
+    tx.objectStore('turn').put('another tab’s', 'turn');
+    await new Promise(resolve => (tx.oncomplete = resolve));
+  });
+  const before = await tab.stored();
+  await tab.tap('Clock In');
+  await tab.see('This browser couldn’t save the punch.');
+  assert.deepEqual(await tab.stored(), before);
+  assert.deepEqual(await punchesOf(employee), []);
+});
+
+test('a reminder rings on the open page', async () => {
+  const {manager, employee, site: place} = await site.createTeam(NO_FACE);
+  const tab = await openAs(employee);
+  const start = Date.now() + 30 * MINUTE_MS + 8 * SECOND_MS;
+  await manager.api.post('/shifts', {
+    userId: employee.id,
+    siteId: place.id,
+    start: toInstant(start),
+    end: toInstant(start + HOUR_MS),
+  });
+  await tab.page.locator('.notification', {hasText: 'Riverside'}).waitFor();
 });
 
 test('a new tab asks before it takes over from typed text', async () => {

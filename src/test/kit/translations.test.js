@@ -54,6 +54,11 @@ describe('keys in the code', () => {
     expect(used.filter(({text}) => !keys.includes(text))).toEqual([]);
   });
 
+  test('each of a browser’s own texts takes the place of one of the phone’s', () => {
+    const replaced = flatten(bundleOf('en').web.instead).map(([key]) => key);
+    expect(replaced.filter(key => !keys.includes(key))).toEqual([]);
+  });
+
   test('every computed key starts like a real one', () => {
     const used = findInSources(
       new RegExp(`\\bt\\(\\s*\`((?:${areas})\\.[\\w.]*)\\$`, 'g'),
