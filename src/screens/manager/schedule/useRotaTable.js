@@ -6,7 +6,6 @@ import {DayHeading} from './DayHeadings';
 import {RotaName} from './RotaRow';
 
 const FLUSH = {paddingHorizontal: 0};
-const keyOf = ({id}) => id;
 
 /** The team's grid as the `table` of a wide screen. */
 export default function useRotaTable(
@@ -40,7 +39,6 @@ export default function useRotaTable(
     label: t('common.tabs.schedule'),
     columns,
     rows,
-    keyOf,
     fitRows: true,
   };
 }
