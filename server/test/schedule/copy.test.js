@@ -57,7 +57,7 @@ test('a copy keeps each shift’s details, and lists what it skips and why', asy
   const copy = await ok(manager.post('/shifts/copy', WEEKS));
   const [{id, revision}] = copy.shifts;
   assert.deepEqual(copy.shifts, [
-    {...kept, ...on(14), id, revision, draft: true},
+    {...kept, ...on(14), id, revision, draft: true, attendance: null},
   ]);
   assert.deepEqual(reasonsOf(copy), [
     'deactivated',

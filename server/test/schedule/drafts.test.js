@@ -129,7 +129,7 @@ test('Publish takes just the drafts that were shown', async () => {
   }
 });
 
-test('only the code that plans shifts reads or writes them directly', async () => {
+test('only the code that plans shifts, or marks their attendance, reads or writes them directly', async () => {
   const root = new URL('../../', import.meta.url);
   const direct =
     /\.(list|get|count\w*|insert\w*|update\w*|remove\w*)\(\s*'shifts'(?![^;]*PUBLISHED)/;
@@ -144,8 +144,10 @@ test('only the code that plans shifts reads or writes them directly', async () =
       found.push(file);
   }
   assert.deepEqual(found.sort(), [
+    'features/attendance/missedShifts.js',
     'features/org/shiftHours.js',
     'features/privacy/erasing/account.js',
+    'record/attendance.js',
     'record/saveShifts.js',
   ]);
 });
