@@ -34,7 +34,7 @@ function isNoPerson(cells, {name, firstName, lastName}) {
     return false;
   return (
     [first, ...names].some(text => TOTAL.test(text)) ||
-    (filled.length === 1 && (NOTE.test(first) || /^[#*]|: /.test(filled[0])))
+    (filled.length === 1 && (NOTE.test(first) || /^#|^\* |: /.test(filled[0])))
   );
 }
 

@@ -85,7 +85,8 @@ function separatorOf(text) {
 export function sheetsOfText(saved) {
   if (NO_TABLE.test(saved)) throw new Refusal('import_not_table');
   // A spreadsheet may save a million rows of separators, which are quicker to pass as empty lines.
-  const text = saved.replace(/^[ \t,;|]+$/gm, '');
+  // A fixed-width export pads its texts with NUL.
+  const text = saved.replace(/^[ \t,;|]+$|\0/gm, '');
   const most = LIMITS.importRows.max + TOP_ROWS + 1;
   const {rows, brokenAt} = rowsOfText(text, separatorOf(text), most);
   if (brokenAt) throw new Refusal('import_open_quote', {row: brokenAt});

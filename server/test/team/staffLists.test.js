@@ -41,6 +41,7 @@ const PEOPLE = ['Inés del Río|ines@example.com|0071', 'Kofi Añan||0072'];
 test('a list gives the same people however it was saved', async () => {
   const texts = [
     CLEAN,
+    CLEAN.replace('Río', 'Río\0\0'),
     CLEAN + ',,,,,\r\n'.repeat(100_000),
     CLEAN.replaceAll(',', ';').replaceAll('\n', '\r\n'),
     CLEAN.replaceAll(',', '\t').replaceAll('\n', '\r'),
