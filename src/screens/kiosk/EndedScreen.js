@@ -58,7 +58,6 @@ export default function EndedScreen() {
     return (
       <Screen
         plain
-        narrow
         offlineText={null}
         footer={
           <Button label={t('kiosk.ended.toSignIn')} onPress={backToSignIn} />
@@ -79,7 +78,7 @@ export default function EndedScreen() {
   const text =
     (isUnknown && 'unknownText') || (areRefused ? 'refused' : 'sending');
   return (
-    <Screen narrow offlineText={t('clock.waiting.offline')}>
+    <Screen plain offlineText={t('clock.waiting.offline')}>
       <Verdict
         icon={isUnknown ? 'link-variant-off' : 'cloud-upload-outline'}
         tone="yellow"

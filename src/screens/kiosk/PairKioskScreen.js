@@ -30,7 +30,7 @@ export default function PairKioskScreen() {
   }
 
   return (
-    <Screen plain narrow title="" offlineText={t('common.form.offline')}>
+    <Screen plain title="" offlineText={t('common.form.offline')}>
       <AuthIntro
         picture={<Picture name="people" width={130} />}
         title={t('kiosk.pair.title')}

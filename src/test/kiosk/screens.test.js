@@ -265,6 +265,11 @@ test('a PIN opens their hours and requests, even a manager’s no more, and noth
   expect(
     screen.queryByRole('button', {name: /^(Edit|Export|Void)/}),
   ).toBeNull();
+  await press('Ask for a correction');
+  await pick('Clock-out time', '12:30');
+  await fill('Note for your manager', 'Stayed for the delivery');
+  await press('Send request');
+  await see('Withdraw request');
   await press('I’m done');
   await see(LIST);
   expect(storedOn(tablet)).toEqual(before);

@@ -24,7 +24,11 @@ const LOOKS = {
 
 // A queue is waiting, so the list comes back as soon as the words can have been read.
 const GLANCE_MS = 1.5 * SECOND_MS;
-const MS_PER_LINE = 1.25 * SECOND_MS;
+const MORE_MS = {
+  total: SECOND_MS,
+  saved: 0.5 * SECOND_MS,
+  doubt: 2.5 * SECOND_MS,
+};
 const UNHURRIED_MS = 10 * SECOND_MS;
 
 /** What was recorded, and today's total. It returns to the list by itself. */
@@ -65,11 +69,12 @@ export default function ResultStep({
 
   // Someone who has only now ended yesterday's shift is probably here to start today's.
   const mayClockIn = Boolean(leftAt) && person?.state === 'out';
-  const lines = notes.length + Number(hasTotal);
-  const shownMs =
-    useScreenReader() || mayClockIn
-      ? UNHURRIED_MS
-      : GLANCE_MS + lines * MS_PER_LINE;
+  const readingMs =
+    GLANCE_MS +
+    (hasTotal ? MORE_MS.total : 0) +
+    (result === 'saved' ? MORE_MS.saved : 0) +
+    (isRequest || result === 'flagged' ? MORE_MS.doubt : 0);
+  const shownMs = useScreenReader() || mayClockIn ? UNHURRIED_MS : readingMs;
   const finish = useEffectEvent(leave);
   useEffect(() => {
     const timer = setTimeout(() => finish(), shownMs);

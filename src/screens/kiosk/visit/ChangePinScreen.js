@@ -17,7 +17,6 @@ export default function ChangePinScreen({navigation}) {
   return (
     <Screen
       plain
-      narrow
       title={t('kiosk.visit.changePin')}
       offlineText={t('common.form.offline')}>
       <Prompt {...prompt} />
