@@ -99,6 +99,10 @@ const readAlone = async ({tx}, entry) => ({
   log: [],
 });
 
+/** A break has no place, except that a kiosk's tablet may have left its site. */
+const needsSites = ({kind, source}) =>
+  source === 'kiosk' || ![BREAK_START, BREAK_END].includes(kind);
+
 /** What `applyPunch` needs to know. */
 async function load(w, arrival) {
   const {person, punch, arrivedAt: now} = arrival;
@@ -115,7 +119,7 @@ async function load(w, arrival) {
     person,
     now,
     ...(punch.jobId && (await readJobsAt(w, person.id, punch.at))),
-    sites: await sitesOf(w, person, ...siteIds),
+    sites: needsSites(punch) ? await sitesOf(w, person, ...siteIds) : [],
   };
 }
 
