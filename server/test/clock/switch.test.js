@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {payLines} from '@punchwell/rules/payLines';
 import {sharesBy} from '@punchwell/rules/shares';
+import {byCode, periodsFor} from '../periods/support.js';
 import {ok, refused, useTestServer} from '../support/index.js';
 import {AWAY, ON_SITE, at, timesOf} from './support.js';
 import {AT_DEPOT, AT_YARD, createSwitchingCrew} from './switching.js';
@@ -71,6 +72,25 @@ test('a change to an earlier part costs the shift no minute in rounding, and set
     ],
   );
   assert.equal(parts[2].firstClockIn, at('08:30'));
+});
+
+test('in a closed period, the minute that a new cut gives the next part is a knock-on adjustment', async () => {
+  const {live, edit, manager} = await setUp();
+  const {period, close} = periodsFor(server, manager);
+  const payFrom = '2027-03-01';
+  await ok(manager.patch('/org', {ruleSet: 'us', payEvery: 'week', payFrom}));
+  const first = await live('in', '09:00:20');
+  await live('out', '17:00', await live('switch', '12:00:30', first));
+  server.clock.set(at('09:00', 8));
+  await ok(close(payFrom));
+
+  server.clock.set(at('10:00', 8));
+  await edit(first, {clockIn: at('08:30')});
+  const [{hours, causes}] = (await period('2027-03-08')).adjustments;
+  assert.deepEqual(
+    [byCode(hours), causes.map(({cause}) => cause).sort()],
+    [{regular: 31}, ['edit', 'knock_on']],
+  );
 });
 
 test('a live Switch is refused off site, to a job that is retired, foreign or not theirs, and after the shift', async () => {

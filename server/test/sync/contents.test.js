@@ -100,9 +100,9 @@ test('later syncs carry only changes and deletions', async () => {
   );
 
   await removeShift(gone);
-  const added = await addShifts(server, employee, 1);
+  const [{copiedFrom, ...added}] = await addShifts(server, employee, 1);
   const {changes, deleted, reset} = await phone.page();
-  assert.deepEqual([changes.shifts, rowCount(changes)], [added, 1]);
+  assert.deepEqual([changes.shifts, rowCount(changes)], [[added], 1]);
   assert.deepEqual([deleted.shifts, reset], [[gone.id], undefined]);
 });
 
