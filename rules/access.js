@@ -70,6 +70,12 @@ export function can(actor, action, person) {
 /** An employee can do everything at a kiosk. Every other role has to sign in. */
 export const needsEmail = role => role !== 'employee';
 
+/** Whether someone is meant to clock in. A salaried manager or bookkeeper with no site isn't. */
+export const clocksIn = person =>
+  person.hourly ||
+  person.siteIds.length > 0 ||
+  reachOf(person, 'seeHours') !== EVERYONE;
+
 export const isActiveManager = ({active, role}) => active && role === 'manager';
 
 /** Whether `people` hold an active manager other than this person. */

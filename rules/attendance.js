@@ -1,15 +1,17 @@
+import {clocksIn} from './access.js';
 import {MINUTE_MS, msBetween, wholeMinutes} from './calendar.js';
-import {excusesShifts, holdsDate, isTaken, workOn} from './leave.js';
+import {holdsDate, isTaken, workOn} from './leave.js';
 import {shiftsWorkedIn} from './overrun.js';
 import {workDateOf} from './payRules.js';
+import {isAway} from './planning.js';
 import {shiftStart} from './switches.js';
 
 // Scheduled against worked. Each function is given one person's records.
 
 /**
  * What became of a published shift that has ended. A `missed` one waits in Review, and an `absent`
- * one has been marked there. Nobody was expected for an `untracked` one: its person had left, or it
- * is from before attendance was kept.
+ * one has been marked there. Nobody was expected for an `untracked` one: its person had left or
+ * doesn't clock in, or it is from before attendance was kept.
  */
 export const ATTENDANCE = ['worked', 'leave', 'missed', 'absent', 'untracked'];
 
@@ -36,7 +38,10 @@ export function isWorked(shift, entries, now) {
   return total > HANDOVER_MS || 2 * total >= msBetween(shift.start, shift.end);
 }
 
-/** Whether a whole day of approved leave means that the person isn't expected for a shift. */
+/** Whether the person isn't expected for their shifts on a day of leave: a whole one, or a day off inside it. */
+export const excusesShifts = day =>
+  isAway(day) || (day.status === 'approved' && day.portion === 'whole');
+
 export function isExcused(org, {start}, leave) {
   const date = workDateOf(org, start);
   return leave.some(day => day.date === date && excusesShifts(day));
@@ -63,7 +68,7 @@ export function attendanceOf(shift, {org, person, entries, leave, now}) {
   if (isLeave) return 'leave';
   if (shift.absentAt) return 'absent';
   const hadLeft = !person.active && person.deactivatedAt < shift.end;
-  return hadLeft ? 'untracked' : 'missed';
+  return hadLeft || !clocksIn(person) ? 'untracked' : 'missed';
 }
 
 /** Whether a pending request would account for a missed shift, and so stands for it in Review. */

@@ -27,10 +27,6 @@ export const isTaken = day => day.status === 'approved' && !isDayOff(day);
 export const holdsDate = day =>
   ['pending', 'approved'].includes(day.status) && !isDayOff(day);
 
-/** Whether the person isn't expected for their shifts on the day's date. */
-export const excusesShifts = ({status, portion}) =>
-  status === 'approved' && portion === 'whole';
-
 export const leaveMinutes = days =>
   days.reduce((sum, {minutes}) => sum + (minutes ?? 0), 0);
 

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
+import {zoneOfShift} from '@punchwell/rules/shifts';
 
 // A notice says that a record has changed and its owner hasn't been mailed yet. The write that
 // makes the change leaves it, and features/notices/ later turns a person's notices into one mail.
@@ -8,10 +9,11 @@ import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 export const QUIET_MS = 5 * MINUTE_MS;
 
 /** What a mail tells of a shift. */
-export const toldOf = ({id, start, end, siteId, jobId, note}) => ({
+export const toldOf = (org, {id, start, end, siteId, jobId, note}) => ({
   id,
   start,
   end,
+  timeZone: zoneOfShift(org, {start}),
   siteId,
   jobId,
   note,
@@ -31,7 +33,12 @@ const leaveNotices = (w, notices) =>
   );
 
 /** Takes `{before, after}` of published shifts. One that changes hands is news to both people. */
-export function noteShiftChanges(w, changes, {cause}) {
+export async function noteShiftChanges(
+  w,
+  changes,
+  {isPublish = false, oldOrg},
+) {
+  const org = oldOrg ?? (await w.org());
   const notices = changes.flatMap(({before, after}) => {
     const shifts = [before, after].filter(Boolean);
     if (shifts.every(({end}) => end <= w.now)) return [];
@@ -39,8 +46,8 @@ export function noteShiftChanges(w, changes, {cause}) {
       userId,
       kind: 'shifts',
       recordId: shifts[0].id,
-      before: before?.userId === userId ? toldOf(before) : null,
-      isPublish: cause === 'publish',
+      before: before?.userId === userId ? toldOf(org, before) : null,
+      isPublish,
     }));
   });
   return leaveNotices(w, notices);

@@ -25,7 +25,7 @@ export async function withAttendance(db, {org, now}, shifts) {
   const people = await db.list(
     'users',
     {id: userId},
-    {columns: ['id', 'active', 'deactivatedAt']},
+    {columns: ['id', 'active', 'deactivatedAt', 'role', 'hourly', 'siteIds']},
   );
   const entries = await db.list(
     'entries',

@@ -28,10 +28,9 @@ export const newShift = fields => ({
  * `{before, after}`, both whole shifts, with no `before` for a new one and no `after` for one that
  * goes. Answers with the shifts that were added or changed.
  *
- * `by` is `{actorId, cause}`. The cause is `edit`, `copy`, `publish`, `discard`, `time_zone` or
- * `erasure`.
+ * For the mail, `about` says if this `isPublish`, or has the `oldOrg` when its time zone has changed.
  */
-export async function saveShifts(w, given, by) {
+export async function saveShifts(w, given, about = {}) {
   const changes = await changesWithAttendance(w, given);
   const gone = changes.filter(({after}) => !after);
   const added = changes.filter(({before}) => !before);
@@ -54,6 +53,6 @@ export async function saveShifts(w, given, by) {
   const seen = seenByPeople(changes);
   const shifts = [...befores(seen), ...afters(seen)].filter(Boolean);
   await followSchedule(w, [...new Set(shifts.map(({userId}) => userId))]);
-  await noteShiftChanges(w, seen, by);
+  await noteShiftChanges(w, seen, about);
   return saved;
 }

@@ -1,11 +1,12 @@
 import {
+  excusesShifts,
   isWorked,
   minutesLate,
   shiftArrivedFor,
 } from '@punchwell/rules/attendance';
 import {msBetween} from '@punchwell/rules/calendar';
 import {isLongBreak, isLongEntry} from '@punchwell/rules/flags';
-import {excusesShifts, holdsDate} from '@punchwell/rules/leave';
+import {holdsDate} from '@punchwell/rules/leave';
 import {hasOverrun} from '@punchwell/rules/overrun';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {runningEntry} from '@punchwell/rules/provisional';
@@ -15,7 +16,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {selectLeaveList} from './leaveSelectors';
 import {selectShiftList} from './scheduleSelectors';
 import {selectEntryList, selectOrg, selectUsers} from './selectors';
-import {selectOpenSites, selectTeam} from './teamSelectors';
+import {selectOpenSites, selectTeam, usesClock} from './teamSelectors';
 
 export const WORKING = 'working';
 export const ON_BREAK = 'onBreak';
@@ -34,7 +35,10 @@ const selectLeaveFinder = createSelector(
   [selectLeaveList, selectOrg],
   (leave, org) => {
     const days = new Map(
-      leave.filter(holdsDate).map(day => [day.userId + day.date, day]),
+      [...leave.filter(holdsDate), ...leave.filter(excusesShifts)].map(day => [
+        day.userId + day.date,
+        day,
+      ]),
     );
     return ({userId, start}) => days.get(userId + workDateOf(org, start)) ?? {};
   },
@@ -93,7 +97,8 @@ function leaveConcern({status, type}) {
 function notIn({running, entries, underWay, leaveFor, users}, now) {
   const atWork = new Set(running.map(({userId}) => userId));
   return underWay
-    .filter(({userId}) => users[userId]?.active && !atWork.has(userId))
+    .filter(({userId}) => users[userId] && usesClock(users[userId]))
+    .filter(({userId}) => !atWork.has(userId))
     .filter(shift => !isWorked(shift, entries.get(shift.userId) ?? [], now))
     .filter(shift => !excusesShifts(leaveFor(shift)))
     .map(shift => ({

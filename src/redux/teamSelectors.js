@@ -1,4 +1,4 @@
-import {EVERYONE, reachOf} from '@punchwell/rules/access';
+import {EVERYONE, clocksIn, reachOf} from '@punchwell/rules/access';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectMe, selectSites, selectUsers} from './selectors';
 
@@ -7,10 +7,7 @@ export const byName = (a, b) => collator.compare(a.name, b.name);
 
 const worksAcrossSites = person => reachOf(person, 'seeHours') === EVERYONE;
 
-/** Whether someone is expected to clock in. A salaried manager or bookkeeper with no site isn't. */
-export const usesClock = person =>
-  person.active &&
-  (person.hourly || person.siteIds.length > 0 || !worksAcrossSites(person));
+export const usesClock = person => person.active && clocksIn(person);
 
 /** Everyone who has an account, by name, with the deactivated last. */
 export const selectTeam = createSelector([selectUsers], users =>

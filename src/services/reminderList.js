@@ -1,6 +1,7 @@
-import {isExcused} from '@punchwell/rules/attendance';
 import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {clockOutReminderAt, shiftsWorkedIn} from '@punchwell/rules/overrun';
+import {workDateOf} from '@punchwell/rules/payRules';
+import {isAway} from '@punchwell/rules/planning';
 import {zoneOfShift} from '@punchwell/rules/shifts';
 import {shiftStart} from '@punchwell/rules/switches';
 import {selectMyLeave} from '@redux/leaveSelectors';
@@ -60,15 +61,15 @@ export function remindersOf(state, {clock, locale}, t) {
   const entry = selectCurrentEntry(state);
   const shifts = selectMyShifts(state);
   const [clockedInFor] = entry ? shiftsWorkedIn(entry, shifts) : [];
+  const away = selectMyLeave(state).filter(isAway);
+  const needsCover = ({start}) =>
+    away.some(({date}) => date === workDateOf(selectOrg(state), start));
   return [
     ...(entry?.overrunsAt ? [toClockOut(parts, entry)] : []),
     ...mealReminders(parts),
     ...shifts
       .filter(({start}) => Date.parse(start) > clock.now())
-      .filter(shift => shift !== clockedInFor)
-      .filter(
-        shift => !isExcused(selectOrg(state), shift, selectMyLeave(state)),
-      )
+      .filter(shift => shift !== clockedInFor && !needsCover(shift))
       .map(shift => beforeShift(parts, shift)),
   ].filter(({at, startsAt = at}) => startsAt > clock.now());
 }

@@ -8,8 +8,7 @@ const outcomeOf = ({status, approvedAt}) =>
 
 /** The `content` of a mail with the answers that a person's notices point to, as they stand now. */
 export async function answersMail(ctx, w, person, notices) {
-  const org = await w.org();
-  const {t, dates} = wordingFor(person, org);
+  const {t, dates} = wordingFor(person);
   const answered = {
     id: notices.map(({recordId}) => recordId),
     status: ['approved', 'rejected'],

@@ -46,7 +46,7 @@ async function namesIn(w) {
 async function contentOf(ctx, w, person, {changes, shifts}) {
   const org = await w.org();
   const names = await namesIn(w);
-  const {t, dates, dayOf, times} = wordingFor(person, org);
+  const {t, dates, dayOf, times} = wordingFor(person);
 
   const published = changes.filter(each => each.isPublish && each.after);
   const weeks = published.length > 0 && weeksOf(org, published.map(shiftOf));
@@ -119,12 +119,25 @@ async function contentOf(ctx, w, person, {changes, shifts}) {
  * else those that are `kept` for later, each with its new `dueAt`.
  */
 export async function scheduleMail(ctx, w, person, notices) {
-  const coming = {userId: person.id, end: {gt: w.now}};
-  const shifts = (
-    await listPublishedShifts(w.tx, coming, {orderBy: ['start']})
-  ).map(toldOf);
+  const org = await w.org();
+  const read = where =>
+    listPublishedShifts(
+      w.tx,
+      {userId: person.id, ...where},
+      {orderBy: ['start']},
+    );
+  const shifts = (await read({end: {gt: w.now}})).map(each =>
+    toldOf(org, each),
+  );
+  const ended = await read({
+    id: notices.map(({recordId}) => recordId),
+    end: {lte: w.now},
+  });
+  // One that was cut short while it ran is over, and not cancelled.
+  const isOver = ({id, start, end}) =>
+    end <= w.now || (start <= w.now && ended.some(each => each.id === id));
   const stillAhead = notices.map(notice =>
-    notice.before?.end > w.now ? notice : {...notice, before: null},
+    notice.before && isOver(notice.before) ? {...notice, before: null} : notice,
   );
   const changes = netChanges(stillAhead, shifts);
   if (changes.some(change => change.isPublish || dueAt(change) <= w.now)) {

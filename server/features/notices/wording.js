@@ -1,5 +1,4 @@
 import {wallClock} from '@punchwell/rules/calendar';
-import {zoneOfShift} from '@punchwell/rules/shifts';
 import {translator} from '../../translations/index.js';
 
 const formatsOf = (dateLocale, timeLocale) => ({
@@ -22,15 +21,15 @@ const FORMATS = {
 
 export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 
-/** `t`, and dates and times as the organisation's clocks show them, in a person's language. */
-export function wordingFor({locale}, org) {
+/** `t`, and dates and the times of shifts from `toldOf`, in a person's language. */
+export function wordingFor({locale}) {
   const {day, time} = FORMATS[locale];
-  const shown = (instant, start) =>
-    new Date(`${wallClock(instant, zoneOfShift(org, {start}))}Z`);
+  const shown = (instant, timeZone) =>
+    new Date(`${wallClock(instant, timeZone)}Z`);
   const date = text => day.format(new Date(text));
 
-  function times({start, end}) {
-    const [from, to] = [start, end].map(instant => shown(instant, start));
+  function times({start, end, timeZone}) {
+    const [from, to] = [start, end].map(instant => shown(instant, timeZone));
     const isSameDay = from.getUTCDate() === to.getUTCDate();
     const endDay = isSameDay ? '' : ` (${day.format(to)})`;
     return `${time.format(from)} – ${time.format(to)}${endDay}`;
@@ -38,9 +37,8 @@ export function wordingFor({locale}, org) {
 
   return {
     t: translator(locale),
-    date,
     dates: ({from, to}) => [...new Set([from, to])].map(date).join(' – '),
-    dayOf: ({start}) => day.format(shown(start, start)),
+    dayOf: ({start, timeZone}) => day.format(shown(start, timeZone)),
     times,
   };
 }

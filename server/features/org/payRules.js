@@ -71,7 +71,7 @@ export async function makeChange(ctx, manager, change, givenReason) {
     if (isBackdated) requireReason(reason);
     const row = await save(w);
     await redateMissedTime(w, org);
-    await keepShiftHours(w, before, actorId);
+    await keepShiftHours(w, before);
     await startRestating(w, people, {from, actorId, reason: reason ?? ''});
     return row;
   });

@@ -22,7 +22,7 @@ async function refuseCollision(w, org, changes) {
 }
 
 /** After a change of time zone, gives the shifts and drafts to come the hours that they were typed with. */
-export async function keepShiftHours(w, oldOrg, actorId) {
+export async function keepShiftHours(w, oldOrg) {
   const org = await w.org();
   if (new Set([oldOrg, org].flatMap(zonesOf)).size === 1) return;
   // No two zones are two days apart, so no earlier shift can be in the way.
@@ -45,6 +45,6 @@ export async function keepShiftHours(w, oldOrg, actorId) {
   await saveShifts(
     w,
     changes.filter(({before, after}) => before !== after),
-    {actorId, cause: 'time_zone'},
+    {oldOrg},
   );
 }

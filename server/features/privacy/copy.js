@@ -1,5 +1,5 @@
 import {Readable} from 'node:stream';
-import {RECORDS, kindsWith} from '@punchwell/rules/records';
+import {RECORDS, isDraft, kindsWith} from '@punchwell/rules/records';
 import {Refusal} from '@punchwell/rules/refusal';
 import {RATES, checkRateLimit} from '../../rateLimits.js';
 import {readPhoto} from '../../faces/photos.js';
@@ -12,7 +12,9 @@ async function readKind(db, kind, userId) {
   const {owner, order: orderBy, secrets = []} = RECORDS[kind];
   const rows = await db.list(kind, {[owner]: userId}, {orderBy});
   const leftOut = Object.fromEntries(secrets.map(name => [name, undefined]));
-  return rows.map(row => ({...row, ...leftOut}));
+  return rows
+    .filter(row => !isDraft(kind, row))
+    .map(row => ({...row, ...leftOut}));
 }
 
 async function readRows(db, {id: userId, orgId}) {

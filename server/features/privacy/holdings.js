@@ -1,5 +1,6 @@
 import {countFaceData} from '../../faces/erasure.js';
 import {countNotes, countPersonal} from '../../record/personalData.js';
+import {PUBLISHED} from '../../record/publishedShifts.js';
 import {listOwnRequests} from './register.js';
 
 const COUNT_RECORDED = {
@@ -30,7 +31,7 @@ export const summarise = ({store, clock}, userId) =>
         entries: await count('entries'),
         leave: await count('leave'),
         corrections: await count('corrections'),
-        shifts: await count('shifts'),
+        shifts: await count('shifts', PUBLISHED),
         notes: await countNotes(db, userId),
         sessions: await count('sessions', live),
         passkeys: await count('passkeys'),

@@ -106,6 +106,5 @@ export const copyWeek = (ctx, caller, asked) =>
         changes.push({after: copy});
       }
     }
-    const by = {actorId: caller.id, cause: 'copy'};
-    return {shifts: await saveShifts(w, changes, by), skipped};
+    return {shifts: await saveShifts(w, changes), skipped};
   });

@@ -30,8 +30,7 @@ export const publishDrafts = (ctx, caller, asked) =>
       else changes.push({before, after: {...before, draft: false}});
     }
     checkCount(changes, asked);
-    const by = {actorId: caller.id, cause: 'publish'};
-    return {shifts: await saveShifts(w, changes, by), skipped};
+    return {shifts: await saveShifts(w, changes, {isPublish: true}), skipped};
   });
 
 export const discardDrafts = (ctx, caller, asked) =>
@@ -39,6 +38,6 @@ export const discardDrafts = (ctx, caller, asked) =>
     const {shifts} = await selectDrafts(w, caller, asked);
     checkCount(shifts, asked);
     const removals = shifts.map(before => ({before}));
-    await saveShifts(w, removals, {actorId: caller.id, cause: 'discard'});
+    await saveShifts(w, removals);
     return {ids: shifts.map(({id}) => id)};
   });

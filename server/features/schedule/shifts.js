@@ -53,13 +53,12 @@ async function checkShift(w, caller, shift) {
 const findShift = (w, caller, id) =>
   findFor(w.tx, caller, 'editSchedule', 'shifts', id);
 
-const saveOne = async (w, caller, change) =>
-  (await saveShifts(w, [change], {actorId: caller.id, cause: 'edit'}))[0];
+const saveOne = async (w, change) => (await saveShifts(w, [change]))[0];
 
 async function insertShift(w, caller, fields) {
   await checkShift(w, caller, fields);
   await checkJobs(w, 'jobId', [fields.jobId]);
-  return saveOne(w, caller, {after: newShift(fields)});
+  return saveOne(w, {after: newShift(fields)});
 }
 
 async function updateShift(w, caller, id, {was, ...changes}) {
@@ -69,7 +68,7 @@ async function updateShift(w, caller, id, {was, ...changes}) {
   const after = {...before, ...changes};
   await checkShift(w, caller, after);
   await checkJobs(w, 'jobId', [after.jobId], [before.jobId]);
-  return saveOne(w, caller, {before, after});
+  return saveOne(w, {before, after});
 }
 
 async function addOnce(w, caller, body) {
@@ -108,7 +107,7 @@ export const moveShifts = (ctx, caller, {fromSiteId, siteId, userId}) =>
     const changes = shifts
       .filter(shift => shift.siteId !== siteId)
       .map(before => ({before, after: {...before, siteId}}));
-    return saveShifts(w, changes, {actorId: caller.id, cause: 'edit'});
+    return saveShifts(w, changes);
   });
 
 export const changeShift = (ctx, caller, id, changes) =>
@@ -117,6 +116,6 @@ export const changeShift = (ctx, caller, id, changes) =>
 export const removeShift = (ctx, caller, id) =>
   ctx.write(caller.orgId, async w => {
     const before = await findShift(w, caller, id);
-    await saveOne(w, caller, {before});
+    await saveOne(w, {before});
     return before;
   });

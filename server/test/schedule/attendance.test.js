@@ -109,16 +109,25 @@ test('a handover doesn’t pass for the shift before or after, and part of a day
   ]);
 });
 
-test('drafts and leavers’ shifts are never missed', async () => {
-  const {manager, plan, addPerson} = await createCrew();
+test('only a shift that someone was expected to clock in for is missed', async () => {
+  const {manager, plan, giveLeave, addPerson} = await createCrew();
   const leaver = await addPerson();
   const shifts = [
     await plan(10, '09:00', '17:00', {draft: true}),
     await plan(10, '09:00', '17:00', {userId: leaver.id}),
+    await plan(10, '09:00', '17:00', {userId: manager.id}),
   ];
   await ok(manager.patch(`/people/${leaver.id}`, {active: false}));
-  await passTo(june(11, '08:00'));
-  assert.deepEqual(await attendanceOf(...shifts), [null, 'untracked']);
+  await giveLeave(11, {to: '2027-06-14', minutes: 480});
+  // A day off inside their leave.
+  shifts.push(await plan(12, '09:00', '17:00'));
+  await passTo(june(13, '08:00'));
+  assert.deepEqual(await attendanceOf(...shifts), [
+    null,
+    'untracked',
+    'untracked',
+    'leave',
+  ]);
 });
 
 test('marking absent can be repeated and taken back, and lapses when the shift changes hands', async () => {

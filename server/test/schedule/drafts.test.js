@@ -55,6 +55,8 @@ test('a draft reaches only the phones that plan it, and leaves no trace on the o
     employee: 0,
   });
   assert.deepEqual(theirs.events, []);
+  assert.deepEqual((await ok(employee.get('/me/export'))).shifts, []);
+  assert.equal((await ok(employee.get('/me/data'))).counts.shifts, 0);
 
   await ok(manager.post('/shifts/publish', WEEK));
   await theirs.waitFor('records:changed');

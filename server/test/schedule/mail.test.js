@@ -142,6 +142,21 @@ test('a change further off is mailed three days ahead, with all that follow it',
   assert.deepEqual(await pass(2 * 24 * 60), []);
 });
 
+test('ending a running shift early cancels nothing, and a new time zone invents no old hours', async () => {
+  const {manager, plan, edit, pass} = await createCrew();
+  const running = await plan('09');
+  await plan(10);
+  await pass();
+  await edit(running, {end: server.clock.now()});
+  assert.deepEqual(await pass(), []);
+
+  await ok(manager.patch('/org', {timeZone: 'America/Chicago'}));
+  const [mail] = await pass();
+  assert.match(mail.text, /Thu 10 Jun: 9:00\sAM – 5:00\sPM/);
+  assert.doesNotMatch(mail.text, /Was:/);
+  assert.equal(eventsIn(mail)[0].start, june(10, '10:00'));
+});
+
 test('users’ text stays text', async () => {
   const name = '<b>A; B, \\C</b> {{org}} $t(notices.was)';
   const note = 'Keys\nEND:VEVENT\nBEGIN:VEVENT <a href="x">🔑';

@@ -26,7 +26,7 @@ export const {
     }),
     publishDrafts: build.mutation({
       query: post('/shifts/publish'),
-      transformResponse: () => null,
+      transformResponse: ({shifts}) => shifts.length,
       extraOptions,
     }),
     moveShifts: build.mutation({query: post('/shifts/move'), extraOptions}),
@@ -37,7 +37,7 @@ export const {
           return {error};
         }
         dispatch(recordsRemoved({shifts: data.ids}));
-        return {data: null};
+        return {data: data.ids.length};
       },
     }),
     deleteShift: build.mutation({

@@ -77,6 +77,26 @@ test('the site filter narrows the grid, the headcounts and Publish alike', async
   ]);
 });
 
+test('drafts that another manager has settled are never said to be published or discarded', async () => {
+  const {manager, schedule, stored} = await createTeam(world);
+  const week = {from: '2027-06-07', to: '2027-06-13'};
+  const kim = await manager.api.post('/people', {name: 'Kim Doe'});
+  await schedule({...on(10), draft: true, userId: kim.id});
+  await openSchedule(world, manager);
+  await press('Publish 1 shift');
+  await see('No email address, so tell them yourself: Kim Doe.');
+  await manager.api.post('/shifts/discard', week);
+  await gone(/^Publish/);
+
+  const {id} = await schedule({...on(10), draft: true});
+  await press('Discard drafts');
+  // The phone hasn't heard of it yet.
+  await world.store.update('shifts', {id}, {draft: false});
+  await press('Discard');
+  await see(/^No drafts were left/);
+  expect(await stored()).toHaveLength(1);
+});
+
 test('overtime counts the hours worked so far, and a sick day takes a shift out of it', async () => {
   const team = await createTeam(world);
   const {manager, employee, schedule} = team;

@@ -96,6 +96,19 @@ test.each([
   await expectDue(reminded.phone);
 });
 
+test('holiday pay leaves it, since that shift still stands', async () => {
+  const {manager, employee, phone} = await startReminded();
+  const userIds = [employee.id];
+  await manager.api.post('/leave', {
+    type: 'holiday',
+    from: '2027-06-10',
+    userIds,
+  });
+  await phone.services.sync.now();
+  await phone.services.reminders.renew();
+  expect(scheduledOn(phone)).toHaveLength(1);
+});
+
 test('clocking in early drops that shift’s reminder, and leaving again brings it back', async () => {
   const {employee, schedule, phone} = await startReminded({
     employee: {faceCheck: false},

@@ -46,6 +46,7 @@ test('the Dashboard marks who is late, and who missed the second of two shifts',
     '04:00',
     '08:00',
   );
+  await plan(manager, 9, '08:00', '16:00');
   await world.renderApp({as: manager});
 
   const rowOf = name => screen.findByRole('button', {name: new RegExp(name)});
@@ -53,6 +54,8 @@ test('the Dashboard marks who is late, and who missed the second of two shifts',
   expect(await rowOf('Otto')).not.toHaveTextContent(/late/);
   expect(await rowOf('Bea')).not.toHaveTextContent(/late/);
   expect(await rowOf('Dov')).toHaveTextContent(/Not in yet.*1 h.* late/);
+  // The salaried manager, who has no site, isn't expected to clock in.
+  expect(screen.getAllByRole('button', {name: /Not in yet/})).toHaveLength(1);
 });
 
 test('shifts that nobody worked wait in Review until they are punched or marked absent', async () => {
@@ -102,6 +105,8 @@ test('a supervisor settles their people’s and not their own, and can take a ma
   const theirs = await plan(employee, 8);
   await openReview(world, supervisor);
   await see('Shifts not worked (1)');
+  await press('Hours', 'radio');
+  await see('1 to review');
   await press(/^Sam Rivera/);
   await press(/Not worked/);
   fireEvent.press(screen.getAllByRole('button', {name: /Mark absent/}).at(-1));

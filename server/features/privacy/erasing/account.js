@@ -33,7 +33,7 @@ export async function shutOut(w, person, {requestedAt, requestedBy}) {
 async function removeShiftsAfter(w, userId, at) {
   const shifts = await w.tx.list('shifts', {userId, end: {gt: at}});
   const removals = shifts.map(before => ({before}));
-  await saveShifts(w, removals, {actorId: null, cause: 'erasure'});
+  await saveShifts(w, removals);
   return shifts.length;
 }
 

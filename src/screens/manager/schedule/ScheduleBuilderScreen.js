@@ -192,7 +192,7 @@ export default function ScheduleBuilderScreen(props) {
 const useStyles = makeStyles(({colors, space}) => ({
   above: {paddingHorizontal: space.gutter, backgroundColor: colors.card},
   tools: {rowGap: 0},
-  notice: {marginBottom: space.sm},
+  notice: {marginVertical: space.xs},
   headings: {
     padding: space.xs,
     borderBottomWidth: 1,

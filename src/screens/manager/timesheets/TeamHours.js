@@ -72,7 +72,9 @@ export default function TeamHours({
   const toReview = useMemo(() => {
     const inWeek = datedWithin({from, to});
     return groupByPerson(
-      items.filter(item => (item.entries ?? [item]).some(inWeek)),
+      items.filter(item =>
+        (item.entries ?? item.shifts ?? [item]).some(inWeek),
+      ),
     );
   }, [items, from, to]);
   const wide = useWide();

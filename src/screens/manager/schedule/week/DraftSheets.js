@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import Cautions from '@components/feedback/Cautions';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import useFewNames from '@hooks/useFewNames';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import useSave from '@hooks/useSave';
@@ -9,16 +11,23 @@ import {
   useDiscardDraftsMutation,
   usePublishDraftsMutation,
 } from '@redux/endpoints/schedule';
+import {selectUsers} from '@redux/selectors';
 import {toast} from '@utils/toast';
 import {joinFacts} from '@utils/wording';
 
 /** What both sheets say about their drafts, and the way to send `count` of them to the server. */
 function useDrafts({week: {from, to}, scope, whose}, count, mutate) {
+  const {t} = useTranslation();
   const f = useFormats();
   const save = useSave();
   return {
     which: joinFacts(f.dateRange(from, to), whose),
-    send: () => save(mutate({from, to, ...scope, count})),
+    async send(doneKey) {
+      const done = await save(mutate({from, to, ...scope, count}));
+      // Another manager may have been first, and done the opposite.
+      if (done === 0) toast.info(t('schedule.noDrafts'));
+      else toast.success(t(doneKey, {count: done}));
+    },
   };
 }
 
@@ -27,6 +36,8 @@ export function PublishSheet({drafts, ready, onClose, ...about}) {
   const {t} = useTranslation();
   const now = useNow();
   const troubleWith = useTrouble();
+  const users = useSelector(selectUsers);
+  const namesOf = useFewNames(5);
   const count = ready.length;
   const {which, send} = useDrafts(about, count, usePublishDraftsMutation()[0]);
   const people = new Set(ready.map(({userId}) => userId)).size;
@@ -37,10 +48,9 @@ export function PublishSheet({drafts, ready, onClose, ...about}) {
   })
     .filter(([, number]) => number > 0)
     .map(([key, number]) => t(`schedule.publish.${key}`, {count: number}));
-
-  async function publish() {
-    await send();
-    toast.success(t('schedule.publish.done', {count}));
+  const unmailed = ready.filter(({userId}) => !users[userId].email);
+  if (unmailed.length > 0) {
+    cautions.push(t('schedule.publish.noEmail', {names: namesOf(unmailed)}));
   }
 
   return (
@@ -50,7 +60,7 @@ export function PublishSheet({drafts, ready, onClose, ...about}) {
       title={t('schedule.publish.title', {count})}
       text={`${which}\n${t('schedule.publish.text', {count: people})}`}
       confirmLabel={t('schedule.publish.confirm')}
-      onConfirm={publish}
+      onConfirm={() => send('schedule.publish.done')}
       onClose={onClose}>
       <Cautions lines={cautions} />
     </ConfirmSheet>
@@ -61,11 +71,6 @@ export function DiscardSheet({drafts: {length: count}, onClose, ...about}) {
   const {t} = useTranslation();
   const {which, send} = useDrafts(about, count, useDiscardDraftsMutation()[0]);
 
-  async function discard() {
-    await send();
-    toast.success(t('schedule.discard.done', {count}));
-  }
-
   return (
     <ConfirmSheet
       visible
@@ -74,7 +79,7 @@ export function DiscardSheet({drafts: {length: count}, onClose, ...about}) {
       title={t('schedule.discard.title', {count})}
       text={`${which}\n${t('schedule.discard.text')}`}
       confirmLabel={t('schedule.discard.confirm')}
-      onConfirm={discard}
+      onConfirm={() => send('schedule.discard.done')}
       onClose={onClose}
     />
   );

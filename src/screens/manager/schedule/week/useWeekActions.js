@@ -64,6 +64,8 @@ export default function useWeekActions(shown, whose) {
     () => drafts.filter(draft => !obstacleTo(draft, team)),
     [drafts, team],
   );
+  // Their drafts can go while these two sheets are open.
+  if ({publish: ready, discard: drafts}[sheet]?.length === 0) setSheet(null);
   const about = {week, scope, whose, onClose: () => setSheet(null)};
 
   function onCopied(date, result) {
