@@ -1,5 +1,8 @@
-import {gzipSync} from 'node:zlib';
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import {promisify} from 'node:util';
+import {gzip} from 'node:zlib';
 import {addUp} from '@punchwell/rules/periodPay';
+import {groupByPerson} from '@punchwell/rules/totals';
 import {inTable} from '../store/where.js';
 import {CLOSINGS_FOLDER, NOT_DRAFT} from './closings.js';
 import {filePaidPeople} from './heirs.js';
@@ -20,7 +23,14 @@ export const fileNameOf = ({orgId, closedAt, from, to, version}) =>
 export async function balanceAsOf(db, {orgId, revision}) {
   const parts = {orgId, ...NOT_DRAFT, from: null, revision: {lte: revision}};
   const closingId = inTable('closings', 'id', parts);
-  return addUp(await db.list('payLines', {closingId}), SOURCE_LINE_FIELDS);
+  const stored = await db.list('payLines', {closingId});
+  const balance = [];
+  // Years of a large team's lines, added up at once, would keep every request waiting.
+  for (const own of groupByPerson(stored).values()) {
+    balance.push(addUp(own, SOURCE_LINE_FIELDS));
+    await nextTurn();
+  }
+  return balance.flat();
 }
 
 async function writeFiles(ctx, closing) {
@@ -49,7 +59,8 @@ async function writeFiles(ctx, closing) {
   };
   await filePaidPeople(ctx, contents.lines);
   const name = fileNameOf(closing);
-  await files.write(name, gzipSync(JSON.stringify(contents), {level: 1}));
+  const packed = await promisify(gzip)(JSON.stringify(contents), {level: 1});
+  await files.write(name, packed);
   if (reopenedAt) {
     await files.write(
       name + REOPENED,

@@ -4,7 +4,7 @@ import {paidToLost} from './lostPeople.js';
 import {holderOf} from './receipts.js';
 
 // Beside the filed closings, each person whom they paid has a file with a keyed hash of their
-// address. If a restore loses their account, that is how they are known when they are added again.
+// address, or of their name if they have none. If a restore loses their account, that is how they are known when they are added again.
 
 const nameOf = ({orgId, id}) => `${CLOSINGS_FOLDER}/${orgId}/people/${id}`;
 
@@ -16,7 +16,11 @@ export async function filePaidPeople(ctx, lines) {
   const {store, files} = ctx;
   const id = [...new Set(lines.map(({userId}) => userId))];
   const people = erasedAt =>
-    store.list('users', {id, erasedAt}, {columns: ['id', 'orgId', 'email']});
+    store.list(
+      'users',
+      {id, erasedAt},
+      {columns: ['id', 'orgId', 'email', 'name']},
+    );
   for (const person of await people(null)) {
     const holder = holderOf(ctx, person);
     if (holder !== (await filedHolder(ctx, person)))
@@ -41,9 +45,14 @@ export async function inheritPay(ctx, w, people) {
   const byHolder = new Map(
     people.map(each => [holderOf(ctx, {...each, orgId}), each]),
   );
-  for (const lost of waiting) {
-    const heir = byHolder.get(await filedHolder(ctx, lost));
-    if (!heir || heir.createdAt < lost.lostAt) continue;
+  const filed = new Map();
+  for (const lost of waiting) filed.set(lost, await filedHolder(ctx, lost));
+  for (const [holder, [lost, namesake]] of groupBy(waiting, each =>
+    filed.get(each),
+  )) {
+    const heir = byHolder.get(holder);
+    // Two lost people of one name, with no address, can't be told apart.
+    if (!heir || namesake || heir.createdAt < lost.lostAt) continue;
     const heirId = heir.id;
     await w.tx.update('lostPeople', {id: lost.id}, {heirId});
     const paid = await paidToLost(w.tx, orgId, {id: lost.id});

@@ -150,10 +150,10 @@ const addAt = (manager, email) =>
   ok(manager.post('/people', {name: 'Ana Roig', email, siteIds: []}));
 
 /** A restored team whose first period paid `lost`, who was added after the backup. */
-async function losePaidPerson() {
+async function losePaidPerson(email = newEmail()) {
   const team = await newPayroll(server);
   await server.backUp();
-  const lost = await addAt(team.manager, newEmail());
+  const lost = await addAt(team.manager, email);
   await enterHours(team, lost);
   await ok(team.close(day(0)));
   await server.restore();
@@ -184,6 +184,13 @@ for (const closedMeanwhile of [0, 1]) {
     assert.deepEqual(byCode(payslip.lines), ENTERED);
   });
 }
+
+test('a period that paid someone with no address stays closed, and they are known again by name', async () => {
+  const {manager, enter, period} = await losePaidPerson(null);
+  assert.equal((await period(day(0))).status, 'closed');
+  await enter(await addAt(manager, null));
+  assert.deepEqual(owedIn(await period(day(7))), [{}, []]);
+});
 
 test('at another address their hours are owed and doubted, until it is put right', async () => {
   const {manager, lost, enter, add, period} = await losePaidPerson();
