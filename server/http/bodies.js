@@ -20,7 +20,7 @@ const PHOTOS = {
   },
 };
 
-/** A list may repeat its field, or give its words in one, with commas or as JSON. */
+/** A list may repeat its field, with or without `[]`, or give its words in one, with commas or as JSON. */
 const itemsIn = value =>
   typeof value === 'string'
     ? (value.match(/[^\s,"[\]]+/g) ?? [])
@@ -35,7 +35,7 @@ async function readUpload(request) {
   try {
     for await (const part of request.parts({limits})) {
       const value = part.file ? await part.toBuffer() : part.value;
-      const name = part.fieldname;
+      const name = part.fieldname.replace(/\[\]$/, '');
       const isList = declared[name]?.type === 'array';
       const isExpected = isList || (declared[name] && !fields.has(name));
       if (part.file && !isExpected) throw new Refusal('body_unreadable');

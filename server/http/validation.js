@@ -54,6 +54,15 @@ function clearTexts({properties}, changes) {
   }
 }
 
+/** Reads yes and no as forms and other languages write them. */
+function readBooleans({properties = {}}, data) {
+  for (const [name, {type}] of Object.entries(properties)) {
+    if (type !== 'boolean' || typeof data?.[name] !== 'string') continue;
+    if (/^(true|yes|on|1)$/i.test(data[name])) data[name] = true;
+    else if (/^(false|no|off|0)$/i.test(data[name])) data[name] = false;
+  }
+}
+
 export const takesUpload = ({properties}) =>
   Object.values(properties).some(part => part.upload);
 
@@ -68,6 +77,7 @@ export function createValidatorCompiler() {
     let validate;
     return data => {
       validate ??= (isJson ? exact : converting).compile(schema);
+      if (!isJson) readBooleans(schema, data);
       if (isJson && method === 'PATCH') clearTexts(schema, data);
       else dropBlanks(schema, data, isJson ? null : '');
       return validate(data) || {error: validate.errors};

@@ -110,7 +110,7 @@ export function readPayrollId({payrollId: cell}) {
 }
 
 const GONE =
-  /^(terminat|inactiv|deactivat|archiv|former|retired|deceased|resign|dismiss|separated|left$|leaver|baja$|cesad|despedid|jubilad|exemplead|(no|n|t|false|falso|0)$)/;
+  /^(terminat|inactiv|not?activ|nolonger|deactivat|archiv|former|retired|deceased|resign|dismiss|separated|left$|leaver|baja$|cesad|despedid|jubilad|retirad|exemplead|(no|n|t|false|falso|0)$)/;
 const PRESENT = /^(activ|employed|current|alta$|(yes|y|si|true|verdadero|1)$)/;
 
 /** The dates that a text may mean, such as both readings of 03/04/2027. Five digits are a spreadsheet's count of days. */

@@ -67,6 +67,29 @@ test('a preview saves nothing, an import saves and invites, and the same list ag
   assert.equal(server.mail.filter(({to}) => to === email).length, 1);
 });
 
+test('its options are read as curl and other programs send them', async () => {
+  const {org, manager, site, addSite} = await server.createTeam();
+  const both = [site.id, (await addSite({name: 'Depot'})).id];
+  const before = await usersOf(org);
+  async function post(query, ...fields) {
+    const body = form({file: Buffer.from(`Name,Email\nBo Chen,${newEmail()}`)});
+    fields.forEach(field => body.append(...field.split('=')));
+    return ok(manager.post(`/people/import${query}`, body));
+  }
+  for (const asked of [
+    ['', 'preview=true', ...both.map(id => `siteIds=${id}`)],
+    ['', 'preview=1', ...both.map(id => `siteIds[]=${id}`)],
+    ['', 'preview=True', `siteIds=${both}`, 'invite=yes'],
+    ['?preview', `siteIds=${JSON.stringify(both)}`],
+  ]) {
+    assert.deepEqual((await post(...asked)).people[0].siteIds, both);
+    assert.deepEqual(await usersOf(org), before);
+  }
+  assert.equal((await post('', 'preview=0', 'invite=on')).invited, 1);
+  const alone = await ok(manager.post('/people', {name: 'Cy Dunn'}));
+  assert.equal(alone.email, null);
+});
+
 test('people who are here get a new name, id, site or job, and keep their address and role', async () => {
   const {manager, employee, site, addSite} = await server.createTeam();
   const depot = await addSite({name: 'Depot'});

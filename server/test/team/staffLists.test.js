@@ -139,8 +139,10 @@ test('other products’ exports are read past their traps', async () => {
         'Nombre;Apellido paterno;Apellido materno;Activo',
         'Ana;Ruiz;Soto;Sí',
         'Bo;Chen;;No',
+        'Cy;Dunn;;No activo',
+        'Di;Eze;;Not active',
       ],
-      ['Ana Ruiz Soto||', '3: left'],
+      ['Ana Ruiz Soto||', '3: left', '4: left', '5: left'],
     ],
     [
       ['Name', 'Ruiz, Ana', 'Lee King, Jr.'],
@@ -175,6 +177,8 @@ test('a row is matched by id, address or an unshared name, and never to someone 
     {name: 'Bo Chen', payrollId: '8'},
     {name: 'Bo Chen', payrollId: '9'},
     {name: 'Cy Dunn', active: false},
+    {name: 'Daniel Paz', email: 'paz@example.com', payrollId: '20'},
+    {name: 'María José Gil', email: 'gil@example.com'},
   ];
   const ana = '#0 Ana Ruiz|ruiz@example.com|007';
   const cases = [
@@ -185,6 +189,22 @@ test('a row is matched by id, address or an unshared name, and never to someone 
     [['ONeil Sean,sean@example.com,5'], ['#1 Seán O’Neil||5']],
     [['Ana Ruiz,,70'], ['Ana Ruiz||70']],
     [['Luis Ruiz,ruiz@example.com,'], ['2: email_taken']],
+    [['Dan Paz,paz@example.com,'], ['#5 Dan Paz|paz@example.com|20']],
+    [['Daniela Paz,paz@example.com,'], ['2: email_taken']],
+    [['Daniel Paz Jr.,paz@example.com,'], ['2: email_taken']],
+    [['Daniel Soto,paz@example.com,21'], ['2: email_taken']],
+    [['María Elena Gil,gil@example.com,'], ['2: email_taken']],
+    [['José María Gil,gil@example.com,'], ['2: email_taken']],
+    [['Gil María José,,3'], ['#6 María José Gil|gil@example.com|3']],
+    [['José María Gil,,3'], ['José María Gil||3']],
+    [
+      ['James Thomas,,', 'Thomas James,,'],
+      ['James Thomas||', 'Thomas James||'],
+    ],
+    [
+      ['Di Eze,eze@example.com,', 'Di Eze Jr,eze@example.com,'],
+      ['Di Eze|eze@example.com|', '3: email_repeated'],
+    ],
     [['Di Eze,,7'], ['2: id_taken']],
     [
       ['Ana Ruiz,ruiz@example.com,70', 'Di Eze,,7'],

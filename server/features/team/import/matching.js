@@ -1,21 +1,33 @@
 import {fullName} from '@punchwell/rules/names';
-import {plainWords} from '@punchwell/rules/words';
 import {
   MOST_NAMESAKES,
   addTo,
   areApart,
+  areParentAndChild,
   haveOtherIds,
   idKey,
   isWithin,
   nameKey,
+  wordsOf,
 } from './merging.js';
 
 const namesOf = user => [user.name, fullName(user)].filter(Boolean);
 
-/** A family may share a last name and a mailbox, so the first names must be alike: "Sam" and "Samuel". */
-function sharesFirstName(a, b) {
-  const [[x = ''], [y = '']] = [a, b].map(plainWords);
-  return x.startsWith(y) || y.startsWith(x);
+// What makes a brother's name his sister's: Daniel and Daniela, Paul and Pauline.
+const FEMININE = /^([ae]|[ln][ae]|in[ae])$/;
+
+/** As "Sam" is for "Samuel". */
+const isShortFor = (short, long) =>
+  long.startsWith(short) && !FEMININE.test(long.slice(short.length));
+
+/** A family may share a last name and a mailbox, so a new name must keep the given ones. */
+function keepsGivenNames(name, other) {
+  const [a, b] = [name, other].map(wordsOf);
+  const [[x = ''], [y = '']] = [a, b];
+  // "María José Gil" and "María Elena Gil".
+  const differInMiddle =
+    a.length > 2 && b.length > 2 && a[1] !== b[1] && a.at(-1) === b.at(-1);
+  return !differInMiddle && (isShortFor(x, y) || isShortFor(y, x));
 }
 
 const couldBe = (listed, user) =>
@@ -23,9 +35,16 @@ const couldBe = (listed, user) =>
   namesOf(user).some(
     name =>
       isWithin(listed.name, name) ||
-      sharesFirstName(listed.name, name) ||
+      keepsGivenNames(listed.name, name) ||
       isWithin(name, listed.name),
   );
+
+/** An address alone is weaker proof than an id: with another id, the name must be the same. */
+const couldOwnAddress = (listed, user) =>
+  haveOtherIds(listed, user)
+    ? namesOf(user).some(name => nameKey(name) === listed.key)
+    : couldBe(listed, user) &&
+      !namesOf(user).every(name => areParentAndChild(listed.name, name));
 
 const skip = (reason, details) => ({skip: {reason, details}});
 
@@ -66,7 +85,7 @@ export function matchPeople(listedPeople, users) {
         : claim(listed, withId);
     }
     if (!withEmail) return null;
-    if (!couldBe(listed, withEmail))
+    if (!couldOwnAddress(listed, withEmail))
       return skip('email_taken', {name: withEmail.name});
     const isMixedUp =
       haveOtherIds(listed, withEmail) && listedIds.has(idKey(withEmail));

@@ -1,9 +1,14 @@
 import {comparableId} from '@punchwell/rules/names';
-import {plainWords} from '@punchwell/rules/words';
+import {comparable, plainWords} from '@punchwell/rules/words';
 
-/** A name's words in order of the alphabet, so that "Ruiz Ana" is "Ana Ruiz". */
-export const nameKey = name =>
-  plainWords(name.replace(/['’ʼ]/g, '')).sort().join(' ');
+export const wordsOf = name => plainWords(name.replace(/['’ʼ]/g, ''));
+
+/** The same whether the last name is written first or last. "José María Gil" still isn't "María José Gil". */
+export function nameKey(name) {
+  const words = wordsOf(name);
+  const start = words.indexOf(words.toSorted()[0]);
+  return [...words.slice(start), ...words.slice(0, start)].join(' ');
+}
 
 export const idKey = ({payrollId}) =>
   payrollId ? comparableId(payrollId) : null;
@@ -16,14 +21,21 @@ export const haveOtherIds = (a, b) => differ(idKey(a), idKey(b));
 export const areApart = (a, b) =>
   haveOtherIds(a, b) || differ(a.email, b.email);
 
-/** Whether every word of one name is in the other, as "Ana" is in "Ana Ruiz". */
+/** Whether a name is the other, or a part of it, as "Ana" is of "Ana Ruiz". */
 export function isWithin(name, other) {
   if (name === other) return true;
-  const words = nameKey(other).split(' ');
-  return nameKey(name)
-    .split(' ')
-    .every(word => words.includes(word));
+  const [part, whole] = [name, other].map(wordsOf);
+  return part.length < whole.length
+    ? part.every(word => whole.includes(word))
+    : nameKey(name) === nameKey(other);
 }
+
+const generationOf = name =>
+  wordsOf(name).find(word => /^(jr|sr|ii|iii|iv|hijo)$/.test(word));
+
+/** "Lee King" and "Lee King Jr." may share a mailbox. */
+export const areParentAndChild = (name, other) =>
+  Boolean(name && other) && generationOf(name) !== generationOf(other);
 
 export function addTo(index, key, item) {
   if (index.has(key)) index.get(key).push(item);
@@ -41,6 +53,7 @@ export const MOST_NAMESAKES = 20;
  * `rows` that it stands for, and with the rows that have a `skip`.
  */
 export function mergeRows(rows) {
+  // One list writes its names one way round, so in it "James Thomas" isn't "Thomas James".
   const [byId, byEmail, byName] = [new Map(), new Map(), new Map()];
   const people = [];
   const skipped = rows.filter(({skip}) => skip);
@@ -54,12 +67,15 @@ export function mergeRows(rows) {
     if (withId && !areAlike(row, withId)) return taken('id_repeated', withId);
     if (withEmail && withEmail !== withId) {
       const isSame =
-        !withId && areAlike(row, withEmail) && !haveOtherIds(row, withEmail);
+        !withId &&
+        areAlike(row, withEmail) &&
+        !haveOtherIds(row, withEmail) &&
+        !areParentAndChild(row.name, withEmail.name);
       if (!isSame) return taken('email_repeated', withEmail);
     }
     if (withId ?? withEmail) return {person: withId ?? withEmail};
 
-    const namesakes = (byName.get(row.key) ?? [])
+    const namesakes = (byName.get(comparable(row.name)) ?? [])
       .slice(0, MOST_NAMESAKES)
       .filter(
         each => !areApart(row, each) && !differ(row.initial, each.initial),
@@ -83,7 +99,7 @@ export function mergeRows(rows) {
     }
     if (person.rows.length === 0) {
       people.push(person);
-      if (row.name) addTo(byName, row.key, person);
+      if (row.name) addTo(byName, comparable(row.name), person);
     }
     person.rows.push(row.row);
     person.sites.push(...row.sites);
@@ -93,7 +109,7 @@ export function mergeRows(rows) {
     if (row.name.length > person.name.length && row.key !== person.key) {
       const {name, firstName, lastName, key} = row;
       Object.assign(person, {name, firstName, lastName, key});
-      addTo(byName, key, person);
+      addTo(byName, comparable(name), person);
     }
     if (person.payrollId) byId.set(idKey(person), person);
     if (person.email) byEmail.set(person.email, person);

@@ -39,6 +39,10 @@ export default async function importRoutes(app, {ctx}) {
     '/people/import',
     {
       config: {access: 'managePeople', upload},
+      // A blank would count as left out, and whoever writes `?preview` wants nothing saved.
+      async preValidation({query}) {
+        if (query.preview === '') query.preview = true;
+      },
       schema: {
         summary: 'Adds and updates people from a staff list, all or nothing',
         description: `The list is a CSV or .xlsx \`file\`, or pasted \`text\`, of at most ${LIMITS.importRows.max} rows. With \`preview\` nothing is saved. With \`invite\` the new people are mailed, in \`locale\`. Everyone in it is given \`siteIds\`. \`columns\`, such as \`name=1,email=3\`, \`hasHeadings\` and \`sheet\` replace what would be found. A list with no known headings is saved only with \`columns\`.`,
