@@ -23,6 +23,17 @@ test("on Android, a browser can open the app by /join's link", () => {
   assert.equal(activity.launchMode, 'singleTask');
 });
 
+test('on Android, a restored app hears a new link, and not the one that first opened it', () => {
+  const activity = read(
+    'android/app/src/main/java/app/punchwell/MainActivity.kt',
+  );
+  assert.match(
+    activity,
+    /FROM_HISTORY[^]+intent\.data = null\s+super\.onCreate/,
+  );
+  assert.match(activity, /fun onNewIntent\(.+\s+setIntent\(intent\)/);
+});
+
 test('on iOS, that link reaches React Native whether or not the app is running', () => {
   const {CFBundleURLTypes} = plist.parse(read('ios/Punchwell/Info.plist'));
   assert.deepEqual(CFBundleURLTypes[0].CFBundleURLSchemes, [scheme]);

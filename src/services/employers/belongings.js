@@ -22,7 +22,10 @@ export async function moveThingsOf(userId, from, to) {
   }
   for (const name of await from.photos.names()) {
     if (!name.startsWith(`${userId}_`)) continue;
-    await to.photos.keep(await from.photos.find(name), name);
+    const photo = await from.photos.find(name);
+    await to.photos.keep(photo, name);
+    // A phone has moved the file, but a browser has copied it.
+    await from.photos.remove(photo);
   }
   await from.storage.removeMany(keys);
 }

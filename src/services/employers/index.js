@@ -57,7 +57,12 @@ export function createEmployers({device, preset = null, after}) {
   /** A browser's storage already belongs to one server, so with one employer it needs no list. */
   async function save() {
     const list = all.map(({id, url}) => ({id, url}));
-    const text = JSON.stringify({version: FORMAT_VERSION, showingId, list});
+    const text = JSON.stringify({
+      version: FORMAT_VERSION,
+      preset,
+      showingId,
+      list,
+    });
     if (text === stored) return;
     if (all.length === 1 && !device.links) {
       await device.storage.removeItem(LIST_KEY);
@@ -151,6 +156,16 @@ export function createEmployers({device, preset = null, after}) {
     return employer;
   }
 
+  async function switchToSignIn(url) {
+    const free = [find(showingId), ...all].find(
+      each => each.url === url && !userOf(each),
+    );
+    const {id} = free ?? (await add(url));
+    offered = null;
+    visit += 1;
+    await switchTo(id);
+  }
+
   /** With no socket, this is how they hear of a new shift, and find that the server is back. */
   const syncHidden = () =>
     signedIn()
@@ -166,26 +181,21 @@ export function createEmployers({device, preset = null, after}) {
       start({id, url: (device.links && url) || preset}),
     );
     await Promise.all(all.map(({runtime}) => runtime.ready));
+    const hasNewPreset = preset && saved.list && saved.preset !== preset;
     const [working] = signedIn();
     const isIdle = !userOf(find(showingId));
     // A full disk mustn't keep the app from opening.
-    await switchTo(working && isIdle ? working.id : showingId).catch(publish);
+    await (
+      hasNewPreset && !working
+        ? switchToSignIn(preset)
+        : switchTo(working && isIdle ? working.id : showingId)
+    ).catch(publish);
     stopSyncing = device.appState.subscribe(isOpen => isOpen && syncHidden());
   }
 
   const ready = runExclusive(load);
   const show = id => runExclusive(() => switchTo(id));
-
-  const signInAt = url =>
-    runExclusive(async () => {
-      const free = [find(showingId), ...all].find(
-        each => each.url === url && !userOf(each),
-      );
-      const {id} = free ?? (await add(url));
-      offered = null;
-      visit += 1;
-      await switchTo(id);
-    });
+  const signInAt = url => runExclusive(() => switchToSignIn(url));
 
   function offer(url) {
     // A preset's address may have a path, which no link or person would give.

@@ -10,7 +10,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 /** The adapter on the library's own component for a platform. `native` is its native view's props. */
-function open(os) {
+function open(os, props) {
   startPhone(os, {RNCameraKitModule: {capture: async () => PHOTO}});
   // The library's entry picks this file with an `import()`, which Jest can't run.
   jest.doMock('react-native-camera-kit', () => ({
@@ -21,7 +21,7 @@ function open(os) {
   const {act, render} = require('@testing-library/react-native/pure');
   const Camera = require('../../device/Camera').default;
   const told = {ref: {current: null}, onReady: jest.fn(), onError: jest.fn()};
-  const {root, unmount} = render(<Camera {...told} />);
+  const {root, unmount} = render(<Camera {...told} {...props} />);
   return {
     ...told,
     unmount,
@@ -38,6 +38,12 @@ describe.each(['ios', 'android'])('on %s', os => {
     expect(native.cameraType).toBe('front');
     expect(native).not.toHaveProperty('scanBarcode');
     expect(native).not.toHaveProperty('faceDetectionEnabled');
+  });
+
+  test('it scans with the back camera, still without ML Kit', () => {
+    const {native} = open(os, {facing: 'back'});
+    expect(native.cameraType).toBe('back');
+    expect(native).not.toHaveProperty('scanBarcode');
   });
 
   test('it is ready once, a moment after a slow camera is bound', () => {

@@ -1,8 +1,11 @@
 import {selectHasSynced, selectOrg} from '@redux/selectors';
 import {languageChosen} from '@redux/slices/preferences';
 import {createEmployers} from '@services/employers';
+import {moveThingsOf} from '@services/employers/belongings';
+import {FIRST, ownDevice} from '@services/employers/ownDevice';
 import i18n from '@translations/i18n';
 import {readAddress} from '@utils/serverAddress';
+import {createPhotos} from '../../../web/device/photos';
 import {noSignal, withSteps} from '../punches/support';
 import {at} from '../support/time';
 import {eventually, setUpWorld} from '../support/world';
@@ -185,6 +188,31 @@ test('signing out of the first employer in a browser leaves the second whole', a
   expect(phone.names()).toEqual(['Dock Depot']);
 });
 
+test('in a browser, a selfie that follows its owner to another sign-in leaves no copy', async () => {
+  const kept = new Map([['sam_1', 'data:,']]);
+  const device = {
+    storage: {
+      getAllKeys: async () => [],
+      getMany: async () => ({}),
+      removeMany() {},
+    },
+    keychain: {of() {}},
+    passkeys: {},
+    reminders: {},
+    share: {},
+    network: {},
+    photos: createPhotos({
+      getItem: async name => kept.get(name),
+      setItem: async (name, uri) => kept.set(name, uri),
+      removeItem: async name => kept.delete(name),
+      getAllKeys: async () => [...kept.keys()],
+    }),
+  };
+  const [from, to] = [FIRST, 'second'].map(id => ownDevice(device, {id}));
+  await moveThingsOf('sam', from, to);
+  expect([...kept.keys()]).toEqual(['employers_second_sam_1']);
+});
+
 describe('what a build with a preset stored', () => {
   /** A phone with a waiting punch. Without its list, it is as released builds left it. */
   async function storedAtCafe() {
@@ -247,6 +275,18 @@ describe('what a build with a preset stored', () => {
       expect(phone.sent.filter(({url}) => url !== secureUrl(cafe))).toEqual([]);
     },
   );
+
+  test('opens on a new preset’s Sign In if nobody is signed in, and sends it nothing', async () => {
+    const {phone} = await storedAtCafe();
+    await phone.showing().services.session.signOut();
+    phone.preset = secureUrl(depot);
+    await phone.restart();
+    await phone.goOnline();
+    const {showing, listed} = phone.employers.get();
+    expect(showing.url).toBe(secureUrl(depot));
+    expect(listed).toMatchObject([{url: secureUrl(cafe), unsent: 1}]);
+    expect(phone.sent.filter(({url}) => url !== secureUrl(cafe))).toEqual([]);
+  });
 
   test('follows a server that has moved to the new preset, after one sign-in', async () => {
     const {employee, phone} = await storedAtCafe();
