@@ -79,7 +79,7 @@ async function hire(w, key, {sites, jobs, now, random}) {
   const schedule = scheduleOf(key, org, now);
   const thisWeek = weekOf(org, workDateOf(org, now));
   for (const shift of schedule) {
-    if (workDateOf(org, shift.end) < thisWeek.from) continue;
+    if (workDateOf(org, shift.end) < addDays(thisWeek.from, -7)) continue;
     await w.insert('shifts', {
       ...shift,
       userId: user.id,

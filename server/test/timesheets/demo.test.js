@@ -47,6 +47,8 @@ async function assertLivelyDemo(ctx) {
   );
   assert.ok(own.some(({overtimeMin}) => overtimeMin > 0));
   assert.ok(open.some(({continuesId}) => continuesId));
+  // One has a request about it, and the other shows in Review.
+  assert.equal(await store.count('shifts', {attendance: 'missed'}), 2);
   await assertSoundHours(ctx, manager.orgId);
 }
 

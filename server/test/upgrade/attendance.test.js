@@ -15,7 +15,7 @@ test('upgrading brings only recent unworked shifts to Review, and mails nobody o
   const {url, drop} = await createSavedDatabase();
   for (const days of [1, 40, 700]) {
     const start = addMs(SAVED.savedAt, -days * DAY_MS);
-    await query(url, ADD_SHIFT, [SAVED.people.maya.id, start, `${days} ago`]);
+    await query(url, ADD_SHIFT, [SAVED.people.sam.id, start, `${days} ago`]);
   }
   const server = await startTestServer({databaseUrl: url});
   t.after(() => server.close().finally(drop));
