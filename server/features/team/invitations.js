@@ -81,7 +81,7 @@ function sendAfterCommit(ctx, w, people) {
  * Invites those of `people` who are active and have an address, and answers with their changed
  * rows. An account works whether or not its invitation arrives.
  */
-export async function invitePeople(ctx, w, people, changes) {
+async function invitePeople(ctx, w, people, changes) {
   if (!people.some(canBeInvited)) return [];
   const id = sendAfterCommit(ctx, w, people);
   return w.updateWhere('users', {id}, {...changes, ...marksOf(w)});

@@ -10,7 +10,7 @@ export const YES = 'yes';
 /** The caller isn't turned away, but neither sees nor changes anything of the person's. */
 export const APART = 'apart';
 // Any other outcome is the code of a refusal, which shows and changes nothing.
-export const UNSEEN = 'not_found';
+const UNSEEN = 'not_found';
 export const NO = 'managers_only';
 
 const everyone = (self, others) => ({

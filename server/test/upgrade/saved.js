@@ -7,7 +7,7 @@ import {startTestServer} from '../support/index.js';
 
 // What version 1.0 stored. Never edit those files: docs/architecture.md says how they were made.
 
-export const savedPath = name => new URL(`1.0/${name}`, import.meta.url);
+const savedPath = name => new URL(`1.0/${name}`, import.meta.url);
 
 export const readSaved = name => readFile(savedPath(name), 'utf8');
 
