@@ -19,9 +19,13 @@ function show(Screen, initialProps) {
 
 async function start() {
   if (!(await takeTurn(page.restart))) return show(OpenElsewhere);
-  show(App, {device: await createDevice(), apiUrl: location.origin});
-  // Without a service worker, as in some private windows, the app needs a signal to open.
-  keepUpToDate(page).catch(() => {});
+  try {
+    show(App, {device: await createDevice(), apiUrl: location.origin});
+  } finally {
+    // Even a version that can't start is replaced. With no service worker, as in some private
+    // windows, the app needs a signal to open.
+    keepUpToDate(page).catch(() => {});
+  }
 }
 
 wordForBrowser(i18n);

@@ -2,10 +2,10 @@ import {clientsClaim} from 'workbox-core';
 import {createHandlerBoundToURL, precacheAndRoute} from 'workbox-precaching';
 import {NavigationRoute, registerRoute} from 'workbox-routing';
 
-// It holds the build's own files, which the build lists here, and passes on all other requests.
+// It holds the build's own files, which the build names here, and passes on all other requests.
 precacheAndRoute(self.__WB_MANIFEST);
 registerRoute(
-  new NavigationRoute(createHandlerBoundToURL('/app/index.html'), {
+  new NavigationRoute(createHandlerBoundToURL(self.PAGE), {
     allowlist: [/^\/app($|[/?])/],
   }),
 );

@@ -284,14 +284,22 @@ test('a new version waits for typed text, and takes over at the next start', asy
   await tab.open('/app/people/new');
   await tab.fill('Full name', 'Omar');
 
-  for (const [name, old, fresh] of [
-    ['index.html', before, 'upgraded'],
-    ['serviceWorker.js', /(?<=index\.html",revision:")\w+/, 'upgraded'],
-  ]) {
-    const path = join(site.webDir, name);
-    await writeFile(path, (await readFile(path, 'utf8')).replace(old, fresh));
-    await Promise.all(['br', 'gz'].map(ending => rm(`${path}.${ending}`)));
-  }
+  // index.html stays the old one, as on a second server that has yet to be upgraded.
+  const inBuild = name => join(site.webDir, name);
+  const page = await readFile(inBuild('index.html'), 'utf8');
+  await writeFile(
+    inBuild('assets/page-new.html'),
+    page.replace(before, 'upgraded'),
+  );
+  const worker = inBuild('serviceWorker.js');
+  await writeFile(
+    worker,
+    (await readFile(worker, 'utf8')).replace(
+      /page-\w+\.html/g,
+      'page-new.html',
+    ),
+  );
+  await Promise.all(['br', 'gz'].map(ending => rm(`${worker}.${ending}`)));
   await eventually(async () =>
     assert.ok(
       await tab.page.evaluate(async () =>

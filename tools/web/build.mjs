@@ -41,7 +41,7 @@ async function bundle(onProgress) {
   return {code, sources};
 }
 
-async function serviceWorkerFor(files) {
+async function serviceWorkerFor(files, page) {
   const list = [...files].map(([path, content]) => ({
     url: `${BASE}/${path}`,
     // A hashed name is its own revision, so the browser's cache can supply it.
@@ -52,7 +52,10 @@ async function serviceWorkerFor(files) {
     bundle: true,
     minify: true,
     write: false,
-    define: {'self.__WB_MANIFEST': JSON.stringify(list)},
+    define: {
+      'self.__WB_MANIFEST': JSON.stringify(list),
+      'self.PAGE': JSON.stringify(page),
+    },
   });
   return outputFiles[0].text;
 }
@@ -104,15 +107,18 @@ export async function buildWeb(folder, {onProgress} = {}) {
     script: addHashed('app', 'js', script),
     styles: addHashed('app', 'css', await minify(css, 'css')),
   };
-  const page = await readText(WEB, 'index.html');
-  files.set(
-    'index.html',
-    page.replace(/{{(\w+)}}/g, (blank, name) => blanks[name]),
+  const page = (await readText(WEB, 'index.html')).replace(
+    /{{(\w+)}}/g,
+    (blank, name) => blanks[name],
   );
   for (const name of await readdir(join(WEB, 'public'))) {
     files.set(name, await readFile(join(WEB, 'public', name)));
   }
-  files.set('serviceWorker.js', await serviceWorkerFor(files));
+  // Midway through an upgrade, index.html may be another build's, whose script the worker wouldn't
+  // hold. So it stores the page by a name that only this build has.
+  const ownPage = addHashed('page', 'html', page);
+  files.set('serviceWorker.js', await serviceWorkerFor(files, ownPage));
+  files.set('index.html', page);
   await replaceFolder(folder, files);
   return {sources};
 }

@@ -72,18 +72,14 @@ const withOwn = (adapter, own) => Object.assign(Object.create(adapter), own);
 
 /** The device as one employer's runtime sees it, with nothing of any other employer's in reach. */
 export function ownDevice(device, {id, url, isPreset, isShowing, reminders}) {
-  // The cache and the shared files are those of whoever is on screen.
-  const ifShowing = clear => async () => isShowing() && clear();
   return withOwn(device, {
     storage: ownStorage(device.storage, id),
     keychain: id === FIRST ? device.keychain : device.keychain.of(id),
     photos: withOwn(device.photos, {
       ...ownPhotos(device.photos, id),
       ...(!url && {fromServer: () => Promise.reject(new Refusal('offline'))}),
-      clearCache: ifShowing(() => device.photos.clearCache()),
-    }),
-    share: withOwn(device.share, {
-      clear: ifShowing(() => device.share.clear()),
+      // It may hold the selfie that is being taken for whoever is on screen.
+      clearCache: async () => isShowing() && device.photos.clearCache(),
     }),
     reminders: withOwn(device.reminders, reminders),
     passkeys: isPreset ? device.passkeys : guardedPasskeys(device, url),

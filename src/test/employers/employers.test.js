@@ -170,6 +170,17 @@ test('a server that was only looked at, or whose account is deleted, leaves noth
   }
 });
 
+test('files that were shared go when an employer that isn’t showing ends the session', async () => {
+  const {one, phone, atCafe} = await twoJobs();
+  const clear = jest.spyOn(phone.device.share, 'clear');
+  await one.employee.api.post('/auth/sign-out');
+  await atCafe.services.sync.now();
+  await eventually(() =>
+    expect(phone.names()).toEqual([undefined, 'Dock Depot']),
+  );
+  expect(clear).toHaveBeenCalled();
+});
+
 test('signing out of the first employer in a browser leaves the second whole', async () => {
   const [one, two] = [
     await cafe.createTeam(),
@@ -199,7 +210,6 @@ test('in a browser, a selfie that follows its owner to another sign-in leaves no
     keychain: {of() {}},
     passkeys: {},
     reminders: {},
-    share: {},
     network: {},
     photos: createPhotos({
       getItem: async name => kept.get(name),
