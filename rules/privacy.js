@@ -14,7 +14,7 @@ export const RETENTION_DAYS = {
 /** The kinds of data held about a person, each with the counts that describe it. */
 export const DATA_KINDS = {
   profile: ['profile'],
-  reference: ['references', 'learned'],
+  reference: ['references', 'measurements', 'learned'],
   selfies: ['selfies', 'fingerprints'],
   scores: ['faceScores'],
   location: ['positions'],
@@ -25,6 +25,7 @@ export const DATA_KINDS = {
 
 const FACE_COUNTS = [
   'references',
+  'measurements',
   'learned',
   'selfies',
   'fingerprints',

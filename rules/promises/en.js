@@ -54,6 +54,7 @@ export default {
     none: 'None',
     profile: 'Name, email, role, sites and any payroll ID',
     references: '1 photo, with face measurements',
+    measurements: 'Face measurements from a kiosk, with no photo',
     learned_one: 'learned from 1 selfie',
     learned_other: 'learned from {{count}} selfies',
     fingerprints_one: '1 thumbnail, to notice a reused photo',
@@ -162,6 +163,7 @@ export default {
     counts: {
       profile: 'Profile, with name and email',
       references: 'Reference photo',
+      measurements: 'Face measurements from a kiosk',
       learned: 'Measurements learned from selfies',
       selfies: 'Selfies',
       fingerprints: 'Thumbnails',

@@ -53,6 +53,7 @@ export default {
     none: 'Nada',
     profile: 'Nombre, correo, rol y lugares de trabajo',
     references: '1 foto, con medidas del rostro',
+    measurements: 'Medidas del rostro tomadas en un quiosco, sin foto',
     learned_one: 'aprendió de 1 selfi',
     learned_other: 'aprendió de {{count}} selfis',
     fingerprints_one: '1 miniatura, para detectar fotos repetidas',
@@ -163,6 +164,7 @@ export default {
     counts: {
       profile: 'Perfil, con nombre y correo',
       references: 'Foto de referencia',
+      measurements: 'Medidas del rostro tomadas en un quiosco',
       learned: 'Medidas aprendidas de selfis',
       selfies: 'Selfis',
       fingerprints: 'Miniaturas',

@@ -62,7 +62,7 @@ function timesAfter(entry, request, {kind, at: tappedAt}, now) {
   return {clockOut: after.clockOut ?? clockOut, breaks: after.breaks};
 }
 
-/** The effect that adds a Switch to its entry's request, for an approval to make. */
+/** The effect that adds a Switch to its entry's request. A `proved` one is made whatever the answer. */
 export function askForSwitch(known, punch, entry) {
   const {changes} = combine(
     {changes: {jobId: null}},
@@ -70,7 +70,8 @@ export function askForSwitch(known, punch, entry) {
     clockInPosition(known, {...punch, siteId: punch.siteId ?? entry.siteId}),
   );
   const at = wholeSecond(earlier(punch.at, known.now));
-  const asked = {at, jobId: changes.jobId, siteId: changes.siteId};
+  const {jobId, siteId} = changes;
+  const asked = {at, jobId, siteId, proved: !punch.unproved};
   const before = pendingFor(known, entry)?.proposedSwitches ?? [];
   const switches = [...before, asked]
     .sort((a, b) => a.at.localeCompare(b.at))

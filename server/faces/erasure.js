@@ -8,10 +8,14 @@ function distinctScores(selfies, entries) {
   );
 }
 
+// A kiosk's photos are never kept, only what was measured in them.
+const isOwnPhoto = row => !row.kioskId;
+
 const countsOf = (references, selfies, entries) => ({
-  references: references.length,
+  references: references.filter(isOwnPhoto).length,
+  ...(!references.every(isOwnPhoto) && {measurements: 1}),
   learned: references.flatMap(face => face.learnedAt).length,
-  selfies: selfies.length,
+  selfies: selfies.filter(isOwnPhoto).length,
   fingerprints: [...references, ...selfies].filter(row => row.fingerprint)
     .length,
   faceScores: distinctScores(selfies, entries),
@@ -20,8 +24,16 @@ const countsOf = (references, selfies, entries) => ({
 /** How much of each sort of face data is held about a person. */
 export const countFaceData = async (db, userId) =>
   countsOf(
-    await db.list('faces', {userId}, {columns: ['learnedAt', 'fingerprint']}),
-    await db.list('selfies', {userId}, {columns: ['clientId', 'fingerprint']}),
+    await db.list(
+      'faces',
+      {userId},
+      {columns: ['learnedAt', 'fingerprint', 'kioskId']},
+    ),
+    await db.list(
+      'selfies',
+      {userId},
+      {columns: ['clientId', 'fingerprint', 'kioskId']},
+    ),
     await db.list(
       'entries',
       {userId, faceScore: {not: null}},

@@ -268,7 +268,14 @@ export const SHAPES = {
     proposedOut: nullable(instant),
     proposedBreaks: nullable(list(object(breakTimes))),
     proposedSwitches: nullable(
-      list(object({at: instant, jobId: nullable(id), siteId: nullable(id)})),
+      list(
+        object({
+          at: instant,
+          jobId: nullable(id),
+          siteId: nullable(id),
+          proved: boolean,
+        }),
+      ),
     ),
     unproved: boolean,
   }),

@@ -28,6 +28,7 @@ const SHIFTS_AHEAD_MS = 36 * HOUR_MS;
 export const KIOSK_PERSON = named('KioskPerson', {
   id,
   name: string,
+  addedAt: instant,
   locale: oneOf(LANGUAGES),
   face: oneOf(['ready', 'not_enrolled', 'off']),
   headTurn: boolean,
@@ -37,6 +38,7 @@ export const KIOSK_PERSON = named('KioskPerson', {
   jobId: nullable(id),
   jobIds: list(id),
   isElsewhere: boolean,
+  startAsked: boolean,
   endAsked: boolean,
   forgottenSince: nullable(instant),
   shifts: list(object({start: instant, end: instant})),
@@ -45,6 +47,7 @@ export const KIOSK_PERSON = named('KioskPerson', {
 const PERSON_COLUMNS = [
   'id',
   'name',
+  'createdAt',
   'locale',
   'faceCheck',
   'enrolledAt',
@@ -87,6 +90,7 @@ const OFF_THE_CLOCK = {
   entryId: null,
   jobId: null,
   isElsewhere: false,
+  startAsked: false,
   endAsked: false,
   forgottenSince: null,
 };
@@ -101,6 +105,7 @@ function clockOf({entry, request}, site, now) {
     entryId: entry.id,
     jobId: switched?.jobId ?? entry.jobId,
     isElsewhere: (switched ?? entry).siteId !== site.id,
+    startAsked: entry.standing === 'held',
     endAsked,
     forgottenSince: isForgotten ? shiftStart(entry) : null,
   };
@@ -150,6 +155,7 @@ export async function describePeople(db, {org, site, now}, where) {
     return {
       id: person.id,
       name,
+      addedAt: person.createdAt,
       locale,
       face: faceOf(person),
       headTurn: mustTurn(org, person),

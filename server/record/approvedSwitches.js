@@ -32,3 +32,12 @@ export async function makeSwitches(w, entry, switches, why) {
     await saveEffect(w, {...effect, changes, raise}, {...why, user: person});
   }
 }
+
+/** A request that is rejected or withdrawn still owes its entry the Switches that their person proved. */
+export async function makeProvedSwitches(w, {entryId, proposedSwitches}, why) {
+  const proved = proposedSwitches?.filter(each => each.proved) ?? [];
+  const entry =
+    proved.length > 0 &&
+    (await w.tx.get('entries', {id: entryId, standing: 'counted'}));
+  if (entry) await makeSwitches(w, entry, proved, why);
+}

@@ -6,6 +6,8 @@ import {
   CLOCK_OUT,
   SWITCH,
 } from '@punchwell/rules/punches';
+import {groupBy} from '@punchwell/rules/totals';
+import {comparable} from '@punchwell/rules/words';
 import {createSelector} from '@reduxjs/toolkit';
 import {SENDING, SENT, WAITING} from './slices/punches';
 
@@ -14,11 +16,12 @@ export const selectKioskEnding = state => state.kiosk.ending;
 
 const selectOutboxes = state => state.kiosk.outboxes;
 
-const begins = ({clientId, jobId}, person) => ({
+const begins = ({clientId, jobId, kind, ask}, person) => ({
   state: 'in',
   entryId: clientId,
   jobId: jobId ?? person.jobId,
   isElsewhere: false,
+  startAsked: kind === CLOCK_IN && Boolean(ask),
   endAsked: false,
   forgottenSince: null,
 });
@@ -48,11 +51,25 @@ export function selectKioskPerson({kiosk: {people, outboxes}}, userId) {
   return people[userId] && withUnsent(people[userId], outboxes[userId]);
 }
 
+/** Those who share a name are numbered, in the order in which they were added. */
+function withNamesakes(people) {
+  const byName = groupBy(people, ({name}) => comparable(name));
+  return [...byName.values()].flatMap(same =>
+    same.length === 1
+      ? same
+      : same
+          .sort((a, b) => (a.addedAt + a.id < b.addedAt + b.id ? -1 : 1))
+          .map((person, i) => ({...person, namesake: i + 1})),
+  );
+}
+
 const selectPeopleByName = createSelector(
   [state => state.kiosk.people],
   byId => {
     const {compare} = new Intl.Collator();
-    return Object.values(byId).sort((a, b) => compare(a.name, b.name));
+    return withNamesakes(Object.values(byId)).sort((a, b) =>
+      compare(a.name, b.name),
+    );
   },
 );
 

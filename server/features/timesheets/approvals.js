@@ -3,7 +3,10 @@ import {isProvisional} from '@punchwell/rules/provisional';
 import {Refusal} from '@punchwell/rules/refusal';
 import {findFor} from '../../access/scope.js';
 import {noteAnswers} from '../../mail/notices.js';
-import {makeSwitches} from '../../record/approvedSwitches.js';
+import {
+  makeProvedSwitches,
+  makeSwitches,
+} from '../../record/approvedSwitches.js';
 import {checkPending, checkWarnings, decision} from '../../record/requests.js';
 import {translator} from '../../translations/index.js';
 import {saveTyped} from './edits.js';
@@ -89,9 +92,12 @@ export const decideCorrection = (ctx, actor, id, answer) =>
       ...(entry && {entryId: entry.id, workDate: entry.workDate}),
     });
     // Only now, since an entry with a pending request can't be divided.
-    const switches = isApproval && request.proposedSwitches;
-    if (switches)
-      await makeSwitches(w, entry, switches, approval(actor, answer));
+    const switches = request.proposedSwitches;
+    if (switches) {
+      await (isApproval
+        ? makeSwitches(w, entry, switches, approval(actor, answer))
+        : makeProvedSwitches(w, request, rejection(actor, answer)));
+    }
     await noteAnswers(w, 'corrections', [decided]);
     return decided;
   });

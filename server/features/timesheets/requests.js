@@ -2,6 +2,7 @@ import {LIMITS} from '@punchwell/rules/limits';
 import {isProvisional} from '@punchwell/rules/provisional';
 import {Refusal} from '@punchwell/rules/refusal';
 import {find} from '../../access/scope.js';
+import {makeProvedSwitches} from '../../record/approvedSwitches.js';
 import {withdraw} from '../../record/corrections.js';
 import {checkPending} from '../../record/requests.js';
 import {saveEntry} from '../../record/saveEntry.js';
@@ -28,5 +29,7 @@ export const withdrawCorrection = (ctx, caller, id) =>
     checkPending(request);
     const why = {actorId: caller.id, cause: 'withdrawal'};
     await voidIfProvisional(w, request, why);
-    return withdraw(w, request);
+    const withdrawn = await withdraw(w, request);
+    await makeProvedSwitches(w, request, why);
+    return withdrawn;
   });

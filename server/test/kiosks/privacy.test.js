@@ -64,6 +64,11 @@ test('neither a reset PIN nor the manager’s own mailbox gets at a face that a 
     }
   };
   await seeFace();
+  const {counts} = await ok((await tablet.visit(noor)).get('/me/data'));
+  assert.deepEqual(
+    [counts.references, counts.measurements, counts.selfies, counts.faceScores],
+    [0, 1, 0, 1],
+  );
   const asNoor = await setUpAt(tablet, manager, {...noor, faceCheck: false});
   assertNoFace(await copyWith(await ok(asNoor.post('/me/data-code'))));
 

@@ -226,6 +226,56 @@ test('an unproved Switch is made when it is approved, whether or not the shift h
   }
 });
 
+test('a proved Switch is made even if the request that it joined is turned down', async () => {
+  for (const isWithdrawn of [false, true]) {
+    const {manager, noor, entries, pending, approve, tap} = await onShift();
+    const addJob = name => ok(manager.post('/jobs', {name, giveTo: [noor.id]}));
+    const [bar, floor] = [await addJob('Bar'), await addJob('Floor')];
+    await tap('10:00', 'switch', {...ASK, jobId: bar.id});
+    await tap('11:00', 'break_start', ASK);
+    await tap('14:00', 'switch', {...PIN, jobId: floor.id});
+    if (!isWithdrawn) await tap('17:00', 'clock_out', PIN);
+    const request = await pending();
+    const phone = await server.signIn(noor);
+    await ok(
+      isWithdrawn
+        ? phone.post(`/corrections/${request.id}/withdraw`)
+        : approve(request, {status: 'rejected'}),
+    );
+    if (isWithdrawn) await tap('17:00', 'clock_out', PIN);
+    assert.deepEqual(
+      (await entries()).map(part => [part.jobId, part.workedMin, part.flags]),
+      [
+        [null, 300, []],
+        [floor.id, 180, []],
+      ],
+    );
+  }
+});
+
+test('a start that someone else asked for under her name doesn’t hold up her own shift', async () => {
+  for (const [kind, proof] of [
+    ['clock_in', ASK],
+    ['break_start', {queued: true}],
+  ]) {
+    const {tablet, noor, entries, pending, approve} =
+      await createKioskCrew(server);
+    const {person} = await ok(tablet.punch(noor, kind, proof));
+    assert.equal(person.startAsked, true);
+    setTime('12:00');
+    const answer = await ok(tablet.punch(noor, 'clock_in', FACE));
+    assert.equal(answer.person.startAsked, false);
+    setTime('16:00');
+    await ok(tablet.punch(noor, 'clock_out', FACE));
+    await ok(approve(await pending(), {status: 'rejected'}));
+    const counted = (await entries()).filter(e => e.standing === 'counted');
+    assert.deepEqual(
+      counted.map(({workedMin}) => workedMin),
+      [240],
+    );
+  }
+});
+
 test('“Ask my manager” records a whole shift, which counts once it is approved', async () => {
   const {tablet, noor, entries, pending, approve} =
     await createKioskCrew(server);

@@ -1,7 +1,7 @@
 import {Semaphore} from 'async-mutex';
 import {selectOffline} from '@redux/selectors';
 import {outboxChanged, outboxClosed} from '@redux/slices/kiosk';
-import {WAITING} from '@redux/slices/punches';
+import {FAILED, WAITING} from '@redux/slices/punches';
 import {createMutex} from '@utils/mutex';
 import {createClockWatch} from '../punches/clockWatch';
 import {isPunchKey, openDisk, ownersOn} from '../punches/disk';
@@ -66,6 +66,11 @@ export async function openOutboxes(shared) {
     parts.outbox = await openOutbox(listed, userId, changes =>
       store.dispatch(outboxChanged({userId, ...changes})),
     );
+    // On a phone a failed clock-in waits for its person's choice. Here a restart would strand it.
+    await parts.outbox.updateEach(({status}) => status === FAILED, {
+      status: WAITING,
+      error: null,
+    });
     parts.courier = createKioskCourier(parts, userId);
     parts.queue = createQueue(parts, {inTurn, selfieFaults: SELFIE_FAULTS});
     parts.sendLive = createLiveSender(parts);

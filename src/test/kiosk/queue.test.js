@@ -129,6 +129,24 @@ test('a punch whose answer is lost is kept and counted once, and those behind it
   expect(await tablet.punch(ana, 'clock_out')).toMatchObject({todayMin: 90});
 });
 
+test('a clock-in that had just failed when the tablet stopped is sent after the restart', async () => {
+  const {kiosk, crew} = await createCrew(world, ANA);
+  const tablet = await startDoor(world, kiosk);
+  await tablet.goOffline();
+  await tablet.punch(crew[0], 'clock_in');
+  const {storage} = tablet.device;
+  const [{clientId}] = tablet.select(selectKioskUnsent);
+  const key = (await storage.getAllKeys()).find(each =>
+    each.endsWith(clientId),
+  );
+  const item = JSON.parse(await storage.getItem(key));
+  await storage.setItem(key, JSON.stringify({...item, status: 'failed'}));
+  await tablet.restart();
+  await tablet.goOnline();
+  await tablet.allSent();
+  expect(await entriesOf(crew[0])).toMatchObject([{faceResult: 'pass'}]);
+});
+
 test('a list that was fetched before a punch doesn’t undo it', async () => {
   const {manager, kiosk, crew} = await createCrew(world, ANA, BO);
   const tablet = await startDoor(world, kiosk);

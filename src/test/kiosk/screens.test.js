@@ -95,6 +95,7 @@ test('those who are due come first, and a large site is searched', async () => {
   const {manager, site, kiosk} = await createCrew(world);
   const hire = name => manager.api.post('/people', {name, siteIds: [site.id]});
   for (let i = 10; i < 23; i += 1) await hire(`Alex ${i}`);
+  await hire('alex  10');
   const zoe = await hire('Zoë O’Neil');
   await manager.api.post('/shifts', {
     userId: zoe.id,
@@ -107,6 +108,7 @@ test('those who are due come first, and a large site is searched', async () => {
   const names = () =>
     screen.getAllByText(/^(Alex|Zoë) /).map(({props}) => props.children);
   expect(names().slice(0, 2)).toEqual(['Zoë O’Neil', 'Alex 10']);
+  expect(screen.getAllByText(/^No\. [12] · joined/)).toHaveLength(2);
   await fill('Find your name', 'zoe oneil');
   await eventually(() => expect(names()).toEqual(['Zoë O’Neil']));
 
@@ -116,6 +118,13 @@ test('those who are due come first, and a large site is searched', async () => {
   await press('Ask my manager');
   await see(/^Clock-in requested for 9:0/);
   expect(await requestsOf(zoe)).toMatchObject([{kind: 'clock_in'}]);
+
+  // Anyone could have asked that, so she can still clock in.
+  await press('Done');
+  await choose(zoe);
+  await see(/^A clock-in under your name/);
+  await press('Clock In');
+  await see('You have no PIN yet');
 });
 
 test('a break goes by face, then by PIN, then to the manager, and a Switch names its job', async () => {
@@ -361,7 +370,7 @@ test('a screen that is left alone, put away or backed out of returns to the list
   jest.restoreAllMocks();
 });
 
-test('a punch that was tapped after a deactivation is shown until a manager has noted it', async () => {
+test('a punch that was tapped after a deactivation is shown for a week, and until a manager has noted it', async () => {
   const {manager, kiosk, crew} = await createCrew(world, {
     ...ANA,
     faceCheck: false,
@@ -379,6 +388,11 @@ test('a punch that was tapped after a deactivation is shown until a manager has 
   await see('Nobody works here yet');
   await press('See which');
   await see('Ana Sol');
+  await see(/can’t be removed before 16 Jun/);
+  expect(screen.queryByRole('checkbox')).toBeNull();
+  await press('Cancel');
+  await world.advance({days: 7, hours: 1});
+  await press('See which');
   await press('A manager has noted these times', 'checkbox');
   await press('Remove');
   await gone('1 punch wasn’t accepted');

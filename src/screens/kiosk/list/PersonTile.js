@@ -31,6 +31,14 @@ export default memo(function PersonTile({person, now, onChoose}) {
       <Avatar user={person} size={52} />
       <View style={styles.texts}>
         <Text variant="title">{person.name}</Text>
+        {person.namesake ? (
+          <Text variant="note" color="secondary">
+            {t('kiosk.list.namesake', {
+              number: person.namesake,
+              date: f.date(person.addedAt),
+            })}
+          </Text>
+        ) : null}
         {chip ? <Chip {...chip} /> : null}
         {times ? (
           <Text variant="note" color="secondary">

@@ -29,10 +29,12 @@ const PILLS = {out: 'closed', in: 'open', onBreak: 'onBreak'};
 const ALL = [CLOCK_IN, BREAK_START, BREAK_END, CLOCK_OUT];
 
 /** The likeliest punch first, as on Home. */
-function kindsFor({state, endAsked}, {maySwitch, showsAll}) {
+function kindsFor({state, startAsked, endAsked}, {maySwitch, showsAll}) {
+  // Anyone could have asked for that start, so it mustn't keep them from one that counts.
+  const afresh = startAsked ? [CLOCK_IN] : [];
   if (state === 'in')
-    return [CLOCK_OUT, BREAK_START, ...(maySwitch ? [SWITCH] : [])];
-  if (state === 'onBreak') return [BREAK_END, CLOCK_OUT];
+    return [CLOCK_OUT, BREAK_START, ...(maySwitch ? [SWITCH] : []), ...afresh];
+  if (state === 'onBreak') return [BREAK_END, CLOCK_OUT, ...afresh];
   if (showsAll) return [CLOCK_OUT, BREAK_START, BREAK_END];
   return endAsked ? [CLOCK_IN, CLOCK_OUT] : [CLOCK_IN];
 }
@@ -78,7 +80,8 @@ export default function ActionsStep({
   const notice =
     (refusal && errorText(refusal)) ||
     (person.isElsewhere && t('kiosk.actions.elsewhere')) ||
-    (person.endAsked && t('kiosk.actions.endAsked'));
+    (person.endAsked && t('kiosk.actions.endAsked')) ||
+    (person.startAsked && t('kiosk.actions.startAsked'));
   const message = (
     <>
       {showsAll && person.state === 'out' ? null : (
@@ -102,7 +105,7 @@ export default function ActionsStep({
         ) : (
           <>
             <ClockButton {...button(main)} size={232} />
-            <Row gap="xl" style={styles.sides}>
+            <Row wrap gap="xl" style={styles.sides}>
               {sides.map(kind => (
                 <SideButton key={kind} large {...button(kind)} />
               ))}
@@ -150,5 +153,5 @@ export default function ActionsStep({
 
 const styles = StyleSheet.create({
   wide: {alignSelf: 'stretch'},
-  sides: {alignItems: 'flex-start', marginTop: 8},
+  sides: {alignItems: 'flex-start', justifyContent: 'center', marginTop: 8},
 });

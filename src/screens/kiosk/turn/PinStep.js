@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import useAction from '@hooks/useAction';
 import AskButton from './AskButton';
 import PinPad from './PinPad';
@@ -57,6 +58,7 @@ export default function PinStep({door, person, punch, refusal, go, leave}) {
         <AskButton
           kind="link"
           disabled={busy}
+          style={styles.ask}
           refusal={refusal ?? error}
           {...{door, person, punch, go}}
         />
@@ -64,3 +66,6 @@ export default function PinStep({door, person, punch, refusal, go, leave}) {
     </TurnScreen>
   );
 }
+
+// Clear of the 0 key, since one tap on it records a request.
+const styles = StyleSheet.create({ask: {marginTop: 16}});

@@ -61,6 +61,10 @@ export default function ResultStep({
   const notes = [
     isRequest && t('kiosk.result.requested'),
     !isRequest && result === 'flagged' && t('kiosk.result.flagged'),
+    !isRequest &&
+      result === 'flagged' &&
+      person?.face === 'not_enrolled' &&
+      t('kiosk.result.enrol'),
     result === 'saved' && t('kiosk.result.saved'),
   ].filter(Boolean);
   useAnnouncement(

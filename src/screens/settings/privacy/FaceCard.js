@@ -27,6 +27,8 @@ export default function FaceCard({me: {enrolledAt, faceCheck, active}}) {
   });
   const unenrolled = faceCheck ? 'missing' : 'exempt';
   const state = enrolledAt ? 'enrolled' : unenrolled;
+  // A kiosk shows no photo, and of an enrolment there the server keeps none.
+  const hasNoPhoto = enrolledAt && (atKiosk || error?.code === 'not_found');
 
   return (
     <Card style={styles.card}>
@@ -47,7 +49,11 @@ export default function FaceCard({me: {enrolledAt, faceCheck, active}}) {
         </View>
         <View style={styles.texts}>
           <Text variant="section" role="heading" aria-level={2}>
-            {t(`privacy.face.${state}.title`)}
+            {t(
+              hasNoPhoto
+                ? 'privacy.face.measured'
+                : `privacy.face.${state}.title`,
+            )}
           </Text>
           <Text variant="caption" color="secondary">
             {t(`privacy.face.${state}.text`, {
@@ -56,8 +62,7 @@ export default function FaceCard({me: {enrolledAt, faceCheck, active}}) {
           </Text>
         </View>
       </Row>
-      {/* Someone who enrolled at a kiosk has no photo. */}
-      {enrolledAt && error && error.code !== 'not_found' && !photo ? (
+      {enrolledAt && error && !hasNoPhoto && !photo ? (
         <Text variant="caption" color="secondary">
           {t('privacy.face.notLoaded')}
         </Text>

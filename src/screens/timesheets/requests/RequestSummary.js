@@ -87,7 +87,9 @@ function Switches({request: {workDate, proposedSwitches}}) {
   return proposedSwitches.map((asked, index) => (
     <FactRow
       key={index}
-      label={t('kiosks.switchAsked', {time: f.punchTime(asked.at)})}
+      label={t(asked.proved ? 'kiosks.switchProved' : 'kiosks.switchAsked', {
+        time: f.punchTime(asked.at),
+      })}
       value={workName(asked)}
     />
   ));
