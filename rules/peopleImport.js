@@ -2,6 +2,7 @@
 export const IMPORT_FIELDS = [
   'name',
   'firstName',
+  'middleName',
   'lastName',
   'secondLastName',
   'email',

@@ -73,6 +73,11 @@ export default {
     en: 'That isn’t a CSV file or an Excel workbook (.xlsx). Open it in a spreadsheet, and save it as one of those.',
     es: 'No es un archivo CSV ni un libro de Excel (.xlsx). Ábrelo en una hoja de cálculo y guárdalo en uno de esos formatos.',
   },
+  import_encoding: {
+    status: 400,
+    en: 'The accents in that file can’t be read. Save it again as “CSV UTF-8” or as an Excel workbook.',
+    es: 'No se pueden leer los acentos de ese archivo. Guárdalo de nuevo como “CSV UTF-8” o como libro de Excel.',
+  },
   import_damaged: {
     status: 400,
     en: 'That workbook is damaged or incomplete. Open it, and save it again.',

@@ -46,7 +46,13 @@ function readWholeName(text) {
 }
 
 /** `{name}`, with `firstName` and `lastName` if the row tells them apart. `name` may be empty. */
-export function readName({name, firstName, lastName, secondLastName}) {
+export function readName({
+  name,
+  firstName,
+  middleName,
+  lastName,
+  secondLastName,
+}) {
   const first = namePart(firstName);
   const last = [lastName, secondLastName]
     .map(namePart)
@@ -70,7 +76,8 @@ export function readName({name, firstName, lastName, secondLastName}) {
   const isName = read.name === '' || /\p{L}/u.test(read.name);
   if (!isName || [...read.name].length > LIMITS.name.max)
     throw new Skip('bad_name');
-  return read;
+  const middle = NOTHING.test(middleName) ? '' : shortened(middleName);
+  return {...read, initial: comparable(read.initial ?? middle)[0]};
 }
 
 /** The first address in a cell, which may hold several, or a name as well. */

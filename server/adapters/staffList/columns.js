@@ -15,6 +15,7 @@ const HEADINGS = Object.entries({
     `(${STAFF} |legal )?(first|given|fore) ?names?( s)?`,
     'first|fname|nombres|nombre s|primer nombre|nombre pila',
   ],
+  middleName: ['(middle|additional) ?(name|initial)?|segundo nombre'],
   lastName: [
     `(${STAFF} |legal )?(last|family|sur) ?names?( s)?`,
     'last|lname|apellidos?( s)?|primer apellido|apellido (paterno|1)',

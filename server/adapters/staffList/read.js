@@ -17,6 +17,9 @@ const TOTAL = /^((grand|sub|gran) ?)?total(s|es)?( |$)| totals?$/;
 const NOTE =
   /^(generated|exported|printed|created|report|page|pagina|end of|source|notes?|confidential|generado|exportado|impreso|informe|fuente|notas?|fin del?) .*\d|^\d+ (rows|records|employees|people|filas|registros|empleados|personas)\b/;
 
+// A Mac's or MS-DOS's accents, read as Windows': "JosŽ", "Pe–a", "Pe¤a". No detector tells them apart safely.
+const MISREAD = /[a-z]([ŽŸ‡‚‰¡¢£¤¥]|‘(?![a-z])|[–—][a-z])|[A-Z][„ƒ¥]/;
+
 const mapValues = (object, change) =>
   Object.fromEntries(
     Object.entries(object)
@@ -116,6 +119,12 @@ export async function readStaffList({
     (most, {cells}) => Math.max(most, cells.length),
     top?.cells.length ?? 0,
   );
+  const read = rows.map(row =>
+    readRow(row, columns, {today, headings: top?.cells}),
+  );
+  const texts = [...(top?.cells ?? []), ...read.map(({name}) => name)];
+  if (sheet.mayBeMisread && texts.some(each => MISREAD.test(each)))
+    throw new Refusal('import_encoding');
   return {
     sheets: sheets.map(({name}) => name).filter(Boolean),
     sheet: sheet.name,
@@ -125,6 +134,6 @@ export async function readStaffList({
       ((top ?? rows[0]).cells[at] ?? '').slice(0, LIMITS.name.max),
     ),
     columns: numbers,
-    rows: rows.map(row => readRow(row, columns, {today, headings: top?.cells})),
+    rows: read,
   };
 }

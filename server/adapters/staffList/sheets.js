@@ -138,5 +138,10 @@ export async function sheetsOfFile(file) {
   if (ZIP.test(start)) return sheetsOfWorkbook(bytes);
   const {encoding} = chardet.detect(bytes, DETECTION);
   if (!encoding) throw new Refusal('import_not_table');
-  return sheetsOfText(iconv.decode(bytes, encoding.replace(/-sig$/i, '')));
+  const text = iconv.decode(bytes, encoding.replace(/-sig$/i, ''));
+  const isUnicode = /^utf/i.test(encoding);
+  return sheetsOfText(text).map(sheet => ({
+    ...sheet,
+    mayBeMisread: !isUnicode,
+  }));
 }

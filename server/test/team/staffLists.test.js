@@ -76,6 +76,20 @@ test('a list gives the same people however it was saved', async () => {
   }
 });
 
+test('accents that a Mac or MS-DOS saved are refused, and never stored garbled', async () => {
+  for (const encoding of ['macintosh', 'cp850']) {
+    for (const text of [CLEAN, 'Nombre;Correo electrónico\nBo Chen;']) {
+      await assert.rejects(read(iconv.encode(text, encoding)), {
+        code: 'import_encoding',
+      });
+    }
+  }
+  const windows = 'Name,Notes\nŽana O’Neil–Peña,cook—weekends';
+  assert.deepEqual(await read(iconv.encode(windows, 'windows-1252')), [
+    'Žana O’Neil–Peña||',
+  ]);
+});
+
 test('other products’ exports are read past their traps', async () => {
   const cases = [
     [
@@ -143,6 +157,15 @@ test('other products’ exports are read past their traps', async () => {
         'Di;Eze;;Not active',
       ],
       ['Ana Ruiz Soto||', '3: left', '4: left', '5: left'],
+    ],
+    [
+      [
+        'First Name,Middle Name,Last Name',
+        'José,Luis,Gil',
+        'José,María,Gil',
+        'José,l.,Gil',
+      ],
+      ['José Gil||', 'José Gil||'],
     ],
     [
       ['Name', 'Ruiz, Ana', 'Lee King, Jr.'],
