@@ -44,3 +44,13 @@ test('every choice about a failed punch is in view, and its toast goes at a touc
   await phone.see('Send now');
   assert.equal(await phone.text('Saved on this phone').count(), 0);
 });
+
+test('a toast goes when another tab is chosen', async () => {
+  const {employee} = await world.createTeam({employee: {faceCheck: false}});
+  const phone = await world.openPhone({as: employee, ...CRAMPED});
+  await phone.tap('Clock In');
+  await phone.see('Clocked in at');
+  await phone.tap('Settings');
+  await phone.see('Preferences');
+  assert.equal(await phone.text('Clocked in at').count(), 0);
+});

@@ -63,7 +63,7 @@ test('a bookkeeper checks a period, closes it and downloads its file by keyboard
       'Person|Mon 31|Tue 1|Wed 2|Thu 3|Fri 4|Sat 5|Sun 6|Regular|Overtime|Worked',
       'Ana Duarte|–|4:15|–|–|–|–|–|4:15|–|4:15',
       'Ben Okoro|–|9:30|–|3:00|–|–|–|11:00|1:30|12:30',
-      'Total|0:00|13:45|0:00|3:00|0:00|0:00|0:00|15:15|1:30|16:45',
+      'Total|–|13:45|–|3:00|–|–|–|15:15|1:30|16:45',
     ],
     row => row.slice(0, 11).join('|'),
   );

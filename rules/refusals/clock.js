@@ -17,8 +17,8 @@ export default {
   },
   site_not_yours: {
     status: 0,
-    en: 'You are at {{site}}, which isn’t one of your sites. Ask your manager to add it.',
-    es: 'Estás en {{site}}, que no es uno de tus lugares de trabajo. Pide a tu gerente que lo añada.',
+    en: 'You are at {{site}}. Ask your manager to add it to your sites.',
+    es: 'Estás en {{site}}. Pide a tu gerente que lo agregue a tus lugares de trabajo.',
   },
   weak_fix: {
     status: 422,

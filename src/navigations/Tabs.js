@@ -5,6 +5,7 @@ import TabBar from '@components/navigation/TabBar';
 import usePane, {PaneContext} from '@hooks/usePane';
 import useWide from '@hooks/useWide';
 import {usePage} from '@providers/RuntimeProvider';
+import {toast} from '@utils/toast';
 import {SCREENS} from './screens';
 import useRoleTabs from './useRoleTabs';
 
@@ -42,6 +43,7 @@ export default function Tabs() {
       tabBar={useWide() ? renderNothing : renderTabBar}
       layout={layout}
       screenLayout={screenLayout}
+      screenListeners={{tabPress: toast.makeWay}}
       screenOptions={{headerShown: false}}>
       {tabs.map(({name, title, icon, badge}) => (
         <Tab.Screen

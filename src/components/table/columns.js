@@ -27,9 +27,9 @@ export function fitColumns(columns, room, fontScale) {
 
 /** A sortable column of numbers over their `sum`, which is the widest. `write` words each, and a dash stands for 0. */
 export function figureColumn({valueOf, sum, write, least = 88, ...column}) {
-  const total = write(sum);
-  const sortBy = row => valueOf(row) ?? 0;
   const cell = value => (value ? write(value) : '–');
+  const total = cell(sum);
+  const sortBy = row => valueOf(row) ?? 0;
   return {
     ...column,
     figure: true,

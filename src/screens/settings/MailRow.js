@@ -1,5 +1,3 @@
-import {can} from '@punchwell/rules/access';
-import {MAIL_TOPICS} from '@punchwell/rules/mail';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -15,13 +13,10 @@ function summaryOf(topics, me) {
   return length === topics.length ? 'all' : 'some';
 }
 
-export default function MailRow({me}) {
+export default function MailRow({me, topics}) {
   const {t} = useTranslation();
   const [changes, setChanges] = useState(null);
   const [updateMe] = useUpdateMeMutation();
-  const topics = MAIL_TOPICS.filter(
-    topic => topic !== 'mailWaiting' || can(me, 'review'),
-  );
 
   async function save() {
     await updateMe(changes).unwrap();

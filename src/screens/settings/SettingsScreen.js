@@ -1,3 +1,5 @@
+import {can, clocksIn} from '@punchwell/rules/access';
+import {MAIL_TOPICS} from '@punchwell/rules/mail';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
@@ -38,6 +40,10 @@ export default function SettingsScreen({navigation}) {
   if (!me) {
     return null;
   }
+  const worksShifts = clocksIn(me) || hasShifts;
+  const topics = MAIL_TOPICS.filter(topic =>
+    topic === 'mailWaiting' ? can(me, 'review') : worksShifts,
+  );
 
   return (
     <Screen title={t('common.tabs.settings')}>
@@ -63,8 +69,8 @@ export default function SettingsScreen({navigation}) {
 
       <RowGroup title={t('settings.preferences')}>
         <LanguageRow />
-        <ReminderRow leadMin={me.reminderLeadMin} />
-        <MailRow me={me} />
+        {worksShifts ? <ReminderRow leadMin={me.reminderLeadMin} /> : null}
+        {topics.length > 0 ? <MailRow me={me} topics={topics} /> : null}
       </RowGroup>
       {hasClock || hasShifts ? <ReminderNotice /> : null}
 

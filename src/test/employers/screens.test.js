@@ -147,7 +147,8 @@ test('a manager invites in Spanish, sees who has never signed in, and resends', 
   await cafe.mailTo(email, /Tu cuenta/);
 
   await press('Never signed in · 1', 'radio');
-  await press('Send an invitation');
+  expect(screen.queryByText('Face not enrolled')).toBeNull();
+  await press('Resend their invitation');
   await press('Send');
   await see(/was sent minutes ago/);
   await press(/Luis Peña/);

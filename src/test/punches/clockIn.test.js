@@ -69,7 +69,9 @@ test('a refusal names the site that the phone is at, and distances in the phoneâ
     const refusal = await phone.services.punches.checkSite().catch(no => no);
     return errorText(refusal).replace(/\s/g, ' ');
   };
-  expect(await refusalAt(17_000)).toMatch(/^You are at Yard, which isnâ€™t/);
+  expect(await refusalAt(17_000)).toMatch(
+    /^You are at Yard\. Ask your manager/,
+  );
   expect(await refusalAt(8_000)).toBe(
     'You are 5 mi from Riverside. Move within 330 ft to clock in.',
   );

@@ -43,6 +43,18 @@ test('a bookkeeper reads an entry’s checks with no score, distance or decision
   expect(offered(...DECISIONS)).toEqual([]);
 });
 
+test('a salaried bookkeeper has no settings about shifts', async () => {
+  const bookkeeper = await world.addPerson(await world.createOrg(), {
+    role: 'bookkeeper',
+    hourly: false,
+    faceCheck: false,
+  });
+  await world.renderApp({as: bookkeeper});
+  await press('Settings', 'tab');
+  await see('Language');
+  expect(offered(/Shift reminder/, /Emails/)).toEqual([]);
+});
+
 test('a bookkeeper sees what is undecided, but not a sick day’s note', async () => {
   const staff = await createStaff(world);
   await deliverShift(world, staff, shift(7, '09:00', '17:00'));

@@ -77,9 +77,9 @@ export default function HomeScreen() {
         <News now={now} onSendEnd={setEnding} />
         <AskedNotice now={now} />
         <RestoreNotices />
+        <Decisions now={now} />
         {isIdle ? <ConfirmPrompt /> : null}
         {showsTotals ? <Totals entry={entry} /> : null}
-        <Decisions now={now} />
         <Shifts entry={entry} now={now} />
         {isIdle ? <LearningOffer /> : null}
       </ScreenBody>

@@ -33,7 +33,7 @@ export default function TeamScreen({navigation, route}) {
     onPress: () => navigation.navigate(ROUTES.INVITATIONS),
   };
   const importList = {
-    icon: 'account-multiple-plus-outline',
+    icon: 'file-upload-outline',
     label: t('peopleImport.title'),
     onPress: () => navigation.navigate(ROUTES.IMPORT_PEOPLE),
   };

@@ -121,7 +121,7 @@ export default function PeriodView({frame, periods, shown, onChoose}) {
         ListEmptyComponent: (
           <EmptyState
             compact
-            picture={words ? 'search' : 'people'}
+            picture={words ? 'search' : 'clock'}
             title={words ? t('common.noMatches') : t('payroll.noHours')}
           />
         ),

@@ -24,7 +24,9 @@ export default function InviteAllNotice() {
           uninvited > 0 && t('invitations.all.uninvited', {count: uninvited})
         }
         action={{
-          label: t('invitations.all.action', {count}),
+          label: t(`invitations.all.${uninvited > 0 ? 'action' : 'again'}`, {
+            count,
+          }),
           onPress: () => setAsking(true),
         }}
       />

@@ -6,20 +6,27 @@ import Row from '@components/layout/Row';
 import {selectSiteList} from '@redux/teamSelectors';
 import {PERSON_TAGS} from './personTags';
 
+/** Someone's chips, by tag. Whoever has never signed in has yet to enrol, which goes without saying. */
+export function chipsOf(t, user, sites) {
+  const held = Object.keys(PERSON_TAGS).filter(tag =>
+    PERSON_TAGS[tag].holds(user, sites),
+  );
+  return held
+    .filter(tag => tag !== 'notEnrolled' || !held.includes('neverSignedIn'))
+    .map(tag => ({
+      tag,
+      ...PERSON_TAGS[tag].look,
+      label: t([`team.tags.${tag}`, `roles.names.${tag}`]),
+    }));
+}
+
 export default function PersonChips({user}) {
   const {t} = useTranslation();
-  const sites = useSelector(selectSiteList);
-  const held = Object.entries(PERSON_TAGS).filter(([, {holds}]) =>
-    holds(user, sites),
-  );
-  return held.length === 0 ? null : (
+  const chips = chipsOf(t, user, useSelector(selectSiteList));
+  return chips.length === 0 ? null : (
     <Row wrap gap="xs" style={styles.chips}>
-      {held.map(([name, {look}]) => (
-        <Chip
-          key={name}
-          {...look}
-          label={t([`team.tags.${name}`, `roles.names.${name}`])}
-        />
+      {chips.map(({tag, ...chip}) => (
+        <Chip key={tag} {...chip} />
       ))}
     </Row>
   );

@@ -183,7 +183,7 @@ export default function PersonFormScreen({navigation, route}) {
         <PersonSummary user={user} />
       ) : (
         <Pill
-          icon="account-multiple-plus-outline"
+          icon="file-upload-outline"
           label={t('peopleImport.offer')}
           onPress={() => navigation.replace(ROUTES.IMPORT_PEOPLE)}
         />

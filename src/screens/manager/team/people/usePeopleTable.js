@@ -9,23 +9,16 @@ import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import {selectJobList} from '@redux/jobSelectors';
 import {selectSiteList} from '@redux/teamSelectors';
-import {PERSON_TAGS} from './personTags';
-
-// A role has a column of its own.
-const TAGS = Object.entries(PERSON_TAGS).filter(
-  ([tag]) => !ROLES.includes(tag),
-);
+import {chipsOf} from './PersonChips';
 
 const routeOf = ({id}) => [ROUTES.PERSON_FORM, {userId: id}];
 const namesOf = records => records.map(({name}) => name).join(', ');
 const text = (cell, column) => ({...column, cell, sortBy: cell});
 
 function columnsOf(t, f, sites, jobs) {
-  const chipsOf = user =>
-    TAGS.filter(([, {holds}]) => holds(user, sites)).map(([tag, {look}]) => ({
-      ...look,
-      label: t(`team.tags.${tag}`),
-    }));
+  // A role has a column of its own.
+  const statusOf = user =>
+    chipsOf(t, user, sites).filter(({tag}) => !ROLES.includes(tag));
   const jobsOf = ({jobIds}) =>
     jobs.filter(({id, retired}) => !retired && jobIds.includes(id));
 
@@ -64,8 +57,8 @@ function columnsOf(t, f, sites, jobs) {
       title: t('common.table.status'),
       width: 190,
       optional: 1,
-      sortBy: user => chipsOf(user)[0]?.label,
-      cell: user => <ChipCell chips={chipsOf(user)} />,
+      sortBy: user => statusOf(user)[0]?.label,
+      cell: user => <ChipCell chips={statusOf(user)} />,
     },
   ].filter(Boolean);
 }
