@@ -1,15 +1,10 @@
-import {execFile} from 'node:child_process';
 import {X509Certificate, createHash} from 'node:crypto';
 import {once} from 'node:events';
 import {readFile, writeFile} from 'node:fs/promises';
 import {createServer} from 'node:net';
 import {join} from 'node:path';
-import {promisify} from 'node:util';
 import {sampleStills} from '../../dev/face/stills.js';
 import {launchBrowser} from './browser.js';
-
-const NEW_CERTIFICATE =
-  'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -keyout key.pem -out cert.pem -subj /CN=localhost -addext subjectAltName=DNS:localhost';
 
 // Chromium plays a film at 30 frames a second, from its start whenever the camera opens.
 const FRAMES = {looking: 55, turned: 150};
@@ -22,14 +17,9 @@ async function freePort() {
   return port;
 }
 
-/** Makes a certificate in `folder`, and gives the hash by which Chromium is told to trust it. */
-async function certify(folder) {
-  await promisify(execFile)('openssl', NEW_CERTIFICATE.split(' '), {
-    cwd: folder,
-  });
-  const {publicKey} = new X509Certificate(
-    await readFile(join(folder, 'cert.pem')),
-  );
+/** The hash by which Chromium is told to trust a certificate. */
+async function hashOf(file) {
+  const {publicKey} = new X509Certificate(await readFile(file));
   return createHash('sha256')
     .update(publicKey.export({type: 'spki', format: 'der'}))
     .digest('base64');
@@ -44,14 +34,13 @@ export async function startSite(deployment, webDir) {
   const port = await freePort();
   const url = `https://localhost:${port}`;
   const filmFile = join(folder, 'camera.mjpeg');
-  const trusted = await certify(folder);
+  const tls = await deployment.makeCertificate();
+  const trusted = await hashOf(tls.TLS_CERT_FILE);
   const startServer = () =>
     deployment.start({
       PORT: port,
       PUBLIC_URL: url,
-      TRUST_PROXY: undefined,
-      TLS_CERT_FILE: 'cert.pem',
-      TLS_KEY_FILE: 'key.pem',
+      ...tls,
       WEB_APP_DIR: webDir,
     });
 

@@ -1,10 +1,11 @@
-import {spawn} from 'node:child_process';
+import {execFile, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, before} from 'node:test';
 import {fileURLToPath} from 'node:url';
+import {promisify} from 'node:util';
 import {createTestDatabase, query} from '../../../dev/server/database.js';
 import {createBuilders} from '../../../dev/world/builders.js';
 import {waitForCode} from '../../../dev/world/mailbox.js';
@@ -15,6 +16,9 @@ import {startSmtp} from './smtp.js';
 const MAIN = fileURLToPath(new URL('../../main.js', import.meta.url));
 
 export const VIA_PROXY = {'x-forwarded-proto': 'https'};
+
+const SELF_SIGN =
+  'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -keyout key.pem -out cert.pem -subj /CN=test -addext subjectAltName=IP:127.0.0.1,DNS:localhost';
 
 function launch(cwd, env, nodeOptions) {
   const child = spawn(process.execPath, [...nodeOptions, MAIN], {cwd, env});
@@ -76,6 +80,16 @@ export async function createDeployment({nodeOptions = []} = {}) {
     env,
     run,
     sql: (sql, values) => query(database.url, sql, values),
+
+    /** Signs a certificate for loopback, and gives the settings that serve TLS with it. */
+    async makeCertificate() {
+      await promisify(execFile)('openssl', SELF_SIGN.split(' '), {cwd: folder});
+      return {
+        TRUST_PROXY: undefined,
+        TLS_CERT_FILE: join(folder, 'cert.pem'),
+        TLS_KEY_FILE: join(folder, 'key.pem'),
+      };
+    },
 
     async start(settings) {
       const server = await run(settings);

@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
-import {execFile} from 'node:child_process';
 import {once} from 'node:events';
 import {readFile, rm, writeFile} from 'node:fs/promises';
 import http from 'node:http';
 import https from 'node:https';
 import {join} from 'node:path';
 import {test} from 'node:test';
-import {promisify} from 'node:util';
 import pg from 'pg';
 import {samplePhoto} from '../../../dev/face/samples.js';
 import {eventually} from '../../../dev/world/eventually.js';
@@ -69,17 +67,10 @@ test('the server reads .env, and won’t start without TLS or a proxy', async t 
 });
 
 test('with a certificate it migrates, serves TLS and nothing else', async () => {
-  const command =
-    'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -keyout key.pem -out cert.pem -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  const cwd = deployment.folder;
-  await promisify(execFile)('openssl', command.split(' '), {cwd});
-  const server = await deployment.start({
-    TRUST_PROXY: undefined,
-    TLS_CERT_FILE: 'cert.pem',
-    TLS_KEY_FILE: 'key.pem',
-  });
+  const tls = await deployment.makeCertificate();
+  const server = await deployment.start(tls);
 
-  const ca = await readFile(join(cwd, 'cert.pem'));
+  const ca = await readFile(tls.TLS_CERT_FILE);
   const [response] = await once(
     https.get(`${server.url}/health`, {ca}),
     'response',
