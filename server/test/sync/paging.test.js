@@ -2,13 +2,16 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {PAGE_ROWS} from '../../features/sync/page.js';
+import {SHAPES} from '../../http/shapes.js';
 import {useTestServer} from '../support/index.js';
 import {createPhone} from '../support/phone.js';
 import {addShifts, nextShift} from './shifts.js';
 
 const server = useTestServer();
 
-const stored = where => server.store.list('shifts', where, {orderBy: ['id']});
+const columns = Object.keys(SHAPES.shifts.properties);
+const stored = where =>
+  server.store.list('shifts', where, {columns, orderBy: ['id']});
 
 test('a revision larger than a page is split, and each row comes once', async () => {
   const {employee} = await server.createTeam();

@@ -52,7 +52,7 @@ export default async function importRoutes(app, {ctx}) {
           {},
           {
             file,
-            text: {type: 'string'},
+            text: {type: 'string', maxLength: LIMITS.importBytes.max},
             preview: boolean,
             invite: boolean,
             locale: oneOf(LANGUAGES),
