@@ -34,7 +34,8 @@ async function visit(person) {
   await press('My hours');
   await choose(person);
   await typePin(person.ownPin);
-  await see('Change my PIN');
+  // `see` would wind fake timers past the request's time limit while the PIN is being hashed.
+  await eventually(() => screen.getByText('Change my PIN'));
 }
 
 const wait = seconds => act(() => jest.advanceTimersByTime(seconds * 1000));
@@ -169,6 +170,21 @@ test('a break goes by face, then by PIN, then to the manager, and a Switch names
     {jobId: jobs[1].id, state: 'onBreak'},
   ]);
   expect(await requestsOf(ana)).toMatchObject([{unproved: true}]);
+});
+
+test('someone whose clock-out a colleague asked for can still take their break', async () => {
+  const {kiosk, crew} = await createCrew(world, ANA);
+  const [ana] = crew;
+  await world.kioskPunch(kiosk, ana, 'clock_in');
+  await world.advance({hours: 1});
+  await world.kioskPunch(kiosk, ana, 'clock_out', {ask: true});
+  await world.advance({hours: 1});
+  await showKiosk(kiosk);
+  await choose(ana);
+  await press('Something else');
+  fireEvent.press(await screen.findByText('Start Break'));
+  await see(/^Break started/);
+  expect(await requestsOf(ana)).toMatchObject([{status: 'withdrawn'}]);
 });
 
 test('someone who forgot to clock out says when they left, and starts today’s shift', async () => {

@@ -112,13 +112,15 @@ export default function ActionsStep({
             </Row>
           </>
         )}
-        {offline ? (
+        {/* The list may be behind, or have them out on a colleague's word. */}
+        {offline || person.endAsked ? (
           <Button
             kind="link"
             label={t('kiosk.actions.other')}
             onPress={() => setSheet('kinds')}
           />
-        ) : (
+        ) : null}
+        {offline ? null : (
           <Button
             kind="link"
             icon="chart-box-outline"
