@@ -126,6 +126,8 @@ test('an address opens its screen or says that there is nothing, whoever follows
   for (const path of [...nobodys, `/entries/${entry.id}/correct`]) {
     await visit(desk, path);
   }
+  await desk.open(`/app/entries/${gone}`);
+  await desk.see('This can’t be found');
 
   const phone = await site.openBrowser('/app');
   await phone.signIn(employee.email);
