@@ -63,18 +63,18 @@ export default function ShiftDay({date, shifts, leave, now, onPress}) {
       <DateTile date={date} isToday={daysAhead === 0} style={styles.date} />
       <View style={styles.shifts}>
         {shifts.map((shift, index) => (
-          <ListRow
-            key={shift.id}
-            label={`${f.punchTime(shift.start)} – ${f.punchTime(shift.end)}`}
-            detail={joinFacts(
-              f.duration(scheduledMinutes([shift])),
-              nameOf(shift),
-            )}
-            style={index > 0 && styles.ruled}
-            onPress={onPress && (() => onPress(shift))}>
-            {shift.note ? <Text variant="caption">{shift.note}</Text> : null}
-            <Chips chips={chipsOf(shift, index === 0)} />
-          </ListRow>
+          <View key={shift.id} style={index > 0 && styles.ruled}>
+            <ListRow
+              label={`${f.punchTime(shift.start)} – ${f.punchTime(shift.end)}`}
+              detail={joinFacts(
+                f.duration(scheduledMinutes([shift])),
+                nameOf(shift),
+              )}
+              onPress={onPress && (() => onPress(shift))}>
+              {shift.note ? <Text variant="caption">{shift.note}</Text> : null}
+              <Chips chips={chipsOf(shift, index === 0)} />
+            </ListRow>
+          </View>
         ))}
       </View>
     </Card>

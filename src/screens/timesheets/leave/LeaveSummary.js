@@ -77,6 +77,7 @@ export default function LeaveSummary({request: {type, status, minutes, days}}) {
 
 const useStyles = makeStyles(({colors, space, radius}) => ({
   box: {
+    marginHorizontal: 0,
     paddingHorizontal: space.md,
     borderWidth: 1,
     borderColor: colors.divider,
