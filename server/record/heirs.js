@@ -4,7 +4,8 @@ import {paidToLost} from './lostPeople.js';
 import {holderOf} from './receipts.js';
 
 // Beside the filed closings, each person whom they paid has a file with a keyed hash of their
-// address, or of their name if they have none. If a restore loses their account, that is how they are known when they are added again.
+// address, or of their name if they have none. If a restore loses their account, that is how they
+// are known when they are added again.
 
 const nameOf = ({orgId, id}) => `${CLOSINGS_FOLDER}/${orgId}/people/${id}`;
 
@@ -42,17 +43,15 @@ export async function inheritPay(ctx, w, people) {
   const {orgId} = w;
   const waiting = await w.tx.list('lostPeople', {orgId, heirId: null});
   if (waiting.length === 0) return;
-  const byHolder = new Map(
-    people.map(each => [holderOf(ctx, {...each, orgId}), each]),
-  );
+  const byHolder = groupBy(people, each => holderOf(ctx, {...each, orgId}));
   const filed = new Map();
   for (const lost of waiting) filed.set(lost, await filedHolder(ctx, lost));
   for (const [holder, [lost, namesake]] of groupBy(waiting, each =>
     filed.get(each),
   )) {
-    const heir = byHolder.get(holder);
-    // Two lost people of one name, with no address, can't be told apart.
-    if (!heir || namesake || heir.createdAt < lost.lostAt) continue;
+    const [heir, rival] = byHolder.get(holder) ?? [];
+    // Two people of one name, with no address, can't be told apart.
+    if (!heir || namesake || rival || heir.createdAt < lost.lostAt) continue;
     const heirId = heir.id;
     await w.tx.update('lostPeople', {id: lost.id}, {heirId});
     const paid = await paidToLost(w.tx, orgId, {id: lost.id});

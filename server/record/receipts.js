@@ -83,12 +83,19 @@ export async function withReceipt(ctx, person, body, answer) {
   return {...answer, receipt};
 }
 
+/** A receipt from before punches had a source came from a phone. */
+const withSources = ({entry, punches, ...rest}) => ({
+  ...rest,
+  entry: {source: entry.clientId ? 'phone' : null, ...entry},
+  punches: punches.map(punch => ({source: 'phone', ...punch})),
+});
+
 /** What a receipt says. Refuses whatever this server's key didn't seal as one. */
 export function openReceipt({cipher}, sealed) {
   try {
     const packed = cipher.decrypt(Buffer.from(sealed, 'base64'));
     const content = JSON.parse(inflateSync(packed));
-    if (content.format === FORMAT) return content;
+    if (content.format === FORMAT) return withSources(content);
   } catch {
     // Refused below.
   }

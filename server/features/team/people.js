@@ -84,7 +84,10 @@ async function applyChanges(ctx, w, manager, before, fields) {
   // Only now that their row is locked can no invitation be on its way to the outbox.
   if (before.active && !person.active) await cancelMails(w.tx, id);
 
-  if (person.name !== before.name) await resendName(w, id);
+  if (person.name !== before.name) {
+    await resendName(w, id);
+    await inheritPay(ctx, w, [person]);
+  }
   if (email !== before.email) {
     if (id === manager.id) await refuseTakenEmail(w.tx, w.orgId, email);
     else person = await moveAccount(ctx, w, person, email, 'addressChanged');

@@ -192,6 +192,16 @@ test('a period that paid someone with no address stays closed, and they are know
   assert.deepEqual(owedIn(await period(day(7))), [{}, []]);
 });
 
+test('so are they once a misspelt name is put right', async () => {
+  const {manager, enter, period} = await losePaidPerson(null);
+  const misspelt = {name: 'Anna Roig', siteIds: []};
+  const added = await ok(manager.post('/people', misspelt));
+  await enter(added);
+  assert.deepEqual(owedIn(await period(day(7)))[0], ENTERED);
+  await ok(manager.patch(`/people/${added.id}`, {name: 'Ana Roig'}));
+  assert.deepEqual(owedIn(await period(day(7))), [{}, []]);
+});
+
 test('at another address their hours are owed and doubted, until it is put right', async () => {
   const {manager, lost, enter, add, period} = await losePaidPerson();
   const added = await addAt(manager, newEmail());

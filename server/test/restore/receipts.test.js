@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {inflateSync} from 'node:zlib';
+import {deflateSync, inflateSync} from 'node:zlib';
 import fc from 'fast-check';
 import {
   AWAY,
@@ -271,4 +271,20 @@ test('only a receipt that this server gave the caller is believed', async () => 
   const rehired = await crew.addPerson({email: crew.employee.email});
   await refused(recover(rehired, answer), 'not_found');
   assert.deepEqual((await ok(crew.manager.get('/org'))).restores, []);
+});
+
+test('a receipt from before punches had a source came from a phone', async () => {
+  const crew = await createCrew(server);
+  await server.backUp();
+  const [{receipt}] = await work(crew, {in: '09:00'});
+  const {cipher} = server.ctx;
+  const text = inflateSync(
+    cipher.decrypt(Buffer.from(receipt.sealed, 'base64')),
+  );
+  const older = String(text).replaceAll(',"source":"phone"', '');
+  assert.doesNotMatch(older, /"phone"/);
+  const sealed = cipher.encrypt(deflateSync(older)).toString('base64');
+  await restore();
+  await handBack(crew, [{receipt: {sealed}}]);
+  assertHas((await entriesOf(crew))[0], {source: 'phone'});
 });

@@ -1,7 +1,10 @@
+import {MINUTE_MS, addMs} from '@punchwell/rules/calendar';
 import {groupBy} from '@punchwell/rules/totals';
 import {isFinal} from '../punches/errors';
 import {askMissing, isExpired, openReceipts} from '../punches/receipts';
 import {createRecoveryRounds} from '../punches/recoveryRounds';
+
+const SET_ASIDE_MS = 5 * MINUTE_MS;
 
 /** What is kept in memory of a receipt. A busy door has thousands, and most of each is its sealed text. */
 const labelOf = ({userId, clientId, entryId, arrivedAt}) => ({
@@ -24,8 +27,9 @@ export async function openKioskRecovery(parts, enqueue) {
   let held = (await receipts.list().catch(() => [])).map(labelOf);
   // A restore loses the latest punches, so the last one found vouches for all before it.
   let unconfirmed = held;
-  // Their person must be added again first, so they are tried only at the next start.
+  // Their person must be added again first, so they are tried only now and then.
   const setAside = new Set();
+  let retryAt = null;
 
   async function drop(isUnwanted) {
     const unwanted = held.filter(isUnwanted);
@@ -63,6 +67,10 @@ export async function openKioskRecovery(parts, enqueue) {
   }
 
   async function findLost() {
+    if (setAside.size > 0 && retryAt <= now()) {
+      setAside.clear();
+      unconfirmed = held;
+    }
     const checked = unconfirmed;
     if (checked.length === 0) return [];
     if ((await missingOf(checked)).size === 0) {
@@ -85,8 +93,10 @@ export async function openKioskRecovery(parts, enqueue) {
       unconfirmed = held;
     } catch (error) {
       if (!isFinal(error) || error.status === 401) throw error;
-      if (error.code === 'not_found')
+      if (error.code === 'not_found') {
+        retryAt = addMs(now(), SET_ASIDE_MS);
         return ids.forEach(id => setAside.add(id));
+      }
       // A server that has lost its key too takes them on the tablet's word, for a manager to judge.
       for (const {
         userId,

@@ -1,5 +1,9 @@
 import {selectOrg, selectUserId} from '@redux/selectors';
+import {createDoor} from '@services/kiosk/door';
+import {savePairing} from '@services/kiosk/pairing';
+import {createKioskBuilders} from '../../../dev/world/kiosks';
 import {noSignal, serverFault} from '../punches/support';
+import {createPhone} from '../support/phone';
 import {at} from '../support/time';
 import {eventually} from '../support/world';
 import {setUpRestorableWorld} from './support';
@@ -262,4 +266,37 @@ test('receipts go after 35 days, and with the account', async () => {
 
   await phone.services.privacy.deleteAccount({});
   expect(await receiptsOn(phone)).toEqual([]);
+});
+
+test('a kiosk that is never restarted brings back the punches of someone who is added again', async () => {
+  const {manager, site} = await world.createTeam();
+  const {pairKiosk, addKioskPerson} = createKioskBuilders(world);
+  const kiosk = await pairKiosk(manager, site);
+  await world.backUp();
+  const noor = {name: 'Noor Haddad', faceCheck: false};
+  const lost = await addKioskPerson(manager, kiosk, noor);
+
+  const {device} = await createPhone(world, {});
+  const pairing = {url: world.url, language: 'en'};
+  await savePairing(device, kiosk, pairing);
+  const door = createDoor({device, pairing});
+  const {sync, punches} = door.services;
+  try {
+    await door.ready;
+    await sync.now();
+    const tap = {kind: 'clock_in', at: punches.tapTime()};
+    await punches.punch(lost.id, tap, {pin: lost.ownPin});
+    await sync.now();
+    await world.restore();
+    await sync.now();
+
+    await world.setTime(at(7, '08:30'));
+    const added = await addKioskPerson(manager, kiosk, noor);
+    await sync.now();
+    expect(await world.entriesOf(added)).toMatchObject([
+      {clockIn: at(7, '08:00'), source: 'kiosk'},
+    ]);
+  } finally {
+    await door.close();
+  }
 });

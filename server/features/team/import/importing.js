@@ -68,7 +68,7 @@ async function isOutdated({tx, orgId}, {revision}) {
   return false;
 }
 
-async function saveChanges(w, manager, people) {
+async function saveChanges(ctx, w, manager, people) {
   const changes = people
     .filter(({user, fields}) => user && Object.keys(fields).length > 0)
     .map(({user, fields}) => ({
@@ -82,14 +82,15 @@ async function saveChanges(w, manager, people) {
     ),
   );
   await noteAccountChanges(w, changes, manager.id);
-  const renamed = changes.filter(
-    ({before, after}) => before.name !== after.name,
+  const renamed = changes
+    .filter(({before, after}) => before.name !== after.name)
+    .map(({after}) => after);
+  if (renamed.length === 0) return;
+  await resendName(
+    w,
+    renamed.map(({id}) => id),
   );
-  if (renamed.length > 0)
-    await resendName(
-      w,
-      renamed.map(({after}) => after.id),
-    );
+  await inheritPay(ctx, w, renamed);
 }
 
 /** Gives each new person their `id`, and answers with how many were invited. */
@@ -128,7 +129,7 @@ export async function importPeople(ctx, {user, session, language}, asked) {
     const plan = (await isOutdated(w, early))
       ? await planFor(w, list, asked)
       : early;
-    await saveChanges(w, manager, plan.people);
+    await saveChanges(ctx, w, manager, plan.people);
     const {locale = manager.locale, invite} = asked;
     return {
       ...plan,
