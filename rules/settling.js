@@ -18,7 +18,8 @@ export const DECISIONS = [...EDITS, 'accept'];
 /** Whether a save with this cause is a manager's answer to the flag. */
 export function settles(cause, flag, before, after) {
   if (!EDITS.includes(cause)) return cause === 'accept';
-  const {settledBy = []} = FLAG_RULES[flag];
+  // A phone may be older than its server, and not know every flag.
+  const {settledBy = []} = FLAG_RULES[flag] ?? {};
   const doubted = Array.isArray(settledBy) ? settledBy : settledBy(before);
   const changed = auditChanges(before, after).map(({field}) => field);
   return doubted.length > 0 && doubted.every(field => changed.includes(field));

@@ -142,4 +142,10 @@ test('an open period names the kiosks that may still hold its punches', async ()
   assert.equal(await named(), 1);
   await report({unsent: 1, oldestUnsentAt: at('11:00', 8)});
   assert.equal(await named(), 0);
+
+  await report({unsent: 2, oldestUnsentAt: at('12:00', 7)});
+  await ok(manager.delete(`/kiosks/${tablet.id}`));
+  assert.equal(await named(), 1);
+  server.clock.set(at('12:01', 15));
+  assert.equal(await named(), 0);
 });

@@ -234,14 +234,21 @@ test('the setting and the mail’s own link each turn one kind off', async () =>
   assert.equal((await pass()).length, 1);
 });
 
-test('erasure takes pending notices with it', async () => {
-  const {employee, plan} = await createCrew();
+test('erasure takes pending notices with it, and the name out of colleagues’', async () => {
+  const {manager, addPerson, plan: planFor, pass} = await createCrew();
+  const employee = await addPerson({name: 'Wanjiru Oduya'});
+  const plan = (day, more) => planFor(day, {userId: employee.id, ...more});
+  const covered = await planFor(10, {note: 'Covering for Wanjiru'});
+  await pass();
+  await ok(manager.delete(`/shifts/${covered.id}`));
   await plan(20, {note: 'Bring your boots'});
   const count = () => server.store.count('notices', {userId: employee.id});
   assert.equal(await count(), 1);
   await ok(employee.delete('/me'));
   await server.ctx.jobs.idle();
   assert.equal(await count(), 0);
+  const [cancelled] = (await pass()).flatMap(eventsIn);
+  assert.equal(cancelled.description, 'Covering for […]');
 });
 
 test('two servers mail a change once, and a reviewer once in the organisation’s day', async t => {

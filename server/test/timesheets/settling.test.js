@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {HOUR_MS, addMs} from '@punchwell/rules/calendar';
 import {FLAGS, FLAG_RULES, SINGLY} from '@punchwell/rules/flags';
+import {settles} from '@punchwell/rules/settling';
 import {ok, refused} from '../support/index.js';
 import {NOW, at, day, newTeam, times, useServer} from './support.js';
 
@@ -140,4 +141,9 @@ test('a shift sent days late is never said to be over 16 hours, nor its break lo
     audit.filter(({field}) => field === 'flags').map(row => row.newValue),
     ['["sent_late"]'],
   );
+});
+
+test('an app takes a newer server’s flag as one that no edit settles', () => {
+  const entry = {...ALL_DAY, breaks: []};
+  assert.equal(settles('correction', 'not_known_yet', entry, entry), false);
 });

@@ -54,6 +54,16 @@ async function redactColumn(w, table, column, {personId, redactors}) {
   return changed.flat();
 }
 
+/** A notice keeps a shift's earlier note, and may wait for weeks. */
+async function redactNotices({tx, orgId}, {inOthers}) {
+  const notices = await tx.list('notices', {orgId, before: {not: null}});
+  const changed = notices.flatMap(({id, before}) => {
+    const note = inOthers(before.note);
+    return note === before.note ? [] : {id, before: {...before, note}};
+  });
+  await tx.updateEach('notices', changed);
+}
+
 /** A manager's reply to a correction is also the reason for the change that came with it. */
 async function eraseReplies({tx}, {id: userId, locale}) {
   const plainIn = language =>
@@ -91,6 +101,8 @@ export async function eraseTexts(w, person) {
       await redactColumn(w, table, column, whom);
     }
   }
+
+  await redactNotices(w, whom.redactors);
 
   for (const table of kindsWith('reasons')) {
     for (const column of RECORDS[table].reasons) {
