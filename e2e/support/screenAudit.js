@@ -53,6 +53,7 @@ const LISTED = {
   account: ACCOUNT,
   joining: JOINING,
   payroll: PAYROLL,
+  browser: [ROUTES.NOT_FOUND],
 };
 
 // A new route lands on the manager's side until it is listed above, so none goes unvisited.

@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {DAY_MS, HOUR_MS, addMs, toInstant} from '@punchwell/rules/calendar';
-import {checkAccessibility, eventually} from '../support/index.js';
+import {ROUTES} from '../../src/constants/routes.js';
+import {
+  checkAccessibility,
+  createScreenAudit,
+  eventually,
+} from '../support/index.js';
 import {DESK, setUpSite} from './support.js';
 
 const site = setUpSite();
@@ -140,7 +145,13 @@ test('an address opens its screen or says that there is nothing, whoever follows
   ]) {
     await visit(phone, path);
   }
-  await checkAccessibility(phone.page);
+  const audit = createScreenAudit('browser');
+  const {page} = phone;
+  await audit.check(
+    {page, checkAccessibility: () => checkAccessibility(page)},
+    ROUTES.NOT_FOUND,
+  );
+  audit.assertComplete();
   await phone.tap('Close');
   await isAt(phone, '/app/clock');
 });
