@@ -84,7 +84,7 @@ export default function ActionsStep({
     (person.startAsked && t('kiosk.actions.startAsked'));
   const message = (
     <>
-      {showsAll && person.state === 'out' ? null : (
+      {person.endAsked || (showsAll && person.state === 'out') ? null : (
         <StatePill state={PILLS[person.state]} />
       )}
       {notice ? (
