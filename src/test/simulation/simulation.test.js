@@ -236,7 +236,8 @@ describe(`${PUNCHES} punches through faults, crashes, edits and a restore, with 
   });
 
   test('the kiosk agrees with the server about who is in, and has nothing left to send', async () => {
-    const byId = list => Object.fromEntries(list.map(each => [each.id, each]));
+    const byId = list =>
+      Object.fromEntries(list.map(({namesake, ...each}) => [each.id, each]));
     expect(byId(kiosk.select(selectKioskPeople))).toEqual(
       byId(await kiosk.listOnServer()),
     );
