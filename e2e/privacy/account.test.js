@@ -112,8 +112,12 @@ test('a deleted account leaves nothing on the server, on the manager’s phone o
   await phones.spare.see('This account has been deleted.');
 
   await eventually(async () => assert.deepEqual(await search(), {}));
-  assert.deepEqual(await storedOn(phones.own), {});
-  assert.deepEqual(await storedOn(phones.spare), {});
+  for (const phone of [phones.own, phones.spare]) {
+    // All that stays is the address that the app was built with.
+    const {employers, ...rest} = await storedOn(phone);
+    const {preset, list} = JSON.parse(employers);
+    assert.deepEqual([rest, list], [{}, [{id: 'first', url: preset}]]);
+  }
 });
 
 test('the last manager erases a deactivated person, and then leaves with the organisation', async () => {
