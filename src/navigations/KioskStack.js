@@ -5,7 +5,7 @@ import useNavigationTheme from './useNavigationTheme';
 const Stack = createNativeStackNavigator();
 
 /**
- * A stack of `screens` by route name or, with none, of its children alone. It has no addresses, so
+ * A stack of `screens`' loaders by route name or, with none, of its children alone. It has no addresses, so
  * a browser's history never holds a person's screen.
  */
 export default function KioskStack({screens, children}) {
@@ -15,8 +15,8 @@ export default function KioskStack({screens, children}) {
       documentTitle={{enabled: false}}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         {screens ? (
-          Object.entries(screens).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+          Object.entries(screens).map(([name, load]) => (
+            <Stack.Screen key={name} name={name} getComponent={load} />
           ))
         ) : (
           <Stack.Screen name="Kiosk">{() => children}</Stack.Screen>

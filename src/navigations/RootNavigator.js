@@ -18,10 +18,10 @@ import WithinReach from './WithinReach';
 
 const Stack = createPaneNavigator();
 
-const COMPONENTS = {
+const LOADERS = {
   ...SCREENS,
-  [ROUTES.TABS]: Tabs,
-  [ROUTES.NOT_FOUND]: NotFoundScreen,
+  [ROUTES.TABS]: () => Tabs,
+  [ROUTES.NOT_FOUND]: () => NotFoundScreen,
 };
 
 // Someone who is clocking in shouldn't wait for a screen to slide.
@@ -62,7 +62,7 @@ export default function RootNavigator() {
           <Stack.Screen
             key={name}
             name={name}
-            component={COMPONENTS[name]}
+            getComponent={LOADERS[name]}
             options={OPTIONS[name]}
           />
         ))}

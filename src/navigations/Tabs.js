@@ -49,7 +49,7 @@ export default function Tabs() {
         <Tab.Screen
           key={name}
           name={name}
-          component={SCREENS[name]}
+          getComponent={SCREENS[name]}
           options={{title, tabBarIconName: icon, tabBarBadge: badge}}
         />
       ))}

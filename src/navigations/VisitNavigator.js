@@ -17,8 +17,8 @@ const screensOf = (...routes) =>
 const PRIVACY = screensOf(ROUTES.PRIVACY, ROUTES.DELETION_RECEIPT);
 
 const EVERYTHING = {
-  [ROUTES.KIOSK_VISIT]: VisitScreen,
-  [ROUTES.KIOSK_PIN]: ChangePinScreen,
+  [ROUTES.KIOSK_VISIT]: () => VisitScreen,
+  [ROUTES.KIOSK_PIN]: () => ChangePinScreen,
   ...PRIVACY,
   ...screensOf(
     ROUTES.TIMESHEET,

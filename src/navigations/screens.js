@@ -1,114 +1,103 @@
 import {ROUTES} from '@constants/routes';
-import CreateOrganisationScreen from '@screens/auth/CreateOrganisationScreen';
-import EnterCodeScreen from '@screens/auth/EnterCodeScreen';
-import SignInScreen from '@screens/auth/SignInScreen';
-import ClockInScreen from '@screens/employee/clockIn/ClockInScreen';
-import FaceEnrolmentScreen from '@screens/employee/enrolment/FaceEnrolmentScreen';
-import HomeScreen from '@screens/employee/home/HomeScreen';
-import SessionEndedScreen from '@screens/employee/waiting/SessionEndedScreen';
-import WaitingPunchesScreen from '@screens/employee/waiting/WaitingPunchesScreen';
-import ConnectScreen from '@screens/employers/ConnectScreen';
-import EmployersScreen from '@screens/employers/EmployersScreen';
-import ScanCodeScreen from '@screens/employers/ScanCodeScreen';
-import PairKioskScreen from '@screens/kiosk/PairKioskScreen';
-import DashboardScreen from '@screens/manager/dashboard/DashboardScreen';
-import PersonScheduleScreen from '@screens/manager/schedule/PersonScheduleScreen';
-import ScheduleBuilderScreen from '@screens/manager/schedule/ScheduleBuilderScreen';
-import ShiftFormScreen from '@screens/manager/schedule/ShiftFormScreen';
-import ShiftsToFixScreen from '@screens/manager/schedule/ShiftsToFixScreen';
-import InvitationsScreen from '@screens/manager/team/invitations/InvitationsScreen';
-import ImportPeopleScreen from '@screens/manager/team/import/ImportPeopleScreen';
-import JobFormScreen from '@screens/manager/team/jobs/JobFormScreen';
-import KioskDetailScreen from '@screens/manager/team/kiosks/KioskDetailScreen';
-import KioskFormScreen from '@screens/manager/team/kiosks/KioskFormScreen';
-import PersonFormScreen from '@screens/manager/team/people/PersonFormScreen';
-import SiteFormScreen from '@screens/manager/team/sites/SiteFormScreen';
-import TeamScreen from '@screens/manager/team/TeamScreen';
-import EntryFormScreen from '@screens/manager/timesheets/EntryFormScreen';
-import PersonTimesheetScreen from '@screens/manager/timesheets/PersonTimesheetScreen';
-import TeamTimesheetsScreen from '@screens/manager/timesheets/TeamTimesheetsScreen';
-import ConfirmRulesScreen from '@screens/payRules/confirm/ConfirmRulesScreen';
-import PayrollFileScreen from '@screens/payroll/file/PayrollFileScreen';
-import PayrollScreen from '@screens/payroll/PayrollScreen';
-import PayslipScreen from '@screens/payroll/payslip/PayslipScreen';
-import PayrollPeopleScreen from '@screens/payroll/people/PayrollPeopleScreen';
-import PersonPayScreen from '@screens/payroll/period/PersonPayScreen';
-import ScheduleScreen from '@screens/schedule/ScheduleScreen';
-import FirstSyncScreen from '@screens/session/FirstSyncScreen';
-import ConfirmEmailScreen from '@screens/settings/ConfirmEmailScreen';
-import OrganisationSettingsScreen from '@screens/settings/organisation/OrganisationSettingsScreen';
-import PasskeysScreen from '@screens/settings/PasskeysScreen';
-import PrivacyScreen from '@screens/settings/privacy/PrivacyScreen';
-import ReceiptScreen from '@screens/settings/privacy/ReceiptScreen';
-import RegisterScreen from '@screens/settings/privacy/RegisterScreen';
-import ProfileScreen from '@screens/settings/ProfileScreen';
-import SessionsScreen from '@screens/settings/SessionsScreen';
-import SettingsScreen from '@screens/settings/SettingsScreen';
-import EntryDetailScreen from '@screens/timesheets/entry/EntryDetailScreen';
-import ExportScreen from '@screens/timesheets/export/ExportScreen';
-import LeaveFormScreen from '@screens/timesheets/leave/LeaveFormScreen';
-import CorrectionRequestScreen from '@screens/timesheets/requests/CorrectionRequestScreen';
-import RequestDetailScreen from '@screens/timesheets/requests/RequestDetailScreen';
-import TimesheetScreen from '@screens/timesheets/week/TimesheetScreen';
 
-/** Each screen by its route name. */
+/** Each screen's loader by its route name, so that a launch runs only the code of those that it shows. */
 export const SCREENS = {
-  [ROUTES.CONNECT]: ConnectScreen,
-  [ROUTES.SCAN_CODE]: ScanCodeScreen,
-  [ROUTES.EMPLOYERS]: EmployersScreen,
-  [ROUTES.SIGN_IN]: SignInScreen,
-  [ROUTES.ENTER_CODE]: EnterCodeScreen,
-  [ROUTES.CREATE_ORGANISATION]: CreateOrganisationScreen,
-  [ROUTES.PAIR_KIOSK]: PairKioskScreen,
-  [ROUTES.FIRST_SYNC]: FirstSyncScreen,
+  [ROUTES.CONNECT]: () => require('@screens/employers/ConnectScreen').default,
+  [ROUTES.SCAN_CODE]: () =>
+    require('@screens/employers/ScanCodeScreen').default,
+  [ROUTES.EMPLOYERS]: () =>
+    require('@screens/employers/EmployersScreen').default,
+  [ROUTES.SIGN_IN]: () => require('@screens/auth/SignInScreen').default,
+  [ROUTES.ENTER_CODE]: () => require('@screens/auth/EnterCodeScreen').default,
+  [ROUTES.CREATE_ORGANISATION]: () =>
+    require('@screens/auth/CreateOrganisationScreen').default,
+  [ROUTES.PAIR_KIOSK]: () => require('@screens/kiosk/PairKioskScreen').default,
+  [ROUTES.FIRST_SYNC]: () =>
+    require('@screens/session/FirstSyncScreen').default,
 
-  [ROUTES.HOME]: HomeScreen,
-  [ROUTES.FACE_ENROLMENT]: FaceEnrolmentScreen,
-  [ROUTES.CLOCK_IN]: ClockInScreen,
-  [ROUTES.WAITING_PUNCHES]: WaitingPunchesScreen,
-  [ROUTES.SESSION_ENDED]: SessionEndedScreen,
+  [ROUTES.HOME]: () => require('@screens/employee/home/HomeScreen').default,
+  [ROUTES.FACE_ENROLMENT]: () =>
+    require('@screens/employee/enrolment/FaceEnrolmentScreen').default,
+  [ROUTES.CLOCK_IN]: () =>
+    require('@screens/employee/clockIn/ClockInScreen').default,
+  [ROUTES.WAITING_PUNCHES]: () =>
+    require('@screens/employee/waiting/WaitingPunchesScreen').default,
+  [ROUTES.SESSION_ENDED]: () =>
+    require('@screens/employee/waiting/SessionEndedScreen').default,
 
-  [ROUTES.TIMESHEET]: TimesheetScreen,
-  [ROUTES.ENTRY_DETAIL]: EntryDetailScreen,
-  [ROUTES.CORRECTION_REQUEST]: CorrectionRequestScreen,
-  [ROUTES.REQUEST_DETAIL]: RequestDetailScreen,
-  [ROUTES.LEAVE_FORM]: LeaveFormScreen,
-  [ROUTES.TEAM_TIMESHEETS]: TeamTimesheetsScreen,
-  [ROUTES.PERSON_TIMESHEET]: PersonTimesheetScreen,
-  [ROUTES.ENTRY_FORM]: EntryFormScreen,
-  [ROUTES.EXPORT]: ExportScreen,
-  [ROUTES.ORGANISATION_SETTINGS]: OrganisationSettingsScreen,
-  [ROUTES.CONFIRM_RULES]: ConfirmRulesScreen,
+  [ROUTES.TIMESHEET]: () =>
+    require('@screens/timesheets/week/TimesheetScreen').default,
+  [ROUTES.ENTRY_DETAIL]: () =>
+    require('@screens/timesheets/entry/EntryDetailScreen').default,
+  [ROUTES.CORRECTION_REQUEST]: () =>
+    require('@screens/timesheets/requests/CorrectionRequestScreen').default,
+  [ROUTES.REQUEST_DETAIL]: () =>
+    require('@screens/timesheets/requests/RequestDetailScreen').default,
+  [ROUTES.LEAVE_FORM]: () =>
+    require('@screens/timesheets/leave/LeaveFormScreen').default,
+  [ROUTES.TEAM_TIMESHEETS]: () =>
+    require('@screens/manager/timesheets/TeamTimesheetsScreen').default,
+  [ROUTES.PERSON_TIMESHEET]: () =>
+    require('@screens/manager/timesheets/PersonTimesheetScreen').default,
+  [ROUTES.ENTRY_FORM]: () =>
+    require('@screens/manager/timesheets/EntryFormScreen').default,
+  [ROUTES.EXPORT]: () =>
+    require('@screens/timesheets/export/ExportScreen').default,
+  [ROUTES.ORGANISATION_SETTINGS]: () =>
+    require('@screens/settings/organisation/OrganisationSettingsScreen')
+      .default,
+  [ROUTES.CONFIRM_RULES]: () =>
+    require('@screens/payRules/confirm/ConfirmRulesScreen').default,
 
-  [ROUTES.PAYROLL]: PayrollScreen,
-  [ROUTES.PERSON_PAY]: PersonPayScreen,
-  [ROUTES.PAYROLL_FILE]: PayrollFileScreen,
-  [ROUTES.PAYROLL_PEOPLE]: PayrollPeopleScreen,
-  [ROUTES.PAYSLIP]: PayslipScreen,
+  [ROUTES.PAYROLL]: () => require('@screens/payroll/PayrollScreen').default,
+  [ROUTES.PERSON_PAY]: () =>
+    require('@screens/payroll/period/PersonPayScreen').default,
+  [ROUTES.PAYROLL_FILE]: () =>
+    require('@screens/payroll/file/PayrollFileScreen').default,
+  [ROUTES.PAYROLL_PEOPLE]: () =>
+    require('@screens/payroll/people/PayrollPeopleScreen').default,
+  [ROUTES.PAYSLIP]: () =>
+    require('@screens/payroll/payslip/PayslipScreen').default,
 
-  [ROUTES.DASHBOARD]: DashboardScreen,
-  [ROUTES.TEAM]: TeamScreen,
-  [ROUTES.PERSON_FORM]: PersonFormScreen,
-  [ROUTES.KIOSK_FORM]: KioskFormScreen,
-  [ROUTES.KIOSK_DETAIL]: KioskDetailScreen,
-  [ROUTES.INVITATIONS]: InvitationsScreen,
-  [ROUTES.IMPORT_PEOPLE]: ImportPeopleScreen,
-  [ROUTES.SITE_FORM]: SiteFormScreen,
-  [ROUTES.JOB_FORM]: JobFormScreen,
+  [ROUTES.DASHBOARD]: () =>
+    require('@screens/manager/dashboard/DashboardScreen').default,
+  [ROUTES.TEAM]: () => require('@screens/manager/team/TeamScreen').default,
+  [ROUTES.PERSON_FORM]: () =>
+    require('@screens/manager/team/people/PersonFormScreen').default,
+  [ROUTES.KIOSK_FORM]: () =>
+    require('@screens/manager/team/kiosks/KioskFormScreen').default,
+  [ROUTES.KIOSK_DETAIL]: () =>
+    require('@screens/manager/team/kiosks/KioskDetailScreen').default,
+  [ROUTES.INVITATIONS]: () =>
+    require('@screens/manager/team/invitations/InvitationsScreen').default,
+  [ROUTES.IMPORT_PEOPLE]: () =>
+    require('@screens/manager/team/import/ImportPeopleScreen').default,
+  [ROUTES.SITE_FORM]: () =>
+    require('@screens/manager/team/sites/SiteFormScreen').default,
+  [ROUTES.JOB_FORM]: () =>
+    require('@screens/manager/team/jobs/JobFormScreen').default,
 
-  [ROUTES.SCHEDULE]: ScheduleScreen,
-  [ROUTES.SCHEDULE_BUILDER]: ScheduleBuilderScreen,
-  [ROUTES.PERSON_SCHEDULE]: PersonScheduleScreen,
-  [ROUTES.SHIFT_FORM]: ShiftFormScreen,
-  [ROUTES.SHIFTS_TO_FIX]: ShiftsToFixScreen,
+  [ROUTES.SCHEDULE]: () => require('@screens/schedule/ScheduleScreen').default,
+  [ROUTES.SCHEDULE_BUILDER]: () =>
+    require('@screens/manager/schedule/ScheduleBuilderScreen').default,
+  [ROUTES.PERSON_SCHEDULE]: () =>
+    require('@screens/manager/schedule/PersonScheduleScreen').default,
+  [ROUTES.SHIFT_FORM]: () =>
+    require('@screens/manager/schedule/ShiftFormScreen').default,
+  [ROUTES.SHIFTS_TO_FIX]: () =>
+    require('@screens/manager/schedule/ShiftsToFixScreen').default,
 
-  [ROUTES.SETTINGS]: SettingsScreen,
-  [ROUTES.PROFILE]: ProfileScreen,
-  [ROUTES.CONFIRM_EMAIL]: ConfirmEmailScreen,
-  [ROUTES.SESSIONS]: SessionsScreen,
-  [ROUTES.PASSKEYS]: PasskeysScreen,
+  [ROUTES.SETTINGS]: () => require('@screens/settings/SettingsScreen').default,
+  [ROUTES.PROFILE]: () => require('@screens/settings/ProfileScreen').default,
+  [ROUTES.CONFIRM_EMAIL]: () =>
+    require('@screens/settings/ConfirmEmailScreen').default,
+  [ROUTES.SESSIONS]: () => require('@screens/settings/SessionsScreen').default,
+  [ROUTES.PASSKEYS]: () => require('@screens/settings/PasskeysScreen').default,
 
-  [ROUTES.PRIVACY]: PrivacyScreen,
-  [ROUTES.DELETION_RECEIPT]: ReceiptScreen,
-  [ROUTES.DELETION_REGISTER]: RegisterScreen,
+  [ROUTES.PRIVACY]: () =>
+    require('@screens/settings/privacy/PrivacyScreen').default,
+  [ROUTES.DELETION_RECEIPT]: () =>
+    require('@screens/settings/privacy/ReceiptScreen').default,
+  [ROUTES.DELETION_REGISTER]: () =>
+    require('@screens/settings/privacy/RegisterScreen').default,
 };

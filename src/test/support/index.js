@@ -1,12 +1,16 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {configure, fireEvent, render} from '@testing-library/react-native';
 import {Profiler} from 'react';
+import {SCREENS} from '@navigations/screens';
 import App from '../../../App';
 import {eventually, setUpWorld as setUpWithoutScreens} from './world';
 
 export {eventually, useFakeTimers} from './world';
 
 configure({asyncUtilTimeout: 15_000});
+
+// Compiling a screen can take seconds, which mustn't count against a test's time limits.
+Object.values(SCREENS).forEach(load => load());
 
 const SCREEN = {
   frame: {x: 0, y: 0, width: 375, height: 812},
