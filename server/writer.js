@@ -14,12 +14,14 @@ export function createWriter(tx, {org, now}, {changes, callbacks}) {
   const inOrg = (kind, where) =>
     and(kind === 'orgs' ? {id: orgId} : {orgId}, where);
 
-  const newRow = (kind, fields) => ({
-    ...(RECORDS[kind].synced && {id: randomUUID()}),
-    ...fields,
-    orgId,
-    revision,
-  });
+  // For thousands of rows, V8 does this many times faster than a spread.
+  const stamp = (row, more) => Object.assign({}, row, {revision}, more);
+
+  function newRow(kind, fields) {
+    const row = stamp(fields, {orgId});
+    if (RECORDS[kind].synced) row.id ??= randomUUID();
+    return row;
+  }
 
   function noteOne(kind, row) {
     if (!row) throw new Refusal('not_found');
@@ -99,7 +101,7 @@ export function createWriter(tx, {org, now}, {changes, callbacks}) {
 
     /** Gives each row its own values in one statement. Each has its `id` and its owner. */
     async updateEach(kind, rows) {
-      const stamped = rows.map(row => ({...row, revision}));
+      const stamped = rows.map(row => stamp(row));
       await tx.updateEach(kind, stamped);
       noteMany(kind, stamped);
       return stamped;

@@ -6,6 +6,9 @@ import {audienceFor} from './audience.js';
 // Beyond this, one sync costs a phone less than an event for each.
 const MOST_ENTRY_EVENTS = 25;
 
+// Beyond this, working out who may see each costs more than having every phone ask.
+const MOST_OWNERS = 1000;
+
 const idsOf = people => people.map(({id}) => id);
 
 function sendEntry(events, audience, entry) {
@@ -47,7 +50,12 @@ export async function announce({store, events}, orgId, changes) {
   // First, so that someone who just lost their access hears nothing more.
   await events.recheck(ownersIn(changes.filter(({kind}) => kind === 'users')));
 
-  const audience = await audienceFor(store, orgId, ownersIn(changes));
+  const owners = ownersIn(changes);
+  if (owners.length > MOST_OWNERS) {
+    events.emitToAll(orgId, 'records:changed');
+    return;
+  }
+  const audience = await audienceFor(store, orgId, owners);
   const entries = changes.filter(({kind, row}) => kind === 'entries' && row);
   const sent = entries.length > MOST_ENTRY_EVENTS ? [] : entries;
   // Running entries first, so that nobody seems to leave the clock at a Switch.
