@@ -28,9 +28,11 @@ export async function entryAwaiting({tx}, {id: userId}, {at, queued}) {
 /** The entry that a kiosk's break, Switch or clock-out is for, or null. */
 export async function entryMeantBy(w, person, punch) {
   const {at, queued, entryName} = punch;
-  const named = queued && entryName && (await findEntry(w, person, punch));
+  const named = entryName && (await findEntry(w, person, punch));
+  // A restore has lost it, and any entry that seems to be running has long since ended.
+  if (entryName && !named) return null;
   const lastsUntilTap = entry => entry && !(entry.clockOut < at);
-  if (lastsUntilTap(named)) return named;
+  if (queued && lastsUntilTap(named)) return named;
 
   // The latest few are enough to tell which one is running.
   const begun = await w.tx.list(

@@ -71,3 +71,39 @@ test('a restore revives no ended kiosk or replaced PIN, and receipts bring back 
   assert.equal((await tablet.rowOf(again)).state, 'in');
   assert.deepEqual(await missing(), []);
 });
+
+test('a punch for a shift that the restore lost waits for it, and never ends the one that the backup left open', async () => {
+  server.clock.set(at('14:00'));
+  const {tablet, noor, entries} = await createKioskCrew(server);
+  const tap = (kind, time, fields) => {
+    server.clock.set(at(time));
+    return tablet.punch(noor, kind, {clientId: time, face: {}, ...fields});
+  };
+  await ok(tap('clock_in', '14:00'));
+  await server.backUp();
+  const lost = [
+    await ok(tap('clock_out', '15:00')),
+    await ok(tap('clock_in', '18:00')),
+  ];
+  const entryName = lost[1].person.entryId;
+  await server.restore();
+
+  await refused(tap('break_start', '19:00', {entryName}), 'shift_ended');
+  await ok(
+    tap('clock_out', '20:00', {
+      entryName,
+      queued: true,
+      at: at('20:00'),
+      sentAt: at('20:00'),
+    }),
+  );
+  for (const {receipt} of lost)
+    await ok(tablet.post('/kiosk/punches/recover', receipt));
+  assert.deepEqual(
+    (await entries()).map(each => [each.clockIn, each.clockOut, each.standing]),
+    [
+      [at('14:00'), at('15:00'), 'counted'],
+      [at('18:00'), at('20:00'), 'counted'],
+    ],
+  );
+});
