@@ -142,7 +142,10 @@ export function createKioskPunches(runtime) {
     },
 
     /** Hands back what a restore has lost. Rejects while the list might still be without it. */
-    recover: () => outboxes.recovery.watchRequest()(),
+    async recover() {
+      // A round that handed some back may have failed on others.
+      while (await outboxes.recovery.watchRequest()());
+    },
 
     async start() {
       await device.photos.clearCache().catch(() => {});
