@@ -300,3 +300,40 @@ test('a kiosk that is never restarted brings back the punches of someone who is 
     await door.close();
   }
 });
+
+test('a kiosk keeps its list while a lost punch is still to be handed back', async () => {
+  const {manager, site} = await world.createTeam();
+  const {pairKiosk, addKioskPerson} = createKioskBuilders(world);
+  const kiosk = await pairKiosk(manager, site);
+  const crew = [];
+  for (const name of ['Noor Haddad', 'Bo Lind']) {
+    crew.push(await addKioskPerson(manager, kiosk, {name, faceCheck: false}));
+  }
+  await world.backUp();
+
+  const tablet = await createPhone(world, {});
+  const pairing = {url: world.url, language: 'en'};
+  await savePairing(tablet.device, kiosk, pairing);
+  const door = createDoor({device: tablet.device, pairing});
+  const {sync, punches} = door.services;
+  try {
+    await door.ready;
+    await sync.now();
+    for (const {id, ownPin: pin} of crew) {
+      await punches.punch(id, {kind: 'clock_in', at: punches.tapTime()}, {pin});
+    }
+    await sync.now();
+    let handedBack = 0;
+    tablet.intercept(({path}, send) =>
+      path.endsWith('/recover') && handedBack++ > 0 ? serverFault() : send(),
+    );
+    await world.restore();
+    await sync.now();
+
+    const {people} = door.store.getState().kiosk;
+    expect(crew.map(({id}) => people[id].state)).toEqual(['in', 'in']);
+    expect(await world.entriesOf(crew[1])).toEqual([]);
+  } finally {
+    await door.close();
+  }
+});
