@@ -34,6 +34,8 @@ export function createKioskSession({store, api, device, services}) {
     token = (await keychain.read().catch(() => null))?.token ?? null;
     const ending = token ? await storage.getItem(ENDING_KEY) : UNKNOWN;
     store.dispatch(kioskChanged({ending}));
+    // If one of them fails to start, those before it must still be stopped.
+    unwatch = () => {};
     for (const service of others()) await service.start?.();
     unwatch = watch(store, selectIsSpent, isSpent => isSpent && clear());
     if (selectIsSpent(store.getState())) clear();
