@@ -11,7 +11,7 @@ import {csvText} from './spreadsheetText.js';
 
 export const LAYOUT_NAMES = [...Object.keys(LAYOUTS), 'audit'];
 
-const PERSON_DAYS_PER_READ = 350;
+const PERSON_DAYS_PER_READ = 1500;
 
 const ENTRY_COLUMNS = [
   'id',
