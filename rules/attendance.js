@@ -20,7 +20,9 @@ const HANDOVER_MS = 30 * MINUTE_MS;
 const GRACE_MIN = 5;
 
 const overlapMs = ({start, end}, from, to) =>
-  Math.max(0, msBetween(from > start ? from : start, to < end ? to : end));
+  to <= start || from >= end
+    ? 0
+    : Math.max(0, msBetween(from > start ? from : start, to < end ? to : end));
 
 /** Whether the person came for a shift, however briefly. A running entry counts up to `now`. */
 export function isWorked(shift, entries, now) {
