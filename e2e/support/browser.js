@@ -18,11 +18,16 @@ function findChromium() {
   return found;
 }
 
-export const launchBrowser = async (args = []) =>
-  chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', ...args],
-  });
+const launching = (args = []) => ({
+  executablePath: findChromium(),
+  args: ['--disable-gpu', '--disable-quic', ...args],
+});
+
+export const launchBrowser = async args => chromium.launch(launching(args));
+
+/** A context with its profile in `folder`. Any other is a private window, which keeps no compiled code. */
+export const launchProfile = (folder, args, options) =>
+  chromium.launchPersistentContext(folder, {...launching(args), ...options});
 
 /** Adds each uncaught error and `console.error` of a context's pages to `errors`. */
 export function collectErrors(context, errors) {

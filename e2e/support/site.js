@@ -4,7 +4,7 @@ import {readFile, writeFile} from 'node:fs/promises';
 import {createServer} from 'node:net';
 import {join} from 'node:path';
 import {sampleStills} from '../../dev/face/stills.js';
-import {launchBrowser} from './browser.js';
+import {launchBrowser, launchProfile} from './browser.js';
 
 // Chromium plays a film at 30 frames a second, from its start whenever the camera opens.
 const FRAMES = {looking: 55, turned: 150};
@@ -55,16 +55,19 @@ export async function startSite(deployment, webDir) {
   }
 
   let [server] = await Promise.all([startServer(), film('A2')]);
-  const browser = await launchBrowser([
+  const flags = [
     `--ignore-certificate-errors-spki-list=${trusted}`,
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-video-capture=${filmFile}`,
-  ]);
+  ];
+  const browser = await launchBrowser(flags);
 
   return {
     url,
     browser,
     film,
+    openProfile: (name, options) =>
+      launchProfile(join(folder, name), flags, options),
     /** Runs `work` while nothing answers at the address. */
     async whileDown(work) {
       await server.stop('SIGKILL');
