@@ -67,10 +67,9 @@ describe('with a slow SMTP server', {concurrency: true}, () => {
     gate.open();
     await stopping;
     const due = {sendAt: {lte: server.clock.now()}};
-    assert.equal(
-      await server.store.count('outbox', due),
-      6 - BULK_MAILS_AT_ONCE,
-    );
+    const written = await server.store.count('outbox', due);
+    const unwritten = await server.store.count('users', {invitationDue: true});
+    assert.equal(written + unwritten, 6 - BULK_MAILS_AT_ONCE);
   });
 
   test('everyone who asks for a code is answered while it hangs, and a late code works', async t => {
