@@ -75,12 +75,11 @@ export function withHours(org, person, entries) {
   const worked = all.filter(({entry}) => addsUp(entry));
   const reasons = reasonsByEntry(piecesOf(worked));
   const missed = missedMealsByEntry(worked);
-  return all.map(({entry, workDate, workedMin}) => ({
-    ...entry,
-    workDate,
-    ...figuresOf(workedMin, reasons.get(entry), {
+  return all.map(({entry, workDate, workedMin}) => {
+    const figures = figuresOf(workedMin, reasons.get(entry), {
       missedMeals: missed.get(entry) ?? [],
       mealDecision: entry.mealDecision,
-    }),
-  }));
+    });
+    return Object.assign({}, entry, {workDate}, figures);
+  });
 }

@@ -51,22 +51,25 @@ export function workedSpans({clockIn, clockOut, breaks}, rules) {
     .filter(({start, end}) => start < end);
 }
 
-function sumWith(entry, unpaidMs, now) {
-  const elapsed = elapsedMs(entry, now);
+function sumOf(elapsed, allBreaksMs, unpaidMs) {
   const unpaid = Math.min(elapsed, unpaidMs);
   const elapsedMin = wholeMinutes(elapsed);
   const workedMin = wholeMinutes(elapsed - unpaid);
   return {
     elapsedMin,
     unpaidBreakMin: elapsedMin - workedMin,
-    paidBreakMin: Math.round((breakMs(entry, now) - unpaid) / MINUTE_MS),
+    paidBreakMin: Math.round((allBreaksMs - unpaid) / MINUTE_MS),
     workedMin,
   };
 }
 
 /** The sum behind worked time. `elapsedMin - unpaidBreakMin` is exactly `workedMin`. */
 export const workedSum = (entry, rules, now) =>
-  sumWith(entry, unpaidBreakMs(entry, rules, now), now);
+  sumOf(
+    elapsedMs(entry, now),
+    breakMs(entry, now),
+    unpaidBreakMs(entry, rules, now),
+  );
 
 /**
  * The same sum for an entry that has its `workedMin`, whatever rules gave it that: the breaks that
@@ -74,10 +77,12 @@ export const workedSum = (entry, rules, now) =>
  */
 export function recordedSum(entry) {
   const lengths = entry.breaks.map(rest => breakLengthMs(rest, entry.clockOut));
-  const mostUnpaidMs = elapsedMs(entry) - entry.workedMin * MINUTE_MS;
-  let unpaidMs = breakMs(entry);
+  const elapsed = elapsedMs(entry);
+  const allBreaksMs = lengths.reduce((sum, ms) => sum + ms, 0);
+  const mostUnpaidMs = elapsed - entry.workedMin * MINUTE_MS;
+  let unpaidMs = allBreaksMs;
   for (const ms of lengths.sort((a, b) => a - b)) {
     if (unpaidMs > mostUnpaidMs) unpaidMs -= ms;
   }
-  return sumWith(entry, unpaidMs);
+  return sumOf(elapsed, allBreaksMs, unpaidMs);
 }

@@ -39,18 +39,19 @@ export function entryRows(shifts, {org, user, site: usual, now, random}) {
   const rows = shifts.map(({site = usual, ...shift}) => {
     const blank = blankEntry();
     const flags = mergeFlags(shift.flags ?? [], timeFlags(shift, now));
-    return {
-      ...blank,
+    const own = {
       orgId: org.id,
       userId: user.id,
       siteId: site.id,
       clientId: randomUUID(),
       faceResult: user.faceCheck ? 'pass' : 'exempt',
       faceScore: user.faceCheck ? Math.round(88 + random() * 11) / 100 : null,
-      ...position('in', site, metres()),
-      ...(shift.clockOut &&
-        position('out', site, shift.outDistanceM ?? metres())),
-      ...shift,
+    };
+    const places = [
+      position('in', site, metres()),
+      shift.clockOut && position('out', site, shift.outDistanceM ?? metres()),
+    ];
+    const derived = {
       breaks: shift.breaks.map(rest => ({
         id: randomUUID(),
         entryId: shift.id ?? blank.id,
@@ -62,6 +63,7 @@ export function entryRows(shifts, {org, user, site: usual, now, random}) {
       inReview: flags.length > 0,
       version: punchesOf(shift).length,
     };
+    return Object.assign({}, blank, own, ...places, shift, derived);
   });
   return withHours(org, user, rows);
 }

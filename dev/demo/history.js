@@ -1,6 +1,7 @@
+import {randomUUID} from 'node:crypto';
 import {addDays} from '@punchwell/rules/calendar';
 import {weekAfter, weekOf, workDateOf} from '@punchwell/rules/payRules';
-import {foundOrg, insertUser} from '../../server/accounts/users.js';
+import {foundOrg, insertUsers} from '../../server/accounts/users.js';
 import {query} from '../server/database.js';
 import {auditOf, entryRows} from './entryRows.js';
 import {MANAGER_NAME, ORG, SITES, STAFF} from './roster.js';
@@ -8,6 +9,9 @@ import {createRandom, plannedShifts, punched} from './rota.js';
 
 const AUDITED_DAYS = 14;
 const AUDITED_PEOPLE = 10;
+const PEOPLE_PER_BATCH = 250;
+// While PostgreSQL stores some batches, the next is worked out.
+const BATCHES_AT_ONCE = 3;
 const NAMES = Object.values(STAFF).map(({name}) => name.split(' '));
 
 function nameOf(i) {
@@ -15,6 +19,8 @@ function nameOf(i) {
     NAMES[Math.floor(i / NAMES.length ** power) % NAMES.length];
   return `${pick(0)[0]} ${pick(2)[0][0]}. ${pick(1)[1]}`;
 }
+
+const ROTAS = 7 * 3 * 4;
 
 const rotaOf = i => ({
   weekdays: [0, 1, 2, 3, 4].map(day => (day + i) % 7),
@@ -24,12 +30,16 @@ const rotaOf = i => ({
 
 async function hireCrew(w, size, emailOf) {
   const site = await w.insert('sites', {...SITES.loop, retired: false});
-  const users = [];
-  for (let i = 0; i < size; i += 1) {
-    const fields = {name: nameOf(i), email: emailOf(i), siteIds: [site.id]};
-    users.push(await insertUser(w, fields));
-  }
-  return {site, users};
+  const crew = Array.from({length: size}, (_, i) => ({
+    id: randomUUID(),
+    name: nameOf(i),
+    email: emailOf(i),
+    siteIds: [site.id],
+  }));
+  await insertUsers(w, crew);
+  const saved = await w.tx.list('users', {orgId: w.orgId});
+  const byId = new Map(saved.map(user => [user.id, user]));
+  return {site, users: crew.map(({id}) => byId.get(id))};
 }
 
 /**
@@ -58,32 +68,55 @@ export async function seedHistory(ctx, {people, days}) {
     workDate >= auditedFrom || veterans.includes(userId);
   const random = createRandom();
 
-  async function addWeek(week) {
-    const shifts = [];
-    const entries = [];
-    for (const [i, user] of users.entries()) {
-      const planned = plannedShifts(rotaOf(i), week, org.timeZone);
-      const whose = {userId: user.id, siteId: site.id};
-      for (const times of planned) {
-        const attendance = isOver(times) ? 'worked' : null;
-        shifts.push({...whose, ...times, note: '', attendance});
+  function rowsOf({rotas, first, revision}) {
+    const [shifts, entries] = [[], []];
+    users.slice(first, first + PEOPLE_PER_BATCH).forEach((user, i) => {
+      const planned = rotas[(first + i) % ROTAS];
+      for (const {start, end, attendance} of planned) {
+        shifts.push({
+          id: randomUUID(),
+          orgId: org.id,
+          userId: user.id,
+          siteId: site.id,
+          start,
+          end,
+          note: '',
+          attendance,
+          revision,
+        });
       }
       const worked = planned
-        .filter(isOver)
-        .map(shift => punched(shift, now, random));
+        .filter(({attendance}) => attendance)
+        .map(shift => Object.assign(punched(shift, now, random), {revision}));
       entries.push(...entryRows(worked, {org, user, site, now, random}));
-    }
-    await ctx.write(org.id, async w => {
-      await w.insertMany('shifts', shifts);
-      await w.insertMany('entries', entries);
-      await w.tx.append('auditLog', entries.filter(isAudited).flatMap(auditOf));
     });
+    const auditLog = entries.filter(isAudited).flatMap(auditOf);
+    return {shifts, entries, auditLog};
   }
 
+  const batches = [];
   let week = weekOf(org, addDays(today, -days));
   for (; week.from <= addDays(today, 7); week = weekAfter(org, week)) {
-    await addWeek(week);
+    const rotas = Array.from({length: ROTAS}, (_, i) =>
+      plannedShifts(rotaOf(i), week, org.timeZone).map(times => ({
+        ...times,
+        attendance: isOver(times) ? 'worked' : null,
+      })),
+    );
+    // Nobody syncs yet, so the rows may follow their revision.
+    const {lastRevision: revision} = await ctx.write(org.id, w => w.org());
+    for (let first = 0; first < people; first += PEOPLE_PER_BATCH) {
+      batches.push({rotas, first, revision});
+    }
   }
+  async function storeBatches() {
+    while (batches.length > 0) {
+      for (const [table, rows] of Object.entries(rowsOf(batches.shift()))) {
+        await ctx.store.append(table, rows);
+      }
+    }
+  }
+  await Promise.all(Array.from({length: BATCHES_AT_ONCE}, storeBatches));
   await query(
     ctx.settings.DATABASE_URL,
     'vacuum analyze entries, shifts, "auditLog", users, "userSites"',

@@ -4,7 +4,7 @@ import {DAY_MS, addDays} from '../calendar.js';
 // that the last minute was in, and of this minute: `{at, date, dateStart, shift, policy}`.
 // Times here are epoch milliseconds, and a day is at least `{start, end}`.
 
-const dayFrom = start => ({start, end: start + DAY_MS});
+const dayFrom = (start, date) => ({start, end: start + DAY_MS, date});
 
 // Work is cut wherever its date changes, so this needs no end of its own.
 const fixed = (last, {dateStart}) => ({start: dateStart, end: Infinity});
@@ -18,11 +18,11 @@ const stretched = (day, {date, shift, policy}) =>
 
 function byShift(last, minute) {
   const {at, shift} = minute;
-  const day = stretched(last ?? {...dayFrom(at), date: shift.date}, minute);
+  const day = stretched(last ?? dayFrom(at, shift.date), minute);
   const takesShift = day.date >= shift.date || day.isStretched;
   if (takesShift && at < day.end) return day;
   const date = day.date < shift.date ? shift.date : addDays(day.date, 1);
-  return byShift({...dayFrom(at), date}, minute);
+  return byShift(dayFrom(at, date), minute);
 }
 
 const DAYS = {fixed, rolling, shift: byShift};

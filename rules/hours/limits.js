@@ -38,7 +38,19 @@ function counted(pieces) {
       const byDay = pastLimit(minutes, dayMin, policy.dailyHours);
       tally(runLead, period.from, byRun - byDay);
     }
-    return {period, dayMin, runMin, regularMin: minutes, ...piece};
+    const {entry, dayStart, runStart} = piece;
+    return {
+      entry,
+      policy,
+      minutes,
+      date,
+      dayStart,
+      runStart,
+      period,
+      dayMin,
+      runMin,
+      regularMin: minutes,
+    };
   });
   for (const row of rows) {
     row.wholeDayMin = days.get(row.dayStart);
@@ -78,8 +90,8 @@ function limitsOn(piece, earlier) {
     ? policy.fortnightHours / 2
     : policy.weeklyHours;
   const isSeventh = isSeventhDay(piece, earlier);
-  const limit = (code, rule, count, hours, applies = true) =>
-    hours > 0 && {code, rule, ...count, hours, applies};
+  const limit = (code, rule, {usedMin, since}, hours, applies = true) =>
+    hours > 0 && {code, rule, usedMin, since, hours, applies};
   return [
     limit(
       'double',
@@ -105,12 +117,12 @@ function limitsOn(piece, earlier) {
 
 /** Adds `minutes` to the entry's tally for this limit, which keeps the `usedMin` of its first piece. */
 function notePassed(passed, limit, minutes) {
-  const {code, rule, since} = limit;
+  const {code, rule, since, hours, usedMin} = limit;
   const known = passed.find(
     each => each.code === code && each.rule === rule && each.since === since,
   );
   if (known) known.minutes += minutes;
-  else passed.unshift({minutes, ...limit});
+  else passed.unshift({code, rule, since, hours, usedMin, minutes});
 }
 
 const asReasons = passed =>

@@ -16,6 +16,12 @@ const encode = row =>
       ]),
   );
 
+function columnsOf(rows) {
+  const columns = new Set();
+  for (const row of rows) for (const column in row) columns.add(column);
+  return [...columns];
+}
+
 const GIVEN_ROWS =
   'json_populate_recordset(cast(null as :table:), :rows) as given';
 
@@ -78,7 +84,7 @@ export function operationsOn(db) {
     /** Inserts any number of rows in one statement, and reads none back. */
     async append(table, rows) {
       if (rows.length === 0) return;
-      const columns = [...new Set(rows.flatMap(Object.keys))];
+      const columns = columnsOf(rows);
       const sql = `insert into :table: (:columns:) select :columns: from ${GIVEN_ROWS}`;
       await db.raw(sql, {table, columns, rows: JSON.stringify(rows)});
     },
