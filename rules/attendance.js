@@ -1,6 +1,6 @@
 import {clocksIn} from './access.js';
 import {MINUTE_MS, msBetween, wholeMinutes} from './calendar.js';
-import {holdsDate, isTaken, workOn} from './leave.js';
+import {ABSENCES, holdsDate, isTaken, workOn} from './leave.js';
 import {shiftsWorkedIn} from './overrun.js';
 import {workDateOf} from './payRules.js';
 import {isAway} from './planning.js';
@@ -64,9 +64,13 @@ export function attendanceOf(shift, {org, person, entries, leave, now}) {
   if (shift.draft || shift.end > now) return null;
   if (shift.attendance === 'untracked') return 'untracked';
   if (isWorked(shift, entries, now)) return 'worked';
+  // Holiday pay comes on top of any work, so only a mark can say that the shift wasn't worked.
+  const days = shift.absentAt
+    ? leave
+    : leave.filter(({type}) => ABSENCES.includes(type));
   const isLeave =
-    isExcused(org, shift, leave) ||
-    isPartlyExcused(org, shift, {entries, leave});
+    isExcused(org, shift, days) ||
+    isPartlyExcused(org, shift, {entries, leave: days});
   if (isLeave) return 'leave';
   if (shift.absentAt) return 'absent';
   const hadLeft = !person.active && person.deactivatedAt < shift.end;

@@ -4,6 +4,7 @@ import {
   hoursAfterRules,
 } from '@punchwell/rules/hours/changes';
 import {HOURS_FIELDS, HOURS_INPUTS} from '@punchwell/rules/overtime';
+import {cutsAfterRules} from '@punchwell/rules/punch/cut';
 import {flagsAfter} from '@punchwell/rules/settling';
 import {auditRows} from './audit.js';
 import {redateRequests} from './corrections.js';
@@ -31,11 +32,36 @@ async function entriesFrom(db, org, user, from) {
   return [...around.filter(({workDate}) => workDate < from), ...later];
 }
 
-/** The `entries` that rules from a date reach, and `changes`: `{before, after}` for those that they move. */
+/**
+ * The `entries` that rules from a date reach, and two lists of `{before, after}`: the `cuts` that
+ * their Switches need, and then the `changes` to their figures.
+ */
 export async function changesFrom(db, org, user, start) {
   const from = firstDateReached(org, user, start);
-  const entries = await entriesFrom(db, org, user, from);
-  return {entries, changes: hoursAfterRules(org, user, entries, start)};
+  const stored = await entriesFrom(db, org, user, from);
+  const cuts = cutsAfterRules(org, user, stored, start);
+  const cut = new Map(
+    cuts.map(({before, after}) => [
+      before,
+      {...after, version: before.version + 1},
+    ]),
+  );
+  const entries = stored.map(entry => cut.get(entry) ?? entry);
+  return {entries, cuts, changes: hoursAfterRules(org, user, entries, start)};
+}
+
+/** One by one, since each part may only grow once the one before has shrunk. */
+async function saveCuts(w, cuts, {actorId}) {
+  for (const {before, after} of cuts) {
+    const {id, clockIn, clockOut, breaks} = after;
+    const version = before.version + 1;
+    await w.update('entries', id, {clockIn, clockOut, breaks, version});
+    const why = {actorId, cause: 'switch'};
+    await w.tx.append(
+      'auditLog',
+      auditRows(w, before, {...after, version}, why),
+    );
+  }
 }
 
 async function saveFigures(w, changes, why) {
@@ -70,7 +96,13 @@ async function flagLeave(w, changes, actorId) {
 
 /** Restates a person's hours from a date, with audit rows. Answers with the number of entries read. */
 export async function restate(w, user, {from, actorId, reason}) {
-  const {entries, changes} = await changesFrom(w.tx, await w.org(), user, from);
+  const {entries, cuts, changes} = await changesFrom(
+    w.tx,
+    await w.org(),
+    user,
+    from,
+  );
+  await saveCuts(w, cuts, {actorId});
   await saveFigures(w, changes, {
     actorId,
     reason: reason || null,

@@ -110,8 +110,7 @@ export async function saveEntry(w, stored, changes, options) {
     ? withTimeFlags(stored, w.now)
     : (stored ?? blankEntry());
   const asked = withChanges(before, changes);
-  // A receipt's times are put back as they were.
-  const cut = cause === 'restore' ? null : await cutAgain(w, before, asked);
+  const cut = await cutAgain(w, before, asked, cause);
   const entry = {...asked, ...cut?.changes};
   if (!stored && changes.jobId === undefined) {
     entry.jobId = await jobOfNewEntry(w, entry, options.user);

@@ -3,9 +3,14 @@ import {HOLD_FLAGS, SHIFT_FLAGS} from '@punchwell/rules/flags';
 import {followsOn} from '@punchwell/rules/hours/pieces';
 import {policyOn, workDateOf} from '@punchwell/rules/payRules';
 import {isProvisional} from '@punchwell/rules/provisional';
-import {cutOf} from '@punchwell/rules/punch/cut';
+import {cutAfresh, typedCut} from '@punchwell/rules/punch/cut';
 import {combine, withStanding} from '@punchwell/rules/punch/effects';
-import {movedSwitches, shiftStart} from '@punchwell/rules/switches';
+import {
+  movedSwitches,
+  partAfter,
+  partBefore,
+  shiftStart,
+} from '@punchwell/rules/switches';
 import {overlapping} from './entries.js';
 
 // What a change to one part of a shift means for the parts beside it. See rules/switches.js.
@@ -41,29 +46,27 @@ function lateProof(before, saved) {
 const nextPart = (tx, {id}) =>
   tx.get('entries', {continuesId: id, standing: {not: 'void'}});
 
+async function policyOfShift(w, entry) {
+  const org = await w.org();
+  const person = await w.tx.get('users', {id: entry.userId});
+  return policyOn(org, person, workDateOf(org, shiftStart(entry)));
+}
+
 /**
- * A new start or new breaks leave a part with odd seconds, which rounding would cost the shift. So
- * the Switch that ended it is cut again. Answers with the `changes` to it and to the `next`, or null.
+ * New times can leave a part with odd seconds, which rounding would cost the shift. So the Switch
+ * that ended it is cut again. Answers with the `changes` to it and to the `next`, or null.
  */
-export async function cutAgain(w, before, after) {
-  const {clockOut, standing, userId} = after;
-  const isReshaped =
-    after.clockIn !== before.clockIn ||
-    !isDeepStrictEqual(after.breaks, before.breaks);
-  const keepsEnd = clockOut && clockOut === before.clockOut;
-  if (!keepsEnd || !isReshaped || standing === 'void') return null;
+export async function cutAgain(w, before, after, cause) {
+  const isReshaped = ['clockIn', 'clockOut', 'breaks'].some(
+    name => !isDeepStrictEqual(after[name], before[name]),
+  );
+  // A receipt's times are put back as they were.
+  const isDue = cause === 'switch' || (isReshaped && cause !== 'restore');
+  if (!isDue || !before.clockOut || after.standing === 'void') return null;
   const next = await nextPart(w.tx, after);
   // A provisional part's request names its start.
-  if (next?.clockIn !== clockOut || isProvisional(next)) return null;
-
-  const org = await w.org();
-  const person = await w.tx.get('users', {id: userId});
-  const policy = policyOn(org, person, workDateOf(org, shiftStart(after)));
-  const {at, kept, moved} = cutOf(after, clockOut, policy);
-  return {
-    changes: {clockOut: at, breaks: kept},
-    next: {clockIn: at, breaks: [...moved, ...next.breaks]},
-  };
+  if (!next || isProvisional(next)) return null;
+  return cutAfresh(after, next, await policyOfShift(w, after));
 }
 
 const SHAPING = ['clockIn', 'firstClockIn', 'clockOut', 'standing'];
@@ -98,11 +101,36 @@ export async function effectOfEditedPart({tx}, before, after) {
   return joinEffect(await tx.get('entries', {id: after.continuesId}), after);
 }
 
+const partsBeside = (tx, {id, continuesId}) =>
+  tx.list('entries', [{id: [continuesId].filter(Boolean)}, {continuesId: id}]);
+
 /** `movedSwitches`, for an entry's parts as they are stored. */
-export async function findMovedSwitches({tx}, before, after) {
-  const beside = await tx.list('entries', [
-    {id: [before.continuesId].filter(Boolean)},
-    {continuesId: before.id},
-  ]);
-  return movedSwitches(before, after, beside);
+export const findMovedSwitches = async ({tx}, before, after) =>
+  movedSwitches(before, after, await partsBeside(tx, before));
+
+/** `changes` to an entry, with `typedCut`'s seconds in any time that they give for a Switch. */
+export async function withTypedCuts(w, before, changes) {
+  const after = {...before, ...changes};
+  const isNew = name => after[name] && after[name] !== before[name];
+  if (!before.clockIn || !['clockIn', 'clockOut'].some(isNew)) return changes;
+  const beside = await partsBeside(w.tx, before);
+  const [last, next] = [partBefore(before, beside), partAfter(before, beside)];
+  if (!last && !next) return changes;
+
+  const policy = await policyOfShift(w, after);
+  const breaks = [last, after, next].flatMap(part => part?.breaks ?? []);
+  const cutIn = ({clockIn}, at, ends) =>
+    typedCut(
+      {clockIn, breaks},
+      {at, latest: [...ends, w.now].filter(Boolean).sort()[0]},
+      policy,
+    );
+  const cuts = {};
+  if (last && isNew('clockIn')) {
+    cuts.clockIn = cutIn(last, after.clockIn, [last.clockOut, after.clockOut]);
+  }
+  if (next && isNew('clockOut')) {
+    cuts.clockOut = cutIn({...after, ...cuts}, after.clockOut, [next.clockOut]);
+  }
+  return {...changes, ...cuts};
 }

@@ -38,10 +38,9 @@ export const markAbsent = (ctx, caller, {ids, absent = true}) =>
     await updateAttendance(w, {id: ids});
     await w.updateWhere(
       'shifts',
-      {id: ids, attendance: absent ? 'missed' : 'absent'},
-      absent
-        ? {attendance: 'absent', absentBy: caller.id, absentAt: w.now}
-        : {attendance: 'missed', absentBy: null, absentAt: null},
+      {id: ids, ...(absent ? {attendance: 'missed'} : {absentAt: {not: null}})},
+      {absentBy: absent ? caller.id : null, absentAt: absent ? w.now : null},
     );
+    await updateAttendance(w, {id: ids});
     return read();
   });

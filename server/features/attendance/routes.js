@@ -15,7 +15,7 @@ export default async function attendanceRoutes(app, {ctx}) {
         summary:
           'Marks shifts that nobody worked as absent, which takes them out of Review',
         description:
-          '`absent: false` takes the mark back. A shift that has turned out worked or on leave is answered as it is. See [Shifts that nobody worked](attendance.md#shifts-that-nobody-worked).',
+          '`absent: false` takes the mark back. A shift that has turned out worked or on leave is answered as it is, and one on a holiday becomes `leave`. See [Shifts that nobody worked](attendance.md#shifts-that-nobody-worked).',
         tags: ['Schedule'],
         body: object({ids: list(id, LIMITS.acceptIds)}, {absent: boolean}),
         response: {200: object({shifts: list(SHAPES.shifts)})},

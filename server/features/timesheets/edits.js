@@ -6,6 +6,7 @@ import {
   howToAccept,
   withTimeFlags,
 } from '@punchwell/rules/flags';
+import {isProvisional} from '@punchwell/rules/provisional';
 import {combine} from '@punchwell/rules/punch/effects';
 import {Refusal} from '@punchwell/rules/refusal';
 import {checkSite, findFor, findPersonFor} from '../../access/scope.js';
@@ -14,7 +15,11 @@ import {inWholeSeconds} from '../../record/entries.js';
 import {checkJobs} from '../../record/entryJobs.js';
 import {provisionalMeantBy} from '../../record/provisional.js';
 import {blankEntry, saveEntry} from '../../record/saveEntry.js';
-import {effectOfEditedPart, findMovedSwitches} from '../../record/switches.js';
+import {
+  effectOfEditedPart,
+  findMovedSwitches,
+  withTypedCuts,
+} from '../../record/switches.js';
 import {saveOnce} from '../../saveOnce.js';
 
 export function checkVersion(entry, version) {
@@ -23,10 +28,21 @@ export function checkVersion(entry, version) {
   }
 }
 
+/** A later part, once the Switch that began it has been cut again, if its new start needs that. */
+async function afterCutOfStart(w, {id, continuesId}, {actorId}) {
+  const last = await w.tx.get('entries', {id: continuesId});
+  await saveEntry(w, last, {}, {actorId, cause: 'switch'});
+  return w.tx.get('entries', {id});
+}
+
 /** `saveEntry` for values that a person typed, which get stricter checks than punches do. */
 export async function saveTyped(w, stored, typed, options) {
   const before = stored ?? blankEntry();
-  const changes = await inWholeSeconds(w.tx, before, typed);
+  const changes = await withTypedCuts(
+    w,
+    before,
+    await inWholeSeconds(w.tx, before, typed),
+  );
   const after = {...before, ...changes};
   if (!proposesNothing(proposalFor(before, after))) {
     refuseProblem(timesProblem(after, w.now));
@@ -51,7 +67,11 @@ export async function saveTyped(w, stored, typed, options) {
   // Shortening a neighbour may have moved this entry's overtime.
   const latest =
     neighbours.length > 0 ? await w.tx.get('entries', {id: stored.id}) : stored;
-  return saveEntry(w, latest, all, {...options, ...flags, user});
+  const saved = await saveEntry(w, latest, all, {...options, ...flags, user});
+  const hasNewStart = saved.clockIn !== before.clockIn || isProvisional(before);
+  return saved.firstClockIn && hasNewStart
+    ? afterCutOfStart(w, saved, options)
+    : saved;
 }
 
 /** Clocking in by hand someone who has asked their manager counts the shift that they are on. */

@@ -74,6 +74,36 @@ test('a change to an earlier part costs the shift no minute in rounding, and set
   assert.equal(parts[2].firstClockIn, at('08:30'));
 });
 
+test('nor does a typed Switch time, which shows as it was typed, or a backdated paid-break rule', async () => {
+  const {live, edit, manager, record} = await setUp();
+  const first = await live('in', '09:00:20');
+  await live('start', '10:00', first);
+  await live('end', '10:10:20', first);
+  const second = await live('switch', '12:40:55', first);
+  await live('out', '17:00:30', second);
+  const expectSwitch = async (time, minutes, total = 469) =>
+    assert.deepEqual(await record(), [
+      `09:00-${time} counted ${minutes}`,
+      `${time}-17:00 counted ${total - minutes}`,
+    ]);
+
+  await edit(first, {clockOut: at('13:00')});
+  await expectSwitch('13:00', 230);
+  await edit(second, {clockIn: at('12:00')});
+  await expectSwitch('12:00', 170);
+  await edit(first, {clockOut: at('11:00')});
+  await edit(second, {clockIn: at('11:00')});
+  await expectSwitch('11:00', 110);
+  // At a break's start, the whole minute can only be the one before.
+  await edit(second, {clockIn: at('10:00')});
+  await expectSwitch('09:59', 59);
+  await edit(first, {clockOut: at('13:00')});
+
+  await ok(manager.patch('/org', {ruleSet: 'us'}));
+  await server.ctx.jobs.idle();
+  await expectSwitch('13:00', 240, 480);
+});
+
 test('in a closed period, the minute that a new cut gives the next part is a knock-on adjustment', async () => {
   const {live, edit, manager} = await setUp();
   const {period, close} = periodsFor(server, manager);

@@ -109,6 +109,29 @@ test('a handover doesn’t pass for the shift before or after, and part of a day
   ]);
 });
 
+test('holiday pay hides no unpunched shift, which is leave once it is marked', async () => {
+  const {plan, work, giveLeave, mark} = await createCrew();
+  const shifts = [
+    await plan(10, '09:00', '17:00'),
+    await plan(11, '09:00', '13:00'),
+    await plan(11, '18:00', '22:00'),
+  ];
+  await passTo(june(12, '08:00'));
+  await work(11, '09:00', '13:00');
+  await giveLeave(10, {type: 'holiday'});
+  await giveLeave(11, {type: 'holiday', minutes: 240});
+  assert.deepEqual(await attendanceOf(...shifts), [
+    'missed',
+    'worked',
+    'missed',
+  ]);
+
+  await ok(mark(shifts[0]));
+  assert.deepEqual(await attendanceOf(shifts[0]), ['leave']);
+  await ok(mark(shifts[0], {absent: false}));
+  assert.deepEqual(await attendanceOf(shifts[0]), ['missed']);
+});
+
 test('only a shift that someone was expected to clock in for is missed', async () => {
   const {manager, plan, giveLeave, addPerson} = await createCrew();
   const leaver = await addPerson();
