@@ -11,6 +11,9 @@ const hashOf = value =>
 
 const keyOf = ({table, scope, clientId}) => hashOf([table, scope, clientId]);
 
+const inputHashOf = ({clientId, ...fields}) =>
+  hashOf([clientId, Object.entries(fields).sort()]);
+
 /** The `record` that an earlier try saved, as it is now, with what was noted of that try. */
 export async function earlierSave(db, save) {
   const saved = save.clientId && (await db.get('saves', {key: keyOf(save)}));
@@ -35,12 +38,22 @@ export async function rememberSave(w, save, record, inputHash = '') {
  * Gives the record that `work(fields)` saves. A retry with the same fields changes nothing. One with
  * other fields amends: `work` also gets the earlier try's record, and the version that it left.
  */
-export async function saveOnce(w, table, scope, {clientId, ...fields}, work) {
+export async function saveOnce(w, table, scope, body, work) {
+  const {clientId, ...fields} = body;
   const save = {table, scope, clientId};
-  const inputHash = hashOf([clientId, Object.entries(fields).sort()]);
+  const inputHash = inputHashOf(body);
   const earlier = await earlierSave(w.tx, save);
   if (earlier?.inputHash === inputHash) return earlier.record;
   const record = await work(fields, earlier?.record, earlier?.recordVersion);
   await rememberSave(w, save, record, inputHash);
   return record;
+}
+
+/** The ids of the records that earlier tries saved under these bodies' `clientId`s, with other fields. */
+export async function outdatedSaves(w, table, scope, bodies) {
+  const key = bodies.map(({clientId}) => keyOf({table, scope, clientId}));
+  const wanted = bodies.map(inputHashOf);
+  return (await w.tx.list('saves', {key}))
+    .filter(({inputHash}) => !wanted.includes(inputHash))
+    .map(({recordId}) => recordId);
 }

@@ -43,6 +43,9 @@ const SETTINGS = {
   TLS_CERT_FILE: text('a PEM certificate chain that can be read'),
   TLS_KEY_FILE: text('the PEM private key of TLS_CERT_FILE'),
   TRUST_PROXY: text('IP addresses or CIDR ranges, separated by commas'),
+  FIRST_MANAGER_EMAIL: text('an email address', {
+    pattern: '^[^@\\s]+@[^@\\s]+$',
+  }),
   ALLOW_NEW_ORGS: {
     type: 'boolean',
     description: 'true or false',

@@ -44,6 +44,11 @@ export default {
     en: 'This server takes no new organisations. Ask your employer for an account.',
     es: 'Este servidor no admite organizaciones nuevas. Pide una cuenta a tu empleador.',
   },
+  not_first_manager: {
+    status: 403,
+    en: 'This server is waiting for its first manager. Use the address that it was set up with.',
+    es: 'Este servidor espera a su primer gerente. Usa la dirección con la que se configuró.',
+  },
   mail_failed: {
     status: 503,
     en: 'The email could not be sent. Try again in a moment.',

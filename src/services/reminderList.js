@@ -14,6 +14,7 @@ import {
   selectSites,
 } from '@redux/selectors';
 import {createFormats} from '@utils/formats';
+import {plannedSite} from '@utils/wording';
 import {mealReminders} from './mealReminders';
 
 function beforeShift({state, t, formatsAt}, {id, start, end, siteId}) {
@@ -26,7 +27,7 @@ function beforeShift({state, t, formatsAt}, {id, start, end, siteId}) {
     // Spanish counts the hour: "a la 1", "a las 2".
     title: t('schedule.reminder.title', {time, count: parseInt(time, 10)}),
     body: t('schedule.reminder.body', {
-      site: selectSites(state)[siteId]?.name,
+      site: plannedSite(t, selectSites(state)[siteId]),
       times: f.timeRange(start, end),
     }),
   };

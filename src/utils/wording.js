@@ -3,6 +3,10 @@ import {decimalHours} from '@punchwell/rules/totals';
 
 export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 
+/** The site of a shift to come, which is marked if nobody can clock in there any more. */
+export const plannedSite = (t, site) =>
+  site?.retired ? t('schedule.retiredSite', {site: site.name}) : site?.name;
+
 export const signedDuration = (f, minutes) =>
   (minutes > 0 ? '+' : '') + f.duration(minutes);
 

@@ -1,6 +1,7 @@
 import {Refusal} from '@punchwell/rules/refusal';
 import {sendCode} from '../../accounts/codes.js';
 import {foundOrg} from '../../accounts/users.js';
+import {KINDS} from '../../http/kinds.js';
 import {RATES, checkRateLimit} from '../../rateLimits.js';
 import {earlierSave, rememberSave} from '../../saveOnce.js';
 
@@ -9,6 +10,17 @@ export const FOUNDING = 'new_org';
 /** A server takes its first organisation, and others only if its operator says so. */
 export const takesNewOrgs = async ({settings, store}) =>
   settings.ALLOW_NEW_ORGS || (await store.count('firstOrg', {})) === 0;
+
+/** Where the operator has named the first manager, no stranger can be quicker than they are. */
+function checkFounder(
+  {settings: {ALLOW_NEW_ORGS, FIRST_MANAGER_EMAIL}},
+  email,
+) {
+  if (ALLOW_NEW_ORGS || !FIRST_MANAGER_EMAIL) return;
+  if (email !== KINDS.email(FIRST_MANAGER_EMAIL)) {
+    throw new Refusal('not_first_manager', {field: 'email'});
+  }
+}
 
 const saveOf = (email, clientId) => ({
   table: 'users',
@@ -23,6 +35,7 @@ export async function requestOrg(ctx, fields, {language, ip}) {
     throw new Refusal('new_orgs_closed');
   }
   await checkRateLimit(ctx, RATES.newOrgs, ip);
+  checkFounder(ctx, email);
   await sendCode(ctx, {
     email,
     purpose: FOUNDING,

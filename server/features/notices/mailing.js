@@ -1,3 +1,4 @@
+import {isUninvited} from '@punchwell/rules/mail';
 import {composeMail} from '../../mail/compose.js';
 import {queueMail} from '../../mail/outbox.js';
 import {isStrangerFlooded} from '../../mail/strangers.js';
@@ -5,7 +6,8 @@ import {translator} from '../../translations/index.js';
 import {stopAddress} from './stopping.js';
 
 export const wantsMail = (person, topic) =>
-  Boolean(person.active && person.email && person[topic]);
+  Boolean(person.active && person.email && person[topic]) &&
+  !isUninvited(person);
 
 /** Queues a mail of one of the `MAIL_TOPICS`, which says how to get no more of them. */
 export async function mailAbout(ctx, w, {person, topic}, content) {

@@ -14,7 +14,13 @@ import {
 } from '../../http/schemas.js';
 import {SHAPES} from '../../http/shapes.js';
 import {listPage} from '../../record/lists.js';
-import {addShifts, changeShift, moveShifts, removeShift} from './shifts.js';
+import {
+  MOST_IN_BATCH,
+  addShifts,
+  changeShift,
+  moveShifts,
+  removeShift,
+} from './shifts.js';
 import weekRoutes from './weekRoutes.js';
 
 const tags = ['Schedule'];
@@ -62,7 +68,7 @@ export default async function scheduleRoutes(app, {ctx}) {
     },
     async ({user, body}, reply) => {
       reply.code(201);
-      return (await addShifts(ctx, user, [body]))[0];
+      return (await addShifts(ctx, user, {shifts: [body]}))[0];
     },
   );
 
@@ -72,14 +78,19 @@ export default async function scheduleRoutes(app, {ctx}) {
       config,
       schema: {
         summary: 'Schedules several shifts: all of them, or none',
+        description:
+          'Sent again with the same `clientId`, it replaces the shifts of the earlier try that differ.',
         tags,
-        body: object({shifts: list(newShift, {min: 1, max: 31})}),
+        body: object(
+          {shifts: list(newShift, {min: 1, max: MOST_IN_BATCH})},
+          {clientId},
+        ),
         response: {201: shiftList},
       },
     },
     async ({user, body}, reply) => {
       reply.code(201);
-      return {shifts: await addShifts(ctx, user, body.shifts)};
+      return {shifts: await addShifts(ctx, user, body)};
     },
   );
 

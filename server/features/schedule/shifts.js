@@ -7,8 +7,10 @@ import {checkJobs} from '../../record/entryJobs.js';
 import {checkUnchanged} from '../../record/conflicts.js';
 import {newShift, saveShifts} from '../../record/saveShifts.js';
 import {checkSite, findFor, findPersonFor} from '../../access/scope.js';
-import {saveOnce} from '../../saveOnce.js';
+import {outdatedSaves, saveOnce} from '../../saveOnce.js';
 import {selectShifts} from './selection.js';
+
+export const MOST_IN_BATCH = 31;
 
 async function checkPerson(w, caller, userId) {
   const person = await findPersonFor(w.tx, caller, 'editSchedule', userId);
@@ -86,9 +88,28 @@ async function addOnce(w, caller, body) {
   return findShift(w, caller, id);
 }
 
-/** Adds all of the shifts, or none. */
-export const addShifts = (ctx, caller, bodies) =>
+/**
+ * The shifts of a batch that has a `clientId`, each with one for its place. Whatever an earlier try
+ * put in a place that now holds something else, or nothing, is removed.
+ */
+async function replacingEarlier(w, caller, {shifts, clientId}) {
+  const places = Array.from({length: MOST_IN_BATCH}, (_, i) => ({
+    ...shifts[i],
+    clientId: `${clientId} ${i}`,
+  }));
+  const id = await outdatedSaves(w, 'shifts', [caller.id], places);
+  for (const each of await w.tx.list('shifts', {id})) {
+    await saveOne(w, {before: await findShift(w, caller, each.id)});
+  }
+  return places.slice(0, shifts.length);
+}
+
+/** Adds all of a batch's `shifts`, or none. */
+export const addShifts = (ctx, caller, batch) =>
   ctx.write(caller.orgId, async w => {
+    const bodies = batch.clientId
+      ? await replacingEarlier(w, caller, batch)
+      : batch.shifts;
     const shifts = [];
     for (const body of bodies) shifts.push(await addOnce(w, caller, body));
     return shifts;

@@ -113,3 +113,14 @@ test('a founder who lost the answer to their code sends the form again, and gets
   const other = fresh.anonymous.post('/orgs', {...form, email: newEmail()});
   await refused(other, 'new_orgs_closed');
 });
+
+test('a server that names its first manager takes no stranger’s organisation', async t => {
+  const fresh = await startTestServer({
+    settings: {ALLOW_NEW_ORGS: false, FIRST_MANAGER_EMAIL: 'Owner@Example.com'},
+  });
+  t.after(fresh.close);
+  const ask = email => fresh.anonymous.post('/orgs', {...ORG, email});
+  await refused(ask(newEmail()), 'not_first_manager');
+  await ok(ask('owner@example.com'));
+  await ok(verify('owner@example.com', fresh));
+});

@@ -168,6 +168,24 @@ test('several days are saved together or not at all, and once', async () => {
   assert.equal((await listed(employee)).length, 3);
 });
 
+test('a form that is changed after a lost answer leaves only its last days', async () => {
+  const {manager, employee, site} = await createTeam(server);
+  for (const days of [[14, 15, 16], [15, 14], [18, 14], [19]]) {
+    const shifts = days.map(day => ({
+      ...on(day),
+      userId: employee.id,
+      siteId: site.id,
+    }));
+    const save = () =>
+      ok(manager.post('/shifts/batch', {shifts, clientId: 'form'}));
+    assert.deepEqual(await save(), await save());
+    assert.deepEqual(
+      (await listed(employee)).map(({start}) => start),
+      shifts.map(({start}) => start).sort(),
+    );
+  }
+});
+
 test('a retired site’s shifts to come are moved in one go, drafts too', async () => {
   const {manager, site, schedule, addSite} = await createTeam(server);
   const depot = await addSite({name: 'Depot'});

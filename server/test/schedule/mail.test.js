@@ -283,3 +283,19 @@ test('two servers mail a change once, and a reviewer once in the organisation’
   assert.deepEqual(await waiting(june(10, '06:50')), []);
   assert.deepEqual(await waiting(june(10, '07:00')), expected);
 });
+
+test('someone who was imported hears nothing until they are invited', async () => {
+  const {manager, site, plan, pass} = await createCrew();
+  const list = new FormData();
+  list.append('text', 'Name,Email\nBo Chen,bo.chen@example.com');
+  list.append('siteIds', site.id);
+  await ok(manager.post('/people/import', list));
+  const {id} = await server.store.get('users', {email: 'bo.chen@example.com'});
+  await plan(10, {userId: id});
+  assert.deepEqual(await pass(), []);
+
+  await ok(manager.post('/invitations', {userId: id}));
+  await plan(11, {userId: id});
+  await server.ctx.jobs.idle();
+  assert.equal((await pass()).length, 1);
+});

@@ -59,6 +59,10 @@ test('its words follow the site’s name, and the language even offline', async 
   await eventually(() =>
     expect(scheduledOn(phone)[0].body).toMatch(/^Bar & Grill/),
   );
+  await manager.api.patch(`/sites/${site.id}`, {retired: true});
+  await eventually(() =>
+    expect(scheduledOn(phone)[0].body).toMatch(/^Bar & Grill \(retired\)/),
+  );
 
   await phone.goOffline();
   phone.store.dispatch(languageChosen('es'));

@@ -6,7 +6,7 @@ import useNow from '@hooks/useNow';
 import {selectNextShift} from '@redux/nextShiftSelectors';
 import {selectMySites, selectNeedsEnrolment} from '@redux/punchSelectors';
 import {selectSites} from '@redux/selectors';
-import {joinFacts} from '@utils/wording';
+import {joinFacts, plannedSite} from '@utils/wording';
 import Headline from './Headline';
 import StatePill from './StatePill';
 
@@ -47,7 +47,7 @@ function useOutlook(lockedUntil) {
       title: shiftTitle(t, f, shift, now),
       line: joinFacts(
         f.timeRange(shift.start, shift.end),
-        sites[shift.siteId]?.name,
+        plannedSite(t, sites[shift.siteId]),
       ),
     };
   }

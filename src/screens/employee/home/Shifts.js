@@ -11,8 +11,9 @@ import useFormats from '@hooks/useFormats';
 import useWorkName from '@hooks/useWorkName';
 import {selectAskedEnd} from '@redux/leavingSelectors';
 import {selectLastEntry, selectNextShift} from '@redux/nextShiftSelectors';
+import {selectSites} from '@redux/selectors';
 import {selectMyPartsUpTo} from '@redux/switchSelectors';
-import {joinFacts} from '@utils/wording';
+import {joinFacts, plannedSite} from '@utils/wording';
 
 // The screen width, at normal text size, that a shift's times need beside a disc.
 const ROOMY = 350;
@@ -31,10 +32,11 @@ function NextShift({now}) {
   const f = useFormats();
   const {navigate} = useNavigation();
   const nameOf = useWorkName();
+  const sites = useSelector(selectSites);
   const shift = useSelector(state => selectNextShift(state, now));
   if (!shift) return null;
 
-  const {start, end} = shift;
+  const {start, end, jobId, siteId} = shift;
   return (
     <ShiftRow
       icon="calendar-clock-outline"
@@ -43,7 +45,11 @@ function NextShift({now}) {
         t('clock.shifts.next'),
         f.relativeDay(start, f.dateOf(now)),
       )}
-      detail={joinFacts(f.timeRange(start, end), nameOf(shift))}
+      detail={joinFacts(
+        f.timeRange(start, end),
+        nameOf({jobId}),
+        plannedSite(t, sites[siteId]),
+      )}
       onPress={() => navigate(ROUTES.SCHEDULE)}
     />
   );

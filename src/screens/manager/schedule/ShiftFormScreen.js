@@ -82,13 +82,13 @@ export default function ShiftFormScreen({navigation, route: {params = {}}}) {
     const oddness = (hasMoved || !opened) && oddnessOf(date, today);
     if (oddness && !(await confirmDate(date, oddness))) return false;
 
-    const shifts = shiftsOf(typed, org, now, clientId);
+    const shifts = shiftsOf(typed, org, now);
     // A draft that was deleted meanwhile comes back as a draft.
     const draft = opened ? opened.draft : typed.draft;
     await save(
       shift
         ? saveShift(editOf(shift, shifts[0]))
-        : addShifts({shifts: shifts.map(each => ({...each, draft}))}),
+        : addShifts({clientId, shifts: shifts.map(each => ({...each, draft}))}),
     );
     toast.success(
       t(hasMoved ? 'schedule.form.savedFor' : 'schedule.form.saved', {

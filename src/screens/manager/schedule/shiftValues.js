@@ -77,17 +77,13 @@ export const shiftSchema = (org, now, f) =>
   });
 
 /** The form's shifts, as the server takes them. */
-export function shiftsOf(values, org, now, clientId) {
+export function shiftsOf(values, org, now) {
   const {times, days, ...fields} = values;
-  return readEach(values, org, now).map((read, i) => ({
-    ...fields,
-    ...read.times,
-    clientId: i === 0 ? clientId : `${clientId} ${read.date}`,
-  }));
+  return readEach(values, org, now).map(read => ({...fields, ...read.times}));
 }
 
 /** An edit, which holds only if the shift is still whose, where and when the form showed it. */
-export function editOf(shift, {clientId, ...fields}) {
+export function editOf(shift, fields) {
   const {id, userId, siteId, start, end} = shift;
   const edit = replacing(shift, changedFields(shift, fields));
   return {id, ...edit, was: {...edit.was, userId, siteId, start, end}};

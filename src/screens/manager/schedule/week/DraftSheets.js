@@ -1,3 +1,4 @@
+import {isUninvited} from '@punchwell/rules/mail';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Cautions from '@components/feedback/Cautions';
@@ -48,9 +49,14 @@ export function PublishSheet({drafts, ready, onClose, ...about}) {
   })
     .filter(([, number]) => number > 0)
     .map(([key, number]) => t(`schedule.publish.${key}`, {count: number}));
-  const unmailed = ready.filter(({userId}) => !users[userId].email);
-  if (unmailed.length > 0) {
-    cautions.push(t('schedule.publish.noEmail', {names: namesOf(unmailed)}));
+  const unmailed = {
+    noEmail: ({email}) => !email,
+    uninvited: person => person.email && isUninvited(person),
+  };
+  for (const [key, isSo] of Object.entries(unmailed)) {
+    const theirs = ready.filter(({userId}) => isSo(users[userId]));
+    if (theirs.length === 0) continue;
+    cautions.push(t(`schedule.publish.${key}`, {names: namesOf(theirs)}));
   }
 
   return (
