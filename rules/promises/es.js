@@ -51,7 +51,7 @@ export default {
   },
   counts: {
     none: 'Nada',
-    profile: 'Nombre, correo, rol y lugares de trabajo',
+    profile: 'Nombre, correo, rol, lugares y, si lo hay, ID de nómina',
     references: '1 foto, con medidas del rostro',
     measurements: 'Medidas del rostro tomadas en un quiosco, sin foto',
     learned_one: 'aprendió de 1 selfi',

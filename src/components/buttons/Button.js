@@ -58,7 +58,7 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
     minHeight: space.touch,
     minWidth: space.touch,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
     borderRadius: radius.control,
     outlineOffset: 2,
   },

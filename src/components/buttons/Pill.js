@@ -25,6 +25,7 @@ const useStyles = makeStyles(({washes, space, radius}) => ({
     justifyContent: 'center',
     maxWidth: '100%',
     minHeight: space.touch,
+    paddingVertical: 6,
   },
   pill: {
     paddingHorizontal: space.md,

@@ -32,7 +32,8 @@ const useStyles = makeStyles(({space}) => ({
     columnGap: space.md,
     paddingVertical: 2,
   },
-  label: {maxWidth: '100%'},
+  // A long label wraps early, so that a short figure stays beside it.
+  label: {maxWidth: '80%'},
   side: {marginLeft: 'auto', maxWidth: '100%'},
   value: {textAlign: 'right'},
 }));

@@ -17,7 +17,8 @@ const ICONS = {
 
 /**
  * A tinted message in the flow of a screen, with at most one way to act on it. With a `role`,
- * alert or status, it is also spoken: a phone's screen reader ignores the role itself.
+ * alert or status, it is also spoken: a phone's screen reader ignores the role itself. A
+ * `large` one is read from arm's length.
  */
 export default function Notice({
   tone = 'blue',
@@ -26,6 +27,7 @@ export default function Notice({
   text,
   action,
   onDismiss,
+  large,
   style,
   children,
   ...props
@@ -45,14 +47,19 @@ export default function Notice({
       {...props}>
       <IconDisc icon={icon} tone={tone} size={28} />
       <View style={styles.texts}>
-        {title ? <Text variant="strong">{title}</Text> : null}
-        {text ? <Text variant="note">{text}</Text> : null}
+        {title ? (
+          <Text variant={large ? 'title' : 'strong'}>{title}</Text>
+        ) : null}
+        {text ? <Text variant={large ? 'body' : 'note'}>{text}</Text> : null}
         {children}
         {action ? (
           <Touchable
             aria-label={action.label}
             onPress={() => action.onPress()}
-            style={styles.action}>
+            style={[
+              styles.action,
+              !(title || text || children) && styles.alone,
+            ]}>
             <Text variant="strong" style={styles.actionLabel}>
               {action.label}
             </Text>
@@ -93,5 +100,6 @@ const useStyles = makeStyles(({space, radius}) => ({
     marginTop: -space.sm,
     marginBottom: -space.md,
   },
+  alone: {marginTop: -space.md},
   actionLabel: {flexShrink: 1, textDecorationLine: 'underline'},
 }));

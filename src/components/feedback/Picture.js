@@ -48,6 +48,11 @@ const PICTURES = {
     lines: 'M53 50l27 19 27-19',
     badge: BADGES.tick,
   },
+  kiosk: {
+    shape:
+      'M48 34h64a8 8 0 0 1 8 8v40a8 8 0 0 1-8 8H48a8 8 0 0 1-8-8V42a8 8 0 0 1 8-8Z',
+    lines: `${ring(80, 55, 8)}M66 78a14 10 0 0 1 28 0M80 90v11M66 101h28`,
+  },
   offline: {shape: CLOUD, badge: BADGES.cross},
   error: {shape: CLOUD, badge: BADGES.alert},
 };

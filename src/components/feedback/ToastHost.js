@@ -6,14 +6,24 @@ import Text from '@components/text/Text';
 import {HEADER_HEIGHTS, WIDTHS} from '@constants/layout';
 import {PINNED_GROWTH} from '@constants/type';
 import makeStyles from '@hooks/makeStyles';
-import useTheme from '@hooks/useTheme';
 import useWide from '@hooks/useWide';
+import {useToastEdge} from './AboveToasts';
+
+const GAP = 8;
 
 function Message({icon, tone, text1, isVisible}) {
   const styles = useStyles();
   const wide = useWide();
+  const {top} = useSafeAreaInsets();
+  // The library's own offset is fixed when a toast opens, and the screen may change under it.
+  const marginTop = Math.max(
+    useToastEdge(),
+    top + HEADER_HEIGHTS[wide ? 'wide' : 'phone'],
+  );
   return isVisible ? (
-    <View role="status" style={[styles.toast, wide && styles.centred]}>
+    <View
+      role="status"
+      style={[styles.toast, wide && styles.centred, {marginTop}]}>
       <IconDisc icon={icon} tone={tone} size={28} />
       <Text
         variant="note"
@@ -33,16 +43,7 @@ const KINDS = {
 };
 
 export default function ToastHost() {
-  const {top} = useSafeAreaInsets();
-  const {space} = useTheme();
-  const header = HEADER_HEIGHTS[useWide() ? 'wide' : 'phone'];
-  return (
-    <Toast
-      config={KINDS}
-      topOffset={top + header + space.xs}
-      swipeable={false}
-    />
-  );
+  return <Toast config={KINDS} topOffset={GAP} swipeable={false} />;
 }
 
 const useStyles = makeStyles(({colors, space, radius, shadow}) => ({

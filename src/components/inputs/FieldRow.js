@@ -19,6 +19,11 @@ export default function FieldRow({children}) {
 }
 
 const useStyles = makeStyles(({space}) => ({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    rowGap: space.md,
+  },
   cell: {flexGrow: 1, flexShrink: 1},
 }));

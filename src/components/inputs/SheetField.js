@@ -59,6 +59,6 @@ export default function SheetField({
 }
 
 const useStyles = makeStyles(({space}) => ({
-  box: {gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xs},
+  box: {gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm},
   text: {flex: 1},
 }));

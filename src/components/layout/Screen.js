@@ -2,6 +2,7 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext, useLayoutEffect, useRef} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import AboveToasts from '@components/feedback/AboveToasts';
 import OfflineStrip from '@components/feedback/OfflineStrip';
 import {WIDTHS} from '@constants/layout';
 import makeStyles from '@hooks/makeStyles';
@@ -28,6 +29,7 @@ export default function Screen({
   footer,
   plain,
   offlineText,
+  strip = offlineText === null ? null : <OfflineStrip text={offlineText} />,
   table,
   aside,
   asideShare,
@@ -54,29 +56,31 @@ export default function Screen({
       keyboardVerticalOffset={-paddingBottom}
       onStartShouldSetResponderCapture={toast.makeWay}
       style={[styles.screen, plain && styles.plain, sides]}>
-      <View
-        style={[
-          surface,
-          wide && title !== undefined && styles.ruled,
-          {paddingTop: insets.top},
-        ]}>
-        <View ref={head} style={column}>
-          {title === undefined ? null : (
-            <Header
-              title={title}
-              subtitle={subtitle}
-              onBack={onBack}
-              actions={actions}
-            />
-          )}
-          {top ? (
-            <View style={[styles.top, fills && styles.toolbar]}>
-              <ToolbarContext value={fills}>{top}</ToolbarContext>
-            </View>
-          ) : null}
+      <AboveToasts>
+        <View
+          style={[
+            surface,
+            (wide || !plain) && title !== undefined && styles.ruled,
+            {paddingTop: insets.top},
+          ]}>
+          <View ref={head} style={column}>
+            {title === undefined ? null : (
+              <Header
+                title={title}
+                subtitle={subtitle}
+                onBack={onBack}
+                actions={actions}
+              />
+            )}
+            {top ? (
+              <View style={[styles.top, fills && styles.toolbar]}>
+                <ToolbarContext value={fills}>{top}</ToolbarContext>
+              </View>
+            ) : null}
+          </View>
         </View>
-      </View>
-      {offlineText === null ? null : <OfflineStrip text={offlineText} />}
+        {strip}
+      </AboveToasts>
       <View style={styles.middle}>
         <ScreenBody {...body} table={table} column={column} />
         {wide && aside ? <Aside share={asideShare}>{aside}</Aside> : null}

@@ -107,7 +107,7 @@ const useStyles = makeStyles(({space}) => ({
     paddingLeft: space.gutter,
     paddingRight: space.sm,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: space.sm},
   body: {
     gap: space.md,
     paddingHorizontal: space.gutter,

@@ -20,6 +20,6 @@ export default function NameLine({user, children}) {
 }
 
 const styles = StyleSheet.create({
-  line: {alignItems: 'flex-start', gap: 0, columnGap: 8},
+  line: {alignItems: 'flex-start', gap: 0, columnGap: 12},
   name: {flexGrow: 1, flexShrink: 1},
 });

@@ -32,7 +32,7 @@ export default function PairKioskScreen() {
   return (
     <Screen plain title="" offlineText={t('common.form.offline')}>
       <AuthIntro
-        picture={<Picture name="people" width={130} />}
+        picture={<Picture name="kiosk" width={130} />}
         title={t('kiosk.pair.title')}
         text={t('kiosk.pair.text')}
       />

@@ -4,7 +4,7 @@ import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import Button from '@components/buttons/Button';
+import Pill from '@components/buttons/Pill';
 import DateField from '@components/inputs/DateField';
 import NumberField from '@components/inputs/NumberField';
 import SelectField from '@components/inputs/SelectField';
@@ -41,8 +41,8 @@ function DoubleTimeField(field) {
   return isUsed ? (
     <NumberField {...field} unit="h" />
   ) : (
-    <Button
-      kind="link"
+    <Pill
+      icon="plus"
       label={t('payRules.addDouble')}
       onPress={() => setUsed(true)}
     />

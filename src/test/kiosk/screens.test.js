@@ -116,7 +116,7 @@ test('those who are due come first, and a large site is searched', async () => {
   // With neither a face nor a PIN, the time is still recorded.
   await choose(zoe);
   await see('You have no PIN yet');
-  await press('Ask my manager');
+  await press(/^Ask my manager/);
   await see(/^Clock-in requested for 9:0/);
   expect(await requestsOf(zoe)).toMatchObject([{kind: 'clock_in'}]);
 
@@ -163,7 +163,7 @@ test('a break goes by face, then by PIN, then to the manager, and a Switch names
   await choose(ana);
   await press('End Break');
   await press('Use my PIN');
-  await press('Ask my manager');
+  await press(/^Ask my manager/);
   await see(/^End of break requested for 11:2/);
   expect(await entriesOf(ana)).toMatchObject([
     {jobId: jobs[0].id},

@@ -56,10 +56,9 @@ export default function HomeScreen() {
   return (
     <Screen
       {...greeting}
-      offlineText={null}
+      strip={<WaitingStrip brief={cramped} />}
       scroll={false}
       contentStyle={styles.edgeToEdge}>
-      <WaitingStrip brief={cramped} />
       {/* Each punch scrolls back to the top, where anything that it needs is said. */}
       <ScreenBody key={failed?.clientId ?? entry?.state} onRefresh={sync.now}>
         {failed ? <FailedPunchCard punch={failed} /> : null}

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector, useStore} from 'react-redux';
 import Button from '@components/buttons/Button';
 import SearchField from '@components/controls/SearchField';
+import AboveToasts from '@components/feedback/AboveToasts';
 import EmptyState from '@components/feedback/EmptyState';
 import OfflineStrip from '@components/feedback/OfflineStrip';
 import makeStyles from '@hooks/makeStyles';
@@ -119,22 +120,24 @@ function List({onBegin}) {
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
-      <DoorHeader
-        mode={mode}
-        compact={Math.min(width, height) < LEAST_TABLET_SIDE}>
-        {people.length > MOST_WITHOUT_SEARCH || query ? (
-          <View style={styles.search}>
-            <SearchField
-              label={t('kiosk.list.search')}
-              value={query}
-              onChange={setQuery}
-            />
-          </View>
-        ) : null}
-        <ModeButtons mode={mode} onMode={setMode} onBegin={onBegin} />
-        <LanguageButton style={styles.language} />
-      </DoorHeader>
-      <Strip />
+      <AboveToasts>
+        <DoorHeader
+          mode={mode}
+          compact={Math.min(width, height) < LEAST_TABLET_SIDE}>
+          {people.length > MOST_WITHOUT_SEARCH || query ? (
+            <View style={styles.search}>
+              <SearchField
+                label={t('kiosk.list.search')}
+                value={query}
+                onChange={setQuery}
+              />
+            </View>
+          ) : null}
+          <ModeButtons mode={mode} onMode={setMode} onBegin={onBegin} />
+          <LanguageButton style={styles.language} />
+        </DoorHeader>
+        <Strip />
+      </AboveToasts>
       <RefusedNotice />
       <PeopleGrid
         people={search(people, query, ({name}) => name)}

@@ -7,7 +7,7 @@ import {
 } from '@punchwell/rules/punches';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import Notice from '@components/feedback/Notice';
@@ -58,6 +58,7 @@ export default function ActionsStep({
 }) {
   const {t} = useTranslation();
   const offline = useSelector(selectOffline);
+  const size = Math.min(232, Math.round(useWindowDimensions().height * 0.31));
   const jobs = useSwitchChoices(person);
   const [sheet, setSheet] = useState(null);
   const [isStillWorking, setIsStillWorking] = useState(false);
@@ -88,7 +89,13 @@ export default function ActionsStep({
         <StatePill state={PILLS[person.state]} />
       )}
       {notice ? (
-        <Notice role="status" tone="yellow" text={notice} style={styles.wide} />
+        <Notice
+          large
+          role="status"
+          tone="yellow"
+          text={notice}
+          style={styles.wide}
+        />
       ) : null}
     </>
   );
@@ -104,7 +111,7 @@ export default function ActionsStep({
           />
         ) : (
           <>
-            <ClockButton {...button(main)} size={232} />
+            <ClockButton {...button(main)} size={size} />
             <Row wrap gap="xl" style={styles.sides}>
               {sides.map(kind => (
                 <SideButton key={kind} large {...button(kind)} />

@@ -2,10 +2,11 @@ import {CLOCK_IN} from '@punchwell/rules/punches';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import Chip from '@components/badges/Chip';
 import Touchable from '@components/buttons/Touchable';
 import CameraScreen from '@components/camera/CameraScreen';
 import FaceCheck from '@components/camera/FaceCheck';
+import Icon from '@components/icons/Icon';
+import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
 import {useDevice} from '@providers/RuntimeProvider';
 import {PUNCH_LOOKS} from '@screens/employee/home/punchLooks';
@@ -42,7 +43,12 @@ export default function FaceStep({door, person, punch, retake, go, leave}) {
       <Text variant="figure" color="onTone" center>
         {person.name}
       </Text>
-      <Chip {...PUNCH_LOOKS[punch.kind]} label={usePunchName(punch)} />
+      <Row style={styles.punch}>
+        <Icon name={PUNCH_LOOKS[punch.kind].icon} size={20} color="onTone" />
+        <Text variant="section" color="onTone" style={styles.name}>
+          {usePunchName(punch)}
+        </Text>
+      </Row>
       {isAllowed ? (
         <FaceCheck
           withTurn={person.headTurn}
@@ -67,5 +73,7 @@ export default function FaceStep({door, person, punch, retake, go, leave}) {
 }
 
 const styles = StyleSheet.create({
+  punch: {marginTop: -8},
+  name: {flexShrink: 1},
   link: {justifyContent: 'center', minHeight: 48, paddingHorizontal: 24},
 });

@@ -60,6 +60,7 @@ export default function MissedStep({door, person, punch, refusal, go, leave}) {
       onCancel={leave}
       message={
         <Notice
+          large
           role="alert"
           icon={icon}
           tone={tone}

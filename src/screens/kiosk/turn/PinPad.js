@@ -18,6 +18,12 @@ const ERASE = 'Backspace';
 const ROWS = [[...'123'], [...'456'], [...'789'], [null, '0', ERASE]];
 const PLACES = [...Array(PIN_LENGTH).keys()];
 
+/** The largest keys that leave the last row in view. */
+function keySide(width, height) {
+  if (height >= (width > height ? 700 : 900)) return 84;
+  return height >= 640 ? 60 : 50;
+}
+
 /**
  * Takes a PIN, hands it to `onPin` at its last digit, and forgets it. The keys are the app's own,
  * so that no keyboard learns it and no browser offers to save it.
@@ -30,7 +36,7 @@ export default function PinPad({onPin, busy}) {
   const typed = useRef('');
   const pad = useRef(null);
   const [count, setCount] = useState(0);
-  const side = height < (width > height ? 700 : 900) ? 60 : 84;
+  const side = keySide(width, height);
   const size = {width: side, height: side};
 
   // For a kiosk that has a keyboard.

@@ -95,6 +95,7 @@ const useStyles = makeStyles(({colors, space}) => ({
   grid: {
     marginTop: -space.lg,
     marginRight: -space.gutter,
+    paddingRight: space.xs,
     // The calendar's column of hours is wider than they need, and the days want the room.
     marginLeft: -space.gutter - space.md,
     backgroundColor: colors.card,

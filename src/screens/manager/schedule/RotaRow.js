@@ -71,7 +71,7 @@ const useStyles = makeStyles(({colors, space}) => ({
   person: {
     gap: space.sm,
     minHeight: space.touch,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
     paddingHorizontal: space.sm,
   },
   inset: {marginHorizontal: 0},

@@ -96,7 +96,8 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
   paragraphs: {gap: 6},
   tick: {
     minHeight: space.touch,
-    paddingVertical: space.xs,
+    marginHorizontal: 0,
+    paddingVertical: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.control,
     backgroundColor: colors.inset,

@@ -19,7 +19,7 @@ export default function TeamShares({entries, children}) {
     `jobs.shares.titles.${groups.length > 1 ? 'both' : groups[0].by}`,
   );
   const opener = {
-    icon: 'chart-donut',
+    icon: 'chart-pie-outline',
     label: title,
     onPress: () => setOpen(true),
   };

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Chips from '@components/badges/Chips';
 import ListRow from '@components/cards/ListRow';
@@ -26,11 +25,7 @@ export default function KioskRow({kiosk, ...props}) {
       label={kiosk.name}
       detail={lines.filter(Boolean).join('\n')}
       {...props}>
-      <View style={styles.chips}>
-        <Chips chips={chipsOf(t, kiosk, now)} />
-      </View>
+      <Chips chips={chipsOf(t, kiosk, now)} />
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({chips: {marginTop: 6}});

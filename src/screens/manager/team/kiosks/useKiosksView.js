@@ -44,7 +44,7 @@ export default function useKiosksView({isChosen}) {
       renderItem,
       ListEmptyComponent: query.data ? (
         <EmptyState
-          picture="site"
+          picture="kiosk"
           title={t('kiosks.none')}
           text={t('kiosks.about')}
           action={add}
