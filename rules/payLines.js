@@ -39,7 +39,10 @@ export const LEAVE_LINE_COLUMNS = [
 ];
 
 /** Every line of some part of the record. */
-export const payLines = ({entries, leave = []}) => [
-  ...entries.flatMap(entryLines),
-  ...leave.flatMap(leaveLines),
-];
+export function payLines({entries, leave = []}) {
+  // `flatMap` takes several times as long.
+  const lines = [];
+  for (const entry of entries) lines.push(...entryLines(entry));
+  for (const day of leave) lines.push(...leaveLines(day));
+  return lines;
+}

@@ -11,7 +11,8 @@ import {csvText} from './spreadsheetText.js';
 
 export const LAYOUT_NAMES = [...Object.keys(LAYOUTS), 'audit'];
 
-const PERSON_DAYS_PER_READ = 1500;
+// More would outlive two garbage collections, and then stay in memory long after the file is made.
+const PERSON_DAYS_PER_READ = 360;
 
 const ENTRY_COLUMNS = [
   'id',
@@ -33,7 +34,7 @@ const ENTRY_COLUMNS = [
 /** By entry id, the reason for its latest edit. */
 async function editReasonsOf(db, entries) {
   const entryId = entries.filter(entry => entry.editedBy).map(({id}) => id);
-  const edits = await db.editReasons(entryId);
+  const edits = entryId.length > 0 ? await db.editReasons(entryId) : [];
   return new Map(edits.map(row => [row.entryId, row.reason]));
 }
 
