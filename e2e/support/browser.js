@@ -18,9 +18,36 @@ function findChromium() {
   return found;
 }
 
+const FEATURES_OFF = [
+  // Each window would draw its address bar's suggestions, which costs more than starting the app.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // Chromium reads only the last such list, so these repeat what Playwright needs of its own.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'HttpsFirstBalancedModeAutoEnable',
+  'PaintHolding',
+  'ThirdPartyStoragePartitioning',
+  // These would call Google.
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 const launching = (args = []) => ({
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic', ...args],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    `--disable-features=${FEATURES_OFF}`,
+    ...args,
+  ],
 });
 
 export const launchBrowser = async args => chromium.launch(launching(args));
