@@ -7,6 +7,9 @@ import {createLog} from '../../log.js';
 import {createBuilders} from './builders.js';
 import {createClient} from './client.js';
 
+// No organisation's zone, so that a date which is worked out in the server's own comes out wrong.
+process.env.TZ = 'Asia/Tokyo';
+
 /**
  * A listening server on a throw-away database, or on `databaseUrl`. Takes any part
  * or setting that `startPostgresServer` does.

@@ -14,7 +14,6 @@ export const NOW = at(day(16), '12:00');
 
 /** One server for a file, with the process, the database and the organisations in three time zones. */
 export function useServer() {
-  process.env.TZ = 'Asia/Tokyo';
   const server = {};
   let database;
   before(async () => {
