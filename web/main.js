@@ -17,15 +17,18 @@ function show(Screen, initialProps) {
   });
 }
 
-async function start() {
-  if (!(await takeTurn(page.restart))) return show(OpenElsewhere);
-  try {
-    show(App, {device: await createDevice(), apiUrl: location.origin});
-  } finally {
-    // Even a version that can't start is replaced. With no service worker, as in some private
-    // windows, the app needs a signal to open.
+function openDevice() {
+  // Even a version that can't start is replaced. With no service worker, as in some private
+  // windows, the app needs a signal to open.
+  return createDevice().finally(() => {
     keepUpToDate(page).catch(() => {});
-  }
+  });
+}
+
+async function start() {
+  const device = await takeTurn(openDevice, page.restart);
+  if (device) show(App, {device, apiUrl: location.origin});
+  else show(OpenElsewhere);
 }
 
 wordForBrowser(i18n);

@@ -2,6 +2,7 @@
 // time: the one last opened or looked at. The other restarts, as an app that was closed would.
 
 const TURN = 'punchwell: the tab that runs the app';
+const STARTING = 'punchwell: a tab that is taking its turn';
 const HELD = 'punchwell: that tab has unsaved work';
 
 // What the next load of this tab is for.
@@ -22,8 +23,7 @@ export async function isTurnHeld() {
   return held.some(({name}) => name === HELD);
 }
 
-/** Says whether this tab may run the app. If it may, `restart` is called when another takes over. */
-export async function takeTurn(restart) {
+async function getsTurn(restart) {
   const next = sessionStorage.getItem(NEXT);
   sessionStorage.removeItem(NEXT);
   if (next === STAND_BY) return false;
@@ -42,6 +42,15 @@ export async function takeTurn(restart) {
       });
   });
 }
+
+/**
+ * Gives what `open` does if this tab may run the app, and then calls `restart` when another takes
+ * over. Tabs do this one at a time, so that the last to get the turn is the last to open the database.
+ */
+export const takeTurn = (open, restart) =>
+  navigator.locks.request(STARTING, async () =>
+    (await getsTurn(restart)) ? open() : null,
+  );
 
 /** Takes over, even from a tab that has unsaved work. */
 export function insistOnTurn() {

@@ -141,6 +141,45 @@ test('a tab that hasn’t yet heard of losing its turn writes nothing', async ()
   assert.deepEqual(await punchesOf(employee), []);
 });
 
+/** In a page: its database opens only a while after another tab has started, and it never hears of losing its turn. */
+function startSlowly() {
+  const {locks} = navigator;
+  const request = locks.request.bind(locks);
+  locks.request = (...input) => request(...input).catch(() => {});
+  const otherTab = new Promise(resolve => {
+    new BroadcastChannel('starting').onmessage = () =>
+      setTimeout(resolve, 1000);
+  });
+  IDBOpenDBRequest.prototype.addEventListener = function (type, listener) {
+    this[`on${type}`] = event => otherTab.then(() => listener(event));
+    window.isOpening = true;
+  };
+}
+
+function announceStart() {
+  const {locks} = navigator;
+  // A new tab begins blank, with none.
+  if (!locks) return;
+  const request = locks.request.bind(locks);
+  locks.request = (...input) => {
+    new BroadcastChannel('starting').postMessage('');
+    return request(...input);
+  };
+}
+
+test('of two tabs that start at once, the one that gets the turn can write', async () => {
+  const {employee} = await site.createTeam(NO_FACE);
+  const slow = await openAs(employee);
+  await slow.page.addInitScript(startSlowly);
+  await slow.page.reload();
+  await slow.page.waitForFunction(() => window.isOpening);
+  await slow.page.context().addInitScript(announceStart);
+  const second = await slow.newTab('/app');
+  await slow.see('Clock In');
+  await second.tap('Clock In');
+  await second.see('Clocked in at');
+});
+
 test('a reminder rings on the open page', async () => {
   const {manager, employee, site: place} = await site.createTeam(NO_FACE);
   const tab = await openAs(employee);
@@ -193,8 +232,8 @@ test('two employers take turns in a browser, and one sign-out leaves neither', a
   );
 });
 
-test('signing out leaves nothing but unsent punches, which the next person doesn’t see', async () => {
-  const team = await site.createTeam(NO_FACE);
+test('signing out leaves only receipts and unsent punches, whose selfie and position the next person can’t read', async () => {
+  const team = await site.createTeam();
   const {manager, employee} = team;
   const siteIds = employee.siteIds;
   const next = await team.addPerson(manager, {
@@ -203,23 +242,23 @@ test('signing out leaves nothing but unsent punches, which the next person doesn
     siteIds,
   });
   const tab = await openAs(employee);
-  const leftBehind = async () =>
-    Object.keys(await tab.stored()).filter(
-      name => !/^(turn turn|cache \/app\/(assets\/)?[\w-]+\.\w+)$/.test(name),
+  async function expectLeft(kind) {
+    const left = Object.entries(await tab.stored()).filter(
+      ([name]) =>
+        !/^(turn turn|cache \/app\/(assets\/)?[\w-]+\.\w+)$/.test(name),
     );
+    assert.deepEqual(
+      left.map(([name]) => name.replace(/[\w-]{36}$/, '')),
+      [`storage ${kind}/${employee.id}/`],
+    );
+    assert.doesNotMatch(JSON.stringify(left), /"lat\\"|image\/jpeg/);
+  }
 
-  await tab.tap('Clock In');
-  await tab.see('Clocked in at');
   await site.whileDown(async () => {
-    await tab.tap('Start Break');
+    await tab.tap('Clock In');
     await tab.see('1 punch is waiting');
     await signOut(tab);
-    const [punch, ...others] = await leftBehind();
-    assert.match(
-      punch,
-      new RegExp(`^storage punches/${employee.id}/[\\w-]{36}$`),
-    );
-    assert.deepEqual(others, []);
+    await expectLeft('punches');
     assert.equal(tab.path(), '/app');
   });
 
@@ -229,16 +268,22 @@ test('signing out leaves nothing but unsent punches, which the next person doesn
   await tab.see('This browser has no punches left to send.');
   await tab.tap('Back');
   await signOut(tab);
-  assert.equal((await punchesOf(employee)).length, 1);
+  assert.deepEqual(await punchesOf(employee), []);
 
   await tab.signIn(employee.email);
-  await tab.see('End Break');
+  await tab.see('Start Break');
   await tab.gone(/waiting/);
   await tab.tap('Settings');
   await tab.see('only while Punchwell is open');
   await signOut(tab);
-  assert.equal((await punchesOf(employee)).length, 2);
-  assert.deepEqual(await leftBehind(), []);
+  assert.deepEqual(
+    await site.deployment.sql(
+      'select "faceResult", "inOnSite", flags from entries where "userId" = $1',
+      [employee.id],
+    ),
+    [{faceResult: 'pass', inOnSite: true, flags: []}],
+  );
+  await expectLeft('receipts');
 });
 
 test('where browsers may not clock in, or may not use the camera, the start is still recorded', async () => {

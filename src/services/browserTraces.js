@@ -1,17 +1,55 @@
 import {UNSENT} from './employers/belongings';
+import {openDisk} from './punches/disk';
 
 const RECEIPT = /^receipts\//;
 
-/** A computer may be shared, so signing out of a browser leaves nothing but unsent punches. */
-export function createBrowserTraces({device: {page, storage}}) {
+/**
+ * A computer may be shared, so signing out of a browser leaves only receipts and unsent punches.
+ * What is private in those is sealed under a key that goes too, and that their owner's next sign-in
+ * brings back. A punch's time stays outside the seal, so that losing the key costs no pay.
+ */
+export function createBrowserTraces({device}) {
+  const {page, storage, keychain, cipher} = device;
+  if (!page) return {};
+  const storageKey = async () => (await keychain.read()).storageKey;
+
+  async function seal(disk, item) {
+    const {fix, distanceM, tries, note, ...rest} = item;
+    const stills =
+      (item.selfie && (await disk.findSelfie(item.clientId))) || [];
+    const secrets = {fix, distanceM, tries, note, stills};
+    const key = await storageKey();
+    const sealed = key && (await cipher.seal(secrets, key));
+    await disk.writeItem({...rest, selfie: false, sealed});
+    await disk.removeSelfie(item.clientId);
+  }
+
+  async function unseal(disk, {sealed, ...item}) {
+    const {stills = [], ...secrets} = await cipher
+      .unseal(sealed, await storageKey())
+      .catch(() => ({}));
+    await disk.keepSelfie(item.clientId, stills);
+    await disk.writeItem({...item, ...secrets, selfie: stills.length > 0});
+  }
+
+  async function changeEach(userId, isDue, change) {
+    const disk = openDisk(device, userId);
+    for (const item of (await disk.load()).items.filter(isDue)) {
+      await change(disk, item);
+    }
+  }
+
   return {
+    // A browser that can't write must still open.
+    start: userId =>
+      changeEach(userId, item => item.sealed, unseal).catch(() => {}),
+
     async signOut(userId, {byChoice}) {
-      if (!page) return;
-      // A restore ends the sessions that it has lost, and then needs these receipts back.
-      const stays = key => UNSENT.test(key) || (!byChoice && RECEIPT.test(key));
+      const stays = key => UNSENT.test(key) || RECEIPT.test(key);
       const keys = await storage.getAllKeys();
       await storage.removeMany(keys.filter(key => !stays(key)));
       if (byChoice) page.forgetAddress();
+      await changeEach(userId, item => !item.sealed, seal);
     },
   };
 }

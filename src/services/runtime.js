@@ -22,13 +22,13 @@ const SERVICES = {
   signOuts: createSignOuts,
   time: createTime,
   cache: createRecordCache,
+  browserTraces: createBrowserTraces,
   punches: createPunchService,
   sync: createSync,
   language: createLanguage,
   reminders: createReminders,
   liveLocation: createLiveLocation,
   privacy: createPrivacy,
-  browserTraces: createBrowserTraces,
 };
 
 /**

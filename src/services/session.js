@@ -88,7 +88,11 @@ export function createSession({store, device, services, beforeSignIn}) {
     signIn: answer =>
       runExclusive(async () => {
         await finish({revoke: true});
-        const credentials = {userId: answer.user.id, token: answer.token};
+        const credentials = {
+          userId: answer.user.id,
+          token: answer.token,
+          storageKey: answer.storageKey,
+        };
         await beforeSignIn?.(credentials.userId);
         await forgetEnding();
         await device.keychain.write(credentials);

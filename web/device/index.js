@@ -3,6 +3,7 @@ import {createLocation} from '../../src/device/fixSearch';
 import {push} from '../../src/device/push';
 import BarChart from './BarChart';
 import Camera from './Camera';
+import {cipher} from './cipher';
 import {appState, network} from './circumstances';
 import {openDatabase} from './database';
 import DatePicker from './DatePicker';
@@ -24,6 +25,7 @@ export async function createDevice() {
   const database = await openDatabase();
   return {
     appState,
+    cipher,
     clock,
     documents,
     info,

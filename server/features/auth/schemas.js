@@ -8,6 +8,7 @@ export const device = line(LIMITS.name);
 
 export const SIGNED_IN = object({
   token: string,
+  storageKey: string,
   user: SHAPES.users,
   firstSignIn: boolean,
 });

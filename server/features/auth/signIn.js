@@ -23,19 +23,21 @@ export async function requestCode(ctx, email, language) {
  * Starts a session for the user that `where` finds. Their row stays locked meanwhile,
  * so a deactivation or a changed address either stops the session or ends it.
  */
-export async function admit({clock}, tx, where, device) {
+export async function admit({clock, cipher}, tx, where, device) {
   const user = await tx.lock('users', where);
   activeAmong(user ? [user] : []);
   const token = await startSession(tx, user.id, clock.now(), device);
-  return {token, user, firstSignIn: false};
+  // A new address gives a new key, since that mailbox could be a manager's.
+  const storageKey = cipher.digest(`storage ${user.id} ${user.email}`);
+  return {token, storageKey, user, firstSignIn: false};
 }
 
 /** A first sign-in is a write, so that managers' lists show it. */
 const admitNewcomer = (ctx, {id, orgId, email}, device) =>
   ctx.write(orgId, async w => {
-    const {token, user} = await admit(ctx, w.tx, {id, email}, device);
+    const {user, ...keys} = await admit(ctx, w.tx, {id, email}, device);
     return {
-      token,
+      ...keys,
       firstSignIn: user.neverSignedIn,
       user: await w.update('users', id, {neverSignedIn: false}),
     };
