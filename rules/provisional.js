@@ -27,6 +27,7 @@ export const wasPunched = entry => Boolean(entry.clientId);
  * other until they clock in afresh, and is then left for a manager to end.
  */
 export function runningEntry(entries) {
+  if (entries.every(({clockOut}) => clockOut)) return null;
   const kept = entries.filter(({standing}) => standing !== 'void');
   // A phone may hear of the part that a Switch began before it hears that the last one ended.
   const ended = kept

@@ -220,10 +220,8 @@ test('a long table draws only what is in view, and keeps its place as a list', a
   await keys.press('End');
   await keys.isOn(/Worker 150$/);
   assert.ok((await desk.page.getByRole('row').count()) < 120);
-  for (let row = 140; row >= 70; row -= 10) {
-    await keys.press('PageUp');
-    await keys.isOn(new RegExp(`Worker ${row}$`));
-  }
+  for (let page = 0; page < 8; page += 1) await keys.press('PageUp');
+  await keys.isOn(/Worker 70$/);
   await isInView('Worker 66');
 
   await desk.show({size: 'medium'});

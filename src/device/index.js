@@ -1,8 +1,8 @@
 // Hermes has no `crypto.getRandomValues`, which a kiosk needs to seal a PIN.
 import 'react-native-get-random-values';
 import {Platform} from 'react-native';
-import {BarChart} from 'react-native-gifted-charts';
 import {appState} from './appState';
+import BarChart from './BarChart';
 import Camera from './Camera';
 import {clock} from './clock';
 import DatePicker from './DatePicker';

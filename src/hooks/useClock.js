@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectClockOffsetMs} from '@redux/punchSelectors';
@@ -9,20 +9,26 @@ export default function useClock(read, stepMs) {
   const {time} = useServices();
   const offsetMs = useSelector(selectClockOffsetMs);
   const foreground = useSelector(selectForeground);
-  const [value, setValue] = useState(() => read(Date.parse(time.now())));
+  const [first] = useState(() => Date.parse(time.now()));
+  const [value, setValue] = useState(() => read(first));
+  const isFresh = useRef(true);
 
   useEffect(() => {
+    const stepOf = ms => Math.floor(ms / stepMs);
     let timer;
     function tick() {
       const now = Date.parse(time.now());
-      setValue(read(now));
+      // A screen that has only just been drawn isn't drawn again for a few milliseconds.
+      if (!isFresh.current || stepOf(now) !== stepOf(first))
+        setValue(read(now));
       timer = setTimeout(tick, stepMs - (now % stepMs));
     }
     if (foreground) {
       tick();
     }
+    isFresh.current = false;
     return () => clearTimeout(timer);
-  }, [time, offsetMs, foreground, read, stepMs]);
+  }, [time, offsetMs, foreground, read, stepMs, first]);
 
   return value;
 }

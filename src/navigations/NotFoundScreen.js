@@ -4,12 +4,13 @@ import {useSelector, useStore} from 'react-redux';
 import EmptyState from '@components/feedback/EmptyState';
 import LoadingState from '@components/feedback/LoadingState';
 import Screen from '@components/layout/Screen';
-import {selectOffline} from '@redux/selectors';
+import {selectOffline, selectRestoring} from '@redux/selectors';
 import {routesAt, stateFromPath} from './linking';
 
 const selectMayYetCome = state =>
-  !selectOffline(state) &&
-  (state.connection.syncing || state.records.loadingHistory);
+  selectRestoring(state) ||
+  (!selectOffline(state) &&
+    (state.connection.syncing || state.records.loadingHistory));
 
 /** For an address that opens nothing. If a sync brings the record that it names, it leads on. */
 export default function NotFoundScreen({navigation, route}) {

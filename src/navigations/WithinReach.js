@@ -3,14 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
 import EmptyState from '@components/feedback/EmptyState';
 import Screen from '@components/layout/Screen';
+import {selectShift} from '@redux/scheduleSelectors';
 import {selectUsers} from '@redux/selectors';
-import {selectRequest} from '@redux/timesheetSelectors';
+import {selectRequest, selectSyncedEntry} from '@redux/timesheetSelectors';
 
 /** The id of the person whom a route is about, if any. */
 function personOf(state, {userId, entryId, shiftId, requestId} = {}) {
-  const {entries, shifts} = state.records;
   const request = requestId && selectRequest(state, requestId);
-  return userId ?? (entries[entryId] ?? shifts[shiftId] ?? request)?.userId;
+  const entry = entryId && selectSyncedEntry(state, entryId);
+  const shift = shiftId && selectShift(state, shiftId);
+  return userId ?? (entry || shift || request)?.userId;
 }
 
 /** Replaces a supervisor's open screen about someone who has since left their sites. */

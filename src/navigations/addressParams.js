@@ -1,5 +1,6 @@
 import {FIRST_DATE, LAST_DATE, addDays} from '@punchwell/rules/calendar';
 import {PAYROLL_FORMATS} from '@punchwell/rules/payrollFormats';
+import {selectShift} from '@redux/scheduleSelectors';
 import {selectRequest} from '@redux/timesheetSelectors';
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
@@ -31,7 +32,7 @@ export const PARAMS = {
   userId: idOf('users'),
   siteId: idOf('sites'),
   jobId: idOf('jobs'),
-  shiftId: idOf('shifts'),
+  shiftId: {...ID, isHere: selectShift},
   requestId: {...ID, isHere: selectRequest},
   userIds: {
     read: text => text.split('.').filter(Boolean),

@@ -4,45 +4,32 @@ import {
   minutesLate,
   shiftArrivedFor,
 } from '@punchwell/rules/attendance';
-import {msBetween} from '@punchwell/rules/calendar';
 import {isLongBreak, isLongEntry} from '@punchwell/rules/flags';
 import {holdsDate} from '@punchwell/rules/leave';
 import {hasOverrun} from '@punchwell/rules/overrun';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {runningEntry} from '@punchwell/rules/provisional';
 import {shiftStart} from '@punchwell/rules/switches';
-import {groupByPerson} from '@punchwell/rules/totals';
-import {createSelector} from '@reduxjs/toolkit';
-import {selectLeaveList} from './leaveSelectors';
-import {selectShiftList} from './scheduleSelectors';
-import {selectEntryList, selectOrg, selectUsers} from './selectors';
-import {selectOpenSites, selectTeam, usesClock} from './teamSelectors';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {publishedAmong} from './scheduleSelectors';
+import {
+  acrossPeople,
+  selectNow,
+  selectOrg,
+  selectRestoring,
+  selectUsers,
+} from './selectors';
+import {selectOpenSites, usesClock} from './teamSelectors';
 
 export const WORKING = 'working';
 export const ON_BREAK = 'onBreak';
 export const ABSENT = 'absent';
 
-const selectEntriesByPerson = createSelector([selectEntryList], groupByPerson);
-
-const selectShiftsByPerson = createSelector([selectShiftList], groupByPerson);
-
-const selectRunningEntries = createSelector([selectEntriesByPerson], entries =>
-  [...entries.values()].map(runningEntry).filter(Boolean),
-);
-
-/** Gives the day of leave, pending or approved, on the date of a shift. */
-const selectLeaveFinder = createSelector(
-  [selectLeaveList, selectOrg],
-  (leave, org) => {
-    const days = new Map(
-      [...leave.filter(holdsDate), ...leave.filter(excusesShifts)].map(day => [
-        day.userId + day.date,
-        day,
-      ]),
-    );
-    return ({userId, start}) => days.get(userId + workDateOf(org, start)) ?? {};
-  },
-);
+/** The day of leave, pending or approved, on the date of a shift. */
+function leaveOn({start}, leave, org) {
+  const days = leave.filter(({date}) => date === workDateOf(org, start));
+  return days.findLast(excusesShifts) ?? days.findLast(holdsDate) ?? {};
+}
 
 function concernOf(entry, now) {
   if (isLongEntry(entry, now)) return 'longEntry';
@@ -56,36 +43,32 @@ function concernOf(entry, now) {
 export const isForgotten = ({concern}) =>
   ['longEntry', 'overran'].includes(concern);
 
-function lateMinOf(entry, {entries, shifts, leaveFor}) {
+/** A person's running `entry` and their `lateMin` for it, or null. Neither changes as time passes. */
+const arrivalOf = weakMapMemoize((entries, shifts, leave, org) => {
+  const entry = runningEntry(entries);
+  if (!entry) return null;
   const shift = shiftArrivedFor(entry, {
-    entries: entries.get(entry.userId),
-    shifts: shifts.get(entry.userId) ?? [],
+    entries,
+    shifts: publishedAmong(shifts),
   });
-  const isExpected = shift && leaveFor(shift).status !== 'approved';
-  return isExpected ? minutesLate(shift, shiftStart(entry)) : 0;
-}
+  const isExpected = shift && leaveOn(shift, leave, org).status !== 'approved';
+  return {
+    entry,
+    lateMin: isExpected ? minutesLate(shift, shiftStart(entry)) : 0,
+  };
+});
 
-const onTheClock = (records, now) =>
-  records.running
-    .map(entry => ({
-      status: entry.state === 'onBreak' ? ON_BREAK : WORKING,
-      userId: entry.userId,
-      siteId: entry.siteId,
-      jobId: entry.jobId,
-      entryId: entry.id,
-      since: shiftStart(entry),
-      breakSince: entry.breaks.find(rest => !rest.end)?.start,
-      concern: concernOf(entry, now),
-      lateMin: lateMinOf(entry, records),
-    }))
-    .sort(
-      (a, b) => isForgotten(b) - isForgotten(a) || msBetween(a.since, b.since),
-    );
-
-const selectShiftsUnderWay = createSelector(
-  [selectShiftList, (state, now) => now],
-  (shifts, now) => shifts.filter(({start, end}) => start <= now && now < end),
-);
+const onTheClock = ({entry, lateMin}, now) => ({
+  status: entry.state === 'onBreak' ? ON_BREAK : WORKING,
+  userId: entry.userId,
+  siteId: entry.siteId,
+  jobId: entry.jobId,
+  entryId: entry.id,
+  since: shiftStart(entry),
+  breakSince: entry.breaks.find(rest => !rest.end)?.start,
+  concern: concernOf(entry, now),
+  lateMin,
+});
 
 /** Leave that may explain an absence without excusing the whole shift. */
 function leaveConcern({status, type}) {
@@ -94,44 +77,44 @@ function leaveConcern({status, type}) {
   return null;
 }
 
-function notIn({running, entries, underWay, leaveFor, users}, now) {
-  const atWork = new Set(running.map(({userId}) => userId));
-  return underWay
+const notIn = ({entries, shifts, leave}, org, users, now) =>
+  shifts
+    .filter(({start, end, draft}) => start <= now && now < end && !draft)
     .filter(({userId}) => users[userId] && usesClock(users[userId]))
-    .filter(({userId}) => !atWork.has(userId))
-    .filter(shift => !isWorked(shift, entries.get(shift.userId) ?? [], now))
-    .filter(shift => !excusesShifts(leaveFor(shift)))
-    .map(shift => ({
+    .filter(shift => !isWorked(shift, entries, now))
+    .map(shift => ({shift, day: leaveOn(shift, leave, org)}))
+    .filter(({day}) => !excusesShifts(day))
+    .map(({shift, day}) => ({
       status: ABSENT,
       userId: shift.userId,
       siteId: shift.siteId,
       jobId: shift.jobId,
       since: shift.start,
-      concern: leaveConcern(leaveFor(shift)),
-      lateMin: leaveFor(shift).status ? 0 : minutesLate(shift, now),
-    }))
-    .sort((a, b) => msBetween(b.since, a.since));
-}
+      concern: leaveConcern(day),
+      lateMin: day.status ? 0 : minutesLate(shift, now),
+    }));
+
+const selectAttendanceRows = acrossPeople(
+  ['entries', 'shifts', 'leave'],
+  [selectOrg, selectUsers, selectNow],
+  (rows, org, users, now) => {
+    const arrival = arrivalOf(rows.entries, rows.shifts, rows.leave, org);
+    return arrival ? [onTheClock(arrival, now)] : notIn(rows, org, users, now);
+  },
+);
+
+const bySince = (a, b) => (a.since > b.since) - (a.since < b.since);
+const latestFirst = (a, b) => bySince(b, a);
 
 /**
  * Who is on the clock at `now`, forgotten entries first and then the latest arrivals,
  * followed by those whose shift has begun without them.
  */
-export const selectAttendance = createSelector(
-  [
-    selectRunningEntries,
-    selectEntriesByPerson,
-    selectShiftsByPerson,
-    selectShiftsUnderWay,
-    selectLeaveFinder,
-    selectUsers,
-    (state, now) => now,
-  ],
-  (running, entries, shifts, underWay, leaveFor, users, now) => {
-    const records = {running, entries, shifts, underWay, leaveFor, users};
-    return [...onTheClock(records, now), ...notIn(records, now)];
-  },
-);
+export const selectAttendance = createSelector([selectAttendanceRows], rows => [
+  ...rows.filter(isForgotten).sort(latestFirst),
+  ...rows.filter(row => row.entryId && !isForgotten(row)).sort(latestFirst),
+  ...rows.filter(row => !row.entryId).sort(bySince),
+]);
 
 /** Whether a manager has said which rules apply, and when the organisation pays. */
 export function selectRulesAnswered(state) {
@@ -139,12 +122,23 @@ export function selectRulesAnswered(state) {
   return Boolean(rulesConfirmedAt && payEvery);
 }
 
-/** Which set-up steps are done, or null once all are or the first hours are in. */
-export const selectSetUp = createSelector(
-  [selectOpenSites, selectTeam, selectRulesAnswered, selectEntryList],
-  (sites, team, rules, entries) => {
+const selectHoldsHours = createSelector(
+  [state => state.records.entries],
+  byPerson =>
+    [...byPerson.values()].some(entries =>
+      entries.some(({standing}) => standing !== 'void'),
+    ),
+);
+
+const selectSteps = createSelector(
+  [selectOpenSites, selectUsers, selectRulesAnswered],
+  (sites, users, rules) => {
+    const team = Object.values(users).filter(user => !user.erasedAt);
     const done = {rules, site: sites.length > 0, person: team.length > 1};
-    const hasHours = entries.some(({standing}) => standing !== 'void');
-    return hasHours || Object.values(done).every(Boolean) ? null : done;
+    return Object.values(done).every(Boolean) ? null : done;
   },
 );
+
+/** Which set-up steps are done, or null once all are or the first hours are in. */
+export const selectSetUp = state =>
+  selectRestoring(state) || selectHoldsHours(state) ? null : selectSteps(state);

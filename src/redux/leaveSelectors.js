@@ -4,13 +4,13 @@ import {
   planLeave,
 } from '@punchwell/rules/leavePlan';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectShiftList} from './scheduleSelectors';
-import {listOf, perPerson, selectOrg, selectUserId} from './selectors';
+import {publishedAmong} from './scheduleSelectors';
+import {listOf, rowsOf, selectOrg, selectUserId} from './selectors';
 
 /** Everyone's days of leave, in no order and whatever their status. */
 export const selectLeaveList = listOf('leave');
 
-export const selectLeaveOf = perPerson(selectLeaveList);
+export const selectLeaveOf = rowsOf('leave');
 
 export const selectMyLeave = state => selectLeaveOf(state, selectUserId(state));
 
@@ -18,14 +18,14 @@ export const selectMyLeave = state => selectLeaveOf(state, selectUserId(state));
 export const selectLeaveRequests = createSelector(
   [
     createSelector([selectLeaveList], leaveRequests),
-    selectShiftList,
+    state => state.records.shifts,
     selectOrg,
   ],
-  (requests, allShifts, org) =>
+  (requests, shiftsByPerson, org) =>
     requests.map(request => {
       const {days, userId} = request;
       if (days.every(({minutes}) => minutes !== null)) return request;
-      const shifts = allShifts.filter(shift => shift.userId === userId);
+      const shifts = publishedAmong(shiftsByPerson.get(userId) ?? []);
       return leaveRequest(planLeave(days, {}, {org, shifts, entries: []}));
     }),
 );

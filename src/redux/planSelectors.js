@@ -1,17 +1,22 @@
 import {can} from '@punchwell/rules/access';
-import {DAY_MS, addMs, msBetween} from '@punchwell/rules/calendar';
+import {DAY_MS, msBetween} from '@punchwell/rules/calendar';
 import {awayDays, obstacleTo} from '@punchwell/rules/planning';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectJobList, selectJobs} from './jobSelectors';
 import {selectLeaveList} from './leaveSelectors';
-import {selectPlanList} from './scheduleSelectors';
-import {selectMe, selectOrg, selectSites, selectUsers} from './selectors';
+import {
+  acrossPeople,
+  selectMe,
+  selectNow,
+  selectOrg,
+  selectSites,
+  selectUsers,
+} from './selectors';
 import {selectOpenSites, usesClock} from './teamSelectors';
 
 /** A draft that starts within this long should have been published by now. */
 const DUE_WITHIN_MS = 4 * DAY_MS;
 
-const selectNow = (state, now) => now;
 const byStart = (a, b) => msBetween(b.start, a.start);
 
 /** The `team` that rules/planning.js judges shifts by. */
@@ -34,37 +39,47 @@ export function troubleWith(shift, team, now) {
   return obstacleTo(shift, team) ?? (isBarred ? 'not_assigned' : null);
 }
 
+/** Makes a selector of what `pick(shifts, team, now)` keeps of each person's `selectShiftsToCome`. */
+const amongShiftsToCome = pick =>
+  acrossPeople(
+    ['shifts'],
+    [selectMe, selectPlanTeam, selectNow],
+    ({shifts}, me, team, now) => {
+      const person = team.users[shifts[0].userId];
+      if (!person || !can(me, 'editSchedule', person)) return [];
+      return pick(
+        shifts.filter(({end}) => end > now),
+        team,
+        now,
+      );
+    },
+  );
+
+const earliestFirst = selectShifts =>
+  createSelector([selectShifts], shifts => [...shifts].sort(byStart));
+
 /** The shifts and drafts that aren't over and that I may change. */
-export const selectShiftsToCome = createSelector(
-  [selectPlanList, selectMe, selectUsers, selectNow],
-  (shifts, me, users, now) =>
-    shifts.filter(
-      ({end, userId}) =>
-        end > now && users[userId] && can(me, 'editSchedule', users[userId]),
-    ),
-);
+export const selectShiftsToCome = amongShiftsToCome(shifts => shifts);
 
 /** Those with a `trouble`, earliest first. */
-export const selectShiftsToFix = createSelector(
-  [selectShiftsToCome, selectPlanTeam, selectNow],
-  (shifts, team, now) =>
+export const selectShiftsToFix = earliestFirst(
+  amongShiftsToCome((shifts, team, now) =>
     shifts
       .filter(shift => troubleWith(shift, team, now))
-      .map(shift => ({...shift, trouble: troubleWith(shift, team, now)}))
-      .sort(byStart),
+      .map(shift => ({...shift, trouble: troubleWith(shift, team, now)})),
+  ),
 );
 
 /** The drafts that start soon and could be published, earliest first. */
-export const selectDraftsDue = createSelector(
-  [selectShiftsToCome, selectPlanTeam, selectNow],
-  (shifts, team, now) => {
-    const limit = addMs(now, DUE_WITHIN_MS);
-    return shifts
-      .filter(
-        each => each.draft && each.start < limit && !obstacleTo(each, team),
-      )
-      .sort(byStart);
-  },
+export const selectDraftsDue = earliestFirst(
+  amongShiftsToCome((shifts, team, now) =>
+    shifts.filter(
+      each =>
+        each.draft &&
+        msBetween(now, each.start) < DUE_WITHIN_MS &&
+        !obstacleTo(each, team),
+    ),
+  ),
 );
 
 export const selectHasSeveralSites = state => selectOpenSites(state).length > 1;

@@ -9,7 +9,7 @@ import {withQueuedPunches} from './queuedEntries';
 import {selectMyShifts} from './scheduleSelectors';
 import {
   listOf,
-  selectEntryList,
+  rowsOf,
   selectMe,
   selectOrg,
   selectSites,
@@ -45,19 +45,17 @@ export const selectClockOffsetMs = state =>
     ? 0
     : state.connection.clockOffsetMs;
 
+const mine = kind => state => rowsOf(kind)(state, selectUserId(state));
+
 /** My entries as the server last told them. */
 export const selectMySyncedEntries = createSelector(
-  [selectEntryList, selectUserId],
-  (entries, userId) =>
-    entries.filter(entry => entry.userId === userId).sort(byClockIn),
+  [mine('entries')],
+  entries => [...entries].sort(byClockIn),
 );
 
 const selectMyPendingCorrections = createSelector(
-  [listOf('corrections'), selectUserId],
-  (requests, id) =>
-    requests.filter(
-      ({userId, status}) => userId === id && status === 'pending',
-    ),
+  [mine('corrections')],
+  requests => requests.filter(({status}) => status === 'pending'),
 );
 
 /**

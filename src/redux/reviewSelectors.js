@@ -10,17 +10,23 @@ import {
 import {byClockIn} from '@punchwell/rules/overtime';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {requestWarnings} from '@punchwell/rules/requestWarnings';
-import {groupBy, groupByPerson} from '@punchwell/rules/totals';
+import {groupBy} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectRevieweeIds} from './accessSelectors';
-import {selectLeaveList} from './leaveSelectors';
-import {selectShiftList} from './scheduleSelectors';
-import {listOf, selectEntryList, selectOrg, selectUsers} from './selectors';
+import {publishedAmong} from './scheduleSelectors';
+import {
+  FEW_CALLERS,
+  acrossPeople,
+  selectNow,
+  selectOrg,
+  selectUsers,
+} from './selectors';
 import {
   entryOfRequest,
   isLeave,
   isPending,
   selectRequestList,
+  selectRequestsByPerson,
 } from './timesheetSelectors';
 
 const gravity = ({group, entries}) =>
@@ -74,32 +80,61 @@ function entriesItem([id, entries]) {
   };
 }
 
+const byStart = (a, b) => (a.start < b.start ? -1 : 1);
+
+const missedItem = shifts => ({
+  id: `${shifts[0].userId}/missed`,
+  edition: shifts.map(({id, revision}) => [id, revision]).join(),
+  group: 'missed',
+  userId: shifts[0].userId,
+  shifts,
+  acceptable: true,
+});
+
 /** An item for each person with shifts that nobody worked. Accepting it marks them absent. */
 const selectMissedItems = createSelector(
-  [selectShiftList, listOf('corrections'), selectLeaveList, selectOrg],
-  (allShifts, corrections, leave, org) => {
-    const pending = {
-      corrections: groupByPerson(corrections.filter(isPending)),
-      leave: groupByPerson(leave.filter(isPending)),
-    };
-    const askedBy = ({userId}) => ({
-      corrections: pending.corrections.get(userId) ?? [],
-      leave: pending.leave.get(userId) ?? [],
-    });
-    const missed = allShifts
-      .filter(({attendance}) => attendance === 'missed')
-      .filter(shift => !isAskedAbout(org, shift, askedBy(shift)))
-      .map(shift => ({...shift, workDate: workDateOf(org, shift.start)}))
-      .sort((a, b) => (a.start < b.start ? -1 : 1));
-    return [...groupByPerson(missed)].map(([userId, shifts]) => ({
-      id: `${userId}/missed`,
-      edition: shifts.map(({id, revision}) => [id, revision]).join(),
-      group: 'missed',
-      userId,
-      shifts,
-      acceptable: true,
-    }));
-  },
+  [
+    acrossPeople(
+      ['shifts', 'corrections', 'leave'],
+      [selectOrg],
+      (rows, org) => {
+        const shifts = publishedAmong(rows.shifts)
+          .filter(({attendance}) => attendance === 'missed')
+          .filter(shift => !isAskedAbout(org, shift, rows))
+          .map(shift => ({...shift, workDate: workDateOf(org, shift.start)}))
+          .sort(byStart);
+        return shifts.length > 0 ? [missedItem(shifts)] : [];
+      },
+    ),
+  ],
+  items => [...items].sort((a, b) => byStart(a.shifts[0], b.shifts[0])),
+);
+
+const selectFlaggedEntries = acrossPeople(
+  ['entries'],
+  [selectNow],
+  ({entries}, now) =>
+    entries
+      .map(entry => withTimeFlags(entry, now))
+      .filter(({inReview}) => inReview),
+);
+
+const selectRequestItems = createSelector(
+  [
+    createSelector([selectRequestList], requests => requests.filter(isPending)),
+    selectRequestsByPerson,
+    state => state.records.entries,
+    selectNow,
+  ],
+  (pending, requests, entries, now) =>
+    pending.map(request =>
+      requestItem(request, {
+        entries: entries.get(request.userId) ?? [],
+        requests: requests.get(request.userId),
+        now,
+      }),
+    ),
+  FEW_CALLERS,
 );
 
 /**
@@ -109,23 +144,11 @@ const selectMissedItems = createSelector(
  * others come last.
  */
 export const selectUndecidedItems = createSelector(
-  [
-    selectEntryList,
-    selectRequestList,
-    selectMissedItems,
-    selectUsers,
-    (state, now) => now,
-  ],
-  (entries, requests, missed, users, now) => {
+  [selectRequestItems, selectFlaggedEntries, selectMissedItems, selectUsers],
+  (asked, entries, missed, users) => {
     const nameOf = ({userId}) => users[userId]?.name ?? '';
-    const asked = requests
-      .filter(isPending)
-      .map(request => requestItem(request, {entries, requests, now}));
     const covered = new Set(asked.map(({entry}) => entry?.id));
-    const flagged = entries
-      .map(entry => withTimeFlags(entry, now))
-      .filter(entry => entry.inReview && !covered.has(entry.id))
-      .sort(byClockIn);
+    const flagged = entries.filter(({id}) => !covered.has(id)).sort(byClockIn);
     const items = [...groupBy(flagged, itemIdOf)]
       .map(entriesItem)
       .sort(

@@ -1,6 +1,6 @@
 import {datesIn} from '@punchwell/rules/calendar';
-import {groupByPerson} from '@punchwell/rules/totals';
-import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
+import {NO_ROWS, allRows, findRow} from './rowsByPerson';
 
 export const selectSession = state => state.session;
 export const selectUserId = state => state.session.userId;
@@ -9,19 +9,49 @@ export const selectLanguage = state => state.preferences.language;
 export const selectUsers = state => state.records.users;
 export const selectSites = state => state.records.sites;
 
+export const selectNow = (state, now) => now;
+
 /** Makes the selector of one kind of record as a list, in no order. */
 export const listOf = kind =>
-  createSelector([state => state.records[kind]], Object.values);
+  createSelector([state => state.records[kind]], allRows);
 
-const NONE = [];
+/** Makes the selector of one person's rows of a dated kind, in no order. */
+export const rowsOf = kind => (state, userId) =>
+  state.records[kind].get(userId) ?? NO_ROWS;
 
-/** Makes the selector of one person's rows of a list. */
-export function perPerson(selectList) {
-  const selectGroups = createSelector([selectList], groupByPerson);
-  return (state, userId) => selectGroups(state).get(userId) ?? NONE;
+/** Makes the selector of a dated kind's row by its id. */
+export const rowOf = kind =>
+  createSelector([state => state.records[kind], (state, id) => id], findRow);
+
+/** For a selector of `now`. Several screens may ask at once, and no earlier minute's answer is kept. */
+export const FEW_CALLERS = {memoize: lruMemoize, memoizeOptions: {maxSize: 8}};
+
+/**
+ * Makes a selector that joins the lists that `pick(rows, ...values)` gives for each person. `rows`
+ * has their rows of the dated `kinds`, and `values` are those of the selectors in `inputs`. While
+ * those stay the same, `pick` runs again only for someone whose rows have changed.
+ */
+export function acrossPeople(kinds, inputs, pick) {
+  const byKind = lists =>
+    Object.fromEntries(kinds.map((kind, i) => [kind, lists[i]]));
+  const selectPick = createSelector(
+    inputs,
+    (...values) => weakMapMemoize((...lists) => pick(byKind(lists), ...values)),
+    FEW_CALLERS,
+  );
+  return createSelector(
+    [selectPick, ...kinds.map(kind => state => state.records[kind])],
+    (pickOnce, ...tables) => {
+      const people = new Set();
+      tables.forEach(table => table.forEach((rows, id) => people.add(id)));
+      return [...people].flatMap(id =>
+        pickOnce(...tables.map(table => table.get(id) ?? NO_ROWS)),
+      );
+    },
+  );
 }
 
-export const selectEntryList = listOf('entries');
+export const selectRestoring = state => state.records.restoring;
 
 /** Whether these are the screens of someone's visit to a kiosk. */
 export const selectAtKiosk = state => Boolean(state.kiosk?.isVisit);
@@ -46,7 +76,9 @@ export const selectOffline = ({connection}) =>
 
 /** Whether the phone holds all of these dates, for one person or (no `userId`) everyone. */
 export function selectHoldsRange({records, session}, {from, to, userId}) {
-  const hasRecent = !records.loadingHistory || userId === session.userId;
+  const isMine = userId === session.userId;
+  if (records.restoring && !isMine) return false;
+  const hasRecent = !records.loadingHistory || isMine;
   const ranges = records.ranges.filter(
     range => !range.userId || range.userId === userId,
   );

@@ -1,16 +1,12 @@
 import {overlaps} from '@punchwell/rules/entryChecks';
 import {workDateOf} from '@punchwell/rules/payRules';
+import {groupByPerson} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectLeaveRequests} from './leaveSelectors';
 import {selectMyEntries} from './punchSelectors';
+import {NO_ROWS} from './rowsByPerson';
 import {selectShiftsOf} from './scheduleSelectors';
-import {
-  listOf,
-  perPerson,
-  selectEntryList,
-  selectOrg,
-  selectUserId,
-} from './selectors';
+import {listOf, rowOf, rowsOf, selectOrg, selectUserId} from './selectors';
 
 /** Requests for corrections and for leave, oldest date first. Each has a `kind` and a `workDate`. */
 export const selectRequestList = createSelector(
@@ -39,7 +35,9 @@ export const datedWithin =
   ({date, workDate = date}) =>
     from <= workDate && workDate <= to;
 
-const selectSyncedEntriesOf = perPerson(selectEntryList);
+const selectSyncedEntriesOf = rowsOf('entries');
+
+export const selectSyncedEntry = rowOf('entries');
 
 /** A request by its id or, for leave, by that of any of its days. */
 export const selectRequest = (state, id) =>
@@ -47,7 +45,13 @@ export const selectRequest = (state, id) =>
     (request.days ?? [request]).some(each => each.id === id),
   );
 
-export const selectRequestsOf = perPerson(selectRequestList);
+export const selectRequestsByPerson = createSelector(
+  [selectRequestList],
+  groupByPerson,
+);
+
+export const selectRequestsOf = (state, userId) =>
+  selectRequestsByPerson(state).get(userId) ?? NO_ROWS;
 
 export const selectMyRequests = state =>
   selectRequestsOf(state, selectUserId(state));
@@ -68,7 +72,7 @@ export const selectEntriesOf = (state, userId) =>
 export const selectEntry = (state, id) =>
   selectMyEntries(state).find(
     entry => entry.id === id || (id && entry.clientId === id),
-  ) ?? state.records.entries[id];
+  ) ?? selectSyncedEntry(state, id);
 
 /** The entry that approving a request would change, if there is one. */
 export const entryOfRequest = (request, entries) =>

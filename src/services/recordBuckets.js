@@ -9,12 +9,26 @@ export function createBuckets(prefix) {
   const rowsByKey = new Map();
   const keyById = new Map();
   const unsaved = new Set();
+  const summaries = new Map();
   let filling = 0;
+
+  function touch(key) {
+    unsaved.add(key);
+    summaries.delete(key);
+  }
 
   function put(key, row) {
     if (!rowsByKey.has(key)) rowsByKey.set(key, new Map());
     rowsByKey.get(key).set(row.id, row);
     keyById.set(row.id, key);
+  }
+
+  function remove(id) {
+    const key = keyById.get(id);
+    if (!key) return;
+    rowsByKey.get(key).delete(id);
+    keyById.delete(id);
+    touch(key);
   }
 
   function keyWithRoom() {
@@ -23,25 +37,37 @@ export function createBuckets(prefix) {
   }
 
   return {
-    /** Takes note of what a key holds on the disk. */
-    load: (key, rows) => rows.forEach(row => put(key, row)),
-
-    /** Takes the rows as they are now, by id. */
-    update(byId) {
-      for (const [key, rows] of rowsByKey) {
-        for (const id of rows.keys()) {
-          if (byId[id] && keyById.get(id) === key) continue;
-          rows.delete(id);
-          if (!byId[id]) keyById.delete(id);
-          unsaved.add(key);
-        }
+    /** Takes note of what a key holds on the disk. A crash may have left a row under two. */
+    load(key, rows) {
+      for (const row of rows) {
+        remove(row.id);
+        put(key, row);
       }
-      for (const row of Object.values(byId)) {
+    },
+
+    /** Takes `rows` as they are now, in place of the `earlier` ones, or of all. */
+    update(rows, earlier) {
+      const ids = new Set(rows.map(({id}) => id));
+      for (const id of earlier?.map(row => row.id) ?? keyById.keys()) {
+        if (!ids.has(id)) remove(id);
+      }
+      for (const row of rows) {
         const key = keyById.get(row.id) ?? keyWithRoom();
         if (rowsByKey.get(key)?.get(row.id) === row) continue;
         put(key, row);
-        unsaved.add(key);
+        touch(key);
       }
+    },
+
+    keyOf: id => keyById.get(id),
+
+    /** A Map from each key to `summarise(rows)`, which is asked again only once they have changed. */
+    summaries(summarise) {
+      for (const [key, rows] of rowsByKey) {
+        if (!summaries.has(key))
+          summaries.set(key, summarise([...rows.values()]));
+      }
+      return summaries;
     },
 
     /** Writes each key that has changed, one at a time so that the screens can draw in between. */

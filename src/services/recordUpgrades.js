@@ -34,6 +34,12 @@ const withSource = entry =>
     ? entry
     : {...entry, source: entry.clientId ? 'phone' : null};
 
+/** Makes the upgrade that gives a row any of these fields that it lacks. */
+function withFields(fields) {
+  const names = Object.keys(fields);
+  return row => (names.every(name => name in row) ? row : {...fields, ...row});
+}
+
 const UPGRADES = {
   orgs: org => ({
     rulesConfirmedAt: null,
@@ -54,19 +60,17 @@ const UPGRADES = {
     ...('locale' in user && ALL_MAIL),
     ...user,
   }),
-  shifts: shift => ({
+  shifts: withFields({
     jobId: null,
     draft: false,
     attendance: null,
     absentBy: null,
     absentAt: null,
-    ...shift,
   }),
   entries: entry => withSource(withHours(entry)),
-  corrections: request => ({
+  corrections: withFields({
     unproved: false,
     proposedSwitches: null,
-    ...request,
   }),
   leave: day => ({
     requestId: day.id,

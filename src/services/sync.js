@@ -35,6 +35,8 @@ export function createSync({store, api, services}) {
     store.dispatch(connectionChanged({syncing: true}));
     let syncError = null;
     try {
+      // A stored row that was read after its deletion had come would stay for good.
+      await services.cache.restored();
       while (await fetchNext());
     } catch (error) {
       syncError = fetchNext === fetchPage ? error : null;

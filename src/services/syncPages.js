@@ -1,4 +1,4 @@
-import {DATED_KINDS, SYNCED_KINDS, ownerOf} from '@punchwell/rules/records';
+import {DATED_KINDS, SYNCED_KINDS} from '@punchwell/rules/records';
 import {selectUserId} from '@redux/selectors';
 import {pageSynced} from '@redux/slices/records';
 
@@ -24,8 +24,8 @@ const ownRowsSince = (earlier, records, userId) => ({
   changes: Object.fromEntries(
     DATED_KINDS.map(kind => [
       kind,
-      Object.values(records[kind]).filter(
-        row => ownerOf(kind, row) === userId && row !== earlier[kind][row.id],
+      (records[kind].get(userId) ?? []).filter(
+        row => !earlier[kind].get(userId)?.includes(row),
       ),
     ]),
   ),

@@ -6,7 +6,7 @@ import {passkeys} from '../../../web/device/passkeys.js';
 import {share} from '../../../web/device/share.js';
 import {createCommonParts} from '../common.js';
 import {openControls} from '../controls.js';
-import {loadBarChart} from './barChart.js';
+import BarChart from './BarChart.js';
 import {createCamera} from './Camera.js';
 import {openTabStorage} from './storage.js';
 
@@ -48,7 +48,7 @@ export function createBrowserPhone() {
     Camera: createCamera({controls, photos: common.photos}),
     Map: null,
     DatePicker,
-    BarChart: loadBarChart(),
+    BarChart,
   };
   return {device, controls, findSites};
 }

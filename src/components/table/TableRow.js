@@ -1,4 +1,4 @@
-import {memo, useEffect, useRef, useState} from 'react';
+import {memo, useLayoutEffect, useRef, useState} from 'react';
 import {Pressable, View} from 'react-native';
 import makeStyles from '@hooks/makeStyles';
 import Cell from './Cell';
@@ -7,7 +7,8 @@ import Cell from './Cell';
 function Opener({isStop, focusAsked, onFocus, ...props}) {
   const styles = useStyles();
   const button = useRef(null);
-  useEffect(() => {
+  // Any later, and the next key could come first. This row would then take the cursor back.
+  useLayoutEffect(() => {
     if (focusAsked) button.current.focus();
   }, [focusAsked]);
   return (

@@ -1,6 +1,9 @@
+import {createBatches} from '@utils/batches';
 import {serverApi} from '../serverApi';
 
 const POSITIONS = ['positions'];
+// Each phone sends its position every minute, and a large team's map can't be redrawn for each.
+const BATCH_GAP_MS = 1000;
 
 function apply(byUser, {userId, position}) {
   if (position) byUser[userId] = position;
@@ -22,10 +25,16 @@ async function load(_, {extra: {api}}, options, baseQuery) {
 }
 
 async function follow(_, {extra: {api}, dispatch, ...cache}) {
+  const heard = createBatches(
+    changes =>
+      cache.updateCachedData(byUser =>
+        changes.forEach(change => apply(byUser, change)),
+      ),
+    BATCH_GAP_MS,
+  );
   const stops = [
-    api.socket.on('position:changed', change =>
-      cache.updateCachedData(byUser => apply(byUser, change)),
-    ),
+    api.socket.on('position:changed', heard.add),
+    heard.flush,
     api.socket.on('connect', () =>
       dispatch(serverApi.util.invalidateTags(POSITIONS)),
     ),

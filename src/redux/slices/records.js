@@ -1,5 +1,6 @@
 import {DATED_KINDS, SYNCED_KINDS, ownerOf} from '@punchwell/rules/records';
 import {createAction} from '@reduxjs/toolkit';
+import * as byPerson from '../rowsByPerson';
 import {signedOut} from './session';
 
 /** Rows by kind, from any answer or live event: `{entries: [entry]}`. */
@@ -12,37 +13,58 @@ export const pageSynced = createAction('records/pageSynced');
 export const rangeLoaded = createAction('records/rangeLoaded');
 /** The history of an entry as it stood at `revision`: `{id, revision, audit}`. */
 export const historyLoaded = createAction('records/historyLoaded');
-/** What the phone had stored: `{position, rows}`. */
+/** What the phone had stored: `{position, rows, restoring}`. */
 export const recordsRestored = createAction('records/restored');
+/** The stored rows, by kind, that `restoring` said were to follow. */
+export const restRestored = createAction('records/restRestored');
+
+const {isByPerson, replaces} = byPerson;
 
 const initialState = {
-  ...Object.fromEntries(SYNCED_KINDS.map(kind => [kind, {}])),
+  ...Object.fromEntries(
+    SYNCED_KINDS.map(kind => [kind, isByPerson(kind) ? new Map() : {}]),
+  ),
   cursor: null,
   // Whether a first sync has brought the current records, and whether the team's history is to follow.
   synced: false,
   loadingHistory: false,
+  // Whether some of the team's rows are still being read from the phone's storage.
+  restoring: false,
   // The phone holds every record from this date on, and in `ranges` before it.
   completeFrom: null,
   ranges: [],
 };
 
-/** Answers and events arrive in any order, so a row never replaces a later revision of itself. */
-function withRows(state, rowsByKind) {
-  let next = state;
-  for (const kind of SYNCED_KINDS) {
-    let byId = state[kind];
-    for (const row of rowsByKind[kind] ?? []) {
-      if (!(byId[row.id]?.revision >= row.revision)) {
-        if (byId === state[kind]) {
-          byId = {...byId};
-          next = {...next, [kind]: byId};
-        }
-        byId[row.id] = row;
-      }
+const byId = {
+  withRows(held, rows) {
+    let next = held;
+    for (const row of rows) {
+      if (!replaces(row, next[row.id])) continue;
+      if (next === held) next = {...held};
+      next[row.id] = row;
     }
+    return next;
+  },
+  withoutIds(held, ids) {
+    const next = {...held};
+    ids.forEach(id => delete next[id]);
+    return next;
+  },
+};
+
+/** Makes the function that does `change` to each kind that is given a list. */
+const forKinds = change => (state, listsByKind) => {
+  let next = state;
+  for (const kind of SYNCED_KINDS.filter(each => listsByKind[each]?.length)) {
+    const table = isByPerson(kind) ? byPerson : byId;
+    const held = table[change](state[kind], listsByKind[kind]);
+    if (held !== state[kind]) next = {...next, [kind]: held};
   }
   return next;
-}
+};
+
+const withRows = forKinds('withRows');
+const withoutIds = forKinds('withoutIds');
 
 /** A late answer or event mustn't bring back records of someone who has just left this phone. */
 function ofPeopleHeld({synced, users}, rowsByKind) {
@@ -53,13 +75,13 @@ function ofPeopleHeld({synced, users}, rowsByKind) {
   return held;
 }
 
-function withoutIds(state, idsByKind) {
-  const next = {...state};
-  for (const kind of SYNCED_KINDS.filter(each => idsByKind[each]?.length)) {
-    next[kind] = {...state[kind]};
-    idsByKind[kind].forEach(id => delete next[kind][id]);
-  }
-  return next;
+function withHistory(state, history) {
+  const entry = byPerson.findRow(state.entries, history.id);
+  if (entry?.revision !== history.revision) return state;
+  const own = state.entries
+    .get(entry.userId)
+    .map(each => (each === entry ? {...entry, ...history} : each));
+  return {...state, entries: new Map(state.entries).set(entry.userId, own)};
 }
 
 // A plain reducer: Immer's drafts and freezing are slow on a large team's thousands of rows.
@@ -84,17 +106,14 @@ export default function records(state = initialState, {type, payload}) {
         ...withRows(state, ofPeopleHeld(state, payload.rows)),
         ranges: [...state.ranges, payload.range],
       };
-    case historyLoaded.type: {
-      const entry = state.entries[payload.id];
-      return entry?.revision === payload.revision
-        ? {
-            ...state,
-            entries: {...state.entries, [entry.id]: {...entry, ...payload}},
-          }
-        : state;
+    case historyLoaded.type:
+      return withHistory(state, payload);
+    case recordsRestored.type: {
+      const {position, rows, restoring = false} = payload;
+      return withRows({...initialState, ...position, restoring}, rows);
     }
-    case recordsRestored.type:
-      return withRows({...initialState, ...payload.position}, payload.rows);
+    case restRestored.type:
+      return withRows({...state, restoring: false}, payload);
     case signedOut.type:
       return initialState;
     default:

@@ -23,7 +23,7 @@ export function createList({store, api, device: {storage}}) {
     runExclusive(async () => {
       const {about, people} = held();
       if (!buckets || !about) return;
-      buckets.update(people);
+      buckets.update(Object.values(people));
       await buckets.save(storage);
       const text = JSON.stringify({version: FORMAT_VERSION, about});
       await storage.setItem(ABOUT_KEY, text);

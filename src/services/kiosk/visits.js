@@ -77,7 +77,7 @@ export function createVisits(door, apiUrl) {
       makers: {
         session: createSession,
         time: createTime,
-        cache: () => ({flush: async () => {}}),
+        cache: () => ({flush: async () => {}, restored: async () => {}}),
         punches: parts => createVisitPunches(parts, door, user.id),
         sync: parts =>
           allows === 'privacy'

@@ -1,8 +1,10 @@
 import {HOUR_MS, addMs} from '@punchwell/rules/calendar';
 import {LIMITS} from '@punchwell/rules/limits';
 import {selectCurrentEntry} from '@redux/punchSelectors';
+import {selectPlanOf} from '@redux/scheduleSelectors';
 import {selectHasSynced, selectHoldsRange} from '@redux/selectors';
 import {recordsReceived} from '@redux/slices/records';
+import {createRuntime} from '@services/runtime';
 import {eventually, setUpWorld} from '../support/world';
 import {rowsOf, shiftOn, storedValues} from './support';
 
@@ -92,6 +94,73 @@ test('a very full day is stored in values that Android can read back', async () 
   );
   expect(Math.max(...sizes)).toBeLessThan(200_000);
   expect(rowsOf(phone, 'shifts')).toHaveLength(1200);
+});
+
+test('a launch opens on today’s stored records, and the rest follow before any news of them', async () => {
+  const {manager, employee} = await world.createTeam();
+  const [cancelled] = await addShifts(employee, '2027-06-15T00:00:00Z', 5300);
+  const [today] = await addShifts(employee, world.now(), 1);
+  const [own] = await addShifts(
+    {...employee, id: manager.id},
+    '2027-06-16T00:00:00Z',
+    1,
+  );
+  const phone = await world.startPhone({as: manager}, async ({device}) => {
+    const runtime = createRuntime({device, apiUrl: world.url});
+    await runtime.ready;
+    return {...runtime, close: () => runtime.close()};
+  });
+  const holds = () => selectHoldsRange(phone.store.getState(), NEXT_WEEK);
+  const ids = () => rowsOf(phone, 'shifts').map(({id}) => id);
+  await phone.services.sync.now();
+  await phone.close();
+  await manager.api.delete(`/shifts/${cancelled.id}`);
+
+  await phone.restart();
+  expect(ids()).toEqual(expect.arrayContaining([today.id, own.id]));
+  expect(ids().length).toBeLessThanOrEqual(200);
+  expect(holds()).toBe(false);
+
+  await phone.services.sync.now();
+  expect(ids()).toHaveLength(5301);
+  expect(ids()).not.toContain(cancelled.id);
+  expect(holds()).toBe(true);
+
+  // Closed and opened twice before the rest has been read, with no signal.
+  await phone.goOffline();
+  await phone.restart();
+  await phone.restart();
+  await phone.services.cache.restored();
+  expect(ids()).toHaveLength(5301);
+
+  await phone.device.storage.setItem('records/shifts/30', '[{"id');
+  await phone.restart();
+  await phone.services.cache.restored();
+  expect(selectHasSynced(phone.store.getState())).toBe(false);
+  await phone.goOnline();
+  await phone.services.sync.now();
+  expect(ids()).toHaveLength(5301);
+});
+
+test('a shift that is given to someone else is held once, and nobody else’s rows change', async () => {
+  const {manager, employee, site} = await world.createTeam();
+  const other = await world.addPerson(manager, {siteIds: [site.id]});
+  const [shift] = await addShifts(employee, '2027-06-15T00:00:00Z', 1);
+  await addShifts({...employee, id: manager.id}, '2027-06-16T00:00:00Z', 1);
+  const phone = await world.startRuntime({as: manager});
+  const planOf = ({id}) => selectPlanOf(phone.store.getState(), id);
+  const untouched = planOf(manager);
+  await phone.services.cache.flush();
+
+  await manager.api.patch(`/shifts/${shift.id}`, {userId: other.id});
+  await phone.services.sync.now();
+  phone.store.dispatch(recordsReceived({shifts: [shift]}));
+  expect(planOf(manager)).toBe(untouched);
+
+  await phone.goOffline();
+  await phone.restart();
+  expect(planOf(employee)).toEqual([]);
+  expect(planOf(other)).toMatchObject([{id: shift.id}]);
 });
 
 test('a late answer brings back nothing of someone who has left a supervisor’s site', async () => {

@@ -1,5 +1,7 @@
+import {allRows} from '@redux/rowsByPerson';
+
 export const rowsOf = (phone, kind) =>
-  Object.values(phone.store.getState().records[kind]);
+  allRows(phone.store.getState().records[kind]);
 
 export const shiftOn = date => ({
   clockIn: `${date}T14:00:00Z`,

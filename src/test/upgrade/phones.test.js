@@ -1,6 +1,7 @@
 import {totalsOf} from '@punchwell/rules/totals';
 import {selectLeaveList, selectLeaveRequests} from '@redux/leaveSelectors';
 import {selectLockedUntil} from '@redux/punchSelectors';
+import {selectSyncedEntry} from '@redux/timesheetSelectors';
 import {selectLikelyStart} from '@redux/trySelectors';
 import {createEmployers} from '@services/employers';
 import SAVED from '../../../server/test/upgrade/1.0/names.json';
@@ -103,11 +104,11 @@ test('a manager’s punch that was cut off arrives, and their phone has the team
   const phone = await upgradePhone('noor', at(9, '16:00'));
   expect(phone.state()).toBe('open');
   await deliver(phone);
-  const {entries} = phone.store.getState().records;
-  expect(entries[SAVED.entries.onBreak].breaks).toMatchObject([
+  const held = id => phone.select(selectSyncedEntry, id);
+  expect(held(SAVED.entries.onBreak).breaks).toMatchObject([
     {start: at(9, '08:45'), end: at(9, '09:15')},
   ]);
-  expect(entries[SAVED.entries.running].clockIn).toBe(at(9, '05:00'));
+  expect(held(SAVED.entries.running).clockIn).toBe(at(9, '05:00'));
 });
 
 test('a face lock still counts down, and the first try is remembered', async () => {

@@ -2,31 +2,21 @@ import {addDays} from '@punchwell/rules/calendar';
 import {plannedOvertime} from '@punchwell/rules/plannedOvertime';
 import {obstacleTo} from '@punchwell/rules/planning';
 import {useMemo} from 'react';
-import {shallowEqual, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import useNow from '@hooks/useNow';
-import {useIsInView} from '@hooks/usePane';
 import {selectPlanTeam} from '@redux/planSelectors';
 import {selectPlanOf} from '@redux/scheduleSelectors';
 import {selectEntriesOf} from '@redux/timesheetSelectors';
 
 // Enough for a fortnight's limit, and to show which break a person usually takes.
 const DAYS_BEFORE = 21;
-const NONE = [];
 
 /** The minutes of overtime that a person's shifts to come in a week would earn, at any site. */
 export default function useOvertime(person, week) {
   const now = useNow();
   const team = useSelector(selectPlanTeam);
-  const plan = useSelector(
-    state => selectPlanOf(state, person.id),
-    shallowEqual,
-  );
-  // Out of view, other people's punches cost nothing here.
-  const isInView = useIsInView();
-  const worked = useSelector(
-    state => (isInView ? selectEntriesOf(state, person.id) : NONE),
-    shallowEqual,
-  );
+  const plan = useSelector(state => selectPlanOf(state, person.id));
+  const worked = useSelector(state => selectEntriesOf(state, person.id));
 
   return useMemo(() => {
     const [from, to] = [addDays(week.from, -DAYS_BEFORE), addDays(week.to, 2)];

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import useFormats from '@hooks/useFormats';
 import useRecordRange from '@hooks/useRecordRange';
+import useSelectorInView from '@hooks/useSelectorInView';
 import useToday from '@hooks/useToday';
 import {selectPlanList, selectPlanOf} from '@redux/scheduleSelectors';
 import {selectMe, selectOrg, selectUsers} from '@redux/selectors';
@@ -38,7 +39,7 @@ export function useWeekOfShifts(date, {userId, siteId}) {
   const from = startOfWeek(date, org.weekStartDay);
   const week = useMemo(() => weekAround(org, from), [org, from]);
   const range = useRecordRange({...week, userId});
-  const all = useSelector(state =>
+  const all = useSelectorInView(state =>
     userId ? selectPlanOf(state, userId) : selectPlanList(state),
   );
   const shifts = useMemo(

@@ -1,4 +1,4 @@
-import {groupByPerson, totalsByPerson, totalsOf} from '@punchwell/rules/totals';
+import {groupByPerson} from '@punchwell/rules/totals';
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,10 +18,8 @@ import useCan from '@hooks/useCan';
 import useRecordRange from '@hooks/useRecordRange';
 import useSelectorInView from '@hooks/useSelectorInView';
 import useWide from '@hooks/useWide';
-import {isOnTheClock} from '@punchwell/rules/standing';
-import {selectLeaveList} from '@redux/leaveSelectors';
-import {selectEntryList} from '@redux/selectors';
 import {usesClock} from '@redux/teamSelectors';
+import {selectTeamWeek} from '@redux/teamWeekSelectors';
 import {
   datedWithin,
   lastDateAsked,
@@ -32,26 +30,6 @@ import TeamShares from '@screens/timesheets/shares/TeamShares';
 import TotalsCard from '@screens/timesheets/TotalsCard';
 import PersonTotals from './PersonTotals';
 import useHoursTable from './useHoursTable';
-
-function useTeamWeek({from, to}, userId) {
-  const allEntries = useSelectorInView(selectEntryList);
-  const allLeave = useSelector(selectLeaveList);
-  const requests = useSelector(selectRequestList);
-  return useMemo(() => {
-    const inWeek = datedWithin({from, to});
-    const isShown = row => inWeek(row) && (!userId || row.userId === userId);
-    const entries = allEntries.filter(isShown);
-    const leave = allLeave.filter(isShown);
-    return {
-      entries,
-      leave,
-      totals: totalsOf(entries, leave),
-      byPerson: totalsByPerson(entries, leave),
-      clockedIn: groupByPerson(entries.filter(isOnTheClock)),
-      lastAsked: lastDateAsked(requests),
-    };
-  }, [allEntries, allLeave, requests, from, to, userId]);
-}
 
 export default function TeamHours({
   frame,
@@ -66,9 +44,12 @@ export default function TeamHours({
   const {navigate} = useNavigation();
   const managesPeople = useCan('managePeople');
   const range = useRecordRange({...week, userId: userId ?? undefined});
-  const team = useTeamWeek(week, userId);
-  const {entries, totals, byPerson, clockedIn, lastAsked} = team;
   const {from, to} = week;
+  const team = useSelectorInView(state =>
+    selectTeamWeek(state, from, to, userId),
+  );
+  const {entries, totals, byPerson, clockedIn} = team;
+  const lastAsked = lastDateAsked(useSelector(selectRequestList));
   const toReview = useMemo(() => {
     const inWeek = datedWithin({from, to});
     return groupByPerson(

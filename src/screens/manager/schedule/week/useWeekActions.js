@@ -6,6 +6,7 @@ import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import Row from '@components/layout/Row';
 import makeStyles from '@hooks/makeStyles';
+import useSelectorInView from '@hooks/useSelectorInView';
 import useToday from '@hooks/useToday';
 import {selectPlanTeam} from '@redux/planSelectors';
 import {selectPlanList} from '@redux/scheduleSelectors';
@@ -18,7 +19,7 @@ import SkippedSheet from './SkippedSheet';
 /** Gives the function that counts the shifts in a date's week, of the site or the person on show. */
 function useWeekCount(scope) {
   const org = useSelector(selectOrg);
-  const all = useSelector(selectPlanList);
+  const all = useSelectorInView(selectPlanList);
   const isInScope = shift =>
     ['userId', 'siteId'].every(name =>
       [undefined, shift[name]].includes(scope[name]),
