@@ -48,6 +48,11 @@ export default {
     en: 'That list has more than {{limit, number}} rows. Split it into smaller ones.',
     es: 'Esa lista tiene más de {{limit, number}} filas. Divídela en varias.',
   },
+  import_far_cell: {
+    status: 413,
+    en: 'That workbook has something as far out as cell {{cell}}. Copy just the people to a new workbook.',
+    es: 'Ese libro tiene algo tan lejos como en la celda {{cell}}. Copia solo las personas a un libro nuevo.',
+  },
   import_too_much: {
     status: 413,
     en: 'That file holds too much once it is opened. Copy just the people to a new sheet, and save it as CSV.',

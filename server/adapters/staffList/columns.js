@@ -72,6 +72,7 @@ function meaningOf(cell) {
   const words = plainWords(
     cell
       .replace(/#|n\.?[º°]/gi, ' no ')
+      .replace(/['’]s\b/i, '')
       .replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' '),
   );
   const heading = words.filter(word => !SMALL_WORDS.has(word)).join(' ');

@@ -11,14 +11,12 @@ import {
   readPayrollId,
 } from './cells.js';
 import {columnsOf, findHeadings, guessColumns} from './columns.js';
+import {seemsMisread} from './misread.js';
 import {TOP_ROWS, sheetsOfFile, sheetsOfText} from './sheets.js';
 
 const TOTAL = /^((grand|sub|gran) ?)?total(s|es)?( |$)| totals?$/;
 const NOTE =
   /^(generated|exported|printed|created|report|page|pagina|end of|source|notes?|confidential|generado|exportado|impreso|informe|fuente|notas?|fin del?) .*\d|^\d+ (rows|records|employees|people|filas|registros|empleados|personas)\b/;
-
-// A Mac's or MS-DOS's accents, read as Windows': "JosŽ", "Pe–a", "Pe¤a". No detector tells them apart safely.
-const MISREAD = /[a-z]([ŽŸ‡‚‰¡¢£¤¥]|‘(?![a-z])|[–—][a-z])|[A-Z][„ƒ¥]/;
 
 const mapValues = (object, change) =>
   Object.fromEntries(
@@ -122,8 +120,8 @@ export async function readStaffList({
   const read = rows.map(row =>
     readRow(row, columns, {today, headings: top?.cells}),
   );
-  const texts = [...(top?.cells ?? []), ...read.map(({name}) => name)];
-  if (sheet.mayBeMisread && texts.some(each => MISREAD.test(each)))
+  const names = read.map(({name}) => name);
+  if (sheet.mayBeMisread && seemsMisread(top?.cells ?? [], names))
     throw new Refusal('import_encoding');
   return {
     sheets: sheets.map(({name}) => name).filter(Boolean),

@@ -2,16 +2,14 @@ import {Buffer} from 'node:buffer';
 import {LIMITS} from '@punchwell/rules/limits';
 import {Refusal} from '@punchwell/rules/refusal';
 import {parse} from 'csv-parse/sync';
-import {unzipSync} from 'fflate';
 import iconv from 'iconv-lite';
 import {chardet} from 'jschardet';
-import readWorkbook from 'read-excel-file/universal';
 import {findHeadings} from './columns.js';
+import {readWorkbook} from './workbook.js';
 
 // A sheet is `{name, rows}`, and a row is `{number, cells}`, with texts as cells. Rows
 // with no letter or digit are left out.
 
-const MOST_UNPACKED_BYTES = 50 * 1024 * 1024;
 // What spreadsheets save in English and Spanish. Among more, "Peña" is often read as "Peńa".
 const DETECTION = {
   includeEncodings: [
@@ -93,17 +91,6 @@ export function sheetsOfText(saved) {
   return [{name: null, rows}];
 }
 
-/** Nothing is unpacked here, and later nothing beyond the sizes that the archive states. */
-function checkArchive(bytes) {
-  const parts = [];
-  unzipSync(bytes, {filter: part => void parts.push(part)});
-  const has = pattern => parts.some(({name}) => pattern.test(name));
-  if (has(/\.iwa$|Index\.zip$/)) throw new Refusal('import_numbers');
-  if (!has(/^xl\/workbook.*\.xml$/)) throw new Refusal('import_not_table');
-  const size = parts.reduce((sum, part) => sum + part.originalSize, 0);
-  if (size > MOST_UNPACKED_BYTES) throw new Refusal('import_too_much');
-}
-
 const cellText = value =>
   value instanceof Date
     ? (value.toJSON()?.slice(0, 10) ?? '')
@@ -111,7 +98,6 @@ const cellText = value =>
 
 async function sheetsOfWorkbook(bytes) {
   try {
-    checkArchive(bytes);
     return (await readWorkbook(bytes)).map(({sheet, data}) => ({
       name: sheet,
       rows: data

@@ -209,6 +209,9 @@ test('of a workbook, the sheet with people is read, or the one that is asked for
       [null],
       ['Nombre', 'Apellidos', 'Nº de empleado'],
       ['Ana', 'Ruiz', 417],
+      ['Eli', 'Ruiz', {value: 418, format: '000000'}],
+      ['Ida', 'Ruiz', {value: 419, format: '"E-"0000'}],
+      ['Leo', 'Ruiz', {value: 4200, format: '#,##0.00'}],
     ],
     Bar: [['Name'], ['Bo Chen']],
   });
@@ -218,8 +221,8 @@ test('of a workbook, the sheet with people is read, or the one that is asked for
     ['Kitchen', ['Notes', 'Kitchen', 'Bar']],
   );
   assert.deepEqual(
-    [first.people[0].payrollId, first.people[0].rows],
-    ['417', [4]],
+    [first.people.map(({payrollId}) => payrollId), first.people[0].rows],
+    [['417', '000418', 'E-0419', '4200'], [4]],
   );
   assert.deepEqual(outcomes(await ok(send(manager, file, {sheet: 'Bar'}))), [
     ['Bo Chen', 'new'],
@@ -251,7 +254,7 @@ test('a file that can’t be used is refused by its cause', async () => {
     [withSheet(' '.repeat(51 * 2 ** 20)), 'import_too_much'],
     [
       withSheet(`<worksheet><sheetData>${farCell}</sheetData></worksheet>`),
-      'import_too_much',
+      'import_far_cell',
     ],
   ];
   for (const [file, code] of cases) await refused(send(manager, file), code);

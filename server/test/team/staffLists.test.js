@@ -77,17 +77,25 @@ test('a list gives the same people however it was saved', async () => {
 });
 
 test('accents that a Mac or MS-DOS saved are refused, and never stored garbled', async () => {
+  const listOf = (name, encoding) =>
+    read(
+      iconv.encode(`Employee’s name,Notes\n${name},cook—weekends`, encoding),
+    );
+  const code = 'import_encoding';
   for (const encoding of ['macintosh', 'cp850']) {
     for (const text of [CLEAN, 'Nombre;Correo electrónico\nBo Chen;']) {
-      await assert.rejects(read(iconv.encode(text, encoding)), {
-        code: 'import_encoding',
-      });
+      await assert.rejects(read(iconv.encode(text, encoding)), {code});
     }
   }
-  const windows = 'Name,Notes\nŽana O’Neil–Peña,cook—weekends';
-  assert.deepEqual(await read(iconv.encode(windows, 'windows-1252')), [
-    'Žana O’Neil–Peña||',
-  ]);
+  const accented =
+    'María Raúl Solís Martí López Léa Hernán Jörg Álvaro Úrsula Óscar Éric MARÍA RAÚL PEÑA JOSÉ';
+  for (const name of accented.split(' ').map(first => `${first} Chen`)) {
+    await assert.rejects(listOf(name, 'macintosh'), {code}, name);
+    assert.deepEqual(await listOf(name, 'windows-1252'), [`${name}||`]);
+  }
+  for (const name of ['Žana O’Neil–Day', 'Mª Lebœuf', 'Ra’ed Miloš Peña']) {
+    assert.deepEqual(await listOf(name, 'windows-1252'), [`${name}||`]);
+  }
 });
 
 test('other products’ exports are read past their traps', async () => {
