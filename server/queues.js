@@ -42,12 +42,16 @@ export const BULK_MAILS_AT_ONCE = 2;
  */
 export function createQueues({DATABASE_CONNECTIONS}) {
   const perAccount = {most: MOST_PER_ACCOUNT, refusal: 'too_many_at_once'};
+  const inTurn = {waitMs: 20_000, refusal: 'server_busy'};
   const ownReports = queueByKey(perAccount);
   const allReports = sharedQueue(DATABASE_CONNECTIONS > 4 ? 2 : 1);
 
   return {
-    /** By organisation: its writes, which its lock lets through one at a time anyway. */
-    writes: queueByKey({waitMs: 20_000, refusal: 'server_busy'}),
+    /** By organisation: its writes, other than punches. */
+    writes: queueByKey(inTurn),
+
+    /** By organisation: its punches, and one short write, which its row's lock lets through one at a time anyway. */
+    revisions: queueByKey(inTurn),
 
     /** By account: photos for the matcher, whose own queue then has one at most from each. */
     photos: queueByKey({...perAccount, refusal: 'face_busy'}),

@@ -1,13 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import {RECORDS, isDraft, ownerOf} from '@punchwell/rules/records';
 import {Refusal} from '@punchwell/rules/refusal';
+import {inSlices} from './slices.js';
 import {and} from './store/where.js';
 
 /**
  * The `w` of one write. It keeps every change inside the organisation, stamps it with the write's
  * revision, and notes it in `changes` to be announced.
  */
-export function createWriter(tx, {org, now}, {changes, callbacks}) {
+export function createWriter(
+  tx,
+  {org, now, holdPunches},
+  {changes, callbacks},
+) {
   const {id: orgId, lastRevision: revision} = org;
   const locks = new Map();
 
@@ -70,6 +75,9 @@ export function createWriter(tx, {org, now}, {changes, callbacks}) {
     removeFromPhones,
     org: async () => org,
 
+    /** From here on, punches wait for a long write too. Answers with the people whose entries they have changed. */
+    holdPunches,
+
     /** Locks a person's row until the write ends. Answers with it as it was when first locked. */
     lockUser(id) {
       if (!locks.has(id)) locks.set(id, tx.lock('users', {id, orgId}));
@@ -91,12 +99,16 @@ export function createWriter(tx, {org, now}, {changes, callbacks}) {
       return row;
     },
 
-    /** Inserts any number of rows in one statement. It answers with them as given and stamped, reading none back. */
+    /** Inserts any number of rows. It answers with them as given and stamped, reading none back. */
     async insertMany(kind, rows) {
-      const stamped = rows.map(fields => newRow(kind, fields));
-      await tx.append(kind, stamped);
-      noteMany(kind, stamped);
-      return stamped;
+      const saved = [];
+      for await (const some of inSlices(rows)) {
+        const stamped = some.map(fields => newRow(kind, fields));
+        await tx.append(kind, stamped);
+        noteMany(kind, stamped);
+        saved.push(...stamped);
+      }
+      return saved;
     },
 
     /** Gives each row its own values in one statement. Each has its `id` and its owner. */

@@ -66,10 +66,18 @@ export function queriesOn(tx) {
 
     databaseId: async () => 1,
 
-    async nextRevision({orgId, stamp, at}) {
-      const [org] = await tx.increment('orgs', {id: orgId}, 'lastRevision');
-      if (!org) return null;
-      const revision = org.lastRevision;
+    // Transactions here take turns anyway.
+    async takeTurn() {},
+
+    async nextRevision({orgId, stamp, at, atLeast}) {
+      const was = await tx.get('orgs', {id: orgId});
+      if (!was) return null;
+      const revision = Math.max(was.lastRevision + 1, atLeast);
+      const [org] = await tx.update(
+        'orgs',
+        {id: orgId},
+        {lastRevision: revision},
+      );
       await tx.insert('revisions', {orgId, revision, stamp, at});
       return org;
     },

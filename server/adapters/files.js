@@ -1,4 +1,4 @@
-import {mkdir, readFile, readdir, rm, stat} from 'node:fs/promises';
+import {mkdir, readFile, readdir, rm, stat, writeFile} from 'node:fs/promises';
 import {dirname, join, posix, sep} from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 
@@ -17,11 +17,15 @@ export function createFiles(root) {
   }
 
   return {
-    /** The file is on disk, whole, when this resolves. Nobody ever reads a part of it. */
-    async write(name, bytes) {
+    /**
+     * The file is on disk, whole, when this resolves. Nobody ever reads a part of it. It is quicker
+     * if it `isNew`: nobody knows its name yet, and a part that a crash leaves is swept away later.
+     */
+    async write(name, bytes, {isNew} = {}) {
       const path = pathOf(name);
       await mkdir(dirname(path), {recursive: true, mode: 0o700});
-      await writeFileAtomic(path, bytes, {mode: 0o600});
+      if (isNew) await writeFile(path, bytes, {mode: 0o600, flush: true});
+      else await writeFileAtomic(path, bytes, {mode: 0o600});
     },
 
     read: async name => readFile(pathOf(name)).catch(nullIfMissing),

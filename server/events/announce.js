@@ -3,8 +3,8 @@ import {hiddenFields} from '../access/hiddenFields.js';
 import {SHAPES, inShape} from '../http/shapes.js';
 import {audienceFor} from './audience.js';
 
-// Beyond this, one sync costs a phone less than an event for each.
-const MOST_ENTRY_EVENTS = 25;
+/** Beyond this, one sync costs a phone less than an event for each. */
+export const MOST_ENTRY_EVENTS = 25;
 
 // Beyond this, working out who may see each costs more than having every phone ask.
 const MOST_OWNERS = 1000;

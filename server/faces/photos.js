@@ -7,7 +7,7 @@ export const PHOTO_FOLDER = 'faces';
 export async function savePhoto({files, cipher}, jpeg) {
   const id = randomUUID();
   const name = `${PHOTO_FOLDER}/${id.slice(0, 2)}/${id}`;
-  await files.write(name, cipher.encrypt(jpeg));
+  await files.write(name, cipher.encrypt(jpeg), {isNew: true});
   return name;
 }
 

@@ -19,18 +19,24 @@ export const toldOf = (org, {id, start, end, siteId, jobId, note}) => ({
   note,
 });
 
-const leaveNotices = (w, notices) =>
-  w.insertMany(
+function leaveNotices(w, notices) {
+  const dueAt = addMs(w.now, QUIET_MS);
+  return w.insertMany(
     'notices',
-    notices.map(notice => ({
-      id: randomUUID(),
-      before: null,
-      isPublish: false,
-      at: w.now,
-      dueAt: addMs(w.now, QUIET_MS),
-      ...notice,
-    })),
+    notices.map(
+      ({userId, kind, recordId, before = null, isPublish = false}) => ({
+        id: randomUUID(),
+        userId,
+        kind,
+        recordId,
+        before,
+        isPublish,
+        at: w.now,
+        dueAt,
+      }),
+    ),
   );
+}
 
 /** Takes `{before, after}` of published shifts. One that changes hands is news to both people. */
 export async function noteShiftChanges(

@@ -12,11 +12,13 @@ import {listPublishedShifts} from './publishedShifts.js';
 
 const MAX_SHIFT_DAYS = Math.ceil(LIMITS.shiftHours.max / 24);
 
+const withValue = (shift, attendance) => Object.assign({}, shift, {attendance});
+
 /** These shifts, each with the attendance that the records give it at `now`. */
 export async function withAttendance(db, {org, now}, shifts) {
   const ended = shifts.filter(({draft, end}) => !draft && end <= now);
   if (ended.length === 0) {
-    return shifts.map(shift => ({...shift, attendance: null}));
+    return shifts.map(shift => withValue(shift, null));
   }
   const userId = [...new Set(ended.map(shift => shift.userId))];
   const dates = ended.map(({start}) => workDateOf(org, start)).sort();
@@ -50,16 +52,18 @@ export async function withAttendance(db, {org, now}, shifts) {
 
   const personOf = new Map(people.map(person => [person.id, person]));
   const [entriesOf, leaveOf] = [entries, leave].map(groupByPerson);
-  return shifts.map(shift => ({
-    ...shift,
-    attendance: attendanceOf(shift, {
-      org,
-      now,
-      person: personOf.get(shift.userId),
-      entries: entriesOf.get(shift.userId) ?? [],
-      leave: leaveOf.get(shift.userId) ?? [],
-    }),
-  }));
+  return shifts.map(shift =>
+    withValue(
+      shift,
+      attendanceOf(shift, {
+        org,
+        now,
+        person: personOf.get(shift.userId),
+        entries: entriesOf.get(shift.userId) ?? [],
+        leave: leaveOf.get(shift.userId) ?? [],
+      }),
+    ),
+  );
 }
 
 const isSameSlot = (a, b) =>
@@ -74,7 +78,7 @@ export async function changesWithAttendance(w, changes) {
     w.tx,
     {org: await w.org(), now: w.now},
     kept.map(({before, after}) =>
-      isSameSlot(before, after) ? after : {...after, ...UNMARKED},
+      isSameSlot(before, after) ? after : Object.assign({}, after, UNMARKED),
     ),
   );
   return [

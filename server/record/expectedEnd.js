@@ -7,6 +7,7 @@ import {
 } from '@punchwell/rules/overrun';
 import {shiftStart} from '@punchwell/rules/switches';
 import {groupByPerson} from '@punchwell/rules/totals';
+import {MOST_ENTRY_EVENTS} from '../events/announce.js';
 import {listPublishedShifts} from './publishedShifts.js';
 
 // An entry carries its `scheduledEnd` and `overrunsAt`, so that whoever holds it can tell that it
@@ -16,11 +17,11 @@ import {listPublishedShifts} from './publishedShifts.js';
 const LOOK_AHEAD_MS = 7 * DAY_MS;
 
 const shiftsAround = (tx, userId, first, last = first) =>
-  listPublishedShifts(tx, {
-    userId,
-    start: {lt: addMs(last, LOOK_AHEAD_MS)},
-    end: {gt: first},
-  });
+  listPublishedShifts(
+    tx,
+    {userId, start: {lt: addMs(last, LOOK_AHEAD_MS)}, end: {gt: first}},
+    {columns: ['userId', 'start', 'end']},
+  );
 
 async function lookUp({tx}, entry) {
   const {userId} = entry;
@@ -40,16 +41,17 @@ async function lookUp({tx}, entry) {
 export const expectedEndAfter = async (w, before, entry) =>
   movesExpectedEnd(before, entry) ? lookUp(w, entry) : {};
 
-/** Moves the expected end of these people's running entries, after a change to their schedule. */
-export async function followSchedule(w, userIds) {
-  if (userIds.length === 0) return;
+/** The new expected ends of these people's running entries, after a change to their schedule. */
+export async function movedEnds(w, userIds) {
+  if (userIds.length === 0) return [];
   const running = await w.tx.list('entries', {userId: userIds, clockOut: null});
-  if (running.length === 0) return;
+  if (running.length === 0) return [];
   const starts = running.map(shiftStart).sort();
   const atWork = running.map(({userId}) => userId);
   const shifts = groupByPerson(
     await shiftsAround(w.tx, atWork, starts[0], starts.at(-1)),
   );
+  const ends = [];
   for (const entry of running) {
     const {scheduledEnd} = expectedEnd(
       entry,
@@ -57,7 +59,15 @@ export async function followSchedule(w, userIds) {
       [],
     );
     if (scheduledEnd !== entry.scheduledEnd) {
-      await w.update('entries', entry.id, await lookUp(w, entry));
+      const {id, userId} = entry;
+      ends.push({id, userId, ...(await lookUp(w, entry))});
     }
   }
+  return ends;
+}
+
+/** Saves `movedEnds`: one by one if they are few enough for an event each. */
+export async function saveEnds(w, ends) {
+  if (ends.length > MOST_ENTRY_EVENTS) await w.updateEach('entries', ends);
+  else for (const {id, ...end} of ends) await w.update('entries', id, end);
 }

@@ -107,20 +107,20 @@ const needsSites = ({kind, source}) =>
 async function load(w, arrival) {
   const {person, punch, arrivedAt: now} = arrival;
   const entry = await findEntry(w, person, punch);
-  const nearby =
+  const sitesOfAll = entries =>
+    needsSites(punch)
+      ? sitesOf(w, person, ...[punch, ...entries].map(({siteId}) => siteId))
+      : [];
+  const [nearby, firstSites, jobs] = await Promise.all([
     entry && needsOnly(entry, punch)
-      ? await readAlone(w, entry)
-      : await readNearby(w, arrival, entry);
+      ? readAlone(w, entry)
+      : readNearby(w, arrival, entry),
+    sitesOfAll(entry ? [entry] : []),
+    punch.jobId && readJobsAt(w, person.id, punch.at),
+  ]);
   const parts = entry ? partsFrom(entry, nearby.entries) : [];
-  const siteIds = [punch, ...parts].map(({siteId}) => siteId);
-  return {
-    ...nearby,
-    org: await w.org(),
-    person,
-    now,
-    ...(punch.jobId && (await readJobsAt(w, person.id, punch.at))),
-    sites: needsSites(punch) ? await sitesOf(w, person, ...siteIds) : [],
-  };
+  const sites = parts.length > 1 ? await sitesOfAll(parts) : firstSites;
+  return {org: await w.org(), person, now, sites, ...nearby, ...jobs};
 }
 
 const logPunch = (w, {person, punch, sentBy, arrivedAt}, entry, effect) =>

@@ -115,8 +115,11 @@ export async function saveEntry(w, stored, changes, options) {
   if (!stored && changes.jobId === undefined) {
     entry.jobId = await jobOfNewEntry(w, entry, options.user);
   }
-  const {figures, knockOn} = await hoursOfSave(w, stored, entry, options.user);
-  Object.assign(entry, figures, await expectedEndAfter(w, before, entry));
+  const [{figures, knockOn}, expectedEnd] = await Promise.all([
+    hoursOfSave(w, stored, entry, options.user),
+    expectedEndAfter(w, before, entry),
+  ]);
+  Object.assign(entry, figures, expectedEnd);
 
   const {raise, lower} = combine(
     options,
@@ -149,13 +152,15 @@ export async function saveEntry(w, stored, changes, options) {
     ? await w.update('entries', id, columns)
     : await w.insert('entries', entry);
   const audit = auditRows(w, before, saved, {actorId, cause, reason});
-  await w.tx.append('auditLog', audit);
+  const leavesClock =
+    isOnTheClock(stored) && !isOnTheClock(saved) && !options.staysOnClock;
+  await Promise.all([
+    w.tx.append('auditLog', audit),
+    attendanceAfterEntry(w, stored, saved),
+    leavesClock && dropPosition(w, saved.userId),
+  ]);
   if (stored) await redateRequests(w, [{before, after: saved}, ...knockOn]);
   await followProvisional(w, before, saved, {actorId, cause, reason});
-  await attendanceAfterEntry(w, stored, saved);
-  if (isOnTheClock(stored) && !isOnTheClock(saved) && !options.staysOnClock) {
-    await dropPosition(w, saved.userId);
-  }
   const next = await effectOnNextPart(w, before, saved, {cause, cut});
   if (next) {
     const {raise, lower} = next;

@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {noteShiftChanges} from '../mail/notices.js';
-import {changesWithAttendance} from './attendance.js';
-import {followSchedule} from './expectedEnd.js';
+import {inSlices} from '../slices.js';
+import {changesWithAttendance, updateAttendance} from './attendance.js';
+import {movedEnds, saveEnds} from './expectedEnd.js';
 
 const published = shift => (shift && !shift.draft ? shift : null);
 
@@ -13,6 +14,23 @@ const seenByPeople = changes =>
       after: published(after),
     }))
     .filter(({before, after}) => before || after);
+
+/** Gives running entries the ends of these shifts. It also takes in the punches that have passed a long write. */
+async function fitToEntries(w, shifts) {
+  const people = new Set(shifts.map(({userId}) => userId));
+  const ends = await movedEnds(w, [...people]);
+  const punched = new Set((await w.holdPunches()).filter(id => people.has(id)));
+  const hasPunched = ({userId}) => punched.has(userId);
+  if (punched.size > 0) {
+    await updateAttendance(w, {
+      id: shifts.filter(hasPunched).map(({id}) => id),
+    });
+  }
+  await saveEnds(w, [
+    ...ends.filter(end => !hasPunched(end)),
+    ...(await movedEnds(w, [...punched])),
+  ]);
+}
 
 /** A whole shift, from the fields of a new one. */
 export const newShift = fields => ({
@@ -52,7 +70,8 @@ export async function saveShifts(w, given, about = {}) {
 
   const seen = seenByPeople(changes);
   const shifts = [...befores(seen), ...afters(seen)].filter(Boolean);
-  await followSchedule(w, [...new Set(shifts.map(({userId}) => userId))]);
-  await noteShiftChanges(w, seen, about);
+  for await (const some of inSlices(seen))
+    await noteShiftChanges(w, some, about);
+  await fitToEntries(w, shifts);
   return saved;
 }

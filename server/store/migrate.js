@@ -1,4 +1,6 @@
 import {readdir} from 'node:fs/promises';
+import knex from 'knex';
+import {connectionOptions} from './connection.js';
 
 const FOLDER = new URL('migrations/', import.meta.url);
 
@@ -16,11 +18,23 @@ const migrationSource = {
   }),
 };
 
-/** Runs the pending migrations, all or none. */
-export const migrate = db =>
+const runPending = db =>
   db.transaction(async trx => {
     await trx.raw('set local lock_timeout = 0');
     // Knex's own lock fails a second server that starts meanwhile. This one makes it wait.
     await trx.raw("select pg_advisory_xact_lock(hashtext('migrations'))");
     await trx.migrate.latest({migrationSource, tableName: 'migrations'});
   });
+
+/** Runs the pending migrations, all or none. */
+export async function migrate(url, log) {
+  const report = message => log.warn(String(message).split('\n')[0]);
+  const db = knex({
+    client: 'pg',
+    connection: connectionOptions(url),
+    pool: {min: 0},
+    compileSqlOnError: false,
+    log: {warn: report, error: report, deprecate: report},
+  });
+  await runPending(db).finally(() => db.destroy());
+}

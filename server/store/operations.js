@@ -1,117 +1,175 @@
 import {JOINED_FIELDS, queriesOn} from './queries.js';
 import {orderOf} from './where.js';
-import {whereSql} from './whereSql.js';
+import {quoted, whereSql} from './whereSql.js';
 
 const isJson = value =>
   typeof value === 'object' && value !== null && !ArrayBuffer.isView(value);
 
 // The driver would write a list as a PostgreSQL array; ours are all jsonb.
-const encode = row =>
-  Object.fromEntries(
-    Object.entries(row)
-      .filter(([, value]) => value !== undefined)
-      .map(([column, value]) => [
-        column,
-        isJson(value) ? JSON.stringify(value) : value,
-      ]),
-  );
+const encode = value => (isJson(value) ? JSON.stringify(value) : value);
 
+/** The columns to which any of these rows gives a value. */
 function columnsOf(rows) {
   const columns = new Set();
-  for (const row of rows) for (const column in row) columns.add(column);
+  for (const row of rows) {
+    for (const column in row) {
+      if (row[column] !== undefined) columns.add(column);
+    }
+  }
   return [...columns];
 }
 
-const GIVEN_ROWS =
-  'json_populate_recordset(cast(null as :table:), :rows) as given';
+/** What to read of a row: these fields, or else all of them. */
+function fieldsOf(table, names) {
+  const joined = JOINED_FIELDS[table] ?? {};
+  const sqlOf = name =>
+    joined[name] ? `${joined[name]} as ${quoted(name)}` : quoted(name);
+  return names ? names.map(sqlOf) : ['*', ...Object.keys(joined).map(sqlOf)];
+}
 
-/** The store's operations, on the pool or on one transaction. */
-export function operationsOn(db) {
-  const matching = (table, where) => db(table).whereRaw(...whereSql(where));
+const matching = (table, where, bind) =>
+  `${quoted(table)} where ${whereSql(where, bind)}`;
 
-  /** What to read of a row: these fields, or else all of them. */
-  function fieldsOf(table, names) {
-    const joined = JOINED_FIELDS[table] ?? {};
-    return (names ?? ['*', ...Object.keys(joined)]).map(name =>
-      joined[name] ? db.raw(`${joined[name]} as "${name}"`) : name,
-    );
+function selecting(table, where, {columns, orderBy, after, limit}, bind) {
+  const order = orderOf(orderBy).map(
+    each => `${quoted(each.column)} ${each.order}`,
+  );
+  return [
+    `select ${fieldsOf(table, columns)} from ${matching(table, where, bind)}`,
+    after && `and (${orderBy.map(quoted)}) > (${after.map(bind)})`,
+    order.length > 0 && `order by ${order}`,
+    limit !== undefined && `limit ${bind(limit)}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function inserting(table, rows, bind) {
+  const columns = columnsOf(rows);
+  const valueOf = value =>
+    value === undefined ? 'default' : bind(encode(value));
+  const tuples = rows.map(
+    row => `(${columns.map(name => valueOf(row[name]))})`,
+  );
+  return `insert into ${quoted(table)} (${columns.map(quoted)}) values ${tuples}`;
+}
+
+const givenRows = (table, rows, bind) =>
+  `json_populate_recordset(cast(null as ${quoted(table)}), ${bind(JSON.stringify(rows))}) as given`;
+
+/** Sets each of these columns to `valueOf(column)`. */
+const assigning = (columns, valueOf) =>
+  columns.map(column => `${quoted(column)} = ${valueOf(column)}`);
+
+/** The store's operations. `query(sql, values)` gives a statement's rows, from the pool or in one transaction. */
+export function operationsOn(query) {
+  /** Runs what `sqlOf(bind)` gives. Values only ever reach PostgreSQL through `bind`. */
+  async function run(sqlOf) {
+    const values = [];
+    const sql = sqlOf(value => `$${values.push(value)}`);
+    return query(sql, values);
   }
 
+  const firstOf = async sqlOf => (await run(sqlOf))[0] ?? null;
+
+  const change = (table, sqlOf) =>
+    run(bind => `${sqlOf(bind)} returning ${fieldsOf(table)}`);
+
+  const setWhere = (table, where, columns, valueOf) =>
+    change(table, bind => {
+      const values = assigning(columns, column => valueOf(column, bind));
+      return `update ${quoted(table)} set ${values} where ${whereSql(where, bind)}`;
+    });
+
+  /** For each name in `filters`, how many of the rows also meet its `where`. */
+  const countEach = (table, where, filters) =>
+    firstOf(bind => {
+      const counts = Object.entries(filters).map(
+        ([name, filter]) =>
+          `count(*) filter (where ${whereSql(filter, bind)}) as ${quoted(name)}`,
+      );
+      return `select ${counts} from ${matching(table, where, bind)}`;
+    });
+
   return {
-    ...queriesOn(db),
+    ...queriesOn(query),
 
     /** One row or null: of several, the first in `orderBy`. */
-    get: async (table, where, {orderBy} = {}) =>
-      (await matching(table, where)
-        .orderBy(orderOf(orderBy))
-        .first(fieldsOf(table))) ?? null,
+    get: (table, where, {orderBy} = {}) =>
+      firstOf(bind => selecting(table, where, {orderBy, limit: 1}, bind)),
 
     /** Like `get`, and others who lock or change the row wait until the transaction ends. */
-    lock: async (table, where) =>
-      (await matching(table, where).forNoKeyUpdate().first(fieldsOf(table))) ??
-      null,
-
-    /** `after` gives a row's values in the ascending `orderBy` columns, to list only later rows. */
-    async list(table, where, {columns, orderBy, after, limit} = {}) {
-      const query = matching(table, where).orderBy(orderOf(orderBy));
-      if (after) {
-        query.whereRaw(`(??) > (${after.map(() => '?')})`, [orderBy, ...after]);
-      }
-      if (limit !== undefined) query.limit(limit);
-      return query.select(fieldsOf(table, columns));
-    },
-
-    count: async (table, where) =>
-      (await matching(table, where).count().first()).count,
-
-    /** For each name in `filters`, how many of the rows also meet its `where`. */
-    countEach: async (table, where, filters) =>
-      matching(table, where).first(
-        Object.entries(filters).map(([name, filter]) => {
-          const [sql, bindings] = whereSql(filter);
-          const counted = `count(*) filter (where ${sql}) as ??`;
-          return db.raw(counted, [...bindings, name]);
-        }),
+    lock: (table, where) =>
+      firstOf(
+        bind =>
+          `${selecting(table, where, {limit: 1}, bind)} for no key update`,
       ),
 
+    /** `after` gives a row's values in the ascending `orderBy` columns, to list only later rows. */
+    list: (table, where, options = {}) =>
+      run(bind => selecting(table, where, options, bind)),
+
+    count: async (table, where) =>
+      (await countEach(table, where, {all: {}})).all,
+
+    countEach,
+
     async insert(table, given) {
-      const rows = [given].flat().map(encode);
-      const saved =
-        rows.length > 0 ? await db(table).insert(rows, fieldsOf(table)) : [];
+      const rows = [given].flat();
+      if (rows.length === 0) return [];
+      const saved = await change(table, bind => inserting(table, rows, bind));
       return Array.isArray(given) ? saved : saved[0];
     },
 
     /** Inserts any number of rows in one statement, and reads none back. */
     async append(table, rows) {
       if (rows.length === 0) return;
-      const columns = columnsOf(rows);
-      const sql = `insert into :table: (:columns:) select :columns: from ${GIVEN_ROWS}`;
-      await db.raw(sql, {table, columns, rows: JSON.stringify(rows)});
+      const columns = columnsOf(rows).map(quoted);
+      await run(
+        bind =>
+          `insert into ${quoted(table)} (${columns}) select ${columns} from ${givenRows(table, rows, bind)}`,
+      );
     },
 
     /** Gives each row, found by its `id`, its own values for the same columns. */
     async updateEach(table, rows) {
       if (rows.length === 0) return;
-      const changes = Object.keys(rows[0])
-        .filter(column => column !== 'id')
-        .map(column => db.raw('?? = given.??', [column, column]));
-      const sql = `update :table: set ${changes.join()} from ${GIVEN_ROWS} where :table:.id = given.id`;
-      await db.raw(sql, {table, rows: JSON.stringify(rows)});
+      const columns = Object.keys(rows[0]).filter(column => column !== 'id');
+      const values = assigning(columns, column => `given.${quoted(column)}`);
+      await run(
+        bind =>
+          `update ${quoted(table)} set ${values} from ${givenRows(table, rows, bind)} where ${quoted(table)}.id = given.id`,
+      );
     },
 
     /** Inserts the row, or changes the one that has the same values in the `key` columns. */
     async upsert(table, row, key = ['id']) {
-      const inserting = db(table).insert(encode(row), fieldsOf(table));
-      return (await inserting.onConflict(key).merge())[0];
+      const values = assigning(
+        columnsOf([row]),
+        column => `excluded.${quoted(column)}`,
+      );
+      const merging = `on conflict (${[key].flat().map(quoted)}) do update set ${values}`;
+      const [saved] = await change(
+        table,
+        bind => `${inserting(table, [row], bind)} ${merging}`,
+      );
+      return saved;
     },
 
-    update: async (table, where, changes) =>
-      matching(table, where).update(encode(changes), fieldsOf(table)),
+    update: (table, where, changes) =>
+      setWhere(table, where, columnsOf([changes]), (column, bind) =>
+        bind(encode(changes[column])),
+      ),
 
-    increment: async (table, where, column, by = 1) =>
-      matching(table, where).increment(column, by).returning(fieldsOf(table)),
+    increment: (table, where, column, by = 1) =>
+      setWhere(
+        table,
+        where,
+        [column],
+        (name, bind) => `${quoted(name)} + ${bind(by)}`,
+      ),
 
-    remove: async (table, where) =>
-      matching(table, where).delete(fieldsOf(table)),
+    remove: (table, where) =>
+      change(table, bind => `delete from ${matching(table, where, bind)}`),
   };
 }

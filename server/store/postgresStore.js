@@ -1,50 +1,74 @@
-import knex from 'knex';
+import pg from 'pg';
 import {connectionOptions} from './connection.js';
 import {migrate} from './migrate.js';
 import {operationsOn} from './operations.js';
 import {createWatchdog} from './watchdog.js';
 
-const SNAPSHOT = {isolationLevel: 'repeatable read', readOnly: true};
+const BEGIN_SNAPSHOT = 'begin isolation level repeatable read, read only';
 
 /** All the server's data. Instants go in and come out as ISO strings, dates as YYYY-MM-DD. */
 export function createPostgresStore({url, connections, log}) {
-  const report = message => log.warn(String(message).split('\n')[0]);
-  const isWaiting = () =>
-    db.client.pool.numUsed() + db.client.pool.numPendingAcquires() > 0;
+  const isWaiting = () => pool.totalCount > pool.idleCount;
   const watchdog = createWatchdog({url, isWaiting, log});
-  const db = knex({
-    client: 'pg',
-    connection: {...connectionOptions(url), stream: watchdog.openSocket},
-    // Each failure to connect fails one waiting query, so a long pause after it would keep the rest.
-    pool: {min: 0, max: connections, createRetryIntervalMillis: 10},
-    acquireConnectionTimeout: 20_000,
-    compileSqlOnError: false,
-    log: {warn: report, error: report, deprecate: report},
+  const pool = new pg.Pool({
+    ...connectionOptions(url),
+    stream: watchdog.openSocket,
+    max: connections,
+    // This includes the wait for a free one.
+    connectionTimeoutMillis: 20_000,
+    idleTimeoutMillis: 30_000,
+    // A transaction's queries that are asked for together take one round trip.
+    pipeline: true,
   });
-  db.on('query-response', watchdog.noteAnswer);
+  pool.on('error', err => log.warn({err}, 'A database connection was lost'));
+  // Whoever holds a lost connection learns of it from their next query.
+  pool.on('connect', client => client.on('error', () => {}));
 
-  const transact = (work, options) =>
-    db
-      .transaction(async trx => work(operationsOn(trx)), options)
-      .catch(error => {
-        // Otherwise the error would only say that rolling back failed too.
-        watchdog.refuseIfFrozen();
-        throw error;
-      });
+  async function rowsFrom(db, sql, values) {
+    const {rows} = await db.query(sql, values);
+    watchdog.noteAnswer();
+    return rows;
+  }
+
+  async function transact(begin, work) {
+    const client = await pool.connect();
+    let isOver = false;
+    let lost;
+    async function query(sql, values) {
+      // By then the connection may be in someone else's transaction.
+      if (isOver) throw new Error('The transaction has ended');
+      return rowsFrom(client, sql, values);
+    }
+    try {
+      await query(begin);
+      const result = await work(operationsOn(query));
+      isOver = true;
+      await rowsFrom(client, 'commit');
+      return result;
+    } catch (error) {
+      isOver = true;
+      await client.query('rollback').catch(failure => (lost = failure));
+      // Otherwise the error might only say that the connection is gone.
+      watchdog.refuseIfFrozen();
+      throw error;
+    } finally {
+      client.release(lost);
+    }
+  }
 
   return {
-    ...operationsOn(db),
+    ...operationsOn((sql, values) => rowsFrom(pool, sql, values)),
 
-    transaction: work => transact(work),
+    transaction: work => transact('begin', work),
 
     /** Reads that all see one moment. It locks nothing. */
-    snapshot: work => transact(work, SNAPSHOT),
+    snapshot: work => transact(BEGIN_SNAPSHOT, work),
 
     /** Whether a write failed because another row holds the same unique value. */
     isDuplicate: error => error.code === '23505',
 
     ping: watchdog.ping,
-    migrate: () => migrate(db),
-    close: () => Promise.all([watchdog.close(), db.destroy()]),
+    migrate: () => migrate(url, log),
+    close: () => Promise.all([watchdog.close(), pool.ending || pool.end()]),
   };
 }

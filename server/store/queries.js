@@ -28,31 +28,33 @@ const SESSIONS_WITH_USERS = `
 const FACES_CHANGED = `
   select users.id as "userId", revision, ${SITE_IDS}, template
   from users left join faces on faces."userId" = users.id and active
-  where users."orgId" = :orgId and revision > :since`;
+  where users."orgId" = $1 and revision > $2`;
 
 const EDIT_REASONS = `
   select distinct on ("entryId") "entryId", reason from "auditLog"
-  where "entryId" = any(?) and cause in ('edit', 'correction')
+  where "entryId" = any($1) and cause in ('edit', 'correction')
   order by "entryId", version desc`;
 
 // One look in the index for each id. Given a long list, the planner would read the whole history.
 const PAY_LINES_OF = `
-  select paid.* from unnest(cast(? as uuid[])) as wanted (id),
+  select paid.* from unnest(cast($1 as uuid[])) as wanted (id),
     lateral (select * from "payLines" where "sourceId" = wanted.id offset 0) as paid`;
 
 const COUNT_HIT = `
-  insert into "rateLimits" as counted (key, hits, "resetAt") values (:key, 1, :resetAt)
+  insert into "rateLimits" as counted (key, hits, "resetAt") values ($1, 1, $3)
   on conflict (key) do update set
-    hits = case when counted."resetAt" > :now then counted.hits + 1 else 1 end,
-    "resetAt" = case when counted."resetAt" > :now then counted."resetAt" else :resetAt end
+    hits = case when counted."resetAt" > $2 then counted.hits + 1 else 1 end,
+    "resetAt" = case when counted."resetAt" > $2 then counted."resetAt" else $3 end
   returning hits, "resetAt"`;
+
+const TAKE_TURN = 'select pg_advisory_xact_lock(hashtextextended($1, 0))';
 
 const NEXT_REVISION = `
   with org as (
-    update orgs set "lastRevision" = "lastRevision" + 1 where id = :orgId returning *
+    update orgs set "lastRevision" = greatest("lastRevision" + 1, $4) where id = $1 returning *
   ), noted as (
     insert into revisions ("orgId", revision, stamp, at)
-    select id, "lastRevision", :stamp, :at from org
+    select id, "lastRevision", $2, $3 from org
   )
   select * from org`;
 
@@ -68,8 +70,7 @@ const splitSession = ({
   user: user.id && user,
 });
 
-export function queriesOn(db) {
-  const rowsOf = async (...query) => (await db.raw(...query)).rows;
+export function queriesOn(rowsOf) {
   const sessionsWhere = async (sql, value) =>
     (await rowsOf(`${SESSIONS_WITH_USERS} where ${sql}`, [value])).map(
       splitSession,
@@ -78,16 +79,16 @@ export function queriesOn(db) {
   return {
     /** The `{session, user}` of a token's hash, or null. A deleted account's session has no user. */
     findSession: async tokenHash =>
-      (await sessionsWhere('"tokenHash" = ?', tokenHash))[0] ?? null,
+      (await sessionsWhere('"tokenHash" = $1', tokenHash))[0] ?? null,
 
     /** The same for each of these session ids that exists. */
-    listSessions: ids => sessionsWhere('sessions.id = any(?)', ids),
+    listSessions: ids => sessionsWhere('sessions.id = any($1)', ids),
 
     /**
      * `{userId, revision, siteIds, template}` of each person who has changed since a revision.
      * The template is null unless they are active and enrolled.
      */
-    facesChanged: (orgId, since) => rowsOf(FACES_CHANGED, {orgId, since}),
+    facesChanged: (orgId, since) => rowsOf(FACES_CHANGED, [orgId, since]),
 
     /** `{entryId, reason}` of the latest edit to each of these entries. */
     editReasons: entryIds => rowsOf(EDIT_REASONS, [entryIds]),
@@ -99,11 +100,15 @@ export function queriesOn(db) {
     databaseId: async () =>
       (await rowsOf(`select 'heartbeat'::regclass::oid::bigint as id`))[0].id,
 
-    /** Counts the organisation's `lastRevision` up, notes that revision, and answers with its row or null. */
-    nextRevision: async revision =>
-      (await rowsOf(NEXT_REVISION, revision))[0] ?? null,
+    /** Others who take this organisation's turn, on any server, wait until the transaction ends. */
+    takeTurn: async orgId => void (await rowsOf(TAKE_TURN, [orgId])),
+
+    /** Counts the organisation's `lastRevision` up, to `atLeast`, notes that revision, and answers with its row or null. */
+    nextRevision: async ({orgId, stamp, at, atLeast}) =>
+      (await rowsOf(NEXT_REVISION, [orgId, stamp, at, atLeast]))[0] ?? null,
 
     /** Counts one hit on `key`, in a new window if the last one has ended. */
-    countHit: async hit => (await rowsOf(COUNT_HIT, hit))[0],
+    countHit: async ({key, now, resetAt}) =>
+      (await rowsOf(COUNT_HIT, [key, now, resetAt]))[0],
   };
 }

@@ -7,6 +7,8 @@ import {connectionOptions} from './connection.js';
 const CHECK_MS = 1000;
 const ANSWER_MS = 3000;
 
+const cut = socket => socket.destroy(new Refusal('not_ready'));
+
 /**
  * Notices a database that has stopped answering, which a slow query alone can't tell. After a
  * silent second, it asks on a spare connection. If that is silent too, it fails every query at once
@@ -32,7 +34,7 @@ export function createWatchdog({url, isWaiting, log}) {
   function giveUp() {
     if (!isFrozen) log.error('The database has stopped answering');
     isFrozen = true;
-    sockets.forEach(socket => socket.destroy(new Refusal('not_ready')));
+    sockets.forEach(cut);
   }
 
   async function ask() {
@@ -58,9 +60,9 @@ export function createWatchdog({url, isWaiting, log}) {
   return {
     /** The socket for a new connection of the pool. */
     openSocket() {
-      refuseIfFrozen();
       const socket = new Socket().once('close', () => sockets.delete(socket));
       sockets.add(socket);
+      if (isFrozen) process.nextTick(cut, socket);
       return socket;
     },
     refuseIfFrozen,

@@ -1,41 +1,38 @@
+import {remembered} from '@punchwell/rules/remembered';
+import pg from 'pg';
 import {translate} from './where.js';
 
 const SIGNS = {is: '=', lt: '<', lte: '<=', gt: '>', gte: '>='};
 
-const joinWith = (word, ifNone) => parts => [
-  `(${parts.map(([sql]) => sql).join(` ${word} `) || ifNone})`,
-  parts.flatMap(([, bindings]) => bindings),
-];
+/** The name of a table or a column, as SQL. */
+export const quoted = remembered(pg.escapeIdentifier);
 
-function compare(column, operator, value) {
+const joinWith = (word, ifNone) => parts =>
+  `(${parts.join(` ${word} `) || ifNone})`;
+
+function compare(column, operator, value, bind) {
   if (operator === 'inTable') {
-    const [sql, bindings] = whereSql(value.where);
-    return [
-      `?? in (select ?? from ?? where ${sql})`,
-      [column, value.column, value.table, ...bindings],
-    ];
+    const others = `${quoted(value.table)} where ${whereSql(value.where, bind)}`;
+    return `${column} in (select ${quoted(value.column)} from ${others})`;
   }
   const isNot = operator === 'not';
   if (value === null && (isNot || operator === 'is')) {
-    return [isNot ? '?? is not null' : '?? is null', [column]];
+    return `${column} ${isNot ? 'is not null' : 'is null'}`;
   }
   if (Array.isArray(value)) {
-    return [
-      isNot ? '(?? = any(?)) is not true' : '?? = any(?)',
-      [column, value],
-    ];
+    const isListed = `${column} = any(${bind(value)})`;
+    return isNot ? `(${isListed}) is not true` : isListed;
   }
-  return [
-    `?? ${isNot ? 'is distinct from' : SIGNS[operator]} ?`,
-    [column, value],
-  ];
+  return `${column} ${isNot ? 'is distinct from' : SIGNS[operator]} ${bind(value)}`;
 }
 
-const SQL = {
-  any: joinWith('or', 'false'),
-  all: joinWith('and', 'true'),
-  compare,
-};
+const [any, all] = [joinWith('or', 'false'), joinWith('and', 'true')];
 
-/** A `where` as `[sql, bindings]`, for Knex. */
-export const whereSql = (where = {}) => translate(where, SQL);
+/** A `where` as SQL. `bind(value)` gives the parameter that stands for a value. */
+export const whereSql = (where = {}, bind) =>
+  translate(where, {
+    any,
+    all,
+    compare: (column, operator, value) =>
+      compare(quoted(column), operator, value, bind),
+  });

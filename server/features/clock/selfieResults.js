@@ -125,11 +125,12 @@ export function keepResult(ctx, check) {
       storeResult(ctx, tx, check, ctx.clock.now()),
     );
   }
-  return ctx.write(face.orgId, async w => {
+  async function keep(w) {
     const stored = await storeResult(ctx, w.tx, check, w.now);
     const {userId, lockedUntil, kioskId} = stored;
     if (lockedUntil && !kioskId) await w.update('users', userId, {lockedUntil});
     if (selfie.queued) await completeEntry(w, stored);
     return stored;
-  });
+  }
+  return ctx.write(face.orgId, keep, {isPunch: true});
 }

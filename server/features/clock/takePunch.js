@@ -64,9 +64,9 @@ async function withItsEntry(w, arrival) {
  * The route must have made sure that `caller` may send it for them. `session` is the caller's.
  * A kiosk has checks of its own, so it gives `save(w, arrival)`.
  */
-export const takePunch = (ctx, caller, sending) =>
-  ctx.write(caller.orgId, async w => {
-    const {userId, punch, arrivedAt, session, save = saveOwn} = sending;
+export function takePunch(ctx, caller, sending) {
+  const {userId, punch, arrivedAt, session, save = saveOwn} = sending;
+  async function take(w) {
     const person = await w.lockUser(userId);
     const arrival = {person, punch, sentBy: caller.id, arrivedAt};
     checkMayPunch(person, punch, arrivedAt);
@@ -76,4 +76,6 @@ export const takePunch = (ctx, caller, sending) =>
       ? await repeatPunch(w, arrival, logged)
       : await save(w, await withItsEntry(w, arrival), session);
     return {entry, isRepeat: Boolean(logged)};
-  });
+  }
+  return ctx.write(caller.orgId, take, {isPunch: true});
+}

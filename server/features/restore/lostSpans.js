@@ -1,7 +1,8 @@
 import {msBetween} from '@punchwell/rules/calendar';
 import {earlier, later} from '@punchwell/rules/punches';
+import {LONG_WRITE_REVISIONS} from '../../write.js';
 
-/** The least time that a write takes on average, which bounds how many revisions a span used. */
+/** The least time that a write takes on average, which bounds how many a span held. */
 const WRITE_MS = 10;
 
 /** Tells an organisation's phones that what was saved in this span of time is gone. */
@@ -19,7 +20,10 @@ export async function noteLostSpan(w, span) {
     ],
   });
   // Phones keep the row with the higher revision, so new ones must pass all that were lost.
-  const lost = Math.ceil(Math.max(msBetween(span.from, span.to), 0) / WRITE_MS);
+  const writes = Math.ceil(
+    Math.max(msBetween(span.from, span.to), 0) / WRITE_MS,
+  );
+  const lost = writes * LONG_WRITE_REVISIONS;
   await w.tx.increment('orgs', {id: w.orgId}, 'lastRevision', lost);
   // Even a phone that last synced before the backup may have heard of lost rows by socket. With
   // its cursor's revision gone, it loads its records afresh.

@@ -8,16 +8,16 @@ const byId = rows => Object.fromEntries(rows.map(row => [row.id, row]));
 
 /**
  * The shifts that meet `where` and that `caller` may change, at a `siteId` and of a `userId` if
- * those are given. With them come their people, as `users` by id.
+ * those are given. With them come their people, as `users` by id. `fields` picks the shifts' columns.
  */
-export async function selectShifts(w, caller, {siteId, userId}, where) {
+export async function selectShifts(w, caller, {siteId, userId}, where, fields) {
   const {tx, orgId} = w;
   if (userId) await findPersonFor(tx, caller, 'editSchedule', userId);
   await checkSite(w, siteId);
   const found = await tx.list(
     'shifts',
     {orgId, ...(siteId && {siteId}), ...(userId && {userId}), ...where},
-    {orderBy: ['start', 'id']},
+    {columns: fields, orderBy: ['start', 'id']},
   );
   const ids = new Set([caller.id, ...found.map(shift => shift.userId)]);
   const columns = ['id', 'role', 'active', 'siteIds'];

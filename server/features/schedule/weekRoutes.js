@@ -39,6 +39,12 @@ const COUNT =
   'With `count`, any other number of drafts is refused as `drafts_changed`.';
 
 export default async function weekRoutes(app, {ctx}) {
+  // Each changes only drafts, which no punch reads.
+  const inLongWrite =
+    change =>
+    ({user, body}) =>
+      ctx.write(user.orgId, w => change(w, user, body), {isLong: true});
+
   app.post(
     '/shifts/copy',
     {
@@ -52,7 +58,7 @@ export default async function weekRoutes(app, {ctx}) {
         response: {200: outcome},
       },
     },
-    ({user, body}) => copyWeek(ctx, user, body),
+    inLongWrite(copyWeek),
   );
 
   app.post(
@@ -67,7 +73,7 @@ export default async function weekRoutes(app, {ctx}) {
         response: {200: outcome},
       },
     },
-    ({user, body}) => publishDrafts(ctx, user, body),
+    inLongWrite(publishDrafts),
   );
 
   app.post(
@@ -82,6 +88,6 @@ export default async function weekRoutes(app, {ctx}) {
         response: {200: object({ids: list(id)})},
       },
     },
-    ({user, body}) => discardDrafts(ctx, user, body),
+    inLongWrite(discardDrafts),
   );
 }

@@ -67,7 +67,8 @@ test('joins give the right rows, and the same in PostgreSQL and in memory', asyn
     editReasons: [[entry.id]],
     payLinesOf: [[worked.id]],
   };
-  const {countHit, nextRevision, databaseId, ...reads} = queriesOn(null);
+  const {countHit, takeTurn, nextRevision, databaseId, ...reads} =
+    queriesOn(null);
   assert.deepEqual(Object.keys(calls).sort(), Object.keys(reads).sort());
 
   const memory = await copyToMemory(store);

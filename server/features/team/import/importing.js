@@ -93,24 +93,19 @@ async function saveChanges(ctx, w, manager, people) {
   await inheritPay(ctx, w, renamed);
 }
 
-/** Gives each new person their `id`, and answers with how many were invited. */
-async function saveNew(ctx, w, people, {locale, invite}) {
+/** Gives each new person their `id`, and answers with their rows. */
+function saveNew(ctx, w, people, {locale, invite}) {
   const added = people.filter(({user}) => !user);
   const rows = added.map(person => {
     person.id = randomUUID();
     const {id, fields} = person;
     return {id, ...fields, active: true, locale, neverSignedIn: true};
   });
-  const users = await insertUsers(
-    w,
-    invite ? invitedAsAdded(ctx, w, rows) : rows,
-  );
-  await inheritPay(ctx, w, users);
-  return users.filter(({invitationDue}) => invitationDue).length;
+  return insertUsers(w, invite ? invitedAsAdded(ctx, w, rows) : rows);
 }
 
 /**
- * Previews a staff list, or saves it in one write. Punches wait for that write, so the plan is made
+ * Previews a staff list, or saves it in one write. Other writes wait for that one, so the plan is made
  * beforehand. It is made again if the team has changed since, such as by a second manager's import.
  */
 export async function importPeople(ctx, {user, session, language}, asked) {
@@ -124,17 +119,20 @@ export async function importPeople(ctx, {user, session, language}, asked) {
     throw new Refusal('import_no_headings');
   }
 
-  const saved = await ctx.write(orgId, async w => {
-    const manager = await lockPermitted(ctx, w.tx, session, 'managePeople');
+  async function save(w) {
     const plan = (await isOutdated(w, early))
       ? await planFor(w, list, asked)
       : early;
+    const {locale = user.locale, invite} = asked;
+    const added = await saveNew(ctx, w, plan.people, {locale, invite});
+
+    await w.holdPunches();
+    const manager = await lockPermitted(ctx, w.tx, session, 'managePeople');
     await saveChanges(ctx, w, manager, plan.people);
-    const {locale = manager.locale, invite} = asked;
-    return {
-      ...plan,
-      invited: await saveNew(ctx, w, plan.people, {locale, invite}),
-    };
-  });
+    await inheritPay(ctx, w, added);
+    const invited = added.filter(({invitationDue}) => invitationDue).length;
+    return {...plan, invited};
+  }
+  const saved = await ctx.write(orgId, save, {isLong: true});
   return describeImport(list, saved, language);
 }
