@@ -40,6 +40,11 @@ test('every choice about a failed punch is in view, and its toast goes at a touc
 
   await phone.tap('Save and send later');
   await phone.see('Saved on this phone');
+  await eventually(async () => {
+    const strip = await phone.control(/1 punch is waiting/).boundingBox();
+    const toast = await phone.text('Saved on this phone').boundingBox();
+    assert.ok(toast.y > strip.y + strip.height, 'The toast covers the strip.');
+  });
   await phone.tap(/1 punch is waiting/);
   await phone.see('Send now');
   assert.equal(await phone.text('Saved on this phone').count(), 0);

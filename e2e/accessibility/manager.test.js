@@ -56,7 +56,10 @@ test('the Dashboard, people, sites and the deletion register', async () => {
   await tap('Back');
   await tap('People');
   await check('Ana Duarte', ROUTES.TEAM);
-  await tap('Track hours by job');
+  await tap('Settings');
+  await tap('More features');
+  await check('A shared tablet');
+  await tap(/^Track hours by job/);
   await check('Who does it', ROUTES.JOB_FORM);
   await tap('Back');
   await tap(/Ana Duarte/);
@@ -70,7 +73,8 @@ test('the Dashboard, people, sites and the deletion register', async () => {
 test('kiosks and PINs', async () => {
   const {manager} = await createTeam();
   const {tap, fill, check} = await openAs(manager);
-  for (const name of ['Team', 'Sites', /Add a kiosk/]) await tap(name);
+  for (const name of ['Settings', 'More features', /^Add a kiosk/])
+    await tap(name);
   await fill('Name', 'Front door');
   await check('shared tablet', ROUTES.KIOSK_FORM);
   await tap('Get a pairing code');

@@ -47,7 +47,8 @@ test('someone with two employers on one server works for each in turn', async ()
 
   const phone = await world.openPhone({as: cafe.employee});
   await phone.tap('Settings');
-  await phone.tap('Employers');
+  await phone.tap(/Sam Rivera/);
+  await phone.tap(/^Employers/);
   await phone.tap('Add an employer');
   await phone.see('Find your employer');
   await audit.check(phone, ROUTES.CONNECT);

@@ -17,14 +17,14 @@ test('a manager names jobs, and an employee’s day is shared between them and t
   });
 
   const desk = await world.openPhone({as: manager});
-  await desk.tap('Team');
-  await desk.tap('Track hours by job');
+  await desk.tap('Settings');
+  await desk.tap('More features');
+  await desk.tap(/^Track hours by job/);
   await desk.fill('Name', 'Fitter');
   await desk.tap(/^Who does it/);
   await desk.tap('Sam Rivera');
   await desk.tap('Done');
   await desk.tap('Save');
-  await desk.tap('Jobs');
   await desk.see('1 person');
   await manager.api.post('/jobs', {name: 'Driver', giveTo: [employee.id]});
 

@@ -117,9 +117,13 @@ test('a manager pairs a tablet, and someone with no email enrols, works a shift 
   await tablet.atList();
   await at('18:00');
   await tablet.choose('Noor');
+  await tablet.linger();
   await tablet.tap('Clock Out');
-  await tablet.see(/^Today: 7\sh\s(29|30)\smin/);
-  await tablet.atList();
+  await check('Face check');
+  await tablet.tap('Use my PIN');
+  await tablet.typePin(PIN);
+  await check(/^Today: 7\sh\s(29|30)\smin/);
+  await tablet.tap('Done');
 
   await tablet.tap('My hours');
   await tablet.choose('Noor');
@@ -217,6 +221,16 @@ test('with no signal three people work their shifts across a restart, and all ar
       ),
     {timeoutMs: 60_000},
   );
+
+  await tablet.goOffline();
+  await manager.api.patch(`/people/${cy.id}`, {active: false});
+  await punch('19:00', cy);
+  await tablet.goOnline();
+  await tablet.see('1 punch wasn’t accepted');
+  await tablet.checkAccessibility();
+  await tablet.tap('See which');
+  await tablet.see('can’t be removed before');
+  await tablet.checkAccessibility();
   await tablet.kill();
   const userId = [ana.id, bo.id, cy.id];
   assert.deepEqual(await world.store.list('corrections', {userId}), []);

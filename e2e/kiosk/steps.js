@@ -8,6 +8,13 @@ export const atKiosk = tablet =>
     },
     atList: () => tablet.see(/^(Tap your name|Toca tu nombre)$/),
     choose: name => tablet.tap(new RegExp(`^${name}`)),
+    /** From now until a reload, the camera and a result wait to be looked at. */
+    linger: () =>
+      tablet.page.evaluate(() => {
+        const {setTimeout: start} = window;
+        window.setTimeout = (run, ms, ...args) =>
+          start(run, ms >= 1000 ? ms + 60_000 : ms, ...args);
+      }),
     async typePin(pin) {
       for (const digit of pin) await tablet.tap(digit);
     },

@@ -34,6 +34,10 @@ test('a link leads through Sign In to its page, and Back, Forward and reload all
   const {page} = tab;
   await tab.see('Sign in to Punchwell');
   await page.reload();
+  await tab.tap('Create organisation');
+  await isAt(tab, '/app/new-organisation');
+  await tab.tap('Back');
+  await isAt(tab, wanted);
   await tab.signIn(manager.email);
   await tab.see('Verification');
   await isAt(tab, wanted);
@@ -122,7 +126,12 @@ test('an address opens its screen or says that there is nothing, whoever follows
     await isAt(tab, `/app${path}`);
   }
 
-  const desk = await site.openBrowser('/app', DESK);
+  const desk = await site.openBrowser('/app/kiosk', DESK);
+  await desk.see('Set up a kiosk');
+  await desk.tap('Back');
+  await isAt(desk, '/app');
+  await visit(desk, '/new-organisation', 'Create organisation');
+  await desk.tap('Back');
   await desk.signIn(manager.email);
   await isAt(desk, '/app/dashboard');
   for (const [path, title] of Object.entries(managers)) {
@@ -131,6 +140,8 @@ test('an address opens its screen or says that there is nothing, whoever follows
   for (const path of [...nobodys, `/entries/${entry.id}/correct`]) {
     await visit(desk, path);
   }
+  await desk.open('/app/kiosk');
+  await isAt(desk, '/app/dashboard');
   await desk.open(`/app/entries/${gone}`);
   await desk.see('This can’t be found');
 

@@ -214,11 +214,10 @@ test('two employers take turns in a browser, and one sign-out leaves neither', a
   const before = Object.keys(await tab.stored()).filter(name =>
     /^(turn|cache) /.test(name),
   );
-  await tab.tap('Settings');
-  await tab.tap('Employers');
+  await tab.open('/app/settings/employers');
   await tab.tap('Add an employer');
   await tab.signIn(depot.employee.email);
-  await tab.open('/app');
+  await tab.see('Clock In');
   await tab.see('Dock Depot');
   await tab.tap('Switch employer');
   await tab.tap(/Juniper Kitchen/);

@@ -42,6 +42,9 @@ const at = (name, pattern, title, over = [], more) => ({
  */
 // prettier-ignore
 export const ADDRESSES = [
+  at(ROUTES.CREATE_ORGANISATION, 'new-organisation', 'auth.create.title'),
+  at(ROUTES.PAIR_KIOSK, 'kiosk', 'kiosk.pair.title'),
+
   at(ROUTES.HOME, 'clock', 'common.tabs.home'),
   at(ROUTES.FACE_ENROLMENT, 'clock/enrol', 'clock.enrol.title', CLOCK),
   at(ROUTES.WAITING_PUNCHES, 'clock/waiting', 'clock.waiting.title', CLOCK),
@@ -86,6 +89,7 @@ export const ADDRESSES = [
 
   at(ROUTES.SETTINGS, 'settings', 'common.tabs.settings'),
   at(ROUTES.PROFILE, 'settings/profile', 'settings.profile.title', SETTINGS),
+  at(ROUTES.EMPLOYERS, 'settings/employers', 'employers.title', SETTINGS),
   at(ROUTES.SESSIONS, 'settings/sessions', 'auth.sessions.title', SETTINGS),
   at(ROUTES.PASSKEYS, 'settings/passkeys', 'settings.passkeys.title', SETTINGS),
   at(ROUTES.PRIVACY, 'settings/privacy', 'settings.privacy', SETTINGS),

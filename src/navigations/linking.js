@@ -69,20 +69,34 @@ const mayOpen = (state, row, params) =>
   ) &&
   (!row.allows || row.allows(state, params));
 
+const partsOf = path =>
+  path.split('?')[0].toLowerCase().split('/').filter(Boolean);
+
+/** The screen over Sign In that has this address, if any. */
+export const overSignInAt = path =>
+  ROWS.find(
+    ({name, pattern}) =>
+      STACKS.signedOut.includes(name) && pattern === partsOf(path).join('/'),
+  )?.name;
+
+const WAYS_IN = [ROUTES.CREATE_ORGANISATION, ROUTES.PAIR_KIOSK];
+
 const tabsOn = tab => ({name: ROUTES.TABS, state: {routes: [tab]}});
 
 /** The stack that an address opens for whoever is signed in, or null if it opens nothing for them. */
 export function routesAt(state, path) {
   const stack = selectStackName(state);
+  const wayIn = WAYS_IN.find(name => name === overSignInAt(path));
+  if (wayIn && stack === 'signedOut')
+    return [{name: ROUTES.SIGN_IN}, {name: wayIn}];
   if (!ROLE_TABS[stack]) return [{name: STACKS[stack][0]}];
   const tabs = ROLE_TABS[stack]
     .filter(tab => !tab.needsClock || selectHasClock(state))
     .map(({name}) => name);
 
-  const [pathname, search] = path.split('?');
-  const parts = pathname.toLowerCase().split('/').filter(Boolean);
-  if (parts.length === 0) return [tabsOn({name: tabs[0]})];
-  const query = new URLSearchParams(search);
+  const parts = partsOf(path);
+  if (parts.length === 0 || wayIn) return [tabsOn({name: tabs[0]})];
+  const query = new URLSearchParams(path.split('?')[1]);
 
   for (const row of ROWS) {
     const params = paramsFor(row, parts, query);

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {ROUTES} from '@constants/routes';
 import {usePage} from '@providers/RuntimeProvider';
-import {pathFromState, rowOf, stateFromPath} from './linking';
+import {overSignInAt, pathFromState, rowOf, stateFromPath} from './linking';
 
 const NAME = 'Punchwell';
 
@@ -18,6 +18,7 @@ export default function useAddresses() {
   const store = useStore();
   const ref = useNavigationContainerRef();
   const steps = useRef({open: [], closed: new Set()});
+  const wanted = useRef(page?.base);
   if (!page) return {documentTitle: {enabled: false}};
 
   /** Forward would bring a finished step back to life, and a selfie's clocks in by itself. */
@@ -42,7 +43,11 @@ export default function useAddresses() {
       // Sign In leaves the address alone, so that it leads on to the page that was wanted.
       getPathFromState(state) {
         const path = pathFromState(state);
-        return path ? page.base + path : page.path();
+        if (path) return page.base + path;
+        if (!overSignInAt(page.path().slice(page.base.length))) {
+          wanted.current = page.path();
+        }
+        return wanted.current;
       },
       getActionFromState: () => undefined,
     },

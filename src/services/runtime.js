@@ -1,5 +1,9 @@
 import {createApi} from '@api/client';
-import {selectLanguage, selectOffline} from '@redux/selectors';
+import {
+  selectForeground,
+  selectLanguage,
+  selectOffline,
+} from '@redux/selectors';
 import {serverApi} from '@redux/serverApi';
 import {connectionChanged} from '@redux/slices/connection';
 import {createStore} from '@redux/store';
@@ -69,7 +73,7 @@ export function createRuntime({
     setShowing(isShowing());
   }
 
-  const {onOffline, onOnline} = serverApi.internalActions;
+  const {onFocus, onOffline, onOnline} = serverApi.internalActions;
   const cleanups = [
     () => services.signOuts?.close(),
     device.network.subscribe(online => report({online})),
@@ -77,6 +81,7 @@ export function createRuntime({
     watch(store, selectOffline, offline =>
       store.dispatch(offline ? onOffline() : onOnline()),
     ),
+    watch(store, selectForeground, isSo => isSo && store.dispatch(onFocus())),
   ];
 
   return {

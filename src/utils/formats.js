@@ -9,6 +9,7 @@ import moment from 'moment';
 import 'moment/locale/es';
 import i18n from '@translations/i18n';
 import {inUnit, unitFor} from './distance';
+import {unbroken} from './wording';
 
 // Loading a locale also makes it the default for everyone who uses moment.
 moment.locale('en');
@@ -22,7 +23,6 @@ const NEAR_DAYS = {
 
 /** Joined by a space at which a line never breaks. */
 const withUnit = (amount, unit) => `${amount}\u00a0${unit}`;
-const unbroken = text => text.replace(/ /g, '\u00a0');
 const twoDigits = number => String(number).padStart(2, '0');
 const capitalise = text => text[0].toUpperCase() + text.slice(1);
 
@@ -104,21 +104,29 @@ function dateFormats({t, language, country, dateOf, clock}) {
   };
 }
 
-const numberText = (t, value, maxDecimals = 2) =>
-  String(Number(value.toFixed(maxDecimals))).replace(
-    '.',
-    t('common.formats.decimalMark'),
-  );
+// Spanish is written with a decimal point there, and a comma would read as thousands.
+const POINT_COUNTRIES = 'US MX PR DO GT HN NI PA PE SV'.split(' ');
+
+const decimalMarkOf = (t, country) =>
+  POINT_COUNTRIES.includes(country) ? '.' : t('common.formats.decimalMark');
+
+const numberText = (mark, value, maxDecimals = 2) =>
+  String(Number(value.toFixed(maxDecimals))).replace('.', mark);
 
 /** A distance in a country's own units. */
 export function distanceText(metres, country, t = i18n.t) {
   const unit = unitFor(country, metres);
-  return withUnit(numberText(t, inUnit(metres, unit)), unit.name);
+  return withUnit(
+    numberText(decimalMarkOf(t, country), inUnit(metres, unit)),
+    unit.name,
+  );
 }
 
 function amountFormats(t, country) {
+  const decimalMark = decimalMarkOf(t, country);
   return {
-    number: (value, maxDecimals) => numberText(t, value, maxDecimals),
+    decimalMark,
+    number: (value, maxDecimals) => numberText(decimalMark, value, maxDecimals),
     duration(minutes) {
       const whole = Math.trunc(Math.abs(minutes));
       const [h, min] = [Math.floor(whole / 60), whole % 60];

@@ -1,5 +1,5 @@
 import {PAY_CODES, sumHours} from '@punchwell/rules/payCodes';
-import {signedDuration} from './wording';
+import {signedDuration, unbroken} from './wording';
 
 /** A line of hours in words, such as "2 h overtime". `write` words its minutes. */
 export const lineText = (t, {code, minutes}, write) =>
@@ -11,7 +11,7 @@ export const lineText = (t, {code, minutes}, write) =>
 /** Changed lines added up by code, each in words such as "+2 h overtime". */
 export const changeTexts = (t, f, lines) =>
   sumHours(lines).map(line =>
-    lineText(t, line, minutes => signedDuration(f, minutes)),
+    lineText(t, line, minutes => unbroken(signedDuration(f, minutes))),
   );
 
 /** Whether a line is paid on top of plain time: overtime, double time or a premium. */

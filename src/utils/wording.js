@@ -1,7 +1,19 @@
 import {MINUTE_MS, SECOND_MS} from '@punchwell/rules/calendar';
 import {decimalHours} from '@punchwell/rules/totals';
 
-export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+// This much fits on a line of a small phone at the largest text size.
+const MOST_UNBROKEN = 12;
+
+export const unbroken = text => text.replace(/ /g, '\u00a0');
+
+/** Facts in a row. A line breaks after a dot, and not inside a short fact such as "West Loop". */
+export const joinFacts = (...facts) =>
+  facts
+    .filter(Boolean)
+    .map((fact, _, all) =>
+      all.length > 1 && fact.length <= MOST_UNBROKEN ? unbroken(fact) : fact,
+    )
+    .join('\u00a0· ');
 
 /** The site of a shift to come, which is marked if nobody can clock in there any more. */
 export const plannedSite = (t, site) =>
@@ -29,11 +41,9 @@ export const amountsText = (t, f, totals, kinds) =>
   );
 
 /** Minutes as decimal hours, such as "7.50". */
-export const decimalFigure = (t, minutes) =>
-  decimalHours(minutes)
-    .replace('-', '−')
-    .replace('.', t('common.formats.decimalMark'));
+export const decimalFigure = (f, minutes) =>
+  decimalHours(minutes).replace('-', '−').replace('.', f.decimalMark);
 
 /** Minutes as a payslip writes them, such as "7.50 hours". */
-export const decimalText = (t, minutes) =>
-  t('timesheets.amounts.decimal', {hours: decimalFigure(t, minutes)});
+export const decimalText = (t, f, minutes) =>
+  t('timesheets.amounts.decimal', {hours: decimalFigure(f, minutes)});

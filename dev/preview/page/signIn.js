@@ -52,10 +52,9 @@ async function startAfresh() {
 
 /** Pairs the app with a new kiosk of the demo's, through its own screens. Gives a hint about the PINs. */
 export async function openKiosk() {
-  const making = fetch('/preview/kiosk', {method: 'PUT'}).then(answer =>
-    answer.json(),
-  );
-  const [{code, hint}] = await Promise.all([making, startAfresh()]);
+  const answer = await fetch('/preview/kiosk', {method: 'PUT'});
+  const {code, hint} = await answer.json();
+  await startAfresh();
   (await waitFor(KIOSK_LINK)).click();
   type(await waitFor(PAIRING_FIELD), code);
   return hint;

@@ -36,12 +36,15 @@ export default async function authRoutes(app, {ctx}) {
         summary: 'Says which ways in this server offers',
         tags,
         querystring: object({}, {platform: oneOf([...PLATFORMS, 'web'])}),
-        response: {200: object({passkeys: boolean, createOrg: boolean})},
+        response: {
+          200: object({passkeys: boolean, createOrg: boolean, kiosks: boolean}),
+        },
       },
     },
     async ({query}) => ({
       passkeys: passkeysWorkOn(ctx.settings, query.platform),
       createOrg: await takesNewOrgs(ctx),
+      kiosks: (await ctx.store.count('orgs', {usesKiosks: true})) > 0,
     }),
   );
 

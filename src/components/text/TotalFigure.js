@@ -10,7 +10,8 @@ import Text from './Text';
 export default function TotalFigure({label, minutes}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const length = useFormats().duration(minutes);
+  const f = useFormats();
+  const length = f.duration(minutes);
 
   return (
     <Row wrap spread style={styles.row}>
@@ -25,7 +26,7 @@ export default function TotalFigure({label, minutes}) {
         <Text variant="figure">{length}</Text>
       </View>
       <Text variant="note" color="secondary" style={styles.decimal}>
-        {decimalText(t, minutes)}
+        {decimalText(t, f, minutes)}
       </Text>
     </Row>
   );

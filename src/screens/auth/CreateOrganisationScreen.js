@@ -39,7 +39,7 @@ export default function CreateOrganisationScreen({navigation, route}) {
       initialValues={{
         name: '',
         managerName: '',
-        email: route.params.email,
+        email: route.params?.email ?? '',
         timeZone: findTimeZone(locale.timeZone()),
       }}
       schema={schema}

@@ -12,6 +12,8 @@ import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 import useAuthOptions from '@hooks/useAuthOptions';
 import useForm from '@hooks/useForm';
+import useIsTablet from '@hooks/useIsTablet';
+import {usePage} from '@providers/RuntimeProvider';
 import {useRequestCodeMutation} from '@redux/endpoints/auth';
 import {selectSession} from '@redux/selectors';
 import {selectAccountReceipt} from '@redux/slices/privacy';
@@ -33,6 +35,9 @@ export default function SignInScreen({navigation}) {
   const {notice} = useSelector(selectSession);
   const receipt = useSelector(selectAccountReceipt);
   const options = useAuthOptions();
+  // A tablet is often made ready before its kiosk is added. A browser has an address for pairing.
+  const isTablet = useIsTablet();
+  const isTabletApp = !usePage() && isTablet;
   const passkey = usePasskeySignIn();
   const [requestCode] = useRequestCodeMutation();
 
@@ -123,13 +128,15 @@ export default function SignInScreen({navigation}) {
           />
         </View>
       ) : null}
-      <Button
-        kind="link"
-        icon="tablet"
-        testID="pair-kiosk"
-        label={t('kiosk.pair.link')}
-        onPress={() => navigation.navigate(ROUTES.PAIR_KIOSK)}
-      />
+      {options.kiosks || isTabletApp ? (
+        <Button
+          kind="link"
+          icon="tablet"
+          testID="pair-kiosk"
+          label={t('kiosk.pair.link')}
+          onPress={() => navigation.navigate(ROUTES.PAIR_KIOSK)}
+        />
+      ) : null}
     </Screen>
   );
 }

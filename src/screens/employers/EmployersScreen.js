@@ -45,11 +45,13 @@ function EmployerRow({employer: {url, unsent}, isShowing, onPress}) {
 
 export default function EmployersScreen({navigation}) {
   const {t} = useTranslation();
-  const {links} = useDevice();
+  const {links, page} = useDevice();
   const {showing, listed, preset, show, signInAt} = useEmployers();
 
   function leaveFor(change) {
     navigation.popToTop();
+    // Or the next employer would open on this screen.
+    page?.forgetAddress();
     change.catch(toast.error);
   }
 

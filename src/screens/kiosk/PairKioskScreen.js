@@ -13,7 +13,7 @@ import PairingForm from './PairingForm';
 /** Turns this device into the kiosk that a manager's code names. */
 export default function PairKioskScreen() {
   const {t} = useTranslation();
-  const {permissions} = useDevice();
+  const {permissions, page} = useDevice();
   const {showing, listed, runtimes, signOutAll} = useEmployers();
   const {becomeKiosk} = useKioskGate();
   const language = useSelector(selectLanguage);
@@ -21,6 +21,7 @@ export default function PairKioskScreen() {
 
   async function onCode(code) {
     const answer = await pair(code).unwrap();
+    page?.forgetAddress();
     await signOutAll();
     await becomeKiosk(answer, {url: showing.url, language});
     // Now, while the manager is here to answer, and not in the middle of someone's clock-in.

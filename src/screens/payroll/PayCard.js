@@ -26,7 +26,7 @@ export default function PayCard({label, lines, adjustments, notes = []}) {
       <View>
         <HoursByCode
           hours={withBasicCodes(sumHours(lines))}
-          format={minutes => decimalText(t, minutes)}
+          format={minutes => decimalText(t, f, minutes)}
         />
       </View>
       {footnotes.length > 0 ? (

@@ -15,6 +15,7 @@ import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
+import useTrouble from '@hooks/useTrouble';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectMyShifts} from '@redux/scheduleSelectors';
 import {selectAtKiosk, selectOrg} from '@redux/selectors';
@@ -62,7 +63,10 @@ export default function ScheduleScreen({navigation: {navigate}}) {
   const choices = useLeaveChoices();
   const [chosenDate, setChosenDate] = useState(null);
   const days = [...shiftsByDate(org, upcoming)];
-  const count = upcoming.length;
+  const troubleWith = useTrouble();
+  // A shift on approved leave is listed, but won't be worked.
+  const toWork = upcoming.filter(shift => troubleWith(shift) !== 'leave');
+  const count = toWork.length;
 
   function renderDay({item: [date, shifts], index}) {
     const week = weekOf(org, date);
@@ -79,7 +83,7 @@ export default function ScheduleScreen({navigation: {navigate}}) {
         {index === 0 || days[index - 1][0] < week.from ? (
           <WeekTitle
             week={week}
-            days={days}
+            days={[...shiftsByDate(org, toWork)]}
             today={workDateOf(org, now)}
             now={now}
           />

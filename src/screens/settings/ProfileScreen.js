@@ -5,6 +5,7 @@ import Button from '@components/buttons/Button';
 import Card from '@components/cards/Card';
 import FactRow from '@components/cards/FactRow';
 import ListRow from '@components/cards/ListRow';
+import RowGroup from '@components/cards/RowGroup';
 import Divider from '@components/layout/Divider';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
@@ -56,6 +57,14 @@ export default function ProfileScreen({navigation: {navigate}}) {
           {t('settings.profile.whoChanges')}
         </Text>
       )}
+      <RowGroup>
+        <ListRow
+          icon="swap-horizontal"
+          label={t('employers.title')}
+          detail={t('employers.another')}
+          onPress={() => navigate(ROUTES.EMPLOYERS)}
+        />
+      </RowGroup>
     </Screen>
   );
 }

@@ -10,12 +10,14 @@ import {ROUTES} from '@constants/routes';
 import useAuthOptions from '@hooks/useAuthOptions';
 import useCan from '@hooks/useCan';
 import usePane from '@hooks/usePane';
+import useSwitchEmployer from '@hooks/useSwitchEmployer';
 import {selectHasClock} from '@redux/accessSelectors';
 import {selectMyShifts} from '@redux/scheduleSelectors';
 import {selectMe, selectOrg} from '@redux/selectors';
 import AboutApp from './AboutApp';
 import LanguageRow from './LanguageRow';
 import MailRow from './MailRow';
+import MoreFeaturesRow, {useUnusedFeatures} from './MoreFeaturesRow';
 import MyHoursRows from './MyHoursRows';
 import DeleteAccountRow from './privacy/DeleteAccountRow';
 import PinRow from './PinRow';
@@ -31,6 +33,8 @@ export default function SettingsScreen({navigation}) {
   const hasShifts = useSelector(selectMyShifts).length > 0;
   const usesKiosks = useSelector(selectOrg)?.usesKiosks;
   const {passkeys} = useAuthOptions();
+  const hasOtherEmployer = Boolean(useSwitchEmployer());
+  const unused = useUnusedFeatures();
   const {detail} = usePane();
   const opens = route => ({
     onPress: () => navigation.navigate(route),
@@ -64,6 +68,7 @@ export default function SettingsScreen({navigation}) {
             label={t('settings.deletionRegister')}
             {...opens(ROUTES.DELETION_REGISTER)}
           />
+          {unused.length > 0 ? <MoreFeaturesRow features={unused} /> : null}
         </RowGroup>
       ) : null}
 
@@ -83,11 +88,13 @@ export default function SettingsScreen({navigation}) {
           />
         ) : null}
         {usesKiosks && hasClock ? <PinRow me={me} /> : null}
-        <ListRow
-          icon="swap-horizontal"
-          label={t('employers.title')}
-          {...opens(ROUTES.EMPLOYERS)}
-        />
+        {hasOtherEmployer ? (
+          <ListRow
+            icon="swap-horizontal"
+            label={t('employers.title')}
+            {...opens(ROUTES.EMPLOYERS)}
+          />
+        ) : null}
         <ListRow
           icon="devices"
           label={t('auth.sessions.title')}

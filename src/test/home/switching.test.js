@@ -21,7 +21,7 @@ test('Switch shows once there is a second job, and the timer and the last shift 
   await punch('Switch');
   await see('You’re on site.');
   await tap('Switch now');
-  await hear('Switched to Host · Riverside');
+  await hear('Switched to Host\u00a0· Riverside');
 
   await later(world, phone, {hours: 2});
   await screen.findByRole('timer', {name: '5 h'});

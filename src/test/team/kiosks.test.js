@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {createApiClient} from '../../../dev/world/apiClient';
 import {setUpWorld} from '../support';
 import {
@@ -14,6 +15,25 @@ const world = setUpWorld();
 
 const shown = async pattern =>
   (await screen.findByText(pattern)).props.children;
+
+test('a phone offers pairing only once the server has a kiosk', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({
+    window: Dimensions.get('screen'),
+    screen: Dimensions.get('screen'),
+  });
+  const {manager, site} = await createTeam(world);
+  const phone = await world.renderApp();
+  await see('Create organisation');
+  expect(screen.queryByText('Use this device as a kiosk')).toBeNull();
+
+  await phone.set({background: true});
+  await world.addKiosk(manager, site);
+  await phone.set({background: false});
+  await see('Use this device as a kiosk');
+  await screen.unmount();
+  Dimensions.set({window, screen: Dimensions.get('screen')});
+});
 
 test('a manager makes a kiosk for someone with no email, sees it pair, gives a PIN and ends it', async () => {
   const {manager, site} = await createTeam(world);

@@ -103,7 +103,7 @@ const useStyles = makeStyles(({colors, space, radius, shadow}) => ({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
     backgroundColor: colors.card,
-    boxShadow: `0px -4px 14px ${colors.shadow}`,
+    boxShadow: `0px -1px 0px ${colors.divider}, 0px -4px 14px ${colors.shadow}`,
   },
   card: {
     ...shadow,

@@ -45,7 +45,7 @@ export default function SideButton({kind, label, busy, large, ...props}) {
 const useStyles = makeStyles(({space, radius}) => ({
   button: {alignItems: 'center', gap: space.xs},
   label: {maxWidth: 80},
-  largeLabel: {maxWidth: 120},
+  largeLabel: {width: 120, maxWidth: 120},
   largeDisc: {width: 88, height: 88},
   disc: {
     width: 58,

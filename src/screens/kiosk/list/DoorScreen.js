@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, View, useWindowDimensions} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector, useStore} from 'react-redux';
 import Button from '@components/buttons/Button';
@@ -9,6 +9,7 @@ import AboveToasts from '@components/feedback/AboveToasts';
 import EmptyState from '@components/feedback/EmptyState';
 import OfflineStrip from '@components/feedback/OfflineStrip';
 import makeStyles from '@hooks/makeStyles';
+import useIsTablet from '@hooks/useIsTablet';
 import {useServices} from '@providers/RuntimeProvider';
 import {
   selectKiosk,
@@ -27,8 +28,6 @@ import PeopleGrid from './PeopleGrid';
 import RefusedNotice from './RefusedNotice';
 
 const MOST_WITHOUT_SEARCH = 12;
-// Narrower or lower than this, the kiosk is a phone.
-const LEAST_TABLET_SIDE = 560;
 
 /** What a tap on a name is for: the likeliest `punch`, their `hours`, or any of the `actions`. */
 function ModeButtons({mode, onMode, onBegin}) {
@@ -84,7 +83,7 @@ function List({onBegin}) {
   const store = useStore();
   const services = useServices();
   const {left, right} = useSafeAreaInsets();
-  const {width, height} = useWindowDimensions();
+  const isTablet = useIsTablet();
   const people = useSelector(selectKioskPeople);
   const [mode, setMode] = useState('punch');
   const [query, setQuery] = useState('');
@@ -121,9 +120,7 @@ function List({onBegin}) {
       behavior="padding"
       style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
       <AboveToasts>
-        <DoorHeader
-          mode={mode}
-          compact={Math.min(width, height) < LEAST_TABLET_SIDE}>
+        <DoorHeader mode={mode} compact={!isTablet}>
           {people.length > MOST_WITHOUT_SEARCH || query ? (
             <View style={styles.search}>
               <SearchField

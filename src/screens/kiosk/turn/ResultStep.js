@@ -11,6 +11,7 @@ import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useAnnouncement from '@hooks/useAnnouncement';
 import useFormats from '@hooks/useFormats';
+import useIsTablet from '@hooks/useIsTablet';
 import useScreenReader from '@hooks/useScreenReader';
 import useTheme from '@hooks/useTheme';
 import {proofStep} from './steps';
@@ -45,6 +46,7 @@ export default function ResultStep({
   const f = useFormats();
   const {washes} = useTheme();
   const styles = useStyles();
+  const isTablet = useIsTablet();
   const {kind, leftAt} = punch;
   const {result, recordedAt, todayMin} = outcome;
   const isRequest = wasAsked || result === 'requested' || Boolean(leftAt);
@@ -94,16 +96,20 @@ export default function ResultStep({
         <Text variant="headline" color="secondary" center>
           {person?.name}
         </Text>
-        <Text variant="display" role="heading" center>
+        <Text variant={isTablet ? 'display' : 'figure'} role="heading" center>
           {title}
         </Text>
         {total ? (
-          <Text variant="figure" center>
+          <Text variant={isTablet ? 'figure' : 'title'} center>
             {total}
           </Text>
         ) : null}
         {notes.map(note => (
-          <Text key={note} color="secondary" center>
+          <Text
+            key={note}
+            variant={isTablet ? 'title' : 'body'}
+            color="secondary"
+            center>
             {note}
           </Text>
         ))}

@@ -102,7 +102,7 @@ const useStyles = makeStyles(({colors, space}) => ({
   },
   headings: {
     marginLeft: HOUR_GUIDE_WIDTH,
-    paddingBottom: space.xs,
+    paddingVertical: space.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },

@@ -190,7 +190,11 @@ export default function ScheduleBuilderScreen(props) {
 }
 
 const useStyles = makeStyles(({colors, space}) => ({
-  above: {paddingHorizontal: space.gutter, backgroundColor: colors.card},
+  above: {
+    paddingTop: space.xs,
+    paddingHorizontal: space.gutter,
+    backgroundColor: colors.card,
+  },
   tools: {rowGap: 0},
   notice: {marginVertical: space.xs},
   headings: {

@@ -23,5 +23,6 @@ export default function Consequences({lines}) {
 const styles = StyleSheet.create({
   card: {gap: 12},
   line: {alignItems: 'flex-start'},
-  text: {flex: 1},
+  // In a browser, a long address would otherwise push past the edge.
+  text: {flex: 1, minWidth: 0},
 });

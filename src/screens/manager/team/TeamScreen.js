@@ -6,7 +6,6 @@ import {DETAIL} from '@constants/layout';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 import {useServices} from '@providers/RuntimeProvider';
-import FirstJobLink from './jobs/FirstJobLink';
 import useJobsView from './jobs/useJobsView';
 import useKiosksView from './kiosks/useKiosksView';
 import usePeopleView from './people/usePeopleView';
@@ -26,7 +25,6 @@ export default function TeamScreen({navigation, route}) {
   };
   const chosen = views[route.params?.view] ? route.params.view : 'people';
   const {add, search, heading, list, table, aside} = views[chosen];
-  const offersJobs = !jobs && chosen === 'people';
   const qrCode = {
     icon: 'qrcode',
     label: t('invitations.open'),
@@ -46,9 +44,7 @@ export default function TeamScreen({navigation, route}) {
       actions={chosen === 'people' ? [qrCode, importList, add] : [add]}
       onRefresh={views[chosen].refresh ?? sync.now}
       contentStyle={styles.rows}
-      list={
-        offersJobs ? {ListFooterComponent: <FirstJobLink />, ...list} : list
-      }
+      list={list}
       table={table}
       aside={table ? null : (aside ?? <NothingOpen />)}
       asideShare={DETAIL.share}

@@ -20,7 +20,7 @@ export default function ByHand({totals}) {
         joinFacts(
           f.name(users[userId]),
           jobs[jobId]?.name,
-          `${t(`payCodes.${code}`)}: ${decimalText(t, minutes)}`,
+          `${t(`payCodes.${code}`)}: ${decimalText(t, f, minutes)}`,
         ),
       )}
     />

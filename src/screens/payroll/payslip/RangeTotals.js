@@ -7,6 +7,7 @@ import FactRow from '@components/cards/FactRow';
 import HoursByCode from '@components/cards/HoursByCode';
 import NotLoaded from '@components/feedback/NotLoaded';
 import Divider from '@components/layout/Divider';
+import useFormats from '@hooks/useFormats';
 import useRecordRange from '@hooks/useRecordRange';
 import {selectMyLeave} from '@redux/leaveSelectors';
 import {selectMyEntries} from '@redux/punchSelectors';
@@ -18,6 +19,7 @@ const isWorked = ({code}) => WORKED_CODES.includes(code);
 /** My own hours between two dates, as a payslip lists them, once the phone holds them all. */
 export default function RangeTotals({range}) {
   const {t} = useTranslation();
+  const f = useFormats();
   const entries = useSelector(selectMyEntries);
   const leave = useSelector(selectMyLeave);
   const loading = useRecordRange(range);
@@ -28,7 +30,7 @@ export default function RangeTotals({range}) {
     leave.filter(datedWithin(range)),
   );
   const hours = withBasicCodes(totals.hours);
-  const format = minutes => decimalText(t, minutes);
+  const format = minutes => decimalText(t, f, minutes);
 
   return (
     <Card outlined>
@@ -37,7 +39,7 @@ export default function RangeTotals({range}) {
       <FactRow
         strong
         label={t('timesheets.worked')}
-        value={decimalText(t, totals.workedMin)}
+        value={decimalText(t, f, totals.workedMin)}
       />
       <HoursByCode
         hours={hours.filter(line => !isWorked(line))}

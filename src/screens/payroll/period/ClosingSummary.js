@@ -26,7 +26,7 @@ export default function ClosingSummary({period, isEarly}) {
   const {from, to, version, totals, negativeTotals} = period;
   // With `version`, new figures are checked anew.
   const check = useFileCheckQuery({from, format, version}, {skip: !format});
-  const decimal = minutes => decimalText(t, minutes);
+  const decimal = minutes => decimalText(t, f, minutes);
 
   return (
     <>

@@ -19,7 +19,7 @@ function columnsOf(t, f, period, shares) {
       ...column,
       sum: valueOf(period),
       valueOf: ({id}) => valueOf(shares.get(id)),
-      write: minutes => decimalFigure(t, minutes),
+      write: minutes => decimalFigure(f, minutes),
     });
   const isUsed = code =>
     PAY_CODES[code].basic || period.totals.some(line => line.code === code);

@@ -4,8 +4,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
-import Row from '@components/layout/Row';
-import makeStyles from '@hooks/makeStyles';
+import ButtonRow from '@components/buttons/ButtonRow';
 import useSelectorInView from '@hooks/useSelectorInView';
 import useToday from '@hooks/useToday';
 import {selectPlanTeam} from '@redux/planSelectors';
@@ -48,7 +47,6 @@ function likelyCopy(week, today, countIn) {
  */
 export default function useWeekActions(shown, whose) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {week, editable, scope, goTo} = shown;
   const team = useSelector(selectPlanTeam);
   const today = useToday();
@@ -76,21 +74,19 @@ export default function useWeekActions(shown, whose) {
 
   const footer =
     drafts.length > 0 ? (
-      <Row wrap>
+      <ButtonRow>
         <Button
           kind="secondary"
           label={t('schedule.discard.action')}
           onPress={() => setSheet('discard')}
-          style={styles.side}
         />
         {ready.length > 0 ? (
           <Button
             label={t('schedule.publish.action', {count: ready.length})}
             onPress={() => setSheet('publish')}
-            style={styles.main}
           />
         ) : null}
-      </Row>
+      </ButtonRow>
     ) : (
       invitesCopy && (
         <Button
@@ -130,8 +126,3 @@ export default function useWeekActions(shown, whose) {
     ),
   };
 }
-
-const useStyles = makeStyles(() => ({
-  side: {flexGrow: 1},
-  main: {flexGrow: 4},
-}));

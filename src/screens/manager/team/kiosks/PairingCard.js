@@ -6,6 +6,7 @@ import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
 import {useEmployers} from '@providers/RuntimeProvider';
 import {useRenewKioskCodeMutation} from '@redux/endpoints/kiosks';
+import {hostOf} from '@utils/serverAddress';
 import {toast} from '@utils/toast';
 import Consequences from '../Consequences';
 import ShownCode from './ShownCode';
@@ -37,11 +38,20 @@ export default function PairingCard({kioskId, added}) {
         lines={[
           {
             icon: 'numeric-1-circle-outline',
-            text: url
-              ? t('kiosks.pairing.open', {url: `${url}/app`})
-              : t('kiosks.pairing.openApp'),
+            text: t('kiosks.pairing.signedOut'),
           },
-          {icon: 'numeric-2-circle-outline', text: t('kiosks.pairing.choose')},
+          {
+            icon: 'numeric-2-circle-outline',
+            text: [
+              t('kiosks.pairing.inApp', {link: t('kiosk.pair.link')}),
+              url &&
+                t('kiosks.pairing.inBrowser', {
+                  url: `${hostOf(url)}/app/kiosk`,
+                }),
+            ]
+              .filter(Boolean)
+              .join(' '),
+          },
           {icon: 'numeric-3-circle-outline', text: t('kiosks.pairing.type')},
         ]}
       />

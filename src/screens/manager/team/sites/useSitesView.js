@@ -8,7 +8,6 @@ import {ROUTES} from '@constants/routes';
 import useWide from '@hooks/useWide';
 import {selectSiteList} from '@redux/teamSelectors';
 import {search} from '@utils/search';
-import FirstKioskLink from '../kiosks/FirstKioskLink';
 import SiteRow from './SiteRow';
 import SitesMap from './SitesMap';
 
@@ -51,7 +50,6 @@ export default function useSitesView() {
       data: search(sites, query, ({name}) => name),
       renderItem,
       ListEmptyComponent: empty,
-      ListFooterComponent: <FirstKioskLink />,
     },
   };
 }
