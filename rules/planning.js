@@ -15,12 +15,7 @@ import {groupByPerson} from './totals.js';
 // is `{org, users, sites, jobs, away}`: records by id, and `away` from `awayDays`.
 
 /** Why nobody can work a shift. Such a shift is neither copied nor published. */
-export const OBSTACLES = [
-  'deactivated',
-  'site_retired',
-  'job_retired',
-  'leave',
-];
+const OBSTACLES = ['deactivated', 'site_retired', 'job_retired', 'leave'];
 
 /** Why a copy leaves a shift out. */
 export const SKIP_REASONS = [

@@ -1,5 +1,6 @@
 import {isExcused, isWorked} from '@punchwell/rules/attendance';
 import {shiftsWorkedIn} from '@punchwell/rules/overrun';
+import {isAway} from '@punchwell/rules/planning';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectMyLeave} from './leaveSelectors';
 import {selectCurrentEntry, selectMyEntries} from './punchSelectors';
@@ -28,8 +29,12 @@ export const selectNextShift = createSelector(
       current
         ? running.includes(shift) || shift.start <= now
         : isWorked(shift, entries, now);
+    // A shift on a holiday still stands, though nobody is called late for it.
+    const leaveFor = ({start}) => (start > now ? leave.filter(isAway) : leave);
     const isDue = shift =>
-      shift.end > now && !isBegun(shift) && !isExcused(org, shift, leave);
+      shift.end > now &&
+      !isBegun(shift) &&
+      !isExcused(org, shift, leaveFor(shift));
     return shifts.find(isDue) ?? null;
   },
 );

@@ -20,17 +20,11 @@
   display: none !important;
 }
 
+/* The app fills the page under the header, and the panel opens over it. */
 body {
   display: grid;
-  grid-template:
-    'phone .' 1fr
-    'phone header' auto
-    'phone panel' auto
-    'phone .' 1fr / auto minmax(0, 500px);
-  place-content: center;
-  column-gap: clamp(20px, 4vw, 56px);
-  min-height: 100dvh;
-  padding: 16px;
+  grid-template: 'header' auto 'phone' minmax(0, 1fr) / minmax(0, 1fr);
+  height: 100dvh;
   background: var(--page);
   color: var(--text);
   font:
@@ -41,23 +35,16 @@ body {
 .phone {
   position: relative;
   grid-area: phone;
-  align-self: center;
   overflow: hidden;
-  padding: 22px 10px;
-  border-radius: 38px;
   background: #14161a;
-  box-shadow:
-    0 0 0 2px #4b515b,
-    0 24px 60px #0004;
+  box-shadow: 0 0 0 1px var(--line);
 }
 
-/* As tall as the window allows, between a small phone and a large one. */
 #app {
   display: block;
-  width: 375px;
-  height: clamp(620px, 100vh - 76px, 812px);
+  width: 100%;
+  height: 100%;
   border: 0;
-  border-radius: 16px;
   background: var(--card);
 }
 
@@ -75,11 +62,19 @@ body {
 }
 
 aside {
-  display: grid;
-  grid-area: panel;
+  display: none;
+  z-index: 1;
+  grid-area: phone;
   grid-template-columns: minmax(0, 1fr);
   align-content: start;
   gap: 12px;
+  overflow: auto;
+  padding: 12px;
+  background: var(--page);
+}
+
+body:has(#drawer[aria-expanded='true']) aside {
+  display: grid;
 }
 
 section,
@@ -110,7 +105,7 @@ footer {
 }
 
 #drawer {
-  display: none;
+  min-width: 72px;
 }
 
 h1 {
@@ -157,49 +152,19 @@ small {
   background: var(--wash);
 }
 
-/* At desk size the app fills the page under the header, and the panel opens over its corner. */
 body.desk {
-  grid-template: 'header' auto 'phone' minmax(0, 1fr) / minmax(0, 1fr);
-  height: 100dvh;
-  padding: 0;
-
   header {
     margin: 6px 0;
   }
 
   #drawer {
-    display: block;
-    min-width: 72px;
     min-height: 36px;
   }
 
-  .phone {
-    align-self: stretch;
-    padding: 0;
-    border-radius: 0;
-    box-shadow: 0 0 0 1px var(--line);
-  }
-
-  #app {
-    width: 100%;
-    height: 100%;
-    border-radius: 0;
-  }
-
   aside {
-    display: none;
-    z-index: 1;
-    grid-area: phone;
     justify-self: end;
     width: min(524px, 100%);
-    overflow: auto;
-    padding: 12px;
-    background: var(--page);
     box-shadow: -12px 12px 32px #0003;
-  }
-
-  &:has(#drawer[aria-expanded='true']) aside {
-    display: grid;
   }
 }
 
@@ -210,14 +175,7 @@ body.desk {
   }
 }
 
-/* In a narrow window the app fills the page, and the panel opens over it. */
 @media (width < 780px) {
-  body {
-    grid-template: 'header' auto 'phone' minmax(0, 1fr) / minmax(0, 1fr);
-    height: 100dvh;
-    padding: 0;
-  }
-
   header {
     gap: 12px;
     margin: 8px 0;
@@ -228,9 +186,7 @@ body.desk {
   }
 
   #drawer {
-    display: block;
     flex: none;
-    min-width: 72px;
     height: 44px;
     margin-left: auto;
     border-color: var(--brand);
@@ -239,30 +195,50 @@ body.desk {
   }
 
   .phone {
-    align-self: stretch;
     justify-self: center;
     width: min(430px, 100%);
-    padding: 0;
-    border-radius: 0;
-    box-shadow: 0 0 0 1px var(--line);
   }
+}
 
-  #app {
-    width: 100%;
-    height: 100%;
-    border-radius: 0;
-  }
+/* Where there is room, the app is in a phone's frame, with the panel beside it. */
+@media (width >= 780px) {
+  body:not(.desk) {
+    grid-template:
+      'phone .' 1fr
+      'phone header' auto
+      'phone panel' auto
+      'phone .' 1fr / auto minmax(0, 500px);
+    place-content: center;
+    column-gap: clamp(20px, 4vw, 56px);
+    height: auto;
+    min-height: 100dvh;
+    padding: 16px;
 
-  aside {
-    display: none;
-    z-index: 1;
-    grid-area: phone;
-    overflow: auto;
-    padding: 12px;
-    background: var(--page);
-  }
+    .phone {
+      align-self: center;
+      padding: 22px 10px;
+      border-radius: 38px;
+      box-shadow:
+        0 0 0 2px #4b515b,
+        0 24px 60px #0004;
+    }
 
-  body:has(#drawer[aria-expanded='true']) aside {
-    display: grid;
+    /* As tall as the window allows, between a small phone and a large one. */
+    #app {
+      width: 375px;
+      height: clamp(620px, 100vh - 76px, 812px);
+      border-radius: 16px;
+    }
+
+    #drawer {
+      display: none;
+    }
+
+    aside {
+      display: grid;
+      grid-area: panel;
+      overflow: visible;
+      padding: 0;
+    }
   }
 }

@@ -1,7 +1,8 @@
 import {LANGUAGES, LIMITS, REMINDER_LEADS_MIN} from '@punchwell/rules/limits';
 import {nothing} from '../../http/responses.js';
 import {line, object, oneOf} from '../../http/schemas.js';
-import {MAIL_SETTINGS, SHAPES} from '../../http/shapes.js';
+import {SHAPES} from '../../http/shapes.js';
+import {MAIL_SETTINGS} from '../../http/shapes/team.js';
 import {changeProfile, removeDeviceToken, saveDeviceToken} from './profile.js';
 import {PLATFORMS} from './relyingParty.js';
 

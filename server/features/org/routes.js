@@ -19,7 +19,9 @@ import {
   timeOfDay,
   timeZone,
 } from '../../http/schemas.js';
-import {HOURS, OWN_RULES, SHAPES} from '../../http/shapes.js';
+import {SHAPES} from '../../http/shapes.js';
+import {HOURS} from '../../http/shapes/hours.js';
+import {OWN_RULES} from '../../http/shapes/team.js';
 import {resumeRestating} from '../../record/restatements.js';
 import {makeChange, previewChange} from './payRules.js';
 import {changeSchedule, planSchedule} from './paySchedule.js';

@@ -10,7 +10,7 @@ import {
   object,
   oneOf,
 } from '../../http/schemas.js';
-import {HOURS} from '../../http/shapes.js';
+import {HOURS} from '../../http/shapes/hours.js';
 import {WARNING_KINDS} from './warnings.js';
 
 const byJob = {code: oneOf(CODES), jobId: nullable(id), minutes: whole};

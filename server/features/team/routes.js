@@ -17,7 +17,8 @@ import {
   object,
   oneOf,
 } from '../../http/schemas.js';
-import {OWN_RULES, SHAPES} from '../../http/shapes.js';
+import {SHAPES} from '../../http/shapes.js';
+import {OWN_RULES} from '../../http/shapes/team.js';
 import {confirmOwnAddress} from './addresses.js';
 import importRoutes from './import/routes.js';
 import {addPerson, changePerson, listPeople} from './people.js';

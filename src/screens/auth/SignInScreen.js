@@ -1,15 +1,13 @@
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {object} from 'yup';
 import Button from '@components/buttons/Button';
 import Logo from '@components/icons/Logo';
 import EmailField from '@components/inputs/EmailField';
-import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import {ROUTES} from '@constants/routes';
-import makeStyles from '@hooks/makeStyles';
 import useAuthOptions from '@hooks/useAuthOptions';
 import useForm from '@hooks/useForm';
 import useIsTablet from '@hooks/useIsTablet';
@@ -21,6 +19,7 @@ import ServerLine from '@screens/employers/ServerLine';
 import DeletedNotice from '@screens/settings/privacy/DeletedNotice';
 import {emailAddress} from '@utils/schemas';
 import AuthIntro from './AuthIntro';
+import AuthPage from './AuthPage';
 import AuthTop from './AuthTop';
 import {codeRequested} from './codeRequest';
 import OrRule from './OrRule';
@@ -31,7 +30,6 @@ const schema = object({email: emailAddress()});
 
 export default function SignInScreen({navigation}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {notice} = useSelector(selectSession);
   const receipt = useSelector(selectAccountReceipt);
   const options = useAuthOptions();
@@ -63,55 +61,8 @@ export default function SignInScreen({navigation}) {
     {error: options.error, onRetry: options.retry},
   ].find(({error}) => error);
 
-  return (
-    <Screen plain offlineText={null} contentStyle={styles.page}>
-      <AuthTop />
-      <View style={styles.middle}>
-        <AuthIntro
-          picture={<Logo />}
-          title={t('auth.signIn.title')}
-          text={t('auth.signIn.text')}
-        />
-        <ServerLine />
-        {receipt ? (
-          <DeletedNotice
-            receipt={receipt}
-            handedOn={form.dirty || passkey.busy}
-          />
-        ) : null}
-        {notice && !receipt && !form.status && !passkey.error ? (
-          <SignedOutNotice code={notice} />
-        ) : null}
-        <FormikProvider value={form}>
-          <EmailField
-            name="email"
-            label={t('auth.email')}
-            placeholder={t('auth.emailExample')}
-            icon="email-outline"
-            autoComplete="email"
-            enterKeyHint="send"
-            onSubmitEditing={form.submit}
-          />
-        </FormikProvider>
-        <SignInProblem {...failure} />
-        <Button
-          label={t('auth.signIn.sendCode')}
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
-        {options.passkeys ? (
-          <>
-            <OrRule />
-            <Button
-              kind="secondary"
-              icon="account-key-outline"
-              label={t('auth.signIn.passkey')}
-              busy={passkey.busy}
-              onPress={signInByPasskey}
-            />
-          </>
-        ) : null}
-      </View>
+  const otherWays = (
+    <>
       {options.createOrg ? (
         <View style={styles.create}>
           <Text variant="note" color="secondary" center>
@@ -137,22 +88,64 @@ export default function SignInScreen({navigation}) {
           onPress={() => navigation.navigate(ROUTES.PAIR_KIOSK)}
         />
       ) : null}
-    </Screen>
+    </>
+  );
+
+  return (
+    <AuthPage above={<AuthTop />} below={otherWays}>
+      <AuthIntro
+        picture={<Logo />}
+        title={t('auth.signIn.title')}
+        text={t('auth.signIn.text')}
+      />
+      <ServerLine />
+      {receipt ? (
+        <DeletedNotice
+          receipt={receipt}
+          handedOn={form.dirty || passkey.busy}
+        />
+      ) : null}
+      {notice && !receipt && !form.status && !passkey.error ? (
+        <SignedOutNotice code={notice} />
+      ) : null}
+      <FormikProvider value={form}>
+        <EmailField
+          name="email"
+          label={t('auth.email')}
+          placeholder={t('auth.emailExample')}
+          icon="email-outline"
+          autoComplete="email"
+          enterKeyHint="send"
+          onSubmitEditing={form.submit}
+        />
+      </FormikProvider>
+      <SignInProblem {...failure} />
+      <Button
+        label={t('auth.signIn.sendCode')}
+        busy={form.isSubmitting}
+        onPress={form.submit}
+      />
+      {options.passkeys ? (
+        <>
+          <OrRule />
+          <Button
+            kind="secondary"
+            icon="account-key-outline"
+            label={t('auth.signIn.passkey')}
+            busy={passkey.busy}
+            onPress={signInByPasskey}
+          />
+        </>
+      ) : null}
+    </AuthPage>
   );
 }
 
-const useStyles = makeStyles(({space}) => ({
-  page: {gap: 0, paddingVertical: space.xs},
-  middle: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: space.md,
-    paddingBottom: space.lg,
-  },
+const styles = StyleSheet.create({
   create: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
   },
-}));
+});

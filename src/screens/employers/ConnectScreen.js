@@ -1,6 +1,5 @@
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {object, string} from 'yup';
 import Button from '@components/buttons/Button';
 import Card from '@components/cards/Card';
@@ -8,12 +7,12 @@ import ListRow from '@components/cards/ListRow';
 import Notice from '@components/feedback/Notice';
 import Logo from '@components/icons/Logo';
 import TextField from '@components/inputs/TextField';
-import Screen from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
 import makeStyles from '@hooks/makeStyles';
 import useForm from '@hooks/useForm';
 import {useEmployers} from '@providers/RuntimeProvider';
 import AuthIntro from '@screens/auth/AuthIntro';
+import AuthPage from '@screens/auth/AuthPage';
 import AuthTop from '@screens/auth/AuthTop';
 import OrRule from '@screens/auth/OrRule';
 import {message} from '@utils/schemas';
@@ -42,71 +41,59 @@ export default function ConnectScreen({navigation}) {
   });
 
   return (
-    <Screen
-      plain
+    <AuthPage
       narrow
       title={isFirst ? undefined : ''}
-      offlineText={null}
-      contentStyle={styles.page}>
-      {isFirst ? <AuthTop /> : null}
-      <View style={styles.middle}>
-        <AuthIntro
-          picture={isFirst ? <Logo /> : null}
-          title={t('employers.connect.title')}
-          text={t('employers.connect.text')}
+      above={isFirst ? <AuthTop /> : null}>
+      <AuthIntro
+        picture={isFirst ? <Logo /> : null}
+        title={t('employers.connect.title')}
+        text={t('employers.connect.text')}
+      />
+      {!showing.url && showing.unsent > 0 ? (
+        <Notice
+          tone="yellow"
+          text={t('employers.connect.waiting', {count: showing.unsent})}
         />
-        {!showing.url && showing.unsent > 0 ? (
-          <Notice
-            tone="yellow"
-            text={t('employers.connect.waiting', {count: showing.unsent})}
+      ) : null}
+      <Button
+        icon="qrcode-scan"
+        label={t('employers.scan.title')}
+        onPress={() => navigation.navigate(ROUTES.SCAN_CODE)}
+      />
+      <OrRule />
+      <FormikProvider value={form}>
+        <TextField
+          name="address"
+          label={t('employers.address.label')}
+          placeholder={t('employers.address.example')}
+          icon="web"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+        />
+      </FormikProvider>
+      <Button
+        kind="secondary"
+        label={t('employers.connect.next')}
+        onPress={form.submit}
+      />
+      {[...known].filter(Boolean).map(url => (
+        <Card outlined key={url} style={styles.card}>
+          <ListRow
+            icon="history"
+            label={hostOf(url)}
+            detail={t('employers.connect.known')}
+            onPress={() => signInAt(url).catch(toast.error)}
           />
-        ) : null}
-        <Button
-          icon="qrcode-scan"
-          label={t('employers.scan.title')}
-          onPress={() => navigation.navigate(ROUTES.SCAN_CODE)}
-        />
-        <OrRule />
-        <FormikProvider value={form}>
-          <TextField
-            name="address"
-            label={t('employers.address.label')}
-            placeholder={t('employers.address.example')}
-            icon="web"
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="go"
-            onSubmitEditing={form.submit}
-          />
-        </FormikProvider>
-        <Button
-          kind="secondary"
-          label={t('employers.connect.next')}
-          onPress={form.submit}
-        />
-        {[...known].filter(Boolean).map(url => (
-          <Card outlined key={url} style={styles.card}>
-            <ListRow
-              icon="history"
-              label={hostOf(url)}
-              detail={t('employers.connect.known')}
-              onPress={() => signInAt(url).catch(toast.error)}
-            />
-          </Card>
-        ))}
-      </View>
-    </Screen>
+        </Card>
+      ))}
+    </AuthPage>
   );
 }
 
 const useStyles = makeStyles(({space}) => ({
-  page: {gap: 0, paddingVertical: space.xs},
-  middle: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: space.md,
-    paddingBottom: space.lg,
-  },
   card: {paddingVertical: space.xs},
 }));

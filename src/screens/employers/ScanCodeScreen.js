@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
+import CameraDenied from '@components/camera/CameraDenied';
 import ErrorNotice from '@components/feedback/ErrorNotice';
 import Notice from '@components/feedback/Notice';
-import Verdict from '@components/feedback/Verdict';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
@@ -59,7 +59,6 @@ function Scanner({onText, onError}) {
 export default function ScanCodeScreen({navigation}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {permissions} = useDevice();
   const {offer} = useEmployers();
   const {allowed} = useCameraAccess();
   const focused = useIsFocused();
@@ -76,54 +75,41 @@ export default function ScanCodeScreen({navigation}) {
     }
   }
 
+  const title = t('employers.scan.title');
+  const byTyping = {
+    label: t('employers.scan.type'),
+    onPress: navigation.goBack,
+  };
+  if (allowed === false) {
+    return (
+      <CameraDenied
+        narrow
+        title={title}
+        text={t('employers.scan.denied')}
+        instead={byTyping}
+      />
+    );
+  }
+
   return (
     <Screen
       plain
       narrow
-      title={t('employers.scan.title')}
+      title={title}
       offlineText={null}
-      footer={
-        <>
-          {allowed === false ? (
-            <Button
-              label={t('common.openSettings')}
-              onPress={permissions.openSettings}
-            />
-          ) : null}
-          <Button
-            kind="secondary"
-            label={t('employers.scan.type')}
-            onPress={navigation.goBack}
-          />
-        </>
-      }>
-      {allowed === false ? (
-        <Verdict
-          icon="camera-off-outline"
-          tone="coral"
-          title={t('clock.refused.camera_denied')}
-          text={t('employers.scan.denied')}
-        />
-      ) : (
-        <>
-          <View aria-hidden style={styles.lens}>
-            {allowed && focused && foreground && !error ? (
-              <Scanner onText={take} onError={setError} />
-            ) : null}
-          </View>
-          <Text color="secondary" center>
-            {t('employers.scan.how')}
-          </Text>
-          {isOtherCode ? (
-            <Notice
-              role="alert"
-              tone="yellow"
-              text={t('employers.scan.other')}
-            />
-          ) : null}
-          <ErrorNotice error={error} onRetry={() => setError(null)} />
-        </>
-      )}
+      footer={<Button kind="secondary" {...byTyping} />}>
+      <View aria-hidden style={styles.lens}>
+        {allowed && focused && foreground && !error ? (
+          <Scanner onText={take} onError={setError} />
+        ) : null}
+      </View>
+      <Text color="secondary" center>
+        {t('employers.scan.how')}
+      </Text>
+      {isOtherCode ? (
+        <Notice role="alert" tone="yellow" text={t('employers.scan.other')} />
+      ) : null}
+      <ErrorNotice error={error} onRetry={() => setError(null)} />
     </Screen>
   );
 }

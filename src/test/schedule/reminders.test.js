@@ -1,4 +1,5 @@
 import {toInstant} from '@punchwell/rules/calendar';
+import {selectNextShift} from '@redux/nextShiftSelectors';
 import {languageChosen} from '@redux/slices/preferences';
 import {at} from '../support/time';
 import {eventually, setUpWorld} from '../support/world';
@@ -100,7 +101,7 @@ test.each([
   await expectDue(reminded.phone);
 });
 
-test('holiday pay leaves it, since that shift still stands', async () => {
+test('holiday pay leaves it, and the next shift on Home, since that shift still stands', async () => {
   const {manager, employee, phone} = await startReminded();
   const userIds = [employee.id];
   await manager.api.post('/leave', {
@@ -111,6 +112,9 @@ test('holiday pay leaves it, since that shift still stands', async () => {
   await phone.services.sync.now();
   await phone.services.reminders.renew();
   expect(scheduledOn(phone)).toHaveLength(1);
+  const nextAt = time => selectNextShift(phone.store.getState(), at(10, time));
+  expect(nextAt('08:00')).toMatchObject({start: at(10, '09:00')});
+  expect(nextAt('09:30')).toBeNull();
 });
 
 test('clocking in early drops that shift’s reminder, and leaving again brings it back', async () => {

@@ -1,15 +1,19 @@
 import {totalsOf} from '@punchwell/rules/totals';
 import {selectLeaveList, selectLeaveRequests} from '@redux/leaveSelectors';
 import {selectLockedUntil} from '@redux/punchSelectors';
+import {selectMyShifts} from '@redux/scheduleSelectors';
 import {selectSyncedEntry} from '@redux/timesheetSelectors';
 import {selectLikelyStart} from '@redux/trySelectors';
 import {createEmployers} from '@services/employers';
+import {openDisk} from '@services/punches/disk';
+import {openReceipts} from '@services/punches/receipts';
 import SAVED from '../../../server/test/upgrade/1.0/names.json';
 import PHONES from '../../../server/test/upgrade/1.0/phones.json';
 import {withSteps} from '../punches/support';
 import {createPhone} from '../support/phone';
 import {startServerProcess} from '../support/serverProcess';
 import {at} from '../support/time';
+import LATER_PHONES from './laterPhones.json';
 
 const phones = [];
 let server;
@@ -20,7 +24,7 @@ beforeAll(() => {
 afterEach(() => Promise.all(phones.splice(0).map(phone => phone.close())));
 afterAll(() => server.close());
 
-/** Today's app, started with no connection on what version 1.0 left on this person's phone. */
+/** Today's app, started with no connection on what an earlier release left on this phone. */
 async function upgradePhone(name, time) {
   await server.ask('setTime', time);
   const phone = await createPhone(
@@ -28,7 +32,7 @@ async function upgradePhone(name, time) {
     {controls: {offline: true}},
   );
   const {device} = phone;
-  const {keychain, storage, photos} = PHONES[name];
+  const {keychain, storage, photos} = PHONES[name] ?? LATER_PHONES[name];
   await device.keychain.write(keychain);
   for (const [key, value] of Object.entries(storage)) {
     await device.storage.setItem(key, JSON.stringify(value));
@@ -135,3 +139,28 @@ test('a manager’s stored sick days open offline as leave, with no paid hours',
     hours: [],
   });
 });
+
+test.each(Object.keys(LATER_PHONES))(
+  'a phone from the release %s opens offline with all that it held',
+  async name => {
+    const {savedAt, keychain} = LATER_PHONES[name];
+    const phone = await upgradePhone(name, savedAt);
+    expect(phone.entries()).toMatchObject([
+      {workedMin: 120, source: 'phone', faceResult: 'pass'},
+      {state: 'open'},
+    ]);
+    expect(phone.select(selectMyShifts)).toMatchObject([
+      {start: at(10, '09:00'), draft: false},
+    ]);
+    expect(phone.select(selectLeaveList)).toMatchObject([
+      {type: 'vacation', minutes: 240},
+    ]);
+    const [clockOut, clockIn] = phone.waiting();
+    expect([clockOut.kind, clockIn.kind]).toEqual(['clock_out', 'clock_in']);
+    const disk = openDisk(phone.device, keychain.userId);
+    expect(await disk.findSelfie(clockIn.clientId)).toHaveLength(3);
+    expect(await openReceipts(phone.device).list()).toMatchObject([
+      {kind: 'clock_in'},
+    ]);
+  },
+);

@@ -2,10 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '@components/buttons/Button';
+import CameraDenied from '@components/camera/CameraDenied';
 import CameraScreen from '@components/camera/CameraScreen';
 import Viewfinder from '@components/camera/Viewfinder';
-import Verdict from '@components/feedback/Verdict';
-import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useAction from '@hooks/useAction';
@@ -13,40 +12,6 @@ import useAnnouncement from '@hooks/useAnnouncement';
 import {useDevice} from '@providers/RuntimeProvider';
 import {errorText} from '@utils/errors';
 import useCameraAccess from './useCameraAccess';
-
-function CameraDenied({title, isRestricted, onRetry}) {
-  const {t} = useTranslation();
-  const {permissions} = useDevice();
-  const code = isRestricted ? 'camera_restricted' : 'camera_denied';
-  return (
-    <Screen
-      plain
-      title={title}
-      offlineText={null}
-      footer={
-        <>
-          {permissions.openSettings ? (
-            <Button
-              label={t('common.openSettings')}
-              onPress={permissions.openSettings}
-            />
-          ) : null}
-          <Button
-            kind="secondary"
-            label={t('common.tryAgain')}
-            onPress={onRetry}
-          />
-        </>
-      }>
-      <Verdict
-        icon="camera-off-outline"
-        tone="coral"
-        title={t(`clock.refused.${code}`)}
-        text={isRestricted ? errorText({code}) : t('clock.enrol.cameraDenied')}
-      />
-    </Screen>
-  );
-}
 
 /** Takes the reference photo. `problem` is what was wrong with the last one. */
 export default function PhotoStep({
@@ -77,7 +42,8 @@ export default function PhotoStep({
       <CameraDenied
         title={title}
         isRestricted={isRestricted}
-        onRetry={askAgain}
+        text={t('clock.enrol.cameraDenied')}
+        instead={{label: t('common.tryAgain'), onPress: askAgain}}
       />
     );
   }
