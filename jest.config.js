@@ -27,6 +27,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/test/support/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
-  maxWorkers: Math.min(availableParallelism(), 6),
+  // Reading a global from Jest's sandbox is slow, and React does it for every element.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
 };

@@ -1,25 +1,16 @@
-import {spawnSync} from 'node:child_process';
-import {mkdtempSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {basename, dirname, join, resolve} from 'node:path';
+import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {availableParallelism, tmpdir} from 'node:os';
+import {basename, dirname, join} from 'node:path';
 import {buildBundle} from '../dev/preview/bundler.js';
 import {createProgress} from '../dev/preview/progress.js';
+import {chosenFiles, runFiles} from '../dev/testing/runFiles.js';
 import {buildWeb} from '../tools/web/build.mjs';
 
-// Each file runs a browser, a server and a face matcher.
-const FILES_AT_ONCE = 2;
+// Each runs a browser, a server and a face matcher, and spends part of its time waiting.
+const PROCESSES = Math.min(availableParallelism() + 1, 3);
 
-const allTests = () =>
-  readdirSync(import.meta.dirname, {recursive: true})
-    .filter(file => file.endsWith('.test.js'))
-    .map(file => join(import.meta.dirname, file));
-
-const args = process.argv.slice(2);
-const options = args.filter(arg => arg.startsWith('--'));
-const named = args.filter(arg => !arg.startsWith('--'));
-
-const files = named.length > 0 ? named : allTests();
-const isOfWeb = file => basename(dirname(resolve(file))) === 'web';
+const files = chosenFiles(import.meta.dirname);
+const isOfWeb = file => basename(dirname(file)) === 'web';
 
 const folder = mkdtempSync(join(tmpdir(), 'punchwell-bundle-'));
 const bundle = join(folder, 'bundle.js');
@@ -43,18 +34,10 @@ await build().catch(error => {
   process.exit(1);
 });
 
-const {status} = spawnSync(
-  process.execPath,
-  [
-    '--test',
-    // The app's route names are an ES module in a package that can't say so.
-    '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
-    '--test-reporter=spec',
-    `--test-concurrency=${FILES_AT_ONCE}`,
-    ...options,
-    ...files,
-  ],
-  {stdio: 'inherit', env: {...process.env, E2E_BUNDLE: bundle, E2E_WEB: web}},
-);
+process.exitCode = runFiles(files, {
+  processes: PROCESSES,
+  // The app's route names are an ES module in a package that can't say so.
+  options: ['--disable-warning=MODULE_TYPELESS_PACKAGE_JSON'],
+  env: {E2E_BUNDLE: bundle, E2E_WEB: web},
+});
 rmSync(folder, {recursive: true});
-process.exitCode = status ?? 1;

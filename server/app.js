@@ -1,3 +1,4 @@
+import plugin from 'fastify-plugin';
 import {guardRoutes} from './access/guard.js';
 import {hideFieldsInAnswers} from './access/hiddenFields.js';
 import {createCipher} from './adapters/cipher.js';
@@ -94,7 +95,12 @@ export function buildServer({
   guardRoutes(app, ctx);
   hideFieldsInAnswers(app, ctx);
   collectRoutes(app);
-  FEATURES.forEach(feature => app.register(feature, {ctx}));
+  for (const feature of FEATURES) {
+    // Fastify would otherwise search every loaded module for the name.
+    app.register(plugin(feature, {name: feature.name, encapsulate: true}), {
+      ctx,
+    });
+  }
 
   app.addHook('onReady', ctx.jobs.start);
   app.addHook('preClose', async () => ctx.events.dropConnections());

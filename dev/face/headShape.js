@@ -2,11 +2,13 @@ import {angleOf, centreOf} from '../../server/adapters/face/image/geometry.js';
 
 const GRID = 4;
 
+// The matcher's own processes are started with this, which onnxruntime reads as it loads. It is set
+// now because changing the environment while sharp's threads read it can crash the process.
+process.env.ORT_DISABLE_TELEMETRY = '1';
+
 let tracing;
 
 async function loadTracer() {
-  // The matcher's own processes are started with this. It must be set before onnxruntime loads.
-  process.env.ORT_DISABLE_TELEMETRY = '1';
   const models = '../../server/adapters/face/models';
   const {loadBlazeFace} = await import(`${models}/blazeFace.js`);
   const {loadFaceMesh, MESH_POINTS} = await import(`${models}/faceMesh.js`);

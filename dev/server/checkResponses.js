@@ -5,6 +5,7 @@ const ajv = new Ajv({
   removeAdditional: true,
   strictTypes: false,
   validateSchema: false,
+  code: {optimize: false},
   keywords: [
     {
       keyword: 'kind',

@@ -48,6 +48,8 @@ export function runFiles(files, {processes, options = [], env}) {
     process.execPath,
     [
       '--test',
+      // Short-lived objects then die young, which saves a tenth of the time.
+      '--max-semi-space-size=64',
       '--test-reporter=spec',
       `--test-concurrency=${length}`,
       ...options,

@@ -3,18 +3,20 @@ import axe from 'axe-core';
 import {SIZES, waitUntilStill} from './display.js';
 
 const SERIOUS = ['serious', 'critical'];
+// The only rules whose result a theme can change.
+const OF_COLOUR = {runOnly: ['color-contrast', 'link-in-text-block']};
 
 const themeOf = page =>
   page.evaluate(() =>
     matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
   );
 
-async function findProblems(page, theme) {
+async function findProblems(page, theme, rules) {
   await page.emulateMedia({colorScheme: theme});
   await waitUntilStill(page);
   const violations = await page.evaluate(
-    async () =>
-      (await window.axe.run({resultTypes: ['violations']})).violations,
+    async options => (await window.axe.run(options)).violations,
+    {resultTypes: ['violations'], ...rules},
   );
   return violations
     .filter(({impact}) => SERIOUS.includes(impact))
@@ -28,13 +30,16 @@ async function findProblems(page, theme) {
 
 /** Fails if axe finds anything serious on the page, in either theme. */
 export async function checkAccessibility(page) {
-  await page.evaluate(`${axe.source};null`);
-  const isDark = (await themeOf(page)) === 'dark';
-  const problems = [];
-  // The page's own theme goes last, so that it is left as it was.
-  for (const theme of isDark ? ['light', 'dark'] : ['dark', 'light']) {
-    problems.push(...(await findProblems(page, theme)));
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(`${axe.source};null`);
   }
+  const own = await themeOf(page);
+  const other = own === 'dark' ? 'light' : 'dark';
+  // The page's own theme goes last, so that it is left as it was.
+  const problems = [
+    ...(await findProblems(page, other, OF_COLOUR)),
+    ...(await findProblems(page, own)),
+  ];
   assert.ok(problems.length === 0, problems.join('\n\n'));
 }
 

@@ -6,7 +6,7 @@ import {proxyTest} from './https.js';
 import {languageOf} from './language.js';
 import {sendRefusal, toRefusal} from './refusals.js';
 import {requireResponseSchemas} from './responses.js';
-import {createValidatorCompiler} from './validation.js';
+import {compileValidator} from './validation.js';
 
 const refuseAs = code => (request, reply) =>
   sendRefusal(
@@ -37,7 +37,7 @@ export function createHttp({settings, tls, log, clock, isSecure}) {
       return languageOf(this.headers['accept-language']);
     },
   });
-  app.setValidatorCompiler(createValidatorCompiler());
+  app.setValidatorCompiler(compileValidator);
   requireResponseSchemas(app);
   app.setNotFoundHandler(refuseAs('route_unknown'));
   app.setErrorHandler((error, request, reply) =>

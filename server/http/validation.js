@@ -34,7 +34,10 @@ const createAjv = coerceTypes =>
     useDefaults: true,
     strictTypes: false,
     verbose: true,
+    // It would take longer than it saves, on the first request to each route.
+    code: {optimize: false},
   });
+const [exact, converting] = [createAjv(false), createAjv(true)];
 
 /** Takes out, at any depth, each field whose value only says that there is none. */
 function dropBlanks(schema, data, blank) {
@@ -70,18 +73,15 @@ export const takesUpload = ({properties}) =>
  * Addresses and forms can only carry text, which is converted. JSON is taken as it is:
  * converting would read a null latitude as 0, and a null `active` as false.
  */
-export function createValidatorCompiler() {
-  const [exact, converting] = [createAjv(false), createAjv(true)];
-  return ({schema, method, httpPart}) => {
-    const isJson = httpPart === 'body' && !takesUpload(schema);
-    let validate;
-    return data => {
-      validate ??= (isJson ? exact : converting).compile(schema);
-      if (!isJson) readBooleans(schema, data);
-      if (isJson && method === 'PATCH') clearTexts(schema, data);
-      else dropBlanks(schema, data, isJson ? null : '');
-      return validate(data) || {error: validate.errors};
-    };
+export function compileValidator({schema, method, httpPart}) {
+  const isJson = httpPart === 'body' && !takesUpload(schema);
+  let validate;
+  return data => {
+    validate ??= (isJson ? exact : converting).compile(schema);
+    if (!isJson) readBooleans(schema, data);
+    if (isJson && method === 'PATCH') clearTexts(schema, data);
+    else dropBlanks(schema, data, isJson ? null : '');
+    return validate(data) || {error: validate.errors};
   };
 }
 

@@ -4,7 +4,7 @@ import {listRoutes} from '../../../dev/server/routeList.js';
 import {KINDS} from '../../http/kinds.js';
 import {languageOf} from '../../http/language.js';
 import {object} from '../../http/schemas.js';
-import {createValidatorCompiler} from '../../http/validation.js';
+import {compileValidator} from '../../http/validation.js';
 import {ok, refused, useTestServer} from '../support/index.js';
 
 const server = useTestServer();
@@ -34,11 +34,13 @@ test('every list that a route takes has a largest size', () => {
 
 test('every text field of every route refuses an overlong value without cleaning it', t => {
   const cleaners = Object.keys(KINDS).map(kind => t.mock.method(KINDS, kind));
-  const compile = createValidatorCompiler();
   const texts = FIELDS.filter(([, part]) => part.type === 'string');
   assert.ok(texts.length > 100);
   for (const [name, part] of texts) {
-    const validate = compile({schema: object({part}), httpPart: 'body'});
+    const validate = compileValidator({
+      schema: object({part}),
+      httpPart: 'body',
+    });
     const overlong = 'a'.repeat(5 * (part.maxLength ?? 1000));
     assert.ok(validate({part: overlong}).error, name);
   }

@@ -28,9 +28,16 @@ function reportLooseText(node) {
 
 /** Shows the whole app on `device`, and gives its `close`. */
 export async function showApp(device, apiUrl) {
-  let view = null;
-  view = render(
-    <Profiler id="app" onRender={() => reportLooseText(view?.toJSON())}>
+  // Once for all the renders of one turn, since reading the whole tree is slow.
+  let reading = null;
+  function readSoon() {
+    reading ??= nextTurn().then(() => {
+      reading = null;
+      reportLooseText(view.toJSON());
+    });
+  }
+  const view = render(
+    <Profiler id="app" onRender={readSoon}>
       <App device={device} apiUrl={apiUrl} />
     </Profiler>,
   );

@@ -7,6 +7,12 @@ Dimensions.set({
   screen: {...Dimensions.get('screen'), width: 390, height: 844},
 });
 
+// React records a stack for each element, and Jest would have each hold a hundred frames.
+Error.stackTraceLimit = 10;
+
+// React asks the time for each component, and the preset's mock would record every call.
+performance.now = Date.now;
+
 const errors = [];
 
 beforeEach(() => {
@@ -16,6 +22,8 @@ beforeEach(() => {
 });
 
 afterEach(() => {
+  // A mock keeps each call's arguments, and with them the test's whole app.
+  jest.clearAllMocks();
   if (errors.length > 0) {
     throw new Error(`The test logged an error:\n${errors.splice(0)[0]}`);
   }

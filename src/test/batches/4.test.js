@@ -1,0 +1,3 @@
+import {declareBatch} from '../support/batch';
+
+declareBatch(__filename);
