@@ -217,7 +217,7 @@ test('two employers take turns in a browser, and one sign-out leaves neither', a
   await tab.open('/app/settings/employers');
   await tab.tap('Add an employer');
   await tab.signIn(depot.employee.email);
-  await tab.see('Clock In');
+  await tab.tap('Home');
   await tab.see('Dock Depot');
   await tab.tap('Switch employer');
   await tab.tap(/Juniper Kitchen/);
