@@ -1,4 +1,5 @@
 import {CODES} from './payCodes.js';
+import {groupBy} from './totals.js';
 
 // What a period pays is the record up to its last day, less all that earlier periods paid. Both
 // are lists of the lines in payLines.js.
@@ -6,37 +7,48 @@ import {CODES} from './payCodes.js';
 /** What tells one of a period's lines from another. */
 export const LINE_FIELDS = ['userId', 'date', 'code', 'jobId', 'siteId'];
 
-// Keys sort as text, with codes in their usual order.
-const keyOf = (line, fields) =>
-  fields
-    .map(field =>
-      field === 'code' ? CODES.indexOf(line.code).toString(36) : line[field],
-    )
-    .join();
+/** Orders lines by these fields: as text, with nothing first, and codes in their usual order. */
+const inOrderOf = fields => (a, b) => {
+  for (const field of fields) {
+    const x = a[field] ?? '';
+    const y = b[field] ?? '';
+    if (x === y) continue;
+    if (field === 'code') return CODES.indexOf(x) - CODES.indexOf(y);
+    return x < y ? -1 : 1;
+  }
+  return 0;
+};
+
+/** Sorting many small groups, such as each person's lines, is much quicker than sorting them all. */
+function sorted(lines, first, compare) {
+  const groups = [...groupBy(lines, line => line[first] ?? '').values()];
+  const all = [];
+  for (const group of groups.sort((a, b) => compare(a[0], b[0]))) {
+    for (const line of group.sort(compare)) all.push(line);
+  }
+  return all;
+}
 
 /**
  * One line for each combination of `fields`, in their order, with the sum of each of `amounts`.
  * Whatever adds up to nothing is left out.
  */
 export function addUp(lines, fields, amounts = ['minutes']) {
-  const sums = new Map();
-  for (const line of lines) {
-    const key = keyOf(line, fields);
-    let sum = sums.get(key);
-    if (!sum) {
-      sums.set(key, (sum = {}));
+  const compare = inOrderOf(fields);
+  const sums = [];
+  let sum;
+  for (const line of sorted(lines, fields[0], compare)) {
+    if (!sum || compare(sum, line) !== 0) {
+      sums.push((sum = {}));
       for (const field of fields) sum[field] = line[field];
     }
     for (const name of amounts) sum[name] = (sum[name] ?? 0) + line[name];
   }
-  return [...sums.keys()]
-    .sort()
-    .map(key => sums.get(key))
-    .filter(sum => amounts.some(name => sum[name] !== 0));
+  return sums.filter(each => amounts.some(name => each[name] !== 0));
 }
 
 export const negated = lines =>
-  lines.map(line => ({...line, minutes: -line.minutes}));
+  lines.map(line => Object.assign({}, line, {minutes: -line.minutes}));
 
 /** Whether a period's line is for a date that was closed before it. */
 export const isAdjustment = ({from}, {date}) => date < from;
@@ -45,8 +57,8 @@ export const isAdjustment = ({from}, {date}) => date < from;
 export const periodTotals = (period, lines) =>
   addUp(
     lines.map(line => ({
-      ...line,
       adjustmentMin: isAdjustment(period, line) ? line.minutes : 0,
+      ...line,
     })),
     ['userId', 'code', 'jobId'],
     ['minutes', 'adjustmentMin'],

@@ -15,6 +15,9 @@ const DAYS_AFTER = 16;
 // Read beyond what is known to be needed, so that one reading is nearly always enough.
 const SPARE_DAYS = 6;
 
+/** How far before its dates a first reading may begin. */
+export const DAYS_READ_BEFORE = 6 + SPARE_DAYS + DAYS_BEFORE;
+
 const joined = (a, b) => ({
   from: earlier(a.from, b.from),
   to: later(a.to, b.to),
@@ -112,15 +115,17 @@ export function* readingsAround(org, person, dates, unsaved = []) {
   }
 }
 
+/** The counted entries that overlap one of the ranges of `readingsAround`. */
+export const countedIn = (entries, {from, to}) =>
+  entries.filter(
+    ({standing, clockIn, clockOut}) =>
+      standing === 'counted' && clockIn < to && (clockOut ?? to) > from,
+  );
+
 /** What `readingsAround` finds among all of a person's `entries`. */
 export function entriesAround(org, person, entries, dates, unsaved) {
-  const overlapping = ({from, to}) =>
-    entries.filter(
-      ({standing, clockIn, clockOut}) =>
-        standing === 'counted' && clockIn < to && (clockOut ?? to) > from,
-    );
   const readings = readingsAround(org, person, dates, unsaved);
   let step = readings.next();
-  while (!step.done) step = readings.next(overlapping(step.value));
+  while (!step.done) step = readings.next(countedIn(entries, step.value));
   return step.value;
 }

@@ -54,6 +54,7 @@ export function cutsAfterRules(org, person, entries, from) {
   const later = entries.filter(
     ({continuesId, standing}) => continuesId && standing === 'counted',
   );
+  if (later.length === 0) return [];
   const moved = new Map();
   const current = entry => moved.get(entry) ?? entry;
   for (const part of entries.filter(addsUp).sort(byClockIn)) {

@@ -145,7 +145,10 @@ export async function describePeople(db, {org, site, now}, where) {
     start: {lt: addMs(now, SHIFTS_AHEAD_MS)},
   };
   const planned = groupByPerson(
-    await listPublishedShifts(db, ahead, {orderBy: ['start']}),
+    await listPublishedShifts(db, ahead, {
+      columns: ['userId', 'jobId', 'start', 'end'],
+      orderBy: ['start'],
+    }),
   );
 
   function describe(person) {
@@ -161,7 +164,8 @@ export async function describePeople(db, {org, site, now}, where) {
       headTurn: mustTurn(org, person),
       pin,
       ...(clock ? clockOf(clock, site, now) : OFF_THE_CLOCK),
-      jobIds: switchableJobIds({person, jobs, shifts}, now),
+      jobIds:
+        jobs.length > 0 ? switchableJobIds({person, jobs, shifts}, now) : [],
       shifts: shifts.map(({start, end}) => ({start, end})),
     };
   }

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {HOUR_MS, addDays, addMs} from '@punchwell/rules/calendar';
 import {addUp} from '@punchwell/rules/periodPay';
 import {groupByPerson} from '@punchwell/rules/totals';
+import {inSlices} from '../slices.js';
 import {inTable} from '../store/where.js';
 
 // A closing holds the lines that one period paid or, with no `from`, a part of the opening balance.
@@ -30,26 +31,37 @@ export const latestClosing = (db, orgId, where = NOT_DRAFT) =>
 
 /**
  * Stores a closing with the lines of `batches`, whole or not at all, and calls `finish(w, closing)`
- * in the write that makes it count. `after` is the `latestClosing` that its lines were worked out
+ * in the write that makes it count, which may be one that `isLong`. `after` is the `latestClosing` that its lines were worked out
  * from. If that has since been followed or reopened, nothing is stored, and the answer is null.
  */
-export async function storeClosing(ctx, {fields, batches, after, finish}) {
+export async function storeClosing(
+  ctx,
+  {fields, batches, after, finish, isLong},
+) {
   const {store, clock, log} = ctx;
   const {id = randomUUID(), orgId} = fields;
   const draft = {id, closedAt: null};
   await store.insert('closings', {...fields, ...draft, draftedAt: clock.now()});
   try {
     for await (const lines of batches) {
-      const rows = lines.map(line => ({closingId: id, ...line}));
-      await store.append('payLines', rows);
+      for await (const some of inSlices(lines)) {
+        await store.append(
+          'payLines',
+          some.map(line => ({closingId: id, ...line})),
+        );
+      }
     }
-    return await ctx.write(orgId, async w => {
-      const latest = await latestClosing(w.tx, orgId);
-      if (latest?.revision !== after?.revision) return null;
-      const closedAt = fields.closedAt ?? w.now;
-      const [closing] = await w.updateWhere('closings', draft, {closedAt});
-      return closing ? finish(w, closing) : null;
-    });
+    return await ctx.write(
+      orgId,
+      async w => {
+        const latest = await latestClosing(w.tx, orgId);
+        if (latest?.revision !== after?.revision) return null;
+        const closedAt = fields.closedAt ?? w.now;
+        const [closing] = await w.updateWhere('closings', draft, {closedAt});
+        return closing ? finish(w, closing) : null;
+      },
+      {isLong},
+    );
   } finally {
     await store
       .remove('closings', draft)
@@ -86,6 +98,7 @@ export async function givePayslips(
 /** Notes on the organisation that a period is closed, and gives each person their payslip. */
 export async function markClosed(w, closing, lines) {
   await givePayslips(w, closing, lines);
+  await w.holdPunches();
   await w.update('orgs', w.orgId, {
     closedThrough: closing.to,
     reopenedThrough: null,

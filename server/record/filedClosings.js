@@ -23,7 +23,11 @@ export const fileNameOf = ({orgId, closedAt, from, to, version}) =>
 export async function balanceAsOf(db, {orgId, revision}) {
   const parts = {orgId, ...NOT_DRAFT, from: null, revision: {lte: revision}};
   const closingId = inTable('closings', 'id', parts);
-  const stored = await db.list('payLines', {closingId});
+  const stored = await db.list(
+    'payLines',
+    {closingId},
+    {columns: [...SOURCE_LINE_FIELDS, 'minutes']},
+  );
   const balance = [];
   // Years of a large team's lines, added up at once, would keep every request waiting.
   for (const own of groupByPerson(stored).values()) {

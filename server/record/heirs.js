@@ -1,4 +1,5 @@
 import {groupBy} from '@punchwell/rules/totals';
+import {inSlices} from '../slices.js';
 import {CLOSINGS_FOLDER, givePayslips} from './closings.js';
 import {paidToLost} from './lostPeople.js';
 import {holderOf} from './receipts.js';
@@ -6,6 +7,8 @@ import {holderOf} from './receipts.js';
 // Beside the filed closings, each person whom they paid has a file with a keyed hash of their
 // address, or of their name if they have none. If a restore loses their account, that is how they
 // are known when they are added again.
+
+const FILES_AT_ONCE = 16;
 
 const nameOf = ({orgId, id}) => `${CLOSINGS_FOLDER}/${orgId}/people/${id}`;
 
@@ -22,10 +25,13 @@ export async function filePaidPeople(ctx, lines) {
       {id, erasedAt},
       {columns: ['id', 'orgId', 'email', 'name']},
     );
-  for (const person of await people(null)) {
+  async function file(person) {
     const holder = holderOf(ctx, person);
     if (holder !== (await filedHolder(ctx, person)))
       await files.write(nameOf(person), holder);
+  }
+  for await (const some of inSlices(await people(null), FILES_AT_ONCE)) {
+    await Promise.all(some.map(file));
   }
   // An account may have been deleted meanwhile.
   for (const gone of await people({not: null}))

@@ -6,7 +6,7 @@ import {
   hoursAfterSave,
   needsNeighbours,
 } from '@punchwell/rules/hours/changes';
-import {readingsAround} from '@punchwell/rules/hours/context';
+import {countedIn, readingsAround} from '@punchwell/rules/hours/context';
 import {HOURS_FIELDS, addsUp, byClockIn} from '@punchwell/rules/overtime';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {flagsWithQuestions} from '@punchwell/rules/settling';
@@ -18,27 +18,32 @@ const hoursIn = entry =>
   Object.fromEntries(HOURS_FIELDS.map(field => [field, entry[field]]));
 
 /** The columns of an entry whose figures were moved by something other than a save of its own. */
-export const knockOnIn = entry => ({
-  ...hoursIn(entry),
-  ...flagsWithQuestions(entry),
-});
+export const knockOnIn = entry =>
+  Object.assign(hoursIn(entry), flagsWithQuestions(entry));
 
 const countedDuring = (userId, {from, to}) =>
   overlapping({userId, clockIn: toInstant(from), clockOut: toInstant(to)});
 
-/** The counted entries that a change within `dates` can move, and those that they depend on. */
+/**
+ * The counted entries that a change within `dates` can move, and those that they depend on.
+ * `atHand` saves queries: all of the person's `entries` that reach the date `since` or later.
+ */
 export async function readEntriesAround(
   db,
   org,
   user,
   dates,
-  {unsaved, columns},
+  {unsaved, columns, atHand},
 ) {
   const readings = readingsAround(org, user, dates, unsaved);
   let step = readings.next();
   while (!step.done) {
-    const where = countedDuring(user.id, step.value);
-    step = readings.next(await db.list('entries', where, {columns}));
+    const range = step.value;
+    step = readings.next(
+      atHand?.since <= range.from
+        ? countedIn(atHand.entries, range)
+        : await db.list('entries', countedDuring(user.id, range), {columns}),
+    );
   }
   return step.value;
 }

@@ -37,9 +37,13 @@ export function checkWarnings(request, around, {bulk}) {
 }
 
 /** A write that stores a person's own words, unless their account was erased just before it. */
-export const writeOwn = (ctx, caller, work) =>
-  ctx.write(caller.orgId, async w => {
-    const user = await w.tx.get('users', {id: caller.id});
-    if (user.erasedAt) throw new Refusal('account_deleted');
-    return work(w, {...user, atKiosk: caller.atKiosk});
-  });
+export const writeOwn = (ctx, caller, work, options) =>
+  ctx.write(
+    caller.orgId,
+    async w => {
+      const user = await w.tx.get('users', {id: caller.id});
+      if (user.erasedAt) throw new Refusal('account_deleted');
+      return work(w, {...user, atKiosk: caller.atKiosk});
+    },
+    options,
+  );

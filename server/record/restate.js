@@ -1,8 +1,9 @@
-import {addDays} from '@punchwell/rules/calendar';
+import {addDays, toInstant} from '@punchwell/rules/calendar';
 import {
   firstDateReached,
   hoursAfterRules,
 } from '@punchwell/rules/hours/changes';
+import {DAYS_READ_BEFORE} from '@punchwell/rules/hours/context';
 import {HOURS_FIELDS, HOURS_INPUTS} from '@punchwell/rules/overtime';
 import {cutsAfterRules} from '@punchwell/rules/punch/cut';
 import {flagsAfter} from '@punchwell/rules/settling';
@@ -21,14 +22,24 @@ const columns = [
 
 /** A person's entries from a date, or all of them for null, and the earlier ones that they depend on. */
 async function entriesFrom(db, org, user, from) {
-  const later = await db.list(
+  const userId = user.id;
+  if (!from) return db.list('entries', {userId}, {columns});
+  const dates = {from: addDays(from, -1), to: from};
+  const since = addDays(dates.from, -DAYS_READ_BEFORE);
+  const entries = await db.list(
     'entries',
-    {userId: user.id, ...(from && {workDate: {gte: from}})},
+    [
+      {userId, clockOut: null},
+      {userId, clockOut: {gte: toInstant(since)}},
+    ],
     {columns},
   );
-  if (!from || later.length === 0) return later;
-  const dates = {from: addDays(from, -1), to: from};
-  const around = await readEntriesAround(db, org, user, dates, {columns});
+  const later = entries.filter(({workDate}) => workDate >= from);
+  if (later.length === 0) return later;
+  const around = await readEntriesAround(db, org, user, dates, {
+    columns,
+    atHand: {since, entries},
+  });
   return [...around.filter(({workDate}) => workDate < from), ...later];
 }
 
@@ -67,14 +78,16 @@ async function saveCuts(w, cuts, {actorId}) {
 async function saveFigures(w, changes, why) {
   const [figures, audit] = [[], []];
   for (const {before, after} of changes) {
-    const next = {...after, version: before.version + 1};
+    const next = Object.assign({}, after, {version: before.version + 1});
     const rows = auditRows(w, before, next, why);
     const {id, userId, version} = rows.length > 0 ? next : before;
     figures.push({id, userId, version, ...knockOnIn(after)});
     audit.push(...rows);
   }
-  await w.updateEach('entries', figures);
-  await w.tx.append('auditLog', audit);
+  await Promise.all([
+    w.updateEach('entries', figures),
+    w.tx.append('auditLog', audit),
+  ]);
 }
 
 /** A new time zone may move an entry onto a day of leave, or off one. */

@@ -13,11 +13,16 @@ const PEOPLE_PER_WRITE = 10;
 async function restateSome(w) {
   const {orgId, tx} = w;
   const limit = PEOPLE_PER_WRITE;
+  const waiting = await tx.list('restatements', {orgId}, {limit});
   let entries = 0;
-  for (const {userId} of await tx.list('restatements', {orgId}, {limit})) {
-    entries += await restatePerson(w, userId);
-    if (entries >= ENTRIES_PER_WRITE) break;
+  // Two at once, so that one's hours are worked out while the other's are stored.
+  async function workThrough() {
+    while (waiting.length > 0 && entries < ENTRIES_PER_WRITE) {
+      const read = await restatePerson(w, waiting.shift().userId);
+      entries += read;
+    }
   }
+  await Promise.all([workThrough(), workThrough()]);
   const restating = Boolean(await tx.get('restatements', {orgId}));
   await tx.update('orgs', {id: orgId}, {restating});
 }

@@ -36,6 +36,7 @@ async function takersOf(w, actor, {userIds, to}) {
 
 /** A form that is changed and sent again replaces its earlier try, unless someone has answered that. */
 async function undoEarlierTry(w, actor, {requestId}) {
+  await w.holdPunches();
   await w.updateWhere('leave', {requestId, status: 'pending'}, withdrawal(w));
   const entered = await w.tx.list('leave', {
     requestId,
@@ -74,6 +75,17 @@ function daysFor(w, actor, {person, isApproved}, fields, record) {
   });
 }
 
+/** `recordOf`, with the punches that have passed this write since it was read. */
+async function withPunches(w, range, recordOf) {
+  const punched = await w.holdPunches();
+  if (punched.length === 0) return recordOf;
+  const freshOf = await readRecords(w, punched, range);
+  return id => ({
+    ...recordOf(id),
+    ...(punched.includes(id) && {entries: freshOf(id).entries}),
+  });
+}
+
 async function saveDays(w, actor, fields, earlier) {
   refuseProblem(rangeProblem(fields, w.now));
   const dates = datesIn(fields);
@@ -94,20 +106,32 @@ async function saveDays(w, actor, fields, earlier) {
     .map((day, i) => ({...day, requestId, id: i ? randomUUID() : requestId}));
   await w.insertMany('leave', days);
   const approved = days.filter(({status}) => status === 'approved');
-  if (approved.length > 0) await afterApproval(w, actor, approved, recordOf);
+  if (approved.length > 0) {
+    await afterApproval(
+      w,
+      actor,
+      approved,
+      await withPunches(w, fields, recordOf),
+    );
+  }
   return days[0];
 }
 
 /** Asks for the caller's own leave or, with `userIds`, enters those people's. Answers with its days. */
 export const addLeave = (ctx, caller, {to, ...body}) =>
-  writeOwn(ctx, caller, async (w, actor) => {
-    const {requestId} = await saveOnce(
-      w,
-      'leave',
-      [caller.id],
-      {...body, to: to ?? body.from},
-      (fields, earlier) => saveDays(w, actor, fields, earlier),
-    );
-    const saved = {requestId, ...visibleTo(actor, 'leave')};
-    return w.tx.list('leave', saved, {orderBy: ['date', 'userId']});
-  });
+  writeOwn(
+    ctx,
+    caller,
+    async (w, actor) => {
+      const {requestId} = await saveOnce(
+        w,
+        'leave',
+        [caller.id],
+        {...body, to: to ?? body.from},
+        (fields, earlier) => saveDays(w, actor, fields, earlier),
+      );
+      const saved = {requestId, ...visibleTo(actor, 'leave')};
+      return w.tx.list('leave', saved, {orderBy: ['date', 'userId']});
+    },
+    {isLong: body.userIds?.length > 1},
+  );

@@ -14,6 +14,7 @@ import {
   startRestating,
   writeRestated,
 } from '../../record/restatements.js';
+import {readingAhead} from '../../slices.js';
 import {translator} from '../../translations/index.js';
 import {keepShiftHours} from './shiftHours.js';
 
@@ -28,8 +29,8 @@ const missesMeal = ({missedMeals}) => missedMeals.length > 0;
 async function effectsOf(db, {org, people, from}) {
   const effects = [];
   let mealDays = 0;
-  for (const user of people) {
-    const {changes: all} = await changesFrom(db, org, user, from);
+  const read = user => changesFrom(db, org, user, from);
+  for await (const [user, {changes: all}] of readingAhead(people, read)) {
     mealDays += all.filter(
       ({before, after}) => missesMeal(after) && !missesMeal(before),
     ).length;

@@ -57,6 +57,7 @@ export async function closePeriod(ctx, actor, from, asked) {
     },
     batches: [lines],
     after: latest,
+    isLong: true,
     async finish(w, made) {
       await checkRole(w, actor);
       // The schedule may have changed meanwhile.

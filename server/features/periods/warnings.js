@@ -164,19 +164,19 @@ async function oldSickDays(db, {org, period}) {
 
 /** Only once somebody has one. A deleted account can't be given one. */
 async function missingPayrollIds(db, {org, lines}) {
+  const orgId = org.id;
+  if (!(await db.get('users', {orgId, payrollId: {not: null}}))) return [];
   const people = await db.list(
     'users',
-    {orgId: org.id},
-    {orderBy: ['name', 'id']},
+    {orgId, payrollId: null, erasedAt: null},
+    {columns: ['id'], orderBy: ['name', 'id']},
   );
-  if (!people.some(({payrollId}) => payrollId)) return [];
+  if (people.length === 0) return [];
   const paid = new Set(
     addUp(lines, ['userId', 'code']).map(({userId}) => userId),
   );
   return people
-    .filter(
-      ({id, payrollId, erasedAt}) => paid.has(id) && !payrollId && !erasedAt,
-    )
+    .filter(({id}) => paid.has(id))
     .map(({id}) => ({kind: 'no_payroll_id', userId: id, id, date: null}));
 }
 

@@ -173,3 +173,19 @@ test('revisions after a restore pass those of the long writes that it lost', asy
   await server.ctx.write(restored.org.id, w => noteLostSpan(w, second));
   assert.ok((await revisionAfter(restored)) > (await revisionAfter(kept)));
 });
+
+test('a punch that passes leave for several people is flagged as one on leave', async () => {
+  const {manager, employee, addPerson} = await setUp();
+  const userIds = [employee.id, (await addPerson()).id];
+  const vacation = {type: 'vacation', from: WEEK.from, minutes: 480, userIds};
+  let entry;
+  await ok(
+    heldAt(
+      'leave',
+      () => manager.post('/leave', vacation),
+      async () => (entry = await ok(punch(employee, 'in'))),
+    ),
+  );
+  const {flags} = await server.store.get('entries', {id: entry.id});
+  assert.deepEqual([entry.flags, flags], [[], ['on_leave']]);
+});
