@@ -56,15 +56,3 @@ export function groupBy(rows, keyOf) {
 }
 
 export const groupByPerson = rows => groupBy(rows, row => row.userId);
-
-/** Totals by user id, for everyone who has an entry or leave among those given. */
-export function totalsByPerson(entries, leave = []) {
-  const worked = groupByPerson(entries);
-  const away = groupByPerson(leave);
-  return Object.fromEntries(
-    [...new Set([...worked.keys(), ...away.keys()])].map(userId => [
-      userId,
-      totalsOf(worked.get(userId) ?? [], away.get(userId)),
-    ]),
-  );
-}

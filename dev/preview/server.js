@@ -24,6 +24,7 @@ const showBuildError = ({message}) =>
  *
  * @param {object} parts
  * @param {() => Promise<string>} parts.bundle the app's code
+ * @param {string} [parts.bundleCaching] its Cache-Control, if it never changes
  * @param {() => number} [parts.version] changes when that code does
  * @param {() => {url, ctx, mail}} parts.api asked anew each time: the API
  *   needs this server's address to start, and a reset replaces it
@@ -34,6 +35,7 @@ const showBuildError = ({message}) =>
 export async function startPreview({
   port = 0,
   bundle,
+  bundleCaching = 'no-store',
   version,
   api,
   apiHeaders = {},
@@ -62,7 +64,7 @@ export async function startPreview({
   app.get('/app', (request, reply) => reply.sendFile('app.html'));
 
   app.get('/preview/bundle.js', async (request, reply) => {
-    reply.type('text/javascript').header('cache-control', 'no-store');
+    reply.type('text/javascript').header('cache-control', bundleCaching);
     return bundle().catch(showBuildError);
   });
   app.get('/preview/sites', ({query}) =>

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {withHours} from '../overtime.js';
-import {daysOf, decimalHours, totalsByPerson, totalsOf} from '../totals.js';
+import {daysOf, decimalHours, totalsOf} from '../totals.js';
 import {workedMinutes, workedSum} from '../workedTime.js';
 import {
   HOURLY,
@@ -113,7 +113,7 @@ test('only approved sick days count, and none adds worked minutes', () => {
     days.map(({totals}) => totals.sickDays),
     [1, 0, 0],
   );
-  const {ana} = totalsByPerson([], sickDays);
+  const ana = totalsOf([], sickDays);
   assert.deepEqual([ana.sickDays, ana.workedMin], [1, 0]);
   assert.deepEqual(ana.hours, [{code: 'sick', minutes: 480}]);
 });

@@ -11,14 +11,9 @@ import {workDateOf} from '@punchwell/rules/payRules';
 import {runningEntry} from '@punchwell/rules/provisional';
 import {shiftStart} from '@punchwell/rules/switches';
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {acrossPeople} from './acrossPeople';
 import {publishedAmong} from './scheduleSelectors';
-import {
-  acrossPeople,
-  selectNow,
-  selectOrg,
-  selectRestoring,
-  selectUsers,
-} from './selectors';
+import {selectNow, selectOrg, selectRestoring, selectUsers} from './selectors';
 import {selectOpenSites, usesClock} from './teamSelectors';
 
 export const WORKING = 'working';

@@ -2,10 +2,10 @@ import {can} from '@punchwell/rules/access';
 import {DAY_MS, msBetween} from '@punchwell/rules/calendar';
 import {awayDays, obstacleTo} from '@punchwell/rules/planning';
 import {createSelector} from '@reduxjs/toolkit';
+import {acrossPeople} from './acrossPeople';
 import {selectJobList, selectJobs} from './jobSelectors';
 import {selectLeaveList} from './leaveSelectors';
 import {
-  acrossPeople,
   selectMe,
   selectNow,
   selectOrg,
@@ -44,8 +44,8 @@ const amongShiftsToCome = pick =>
   acrossPeople(
     ['shifts'],
     [selectMe, selectPlanTeam, selectNow],
-    ({shifts}, me, team, now) => {
-      const person = team.users[shifts[0].userId];
+    ({userId, shifts}, me, team, now) => {
+      const person = team.users[userId];
       if (!person || !can(me, 'editSchedule', person)) return [];
       return pick(
         shifts.filter(({end}) => end > now),

@@ -13,19 +13,14 @@ import {requestWarnings} from '@punchwell/rules/requestWarnings';
 import {groupBy} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectRevieweeIds} from './accessSelectors';
+import {acrossPeople} from './acrossPeople';
 import {publishedAmong} from './scheduleSelectors';
-import {
-  FEW_CALLERS,
-  acrossPeople,
-  selectNow,
-  selectOrg,
-  selectUsers,
-} from './selectors';
+import {selectNow, selectOrg, selectUsers} from './selectors';
 import {
   entryOfRequest,
   isLeave,
   isPending,
-  selectRequestList,
+  oldestFirst,
   selectRequestsByPerson,
 } from './timesheetSelectors';
 
@@ -121,20 +116,18 @@ const selectFlaggedEntries = acrossPeople(
 
 const selectRequestItems = createSelector(
   [
-    createSelector([selectRequestList], requests => requests.filter(isPending)),
-    selectRequestsByPerson,
-    state => state.records.entries,
-    selectNow,
-  ],
-  (pending, requests, entries, now) =>
-    pending.map(request =>
-      requestItem(request, {
-        entries: entries.get(request.userId) ?? [],
-        requests: requests.get(request.userId),
-        now,
-      }),
+    acrossPeople(
+      ['entries', 'corrections', 'leave'],
+      [selectRequestsByPerson, selectNow],
+      ({userId, entries}, requestsByPerson, now) => {
+        const requests = requestsByPerson.get(userId) ?? [];
+        return requests
+          .filter(isPending)
+          .map(request => requestItem(request, {entries, requests, now}));
+      },
     ),
-  FEW_CALLERS,
+  ],
+  items => [...items].sort((a, b) => oldestFirst(a.request, b.request)),
 );
 
 /**

@@ -20,9 +20,14 @@ export function findRow(byPerson, id) {
   return undefined;
 }
 
-/** The rows of the people whose lists aren't the same in `other`. */
-export const rowsUnlike = (byPerson, other) =>
-  [...byPerson].flatMap(([id, rows]) => (other.get(id) === rows ? [] : rows));
+/** The ids of the people whose rows aren't the same in both. */
+export function peopleChanged(before, after) {
+  if (before === after) return [];
+  const ids = [];
+  after.forEach((rows, id) => before.get(id) === rows || ids.push(id));
+  before.forEach((rows, id) => after.has(id) || ids.push(id));
+  return ids;
+}
 
 export function withoutIds(byPerson, ids) {
   const gone = new Set(ids);

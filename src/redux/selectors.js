@@ -1,5 +1,5 @@
 import {datesIn} from '@punchwell/rules/calendar';
-import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {NO_ROWS, allRows, findRow} from './rowsByPerson';
 
 export const selectSession = state => state.session;
@@ -22,34 +22,6 @@ export const rowsOf = kind => (state, userId) =>
 /** Makes the selector of a dated kind's row by its id. */
 export const rowOf = kind =>
   createSelector([state => state.records[kind], (state, id) => id], findRow);
-
-/** For a selector of `now`. Several screens may ask at once, and no earlier minute's answer is kept. */
-export const FEW_CALLERS = {memoize: lruMemoize, memoizeOptions: {maxSize: 8}};
-
-/**
- * Makes a selector that joins the lists that `pick(rows, ...values)` gives for each person. `rows`
- * has their rows of the dated `kinds`, and `values` are those of the selectors in `inputs`. While
- * those stay the same, `pick` runs again only for someone whose rows have changed.
- */
-export function acrossPeople(kinds, inputs, pick) {
-  const byKind = lists =>
-    Object.fromEntries(kinds.map((kind, i) => [kind, lists[i]]));
-  const selectPick = createSelector(
-    inputs,
-    (...values) => weakMapMemoize((...lists) => pick(byKind(lists), ...values)),
-    FEW_CALLERS,
-  );
-  return createSelector(
-    [selectPick, ...kinds.map(kind => state => state.records[kind])],
-    (pickOnce, ...tables) => {
-      const people = new Set();
-      tables.forEach(table => table.forEach((rows, id) => people.add(id)));
-      return [...people].flatMap(id =>
-        pickOnce(...tables.map(table => table.get(id) ?? NO_ROWS)),
-      );
-    },
-  );
-}
 
 export const selectRestoring = state => state.records.restoring;
 

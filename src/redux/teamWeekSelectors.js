@@ -2,19 +2,18 @@ import {sumHours} from '@punchwell/rules/payCodes';
 import {isOnTheClock} from '@punchwell/rules/standing';
 import {groupByPerson, totalsOf} from '@punchwell/rules/totals';
 import {createSelector} from '@reduxjs/toolkit';
-import {acrossPeople} from './selectors';
+import {acrossPeople} from './acrossPeople';
 import {datedWithin} from './timesheetSelectors';
 
 const selectPersonWeeks = acrossPeople(
   ['entries', 'leave'],
   [(state, from) => from, (state, from, to) => to, (state, from, to, id) => id],
-  (rows, from, to, onlyId) => {
+  ({userId, ...rows}, from, to, onlyId) => {
+    if (onlyId && userId !== onlyId) return [];
     const inWeek = datedWithin({from, to});
     const entries = rows.entries.filter(inWeek);
     const leave = rows.leave.filter(inWeek);
-    const {userId} = entries[0] ?? leave[0] ?? {};
-    const isShown = userId && (!onlyId || userId === onlyId);
-    return isShown
+    return entries.length + leave.length > 0
       ? [{userId, entries, leave, totals: totalsOf(entries, leave)}]
       : [];
   },

@@ -8,15 +8,13 @@ import {NO_ROWS} from './rowsByPerson';
 import {selectShiftsOf} from './scheduleSelectors';
 import {listOf, rowOf, rowsOf, selectOrg, selectUserId} from './selectors';
 
+const placeOf = ({workDate, createdAt, id}) => workDate + createdAt + id;
+export const oldestFirst = (a, b) => (placeOf(a) < placeOf(b) ? -1 : 1);
+
 /** Requests for corrections and for leave, oldest date first. Each has a `kind` and a `workDate`. */
 export const selectRequestList = createSelector(
   [listOf('corrections'), selectLeaveRequests],
-  (corrections, leave) => {
-    const place = ({workDate, createdAt, id}) => workDate + createdAt + id;
-    return [...corrections, ...leave].sort((a, b) =>
-      place(a) < place(b) ? -1 : 1,
-    );
-  },
+  (corrections, leave) => [...corrections, ...leave].sort(oldestFirst),
 );
 
 export const isLeave = ({kind}) => kind === 'leave';

@@ -9,7 +9,7 @@ import {
 } from '@punchwell/rules/records';
 
 /** The date that a row falls on. An instant's is in UTC, up to a day from its date at the site. */
-export function dateOf(kind, row) {
+function dateOf(kind, row) {
   const {date, instant} = RECORDS[kind];
   return row[date ?? instant].slice(0, 10);
 }

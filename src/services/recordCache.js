@@ -1,7 +1,7 @@
 import {can} from '@punchwell/rules/access';
 import {toInstant} from '@punchwell/rules/calendar';
 import {SYNCED_KINDS} from '@punchwell/rules/records';
-import {allRows, isByPerson, rowsUnlike} from '@redux/rowsByPerson';
+import {allRows, isByPerson, peopleChanged} from '@redux/rowsByPerson';
 import {selectForeground} from '@redux/selectors';
 import {recordsRestored, restRestored} from '@redux/slices/records';
 import {watch} from '@redux/watch';
@@ -44,10 +44,9 @@ export function createRecordCache({store, device: {storage, clock}}) {
     const earlier = taken[kind];
     if (held === earlier) return;
     if (earlier && isByPerson(kind)) {
-      buckets[kind].update(
-        rowsUnlike(held, earlier),
-        rowsUnlike(earlier, held),
-      );
+      const people = peopleChanged(earlier, held);
+      const theirs = byPerson => people.flatMap(id => byPerson.get(id) ?? []);
+      buckets[kind].update(theirs(held), theirs(earlier));
     } else {
       buckets[kind].update(allRows(held));
     }
@@ -107,9 +106,9 @@ export function createRecordCache({store, device: {storage, clock}}) {
       return clear();
     }
     startAfresh();
-    const today = toInstant(clock.now()).slice(0, 10);
+    const now = toInstant(clock.now());
     const isWatched = selectForeground(store.getState());
-    const later = isWatched ? keysThatCanWait(keys, spans, today) : [];
+    const later = isWatched ? keysThatCanWait(keys, spans, now) : [];
     const notFirst = new Set([POSITION_KEY, ...later]);
     const first = await read(
       keys.filter(key => !notFirst.has(key)),
@@ -118,7 +117,7 @@ export function createRecordCache({store, device: {storage, clock}}) {
     const me = first.users.find(({id}) => id === userId);
     const kept = rows =>
       me && can(me, 'seeHours')
-        ? withoutOldRows({position, rows}, userId, today)
+        ? withoutOldRows({position, rows}, userId, now.slice(0, 10))
         : {position, rows};
     store.dispatch(
       recordsRestored({...kept(first), restoring: later.length > 0}),

@@ -1,25 +1,30 @@
-import {addDays} from '@punchwell/rules/calendar';
+import {DAY_MS, HOUR_MS, addMs} from '@punchwell/rules/calendar';
 import {isUnsettled, neededRecords} from '@punchwell/rules/records';
 import {allRows} from '@redux/rowsByPerson';
-import {dateOf} from './recordAge';
 
-// The first screen needs what a first sync sends first: one's own rows, the unsettled and the last
-// two days. So the dates that each other stored key spans are noted, and a launch reads those later.
+// The first screen needs one's own rows, the unsettled ones and the team's present day. So the hours
+// that each other stored key spans are noted, and a launch reads the keys of other days later.
 
+const TIMES = {entries: ['clockIn', 'clockOut'], shifts: ['start', 'end']};
+const BEHIND_MS = DAY_MS;
+// People come early for a shift.
+const AHEAD_MS = 6 * HOUR_MS;
 /** Fewer keys than this are read in no time. */
 const FEWEST_TO_WAIT = 50;
+
+const hourOf = instant => instant.slice(0, 'YYYY-MM-DDTHH'.length);
 
 function spanOf(kind, rows, userId) {
   const isUrgent = row => row.userId === userId || isUnsettled(kind, row);
   if (rows.length === 0 || rows.some(isUrgent)) return null;
-  const dates = rows.map(row => dateOf(kind, row)).sort();
-  return [dates[0], dates.at(-1)];
+  const times = rows.flatMap(row => TIMES[kind].map(name => row[name])).sort();
+  return [times[0], times.at(-1)].map(hourOf);
 }
 
-/** By key, the first and last date of those that hold only other people's settled entries or shifts. */
+/** By key, the first and last hour of those that hold only other people's settled entries or shifts. */
 export function spansOf(buckets, records, userId) {
   const spans = {};
-  for (const kind of ['entries', 'shifts']) {
+  for (const kind of Object.keys(TIMES)) {
     buckets[kind]
       .summaries(rows => spanOf(kind, rows, userId))
       .forEach((span, key) => span && (spans[key] = span));
@@ -31,9 +36,8 @@ export function spansOf(buckets, records, userId) {
   return spans;
 }
 
-/** `today` and a shift's date are in UTC, so each may be a day from the date at the site. */
-export function keysThatCanWait(keys, spans, today) {
-  const [from, to] = [addDays(today, -2), addDays(today, 1)];
+export function keysThatCanWait(keys, spans, now) {
+  const [from, to] = [-BEHIND_MS, AHEAD_MS].map(ms => hourOf(addMs(now, ms)));
   const isAside = span => span && (span[1] < from || span[0] > to);
   const later = keys.filter(key => isAside(spans?.[key]));
   return later.length >= FEWEST_TO_WAIT ? later : [];

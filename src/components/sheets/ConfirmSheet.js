@@ -13,6 +13,7 @@ function Confirmation({
   tone,
   title,
   text,
+  list,
   children,
   ...actions
 }) {
@@ -27,6 +28,7 @@ function Confirmation({
       onClose={onClose}
       label={title}
       locked={busy}
+      list={list}
       footer={
         <SheetActions
           {...actions}

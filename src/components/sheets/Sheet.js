@@ -1,7 +1,7 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import IconButton from '@components/buttons/IconButton';
 import Divider from '@components/layout/Divider';
 import Scroller from '@components/layout/Scroller';
@@ -15,22 +15,36 @@ import Dialog from './Dialog';
 import Drawer from './Drawer';
 
 /** Content that scrolls ends in a rule, which shows that there is more. */
-function Body({children}) {
+function Body({list, children}) {
   const styles = useStyles();
   const [height, setHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const overflows = contentHeight >= height + 1;
+  const scrolling = {
+    tabIndex: overflows ? 0 : undefined,
+    keyboardShouldPersistTaps: 'handled',
+    alwaysBounceVertical: false,
+    onLayout: ({nativeEvent}) => setHeight(nativeEvent.layout.height),
+    onContentSizeChange: (width, next) => setContentHeight(next),
+  };
   return (
     <>
-      <Scroller
-        tabIndex={overflows ? 0 : undefined}
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
-        onContentSizeChange={(width, next) => setContentHeight(next)}
-        contentContainerStyle={styles.body}>
-        {children}
-      </Scroller>
+      {list ? (
+        <FlatList
+          {...scrolling}
+          windowSize={5}
+          contentContainerStyle={styles.body}
+          ListHeaderComponent={<View style={styles.spaced}>{children}</View>}
+          ListHeaderComponentStyle={styles.aboveRows}
+          {...list}
+        />
+      ) : (
+        <Scroller
+          {...scrolling}
+          contentContainerStyle={[styles.body, styles.spaced]}>
+          {children}
+        </Scroller>
+      )}
       <View style={!overflows && styles.unseen}>
         <Divider />
       </View>
@@ -59,6 +73,7 @@ function OpenSheet({
   locked,
   scroll = true,
   tall,
+  list,
   children,
 }) {
   const {t} = useTranslation();
@@ -87,14 +102,17 @@ function OpenSheet({
             />
           </View>
         ) : null}
-        {scroll ? <Body>{children}</Body> : children}
+        {scroll ? <Body list={list}>{children}</Body> : children}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </ToolbarContext>
     </Frame>
   );
 }
 
-/** The one sheet, which is a dialog on a wide window. While it is `locked`, no stray tap, drag or key closes it. */
+/**
+ * The one sheet, which is a dialog on a wide window. While it is `locked`, no stray tap, drag or key
+ * closes it. `list` has the props of a FlatList, whose rows follow the children.
+ */
 export default function Sheet({visible, ...props}) {
   return visible ? <OpenSheet {...props} /> : null;
 }
@@ -108,8 +126,9 @@ const useStyles = makeStyles(({space}) => ({
     paddingRight: space.sm,
   },
   title: {flex: 1, paddingVertical: space.sm},
+  spaced: {gap: space.md},
+  aboveRows: {marginBottom: space.md},
   body: {
-    gap: space.md,
     paddingHorizontal: space.gutter,
     paddingTop: space.xs,
     paddingBottom: space.md,

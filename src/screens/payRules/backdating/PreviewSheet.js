@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 import Avatar from '@components/badges/Avatar';
 import FactRow from '@components/cards/FactRow';
 import ListRow from '@components/cards/ListRow';
@@ -8,7 +7,7 @@ import ClosedDateNotice from '@components/feedback/ClosedDateNotice';
 import Notice from '@components/feedback/Notice';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import useFormats from '@hooks/useFormats';
-import {selectUsers} from '@redux/selectors';
+import usePeople from '@hooks/usePeople';
 import {changeTexts} from '@utils/hoursWording';
 import {joinFacts} from '@utils/wording';
 
@@ -22,9 +21,8 @@ export default function PreviewSheet({
 }) {
   const {t} = useTranslation();
   const f = useFormats();
-  const users = useSelector(selectUsers);
-  const nameOf = ({userId}) => f.name(users[userId]);
-  const byName = [...people].sort((a, b) => nameOf(a).localeCompare(nameOf(b)));
+  const everyone = usePeople().people;
+  const effects = new Map(people.map(({userId, hours}) => [userId, hours]));
   const difference = hours => joinFacts(...changeTexts(t, f, hours));
 
   return (
@@ -38,7 +36,20 @@ export default function PreviewSheet({
           ? t('payRules.preview.title', {date: f.date(from)})
           : t('payRules.preview.titleAll')
       }
-      confirmLabel={t('payRules.preview.recalculate')}>
+      confirmLabel={t('payRules.preview.recalculate')}
+      list={{
+        data: everyone.filter(({id}) => effects.has(id)),
+        renderItem: ({item: person}) => (
+          <ListRow
+            left={<Avatar user={person} />}
+            label={f.name(person)}
+            detail={
+              difference(effects.get(person.id)) ||
+              t('payRules.preview.sameTotal')
+            }
+          />
+        ),
+      }}>
       <View>
         {changes.map(change => (
           <FactRow key={change.label} {...change} />
@@ -61,16 +72,6 @@ export default function PreviewSheet({
           text={t('meals.found', {count: mealDays})}
         />
       ) : null}
-      <View>
-        {byName.map(effect => (
-          <ListRow
-            key={effect.userId}
-            left={<Avatar user={users[effect.userId]} />}
-            label={nameOf(effect)}
-            detail={difference(effect.hours) || t('payRules.preview.sameTotal')}
-          />
-        ))}
-      </View>
     </ConfirmSheet>
   );
 }

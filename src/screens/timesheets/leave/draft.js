@@ -69,7 +69,7 @@ export default function draftOf(values, records) {
   return {
     dates,
     mayBePart,
-    plans: all.filter(plan => !leftOut.includes(plan)),
+    plans: leftOut.length > 0 ? all.filter(({problem}) => !problem) : all,
     leftOut,
     hours: {partDay, days},
   };
