@@ -131,7 +131,8 @@ export async function saveEntry(w, stored, changes, options) {
     entry,
     flagsAfter(before, decided, {raise, lower, cause, now: w.now}),
   );
-  if (isDeepStrictEqual(entry, {...before})) return stored;
+  // A cut that leaves this entry as it was still moves the next.
+  if (!cut && isDeepStrictEqual(entry, {...before})) return stored;
   if (EDITS.includes(cause)) {
     entry.editedBy = actorId;
     if (actorId === entry.userId)

@@ -97,6 +97,8 @@ test('nor does a typed Switch time, which shows as it was typed, or a backdated 
   // At a break's start, the whole minute can only be the one before.
   await edit(second, {clockIn: at('10:00')});
   await expectSwitch('09:59', 59);
+  await edit(first, {clockOut: at('10:00')});
+  await expectSwitch('09:59', 59);
   await edit(first, {clockOut: at('13:00')});
 
   await ok(manager.patch('/org', {ruleSet: 'us'}));

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {DAY_MS, addMs} from '@punchwell/rules/calendar';
 import {query} from '../../../dev/server/database.js';
+import {up as unsettleHolidays} from '../../store/migrations/039_holiday_attendance.js';
 import {startTestServer} from '../support/index.js';
 import {SAVED, createSavedDatabase} from './saved.js';
 
@@ -34,4 +35,17 @@ test('upgrading brings only recent unworked shifts to Review, and mails nobody o
     ['untracked', 'untracked', 'missed'],
   );
   assert.deepEqual(server.mail, []);
+
+  // A later release took holiday pay to settle a shift.
+  const {id, userId, start} = shifts[2];
+  const day = await server.store.get('leave', {status: 'approved'});
+  await server.store.update(
+    'leave',
+    {id: day.id},
+    {userId, type: 'holiday', date: start.slice(0, 10)},
+  );
+  await server.store.update('shifts', {id}, {attendance: 'leave'});
+  await unsettleHolidays({raw: sql => query(url, sql)});
+  await server.ctx.jobs.run('find missed shifts');
+  assert.equal((await server.store.get('shifts', {id})).attendance, 'missed');
 });
