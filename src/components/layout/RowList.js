@@ -39,9 +39,9 @@ export default function RowList({ref, placeRef, ...props}) {
       ref={list}
       viewabilityConfig={VIEWABLE}
       onViewableItemsChanged={onViewableItemsChanged}
-      onScrollToIndexFailed={({index, averageItemLength}) => {
-        const offset = index * averageItemLength;
-        list.current.scrollToOffset({offset, animated: false});
+      onScrollToIndexFailed={({highestMeasuredFrameIndex: index}) => {
+        // Any further, and rows could be passed unmeasured, which misplaces all that follow.
+        if (index > 0) list.current.scrollToIndex({index, animated: false});
         setSteps(steps + 1);
       }}
     />
