@@ -2,11 +2,17 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 
 const ROWS_PER_SLICE = 2000;
 
+/** A list cut into lists of `size`. */
+export const slicesOf = (rows, size) =>
+  Array.from({length: Math.ceil(rows.length / size)}, (_, i) =>
+    rows.slice(i * size, (i + 1) * size),
+  );
+
 /** A long list in slices, with a pause between them in which the server answers other requests. */
 export async function* inSlices(rows, size = ROWS_PER_SLICE) {
-  for (let at = 0; at < rows.length; at += size) {
-    if (at > 0) await nextTurn();
-    yield rows.slice(at, at + size);
+  for (const [i, slice] of slicesOf(rows, size).entries()) {
+    if (i > 0) await nextTurn();
+    yield slice;
   }
 }
 

@@ -73,13 +73,19 @@ const entryLine = (org, entry) => ({
   totals: addsUp(entry) ? totalsOf([entry]) : null,
 });
 
+const dateOf = ({workDate, date}) => workDate ?? date;
+const byDate = (a, b) => (dateOf(a) > dateOf(b)) - (dateOf(a) < dateOf(b));
+
 export const LAYOUTS = {
   entries: {
-    linesOf: (org, entries, leave) =>
-      [
-        ...entries.map(entry => entryLine(org, entry)),
-        ...leave.map(day => ({date: day.date, day})),
-      ].sort((a, b) => (a.date > b.date) - (a.date < b.date)),
+    // One at a time. If V8 sees many lines alive at once, it keeps all later ones for much longer.
+    *linesOf(org, entries, leave) {
+      for (const each of [...entries, ...leave].sort(byDate)) {
+        yield each.workDate
+          ? entryLine(org, each)
+          : {date: each.date, day: each};
+      }
+    },
     columns: {
       date: line => line.date,
       site: ({entry}, sheet) => sheet.siteNames.get(entry?.siteId),

@@ -4,7 +4,7 @@ import {entryLines} from '@punchwell/rules/payLines';
 import {workDateOf} from '@punchwell/rules/payRules';
 import {addUp, negated} from '@punchwell/rules/periodPay';
 import {earlier} from '@punchwell/rules/punches';
-import {readingAhead} from '../slices.js';
+import {readingAhead, slicesOf} from '../slices.js';
 import {IN_FORCE, latestClosing, paidBy, storeClosing} from './closings.js';
 import {fileAfterwards} from './filedClosings.js';
 import {SOURCE_LINE_FIELDS} from './periods.js';
@@ -24,10 +24,10 @@ async function* forEachFew(ctx, orgId, read, whichLost = {}) {
     ...(await ctx.store.list('users', {orgId}, {columns: ['id']})),
     ...(await ctx.store.list('lostPeople', {orgId, ...whichLost})),
   ];
-  const groups = [];
-  while (people.length > 0) {
-    groups.push(people.splice(0, PEOPLE_AT_ONCE).map(({id}) => id));
-  }
+  const groups = slicesOf(
+    people.map(({id}) => id),
+    PEOPLE_AT_ONCE,
+  );
   const readGroup = userId =>
     snapshotRestated(ctx, orgId, db => read(db, userId));
   for await (const [, found] of readingAhead(groups, readGroup)) yield found;

@@ -1,5 +1,6 @@
 import {daysBetween} from '@punchwell/rules/calendar';
 import {groupByPerson} from '@punchwell/rules/totals';
+import {slicesOf} from '../slices.js';
 import {translator} from '../translations/index.js';
 import {auditLayout} from './auditLayout.js';
 import {codesInUse} from './codesInUse.js';
@@ -39,16 +40,14 @@ async function editReasonsOf(db, entries) {
 }
 
 async function readHours(db, userId, range) {
-  const entries = await db.list(
-    'entries',
-    {userId, workDate: within(range), standing: ['counted', 'held']},
-    {columns: ENTRY_COLUMNS, orderBy: ['clockIn']},
-  );
-  const leave = await db.list('leave', {
-    userId,
-    date: within(range),
-    ...TAKEN,
-  });
+  const [entries, leave] = await Promise.all([
+    db.list(
+      'entries',
+      {userId, workDate: within(range), standing: ['counted', 'held']},
+      {columns: ENTRY_COLUMNS, orderBy: ['clockIn']},
+    ),
+    db.list('leave', {userId, date: within(range), ...TAKEN}),
+  ]);
   return {
     entries: groupByPerson(entries),
     leave: groupByPerson(leave),
@@ -96,7 +95,7 @@ async function hoursLayout(db, request, t) {
       const entries = hours.entries.get(id) ?? [];
       const leave = hours.leave.get(id) ?? [];
       if (entries.length + leave.length === 0) return [];
-      return linesOf(org, entries, leave).map(line =>
+      return Array.from(linesOf(org, entries, leave), line =>
         cells.map(cellOf => cellOf(line, sheet)),
       );
     };
@@ -118,14 +117,13 @@ export async function* timesheetCsv(db, request) {
   // Without the byte order mark, Excel garbles accents.
   yield csvText([[...ofPerson, ...headings]], {bom: true});
 
-  const waiting = await peopleByName(db, request);
+  const everyone = await peopleByName(db, request);
   const perRead = Math.ceil(PERSON_DAYS_PER_READ / (daysBetween(from, to) + 1));
-  while (waiting.length > 0) {
-    const people = waiting.splice(0, perRead);
+  for (const people of slicesOf(everyone, perRead)) {
     const rowsOf = await readRows(people.map(({id}) => id));
-    for (const {id, name} of people) {
-      const rows = rowsOf(id).map(row => [id, name, ...row]);
-      if (rows.length > 0) yield csvText(rows);
-    }
+    const rows = people.flatMap(({id, name}) =>
+      rowsOf(id).map(row => [id, name].concat(row)),
+    );
+    if (rows.length > 0) yield csvText(rows);
   }
 }

@@ -24,11 +24,15 @@ export function createPostgresStore({url, connections, log}) {
   // Whoever holds a lost connection learns of it from their next query.
   pool.on('connect', client => client.on('error', () => {}));
 
-  async function rowsFrom(db, sql, values) {
-    const {rows} = await db.query(sql, values);
-    watchdog.noteAnswer();
-    return rows;
-  }
+  // The driver's own promise would keep every result in memory until the next full collection.
+  const rowsFrom = (db, sql, values) =>
+    new Promise((resolve, reject) => {
+      db.query(sql, values, (error, result) => {
+        if (error) return reject(error);
+        watchdog.noteAnswer();
+        return resolve(result.rows);
+      });
+    });
 
   async function transact(begin, work) {
     const client = await pool.connect();
