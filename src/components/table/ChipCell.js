@@ -12,7 +12,7 @@ export default function ChipCell({chips}) {
       role="group"
       aria-label={chips.map(({label}) => label).join(', ')}
       gap="xs">
-      <Chip {...first} style={styles.chip} />
+      <Chip tone={first.tone} label={first.label} style={styles.chip} />
       {others.length > 0 ? (
         <Text variant="caption" color="secondary">
           {`+${others.length}`}

@@ -9,7 +9,7 @@ export default function PersonCell({user}) {
   return (
     <Row gap="md">
       <Avatar user={user} size={30} />
-      <Text variant="label" numberOfLines={1} style={styles.name}>
+      <Text variant="label" numberOfLines={2} style={styles.name}>
         {f.name(user)}
       </Text>
     </Row>

@@ -62,7 +62,7 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
   day: {flex: 1, alignItems: 'center'},
   roomy: {flexBasis: 'auto', paddingVertical: space.xs},
   date: {alignItems: 'center'},
-  line: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  line: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
   disc: {
     justifyContent: 'center',
     minWidth: 28,

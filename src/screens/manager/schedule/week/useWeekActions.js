@@ -74,7 +74,7 @@ export default function useWeekActions(shown, whose) {
 
   const footer =
     drafts.length > 0 ? (
-      <ButtonRow>
+      <ButtonRow uneven>
         <Button
           kind="secondary"
           label={t('schedule.discard.action')}
