@@ -116,7 +116,7 @@ test('acceptance 5: 8.5 hours with a 30-minute break are 480 worked minutes', as
   const [{start, end}] = (await entry()).breaks;
   await world.setTime(addMs(clockIn, 480 * MINUTE_MS + msBetween(start, end)));
   await phone.tap('Clock Out');
-  await phone.see(/8\sh worked/);
+  await phone.see(/8\sh\sworked/);
 
   const {clockOut, workedMin} = await entry();
   assert.equal(Math.floor(msBetween(clockIn, clockOut) / MINUTE_MS), 510);

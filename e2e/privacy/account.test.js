@@ -39,7 +39,7 @@ test('acceptance 12: deleting an account leads to Sign In, which then refuses, a
 
   await boss.gone('Sam Rivera');
   await boss.tap(/Former employee 1/);
-  await boss.see(/7\sh 30\smin/);
+  await boss.see(/7\sh\s30\smin/);
   await boss.see(/9:00\sAM – 4:30\sPM/);
 });
 
