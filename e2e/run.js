@@ -34,7 +34,7 @@ await build().catch(error => {
   process.exit(1);
 });
 
-process.exitCode = runFiles(files, {
+process.exitCode = await runFiles(files, {
   processes: PROCESSES,
   // The app's route names are an ES module in a package that can't say so.
   options: ['--disable-warning=MODULE_TYPELESS_PACKAGE_JSON'],

@@ -51,8 +51,11 @@ async function administer(url, statementFor) {
   }
 }
 
-const createDatabase = url =>
-  administer(url, name => `create database ${name}`);
+const createDatabase = (url, template = 'template1') =>
+  administer(
+    url,
+    name => `create database ${name} template ${pg.escapeIdentifier(template)}`,
+  );
 
 /** Creates the database if it is missing. */
 export async function ensureDatabase(url = databaseUrl()) {
@@ -81,10 +84,14 @@ export async function dropDatabase(url) {
   await administer(url, name => `drop database if exists ${name}`);
 }
 
-/** An empty throw-away database on the same PostgreSQL server. */
-export async function createTestDatabase() {
+/**
+ * A throw-away database on the same PostgreSQL server. It is empty, but one that `mayHaveTables` is
+ * copied from the database that a run of many test files has migrated for them.
+ */
+export async function createTestDatabase({mayHaveTables} = {}) {
   const unique = `punchwell_test_${randomBytes(6).toString('hex')}`;
   const url = withName(databaseUrl(), unique);
-  await createDatabase(url);
-  return {url, drop: () => dropDatabase(url)};
+  const template = mayHaveTables ? process.env.TEST_TEMPLATE : undefined;
+  await createDatabase(url, template);
+  return {name: unique, url, drop: () => dropDatabase(url)};
 }

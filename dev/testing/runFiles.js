@@ -9,6 +9,8 @@ import {
 } from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
+import {migrate} from '../../server/store/migrate.js';
+import {createTestDatabase} from '../server/database.js';
 
 const WORKER = new URL('worker.js', import.meta.url);
 
@@ -29,7 +31,9 @@ export function chosenFiles(folder) {
  * Runs `node --test` with the command line's options, and gives its exit code. Loading the server
  * takes longer than most files' tests, so the files share a few processes.
  */
-export function runFiles(files, {processes, options = [], env}) {
+export async function runFiles(files, {processes, options = [], env}) {
+  const template = await createTestDatabase();
+  await migrate(template.url, console);
   const folder = mkdtempSync(join(tmpdir(), 'punchwell-tests-'));
   const taken = join(folder, 'taken');
   mkdirSync(taken);
@@ -56,8 +60,12 @@ export function runFiles(files, {processes, options = [], env}) {
       ...args.filter(isOption),
       ...workers,
     ],
-    {stdio: 'inherit', env: {...process.env, ...env}},
+    {
+      stdio: 'inherit',
+      env: {...process.env, ...env, TEST_TEMPLATE: template.name},
+    },
   );
   rmSync(folder, {recursive: true});
+  await template.drop();
   return status ?? 1;
 }

@@ -63,7 +63,7 @@ export function createBrowserWorld({seed, time = START} = {}) {
       const code = await loadBundle();
       browser = await launchBrowser();
       cleanups.push(() => browser.close());
-      const database = await createTestDatabase();
+      const database = await createTestDatabase({mayHaveTables: true});
       cleanups.push(database.drop);
       const filesDir = await mkdtemp(join(tmpdir(), 'punchwell-files-'));
       cleanups.push(() => rm(filesDir, {recursive: true, force: true}));

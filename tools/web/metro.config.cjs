@@ -1,3 +1,4 @@
+const {availableParallelism} = require('node:os');
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
@@ -5,6 +6,8 @@ const ROOT = path.join(__dirname, '../..');
 
 /** The app's bundle for a browser: `react-native` is react-native-web, and nothing else is swapped. */
 module.exports = mergeConfig(getDefaultConfig(ROOT), {
+  // Metro would use only one of two cores.
+  maxWorkers: Math.min(availableParallelism(), 8),
   watchFolders: [ROOT],
   resolver: {
     platforms: ['web'],

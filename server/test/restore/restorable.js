@@ -9,7 +9,7 @@ const SAME_TABLES = `update heartbeat set "databaseId" = 'heartbeat'::regclass::
 
 /** A test server that can be backed up with `pg_dump`, and restored at the same address. */
 export async function startRestorableServer(startAt) {
-  const database = await createTestDatabase();
+  const database = await createTestDatabase({mayHaveTables: true});
   const settings = {DATABASE_URL: database.url, FILES_DIR: temporaryFolder()};
   const folder = temporaryFolder();
   const clock = createTestClock();

@@ -17,7 +17,7 @@ process.env.TZ = 'Asia/Tokyo';
 export async function startTestServer({databaseUrl, settings, ...parts} = {}) {
   const database = databaseUrl
     ? {url: databaseUrl, async drop() {}}
-    : await createTestDatabase();
+    : await createTestDatabase({mayHaveTables: true});
   const logs = [];
   const started = await startPostgresServer({
     databaseUrl: database.url,

@@ -17,11 +17,10 @@ export function useServer() {
   const server = {};
   let database;
   before(async () => {
-    database = await createTestDatabase();
-    const name = new URL(database.url).pathname.slice(1);
+    database = await createTestDatabase({mayHaveTables: true});
     await query(
       database.url,
-      `alter database ${name} set timezone = 'Europe/Berlin'`,
+      `alter database ${database.name} set timezone = 'Europe/Berlin'`,
     );
     Object.assign(server, await startTestServer({databaseUrl: database.url}));
   });
