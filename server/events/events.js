@@ -43,8 +43,10 @@ export function createEvents(ctx, {httpServer, socketAdapter, isSecure}) {
     return lastCheck;
   }
 
-  const checkPeople = userIds =>
-    check(localSockets().filter(({data}) => userIds.includes(data.userId)));
+  function checkPeople(userIds) {
+    const people = new Set(userIds);
+    return check(localSockets().filter(({data}) => people.has(data.userId)));
+  }
 
   io.use(async (socket, next) => {
     try {

@@ -38,12 +38,13 @@ export function createGallery({store, cipher}) {
       const step = () => catchUp(gallery, orgId);
       await (gallery.lastUpdate = gallery.lastUpdate.then(step, step));
       const sites = new Set(siteIds);
-      return [...gallery.faces]
-        .filter(
-          ([userId, face]) =>
-            userId !== id && face.siteIds.some(site => sites.has(site)),
-        )
-        .map(([, face]) => face.template);
+      const isShared = siteId => sites.has(siteId);
+      const templates = [];
+      gallery.faces.forEach((face, userId) => {
+        if (userId !== id && face.siteIds.some(isShared))
+          templates.push(face.template);
+      });
+      return templates;
     },
   };
 }
