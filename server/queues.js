@@ -50,8 +50,8 @@ export function createQueues({DATABASE_CONNECTIONS}) {
     /** By organisation: its writes, other than punches. */
     writes: queueByKey(inTurn),
 
-    /** By organisation: its punches, and one short write, which its row's lock lets through one at a time anyway. */
-    revisions: queueByKey(inTurn),
+    /** By organisation: its punches, which its row's lock lets through one at a time anyway. */
+    punches: queueByKey(inTurn),
 
     /** By account: photos for the matcher, whose own queue then has one at most from each. */
     photos: queueByKey({...perAccount, refusal: 'face_busy'}),

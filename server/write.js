@@ -67,8 +67,8 @@ export const createWrite = ctx =>
         await w.holdPunches();
         return answer;
       });
-    const inOrder = isLong ? transact : () => queues.revisions(orgId, transact);
-    const result = await (isPunch ? inOrder() : queues.writes(orgId, inOrder));
+    const queue = isPunch ? queues.punches : queues.writes;
+    const result = await queue(orgId, transact);
     const tell = () => announce(ctx, orgId, [...done.changes.values()]);
     for (const callback of [tell, ...done.callbacks]) {
       try {

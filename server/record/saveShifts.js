@@ -15,21 +15,23 @@ const seenByPeople = changes =>
     }))
     .filter(({before, after}) => before || after);
 
-/** Gives running entries the ends of these shifts. It also takes in the punches that have passed a long write. */
+/**
+ * Gives running entries the ends of these shifts. It also takes in the punches that have passed a
+ * long write, and answers with their people's shifts as they then are.
+ */
 async function fitToEntries(w, shifts) {
   const people = new Set(shifts.map(({userId}) => userId));
   const ends = await movedEnds(w, [...people]);
   const punched = new Set((await w.holdPunches()).filter(id => people.has(id)));
   const hasPunched = ({userId}) => punched.has(userId);
-  if (punched.size > 0) {
-    await updateAttendance(w, {
-      id: shifts.filter(hasPunched).map(({id}) => id),
-    });
-  }
   await saveEnds(w, [
     ...ends.filter(end => !hasPunched(end)),
     ...(await movedEnds(w, [...punched])),
   ]);
+  if (punched.size === 0) return [];
+  const theirs = {id: shifts.filter(hasPunched).map(({id}) => id)};
+  await updateAttendance(w, theirs);
+  return w.tx.list('shifts', theirs);
 }
 
 /** A whole shift, from the fields of a new one. */
@@ -72,6 +74,7 @@ export async function saveShifts(w, given, about = {}) {
   const shifts = [...befores(seen), ...afters(seen)].filter(Boolean);
   for await (const some of inSlices(seen))
     await noteShiftChanges(w, some, about);
-  await fitToEntries(w, shifts);
-  return saved;
+  const fitted = await fitToEntries(w, shifts);
+  const latest = new Map(fitted.map(shift => [shift.id, shift]));
+  return saved.map(shift => latest.get(shift.id) ?? shift);
 }

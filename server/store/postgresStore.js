@@ -47,7 +47,9 @@ export function createPostgresStore({url, connections, log}) {
       await query(begin);
       const result = await work(operationsOn(query));
       isOver = true;
-      await rowsFrom(client, 'commit');
+      // After a failed statement, PostgreSQL answers a commit by rolling back, with no error.
+      const {command} = await client.query('commit');
+      if (command !== 'COMMIT') throw new Error('The write was rolled back');
       return result;
     } catch (error) {
       isOver = true;

@@ -65,7 +65,7 @@ test('punches pass a week that is being published, which then takes them in', as
   const phone = createPhone(manager);
   let arrived;
 
-  await ok(
+  const published = await ok(
     heldAt(
       'notices',
       () => manager.post('/shifts/publish', WEEK),
@@ -84,6 +84,11 @@ test('punches pass a week that is being published, which then takes them in', as
   const held = (kind, {id}) => phone.rows(kind).find(row => row.id === id);
   assert.equal(phone.rows('shifts').length, 4);
   assert.equal(held('shifts', over).attendance, 'worked');
+  // A phone keeps the answer's row, since a sync brings none of a later revision.
+  assert.deepEqual(
+    published.shifts.find(({id}) => id === over.id),
+    held('shifts', over),
+  );
   assert.deepEqual(
     [arrived, stayed, left].map(entry => held('entries', entry).scheduledEnd),
     [at('20:00'), at('20:00'), null],
@@ -118,7 +123,7 @@ test('the manager and the people whom an import changes can punch while it adds 
   assert.equal(await server.store.count('users', {orgId: org.id}), 3);
 });
 
-test('any other write waits for a long one, on another server too', async t => {
+test('on another server too, any other write waits for a long one, and punches pass both', async t => {
   const {manager, employee, draftFor} = await setUp();
   const {databaseUrl, clock} = server;
   const second = await startTestServer({databaseUrl, clock});
@@ -134,7 +139,10 @@ test('any other write waits for a long one, on another server too', async t => {
           .client(manager.token)
           .patch(`/shifts/${id}`, {note: 'Grill'});
         await eventually(async () => assert.equal(await waiting(), 2));
-        await ok(punch(employee, 'in'));
+        const {id: entry} = await ok(punch(employee, 'in'));
+        const there = {...employee, ...second.client(employee.token)};
+        await ok(punch(there, 'out', {entry}));
+        assert.equal(await waiting(), 2);
       },
     ),
   );

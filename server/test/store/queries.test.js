@@ -78,3 +78,12 @@ test('joins give the right rows, and the same in PostgreSQL and in memory', asyn
     assert.deepEqual(await rowsIn(memory), await rowsIn(store));
   }
 });
+
+test('a transaction in which a statement has failed is never taken for saved', async () => {
+  const {site} = await server.createTeam();
+  const saving = server.store.transaction(async tx => {
+    await tx.update('sites', {id: site.id}, {name: 'Lost'});
+    await tx.get('sites', {id: 'not an id'}).catch(() => {});
+  });
+  await assert.rejects(saving, /rolled back/);
+});
