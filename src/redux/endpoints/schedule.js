@@ -2,6 +2,8 @@ import {saveIn, serverApi} from '../serverApi';
 import {recordsRemoved} from '../slices/records';
 
 const post = path => body => ({method: 'POST', path, body});
+// A large team's week is tens of thousands of shifts.
+const postMany = path => body => ({...post(path)(body), timeoutMs: 120_000});
 const extraOptions = {stores: 'shifts'};
 
 export const {
@@ -17,7 +19,7 @@ export const {
     saveShift: build.mutation({query: saveIn('/shifts'), extraOptions}),
     addShifts: build.mutation({query: post('/shifts/batch'), extraOptions}),
     copyWeek: build.mutation({
-      query: post('/shifts/copy'),
+      query: postMany('/shifts/copy'),
       transformResponse: ({shifts, skipped}) => ({
         count: shifts.length,
         skipped,
@@ -25,14 +27,14 @@ export const {
       extraOptions,
     }),
     publishDrafts: build.mutation({
-      query: post('/shifts/publish'),
+      query: postMany('/shifts/publish'),
       transformResponse: ({shifts}) => shifts.length,
       extraOptions,
     }),
-    moveShifts: build.mutation({query: post('/shifts/move'), extraOptions}),
+    moveShifts: build.mutation({query: postMany('/shifts/move'), extraOptions}),
     discardDrafts: build.mutation({
       async queryFn(body, {dispatch}, options, send) {
-        const {data, error} = await send(post('/shifts/discard')(body));
+        const {data, error} = await send(postMany('/shifts/discard')(body));
         if (error) {
           return {error};
         }
