@@ -1,5 +1,5 @@
-import {CODES} from './payCodes.js';
-import {groupBy} from './totals.js';
+import {CODES, minutesOf, sumHours, withBasicCodes} from './payCodes.js';
+import {groupBy, groupByPerson} from './totals.js';
 
 // What a period pays is the record up to its last day, less all that earlier periods paid. Both
 // are lists of the lines in payLines.js.
@@ -46,6 +46,29 @@ export function addUp(lines, fields, amounts = ['minutes']) {
   }
   return sums.filter(each => amounts.some(name => each[name] !== 0));
 }
+
+const HUNDREDTH_MIN = 0.6;
+
+/**
+ * The minutes of `codes` that payroll gets from some lines. Its files round each person's hours of
+ * a code to a hundredth, so a decimal total adds those up, and agrees with its rows and the files.
+ */
+export function filedMinutes(lines, codes = CODES) {
+  let hundredths = 0;
+  for (const own of groupByPerson(lines).values()) {
+    for (const code of codes) {
+      hundredths += Math.round(minutesOf(own, [code]) / HUNDREDTH_MIN);
+    }
+  }
+  return hundredths * HUNDREDTH_MIN;
+}
+
+/** `filedMinutes` for each code that a total lists. */
+export const filedHours = lines =>
+  withBasicCodes(sumHours(lines)).map(({code}) => ({
+    code,
+    minutes: filedMinutes(lines, [code]),
+  }));
 
 export const negated = lines =>
   lines.map(line => Object.assign({}, line, {minutes: -line.minutes}));

@@ -6,8 +6,8 @@ import useFormats from '@hooks/useFormats';
 import {decimalText} from '@utils/wording';
 import Text from './Text';
 
-/** A card's main total, with the same in decimal hours beside it. */
-export default function TotalFigure({label, minutes}) {
+/** A card's main total, with decimal hours beside it: the same, or the minutes that payroll gets as `filed`. */
+export default function TotalFigure({label, minutes, filed = minutes}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const f = useFormats();
@@ -26,7 +26,7 @@ export default function TotalFigure({label, minutes}) {
         <Text variant="figure">{length}</Text>
       </View>
       <Text variant="note" color="secondary" style={styles.decimal}>
-        {decimalText(t, f, minutes)}
+        {decimalText(t, f, filed)}
       </Text>
     </Row>
   );

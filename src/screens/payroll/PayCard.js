@@ -1,4 +1,5 @@
-import {minutesOf, sumHours, withBasicCodes} from '@punchwell/rules/payCodes';
+import {minutesOf, sumHours} from '@punchwell/rules/payCodes';
+import {filedHours, filedMinutes} from '@punchwell/rules/periodPay';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Card from '@components/cards/Card';
@@ -21,11 +22,15 @@ export default function PayCard({label, lines, adjustments, notes = []}) {
 
   return (
     <Card>
-      <TotalFigure label={label} minutes={minutesOf(lines)} />
+      <TotalFigure
+        label={label}
+        minutes={minutesOf(lines)}
+        filed={filedMinutes(lines)}
+      />
       <Divider />
       <View>
         <HoursByCode
-          hours={withBasicCodes(sumHours(lines))}
+          hours={filedHours(lines)}
           format={minutes => decimalText(t, f, minutes)}
         />
       </View>

@@ -37,6 +37,29 @@ test('figures that changed are shown before they can be closed, and a lost answe
   });
 });
 
+test('decimal totals are the sums of each person’s rounded hours, as in the files', async () => {
+  const {manager, employee, entry} = await createPaidTeam(world);
+  const {siteIds} = employee;
+  const colleague = await world.addPerson(manager, {
+    name: 'Bea Okafor',
+    siteIds,
+  });
+  await manager.api.patch(`/entries/${entry.id}`, {
+    standing: 'void',
+    reason: 'Not worked',
+  });
+  // 1.33 and 8.33 regular hours, and 0.33 of overtime.
+  await world.addEntry(manager, colleague, shift(2, '09:00', '10:20'));
+  await world.addEntry(manager, employee, shift(2, '09:00', '17:20'));
+  await world.addEntry(manager, employee, shift(3, '09:00', '09:20'));
+  await openPayroll(world, manager);
+  const figures = ['9.66 hours', '0.33 hours', '9.99 hours'];
+  for (const figure of figures) expect(await see(figure)).toHaveLength(1);
+  await press('Close period');
+  await see('Close it');
+  expect(screen.queryByText(/^(9\.67|10\.00) hours/)).toBeNull();
+});
+
 test('a doubt leads to its fix, and then leaves the list', async () => {
   const {manager, employee} = await createPaidTeam(world);
   await employee.api.post('/leave', {

@@ -1,4 +1,5 @@
 import {WORKED_CODES, withBasicCodes} from '@punchwell/rules/payCodes';
+import {filedMinutes} from '@punchwell/rules/periodPay';
 import {totalsOf} from '@punchwell/rules/totals';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -39,7 +40,7 @@ export default function RangeTotals({range}) {
       <FactRow
         strong
         label={t('timesheets.worked')}
-        value={decimalText(t, f, totals.workedMin)}
+        value={format(filedMinutes(hours, WORKED_CODES))}
       />
       <HoursByCode
         hours={hours.filter(line => !isWorked(line))}

@@ -1,4 +1,4 @@
-import {minutesOf, sumHours, withBasicCodes} from '@punchwell/rules/payCodes';
+import {filedHours, filedMinutes} from '@punchwell/rules/periodPay';
 import {groupByPerson} from '@punchwell/rules/totals';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -44,16 +44,13 @@ export default function ClosingSummary({period, isEarly}) {
       />
       <Card outlined>
         <View>
-          <HoursByCode
-            hours={withBasicCodes(sumHours(totals))}
-            format={decimal}
-          />
+          <HoursByCode hours={filedHours(totals)} format={decimal} />
         </View>
         <Divider />
         <FactRow
           strong
           label={t('payroll.close.people', {count: groupByPerson(totals).size})}
-          value={decimal(minutesOf(totals))}
+          value={decimal(filedMinutes(totals))}
         />
       </Card>
       <ByHand totals={check.currentData?.byHand ?? negativeTotals} />

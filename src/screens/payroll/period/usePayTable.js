@@ -1,4 +1,5 @@
-import {CODES, PAY_CODES, minutesOf} from '@punchwell/rules/payCodes';
+import {CODES, PAY_CODES} from '@punchwell/rules/payCodes';
+import {filedMinutes} from '@punchwell/rules/periodPay';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import ChipCell from '@components/table/ChipCell';
@@ -11,7 +12,11 @@ import {decimalFigure} from '@utils/wording';
 import {shareChips} from '../answerLooks';
 
 const adjustedOf = ({adjustments}) =>
-  minutesOf(adjustments.flatMap(({hours}) => hours));
+  filedMinutes(
+    adjustments.flatMap(({userId, hours}) =>
+      hours.map(line => ({userId, ...line})),
+    ),
+  );
 
 function columnsOf(t, f, period, shares) {
   const hours = ({valueOf, ...column}) =>
@@ -39,14 +44,14 @@ function columnsOf(t, f, period, shares) {
         key: code,
         title: t(`payCodes.${code}`),
         optional: 1,
-        valueOf: ({totals}) => minutesOf(totals, [code]),
+        valueOf: ({totals}) => filedMinutes(totals, [code]),
       }),
     ),
     hours({
       key: 'total',
       title: t('common.table.total'),
       strong: true,
-      valueOf: ({totals}) => minutesOf(totals),
+      valueOf: ({totals}) => filedMinutes(totals),
     }),
     period.adjustments.length > 0 &&
       hours({
