@@ -18,8 +18,7 @@ export function createBrowserTraces({device}) {
     const stills =
       (item.selfie && (await disk.findSelfie(item.clientId))) || [];
     const secrets = {fix, distanceM, tries, note, stills};
-    const key = await storageKey();
-    const sealed = key && (await cipher.seal(secrets, key));
+    const sealed = await cipher.seal(secrets, await storageKey());
     await disk.writeItem({...rest, selfie: false, sealed});
     await disk.removeSelfie(item.clientId);
   }
@@ -49,7 +48,9 @@ export function createBrowserTraces({device}) {
       const keys = await storage.getAllKeys();
       await storage.removeMany(keys.filter(key => !stays(key)));
       if (byChoice) page.forgetAddress();
-      await changeEach(userId, item => !item.sealed, seal);
+      // An earlier release's sign-in has no key, and its punches must still arrive whole.
+      if (await storageKey())
+        await changeEach(userId, item => !item.sealed, seal);
     },
   };
 }

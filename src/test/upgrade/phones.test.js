@@ -4,6 +4,7 @@ import {selectLockedUntil} from '@redux/punchSelectors';
 import {selectMyShifts} from '@redux/scheduleSelectors';
 import {selectSyncedEntry} from '@redux/timesheetSelectors';
 import {selectLikelyStart} from '@redux/trySelectors';
+import {createBrowserTraces} from '@services/browserTraces';
 import {createEmployers} from '@services/employers';
 import {openDisk} from '@services/punches/disk';
 import {openReceipts} from '@services/punches/receipts';
@@ -113,6 +114,19 @@ test('a manager’s punch that was cut off arrives, and their phone has the team
     {start: at(9, '08:45'), end: at(9, '09:15')},
   ]);
   expect(held(SAVED.entries.running).clockIn).toBe(at(9, '05:00'));
+});
+
+test('signing out of a browser whose sign-in brought no key to seal with drops no selfie, position or note', async () => {
+  const phone = await upgradePhone('sam', at(9, '16:00'));
+  const {id} = SAVED.people.sam;
+  const disk = openDisk(phone.device, id);
+  const {items} = await disk.load();
+  const device = Object.create(phone.device, {page: {value: {}}});
+  await createBrowserTraces({device}).signOut(id, {byChoice: false});
+
+  expect((await disk.load()).items).toEqual(items);
+  const {clientId} = items.find(({selfie}) => selfie);
+  expect(await disk.findSelfie(clientId)).toHaveLength(1);
 });
 
 test('a face lock still counts down, and the first try is remembered', async () => {
