@@ -40,6 +40,12 @@ async function paidHours(manager) {
   };
 }
 
+const expectInView = (tablet, name) =>
+  eventually(async () => {
+    const {y, height} = await tablet.control(name).boundingBox();
+    assert.ok(y + height <= tablet.page.viewportSize().height, String(name));
+  });
+
 test('a manager pairs a tablet, and someone with no email enrols, works a shift with a break, and is paid', async () => {
   const {manager, site} = await createSite();
   const noor = await manager.api.post('/people', {
@@ -120,7 +126,11 @@ test('a manager pairs a tablet, and someone with no email enrols, works a shift 
   await tablet.linger();
   await tablet.tap('Clock Out');
   await check('Face check');
+  await tablet.show({size: 'small'});
+  await expectInView(tablet, 'Use my PIN');
   await tablet.tap('Use my PIN');
+  await expectInView(tablet, /^Ask my manager/);
+  await tablet.show({size: 'upright'});
   await tablet.typePin(PIN);
   await check(/^Today: 7\sh\s(29|30)\smin/);
   await tablet.tap('Done');

@@ -14,7 +14,7 @@ import Viewfinder from './Viewfinder';
  * Takes a face check's stills by itself once the camera is ready, asking for a head turn if
  * `withTurn`, and gives them to `onStills`. Leaving before then keeps nothing.
  */
-export default function FaceCheck({withTurn, retake, onStills, onError}) {
+export default function FaceCheck({withTurn, retake, room, onStills, onError}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {photos} = useDevice();
@@ -60,6 +60,7 @@ export default function FaceCheck({withTurn, retake, onStills, onError}) {
     <>
       <Viewfinder
         ref={camera}
+        room={room}
         sweepMs={isTiming || isDone ? (pace.turnMs.at(-1) ?? pace.lookMs) : 0}
         onReadyChange={onReadyChange}
         onError={error => isDone || onError(error)}

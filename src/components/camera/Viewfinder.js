@@ -22,6 +22,8 @@ const oval = (rx, ry) =>
 const MASK = `M0 0H300V400H0Z${oval(136, 186)}`;
 const RING = oval(145, 195);
 const RING_LENGTH = 1075;
+// A face is hard to place in less.
+const LEAST_ROOM = 200;
 
 function Sweep({durationMs}) {
   const left = useSharedValue(RING_LENGTH);
@@ -44,11 +46,12 @@ function Sweep({durationMs}) {
 
 /**
  * The front camera inside an oval, whose ring fills over `sweepMs`. It runs only while it is
- * seen, and tells `onReadyChange` whether it can take a photo.
+ * seen, and tells `onReadyChange` whether it can take a photo. It shrinks to fit a height of `room`.
  */
 export default function Viewfinder({
   ref,
   on = true,
+  room = Infinity,
   sweepMs,
   onReadyChange,
   onError,
@@ -63,8 +66,9 @@ export default function Viewfinder({
     if (!isRunning) onStopped();
   }, [isRunning]);
   // The oval gives up some room to large text.
-  const room = screen.height / (1 + Math.min(screen.fontScale, 1.6));
-  const height = 4 * Math.floor(Math.min(room, screen.width) / 4);
+  const share = screen.height / (1 + Math.min(screen.fontScale, 1.6));
+  const most = Math.min(share, screen.width, Math.max(room, LEAST_ROOM));
+  const height = 4 * Math.floor(most / 4);
   const size = {height, width: height * 0.75};
 
   return (

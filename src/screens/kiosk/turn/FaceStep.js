@@ -1,7 +1,7 @@
 import {CLOCK_IN} from '@punchwell/rules/punches';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import Touchable from '@components/buttons/Touchable';
 import CameraScreen from '@components/camera/CameraScreen';
 import FaceCheck from '@components/camera/FaceCheck';
@@ -14,10 +14,14 @@ import {allowCamera} from '@services/punches/enrolment';
 import {missed, stepAfter} from './steps';
 import usePunchName from './usePunchName';
 
+// The height of all else on this screen, down to Use my PIN.
+const AROUND_CAMERA = 360;
+
 /** Takes the selfie by itself, and makes the punch with it. */
 export default function FaceStep({door, person, punch, retake, go, leave}) {
   const {t} = useTranslation();
   const device = useDevice();
+  const {height} = useWindowDimensions();
   const [isAllowed, setIsAllowed] = useState(false);
   const [isSent, setIsSent] = useState(false);
   const fail = refusal => go(missed(punch, refusal));
@@ -53,6 +57,7 @@ export default function FaceStep({door, person, punch, retake, go, leave}) {
         <FaceCheck
           withTurn={person.headTurn}
           retake={retake}
+          room={height - AROUND_CAMERA}
           onStills={send}
           onError={fail}
         />

@@ -13,6 +13,7 @@ import Row from '@components/layout/Row';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useTheme from '@hooks/useTheme';
+import useIsShort from './useIsShort';
 
 const ERASE = 'Backspace';
 const ROWS = [[...'123'], [...'456'], [...'789'], [null, '0', ERASE]];
@@ -37,6 +38,7 @@ export default function PinPad({onPin, busy}) {
   const pad = useRef(null);
   const [count, setCount] = useState(0);
   const side = keySide(width, height);
+  const isShort = useIsShort();
   const size = {width: side, height: side};
 
   // For a kiosk that has a keyboard.
@@ -77,7 +79,7 @@ export default function PinPad({onPin, busy}) {
       ref={pad}
       tabIndex={Platform.OS === 'web' ? -1 : undefined}
       onKeyDown={event => press(event.key)}
-      style={styles.pad}>
+      style={[styles.pad, isShort && styles.close]}>
       <Row
         accessible
         role="img"
@@ -107,6 +109,7 @@ export default function PinPad({onPin, busy}) {
 
 const useStyles = makeStyles(({colors, space, radius}) => ({
   pad: {alignItems: 'center', gap: space.md, outlineWidth: 0},
+  close: {gap: space.xs},
   dots: {height: space.xl, marginBottom: space.sm},
   dot: {
     width: 18,

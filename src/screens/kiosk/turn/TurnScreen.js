@@ -5,6 +5,7 @@ import Button from '@components/buttons/Button';
 import Screen from '@components/layout/Screen';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
+import useIsShort from './useIsShort';
 
 const LEAST_WIDTH_FOR_TWO = 700;
 const LEAST_HEIGHT_FOR_AVATAR = 900;
@@ -18,7 +19,8 @@ export default function TurnScreen({person, message, children, onCancel}) {
   const styles = useStyles();
   const {width, height} = useWindowDimensions();
   const isSideways = width > height && width >= LEAST_WIDTH_FOR_TWO;
-  const half = [styles.part, isSideways && styles.half];
+  const close = useIsShort() && !isSideways && styles.close;
+  const half = [styles.part, isSideways && styles.half, close];
 
   return (
     <Screen plain offlineText={null}>
@@ -29,7 +31,7 @@ export default function TurnScreen({person, message, children, onCancel}) {
         onPress={onCancel}
         style={styles.cancel}
       />
-      <View style={[styles.parts, isSideways && styles.sideways]}>
+      <View style={[styles.parts, isSideways && styles.sideways, close]}>
         <View style={half}>
           {person && (isSideways || height >= LEAST_HEIGHT_FOR_AVATAR) ? (
             <Avatar user={person} size={88} />
@@ -58,5 +60,6 @@ const useStyles = makeStyles(({space}) => ({
   },
   sideways: {flexDirection: 'row'},
   part: {alignItems: 'center', gap: space.md, width: '100%', maxWidth: 440},
+  close: {gap: space.xs, paddingBottom: 0},
   half: {flex: 1, width: 'auto'},
 }));
