@@ -11,7 +11,7 @@ import {
   partBefore,
   shiftStart,
 } from '@punchwell/rules/switches';
-import {overlapping} from './entries.js';
+import {findCollision, overlapping} from './entries.js';
 
 // What a change to one part of a shift means for the parts beside it. See rules/switches.js.
 
@@ -130,7 +130,10 @@ export async function withTypedCuts(w, before, changes) {
     cuts.clockIn = cutIn(last, after.clockIn, [last.clockOut, after.clockOut]);
   }
   if (next && isNew('clockOut')) {
-    cuts.clockOut = cutIn({...after, ...cuts}, after.clockOut, [next.clockOut]);
+    const rest = {...after, clockIn: after.clockOut, clockOut: next.clockOut};
+    const between = await findCollision(w.tx, rest, [next.id]);
+    const ends = [between?.clockIn, next.clockOut];
+    cuts.clockOut = cutIn({...after, ...cuts}, after.clockOut, ends);
   }
   return {...changes, ...cuts};
 }

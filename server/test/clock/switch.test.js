@@ -106,6 +106,24 @@ test('nor does a typed Switch time, which shows as it was typed, or a backdated 
   await expectSwitch('13:00', 240, 480);
 });
 
+test('a part may be typed to end where another entry was added before the next', async () => {
+  const {live, edit, manager, employee, site, record} = await setUp();
+  const first = await live('in', '09:00:20');
+  const second = await live('switch', '12:40:55', first);
+  await live('out', '17:00:30', second);
+  await edit(first, {clockOut: at('11:00')});
+  await ok(
+    manager.post(`/people/${employee.id}/entries`, {
+      siteId: site.id,
+      clockIn: at('12:00'),
+      clockOut: at('12:30'),
+      reason: 'A delivery',
+    }),
+  );
+  await edit(first, {clockOut: at('12:00')});
+  assert.equal((await record())[0], '09:00-12:00 counted 179');
+});
+
 test('in a closed period, the minute that a new cut gives the next part is a knock-on adjustment', async () => {
   const {live, edit, manager} = await setUp();
   const {period, close} = periodsFor(server, manager);
