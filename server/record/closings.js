@@ -7,7 +7,7 @@ import {inTable} from '../store/where.js';
 
 // A closing holds the lines that one period paid or, with no `from`, a part of the opening balance.
 // Storing them takes too long to keep punches waiting, so they are stored under a draft, which
-// counts for nothing until one short write closes it.
+// counts for nothing until one write closes it.
 
 /** The `where` for closings that aren't drafts. */
 export const NOT_DRAFT = {closedAt: {not: null}};
