@@ -42,6 +42,19 @@ test('the in-memory store has the tables and operations of the real one', async 
   assert.deepEqual(namesIn(openInMemory()), namesIn(real));
 });
 
+test('a query that comes after its transaction has failed is refused', async t => {
+  const store = await openPostgres();
+  t.after(store.close);
+  let ended;
+  const failing = store.transaction(async tx => {
+    ended = tx;
+    throw new Error('Undone');
+  });
+  await assert.rejects(failing, /Undone/);
+  await assert.rejects(ended.insert('things', {id: 'a'}), /has ended/);
+  assert.equal(await store.count('things'), 0);
+});
+
 for (const [name, open] of Object.entries(STORES)) {
   describe(`the ${name} store`, () => {
     let store;
@@ -72,6 +85,17 @@ for (const [name, open] of Object.entries(STORES)) {
       assert.equal(await store.get('things', {id: 'none'}), null);
       assert.deepEqual(await store.insert('things', []), []);
     });
+
+    check(
+      'gives back an instant with all three digits of its milliseconds',
+      async () => {
+        for (const ms of ['000', '005', '050', '500', '120', '999']) {
+          const at = `2027-10-31T01:30:00.${ms}Z`;
+          const [row] = await store.update('things', {id: 'a'}, {at});
+          assert.equal(row.at, at);
+        }
+      },
+    );
 
     check('filters', async () => {
       const cases = [
