@@ -1,5 +1,3 @@
-const {availableParallelism} = require('node:os');
-
 // These ship their code as ES modules, JSX or Flow.
 const UNCOMPILED = [
   '@?react-native',
@@ -29,6 +27,7 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
   // Reading a global from Jest's sandbox is slow, and React does it for every element.
   sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
-  maxWorkers: Math.min(availableParallelism(), 4),
+  // One for each batch. They spend half their time waiting, so this suits two cores too.
+  maxWorkers: 4,
   testTimeout: 60_000,
 };
