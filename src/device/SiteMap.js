@@ -1,4 +1,11 @@
-import {Fragment, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {
+  Fragment,
+  memo,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import {Platform} from 'react-native';
 import MapView, {Circle, Marker} from 'react-native-maps';
 import {regionAround} from './mapRegion';
@@ -23,6 +30,25 @@ function useTilesTimeout(onFail) {
   }, [loaded]);
   return () => setLoaded(true);
 }
+
+// Each punch redraws the map, which may show hundreds of people who haven't moved.
+const PersonMarker = memo(function PersonMarker({
+  lat,
+  lng,
+  name,
+  warning,
+  color,
+}) {
+  return (
+    <Marker
+      coordinate={toCoordinate({lat, lng})}
+      title={name}
+      description={warning}
+      pinColor={color}
+      zIndex={1}
+    />
+  );
+});
 
 /**
  * Sites with their radius, and people, on Apple's or Google's map. With `onPick`,
@@ -103,14 +129,7 @@ export default function SiteMap({
         </Fragment>
       ))}
       {people.map(person => (
-        <Marker
-          key={`${person.id} ${person.color}`}
-          coordinate={toCoordinate(person)}
-          title={person.name}
-          description={person.warning}
-          pinColor={person.color}
-          zIndex={1}
-        />
+        <PersonMarker key={`${person.id} ${person.color}`} {...person} />
       ))}
     </MapView>
   );

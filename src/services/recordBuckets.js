@@ -70,8 +70,9 @@ export function createBuckets(prefix) {
       return summaries;
     },
 
-    /** Writes each key that has changed, one at a time so that the screens can draw in between. */
+    /** Writes each key that has changed, one at a time so that the screens can draw in between. Gives their number. */
     async save(storage) {
+      const count = unsaved.size;
       for (const key of unsaved) {
         const rows = [...rowsByKey.get(key).values()];
         await (rows.length > 0
@@ -79,6 +80,7 @@ export function createBuckets(prefix) {
           : storage.removeItem(key));
         unsaved.delete(key);
       }
+      return count;
     },
   };
 }

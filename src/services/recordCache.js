@@ -14,7 +14,8 @@ import {kindNow, upgraded} from './recordUpgrades';
 const FORMAT_VERSION = 1;
 const PREFIX = 'records/';
 const POSITION_KEY = `${PREFIX}position`;
-const SAVE_DELAY_MS = 500;
+// Changes all over a large team would rewrite most keys each time, so a long save puts off the next.
+const SAVE_DELAY_MS = {least: 500, perKey: 20, most: 10000};
 // Long enough for the first screen to be on its way.
 const REST_DELAY_MS = 250;
 // Screens can draw and take taps between one read and the next.
@@ -33,6 +34,7 @@ export function createRecordCache({store, device: {storage, clock}}) {
   let buckets = emptyBuckets();
   let owner = null;
   let timer = null;
+  let keysSaved = 0;
   let restoring = null;
 
   const storedKeys = async () =>
@@ -59,10 +61,12 @@ export function createRecordCache({store, device: {storage, clock}}) {
     if (!userId || records === onDisk || records.restoring) {
       return;
     }
+    let count = 0;
     for (const kind of SYNCED_KINDS) {
       take(kind, records[kind]);
-      await buckets[kind].save(storage);
+      count += await buckets[kind].save(storage);
     }
+    keysSaved = count;
     // The cursor goes last: after a crash, an older one only fetches some rows again.
     const {cursor, synced, loadingHistory, completeFrom, ranges} = records;
     const position = {cursor, synced, loadingHistory, completeFrom, ranges};
@@ -150,13 +154,15 @@ export function createRecordCache({store, device: {storage, clock}}) {
   const save = () => flush().catch(() => {});
   const saveSoon = () => {
     if (owner) {
-      timer ??= setTimeout(save, SAVE_DELAY_MS);
+      const {least, perKey, most} = SAVE_DELAY_MS;
+      timer ??= setTimeout(save, Math.min(least + perKey * keysSaved, most));
     }
   };
   watch(store, state => state.records, saveSoon);
   // Without a first sync nobody can clock in offline, and in the background no timer may fire.
   watch(store, state => state.records.synced, save);
   watch(store, selectForeground, save);
+  watch(store, state => state.records.loadingHistory, save);
 
   return {
     flush,

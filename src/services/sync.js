@@ -9,6 +9,8 @@ import {createPager} from './syncPages';
 const RETRY_MS = 10000;
 // At a change of shift, punches come faster than a manager's phone can redraw for each.
 const BATCH_GAP_MS = 100;
+// While changes keep coming, as when a rule is backdated, a larger team's phone syncs less often.
+const SYNC_GAP_MS = {perPerson: 1, most: 2000};
 
 const selectAwake = ({connection}) =>
   connection.online && connection.foreground;
@@ -20,7 +22,7 @@ export function createSync({store, api, services}) {
 
   const heard = createBatches(
     entries => store.dispatch(recordsReceived({entries})),
-    BATCH_GAP_MS,
+    () => BATCH_GAP_MS,
   );
 
   function hear(entry) {
@@ -46,6 +48,11 @@ export function createSync({store, api, services}) {
 
   /** Resolves after a sync that began after this call. A failure is left in `connection.syncError`. */
   const now = coalesce(async () => fetchPage && pull(fetchPage)).run;
+
+  const announced = createBatches(now, () => {
+    const people = Object.keys(selectUsers(store.getState())).length;
+    return Math.min(people * SYNC_GAP_MS.perPerson, SYNC_GAP_MS.most);
+  });
 
   function follow() {
     if (selectAwake(store.getState())) {
@@ -78,9 +85,10 @@ export function createSync({store, api, services}) {
         () => clearInterval(timer),
         watch(store, selectAwake, follow),
         api.socket.on('connect', now),
-        api.socket.on('records:changed', now),
+        api.socket.on('records:changed', announced.add),
         api.socket.on('entry:changed', hear),
         heard.flush,
+        announced.flush,
       ];
       follow();
     },

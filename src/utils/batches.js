@@ -1,4 +1,4 @@
-/** Hands items to `take` at once after a lull, and together every `gapMs` while they keep coming. */
+/** Hands items to `take` at once after a lull, and together every `gapMs()` while they keep coming. */
 export function createBatches(take, gapMs) {
   const waiting = [];
   let timer = null;
@@ -12,7 +12,7 @@ export function createBatches(take, gapMs) {
   function next() {
     const isLull = waiting.length === 0;
     flush();
-    if (!isLull) timer = setTimeout(next, gapMs);
+    if (!isLull) timer = setTimeout(next, gapMs());
   }
 
   return {

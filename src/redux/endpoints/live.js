@@ -30,7 +30,7 @@ async function follow(_, {extra: {api}, dispatch, ...cache}) {
       cache.updateCachedData(byUser =>
         changes.forEach(change => apply(byUser, change)),
       ),
-    BATCH_GAP_MS,
+    () => BATCH_GAP_MS,
   );
   const stops = [
     api.socket.on('position:changed', heard.add),

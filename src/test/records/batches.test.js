@@ -5,7 +5,13 @@ afterEach(() => jest.useRealTimers());
 
 function start() {
   const taken = [];
-  return {taken, batches: createBatches(items => taken.push(items), 100)};
+  return {
+    taken,
+    batches: createBatches(
+      items => taken.push(items),
+      () => 100,
+    ),
+  };
 }
 
 test('the first item after a lull never waits, and those behind it go together', () => {
