@@ -1,4 +1,7 @@
-import {setImmediate as nextTurn} from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as pause,
+} from 'node:timers/promises';
 import {configure, fireEvent, render} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import {SCREENS} from '@navigations/screens';
@@ -28,10 +31,10 @@ function reportLooseText(node) {
 
 /** Shows the whole app on `device`, and gives its `close`. */
 export async function showApp(device, apiUrl) {
-  // Once for all the renders of one turn, since reading the whole tree is slow.
+  // Once for each burst of renders, since reading the whole tree is slow.
   let reading = null;
   function readSoon() {
-    reading ??= nextTurn().then(() => {
+    reading ??= pause(100).then(() => {
       reading = null;
       reportLooseText(view.toJSON());
     });
@@ -48,6 +51,7 @@ export async function showApp(device, apiUrl) {
   await eventually(() => view.getAllByText(/./));
   return {
     async close() {
+      if (reading) reportLooseText(view.toJSON());
       view.unmount();
       // The services finish writing to the phone's disk just after.
       await nextTurn();
