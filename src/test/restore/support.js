@@ -14,6 +14,7 @@ export function setUpRestorableWorld() {
   let time;
   let underWay = 0;
   let isDown = false;
+  let restored = null;
 
   function reachServer(call, send) {
     if (isDown) return noSignal();
@@ -24,7 +25,11 @@ export function setUpRestorableWorld() {
   const world = {
     now: () => time,
     store: {
-      list: (...query) => server.ask('list', ...query),
+      // A phone's stand-in GPS looks up sites at any moment, and the store is closed during a restore.
+      async list(...query) {
+        if (isDown) await restored;
+        return server.ask('list', ...query);
+      },
       get: async (...query) => (await world.store.list(...query))[0],
     },
     setTime: instant => server.ask('setTime', (time = instant)),
@@ -33,7 +38,8 @@ export function setUpRestorableWorld() {
       // As on a real shutdown, requests that are under way finish first.
       await eventually(() => expect(underWay).toBe(0));
       isDown = true;
-      await server.ask('restore', options);
+      restored = server.ask('restore', options);
+      await restored;
       isDown = false;
     },
     signIn: person => server.ask('signIn', person),
