@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {selectHasSynced} from '@redux/selectors';
 import {createRuntime} from '@services/runtime';
 import {createApiClient} from '../../../dev/world/apiClient';
@@ -16,11 +17,11 @@ export function setUpRestorableWorld() {
   let isDown = false;
   let restored = null;
 
-  function reachServer(call, send) {
-    if (isDown) return noSignal();
+  function counted(asking) {
     underWay += 1;
-    return send().finally(() => (underWay -= 1));
+    return asking.finally(() => (underWay -= 1));
   }
+  const reachServer = (call, send) => (isDown ? noSignal() : counted(send()));
 
   const world = {
     now: () => time,
@@ -28,14 +29,15 @@ export function setUpRestorableWorld() {
       // A phone's stand-in GPS looks up sites at any moment, and the store is closed during a restore.
       async list(...query) {
         if (isDown) await restored;
-        return server.ask('list', ...query);
+        return counted(server.ask('list', ...query));
       },
       get: async (...query) => (await world.store.list(...query))[0],
     },
     setTime: instant => server.ask('setTime', (time = instant)),
     backUp: () => server.ask('backUp'),
     async restore(options = {}) {
-      // As on a real shutdown, requests that are under way finish first.
+      // As on a real shutdown, whatever is under way finishes first, such as a clock-out's position.
+      await nextTurn();
       await eventually(() => expect(underWay).toBe(0));
       isDown = true;
       restored = server.ask('restore', options);
