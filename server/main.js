@@ -7,6 +7,7 @@ import {createMailer} from './adapters/mail.js';
 import {readStaffListInThread} from './adapters/staffList/thread.js';
 import {buildServer} from './app.js';
 import {createPostgresRelay} from './events/postgresRelay.js';
+import {lacksFounder} from './features/auth/founding.js';
 import {createLog} from './log.js';
 import {fonts} from './features/privacy/web/pages/fonts.js';
 import {SettingsError, loadSettings, readTls} from './settings.js';
@@ -39,6 +40,11 @@ async function start() {
   const store = createPostgresStore({url, connections, log});
   await store.ping().catch(blame('DATABASE_URL cannot be connected to'));
   await store.migrate();
+  if (await lacksFounder({settings, store})) {
+    throw new SettingsError([
+      'FIRST_MANAGER_EMAIL must be the address of whoever will create the organisation, since the database has none yet.',
+    ]);
+  }
 
   const mailer = createMailer(settings);
   const relay = createPostgresRelay({url, log});

@@ -11,7 +11,12 @@ export const FOUNDING = 'new_org';
 export const takesNewOrgs = async ({settings, store}) =>
   settings.ALLOW_NEW_ORGS || (await store.count('firstOrg', {})) === 0;
 
-/** Where the operator has named the first manager, no stranger can be quicker than they are. */
+/** Whether the first to ask would get this server's only organisation. It then mustn't start. */
+export const lacksFounder = async ({settings, store}) =>
+  !settings.ALLOW_NEW_ORGS &&
+  !settings.FIRST_MANAGER_EMAIL &&
+  (await takesNewOrgs({settings, store}));
+
 function checkFounder(
   {settings: {ALLOW_NEW_ORGS, FIRST_MANAGER_EMAIL}},
   email,

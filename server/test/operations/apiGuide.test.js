@@ -18,7 +18,11 @@ const deployment = useDeployment();
 test('the API guide’s example runs as written, against the production server', async () => {
   const {folder, smtp} = deployment;
   const tls = await deployment.makeCertificate();
-  const {url} = await deployment.start({...tls, ALLOW_NEW_ORGS: undefined});
+  const {url} = await deployment.start({
+    ...tls,
+    ALLOW_NEW_ORGS: undefined,
+    FIRST_MANAGER_EMAIL: 'ana@example.com',
+  });
   const {
     photo: selfie,
     turned: [turned],

@@ -66,6 +66,12 @@ test('the server reads .env, and won’t start without TLS or a proxy', async t 
   assert.doesNotMatch(server.output, /half-a-secret/);
 });
 
+test('an empty server won’t start until it is told who may create the organisation', async () => {
+  const server = await deployment.run({ALLOW_NEW_ORGS: undefined});
+  assert.match(server.output, /^ {2}FIRST_MANAGER_EMAIL must be the address/m);
+  assert.equal(await server.exited, 1);
+});
+
 test('with a certificate it migrates, serves TLS and nothing else', async () => {
   const tls = await deployment.makeCertificate();
   const server = await deployment.start(tls);
@@ -88,7 +94,11 @@ test('it won’t start with a key that can’t open the stored faces', async () 
   await ok(enrol(await addPerson(), await samplePhoto('A1')));
   await server.stop('SIGTERM');
 
-  const again = await deployment.run({DATA_KEY: 'cd'.repeat(32)});
+  // It has an organisation by now, so it gets this far with no first manager named.
+  const again = await deployment.run({
+    DATA_KEY: 'cd'.repeat(32),
+    ALLOW_NEW_ORGS: undefined,
+  });
   assert.match(again.output, /DATA_KEY is not the key/);
   assert.equal(await again.exited, 1);
   assert.doesNotMatch(again.output, /^ +at /m);
