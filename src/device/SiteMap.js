@@ -1,18 +1,14 @@
-import {
-  Fragment,
-  memo,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
+import {Fragment, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Platform} from 'react-native';
 import MapView, {Circle, Marker} from 'react-native-maps';
-import {regionAround} from './mapRegion';
+import {isLike, regionAround} from './mapRegion';
 
 const TILES_TIMEOUT_MS = 15000;
 // About ten metres, so that a form may round what was picked.
 const SAME_PLACE_DEGREES = 0.0001;
+
+// Apple's map centres a drawn marker by itself.
+const CENTRE = {x: 0.5, y: 0.5};
 
 const toCoordinate = ({lat, lng}) => ({latitude: lat, longitude: lng});
 const isSamePlace = (a, b) =>
@@ -31,60 +27,48 @@ function useTilesTimeout(onFail) {
   return () => setLoaded(true);
 }
 
-// Each punch redraws the map, which may show hundreds of people who haven't moved.
-const PersonMarker = memo(function PersonMarker({
-  lat,
-  lng,
-  name,
-  warning,
-  color,
-}) {
-  return (
-    <Marker
-      coordinate={toCoordinate({lat, lng})}
-      title={name}
-      description={warning}
-      pinColor={color}
-      zIndex={1}
-    />
-  );
-});
-
 /**
- * Sites with their radius, and people, on Apple's or Google's map. With `onPick`,
- * a tap or a dragged pin gives `{lat, lng}`.
+ * Sites with their radius on Apple's or Google's map, whose view holds them and the `people`. Those
+ * are drawn as `marks`: `{key, lat, lng, title, detail, picture}`. `onView` gets `{lat, lng, latSpan}`
+ * whenever the view comes to rest. With `onPick`, a tap or a dragged pin gives `{lat, lng}`.
  */
 export default function SiteMap({
   style,
   sites = [],
   people = [],
+  marks = [],
   colors,
   dark,
   onPick,
   onSitePress,
+  onView,
   onFail,
 }) {
   const map = useRef(null);
   const picked = useRef(null);
+  const framed = useRef(null);
   const [ready, setReady] = useState(false);
   const onMapLoaded = useTilesTimeout(onFail);
   const region = regionAround([...sites, ...people]);
 
-  // The view follows who and what is shown, but not each step a person takes, nor
-  // a pin that was just placed by hand: it would jump from under the finger.
-  const subjects = JSON.stringify([
+  // The view follows who and what is shown, but not each step a person takes, nor a pin that was
+  // just placed by hand, nor one more person among the rest: it would jump from under the finger.
+  const places = JSON.stringify(
     sites.map(({lat, lng, radiusM}) => [lat, lng, radiusM]),
-    people.map(({id}) => id).sort(),
-  ]);
+  );
+  const who = String(people.map(({id}) => id).sort());
   const showAll = useEffectEvent(() => {
-    const pin = picked.current;
+    const [pin, last] = [picked.current, framed.current];
     picked.current = null;
+    if (!region || (last?.places === places && isLike(last.region, region)))
+      return;
+    framed.current = {places, region};
     if (pin && sites.some(site => isSamePlace(site, pin))) return;
-    if (region) map.current.animateToRegion(region);
+    map.current.animateToRegion(region);
   });
   useEffect(() => {
     if (ready) showAll();
-  }, [ready, subjects]);
+  }, [ready, places, who]);
 
   const pick =
     onPick &&
@@ -107,6 +91,9 @@ export default function SiteMap({
       rotateEnabled={false}
       onMapReady={() => setReady(true)}
       onMapLoaded={onMapLoaded}
+      onRegionChangeComplete={({latitude, longitude, latitudeDelta}) =>
+        onView?.({lat: latitude, lng: longitude, latSpan: latitudeDelta})
+      }
       onPress={pick}
       onPoiClick={pick}>
       {sites.map((site, index) => (
@@ -128,8 +115,16 @@ export default function SiteMap({
           />
         </Fragment>
       ))}
-      {people.map(person => (
-        <PersonMarker key={`${person.id} ${person.color}`} {...person} />
+      {marks.map(({key, title, detail, picture, ...place}) => (
+        <Marker
+          key={key}
+          coordinate={toCoordinate(place)}
+          anchor={CENTRE}
+          title={title}
+          description={detail}
+          zIndex={1}>
+          {picture}
+        </Marker>
       ))}
     </MapView>
   );

@@ -1,6 +1,8 @@
 const METRES_PER_DEGREE = 111320;
 const MIN_REACH_M = 100;
 const PADDING = 1.5;
+// As a share of a region's size. The padding leaves room for this much.
+const SLACK = 0.1;
 
 function extent(points, centreOf, reachOf) {
   const low = Math.min(...points.map(p => centreOf(p) - reachOf(p)));
@@ -12,6 +14,15 @@ const latReach = ({radiusM = 0}) =>
   Math.max(radiusM, MIN_REACH_M) / METRES_PER_DEGREE;
 const lngReach = point =>
   latReach(point) / Math.max(Math.cos((point.lat * Math.PI) / 180), 0.01);
+
+/** Whether `region` shows nearly what `other` does. */
+export const isLike = (region, other) =>
+  ['latitude', 'longitude'].every(axis =>
+    [axis, `${axis}Delta`].every(
+      key =>
+        Math.abs(region[key] - other[key]) < region[`${axis}Delta`] * SLACK,
+    ),
+  );
 
 /**
  * A map region that shows every `{lat, lng, radiusM?}` whole, or undefined if there

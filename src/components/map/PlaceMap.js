@@ -1,12 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import makeStyles from '@hooks/makeStyles';
-import useTheme from '@hooks/useTheme';
 import {useDevice} from '@providers/RuntimeProvider';
 import {selectOffline} from '@redux/selectors';
 import Plot from './Plot';
+import Streets from './Streets';
+
+// Until it has been measured.
+const USUAL_SIZE = {width: 337, height: 220};
 
 /**
  * `sites` and `people` on the phone's street map, or on our own plot when there is no such map
@@ -14,26 +17,26 @@ import Plot from './Plot';
  */
 export default function PlaceMap({empty, onFail, style, ...props}) {
   const {t} = useTranslation();
-  const {Map: StreetMap} = useDevice();
-  const {colors, dark} = useTheme();
+  const hasStreets = Boolean(useDevice().Map);
   const styles = useStyles();
   const offline = useSelector(selectOffline);
   const [tilesFailed, setTilesFailed] = useState(false);
+  const [size, setSize] = useState(USUAL_SIZE);
   const hasPlaces = props.sites.length > 0 || props.people?.length > 0;
-  const plot = hasPlaces ? <Plot {...props} /> : empty;
+  const plot = hasPlaces ? <Plot {...props} size={size} /> : empty;
 
   return (
     <View
       role="group"
       aria-label={t('team.map.label')}
+      // A screen that is out of sight measures as nothing.
+      onLayout={({nativeEvent: {layout}}) => layout.width && setSize(layout)}
       style={[styles.frame, style]}>
-      {StreetMap && !offline && !tilesFailed ? (
-        <StreetMap
+      {hasStreets && !offline && !tilesFailed ? (
+        <Streets
           {...props}
-          dark={dark}
-          colors={{stroke: colors.brandText, fill: colors.siteArea}}
+          size={size}
           onFail={onFail ?? (() => setTilesFailed(true))}
-          style={StyleSheet.absoluteFill}
         />
       ) : (
         plot

@@ -10,16 +10,13 @@ import {viewAround} from './projection';
 import Scale from './Scale';
 import SiteNames from './SiteNames';
 
-// Until it has been measured.
-const USUAL_SIZE = {width: 337, height: 220};
 // A form may round what was picked.
 const SAME_PLACE_M = 1;
 
 /** Sites and people drawn to scale, with no streets. With `onPick`, a tap moves the first site's pin. */
-export default function Plot({sites, people = [], onPick, onSitePress}) {
+export default function Plot({size, sites, people = [], onPick, onSitePress}) {
   const {t} = useTranslation();
   const f = useFormats();
-  const [size, setSize] = useState(USUAL_SIZE);
   const [move, setMove] = useState(null);
 
   // While taps move the pin, the view stays where it was, or nothing would seem to happen.
@@ -39,10 +36,7 @@ export default function Plot({sites, people = [], onPick, onSitePress}) {
   }
 
   return (
-    <View
-      style={StyleSheet.absoluteFill}
-      // A screen that is out of sight measures as nothing.
-      onLayout={({nativeEvent: {layout}}) => layout.width && setSize(layout)}>
+    <View style={StyleSheet.absoluteFill}>
       <Ground view={view} sites={sites} from={from} />
       <Scale view={view} />
       <SiteNames view={view} sites={sites} onPress={onSitePress} />

@@ -18,6 +18,9 @@ function extent(places, metresOf) {
   return {middle: (low + high) / 2, span: high - low};
 }
 
+const metresPerLngAt = lat =>
+  METRES_PER_DEGREE * Math.max(Math.cos((lat * Math.PI) / 180), 0.01);
+
 /** The largest of 1, 2, 5, 10, 20… that is no more than `most`. */
 function roundDown(most) {
   const power = 10 ** Math.floor(Math.log10(most));
@@ -30,8 +33,7 @@ function roundDown(most) {
  */
 export function viewAround(places, {width, height}, country) {
   const [origin] = places;
-  const metresPerLng =
-    METRES_PER_DEGREE * Math.max(Math.cos((origin.lat * Math.PI) / 180), 0.01);
+  const metresPerLng = metresPerLngAt(origin.lat);
   const eastOf = ({lng}) => wrapped(lng - origin.lng) * metresPerLng;
   const northOf = ({lat}) => (lat - origin.lat) * METRES_PER_DEGREE;
   const east = extent(places, eastOf);
@@ -60,6 +62,18 @@ export function viewAround(places, {width, height}, country) {
         lng: wrapped(origin.lng + eastM / metresPerLng),
       };
     },
+  };
+}
+
+/** Where places fall on a street map that is centred on `{lat, lng}`, and `latSpan` degrees high. */
+export function viewAt({lat, lng, latSpan}, {width, height}) {
+  const pointsPerLat = height / latSpan;
+  const pointsPerLng = (pointsPerLat * metresPerLngAt(lat)) / METRES_PER_DEGREE;
+  return {
+    pointOf: place => ({
+      x: width / 2 + wrapped(place.lng - lng) * pointsPerLng,
+      y: height / 2 - (place.lat - lat) * pointsPerLat,
+    }),
   };
 }
 

@@ -41,11 +41,28 @@ function show(props) {
   return {animateToRegion, change: more => screen.rerender(map(more))};
 }
 
-test('the view moves for a new person, but not for each step', () => {
+test('the view moves for a new person, but not for each step, nor for one who is among the rest', () => {
   const {animateToRegion, change} = show();
+  const bo = {id: 'bo', lat: 41.92, lng: -87.6};
   change({people: [ANA]});
-  change({people: [{...ANA, lat: 41.902}]});
+  expect(animateToRegion).not.toHaveBeenCalled();
+  change({people: [ANA, bo]});
+  change({people: [ANA, {...bo, lat: 41.95}]});
   expect(animateToRegion).toHaveBeenCalledTimes(1);
+});
+
+test('marks are drawn in place of people, and a view at rest is told', () => {
+  const onView = jest.fn();
+  const mark = {key: 'a', lat: 41, lng: -87, title: 'Ana', picture: 'AL'};
+  show({sites: [], people: [ANA, {...ANA, id: 'bo'}], marks: [mark], onView});
+  expect(screen.UNSAFE_getByType('Marker').props).toMatchObject({
+    coordinate: {latitude: 41, longitude: -87},
+    title: 'Ana',
+    children: 'AL',
+  });
+  const region = {latitude: 41, longitude: -87, latitudeDelta: 2};
+  fireEvent(screen.root, 'regionChangeComplete', region);
+  expect(onView).toHaveBeenCalledWith({lat: 41, lng: -87, latSpan: 2});
 });
 
 test('a tapped place stays under the finger, and a typed one is flown to', () => {

@@ -1,4 +1,5 @@
 import {distanceM} from '@punchwell/rules/geofence';
+import {marksInSight} from '@components/map/Streets';
 import {clustersOf, viewAround} from '@components/map/projection';
 
 const SIZE = {width: 320, height: 220};
@@ -23,6 +24,24 @@ test.each([
     expect(view.pointOf(tapped).x).toBeCloseTo(190);
   },
 );
+
+test('a street map gathers 5,000 people into a few marks, which part as it zooms in', () => {
+  const people = Array.from({length: 5000}, (_, id) => ({
+    id,
+    lat: 41 + Math.floor(id / 100) / 100,
+    lng: -87 + (id % 100) / 100,
+    warning: id === 4321 ? 'Simulated' : undefined,
+  }));
+  const at = latSpan =>
+    marksInSight(people, {lat: 41.25, lng: -86.5, latSpan}, SIZE);
+
+  const far = at(1);
+  expect(far.length).toBeLessThan(20);
+  expect(far.reduce((sum, {count}) => sum + count, 0)).toBe(5000);
+  expect(far.filter(({warning}) => warning)).toHaveLength(1);
+  expect(at(0.1).length).toBeLessThan(100);
+  expect(at(0.005)).toMatchObject([{id: 2550, count: 1}]);
+});
 
 test('far-flung places all fit, and neighbours among them gather', () => {
   const places = [
