@@ -285,6 +285,29 @@ test('signing out leaves only receipts and unsent punches, whose selfie and posi
   await expectLeft('receipts');
 });
 
+test('a sealed punch keeps its position when a manager changes its owner’s address', async () => {
+  const {manager, employee} = await site.createTeam();
+  const tab = await openAs(employee);
+  await site.whileDown(async () => {
+    await tab.tap('Clock In');
+    await tab.see('1 punch is waiting');
+    await signOut(tab);
+  });
+  const email = `new.${employee.email}`;
+  await manager.api.patch(`/people/${employee.id}`, {email});
+
+  await tab.signIn(email);
+  await eventually(async () =>
+    assert.deepEqual(
+      await site.deployment.sql(
+        'select "inOnSite", flags from entries where "userId" = $1',
+        [employee.id],
+      ),
+      [{inOnSite: true, flags: ['face_missing']}],
+    ),
+  );
+});
+
 test('where browsers may not clock in, or may not use the camera, the start is still recorded', async () => {
   const {manager, employee} = await site.createTeam();
   const tab = await site.openBrowser('/app', {permissions: ['geolocation']});

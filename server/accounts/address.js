@@ -21,7 +21,7 @@ export async function moveAddress(ctx, w, person, email, {proved}) {
     const {photoNames} = await eraseFaceRows(w, person.id);
     w.afterCommit(() => removePhotos(ctx, photoNames));
   }
-  return updateUser(w, person.id, withAlias(person, {email}, person));
+  return updateUser(w, person.id, withAlias(person, {email}, person, {proved}));
 }
 
 /** The one way in which an account's address changes. Either address may be null. */

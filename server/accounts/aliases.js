@@ -1,13 +1,14 @@
 import {fullName} from '@punchwell/rules/names';
 
-// A person's `aliases` are their earlier names and addresses, oldest first, kept only so that
-// erasure can find them in what people wrote. Each is `{name, email}`. It has `renamedTo` if
-// someone else gave the name that followed, and `onPayroll` if they replaced payroll's name.
+// A person's `aliases` are their earlier names and addresses, oldest first, kept so that erasure
+// can find them in what people wrote, and so that a browser's sealed punches still open. Each is
+// `{name, email}`. It has `renamedTo` if someone else gave the name that followed, `onPayroll` if
+// they replaced payroll's name, and `proved` if its owner proved the address that followed.
 
 const MOST_ALIASES = 20;
 
 /** `changes` by `actor` to a person, plus a note of any name or address that they replace. */
-export function withAlias(before, changes, actor) {
+export function withAlias(before, changes, actor, {proved} = {}) {
   const {id, name, email, aliases} = before;
   const after = {...before, ...changes};
   const isByAnother = actor.id !== id;
@@ -20,6 +21,7 @@ export function withAlias(before, changes, actor) {
     email,
     ...(isByAnother && after.name !== name && {renamedTo: after.name}),
     ...(onPayroll && {onPayroll}),
+    ...(proved && {proved}),
   };
   return {
     ...changes,

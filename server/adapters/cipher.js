@@ -27,9 +27,9 @@ export function createCipher(dataKey) {
   }
 
   /** Throws if the bytes were altered, or sealed with another key. */
-  function decrypt(sealed) {
+  function decrypt(sealed, key = encryptionKey) {
     const iv = sealed.subarray(0, IV_BYTES);
-    const decipher = createDecipheriv(ALGORITHM, encryptionKey, iv, {
+    const decipher = createDecipheriv(ALGORITHM, key, iv, {
       authTagLength: TAG_BYTES,
     }).setAuthTag(sealed.subarray(-TAG_BYTES));
     const body = sealed.subarray(IV_BYTES, -TAG_BYTES);
@@ -46,10 +46,10 @@ export function createCipher(dataKey) {
     /** A JSON value as encrypted text, which fits in an address or a cookie. */
     seal: value => encrypt(JSON.stringify(value)).toString('base64url'),
 
-    /** The value that `seal` was given, or null for any text that this key didn't seal. */
-    unseal(text) {
+    /** The value that `seal` was given, or null for any text that the key didn't seal. A browser seals in the same format. */
+    unseal(text, key) {
       try {
-        return JSON.parse(decrypt(Buffer.from(text, 'base64url')));
+        return JSON.parse(decrypt(Buffer.from(text, 'base64url'), key));
       } catch {
         return null;
       }

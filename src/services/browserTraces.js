@@ -24,9 +24,12 @@ export function createBrowserTraces({device}) {
   }
 
   async function unseal(disk, {sealed, ...item}) {
-    const {stills = [], ...secrets} = await cipher
+    const opened = await cipher
       .unseal(sealed, await storageKey())
-      .catch(() => ({}));
+      .catch(() => null);
+    // The key of an earlier address sealed it, so the queue has the server open it.
+    if (!opened) return;
+    const {stills, ...secrets} = opened;
     await disk.keepSelfie(item.clientId, stills);
     await disk.writeItem({...item, ...secrets, selfie: stills.length > 0});
   }

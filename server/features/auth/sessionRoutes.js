@@ -1,6 +1,6 @@
 import {Refusal} from '@punchwell/rules/refusal';
 import {liveSessionsOf, signOut} from '../../accounts/sessions.js';
-import {named, nothing, string} from '../../http/responses.js';
+import {anyObject, named, nothing, string} from '../../http/responses.js';
 import {
   boolean,
   id,
@@ -9,9 +9,14 @@ import {
   list,
   nullable,
   object,
+  text,
 } from '../../http/schemas.js';
+import {openSealed} from './storageKeys.js';
 
 const tags = ['Signing in'];
+
+// Three photos of the largest size, in base64 twice over.
+const SEALED_BYTES = 1200 * 1024;
 
 const SESSION = named('Session', {
   id,
@@ -32,6 +37,26 @@ export default async function sessionRoutes(app, {ctx}) {
       await signOut(ctx, user.id, session.id);
       return reply.code(204).send();
     },
+  );
+
+  app.post(
+    '/me/unseal',
+    {
+      config: {allowDeactivated: true},
+      bodyLimit: SEALED_BYTES,
+      schema: {
+        summary:
+          'Opens what a browser sealed under the `storageKey` of an earlier address',
+        description:
+          '`secrets` is empty if no key of this account opens it. Its `stills` are emptied if a manager or the operator has changed the address since.',
+        tags,
+        body: object({sealed: text({min: 1, max: SEALED_BYTES})}),
+        response: {200: object({secrets: anyObject})},
+      },
+    },
+    async ({user, body}) => ({
+      secrets: await openSealed(ctx, user.id, body.sealed),
+    }),
   );
 
   app.get(

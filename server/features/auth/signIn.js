@@ -3,6 +3,7 @@ import {checkCode, sendCode} from '../../accounts/codes.js';
 import {describeEmployers} from '../../accounts/employers.js';
 import {startSession} from '../../accounts/sessions.js';
 import {FOUNDING, createOrg} from './founding.js';
+import {storageKeyOf} from './storageKeys.js';
 
 const purpose = 'sign_in';
 
@@ -27,8 +28,7 @@ export async function admit({clock, cipher}, tx, where, device) {
   const user = await tx.lock('users', where);
   activeAmong(user ? [user] : []);
   const token = await startSession(tx, user.id, clock.now(), device);
-  // A new address gives a new key, since that mailbox could be a manager's.
-  const storageKey = cipher.digest(`storage ${user.id} ${user.email}`);
+  const storageKey = storageKeyOf(cipher, user);
   return {token, storageKey, user, firstSignIn: false};
 }
 

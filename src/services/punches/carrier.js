@@ -1,5 +1,5 @@
 // Nobody is waiting on a queued selfie, and one bar of signal needs the time.
-const QUEUED_UPLOAD_MS = 60000;
+export const QUEUED_UPLOAD_MS = 60000;
 
 /** A multipart body with these fields and stills, the first of which faces the camera. */
 export async function photoForm(device, fields, [photo, ...turned]) {

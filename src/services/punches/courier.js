@@ -10,7 +10,7 @@ import {selectMySyncedEntries} from '@redux/punchSelectors';
 import {isPunchOf} from '@redux/queuedEntries';
 import {ASK_END, SENT} from '@redux/slices/punches';
 import {recordsReceived, recordsRemoved} from '@redux/slices/records';
-import {createCarrier} from './carrier';
+import {QUEUED_UPLOAD_MS, createCarrier} from './carrier';
 import {isFinal} from './errors';
 
 const breakCall = action => item => ({
@@ -139,6 +139,22 @@ export function createCourier(parts) {
       : outbox.remove(clientId));
   }
 
+  /** Gives a punch back what a browser sealed before its owner's address changed. */
+  async function unseal({clientId, sealed}) {
+    const call = {
+      path: '/me/unseal',
+      body: {sealed},
+      timeoutMs: QUEUED_UPLOAD_MS,
+    };
+    const {stills = [], ...secrets} = (await post(call, 'secrets')).secrets;
+    await outbox.keepSelfie(clientId, stills);
+    await outbox.update(clientId, {
+      ...secrets,
+      selfie: stills.length > 0,
+      sealed: null,
+    });
+  }
+
   /** Gives a clock-out the position that came after it. Says whether that needs a send of its own. */
   async function attachPosition(item, fix) {
     if (outbox.find(item.clientId)) {
@@ -150,5 +166,5 @@ export function createCourier(parts) {
     return true;
   }
 
-  return {sendSelfie, sendPunch, attachPosition};
+  return {sendSelfie, sendPunch, unseal, attachPosition};
 }

@@ -94,19 +94,29 @@ export function createQueue(
     return true;
   }
 
-  async function sendLeftover(item) {
+  /** Rejects while a punch's selfie or position is worth another try. */
+  async function tryUntilHopeless(item, counter, send) {
     const wasReachable = connection().reachable;
-    const send = item.selfie ? courier.sendSelfie : courier.sendPunch;
     try {
       await send(item, {queued: true});
     } catch (error) {
       const isHopeless =
         isFinal(error) ||
-        (wasReachable && (await count(item, 'faults')) >= LEFTOVER_FAULTS);
+        (wasReachable && (await count(item, counter)) >= LEFTOVER_FAULTS);
       if (!isHopeless) throw error;
     }
+  }
+
+  async function sendLeftover(item) {
+    const send = item.selfie ? courier.sendSelfie : courier.sendPunch;
+    await tryUntilHopeless(item, 'faults', send);
     await outbox.remove(item.clientId);
     return true;
+  }
+
+  async function unseal(item) {
+    await tryUntilHopeless(item, 'sealFaults', courier.unseal);
+    await outbox.update(item.clientId, {sealed: null});
   }
 
   function nextItem(stuckShifts = []) {
@@ -123,7 +133,8 @@ export function createQueue(
     let item;
     while (outbox.isOpen() && (item = nextItem(stuckShifts))) {
       const send = item.status === SENT ? sendLeftover : sendWaiting;
-      if (!(await send(item))) stuckShifts.push(shiftOf(item));
+      if (item.sealed) await unseal(item);
+      else if (!(await send(item))) stuckShifts.push(shiftOf(item));
     }
   }
 
