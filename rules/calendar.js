@@ -19,6 +19,9 @@ export const toInstant = time => new Date(time).toISOString();
 
 export const addMs = (instant, ms) => toInstant(Date.parse(instant) + ms);
 
+/** Orders instants, or dates, earliest first. */
+export const inTimeOrder = (a, b) => (a > b) - (a < b);
+
 export const msBetween = (from, to) => Date.parse(to) - Date.parse(from);
 
 // Reading and writing dates is most of what counting hours costs, and the same few recur.

@@ -1,4 +1,4 @@
-import {msBetween} from './calendar.js';
+import {inTimeOrder} from './calendar.js';
 import {OVERTIME_RULES, reasonsByEntry} from './hours/limits.js';
 import {followsOn, piecesOf} from './hours/pieces.js';
 import {MEAL_PREMIUM, mealChoiceOf, missedMealsByEntry} from './meals.js';
@@ -43,7 +43,7 @@ export const HOURS_FIELDS = ['workDate', ...Object.keys(figuresOf(0))];
 export const addsUp = entry =>
   entry.standing === 'counted' && Boolean(entry.clockOut);
 
-export const byClockIn = (a, b) => msBetween(b.clockIn, a.clockIn);
+export const byClockIn = (a, b) => inTimeOrder(a.clockIn, b.clockIn);
 
 // An entry with no length goes before the one that starts with it.
 const byTimes = (a, b) =>

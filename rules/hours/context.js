@@ -1,4 +1,11 @@
-import {DAY_MS, addDays, datesIn, localDate, msBetween} from '../calendar.js';
+import {
+  DAY_MS,
+  addDays,
+  datesIn,
+  inTimeOrder,
+  localDate,
+  msBetween,
+} from '../calendar.js';
 import {byClockIn} from '../overtime.js';
 import {MIDNIGHT, limitPeriod, policyOn, weekOf} from '../payRules.js';
 import {earlier, later} from '../punches.js';
@@ -74,7 +81,7 @@ function tiesOf(org, person, given) {
     entries,
     // They overlap only where the rules have changed.
     periods: chained(
-      periods.sort((a, b) => msBetween(b.from, a.from)),
+      periods.sort((a, b) => inTimeOrder(a.from, b.from)),
       meet,
     ),
     daysInARow: chained(

@@ -1,4 +1,4 @@
-import {wallClock} from '@punchwell/rules/calendar';
+import {inTimeOrder, wallClock} from '@punchwell/rules/calendar';
 import {isSickDay} from '@punchwell/rules/leave';
 import {addsUp} from '@punchwell/rules/overtime';
 import {PAY_CODES, minutesOf} from '@punchwell/rules/payCodes';
@@ -74,7 +74,7 @@ const entryLine = (org, entry) => ({
 });
 
 const dateOf = ({workDate, date}) => workDate ?? date;
-const byDate = (a, b) => (dateOf(a) > dateOf(b)) - (dateOf(a) < dateOf(b));
+const byDate = (a, b) => inTimeOrder(dateOf(a), dateOf(b));
 
 export const LAYOUTS = {
   entries: {

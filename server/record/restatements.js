@@ -1,28 +1,24 @@
 import {randomUUID} from 'node:crypto';
-import {restatePerson} from './restate.js';
+import {slicesOf} from '../slices.js';
+import {peopleAtOnce, restateWaiting} from './restate.js';
 
 // Restating a large team takes seconds, which is too long to keep its punches waiting. So the write
 // that backdates a rule leaves a row in `restatements` for each person, and short writes then work
 // through them, on any server and after any crash. `orgs.restating` is true until none is left.
 // Whatever needs the whole team's figures at once uses `writeRestated` or `snapshotRestated`.
 
-const ENTRIES_PER_WRITE = 200;
-const PEOPLE_PER_WRITE = 10;
-
 /** One write's share of the waiting restatements. */
 async function restateSome(w) {
-  const {orgId, tx} = w;
-  const limit = PEOPLE_PER_WRITE;
-  const waiting = await tx.list('restatements', {orgId}, {limit});
-  let entries = 0;
-  // Two at once, so that one's hours are worked out while the other's are stored.
-  async function workThrough() {
-    while (waiting.length > 0 && entries < ENTRIES_PER_WRITE) {
-      const read = await restatePerson(w, waiting.shift().userId);
-      entries += read;
-    }
-  }
-  await Promise.all([workThrough(), workThrough()]);
+  const {orgId, tx, now} = w;
+  const next = await tx.get('restatements', {orgId});
+  const size = next ? await peopleAtOnce(tx, orgId, next.from, now) : 1;
+  // Two groups, so that one's hours are worked out while the other's are stored.
+  const waiting = await tx.list('restatements', {orgId}, {limit: 2 * size});
+  const groups = slicesOf(
+    waiting.map(({userId}) => userId),
+    size,
+  );
+  await Promise.all(groups.map(userIds => restateWaiting(w, userIds)));
   const restating = Boolean(await tx.get('restatements', {orgId}));
   await tx.update('orgs', {id: orgId}, {restating});
 }

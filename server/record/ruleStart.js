@@ -24,6 +24,6 @@ export async function personRulesAfter(w, user, asked, actorId) {
   const nextWeek = nextWeekStart(await w.org(), w.now);
   const from = await startOfChange(w.tx, {userId: user.id}, nextWeek);
   const rules = changeRules(user, pickRules(asked, names), from);
-  await restate(w, {...user, ...rules}, {from, actorId});
+  await restate(w, [{...user, ...rules}], {from, actorId});
   return rules;
 }

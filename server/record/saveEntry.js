@@ -24,7 +24,7 @@ import {leaveFlagAfter} from './leave.js';
 import {dropPosition} from './livePosition.js';
 import {flagsAfterOwnEdit} from './ownEdits.js';
 import {followProvisional} from './provisional.js';
-import {restatePerson} from './restate.js';
+import {restateWaiting} from './restate.js';
 import {cutAgain, effectOnNextPart} from './switches.js';
 
 /** An entry before its first punch. */
@@ -88,7 +88,7 @@ function withChanges(before, changes) {
  */
 async function afterRestating(w, stored, {userId}) {
   if (!(await w.org()).restating) return stored;
-  await restatePerson(w, stored?.userId ?? userId);
+  await restateWaiting(w, stored?.userId ?? userId);
   return stored && w.tx.get('entries', {id: stored.id});
 }
 

@@ -7,14 +7,14 @@ import {
 } from '@punchwell/rules/payCodes';
 import {requireReason} from '../../record/audit.js';
 import {redateMissedTime} from '../../record/corrections.js';
-import {changesFrom} from '../../record/restate.js';
+import {changesFrom, peopleAtOnce} from '../../record/restate.js';
 import {
   finishRestating,
   snapshotRestated,
   startRestating,
   writeRestated,
 } from '../../record/restatements.js';
-import {readingAhead} from '../../slices.js';
+import {readingAhead, slicesOf} from '../../slices.js';
 import {translator} from '../../translations/index.js';
 import {keepShiftHours} from './shiftHours.js';
 
@@ -22,15 +22,21 @@ import {keepShiftHours} from './shiftHours.js';
 
 const missesMeal = ({missedMeals}) => missedMeals.length > 0;
 
+/** What `changesFrom` gives for each of a plan's people, who are read a few at a time. */
+async function* changesOfPlan(db, {org, people, from}, now) {
+  const groups = slicesOf(people, await peopleAtOnce(db, org.id, from, now));
+  const read = group => changesFrom(db, org, group, from);
+  for await (const [, changes] of readingAhead(groups, read)) yield* changes;
+}
+
 /**
  * The `people` whose figures a plan would move, each with the entries touched and the net minutes,
  * and the number of days, if any, on which it would find a missed meal.
  */
-async function effectsOf(db, {org, people, from}) {
+async function effectsOf(db, plan, now) {
   const effects = [];
   let mealDays = 0;
-  const read = user => changesFrom(db, org, user, from);
-  for await (const [user, {changes: all}] of readingAhead(people, read)) {
+  for await (const {user, changes: all} of changesOfPlan(db, plan, now)) {
     mealDays += all.filter(
       ({before, after}) => missesMeal(after) && !missesMeal(before),
     ).length;
@@ -54,8 +60,9 @@ async function effectsOf(db, {org, people, from}) {
 export const previewChange = (ctx, manager, change) =>
   ctx.queues.reports(manager.id, () =>
     snapshotRestated(ctx, manager.orgId, async (db, org) => {
-      const plan = await change(db, org, ctx.clock.now());
-      return {from: plan.from, ...(await effectsOf(db, plan))};
+      const now = ctx.clock.now();
+      const plan = await change(db, org, now);
+      return {from: plan.from, ...(await effectsOf(db, plan, now))};
     }),
   );
 

@@ -1,7 +1,7 @@
 import {mealChoiceOf} from '@punchwell/rules/meals';
 import {Refusal} from '@punchwell/rules/refusal';
 import {findFor} from '../../access/scope.js';
-import {restatePerson} from '../../record/restate.js';
+import {restateWaiting} from '../../record/restate.js';
 import {saveEntry} from '../../record/saveEntry.js';
 import {checkVersion} from './edits.js';
 
@@ -10,7 +10,7 @@ export const decideMeals = (ctx, actor, id, body) =>
   ctx.write(actor.orgId, async w => {
     const {choice, version, meals: seen, reason} = body;
     const {userId} = await findFor(w.tx, actor, 'review', 'entries', id);
-    await restatePerson(w, userId);
+    await restateWaiting(w, userId);
     const entry = await w.tx.get('entries', {id});
     const meals = entry.missedMeals.map(({meal}) => meal);
     if (meals.length === 0) throw new Refusal('no_meal_missed');

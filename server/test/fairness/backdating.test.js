@@ -151,6 +151,13 @@ test('a second change waits for the first', async t => {
   await team.assertOvertimeWent(60, 120);
 });
 
+test('a change that is sent again after a lost answer is applied once', async t => {
+  const team = await setUp();
+  await failMidway(t, team);
+  await ok(team.backdate(7));
+  await team.assertOvertimeWent(60);
+});
+
 test('a name that is erased meanwhile doesn’t come back in the reason', async t => {
   const team = await setUp();
   const leaver = await team.addPerson({name: 'Noor Aziz'});

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {HOUR_MS, addMs} from '@punchwell/rules/calendar';
+import {query} from '../../../dev/server/database.js';
 import {createMemoryStore} from '../../../dev/server/memoryStore.js';
 import TABLES from '../../../dev/server/tables.js';
 import {JOINED_FIELDS, queriesOn} from '../../store/queries.js';
@@ -76,6 +77,33 @@ test('joins give the right rows, and the same in PostgreSQL and in memory', asyn
   for (const [name, input] of [...Object.entries(calls), ...lists]) {
     const rowsIn = async each => new Set([await each[name](...input)].flat());
     assert.deepEqual(await rowsIn(memory), await rowsIn(store));
+  }
+});
+
+test('one person’s open or pending rows are never looked for among everyone’s', async () => {
+  const {org, employee, entry} = await arrange();
+  await server.store.update(
+    'entries',
+    {id: entry.id},
+    {clockOut: entry.clockIn, inReview: false},
+  );
+  await server.sql('vacuum analyze entries, corrections, leave');
+  const asIfLarge = new URL(server.databaseUrl);
+  asIfLarge.searchParams.set('options', '-c enable_seqscan=off');
+  for (const [table, waiting, index] of [
+    ['entries', '"clockOut" is null', /entries_unsettled/],
+    ['corrections', "status = 'pending'", /corrections_pending/],
+    ['leave', "status = 'pending'", /leave_pending/],
+  ]) {
+    const planFor = async (column, id) =>
+      JSON.stringify(
+        await query(
+          asIfLarge.href,
+          `explain select from ${table} where ${waiting} and "${column}" = '${id}'`,
+        ),
+      );
+    assert.doesNotMatch(await planFor('userId', employee.id), index);
+    assert.match(await planFor('orgId', org.id), index);
   }
 });
 
