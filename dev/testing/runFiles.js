@@ -52,7 +52,7 @@ export async function runFiles(files, {processes, options = [], env}) {
     process.execPath,
     [
       '--test',
-      // Short-lived objects then die young, which saves a tenth of the time.
+      // Short-lived objects then die young, and the collector has less to do.
       '--max-semi-space-size=64',
       '--test-reporter=spec',
       `--test-concurrency=${length}`,

@@ -1,3 +1,5 @@
+import {waitUntilStill} from './display.js';
+
 const ROLES = [
   'button',
   'tab',
@@ -26,11 +28,20 @@ export function createTouch(page) {
       .and(page.locator('input:visible, textarea:visible'))
       .first();
 
+  async function tap(name) {
+    const isOnSheet = await control(name).evaluate(
+      element => element.closest('[aria-modal=true]') !== null,
+    );
+    // A sheet is at rest for a moment before it slides in, and a tap aimed then would miss.
+    if (isOnSheet) await waitUntilStill(page);
+    await control(name).tap();
+  }
+
   return {
     control,
     text,
     field,
-    tap: name => control(name).tap(),
+    tap,
     fill: (label, value) => field(label).fill(value),
     see: words => text(words).waitFor(),
     gone: words => text(words).waitFor({state: 'detached'}),

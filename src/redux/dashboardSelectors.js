@@ -22,7 +22,9 @@ export const ABSENT = 'absent';
 
 /** The day of leave, pending or approved, on the date of a shift. */
 function leaveOn({start}, leave, org) {
-  const days = leave.filter(({date}) => date === workDateOf(org, start));
+  if (leave.length === 0) return {};
+  const workDate = workDateOf(org, start);
+  const days = leave.filter(({date}) => date === workDate);
   return days.findLast(excusesShifts) ?? days.findLast(holdsDate) ?? {};
 }
 
@@ -73,8 +75,8 @@ function leaveConcern({status, type}) {
 }
 
 const notIn = ({entries, shifts, leave}, org, users, now) =>
-  shifts
-    .filter(({start, end, draft}) => start <= now && now < end && !draft)
+  publishedAmong(shifts)
+    .filter(({start, end}) => start <= now && now < end)
     .filter(({userId}) => users[userId] && usesClock(users[userId]))
     .filter(shift => !isWorked(shift, entries, now))
     .map(shift => ({shift, day: leaveOn(shift, leave, org)}))
