@@ -285,13 +285,27 @@ test('signing out leaves only receipts and unsent punches, whose selfie and posi
   await expectLeft('receipts');
 });
 
-test('a sealed punch keeps its position when a manager changes its owner’s address', async () => {
+test('an earlier release’s sign-in gets a key, and what that seals keeps its position at a new address', async () => {
   const {manager, employee} = await site.createTeam();
   const tab = await openAs(employee);
+  await tab.page.evaluate(async () => {
+    const resultOf = request =>
+      new Promise(done => (request.onsuccess = () => done(request.result)));
+    const db = await resultOf(indexedDB.open('punchwell'));
+    const shelf = db
+      .transaction('keychain', 'readwrite')
+      .objectStore('keychain');
+    const {userId, token} = await resultOf(shelf.get('session'));
+    await resultOf(shelf.put({userId, token}, 'session'));
+  });
+  await tab.open('/app');
+  const stored = async () => JSON.stringify(await tab.stored());
+  await eventually(async () => assert.match(await stored(), /storageKey/));
   await site.whileDown(async () => {
     await tab.tap('Clock In');
     await tab.see('1 punch is waiting');
     await signOut(tab);
+    assert.doesNotMatch(await stored(), /"lat\\"|image\/jpeg|storageKey/);
   });
   const email = `new.${employee.email}`;
   await manager.api.patch(`/people/${employee.id}`, {email});

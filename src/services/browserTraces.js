@@ -1,3 +1,5 @@
+import {selectOffline} from '@redux/selectors';
+import {watch} from '@redux/watch';
 import {UNSENT} from './employers/belongings';
 import {openDisk} from './punches/disk';
 
@@ -8,10 +10,22 @@ const RECEIPT = /^receipts\//;
  * What is private in those is sealed under a key that goes too, and that their owner's next sign-in
  * brings back. A punch's time stays outside the seal, so that losing the key costs no pay.
  */
-export function createBrowserTraces({device}) {
+export function createBrowserTraces({store, api, device, services}) {
   const {page, storage, keychain, cipher} = device;
   if (!page) return {};
   const storageKey = async () => (await keychain.read()).storageKey;
+
+  /** An earlier release's sign-in came with no key. */
+  async function fetchMissingKey() {
+    const credentials = await keychain.read();
+    if (!credentials || credentials.storageKey) return;
+    const {token} = credentials;
+    const answer = await api.requestWith(token, {path: '/me/storage-key'});
+    if (services.session.token() === token)
+      await keychain.write({...credentials, ...answer});
+  }
+  const tryForKey = () => fetchMissingKey().catch(() => {});
+  watch(store, selectOffline, offline => !offline && tryForKey());
 
   async function seal(disk, item) {
     const {fix, distanceM, tries, note, ...rest} = item;
@@ -42,16 +56,18 @@ export function createBrowserTraces({device}) {
   }
 
   return {
-    // A browser that can't write must still open.
-    start: userId =>
-      changeEach(userId, item => item.sealed, unseal).catch(() => {}),
+    start(userId) {
+      tryForKey();
+      // A browser that can't write must still open.
+      return changeEach(userId, item => item.sealed, unseal).catch(() => {});
+    },
 
     async signOut(userId, {byChoice}) {
       const stays = key => UNSENT.test(key) || RECEIPT.test(key);
       const keys = await storage.getAllKeys();
       await storage.removeMany(keys.filter(key => !stays(key)));
       if (byChoice) page.forgetAddress();
-      // An earlier release's sign-in has no key, and its punches must still arrive whole.
+      // With no key yet, the punches must still arrive whole.
       if (await storageKey())
         await changeEach(userId, item => !item.sealed, seal);
     },

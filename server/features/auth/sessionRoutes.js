@@ -11,7 +11,7 @@ import {
   object,
   text,
 } from '../../http/schemas.js';
-import {openSealed} from './storageKeys.js';
+import {openSealed, storageKeyOf} from './storageKeys.js';
 
 const tags = ['Signing in'];
 
@@ -37,6 +37,19 @@ export default async function sessionRoutes(app, {ctx}) {
       await signOut(ctx, user.id, session.id);
       return reply.code(204).send();
     },
+  );
+
+  app.get(
+    '/me/storage-key',
+    {
+      schema: {
+        summary:
+          'Gives the key under which a browser seals unsent punches at sign-out',
+        tags,
+        response: {200: object({storageKey: string})},
+      },
+    },
+    async ({user}) => ({storageKey: storageKeyOf(ctx.cipher, user)}),
   );
 
   app.post(

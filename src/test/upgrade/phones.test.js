@@ -122,7 +122,7 @@ test('signing out of a browser whose sign-in brought no key to seal with drops n
   const disk = openDisk(phone.device, id);
   const {items} = await disk.load();
   const device = Object.create(phone.device, {page: {value: {}}});
-  await createBrowserTraces({device}).signOut(id, {byChoice: false});
+  await createBrowserTraces({...phone, device}).signOut(id, {byChoice: false});
 
   expect((await disk.load()).items).toEqual(items);
   const {clientId} = items.find(({selfie}) => selfie);

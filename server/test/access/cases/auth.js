@@ -38,6 +38,7 @@ export default {
       await ok(person.put('/me/device-token', newPhone()));
     },
   },
+  'GET /me/storage-key': {outcomes: OWN},
   'POST /me/unseal': {outcomes: OWN, arrange: () => ({body: {sealed: 'AAAA'}})},
   'GET /me/sessions': {outcomes: OWN},
   'DELETE /me/sessions': {outcomes: OWN},
