@@ -56,3 +56,7 @@ export const workedMinutesOn = (date, {entries, now}) =>
       entry.clockOut ? entry.workedMin : elapsedMs(entry, now) / MINUTE_MS,
     )
     .reduce((sum, minutes) => sum + Math.floor(minutes), 0);
+
+/** A request's status as people know it. Leave whose approval was taken back is stored as rejected. */
+export const statusOf = ({status, approvedAt}) =>
+  status === 'rejected' && approvedAt ? 'cancelled' : status;

@@ -1,4 +1,4 @@
-const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+export const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 /** Only what was edited is sent, so a form left open never undoes another manager's change. */
 export const changedFields = (before, after) =>

@@ -1,6 +1,10 @@
 import {PAY_CODES, sumHours} from '@punchwell/rules/payCodes';
 import {signedDuration, unbroken} from './wording';
 
+/** For where there is little room, such as "7:05". */
+export const hoursAndMinutes = minutes =>
+  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+
 /** A line of hours in words, such as "2 h overtime". `write` words its minutes. */
 export const lineText = (t, {code, minutes}, write) =>
   t([`timesheets.amounts.${code}`, 'hours.amount'], {

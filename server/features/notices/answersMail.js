@@ -1,10 +1,6 @@
-import {isDayOff} from '@punchwell/rules/leave';
+import {isDayOff, statusOf} from '@punchwell/rules/leave';
 import {groupBy} from '@punchwell/rules/totals';
 import {wordingFor} from './wording.js';
-
-// Leave that was approved and then taken back is stored as rejected.
-const outcomeOf = ({status, approvedAt}) =>
-  status === 'rejected' && approvedAt ? 'cancelled' : status;
 
 /** The `content` of a mail with the answers that a person's notices point to, as they stand now. */
 export async function answersMail(ctx, w, person, notices) {
@@ -19,7 +15,7 @@ export async function answersMail(ctx, w, person, notices) {
   const days = await w.tx.list('leave', answered, {orderBy: ['date']});
   const leave = groupBy(
     days.filter(day => !isDayOff(day)),
-    day => day.requestId + outcomeOf(day),
+    day => day.requestId + statusOf(day),
   );
 
   const answers = [
@@ -41,7 +37,7 @@ export async function answersMail(ctx, w, person, notices) {
     rows: [
       {
         label: dates(answer.range),
-        value: t(`notices.answers.outcomes.${outcomeOf(answer)}`),
+        value: t(`notices.answers.outcomes.${statusOf(answer)}`),
       },
       answer.reason && {label: t('notices.reason'), value: answer.reason},
     ].filter(Boolean),
@@ -51,7 +47,7 @@ export async function answersMail(ctx, w, person, notices) {
       // It shows on a locked screen, so it doesn't say what was asked for.
       subject:
         answers.length === 1
-          ? t(`notices.answers.subjects.${outcomeOf(answers[0])}`)
+          ? t(`notices.answers.subjects.${statusOf(answers[0])}`)
           : t('notices.answers.subjects.several', {number: answers.length}),
       paragraphs: answers.map(tableOf),
     },

@@ -1,12 +1,11 @@
 import {kioskChanged} from '@redux/slices/kiosk';
+import {isSame} from '@utils/changedFields';
 import {createMutex} from '@utils/mutex';
 import {createBuckets} from '../recordBuckets';
 
 const FORMAT_VERSION = 1;
 const ABOUT_KEY = 'list/about';
 const PEOPLE_PREFIX = 'list/people/';
-
-const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 /** The site's people, fetched and kept on disk so that the door opens with no signal. */
 export function createList({store, api, device: {storage}}) {

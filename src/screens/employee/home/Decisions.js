@@ -1,3 +1,4 @@
+import {statusOf} from '@punchwell/rules/leave';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -13,7 +14,6 @@ import {
   requestIcon,
   requestTitle,
   statusChip,
-  statusOf,
 } from '@screens/timesheets/requests/requestLooks';
 import {joinFacts} from '@utils/wording';
 

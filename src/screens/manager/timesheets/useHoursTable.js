@@ -12,14 +12,12 @@ import {personColumn} from '@components/table/personColumn';
 import {ROUTES} from '@constants/routes';
 import useFormats from '@hooks/useFormats';
 import useWide from '@hooks/useWide';
+import {hoursAndMinutes} from '@utils/hoursWording';
 
 const isWorked = ({code}) => PAY_CODES[code].worked;
 
 /** Overtime has the first claim to room, and then regular time. */
 const rankOf = ({aboveRegular, worked}) => (aboveRegular ? 3 : worked ? 4 : 5);
-
-const hoursAndMinutes = minutes =>
-  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 
 /** For each date, the minutes worked in `all` and `by` each person, and who was `away`. */
 function daysOf(week, entries, leave) {

@@ -1,5 +1,6 @@
 import {proposedTimes} from '@punchwell/rules/corrections';
 import {orderProblem, withBreakEnded} from '@punchwell/rules/entryChecks';
+import {statusOf} from '@punchwell/rules/leave';
 import {isProvisional} from '@punchwell/rules/provisional';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -23,7 +24,7 @@ import LeaveSummary from '../leave/LeaveSummary';
 import PayEffect from '../times/PayEffect';
 import MovedSwitchNotice from '../times/MovedSwitchNotice';
 import Comparison from './Comparison';
-import {statusChip, statusOf} from './requestLooks';
+import {statusChip} from './requestLooks';
 import Tries from './Tries';
 
 // For a request that lists no tries: what stopped the clock-in, by how its refusal's code begins.

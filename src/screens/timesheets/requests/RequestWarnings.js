@@ -1,3 +1,4 @@
+import {statusOf} from '@punchwell/rules/leave';
 import {earlierRejection} from '@punchwell/rules/requestWarnings';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -6,7 +7,6 @@ import Text from '@components/text/Text';
 import useFormatsOn from '@hooks/useFormatsOn';
 import {selectRequestsOf} from '@redux/timesheetSelectors';
 import {joinFacts} from '@utils/wording';
-import {statusOf} from './requestLooks';
 
 function EarlierAnswer({request}) {
   const {t} = useTranslation();

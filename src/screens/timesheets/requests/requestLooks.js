@@ -1,3 +1,4 @@
+import {statusOf} from '@punchwell/rules/leave';
 import {LEAVE_ICONS, leaveTitle} from '../leave/leaveLooks';
 
 const STATUS_TONES = {
@@ -26,10 +27,6 @@ export function requestTitle(t, {kind, source, unproved, days}) {
 /** A request's date, or the first and last of a range of leave. */
 export const requestDates = (f, {workDate, to = workDate}) =>
   [...new Set([workDate, to])].map(date => f.day(date)).join(' – ');
-
-/** Leave whose approval was taken back is stored as rejected. */
-export const statusOf = ({status, approvedAt}) =>
-  status === 'rejected' && approvedAt ? 'cancelled' : status;
 
 export const statusChip = (t, request) => ({
   tone: STATUS_TONES[statusOf(request)],

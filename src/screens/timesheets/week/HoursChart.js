@@ -8,6 +8,7 @@ import makeStyles from '@hooks/makeStyles';
 import useFormats from '@hooks/useFormats';
 import useTheme from '@hooks/useTheme';
 import {useDevice} from '@providers/RuntimeProvider';
+import {hoursAndMinutes} from '@utils/hoursWording';
 
 const HEIGHT = 96;
 const BAR_WIDTH = 14;
@@ -15,9 +16,6 @@ const BAR_WIDTH = 14;
 const HEADROOM = 10;
 // A short day shouldn't fill the chart just because it is the week's longest.
 const LEAST_TOP_MIN = 8 * 60;
-
-const hoursAndMinutes = minutes =>
-  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 
 function stacksOf({hours}, colors, topMin) {
   const stacks = hours
