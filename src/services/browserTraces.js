@@ -29,15 +29,19 @@ export function createBrowserTraces({store, api, device, services}) {
 
   async function seal(disk, item) {
     const {fix, distanceM, tries, note, ...rest} = item;
-    const stills =
-      (item.selfie && (await disk.findSelfie(item.clientId))) || [];
-    const secrets = {fix, distanceM, tries, note, stills};
-    const sealed = await cipher.seal(secrets, await storageKey());
-    await disk.writeItem({...rest, selfie: false, sealed});
+    if (!item.sealed) {
+      const stills =
+        (item.selfie && (await disk.findSelfie(item.clientId))) || [];
+      const secrets = {fix, distanceM, tries, note, stills};
+      const sealed = await cipher.seal(secrets, await storageKey());
+      await disk.writeItem({...rest, selfie: false, sealed});
+    }
+    // One that is still sealed has stills too, if opening it was cut short.
     await disk.removeSelfie(item.clientId);
   }
 
   async function unseal(disk, {sealed, ...item}) {
+    if (!sealed) return;
     const opened = await cipher
       .unseal(sealed, await storageKey())
       .catch(() => null);
@@ -48,9 +52,9 @@ export function createBrowserTraces({store, api, device, services}) {
     await disk.writeItem({...item, ...secrets, selfie: stills.length > 0});
   }
 
-  async function changeEach(userId, isDue, change) {
+  async function changeEach(userId, change) {
     const disk = openDisk(device, userId);
-    for (const item of (await disk.load()).items.filter(isDue)) {
+    for (const item of (await disk.load()).items) {
       await change(disk, item);
     }
   }
@@ -59,7 +63,7 @@ export function createBrowserTraces({store, api, device, services}) {
     start(userId) {
       tryForKey();
       // A browser that can't write must still open.
-      return changeEach(userId, item => item.sealed, unseal).catch(() => {});
+      return changeEach(userId, unseal).catch(() => {});
     },
 
     async signOut(userId, {byChoice}) {
@@ -68,8 +72,7 @@ export function createBrowserTraces({store, api, device, services}) {
       await storage.removeMany(keys.filter(key => !stays(key)));
       if (byChoice) page.forgetAddress();
       // With no key yet, the punches must still arrive whole.
-      if (await storageKey())
-        await changeEach(userId, item => !item.sealed, seal);
+      if (await storageKey()) await changeEach(userId, seal);
     },
   };
 }

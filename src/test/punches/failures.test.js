@@ -1,5 +1,7 @@
 import {wholeSecond} from '@punchwell/rules/wholeSeconds';
 import {selectFailedPunch} from '@redux/punchSelectors';
+import {openDisk} from '@services/punches/disk';
+import {cipher} from '../../../web/device/cipher';
 import {eventually, setUpWorld, useFakeTimers} from '../support/world';
 import {
   afterArriving,
@@ -67,6 +69,36 @@ test.each([
     expect((await rows('punches')).pop()).toMatchObject({
       recordedAt: wholeSecond(at),
     });
+  },
+);
+
+test.each([
+  ['recovers', 2, {inOnSite: true}],
+  ['never does', 10, {inLat: null}],
+])(
+  'a sealed punch waits for a failing server to open it, and arrives when that %s',
+  async (_, faults, entry) => {
+    const {phone, employee, rows} = await startShiftPhone(world);
+    await phone.goOffline();
+    await phone.clockIn();
+    await phone.services.session.suspend();
+    const [{fix, ...item}] = phone.items();
+    const {storageKey} = await employee.api.get('/me/storage-key');
+    const sealed = await cipher.seal({fix}, storageKey);
+    await openDisk(phone.device, employee.id).writeItem({...item, sealed});
+
+    let left = faults;
+    phone.fail('/me/unseal', (call, send) =>
+      left-- > 0 ? serverFault() : send(),
+    );
+    await phone.services.session.resume();
+    await phone.goOnline();
+    await eventually(async () =>
+      expect(await phone.punches().sendNow()).toEqual({left: 0}),
+    );
+    expect(await rows('entries')).toMatchObject([
+      {clockIn: wholeSecond(item.at), ...entry},
+    ]);
   },
 );
 
