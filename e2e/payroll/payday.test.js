@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
 import {parse} from 'csv-parse/sync';
-import {setUpWorld} from '../support/index.js';
+import {eventually, setUpWorld} from '../support/index.js';
 import {shift} from '../timesheets/steps.js';
 import {payWeekly} from './steps.js';
 
@@ -39,6 +39,18 @@ test('a manager of 35 shares their first Gusto file in six taps', async () => {
     Array.from({length: 35}, (_, i) => [`Núñez${i + 1}`, '8.00', '1.50']),
   );
   await phone.see('Share Gusto file');
+
+  // This sheet opens from within the list of people, and its own list must still scroll.
+  await world.advance({weeks: 12});
+  await phone.tap(/Choose a period$/);
+  await phone.see('Under way');
+  const first = phone.control(/^31.May/);
+  await eventually(async () => {
+    await phone.page.mouse.move(180, 600);
+    await phone.page.mouse.wheel(0, 2000);
+    const {y, height} = await first.boundingBox();
+    assert.ok(y + height <= phone.page.viewportSize().height);
+  });
 });
 
 test('a QuickBooks file keeps its one byte for each letter', async () => {

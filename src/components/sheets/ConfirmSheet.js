@@ -1,10 +1,13 @@
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import IconDisc from '@components/icons/IconDisc';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
 import useAction from '@hooks/useAction';
 import Sheet from './Sheet';
 import SheetActions from './SheetActions';
+
+// Below this height, at normal text size, the picture gives its room to what there is to read.
+const ROOMY_HEIGHT = 600;
 
 function Confirmation({
   onClose,
@@ -18,6 +21,8 @@ function Confirmation({
   ...actions
 }) {
   const styles = useStyles();
+  const {height, fontScale} = useWindowDimensions();
+  const hasPicture = !children || height / fontScale >= ROOMY_HEIGHT;
   const {run, busy, error} = useAction(async () => {
     await onConfirm();
     onClose();
@@ -38,13 +43,15 @@ function Confirmation({
           onConfirm={run}
         />
       }>
-      <View style={styles.icon}>
-        <IconDisc
-          icon={icon}
-          tone={tone ?? (actions.danger ? 'coral' : 'blue')}
-          size={56}
-        />
-      </View>
+      {hasPicture ? (
+        <View style={styles.icon}>
+          <IconDisc
+            icon={icon}
+            tone={tone ?? (actions.danger ? 'coral' : 'blue')}
+            size={56}
+          />
+        </View>
+      ) : null}
       <View style={styles.texts}>
         <Text variant="title" role="heading" aria-level={2} center>
           {title}

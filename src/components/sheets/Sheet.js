@@ -1,7 +1,7 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
+import {FlatList, View, VirtualizedList} from 'react-native';
 import IconButton from '@components/buttons/IconButton';
 import Divider from '@components/layout/Divider';
 import Scroller from '@components/layout/Scroller';
@@ -13,6 +13,10 @@ import useWide, {useHeldLayout} from '@hooks/useWide';
 import {usePage} from '@providers/RuntimeProvider';
 import Dialog from './Dialog';
 import Drawer from './Drawer';
+
+// A list within another leaves its scrolling and padding to that one. A phone's Modal hides the
+// outer list from what it holds, and a browser's doesn't.
+const OuterList = VirtualizedList.contextType;
 
 /** Content that scrolls ends in a rule, which shows that there is more. */
 function Body({list, children}) {
@@ -114,7 +118,11 @@ function OpenSheet({
  * closes it. `list` has the props of a FlatList, whose rows follow the children.
  */
 export default function Sheet({visible, ...props}) {
-  return visible ? <OpenSheet {...props} /> : null;
+  return visible ? (
+    <OuterList value={null}>
+      <OpenSheet {...props} />
+    </OuterList>
+  ) : null;
 }
 
 const useStyles = makeStyles(({space}) => ({
