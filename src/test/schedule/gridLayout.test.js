@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import {briefNames} from '@screens/manager/schedule/briefNames';
 import {
   columnOf,
   gridDate,
@@ -52,6 +53,17 @@ test.each([
     expect(layoutOf(start, end).events.map(describePart)).toEqual(parts);
   },
 );
+
+test.each([
+  ['West Loop, Logan Square', 'West, Logan'],
+  ['Café Sol Norte, Café Sol Sur', 'Norte, Sur'],
+  ['Store 12 Main St, Store 14 Main St', '12, 14'],
+  ['Server, Server assistant', 'Server, assistant'],
+  ['North Gate, North Yard, South Gate, South Yard', 'NG, NY, SG, SY'],
+  ['Dishwasher, Dishrunner', '1, 2'],
+])('in a narrow cell, %s are told apart as %s', (names, briefs) => {
+  expect([...briefNames(names.split(', ')).values()].join(', ')).toBe(briefs);
+});
 
 test('a shift within the repeated hour is still drawn', () => {
   const {events} = layoutOf(

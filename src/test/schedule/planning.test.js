@@ -64,6 +64,9 @@ test('the site filter narrows the grid, the headcounts and Publish alike', async
   await press('Check and publish');
   await seeLabel('Thursday 10 June: 2 people');
   await see('Publish 3 shifts');
+  // Sam's one site is named once. Ana's two are named too, and told apart in her cells.
+  await see('Depot, Riverside');
+  expect(screen.getAllByText('Riverside')).toHaveLength(2);
 
   await press('All sites');
   await press('Depot', 'radio');
@@ -161,6 +164,6 @@ test('taking a site from a person counts their shifts there, and marks them', as
   await press('Save');
   await press('Schedule', 'tab');
   await seeLabel(
-    'Ana Silva, Thursday 10 June, 9a – 5p, Depot, Site?, Not their site',
+    'Ana Silva, Thursday 10 June, 9a – 5p, Site?, Depot, Not their site',
   );
 });

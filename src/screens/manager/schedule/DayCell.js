@@ -18,7 +18,7 @@ import GridText from './GridText';
 import ShiftBlock, {CELL} from './ShiftBlock';
 
 /** One person's day in the team's grid. A free one offers a shift to whoever may add one. */
-export default function DayCell({person, date, week, siteId, roomy}) {
+export default function DayCell({person, date, week, siteId, roomy, briefs}) {
   const {t} = useTranslation();
   const f = useFormats();
   const {navigate} = useNavigation();
@@ -54,7 +54,7 @@ export default function DayCell({person, date, week, siteId, roomy}) {
       {shifts.map(shift => (
         <ShiftBlock
           key={shift.id}
-          {...{shift, person, siteId, roomy}}
+          {...{shift, person, siteId, roomy, briefs}}
           style={styles.fill}
         />
       ))}

@@ -13,9 +13,10 @@ import {selectPlanOf} from '@redux/scheduleSelectors';
 import {joinFacts} from '@utils/wording';
 import DayCell from './DayCell';
 import OvertimeChip from './OvertimeChip';
+import useRowWork from './useRowWork';
 
 /** A person's name and their week's hours at every site. It opens their week. */
-export function RotaName({person, week, roomy}) {
+export function RotaName({person, week, roomy, work}) {
   const {t} = useTranslation();
   const f = useFormats();
   const {navigate} = useNavigation();
@@ -31,6 +32,7 @@ export function RotaName({person, week, roomy}) {
       label={f.name(person)}
       detail={joinFacts(
         roomy && length,
+        work,
         !active && !erasedAt && t('schedule.deactivated'),
       )}
       value={roomy ? null : length}
@@ -47,12 +49,13 @@ export function RotaName({person, week, roomy}) {
 /** One person's week in the team's grid, on a phone. */
 function RotaRow({person, week, siteId}) {
   const styles = useStyles();
+  const {work, briefs} = useRowWork(person, week, siteId);
   return (
     <View style={styles.row}>
-      <RotaName person={person} week={week} />
+      <RotaName {...{person, week, work}} />
       <View style={styles.days}>
         {week.dates.map(date => (
-          <DayCell key={date} {...{person, date, week, siteId}} />
+          <DayCell key={date} {...{person, date, week, siteId, briefs}} />
         ))}
       </View>
     </View>

@@ -12,27 +12,21 @@ import {useIsOpen} from '@hooks/usePane';
 import useToday from '@hooks/useToday';
 import useTrouble from '@hooks/useTrouble';
 import useWorkName from '@hooks/useWorkName';
-import {
-  selectHasSeveralJobs,
-  selectHasSeveralSites,
-} from '@redux/planSelectors';
 import {selectOrg} from '@redux/selectors';
 import {BLOCK_HEIGHT} from './gridLayout';
 import GridText from './GridText';
 import {shortTime} from './shortTime';
+import {useTellingNames} from './useRowWork';
 
 const BOTH_ENDS = ['start', 'end'];
 
-/** A shift's job and site, as those `shown` and the `rest`. Each shows only where there are several. */
-function useDetails({jobId, siteId}, shownSiteId) {
+/** A shift's job and site, as those `shown` and the `rest`. A row's `briefs` stand in for the names. */
+function useDetails(shift, shownSiteId, briefs) {
   const nameOf = useWorkName();
-  const hasJobs = useSelector(selectHasSeveralJobs);
-  const hasSites = useSelector(selectHasSeveralSites) && siteId !== shownSiteId;
-  const [job, site] = [nameOf({jobId}), nameOf({siteId})];
-  return {
-    shown: [hasJobs && job, hasSites && site].filter(Boolean),
-    rest: [!hasJobs && job, !hasSites && site],
-  };
+  const telling = useTellingNames(shownSiteId)(shift);
+  const shown = (briefs?.(shift) ?? telling).filter(Boolean);
+  const names = [nameOf({jobId: shift.jobId}), nameOf({siteId: shift.siteId})];
+  return {shown, rest: names.filter(name => !shown.includes(name))};
 }
 
 /**
@@ -45,6 +39,7 @@ export default function ShiftBlock({
   ends,
   roomy,
   siteId,
+  briefs,
   style,
 }) {
   const {t} = useTranslation();
@@ -53,7 +48,7 @@ export default function ShiftBlock({
   const date = workDateOf(useSelector(selectOrg), shift.start);
   const f = useFormatsOn(date);
   const trouble = useTrouble()(shift);
-  const details = useDetails(shift, siteId);
+  const details = useDetails(shift, siteId, briefs);
   const route = [ROUTES.SHIFT_FORM, {shiftId: shift.id}];
   const isOpen = useIsOpen(...route);
   const isElsewhere = Boolean(siteId) && shift.siteId !== siteId;
