@@ -11,7 +11,9 @@ export default {
   kinds: {
     profile: {
       title: 'Profile',
-      who: 'You, managers, bookkeepers and your sites’ supervisors. A kiosk at your site shows your name, and whether you are due or clocked in',
+      who: 'You, managers, bookkeepers and your sites’ supervisors',
+      who_kiosk:
+        'You, managers, bookkeepers and your sites’ supervisors. A kiosk at your site shows your name, and whether you are due or clocked in',
       kept: 'Until your account is deleted',
     },
     reference: {

@@ -10,7 +10,9 @@ export default {
   kinds: {
     profile: {
       title: 'Perfil',
-      who: 'Tú, los gerentes, los contadores y los supervisores de tus lugares. Un quiosco de tu lugar muestra tu nombre, y si tienes turno o estás trabajando',
+      who: 'Tú, los gerentes, los contadores y los supervisores de tus lugares',
+      who_kiosk:
+        'Tú, los gerentes, los contadores y los supervisores de tus lugares. Un quiosco de tu lugar muestra tu nombre, y si tienes turno o estás trabajando',
       kept: 'Hasta que se elimine tu cuenta',
     },
     reference: {

@@ -5,6 +5,7 @@ import {
   seemsForgotten,
 } from '@punchwell/rules/flags';
 import {createSelector} from '@reduxjs/toolkit';
+import {selectLastEntry} from './nextShiftSelectors';
 import {
   selectDismissed,
   selectMyEntries,
@@ -60,6 +61,14 @@ export function askedEndOf(entry, requests, unsent) {
 /** The clock-out that I have asked a manager to give an entry, and had no answer to; or null. */
 export const selectAskedEnd = (state, entry) =>
   askedEndOf(entry, selectMyRequests(state), selectWaitingPunches(state));
+
+/** Whether my last shift was forgotten, and runs on past the end that I have asked for. */
+export function selectAwaitsRealEnd(state) {
+  const entry = selectLastEntry(state);
+  return Boolean(
+    entry && isFlaggedForgotten(entry) && selectAskedEnd(state, entry),
+  );
+}
 
 /** The newest thing to ask me about when I left, as `{key, kind, entry}`, or null. */
 export const selectQuestion = createSelector(

@@ -60,3 +60,7 @@ export function selectHoldsRange({records, session}, {from, to, userId}) {
       ranges.some(range => range.from <= date && date <= range.to),
   );
 }
+
+/** For a text with a `_kiosk` form, which only an organisation with kiosks reads. */
+export const selectKioskContext = state =>
+  selectOrg(state)?.usesKiosks ? 'kiosk' : undefined;

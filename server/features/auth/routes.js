@@ -11,6 +11,7 @@ import {
   oneOf,
   timeZone,
 } from '../../http/schemas.js';
+import {hasAnyKiosk} from '../../kiosks/inUse.js';
 import {requestOrg, takesNewOrgs} from './founding.js';
 import passkeyRoutes from './passkeyRoutes.js';
 import profileRoutes from './profileRoutes.js';
@@ -44,7 +45,7 @@ export default async function authRoutes(app, {ctx}) {
     async ({query}) => ({
       passkeys: passkeysWorkOn(ctx.settings, query.platform),
       createOrg: await takesNewOrgs(ctx),
-      kiosks: (await ctx.store.count('orgs', {usesKiosks: true})) > 0,
+      kiosks: await hasAnyKiosk(ctx),
     }),
   );
 

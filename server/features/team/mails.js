@@ -22,7 +22,8 @@ export async function accountMail(ctx, kind, person, org) {
   const {name, email, locale} = person;
   const url = ctx.settings.PUBLIC_URL;
   const values = {name, email, org: org.name, url, host: new URL(url).host};
-  const t = key => translator(locale)(`team.${key}`, values);
+  const context = org.usesKiosks ? 'kiosk' : undefined;
+  const t = key => translator(locale)(`team.${key}`, {...values, context});
   const button = {
     label: t('invitation.join'),
     url: `${url}/join?lang=${locale}`,

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {MINUTE_MS} from '@punchwell/rules/calendar';
 import {TEXTS} from '../../translations/index.js';
+import {createKioskCrew} from '../kiosks/support.js';
 import {newEmail, ok, refused, useTestServer} from '../support/index.js';
 import {createFullLife, deactivate, mailsTo} from './support.js';
 
@@ -54,6 +55,10 @@ test('the notice has the retention schedule and what a map provider sees, in eit
     200,
     spanish,
   );
+
+  assert.doesNotMatch((await get('/privacy')).body, /kiosk/i);
+  await createKioskCrew(server);
+  await assertPage(get('/privacy'), 200, /A kiosk at your site shows/);
 });
 
 test('the pages’ fonts come from this server, and no other file does', async () => {

@@ -56,6 +56,7 @@ test('a first address is invited, and a cleared one is told and signed out', asy
   );
   const notice = mails.find(({to}) => to === employee.email);
   assert.equal(notice.subject, 'Your Punchwell address was removed');
+  assert.doesNotMatch(notice.text, /kiosk/);
   await refused(employee.get('/me'), 'email_changed');
 });
 

@@ -37,7 +37,9 @@ export default {
   addressRemoved: {
     subject: 'Your Punchwell address was removed',
     heading: 'Your sign-in address was removed',
-    what: 'A manager at {{org}} has taken {{email}} off your Punchwell account, so it no longer signs in. Your hours are kept, and you can clock in at a kiosk. Any face photos have been erased.',
+    what: 'A manager at {{org}} has taken {{email}} off your Punchwell account, so it no longer signs in. Your hours are kept. Any face photos have been erased.',
+    what_kiosk:
+      'A manager at {{org}} has taken {{email}} off your Punchwell account, so it no longer signs in. Your hours are kept, and you can clock in at a kiosk. Any face photos have been erased.',
     next: 'If you didn’t expect this, talk to your manager.',
   },
   ownAddressChanged: {

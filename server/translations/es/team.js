@@ -37,7 +37,9 @@ export default {
   addressRemoved: {
     subject: 'Se quitó tu correo de Punchwell',
     heading: 'Se quitó el correo con el que inicias sesión',
-    what: 'Un gerente de {{org}} quitó {{email}} de tu cuenta de Punchwell, así que ya no sirve para iniciar sesión. Tus horas se conservan y puedes marcar en un quiosco. Tus fotos del rostro se borraron.',
+    what: 'Un gerente de {{org}} quitó {{email}} de tu cuenta de Punchwell, así que ya no sirve para iniciar sesión. Tus horas se conservan. Tus fotos del rostro se borraron.',
+    what_kiosk:
+      'Un gerente de {{org}} quitó {{email}} de tu cuenta de Punchwell, así que ya no sirve para iniciar sesión. Tus horas se conservan y puedes marcar en un quiosco. Tus fotos del rostro se borraron.',
     next: 'Si no lo esperabas, habla con tu gerente.',
   },
   ownAddressChanged: {

@@ -40,7 +40,7 @@ export default function Notice({
     <View
       style={[
         styles.notice,
-        onDismiss && styles.besideClose,
+        onDismiss && !title && styles.besideClose,
         {backgroundColor: washes[tone]},
         style,
       ]}
@@ -48,7 +48,11 @@ export default function Notice({
       <IconDisc icon={icon} tone={tone} size={28} />
       <View style={styles.texts}>
         {title ? (
-          <Text variant={large ? 'title' : 'strong'}>{title}</Text>
+          <Text
+            variant={large ? 'title' : 'strong'}
+            style={onDismiss && styles.titleBesideClose}>
+            {title}
+          </Text>
         ) : null}
         {text ? <Text variant={large ? 'body' : 'note'}>{text}</Text> : null}
         {children}
@@ -89,6 +93,7 @@ const useStyles = makeStyles(({space, radius}) => ({
     borderRadius: radius.control,
   },
   besideClose: {paddingRight: space.touch - space.md},
+  titleBesideClose: {paddingRight: space.touch - 2 * space.md},
   close: {position: 'absolute', top: 0, right: 0},
   texts: {flex: 1, justifyContent: 'center', gap: 2},
   action: {

@@ -2,11 +2,13 @@ import {msBetween} from '@punchwell/rules/calendar';
 import {RECEIPT_LIFE_MS} from '@punchwell/rules/restores';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import Text from '@components/text/Text';
 import useCan from '@hooks/useCan';
 import useFormats from '@hooks/useFormats';
 import {useServices} from '@providers/RuntimeProvider';
 import {selectDismissed} from '@redux/punchSelectors';
 import {selectOrg} from '@redux/selectors';
+import {unbroken} from '@utils/wording';
 import Notice from './Notice';
 
 const keyOf = ({from, to}) => `restore/${from}/${to}`;
@@ -31,9 +33,10 @@ export default function RestoreNotices() {
         title={t('restores.title')}
         onDismiss={() => punches.dismissNotice(keyOf(span))}
         text={t(advice, {
-          from: f.dayMonthTime(span.from),
-          to: f.dayMonthTime(span.to),
-        })}
-      />
+          from: unbroken(f.dayMonthTime(span.from)),
+          to: unbroken(f.dayMonthTime(span.to)),
+        })}>
+        <Text variant="caption">{t(`${advice}Next`)}</Text>
+      </Notice>
     ));
 }

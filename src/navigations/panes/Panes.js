@@ -8,6 +8,9 @@ import Pane from './Pane';
 import {hasTabs, isSplit} from './paneRouter';
 import SideNavigation from './SideNavigation';
 
+// With large text, this much more room keeps each tab's name whole.
+const MOST_SIDE_GROWTH = 1.15;
+
 /** The chosen tab's route, once one has been chosen. */
 const tabOf = ({state}) => state?.routes[state.index ?? 0];
 
@@ -32,13 +35,18 @@ function useCloseWithList({routes: [tabs, detail]}, split, navigation) {
  */
 export default function Panes({state, descriptors, navigation}) {
   const wide = useWide();
-  const {width} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const [tabs, detail] = state.routes;
   const hasSide = wide && hasTabs(state);
   const split = wide && isSplit(state);
   useCloseWithList(state, split, navigation);
 
-  const sideWidth = width < ROOMY_FROM ? WIDTHS.rail : WIDTHS.sideBar;
+  const sideWidth =
+    width < ROOMY_FROM
+      ? WIDTHS.rail
+      : Math.round(
+          WIDTHS.sideBar * Math.min(Math.max(fontScale, 1), MOST_SIDE_GROWTH),
+        );
   const room = width - (hasSide ? sideWidth : 0);
   const detailWidth = Math.round(
     Math.min(Math.max(room * DETAIL.share, DETAIL.min), DETAIL.max),

@@ -5,6 +5,7 @@ import Button from '@components/buttons/Button';
 import Verdict from '@components/feedback/Verdict';
 import Screen from '@components/layout/Screen';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
+import {WIDTHS} from '@constants/layout';
 import useAction from '@hooks/useAction';
 import {useKioskGate} from '@providers/KioskGate';
 import {useServices} from '@providers/RuntimeProvider';
@@ -13,6 +14,7 @@ import {REFUSED} from '@redux/slices/punches';
 import PairingForm from './PairingForm';
 import UnsentList from './UnsentList';
 
+const COLUMN = {alignSelf: 'center', width: '100%', maxWidth: WIDTHS.narrow};
 const VERDICT = {flexGrow: 0, paddingVertical: 24};
 
 function ClearButton({count}) {
@@ -78,7 +80,10 @@ export default function EndedScreen() {
   const text =
     (isUnknown && 'unknownText') || (areRefused ? 'refused' : 'sending');
   return (
-    <Screen plain offlineText={t('clock.waiting.offline')}>
+    <Screen
+      plain
+      contentStyle={COLUMN}
+      offlineText={t('clock.waiting.offline')}>
       <Verdict
         icon={isUnknown ? 'link-variant-off' : 'cloud-upload-outline'}
         tone="yellow"

@@ -6,6 +6,7 @@ import Notice from '@components/feedback/Notice';
 import ConfirmSheet from '@components/sheets/ConfirmSheet';
 import {useEmployers, usePage, useServices} from '@providers/RuntimeProvider';
 import {selectWaitingPunches} from '@redux/punchSelectors';
+import {selectOrg} from '@redux/selectors';
 
 export default function SignOutRow() {
   const {t} = useTranslation();
@@ -19,6 +20,8 @@ export default function SignOutRow() {
     useSelector(selectWaitingPunches),
     ...alsoLeaving.map(({store}) => selectWaitingPunches(store.getState())),
   ].flat().length;
+  const name = useSelector(selectOrg)?.name;
+  const leavesOne = others.length > 0 && !leavesAll;
   const [open, setOpen] = useState(false);
 
   return (
@@ -34,7 +37,10 @@ export default function SignOutRow() {
         onClose={() => setOpen(false)}
         danger
         icon="logout"
-        title={t('settings.signOut.title')}
+        title={t(
+          leavesOne ? 'employers.signOut.title' : 'settings.signOut.title',
+          {name},
+        )}
         text={t('settings.signOut.text')}
         confirmLabel={t('settings.signOut.confirm')}
         onConfirm={leavesAll ? leaveBrowser : session.signOut}>

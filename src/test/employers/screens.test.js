@@ -96,6 +96,7 @@ test('a link adds a second employer once it is agreed to, and Home says which is
   await signIn(depot, two.employee);
   await see('Dock Depot');
   await see('Clock In');
+  await see('You’re clocked in at Juniper Kitchen.');
   phone.device.links.open(link);
   await see('You’re signed in to Dock Depot');
   await press('Stay here');

@@ -61,6 +61,7 @@ test('clocking out next morning gets a prompt, not praise, and a Review item', a
   await tap('I left at 10:00 PM');
   await see('You asked to end it at 10:00 PM');
   await gone(QUESTION);
+  await gone('This week');
   await expectRequest({entryId: entry.id, proposedOut: at(9, '22:00')});
 });
 
@@ -83,6 +84,7 @@ test('offline, one tap ends the shift and asks for its scheduled end', async () 
   await phone.restart();
   await see('Clocked out');
   await see('You asked to end it at 10:00 PM');
+  await gone('This week');
   await gone(QUESTION);
 
   await phone.goOnline();
@@ -104,7 +106,7 @@ test('a shift that the server has never seen is reminded of, and asked about', a
   const phone = await world.renderApp({as: employee});
   const reminders = () =>
     phone.device.reminders.scheduled().map(each => toInstant(each.at));
-  await see('Clocked out');
+  await see('Not clocked in');
   await phone.goOffline();
   await tap('Clock In');
   await eventually(() => expect(reminders()).toEqual([at(9, '22:15')]));

@@ -79,11 +79,16 @@ test('a manager makes a kiosk for someone with no email, sees it pair, gives a P
   });
 });
 
-test('someone with a phone sets their own PIN', async () => {
+test('someone with a phone hears of kiosks once there is one, and sets their own PIN', async () => {
   const {manager, site, employee} = await createTeam(world);
-  const kiosk = await world.pairKiosk(manager, site);
   await world.renderApp({as: employee});
   await press('Settings', 'tab');
+  await press('Privacy and data');
+  await see('Profile');
+  expect(screen.queryByText(/kiosk/i)).toBeNull();
+  const kiosk = await world.pairKiosk(manager, site);
+  await see(/A kiosk at your site shows your name/);
+  await press('Back');
   await press(/^Kiosk PIN/);
   async function save(pin, again = pin) {
     await fill('New PIN', pin);

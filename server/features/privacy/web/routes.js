@@ -8,6 +8,7 @@ import {
   oneOf,
   text,
 } from '../../../http/schemas.js';
+import {hasAnyKiosk} from '../../../kiosks/inUse.js';
 import {languageOf} from '../../../pages/compile.js';
 import {FONT_FILES} from '../../../pages/styles.js';
 import {sendCopy} from '../copy.js';
@@ -143,9 +144,10 @@ async function deleteMyDataRoutes(app, {ctx}) {
 export default async function webRoutes(app, {ctx}) {
   app.register(deleteMyDataRoutes, {ctx});
 
-  app.get('/privacy', route('The privacy notice'), (request, reply) =>
+  app.get('/privacy', route('The privacy notice'), async (request, reply) =>
     sendPage(reply, {
       page: 'notice',
+      context: (await hasAnyKiosk(ctx)) ? 'kiosk' : undefined,
       kinds: Object.keys(DATA_KINDS),
       scopes: SCOPES,
     }),

@@ -7,9 +7,10 @@ import ScreenBody from '@components/layout/ScreenBody';
 import useGreeting from '@hooks/useGreeting';
 import useNow from '@hooks/useNow';
 import {useServices} from '@providers/RuntimeProvider';
-import {selectQuestion} from '@redux/leavingSelectors';
+import {selectAwaitsRealEnd, selectQuestion} from '@redux/leavingSelectors';
 import {selectCurrentEntry, selectFailedPunch} from '@redux/punchSelectors';
 import UnknownServerNotice from '@screens/employers/UnknownServerNotice';
+import WorkingElsewhere from '@screens/employers/WorkingElsewhere';
 import ConfirmPrompt from '@screens/payroll/payslip/ConfirmPrompt';
 import ForgottenQuestion from '../leaving/ForgottenQuestion';
 import LateClockOutQuestion from '../leaving/LateClockOutQuestion';
@@ -41,6 +42,7 @@ export default function HomeScreen() {
   const entry = useSelector(selectCurrentEntry);
   const failed = useSelector(selectFailedPunch);
   const question = useSelector(state => selectQuestion(state, now));
+  const awaitsRealEnd = useSelector(selectAwaitsRealEnd);
   const Question = !failed && QUESTIONS[question?.kind];
   // The entry whose real end is being typed.
   const [ending, setEnding] = useState(null);
@@ -50,8 +52,9 @@ export default function HomeScreen() {
   const isIdle = !entry && !failed && !Question;
   // A forgotten shift would fill the totals with hours that nobody worked, and beside the
   // timer of one that doesn't count yet they would stand still.
-  const showsTotals =
-    !(Question && question.entry === entry) && entry?.standing !== 'held';
+  const showsTotals = entry
+    ? !(Question && question.entry === entry) && entry.standing !== 'held'
+    : !awaitsRealEnd;
 
   return (
     <Screen
@@ -71,6 +74,7 @@ export default function HomeScreen() {
           />
         ) : null}
         <UnknownServerNotice />
+        <WorkingElsewhere />
         <LockNotice />
         <Guidance entry={entry} />
         <News now={now} onSendEnd={setEnding} />

@@ -8,7 +8,7 @@ import useTheme from '@hooks/useTheme';
 
 const LOOKS = {
   closed: {icon: 'clock-outline', tone: 'slate'},
-  late: {icon: 'clock-alert-outline', tone: 'yellow', readsAs: 'closed'},
+  late: {icon: 'clock-alert-outline', tone: 'yellow'},
   locked: {icon: 'lock-outline', tone: 'coral'},
   open: {icon: 'clock-check-outline', tone: 'blue'},
   onBreak: {icon: 'coffee-outline', tone: 'orange'},

@@ -1,11 +1,13 @@
 import {DATA_KINDS, describeCounts} from '@punchwell/rules/privacy';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 import ListRow from '@components/cards/ListRow';
 import RowGroup from '@components/cards/RowGroup';
 import Icon from '@components/icons/Icon';
 import Text from '@components/text/Text';
 import makeStyles from '@hooks/makeStyles';
+import {selectKioskContext} from '@redux/selectors';
 
 const LOOKS = {
   profile: {icon: 'account-outline', tone: 'blue'},
@@ -24,6 +26,7 @@ const FACTS = {who: 'eye-outline', kept: 'timer-sand'};
 export default function HeldData({counts}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const context = useSelector(selectKioskContext);
   return (
     <RowGroup title={t('privacy.held')}>
       {Object.keys(DATA_KINDS).map(kind => (
@@ -46,7 +49,7 @@ export default function HeldData({counts}) {
                   <Icon name={icon} size={14} color="secondary" />
                 </View>
                 <Text variant="caption" color="secondary" style={styles.text}>
-                  {t(`privacy.kinds.${kind}.${fact}`)}
+                  {t(`privacy.kinds.${kind}.${fact}`, {context})}
                 </Text>
               </View>
             ))}

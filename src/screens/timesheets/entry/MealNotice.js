@@ -41,7 +41,7 @@ export default function MealNotice({entry}) {
         icon="silverware-fork-knife"
         tone={choice ? 'violet' : 'yellow'}
         title={t(`meals.titles.${choice ?? first.problem}`)}
-        text={entry.missedMeals.map(describe).join(' ')}
+        text={entry.missedMeals.map(describe).join('\n')}
         action={canReview && action}>
         {canReview && !choice ? (
           <Text variant="caption">{t('meals.guidance')}</Text>

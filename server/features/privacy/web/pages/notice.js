@@ -17,7 +17,7 @@ export const notice = `
         <p>{{t 'notice.kinds' this}}</p>
       </div>
       <dl class="pairs">
-        <div><dt>{{t 'who'}}</dt><dd>{{t 'kinds' this 'who'}}</dd></div>
+        <div><dt>{{t 'who'}}</dt><dd>{{t 'kinds' this 'who' context=@root.context}}</dd></div>
         <div><dt>{{t 'kept'}}</dt><dd>{{t 'kinds' this 'kept'}}</dd></div>
       </dl>
     </section>

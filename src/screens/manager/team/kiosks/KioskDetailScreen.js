@@ -1,5 +1,6 @@
 import {SECOND_MS} from '@punchwell/rules/calendar';
 import {ENDED_KIOSK_DAYS} from '@punchwell/rules/kiosks';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import Card from '@components/cards/Card';
@@ -9,6 +10,7 @@ import EmptyState from '@components/feedback/EmptyState';
 import Notice from '@components/feedback/Notice';
 import NotLoaded from '@components/feedback/NotLoaded';
 import Screen from '@components/layout/Screen';
+import {ROUTES} from '@constants/routes';
 import useFewNames from '@hooks/useFewNames';
 import useFormats from '@hooks/useFormats';
 import useNow from '@hooks/useNow';
@@ -27,10 +29,10 @@ function Facts({kiosk: {pairedAt, seenAt, unsent, oldestUnsentAt}}) {
   const {t} = useTranslation();
   const f = useFormats();
   const facts = {
-    paired: f.dateTime(pairedAt),
-    seen: f.dateTime(seenAt),
-    unsent: String(unsent),
-    oldest: oldestUnsentAt && f.dateTime(oldestUnsentAt),
+    paired: f.dayMonthTime(pairedAt),
+    seen: f.dayMonthTime(seenAt),
+    unsent: unsent > 0 && String(unsent),
+    oldest: oldestUnsentAt && f.dayMonthTime(oldestUnsentAt),
   };
   return (
     <Card>
@@ -45,6 +47,7 @@ function Facts({kiosk: {pairedAt, seenAt, unsent, oldestUnsentAt}}) {
 
 function WithoutPins({siteId}) {
   const {t} = useTranslation();
+  const {navigate} = useNavigation();
   const namesOf = useFewNames();
   const people = useSelector(selectTeam)
     .filter(user => needsPin(user) && user.siteIds.includes(siteId))
@@ -53,6 +56,12 @@ function WithoutPins({siteId}) {
     <Notice
       title={t('kiosks.withoutPins.title', {count: people.length})}
       text={t('kiosks.withoutPins.text', {names: namesOf(people)})}
+      action={{
+        label: t('kiosks.withoutPins.open', {
+          name: namesOf(people.slice(0, 1)),
+        }),
+        onPress: () => navigate(ROUTES.PERSON_FORM, people[0]),
+      }}
     />
   ) : null;
 }

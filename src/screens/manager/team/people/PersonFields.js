@@ -11,7 +11,7 @@ import TextField from '@components/inputs/TextField';
 import Divider from '@components/layout/Divider';
 import useFormats from '@hooks/useFormats';
 import {selectUsesPayrollIds} from '@redux/payrollSelectors';
-import {selectOrg, selectUserId} from '@redux/selectors';
+import {selectKioskContext, selectOrg, selectUserId} from '@redux/selectors';
 import PayrollIdField from '@screens/payroll/people/PayrollIdField';
 import InvitationLanguageField from '../invitations/InvitationLanguageField';
 import JobsField from './JobsField';
@@ -40,6 +40,7 @@ export default function PersonFields({user}) {
   const {values} = useFormikContext();
   const isMe = useSelector(selectUserId) === user?.id;
   const headTurn = useSelector(selectOrg)?.headTurn;
+  const context = useSelector(selectKioskContext);
   const usesPayrollIds = useSelector(selectUsesPayrollIds);
 
   return (
@@ -54,7 +55,9 @@ export default function PersonFields({user}) {
       <EmailField
         name="email"
         label={t('team.person.email')}
-        hint={t(`team.person.emailHint.${emailHint(user, values, isMe)}`)}
+        hint={t(`team.person.emailHint.${emailHint(user, values, isMe)}`, {
+          context,
+        })}
         autoComplete="off"
       />
       {!user && values.email.trim() ? <InvitationLanguageField /> : null}

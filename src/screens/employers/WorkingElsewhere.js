@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import {Provider, useSelector} from 'react-redux';
+import Notice from '@components/feedback/Notice';
+import {useEmployers} from '@providers/RuntimeProvider';
+import {selectCurrentEntry} from '@redux/punchSelectors';
+import {selectOrg} from '@redux/selectors';
+import {toast} from '@utils/toast';
+
+function Working({onSwitch}) {
+  const {t} = useTranslation();
+  const name = useSelector(selectOrg)?.name;
+  return useSelector(selectCurrentEntry) ? (
+    <Notice
+      icon="clock-check-outline"
+      text={t('employers.workingElsewhere', {name})}
+      action={{label: t('employers.goThere'), onPress: onSwitch}}
+    />
+  ) : null;
+}
+
+/** Without this, "Clocked out" for one employer would hide a shift that is running for another. */
+export default function WorkingElsewhere() {
+  const {showing, listed, show} = useEmployers();
+  return listed
+    .filter(({id}) => id !== showing.id)
+    .map(({id, runtime}) => (
+      <Provider key={id} store={runtime.store}>
+        <Working onSwitch={() => show(id).catch(toast.error)} />
+      </Provider>
+    ));
+}
