@@ -1,6 +1,6 @@
 import {daysBetween} from '@punchwell/rules/calendar';
 import {groupByPerson} from '@punchwell/rules/totals';
-import {slicesOf} from '../slices.js';
+import {readingAhead, slicesOf} from '../slices.js';
 import {translator} from '../translations/index.js';
 import {auditLayout} from './auditLayout.js';
 import {codesInUse} from './codesInUse.js';
@@ -69,6 +69,17 @@ async function peopleByName(db, {whose, language}) {
     .sort((a, b) => compare(a.name, b.name) || compare(a.id, b.id));
 }
 
+/** How many people to read together. The days before anyone had hours cost nothing. */
+async function peoplePerRead(db, {org, from, to}) {
+  const first = await db.get(
+    'entries',
+    {orgId: org.id, workDate: within({from, to})},
+    {orderBy: ['workDate']},
+  );
+  const days = daysBetween(first?.workDate ?? from, to) + 1;
+  return Math.ceil(PERSON_DAYS_PER_READ / days);
+}
+
 /** A layout's `headings`, and `readRows(userIds)`, which gives a function from one of those ids to its rows. */
 async function hoursLayout(db, request, t) {
   const {org, from, to, layout} = request;
@@ -109,7 +120,7 @@ async function hoursLayout(db, request, t) {
  * It reads a few people at a time, so its memory doesn't grow with the team.
  */
 export async function* timesheetCsv(db, request) {
-  const {from, to, layout, language} = request;
+  const {layout, language} = request;
   const t = translator(language);
   const readLayout = layout === 'audit' ? auditLayout : hoursLayout;
   const {headings, readRows} = await readLayout(db, request, t);
@@ -118,9 +129,9 @@ export async function* timesheetCsv(db, request) {
   yield csvText([[...ofPerson, ...headings]], {bom: true});
 
   const everyone = await peopleByName(db, request);
-  const perRead = Math.ceil(PERSON_DAYS_PER_READ / (daysBetween(from, to) + 1));
-  for (const people of slicesOf(everyone, perRead)) {
-    const rowsOf = await readRows(people.map(({id}) => id));
+  const groups = slicesOf(everyone, await peoplePerRead(db, request));
+  const read = people => readRows(people.map(({id}) => id));
+  for await (const [people, rowsOf] of readingAhead(groups, read)) {
     const rows = people.flatMap(({id, name}) =>
       rowsOf(id).map(row => [id, name].concat(row)),
     );
