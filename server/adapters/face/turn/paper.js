@@ -19,13 +19,15 @@ function pointsIn({left, right, top, bottom}) {
 }
 
 const POINTS = pointsIn(FACE);
+const COLUMNS = Float32Array.from(POINTS, at => at % SIZE);
+const ROWS = Float32Array.from(POINTS, at => Math.floor(at / SIZE));
 const ON_NOSE = pointsIn(NOSE).map(point => POINTS.indexOf(point));
 
 /** One way in which paper can move what is printed on it: `by(u, v)` pixels, along one axis. */
 function motion(axis, by) {
   const fromMiddle = place => (place + 0.5 - SIZE / 2) / 20;
-  const amounts = Float32Array.from(POINTS, at =>
-    by(fromMiddle(at % SIZE), fromMiddle(Math.floor(at / SIZE))),
+  const amounts = Float32Array.from(POINTS, (_, i) =>
+    by(fromMiddle(COLUMNS[i]), fromMiddle(ROWS[i])),
   );
   return {axis, amounts};
 }
@@ -81,30 +83,35 @@ function solverFor(effects) {
   };
 }
 
+/** How far the levels of `source`, at these places, fall short of those of `target` at `POINTS`. */
+function gapsBetween(target, source, columns, rows) {
+  const gaps = new Float32Array(POINTS.length);
+  for (let i = 0; i < POINTS.length; i++) {
+    gaps[i] = target[POINTS[i]] - levelAt(source, columns[i], rows[i]);
+  }
+  return gaps;
+}
+
+function move(places, amounts, share) {
+  for (let i = 0; i < POINTS.length; i++) {
+    places[i] += share * amounts[i];
+  }
+}
+
 /** The levels of `later` at `POINTS`, once it is moved as paper can to match `first` (Lucas-Kanade). */
 function fitted(first, later) {
-  const places = {
-    x: Float32Array.from(POINTS, at => at % SIZE),
-    y: Float32Array.from(POINTS, at => Math.floor(at / SIZE)),
-  };
-  const gaps = new Float32Array(POINTS.length);
+  const [columns, rows] = [COLUMNS.slice(), ROWS.slice()];
   for (const radius of BLURS) {
     const [target, source] = [first, later].map(each => blurred(each, radius));
     const solve = solverFor(MOTIONS.map(each => effectOf(each, target)));
     for (let step = 0; step < STEPS_PER_BLUR; step++) {
-      for (let i = 0; i < POINTS.length; i++) {
-        gaps[i] = target[POINTS[i]] - levelAt(source, places.x[i], places.y[i]);
-      }
-      solve(gaps).forEach((share, which) => {
-        const {axis, amounts} = MOTIONS[which];
-        const along = places[axis];
-        for (let i = 0; i < POINTS.length; i++) {
-          along[i] += share * amounts[i];
-        }
-      });
+      const shares = solve(gapsBetween(target, source, columns, rows));
+      MOTIONS.forEach(({axis, amounts}, i) =>
+        move(axis === 'x' ? columns : rows, amounts, shares[i]),
+      );
     }
   }
-  return i => levelAt(later, places.x[i], places.y[i]);
+  return i => levelAt(later, columns[i], rows[i]);
 }
 
 /**

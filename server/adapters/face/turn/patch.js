@@ -76,21 +76,23 @@ function detailOf(patch) {
   return detail;
 }
 
+/** Adds to a patch the samples of one row, of the two that each row of pixels has. */
+function addRow(patch, photo, {eyes, across, down}, side, y) {
+  const v = ((y + 0.5) / 2 - EYE_LINE) / EYES_TO_MOUTH;
+  for (let x = 0; x < 2 * SIZE; x++) {
+    const u = (side * (x + 0.5 - SIZE)) / (2 * EYE_SPAN);
+    patch[(y >> 1) * SIZE + (x >> 1)] += greenAt(
+      photo,
+      eyes.x + u * across.x + v * down.x,
+      eyes.y + u * across.y + v * down.y,
+    );
+  }
+}
+
 /** The fine detail of a face's green plane, mirrored if `side` is -1. */
 export function patchOf({photo, landmarks}, side) {
-  const {eyes, across, down} = axesOf(landmarks);
+  const axes = axesOf(landmarks);
   const patch = new Float32Array(SIZE * SIZE);
-  // 2x2 samples a pixel.
-  for (let y = 0; y < 2 * SIZE; y++) {
-    const v = ((y + 0.5) / 2 - EYE_LINE) / EYES_TO_MOUTH;
-    for (let x = 0; x < 2 * SIZE; x++) {
-      const u = (side * (x + 0.5 - SIZE)) / (2 * EYE_SPAN);
-      patch[(y >> 1) * SIZE + (x >> 1)] += greenAt(
-        photo,
-        eyes.x + u * across.x + v * down.x,
-        eyes.y + u * across.y + v * down.y,
-      );
-    }
-  }
+  for (let y = 0; y < 2 * SIZE; y++) addRow(patch, photo, axes, side, y);
   return detailOf(patch);
 }
