@@ -43,6 +43,9 @@ export const selectHasSynced = state =>
 
 export const selectForeground = state => state.connection.foreground;
 
+export const selectAwake = ({connection}) =>
+  connection.online && connection.foreground;
+
 export const selectOffline = ({connection}) =>
   !connection.online || !connection.reachable;
 

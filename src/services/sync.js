@@ -1,4 +1,4 @@
-import {selectUserId, selectUsers} from '@redux/selectors';
+import {selectAwake, selectUserId, selectUsers} from '@redux/selectors';
 import {connectionChanged} from '@redux/slices/connection';
 import {recordsReceived} from '@redux/slices/records';
 import {watch} from '@redux/watch';
@@ -11,9 +11,6 @@ const RETRY_MS = 10000;
 const BATCH_GAP_MS = 100;
 // While changes keep coming, as when a rule is backdated, a larger team's phone syncs less often.
 const SYNC_GAP_MS = {perPerson: 1, most: 2000};
-
-const selectAwake = ({connection}) =>
-  connection.online && connection.foreground;
 
 /** Keeps the phone's records level with the server's, by socket while the app is open. */
 export function createSync({store, api, services}) {

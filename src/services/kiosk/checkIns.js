@@ -1,5 +1,6 @@
 import {SECOND_MS} from '@punchwell/rules/calendar';
 import {selectKioskEnding, selectKioskUnsent} from '@redux/kioskSelectors';
+import {selectAwake} from '@redux/selectors';
 import {connectionChanged} from '@redux/slices/connection';
 import {watch} from '@redux/watch';
 import {coalesce} from '@utils/coalesce';
@@ -7,8 +8,6 @@ import {coalesce} from '@utils/coalesce';
 const EVERY_MS = 30 * SECOND_MS;
 const AFTER_FAILURE_MS = 10 * SECOND_MS;
 
-const selectAwake = ({connection}) =>
-  connection.online && connection.foreground;
 const selectAllSent = state => selectKioskUnsent(state).length === 0;
 
 /**
