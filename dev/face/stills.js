@@ -11,8 +11,14 @@ const BORDER = 60;
 // Multiples of these never repeat, and spread evenly between whole numbers.
 const STRIDES = [2, 3, 5, 7].map(Math.sqrt);
 
+const heads = new Map();
 const scenes = new Map();
 let takes = 0;
+
+function once(made, key, make) {
+  if (!made.has(key)) made.set(key, make());
+  return made.get(key);
+}
 
 async function drawScene(name, degrees, printed) {
   const pixels = await sharp(await samplePhoto(name))
@@ -20,7 +26,8 @@ async function drawScene(name, degrees, printed) {
     .raw()
     .toBuffer();
   const picture = {pixels, ...SELFIE};
-  const head = degrees !== 0 && (await shapeOfHead(picture));
+  const head =
+    degrees !== 0 && (await once(heads, name, () => shapeOfHead(picture)));
   const drawn = head
     ? turn(picture, printed ? {...head, heightAt: () => 0} : head, degrees)
     : picture;
@@ -72,11 +79,10 @@ export async function sampleStill(
   name,
   {degrees = 0, printed = false, take = ++takes} = {},
 ) {
-  const key = [name, degrees, printed].join();
-  if (!scenes.has(key)) {
-    scenes.set(key, drawScene(name, degrees, printed));
-  }
-  return photograph(await scenes.get(key), take);
+  const scene = await once(scenes, [name, degrees, printed].join(), () =>
+    drawScene(name, degrees, printed),
+  );
+  return photograph(scene, take);
 }
 
 /** The stills of one face check, `{photo, turned}`. It takes `sampleStill`'s `printed` and `take`. */
