@@ -71,6 +71,10 @@ test('someone with two employers on one server works for each in turn', async ()
   await audit.check(phone, ROUTES.EMPLOYERS);
   await phone.tap(/Juniper Kitchen/);
   await phone.see('Clock Out');
+
+  for (const name of ['Switch employer', /Dock Depot/, 'Switch to it'])
+    await phone.tap(name);
+  await phone.see('Clock Out');
 });
 
 test('every screen was visited', audit.assertComplete);

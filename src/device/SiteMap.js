@@ -30,7 +30,8 @@ function useTilesTimeout(onFail) {
 /**
  * Sites with their radius on Apple's or Google's map, whose view holds them and the `people`. Those
  * are drawn as `marks`: `{key, lat, lng, title, detail, picture}`. `onView` gets `{lat, lng, latSpan}`
- * whenever the view comes to rest. With `onPick`, a tap or a dragged pin gives `{lat, lng}`.
+ * whenever the view comes to rest, and null when it goes to show everything. With
+ * `onPick`, a tap or a dragged pin gives `{lat, lng}`.
  */
 export default function SiteMap({
   style,
@@ -64,6 +65,8 @@ export default function SiteMap({
       return;
     framed.current = {places, region};
     if (pin && sites.some(site => isSamePlace(site, pin))) return;
+    // Apple's map doesn't tell of its first view, nor of a jump too far to animate.
+    onView?.(null);
     map.current.animateToRegion(region);
   });
   useEffect(() => {
@@ -89,7 +92,10 @@ export default function SiteMap({
       toolbarEnabled={false}
       pitchEnabled={false}
       rotateEnabled={false}
-      onMapReady={() => setReady(true)}
+      onMapReady={() => {
+        setReady(true);
+        onView?.(null);
+      }}
       onMapLoaded={onMapLoaded}
       onRegionChangeComplete={({latitude, longitude, latitudeDelta}) =>
         onView?.({lat: latitude, lng: longitude, latSpan: latitudeDelta})

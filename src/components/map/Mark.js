@@ -42,7 +42,7 @@ function Mark({name, color, count, warning}) {
         </View>
       )}
       {warning ? (
-        <View style={styles.warning}>
+        <View style={[styles.warning, count > 1 && styles.onCrowd]}>
           <IconDisc icon="exclamation-thick" tone="coral" size={18} />
         </View>
       ) : null}
@@ -55,6 +55,7 @@ export default memo(Mark);
 const useStyles = makeStyles(({colors, radius}) => ({
   frame: {padding: 7},
   warning: {position: 'absolute', top: 0, right: 0},
+  onCrowd: {top: 8},
   ring: {padding: 3, borderRadius: radius.round},
   crowd: {
     flexDirection: 'row',

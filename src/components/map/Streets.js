@@ -9,12 +9,12 @@ import {viewAround, viewAt} from './projection';
 // Marks are drawn this far past each edge, to be there when the map is dragged.
 const MARGIN = 100;
 
-/** The marks on a street map of `size` that is `showing` a place, or that hasn't said yet which. */
-export function marksInSight(people, showing, size) {
+/** The marks on a street map of `size` that is `showing` a place, or else all the `sites` and `people`. */
+export function marksInSight({sites, people}, showing, size) {
   if (people.length === 0) return [];
   const view = showing?.latSpan
     ? viewAt(showing, size)
-    : viewAround(people, size);
+    : viewAround([...sites, ...people], size);
   const isWithin = (at, length) => at > -MARGIN && at < length + MARGIN;
   const inSight = people.filter(person => {
     const {x, y} = view.pointOf(person);
@@ -24,13 +24,13 @@ export function marksInSight(people, showing, size) {
 }
 
 /** The phone's street map. A tap on a mark says who it is, and zooming in parts a crowd. */
-export default function Streets({size, people = [], ...props}) {
+export default function Streets({size, sites, people = [], ...props}) {
   const {Map: StreetMap} = useDevice();
   const {colors, dark} = useTheme();
   const namesOf = useFewNames();
   const [showing, setShowing] = useState(null);
 
-  const marks = marksInSight(people, showing, size).map(
+  const marks = marksInSight({sites, people}, showing, size).map(
     ({id, lat, lng, name, color, count, warning, members}) => ({
       // Google's map keeps its picture of a mark, so one that looks different is a new one.
       key: [id, color, count, warning].join(),
@@ -46,7 +46,7 @@ export default function Streets({size, people = [], ...props}) {
   return (
     <StreetMap
       {...props}
-      {...{people, marks, dark}}
+      {...{sites, people, marks, dark}}
       colors={{stroke: colors.brandText, fill: colors.siteArea}}
       onView={setShowing}
       style={StyleSheet.absoluteFill}

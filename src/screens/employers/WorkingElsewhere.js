@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Provider, useSelector} from 'react-redux';
 import Notice from '@components/feedback/Notice';
-import {useEmployers} from '@providers/RuntimeProvider';
+import {useEmployers, usePage} from '@providers/RuntimeProvider';
 import {selectCurrentEntry} from '@redux/punchSelectors';
 import {selectOrg} from '@redux/selectors';
 import {toast} from '@utils/toast';
@@ -21,11 +21,19 @@ function Working({onSwitch}) {
 /** Without this, "Clocked out" for one employer would hide a shift that is running for another. */
 export default function WorkingElsewhere() {
   const {showing, listed, show} = useEmployers();
+  const page = usePage();
+
+  function switchTo(id) {
+    // The other employer may have no screen at this address.
+    page?.forgetAddress();
+    show(id).catch(toast.error);
+  }
+
   return listed
     .filter(({id}) => id !== showing.id)
     .map(({id, runtime}) => (
       <Provider key={id} store={runtime.store}>
-        <Working onSwitch={() => show(id).catch(toast.error)} />
+        <Working onSwitch={() => switchTo(id)} />
       </Provider>
     ));
 }

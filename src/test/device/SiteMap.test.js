@@ -54,7 +54,12 @@ test('the view moves for a new person, but not for each step, nor for one who is
 test('marks are drawn in place of people, and a view at rest is told', () => {
   const onView = jest.fn();
   const mark = {key: 'a', lat: 41, lng: -87, title: 'Ana', picture: 'AL'};
-  show({sites: [], people: [ANA, {...ANA, id: 'bo'}], marks: [mark], onView});
+  const {change} = show({
+    sites: [],
+    people: [ANA, {...ANA, id: 'bo'}],
+    marks: [mark],
+    onView,
+  });
   expect(screen.UNSAFE_getByType('Marker').props).toMatchObject({
     coordinate: {latitude: 41, longitude: -87},
     title: 'Ana',
@@ -63,6 +68,8 @@ test('marks are drawn in place of people, and a view at rest is told', () => {
   const region = {latitude: 41, longitude: -87, latitudeDelta: 2};
   fireEvent(screen.root, 'regionChangeComplete', region);
   expect(onView).toHaveBeenCalledWith({lat: 41, lng: -87, latSpan: 2});
+  change({people: [{...ANA, id: 'far', lat: 30}]});
+  expect(onView).toHaveBeenLastCalledWith(null);
 });
 
 test('a tapped place stays under the finger, and a typed one is flown to', () => {

@@ -33,7 +33,7 @@ test('a street map gathers 5,000 people into a few marks, which part as it zooms
     warning: id === 4321 ? 'Simulated' : undefined,
   }));
   const at = latSpan =>
-    marksInSight(people, {lat: 41.25, lng: -86.5, latSpan}, SIZE);
+    marksInSight({people}, {lat: 41.25, lng: -86.5, latSpan}, SIZE);
 
   const far = at(1);
   expect(far.length).toBeLessThan(20);
