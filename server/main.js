@@ -6,6 +6,7 @@ import {createFiles} from './adapters/files.js';
 import {createMailer} from './adapters/mail.js';
 import {readStaffListInThread} from './adapters/staffList/thread.js';
 import {buildServer} from './app.js';
+import {acceptDataKey} from './dataKey.js';
 import {createPostgresRelay} from './events/postgresRelay.js';
 import {lacksFounder} from './features/auth/founding.js';
 import {createLog} from './log.js';
@@ -23,11 +24,6 @@ async function checkWritable(files) {
   const probe = `probe-${randomUUID()}`;
   await files.write(probe, '');
   await files.remove(probe);
-}
-
-async function checkDataKey({store, cipher}) {
-  const [face] = await store.list('faces', {}, {limit: 1});
-  if (face) cipher.decrypt(face.template);
 }
 
 async function start() {
@@ -65,9 +61,11 @@ async function start() {
   });
 
   await faceMatcher.ready();
-  await checkDataKey(app.ctx).catch(
-    blame('DATA_KEY is not the key that the face data was stored with'),
-  );
+  if (!(await acceptDataKey(app.ctx))) {
+    throw new SettingsError([
+      'DATA_KEY is not the key that this database has been using. If that one is lost, see "A lost key" in docs/deploying.md.',
+    ]);
+  }
   await app.ready();
   closeWithGrace({delay: SHUTDOWN_MS, logger: false}, async ({err, signal}) => {
     log[err ? 'error' : 'info'](err ? {err} : {signal}, 'Shutting down');

@@ -94,6 +94,10 @@ export default {
     unproved: false,
     proposedSwitches: null,
   },
+  dataKey: {
+    id: null,
+    digest: null,
+  },
   deletionRequests: {
     id: null,
     orgId: null,

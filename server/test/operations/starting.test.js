@@ -15,6 +15,8 @@ import {ok, refused} from '../support/assertions.js';
 import {createClient} from '../support/client.js';
 import {VIA_PROXY, signUpTeam, useDeployment} from './deployment.js';
 
+const MANUAL = new URL('../../../docs/deploying.md', import.meta.url);
+
 const deployment = useDeployment();
 
 function problemsWith(changes) {
@@ -74,7 +76,8 @@ test('an empty server won’t start until it is told who may create the organisa
 
 test('with a certificate it migrates, serves TLS and nothing else', async () => {
   const tls = await deployment.makeCertificate();
-  const server = await deployment.start(tls);
+  // While it is empty, it isn't held to this key.
+  const server = await deployment.start({...tls, DATA_KEY: 'ef'.repeat(32)});
 
   const ca = await readFile(tls.TLS_CERT_FILE);
   const [response] = await once(
@@ -88,20 +91,29 @@ test('with a certificate it migrates, serves TLS and nothing else', async () => 
   assert.equal(await server.stop('SIGTERM'), 0);
 });
 
-test('it won’t start with a key that can’t open the stored faces', async () => {
+test('it won’t start with another key, until the manual’s steps for a lost one are taken', async () => {
   const server = await deployment.start();
   const {addPerson} = await signUpTeam(deployment, server.url);
   await ok(enrol(await addPerson(), await samplePhoto('A1')));
   await server.stop('SIGTERM');
 
-  // It has an organisation by now, so it gets this far with no first manager named.
-  const again = await deployment.run({
-    DATA_KEY: 'cd'.repeat(32),
-    ALLOW_NEW_ORGS: undefined,
-  });
-  assert.match(again.output, /DATA_KEY is not the key/);
-  assert.equal(await again.exited, 1);
-  assert.doesNotMatch(again.output, /^ +at /m);
+  const other = {DATA_KEY: 'cd'.repeat(32), ALLOW_NEW_ORGS: undefined};
+  async function assertRefused() {
+    const again = await deployment.run(other);
+    assert.match(again.output, /DATA_KEY is not the key/);
+    assert.equal(await again.exited, 1);
+    assert.doesNotMatch(again.output, /^ +at /m);
+  }
+  // As an older version left it.
+  await deployment.sql('truncate "dataKey"');
+  await assertRefused();
+
+  const manual = await readFile(MANUAL, 'utf8');
+  const [, steps] = manual.match(/### A lost key.*?```sql(.*?)```/s);
+  await deployment.sql(steps);
+  await (await deployment.start()).stop('SIGTERM');
+  // Now there is no face to try.
+  await assertRefused();
 });
 
 test('only the trusted proxy can vouch for TLS', () => {
