@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {HOUR_MS, addMs} from '@punchwell/rules/calendar';
 import {query} from '../../../dev/server/database.js';
@@ -82,11 +83,17 @@ test('joins give the right rows, and the same in PostgreSQL and in memory', asyn
 
 test('one person’s open or pending rows are never looked for among everyone’s', async () => {
   const {org, employee, entry} = await arrange();
-  await server.store.update(
+  const [settled] = await server.store.update(
     'entries',
     {id: entry.id},
-    {clockOut: entry.clockIn, inReview: false},
+    {clockOut: entry.clockIn, standing: 'void', inReview: false},
   );
+  const history = Array.from({length: 500}, () => ({
+    ...settled,
+    id: randomUUID(),
+    clientId: null,
+  }));
+  await server.store.append('entries', history);
   await server.sql('vacuum analyze entries, corrections, leave');
   const asIfLarge = new URL(server.databaseUrl);
   asIfLarge.searchParams.set('options', '-c enable_seqscan=off');
@@ -99,7 +106,7 @@ test('one person’s open or pending rows are never looked for among everyone’
       JSON.stringify(
         await query(
           asIfLarge.href,
-          `explain select from ${table} where ${waiting} and "${column}" = '${id}'`,
+          `explain select * from ${table} where ${waiting} and "${column}" = '${id}'`,
         ),
       );
     assert.doesNotMatch(await planFor('userId', employee.id), index);
