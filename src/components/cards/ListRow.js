@@ -8,7 +8,7 @@ import makeStyles from '@hooks/makeStyles';
 // From this text size on, a value beside the label would break its words.
 const STACKED_SCALE = 1.5;
 
-/** A row of a settings card or a list: icon, label over detail, value, chevron. */
+/** A row of a settings card or a list: icon, label over detail, value, chevron. A `large` one is read from arm's length. */
 export default function ListRow({
   icon,
   tone,
@@ -18,6 +18,7 @@ export default function ListRow({
   value,
   right,
   danger,
+  large,
   chevron = !danger,
   style,
   children,
@@ -33,7 +34,12 @@ export default function ListRow({
   const Surface = props.onPress ? Touchable : View;
   return (
     <Surface
-      style={[styles.row, props.onPress && styles.pressable, style]}
+      style={[
+        styles.row,
+        large && styles.large,
+        props.onPress && styles.pressable,
+        style,
+      ]}
       {...props}>
       {left}
       {icon && tone ? <IconDisc icon={icon} tone={tone} /> : null}
@@ -41,7 +47,9 @@ export default function ListRow({
         <Icon name={icon} color={danger ? 'error' : 'brandText'} />
       ) : null}
       <View style={styles.texts}>
-        <Text variant="value" color={danger ? 'error' : 'text'}>
+        <Text
+          variant={large ? 'title' : 'value'}
+          color={danger ? 'error' : 'text'}>
           {label}
         </Text>
         {detail ? (
@@ -69,6 +77,7 @@ const useStyles = makeStyles(({space, radius}) => ({
     minHeight: 54,
     paddingVertical: 10,
   },
+  large: {minHeight: 72},
   // Leaves room round the content for the tint and the focus ring.
   pressable: {
     marginHorizontal: -space.sm,

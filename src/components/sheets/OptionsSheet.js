@@ -16,6 +16,7 @@ const MOST_WITHOUT_SEARCH = 8;
 function Options({
   onClose,
   title,
+  subtitle,
   options,
   value,
   multiple,
@@ -58,6 +59,7 @@ function Options({
       visible
       onClose={onClose}
       title={title}
+      subtitle={subtitle}
       scroll={false}
       tall={searchable}
       footer={

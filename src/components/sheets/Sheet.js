@@ -72,6 +72,7 @@ function useLockPage(locked) {
 function OpenSheet({
   onClose,
   title,
+  subtitle,
   label = title,
   footer,
   locked,
@@ -91,13 +92,12 @@ function OpenSheet({
       <ToolbarContext value={false}>
         {title ? (
           <View style={styles.header}>
-            <Text
-              variant="title"
-              role="heading"
-              aria-level={2}
-              style={styles.title}>
-              {title}
-            </Text>
+            <View style={styles.titles}>
+              <Text variant="title" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {subtitle ? <Text color="secondary">{subtitle}</Text> : null}
+            </View>
             <IconButton
               icon="close"
               color="secondary"
@@ -133,7 +133,7 @@ const useStyles = makeStyles(({space}) => ({
     paddingLeft: space.gutter,
     paddingRight: space.sm,
   },
-  title: {flex: 1, paddingVertical: space.sm},
+  titles: {flex: 1, paddingVertical: space.sm},
   spaced: {gap: space.md},
   aboveRows: {marginBottom: space.md},
   body: {

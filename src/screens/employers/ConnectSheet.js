@@ -18,7 +18,7 @@ export default function ConnectSheet({url, onClose}) {
     <ConfirmSheet
       visible={Boolean(url)}
       onClose={onClose}
-      icon="lock-outline"
+      icon="web"
       title={t('employers.confirm.title')}
       text={t('employers.confirm.text')}
       confirmLabel={t('employers.confirm.action')}

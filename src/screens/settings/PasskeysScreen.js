@@ -53,7 +53,7 @@ function PasskeyList({passkeys, onRemove}) {
                 icon="trash-can-outline"
                 color="error"
                 label={t('settings.passkeys.remove', {name})}
-                onPress={() => onRemove(id)}
+                onPress={() => onRemove({id, name})}
               />
             }
           />
@@ -82,7 +82,7 @@ export default function PasskeysScreen() {
   });
 
   async function remove() {
-    await removePasskey(removing).unwrap();
+    await removePasskey(removing.id).unwrap();
     toast.success(t('settings.passkeys.removed'));
   }
 
@@ -120,7 +120,7 @@ export default function PasskeysScreen() {
         danger
         icon="trash-can-outline"
         title={t('settings.passkeys.removeTitle')}
-        text={t('settings.passkeys.removeText')}
+        text={t('settings.passkeys.removeText', {name: removing?.name})}
         confirmLabel={t('common.remove')}
         onConfirm={remove}
       />

@@ -141,6 +141,7 @@ test('a missed clock-in that no punch followed asks when the shift ended', async
   const team = await createTeam(world);
   await askForClockIn(team, at(7, '08:45:30'));
   await openReview(world, team.manager);
+  await see('No clock-out');
   await press('Approve');
   await press('Add the shift');
   await see(/give the time that it ended/);

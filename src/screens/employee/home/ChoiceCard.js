@@ -9,8 +9,16 @@ import makeStyles from '@hooks/makeStyles';
 import useAnnouncement from '@hooks/useAnnouncement';
 import useTheme from '@hooks/useTheme';
 
-/** Something that the person should settle now: its likeliest answer as `main`, and `others` as links. */
-export default function ChoiceCard({icon, tone, title, text, main, others}) {
+/** Something that the person should settle now: its likeliest answer as `main`, and `others` as links. A `large` one is read from arm's length. */
+export default function ChoiceCard({
+  icon,
+  tone,
+  title,
+  text,
+  main,
+  others,
+  large,
+}) {
   const {tones} = useTheme();
   const styles = useStyles();
   useAnnouncement(`${title}. ${text}`);
@@ -20,8 +28,8 @@ export default function ChoiceCard({icon, tone, title, text, main, others}) {
       <Row gap="md" role="alert" style={styles.message}>
         <IconDisc icon={icon} tone={tone} size={28} />
         <View style={styles.texts}>
-          <Text variant="strong">{title}</Text>
-          <Text variant="caption" color="secondary">
+          <Text variant={large ? 'title' : 'strong'}>{title}</Text>
+          <Text variant={large ? 'body' : 'caption'} color="secondary">
             {text}
           </Text>
         </View>

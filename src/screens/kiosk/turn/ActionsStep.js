@@ -139,16 +139,24 @@ export default function ActionsStep({
       <OptionsSheet
         visible={sheet === 'jobs'}
         title={t('jobs.switch.titles.job')}
-        options={jobs.map(({id, name}) => ({value: id, label: name}))}
+        subtitle={person.name}
+        options={jobs.map(({id, name}) => ({
+          ...PUNCH_LOOKS[SWITCH],
+          large: true,
+          value: id,
+          label: name,
+        }))}
         onSelect={jobId => begin(SWITCH, {jobId})}
         onClose={() => setSheet(null)}
       />
       <OptionsSheet
         visible={sheet === 'kinds'}
         title={t('kiosk.actions.other')}
+        subtitle={person.name}
         options={ALL.filter(kind => ![main, ...sides].includes(kind)).map(
           kind => ({
             ...PUNCH_LOOKS[kind],
+            large: true,
             value: kind,
             label: t(`clock.action.${kind}`),
           }),

@@ -53,6 +53,7 @@ export default function LeftAtQuestion({since, onAnswer, onStillWorking}) {
   return (
     <View style={styles.wide}>
       <ChoiceCard
+        large
         icon="timer-alert-outline"
         tone="yellow"
         title={t('clock.left.title')}

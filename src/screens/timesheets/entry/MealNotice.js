@@ -10,6 +10,8 @@ import useFormatsOn from '@hooks/useFormatsOn';
 import {selectCanReview} from '@redux/accessSelectors';
 import useMealDecision from './useMealDecision';
 
+const TONES = {pay: 'violet', waive: 'slate'};
+
 /** What was wrong with a day's meals and, once a manager has answered, what they decided. */
 export default function MealNotice({entry}) {
   const {t} = useTranslation();
@@ -39,7 +41,7 @@ export default function MealNotice({entry}) {
     <>
       <Notice
         icon="silverware-fork-knife"
-        tone={choice ? 'violet' : 'yellow'}
+        tone={TONES[choice] ?? 'yellow'}
         title={t(`meals.titles.${choice ?? first.problem}`)}
         text={entry.missedMeals.map(describe).join('\n')}
         action={canReview && action}>

@@ -38,7 +38,8 @@ export default function MissedShiftRow({shift, dated}) {
       <OptionsSheet
         visible={choosing}
         onClose={() => setChoosing(false)}
-        title={joinFacts(f.day(date), times)}
+        title={joinFacts(f.day(date), state.label)}
+        subtitle={joinFacts(times, nameOf(shift))}
         options={choices.map(({icon, label}, value) => ({icon, label, value}))}
         onSelect={index => choices[index].onPress()}
       />

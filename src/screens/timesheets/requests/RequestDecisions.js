@@ -23,11 +23,15 @@ import HoursSheet from '../leave/HoursSheet';
 import {HoursToConfirm} from '../leave/LeaveSummary';
 import ClockOutSheet from './ClockOutSheet';
 import {requestDates, requestIcon, requestTitle} from './requestLooks';
+import {Proposal} from './RequestSummary';
 import RequestWarnings from './RequestWarnings';
 import useDecide from './useDecide';
 
 // After these the request leaves the screen, and an error shown beside it would go too.
 const SETTLED_ALREADY = ['already_decided', 'request_withdrawn'];
+
+// A shift with no end seems long, but its length is unknown until the manager gives one.
+const ABOUT_LENGTH = ['over_16h', 'overran'];
 
 export default function RequestDecisions({request, resting}) {
   const {t} = useTranslation();
@@ -41,7 +45,10 @@ export default function RequestDecisions({request, resting}) {
     selectRequestsOf(state, request.userId),
   );
   const needsEnd = needsClockOut(request, entries, now);
-  const warnings = requestWarnings(request, {entries, requests, now});
+  const found = requestWarnings(request, {entries, requests, now});
+  const warnings = needsEnd
+    ? ['no_end', ...found.filter(name => !ABOUT_LENGTH.includes(name))]
+    : found;
   const entry = entries.find(({id}) => id === request.entryId);
   // Leave with no hours pays nothing, so its warning needs no second question.
   const doubts = warnings.filter(name => name !== 'no_hours');
@@ -100,6 +107,7 @@ export default function RequestDecisions({request, resting}) {
         confirmLabel={t('timesheets.request.approveConfirm')}
         onConfirm={() => answer('approved')}>
         <RequestWarnings request={request} warnings={warnings} />
+        {isLeave(request) ? null : <Proposal request={request} />}
       </ConfirmSheet>
       <ReasonSheet
         visible={sheet === 'reject'}

@@ -38,7 +38,8 @@ const OBSTACLES = {
   no: 'noSite',
 };
 
-function Proposal({request, brief}) {
+/** The times that a pending correction would give. */
+export function Proposal({request, brief}) {
   const entries = useSelector(state => selectEntriesOf(state, request.userId));
   const entry = entryOfRequest(request, entries);
   const proposed = withBreakEnded(proposedTimes(entry, request));

@@ -37,6 +37,11 @@ export default function ColumnsStep({list, onDone}) {
   const [edited, setEdited] = useState(null);
   const columns = edited ?? list.answer.columns;
 
+  // Those that were found come first, and stay in place while the manager chooses.
+  const isFound = field => field in list.answer.columns;
+  const fields = IMPORT_FIELDS.filter(
+    field => usesJobs || field !== 'jobs',
+  ).sort((a, b) => isFound(b) - isFound(a));
   const reread = useAction(async changes => {
     await list.choose({...changes, columns: undefined});
     setEdited(null);
@@ -87,19 +92,17 @@ export default function ColumnsStep({list, onDone}) {
         value={hasHeadings}
         onChange={value => reread.run({hasHeadings: value})}
       />
-      {IMPORT_FIELDS.filter(field => usesJobs || field !== 'jobs').map(
-        field => (
-          <SelectField
-            key={field}
-            label={t(`peopleImport.fields.${field}`)}
-            placeholder={t('peopleImport.columns.unused')}
-            summary={columns[field] ? null : ''}
-            options={options}
-            value={columns[field] ?? UNUSED}
-            onChange={number => setEdited(withColumn(columns, field, number))}
-          />
-        ),
-      )}
+      {fields.map(field => (
+        <SelectField
+          key={field}
+          label={t(`peopleImport.fields.${field}`)}
+          placeholder={t('peopleImport.columns.unused')}
+          summary={columns[field] ? null : ''}
+          options={options}
+          value={columns[field] ?? UNUSED}
+          onChange={number => setEdited(withColumn(columns, field, number))}
+        />
+      ))}
     </Screen>
   );
 }
