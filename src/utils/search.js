@@ -5,7 +5,10 @@ const holds = (words, term) =>
   words.join(' ').includes(term.join(' ')) ||
   words.some((_, at) => words.slice(at).join('').startsWith(term.join('')));
 
-/** The items whose text holds every typed word, whatever the letter case, accents or punctuation. */
+/**
+ * The items whose text holds every typed word, whatever the letter case, accents or punctuation.
+ * Those that have the words side by side, as they were typed, come first.
+ */
 export function search(items, query, textOf) {
   const terms = query
     .split(/\s+/)
@@ -14,8 +17,11 @@ export function search(items, query, textOf) {
   if (terms.length === 0) {
     return items;
   }
-  return items.filter(item => {
+  const [together, apart] = [[], []];
+  for (const item of items) {
     const words = plainWords(textOf(item));
-    return terms.every(term => holds(words, term));
-  });
+    if (!terms.every(term => holds(words, term))) continue;
+    (holds(words, terms.flat()) ? together : apart).push(item);
+  }
+  return [...together, ...apart];
 }

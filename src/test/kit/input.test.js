@@ -43,6 +43,15 @@ test('a search ignores letter case, accents and word order', () => {
   expect(find(' ')).toEqual(names);
 });
 
+test('a name that is typed in full comes before its namesakes', () => {
+  const names = ['Sofía A. Reyes', 'Sofía S. Reyes', 'Sofía T. Reyes'];
+  expect(search(names, 'sofia s reyes', name => name)).toEqual([
+    'Sofía S. Reyes',
+    'Sofía A. Reyes',
+    'Sofía T. Reyes',
+  ]);
+});
+
 test.each([
   ["o'neil", 'Seán O’Neil'],
   ['ONeil sean', 'Seán O’Neil'],
