@@ -114,9 +114,12 @@ export function createQueue(
     return true;
   }
 
-  async function unseal(item) {
-    await tryUntilHopeless(item, 'sealFaults', courier.unseal);
-    await outbox.update(item.clientId, {sealed: null});
+  /** Those that aren't to be sent yet are opened too, so that an erasure can reach what they hold. */
+  async function unsealAll() {
+    for (const item of outbox.items().filter(({sealed}) => sealed)) {
+      await tryUntilHopeless(item, 'sealFaults', courier.unseal);
+      await outbox.update(item.clientId, {sealed: null});
+    }
   }
 
   function nextItem(stuckShifts = []) {
@@ -129,12 +132,12 @@ export function createQueue(
   async function sendInOrder() {
     // These punches may follow on from some that a restore has lost.
     if (nextItem()) await recovery.run();
+    await unsealAll();
     const stuckShifts = [];
     let item;
     while (outbox.isOpen() && (item = nextItem(stuckShifts))) {
       const send = item.status === SENT ? sendLeftover : sendWaiting;
-      if (item.sealed) await unseal(item);
-      else if (!(await send(item))) stuckShifts.push(shiftOf(item));
+      if (!(await send(item))) stuckShifts.push(shiftOf(item));
     }
   }
 

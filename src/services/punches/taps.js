@@ -82,8 +82,11 @@ export function createTaps(parts) {
     return dispatch({...failed, status});
   }
 
-  const tryAgain = failed =>
-    resume(failed, isRecent(failed) && !mustQueue() ? SENDING : WAITING);
+  function tryAgain(failed) {
+    // Only the queue opens a seal.
+    const isLive = isRecent(failed) && !failed.sealed && !mustQueue();
+    return resume(failed, isLive ? SENDING : WAITING);
+  }
 
   async function attachPosition(item) {
     const erasures = outbox.notes().locationErasures;

@@ -72,6 +72,16 @@ test.each([
   },
 );
 
+/** Closes the app with its one punch sealed, as a browser's is after a change of address. */
+async function suspendSealed(phone, employee) {
+  await phone.services.session.suspend();
+  const [{fix, ...item}] = phone.items();
+  const {storageKey} = await employee.api.get('/me/storage-key');
+  const sealed = await cipher.seal({fix}, storageKey);
+  await openDisk(phone.device, employee.id).writeItem({...item, sealed});
+  return item;
+}
+
 test.each([
   ['recovers', 2, {inOnSite: true}],
   ['never does', 10, {inLat: null}],
@@ -81,11 +91,7 @@ test.each([
     const {phone, employee, rows} = await startShiftPhone(world);
     await phone.goOffline();
     await phone.clockIn();
-    await phone.services.session.suspend();
-    const [{fix, ...item}] = phone.items();
-    const {storageKey} = await employee.api.get('/me/storage-key');
-    const sealed = await cipher.seal({fix}, storageKey);
-    await openDisk(phone.device, employee.id).writeItem({...item, sealed});
+    const item = await suspendSealed(phone, employee);
 
     let left = faults;
     phone.fail('/me/unseal', (call, send) =>
@@ -101,6 +107,30 @@ test.each([
     ]);
   },
 );
+
+async function failedSealedClockIn() {
+  const started = await startShiftPhone(world);
+  const {phone, employee} = started;
+  phone.fail('/entries', serverFault);
+  await phone.clockIn();
+  await suspendSealed(phone, employee);
+  phone.intercept(null);
+  await phone.services.session.resume();
+  return started;
+}
+
+test('a sealed clock-in that is tried again at once arrives whole', async () => {
+  const {phone, rows} = await failedSealedClockIn();
+  await phone.punches().tryAgain();
+  await phone.emptied();
+  expect(await rows('entries')).toMatchObject([{inOnSite: true}]);
+});
+
+test('an erasure reaches into the seal of a punch that waits for a choice', async () => {
+  const {phone} = await failedSealedClockIn();
+  await phone.services.privacy.erase('location');
+  expect(phone.items()).toMatchObject([{sealed: null, fix: null}]);
+});
 
 test('a failed clock-in waits for the person’s choice', async () => {
   const {phone, rows} = await startShiftPhone(world);
