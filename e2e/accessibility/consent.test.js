@@ -1,6 +1,7 @@
 import {test} from 'node:test';
 import {samplePhoto} from '../../dev/face/samples.js';
 import {form} from '../../dev/world/http.js';
+import {createKeyboard} from '../desk/keyboard.js';
 import {setUpWorld} from '../support/index.js';
 
 const world = setUpWorld();
@@ -14,5 +15,7 @@ test('the offer of the new consent, and its text', async () => {
   await phone.checkAccessibility();
   await phone.tap('Read the new consent');
   await phone.see('No, thanks');
+  // The focus goes to the sheet, and not to its backdrop.
+  await createKeyboard(phone.page).isOn(/No, thanks/);
   await phone.checkAccessibility();
 });

@@ -1,9 +1,10 @@
 import {useEffect, useRef, useState} from 'react';
-import {Animated, Easing, Keyboard} from 'react-native';
+import {Animated, Easing, Keyboard, View} from 'react-native';
 import BottomSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {WIDTHS} from '@constants/layout';
 import makeStyles from '@hooks/makeStyles';
+import {focusInto} from '@utils/focus';
 
 const HANDLE_HEIGHT = 25;
 const GAP_ABOVE = 24;
@@ -29,6 +30,7 @@ export default function Drawer({label, locked, tall, onClose, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
+  const content = useRef(null);
   const top = useRise();
 
   useEffect(() => {
@@ -50,6 +52,8 @@ export default function Drawer({label, locked, tall, onClose, children}) {
         'aria-label': label,
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
+        // A browser would otherwise focus the backdrop, and draw a ring round it.
+        onShow: () => focusInto(content.current),
       }}
       customAvoidingViewProps={{
         behavior: 'padding',
@@ -65,7 +69,12 @@ export default function Drawer({label, locked, tall, onClose, children}) {
         ],
         draggableIcon: styles.handle,
       }}>
-      {children}
+      <View
+        ref={content}
+        tabIndex={-1}
+        style={[styles.content, tall && styles.fill]}>
+        {children}
+      </View>
     </BottomSheet>
   );
 }
@@ -82,6 +91,8 @@ const useStyles = makeStyles(({colors, radius}) => ({
     backgroundColor: colors.card,
   },
   tall: {height: '100%'},
+  content: {flexShrink: 1, outlineWidth: 0, outlineStyle: 'solid'},
+  fill: {flexGrow: 1},
   noHandle: {paddingTop: HANDLE_HEIGHT},
   handle: {backgroundColor: colors.divider},
 }));

@@ -140,6 +140,11 @@ test('a deactivated person sees their unsent punches before leaving', async () =
   await see('Wed 9 Jun, 5:00 PM');
   await screen.findByRole('button', {name: 'Send now'});
   await tap('Sign out');
+  await see('Have you noted these times?');
+  // The sheet covers the list, so it repeats it.
+  expect(
+    screen.getAllByText('Wed 9 Jun, 5:00 PM', {includeHiddenElements: true}),
+  ).toHaveLength(2);
   await tap('Yes, sign out');
   await see('Sign in to Punchwell');
 });

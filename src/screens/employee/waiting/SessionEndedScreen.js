@@ -55,8 +55,9 @@ export default function SessionEndedScreen() {
         text={t(`clock.ended.${why}.leaving`)}
         confirmLabel={t('clock.ended.confirm')}
         onConfirm={session.leave}
-        onClose={() => setLeaving(false)}
-      />
+        onClose={() => setLeaving(false)}>
+        <PunchList punches={punches} />
+      </ConfirmSheet>
     </Screen>
   );
 }
