@@ -36,7 +36,7 @@ async function setUp(desk) {
   assert.ok(await desk.control(/^Clock in from a browser/).isChecked());
   await desk.tap('Confirm');
 
-  await desk.tap('Add your first site');
+  await desk.tap(/^Add your first site/);
   await desk.fill('Site name', 'Pier 4');
   await desk.tap('Use my location');
   await eventually(async () =>
@@ -44,7 +44,7 @@ async function setUp(desk) {
   );
   await desk.tap('Save');
 
-  await desk.tap('Add your first person');
+  await desk.tap(/^Add your first person/);
   await desk.tap('Import a list of people');
   const choosing = desk.page.waitForEvent('filechooser');
   await desk.tap('Choose a file');
