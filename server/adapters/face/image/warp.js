@@ -42,7 +42,7 @@ function addRow(
     const left = x >> POSITION_BITS;
     const top = y >> POSITION_BITS;
     if (left >= 0 && top >= 0 && left < width - 1 && top < height - 1) {
-      const above = (top * width + left) * 3;
+      const above = Math.imul(Math.imul(top, width) + left, 3);
       const below = above + width * 3;
       const across = blendWeight(x);
       const down = blendWeight(y);

@@ -75,18 +75,18 @@ export function padCorner(graph, x) {
 
 /** PReLU, as `slope * x + (1 - slope) * relu(x)`. */
 export function prelu(graph, x, slopes) {
+  const relu = value => graph.node('Relu', [value]);
   const scaleChannels = (value, data) =>
     convolve(graph, value, {
       kernel: {shape: [1, 1, data.length, 1], data},
       depthwise: true,
     });
-  return graph.node('Add', [
-    scaleChannels(x, slopes),
-    scaleChannels(
-      graph.node('Relu', [x]),
-      slopes.map(slope => 1 - slope),
-    ),
-  ]);
+  const rest = slopes.map(slope => 1 - slope);
+  // A Relu is free after a convolution, but only a positive factor may go before it.
+  const bend = rest.every(factor => factor > 0)
+    ? relu(scaleChannels(x, rest))
+    : scaleChannels(relu(x), rest);
+  return graph.node('Add', [scaleChannels(x, slopes), bend]);
 }
 
 /** Appends channels of zeros. */
