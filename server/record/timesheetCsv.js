@@ -1,6 +1,6 @@
 import {daysBetween} from '@punchwell/rules/calendar';
 import {groupByPerson} from '@punchwell/rules/totals';
-import {readingAhead, slicesOf} from '../slices.js';
+import {slicesOf} from '../slices.js';
 import {translator} from '../translations/index.js';
 import {auditLayout} from './auditLayout.js';
 import {codesInUse} from './codesInUse.js';
@@ -129,9 +129,9 @@ export async function* timesheetCsv(db, request) {
   yield csvText([[...ofPerson, ...headings]], {bom: true});
 
   const everyone = await peopleByName(db, request);
-  const groups = slicesOf(everyone, await peoplePerRead(db, request));
-  const read = people => readRows(people.map(({id}) => id));
-  for await (const [people, rowsOf] of readingAhead(groups, read)) {
+  for (const people of slicesOf(everyone, await peoplePerRead(db, request))) {
+    // Reading ahead would leave the server no idle moment, and punches would wait.
+    const rowsOf = await readRows(people.map(({id}) => id));
     const rows = people.flatMap(({id, name}) =>
       rowsOf(id).map(row => [id, name].concat(row)),
     );
