@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {parse} from 'csv-parse/sync';
 import {payWeekly} from '../payroll/steps.js';
+import {waitUntilStill} from '../support/display.js';
 import {eventually, setUpWorld} from '../support/index.js';
 import {shift} from '../timesheets/steps.js';
 import {createKeyboard} from './keyboard.js';
@@ -208,11 +209,14 @@ test('a long table draws only what is in view, and keeps its place as a list', a
     Array.from({length: 150}, (_, i) => `Worker ${i + 1}`),
   );
   const {desk, keys} = await openDesk(manager);
-  const isInView = name =>
-    eventually(async () => {
+  async function isInView(name) {
+    await eventually(async () => {
       const {y} = await desk.text(new RegExp(`^${name}$`)).boundingBox();
       assert.ok(y > 100 && y < 800, `${name} is at ${y}`);
     });
+    // A list learns of its new place a moment after it has scrolled there.
+    await waitUntilStill(desk.page);
+  }
   await desk.tap('Team');
   await desk.see('Worker 1');
   await keys.tabTo(/^Sort by Status/);
