@@ -36,8 +36,6 @@ const createAjv = coerceTypes =>
     verbose: true,
     // It would take longer than it saves, on the first request to each route.
     code: {optimize: false},
-    // The schemas are our own, and checking one would make a server's first request 30 ms slower.
-    validateSchema: false,
   });
 const [exact, converting] = [createAjv(false), createAjv(true)];
 

@@ -4,6 +4,7 @@ import {
   minutesLate,
   shiftArrivedFor,
 } from '@punchwell/rules/attendance';
+import {inTimeOrder} from '@punchwell/rules/calendar';
 import {isLongBreak, isLongEntry} from '@punchwell/rules/flags';
 import {holdsDate} from '@punchwell/rules/leave';
 import {hasOverrun} from '@punchwell/rules/overrun';
@@ -100,7 +101,7 @@ const selectAttendanceRows = acrossPeople(
   },
 );
 
-const bySince = (a, b) => (a.since > b.since) - (a.since < b.since);
+const bySince = (a, b) => inTimeOrder(a.since, b.since);
 const latestFirst = (a, b) => bySince(b, a);
 
 /**

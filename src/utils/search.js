@@ -17,11 +17,12 @@ export function search(items, query, textOf) {
   if (terms.length === 0) {
     return items;
   }
+  const phrase = terms.flat();
   const [together, apart] = [[], []];
   for (const item of items) {
     const words = plainWords(textOf(item));
     if (!terms.every(term => holds(words, term))) continue;
-    (holds(words, terms.flat()) ? together : apart).push(item);
+    (holds(words, phrase) ? together : apart).push(item);
   }
   return [...together, ...apart];
 }
